@@ -1,0 +1,132 @@
+import { z } from 'zod';
+import { BOOKING_STATUSES } from '../bookingStatus';
+import { choice, id, instant, optional, phone, point, requiredText, text, timestamp } from './fields';
+import { DISTANCE_SOURCES, fareLine, manualKm } from './quotes';
+import { rateCard } from './rateCards';
+import { leg, MAX_STOPS } from './routing';
+import { VEHICLE_TYPES } from './vehicles';
+
+export const PATIENT_SEXES = ['male', 'female', 'other', 'unknown'] as const;
+export const CANCEL_REASONS = ['duplicate', 'test', 'no_vehicle', 'caller_cancelled', 'other'] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
+const STOP_KINDS = ['pickup', 'drop'] as const;
+
+export const stop = z.object({
+  seq: z.number(),
+  kind: z.enum(STOP_KINDS),
+  address: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  /** The caller's own words, kept apart from the pin. */
+  directions: z.string().nullable(),
+  /** The pickup where the patient boards and the code is checked. */
+  boards: z.boolean(),
+  approximate: z.boolean(),
+  arrivedAt: timestamp.nullable(),
+  leftAt: timestamp.nullable(),
+});
+export type Stop = z.output<typeof stop>;
+
+export const booking = z.object({
+  id,
+  orgId: id,
+  number: z.string(),
+  /** Counts edits. Send it back with an edit, so that it cannot overwrite another unseen. */
+  version: z.number(),
+  status: z.enum(BOOKING_STATUSES),
+  patientName: z.string().nullable(),
+  patientAge: z.number().nullable(),
+  patientSex: z.enum(PATIENT_SEXES),
+  patientPhone: z.string().nullable(),
+  condition: z.string().nullable(),
+  vehicleType: z.enum(VEHICLE_TYPES),
+  hospitalId: id.nullable(),
+  hospitalName: z.string().nullable(),
+  referralSource: z.string().nullable(),
+  /** Empty once anonymised. */
+  stops: z.array(stop),
+  scheduledAt: timestamp,
+  /** Booked ahead, as against wanted at once. */
+  planned: z.boolean(),
+  seriesId: id.nullable(),
+
+  vehicleId: id.nullable(),
+  regNumber: z.string().nullable(),
+  driverId: id.nullable(),
+  driverName: z.string().nullable(),
+  driverPhone: z.string().nullable(),
+  /** Changes with every assignment. A queued action names the one that it belongs to. */
+  assignmentId: id.nullable(),
+
+  /** On a single booking, until pickup, and never for a driver. */
+  code: z.string().optional(),
+  codeAttempts: z.number(),
+
+  routeKm: z.number().nullable(),
+  routePolyline: z.string().nullable(),
+  source: z.enum(DISTANCE_SOURCES).nullable(),
+  legs: z.array(leg),
+  /** As it stood when the booking was priced. */
+  rateCard: rateCard.nullable(),
+  /** Null is "fare pending". */
+  fareQuoted: z.number().nullable(),
+  fareFinal: z.number().nullable(),
+  fareLines: z.array(fareLine),
+  waitingMinutes: z.number(),
+  /** Payments of every method, billed included. */
+  paid: z.number(),
+  writtenOff: z.number(),
+  /** Null until there is a final fare. */
+  balance: z.number().nullable(),
+
+  createdBy: id,
+  createdAt: timestamp,
+  dispatchedAt: timestamp.nullable(),
+  acceptedAt: timestamp.nullable(),
+  pickedUpAt: timestamp.nullable(),
+  droppedAt: timestamp.nullable(),
+  completedAt: timestamp.nullable(),
+  cancelledAt: timestamp.nullable(),
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
+  anonymisedAt: timestamp.nullable(),
+});
+export type Booking = z.output<typeof booking>;
+
+export const placeInput = point.extend({
+  address: requiredText(300),
+  directions: optional(text(500)),
+  approximate: z.boolean().optional(),
+});
+
+export const stopInput = placeInput.extend({ kind: choice(STOP_KINDS), boards: z.boolean().optional() });
+export type StopInput = z.output<typeof stopInput>;
+
+const stopsInput = z
+  .array(stopInput, 'must be a list')
+  .min(2, { error: 'needs a pickup and a drop', abort: true })
+  .max(MAX_STOPS, `can be at most ${MAX_STOPS}: four pickups and a drop`)
+  .refine(
+    (stops) => stops.every(({ kind }, index) => (kind === 'drop') === (index === stops.length - 1)),
+    'must be one to four pickups, then one drop',
+  )
+  .refine(
+    (stops) => stops.filter(({ boards }) => boards).length <= 1 && !stops.at(-1)?.boards,
+    'must have the patient board at one pickup',
+  );
+
+const AGE_MESSAGE = 'must be a whole number from 0 to 130';
+
+export const bookingInput = z.object({
+  patientName: optional(text(100)),
+  patientAge: optional(z.int(AGE_MESSAGE).min(0, AGE_MESSAGE).max(130, AGE_MESSAGE)),
+  patientSex: optional(choice(PATIENT_SEXES)),
+  patientPhone: optional(phone),
+  condition: optional(text(1000)),
+  vehicleType: choice(VEHICLE_TYPES),
+  hospitalId: optional(id),
+  referralSource: optional(text(100)),
+  stops: stopsInput,
+  scheduledAt: optional(instant),
+  manualKm: optional(manualKm),
+});
+export type BookingInput = z.output<typeof bookingInput>;

@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { BOOKING_STATUSES } from '../bookingStatus';
+import { booking, bookingInput } from './bookingRecord';
+import { BOOKERS, CREW, endpoint, ROLES } from './endpoint';
+import {
+  byId,
+  choice,
+  id,
+  itemsOf,
+  listOf,
+  pageOf,
+  paging,
+  rangeEnd,
+  rangeStart,
+  requiredText,
+  text,
+  timestamp,
+} from './fields';
+
+export const MAX_REPEATS = 60;
+
+export const auditEntry = z.object({
+  id,
+  bookingId: id.nullable(),
+  actorId: id,
+  actorName: z.string(),
+  action: z.string(),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+  at: timestamp,
+  /** Free text, kept beside the trail so that it can be erased. */
+  note: z.string().nullable(),
+});
+export type AuditEntry = z.output<typeof auditEntry>;
+
+const one = { path: '/bookings/:id', params: byId, response: booking };
+
+export const bookingsApi = {
+  create: endpoint({
+    method: 'POST',
+    path: '/bookings',
+    summary: 'Book a trip; the answer holds the patient code',
+    access: BOOKERS,
+    status: 201,
+    body: bookingInput,
+    response: booking,
+  }),
+  createSeries: endpoint({
+    method: 'POST',
+    path: '/booking-series',
+    summary: `Book the same trip on chosen weekdays until a date, at most ${MAX_REPEATS} times`,
+    access: BOOKERS,
+    status: 201,
+    body: bookingInput.extend({
+      /** 0 is Sunday. */
+      weekdays: z.array(z.int().min(0).max(6)).min(1, 'needs at least one day').max(7),
+      until: rangeEnd,
+    }),
+    response: itemsOf(booking),
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/bookings',
+    summary: 'List bookings, newest first; `from` and `to` apply to `scheduledAt`',
+    access: ROLES,
+    query: z.object({
+      ...paging,
+      status: listOf(choice(BOOKING_STATUSES)).optional(),
+      hospitalId: id.optional(),
+      from: rangeStart.optional(),
+      to: rangeEnd.optional(),
+      completedFrom: rangeStart.optional(),
+      q: text(100).optional(),
+      /** `due` is by `scheduledAt`, earliest first. */
+      order: z.enum(['newest', 'due']).default('newest'),
+    }),
+    response: pageOf(booking),
+  }),
+  read: endpoint({ ...one, method: 'GET', summary: 'Read a booking', access: ROLES }),
+  update: endpoint({
+    ...one,
+    method: 'PATCH',
+    summary: 'Edit a Pending booking',
+    access: BOOKERS,
+    body: bookingInput.partial().extend({ version: z.int().optional() }),
+  }),
+  audit: endpoint({
+    method: 'GET',
+    path: '/bookings/:id/audit',
+    summary: "A booking's audit trail and notes, oldest first",
+    access: ROLES,
+    params: byId,
+    response: itemsOf(auditEntry),
+  }),
+  addNote: endpoint({
+    ...one,
+    method: 'POST',
+    path: '/bookings/:id/notes',
+    summary: 'Append a note',
+    access: CREW,
+    body: z.object({ note: requiredText(1000) }),
+  }),
+};

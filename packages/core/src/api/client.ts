@@ -1,0 +1,70 @@
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { SECOND } from '../time';
+import type { Answer, Endpoint, Sent } from './endpoint';
+import { problem, type Problem } from './fields';
+
+/** `status` is 0 when no answer came. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly problem: Problem,
+  ) {
+    super(problem.message);
+    this.name = 'ApiError';
+  }
+}
+
+export interface CallOptions extends Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'> {
+  idempotencyKey?: string;
+  /** Sent as the body in place of JSON. */
+  upload?: { contentType: string; data: unknown };
+}
+
+type CallArguments<E extends Endpoint> =
+  object extends Sent<E> ? [input?: Sent<E> & CallOptions] : [input: Sent<E> & CallOptions];
+
+export type ApiClient = <E extends Endpoint>(endpoint: E, ...input: CallArguments<E>) => Promise<Answer<E>>;
+
+interface AnyInput extends CallOptions {
+  params?: Record<string, string | number>;
+  query?: object;
+  body?: unknown;
+}
+
+export function createHttp(baseURL: string): AxiosInstance {
+  return axios.create({ baseURL, timeout: 20 * SECOND, paramsSerializer: { indexes: null } });
+}
+
+/** Typed calls over an axios instance, which carries the server's address and the session's token. */
+export function createApiClient(http: AxiosInstance): ApiClient {
+  return async <E extends Endpoint>(endpoint: E, ...[input]: CallArguments<E>) => {
+    const { params, query, body, idempotencyKey, upload, ...transport } = (input ?? {}) as AnyInput;
+    try {
+      const response = await http.request<Answer<E>>({
+        ...transport,
+        method: endpoint.method,
+        url: endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? '')),
+        params: query,
+        data: upload?.data ?? body ?? (endpoint.method === 'GET' ? undefined : {}),
+        headers: {
+          'Idempotency-Key': idempotencyKey,
+          'Content-Type': upload?.contentType ?? 'application/json',
+        },
+      });
+      return response.data;
+    } catch (error) {
+      throw axios.isAxiosError(error) && !axios.isCancel(error) ? toApiError(error) : error;
+    }
+  };
+}
+
+function toApiError({ response }: { response?: { status: number; data: unknown } }): ApiError {
+  if (!response) return new ApiError(0, { code: 'offline', message: 'Cannot reach the server.' });
+  return new ApiError(
+    response.status,
+    problem.safeParse(response.data).data ?? {
+      code: 'unexpected_answer',
+      message: `The server answered with status ${response.status}.`,
+    },
+  );
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { ALERT_KINDS } from './alerts';
+import { endpoint, ROLES } from './endpoint';
+import { id, point, timestamp } from './fields';
+
+export const NOTIFICATION_KINDS = [
+  'assigned',
+  'unassigned',
+  'cancelled',
+  'drop_changed',
+  'standby',
+  'declined',
+  'alert',
+] as const;
+
+/** Ids and public places only: never anything of a patient. */
+export const notification = z.object({
+  id,
+  kind: z.enum(NOTIFICATION_KINDS),
+  at: timestamp,
+  bookingId: id.optional(),
+  vehicleId: id.optional(),
+  alertKind: z.enum(ALERT_KINDS).optional(),
+  /** Where a standby move leads. */
+  place: point.extend({ name: z.string() }).optional(),
+});
+export type Notification = z.output<typeof notification>;
+
+export const notificationsApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/notifications',
+    summary: "What happened after the cursor `since`, oldest first; without it, the last day's",
+    access: ROLES,
+    query: z.object({
+      since: z
+        .string()
+        .regex(/^\d{0,15}$/, 'must be a cursor from an earlier answer')
+        .optional(),
+    }),
+    response: z.object({ items: z.array(notification), cursor: z.string() }),
+  }),
+};

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { ADMIN, endpoint, ROLES } from './endpoint';
+import { id, optional, phone, point, requiredText, text, timestamp } from './fields';
+
+export const organisation = z.object({
+  id,
+  name: z.string(),
+  city: z.string(),
+  currency: z.literal('INR'),
+  /** Where the city is, if the place list knows it. */
+  centre: point.nullable(),
+  address: z.string().nullable(),
+  phone: z.string().nullable(),
+  gstin: z.string().nullable(),
+  upiId: z.string().nullable(),
+  citySpeedKmh: z.number(),
+  targetMinutes: z.number(),
+  retentionYears: z.number(),
+  createdAt: timestamp,
+});
+export type Organisation = z.output<typeof organisation>;
+
+function wholeNumber(least: number, most: number): z.ZodInt {
+  const message = `must be a whole number from ${least} to ${most}`;
+  return z.int(message).min(least, message).max(most, message);
+}
+
+export const setupInput = z.object({
+  name: requiredText(100),
+  city: requiredText(100),
+  ownerName: optional(text(100)),
+});
+
+export const settingsInput = setupInput
+  .omit({ ownerName: true })
+  .extend({
+    address: optional(text(300)),
+    phone: optional(phone),
+    gstin: optional(
+      text(15)
+        .toUpperCase()
+        .regex(/^\d\d[A-Z\d]{13}$/, 'must be 15 letters and digits'),
+    ),
+    upiId: optional(text(100).regex(/^[\w.-]{2,}@[a-z][a-z\d]+$/i, 'must look like name@bank')),
+    citySpeedKmh: wholeNumber(5, 80),
+    targetMinutes: wholeNumber(1, 120),
+    retentionYears: wholeNumber(1, 30),
+  })
+  .partial();
+
+const theOrganisation = { path: '/organisation', response: organisation };
+
+export const organisationApi = {
+  setUp: endpoint({
+    ...theOrganisation,
+    method: 'POST',
+    summary: "Create the owner's organisation",
+    access: 'session',
+    status: 201,
+    body: setupInput,
+  }),
+  read: endpoint({ ...theOrganisation, method: 'GET', summary: 'Read the organisation', access: ROLES }),
+  update: endpoint({
+    ...theOrganisation,
+    method: 'PATCH',
+    summary: "Change the organisation's settings",
+    access: ADMIN,
+    body: settingsInput,
+  }),
+};

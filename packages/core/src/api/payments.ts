@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { CREW, DESK, endpoint, ROLES } from './endpoint';
+import { byId, choice, id, optional, pageOf, paging, paise, requiredText, text, timestamp } from './fields';
+import { milestone } from './trips';
+
+export const PAYMENT_METHODS = ['cash', 'upi', 'card', 'billed'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = {
+  cash: 'Cash',
+  upi: 'UPI',
+  card: 'Card',
+  billed: 'Billed to hospital',
+};
+
+/** `review`: a driver took money that the trip could not accept. `returned`: it was handed back. */
+export const PAYMENT_STATES = ['applied', 'review', 'returned'] as const;
+
+export const payment = z.object({
+  id,
+  bookingId: id,
+  bookingNumber: z.string(),
+  /** Negative for a reversal. */
+  amount: z.number(),
+  method: z.enum(PAYMENT_METHODS),
+  reference: z.string().nullable(),
+  /** Null on a reversal, and until the payment is applied. */
+  receiptNumber: z.string().nullable(),
+  state: z.enum(PAYMENT_STATES),
+  reviewReason: z.string().nullable(),
+  reversesId: id.nullable(),
+  reversed: z.boolean(),
+  recordedBy: id,
+  recordedByName: z.string(),
+  recordedAt: timestamp,
+});
+export type Payment = z.output<typeof payment>;
+
+export const paymentInput = milestone.omit({ reason: true }).extend({
+  bookingId: id,
+  amount: paise.min(1, 'must be more than zero'),
+  method: choice(PAYMENT_METHODS),
+  reference: optional(text(100)),
+});
+
+const one = { params: byId, response: payment };
+
+export const paymentsApi = {
+  create: endpoint({
+    method: 'POST',
+    path: '/payments',
+    summary: 'Record a payment for a dropped trip',
+    access: CREW,
+    status: 201,
+    body: paymentInput,
+    response: payment,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/payments',
+    summary: 'List payments, oldest first',
+    access: ROLES,
+    query: z.object({ ...paging, bookingId: id.optional(), state: choice(PAYMENT_STATES).optional() }),
+    response: pageOf(payment),
+  }),
+  read: endpoint({ ...one, method: 'GET', path: '/payments/:id', summary: 'Read a payment', access: ROLES }),
+  reverse: endpoint({
+    ...one,
+    method: 'POST',
+    path: '/payments/:id/reverse',
+    summary: 'Reverse a mistaken payment; the answer is the reversal',
+    access: DESK,
+    status: 201,
+    body: z.object({ reason: requiredText(500) }),
+  }),
+  review: endpoint({
+    ...one,
+    method: 'POST',
+    path: '/payments/:id/review',
+    summary: 'Apply stray money to its trip, or note that it was handed back',
+    access: DESK,
+    body: z.object({ outcome: z.enum(['applied', 'returned']), reason: optional(text(500)) }),
+  }),
+};

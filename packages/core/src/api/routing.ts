@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { BOOKERS, endpoint } from './endpoint';
+import { point } from './fields';
+
+export const MAX_STOPS = 5;
+
+export const leg = z.object({ km: z.number(), minutes: z.number() });
+export type Leg = z.output<typeof leg>;
+
+export const route = z.object({
+  routeKm: z.number(),
+  /** Encoded to 5 decimals. Straight lines for an estimate. */
+  routePolyline: z.string(),
+  source: z.enum(['road', 'estimate']),
+  legs: z.array(leg),
+  /** Why the distance is only an estimate, in words for the dispatcher. */
+  estimateReason: z.string().nullable(),
+});
+export type Route = z.output<typeof route>;
+
+export const routeStops = z
+  .array(point)
+  .min(2, 'needs a pickup and a drop')
+  .max(MAX_STOPS, `can be at most ${MAX_STOPS}: four pickups and a drop`);
+
+export const routingApi = {
+  route: endpoint({
+    method: 'POST',
+    path: '/route',
+    summary: 'The road through the stops, in order',
+    access: BOOKERS,
+    body: z.object({ stops: routeStops }),
+    response: route,
+  }),
+};

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { CREW, DESK, endpoint } from './endpoint';
+import { id, instant, pageOf, paging, rangeEnd, rangeStart, timestamp } from './fields';
+import { recordEndpoints } from './records';
+
+export const shift = z.object({
+  id,
+  driverId: id,
+  driverName: z.string(),
+  vehicleId: id,
+  regNumber: z.string(),
+  start: timestamp,
+  end: timestamp,
+  /** The driver has gone off duty within this shift. */
+  switchedOff: z.boolean(),
+});
+export type Shift = z.output<typeof shift>;
+
+export const shiftInput = z.object({ driverId: id, vehicleId: id, start: instant, end: instant });
+
+const duty = z.object({ onDuty: z.boolean(), current: shift.nullable(), next: shift.nullable() });
+export type Duty = z.output<typeof duty>;
+
+export const shiftsApi = {
+  ...recordEndpoints({
+    path: '/shifts',
+    noun: 'shift',
+    input: shiftInput,
+    response: shift,
+    readers: CREW,
+    writers: DESK,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/shifts',
+    summary: 'List the shifts that touch a range, earliest first; a driver gets their own',
+    access: CREW,
+    query: z.object({
+      ...paging,
+      from: rangeStart.optional(),
+      to: rangeEnd.optional(),
+      driverId: id.optional(),
+      vehicleId: id.optional(),
+    }),
+    response: pageOf(shift),
+  }),
+  readDuty: endpoint({
+    method: 'GET',
+    path: '/me/duty',
+    summary: "The driver's current and next shift",
+    access: ['driver'],
+    response: duty,
+  }),
+  setDuty: endpoint({
+    method: 'PUT',
+    path: '/me/duty',
+    summary: 'Go on or off duty within the current shift',
+    access: ['driver'],
+    body: z.object({ onDuty: z.boolean() }),
+    response: duty,
+  }),
+};

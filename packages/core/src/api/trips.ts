@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { BOOKING_STATUSES } from '../bookingStatus';
+import { booking, placeInput } from './bookingRecord';
+import { ADMIN, CREW, DESK, endpoint, ROLES } from './endpoint';
+import { byId, choice, id, instant, MAX_PAISE, optional, paise, requiredText, text } from './fields';
+import { manualKm } from './quotes';
+import { MAX_STOPS } from './routing';
+
+const reason = requiredText(500);
+
+/** What every step of a trip may carry. */
+export const milestone = z.object({
+  /** When it happened, if it was queued offline. */
+  at: optional(instant),
+  assignmentId: optional(id),
+  /** Why a dispatcher acts for the driver, or why a trip is declined or cancelled. */
+  reason: optional(text(500)),
+});
+export type Milestone = z.output<typeof milestone>;
+
+const onBooking = { method: 'POST', params: byId, response: booking } as const;
+const onStop = {
+  ...onBooking,
+  params: byId.extend({ seq: z.coerce.number<number>().int().min(1).max(MAX_STOPS) }),
+  access: CREW,
+  body: milestone,
+};
+
+export const tripsApi = {
+  transition: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/transition',
+    summary: 'Move a booking to another status',
+    access: ROLES,
+    body: milestone.extend({
+      to: choice(BOOKING_STATUSES),
+      vehicleId: optional(id),
+      driverId: optional(id),
+      /** With a cancellation, `reason` is one of CANCEL_REASONS and this is the free text. */
+      note: optional(text(500)),
+    }),
+  }),
+  accept: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/accept',
+    summary: 'Accept the trip',
+    access: CREW,
+    body: milestone,
+  }),
+  arrive: endpoint({ ...onStop, path: '/bookings/:id/stops/:seq/arrive', summary: 'Arrive at a stop' }),
+  depart: endpoint({ ...onStop, path: '/bookings/:id/stops/:seq/depart', summary: 'Leave a pickup' }),
+  verifyCode: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/verify-code',
+    summary: 'Check the patient code: 422 with `attemptsLeft` if wrong, 423 once locked',
+    access: CREW,
+    body: milestone.omit({ at: true }).extend({
+      code: text(20)
+        .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+        .regex(/^\d{4}$/, 'must be 4 digits'),
+    }),
+  }),
+  reissueCode: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/reissue-code',
+    summary: 'Make a new patient code and reset the tries',
+    access: DESK,
+  }),
+  changeCrew: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/change-crew',
+    summary: 'Hand a picked-up patient to another vehicle and driver',
+    access: DESK,
+    body: z.object({ vehicleId: id, driverId: optional(id), reason }),
+  }),
+  changeDrop: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/change-drop',
+    summary: 'Divert an active trip, and requote it',
+    access: DESK,
+    body: z.object({ drop: placeInput, manualKm: optional(manualKm), reason }),
+  }),
+  price: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/price',
+    summary: 'Price a "fare pending" trip, by road or by `manualKm`',
+    access: DESK,
+    body: z.object({ manualKm: optional(manualKm) }),
+  }),
+  adjustFare: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/adjust-fare',
+    summary: 'Change a final fare',
+    access: DESK,
+    body: z.object({ fareFinal: paise.multipleOf(100, 'must be whole rupees'), reason }),
+  }),
+  writeOff: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/write-off',
+    summary: 'Write off what is left to pay, or `amount` of it',
+    access: ADMIN,
+    body: z.object({ amount: optional(z.int().min(1).max(MAX_PAISE)), reason }),
+  }),
+};

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { plateKey } from '../plate';
+import { DESK, endpoint } from './endpoint';
+import { choice, id, optional, requiredText, text, timestamp } from './fields';
+import { recordEndpoints } from './records';
+
+export const VEHICLE_TYPES = ['BLS', 'ALS', 'PTS', 'mortuary'] as const;
+export type VehicleType = (typeof VEHICLE_TYPES)[number];
+export const VEHICLE_TYPE_NAMES: Record<VehicleType, string> = {
+  BLS: 'BLS',
+  ALS: 'ALS',
+  PTS: 'Patient transport',
+  mortuary: 'Mortuary',
+};
+
+export const VEHICLE_STATES = ['available', 'on_trip', 'offline', 'maintenance'] as const;
+export type VehicleState = (typeof VEHICLE_STATES)[number];
+
+export const vehicle = z.object({
+  id,
+  orgId: id,
+  regNumber: z.string(),
+  type: z.enum(VEHICLE_TYPES),
+  gpsDeviceId: z.string().nullable(),
+  state: z.enum(VEHICLE_STATES),
+  /** Assignable now: available, and its driver is not finishing a trip in another vehicle. */
+  free: z.boolean(),
+  maintenance: z.boolean(),
+  lastLat: z.number().nullable(),
+  lastLon: z.number().nullable(),
+  lastSpeedKmh: z.number().nullable(),
+  heading: z.number().nullable(),
+  ignition: z.boolean().nullable(),
+  acOn: z.boolean().nullable(),
+  lastFixAt: timestamp.nullable(),
+  /** The trip's driver, or else the one on duty. */
+  driverId: id.nullable(),
+  driverName: z.string().nullable(),
+  bookingId: id.nullable(),
+  bookingNumber: z.string().nullable(),
+});
+export type Vehicle = z.output<typeof vehicle>;
+
+export const vehicleInput = z.object({
+  regNumber: requiredText(20)
+    .toUpperCase()
+    .refine((plate) => plate === '' || plateKey(plate) !== '', 'needs letters or digits'),
+  type: choice(VEHICLE_TYPES),
+  gpsDeviceId: optional(text(100)),
+  maintenance: z.boolean().optional(),
+});
+
+export const vehiclesApi = {
+  ...recordEndpoints({
+    path: '/vehicles',
+    noun: 'vehicle',
+    input: vehicleInput,
+    response: vehicle,
+    readers: DESK,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/vehicles',
+    summary: 'The whole fleet, or with `since` only what changed',
+    access: DESK,
+    query: z.object({ since: text(200).optional() }),
+    response: z.object({
+      items: z.array(vehicle),
+      nextCursor: z.null(),
+      cursor: z.string(),
+      /** True when `items` is the whole fleet and replaces what the client holds. */
+      full: z.boolean(),
+      removedIds: z.array(id),
+    }),
+  }),
+};

@@ -1,0 +1,19 @@
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+export const EARTH_RADIUS_KM = 6371.0088;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Great-circle distance. */
+export function distanceKm(from: Point, to: Point): number {
+  const northward = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const eastward = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(northward ** 2 + narrowing * eastward ** 2)));
+}
+
+export function roundKm(km: number): number {
+  return Math.round(km * 10) / 10;
+}
