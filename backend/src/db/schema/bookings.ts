@@ -1,0 +1,123 @@
+import { CANCEL_REASONS, PATIENT_SEXES, type Stop } from '@ambufleet/core/api/bookingRecord';
+import { DISTANCE_SOURCES } from '@ambufleet/core/api/quotes';
+import type { RateCard } from '@ambufleet/core/api/rateCards';
+import type { Leg } from '@ambufleet/core/api/routing';
+import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
+import { BOOKING_STATUSES } from '@ambufleet/core/bookingStatus';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, paise, primaryId } from '../columns';
+import { hospitals } from './hospitals';
+import { owningOrganisation } from './organisations';
+import { userReference } from './users';
+import { vehicleReference } from './vehicles';
+
+const holdsCrew = sql`status in ('dispatched', 'picked_up')`;
+
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: primaryId(),
+    orgId: owningOrganisation(),
+    /** The digits of `number`. */
+    serial: integer().notNull(),
+    number: text().notNull(),
+    version: integer().notNull().default(1),
+    status: text({ enum: BOOKING_STATUSES }).notNull(),
+    patientName: text(),
+    patientAge: integer(),
+    patientSex: text({ enum: PATIENT_SEXES }).notNull(),
+    patientPhone: text(),
+    condition: text(),
+    vehicleType: text({ enum: VEHICLE_TYPES }).notNull(),
+    hospitalId: uuid().references(() => hospitals.id),
+    referralSource: text(),
+    stops: jsonb().$type<Stop[]>().notNull(),
+    scheduledAt: instant().notNull(),
+    planned: boolean().notNull(),
+    seriesId: uuid(),
+
+    vehicleId: vehicleReference(),
+    driverId: userReference(),
+    assignmentId: uuid(),
+
+    codeNonce: text().notNull(),
+    codeHash: text().notNull(),
+    codeAttempts: integer().notNull().default(0),
+
+    routeKm: doublePrecision(),
+    routePolyline: text(),
+    /** Whether `routePolyline` follows roads, which it may do under a manual distance too. */
+    onRoads: boolean().notNull(),
+    source: text({ enum: DISTANCE_SOURCES }),
+    legs: jsonb().$type<Leg[]>().notNull(),
+    rateCard: jsonb().$type<RateCard>(),
+    fareQuoted: paise(),
+    fareFinal: paise(),
+    waitingMinutes: integer().notNull().default(0),
+    paid: paise().notNull().default(0),
+    writtenOff: paise().notNull().default(0),
+
+    createdBy: userReference().notNull(),
+    createdAt: instant().notNull(),
+    dispatchedAt: instant(),
+    acceptedAt: instant(),
+    /** The first arrival at a pickup, or the pickup itself where Arrived was missed. */
+    firstArrivedAt: instant(),
+    pickedUpAt: instant(),
+    droppedAt: instant(),
+    completedAt: instant(),
+    cancelledAt: instant(),
+    cancelReason: text({ enum: CANCEL_REASONS }),
+    lastMilestoneAt: instant().notNull(),
+    anonymisedAt: instant(),
+  },
+  (table) => [
+    uniqueIndex('bookings_by_serial').on(table.orgId, table.serial),
+    uniqueIndex('bookings_one_trip_per_vehicle').on(table.vehicleId).where(holdsCrew),
+    uniqueIndex('bookings_one_trip_per_driver').on(table.driverId).where(holdsCrew),
+    index('bookings_by_status').on(table.orgId, table.status, table.serial),
+    index('bookings_by_hospital').on(table.hospitalId, table.serial),
+    index('bookings_by_driver').on(table.driverId, table.status),
+    index('bookings_by_schedule').on(table.orgId, table.scheduledAt),
+    index('bookings_by_completion').on(table.orgId, table.completedAt),
+    index('bookings_by_phone').on(table.orgId, table.patientPhone),
+    index('bookings_by_series')
+      .on(table.seriesId)
+      .where(sql`${table.seriesId} is not null`),
+    index('bookings_by_name').using('gin', table.patientName.op('gin_trgm_ops')),
+  ],
+);
+
+export function bookingReference() {
+  return uuid().references(() => bookings.id);
+}
+
+/** Each spell for which a crew held a trip. */
+export const assignments = pgTable(
+  'assignments',
+  {
+    id: primaryId(),
+    orgId: owningOrganisation(),
+    bookingId: bookingReference().notNull(),
+    vehicleId: vehicleReference().notNull(),
+    driverId: userReference().notNull(),
+    assignedBy: userReference().notNull(),
+    startedAt: instant().notNull(),
+    endedAt: instant(),
+  },
+  (table) => [
+    index('assignments_by_booking').on(table.bookingId),
+    index('assignments_by_end').on(table.orgId, table.endedAt),
+  ],
+);

@@ -1,0 +1,31 @@
+import type { Point } from '@ambufleet/core/geo';
+import { bigint, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../columns';
+
+export const organisations = pgTable('organisations', {
+  id: primaryId(),
+  name: text().notNull(),
+  city: text().notNull(),
+  centre: jsonb().$type<Point>(),
+  address: text(),
+  phone: text(),
+  gstin: text(),
+  upiId: text(),
+  citySpeedKmh: integer().notNull().default(22),
+  targetMinutes: integer().notNull().default(10),
+  retentionYears: integer().notNull().default(3),
+  createdAt: instant().notNull(),
+});
+
+export function owningOrganisation() {
+  return uuid()
+    .notNull()
+    .references(() => organisations.id);
+}
+
+/** Gapless numbers. A row stays locked until commit, so numbers also become visible in order. */
+export const counters = pgTable(
+  'counters',
+  { orgId: owningOrganisation(), name: text().notNull(), value: bigint({ mode: 'number' }).notNull() },
+  (table) => [primaryKey({ columns: [table.orgId, table.name] })],
+);

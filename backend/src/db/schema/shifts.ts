@@ -1,0 +1,24 @@
+import { boolean, index, pgTable } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../columns';
+import { owningOrganisation } from './organisations';
+import { userReference } from './users';
+import { vehicleReference } from './vehicles';
+
+/** Exclusion constraints in the migrations keep a driver's, and a vehicle's, shifts from overlapping. */
+export const shifts = pgTable(
+  'shifts',
+  {
+    id: primaryId(),
+    orgId: owningOrganisation(),
+    driverId: userReference().notNull(),
+    vehicleId: vehicleReference().notNull(),
+    start: instant('starts_at').notNull(),
+    end: instant('ends_at').notNull(),
+    switchedOff: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('shifts_by_end').on(table.orgId, table.end),
+    index('shifts_by_driver').on(table.driverId, table.end),
+    index('shifts_by_vehicle').on(table.vehicleId, table.end),
+  ],
+);

@@ -1,0 +1,42 @@
+import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
+import { sql } from 'drizzle-orm';
+import { boolean, doublePrecision, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, primaryId } from '../columns';
+import { owningOrganisation } from './organisations';
+
+export const vehicles = pgTable(
+  'vehicles',
+  {
+    id: primaryId(),
+    orgId: owningOrganisation(),
+    regNumber: text().notNull(),
+    plateKey: text().notNull(),
+    type: text({ enum: VEHICLE_TYPES }).notNull(),
+    gpsDeviceId: text(),
+    maintenance: boolean().notNull().default(false),
+    archivedAt: instant(),
+  },
+  (table) => [
+    uniqueIndex('vehicles_one_per_plate')
+      .on(table.orgId, table.plateKey)
+      .where(sql`${table.archivedAt} is null`),
+    uniqueIndex('vehicles_one_per_device')
+      .on(table.orgId, table.gpsDeviceId)
+      .where(sql`${table.archivedAt} is null`),
+  ],
+);
+
+export function vehicleReference() {
+  return uuid().references(() => vehicles.id);
+}
+
+export const vehiclePositions = pgTable('vehicle_positions', {
+  vehicleId: vehicleReference().primaryKey(),
+  lastLat: doublePrecision(),
+  lastLon: doublePrecision(),
+  lastSpeedKmh: doublePrecision(),
+  heading: doublePrecision(),
+  ignition: boolean(),
+  acOn: boolean(),
+  lastFixAt: instant(),
+});

@@ -1,0 +1,96 @@
+import type { Answer, Endpoint, Received, Role } from '@ambufleet/core/api/endpoint';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  RouteShorthandOptions,
+} from 'fastify';
+import type { Clock } from '../clock';
+import type { bookings } from '../db/schema/bookings';
+import type { Database, Db } from '../db/types';
+import type { Maps, Places } from '../maps/types';
+
+/** Sends one SMS. Throws when the gateway refuses or does not answer. */
+export type SmsGateway = (to: string, text: string) => Promise<void>;
+
+/** What the server is built from. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  secret: Buffer;
+  dataDir: string;
+  maps: Maps;
+  places: Places;
+  sms: { kind: 'sms' | 'console'; send: SmsGateway };
+}
+
+export type BookingRecord = typeof bookings.$inferSelect;
+
+export interface BookingChange {
+  tx: Db;
+  /** Null when the booking is new. */
+  before: BookingRecord | null;
+  after: BookingRecord;
+}
+
+export interface Context extends Services {
+  db: Db;
+  log: FastifyBaseLogger;
+  /** Run in the transaction of every write to a booking. */
+  bookingListeners: ((change: BookingChange) => Promise<void>)[];
+}
+
+/** Who is calling. `orgId` is null for an owner who has not set up yet. */
+export interface Session {
+  id: string;
+  orgId: string | null;
+  role: Role;
+  hospitalId: string | null;
+  tokenHash: string;
+}
+
+export interface Actor extends Session {
+  orgId: string;
+}
+
+type CallerOf<E extends Endpoint> = E['access'] extends readonly Role[]
+  ? Actor
+  : E['access'] extends 'session'
+    ? Session
+    : null;
+
+export type Call<E extends Endpoint> = Received<E> & {
+  actor: CallerOf<E>;
+  /** ISO 8601, read once when the call began. */
+  now: string;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+/** Runs the one transaction of a write, with its idempotency key. `work` returns the record's id. */
+export type Commit = (work: (tx: Db) => Promise<string>) => Promise<string>;
+
+/** What a feature is given to attach itself to the server. */
+export interface Host {
+  context: Context;
+  /** For streams, files and hot paths. A route added here must still give `config.access`. */
+  app: FastifyInstance;
+  /** A call that stores nothing, or whose answer must not be repeatable. */
+  route<E extends Endpoint>(
+    endpoint: E,
+    handle: (call: Call<E>) => Promise<Answer<E>>,
+    options?: RouteShorthandOptions,
+  ): void;
+  /** A call that stores something. A repeat with the same Idempotency-Key skips `act` and only renders. */
+  write<E extends Endpoint & { access: readonly Role[] | 'session' }>(
+    endpoint: E,
+    act: (call: Call<E>, commit: Commit) => Promise<string>,
+    render: (call: Call<E>, id: string) => Promise<Answer<E>>,
+    options?: RouteShorthandOptions,
+  ): void;
+  /** A periodic job. Runs never overlap on one server, but every server runs it. */
+  every(intervalMs: number, name: string, job: () => Promise<void>): void;
+}
+
+export type Feature = (host: Host) => void | Promise<void>;
