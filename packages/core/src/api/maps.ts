@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { ADMIN, endpoint } from './endpoint';
+import { timestamp } from './fields';
+
+export const MAX_MAP_UPLOAD_BYTES = 1024 ** 3;
+export const MAP_CREDIT = '© OpenStreetMap contributors · GeoNames';
+
+/**
+ * The base map, as Mapbox vector tiles. A request needs the session's token; a tile with nothing in it is a 204.
+ * Add `?v=` and the map's id, and the browser keeps the tile until the map is replaced.
+ *
+ * | Layer    | Shape   | From zoom                        | Properties                                            |
+ * |----------|---------|----------------------------------|-------------------------------------------------------|
+ * | town     | point   | 3, thinned; needs no imported map| name, rank (1, the largest, to 4)                     |
+ * | coverage | polygon | 0                                | none: the area that the imported map covers           |
+ * | land     | polygon | 8, small ones later              | class: park, wood, built, campus, hospital, airport   |
+ * | water    | polygon | 6, small ones later              | name?                                                 |
+ * | waterway | line    | 9                                | class: river, stream; name?                           |
+ * | rail     | line    | 9                                | none                                                  |
+ * | road     | line    | by class: see ROAD_CLASS_ZOOMS   | class, name?, oneway? (true: in the line's direction) |
+ * | place    | point   | 8, thinned                       | class: city, town, suburb, village, neighbourhood; name, rank (1 to 5) |
+ * | hospital | point   | 12, thinned                      | name, rank (1, the largest, or 2)                     |
+ *
+ * `town` leaves out the towns that `place` already has, so both can be drawn.
+ */
+export const BASE_MAP = { path: '/map/tiles/{z}/{x}/{y}', minZoom: 0, maxZoom: 14 } as const;
+
+/** The first zoom at which each class of road is in a tile. */
+export const ROAD_CLASS_ZOOMS = {
+  motorway: 6,
+  trunk: 6,
+  primary: 8,
+  secondary: 9,
+  tertiary: 11,
+  minor: 12,
+  service: 14,
+} as const;
+export type RoadClass = keyof typeof ROAD_CLASS_ZOOMS;
+
+export const importedMap = z.object({
+  /** A hash of the imported file. */
+  id: z.string(),
+  fileName: z.string(),
+  importedAt: timestamp,
+  bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
+  /** The map's largest towns, the largest first. */
+  towns: z.array(z.string()),
+  roadKm: z.number(),
+  localities: z.number(),
+  hospitals: z.number(),
+});
+export type ImportedMap = z.output<typeof importedMap>;
+
+export const IMPORT_STEPS = ['reading', 'drawing', 'routing', 'finishing'] as const;
+
+export const importProgress = z.object({ step: z.enum(IMPORT_STEPS), percent: z.number() });
+export type ImportProgress = z.output<typeof importProgress>;
+
+export const mapStatus = z.object({
+  map: importedMap.nullable(),
+  importing: importProgress.extend({ fileName: z.string() }).nullable(),
+  /** Why the last upload was not used. */
+  importError: z.string().nullable(),
+  /** Why this server cannot route on roads, whatever its map. */
+  routingProblem: z.string().nullable(),
+});
+export type MapStatus = z.output<typeof mapStatus>;
+
+export const mapsApi = {
+  status: endpoint({
+    method: 'GET',
+    path: '/map',
+    summary: 'The map in use, and the progress of an import',
+    access: 'session',
+    response: mapStatus,
+  }),
+  /** Send the file with the client's `upload` option, as application/octet-stream. */
+  upload: endpoint({
+    method: 'PUT',
+    path: '/map',
+    summary: 'Replace the map with the .osm.pbf file in the body (the first owner only)',
+    access: ADMIN,
+    status: 202,
+    query: z.object({ fileName: z.string().trim().min(1).max(200).default('map.osm.pbf') }),
+    response: mapStatus,
+  }),
+};
