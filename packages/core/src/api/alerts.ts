@@ -1,9 +1,20 @@
 import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
-import { byId, flag, id, optional, pageOf, paging, text, timestamp } from './fields';
+import { byId, choice, flag, id, optional, pageOf, paging, text, timestamp } from './fields';
 
 export const ALERT_KINDS = ['route_deviation', 'ac_off', 'stale_position', 'code_locked'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
+
+const ALERT_NAMES: Record<AlertKind, string> = {
+  route_deviation: 'Off route',
+  ac_off: 'AC off',
+  stale_position: 'No GPS signal',
+  code_locked: 'Patient code locked',
+};
+
+export function alertName(kind: AlertKind, vehicleType: string): string {
+  return kind === 'ac_off' && vehicleType === 'mortuary' ? 'Cooling off' : ALERT_NAMES[kind];
+}
 
 export const alert = z.object({
   id,
@@ -28,8 +39,20 @@ export const alertsApi = {
     path: '/alerts',
     summary: 'List alerts, newest first',
     access: DESK,
-    query: z.object({ ...paging, acknowledged: flag.optional(), bookingId: id.optional() }),
-    response: pageOf(alert),
+    query: z.object({
+      ...paging,
+      acknowledged: flag.optional(),
+      cleared: flag.optional(),
+      kind: choice(ALERT_KINDS).optional(),
+      bookingId: id.optional(),
+      vehicleId: id.optional(),
+    }),
+    response: pageOf(alert).extend({
+      /** In the whole organisation, whatever the filters. */
+      unacknowledged: z.number(),
+      /** When the whole GPS feed is silent: the last fix of any vehicle. */
+      feedSilentSince: timestamp.nullable(),
+    }),
   }),
   acknowledge: endpoint({
     method: 'POST',
@@ -39,5 +62,13 @@ export const alertsApi = {
     params: byId,
     body: z.object({ note: optional(text(500)) }),
     response: alert,
+  }),
+  acknowledgeAll: endpoint({
+    method: 'POST',
+    path: '/alerts/ack',
+    summary: 'Acknowledge every alert of one kind raised so far, as after an outage of the feed',
+    access: DESK,
+    body: z.object({ kind: choice(ALERT_KINDS), note: optional(text(500)) }),
+    response: z.object({ acknowledged: z.number() }),
   }),
 };

@@ -1,20 +1,38 @@
 import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
-import { byId, id, timestamp } from './fields';
+import { byId, flag, id, point, timestamp } from './fields';
 import { VEHICLE_TYPES } from './vehicles';
 
-export const candidate = z.object({
+export const CANDIDATE_WARNINGS = ['stale_fix', 'no_fix', 'shift_ending'] as const;
+export type CandidateWarning = (typeof CANDIDATE_WARNINGS)[number];
+
+const nearbyVehicle = z.object({
   vehicleId: id,
   regNumber: z.string(),
   type: z.enum(VEHICLE_TYPES),
+  /** Straight line to `target`; null for a vehicle that has never reported. */
+  distanceKm: z.number().nullable(),
+});
+
+export const candidate = nearbyVehicle.extend({
   driverId: id,
   driverName: z.string(),
-  /** Straight line to the first pickup; null for a vehicle that has never reported. */
-  distanceKm: z.number().nullable(),
+  /** By road, for the nearest few; null for the rest, and without a map. */
+  roadKm: z.number().nullable(),
+  etaMinutes: z.number().nullable(),
   lastFixAt: timestamp.nullable(),
   shiftEnd: timestamp,
+  /** `shift_ending`: the shift is likely to end before the trip does. */
+  warnings: z.array(z.enum(CANDIDATE_WARNINGS)),
 });
 export type Candidate = z.output<typeof candidate>;
+
+export const passedOver = nearbyVehicle.extend({
+  reason: z.enum(['on_trip', 'maintenance', 'no_driver', 'driver_busy', 'other_type']),
+  /** The reason in words for the dispatcher, such as "On trip B-000123". */
+  explanation: z.string(),
+});
+export type PassedOver = z.output<typeof passedOver>;
 
 export const candidatesApi = {
   list: endpoint({
@@ -23,6 +41,14 @@ export const candidatesApi = {
     summary: 'Free vehicles of the right type, nearest first',
     access: DESK,
     params: byId,
-    response: z.object({ items: z.array(candidate) }),
+    /** `eta=false` skips the road times, and so answers at once. */
+    query: z.object({ eta: flag.optional() }),
+    response: z.object({
+      items: z.array(candidate),
+      /** The few vehicles nearer than the first of `items` that are not offered. */
+      notOffered: z.array(passedOver),
+      /** The first pickup or, once the patient is on board, the vehicle that carries them. */
+      target: point.nullable(),
+    }),
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { plateKey } from '../plate';
+import { ALERT_KINDS } from './alerts';
 import { DESK, endpoint } from './endpoint';
 import { choice, id, optional, requiredText, text, timestamp } from './fields';
 import { recordEndpoints } from './records';
@@ -50,6 +51,15 @@ export const vehicleInput = z.object({
   maintenance: z.boolean().optional(),
 });
 
+/** A vehicle as the fleet's list gives it, with what the server's rules say of it. */
+export const fleetVehicle = vehicle.extend({
+  /** It has reported before, but not for over five minutes. */
+  stale: z.boolean(),
+  /** The kinds of alert whose condition still holds, acknowledged or not. */
+  alerts: z.array(z.enum(ALERT_KINDS)),
+});
+export type FleetVehicle = z.output<typeof fleetVehicle>;
+
 export const vehiclesApi = {
   ...recordEndpoints({
     path: '/vehicles',
@@ -65,12 +75,16 @@ export const vehiclesApi = {
     access: DESK,
     query: z.object({ since: text(200).optional() }),
     response: z.object({
-      items: z.array(vehicle),
+      items: z.array(fleetVehicle),
       nextCursor: z.null(),
       cursor: z.string(),
       /** True when `items` is the whole fleet and replaces what the client holds. */
       full: z.boolean(),
       removedIds: z.array(id),
+      /** The server's clock, for ages that a wrong clock on the device cannot skew. */
+      now: timestamp,
+      /** When every vehicle that has ever reported is stale, and there are several: the last fix of any. */
+      feedSilentSince: timestamp.nullable(),
     }),
   }),
 };

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { BOOKING_STATUSES } from '../bookingStatus';
+import { stop } from './bookingRecord';
+import { DESK, endpoint } from './endpoint';
+import { byId, id, itemsOf, point, timestamp } from './fields';
+import { fleetVehicle, VEHICLE_TYPES } from './vehicles';
+
+/** `waiting`: there is no road to the pickup, so it arms on reaching the route. `off`: no road route. */
+export const GEOFENCE_STATES = ['armed', 'waiting', 'off'] as const;
+export type GeofenceState = (typeof GEOFENCE_STATES)[number];
+
+export const currentTrip = z.object({
+  bookingId: id,
+  number: z.string(),
+  status: z.enum(BOOKING_STATUSES),
+  dispatchedAt: timestamp.nullable(),
+  acceptedAt: timestamp.nullable(),
+  stops: z.array(stop),
+  nextStop: stop.nullable(),
+  /** From the vehicle to `nextStop`; null without a position. */
+  eta: z.object({ km: z.number(), minutes: z.number(), source: z.enum(['road', 'estimate']) }).nullable(),
+  /** Lines are encoded to 5 decimals. This one leads from where the vehicle was assigned to the route. */
+  approachPolyline: z.string().nullable(),
+  routePolyline: z.string().nullable(),
+  /** Where the vehicle has driven on this trip. */
+  trailPolyline: z.string(),
+  geofence: z.enum(GEOFENCE_STATES),
+});
+export type CurrentTrip = z.output<typeof currentTrip>;
+
+export const vehicleCard = z.object({
+  vehicle: fleetVehicle,
+  locality: z.string().nullable(),
+  driverPhone: z.string().nullable(),
+  shiftEnd: timestamp.nullable(),
+  trip: currentTrip.nullable(),
+});
+export type VehicleCard = z.output<typeof vehicleCard>;
+
+export const waitingBooking = point.extend({
+  id,
+  number: z.string(),
+  vehicleType: z.enum(VEHICLE_TYPES),
+  /** Of the first pickup, as are `lat` and `lon`. */
+  address: z.string(),
+  planned: z.boolean(),
+  /** Its age counts from here. For a planned booking this can be up to 45 minutes ahead. */
+  scheduledAt: timestamp,
+});
+export type WaitingBooking = z.output<typeof waitingBooking>;
+
+export const trackPoint = point.extend({
+  at: timestamp,
+  speedKmh: z.number().nullable(),
+  heading: z.number().nullable(),
+  ignition: z.boolean().nullable(),
+  acOn: z.boolean().nullable(),
+  /** Over 500 m from the planned lines while the geofence was armed. */
+  offRoute: z.boolean(),
+});
+export type TrackPoint = z.output<typeof trackPoint>;
+
+export const tripTrack = z.object({
+  /** Oldest first, across every vehicle that held the trip. */
+  points: z.array(trackPoint),
+  routePolyline: z.string().nullable(),
+  /** Other roads that counted as the route: each approach, and a route since replaced. */
+  otherPolylines: z.array(z.string()),
+  travelledKm: z.number(),
+});
+export type TripTrack = z.output<typeof tripTrack>;
+
+export const fleetApi = {
+  card: endpoint({
+    method: 'GET',
+    path: '/vehicles/:id/card',
+    summary: 'One vehicle with its place, crew and current trip',
+    access: DESK,
+    params: byId,
+    response: vehicleCard,
+  }),
+  waiting: endpoint({
+    method: 'GET',
+    path: '/fleet/waiting',
+    summary: 'Pending bookings that are due or soon due, longest waiting first (at most 500)',
+    access: DESK,
+    response: itemsOf(waitingBooking),
+  }),
+  track: endpoint({
+    method: 'GET',
+    path: '/bookings/:id/track',
+    summary: "Where a trip's vehicles drove",
+    access: DESK,
+    params: byId,
+    response: tripTrack,
+  }),
+};
