@@ -1,0 +1,131 @@
+import type { Organisation } from '@ambufleet/core/api/organisation';
+import { formatRupees } from '@ambufleet/core/money';
+import { formatPhone } from '@ambufleet/core/phone';
+import { html, type Html } from './html';
+
+export interface PrintedDocument {
+  /** Also names the PDF. */
+  title: string;
+  body: Html;
+}
+
+const STYLE = html`<style>
+  @page {
+    size: A4;
+    margin: 16mm;
+  }
+  body {
+    margin: 0;
+    color: #111;
+    font:
+      14px/1.5 system-ui,
+      sans-serif;
+    overflow-wrap: anywhere;
+  }
+  header {
+    display: flex;
+    justify-content: space-between;
+    gap: 32px;
+    padding-bottom: 16px;
+    border-bottom: 3px solid #d62828;
+  }
+  header > :last-child {
+    flex: none;
+    max-width: 50%;
+    text-align: right;
+  }
+  h1,
+  p {
+    margin: 0;
+  }
+  h1,
+  .issuer {
+    font-size: 20px;
+    font-weight: 700;
+  }
+  h2 {
+    margin: 24px 0 4px;
+    color: #4b5563;
+    font-size: 11px;
+    letter-spacing: 1px;
+    text-transform: uppercase;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  tr {
+    break-inside: avoid;
+  }
+  th,
+  td {
+    padding: 6px 12px 6px 0;
+    border-bottom: 1px solid #e5e7eb;
+    text-align: left;
+    vertical-align: top;
+  }
+  th[scope='row'] {
+    width: 25%;
+    color: #4b5563;
+    font-weight: 400;
+  }
+  .amount {
+    padding-right: 0;
+    text-align: right;
+    white-space: nowrap;
+  }
+  .total {
+    font-weight: 700;
+  }
+  .note {
+    margin-top: 24px;
+    color: #4b5563;
+    font-size: 12px;
+  }
+</style>`;
+
+export function toPage({ title, body }: PrintedDocument): string {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width" />
+        <title>${toFileName(title)}</title>
+        ${STYLE}
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`.markup;
+}
+
+export function toFileName(title: string): string {
+  return title.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-');
+}
+
+/** Who issues the document, beside its heading and such details as its number and date. */
+export function letterhead(issuer: Organisation, heading: string, details: readonly string[]): Html {
+  return html`<header>
+    <div>
+      <p class="issuer">${issuer.name}</p>
+      <p>${issuer.address ?? issuer.city}</p>
+      ${issuer.phone && html`<p>${formatPhone(issuer.phone)}</p>`}
+      ${issuer.gstin && html`<p>GSTIN ${issuer.gstin}</p>`}
+    </div>
+    <div>
+      <h1>${heading}</h1>
+      ${details.map((detail) => html`<p>${detail}</p>`)}
+    </div>
+  </header>`;
+}
+
+export function amountRow(label: string, paise: number, style: 'item' | 'total' = 'item'): Html {
+  return html`<tr class="${style}">
+    <td>${label}</td>
+    <td class="amount">${formatRupees(paise)}</td>
+  </tr>`;
+}
+
+export const GST_EXEMPTION = html`<p class="note">
+  Transport of a patient in an ambulance is exempt from GST. No tax has been charged.
+</p>`;

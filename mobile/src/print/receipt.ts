@@ -1,0 +1,108 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import type { Organisation } from '@ambufleet/core/api/organisation';
+import { PAYMENT_METHOD_NAMES, type Payment } from '@ambufleet/core/api/payments';
+import { SIGNATURE_BOX, type Receipt } from '@ambufleet/core/api/receipts';
+import { formatIst } from '@ambufleet/core/time';
+import { amountRow, GST_EXEMPTION, letterhead, type PrintedDocument } from './document';
+import { html, type Html } from './html';
+
+type Tender = Pick<Payment, 'amount' | 'method' | 'reference'>;
+
+function dated(moment: string): string {
+  return formatIst(moment, 'D MMM YYYY, HH:mm');
+}
+
+export function describeTender({ method, reference }: Tender): string {
+  return PAYMENT_METHOD_NAMES[method] + (reference ? ` (${reference})` : '');
+}
+
+function factRow(label: string, value: string | null): Html {
+  return html`${
+    value &&
+    html`<tr>
+      <th scope="row">${label}</th>
+      <td dir="auto">${value}</td>
+    </tr>`
+  }`;
+}
+
+function tripAndMoney(trip: Booking, paymentRows: Html[]): Html {
+  return html`<h2>Trip ${trip.number}</h2>
+    <table>
+      ${[
+        factRow('Patient', trip.patientName),
+        factRow('Hospital', trip.hospitalName),
+        trip.stops.map(({ kind, address }) => factRow(kind === 'drop' ? 'Drop' : 'Pickup', address)),
+        factRow('Dropped', trip.droppedAt && dated(trip.droppedAt)),
+        factRow('Distance', trip.routeKm === null ? null : `${trip.routeKm} km`),
+        factRow('Ambulance', trip.regNumber && `${trip.regNumber} (${trip.vehicleType})`),
+        factRow('Driver', trip.driverName),
+      ]}
+    </table>
+    <h2>Fare</h2>
+    <table>
+      ${trip.fareLines.map(({ label, amount }) => amountRow(label, amount))}
+      ${trip.fareFinal !== null && amountRow('Total', trip.fareFinal, 'total')}
+    </table>
+    <h2>Payments</h2>
+    <table>
+      ${paymentRows} ${trip.writtenOff > 0 && amountRow('Written off', trip.writtenOff)}
+      ${trip.balance !== null && amountRow('Balance due', trip.balance, 'total')}
+    </table>`;
+}
+
+function signatureBlock(path: string | null): Html {
+  const { width, height } = SIGNATURE_BOX;
+  return html`${
+    path &&
+    html`<h2>Signed by the patient or attendant</h2>
+      <svg role="img" aria-label="Signature" width="${width / 2}" viewBox="0 0 ${width} ${height}">
+        <path
+          d="${path}"
+          fill="none"
+          stroke="#111"
+          stroke-width="3"
+          stroke-linecap="round"
+          stroke-linejoin="round"
+        />
+      </svg>`
+  }`;
+}
+
+/** A trip's bill of supply. Each payment has its own number; the latest one heads the page. */
+export function receiptDocument({ organisation, booking, payments, signature }: Receipt): PrintedDocument {
+  const latest = payments.at(-1);
+  const title = `Receipt ${latest?.receiptNumber ?? booking.number}`;
+  const rows = payments.map((payment) =>
+    amountRow(`${payment.receiptNumber} · ${describeTender(payment)}`, payment.amount),
+  );
+  return {
+    title,
+    body: html`${[
+      letterhead(organisation, 'Bill of supply', latest ? [title, dated(latest.recordedAt)] : [title]),
+      tripAndMoney(booking, rows),
+      signatureBlock(signature),
+      GST_EXEMPTION,
+    ]}`,
+  };
+}
+
+/** What a driver with no signal hands over. `trip` already counts the `unsent` payments. */
+export function acknowledgementDocument(
+  organisation: Organisation,
+  trip: Booking,
+  unsent: readonly Tender[],
+  signature: string | null,
+): PrintedDocument {
+  const earlier = unsent.reduce((rest, { amount }) => rest - amount, trip.paid);
+  const rows = unsent.map((tender) => amountRow(describeTender(tender), tender.amount));
+  return {
+    title: `Provisional acknowledgement ${trip.number}`,
+    body: html`${[
+        letterhead(organisation, 'Provisional acknowledgement', ['Not a receipt']),
+        tripAndMoney(trip, earlier > 0 ? [amountRow('Recorded earlier', earlier), ...rows] : rows),
+        signatureBlock(signature),
+      ]}
+      <p class="note">Made without a connection. Quote ${trip.number} to get the numbered receipt.</p>`,
+  };
+}

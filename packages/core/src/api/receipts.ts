@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { booking } from './bookingRecord';
+import { CREW, endpoint, ROLES } from './endpoint';
+import { byId, done } from './fields';
+import { organisation } from './organisation';
+import { payment } from './payments';
+import { milestone } from './trips';
+
+export const SIGNATURE_BOX = { width: 600, height: 240 };
+export const MAX_SIGNATURE_LENGTH = 20_000;
+
+/** Pen strokes as SVG path data within SIGNATURE_BOX, so that no image is ever stored or decoded. */
+const signaturePath = z
+  .string('must be text')
+  .max(MAX_SIGNATURE_LENGTH, { error: `must be at most ${MAX_SIGNATURE_LENGTH} characters`, abort: true })
+  .regex(/^(M\d{1,3} \d{1,3}(L\d{1,3} \d{1,3})+)+$/, 'must be strokes such as M10 20L30 40');
+
+const receipt = z.object({
+  organisation,
+  booking,
+  /** Numbered, and not reversed since. Oldest first. */
+  payments: z.array(payment),
+  signature: z.string().nullable(),
+});
+export type Receipt = z.output<typeof receipt>;
+
+export const receiptsApi = {
+  read: endpoint({
+    method: 'GET',
+    path: '/bookings/:id/receipt',
+    summary: "Everything that a trip's receipt shows",
+    access: ROLES,
+    params: byId,
+    response: receipt,
+  }),
+  sign: endpoint({
+    method: 'PUT',
+    path: '/bookings/:id/signature',
+    summary: "Store the patient's signature for a dropped trip",
+    access: CREW,
+    params: byId,
+    body: milestone.omit({ reason: true }).extend({ path: signaturePath }),
+    response: done,
+  }),
+};
