@@ -1,0 +1,103 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
+import type { Answer, Endpoint } from '@ambufleet/core/api/endpoint';
+import {
+  PAYMENT_METHOD_NAMES,
+  paymentsApi,
+  type Payment,
+  type PaymentMethod,
+} from '@ambufleet/core/api/payments';
+import { receiptsApi } from '@ambufleet/core/api/receipts';
+import { tripsApi } from '@ambufleet/core/api/trips';
+import { formatRupees } from '@ambufleet/core/money';
+
+/** What a driver can record without signal. The patient code is not among them: only the server knows it. */
+export type TripStep =
+  | { kind: 'accept' | 'drop' | 'complete' }
+  | { kind: 'decline'; reason: string }
+  | { kind: 'arrive' | 'depart'; seq: number }
+  | { kind: 'sign'; path: string }
+  | { kind: 'pay'; amount: number; method: PaymentMethod; reference: string | null };
+
+export interface QueuedAction {
+  /** The Idempotency-Key. */
+  key: string;
+  userId: string;
+  bookingId: string;
+  bookingNumber: string;
+  assignmentId: string | null;
+  /** When it happened, on the server's clock. */
+  at: string;
+  step: TripStep;
+}
+
+export interface Delivery {
+  trip?: Booking;
+  payment?: Payment;
+}
+
+const STEP_NAMES = {
+  accept: 'Accept',
+  decline: 'Decline',
+  arrive: 'Arrived',
+  depart: 'Left',
+  drop: 'Dropped',
+  sign: 'Signature',
+  complete: 'Complete',
+};
+
+export function describeStep(step: TripStep): string {
+  return step.kind === 'pay'
+    ? `${formatRupees(step.amount)} (${PAYMENT_METHOD_NAMES[step.method]})`
+    : STEP_NAMES[step.kind];
+}
+
+const NOT_OUR_SERVER = 'unexpected_answer';
+const STATUSES_TO_RETRY = [401, 408, 429];
+
+/** A hospital's Wi-Fi portal answers every call with 200 and a page of its own, which is no delivery. */
+export function genuine<E extends Endpoint>(endpoint: E, answer: Answer<E>): Answer<E> {
+  if (typeof answer === 'object' && endpoint.response.safeParse(answer).success) return answer;
+  throw new ApiError(0, { code: NOT_OUR_SERVER, message: 'Cannot reach the server.' });
+}
+
+/** Whether the server itself said no, so that sending the same again would not help. */
+export function isRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError) || error.problem.code === NOT_OUR_SERVER) return false;
+  return error.status >= 400 && error.status < 500 && !STATUSES_TO_RETRY.includes(error.status);
+}
+
+export async function deliver(api: ApiClient, action: QueuedAction): Promise<Delivery> {
+  const { step, bookingId: id, key: idempotencyKey, at, assignmentId } = action;
+  const body = { at, assignmentId };
+  const call = { params: { id }, idempotencyKey, body };
+  const withTrip = (trip: Booking): Delivery => ({ trip: genuine(tripsApi.transition, trip) });
+
+  switch (step.kind) {
+    case 'accept':
+      return withTrip(await api(tripsApi.accept, call));
+    case 'arrive':
+    case 'depart':
+      return withTrip(await api(tripsApi[step.kind], { ...call, params: { id, seq: step.seq } }));
+    case 'decline':
+      return withTrip(
+        await api(tripsApi.transition, { ...call, body: { ...body, to: 'pending', reason: step.reason } }),
+      );
+    case 'drop':
+    case 'complete': {
+      const to = step.kind === 'drop' ? 'dropped' : 'completed';
+      return withTrip(await api(tripsApi.transition, { ...call, body: { ...body, to } }));
+    }
+    case 'sign':
+      genuine(receiptsApi.sign, await api(receiptsApi.sign, { ...call, body: { ...body, path: step.path } }));
+      return {};
+    case 'pay': {
+      const { amount, method, reference } = step;
+      const payment = await api(paymentsApi.create, {
+        idempotencyKey,
+        body: { ...body, bookingId: id, amount, method, reference },
+      });
+      return { payment: genuine(paymentsApi.create, payment) };
+    }
+  }
+}

@@ -1,0 +1,131 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { bookingsApi } from '@ambufleet/core/api/bookings';
+import type { ApiClient } from '@ambufleet/core/api/client';
+import { MAX_PAGE_SIZE } from '@ambufleet/core/api/fields';
+import { serverApi } from '@ambufleet/core/api/server';
+import { shiftsApi } from '@ambufleet/core/api/shifts';
+import { tripsApi } from '@ambufleet/core/api/trips';
+import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
+import { MINUTE, SECOND, toIso, toMillis } from '@ambufleet/core/time';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { deliver, genuine, isRefusal, type TripStep } from './actions';
+import type { DeviceStore } from './deviceStore';
+import {
+  clockCompared,
+  delivered,
+  dutyRead,
+  recorded,
+  refused,
+  selectUnsent,
+  tripRead,
+  tripsRead,
+} from './slices';
+
+/** Carries one driver's actions to the server, and their trips back. */
+export interface Courier {
+  /** Queues a step, which shows at once. Resolves when it is on disk; `sync` sends it. */
+  record(trip: Booking, step: TripStep): Promise<void>;
+  /** Sends what is queued, then reads the trips. Rejects if the server could not be reached. */
+  sync(): Promise<void>;
+  /** Never queued. What is queued goes first, since Arrived must precede it. */
+  verifyCode(trip: Booking, code: string): Promise<void>;
+  setDuty(onDuty: boolean): Promise<void>;
+}
+
+interface CourierParts {
+  device: DeviceStore;
+  api: ApiClient;
+  userId: string;
+  newKey: () => string;
+}
+
+const READ = { timeout: 8 * SECOND };
+/** A slower answer says too little about when the server read its clock. */
+const CLOCK_ROUND_TRIP = 4 * SECOND;
+
+export function createCourier({ device, api, userId, newKey }: CourierParts): Courier {
+  const { store } = device;
+  const isSignedIn = () => store.getState().snapshot.userId === userId;
+  const unsent = () => (isSignedIn() ? selectUnsent(store.getState()) : []);
+  let turn: Promise<unknown> = Promise.resolve();
+  let clockComparedAt = -Infinity;
+
+  /** One exchange at a time, so that a slow read cannot undo a later write. */
+  function inTurn(exchange: () => Promise<void>): Promise<void> {
+    const result = turn.then(exchange, exchange);
+    turn = result;
+    return result;
+  }
+
+  function keep(answer: UnknownAction): void {
+    if (isSignedIn()) store.dispatch(answer);
+  }
+
+  async function sendQueued(): Promise<void> {
+    for (let action = unsent()[0]; action; action = unsent()[0]) {
+      await device.save();
+      // Whoever signed in during the save must not send it under their own name.
+      if (!isSignedIn()) return;
+      try {
+        const delivery = await deliver(api, action);
+        store.dispatch(
+          delivered(isSignedIn() ? { action, ...delivery } : { action, payment: delivery.payment }),
+        );
+      } catch (error) {
+        if (!isRefusal(error)) throw error;
+        store.dispatch(refused({ action, message: error.message }));
+      }
+    }
+  }
+
+  async function compareClocks(): Promise<void> {
+    const askedAt = device.now();
+    if (Math.abs(askedAt - clockComparedAt) < MINUTE) return;
+    const { now } = genuine(serverApi.health, await api(serverApi.health, READ));
+    const roundTrip = device.now() - askedAt;
+    if (Math.abs(roundTrip) > CLOCK_ROUND_TRIP) return;
+    const error = Math.round(toMillis(now) - (askedAt + roundTrip / 2));
+    store.dispatch(clockCompared(store.getState().outbox.clockOffset + error));
+    clockComparedAt = device.now();
+  }
+
+  async function readTrips(): Promise<void> {
+    if (!isSignedIn()) return;
+    const query = { status: [...ACTIVE_STATUSES, 'dropped' as const], limit: MAX_PAGE_SIZE };
+    const [page, duty] = await Promise.all([
+      api(bookingsApi.list, { ...READ, query }),
+      api(shiftsApi.readDuty, READ),
+      compareClocks(),
+    ]);
+    const unsettledIds = unsent().map(({ bookingId }) => bookingId);
+    keep(dutyRead(genuine(shiftsApi.readDuty, duty)));
+    keep(tripsRead({ trips: genuine(bookingsApi.list, page).items, unsettledIds, at: device.now() }));
+  }
+
+  return {
+    record({ id: bookingId, number: bookingNumber, assignmentId }, step) {
+      const at = toIso(device.now());
+      store.dispatch(recorded({ key: newKey(), userId, bookingId, bookingNumber, assignmentId, at, step }));
+      return device.save();
+    },
+
+    sync: () =>
+      inTurn(async () => {
+        // An action that cannot go yet stays counted on screen, and must not hide a new trip.
+        await Promise.allSettled([sendQueued()]);
+        await readTrips();
+      }),
+
+    verifyCode: ({ id, assignmentId }, code) =>
+      inTurn(async () => {
+        await sendQueued();
+        const trip = await api(tripsApi.verifyCode, { params: { id }, body: { code, assignmentId } });
+        keep(tripRead(genuine(tripsApi.verifyCode, trip)));
+      }),
+
+    setDuty: (onDuty) =>
+      inTurn(async () => {
+        keep(dutyRead(genuine(shiftsApi.setDuty, await api(shiftsApi.setDuty, { body: { onDuty } }))));
+      }),
+  };
+}

@@ -1,0 +1,56 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { createTransform, persistReducer, persistStore } from 'redux-persist';
+import { isOpen } from './localTrip';
+import { orderedStorage, type KeyValueStorage } from './orderedStorage';
+import { deviceReducer, savingChanged, type DeviceState, type Snapshot } from './slices';
+
+export interface DeviceStore {
+  store: Store<DeviceState>;
+  /** Resolves once the saved state is loaded. Dispatch nothing before. */
+  loaded: Promise<void>;
+  /** Resolves once the state as it stands is on disk. */
+  save(): Promise<void>;
+  /** The server's time, as well as this device knows it. */
+  now(): number;
+}
+
+const openTripsOnly = createTransform(
+  (snapshot: Snapshot) => ({ ...snapshot, trips: snapshot.trips.filter(isOpen) }),
+  null,
+  { whitelist: ['snapshot'] },
+);
+
+export function createDeviceStore(disk: KeyValueStorage, deviceTime: () => number = Date.now): DeviceStore {
+  const storage = orderedStorage(disk);
+  const store = configureStore({
+    // One key, so that an action leaves the queue in the same write that brings its effect on the trip.
+    reducer: persistReducer<DeviceState>(
+      {
+        key: 'device',
+        storage,
+        whitelist: ['outbox', 'snapshot'],
+        transforms: [openTripsOnly],
+        // With a timeout, a slow disk is taken for an empty one and overwritten.
+        timeout: 0,
+      },
+      deviceReducer,
+    ),
+    middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
+    devTools: false,
+  });
+  const persistor = persistStore(store);
+
+  return {
+    store,
+    loaded: new Promise((resolve) => {
+      persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
+    }),
+    async save() {
+      await persistor.flush();
+      const [write] = await Promise.allSettled([storage.written()]);
+      store.dispatch(savingChanged({ failing: write.status === 'rejected' }));
+      if (write.status === 'rejected') throw write.reason;
+    },
+    now: () => deviceTime() + store.getState().outbox.clockOffset,
+  };
+}

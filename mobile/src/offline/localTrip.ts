@@ -1,0 +1,60 @@
+import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { isActive } from '@ambufleet/core/bookingStatus';
+import { computeFare, countWaitingMinutes } from '@ambufleet/core/fare';
+import type { QueuedAction } from './actions';
+
+/** The server holds a step's time to no earlier than the one before, and waiting is billed on those times. */
+function notBeforeEarlierSteps(trip: Booking, at: string): string {
+  const stopTimes = trip.stops.flatMap(({ arrivedAt, leftAt }) => [arrivedAt, leftAt]);
+  return [trip.dispatchedAt, trip.acceptedAt, trip.pickedUpAt, ...stopTimes].reduce<string>(
+    (latest, time) => (time && time > latest ? time : latest),
+    at,
+  );
+}
+
+function stamped(trip: Booking, seq: number, field: keyof Stop & `${string}At`, at: string): Booking {
+  const stops = trip.stops.map((stop) => (stop.seq === seq ? { ...stop, [field]: stop[field] ?? at } : stop));
+  return { ...trip, stops };
+}
+
+function withBalance(trip: Booking): Booking {
+  if (trip.fareFinal === null) return trip;
+  const balance = trip.fareFinal - trip.paid - trip.writtenOff;
+  return { ...trip, balance, status: balance === 0 && trip.status === 'dropped' ? 'completed' : trip.status };
+}
+
+function dropped(trip: Booking, at: string): Booking {
+  const waitingMinutes = countWaitingMinutes(trip.stops, trip.scheduledAt);
+  const atDrop: Booking = { ...trip, status: 'dropped', droppedAt: at, waitingMinutes };
+  if (trip.fareQuoted === null || trip.rateCard === null || trip.routeKm === null) return atDrop;
+  const { fare, lines } = computeFare(trip.rateCard, trip.routeKm, waitingMinutes);
+  return withBalance({ ...atDrop, fareFinal: fare, fareLines: lines });
+}
+
+/** The trip as the server will have it once it takes the action. */
+export function applyAction(trip: Booking, action: QueuedAction): Booking {
+  if (action.bookingId !== trip.id || action.assignmentId !== trip.assignmentId) return trip;
+  const { step } = action;
+  const at = notBeforeEarlierSteps(trip, action.at);
+  switch (step.kind) {
+    case 'accept':
+      return { ...trip, acceptedAt: trip.acceptedAt ?? at };
+    case 'decline':
+      return trip.status === 'dispatched' ? { ...trip, status: 'pending', driverId: null } : trip;
+    case 'arrive':
+      return stamped(trip, step.seq, 'arrivedAt', at);
+    case 'depart':
+      return stamped(trip, step.seq, 'leftAt', at);
+    case 'drop':
+      return trip.status === 'picked_up' ? dropped(trip, at) : trip;
+    case 'pay':
+      return withBalance({ ...trip, paid: trip.paid + step.amount });
+    case 'sign':
+    case 'complete':
+      return trip;
+  }
+}
+
+export function isOpen({ status }: Booking): boolean {
+  return isActive(status) || status === 'dropped';
+}

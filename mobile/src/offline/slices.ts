@@ -1,0 +1,153 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import type { Notification } from '@ambufleet/core/api/notifications';
+import type { Duty } from '@ambufleet/core/api/shifts';
+import { MINUTE } from '@ambufleet/core/time';
+import { combineReducers, createAction, createReducer, createSelector, original } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { Delivery, QueuedAction } from './actions';
+import { applyAction } from './localTrip';
+
+/** An action that did not take effect. `review`: the office holds the payment, and will settle it. */
+export interface Setback {
+  action: QueuedAction;
+  outcome: 'refused' | 'review';
+  message: string;
+}
+
+interface Outbox {
+  waiting: QueuedAction[];
+  setbacks: Setback[];
+  /** The server's clock minus the device's, in milliseconds. */
+  clockOffset: number;
+}
+
+/** What the server last said to one user. */
+export interface Snapshot {
+  userId: string | null;
+  trips: Booking[];
+  duty: Duty | null;
+  /** On the server's clock, to the minute. Null until the first read. */
+  updatedAt: number | null;
+  /** Saved in one write with the notice that it brought, so that a restart neither misses nor repeats one. */
+  pushCursor: string | null;
+  notice: Notification | null;
+}
+
+export const recorded = createAction<QueuedAction>('outbox/recorded');
+export const delivered = createAction<Delivery & { action: QueuedAction }>('outbox/delivered');
+export const refused = createAction<{ action: QueuedAction; message: string }>('outbox/refused');
+export const setbackDismissed = createAction<string>('outbox/setbackDismissed');
+export const setbackRetried = createAction<QueuedAction>('outbox/setbackRetried');
+export const clockCompared = createAction<number>('outbox/clockCompared');
+export const userChanged = createAction<string | null>('snapshot/userChanged');
+export const tripsRead = createAction<{ trips: Booking[]; unsettledIds: string[]; at: number }>(
+  'snapshot/tripsRead',
+);
+export const tripRead = createAction<Booking>('snapshot/tripRead');
+export const dutyRead = createAction<Duty>('snapshot/dutyRead');
+export const cursorMoved = createAction<string>('snapshot/cursorMoved');
+export const noticeChanged = createAction<Notification | null>('snapshot/noticeChanged');
+export const savingChanged = createAction<{ failing: boolean }>('saving/changed');
+
+const outbox = createReducer<Outbox>({ waiting: [], setbacks: [], clockOffset: 0 }, (on) => {
+  const remove = (state: Outbox, key: string) => {
+    state.waiting = state.waiting.filter((action) => action.key !== key);
+    state.setbacks = state.setbacks.filter(({ action }) => action.key !== key);
+  };
+  on.addCase(recorded, (state, { payload }) => {
+    state.waiting.push(payload);
+  })
+    .addCase(delivered, (state, { payload: { action, payment } }) => {
+      remove(state, action.key);
+      if (payment?.state !== 'review') return;
+      state.setbacks.push({ action, outcome: 'review', message: payment.reviewReason ?? '' });
+    })
+    .addCase(refused, (state, { payload }) => {
+      remove(state, payload.action.key);
+      state.setbacks.push({ ...payload, outcome: 'refused' });
+    })
+    .addCase(setbackDismissed, (state, { payload }) => {
+      state.setbacks = state.setbacks.filter(({ action }) => action.key !== payload);
+    })
+    .addCase(setbackRetried, (state, { payload }) => {
+      remove(state, payload.key);
+      state.waiting.push(payload);
+    })
+    .addCase(clockCompared, (state, { payload }) => {
+      state.clockOffset = payload;
+    });
+});
+
+const BLANK: Snapshot = {
+  userId: null,
+  trips: [],
+  duty: null,
+  updatedAt: null,
+  pushCursor: null,
+  notice: null,
+};
+
+function replaceTrip(state: Snapshot, trip: Booking): void {
+  state.trips = state.trips.flatMap((held) =>
+    held.id !== trip.id ? [held] : trip.driverId === state.userId ? [trip] : [],
+  );
+}
+
+// Equal answers leave the state untouched, so that polling neither redraws the screen nor writes to disk.
+const snapshot = createReducer(BLANK, (on) => {
+  on.addCase(userChanged, (state, { payload: userId }) =>
+    userId === state.userId ? state : { ...BLANK, userId },
+  )
+    .addCase(tripsRead, (state, { payload: { trips, unsettledIds, at } }) => {
+      const held = original(state)?.trips ?? [];
+      // A trip with unsent actions keeps its old copy: the new one may already count a payment whose answer was lost.
+      const kept = held.filter(
+        ({ id, status }) =>
+          unsettledIds.includes(id) || (status === 'completed' && !trips.some((trip) => trip.id === id)),
+      );
+      const fresh = trips.filter(({ id }) => !kept.some((trip) => trip.id === id));
+      state.trips = replaceEqualDeep(held, [...fresh, ...kept]);
+      state.updatedAt = at - (at % MINUTE);
+    })
+    .addCase(tripRead, (state, { payload }) => replaceTrip(state, payload))
+    .addCase(delivered, (state, { payload: { action, trip, payment } }) => {
+      if (trip) replaceTrip(state, trip);
+      if (payment?.state === 'applied') state.trips = state.trips.map((held) => applyAction(held, action));
+    })
+    .addCase(dutyRead, (state, { payload }) => {
+      state.duty = replaceEqualDeep(original(state)?.duty, payload);
+    })
+    .addCase(cursorMoved, (state, { payload }) => {
+      state.pushCursor = payload;
+    })
+    .addCase(noticeChanged, (state, { payload }) => {
+      state.notice = payload;
+    });
+});
+
+const savingFails = createReducer(false, (on) =>
+  on.addCase(savingChanged, (_, { payload }) => payload.failing),
+);
+
+export const deviceReducer = combineReducers({ outbox, snapshot, savingFails });
+export type DeviceState = ReturnType<typeof deviceReducer>;
+
+const selectUserId = (state: DeviceState) => state.snapshot.userId;
+
+/** Another driver's actions stay on the phone, unseen and unsent, until that driver signs in again. */
+export const selectUnsent = createSelector(
+  [(state: DeviceState) => state.outbox.waiting, selectUserId],
+  (waiting, userId) => waiting.filter((action) => action.userId === userId),
+);
+
+export const selectSetbacks = createSelector(
+  [(state: DeviceState) => state.outbox.setbacks, selectUserId],
+  (setbacks, userId) => setbacks.filter(({ action }) => action.userId === userId),
+);
+
+/** The driver's trips, with what they have recorded since the server last answered. */
+export const selectTrips = createSelector(
+  [(state: DeviceState) => state.snapshot.trips, selectUnsent],
+  (trips, unsent) =>
+    trips.map((trip) => unsent.reduce(applyAction, trip)).filter(({ driverId }) => driverId !== null),
+);

@@ -1,0 +1,10 @@
+import type { Notification } from '@ambufleet/core/api/notifications';
+
+export type MessageHandler = (message: Notification) => void;
+
+/** The seam for a push vendor. Each function returns its own undoing. */
+export interface PushGateway {
+  /** Stores this device's token in the user's `pushToken`, and starts delivery. */
+  register(userId: string): () => void;
+  onMessage(handler: MessageHandler): () => void;
+}
