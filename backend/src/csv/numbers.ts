@@ -1,0 +1,21 @@
+const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+
+/** A number with a decimal point or comma, and no grouping. */
+export function readNumber(typed: string): number | null {
+  if (DECIMAL.test(typed)) return Number(typed);
+  const plain = typed.normalize('NFKC').replace(/^'/, '').replace('−', '-').replace(',', '.').trim();
+  return DECIMAL.test(plain) ? Number(plain) : null;
+}
+
+const ANGLE = /^(-?[\d.,]+) ?°? ?(?:([\d.,]+) ?['′’] ?(?:([\d.,]+) ?(?:["″”]|'') ?)?)?([NSEW])?$/i;
+
+/** A latitude or longitude: `26.9124`, `26.9124° N` or `26°54'45"N`. */
+export function readDegrees(typed: string): number | null {
+  const plain = readNumber(typed);
+  if (plain !== null) return plain;
+  const [, whole = '', minutes = '0', seconds = '0', side = ''] = ANGLE.exec(typed) ?? [];
+  const part = (text: string): number => Math.abs(readNumber(text) ?? NaN);
+  const size = part(whole) + part(minutes) / 60 + part(seconds) / 3600;
+  if (Number.isNaN(size)) return null;
+  return whole.startsWith('-') || /[SW]/i.test(side) ? -size : size;
+}

@@ -1,0 +1,312 @@
+import { z } from 'zod';
+import { DESK, endpoint } from './endpoint';
+import {
+  byId,
+  choice,
+  done,
+  flag,
+  id,
+  itemsOf,
+  listOf,
+  point,
+  rangeEnd,
+  rangeStart,
+  text,
+  timestamp,
+} from './fields';
+import { VEHICLE_TYPES } from './vehicles';
+
+/** About 0.7 km² a cell. Nothing finer leaves the server. */
+export const FINEST_RESOLUTION = 8;
+export const COARSEST_RESOLUTION = 3;
+export const DEFAULT_PERIOD_DAYS = 30;
+export const FEWEST_PICKUPS_FOR_ADVICE = 30;
+export const MAX_POSTS = 200;
+export const MAX_IMPORT_ROWS = 1_000_000;
+export const MAX_IMPORT_BYTES = 100 * 1024 * 1024;
+export const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
+export const TIMINGS = ['immediate', 'scheduled'] as const;
+export const DATE_ORDERS = ['day_first', 'month_first'] as const;
+
+function whole(least: number, most: number) {
+  const message = `must be a whole number from ${least} to ${most}`;
+  return z.coerce.number<number>(message).int(message).min(least, message).max(most, message);
+}
+
+function positive(most: number) {
+  const message = `must be a number above 0 and at most ${most}`;
+  return z.coerce.number<number>(message).positive(message).max(most, message);
+}
+
+/** Values and inclusive ranges on a cycle, such as `8,9` or `22-5`. */
+function cycleOf(length: number, read: (typed: string) => number, message: string) {
+  const span = z.coerce.string<string | number>().transform((typed, context) => {
+    const [first = NaN, last = first, extra] = typed.split('-').map((end) => read(end.trim()));
+    if (!(first >= 0 && last >= 0) || extra !== undefined) context.addIssue(message);
+    const count = last - first === length ? length : ((last - first + length) % length) + 1;
+    return Array.from({ length: count }, (_, step) => (first + step) % length);
+  });
+  return listOf(span).transform((spans) => spans.flat());
+}
+
+const weekdays = cycleOf(
+  7,
+  (typed) =>
+    /^[0-7]$/.test(typed)
+      ? Number(typed)
+      : WEEKDAY_NAMES.findIndex((name) => typed.toLowerCase().startsWith(name.toLowerCase())),
+  'must be days from 0 (Sunday) to 6, or names such as mon-fri',
+);
+const hours = cycleOf(
+  24,
+  (typed) => (/^([01]?\d|2[0-3])$/.test(typed) ? Number(typed) : NaN),
+  'must be hours from 0 to 23, such as 8,9 or 22-5',
+);
+
+const period = { from: rangeStart.optional(), to: rangeEnd.optional() };
+const kindOfPickup = { vehicleType: choice(VEHICLE_TYPES).optional(), timing: choice(TIMINGS).optional() };
+const timeOfWeek = { weekdays: weekdays.optional(), hours: hours.optional() };
+const resolution = whole(0, FINEST_RESOLUTION);
+
+export const demandFilter = z.object({
+  ...period,
+  ...kindOfPickup,
+  ...timeOfWeek,
+  hospitalId: id.optional(),
+});
+export type DemandFilter = z.output<typeof demandFilter>;
+
+/** An H3 cell and its centre. `outline` is its boundary as an encoded polyline. */
+const cell = point.extend({ id: z.string(), outline: z.string().optional() });
+export type DemandCell = z.output<typeof cell>;
+
+const heat = z.object({
+  total: z.number(),
+  cells: z.array(cell.extend({ count: z.number() })),
+  /** 168 counts, from Sunday 00:00 in India, under every filter but weekdays and hours. */
+  rhythm: z.array(z.number()),
+  /** Where most of the pickups lie, leaving out far-flung ones. */
+  view: z.array(point),
+  /** The first and last pickup held, under no filter. */
+  recorded: z.object({ from: timestamp, to: timestamp }).nullable(),
+});
+export type Heat = z.output<typeof heat>;
+
+const area = cell.extend({
+  name: z.string(),
+  count: z.number(),
+  /** In the period of the same length just before. */
+  countBefore: z.number(),
+  /** 24 counts, from midnight in India. */
+  byHour: z.array(z.number()),
+  /** From the time wanted to the crew's arrival. Null where no arrival is recorded. */
+  medianMinutes: z.number().nullable(),
+  p90Minutes: z.number().nullable(),
+  unserved: z.number(),
+});
+export type Area = z.output<typeof area>;
+
+/** `measuring`: road times are still being worked out, and distance stands in for the missing ones. */
+const basis = z.enum(['road', 'measuring', 'distance']);
+export type TravelBasis = z.output<typeof basis>;
+/** How many pickups the answer rests on. */
+const pickups = z.number();
+
+const posts = z.object({
+  /** Best first. `adds` is the share of demand that a post adds to those before it. */
+  items: z.array(point.extend({ name: z.string(), adds: z.number() })),
+  /** From 0 to 1, as are all shares. */
+  coverage: z.number(),
+  oneMoreAdds: z.number(),
+  basis,
+  pickups,
+});
+export type Posts = z.output<typeof posts>;
+
+const move = z.object({
+  id,
+  vehicleId: id,
+  regNumber: z.string(),
+  vehicleType: z.enum(VEHICLE_TYPES),
+  from: point.extend({ name: z.string() }),
+  to: point.extend({ name: z.string() }),
+  minutes: z.number(),
+  coverageBefore: z.number(),
+  coverageAfter: z.number(),
+  sentAt: timestamp.nullable(),
+});
+export type Move = z.output<typeof move>;
+
+const coverage = z.object({
+  coverage: z.number(),
+  targetMinutes: z.number(),
+  freeVehicles: z.number(),
+  /** Free, but never heard from, so they cover nothing. */
+  withoutPosition: z.number(),
+  byType: z.array(
+    z.object({ vehicleType: z.enum(VEHICLE_TYPES), coverage: z.number(), freeVehicles: z.number() }),
+  ),
+  /** Cells whose demand is mostly out of reach, with the share of all demand that is missed there. */
+  gaps: z.array(cell.extend({ missed: z.number() })),
+  moves: z.array(move),
+  basis,
+  pickups,
+});
+export type Coverage = z.output<typeof coverage>;
+
+const importReport = z.object({
+  /** Null for a preview, and when the file adds nothing. */
+  id: id.nullable(),
+  imported: z.number(),
+  /** Rows that an earlier import already holds. */
+  duplicates: z.number(),
+  /** The first thousand. The file's first line is row 1. */
+  rejected: z.array(z.object({ row: z.number(), reason: z.string() })),
+  rejectedCount: z.number(),
+  columns: z.array(z.object({ meaning: z.string(), heading: z.string() })),
+  sample: z.array(
+    z.object({
+      row: z.number(),
+      at: timestamp,
+      area: z.string(),
+      vehicleType: z.enum(VEHICLE_TYPES).nullable(),
+    }),
+  ),
+  from: timestamp.nullable(),
+  to: timestamp.nullable(),
+  /** Set when every date could be read either way, such as 01/02/2026. */
+  assumedDateOrder: z.enum(DATE_ORDERS).nullable(),
+  notes: z.array(z.string()),
+});
+export type ImportReport = z.output<typeof importReport>;
+
+const historyImport = z.object({
+  id,
+  name: z.string(),
+  rows: z.number(),
+  from: timestamp,
+  to: timestamp,
+  createdAt: timestamp,
+});
+export type HistoryImport = z.output<typeof historyImport>;
+
+const read = { method: 'GET', access: DESK } as const;
+const post = { method: 'POST', access: DESK } as const;
+
+export const demandApi = {
+  heat: endpoint({
+    ...read,
+    path: '/demand',
+    summary: 'Pickups by H3 cell; the last 30 days by default',
+    query: demandFilter.extend({
+      resolution: resolution.default(FINEST_RESOLUTION),
+      outlines: flag.optional(),
+    }),
+    response: heat,
+  }),
+  areas: endpoint({
+    ...read,
+    path: '/demand/areas',
+    summary: 'The busiest cells, with their details',
+    query: demandFilter.extend({
+      resolution: resolution.default(FINEST_RESOLUTION),
+      limit: whole(1, 200).default(10),
+    }),
+    response: itemsOf(area),
+  }),
+  area: endpoint({
+    ...read,
+    path: '/demand/areas/:cell',
+    summary: "One cell's details",
+    params: z.object({
+      cell: z.string().regex(/^8[0-8][\da-f]{13}$/, 'must be an H3 cell of resolution 8 or coarser'),
+    }),
+    query: demandFilter,
+    response: area,
+  }),
+  forecast: endpoint({
+    ...read,
+    path: '/demand/forecast',
+    summary: 'Expected pickups by cell, from the pickups before `from`; the next 4 hours by default',
+    query: z.object({
+      ...period,
+      ...kindOfPickup,
+      resolution: resolution.default(7),
+      outlines: flag.optional(),
+    }),
+    response: z.object({ total: z.number(), cells: z.array(cell.extend({ expected: z.number() })), pickups }),
+  }),
+  posts: endpoint({
+    ...read,
+    path: '/demand/posts',
+    summary: 'The best standby posts, from the pickups before `from`; for the next 7 days by default',
+    query: z
+      .object({
+        ...period,
+        ...kindOfPickup,
+        ...timeOfWeek,
+        count: whole(1, MAX_POSTS).default(5),
+        withinMinutes: positive(240).optional(),
+        withinKm: positive(500).optional(),
+      })
+      .refine((query) => !(query.withinKm && query.withinMinutes), {
+        path: ['withinKm'],
+        message: 'cannot be given together with withinMinutes',
+      }),
+    response: posts,
+  }),
+  coverage: endpoint({
+    ...read,
+    path: '/demand/coverage',
+    summary:
+      'The share of expected calls that a free vehicle reaches in time, the gaps, and moves that close them',
+    query: z.object({ vehicleType: kindOfPickup.vehicleType }),
+    response: coverage,
+  }),
+  sendMove: endpoint({
+    ...post,
+    path: '/demand/moves/:id/send',
+    summary: "Send a suggested move to the vehicle's driver",
+    params: byId,
+    response: done,
+  }),
+  dismissMove: endpoint({
+    ...post,
+    path: '/demand/moves/:id/dismiss',
+    summary: 'Leave the vehicle where it is for half an hour',
+    params: byId,
+    response: done,
+  }),
+  importHistory: endpoint({
+    ...post,
+    path: '/demand/imports',
+    summary: 'Import past pickups from a text/csv body; with `preview`, store nothing',
+    status: 201,
+    query: z.object({
+      preview: flag.optional(),
+      name: text(200).optional(),
+      dateOrder: choice(DATE_ORDERS).optional(),
+    }),
+    response: importReport,
+  }),
+  importProgress: endpoint({
+    ...read,
+    path: '/demand/imports/progress',
+    summary: "How far this server is with the caller's file",
+    response: z.object({ stage: z.enum(['reading', 'placing', 'storing']).nullable(), share: z.number() }),
+  }),
+  imports: endpoint({
+    ...read,
+    path: '/demand/imports',
+    summary: 'The imported files, newest first',
+    response: z.object({ items: z.array(historyImport), nextCursor: z.null() }),
+  }),
+  undoImport: endpoint({
+    method: 'DELETE',
+    access: DESK,
+    path: '/demand/imports/:id',
+    summary: 'Take an imported file out again',
+    params: byId,
+    response: done,
+  }),
+};
