@@ -4,12 +4,12 @@ import { fileURLToPath } from 'node:url';
 
 const RED = '#D62828';
 const PIN = 'M50 92C39 78 18 62 18 40a32 32 0 0 1 64 0c0 22-21 38-32 52z';
-const PULSE = 'M14 42h22l7-16 13 30 7-14h23';
+const PULSE = 'M28 42h10l6-15 11 29 6-14h11';
 
-/** A map pin with a heartbeat cut through it, in a box of 100. */
+/** A map pin with a heartbeat in it, in a box of 100. */
 function mark(fill, scale) {
   return `<mask id="pulse"><path d="${PIN}" fill="white"/>
-      <path d="${PULSE}" fill="none" stroke="black" stroke-width="6" stroke-linejoin="round"/></mask>
+      <path d="${PULSE}" fill="none" stroke="black" stroke-width="5" stroke-linecap="round" stroke-linejoin="round"/></mask>
     <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
       <rect width="100" height="100" fill="${fill}" mask="url(#pulse)"/></g>`;
 }
