@@ -1,0 +1,81 @@
+import { addIst, DAY, istDay, startOfIst } from '@ambufleet/core/time';
+import { useState } from 'react';
+import { DateTimeInput } from '../platform/DateTimeInput';
+import { Select } from '../platform/Select';
+import { serverNow } from '../session/clock';
+import { Field } from './Field';
+import { Grid } from './Grid';
+import { Column } from './Stack';
+
+/** Indian days as `YYYY-MM-DD`, both included. */
+export interface DateRange {
+  from?: string;
+  to?: string;
+}
+
+export function namedRanges(now: number) {
+  const days = (from: number, to: number) => ({ from: istDay(from), to: istDay(to) });
+  const monthStart = startOfIst(now, 'month');
+  return {
+    Today: days(now, now),
+    Yesterday: days(now - DAY, now - DAY),
+    'Last 7 days': days(now - 6 * DAY, now),
+    'Last 30 days': days(now - 29 * DAY, now),
+    'This month': days(monthStart, addIst(monthStart, 1, 'month') - DAY),
+    'Last month': days(addIst(monthStart, -1, 'month'), monthStart - DAY),
+  };
+}
+
+interface DateRangePickerProps {
+  value: DateRange;
+  onChange: (range: DateRange) => void;
+  /** Offers "Any date". */
+  optional?: boolean;
+}
+
+const CUSTOM = 'Choose dates';
+
+export function DateRangePicker({ value, onChange, optional }: DateRangePickerProps) {
+  const [choosing, setChoosing] = useState(false);
+  const [openedAt] = useState(serverNow);
+  const ranges: Record<string, DateRange> = {
+    ...(optional && { 'Any date': { from: undefined, to: undefined } }),
+    ...namedRanges(openedAt),
+  };
+  const named = Object.keys(ranges).find(
+    (name) => ranges[name]?.from === value.from && ranges[name]?.to === value.to,
+  );
+  const shown = choosing || !named ? CUSTOM : named;
+  const backwards = value.from && value.to && value.from > value.to;
+
+  const end = (key: keyof DateRange, label: string, error?: string) => (
+    <Field label={label} error={error}>
+      <DateTimeInput
+        label={label}
+        mode="date"
+        value={value[key] ?? ''}
+        onChange={(day) => (day || optional) && onChange({ ...value, [key]: day || undefined })}
+      />
+    </Field>
+  );
+
+  return (
+    <Column gap="sm">
+      <Select
+        label="Dates"
+        value={shown}
+        options={[...Object.keys(ranges), CUSTOM].map((name) => ({ value: name, label: name }))}
+        onChange={(name) => {
+          setChoosing(name === CUSTOM);
+          if (ranges[name]) onChange(ranges[name]);
+        }}
+      />
+      {shown === CUSTOM && (
+        <Grid least={150}>
+          {end('from', 'From')}
+          {end('to', 'To', backwards ? 'The end is before the start.' : undefined)}
+        </Grid>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,78 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, corner, gap, lift } from '../theme';
+import { useLayout } from '../theme/useLayout';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { SubmitContext } from './submitContext';
+import { Text } from './Text';
+import { ToastHost } from './toast';
+
+interface DialogProps {
+  title: string;
+  description?: string;
+  onClose: () => unknown;
+  /** Buttons that stay in view. */
+  footer?: ReactNode;
+  width?: number;
+  children?: ReactNode;
+}
+
+/** A sheet from the bottom on a phone, and a centred dialog elsewhere. It is open for as long as it is mounted. */
+export function Dialog({ title, description, onClose, footer, width = 480, children }: DialogProps) {
+  const { isPhone } = useLayout();
+  const insets = useSafeAreaInsets();
+  const shape = isPhone ? [styles.sheet, { paddingBottom: insets.bottom }] : [styles.centred, { width }];
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + gap.xl }, !isPhone && styles.scrimAround]}
+      >
+        <View style={[styles.panel, shape]}>
+          <Row align="flex-start" style={styles.header}>
+            <Column grow gap="xs" style={styles.heading}>
+              <Text variant="section">{title}</Text>
+              {description !== undefined && <Text tone="muted">{description}</Text>}
+            </Column>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          {children !== undefined && (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              <SubmitContext value={undefined}>{children}</SubmitContext>
+            </ScrollView>
+          )}
+          {footer !== undefined && (
+            <Row wrap justify="flex-end" style={styles.footer}>
+              {footer}
+            </Row>
+          )}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <ToastHost />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const PADDING = 20;
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: color.scrim },
+  scrimAround: { alignItems: 'center', justifyContent: 'center', padding: gap.xl },
+  panel: { zIndex: 1, flexShrink: 1, backgroundColor: color.surface, ...lift },
+  sheet: { borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet },
+  centred: { maxWidth: '100%', borderRadius: corner.sheet },
+  header: { padding: PADDING, paddingBottom: gap.md },
+  heading: { paddingTop: 9 },
+  body: { gap: gap.lg, padding: PADDING, paddingTop: gap.xs },
+  footer: { padding: PADDING, paddingTop: gap.sm },
+});

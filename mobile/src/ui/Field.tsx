@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+/** What every field that is bound to a form takes. */
+export interface Bound<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+
+interface FieldProps {
+  label: string;
+  hint?: string;
+  /** A sentence, or the end of one that starts with the label, such as "is required". */
+  error?: string;
+  children: ReactNode;
+}
+
+export function Field({ label, hint, error, children }: FieldProps) {
+  return (
+    <Column gap="xs">
+      <Text variant="strong">{label}</Text>
+      {children}
+      {error ? (
+        <Text variant="caption" tone="red" role="alert">
+          {/^[a-z]/.test(error) ? `${label.replace(/ \(.*\)$/, '')} ${error}` : error}
+        </Text>
+      ) : (
+        hint !== undefined && <Text variant="caption">{hint}</Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Button } from './Button';
+import { confirm } from './confirm';
+import { Dialog } from './Dialog';
+import { Form } from './Form';
+import { submitWith } from './useZodForm';
+
+interface FormDialogProps<Values extends FieldValues, Output> {
+  title: string;
+  description?: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The dialog closes once this resolves, and shows why if it rejects. */
+  onSave: (values: Output) => Promise<unknown>;
+  onClose: () => void;
+  saveLabel?: string;
+  /** Another button beside Save, such as Delete. */
+  extraAction?: ReactNode;
+  children?: ReactNode;
+}
+
+export function FormDialog<Values extends FieldValues, Output>({
+  title,
+  description,
+  form,
+  onSave,
+  onClose,
+  saveLabel = 'Save',
+  extraAction,
+  children,
+}: FormDialogProps<Values, Output>) {
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const submit = submitWith(form, async (values) => {
+    await onSave(values);
+    onClose();
+  });
+
+  async function leave() {
+    const question = { title: 'Discard your changes?', action: 'Discard', cancel: 'Keep editing' };
+    if (!isDirty || (await confirm(question))) onClose();
+  }
+
+  return (
+    <Dialog
+      title={title}
+      description={description}
+      onClose={leave}
+      footer={
+        <>
+          {extraAction}
+          <Button label={saveLabel} onPress={submit} busy={isSubmitting} style={{ flexGrow: 1 }} />
+        </>
+      }
+    >
+      <Form form={form} submit={submit}>
+        {children}
+      </Form>
+    </Dialog>
+  );
+}

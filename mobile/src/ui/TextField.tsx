@@ -1,0 +1,29 @@
+import { useController, type FieldValues } from 'react-hook-form';
+import { Field, type Bound } from './Field';
+import { Input, type InputProps } from './Input';
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  ...input
+}: Bound<Values, Output> & InputProps) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={error?.message}>
+      <Input
+        ref={ref}
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        invalid={!!error}
+        {...input}
+      />
+    </Field>
+  );
+}

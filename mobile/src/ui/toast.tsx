@@ -1,0 +1,103 @@
+import { SECOND } from '@ambufleet/core/time';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { messageOf } from '../format';
+import { createSignal, useSignal } from '../signal';
+import { color, corner, gap, lift, size, tones } from '../theme';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ToastOptions {
+  trouble?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+const showing = createSignal<(ToastOptions & { message: string }) | null>(null);
+/** Each dialog has a host of its own, and the topmost shows the toast. */
+const hosts = createSignal<string[]>([]);
+
+export function toast(message: string, options: ToastOptions = {}): void {
+  showing.set({ message, ...options });
+}
+
+export function toastError(error: unknown): void {
+  toast(messageOf(error), { trouble: true });
+}
+
+export function dismissToast(): void {
+  showing.set(null);
+}
+
+export function ToastHost() {
+  const id = useId();
+  const topmost = useSignal(hosts).at(-1) === id;
+  const current = useSignal(showing);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter((host) => host !== id));
+  }, [id]);
+
+  useEffect(() => {
+    if (!current || !topmost) return;
+    const timer = setTimeout(dismissToast, (current.trouble || current.action ? 8 : 4) * SECOND);
+    return () => clearTimeout(timer);
+  }, [current, topmost]);
+
+  const Icon = current?.trouble ? CircleAlert : CircleCheck;
+  return (
+    <View aria-live="polite" pointerEvents="box-none" style={[styles.lane, { top: insets.top + gap.md }]}>
+      {current && topmost && (
+        <Row
+          role={current.trouble ? 'alert' : 'status'}
+          pointerEvents={current.action ? 'auto' : 'none'}
+          style={[styles.toast, current.trouble && styles.trouble]}
+        >
+          <Icon size={18} color={color.onDark} />
+          <Text variant="strong" tone="onDark" style={styles.message}>
+            {current.message}
+          </Text>
+          {current.action && (
+            <Touchable
+              activeColor={color.night}
+              style={styles.action}
+              onPress={() => {
+                dismissToast();
+                current.action?.onPress();
+              }}
+            >
+              <Text variant="strong" tone="onDark" style={styles.actionLabel}>
+                {current.action.label}
+              </Text>
+            </Touchable>
+          )}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: { position: 'absolute', left: gap.lg, right: gap.lg, zIndex: 2, alignItems: 'center' },
+  toast: {
+    maxWidth: '100%',
+    paddingHorizontal: gap.lg,
+    backgroundColor: color.nightRaised,
+    borderRadius: corner.card,
+    ...lift,
+  },
+  trouble: { backgroundColor: tones.red.text },
+  message: { maxWidth: size.form, paddingVertical: 14 },
+  action: {
+    justifyContent: 'center',
+    minHeight: size.target,
+    paddingHorizontal: gap.md,
+    borderRadius: corner.small,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});
