@@ -166,6 +166,16 @@ CREATE TABLE "payments" (
 	"invoice_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "running_servers" (
+	"application_name" text PRIMARY KEY NOT NULL,
+	"map_id" text
+);
+--> statement-breakpoint
+CREATE TABLE "server_settings" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "shifts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,

@@ -1,22 +1,43 @@
-import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
+import { chmod, mkdir } from 'node:fs/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { packageRoot } from '../paths';
 import { openEmbedded } from './embedded/open';
-import { createPool } from './pool';
+import { migrate } from './migrations';
+import type { Driver } from './pool';
+import { openPostgres } from './postgres';
 import type { Database } from './types';
 
-export const migrationsFolder = path.join(packageRoot, 'backend', 'migrations');
+export interface Storage {
+  dataDir: string;
+  /** Without it the database is the embedded one, in `dataDir`. */
+  databaseUrl?: string;
+}
 
-export async function openDatabase(options: { dataDir: string; databaseUrl?: string }): Promise<Database> {
-  await mkdir(options.dataDir, { recursive: true, mode: 0o700 });
-  const server =
-    options.databaseUrl && createPool({ connectionString: options.databaseUrl, options: '-c timezone=UTC' });
-  const { pool, close } = server
-    ? { pool: server, close: () => server.end() }
-    : await openEmbedded(options.dataDir);
-  const db = drizzle(pool, { casing: 'snake_case' });
-  await migrate(db, { migrationsFolder });
-  return { db, kind: server ? 'postgres' : 'embedded', close };
+/** The folder holds patient data and the secret, so only its owner may look inside. */
+export async function makePrivateFolder(folder: string): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await chmod(folder, 0o700);
+}
+
+/** Opens the database and leaves its schema as it is. */
+export async function connectDatabase({ dataDir, databaseUrl }: Storage): Promise<Database & Driver> {
+  if (!databaseUrl) await makePrivateFolder(dataDir);
+  const driver = await (databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir));
+  return {
+    ...driver,
+    db: drizzle(driver.pool, { casing: 'snake_case' }),
+    kind: databaseUrl ? 'postgres' : 'embedded',
+  };
+}
+
+/** Opens the database, brought up to date. */
+export async function openDatabase(storage: Storage): Promise<Database> {
+  const { db, kind, close, startUpkeep } = await connectDatabase(storage);
+  try {
+    await migrate(db);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  startUpkeep?.();
+  return { db, kind, close };
 }

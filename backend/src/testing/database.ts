@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import { embeddedFolder } from '../db/embedded/open';
-import { migrationsFolder, openDatabase } from '../db/open';
+import { knownMigrations } from '../db/migrations';
+import { openDatabase } from '../db/open';
 import type { Database } from '../db/types';
 
 /** The PostgreSQL server that tests use in place of the embedded database, if any. */
@@ -21,7 +21,7 @@ export function removeDir(dir: string): Promise<void> {
 }
 
 async function migratedTemplate(): Promise<string> {
-  const hashes = readMigrationFiles({ migrationsFolder }).map((migration) => migration.hash);
+  const hashes = knownMigrations().map((migration) => migration.hash);
   const key = createHash('sha256').update(hashes.join()).digest('hex').slice(0, 16);
   const template = path.join(tmpdir(), `ambufleet-template-${process.getuid?.() ?? 0}-${key}`);
   if (existsSync(template)) return template;

@@ -7,7 +7,10 @@ export interface WorkerAnswer {
   inTransaction: boolean;
 }
 
-const engine = await startEngine(workerData as string, () => process.exit(1));
+const engine = await startEngine(workerData as string, (reason) => {
+  parentPort?.postMessage(reason);
+  process.exit(1);
+});
 
 async function exchange(request: Uint8Array): Promise<Uint8Array> {
   const parts: Uint8Array[] = [];

@@ -4,25 +4,21 @@ import type { WorkerAnswer } from './database.worker';
 
 /** What `pg` takes for a TCP socket: it carries PostgreSQL's wire protocol to the worker thread. */
 export class WorkerSocket extends Duplex {
-  private inIdleTransaction = false;
-  private readonly idleTimer: NodeJS.Timeout;
+  state: 'idle' | 'running' | 'idle in transaction' = 'idle';
+  /** When `state` was last set, by `performance.now()`. */
+  since = performance.now();
 
-  constructor(
-    private readonly port: MessagePort,
-    idleTransactionMs: number,
-  ) {
+  constructor(private readonly port: MessagePort) {
     super({ allowHalfOpen: false });
-    // There is one connection, so a transaction that waits for a query outside itself would wait for ever.
-    this.idleTimer = setTimeout(() => {
-      if (!this.inIdleTransaction) return;
-      this.destroy(new Error('A transaction stood idle and was rolled back. Inside one, use only `tx`.'));
-    }, idleTransactionMs).unref();
     port.on('message', ({ bytes, inTransaction }: WorkerAnswer) => {
-      this.inIdleTransaction = inTransaction;
-      if (inTransaction) this.idleTimer.refresh();
+      this.enter(inTransaction ? 'idle in transaction' : 'idle');
       this.push(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
     });
-    port.on('close', () => this.destroy());
+  }
+
+  private enter(state: WorkerSocket['state']) {
+    this.state = state;
+    this.since = performance.now();
   }
 
   connect() {
@@ -44,7 +40,7 @@ export class WorkerSocket extends Duplex {
   override _writev(chunks: { chunk: Buffer }[], done: () => void) {
     // Posting a slice of Node's shared buffer would copy all of that buffer.
     const message = new Uint8Array(Buffer.concat(chunks.map(({ chunk }) => chunk)));
-    this.inIdleTransaction = false;
+    this.enter('running');
     this.port.postMessage(message, [message.buffer]);
     done();
   }
@@ -55,7 +51,7 @@ export class WorkerSocket extends Duplex {
   }
 
   override _destroy(error: Error | null, done: (error: Error | null) => void) {
-    clearTimeout(this.idleTimer);
+    this.enter('idle');
     this.port.close();
     done(error);
   }

@@ -1,0 +1,18 @@
+import { open, readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+/** Forces a file, or a folder's list of names, onto the disk. */
+export async function syncPath(target: string): Promise<void> {
+  const isWindows = process.platform === 'win32';
+  const handle = await open(target, isWindows ? 'r+' : 'r');
+  // Windows cannot sync a folder, and has no need to.
+  await (isWindows && (await handle.stat()).isDirectory()
+    ? handle.close()
+    : handle.sync().finally(() => handle.close()));
+}
+
+export async function syncTree(folder: string): Promise<void> {
+  const names = ['.', ...(await readdir(folder, { recursive: true }))];
+  while (names.length > 0)
+    await Promise.all(names.splice(0, 64).map((name) => syncPath(path.join(folder, name))));
+}
