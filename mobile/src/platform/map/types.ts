@@ -72,7 +72,7 @@ export interface MapPin extends Point {
   selected?: boolean;
 }
 
-export type VehicleLook = 'free' | 'busy' | 'offline' | 'maintenance' | 'stale';
+export type VehicleLook = 'free' | 'busy' | 'offline' | 'maintenance';
 
 export interface MapVehicle extends Point {
   id: string;
@@ -81,6 +81,9 @@ export interface MapVehicle extends Point {
   look: VehicleLook;
   /** Degrees from north; null while it stands still. */
   heading: number | null;
+  /** Grey, in the shape of its `look`. */
+  stale: boolean;
+  /** Kept out of clusters. */
   alert: boolean;
 }
 
