@@ -1,0 +1,123 @@
+import type { Point } from '@ambufleet/core/geo';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useOrganisation } from '../../session/useProfile';
+import { EmptyState } from '../../ui/EmptyState';
+import { GROUND } from './palette';
+import { frame } from './projection';
+import { arrowheads, crowdMarks, FAN_ZOOM, stopMark, type MarkLimits } from './scene';
+import type { Mark, SurfaceHandle } from './surface';
+import { SurfaceView } from './SurfaceView';
+import type { MapCamera, MapProps, MapViewport } from './types';
+
+/** On a phone every mark is a native view, or two with a heading. */
+export const MARK_LIMITS: MarkLimits = Platform.OS === 'web' ? { vehicles: 160, pins: 80 } : { vehicles: 60, pins: 30 };
+
+const INDIA = { lat: 22.5, lon: 79, zoom: 4.5 };
+const CITY_ZOOM = 12;
+const STREET_ZOOM = 15;
+/** Keeps marks at the edge of a fitted view whole. */
+const FRAME_MARGIN = 44;
+const NONE = [] as const;
+
+/** The app's one map. It decides what is drawn where; the platform's surface only draws. */
+export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
+  const { camera, areas = NONE, lines = NONE, stops = NONE, pins = NONE, vehicles = NONE, selectedVehicleId } = props;
+  const { top = 0, right = 0, bottom = 0, left = 0 } = props.padding ?? {};
+  const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
+  const { centre } = useOrganisation();
+  const surface = useRef<SurfaceHandle>(null);
+  const [size, setSize] = useState<LayoutRectangle | null>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [failed, setFailed] = useState(false);
+
+  useImperativeHandle(ref, () => ({ zoomBy: (levels) => surface.current?.zoomBy(levels) }), []);
+
+  function bringIntoView(points: readonly Point[], maxZoom: MapCamera['maxZoom'], animated: boolean): void {
+    if (!size || !viewport) return;
+    const width = size.width - left - right - 2 * FRAME_MARGIN;
+    const height = size.height - top - bottom - 2 * FRAME_MARGIN;
+    const closest = maxZoom === 'current' ? viewport.zoom : (maxZoom ?? STREET_ZOOM);
+    surface.current?.moveTo(frame(points, width, height, closest), animated);
+  }
+
+  const obeyedKey = useRef<string>(undefined);
+  const cameraKey = viewport && camera?.points.length ? camera.key : undefined;
+  const obeyCamera = useEffectEvent(() => {
+    if (!camera || camera.key === obeyedKey.current) return;
+    bringIntoView(camera.points, camera.maxZoom, obeyedKey.current !== undefined);
+    obeyedKey.current = camera.key;
+  });
+  useEffect(() => {
+    if (cameraKey !== undefined) obeyCamera();
+  }, [cameraKey]);
+
+  const crowd = useMemo(
+    () => viewport && crowdMarks({ vehicles, selectedVehicleId, pins }, viewport, MARK_LIMITS),
+    [vehicles, selectedVehicleId, pins, viewport],
+  );
+  const draggable = props.onStopMove !== undefined;
+  const marks = useMemo(
+    () => [...arrowheads(lines), ...stops.map((stop) => stopMark(stop, draggable)), ...(crowd?.marks ?? NONE)],
+    [lines, stops, draggable, crowd],
+  );
+  const tethers = crowd?.tethers.length ? crowd.tethers : null;
+  const strokes = useMemo(() => (tethers ? [...lines, ...tethers] : lines), [lines, tethers]);
+
+  function pressMark({ target }: Mark): void {
+    if (target?.kind === 'cluster') {
+      props.onPan?.();
+      bringIntoView(target.members(), Math.max(FAN_ZOOM, viewport?.zoom ?? 0) + 1, true);
+    } else if (target) {
+      const handlers = { vehicle: props.onVehiclePress, pin: props.onPinPress, stop: props.onStopPress };
+      handlers[target.kind]?.(target.id);
+    }
+  }
+
+  return (
+    <View
+      style={[styles.canvas, props.style]}
+      // A screen that is covered by another measures nothing, and keeps its map.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
+    >
+      {failed ? (
+        <View style={[styles.failure, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
+          <EmptyState icon={MapPinOff} title="The map cannot be drawn here" message="Everything else still works. Reload to try again." />
+        </View>
+      ) : (
+        size && (
+          <SurfaceView
+            ref={surface}
+            label={props.label}
+            start={centre ? { ...centre, zoom: CITY_ZOOM } : INDIA}
+            width={size.width}
+            padding={padding}
+            areas={areas}
+            strokes={strokes}
+            marks={marks}
+            glideMs={props.glideMs ?? 0}
+            onPress={props.onPress}
+            onAreaPress={props.onAreaPress}
+            onMarkPress={pressMark}
+            onMarkMove={({ target }, to) => target?.kind === 'stop' && props.onStopMove?.(target.id, to)}
+            onPan={props.onPan}
+            onViewportChange={(next) => {
+              setViewport(next);
+              props.onViewportChange?.(next);
+            }}
+            onFailure={() => {
+              setFailed(true);
+              props.onFailure?.();
+            }}
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: GROUND.land },
+  failure: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,21 @@
+/** The base map is quiet, so that vehicles, routes and demand carry the colour. */
+export const GROUND = {
+  land: '#F1F0EC',
+  built: '#ECEAE5',
+  park: '#D9E8D2',
+  wood: '#CFE1C8',
+  campus: '#EEE9DC',
+  hospital: '#F6E0DE',
+  airport: '#E3E5EA',
+  water: '#B9D6EA',
+  rail: '#B8BAC0',
+  street: '#FFFFFF',
+  streetEdge: '#D8D6D0',
+  highway: '#FBEBC3',
+  highwayEdge: '#E2C88C',
+  town: '#2F333B',
+  locality: '#5F6672',
+  roadName: '#666C76',
+  waterName: '#3E6C8E',
+  hospitalName: '#9F3A3A',
+} as const;

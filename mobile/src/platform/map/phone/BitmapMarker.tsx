@@ -1,0 +1,80 @@
+import type { Point } from '@ambufleet/core/geo';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Marker, type LatLng, type MapMarker, type MapMarkerProps } from 'react-native-maps';
+import type { Art } from '../art';
+import type { Mark } from '../surface';
+
+export function toLatLng({ lat, lon }: Point): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+export function fromLatLng({ latitude, longitude }: LatLng): Point {
+  return { lat: latitude, lon: longitude };
+}
+
+interface Props {
+  mark: Mark;
+  bitmapOf: (art: Art) => string | undefined;
+  glideMs: number;
+  onPress: () => void;
+  onMove: (to: Point) => void;
+}
+
+export function BitmapMarker({ mark, bitmapOf, glideMs, onPress, onMove }: Props): ReactNode {
+  const { art, pointer, level } = mark;
+  const shared = { at: mark, glideMs: mark.glides ? glideMs : 0, onPress };
+  return (
+    <>
+      {pointer && (
+        <Sprite {...shared} art={pointer.art} uri={bitmapOf(pointer.art)} rotation={pointer.degrees} zIndex={2 * level} />
+      )}
+      {art && (
+        <Sprite
+          {...shared}
+          art={art}
+          uri={bitmapOf(art)}
+          zIndex={2 * level + 1}
+          accessibilityLabel={mark.name}
+          draggable={mark.draggable}
+          onDragEnd={({ nativeEvent }) => onMove(fromLatLng(nativeEvent.coordinate))}
+        />
+      )}
+    </>
+  );
+}
+
+interface SpriteProps extends Omit<MapMarkerProps, 'coordinate'> {
+  at: Point;
+  art: Art;
+  uri: string | undefined;
+  glideMs: number;
+}
+
+function Sprite({ at, art, uri, glideMs, ...rest }: SpriteProps): ReactNode {
+  const marker = useRef<MapMarker>(null);
+  // The last picture stays up while the next is being made.
+  const [shownUri, setShownUri] = useState(uri);
+  if (uri && uri !== shownUri) setShownUri(uri);
+
+  // Android glides natively on a command; Google's iOS markers ease to a new position by themselves.
+  const commanded = Platform.OS === 'android' && glideMs > 0;
+  const [origin] = useState(at);
+  const { lat, lon } = at;
+  useEffect(() => {
+    if (commanded) marker.current?.animateMarkerToCoordinate(toLatLng({ lat, lon }), glideMs);
+  }, [commanded, lat, lon, glideMs]);
+
+  return (
+    <Marker
+      {...rest}
+      ref={marker}
+      coordinate={toLatLng(commanded ? origin : at)}
+      icon={shownUri ? { uri: shownUri } : undefined}
+      opacity={shownUri ? 1 : 0}
+      anchor={{ x: 0.5, y: art.anchorY / art.height }}
+      tracksViewChanges={false}
+      stopPropagation
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { parse } from 'react-native-svg';
+import type { Art } from '../art';
+import type { Mark } from '../surface';
+
+const KEPT = 600;
+const AT_ONCE = 30;
+
+interface Bitmaps {
+  /** A PNG as a data URI, once it has been made. */
+  bitmapOf: (art: Art) => string | undefined;
+  /** Mount this behind the map: pictures are drawn there to be captured. */
+  darkroom: ReactNode;
+}
+
+/**
+ * Views inside markers ruin Android's frame rate, and plates rule out pictures made at build time. So each picture
+ * is drawn once out of sight and handed to Google Maps as a bitmap.
+ */
+export function useBitmaps(marks: readonly Mark[]): Bitmaps {
+  const [made, setMade] = useState<ReadonlyMap<string, string>>(new Map());
+  const wanted = useMemo(
+    () => new Set(marks.flatMap(({ art, pointer }) => [art?.svg ?? [], pointer?.art.svg ?? []].flat())),
+    [marks],
+  );
+  const batch = [...wanted].filter((svg) => !made.has(svg)).slice(0, AT_ONCE);
+
+  function keep(svg: string, base64: string): void {
+    setMade((before) => {
+      const kept = before.size < KEPT ? before : [...before].filter(([key]) => wanted.has(key));
+      return new Map(kept).set(svg, `data:image/png;base64,${base64.replace(/\s/g, '')}`);
+    });
+  }
+
+  return {
+    bitmapOf: (art) => made.get(art.svg),
+    darkroom: (
+      <View style={styles.darkroom} aria-hidden collapsable={false}>
+        {batch.map((svg) => (
+          <Exposure key={svg} svg={svg} onCaptured={(base64) => keep(svg, base64)} />
+        ))}
+      </View>
+    ),
+  };
+}
+
+function Exposure({ svg, onCaptured }: { svg: string; onCaptured: (base64: string) => void }): ReactNode {
+  const drawing = useRef<Svg>(null);
+  const tree = useMemo(() => parse(svg), [svg]);
+  return (
+    <Svg
+      {...tree?.props}
+      ref={drawing}
+      style={styles.exposure}
+      onLayout={() => drawing.current?.toDataURL((base64) => base64 && onCaptured(base64))}
+    >
+      {tree?.children}
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  darkroom: { position: 'absolute', width: 160, height: 60, pointerEvents: 'none' },
+  exposure: { position: 'absolute' },
+});

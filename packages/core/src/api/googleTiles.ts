@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+
+/** Google's road map, relayed by the server so that the operator's key stays there. Needs the session's token. */
+export const GOOGLE_TILES = { path: '/map/google/tiles/{z}/{x}/{y}', maxZoom: 22 } as const;
+
+const degrees = (limit: number): z.ZodCoercedNumber<number> => z.coerce.number<number>().min(-limit).max(limit);
+
+export const googleTilesApi = {
+  status: endpoint({
+    method: 'GET',
+    path: '/map/google',
+    summary: "Whether the web map is drawn over Google's tiles",
+    access: 'session',
+    response: z.object({
+      available: z.boolean(),
+      /** Why a key that was given does not work. */
+      problem: z.string().nullable(),
+    }),
+  }),
+  credit: endpoint({
+    method: 'GET',
+    path: '/map/google/credit',
+    summary: 'The copyright line that Google requires for a view',
+    access: 'session',
+    query: z.object({
+      zoom: z.coerce.number<number>().int().min(0).max(GOOGLE_TILES.maxZoom),
+      north: degrees(90),
+      south: degrees(90),
+      east: degrees(180),
+      west: degrees(180),
+    }),
+    response: z.object({ copyright: z.string() }),
+  }),
+};
