@@ -1,0 +1,23 @@
+import type { Answer } from '@ambufleet/core/api/endpoint';
+import type { FleetVehicle, vehiclesApi } from '@ambufleet/core/api/vehicles';
+
+export interface Fleet {
+  /** The same array as before when nothing has changed, and the same object for each unchanged vehicle. */
+  vehicles: readonly FleetVehicle[];
+  /** Kept with the vehicles that it describes, so that a lost or cancelled poll skips no change. */
+  cursor: string;
+  /** When the whole GPS feed is silent: the last fix of any vehicle. */
+  feedSilentSince: string | null;
+}
+
+export function applyChanges(held: Fleet | undefined, answer: Answer<typeof vehiclesApi.list>): Fleet {
+  const { items, removedIds, full, cursor, feedSilentSince } = answer;
+  if (full || !held) return { vehicles: items, cursor, feedSilentSince };
+  if (items.length === 0 && removedIds.length === 0) return { ...held, cursor, feedSilentSince };
+
+  const byId = new Map<string, FleetVehicle>();
+  for (const vehicle of held.vehicles) byId.set(vehicle.id, vehicle);
+  for (const vehicle of items) byId.set(vehicle.id, vehicle);
+  for (const id of removedIds) byId.delete(id);
+  return { vehicles: [...byId.values()], cursor, feedSilentSince };
+}

@@ -1,0 +1,86 @@
+import { VEHICLE_TYPES, type FleetVehicle, type VehicleType } from '@ambufleet/core/api/vehicles';
+import { plateKey } from '@ambufleet/core/plate';
+import type { MapVehicle, VehicleLook } from '../../platform/map/types';
+
+/** Below this a tracker's heading is noise. */
+const MOVING_KMH = 3;
+
+const STATUS_TESTS = {
+  free: (vehicle) => vehicle.free,
+  on_trip: ({ state }) => state === 'on_trip',
+  alerts: ({ alerts }) => alerts.length > 0,
+  stale: ({ stale }) => stale,
+  offline: ({ state }) => state === 'offline',
+  maintenance: ({ state }) => state === 'maintenance',
+} satisfies Record<string, (vehicle: FleetVehicle) => boolean>;
+
+export type FleetFilter = keyof typeof STATUS_TESTS | `free-${VehicleType}`;
+
+const TESTS = new Map<string, (vehicle: FleetVehicle) => boolean>([
+  ...Object.entries(STATUS_TESTS),
+  ...VEHICLE_TYPES.map((type) => [`free-${type}`, (vehicle: FleetVehicle) => vehicle.free && vehicle.type === type] as const),
+]);
+
+/** A filter from a link, which may name none that exists. */
+export function readFilter(text: string | undefined): FleetFilter | undefined {
+  return text !== undefined && TESTS.has(text) ? (text as FleetFilter) : undefined;
+}
+
+export type FleetCounts = Record<FleetFilter, number>;
+
+export function countFleet(vehicles: readonly FleetVehicle[]): FleetCounts {
+  return Object.fromEntries([...TESTS].map(([filter, test]) => [filter, vehicles.filter(test).length])) as FleetCounts;
+}
+
+/** Matches plates, names and booking numbers whatever their spaces, hyphens and case. */
+export function searchFor(typed: string): (...fields: (string | null)[]) => boolean {
+  const letters = [...plateKey(typed)];
+  const pattern = new RegExp(letters.join('[^\\p{L}\\p{N}]*'), 'iu');
+  // People leave the zeros out of a booking's number: B-123 for B-000123.
+  const shortNumber = /^B(\d+)$/.exec(letters.join(''))?.[1];
+  const number = shortNumber && `B-${shortNumber.padStart(6, '0')}`;
+  return (...fields) => fields.some((field) => field !== null && (field === number || pattern.test(field)));
+}
+
+export function narrowFleet(vehicles: readonly FleetVehicle[], filter: FleetFilter | undefined, typed: string): readonly FleetVehicle[] {
+  const test = filter && TESTS.get(filter);
+  const passing = test ? vehicles.filter(test) : vehicles;
+  if (typed.trim() === '') return passing;
+  const matches = searchFor(typed);
+  return passing.filter(({ regNumber, driverName, bookingNumber }) => matches(regNumber, driverName, bookingNumber));
+}
+
+export function lookOf({ state, free }: Pick<FleetVehicle, 'state' | 'free'>): VehicleLook {
+  if (state === 'available') return free ? 'free' : 'busy';
+  return state === 'on_trip' ? 'busy' : state;
+}
+
+const LOOK_URGENCY: Record<VehicleLook, number> = { busy: 3, free: 4, offline: 5, maintenance: 6 };
+
+function urgency(vehicle: FleetVehicle): number {
+  if (vehicle.alerts.length > 0) return vehicle.state === 'on_trip' ? 0 : 1;
+  return vehicle.stale && vehicle.state !== 'maintenance' ? 2 : LOOK_URGENCY[lookOf(vehicle)];
+}
+
+/** Trouble with a trip, other trouble, then the rest. Each group keeps the fleet's order, so rows do not jump about. */
+export function exceptionsFirst(vehicles: readonly FleetVehicle[]): FleetVehicle[] {
+  const groups: FleetVehicle[][] = [];
+  for (const vehicle of vehicles) (groups[urgency(vehicle)] ??= []).push(vehicle);
+  return groups.flat();
+}
+
+export function headingWhileMoving(heading: number | null, speedKmh: number | null): number | null {
+  return (speedKmh ?? 0) >= MOVING_KMH ? heading : null;
+}
+
+/** Those that have a position. */
+export function toMapVehicles(vehicles: readonly FleetVehicle[]): MapVehicle[] {
+  const placed: MapVehicle[] = [];
+  for (const vehicle of vehicles) {
+    const { id, regNumber, type, stale, lastLat: lat, lastLon: lon } = vehicle;
+    if (lat === null || lon === null) continue;
+    const heading = stale ? null : headingWhileMoving(vehicle.heading, vehicle.lastSpeedKmh);
+    placed.push({ id, lat, lon, regNumber, type, stale, heading, look: lookOf(vehicle), alert: vehicle.alerts.length > 0 });
+  }
+  return placed;
+}
