@@ -5,7 +5,13 @@ import { z } from 'zod';
 export const GOOGLE_URL = 'https://tile.googleapis.com';
 const MAX_ANSWER_BYTES = 4 * 1024 * 1024;
 /** Region IN gives the borders and names that Indian law requires. */
-const SESSION_OPTIONS = { mapType: 'roadmap', language: 'en-IN', region: 'IN', scale: 'scaleFactor2x', highDpi: true };
+const SESSION_OPTIONS = {
+  mapType: 'roadmap',
+  language: 'en-IN',
+  region: 'IN',
+  scale: 'scaleFactor2x',
+  highDpi: true,
+};
 
 const session = z.object({ session: z.string(), expiry: z.coerce.number() });
 const viewport = z.object({ copyright: z.string() });
@@ -31,7 +37,10 @@ export interface GoogleTiles {
   copyright(view: Record<'zoom' | 'north' | 'south' | 'east' | 'west', number>): Promise<string>;
 }
 
-function readJson<Shape extends z.ZodType>(shape: Shape, body: Buffer | undefined): z.output<Shape> | undefined {
+function readJson<Shape extends z.ZodType>(
+  shape: Shape,
+  body: Buffer | undefined,
+): z.output<Shape> | undefined {
   try {
     return shape.parse(JSON.parse(String(body)));
   } catch {
@@ -63,7 +72,10 @@ export function connectGoogleTiles(key: string, baseURL: string, now: () => numb
     }
   }
 
-  async function fetchJson<Shape extends z.ZodType>(shape: Shape, answer: Promise<AxiosResponse<Buffer>>): Promise<z.output<Shape>> {
+  async function fetchJson<Shape extends z.ZodType>(
+    shape: Shape,
+    answer: Promise<AxiosResponse<Buffer>>,
+  ): Promise<z.output<Shape>> {
     const parsed = readJson(shape, (await answer).data);
     if (parsed === undefined) throw new GoogleError('Google Maps gave an answer that cannot be read.');
     return parsed;
@@ -95,7 +107,9 @@ export function connectGoogleTiles(key: string, baseURL: string, now: () => numb
 
   return {
     check: async () => void (await token()),
-    tile: (z, x, y, etag) => inSession({ url: `/v1/2dtiles/${z}/${x}/${y}`, headers: { 'If-None-Match': etag } }),
-    copyright: async (params) => (await fetchJson(viewport, inSession({ url: '/tile/v1/viewport', params }))).copyright,
+    tile: (z, x, y, etag) =>
+      inSession({ url: `/v1/2dtiles/${z}/${x}/${y}`, headers: { 'If-None-Match': etag } }),
+    copyright: async (params) =>
+      (await fetchJson(viewport, inSession({ url: '/tile/v1/viewport', params }))).copyright,
   };
 }

@@ -1,18 +1,27 @@
 import type { Point } from '@ambufleet/core/geo';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { useOrganisation } from '../../session/useProfile';
+import { useProfile } from '../../session/useProfile';
 import { EmptyState } from '../../ui/EmptyState';
 import { GROUND } from './palette';
 import { frame } from './projection';
 import { arrowheads, crowdMarks, FAN_ZOOM, stopMark, type MarkLimits } from './scene';
 import type { Mark, SurfaceHandle } from './surface';
-import { SurfaceView } from './SurfaceView';
+import { CAN_DRAW, FAILURE_CAUSE, SurfaceView } from './SurfaceView';
 import type { MapCamera, MapProps, MapViewport } from './types';
 
 /** On a phone every mark is a native view, or two with a heading. */
-export const MARK_LIMITS: MarkLimits = Platform.OS === 'web' ? { vehicles: 160, pins: 80 } : { vehicles: 60, pins: 30 };
+export const MARK_LIMITS: MarkLimits =
+  Platform.OS === 'web' ? { vehicles: 160, pins: 80 } : { vehicles: 60, pins: 30 };
 
 const INDIA = { lat: 22.5, lon: 79, zoom: 4.5 };
 const CITY_ZOOM = 12;
@@ -23,14 +32,22 @@ const NONE = [] as const;
 
 /** The app's one map. It decides what is drawn where; the platform's surface only draws. */
 export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
-  const { camera, areas = NONE, lines = NONE, stops = NONE, pins = NONE, vehicles = NONE, selectedVehicleId } = props;
+  const {
+    camera,
+    areas = NONE,
+    lines = NONE,
+    stops = NONE,
+    pins = NONE,
+    vehicles = NONE,
+    selectedVehicleId,
+  } = props;
   const { top = 0, right = 0, bottom = 0, left = 0 } = props.padding ?? {};
   const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
-  const { centre } = useOrganisation();
+  const { centre } = useProfile().organisation;
   const surface = useRef<SurfaceHandle>(null);
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const [failed, setFailed] = useState(false);
+  const [failed, setFailed] = useState(!CAN_DRAW);
 
   useImperativeHandle(ref, () => ({ zoomBy: (levels) => surface.current?.zoomBy(levels) }), []);
 
@@ -41,6 +58,11 @@ export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
     const closest = maxZoom === 'current' ? viewport.zoom : (maxZoom ?? STREET_ZOOM);
     surface.current?.moveTo(frame(points, width, height, closest), animated);
   }
+
+  const reportFailure = useEffectEvent(() => props.onFailure?.());
+  useEffect(() => {
+    if (failed) reportFailure();
+  }, [failed]);
 
   const obeyedKey = useRef<string>(undefined);
   const cameraKey = viewport && camera?.points.length ? camera.key : undefined;
@@ -59,7 +81,11 @@ export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
   );
   const draggable = props.onStopMove !== undefined;
   const marks = useMemo(
-    () => [...arrowheads(lines), ...stops.map((stop) => stopMark(stop, draggable)), ...(crowd?.marks ?? NONE)],
+    () => [
+      ...arrowheads(lines),
+      ...stops.map((stop) => stopMark(stop, draggable)),
+      ...(crowd?.marks ?? NONE),
+    ],
     [lines, stops, draggable, crowd],
   );
   const tethers = crowd?.tethers.length ? crowd.tethers : null;
@@ -82,8 +108,17 @@ export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout)}
     >
       {failed ? (
-        <View style={[styles.failure, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
-          <EmptyState icon={MapPinOff} title="The map cannot be drawn here" message="Everything else still works. Reload to try again." />
+        <View
+          style={[
+            styles.failure,
+            { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+          ]}
+        >
+          <EmptyState
+            icon={MapPinOff}
+            title="The map cannot be drawn here"
+            message={`${FAILURE_CAUSE} Everything else still works.`}
+          />
         </View>
       ) : (
         size && (
@@ -106,10 +141,7 @@ export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
               setViewport(next);
               props.onViewportChange?.(next);
             }}
-            onFailure={() => {
-              setFailed(true);
-              props.onFailure?.();
-            }}
+            onFailure={() => setFailed(true)}
           />
         )
       )}

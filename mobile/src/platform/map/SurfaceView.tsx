@@ -1,15 +1,17 @@
 import type { Point } from '@ambufleet/core/geo';
-import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { useImperativeHandle, useMemo, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Polygon, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { BitmapMarker, fromLatLng, toLatLng } from './phone/BitmapMarker';
+import { hasGoogle } from './phone/provider';
 import { useBitmaps } from './phone/useBitmaps';
 import { TILE_SIZE } from './projection';
 import { STROKE_ORDER, STROKE_STYLES } from './strokes';
 import { CAMERA_MS, MAX_ZOOM, MIN_ZOOM, type SurfaceProps, type Vantage } from './surface';
 
-const inExpoGoOnIos = Platform.OS === 'ios' && Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
+/** Without a key iOS falls back to Apple's map, while Android would crash. */
+export const CAN_DRAW = hasGoogle || Platform.OS === 'ios';
+export const FAILURE_CAUSE = 'This app was built without a Google Maps key.';
 
 const QUIET_STYLE = [
   { featureType: 'poi.business', stylers: [{ visibility: 'off' }] },
@@ -19,31 +21,43 @@ const QUIET_STYLE = [
 const DASHES = [10, 8];
 
 function withOpacity(hex: string, opacity: number): string {
-  return hex + Math.round(opacity * 255).toString(16).padStart(2, '0');
+  return (
+    hex +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
 }
 
 /** Draws with Google Maps on Android and iOS. */
 export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
   const { start, width, padding, areas, strokes, marks, onAreaPress } = props;
   const map = useRef<MapView>(null);
-  const zoom = useRef(start.zoom);
+  const rest = useRef(start);
   const { bitmapOf, darkroom } = useBitmaps(marks);
 
   useImperativeHandle(ref, () => ({
-    moveTo: (to, animated) => {
-      if (animated) map.current?.animateCamera(toCamera(to), { duration: CAMERA_MS });
-      else map.current?.setCamera(toCamera(to));
-    },
-    zoomBy: (levels) => map.current?.animateCamera({ zoom: zoom.current + levels }, { duration: CAMERA_MS / 2 }),
+    moveTo: (to, animated) => map.current?.animateToRegion(regionAround(to), animated ? CAMERA_MS : 1),
+    zoomBy: (levels) =>
+      map.current?.animateToRegion(
+        regionAround({ ...rest.current, zoom: rest.current.zoom + levels }),
+        CAMERA_MS / 2,
+      ),
   }));
 
   /** Google leaves the padding out of a region. */
   const degreesAtZoomZero = (360 * (width - padding.left - padding.right)) / TILE_SIZE;
 
+  /** A region is fitted whole, so a flat one sets the zoom by its width alone. */
+  function regionAround(vantage: Vantage, flatness = 10): Region {
+    const longitudeDelta = degreesAtZoomZero / 2 ** vantage.zoom;
+    return { ...toLatLng(vantage), longitudeDelta, latitudeDelta: longitudeDelta / flatness };
+  }
+
   function report({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): void {
-    zoom.current = Math.log2(degreesAtZoomZero / longitudeDelta);
+    rest.current = { lat: latitude, lon: longitude, zoom: Math.log2(degreesAtZoomZero / longitudeDelta) };
     props.onViewportChange({
-      zoom: zoom.current,
+      zoom: rest.current.zoom,
       bounds: {
         west: longitude - longitudeDelta / 2,
         east: longitude + longitudeDelta / 2,
@@ -52,9 +66,6 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
       },
     });
   }
-
-  const startDelta = degreesAtZoomZero / 2 ** start.zoom;
-  const startRegion = { ...toLatLng(start), latitudeDelta: startDelta, longitudeDelta: startDelta };
 
   const polygons = useMemo(
     () =>
@@ -93,10 +104,10 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
         ref={map}
         accessibilityLabel={props.label}
         style={StyleSheet.absoluteFill}
-        provider={inExpoGoOnIos ? undefined : PROVIDER_GOOGLE}
+        provider={hasGoogle ? PROVIDER_GOOGLE : undefined}
         customMapStyle={QUIET_STYLE}
         userInterfaceStyle="light"
-        initialRegion={startRegion}
+        initialRegion={regionAround(start)}
         mapPadding={padding}
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
@@ -104,7 +115,7 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => report(startRegion)}
+        onMapReady={() => report(regionAround(start, 0.5))}
         onRegionChangeComplete={report}
         onPanDrag={props.onPan}
         onPress={({ nativeEvent }) => {
@@ -126,8 +137,4 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
       </MapView>
     </>
   );
-}
-
-function toCamera(vantage: Vantage): { center: ReturnType<typeof toLatLng>; zoom: number } {
-  return { center: toLatLng(vantage), zoom: vantage.zoom };
 }

@@ -1,4 +1,12 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { color } from '../../theme';
 import type { SurfaceProps } from './surface';
@@ -6,6 +14,9 @@ import type { MapViewport } from './types';
 import { Credit } from './web/Credit';
 import type { Engine } from './web/engine';
 import { useBaseMap } from './web/useBaseMap';
+
+export const CAN_DRAW = true;
+export const FAILURE_CAUSE = 'It needs WebGL, and a connection the first time that it opens.';
 
 const FILL_PARENT = { position: 'absolute', inset: 0, zIndex: 0 } as const;
 

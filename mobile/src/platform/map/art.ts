@@ -1,5 +1,6 @@
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import { callSign } from '@ambufleet/core/plate';
+import { Platform } from 'react-native';
 import { color, tones } from '../../theme';
 import type { MapPin, MapStop, MapVehicle, VehicleLook } from './types';
 
@@ -14,6 +15,11 @@ export interface Art {
 
 export const TYPE_CODES: Record<VehicleType, string> = { BLS: 'BLS', ALS: 'ALS', PTS: 'PTS', mortuary: 'MV' };
 
+const FACE = Platform.select({
+  web: 'system-ui, Segoe UI, Roboto, Arial, sans-serif',
+  ios: 'System',
+  default: 'sans-serif',
+});
 const WHITE = color.surface;
 const SHADOW = 'fill="#0B0B0F" fill-opacity="0.2"';
 
@@ -33,7 +39,7 @@ function picture(width: number, height: number, anchorY: number, body: string): 
 
 function lettering(text: string, y: number, size: number, fill: string, x = 0): string {
   const safe = text.replace(/[<>&]/g, (sign) => `&#${sign.charCodeAt(0)};`);
-  return `<text x="${x}" y="${y + size * 0.36}" font-size="${size}" font-weight="700" text-anchor="middle" fill="${fill}">${safe}</text>`;
+  return `<text x="${x}" y="${y + size * 0.36}" font-family="${FACE}" font-size="${size}" font-weight="700" text-anchor="middle" fill="${fill}">${safe}</text>`;
 }
 
 function disc(radius: number, fill: string): string {
@@ -116,11 +122,17 @@ export function clusterArt({ count, free, busy }: Tally): Art {
 }
 
 export function alertGroupArt(count: number): Art {
-  return picture(50, 50, 25, halo(23, tones.red.solid) + disc(18, tones.red.solid) + lettering(`${shortCount(count)}!`, 0, 12, WHITE));
+  return picture(
+    50,
+    50,
+    25,
+    halo(23, tones.red.solid) + disc(18, tones.red.solid) + lettering(`${shortCount(count)}!`, 0, 12, WHITE),
+  );
 }
 
 export function stopArt({ kind, number, selected }: MapStop): Art {
-  const body = (selected ? halo(21, color[kind]) : '') + disc(14, color[kind]) + lettering(String(number), 0, 14, WHITE);
+  const body =
+    (selected ? halo(21, color[kind]) : '') + disc(14, color[kind]) + lettering(String(number), 0, 14, WHITE);
   return picture(44, 44, 22, body);
 }
 

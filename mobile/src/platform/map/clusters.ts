@@ -36,7 +36,8 @@ export function gather(vehicles: readonly MapVehicle[], zoom: number, area: numb
   }));
 
   // Starting near the right reach saves a large fleet several rounds.
-  let reach = vehicles.length > 2 * limit ? Math.max(1.5 * TOUCHING, Math.sqrt(area / limit) * 0.7) : TOUCHING;
+  let reach =
+    vehicles.length > 2 * limit ? Math.max(1.5 * TOUCHING, Math.sqrt(area / limit) * 0.7) : TOUCHING;
   for (; ; reach *= WIDENING) {
     const index = new Supercluster<Leaf, Sums>({
       minZoom: level,

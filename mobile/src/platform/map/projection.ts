@@ -52,7 +52,8 @@ export function frame(points: readonly Point[], width: number, height: number, m
 export function within({ west, south, east, north }: MapBounds, margin: number): (point: Point) => boolean {
   const across = (east - west) * margin;
   const up = (north - south) * margin;
-  return ({ lat, lon }) => lon >= west - across && lon <= east + across && lat >= south - up && lat <= north + up;
+  return ({ lat, lon }) =>
+    lon >= west - across && lon <= east + across && lat >= south - up && lat <= north + up;
 }
 
 export function bearing(from: Point, to: Point): number {

@@ -14,10 +14,21 @@ function viewAt(zoom) {
 
 function vehicle(number, more = {}) {
   const regNumber = `RJ 14 PA ${1000 + number}`;
-  return { id: `v${number}`, ...HOSPITAL, regNumber, type: 'BLS', look: 'free', heading: null, stale: false, alert: false, ...more };
+  return {
+    id: `v${number}`,
+    ...HOSPITAL,
+    regNumber,
+    type: 'BLS',
+    look: 'free',
+    heading: null,
+    stale: false,
+    alert: false,
+    ...more,
+  };
 }
 
-const fleetOf = (count, more = () => ({})) => Array.from({ length: count }, (_, number) => vehicle(number, more(number)));
+const fleetOf = (count, more = () => ({})) =>
+  Array.from({ length: count }, (_, number) => vehicle(number, more(number)));
 const draw = (vehicles, zoom, more = {}) => crowdMarks({ vehicles, pins: [], ...more }, viewAt(zoom), LIMITS);
 const names = ({ marks }) => marks.map(({ name }) => name);
 
@@ -29,7 +40,9 @@ test('vehicles that touch cluster with their counts when zoomed out', () => {
 test('a stack at a hospital fans out when zoomed in, each vehicle tethered to its spot', () => {
   const { marks, tethers } = draw(fleetOf(12), 16);
   const spots = marks.map((mark) => toPixel(mark, 16));
-  const gaps = spots.flatMap((one, index) => spots.slice(index + 1).map((other) => Math.hypot(one.x - other.x, one.y - other.y)));
+  const gaps = spots.flatMap((one, index) =>
+    spots.slice(index + 1).map((other) => Math.hypot(one.x - other.x, one.y - other.y)),
+  );
   expect(marks).toHaveLength(12);
   expect(Math.min(...gaps)).toBeGreaterThan(38);
   expect(tethers).toHaveLength(11);
@@ -37,7 +50,11 @@ test('a stack at a hospital fans out when zoomed in, each vehicle tethered to it
 });
 
 test('a vehicle with an alert, and the chosen one, stand clear of the cluster that they are in', () => {
-  const drawn = draw(fleetOf(500, (number) => ({ alert: number === 7 })), 9, { selectedVehicleId: 'v8' });
+  const drawn = draw(
+    fleetOf(500, (number) => ({ alert: number === 7 })),
+    9,
+    { selectedVehicleId: 'v8' },
+  );
   expect(names(drawn)).toEqual([
     'RJ 14 PA 1008, BLS, Free',
     'RJ 14 PA 1007, BLS, Free, has an alert',
@@ -47,18 +64,29 @@ test('a vehicle with an alert, and the chosen one, stand clear of the cluster th
 });
 
 test('every vehicle in view is drawn exactly once, within the limit, and no alert is mixed with quiet vehicles', () => {
-  const spot = fc.record({ x: fc.integer({ min: -490, max: 490 }), y: fc.integer({ min: -390, max: 390 }), alert: fc.boolean() });
+  const spot = fc.record({
+    x: fc.integer({ min: -490, max: 490 }),
+    y: fc.integer({ min: -390, max: 390 }),
+    alert: fc.boolean(),
+  });
   const spots = fc.array(spot, { maxLength: 400, size: 'max' });
   fc.assert(
     fc.property(spots, fc.integer({ min: 40, max: 190 }), (places, tenths) => {
       const zoom = tenths / 10;
       const middle = toPixel(HOSPITAL, zoom);
-      const fleet = places.map(({ x, y, alert }, number) => vehicle(number, { ...toPoint({ x: middle.x + x, y: middle.y + y }, zoom), alert }));
+      const fleet = places.map(({ x, y, alert }, number) =>
+        vehicle(number, { ...toPoint({ x: middle.x + x, y: middle.y + y }, zoom), alert }),
+      );
       const groups = draw(fleet, zoom).marks.map(({ target }) =>
         target.kind === 'cluster' ? target.members() : fleet.filter(({ id }) => id === target.id),
       );
       expect(groups.length).toBeLessThanOrEqual(LIMITS.vehicles);
-      expect(groups.flat().map(({ id }) => id).sort()).toEqual(fleet.map(({ id }) => id).sort());
+      expect(
+        groups
+          .flat()
+          .map(({ id }) => id)
+          .sort(),
+      ).toEqual(fleet.map(({ id }) => id).sort());
       expect(groups.filter((group) => new Set(group.map(({ alert }) => alert)).size > 1)).toEqual([]);
     }),
     { seed: 4, numRuns: 40 },
@@ -83,5 +111,9 @@ test('a framed view holds its points, and one point is shown at the closest zoom
   const points = [HOSPITAL, { lat: 27.2, lon: 75.9 }];
   const { zoom } = frame(points, 400, 300, 15);
   expect(toPixel(points[0], zoom).y - toPixel(points[1], zoom).y).toBeCloseTo(300);
-  expect(frame([HOSPITAL], 400, 300, 15)).toEqual({ lat: expect.closeTo(26.9), lon: expect.closeTo(75.8), zoom: 15 });
+  expect(frame([HOSPITAL], 400, 300, 15)).toEqual({
+    lat: expect.closeTo(26.9),
+    lon: expect.closeTo(75.8),
+    zoom: 15,
+  });
 });

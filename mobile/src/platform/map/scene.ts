@@ -49,7 +49,8 @@ export function crowdMarks(
   }
 
   const alertLimit = Math.floor(limits.vehicles * ALERT_SHARE);
-  const alerts = alerting.length <= alertLimit ? alerting.map(alone) : groupsOf(alerting, viewport, alertLimit);
+  const alerts =
+    alerting.length <= alertLimit ? alerting.map(alone) : groupsOf(alerting, viewport, alertLimit);
   const others = groupsOf(quiet, viewport, limits.vehicles - alerts.length - selected.length);
   const shownPins = pins
     .filter(inView)
@@ -110,7 +111,16 @@ function pinMark(pin: MapPin): Mark {
 export function stopMark(stop: MapStop, draggable: boolean): Mark {
   const { id, lat, lon, name, selected } = stop;
   const level = selected ? LEVELS.selected : LEVELS.stop;
-  return { key: `stop:${id}`, lat, lon, name, art: stopArt(stop), level, draggable, target: { kind: 'stop', id } };
+  return {
+    key: `stop:${id}`,
+    lat,
+    lon,
+    name,
+    art: stopArt(stop),
+    level,
+    draggable,
+    target: { kind: 'stop', id },
+  };
 }
 
 export function arrowheads(lines: readonly MapLine[]): Mark[] {

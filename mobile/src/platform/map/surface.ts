@@ -18,7 +18,8 @@ export interface Mark extends Point {
   level: number;
   glides?: boolean;
   draggable?: boolean;
-  target?: { kind: 'vehicle' | 'pin' | 'stop'; id: string } | { kind: 'cluster'; members: () => readonly Point[] };
+  target?:
+    { kind: 'vehicle' | 'pin' | 'stop'; id: string } | { kind: 'cluster'; members: () => readonly Point[] };
 }
 
 /** A `tether` ties a fanned-out mark to where it really is. */

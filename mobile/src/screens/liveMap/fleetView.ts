@@ -18,7 +18,9 @@ export type FleetFilter = keyof typeof STATUS_TESTS | `free-${VehicleType}`;
 
 const TESTS = new Map<string, (vehicle: FleetVehicle) => boolean>([
   ...Object.entries(STATUS_TESTS),
-  ...VEHICLE_TYPES.map((type) => [`free-${type}`, (vehicle: FleetVehicle) => vehicle.free && vehicle.type === type] as const),
+  ...VEHICLE_TYPES.map(
+    (type) => [`free-${type}`, (vehicle: FleetVehicle) => vehicle.free && vehicle.type === type] as const,
+  ),
 ]);
 
 /** A filter from a link, which may name none that exists. */
@@ -29,7 +31,9 @@ export function readFilter(text: string | undefined): FleetFilter | undefined {
 export type FleetCounts = Record<FleetFilter, number>;
 
 export function countFleet(vehicles: readonly FleetVehicle[]): FleetCounts {
-  return Object.fromEntries([...TESTS].map(([filter, test]) => [filter, vehicles.filter(test).length])) as FleetCounts;
+  return Object.fromEntries(
+    [...TESTS].map(([filter, test]) => [filter, vehicles.filter(test).length]),
+  ) as FleetCounts;
 }
 
 /** Matches plates, names and booking numbers whatever their spaces, hyphens and case. */
@@ -42,12 +46,18 @@ export function searchFor(typed: string): (...fields: (string | null)[]) => bool
   return (...fields) => fields.some((field) => field !== null && (field === number || pattern.test(field)));
 }
 
-export function narrowFleet(vehicles: readonly FleetVehicle[], filter: FleetFilter | undefined, typed: string): readonly FleetVehicle[] {
+export function narrowFleet(
+  vehicles: readonly FleetVehicle[],
+  filter: FleetFilter | undefined,
+  typed: string,
+): readonly FleetVehicle[] {
   const test = filter && TESTS.get(filter);
   const passing = test ? vehicles.filter(test) : vehicles;
   if (typed.trim() === '') return passing;
   const matches = searchFor(typed);
-  return passing.filter(({ regNumber, driverName, bookingNumber }) => matches(regNumber, driverName, bookingNumber));
+  return passing.filter(({ regNumber, driverName, bookingNumber }) =>
+    matches(regNumber, driverName, bookingNumber),
+  );
 }
 
 export function lookOf({ state, free }: Pick<FleetVehicle, 'state' | 'free'>): VehicleLook {
@@ -80,7 +90,17 @@ export function toMapVehicles(vehicles: readonly FleetVehicle[]): MapVehicle[] {
     const { id, regNumber, type, stale, lastLat: lat, lastLon: lon } = vehicle;
     if (lat === null || lon === null) continue;
     const heading = stale ? null : headingWhileMoving(vehicle.heading, vehicle.lastSpeedKmh);
-    placed.push({ id, lat, lon, regNumber, type, stale, heading, look: lookOf(vehicle), alert: vehicle.alerts.length > 0 });
+    placed.push({
+      id,
+      lat,
+      lon,
+      regNumber,
+      type,
+      stale,
+      heading,
+      look: lookOf(vehicle),
+      alert: vehicle.alerts.length > 0,
+    });
   }
   return placed;
 }

@@ -11,7 +11,10 @@ export function toSamples(points: readonly TrackPoint[]): Sample[] {
 
 /** The last fix at or before `time`, or the first of all. */
 export function indexAt(samples: readonly Sample[], time: number): number {
-  return Math.max(0, samples.findLastIndex((sample) => sample.time <= time));
+  return Math.max(
+    0,
+    samples.findLastIndex((sample) => sample.time <= time),
+  );
 }
 
 /** The readings of the last fix, at a position part of the way to the next. */
@@ -20,7 +23,12 @@ export function sampleAt(samples: readonly Sample[], time: number): Sample | und
   const [from, to] = [samples[index], samples[index + 1]];
   if (!from || !to || time <= from.time) return from;
   const share = (time - from.time) / (to.time - from.time);
-  return { ...from, time, lat: from.lat + (to.lat - from.lat) * share, lon: from.lon + (to.lon - from.lon) * share };
+  return {
+    ...from,
+    time,
+    lat: from.lat + (to.lat - from.lat) * share,
+    lon: from.lon + (to.lon - from.lon) * share,
+  };
 }
 
 export interface Stretch {

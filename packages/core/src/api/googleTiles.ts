@@ -4,7 +4,8 @@ import { endpoint } from './endpoint';
 /** Google's road map, relayed by the server so that the operator's key stays there. Needs the session's token. */
 export const GOOGLE_TILES = { path: '/map/google/tiles/{z}/{x}/{y}', maxZoom: 22 } as const;
 
-const degrees = (limit: number): z.ZodCoercedNumber<number> => z.coerce.number<number>().min(-limit).max(limit);
+const degrees = (limit: number): z.ZodCoercedNumber<number> =>
+  z.coerce.number<number>().min(-limit).max(limit);
 
 export const googleTilesApi = {
   status: endpoint({

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Marker, type LatLng, type MapMarker, type MapMarkerProps } from 'react-native-maps';
 import type { Art } from '../art';
 import type { Mark } from '../surface';
+import { hasGoogle } from './provider';
 
 export function toLatLng({ lat, lon }: Point): LatLng {
   return { latitude: lat, longitude: lon };
@@ -12,6 +13,9 @@ export function toLatLng({ lat, lon }: Point): LatLng {
 export function fromLatLng({ latitude, longitude }: LatLng): Point {
   return { lat: latitude, lon: longitude };
 }
+
+/** Google's iOS marker wraps an `image` in a view, and Apple's ignores an `icon`. */
+const PICTURE_PROP = hasGoogle ? 'icon' : 'image';
 
 interface Props {
   mark: Mark;
@@ -27,7 +31,13 @@ export function BitmapMarker({ mark, bitmapOf, glideMs, onPress, onMove }: Props
   return (
     <>
       {pointer && (
-        <Sprite {...shared} art={pointer.art} uri={bitmapOf(pointer.art)} rotation={pointer.degrees} zIndex={2 * level} />
+        <Sprite
+          {...shared}
+          art={pointer.art}
+          uri={bitmapOf(pointer.art)}
+          rotation={pointer.degrees}
+          zIndex={2 * level}
+        />
       )}
       {art && (
         <Sprite
@@ -70,7 +80,7 @@ function Sprite({ at, art, uri, glideMs, ...rest }: SpriteProps): ReactNode {
       {...rest}
       ref={marker}
       coordinate={toLatLng(commanded ? origin : at)}
-      icon={shownUri ? { uri: shownUri } : undefined}
+      {...(shownUri && { [PICTURE_PROP]: { uri: shownUri } })}
       opacity={shownUri ? 1 : 0}
       anchor={{ x: 0.5, y: art.anchorY / art.height }}
       tracksViewChanges={false}

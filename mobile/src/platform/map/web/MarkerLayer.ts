@@ -67,7 +67,12 @@ export class MarkerLayer {
       drawn.mark = mark;
       this.dress(drawn, before);
       if (before && (before.lat !== mark.lat || before.lon !== mark.lon)) {
-        this.move(drawn, before, left.get(mark.key) ?? 0, mark.pointer ? glideMs : Math.min(glideMs, SETTLE_MS));
+        this.move(
+          drawn,
+          before,
+          left.get(mark.key) ?? 0,
+          mark.pointer ? glideMs : Math.min(glideMs, SETTLE_MS),
+        );
       }
     }
   }
@@ -76,7 +81,13 @@ export class MarkerLayer {
     const element = Object.assign(document.createElement('div'), { className: 'map-mark' });
     const glider = child(element);
     const marker = new Marker({ element, anchor: 'top-left', subpixelPositioning: false });
-    const drawn: Drawn = { mark, marker, glider, pointer: child(glider, 'map-mark-pointer'), face: child(glider) };
+    const drawn: Drawn = {
+      mark,
+      marker,
+      glider,
+      pointer: child(glider, 'map-mark-pointer'),
+      face: child(glider),
+    };
     if (mark.target) drawn.face.role = 'button';
 
     let dragged = false;

@@ -43,7 +43,15 @@ function isOneOf(...classes: string[]): Expression {
 function roadWidth(edge: number): Expression {
   const stops = ROAD_ZOOMS.flatMap((zoom, step) => [
     zoom,
-    ['match', CLASS, ...Object.entries(ROAD_WIDTHS).flatMap(([name, widths]) => [name, (widths[step] ?? 0) + edge * Math.min(1, widths[step] ?? 0)]), 0],
+    [
+      'match',
+      CLASS,
+      ...Object.entries(ROAD_WIDTHS).flatMap(([name, widths]) => [
+        name,
+        (widths[step] ?? 0) + edge * Math.min(1, widths[step] ?? 0),
+      ]),
+      0,
+    ],
   ]);
   return ['interpolate', ['exponential', 1.4], ['zoom'], ...stops] as Expression;
 }
@@ -59,20 +67,34 @@ function roads(id: string, edge: number, street: string, highway: string): Layer
       'line-join': 'round',
       'line-sort-key': ['index-of', CLASS, ['literal', Object.keys(ROAD_WIDTHS)]],
     },
-    paint: { 'line-color': ['case', isOneOf('motorway', 'trunk'), highway, street], 'line-width': roadWidth(edge) },
+    paint: {
+      'line-color': ['case', isOneOf('motorway', 'trunk'), highway, street],
+      'line-width': roadWidth(edge),
+    },
   };
 }
 
 type NameOptions = Pick<SymbolLayerSpecification, 'filter' | 'minzoom' | 'maxzoom' | 'layout'>;
 
-function names(id: string, sourceLayer: string, ink: string, { layout, ...when }: NameOptions): LayerSpecification {
+function names(
+  id: string,
+  sourceLayer: string,
+  ink: string,
+  { layout, ...when }: NameOptions,
+): LayerSpecification {
   return {
     id,
     type: 'symbol',
     source: 'base',
     'source-layer': sourceLayer,
     ...when,
-    layout: { 'text-field': ['get', 'name'], 'text-font': REGULAR, 'text-size': 11, 'text-max-width': 8, ...layout },
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': REGULAR,
+      'text-size': 11,
+      'text-max-width': 8,
+      ...layout,
+    },
     paint: { 'text-color': ink, 'text-halo-color': 'rgba(255, 255, 255, 0.9)', 'text-halo-width': 1.4 },
   };
 }
@@ -85,7 +107,21 @@ const GROUND_LAYERS: LayerSpecification[] = [
     'source-layer': 'land',
     layout: { 'fill-sort-key': ['match', CLASS, 'built', 0, 1] },
     paint: {
-      'fill-color': ['match', CLASS, 'park', GROUND.park, 'wood', GROUND.wood, 'campus', GROUND.campus, 'hospital', GROUND.hospital, 'airport', GROUND.airport, GROUND.built],
+      'fill-color': [
+        'match',
+        CLASS,
+        'park',
+        GROUND.park,
+        'wood',
+        GROUND.wood,
+        'campus',
+        GROUND.campus,
+        'hospital',
+        GROUND.hospital,
+        'airport',
+        GROUND.airport,
+        GROUND.built,
+      ],
     },
   },
   {
@@ -98,7 +134,13 @@ const GROUND_LAYERS: LayerSpecification[] = [
       'line-width': ['interpolate', ['linear'], ['zoom'], 9, 0.8, 16, ['match', CLASS, 'river', 7, 2]],
     },
   },
-  { id: 'water', type: 'fill', source: 'base', 'source-layer': 'water', paint: { 'fill-color': GROUND.water } },
+  {
+    id: 'water',
+    type: 'fill',
+    source: 'base',
+    'source-layer': 'water',
+    paint: { 'fill-color': GROUND.water },
+  },
   roads('road-edge', 1.4, GROUND.streetEdge, GROUND.highwayEdge),
   roads('road', 0, GROUND.street, GROUND.highway),
   {
@@ -112,7 +154,15 @@ const GROUND_LAYERS: LayerSpecification[] = [
 
 const TOWN_LETTERING: NameOptions['layout'] = {
   'text-font': BOLD,
-  'text-size': ['interpolate', ['linear'], ['zoom'], 4, ['match', RANK, 1, 12, 10.5], 11, ['match', RANK, 1, 19, 2, 16, 13]],
+  'text-size': [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    4,
+    ['match', RANK, 1, 12, 10.5],
+    11,
+    ['match', RANK, 1, 19, 2, 16, 13],
+  ],
   'symbol-sort-key': RANK,
   'text-padding': 10,
 };
@@ -122,9 +172,18 @@ const NAME_LAYERS: LayerSpecification[] = [
   names('one-way', 'road', GROUND.rail, {
     minzoom: 15,
     filter: ['==', ['get', 'oneway'], true],
-    layout: { 'text-field': '→', 'symbol-placement': 'line', 'text-keep-upright': false, 'symbol-spacing': 160 },
+    layout: {
+      'text-field': '→',
+      'symbol-placement': 'line',
+      'text-keep-upright': false,
+      'symbol-spacing': 160,
+    },
   }),
-  names('street-name', 'road', GROUND.roadName, { minzoom: 14.5, filter: isOneOf('minor', 'service'), layout: { 'symbol-placement': 'line' } }),
+  names('street-name', 'road', GROUND.roadName, {
+    minzoom: 14.5,
+    filter: isOneOf('minor', 'service'),
+    layout: { 'symbol-placement': 'line' },
+  }),
   names('road-name', 'road', GROUND.roadName, {
     minzoom: 12,
     filter: ['!', isOneOf('minor', 'service')],
@@ -135,7 +194,13 @@ const NAME_LAYERS: LayerSpecification[] = [
     minzoom: 12,
     filter: ['>=', ['zoom'], ['match', RANK, 1, 12, 14]],
     layout: {
-      'text-field': ['format', '+\n', { 'font-scale': 1.6, 'text-font': ['literal', BOLD] }, ['get', 'name'], {}],
+      'text-field': [
+        'format',
+        '+\n',
+        { 'font-scale': 1.6, 'text-font': ['literal', BOLD] },
+        ['get', 'name'],
+        {},
+      ],
       'text-anchor': 'top',
       'text-offset': [0, -0.9],
       'text-line-height': 1.1,
@@ -153,13 +218,22 @@ const NAME_LAYERS: LayerSpecification[] = [
     },
   }),
   names('town-name', 'town', GROUND.town, { layout: TOWN_LETTERING }),
-  names('city-name', 'place', GROUND.town, { maxzoom: 13, filter: isOneOf('city', 'town'), layout: TOWN_LETTERING }),
+  names('city-name', 'place', GROUND.town, {
+    maxzoom: 13,
+    filter: isOneOf('city', 'town'),
+    layout: TOWN_LETTERING,
+  }),
 ];
 
 export function baseStyle({ kind, serverUrl, version }: BaseMap): BaseStyle {
   if (kind === 'google') {
     return {
-      source: { type: 'raster', tiles: [serverUrl + GOOGLE_TILES.path], tileSize: 256, maxzoom: GOOGLE_TILES.maxZoom },
+      source: {
+        type: 'raster',
+        tiles: [serverUrl + GOOGLE_TILES.path],
+        tileSize: 256,
+        maxzoom: GOOGLE_TILES.maxZoom,
+      },
       ground: [{ id: 'google', type: 'raster', source: 'base' }],
       names: [],
     };

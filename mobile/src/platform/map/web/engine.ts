@@ -1,9 +1,17 @@
 import type { Point } from '@ambufleet/core/geo';
 import type { Feature } from 'geojson';
-import { Map as MapLibre, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import { getVersion, Map as MapLibre, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { publicFileUrl, sessionHeaders } from '../../../queries/api';
-import { CAMERA_MS, MAX_ZOOM, MIN_ZOOM, type Mark, type Stroke, type SurfaceHandle, type SurfaceProps } from '../surface';
+import { authHeaders } from '../../../session/session';
+import {
+  CAMERA_MS,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  type Mark,
+  type Stroke,
+  type SurfaceHandle,
+  type SurfaceProps,
+} from '../surface';
 import type { MapArea } from '../types';
 import { baseStyle } from './baseStyle';
 import './marks.css';
@@ -33,7 +41,7 @@ export function startEngine(
   props: () => Omit<SurfaceProps, 'ref'>,
   onReady: (engine: Engine) => void,
 ): Engine {
-  setWorkerUrl(publicFileUrl('maplibre-gl-worker.mjs'));
+  setWorkerUrl(`${__DEV__ ? '' : process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs?v=${getVersion()}`);
   const { start, label } = props();
   const map = new MapLibre({
     container,
@@ -48,7 +56,7 @@ export function startEngine(
     touchPitch: false,
     maxPitch: 0,
     locale: { 'Map.Title': label },
-    transformRequest: (url) => ({ url, headers: sessionHeaders() }),
+    transformRequest: (url) => ({ url, headers: authHeaders() }),
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();

@@ -17,7 +17,11 @@ function strokeLayers(): LayerSpecification[] {
       layout: { 'line-join': 'round', 'line-cap': dashed ? 'butt' : 'round' },
       paint,
     });
-    const line = layer(kind, { 'line-color': ink, 'line-width': width, ...(dashed && { 'line-dasharray': [2, 1.5] }) });
+    const line = layer(kind, {
+      'line-color': ink,
+      'line-width': width,
+      ...(dashed && { 'line-dasharray': [2, 1.5] }),
+    });
     const rim = layer(`${kind}-rim`, { 'line-color': color.surface, 'line-width': width + 3 });
     return kind === 'tether' ? [line] : [rim, line];
   });
