@@ -18,23 +18,23 @@ type Destination<Name extends RouteName> = object extends Routes[Name]
   ? [name: Name, params?: Routes[Name]]
   : [name: Name, params: Routes[Name]];
 
-function open(name: string, params: object | undefined, stackAction: typeof StackActions.push): void {
+function open(name: string, params: object | undefined, how: 'push' | 'replace'): void {
   if (!navigationRef.isReady()) return;
   const pushed = navigationRef.getRootState()?.routeNames.includes(name);
   navigationRef.dispatch(
     pushed
-      ? stackAction(name, params)
+      ? StackActions[how](name, params)
       : StackActions.popTo(MENU_ROUTE, { screen: name, params: params ?? {} }),
   );
 }
 
 export function go<Name extends RouteName>(...[name, params]: Destination<Name>): void {
-  open(name, params, StackActions.push);
+  open(name, params, 'push');
 }
 
 /** Leaves a pushed page for another, so that Back skips it. */
 export function goInstead<Name extends RouteName>(...[name, params]: Destination<Name>): void {
-  open(name, params, StackActions.replace);
+  open(name, params, 'replace');
 }
 
 export function goBack(): void {
@@ -51,4 +51,9 @@ export function useParams<Name extends RouteName>(
   const { params = NO_PARAMS } = useRoute();
   const setParams = useCallback((change: object) => navigation.setParams(change), [navigation]);
   return [params as Routes[Name], setParams];
+}
+
+/** For the menu, whose pages need no params. */
+export function openMenuPage(name: RouteName): void {
+  open(name, undefined, 'push');
 }

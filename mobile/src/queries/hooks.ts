@@ -59,7 +59,7 @@ function useReadSettings<Data>({ poll, enabled, keepPrevious, staleTime }: ReadO
     subscribed: focused,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...(staleTime !== undefined && { staleTime }),
-    refetchInterval: ({ state }: { state: { data?: unknown; error: unknown } }) =>
+    refetchInterval: ({ state }: { state: { data?: unknown; error: Error | null } }) =>
       // A read that failed keeps trying, so that the offline notice clears by itself.
       typeof poll === 'function'
         ? poll(state.data as Data | undefined)
@@ -74,14 +74,18 @@ export function useRead<E extends Endpoint>(
 ): UseQueryResult<Answer<E>> {
   return useQuery<Answer<E>>({
     queryKey: readKey(endpoint, input),
-    queryFn: ({ signal }) => call(endpoint, { ...input, signal }),
+    queryFn: ({ signal }) => call(endpoint, { ...(input as Sent<E> & object), signal }),
     ...(useReadSettings(options) as object),
   });
 }
 
 function readPage<E extends Endpoint>(endpoint: E, input: Sent<E>, paging: object, signal: AbortSignal) {
   const { query } = input as { query?: object };
-  return call(endpoint, { ...input, query: { ...query, ...paging }, signal }) as Promise<Page<ItemOf<E>>>;
+  return call(endpoint, {
+    ...(input as Sent<E> & object),
+    query: { ...query, ...paging },
+    signal,
+  }) as Promise<Page<ItemOf<E>>>;
 }
 
 function itemsOfPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {

@@ -7,6 +7,10 @@ export interface Member extends Profile {
   organisation: Organisation;
 }
 
+export function isMember(profile: Profile): profile is Member {
+  return profile.organisation !== null;
+}
+
 export const MemberContext = createContext<Member | null>(null);
 
 /** The signed-in user and their organisation. */

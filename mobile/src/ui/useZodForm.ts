@@ -1,7 +1,6 @@
 import { ApiError } from '@ambufleet/core/api/client';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  get,
   useForm,
   type DefaultValues,
   type FieldPath,
@@ -30,7 +29,7 @@ export function submitWith<Values extends FieldValues, Output>(
     } catch (error) {
       const field = error instanceof ApiError ? error.problem.field : undefined;
       const message = messageOf(error);
-      if (field && get(form.control._fields, field)?._f?.mount) {
+      if (field && form.control._names.mount.has(field)) {
         const rest = message.startsWith(`${field} `) ? message.slice(field.length + 1) : message;
         form.setError(field as FieldPath<Values>, { type: 'server', message: rest }, { shouldFocus: true });
       } else {

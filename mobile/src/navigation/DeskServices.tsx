@@ -1,0 +1,4 @@
+/** What runs beside the screens for an admin or a dispatcher. */
+export function DeskServices() {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { QueryView } from '../ui/QueryView';
+import { PageContext } from './pageContext';
+import type { ScreenEntry } from './routes';
+
+/** A screen's code is read like data, so a failed download gets Retry. Suspense would add 300 ms to each opening. */
+export function screenCode({ name, load }: ScreenEntry) {
+  return { queryKey: ['screen', name], queryFn: load, staleTime: Infinity, gcTime: Infinity };
+}
+
+export function Page({ screen }: { screen: ScreenEntry }) {
+  const focused = useIsFocused();
+  const chosen = useNavigationState(({ routes, index }) => routes[index]?.name === screen.name);
+  const page = useMemo(() => ({ focused, pushed: !screen.menu }), [focused, screen]);
+  const code = useQuery(screenCode(screen));
+  if (screen.menu && !chosen && !screen.menu.keepMounted) return null;
+  return (
+    <PageContext value={page}>
+      <View style={{ flex: 1 }}>
+        <QueryView query={code}>{(Content) => <Content />}</QueryView>
+      </View>
+    </PageContext>
+  );
+}

@@ -1,0 +1,3 @@
+import { Loading } from '../ui/Loading';
+
+export const notBuilt = async () => Loading;

@@ -1,0 +1,20 @@
+import House from 'lucide-react-native/icons/house';
+import { notBuilt } from '../../navigation/notBuilt';
+import type { ScreenEntry } from '../../navigation/routes';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    CoordinatorHome: object;
+  }
+}
+
+export const coordinatorScreens: ScreenEntry[] = [
+  {
+    name: 'CoordinatorHome',
+    path: 'home',
+    title: 'Home',
+    roles: ['hospital'],
+    load: notBuilt,
+    menu: { icon: House, rank: 10, group: 'Dispatch' },
+  },
+];

@@ -1,0 +1,21 @@
+import { DESK } from '@ambufleet/core/api/endpoint';
+import Flame from 'lucide-react-native/icons/flame';
+import { notBuilt } from '../../navigation/notBuilt';
+import type { ScreenEntry } from '../../navigation/routes';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Demand: object;
+  }
+}
+
+export const demandScreens: ScreenEntry[] = [
+  {
+    name: 'Demand',
+    path: 'demand',
+    title: 'Demand',
+    roles: DESK,
+    load: notBuilt,
+    menu: { icon: Flame, rank: 50, group: 'Dispatch' },
+  },
+];

@@ -1,0 +1,51 @@
+import { ADMIN, DESK } from '@ambufleet/core/api/endpoint';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Users from 'lucide-react-native/icons/users';
+import { notBuilt } from '../../navigation/notBuilt';
+import type { ScreenEntry } from '../../navigation/routes';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    RateCards: object;
+    Vehicles: { state?: string };
+    Drivers: object;
+    Users: object;
+  }
+}
+
+export const fleetScreens: ScreenEntry[] = [
+  {
+    name: 'RateCards',
+    path: 'rate-cards',
+    title: 'Rate cards',
+    roles: DESK,
+    load: notBuilt,
+    menu: { icon: IndianRupee, rank: 150, group: 'Business' },
+  },
+  {
+    name: 'Vehicles',
+    path: 'vehicles',
+    title: 'Vehicles',
+    roles: DESK,
+    load: notBuilt,
+    menu: { icon: Ambulance, rank: 210, group: 'Fleet' },
+  },
+  {
+    name: 'Drivers',
+    path: 'drivers',
+    title: 'Drivers',
+    roles: DESK,
+    load: notBuilt,
+    menu: { icon: IdCard, rank: 220, group: 'Fleet' },
+  },
+  {
+    name: 'Users',
+    path: 'users',
+    title: 'Users',
+    roles: ADMIN,
+    load: notBuilt,
+    menu: { icon: Users, rank: 310, group: 'Organisation' },
+  },
+];

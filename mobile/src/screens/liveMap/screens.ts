@@ -1,0 +1,21 @@
+import { DESK } from '@ambufleet/core/api/endpoint';
+import MapIcon from 'lucide-react-native/icons/map';
+import { notBuilt } from '../../navigation/notBuilt';
+import type { ScreenEntry } from '../../navigation/routes';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    LiveMap: { vehicleId?: string; bookingId?: string; layer?: string; show?: string };
+  }
+}
+
+export const liveMapScreens: ScreenEntry[] = [
+  {
+    name: 'LiveMap',
+    path: 'map',
+    title: 'Live map',
+    roles: DESK,
+    load: notBuilt,
+    menu: { icon: MapIcon, rank: 30, group: 'Dispatch' },
+  },
+];

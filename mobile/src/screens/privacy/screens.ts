@@ -1,0 +1,31 @@
+import { ADMIN } from '@ambufleet/core/api/endpoint';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { notBuilt } from '../../navigation/notBuilt';
+import type { ScreenEntry } from '../../navigation/routes';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Audit: object;
+    Privacy: object;
+  }
+}
+
+export const privacyScreens: ScreenEntry[] = [
+  {
+    name: 'Audit',
+    path: 'audit',
+    title: 'Audit trail',
+    roles: ADMIN,
+    load: notBuilt,
+    menu: { icon: ScrollText, rank: 330, group: 'Organisation' },
+  },
+  {
+    name: 'Privacy',
+    path: 'privacy',
+    title: 'Privacy',
+    roles: ADMIN,
+    load: notBuilt,
+    menu: { icon: ShieldCheck, rank: 340, group: 'Organisation' },
+  },
+];
