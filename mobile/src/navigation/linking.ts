@@ -1,4 +1,9 @@
-import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { MENU_ROUTE } from './go';
@@ -12,7 +17,10 @@ function pathsOf(screens: ScreenEntry[]) {
   return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 }
 
-export function linkingFor({ menu, pushed }: RoleScreens): LinkingOptions<ParamListBase> {
+export function linkingFor({
+  menu,
+  pushed,
+}: RoleScreens): LinkingOptions<Record<string, NavigatorScreenParams<ParamListBase>>> {
   return {
     prefixes: [createURL('/')],
     config: { path: BASE, screens: { [MENU_ROUTE]: { screens: pathsOf(menu) }, ...pathsOf(pushed) } },
