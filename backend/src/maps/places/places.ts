@@ -1,25 +1,36 @@
-import { distanceKm, type Point } from '@ambufleet/core/geo';
-import type { Maps, Place, Places } from '../types';
-import { bundledTowns } from './towns';
+import type { Maps, Places } from '../types';
+import { finderOver, type Finder } from './finder';
+import { buildMapPlaces } from './mapPlaces';
+import { indexMap, loadBundledPlaces } from './placeIndex';
 
-let towns: Promise<Place[]> | undefined;
+const DEFAULT_LIMIT = 8;
 
-function allTowns(): Promise<Place[]> {
-  return (towns ??= bundledTowns().then((list) =>
-    list.map(({ name, lat, lon }) => ({ name, address: name, lat, lon, kind: 'town', approximate: true })),
-  ));
+async function openFinder(maps: Maps): Promise<Finder> {
+  const map = maps.current() ? maps.namedFeatures().then(indexMap) : buildMapPlaces([]);
+  return finderOver(...(await Promise.all([loadBundledPlaces(), map])));
 }
 
-export async function openPlaces(_maps: Maps): Promise<Places> {
-  const search = async (text: string) =>
-    (await allTowns()).filter(({ name }) => name.toLowerCase() === text.trim().toLowerCase());
-  const locality = async (point: Point) =>
-    (await allTowns()).reduce((a, b) => (distanceKm(point, a) <= distanceKm(point, b) ? a : b));
+/** Returns at once and indexes in the background. A look-up waits for the index of the current map. */
+export async function openPlaces(maps: Maps): Promise<Places> {
+  let opening: Promise<Finder> | null = null;
+
+  function reopen(): Promise<Finder> {
+    const attempt = openFinder(maps);
+    // Whoever waits is told of a failure, and the next look-up tries again.
+    attempt.catch(() => {
+      if (opening === attempt) opening = null;
+    });
+    return (opening = attempt);
+  }
+  const finder = () => opening ?? reopen();
+
+  maps.onChange(() => void reopen());
+  void reopen();
   return {
-    search,
-    findCity: async (name) => (await search(name))[0] ?? null,
-    describe: locality,
-    locality,
-    close: async () => {},
+    search: async (text, { near = null, limit = DEFAULT_LIMIT } = {}) => (await finder()).search(text, near, limit),
+    findCity: async (name) => (await finder()).findCity(name),
+    describe: async (point) => (await finder()).describe(point),
+    locality: async (point) => (await finder()).locality(point),
+    close: async () => void (await Promise.allSettled([opening])),
   };
 }

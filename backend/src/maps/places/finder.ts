@@ -1,0 +1,86 @@
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import type { Place } from '../types';
+import type { BundledPlaces } from './bundledPlaces';
+import { isOnEarth } from './coordinates';
+import { entryAt, type Kind } from './gazetteer';
+import type { MapPlaces } from './mapPlaces';
+import { nameSearchIn, phrasesOf, type Hit } from './nameSearch';
+import { readPastedText, type PastedPosition } from './pastedText';
+import { shortlist } from './shortlist';
+import { joinAddress, surroundingsIn, type Surroundings } from './surroundings';
+
+const PUBLIC_KINDS: Partial<Record<Kind, string>> = { city: 'town', district_seat: 'town', shop: 'landmark' };
+const TOWN_KINDS: Kind[] = ['city', 'district_seat', 'town'];
+
+/** A position named by what is around it, or by its numbers where nothing is. */
+export function namePosition(position: PastedPosition, described: Place | null): Place {
+  const [lat, lon] = [Number(position.lat.toFixed(6)), Number(position.lon.toFixed(6))];
+  const numbers = `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  const area = described?.address.slice(described.name.length + 2);
+  const name = position.name || described?.name || numbers;
+  return {
+    ...{ name, lat, lon, kind: 'position', approximate: position.approximate ?? false },
+    address: joinAddress(name, ...(area?.split(', ') ?? [])),
+  };
+}
+
+function toPlace({ name, area, kind, lat, lon, isBundled }: Hit, surroundings: Surroundings): Place {
+  const around = area ? [area] : TOWN_KINDS.includes(kind) ? [] : surroundings.areaOf({ lat, lon }).split(', ');
+  return {
+    ...{ name, lat, lon, kind: PUBLIC_KINDS[kind] ?? kind, approximate: isBundled },
+    address: joinAddress(name, ...around),
+  };
+}
+
+/** Every look-up, over one map and the bundled places. */
+export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
+  const surroundings = surroundingsIn(bundled, map);
+  const names = nameSearchIn(bundled, map.gazetteer);
+  const named = (position: PastedPosition) => namePosition(position, surroundings.describe(position));
+
+  function findPin(pin: number | null): Place | null {
+    const index = bundled.pinOffices.get(pin ?? 0);
+    if (index === undefined) return null;
+    const { name, area, lat, lon } = entryAt(bundled.gazetteer, index);
+    return { name: String(pin), address: `${name}, ${area}`, lat, lon, kind: 'pin_code', approximate: true };
+  }
+
+  function search(text: string, near: Point | null, limit: number): Place[] {
+    const { positions, shortCode, pin, words } = readPastedText(text);
+    if (positions.length > 0) return positions.slice(0, limit).map(named);
+    if (shortCode) {
+      // Words around a code name its town, unless they are only chat.
+      const [inWords] = search(words, near, 5).filter(({ name, kind }) =>
+        kind === 'pin_code' ? true : words.toLowerCase().includes(name.toLowerCase()) || kind === 'town',
+      );
+      const reference = inWords ?? near;
+      return reference ? [shortCode.locate(reference)].filter(isOnEarth).map(named) : [];
+    }
+    const postalArea = findPin(pin);
+    const hits = shortlist(names.search(words, near, postalArea), limit);
+    const places = hits.map((hit) => toPlace(hit, surroundings));
+    if (!postalArea) return places;
+    // The PIN code is a better answer than a whole town, or than a namesake somewhere else.
+    const better = hits.findIndex(
+      (hit) => hit.fit < 0.75 || TOWN_KINDS.includes(hit.kind) || distanceKm(hit, postalArea) > 25,
+    );
+    return places.toSpliced(Math.min(better < 0 ? limit : better, 2), 0, postalArea).slice(0, limit);
+  }
+
+  function findCity(name: string): Place | null {
+    const [words] = phrasesOf(name);
+    const isSettlement = ({ kind, fit }: Hit) => TOWN_KINDS.includes(kind) && fit > 0.8;
+    const state = name.toLowerCase();
+    const towns = words ? names.lookUp(words, null).filter(isSettlement) : [];
+    const town =
+      towns.find(({ area, fit }) => fit > 0.96 && area && state.includes(area.toLowerCase())) ??
+      towns.find(({ fit }) => fit > 0.96) ??
+      towns[0] ??
+      names.search(name, null, null).find((hit) => isSettlement(hit) || hit.fit > 0.96);
+    return town ? toPlace(town, surroundings) : null;
+  }
+
+  return { search, findCity, describe: surroundings.describe, locality: surroundings.locality };
+}
+
+export type Finder = ReturnType<typeof finderOver>;

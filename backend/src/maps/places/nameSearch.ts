@@ -1,0 +1,136 @@
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { initialisms } from './aliases';
+import { areaKey, type BundledPlaces } from './bundledPlaces';
+import { entryAt, findMatches, type Entry, type Gazetteer, type Kind, type Match } from './gazetteer';
+import { isCommon, plainWords, soundOf, spellingOf } from './words';
+
+export interface Hit extends Entry {
+  isBundled: boolean;
+  fit: number;
+  score: number;
+}
+
+/** Commas, and the words that tie one landmark to the next. Hindi puts them after the landmark. */
+const PHRASE_BREAK =
+  /[,;:|\n]|\s-\s|\b(?:near(?: by| to)?|nr|opp(?:osite)?(?: to)?|behind|beside|next to|in ?front of|adjacent to|close to|at|ke (?:paas|pass?|samne|saamne|p(?:i|ee)chh?e))\b|के (?:पास|सामने|पीछे)/i;
+const MAX_WORDS = 12;
+const MAX_PHRASES = 6;
+/** A fit that is the name itself, give or take a slip. */
+const CLOSE_FIT = 0.85;
+const SAME_NAME_FIT = 0.86;
+
+/** How far each kind of area reaches, when it is given as the whereabouts of something else. */
+const REACH_KM: Partial<Record<Kind, number>> = {
+  ...{ city: 35, district_seat: 25, town: 15 },
+  ...{ locality: 3.5, post_office: 5, street: 3 },
+};
+const DISTRICT_REACH_KM = 90;
+
+interface Whereabouts extends Point {
+  reachKm: number;
+}
+
+export function phrasesOf(text: string): string[][] {
+  return text
+    .split(PHRASE_BREAK)
+    .map((phrase) => plainWords(phrase).slice(0, MAX_WORDS))
+    .filter((words) => words.some((word) => !/^\d/.test(word)))
+    .slice(-MAX_PHRASES);
+}
+
+function byScore(a: { score: number }, b: { score: number }): number {
+  return b.score - a.score;
+}
+
+export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
+  const regions = new Set([...bundled.towns.map(({ state }) => areaKey(plainWords(state))), soundOf('india')]);
+
+  function toHit({ gazetteer, index, fit, score }: Match): Hit {
+    return { ...entryAt(gazetteer, index), isBundled: gazetteer !== mapped, fit, score };
+  }
+
+  function lookUp(words: string[], near: Point | null): Hit[] {
+    const typed = spellingOf(words);
+    const matches = [...findMatches(mapped, typed, near), ...findMatches(bundled.gazetteer, typed, near)];
+    return matches.sort(byScore).map(toHit);
+  }
+
+  /** The area that a phrase ends with, as in "Apex Hospital Malviya Nagar", and how many words it took. */
+  function trailingArea(words: string[], most: number, near: Point | null) {
+    for (let count = Math.min(3, most); count > 0; count--) {
+      const tail = words.slice(-count);
+      if (isCommon(soundOf(tail[0]!)) && (count === 1 || !/^(new|sec)/.test(tail[0]!))) continue;
+      const key = areaKey(tail);
+      const hit = lookUp(tail, near).find(
+        ({ kind, fit, name }) =>
+          REACH_KM[kind] && fit >= SAME_NAME_FIT && (fit > 0.96 || plainWords(name).length === count),
+      );
+      const [district] = [...(bundled.districts.get(key) ?? [])].sort((a, b) =>
+        near ? distanceKm(a, near) - distanceKm(b, near) : 0,
+      );
+      const isCity = hit?.kind === 'city';
+      if (regions.has(key) && !isCity) return { count };
+      if (district) return { count, hit, area: { ...(isCity ? hit : district), reachKm: DISTRICT_REACH_KM } };
+      if (hit) return { count, hit, area: { ...hit, reachKm: REACH_KM[hit.kind]! } };
+    }
+    return null;
+  }
+
+  function within(area: Whereabouts | null, hits: Hit[]): Hit[] {
+    if (!area) return hits;
+    return hits.map((hit) => {
+      const share = distanceKm(hit, area) / area.reachKm;
+      return { ...hit, score: hit.score + (share <= 1 ? 0.1 - 0.08 * share : share < 3 ? -0.08 : -0.25) };
+    });
+  }
+
+  /**
+   * Reads an address from its end, where each area named narrows the search for what stands before it. The
+   * areas are answers too, the smaller the better, for when the house or landmark itself is not on the map.
+   */
+  function readAddress(phrases: string[][], near: Point | null, known: Whereabouts | null): Hit[] {
+    const hits: Hit[] = [];
+    const rest = [...phrases];
+    let area = known;
+    for (let depth = 0; depth < 5 && rest.length > 0; depth++) {
+      const last = rest.at(-1)!;
+      const found = trailingArea(last, last.length - (rest.length === 1 ? 1 : 0), area ?? near);
+      if (!found) break;
+      if (found.count < last.length) {
+        // "Apollo Hospital Jaipur" may be the whole of a name.
+        if (area) hits.push(...within(area, lookUp(last, area)).filter(({ fit }) => fit >= CLOSE_FIT));
+        rest[rest.length - 1] = last.slice(0, -found.count);
+      } else rest.pop();
+      if (!found.area || (area && distanceKm(area, found.area) > area.reachKm)) continue;
+      area = found.area;
+      if (found.hit) hits.push({ ...found.hit, fit: 0.6, score: (area.reachKm > 10 ? 0.8 : 1.02) + depth / 100 });
+    }
+    for (const words of rest) {
+      const inArea = within(area, lookUp(words, area ?? near));
+      hits.push(...inArea.map((hit) => ({ ...hit, score: hit.score - 0.03 })));
+    }
+    return hits;
+  }
+
+  /** Best first. `postalArea` is where a PIN code in the text lies. */
+  function search(text: string, near: Point | null, postalArea: Point | null): Hit[] {
+    const words = plainWords(text);
+    const area = postalArea && { ...postalArea, reachKm: 12 };
+    const isName = words.length > 0 && words.length <= MAX_WORDS;
+    const hits = isName ? within(area, lookUp(words, area ?? near)) : [];
+    const phrases = phrasesOf(text);
+    const isOneWord = words.length === 1;
+    if (!isOneWord && !hits.some(({ fit }) => fit >= CLOSE_FIT)) {
+      hits.push(...readAddress(phrases, near, area));
+      // The map may know only the initials of what was spelt out.
+      for (const short of phrases.length === 1 ? initialisms(phrases[0]!) : []) {
+        if (short.length === 1 || short[0]!.length < 3) continue;
+        const named = lookUp(short, near).filter(({ name }) => plainWords(name).includes(short[0]!));
+        hits.push(...named.map((hit) => ({ ...hit, score: hit.score - 0.08 })));
+      }
+    }
+    return hits.sort(byScore);
+  }
+
+  return { search, lookUp };
+}

@@ -1,0 +1,43 @@
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import Flatbush from 'flatbush';
+import { packText, textAt, type PackedText } from './packedText';
+
+export interface NamedPoint extends Point {
+  name: string;
+}
+
+/** Named points to look up by position. Like a gazetteer, it is plain data that can be stored. */
+export interface PointTree {
+  names: PackedText;
+  positions: Float64Array;
+  tree: ArrayBufferLike | null;
+}
+
+export function buildPointTree(points: readonly NamedPoint[]): PointTree {
+  const tree = points.length > 0 ? new Flatbush(points.length) : null;
+  for (const { lat, lon } of points) tree?.add(lon, lat);
+  tree?.finish();
+  return {
+    names: packText(points.map(({ name }) => name)),
+    positions: Float64Array.from(points.flatMap(({ lat, lon }) => [lat, lon])),
+    tree: tree?.data ?? null,
+  };
+}
+
+export type Nearest = (point: Point, withinKm: number) => (NamedPoint & { km: number }) | null;
+
+/** The tree measures in degrees, which are not square, so its first few are measured again in km. */
+const SHORTLIST = 3;
+
+export function nearestIn({ names, positions, tree }: PointTree): Nearest {
+  const index = tree && Flatbush.from(tree);
+  return (point, withinKm) => {
+    let nearest: ReturnType<Nearest> = null;
+    for (const at of index?.neighbors(point.lon, point.lat, SHORTLIST) ?? []) {
+      const position = { lat: positions[2 * at]!, lon: positions[2 * at + 1]! };
+      const km = distanceKm(point, position);
+      if (km <= (nearest?.km ?? withinKm)) nearest = { name: textAt(names, at), ...position, km };
+    }
+    return nearest;
+  };
+}

@@ -1,0 +1,42 @@
+import { distanceKm } from '@ambufleet/core/geo';
+import { areaKey } from './bundledPlaces';
+import type { Hit } from './nameSearch';
+import { plainWords } from './words';
+
+const FIRST_SCREENFUL = 5;
+const MOST_STRETCHES_OF_A_STREET = 3;
+/** A result this much weaker than the best is noise. */
+const WEAKEST = 0.42;
+
+function isTown({ kind }: Hit): boolean {
+  return kind === 'city' || kind === 'district_seat' || kind === 'town';
+}
+
+/** Whether two hits of one name are one place. A post office has only its PIN code's position. */
+function coincide(kept: Hit, hit: Hit): boolean {
+  const km = distanceKm(kept, hit);
+  if (isTown(kept) && isTown(hit)) return km < 12;
+  return kept.isBundled === hit.isBundled && kept.kind === hit.kind ? km < 0.01 : hit.isBundled && km < 4;
+}
+
+/** The best hits, without repeats. */
+export function shortlist(hits: readonly Hit[], limit: number): Hit[] {
+  const kept: Hit[] = [];
+  const namesakes = new Map<string, Hit[]>();
+  for (const hit of hits) {
+    if (kept.length === limit || hit.score < hits[0]!.score - WEAKEST) break;
+    const key = areaKey(plainWords(hit.name));
+    const earlier = namesakes.get(key) ?? [];
+    const stretches = earlier.filter(({ kind }) => kind === 'street').length;
+    if (hit.kind === 'street' && stretches === MOST_STRETCHES_OF_A_STREET) continue;
+    if (earlier.some((other) => coincide(other, hit))) continue;
+    namesakes.set(key, [...earlier, hit]);
+    kept.push(hit);
+  }
+  // However far away, the name most like what was typed is never buried under nearer, poorer ones.
+  const truest = hits.reduce<Hit | null>((best, hit) => (hit.fit > (best?.fit ?? 0) ? hit : best), null);
+  const shown = kept.slice(0, FIRST_SCREENFUL);
+  if (!truest || limit < FIRST_SCREENFUL || shown.some(({ fit }) => fit >= truest.fit)) return kept;
+  const others = kept.filter((hit) => hit !== truest);
+  return others.toSpliced(FIRST_SCREENFUL - 1, 0, truest).slice(0, limit);
+}

@@ -1,0 +1,120 @@
+import { isCommon, type Spelling } from './words';
+
+const LONGEST = 126;
+let twoBack = new Uint8Array(LONGEST + 1);
+let previous = new Uint8Array(LONGEST + 1);
+let current = new Uint8Array(LONGEST + 1);
+
+/** Slips between two spellings, where swapped neighbours are one slip. Gives up with `most + 1`. */
+export function countSlips(a: string, b: string, most: number): number {
+  if (a === b) return 0;
+  if (most === 0 || Math.abs(a.length - b.length) > most || b.length > LONGEST) return most + 1;
+  for (let j = 0; j <= b.length; j++) previous[j] = j;
+  for (let i = 1; i <= a.length; i++) {
+    const letter = a.charCodeAt(i - 1);
+    let least = (current[0] = i);
+    for (let j = 1; j <= b.length; j++) {
+      const other = b.charCodeAt(j - 1);
+      let slips = Math.min(previous[j]! + 1, current[j - 1]! + 1, previous[j - 1]! + (letter === other ? 0 : 1));
+      if (j > 1 && letter === b.charCodeAt(j - 2) && other === a.charCodeAt(i - 2)) {
+        slips = Math.min(slips, twoBack[j - 2]! + 1);
+      }
+      current[j] = slips;
+      if (slips < least) least = slips;
+    }
+    if (least > most) return most + 1;
+    const spare = twoBack;
+    twoBack = previous;
+    previous = current;
+    current = spare;
+  }
+  return Math.min(previous[b.length]!, most + 1);
+}
+
+/** 1 for the same letters, less for each slip (which matters more in a short word), 0 past forgiving. */
+function likeness(typed: string, known: string): number {
+  const length = Math.max(typed.length, known.length);
+  const most = length < 4 ? 0 : length < 8 ? 1 : length < 16 ? 2 : 3;
+  const slips = countSlips(typed, known, most);
+  return slips > most ? 0 : 1 - slips * (0.07 + 0.45 / length);
+}
+
+const SAME_SOUND = 0.97;
+
+function isNumber(word: string): boolean {
+  return word.charCodeAt(0) <= 57;
+}
+
+function asWhole(typed: Spelling, name: Spelling): number {
+  const alike = Math.max(
+    likeness(typed.words.join(''), name.words.join('')),
+    likeness(typed.sounds.join(''), name.sounds.join('')) * SAME_SOUND,
+  );
+  if (alike === 0) return 0;
+  // Sector 15 is not a misspelling of Sector 14.
+  return typed.words.filter(isNumber).join() === name.words.filter(isNumber).join() ? alike : alike * 0.8;
+}
+
+function asWord(typed: Spelling, at: number, name: Spelling, nameAt: number): number {
+  const [word, sound] = [typed.words[at]!, typed.sounds[at]!];
+  const [nameWord, nameSound] = [name.words[nameAt]!, name.sounds[nameAt]!];
+  if (word === nameWord) return 1;
+  if (isNumber(word)) return 0;
+  const unfinished = at === typed.words.length - 1;
+  if (sound === nameSound) return SAME_SOUND;
+  if ((unfinished || word.length > 2) && (nameWord.startsWith(word) || nameSound.startsWith(sound))) {
+    return (unfinished ? 0.88 : 0.7) + (0.1 * word.length) / Math.max(word.length, nameWord.length);
+  }
+  const alike = Math.max(likeness(word, nameWord), likeness(sound, nameSound) * SAME_SOUND);
+  if (alike > 0 || !unfinished || sound.length < 5) return alike;
+  return likeness(sound, nameSound.slice(0, sound.length)) * 0.85;
+}
+
+function weightOf(sound: string): number {
+  return isCommon(sound) ? 0.35 : isNumber(sound) ? 0.6 : 1;
+}
+
+function shareMatched({ sounds }: Spelling, matched: number[]): number {
+  let [found, all] = [0, 0];
+  sounds.forEach((sound, at) => {
+    const weight = weightOf(sound);
+    found += weight * matched[at]!;
+    all += weight;
+  });
+  return found / all;
+}
+
+/** Words in any order, some of the name's left out, the last perhaps unfinished, two perhaps run together. */
+function wordByWord(typed: Spelling, name: Spelling): number {
+  const typedMatched = typed.words.map(() => 0);
+  const nameMatched = name.words.map(() => 0);
+  for (let at = 0; at < typed.words.length; at++) {
+    if (typedMatched[at]) continue;
+    let best = { alike: 0, nameAt: 0, typedCount: 1, nameCount: 1 };
+    for (let nameAt = 0; nameAt < name.words.length; nameAt++) {
+      if (nameMatched[nameAt]) continue;
+      const alike = asWord(typed, at, name, nameAt);
+      if (alike > best.alike) best = { alike, nameAt, typedCount: 1, nameCount: 1 };
+      const [sound, nameSound] = [typed.sounds[at]!, name.sounds[nameAt]!];
+      if (sound.length > nameSound.length && sound.startsWith(nameSound)) {
+        const joined = name.sounds.slice(nameAt, nameAt + 2).join('');
+        const together = joined.startsWith(sound) ? 0.95 : likeness(sound, joined) * SAME_SOUND;
+        if (together > best.alike) best = { alike: together, nameAt, typedCount: 1, nameCount: 2 };
+      } else if (at + 1 < typed.sounds.length && nameSound.startsWith(sound + typed.sounds[at + 1])) {
+        if (best.alike < 0.95) best = { alike: 0.95, nameAt, typedCount: 2, nameCount: 1 };
+      }
+    }
+    if (best.alike === 0) continue;
+    typedMatched.fill(best.alike, at, at + best.typedCount);
+    nameMatched.fill(best.alike, best.nameAt, best.nameAt + best.nameCount);
+  }
+  const [ofTyped, ofName] = [shareMatched(typed, typedMatched), shareMatched(name, nameMatched)];
+  // A name found whole within a longer text is a fair answer too.
+  return Math.max(ofTyped * (0.76 + 0.2 * ofName), ofName ** 2 * (0.36 + 0.5 * ofTyped));
+}
+
+/** How well a name answers what was typed, from 0 to 1. */
+export function similarity(typed: Spelling, name: Spelling): number {
+  const whole = asWhole(typed, name);
+  return whole >= SAME_SOUND ? whole : Math.max(whole, wordByWord(typed, name));
+}

@@ -1,0 +1,38 @@
+// Unicode lays out the nine Brahmic scripts alike, 128 places apart, so one table reads them all.
+const FIRST_BLOCK = 0x900;
+const BLOCK_SIZE = 0x80;
+
+function lettersFrom(first: number, spellings: string): [number, string][] {
+  return spellings.split(' ').map((spelling, index) => [first + index, spelling]);
+}
+
+const CONSONANTS = new Map(
+  lettersFrom(0x15, 'k kh g gh n ch chh j jh n t th d dh n t th d dh n n p ph b bh m y r r l l l v sh sh s h'),
+);
+const VOWEL_SIGNS = new Map(lettersFrom(0x3e, 'a i i u u ri ri e e e ai o o o au'));
+const OTHER_LETTERS = new Map([
+  ...lettersFrom(0x01, 'n n h'),
+  ...lettersFrom(0x05, 'a a i i u u ri l e e e ai o o o au'),
+  ...lettersFrom(0x66, '0 1 2 3 4 5 6 7 8 9 n'),
+  ...lettersFrom(0x7a, 'n n r l l k'),
+]);
+const VIRAMA = 0x4d;
+/** Stands for the "a" that a bare consonant carries, until we know whether it is spoken. */
+const INHERENT = 'A';
+
+function spell(word: string): string {
+  let latin = '';
+  for (const letter of word) {
+    const place = (letter.charCodeAt(0) - FIRST_BLOCK) % BLOCK_SIZE;
+    const sign = place === VIRAMA ? '' : VOWEL_SIGNS.get(place);
+    if (sign !== undefined) latin = latin.replace(/A$/, '') + sign;
+    else if (CONSONANTS.has(place)) latin += CONSONANTS.get(place) + INHERENT;
+    else latin += OTHER_LETTERS.get(place) ?? '';
+  }
+  return latin.replace(/A$/, '').toLowerCase();
+}
+
+/** Rough Latin spelling of Indian scripts: near enough for a forgiving search to meet the English name. */
+export function transliterate(text: string): string {
+  return text.replace(/[\u0900-\u0d7f]+/g, spell);
+}
