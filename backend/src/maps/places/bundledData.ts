@@ -58,7 +58,9 @@ function withoutStrays(district: PostOffice[]): PostOffice[] {
 const PLACEHOLDER_SHARERS = 5;
 
 function readPinPositions(): Map<number, Point> {
-  const source = requireHere(DATA_FILES.positions) as { default: Record<string, { lat: number; lng: number }> };
+  const source = requireHere(DATA_FILES.positions) as {
+    default: Record<string, { lat: number; lng: number }>;
+  };
   const rows = Object.entries(source.default).map(([pin, { lat, lng }]) => ({ pin, lat, lon: lng }));
   return new Map(
     [...groupBy(rows.filter(isInIndia), ({ lat, lon }) => `${lat},${lon}`).values()]
@@ -79,7 +81,10 @@ export function readPostOffices(): PostOffice[] {
     withoutStrays(
       district.map(({ officeName, pincode, taluk, districtName }) => ({
         ...positions.get(pincode)!,
-        name: officeName.replace(OFFICE_GRADE, '').replace(/[^ -~]|\s+/g, ' ').trim(),
+        name: officeName
+          .replace(OFFICE_GRADE, '')
+          .replace(/[^ -~]|\s+/g, ' ')
+          .trim(),
         pin: pincode,
         taluk: String(taluk),
         district: districtName,

@@ -37,7 +37,8 @@ function locateDistricts(offices: PostOffice[]): Map<string, Point[]> {
   // Namesakes lie in different postal regions, which a PIN code's first digit tells apart.
   for (const members of groupBy(offices, ({ district, pin }) => district + String(pin)[0]).values()) {
     const middle = middleOf(members);
-    for (const key of areaKeys(members[0]!.district)) districts.set(key, [...(districts.get(key) ?? []), middle]);
+    for (const key of areaKeys(members[0]!.district))
+      districts.set(key, [...(districts.get(key) ?? []), middle]);
   }
   return districts;
 }
@@ -83,7 +84,13 @@ export function buildBundledPlaces(): BundledPlaces {
       ...{ name, lat, lon, area: `${district} ${pin}` },
       kind: 'post_office' as const,
     })),
-    ...towns.map(({ name, lat, lon, state, rank }) => ({ name, lat, lon, area: state, kind: TOWN_KINDS[rank] })),
+    ...towns.map(({ name, lat, lon, state, rank }) => ({
+      name,
+      lat,
+      lon,
+      area: state,
+      kind: TOWN_KINDS[rank],
+    })),
   ];
   const pinOffices = new Map<number, number>();
   offices.forEach((office, index) => {

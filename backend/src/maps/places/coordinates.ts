@@ -7,11 +7,21 @@ const ANGLE = String.raw`(-?${NUMBER})\s*°?(?:(?<=[°\s])\s*(${NUMBER})\s*'?(?:
 const BETWEEN = String.raw`[\s,;/]`;
 const START = String.raw`(?<![\w.])`;
 
-const WITH_LETTERS_AFTER = new RegExp(String.raw`${START}${ANGLE}\s*([NSEW])${BETWEEN}*${ANGLE}\s*([NSEW])\b`, 'i');
+const WITH_LETTERS_AFTER = new RegExp(
+  String.raw`${START}${ANGLE}\s*([NSEW])${BETWEEN}*${ANGLE}\s*([NSEW])\b`,
+  'i',
+);
 const WITH_LETTERS_BEFORE = new RegExp(String.raw`\b([NSEW]) ?${ANGLE}${BETWEEN}*([NSEW]) ?${ANGLE}`, 'i');
-const WITH_MARKS_ONLY = new RegExp(String.raw`${START}(?=[-\d.]+\s*°)${ANGLE}${BETWEEN}+(?=[-\d.]+\s*°)${ANGLE}`);
-const LABELLED = new RegExp(String.raw`\blat\w*[\s:="]*(${SIGNED})\W+(?:lon|lng)[a-z]*[\s:="]*(${SIGNED})`, 'i');
-const ALONE = new RegExp(String.raw`^[\s(\[]*(${SIGNED})(?:\s*[,;]\s*|(?<=\.\d+)${BETWEEN}+)(${SIGNED})[\s)\]]*$`);
+const WITH_MARKS_ONLY = new RegExp(
+  String.raw`${START}(?=[-\d.]+\s*°)${ANGLE}${BETWEEN}+(?=[-\d.]+\s*°)${ANGLE}`,
+);
+const LABELLED = new RegExp(
+  String.raw`\blat\w*[\s:="]*(${SIGNED})\W+(?:lon|lng)[a-z]*[\s:="]*(${SIGNED})`,
+  'i',
+);
+const ALONE = new RegExp(
+  String.raw`^[\s(\[]*(${SIGNED})(?:\s*[,;]\s*|(?<=\.\d+)${BETWEEN}+)(${SIGNED})[\s)\]]*$`,
+);
 /** Within a message it takes three decimals to tell a position from a time or a price. */
 const IN_A_MESSAGE = new RegExp(String.raw`${START}(-?\d{1,3}\.\d{3,})${BETWEEN}+\+?(-?\d{1,3}\.\d{3,})`);
 

@@ -25,10 +25,14 @@ export function namePosition(position: PastedPosition, described: Place | null):
 }
 
 function toPlace({ name, area, kind, lat, lon, isBundled }: Hit, surroundings: Surroundings): Place {
-  const around = area ? [area] : TOWN_KINDS.includes(kind) ? [] : surroundings.areaOf({ lat, lon }).split(', ');
+  const around = area
+    ? [area]
+    : TOWN_KINDS.includes(kind)
+      ? []
+      : surroundings.areaOf({ lat, lon }).split(', ');
   return {
     ...{ name, lat, lon, kind: PUBLIC_KINDS[kind] ?? kind, approximate: isBundled },
-    address: joinAddress(name, ...around),
+    address: joinAddress(name.replace(`, ${around.at(-1)}`, ''), ...around),
   };
 }
 
@@ -57,7 +61,7 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
       return reference ? [shortCode.locate(reference)].filter(isOnEarth).map(named) : [];
     }
     const postalArea = findPin(pin);
-    const hits = shortlist(names.search(words, near, postalArea), limit);
+    const hits = shortlist(names.search(words, near, postalArea), postalArea ?? near, limit);
     const places = hits.map((hit) => toPlace(hit, surroundings));
     if (!postalArea) return places;
     // The PIN code is a better answer than a whole town, or than a namesake somewhere else.

@@ -1,8 +1,15 @@
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { initialisms, withOtherCityNames } from './aliases';
-import { buildGramIndex, likeliestKeys, type GramIndex } from './gramIndex';
+import {
+  buildGramIndex,
+  buildSlipIndex,
+  keysAboutOneSlipFrom,
+  likeliestKeys,
+  type GramIndex,
+  type Postings,
+} from './gramIndex';
 import { packText, textAt, type PackedText } from './packedText';
-import { similarity } from './similarity';
+import { countSlips, similarity } from './similarity';
 import { plainWords, soundOf, type Spelling } from './words';
 
 /** What each kind of place adds to its score: callers name a hospital or a locality sooner than a shop. */
@@ -44,6 +51,7 @@ export interface Gazetteer {
   keys: PackedText;
   keyEntries: Uint32Array;
   grams: GramIndex;
+  slips: Postings;
 }
 
 const MICRO = 1e6;
@@ -54,7 +62,9 @@ function keysOf({ name, kind, otherNames = [] }: SourceEntry): Set<string> {
   return new Set([
     ...spellings.map(keyOf),
     ...spellings.flatMap(withOtherCityNames).map(keyOf),
-    ...(kind === 'shop' ? [] : spellings.flatMap(initialisms).map((words) => `*${keyOf(words)}`)),
+    ...(kind === 'shop' || kind === 'post_office'
+      ? []
+      : spellings.flatMap(initialisms).map((words) => `*${keyOf(words)}`)),
   ]);
 }
 
@@ -66,6 +76,10 @@ function readKey(key: string): Spelling & { isInitials: boolean } {
     words: key.slice(isInitials ? 1 : 0, bar).split(' '),
     sounds: key.slice(bar + 1).split(' '),
   };
+}
+
+function lettersOf(key: string): string {
+  return key.slice(0, key.indexOf('|')).replaceAll(' ', '');
 }
 
 export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
@@ -86,6 +100,7 @@ export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
     keys: packText(keys),
     keyEntries: Uint32Array.from(keyEntries),
     grams: buildGramIndex(keys.map((key) => readKey(key).sounds)),
+    slips: buildSlipIndex(keys.map(lettersOf)),
   };
 }
 
@@ -118,7 +133,7 @@ function nearness(km: number): number {
 }
 
 export function findMatches(gazetteer: Gazetteer, typed: Spelling, near: Point | null): Match[] {
-  const { keys, keyEntries, kinds, lats, lons, grams } = gazetteer;
+  const { keys, keyEntries, kinds, lats, lons, grams, slips } = gazetteer;
   const bonusOf = (key: number) => {
     const index = keyEntries[key]!;
     const km = near ? distanceKm(near, { lat: lats[index]! / MICRO, lon: lons[index]! / MICRO }) : Infinity;
@@ -126,12 +141,20 @@ export function findMatches(gazetteer: Gazetteer, typed: Spelling, near: Point |
   };
   const mostBonus = (near ? NEARNESS : 0) + STANDING.city;
 
+  const letters = typed.words.join('');
+  const candidates = new Set([
+    ...likeliestKeys(grams, typed.sounds, { count: CANDIDATES, bonusOf, mostBonus }),
+    ...[...keysAboutOneSlipFrom(slips, letters)].filter(
+      (key) => countSlips(letters, lettersOf(textAt(keys, key)), 1) <= 1,
+    ),
+  ]);
+
   const matches = new Map<number, Match>();
-  for (const key of likeliestKeys(grams, typed.sounds, { count: CANDIDATES, bonusOf, mostBonus })) {
+  for (const key of candidates) {
     const name = readKey(textAt(keys, key));
     // Initials have no letters to spare for a slip.
     if (name.isInitials && !typed.words.includes(name.words[0]!)) continue;
-    const fit = similarity(typed, name) * (name.isInitials ? 0.95 : 1);
+    const fit = similarity(typed, name) * (name.isInitials ? (name.words.length > 1 ? 0.96 : 0.88) : 1);
     const index = keyEntries[key]!;
     if (fit > (matches.get(index)?.fit ?? LEAST_FIT)) {
       matches.set(index, { gazetteer, index, fit, score: fit + bonusOf(key) });

@@ -1,37 +1,64 @@
-/** Finds the keys that share runs of three letters with a query, whatever the spaces and slips. */
-export interface GramIndex {
-  /** The keys with a gram are `postings[starts[bucket]..starts[bucket + 1]]`. */
+/** For each hashed piece of text, the keys that have it: `keys[starts[bucket]..starts[bucket + 1]]`. */
+export interface Postings {
   starts: Uint32Array;
-  postings: Uint32Array;
+  keys: Uint32Array;
+}
+
+/** Finds the keys that share runs of three letters with a query, whatever the spaces and slips. */
+export interface GramIndex extends Postings {
   /** For each key, the summed rarity of its grams. */
   weights: Float32Array;
 }
 
-/** One slip can spoil nearly every gram of a name this short, so it is also filed with each letter left out. */
-const SHORT_NAME = 7;
-
-function bucketOf(gram: string, buckets: number): number {
+function bucketOf(text: string, buckets: number, skipAt = -1): number {
   let hash = 0x811c9dc5;
-  for (let at = 0; at < gram.length; at++) hash = Math.imul(hash ^ gram.charCodeAt(at), 0x01000193);
+  for (let at = 0; at < text.length; at++) {
+    if (at !== skipAt) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  }
   return (hash >>> 1) % buckets;
 }
 
-// Grams take the lower half of the buckets and clipped names the upper, so that neither passes for the other.
-function gramBuckets(sounds: readonly string[], half: number): Set<number> {
+function gramBuckets(sounds: readonly string[], count: number): Set<number> {
   const joined = `${sounds.join('')}$`;
-  const buckets = new Set([bucketOf(`^${joined.charAt(0)}`, half)]);
-  for (const sound of sounds) buckets.add(bucketOf(`^${sound.slice(0, 2)}`, half));
-  for (let at = 0; at + 3 <= joined.length; at++) buckets.add(bucketOf(joined.slice(at, at + 3), half));
+  const buckets = new Set([bucketOf(`^${joined.charAt(0)}`, count)]);
+  for (const sound of sounds) buckets.add(bucketOf(`^${sound.slice(0, 2)}`, count));
+  for (let at = 0; at + 3 <= joined.length; at++) buckets.add(bucketOf(joined.slice(at, at + 3), count));
   return buckets;
 }
 
-function clippedBuckets(sounds: readonly string[], half: number, longest: number): Set<number> {
-  const joined = sounds.join('');
-  const buckets = new Set<number>();
-  for (let at = 0; joined.length <= longest && at <= joined.length; at++) {
-    buckets.add(half + bucketOf(joined.slice(0, at) + joined.slice(at + 1), half));
+function filePostings(filed: readonly (readonly number[])[], count: number): Postings {
+  const starts = new Uint32Array(count + 1);
+  for (const buckets of filed) for (const bucket of buckets) starts[bucket + 1]!++;
+  for (let bucket = 1; bucket <= count; bucket++) starts[bucket]! += starts[bucket - 1]!;
+  const keys = new Uint32Array(starts[count]!);
+  const next = starts.slice();
+  filed.forEach((buckets, key) => buckets.forEach((bucket) => (keys[next[bucket]!++] = key)));
+  return { starts, keys };
+}
+
+/** Longer names have grams enough to outlast a slip. */
+const SHORT_NAME = 16;
+
+function clippedBuckets(name: string, count: number): number[] {
+  return Array.from({ length: name.length + 1 }, (_, at) => bucketOf(name, count, at));
+}
+
+/** Files short names whole and with each letter left out: two spellings one slip apart share such a form. */
+export function buildSlipIndex(names: readonly string[]): Postings {
+  const count = 1021 + names.length * 3;
+  return filePostings(
+    names.map((name) => (name.length > SHORT_NAME ? [] : clippedBuckets(name, count))),
+    count,
+  );
+}
+
+/** Every short name within one slip of `typed`, among others that are not. */
+export function keysAboutOneSlipFrom({ starts, keys }: Postings, typed: string): Set<number> {
+  const found = new Set<number>();
+  for (const bucket of typed.length > SHORT_NAME + 1 ? [] : clippedBuckets(typed, starts.length - 1)) {
+    for (let at = starts[bucket]!; at < starts[bucket + 1]!; at++) found.add(keys[at]!);
   }
-  return buckets;
+  return found;
 }
 
 function rarity(starts: Uint32Array, bucket: number, keyCount: number): number {
@@ -40,25 +67,13 @@ function rarity(starts: Uint32Array, bucket: number, keyCount: number): number {
 }
 
 export function buildGramIndex(keys: readonly (readonly string[])[]): GramIndex {
-  const half = 1021 + keys.length * 4;
-  const filed = keys.map((sounds) => [
-    ...gramBuckets(sounds, half),
-    ...clippedBuckets(sounds, half, SHORT_NAME),
-  ]);
-  const starts = new Uint32Array(2 * half + 1);
-  for (const buckets of filed) for (const bucket of buckets) starts[bucket + 1]!++;
-  for (let bucket = 1; bucket < starts.length; bucket++) starts[bucket]! += starts[bucket - 1]!;
-
-  const postings = new Uint32Array(starts.at(-1)!);
-  const weights = new Float32Array(keys.length);
-  const next = starts.slice();
-  filed.forEach((buckets, key) => {
-    for (const bucket of buckets) {
-      postings[next[bucket]!++] = key;
-      if (bucket < half) weights[key]! += rarity(starts, bucket, keys.length);
-    }
-  });
-  return { starts, postings, weights };
+  const count = Math.min(200_003, 1021 + keys.length * 8);
+  const filed = keys.map((sounds) => [...gramBuckets(sounds, count)]);
+  const postings = filePostings(filed, count);
+  const weights = Float32Array.from(filed, (buckets) =>
+    buckets.reduce((sum, bucket) => sum + rarity(postings.starts, bucket, keys.length), 0),
+  );
+  return { ...postings, weights };
 }
 
 let shared = new Float32Array(0);
@@ -66,7 +81,7 @@ let touched = new Uint32Array(0);
 
 /** The `count` keys with the most overlap (0 to 1) plus `bonusOf`, which is never above `mostBonus`. */
 export function likeliestKeys(
-  { starts, postings, weights }: GramIndex,
+  { starts, keys, weights }: GramIndex,
   sounds: readonly string[],
   { count, bonusOf, mostBonus }: { count: number; bonusOf: (key: number) => number; mostBonus: number },
 ): number[] {
@@ -74,21 +89,14 @@ export function likeliestKeys(
     shared = new Float32Array(weights.length);
     touched = new Uint32Array(weights.length);
   }
-  const half = (starts.length - 1) / 2;
   let [touchedCount, queryWeight] = [0, 0];
-  for (const bucket of gramBuckets(sounds, half)) {
+  for (const bucket of gramBuckets(sounds, starts.length - 1)) {
     const weight = rarity(starts, bucket, weights.length);
     queryWeight += weight;
     for (let at = starts[bucket]!, end = starts[bucket + 1]!; at < end; at++) {
-      const key = postings[at]!;
+      const key = keys[at]!;
       if (shared[key] === 0) touched[touchedCount++] = key;
       shared[key]! += weight;
-    }
-  }
-  for (const bucket of clippedBuckets(sounds, half, SHORT_NAME + 1)) {
-    for (const key of postings.subarray(starts[bucket], starts[bucket + 1])) {
-      if (shared[key] === 0) touched[touchedCount++] = key;
-      shared[key] = Math.max(shared[key]!, 0.8 * queryWeight);
     }
   }
 

@@ -32,7 +32,9 @@ function toPoint(match: RegExpMatchArray | null | undefined): Point | null {
 }
 
 function subjectOf(link: string): string {
-  const written = (SUBJECT_IN_PATH.exec(link) ?? LAST_STOP_IN_PATH.exec(link) ?? SUBJECT_PARAMETER.exec(link))?.[1];
+  const written = (SUBJECT_IN_PATH.exec(link) ??
+    LAST_STOP_IN_PATH.exec(link) ??
+    SUBJECT_PARAMETER.exec(link))?.[1];
   // A plus sign is a space, except in a plus code that nobody escaped.
   const spaced = (written ?? '').replace(/(?<!^[2-9CFGHJMPQRVWX]{8})\+/g, ' ');
   const subject = unescape(spaced).replace(/^loc:/, '');

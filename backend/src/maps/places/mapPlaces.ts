@@ -37,7 +37,9 @@ function toEntry({ tags, lat, lon }: NamedFeature): SourceEntry[] {
   if (!name || !kind) return [];
   // "Fortis Hospital (Malviya Nagar)" and "Apex Hospital, Sector 8" are also known by their first part.
   const shortened = names.flatMap((full) => /^(.{4,}?)\s*(\(|,| - )/.exec(full)?.[1] ?? []);
-  return [{ name: name.trim().slice(0, 150), kind, lat, lon, area: '', otherNames: [...names, ...shortened] }];
+  return [
+    { name: name.trim().slice(0, 150), kind, lat, lon, area: '', otherNames: [...names, ...shortened] },
+  ];
 }
 
 /** A street is mapped as many ways, and a hospital often as both a point and its grounds. */

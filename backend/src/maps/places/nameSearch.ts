@@ -10,24 +10,25 @@ export interface Hit extends Entry {
   score: number;
 }
 
-/** Commas, and the words that tie one landmark to the next. Hindi puts them after the landmark. */
+/** Commas, pleas, and the words that tie one landmark to the next. Hindi puts those after the landmark. */
 const PHRASE_BREAK =
-  /[,;:|\n]|\s-\s|\b(?:near(?: by| to)?|nr|opp(?:osite)?(?: to)?|behind|beside|next to|in ?front of|adjacent to|close to|at|ke (?:paas|pass?|samne|saamne|p(?:i|ee)chh?e))\b|के (?:पास|सामने|पीछे)/i;
+  /[,;:|\n]|\s-\s|\b(?:near(?: by| to)?|nr|opp(?:osite)?(?: to)?|behind|beside|next to|in ?front of|adjacent to|close to|at|please|pl[sz]|come|fast|quickly|urgent(?:ly)?|jaldi|ke (?:paas|pass?|samne|saamne|p(?:i|ee)chh?e))\b|के (?:पास|सामने|पीछे)/i;
 const MAX_WORDS = 12;
 const MAX_PHRASES = 6;
 /** A fit that is the name itself, give or take a slip. */
-const CLOSE_FIT = 0.85;
-const SAME_NAME_FIT = 0.86;
+const CLOSE_FIT = 0.86;
 
 /** How far each kind of area reaches, when it is given as the whereabouts of something else. */
 const REACH_KM: Partial<Record<Kind, number>> = {
   ...{ city: 35, district_seat: 25, town: 15 },
   ...{ locality: 3.5, post_office: 5, street: 3 },
 };
-const DISTRICT_REACH_KM = 90;
+const DISTRICT_REACH_KM = 35;
 
 interface Whereabouts extends Point {
   reachKm: number;
+  /** A district's post offices are within it however far they lie from its middle. */
+  district?: string;
 }
 
 export function phrasesOf(text: string): string[][] {
@@ -43,7 +44,10 @@ function byScore(a: { score: number }, b: { score: number }): number {
 }
 
 export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
-  const regions = new Set([...bundled.towns.map(({ state }) => areaKey(plainWords(state))), soundOf('india')]);
+  const regions = new Set([
+    ...bundled.towns.map(({ state }) => areaKey(plainWords(state))),
+    soundOf('india'),
+  ]);
 
   function toHit({ gazetteer, index, fit, score }: Match): Hit {
     return { ...entryAt(gazetteer, index), isBundled: gazetteer !== mapped, fit, score };
@@ -63,14 +67,20 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
       const key = areaKey(tail);
       const hit = lookUp(tail, near).find(
         ({ kind, fit, name }) =>
-          REACH_KM[kind] && fit >= SAME_NAME_FIT && (fit > 0.96 || plainWords(name).length === count),
+          REACH_KM[kind] && fit >= CLOSE_FIT && (fit > 0.96 || plainWords(name).length === count),
       );
       const [district] = [...(bundled.districts.get(key) ?? [])].sort((a, b) =>
         near ? distanceKm(a, near) - distanceKm(b, near) : 0,
       );
       const isCity = hit?.kind === 'city';
+      const isSeat = isCity || hit?.kind === 'district_seat';
       if (regions.has(key) && !isCity) return { count };
-      if (district) return { count, hit, area: { ...(isCity ? hit : district), reachKm: DISTRICT_REACH_KM } };
+      if (district)
+        return {
+          count,
+          hit,
+          area: { ...(isSeat ? hit : district), reachKm: DISTRICT_REACH_KM, district: key },
+        };
       if (hit) return { count, hit, area: { ...hit, reachKm: REACH_KM[hit.kind]! } };
     }
     return null;
@@ -79,8 +89,9 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
   function within(area: Whereabouts | null, hits: Hit[]): Hit[] {
     if (!area) return hits;
     return hits.map((hit) => {
-      const share = distanceKm(hit, area) / area.reachKm;
-      return { ...hit, score: hit.score + (share <= 1 ? 0.1 - 0.08 * share : share < 3 ? -0.08 : -0.25) };
+      const inDistrict = area.district && areaKey(plainWords(hit.area).slice(0, -1)) === area.district;
+      const share = Math.min(distanceKm(hit, area) / area.reachKm, inDistrict ? 1 : Infinity);
+      return { ...hit, score: hit.score + (share <= 1 ? 0.1 - 0.08 * share : share < 1.5 ? -0.08 : -0.25) };
     });
   }
 
@@ -97,13 +108,17 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
       const found = trailingArea(last, last.length - (rest.length === 1 ? 1 : 0), area ?? near);
       if (!found) break;
       if (found.count < last.length) {
-        // "Apollo Hospital Jaipur" may be the whole of a name.
-        if (area) hits.push(...within(area, lookUp(last, area)).filter(({ fit }) => fit >= CLOSE_FIT));
+        // "Jal Mahal" is one name, though Mahal is a village too.
+        const whole = within(area, lookUp(last, area ?? near));
+        if (whole.some(({ fit }) => fit >= CLOSE_FIT)) break;
+        hits.push(...whole.map((hit) => ({ ...hit, score: hit.score - 0.1 })));
         rest[rest.length - 1] = last.slice(0, -found.count);
       } else rest.pop();
-      if (!found.area || (area && distanceKm(area, found.area) > area.reachKm)) continue;
+      if (!found.area || (area && distanceKm(area, found.area) > 2 * area.reachKm)) continue;
       area = found.area;
-      if (found.hit) hits.push({ ...found.hit, fit: 0.6, score: (area.reachKm > 10 ? 0.8 : 1.02) + depth / 100 });
+      if (!found.hit) continue;
+      const score = area.reachKm > 10 ? 0.8 : found.hit.score - 0.15;
+      hits.push({ ...found.hit, fit: 0.6, score: score + depth / 100 });
     }
     for (const words of rest) {
       const inArea = within(area, lookUp(words, area ?? near));

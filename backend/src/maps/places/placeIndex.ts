@@ -25,7 +25,9 @@ export function indexMap(features: NamedFeature[]): Promise<MapPlaces> {
 
 /** Changes with the code that builds the index, its data, and the engine whose format it is stored in. */
 async function stampOfSources(): Promise<Buffer> {
-  const hash = createHash('sha256').update(process.versions.v8).update(await readFile(WORKER));
+  const hash = createHash('sha256')
+    .update(process.versions.v8)
+    .update(await readFile(WORKER));
   for (const file of Object.values(DATA_FILES)) hash.update(String((await stat(file)).size));
   return hash.digest();
 }

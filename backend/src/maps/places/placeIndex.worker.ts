@@ -2,6 +2,9 @@ import { parentPort, workerData } from 'node:worker_threads';
 import type { NamedFeature } from '../types';
 import { buildBundledPlaces } from './bundledPlaces';
 import { buildMapPlaces } from './mapPlaces';
+import { loadBundledPlaces } from './placeIndex';
 
 const features = workerData as NamedFeature[] | undefined;
-parentPort?.postMessage(features ? buildMapPlaces(features) : buildBundledPlaces());
+if (parentPort) parentPort.postMessage(features ? buildMapPlaces(features) : buildBundledPlaces());
+// The build runs this file as a program, so that a first start finds the bundled places already indexed.
+else await loadBundledPlaces();

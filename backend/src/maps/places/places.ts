@@ -27,7 +27,8 @@ export async function openPlaces(maps: Maps): Promise<Places> {
   maps.onChange(() => void reopen());
   void reopen();
   return {
-    search: async (text, { near = null, limit = DEFAULT_LIMIT } = {}) => (await finder()).search(text, near, limit),
+    search: async (text, { near = null, limit = DEFAULT_LIMIT } = {}) =>
+      (await finder()).search(text, near, limit),
     findCity: async (name) => (await finder()).findCity(name),
     describe: async (point) => (await finder()).describe(point),
     locality: async (point) => (await finder()).locality(point),

@@ -1,4 +1,4 @@
-import { distanceKm } from '@ambufleet/core/geo';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { areaKey } from './bundledPlaces';
 import type { Hit } from './nameSearch';
 import { plainWords } from './words';
@@ -16,11 +16,27 @@ function isTown({ kind }: Hit): boolean {
 function coincide(kept: Hit, hit: Hit): boolean {
   const km = distanceKm(kept, hit);
   if (isTown(kept) && isTown(hit)) return km < 12;
-  return kept.isBundled === hit.isBundled && kept.kind === hit.kind ? km < 0.01 : hit.isBundled && km < 4;
+  return kept.isBundled === hit.isBundled && kept.kind === hit.kind ? km < 0.25 : hit.isBundled && km < 4;
+}
+
+const FAR_KM = 100;
+
+/** Five far-off villages of one name help less than five names, above all when that name is only a guess. */
+function withVariety(hits: readonly Hit[], near: Point | null): Hit[] {
+  const seen = new Map<string, number>();
+  return hits
+    .map((hit) => {
+      const earlier = seen.get(hit.name) ?? 0;
+      seen.set(hit.name, earlier + 1);
+      if (earlier === 0 || (near && distanceKm(hit, near) < FAR_KM)) return hit;
+      return { ...hit, score: hit.score - (hit.fit === 1 ? 0.06 * Math.min(earlier, 2) : 0.2) };
+    })
+    .sort((a, b) => b.score - a.score);
 }
 
 /** The best hits, without repeats. */
-export function shortlist(hits: readonly Hit[], limit: number): Hit[] {
+export function shortlist(ranked: readonly Hit[], near: Point | null, limit: number): Hit[] {
+  const hits = withVariety(ranked, near);
   const kept: Hit[] = [];
   const namesakes = new Map<string, Hit[]>();
   for (const hit of hits) {

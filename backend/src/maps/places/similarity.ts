@@ -15,7 +15,11 @@ export function countSlips(a: string, b: string, most: number): number {
     let least = (current[0] = i);
     for (let j = 1; j <= b.length; j++) {
       const other = b.charCodeAt(j - 1);
-      let slips = Math.min(previous[j]! + 1, current[j - 1]! + 1, previous[j - 1]! + (letter === other ? 0 : 1));
+      let slips = Math.min(
+        previous[j]! + 1,
+        current[j - 1]! + 1,
+        previous[j - 1]! + (letter === other ? 0 : 1),
+      );
       if (j > 1 && letter === b.charCodeAt(j - 2) && other === a.charCodeAt(i - 2)) {
         slips = Math.min(slips, twoBack[j - 2]! + 1);
       }
@@ -31,15 +35,30 @@ export function countSlips(a: string, b: string, most: number): number {
   return Math.min(previous[b.length]!, most + 1);
 }
 
+function sumOfLetters(word: string): number {
+  let sum = 0;
+  for (let at = 0; at < word.length; at++) sum += word.charCodeAt(at);
+  return sum;
+}
+
 /** 1 for the same letters, less for each slip (which matters more in a short word), 0 past forgiving. */
 function likeness(typed: string, known: string): number {
   const length = Math.max(typed.length, known.length);
   const most = length < 4 ? 0 : length < 8 ? 1 : length < 16 ? 2 : 3;
   const slips = countSlips(typed, known, most);
-  return slips > most ? 0 : 1 - slips * (0.07 + 0.45 / length);
+  if (slips > most) return 0;
+  if (slips !== 1) return 1 - slips * (0.085 + 0.3 / length);
+  // A letter missed or two swapped is likelier than any one of 25 stray letters.
+  const isUsualSlip = typed.length < known.length || sumOfLetters(typed) === sumOfLetters(known);
+  return (isUsualSlip ? 0.965 : 0.94) - 0.3 / length;
 }
 
 const SAME_SOUND = 0.97;
+
+/** A slip on top of a different spelling is a longer shot than either alone. */
+function soundLikeness(typed: string, known: string): number {
+  return typed === known ? SAME_SOUND : likeness(typed, known) * 0.9;
+}
 
 function isNumber(word: string): boolean {
   return word.charCodeAt(0) <= 57;
@@ -48,7 +67,7 @@ function isNumber(word: string): boolean {
 function asWhole(typed: Spelling, name: Spelling): number {
   const alike = Math.max(
     likeness(typed.words.join(''), name.words.join('')),
-    likeness(typed.sounds.join(''), name.sounds.join('')) * SAME_SOUND,
+    soundLikeness(typed.sounds.join(''), name.sounds.join('')),
   );
   if (alike === 0) return 0;
   // Sector 15 is not a misspelling of Sector 14.
@@ -62,10 +81,11 @@ function asWord(typed: Spelling, at: number, name: Spelling, nameAt: number): nu
   if (isNumber(word)) return 0;
   const unfinished = at === typed.words.length - 1;
   if (sound === nameSound) return SAME_SOUND;
-  if ((unfinished || word.length > 2) && (nameWord.startsWith(word) || nameSound.startsWith(sound))) {
-    return (unfinished ? 0.88 : 0.7) + (0.1 * word.length) / Math.max(word.length, nameWord.length);
+  const begins = nameWord.startsWith(word) ? 0.87 : nameSound.startsWith(sound) ? 0.8 : 0;
+  if (begins && (unfinished || word.length > 2)) {
+    return begins + (0.06 * word.length) / Math.max(word.length, nameWord.length) - (unfinished ? 0 : 0.1);
   }
-  const alike = Math.max(likeness(word, nameWord), likeness(sound, nameSound) * SAME_SOUND);
+  const alike = Math.max(likeness(word, nameWord), soundLikeness(sound, nameSound));
   if (alike > 0 || !unfinished || sound.length < 5) return alike;
   return likeness(sound, nameSound.slice(0, sound.length)) * 0.85;
 }
@@ -98,7 +118,7 @@ function wordByWord(typed: Spelling, name: Spelling): number {
       const [sound, nameSound] = [typed.sounds[at]!, name.sounds[nameAt]!];
       if (sound.length > nameSound.length && sound.startsWith(nameSound)) {
         const joined = name.sounds.slice(nameAt, nameAt + 2).join('');
-        const together = joined.startsWith(sound) ? 0.95 : likeness(sound, joined) * SAME_SOUND;
+        const together = joined.startsWith(sound) ? 0.95 : soundLikeness(sound, joined);
         if (together > best.alike) best = { alike: together, nameAt, typedCount: 1, nameCount: 2 };
       } else if (at + 1 < typed.sounds.length && nameSound.startsWith(sound + typed.sounds[at + 1])) {
         if (best.alike < 0.95) best = { alike: 0.95, nameAt, typedCount: 2, nameCount: 1 };

@@ -7,7 +7,10 @@ function lettersFrom(first: number, spellings: string): [number, string][] {
 }
 
 const CONSONANTS = new Map(
-  lettersFrom(0x15, 'k kh g gh n ch chh j jh n t th d dh n t th d dh n n p ph b bh m y r r l l l v sh sh s h'),
+  lettersFrom(
+    0x15,
+    'k kh g gh n ch chh j jh n t th d dh n t th d dh n n p ph b bh m y r r l l l v sh sh s h',
+  ),
 );
 const VOWEL_SIGNS = new Map(lettersFrom(0x3e, 'a i i u u ri ri e e e ai o o o au'));
 const OTHER_LETTERS = new Map([
