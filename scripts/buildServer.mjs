@@ -1,26 +1,44 @@
-import { readdirSync } from 'node:fs';
+import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { root } from './shell.mjs';
 
-const root = fileURLToPath(new URL('..', import.meta.url));
 const source = path.join(root, 'backend', 'src');
+const outdir = path.join(root, 'dist');
+
+/** Tests may be running the last build, so a file is replaced whole, and only if it changed. */
+function writeIfChanged({ path: file, contents }) {
+  if (fs.existsSync(file) && fs.readFileSync(file).equals(contents)) return;
+  fs.writeFileSync(`${file}.${process.pid}`, contents, { mode: 0o755 });
+  fs.renameSync(`${file}.${process.pid}`, file);
+}
 
 /** Bundles the command and every `*.worker.ts` into dist/. Core is bundled in; other packages stay outside. */
 export default async function buildServer() {
-  const entries = readdirSync(source, { recursive: true }).filter((file) =>
-    /(\.worker|^cli.ambufleet)\.ts$/.test(file),
-  );
-  await build({
+  const entries = fs
+    .readdirSync(source, { recursive: true })
+    .filter((file) => /(\.worker|^cli.ambufleet)\.ts$/.test(file));
+  const { outputFiles } = await build({
+    absWorkingDir: root,
     entryPoints: entries.map((file) => ({ in: path.join(source, file), out: path.basename(file, '.ts') })),
-    outdir: path.join(root, 'dist'),
+    outdir,
+    write: false,
     bundle: true,
+    // Each command loads only what it uses.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
     packages: 'external',
     alias: { '@ambufleet/core': path.join(root, 'packages', 'core', 'src') },
   });
+  fs.mkdirSync(outdir, { recursive: true });
+  outputFiles.forEach(writeIfChanged);
+  const built = new Set(outputFiles.map((file) => path.basename(file.path)));
+  for (const name of fs.readdirSync(outdir)) {
+    if (name.endsWith('.js') && !built.has(name)) fs.rmSync(path.join(outdir, name), { force: true });
+  }
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await buildServer();

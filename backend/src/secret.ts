@@ -16,7 +16,7 @@ function secretFile(dataDir: string): string {
 }
 
 /** The secret in AMBUFLEET_SECRET, or else in the data folder, or null. */
-export async function findSecret(dataDir: string): Promise<string | null> {
+async function findSecret(dataDir: string): Promise<string | null> {
   const file = secretFile(dataDir);
   const given = process.env.AMBUFLEET_SECRET;
   if (!given && !existsSync(file)) return null;
@@ -38,28 +38,29 @@ function fingerprint(secret: string): string {
   return createHmac('sha256', secret).update(SETTING).digest('hex');
 }
 
-/**
- * The secret that this database's codes were made with, generated on the first start. Another would show
- * patients codes that no driver can enter, so it is refused unless `replace` is set.
- */
+/** The secret at hand, or null if there is none yet. Another than the database's would break every code. */
+export async function matchingSecret(db: Db, dataDir: string): Promise<string | null> {
+  const [expected] = await db.select().from(serverSettings).where(eq(serverSettings.name, SETTING));
+  const found = await findSecret(dataDir);
+  if (!expected || (found && fingerprint(found) === expected.value)) return found;
+  throw new OperatorError(
+    `This database was set up with another secret. Set AMBUFLEET_SECRET to it, or copy its "secret" file into ${dataDir}. If it is lost, serve once with --replace-secret.`,
+  );
+}
+
+/** The server's secret, generated on the first start and from then on tied to the database. */
 export function settleSecret(db: Db, dataDir: string, replace = false): Promise<Buffer> {
   return db.transaction(async (tx) => {
     // Servers that start together take turns.
-    await tx.execute(sql`lock table ${serverSettings}`);
-    const [expected] = await tx.select().from(serverSettings).where(eq(serverSettings.name, SETTING));
-    const found = await findSecret(dataDir);
-    if (expected && !replace && (!found || fingerprint(found) !== expected.value)) {
-      throw new OperatorError(
-        `This database was set up with another secret. Set AMBUFLEET_SECRET to it, or copy its "secret" file into ${dataDir}. If it is lost, start once with --replace-secret.`,
-      );
-    }
+    await tx.execute(sql`lock table ${serverSettings} in exclusive mode`);
+    if (replace) await tx.delete(serverSettings).where(eq(serverSettings.name, SETTING));
+    const found = await matchingSecret(tx, dataDir);
     const secret = found ?? randomBytes(32).toString('base64url');
     if (!found) await saveSecret(dataDir, secret);
-    const value = fingerprint(secret);
     await tx
       .insert(serverSettings)
-      .values({ name: SETTING, value })
-      .onConflictDoUpdate({ target: serverSettings.name, set: { value } });
+      .values({ name: SETTING, value: fingerprint(secret) })
+      .onConflictDoNothing();
     return Buffer.from(secret);
   });
 }

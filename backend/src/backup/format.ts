@@ -10,6 +10,9 @@ import { OperatorError } from '../operatorError';
 
 // A backup is gzipped JSON, one record a line: the header, then tables, sequences and files, then the end.
 
+/** The part of the data folder that is copied file by file. */
+export const MAPS_FOLDER = 'maps';
+
 const FORMAT = 'ambufleet-backup';
 const LONGEST_LINE = 128 * 1024 * 1024;
 const NEWLINE = 0x0a;
@@ -22,7 +25,8 @@ const header = z.object({
   version: z.string(),
   createdAt: z.string(),
   migrations: z.array(z.string()),
-  secret: z.string(),
+  /** Null if no server has run on the database yet. */
+  secret: z.string().nullable(),
 });
 
 const record = z.discriminatedUnion('kind', [

@@ -23,7 +23,7 @@ export async function announceMap(db: Db, mapId: string | null): Promise<void> {
 /** Joins the servers that are running on this database, unless they would quote from another map. */
 export function joinServers(db: Db, mapId: string | null): Promise<void> {
   return db.transaction(async (tx) => {
-    await tx.execute(sql`lock table ${runningServers}`);
+    await tx.execute(sql`lock table ${runningServers} in exclusive mode`);
     await tx.delete(runningServers).where(notInArray(runningServers.applicationName, otherNames));
     const others = await tx.select().from(runningServers);
     if (others.some((other) => other.mapId !== mapId)) {

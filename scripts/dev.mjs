@@ -1,0 +1,43 @@
+// The server, rebuilt and restarted on every change, beside Expo's development server with fast refresh.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { watch } from 'node:fs';
+import path from 'node:path';
+import buildServer from './buildServer.mjs';
+import { expoSettings, root, start } from './shell.mjs';
+
+const serverArguments = process.argv.slice(2);
+let server;
+
+async function restartServer() {
+  // esbuild prints its own errors, and the last good server keeps running.
+  if (
+    !(await buildServer().then(
+      () => true,
+      () => false,
+    ))
+  )
+    return;
+  if (server?.kill()) await once(server, 'exit');
+  server = spawn(process.execPath, ['dist/ambufleet.js', 'serve', ...serverArguments], {
+    cwd: root,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+let restarts = restartServer();
+let settling;
+for (const folder of ['backend', 'packages']) {
+  watch(path.join(root, folder), { recursive: true }, () => {
+    clearTimeout(settling);
+    settling = setTimeout(() => (restarts = restarts.then(restartServer)), 200);
+  });
+}
+
+const app = start('npx expo start --web', {
+  cwd: path.join(root, 'mobile'),
+  env: { ...expoSettings, ...process.env },
+});
+process.on('exit', () => [server, app].forEach((child) => child?.kill()));
+process.on('SIGTERM', () => process.exit());
+app.on('exit', (status) => process.exit(status ?? 0));
