@@ -41,8 +41,7 @@ export const sessions = pgTable(
 
 export const signInCodes = pgTable('sign_in_codes', {
   userId: userReference().primaryKey(),
-  /** Null once used. */
-  codeHash: text(),
+  codeHash: text().notNull(),
   fromAdmin: boolean().notNull(),
   triesLeft: integer().notNull(),
   expiresAt: instant().notNull(),
