@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { auditEntries, auditNotes } from '../../db/schema/audit';
+import type { Db } from '../../db/types';
+import type { Actor } from '../../http/host';
+
+/** Only `note` may hold users' free text: the rest can never be erased. */
+export interface AuditEvent {
+  action: string;
+  at: string;
+  bookingId?: string;
+  subjectId?: string;
+  from?: string | null;
+  to?: string | null;
+  note?: string | null;
+}
+
+export async function recordAudit(
+  tx: Db,
+  actor: Pick<Actor, 'id' | 'orgId'>,
+  { note, ...event }: AuditEvent,
+): Promise<void> {
+  const id = randomUUID();
+  await tx.insert(auditEntries).values({ ...event, id, orgId: actor.orgId, actorId: actor.id });
+  if (note) await tx.insert(auditNotes).values({ entryId: id, note });
+}

@@ -1,0 +1,81 @@
+import { hospitalsApi } from '@ambufleet/core/api/hospitals';
+import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
+import { and, eq, inArray } from 'drizzle-orm';
+import { bookings } from '../../db/schema/bookings';
+import { hospitals, rateCards } from '../../db/schema/hospitals';
+import { users } from '../../db/schema/users';
+import type { Db } from '../../db/types';
+import type { Actor, Feature } from '../../http/host';
+import { pageByOffset } from '../../http/paging';
+import { conflict, found } from '../../http/refusals';
+import { inOrganisation, visibleTo } from '../../http/scope';
+import { audited, onlyId } from '../audit/auditedWrite';
+import { hospitalTies, readHospital } from './hospitals';
+
+async function refuseIfInUse(tx: Db, actor: Actor, id: string): Promise<void> {
+  if (await tx.$count(bookings, and(eq(bookings.hospitalId, id), inArray(bookings.status, OPEN_STATUSES)))) {
+    throw conflict('in_use', 'This hospital has open bookings. Finish or cancel them first.');
+  }
+  if (await tx.$count(users, and(inOrganisation(actor, users), eq(users.hospitalId, id)))) {
+    throw conflict('in_use', 'This hospital has coordinators. Delete or move them first.');
+  }
+}
+
+export const hospitalsRoutes: Feature = (host) => {
+  const { db } = host.context;
+  const render = ({ actor }: { actor: Actor }, id: string) => readHospital(db, actor, id);
+
+  host.route(hospitalsApi.read, (call) => render(call, call.params.id));
+
+  host.route(hospitalsApi.list, ({ actor, query }) =>
+    pageByOffset(
+      query,
+      db
+        .select()
+        .from(hospitals)
+        .where(visibleTo(actor, hospitals, hospitalTies))
+        .orderBy(hospitals.name, hospitals.id),
+    ),
+  );
+
+  host.write(
+    hospitalsApi.create,
+    audited(
+      'hospital_added',
+      async ({ actor, body }, tx) =>
+        found(
+          await tx
+            .insert(hospitals)
+            .values({ ...body, orgId: actor.orgId })
+            .returning(),
+          'hospital',
+        ).id,
+    ),
+    render,
+  );
+
+  host.write(
+    hospitalsApi.update,
+    audited('hospital_changed', async ({ actor, params: { id }, body }, tx) => {
+      await readHospital(tx, actor, id);
+      await tx
+        .update(hospitals)
+        .set({ ...body, id })
+        .where(eq(hospitals.id, id));
+      return id;
+    }),
+    render,
+  );
+
+  host.write(
+    hospitalsApi.remove,
+    audited('hospital_deleted', async ({ actor, params: { id }, now }, tx) => {
+      await readHospital(tx, actor, id);
+      await refuseIfInUse(tx, actor, id);
+      await tx.delete(rateCards).where(eq(rateCards.hospitalId, id));
+      await tx.update(hospitals).set({ archivedAt: now }).where(eq(hospitals.id, id));
+      return id;
+    }),
+    onlyId,
+  );
+};

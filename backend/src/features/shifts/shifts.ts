@@ -1,0 +1,72 @@
+import { DAY, formatIst, toMillis } from '@ambufleet/core/time';
+import { and, eq, getTableColumns, gt, gte, lt, ne, or } from 'drizzle-orm';
+import { shifts } from '../../db/schema/shifts';
+import { users } from '../../db/schema/users';
+import { vehicles } from '../../db/schema/vehicles';
+import type { Db } from '../../db/types';
+import type { Actor } from '../../http/host';
+import { conflict, found, invalid } from '../../http/refusals';
+import { visibleRow } from '../../http/scope';
+
+const LONGEST_SHIFT_DAYS = 366;
+
+export type ShiftPlan = Pick<typeof shifts.$inferSelect, 'id' | 'driverId' | 'vehicleId' | 'start' | 'end'>;
+
+export function selectShifts(db: Db) {
+  return db
+    .select({ ...getTableColumns(shifts), driverName: users.name, regNumber: vehicles.regNumber })
+    .from(shifts)
+    .innerJoin(users, eq(users.id, shifts.driverId))
+    .innerJoin(vehicles, eq(vehicles.id, shifts.vehicleId));
+}
+
+/** Locks the vehicle and the driver, and refuses a shift that cannot be worked, naming the clash. */
+export async function checkShift(tx: Db, actor: Actor, plan: ShiftPlan): Promise<void> {
+  if (plan.end <= plan.start) throw invalid('end', 'must be after the start');
+  if (toMillis(plan.end) - toMillis(plan.start) > LONGEST_SHIFT_DAYS * DAY) {
+    throw invalid('end', `must be within ${LONGEST_SHIFT_DAYS} days of the start`);
+  }
+  const vehicleRows = await tx
+    .select()
+    .from(vehicles)
+    .where(visibleRow(actor, vehicles, plan.vehicleId))
+    .for('no key update');
+  found(vehicleRows, 'vehicle', 'vehicleId');
+  const userRows = await tx
+    .select()
+    .from(users)
+    .where(visibleRow(actor, users, plan.driverId))
+    .for('no key update');
+  const driver = found(userRows, 'driver', 'driverId');
+  if (driver.role !== 'driver' || !driver.active) throw invalid('driverId', 'must be an active driver');
+
+  const [clash] = await selectShifts(tx)
+    .where(
+      and(
+        or(eq(shifts.driverId, plan.driverId), eq(shifts.vehicleId, plan.vehicleId)),
+        lt(shifts.start, plan.end),
+        gt(shifts.end, plan.start),
+        ne(shifts.id, plan.id),
+      ),
+    )
+    .limit(1);
+  if (clash) {
+    const [start, end] = [clash.start, clash.end].map((time) => formatIst(time, 'ddd D MMM HH:mm'));
+    const message = `This overlaps ${clash.driverName}'s shift on ${clash.regNumber}, ${start} to ${end}.`;
+    throw conflict('shift_overlap', message, { shiftId: clash.id });
+  }
+}
+
+/** Cuts the running shift short and drops those to come; past ones stay for the reports. */
+export async function endShiftsOf(
+  tx: Db,
+  holder: 'driverId' | 'vehicleId',
+  id: string,
+  now: string,
+): Promise<void> {
+  await tx.delete(shifts).where(and(eq(shifts[holder], id), gte(shifts.start, now)));
+  await tx
+    .update(shifts)
+    .set({ end: now })
+    .where(and(eq(shifts[holder], id), gt(shifts.end, now)));
+}

@@ -1,0 +1,40 @@
+import { and, eq, ne } from 'drizzle-orm';
+import { users } from '../../db/schema/users';
+import type { Db } from '../../db/types';
+import type { Actor } from '../../http/host';
+import { conflict, found } from '../../http/refusals';
+import { visibleRow } from '../../http/scope';
+import { isActiveAdmin } from '../auth/owners';
+import { refuseIfOnTrip } from '../bookings/activeTrips';
+import { lockOrganisation } from '../organisation/organisation';
+import { endShiftsOf } from '../shifts/shifts';
+
+export type UserRecord = typeof users.$inferSelect;
+
+export async function lockUser(tx: Db, actor: Actor, id: string): Promise<UserRecord> {
+  return found(
+    await tx
+      .select()
+      .from(users)
+      .where(visibleRow(actor, users, id))
+      .for('no key update'),
+    'user',
+  );
+}
+
+/** Readies a locked user for losing their role, or refuses where the organisation still needs them in it. */
+export async function releaseFromRole(tx: Db, actor: Actor, user: UserRecord, now: string): Promise<void> {
+  if (user.role === 'admin') {
+    await lockOrganisation(tx, actor.orgId);
+    const others = await tx.$count(
+      users,
+      and(eq(users.orgId, actor.orgId), isActiveAdmin, ne(users.id, user.id)),
+    );
+    if (others === 0)
+      throw conflict('last_admin', 'The last admin cannot be removed. Add another admin first.');
+  }
+  if (user.role === 'driver') {
+    await refuseIfOnTrip(tx, 'driver', user.id);
+    await endShiftsOf(tx, 'driverId', user.id, now);
+  }
+}

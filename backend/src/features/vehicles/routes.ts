@@ -1,0 +1,78 @@
+import { vehiclesApi } from '@ambufleet/core/api/vehicles';
+import { plateKey } from '@ambufleet/core/plate';
+import { eq } from 'drizzle-orm';
+import { vehicles } from '../../db/schema/vehicles';
+import type { Db } from '../../db/types';
+import { explainViolation } from '../../http/databaseFaults';
+import type { Actor, Feature } from '../../http/host';
+import { conflict, found } from '../../http/refusals';
+import { visibleRow } from '../../http/scope';
+import { audited, onlyId } from '../audit/auditedWrite';
+import { refuseIfOnTrip } from '../bookings/activeTrips';
+import { endShiftsOf } from '../shifts/shifts';
+import { selectCrews } from './crew';
+
+const explainDuplicate = explainViolation({
+  vehicles_one_per_plate: conflict('duplicate', 'regNumber is already in your fleet', { field: 'regNumber' }),
+  vehicles_one_per_device: conflict('duplicate', 'gpsDeviceId is already on another vehicle', {
+    field: 'gpsDeviceId',
+  }),
+});
+
+async function lockVehicle(tx: Db, actor: Actor, id: string): Promise<typeof vehicles.$inferSelect> {
+  return found(
+    await tx
+      .select()
+      .from(vehicles)
+      .where(visibleRow(actor, vehicles, id))
+      .for('no key update'),
+    'vehicle',
+  );
+}
+
+export const vehiclesRoutes: Feature = (host) => {
+  const render = async ({ actor, now }: { actor: Actor; now: string }, id: string) =>
+    found(await selectCrews(host.context.db, actor.orgId, now, eq(vehicles.id, id)), 'vehicle');
+
+  host.route(vehiclesApi.read, (call) => render(call, call.params.id));
+
+  host.write(
+    vehiclesApi.create,
+    audited('vehicle_added', async ({ actor, body }, tx) => {
+      const rows = await tx
+        .insert(vehicles)
+        .values({ ...body, orgId: actor.orgId, plateKey: plateKey(body.regNumber) })
+        .returning({ id: vehicles.id })
+        .catch(explainDuplicate);
+      return found(rows, 'vehicle').id;
+    }),
+    render,
+  );
+
+  host.write(
+    vehiclesApi.update,
+    audited('vehicle_changed', async ({ actor, params: { id }, body }, tx) => {
+      const before = await lockVehicle(tx, actor, id);
+      if (body.type && body.type !== before.type) await refuseIfOnTrip(tx, 'vehicle', id);
+      await tx
+        .update(vehicles)
+        .set({ ...body, plateKey: plateKey(body.regNumber ?? before.regNumber) })
+        .where(eq(vehicles.id, id))
+        .catch(explainDuplicate);
+      return id;
+    }),
+    render,
+  );
+
+  host.write(
+    vehiclesApi.remove,
+    audited('vehicle_deleted', async ({ actor, params: { id }, now }, tx) => {
+      await lockVehicle(tx, actor, id);
+      await refuseIfOnTrip(tx, 'vehicle', id);
+      await endShiftsOf(tx, 'vehicleId', id, now);
+      await tx.update(vehicles).set({ archivedAt: now }).where(eq(vehicles.id, id));
+      return id;
+    }),
+    onlyId,
+  );
+};
