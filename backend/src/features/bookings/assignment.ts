@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { assignments, bookings } from '../../db/schema/bookings';
+import { users } from '../../db/schema/users';
+import { vehicles } from '../../db/schema/vehicles';
+import type { Db } from '../../db/types';
+import type { BookingRecord } from '../../http/host';
+import { conflict, found, type Refusal } from '../../http/refusals';
+import { visibleRow } from '../../http/scope';
+import { notify } from '../notifications/notify';
+import { selectCrews, type Crew } from '../vehicles/crew';
+import { holdsCrew } from './activeTrips';
+import type { LockedBooking } from './lockedBooking';
+
+export interface CrewChoice {
+  vehicleId: string;
+  driverId?: string | null;
+}
+
+type Held = Pick<BookingRecord, 'assignmentId' | 'acceptedAt'> & Record<'vehicleId' | 'driverId', string>;
+
+/** Tells the loser of a race who won it. */
+async function takenBy(tx: Db, trip: SQL): Promise<Refusal> {
+  const [winner] = await tx
+    .select({ bookingNumber: bookings.number, regNumber: vehicles.regNumber, assignedBy: users.name })
+    .from(bookings)
+    .innerJoin(assignments, eq(assignments.id, bookings.assignmentId))
+    .innerJoin(vehicles, eq(vehicles.id, assignments.vehicleId))
+    .innerJoin(users, eq(users.id, assignments.assignedBy))
+    .where(and(trip, holdsCrew()));
+  const message = winner
+    ? `${winner.assignedBy} has already assigned ${winner.regNumber} to ${winner.bookingNumber}.`
+    : 'That crew was busy a moment ago. Try again.';
+  return conflict('taken', message, winner);
+}
+
+function whyUnfit(crew: Crew, booking: BookingRecord, driverId: string | null | undefined): string | null {
+  // After pickup any vehicle is better than a broken one, but the booked type still sets the fare.
+  if (booking.status === 'pending' && crew.type !== booking.vehicleType) {
+    return `is ${VEHICLE_TYPE_NAMES[crew.type]}, and this booking needs ${VEHICLE_TYPE_NAMES[booking.vehicleType]}`;
+  }
+  if (crew.state === 'maintenance') return 'is in maintenance';
+  if (crew.state === 'offline') return 'has no driver on duty';
+  return driverId && driverId !== crew.driverId ? 'has another driver on duty' : null;
+}
+
+/** The locks make rivals take turns; the unique indexes on active trips are the guarantee. */
+async function holdCrew(
+  booking: LockedBooking,
+  { vehicleId, driverId }: CrewChoice,
+): Promise<Held & { regNumber: string }> {
+  const {
+    tx,
+    record,
+    caller: { actor, now },
+  } = booking;
+  const readCrew = async (): Promise<Crew> =>
+    found(await selectCrews(tx, actor.orgId, now, eq(vehicles.id, vehicleId)), 'vehicle', 'vehicleId');
+
+  await tx
+    .select({ id: vehicles.id })
+    .from(vehicles)
+    .where(visibleRow(actor, vehicles, vehicleId))
+    .for('no key update');
+  const wanted = driverId ?? (await readCrew()).driverId;
+  if (wanted)
+    await tx
+      .select({ id: users.id })
+      .from(users)
+      .where(visibleRow(actor, users, wanted))
+      .for('no key update');
+
+  const crew = await readCrew();
+  if (crew.bookingId) throw await takenBy(tx, eq(bookings.id, crew.bookingId));
+  const unfit = whyUnfit(crew, record, wanted);
+  if (unfit || !crew.driverId) throw conflict('not_available', `${crew.regNumber} ${unfit}.`);
+  // A driver may carry their own trip on in a replacement vehicle.
+  if (crew.driverBusyWith && crew.driverBusyWith !== record.number) {
+    throw await takenBy(tx, eq(bookings.driverId, crew.driverId));
+  }
+
+  const held = { vehicleId, driverId: crew.driverId };
+  const assignmentId = randomUUID();
+  await endAssignment(booking, now);
+  await tx.insert(assignments).values({
+    ...held,
+    id: assignmentId,
+    orgId: actor.orgId,
+    bookingId: record.id,
+    assignedBy: actor.id,
+    startedAt: now,
+  });
+  return { ...held, assignmentId, acceptedAt: null, regNumber: crew.regNumber };
+}
+
+export async function endAssignment({ tx, record }: LockedBooking, at: string): Promise<void> {
+  if (!record.assignmentId) return;
+  await tx
+    .update(assignments)
+    .set({ endedAt: at })
+    .where(and(eq(assignments.id, record.assignmentId), isNull(assignments.endedAt)));
+}
+
+/** `driverId` null tells the dispatch desk. */
+export function tellOfTrip(
+  { tx, record, caller }: LockedBooking,
+  driverId: string | null,
+  kind: 'assigned' | 'unassigned' | 'cancelled' | 'drop_changed' | 'declined',
+): Promise<void> {
+  return notify(tx, record.orgId, caller.now, [
+    { userId: driverId, message: { kind, bookingId: record.id } },
+  ]);
+}
+
+export async function assign(booking: LockedBooking, choice: CrewChoice): Promise<void> {
+  if (booking.record.status === 'dispatched')
+    throw await takenBy(booking.tx, eq(bookings.id, booking.record.id));
+  booking.expectMove('dispatched');
+  const { regNumber, ...held } = await holdCrew(booking, choice);
+  await booking.move(
+    'dispatched',
+    { ...held, dispatchedAt: booking.caller.now },
+    { action: 'assigned', subjectId: held.vehicleId, note: regNumber },
+  );
+  await tellOfTrip(booking, held.driverId, 'assigned');
+}
+
+/** The driver declines, or a dispatcher takes the trip back. */
+export async function unassign(booking: LockedBooking, at: string, note?: string | null): Promise<void> {
+  booking.expectMove('pending');
+  const { driverId, stops } = booking.record;
+  const declined = booking.caller.actor.role === 'driver';
+  await endAssignment(booking, at);
+  await booking.move(
+    'pending',
+    {
+      vehicleId: null,
+      driverId: null,
+      assignmentId: null,
+      dispatchedAt: null,
+      acceptedAt: null,
+      firstArrivedAt: null,
+      stops: stops.map((stop) => ({ ...stop, arrivedAt: null, leftAt: null })),
+    },
+    { action: declined ? 'declined' : 'unassigned', at, note },
+  );
+  await (declined ? tellOfTrip(booking, null, 'declined') : tellOfTrip(booking, driverId, 'unassigned'));
+}
+
+export async function changeCrew(
+  booking: LockedBooking,
+  choice: CrewChoice & { reason: string },
+): Promise<void> {
+  booking.expectStatus(['picked_up'], 'handed to another crew');
+  const { driverId: relieved } = booking.record;
+  const { regNumber, ...held } = await holdCrew(booking, choice);
+  await booking.change(
+    { ...held, lastMilestoneAt: booking.caller.now },
+    { action: 'crew_changed', subjectId: held.vehicleId, to: regNumber, note: choice.reason },
+  );
+  if (relieved !== held.driverId) await tellOfTrip(booking, relieved, 'unassigned');
+  await tellOfTrip(booking, held.driverId, 'assigned');
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import type { BookingInput } from '@ambufleet/core/api/bookingRecord';
+import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
+import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
+import { DAY, istWeekday, toIso, toMillis } from '@ambufleet/core/time';
+import { bookings } from '../../db/schema/bookings';
+import type { Commit, Context } from '../../http/host';
+import { found, invalid } from '../../http/refusals';
+import { readHospital } from '../hospitals/hospitals';
+import { takeNumber } from '../organisation/counters';
+import { customerOf, readTariff } from '../quotes/pricing';
+import { LockedBooking, type Caller } from './lockedBooking';
+import { newCode } from './patientCode';
+import { quoteTrip, routeTrip, toStops } from './tripQuote';
+
+export function isPlanned(scheduledAt: string, bookedAt: string): boolean {
+  return toMillis(scheduledAt) - toMillis(bookedAt) > DUE_AHEAD;
+}
+
+/** The same time of day on each chosen weekday, from `first` until before `until`. */
+export function repeatTimes(first: string, weekdays: readonly number[], until: string): string[] {
+  const times: string[] = [];
+  for (let time = toMillis(first); time < toMillis(until); time += DAY) {
+    if (weekdays.includes(istWeekday(time))) times.push(toIso(time));
+    if (times.length > MAX_REPEATS)
+      throw invalid('until', `gives more than ${MAX_REPEATS} trips; choose an earlier date`);
+  }
+  if (times.length === 0) throw invalid('until', 'comes before the first of the chosen weekdays');
+  return times;
+}
+
+/** Books one trip and returns its id, or one at each of `seriesTimes` and returns the series' id. */
+export async function createBookings(
+  context: Context,
+  caller: Caller,
+  commit: Commit,
+  input: BookingInput,
+  seriesTimes?: readonly string[],
+): Promise<string> {
+  const { db, maps, secret } = context;
+  const { actor, now } = caller;
+  const hospitalId = await customerOf(db, actor, input);
+  if (hospitalId && !(await readHospital(db, actor, hospitalId)).active) {
+    throw invalid('hospitalId', 'is a hospital that has been switched off');
+  }
+  const tariff = await readTariff(db, actor.orgId, hospitalId);
+  const route = await routeTrip(maps, input.stops, tariff.citySpeedKmh, input.manualKm);
+  const seriesId = seriesTimes && randomUUID();
+  const trip = {
+    ...input,
+    ...quoteTrip(route, tariff.cardFor(input.vehicleType)),
+    orgId: actor.orgId,
+    status: 'pending' as const,
+    patientSex: input.patientSex ?? 'unknown',
+    stops: toStops(input.stops),
+    hospitalId,
+    seriesId,
+    createdBy: actor.id,
+    createdAt: now,
+    lastMilestoneAt: now,
+  };
+
+  return commit(async (tx) => {
+    const times = seriesTimes ?? [input.scheduledAt ?? now];
+    const firstSerial = (await takeNumber(tx, actor.orgId, 'bookings', times.length)) - times.length + 1;
+    const rows = times.map((scheduledAt, index) => ({
+      ...trip,
+      ...newCode(secret),
+      serial: firstSerial + index,
+      number: `B-${String(firstSerial + index).padStart(6, '0')}`,
+      scheduledAt,
+      planned: seriesId !== undefined || isPlanned(scheduledAt, now),
+    }));
+    const created = await tx.insert(bookings).values(rows).returning();
+    for (const after of created) {
+      const booking = new LockedBooking(context, tx, caller, after);
+      await booking.audit({ action: 'created', to: 'pending' });
+      if (after.source === 'manual')
+        await booking.audit({ action: 'distance_set', to: `${after.routeKm} km` });
+      for (const listener of context.bookingListeners) await listener({ tx, before: null, after });
+    }
+    return seriesId ?? found(created, 'booking').id;
+  });
+}

@@ -1,0 +1,110 @@
+import type { Milestone } from '@ambufleet/core/api/trips';
+import { canMove, STATUS_NAMES, type BookingStatus } from '@ambufleet/core/bookingStatus';
+import { clampMoment } from '@ambufleet/core/time';
+import { eq } from 'drizzle-orm';
+import { bookings } from '../../db/schema/bookings';
+import type { Db } from '../../db/types';
+import type { Actor, BookingRecord, Commit, Context } from '../../http/host';
+import { conflict, found, Refusal } from '../../http/refusals';
+import { visibleRow } from '../../http/scope';
+import { recordAudit, type AuditEvent } from '../audit/record';
+
+export interface Caller {
+  actor: Actor;
+  now: string;
+}
+
+type Event = Omit<AuditEvent, 'at' | 'bookingId'> & { at?: string };
+
+/** A booking held for one transaction. Every change goes through it, so none lacks its audit entry. */
+export class LockedBooking {
+  constructor(
+    readonly context: Context,
+    readonly tx: Db,
+    readonly caller: Caller,
+    public record: BookingRecord,
+  ) {}
+
+  async audit(event: Event): Promise<void> {
+    const { actor, now } = this.caller;
+    await recordAudit(this.tx, actor, { ...event, at: event.at ?? now, bookingId: this.record.id });
+  }
+
+  async change(fields: Partial<BookingRecord>, event: Event): Promise<void> {
+    const { tx, record: before } = this;
+    await tx.update(bookings).set(fields).where(eq(bookings.id, before.id));
+    this.record = { ...before, ...fields };
+    await this.audit(event);
+    for (const listener of this.context.bookingListeners) await listener({ tx, before, after: this.record });
+  }
+
+  async move(to: BookingStatus, fields: Partial<BookingRecord>, event: Event): Promise<void> {
+    this.expectMove(to);
+    await this.change(
+      { ...fields, status: to, lastMilestoneAt: event.at ?? this.caller.now },
+      { ...event, from: this.record.status, to },
+    );
+  }
+
+  expectMove(to: BookingStatus): void {
+    if (!canMove(this.record.status, to)) throw wrongStatus(this.record, `moved to ${STATUS_NAMES[to]}`);
+  }
+
+  /** `done` completes "It cannot be …". */
+  expectStatus(allowed: readonly BookingStatus[], done: string): void {
+    if (!allowed.includes(this.record.status)) throw wrongStatus(this.record, done);
+  }
+
+  /** When a step happened. Refuses one that was queued for an assignment which has since ended. */
+  timeOf({ at, assignmentId }: Milestone): string {
+    if (assignmentId && assignmentId !== this.record.assignmentId) {
+      throw conflict('reassigned', `${this.record.number} has been reassigned since this was recorded.`);
+    }
+    return clampMoment(at ?? undefined, this.record.lastMilestoneAt, this.caller.now);
+  }
+}
+
+export function wrongStatus({ number, status }: BookingRecord, done: string): Refusal {
+  return conflict('wrong_status', `${number} is ${STATUS_NAMES[status]}, so it cannot be ${done}.`, {
+    status,
+  });
+}
+
+export async function readBookingRecord(db: Db, actor: Actor, id: string): Promise<BookingRecord> {
+  return found(
+    await db
+      .select()
+      .from(bookings)
+      .where(visibleRow(actor, bookings, id)),
+    'booking',
+  );
+}
+
+export async function lockBooking(
+  context: Context,
+  tx: Db,
+  caller: Caller,
+  id: string,
+): Promise<LockedBooking> {
+  const rows = await tx
+    .select()
+    .from(bookings)
+    .where(visibleRow(caller.actor, bookings, id))
+    .for('no key update');
+  if (rows.length === 0 && caller.actor.role === 'driver') {
+    throw new Refusal(404, 'not_found', 'This trip is not assigned to you any more.');
+  }
+  return new LockedBooking(context, tx, caller, found(rows, 'booking'));
+}
+
+/** The `act` of a write on the booking in the path. */
+export function onBooking<C extends Caller & { params: { id: string } }>(
+  context: Context,
+  work: (booking: LockedBooking, call: NoInfer<C>) => Promise<void>,
+): (call: C, commit: Commit) => Promise<string> {
+  return (call, commit) =>
+    commit(async (tx) => {
+      await work(await lockBooking(context, tx, call, call.params.id), call);
+      return call.params.id;
+    });
+}

@@ -1,0 +1,73 @@
+import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { and, eq } from 'drizzle-orm';
+import { auditEntries } from '../../db/schema/audit';
+import { bookings } from '../../db/schema/bookings';
+import type { Feature } from '../../http/host';
+import { conflict, found } from '../../http/refusals';
+import { visibleRow, visibleTo } from '../../http/scope';
+import { selectAuditEntries } from '../audit/trail';
+import { createBookings, repeatTimes } from './create';
+import { editBooking } from './edit';
+import { listBookings } from './list';
+import { onBooking, readBookingRecord } from './lockedBooking';
+import { attachTripRoutes } from './tripRoutes';
+import { bookingRenderer, presentBooking, presentWithCode, selectBookings } from './view';
+
+export const bookingsRoutes: Feature = (host) => {
+  const { context } = host;
+  const { db, secret } = context;
+  const render = bookingRenderer(context);
+
+  attachTripRoutes(host);
+  host.write(bookingsApi.create, (call, commit) => createBookings(context, call, commit, call.body), render);
+  host.write(bookingsApi.update, (call, commit) => editBooking(context, call, commit), render);
+
+  host.write(
+    bookingsApi.createSeries,
+    (call, commit) => {
+      const { weekdays, until, ...input } = call.body;
+      return createBookings(
+        context,
+        call,
+        commit,
+        input,
+        repeatTimes(input.scheduledAt ?? call.now, weekdays, until),
+      );
+    },
+    async ({ actor }, seriesId) => {
+      const rows = await selectBookings(db)
+        .where(and(eq(bookings.seriesId, seriesId), visibleTo(actor, bookings)))
+        .orderBy(bookings.serial);
+      return { items: rows.map((row) => presentWithCode(secret, actor, row)) };
+    },
+  );
+
+  host.route(bookingsApi.list, async ({ actor, query }) => {
+    const page = await listBookings(db, actor, query);
+    return { ...page, items: page.items.map((row) => presentBooking(actor, row)) };
+  });
+
+  host.route(bookingsApi.read, async ({ actor, params }) => {
+    const rows = await selectBookings(db).where(visibleRow(actor, bookings, params.id));
+    return presentWithCode(secret, actor, found(rows, 'booking'));
+  });
+
+  host.route(bookingsApi.audit, async ({ actor, params }) => {
+    const { id } = await readBookingRecord(db, actor, params.id);
+    const entries = await selectAuditEntries(db)
+      .where(eq(auditEntries.bookingId, id))
+      .orderBy(auditEntries.position);
+    // The desk's reasons may quote the code or a phone, which a driver must not see.
+    const hidden = ({ action }: { action: string }): boolean => actor.role === 'driver' && action !== 'note';
+    return { items: entries.map((entry) => (hidden(entry) ? { ...entry, note: null } : entry)) };
+  });
+
+  host.write(
+    bookingsApi.addNote,
+    onBooking(context, async (booking, { body: { note } }) => {
+      if (booking.record.anonymisedAt) throw conflict('anonymised', 'An anonymised booking takes no notes.');
+      await booking.audit({ action: 'note', note });
+    }),
+    render,
+  );
+};

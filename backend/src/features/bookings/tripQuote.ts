@@ -1,0 +1,68 @@
+import type { Stop, StopInput } from '@ambufleet/core/api/bookingRecord';
+import type { RateCard } from '@ambufleet/core/api/rateCards';
+import type { Point } from '@ambufleet/core/geo';
+import { formatRupees } from '@ambufleet/core/money';
+import type { BookingRecord } from '../../http/host';
+import { RoutingUnavailable, type Maps } from '../../maps/types';
+import { chooseDistance, priceDistance } from '../quotes/pricing';
+
+export type TripRoute = Pick<BookingRecord, 'routeKm' | 'source' | 'routePolyline' | 'onRoads' | 'legs'>;
+export type TripQuote = TripRoute & Pick<BookingRecord, 'rateCard' | 'fareQuoted'>;
+
+export function toStops(inputs: readonly StopInput[]): Stop[] {
+  const boarding = Math.max(
+    0,
+    inputs.findIndex(({ boards }) => boards),
+  );
+  return inputs.map(({ kind, address, lat, lon, directions, approximate }, index) => ({
+    seq: index + 1,
+    kind,
+    address,
+    lat,
+    lon,
+    directions: directions ?? null,
+    boards: index === boarding,
+    approximate: approximate ?? false,
+    arrivedAt: null,
+    leftAt: null,
+  }));
+}
+
+export function samePositions(left: readonly Point[], right: readonly Point[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every(({ lat, lon }, at) => lat === right[at]?.lat && lon === right[at].lon)
+  );
+}
+
+/** A failed route never stops a booking: the trip then has no distance, unless one was typed. */
+export async function routeTrip(
+  maps: Maps,
+  stops: readonly Point[],
+  citySpeedKmh: number,
+  manualKm: number | null | undefined,
+): Promise<TripRoute> {
+  const route = await maps.route(stops, citySpeedKmh).catch((error: unknown) => {
+    if (error instanceof RoutingUnavailable) return null;
+    throw error;
+  });
+  return {
+    ...chooseDistance(route, manualKm),
+    routePolyline: route?.routePolyline ?? null,
+    onRoads: route?.source === 'road',
+    legs: route?.legs ?? [],
+  };
+}
+
+export function quoteTrip(
+  { routeKm, source, routePolyline, onRoads, legs }: TripRoute,
+  rateCard: RateCard | null,
+): TripQuote {
+  const fareQuoted = priceDistance(rateCard, { routeKm, source })?.fare ?? null;
+  return { routeKm, source, routePolyline, onRoads, legs, rateCard, fareQuoted };
+}
+
+/** How the audit trail writes a fare, which may be pending. */
+export function fareText(paise: number | null): string | null {
+  return paise === null ? null : formatRupees(paise);
+}

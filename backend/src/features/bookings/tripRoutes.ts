@@ -1,0 +1,62 @@
+import { tripsApi } from '@ambufleet/core/api/trips';
+import type { Host } from '../../http/host';
+import { changeCrew } from './assignment';
+import { onBooking } from './lockedBooking';
+import { accept, codeRefusal, markStop, reissueCode, tryCode } from './milestones';
+import { changeDrop, priceBooking } from './reprice';
+import { adjustFare, writeOff } from './settlement';
+import { transition } from './transition';
+import { bookingRenderer } from './view';
+
+export function attachTripRoutes(host: Host): void {
+  const { context } = host;
+  const render = bookingRenderer(context);
+
+  host.write(
+    tripsApi.transition,
+    onBooking(context, (booking, { body }) => transition(booking, body)),
+    render,
+  );
+  host.write(
+    tripsApi.accept,
+    onBooking(context, (booking, { body }) => accept(booking, body)),
+    render,
+  );
+  host.write(
+    tripsApi.arrive,
+    onBooking(context, (booking, { params, body }) => markStop(booking, params.seq, 'arrivedAt', body)),
+    render,
+  );
+  host.write(
+    tripsApi.depart,
+    onBooking(context, (booking, { params, body }) => markStop(booking, params.seq, 'leftAt', body)),
+    render,
+  );
+  host.write(
+    tripsApi.verifyCode,
+    onBooking(context, (booking, { body }) => tryCode(booking, body)),
+    async (call, id) => {
+      const booking = await render(call, id);
+      if (!booking.pickedUpAt) throw codeRefusal(booking.codeAttempts);
+      return booking;
+    },
+  );
+  host.write(tripsApi.reissueCode, onBooking(context, reissueCode), render);
+  host.write(
+    tripsApi.changeCrew,
+    onBooking(context, (booking, { body }) => changeCrew(booking, body)),
+    render,
+  );
+  host.write(tripsApi.changeDrop, (call, commit) => changeDrop(context, call, commit), render);
+  host.write(tripsApi.price, (call, commit) => priceBooking(context, call, commit), render);
+  host.write(
+    tripsApi.adjustFare,
+    onBooking(context, (booking, { body }) => adjustFare(booking, body.fareFinal, body.reason)),
+    render,
+  );
+  host.write(
+    tripsApi.writeOff,
+    onBooking(context, (booking, { body }) => writeOff(booking, body.amount, body.reason)),
+    render,
+  );
+}

@@ -1,0 +1,85 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { isBeforePickup } from '@ambufleet/core/bookingStatus';
+import type { FareLine } from '@ambufleet/core/fare';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { bookings } from '../../db/schema/bookings';
+import { hospitals } from '../../db/schema/hospitals';
+import { users } from '../../db/schema/users';
+import { vehicles } from '../../db/schema/vehicles';
+import type { Db } from '../../db/types';
+import type { Actor, BookingRecord, Context } from '../../http/host';
+import { found } from '../../http/refusals';
+import { inOrganisation } from '../../http/scope';
+import { priceDistance } from '../quotes/pricing';
+import { showCode } from './patientCode';
+
+export const NO_PATIENT_DATA = {
+  patientName: null,
+  patientAge: null,
+  patientSex: 'unknown',
+  patientPhone: null,
+  condition: null,
+  stops: [],
+  routePolyline: null,
+} satisfies Partial<BookingRecord>;
+
+export function selectBookings(db: Db) {
+  return db
+    .select({
+      ...getTableColumns(bookings),
+      position: bookings.serial,
+      hospitalName: hospitals.name,
+      regNumber: vehicles.regNumber,
+      driverName: users.name,
+      driverPhone: users.phone,
+    })
+    .from(bookings)
+    .leftJoin(hospitals, eq(hospitals.id, bookings.hospitalId))
+    .leftJoin(vehicles, eq(vehicles.id, bookings.vehicleId))
+    .leftJoin(users, eq(users.id, bookings.driverId));
+}
+
+export type BookingWithNames = Awaited<ReturnType<typeof selectBookings>>[number];
+
+export function balanceOf({ fareFinal, paid, writtenOff }: BookingRecord): number | null {
+  return fareFinal === null ? null : fareFinal - paid - writtenOff;
+}
+
+function fareLinesOf(booking: BookingRecord): FareLine[] {
+  const priced = priceDistance(booking.rateCard, booking, booking.waitingMinutes);
+  if (!priced) return [];
+  const adjustment = (booking.fareFinal ?? priced.fare) - priced.fare;
+  return adjustment
+    ? [...priced.lines, { kind: 'adjustment', label: 'Adjustment', amount: adjustment }]
+    : priced.lines;
+}
+
+function isTheirs(actor: Actor, booking: BookingRecord): boolean {
+  if (actor.role === 'driver') return booking.driverId === actor.id;
+  return actor.role !== 'hospital' || booking.hospitalId === actor.hospitalId;
+}
+
+/** A booking as this caller may see it. One that they have just let go of comes without its patient. */
+export function presentBooking(actor: Actor, row: BookingWithNames): Booking {
+  const booking = { ...row, fareLines: fareLinesOf(row), balance: balanceOf(row) };
+  if (!isTheirs(actor, row))
+    return { ...booking, ...NO_PATIENT_DATA, referralSource: null, driverPhone: null };
+  const closed = row.status === 'completed' || row.status === 'cancelled';
+  return actor.role === 'driver' && closed ? { ...booking, patientPhone: null } : booking;
+}
+
+export function presentWithCode(secret: Buffer, actor: Actor, row: BookingWithNames): Booking {
+  const shown = actor.role !== 'driver' && isTheirs(actor, row) && isBeforePickup(row.status);
+  return { ...presentBooking(actor, row), code: shown ? showCode(secret, row.codeNonce) : undefined };
+}
+
+/** Renders the answer to a write, which has already checked the caller's right to the booking. */
+export function bookingRenderer({
+  db,
+  secret,
+}: Context): (call: { actor: Actor }, id: string) => Promise<Booking> {
+  return async ({ actor }, id) => {
+    const rows = await selectBookings(db).where(and(eq(bookings.id, id), inOrganisation(actor, bookings)));
+    return presentWithCode(secret, actor, found(rows, 'booking'));
+  };
+}

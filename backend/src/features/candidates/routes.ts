@@ -1,0 +1,3 @@
+import type { Feature } from '../../http/host';
+
+export const candidatesRoutes: Feature = () => {};

@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import type { Received } from '@ambufleet/core/api/endpoint';
+import type { paymentsApi } from '@ambufleet/core/api/payments';
+import { formatRupees } from '@ambufleet/core/money';
+import { clampMoment } from '@ambufleet/core/time';
+import { and, eq } from 'drizzle-orm';
+import { assignments, bookings } from '../../db/schema/bookings';
+import { payments } from '../../db/schema/payments';
+import type { Db } from '../../db/types';
+import type { BookingRecord, Context } from '../../http/host';
+import { conflict, found, invalid, notFound } from '../../http/refusals';
+import { inOrganisation } from '../../http/scope';
+import { LockedBooking, type Caller } from '../bookings/lockedBooking';
+import { completeIfSettled, owedOn } from '../bookings/settlement';
+import { balanceOf } from '../bookings/view';
+import { takeBillNumber } from '../organisation/counters';
+
+type PaymentInput = Received<typeof paymentsApi.create>['body'];
+export type PaymentRecord = typeof payments.$inferSelect;
+
+/** Takes the amount off the balance, completing the trip if that settles it, and returns the receipt's number. */
+export async function applyToBooking(
+  booking: LockedBooking,
+  { id, amount, method }: Pick<PaymentRecord, 'id' | 'amount' | 'method'>,
+  at: string,
+): Promise<string> {
+  const { record } = booking;
+  const owed = owedOn(booking, 'paid for');
+  if (method === 'billed' && !record.hospitalId)
+    throw invalid('method', 'billed needs a booking with a hospital');
+  if (owed === 0) throw conflict('nothing_owed', `Nothing is owed on ${record.number}.`);
+  if (amount > owed) throw invalid('amount', `is more than the ${formatRupees(owed)} owed`);
+  await booking.change(
+    { paid: record.paid + amount, lastMilestoneAt: at },
+    { action: 'payment_recorded', subjectId: id, to: `${formatRupees(amount)} ${method}`, at },
+  );
+  await completeIfSettled(booking, at);
+  return takeBillNumber(booking.tx, record.orgId, 'R', at);
+}
+
+/** Unlike other writes, this reaches a trip that the driver held once and holds no longer. */
+async function lockForPayment(context: Context, tx: Db, caller: Caller, id: string): Promise<LockedBooking> {
+  const { actor } = caller;
+  const rows = await tx
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.id, id), inOrganisation(actor, bookings)))
+    .for('no key update');
+  const theirSpells = and(eq(assignments.bookingId, id), eq(assignments.driverId, actor.id));
+  if (actor.role === 'driver' && (await tx.$count(assignments, theirSpells)) === 0)
+    throw notFound('booking', 'bookingId');
+  return new LockedBooking(context, tx, caller, found(rows, 'booking', 'bookingId'));
+}
+
+/** Money that a driver already holds is never refused: what the trip cannot take goes to review. */
+function strayPart(
+  booking: BookingRecord,
+  { actor }: Caller,
+  input: PaymentInput,
+): { amount: number; reason: string } | null {
+  if (actor.role !== 'driver' || input.method === 'billed') return null;
+  const all = (reason: string) => ({ amount: input.amount, reason });
+  if (booking.status === 'cancelled') return all('The trip was cancelled');
+  if (
+    booking.driverId !== actor.id ||
+    (input.assignmentId ?? booking.assignmentId) !== booking.assignmentId
+  ) {
+    return all('The trip was reassigned');
+  }
+  // Without its assignment a payment was not queued, so the driver is there to hear a refusal.
+  if (!input.assignmentId) return null;
+  const owed = balanceOf(booking);
+  if (owed === null) return all('The trip had no final fare');
+  return input.amount > owed ? { amount: input.amount - owed, reason: 'More than was owed' } : null;
+}
+
+/** Returns the id of the applied payment, or of the one in review where nothing could be applied. */
+export async function recordPayment(
+  context: Context,
+  tx: Db,
+  caller: Caller,
+  input: PaymentInput,
+): Promise<string> {
+  const { actor, now } = caller;
+  const booking = await lockForPayment(context, tx, caller, input.bookingId);
+  const { record } = booking;
+  const stray = strayPart(record, caller, input);
+  const amount = input.amount - (stray?.amount ?? 0);
+  const recordedAt = clampMoment(input.at ?? undefined, record.lastMilestoneAt, now);
+  const { bookingId, method, reference } = input;
+  const common = {
+    orgId: actor.orgId,
+    bookingId,
+    method,
+    reference,
+    collectedBy: actor.id,
+    recordedBy: actor.id,
+    recordedAt,
+  };
+  const [appliedId, strayId] = [randomUUID(), randomUUID()];
+
+  if (amount > 0) {
+    if (actor.role === 'driver' && record.driverId !== actor.id) throw notFound('booking', 'bookingId');
+    const receiptNumber = await applyToBooking(booking, { id: appliedId, amount, method }, recordedAt);
+    await tx.insert(payments).values({ ...common, id: appliedId, amount, receiptNumber, state: 'applied' });
+  }
+  if (stray) {
+    await tx
+      .insert(payments)
+      .values({ ...common, id: strayId, amount: stray.amount, state: 'review', reviewReason: stray.reason });
+    await booking.audit({
+      action: 'payment_held',
+      subjectId: strayId,
+      to: `${formatRupees(stray.amount)} ${method}`,
+    });
+  }
+  return amount > 0 ? appliedId : strayId;
+}

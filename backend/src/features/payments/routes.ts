@@ -1,0 +1,54 @@
+import { paymentsApi } from '@ambufleet/core/api/payments';
+import { and, eq, gt } from 'drizzle-orm';
+import { payments } from '../../db/schema/payments';
+import type { Actor, Feature } from '../../http/host';
+import { pageByPosition } from '../../http/paging';
+import { found } from '../../http/refusals';
+import { when } from '../../http/scope';
+import { lockPayment, reversePayment, reviewPayment } from './corrections';
+import { recordPayment } from './record';
+import { selectPayments } from './view';
+
+export const paymentsRoutes: Feature = (host) => {
+  const { context } = host;
+  const render = async ({ actor }: { actor: Actor }, id: string) =>
+    found(await selectPayments(context.db, actor, eq(payments.id, id)), 'payment');
+
+  host.route(paymentsApi.read, (call) => render(call, call.params.id));
+
+  host.route(paymentsApi.list, ({ actor, query }) =>
+    pageByPosition(query, (position) =>
+      selectPayments(
+        context.db,
+        actor,
+        and(
+          when(query.bookingId, (id) => eq(payments.bookingId, id)),
+          when(query.state, (state) => eq(payments.state, state)),
+          when(position, (last) => gt(payments.position, last)),
+        ),
+      ),
+    ),
+  );
+
+  host.write(
+    paymentsApi.create,
+    (call, commit) => commit((tx) => recordPayment(context, tx, call, call.body)),
+    render,
+  );
+
+  host.write(
+    paymentsApi.reverse,
+    (call, commit) =>
+      commit(async (tx) =>
+        reversePayment(await lockPayment(context, tx, call, call.params.id), call.body.reason),
+      ),
+    render,
+  );
+
+  host.write(
+    paymentsApi.review,
+    (call, commit) =>
+      commit(async (tx) => reviewPayment(await lockPayment(context, tx, call, call.params.id), call.body)),
+    render,
+  );
+};
