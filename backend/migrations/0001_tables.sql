@@ -202,7 +202,7 @@ CREATE TABLE "sessions" (
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"code_hash" text,
+	"code_hash" text NOT NULL,
 	"from_admin" boolean NOT NULL,
 	"tries_left" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
