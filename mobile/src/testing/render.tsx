@@ -1,0 +1,39 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { render } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { navigationRef } from '../navigation/go';
+import { AppFrame } from '../platform/AppFrame';
+import { MemberContext } from '../session/useProfile';
+import { ToastHost } from '../ui/toast';
+import { fakeServer } from './fakeServer';
+import { sampleProfile } from './samples';
+
+const Stack = createNativeStackNavigator();
+
+/** Renders one screen on a phone, signed in as `role`, with `answers` as its server. Returns the requests. */
+export function renderScreen(element, { role = 'admin', params = {}, answers = {} } = {}) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
+  const requests = fakeServer(answers);
+  const noTimers = { retry: false, gcTime: Infinity };
+  render(
+    <AppFrame>
+      <QueryClientProvider
+        client={new QueryClient({ defaultOptions: { queries: noTimers, mutations: noTimers } })}
+      >
+        <MemberContext value={sampleProfile(role)}>
+          <NavigationContainer ref={navigationRef}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Tested" initialParams={params}>
+                {() => element}
+              </Stack.Screen>
+            </Stack.Navigator>
+          </NavigationContainer>
+          <ToastHost />
+        </MemberContext>
+      </QueryClientProvider>
+    </AppFrame>,
+  );
+  return requests;
+}
