@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -39,6 +40,9 @@ export default async function buildServer() {
   for (const name of fs.readdirSync(outdir)) {
     if (name.endsWith('.js') && !built.has(name)) fs.rmSync(path.join(outdir, name), { force: true });
   }
+  // Indexing the bundled places takes seconds, which no start should wait for.
+  if (built.has('placeIndex.worker.js'))
+    execFileSync(process.execPath, [path.join(outdir, 'placeIndex.worker.js')]);
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await buildServer();

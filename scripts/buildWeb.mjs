@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { announce, expoSettings, root, run } from './shell.mjs';
 
 const output = path.join(root, 'dist', 'web');
@@ -25,8 +27,20 @@ function hashOfSources() {
   return hash.digest('hex');
 }
 
+/** The server sends these as they are, smaller than it could make them on each request. */
+async function compressAhead(folder) {
+  const texts = fs.readdirSync(folder, { recursive: true }).filter((name) => /\.(m?js|css|html)$/.test(name));
+  const jobs = texts.flatMap((name) =>
+    Object.entries({ br: brotliCompress, gz: gzip }).map(async ([suffix, compress]) => {
+      const file = path.join(folder, name);
+      fs.writeFileSync(`${file}.${suffix}`, await promisify(compress)(fs.readFileSync(file)));
+    }),
+  );
+  await Promise.all(jobs);
+}
+
 /** Exports the app for the web into dist/web, unless what is there was made from these same sources. */
-export function buildWeb() {
+export async function buildWeb() {
   const sources = hashOfSources();
   if (fs.existsSync(output) && fs.existsSync(stamp) && fs.readFileSync(stamp, 'utf8') === sources) return;
   announce('Building the dashboard. This takes a minute or two.');
@@ -38,5 +52,6 @@ export function buildWeb() {
   fs.rmSync(output, { recursive: true, force: true });
   fs.mkdirSync(path.dirname(output), { recursive: true });
   fs.renameSync(path.join(mobile, 'dist', 'web'), output);
+  await compressAhead(output);
   fs.writeFileSync(stamp, sources);
 }

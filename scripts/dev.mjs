@@ -6,7 +6,8 @@ import path from 'node:path';
 import buildServer from './buildServer.mjs';
 import { expoSettings, root, start } from './shell.mjs';
 
-const serverArguments = process.argv.slice(2);
+const APP_PORT = 8081;
+const serverArguments = ['--allow-origin', `http://localhost:${APP_PORT}`, ...process.argv.slice(2)];
 let server;
 
 async function restartServer() {
@@ -34,7 +35,7 @@ for (const folder of ['backend', 'packages']) {
   });
 }
 
-const app = start('npx expo start --web', {
+const app = start(`npx expo start --web --port ${APP_PORT}`, {
   cwd: path.join(root, 'mobile'),
   env: { ...expoSettings, ...process.env },
 });

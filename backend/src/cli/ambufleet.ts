@@ -5,6 +5,7 @@ import { OperatorError } from '../operatorError';
 import { version } from '../paths';
 import { addBackupCommand } from './backup';
 import { addRestoreCommand } from './restore';
+import { addServeCommand } from './serve';
 
 const VARIABLES = `
 Variables:
@@ -28,7 +29,7 @@ const program = new Command('ambufleet')
   .version(version)
   .addHelpText('after', VARIABLES);
 
-for (const addCommand of [addBackupCommand, addRestoreCommand]) addCommand(program);
+for (const addCommand of [addServeCommand, addBackupCommand, addRestoreCommand]) addCommand(program);
 
 try {
   await program.parseAsync();

@@ -2,9 +2,9 @@ import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { authApi } from '@ambufleet/core/api/auth';
-import { type ApiClient, createApiClient, createHttp } from '@ambufleet/core/api/client';
 import { organisationApi } from '@ambufleet/core/api/organisation';
 import { packageRoot } from '../paths';
+import { connect, type Member } from './client';
 import { makeTempDir, removeDir, seedEmbeddedDatabase } from './database';
 
 export const OWNER_PHONE = '+919800000001';
@@ -95,18 +95,6 @@ export function startCommand(
   };
 }
 
-export interface Caller {
-  token: string;
-  api: ApiClient;
-}
-
-export function callerAt(url: string, token: string): Caller {
-  const http = createHttp(url);
-  http.defaults.proxy = false;
-  if (token) http.defaults.headers.common.Authorization = `Bearer ${token}`;
-  return { token, api: createApiClient(http) };
-}
-
 export interface ServerOptions extends CommandOptions {
   /** Kept after `stop`. Without it the server gets a throwaway folder. */
   dataDir?: string;
@@ -120,7 +108,7 @@ export interface ServerProcess extends RunningCommand {
   url: string;
   dataDir: string;
   /** Signs in with the code that the server prints on its console. */
-  signIn(phone: string): Promise<Caller>;
+  signIn(phone: string): Promise<Member>;
   /** Ends the server, and deletes a throwaway folder. */
   stop(): Promise<void>;
 }
@@ -144,14 +132,15 @@ export async function startServer(options: ServerOptions = {}): Promise<ServerPr
     url,
     dataDir,
     async signIn(phone) {
-      const { api } = callerAt(url, '');
+      const { api } = connect(url);
       const from = running.output().length;
       await api(authApi.requestCode, { body: { phone } });
       const [, code] = await running.waitFor(
         new RegExp(`^(?=.*${phone.slice(-5)}).*?\\b(\\d{6})\\b.*\\n`, 'm'),
         from,
       );
-      return callerAt(url, (await api(authApi.verifyCode, { body: { phone, code: code! } })).token);
+      const { token, user } = await api(authApi.verifyCode, { body: { phone, code: code! } });
+      return { ...connect(url, token), token, user };
     },
     async stop() {
       await running.end();
@@ -164,7 +153,7 @@ export async function startServer(options: ServerOptions = {}): Promise<ServerPr
 export async function setUpOwner(
   server: ServerProcess,
   city = 'Jaipur',
-): Promise<Caller & { orgId: string }> {
+): Promise<Member & { orgId: string }> {
   const owner = await server.signIn(OWNER_PHONE);
   const { id } = await owner.api(organisationApi.setUp, { body: { name: 'Trial Ambulances', city } });
   return { ...owner, orgId: id };
