@@ -45,6 +45,8 @@ async function askForOwner(): Promise<string[]> {
 }
 
 async function serve(options: ServeOptions): Promise<void> {
+  // A closed console or a full log disk must not stop dispatch.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
   const { startAmbufleet, stopOnSignal } = await import('../start');
   const { url, server, close } = await startAmbufleet({
     ...options,
