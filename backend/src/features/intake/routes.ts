@@ -1,3 +1,33 @@
+import { intakeApi } from '@ambufleet/core/api/intake';
+import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
+import { distanceKm } from '@ambufleet/core/geo';
 import type { Feature } from '../../http/host';
+import { isFree, selectCrews } from '../vehicles/crew';
+import { findDuplicates } from './duplicates';
+import { findEarlierPatients } from './earlierPatients';
 
-export const intakeRoutes: Feature = () => {};
+export const intakeRoutes: Feature = (host) => {
+  const { db } = host.context;
+
+  host.route(intakeApi.patients, async ({ actor, body }) => ({
+    items: await findEarlierPatients(db, actor, body.phone),
+  }));
+
+  host.route(intakeApi.duplicates, async (call) => ({ items: await findDuplicates(db, call) }));
+
+  host.route(intakeApi.vehicles, async ({ actor, body: { pickup }, now }) => {
+    const free = await selectCrews(db, actor.orgId, now, isFree);
+    const items = VEHICLE_TYPES.map((type) => {
+      const ofType = free.filter((vehicle) => vehicle.type === type);
+      const [nearest = null] = ofType
+        .flatMap(({ regNumber, lastLat: lat, lastLon: lon }) =>
+          pickup && lat !== null && lon !== null
+            ? { regNumber, distanceKm: distanceKm(pickup, { lat, lon }) }
+            : [],
+        )
+        .sort((a, b) => a.distanceKm - b.distanceKm);
+      return { type, count: ofType.length, nearest };
+    });
+    return { items };
+  });
+};

@@ -1,3 +1,58 @@
+import { placesApi, type FoundPlace, type Place } from '@ambufleet/core/api/places';
+import { distanceKm, roundKm, type Point } from '@ambufleet/core/geo';
 import type { Feature } from '../../http/host';
+import { namePosition } from '../../maps/places/finder';
+import { readPastedText, type Reading } from '../../maps/places/pastedText';
+import { readOrganisation } from '../organisation/organisation';
+import { openOwnPlaces } from './ownPlaces';
+import { attachSavedPlaces } from './savedPlaces';
 
-export const placesRoutes: Feature = () => {};
+/** The organisation's own places lead the list, but never fill it. */
+const MOST_OWN = 3;
+
+function present(place: Place & { directions?: string | null }, near: Point | null): FoundPlace {
+  const { name, address, lat, lon, kind, approximate, directions = null } = place;
+  return {
+    ...{ name, address, lat, lon, kind, approximate, directions },
+    distanceKm: near && roundKm(distanceKm(near, place)),
+  };
+}
+
+function whyNothing({ shortCode, pin }: Reading): string | null {
+  if (shortCode) return 'A short plus code needs its town after it, as in WQ8H+2X Jaipur.';
+  return pin ? `PIN code ${pin} is not in the list. Try a locality or a landmark.` : null;
+}
+
+export const placesRoutes: Feature = (host) => {
+  const { db, places, bookingListeners } = host.context;
+  const own = openOwnPlaces(db);
+  attachSavedPlaces(host, own);
+
+  bookingListeners.push(async ({ before, after }) => {
+    if (before?.version !== after.version) own.forget(after.orgId);
+  });
+
+  host.route(placesApi.search, async ({ actor, query: { q, limit, near: given } }) => {
+    const near = given ?? (await readOrganisation(db, actor.orgId)).centre;
+    if (q === '') {
+      return {
+        items: (await own.usualDrops(actor, limit)).map((place) => present(place, near)),
+        notice: null,
+      };
+    }
+    const reading = readPastedText(q);
+    const ours = reading.shortCode ? [] : await own.search(actor, reading.words, near, MOST_OWN);
+    const others = await places.search(q, { near, limit });
+    // A place of the map that is often used moves up, and stays what the map says it is.
+    const leading = ours.map(
+      (place) =>
+        (place.bookingId &&
+          others.find((other) => distanceKm(other, place) < 0.005 && other.address === place.address)) ||
+        place,
+    );
+    const items = [...new Set([...leading, ...others])].slice(0, limit).map((place) => present(place, near));
+    return { items, notice: reading.notice ?? (items.length === 0 ? whyNothing(reading) : null) };
+  });
+
+  host.route(placesApi.reverse, async ({ query: { at } }) => namePosition(at, await places.describe(at)));
+};

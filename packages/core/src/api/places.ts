@@ -6,13 +6,15 @@ import { recordEndpoints } from './records';
 /** Long enough for a pasted message with a link in it. */
 export const MAX_SEARCH_LENGTH = 2000;
 
+export const MAX_SAVED_PLACES = 2000;
+
 export const place = z.object({
   name: z.string(),
   /** The name with its locality, as it goes onto a booking. */
   address: z.string(),
   lat: z.number(),
   lon: z.number(),
-  /** `hospital`, `locality`, `street`, `landmark`, `town`, `post_office`, `pin_code`, `position` or `saved`. */
+  /** `hospital`, `locality`, `street`, `landmark`, `town`, `post_office`, `pin_code`, `position`, `saved` or `used`. */
   kind: z.string(),
   /** The middle of an area, not a door. */
   approximate: z.boolean(),

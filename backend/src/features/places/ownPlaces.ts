@@ -1,0 +1,135 @@
+import type { FoundPlace } from '@ambufleet/core/api/places';
+import type { Point } from '@ambufleet/core/geo';
+import { SECOND } from '@ambufleet/core/time';
+import { and, desc, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { bookings } from '../../db/schema/bookings';
+import { savedPlaces } from '../../db/schema/places';
+import { queryRows, type Db } from '../../db/types';
+import type { Actor } from '../../http/host';
+import { visibleTo } from '../../http/scope';
+import { buildGazetteer, findMatches, type Gazetteer } from '../../maps/places/gazetteer';
+import { phrasesOf } from '../../maps/places/nameSearch';
+import { joinAddress } from '../../maps/places/surroundings';
+import { spellingOf } from '../../maps/places/words';
+
+export interface OwnPlace extends Omit<FoundPlace, 'distanceKm'> {
+  /** For an often-used place, the latest booking that went there. */
+  bookingId: string | null;
+}
+
+interface PlaceBook {
+  places: OwnPlace[];
+  gazetteer: Gazetteer;
+  usualDrops: OwnPlace[];
+}
+
+const RECENT_BOOKINGS = 1000;
+const MOST_USED = 300;
+/** A weaker match is no reason to stand ahead of the map's results. */
+const LEAST_FIT = 0.75;
+/** How long another server's change takes to show. */
+const FRESH_FOR = 10 * SECOND;
+
+interface UsedStop extends Point {
+  address: string;
+  approximate: boolean;
+  bookingId: string;
+  /** Different patients dropped there. More than one, and it is nobody's home. */
+  patients: number;
+}
+
+function readUsedStops(db: Db, actor: Actor): Promise<UsedStop[]> {
+  const { id, serial, stops, patientPhone, patientName, seriesId } = bookings;
+  const recent = db
+    .select({ id, serial, stops, patientPhone, patientName, seriesId })
+    .from(bookings)
+    .where(and(visibleTo(actor, bookings), ne(bookings.status, 'cancelled')))
+    .orderBy(desc(serial))
+    .limit(RECENT_BOOKINGS);
+  return queryRows(
+    db,
+    sql`select stop.address, stop.lat, stop.lon, bool_or(stop.approximate) as approximate,
+          (array_agg(id order by serial desc))[1] as "bookingId",
+          count(distinct coalesce(patient_phone, patient_name)) filter (where stop.kind = 'drop')::int as patients
+        from ${recent} recent,
+          jsonb_to_recordset(stops) as stop(kind text, address text, lat float8, lon float8, approximate boolean)
+        group by 1, 2, 3 having count(*) > 1
+        order by patients desc, count(distinct coalesce(series_id, id)) desc, 1 limit ${MOST_USED}`,
+  );
+}
+
+async function readPlaceBook(db: Db, actor: Actor): Promise<PlaceBook> {
+  const savedRows = await db.select().from(savedPlaces).where(visibleTo(actor, savedPlaces));
+  const saved = savedRows.map(({ name, area, lat, lon, directions }) => ({
+    ...{ name, lat, lon, directions, kind: 'saved', approximate: false, bookingId: null },
+    address: joinAddress(name, area),
+  }));
+  const used = (await readUsedStops(db, actor)).map(({ patients, ...stop }) => ({
+    isUsualDrop: patients > 1,
+    place: saved.find(({ lat, lon }) => lat === stop.lat && lon === stop.lon) ?? {
+      ...{ ...stop, kind: 'used', directions: null },
+      // A house number alone is no name.
+      name: /^.*?\p{L}{3}[^,]*/u.exec(stop.address)?.[0] ?? stop.address,
+    },
+  }));
+  const places = [...new Set([...saved, ...used.map(({ place }) => place)])];
+  return {
+    places,
+    usualDrops: [...new Set(used.flatMap(({ isUsualDrop, place }) => (isUsualDrop ? place : [])))],
+    gazetteer: buildGazetteer(
+      places.map((place) => ({
+        ...place,
+        area: '',
+        kind: place.kind === 'saved' ? 'hospital' : 'landmark',
+        otherNames: [place.address],
+      })),
+    ),
+  };
+}
+
+/** Saved and often-used places. Use is read from recent bookings, so no copy of a patient's home is stored. */
+export function openOwnPlaces(db: Db) {
+  const books = new LRUCache<string, Promise<PlaceBook>>({ max: 200, ttl: FRESH_FOR });
+
+  function bookOf(actor: Actor): Promise<PlaceBook> {
+    const key = `${actor.orgId} ${actor.role === 'hospital' ? actor.hospitalId : ''}`;
+    let book = books.get(key);
+    if (!book) {
+      books.set(key, (book = readPlaceBook(db, actor)));
+      book.catch(() => books.delete(key));
+    }
+    return book;
+  }
+
+  /** What is held in memory may be a few seconds older than an anonymising. */
+  async function notErased(places: OwnPlace[]): Promise<OwnPlace[]> {
+    const ids = places.flatMap(({ bookingId }) => bookingId ?? []);
+    if (ids.length === 0) return places;
+    const kept = await db
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(and(inArray(bookings.id, ids), isNull(bookings.anonymisedAt)));
+    return places.filter(({ bookingId }) => !bookingId || kept.some(({ id }) => id === bookingId));
+  }
+
+  return {
+    forget(orgId: string): void {
+      for (const key of [...books.keys()]) if (key.startsWith(orgId)) books.delete(key);
+    },
+
+    async usualDrops(actor: Actor, limit: number): Promise<OwnPlace[]> {
+      return notErased((await bookOf(actor)).usualDrops.slice(0, limit));
+    },
+
+    async search(actor: Actor, text: string, near: Point | null, limit: number): Promise<OwnPlace[]> {
+      const { places, gazetteer } = await bookOf(actor);
+      const words = phrasesOf(text).flat();
+      const matches = words.length > 0 ? findMatches(gazetteer, spellingOf(words), near) : [];
+      const best = matches.filter(({ fit }) => fit >= LEAST_FIT).sort((a, b) => b.score - a.score);
+      return notErased(best.slice(0, limit).flatMap(({ index }) => places[index] ?? []));
+    },
+  };
+}
+
+export type OwnPlaces = ReturnType<typeof openOwnPlaces>;
