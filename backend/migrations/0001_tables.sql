@@ -166,6 +166,16 @@ CREATE TABLE "payments" (
 	"invoice_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "saved_places" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"area" text,
+	"directions" text,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "running_servers" (
 	"application_name" text PRIMARY KEY NOT NULL,
 	"map_id" text
@@ -275,6 +285,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_org_id_organisations_id_fk" FORE
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_collected_by_users_id_fk" FOREIGN KEY ("collected_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_places" ADD CONSTRAINT "saved_places_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -313,6 +324,7 @@ CREATE INDEX "payments_by_booking" ON "payments" USING btree ("booking_id");--> 
 CREATE INDEX "payments_by_state" ON "payments" USING btree ("org_id","state","position");--> statement-breakpoint
 CREATE INDEX "payments_by_time" ON "payments" USING btree ("org_id","recorded_at");--> statement-breakpoint
 CREATE INDEX "payments_by_invoice" ON "payments" USING btree ("invoice_id","org_id") WHERE "payments"."method" = 'billed';--> statement-breakpoint
+CREATE INDEX "saved_places_by_name" ON "saved_places" USING btree ("org_id","name");--> statement-breakpoint
 CREATE INDEX "shifts_by_end" ON "shifts" USING btree ("org_id","ends_at");--> statement-breakpoint
 CREATE INDEX "shifts_by_driver" ON "shifts" USING btree ("driver_id","ends_at");--> statement-breakpoint
 CREATE INDEX "shifts_by_vehicle" ON "shifts" USING btree ("vehicle_id","ends_at");--> statement-breakpoint
