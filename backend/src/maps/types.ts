@@ -1,3 +1,4 @@
+import type { ImportedMap, MapStatus } from '@ambufleet/core/api/maps';
 import type { Leg, Route } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
 
@@ -6,10 +7,15 @@ export interface NamedFeature extends Point {
   tags: Record<string, string>;
 }
 
-export interface MapInfo {
-  /** A hash of the imported file. */
-  id: string;
-  bounds: { south: number; west: number; north: number; east: number };
+export interface MapInfo extends ImportedMap {
+  /** The JSON of `namedFeatures()`, for a worker to read by itself. */
+  namedFeaturesFile: string;
+}
+
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
 }
 
 /** The routing process failed or timed out. Trying again may work. */
@@ -18,17 +24,26 @@ export class RoutingUnavailable extends Error {}
 export interface Maps {
   /** Null until a map is imported. */
   current(): MapInfo | null;
-  /** Called after a new map is swapped in. */
+  status(): MapStatus;
+  /** Called after a new map is swapped in, whether by this server or by the command line. */
   onChange(listener: () => void): void;
+  /** Imports in the background, then deletes the file. `status()` tells how it goes. */
+  startImport(file: string, fileName: string): void;
   namedFeatures(): Promise<NamedFeature[]>;
   /** An `estimate` where the map cannot give a road. Throws RoutingUnavailable. */
   route(stops: readonly Point[], citySpeedKmh: number): Promise<Route>;
-  /** `[source][target]` by road: null for an unreachable pair, and null altogether without road routing. */
+  /**
+   * `[source][target]` by road: null for a pair that is unreachable or over `withinMinutes`, and null altogether
+   * without a map. Unrounded, and blind to turn bans, so never for a fare. Throws RoutingUnavailable.
+   */
   matrix(
     sources: readonly Point[],
     targets: readonly Point[],
     citySpeedKmh: number,
+    withinMinutes?: number,
   ): Promise<(Leg | null)[][] | null>;
+  /** A gzipped vector tile, or null where there is nothing to draw. */
+  tile(address: TileAddress): Promise<Buffer | null>;
   close(): Promise<void>;
 }
 

@@ -1,0 +1,55 @@
+import type { Point } from '@ambufleet/core/geo';
+import { boxOf, type Position } from '../lines';
+import type { NamedFeature } from '../types';
+import type { Tags } from './pbfBlocks';
+import type { Extract } from './readExtract';
+import { isNamedPlace, isSearchTag, labelOf, pickTags } from './tags';
+
+function middleOfArea(outline: Position[]): Position {
+  const [west, south, east, north] = boxOf(outline);
+  return [(west + east) / 2, (south + north) / 2];
+}
+
+/** On the line itself, so that a street's position is on that street. */
+function middleOfLine(line: Position[]): Position {
+  const [before, after] = [line[(line.length - 1) >> 1]!, line[line.length >> 1]!];
+  return [(before[0] + after[0]) / 2, (before[1] + after[1]) / 2];
+}
+
+function feature(tags: Tags, [lon, lat]: Position): NamedFeature {
+  return { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)), tags: pickTags(tags, isSearchTag) };
+}
+
+export function namedFeaturesOf({ namedNodes, ways, multipolygons, positionOf }: Extract): NamedFeature[] {
+  return [
+    ...namedNodes.map(({ lat, lon, tags }) => feature(tags, [lon, lat])),
+    ...ways
+      .filter(({ tags }) => isNamedPlace(tags))
+      .map(({ tags, nodes }) => {
+        const isArea = nodes[0] === nodes.at(-1) && !tags.highway;
+        return feature(tags, (isArea ? middleOfArea : middleOfLine)(nodes.map(positionOf)));
+      }),
+    ...multipolygons
+      .filter(({ tags }) => isNamedPlace(tags))
+      .map(({ tags, outer }) => feature(tags, middleOfArea(outer.flat().map(positionOf)))),
+  ];
+}
+
+export interface Locality extends Point {
+  name: string;
+  kind: (typeof LOCALITY_KINDS)[number];
+}
+
+/** The largest first. */
+export const LOCALITY_KINDS = ['city', 'town', 'suburb', 'village', 'neighbourhood'] as const;
+const SMALL_PLACES = ['quarter', 'hamlet', 'locality'];
+
+/** The most important first. */
+export function localitiesOf(features: readonly NamedFeature[]): Locality[] {
+  return features
+    .flatMap(({ lat, lon, tags }) => {
+      const kind = SMALL_PLACES.includes(tags.place ?? '') ? 'neighbourhood' : LOCALITY_KINDS.find((known) => known === tags.place);
+      return kind ? [{ lat, lon, kind, name: labelOf(tags)!, population: Number(tags.population) || 0 }] : [];
+    })
+    .sort((a, b) => LOCALITY_KINDS.indexOf(a.kind) - LOCALITY_KINDS.indexOf(b.kind) || b.population - a.population);
+}

@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
+import { deserialize } from 'node:v8';
+import type { Point } from '@ambufleet/core/geo';
+import { filesOf } from '../mapFolder';
+import { answerCalls } from '../subprocess';
+import type { RoadGraph } from './roadGraph';
+import { createOneToMany } from './shortestPaths';
+import { createSnapper } from './snap';
+
+export interface MatrixRequest {
+  sources: readonly Point[];
+  targets: readonly Point[];
+  maxMetres: number;
+}
+
+const graph = deserialize(readFileSync(filesOf(process.argv[2]!).roadGraph)) as RoadGraph;
+const snap = createSnapper(graph);
+const [outward, inward] = [createOneToMany(graph, false), createOneToMany(graph, true)];
+
+/** Answers with metres, a row a source, NaN where there is no way. */
+answerCalls(async ({ sources, targets, maxMetres }: MatrixRequest) => {
+  const metres = new Float32Array(sources.length * targets.length).fill(NaN);
+  const backward = targets.length < sources.length;
+  const others = (backward ? sources : targets).map((point) => snap(point));
+  for (const [index, point] of (backward ? targets : sources).entries()) {
+    const origin = snap(point);
+    if (!origin) continue;
+    if (backward) inward(origin, others, maxMetres).forEach((value, source) => (metres[source * targets.length + index] = value));
+    else metres.set(outward(origin, others, maxMetres), index * targets.length);
+    // Calls take turns, so that an ETA does not wait behind a city's coverage.
+    await setImmediate();
+  }
+  return metres;
+});

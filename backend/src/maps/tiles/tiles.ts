@@ -1,0 +1,32 @@
+import { MINUTE, SECOND } from '@ambufleet/core/time';
+import { LRUCache } from 'lru-cache';
+import { Subprocess } from '../subprocess';
+import type { Maps, TileAddress } from '../types';
+
+export type Tiles = Pick<Maps, 'tile' | 'close'>;
+
+const CACHE_BYTES = 32 * 1024 ** 2;
+const ENTRY_OVERHEAD_BYTES = 256;
+
+/** Cuts tiles when first asked for, in another process. With no folder they hold only the bundled towns. */
+export function openTiles(folder: string | undefined): Tiles {
+  const cutter = new Subprocess<TileAddress, Buffer | null>('tiles', {
+    args: folder ? [folder] : [],
+    timeoutMs: 60 * SECOND,
+    background: true,
+    idleMs: 5 * MINUTE,
+  });
+  const cache = new LRUCache<string, { bytes: Buffer | null }>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: ({ bytes }) => (bytes?.length ?? 0) + ENTRY_OVERHEAD_BYTES,
+  });
+  return {
+    async tile({ z, x, y }) {
+      const key = `${z}/${x}/${y}`;
+      const tile = cache.get(key) ?? { bytes: await cutter.call({ z, x, y }) };
+      cache.set(key, tile);
+      return tile.bytes;
+    },
+    close: () => cutter.stop(),
+  };
+}

@@ -1,0 +1,49 @@
+import { readFileSync } from 'node:fs';
+import { deserialize } from 'node:v8';
+import { gzipSync } from 'node:zlib';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { lineAt } from '../lines';
+import { filesOf } from '../mapFolder';
+import { bundledTowns } from '../places/towns';
+import { answerCalls } from '../subprocess';
+import type { TileAddress } from '../types';
+import { type BaseMap, BaseMapBuilder } from './baseMap';
+import { createTileCutter } from './cutTile';
+
+const TOWN_ZOOMS = [3, 5, 7] as const;
+/** The two sources place and spell a town differently, so any town or suburb this near is taken to be it. */
+const SAME_TOWN_KM = 4;
+const SUBURB_RANK = 3;
+
+function largePlacesOf({ lines, looks, lookOf }: BaseMap): Point[] {
+  const places: Point[] = [];
+  lookOf.forEach((number, line) => {
+    const look = looks[number];
+    if (look?.layer !== 'place' || Number(look.properties.rank) > SUBURB_RANK) return;
+    const [lon, lat] = lineAt(lines, line)[0]!;
+    places.push({ lat, lon });
+  });
+  return places;
+}
+
+async function townsMissingFrom(imported: BaseMap | null): Promise<BaseMap> {
+  const drawn = imported ? largePlacesOf(imported) : [];
+  const builder = new BaseMapBuilder();
+  builder.addLabels(
+    'town',
+    (await bundledTowns())
+      .filter((town) => !drawn.some((place) => distanceKm(place, town) < SAME_TOWN_KM))
+      .sort((a, b) => a.rank - b.rank)
+      .map(({ lat, lon, name, rank }) => ({ lat, lon, minZoom: TOWN_ZOOMS[rank], properties: { name, rank: rank + 1 } })),
+  );
+  return builder.finish();
+}
+
+const folder = process.argv[2];
+const imported = folder ? (deserialize(readFileSync(filesOf(folder).baseMap)) as BaseMap) : null;
+const cutter = townsMissingFrom(imported).then((towns) => createTileCutter(imported ? [imported, towns] : [towns]));
+
+answerCalls(async (address: TileAddress) => {
+  const tile = (await cutter)(address);
+  return tile && gzipSync(tile);
+});
