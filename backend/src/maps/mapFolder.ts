@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ImportedMap } from '@ambufleet/core/api/maps';
 import { DAY } from '@ambufleet/core/time';
@@ -10,12 +11,14 @@ export interface StoredMap {
   map: ImportedMap;
 }
 
+const POINTER = 'current.json';
+
 export function mapsDir(dataDir: string): string {
   return path.resolve(dataDir, 'maps');
 }
 
 export function pointerFile(dataDir: string): string {
-  return path.join(mapsDir(dataDir), 'current.json');
+  return path.join(mapsDir(dataDir), POINTER);
 }
 
 export function filesOf(folder: string) {
@@ -37,31 +40,35 @@ export function readCurrentMap(dataDir: string): StoredMap | null {
   }
 }
 
+/** A name for unfinished work in the maps folder. Backups leave out what starts with a dot. */
+export async function scratchPath(dataDir: string): Promise<string> {
+  await mkdir(mapsDir(dataDir), { recursive: true, mode: 0o700 });
+  return path.join(mapsDir(dataDir), `.${randomUUID()}`);
+}
+
 /** One rename puts the map in use, once all of it is on disk. */
-export async function swapIn(dataDir: string, { folder, map }: StoredMap): Promise<void> {
-  const previous = readCurrentMap(dataDir);
-  const pointer = path.join(folder, 'current.json');
-  await writeFile(pointer, JSON.stringify({ folder: path.basename(folder), map }));
-  for (const entry of await readdir(folder, { recursive: true, withFileTypes: true })) {
+export async function swapIn(dataDir: string, scratchFolder: string, map: ImportedMap): Promise<void> {
+  const name = path.basename(scratchFolder).slice(1);
+  const folder = path.join(mapsDir(dataDir), name);
+  await writeFile(path.join(scratchFolder, POINTER), JSON.stringify({ folder: name, map }));
+  for (const entry of await readdir(scratchFolder, { recursive: true, withFileTypes: true })) {
     if (!entry.isFile()) continue;
     const file = await open(path.join(entry.parentPath, entry.name), 'r+');
     await file.sync().finally(() => file.close());
   }
-  await writeFile(path.join(folder, FINISHED), '');
-  await rename(pointer, pointerFile(dataDir));
+  const previous = readCurrentMap(dataDir);
+  await rename(scratchFolder, folder);
+  await rename(path.join(folder, POINTER), pointerFile(dataDir));
   // A running server may still be answering from the previous map.
   await removeLeftovers(dataDir, [folder, previous?.folder, pointerFile(dataDir)]);
 }
-
-const FINISHED = 'finished';
 
 /** Unfinished work is left for a day, since it may be another process's import. */
 async function removeLeftovers(dataDir: string, keep: (string | undefined)[]): Promise<void> {
   for (const name of await readdir(mapsDir(dataDir))) {
     const entry = path.join(mapsDir(dataDir), name);
-    if (keep.includes(entry)) continue;
-    const finished = await stat(path.join(entry, FINISHED)).catch(() => null);
     const changedAt = (await stat(entry).catch(() => null))?.mtimeMs ?? Date.now();
-    if (finished || Date.now() - changedAt > DAY) await rm(entry, { recursive: true, force: true });
+    if (keep.includes(entry) || (name.startsWith('.') && Date.now() - changedAt < DAY)) continue;
+    await rm(entry, { recursive: true, force: true });
   }
 }

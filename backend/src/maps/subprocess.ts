@@ -24,7 +24,10 @@ class SubprocessExited extends Error {}
 
 /** Calls into a `NAME.worker.ts` process, which starts when first needed and again after it dies or hangs. */
 export class Subprocess<Input, Output> {
-  private running: { child: ChildProcess; waiting: Map<number, (reply: Reply<Output> | null) => void> } | null = null;
+  private running: {
+    child: ChildProcess;
+    waiting: Map<number, (reply: Reply<Output> | null) => void>;
+  } | null = null;
   private readonly unfinished = new Set<Promise<unknown>>();
   private idleTimer: NodeJS.Timeout | undefined;
   private nextId = 0;
@@ -47,7 +50,8 @@ export class Subprocess<Input, Output> {
     } finally {
       this.unfinished.delete(answer);
       const { idleMs } = this.options;
-      if (idleMs && this.unfinished.size === 0) this.idleTimer = setTimeout(() => void this.stop(), idleMs).unref();
+      if (idleMs && this.unfinished.size === 0)
+        this.idleTimer = setTimeout(() => void this.stop(), idleMs).unref();
     }
   }
 

@@ -16,7 +16,11 @@ function lineLook(tags: Tags): Omit<Look, 'geometry'> | null {
   const name = labelOf(tags);
   const road = roadOf(tags);
   if (road) {
-    const properties = { class: road.roadClass, name: name ?? tags.ref, oneway: road.direction !== 0 || undefined };
+    const properties = {
+      class: road.roadClass,
+      name: name ?? tags.ref,
+      oneway: road.direction !== 0 || undefined,
+    };
     return { layer: 'road', minZoom: ROAD_CLASS_ZOOMS[road.roadClass], properties };
   }
   const kind = lineKindOf(tags);
@@ -35,9 +39,14 @@ function addAreas(builder: BaseMapBuilder, tags: Tags, outers: Position[][], inn
   if (!kind) return;
   for (const outer of outers) {
     const [west, south, east, north] = boxOf(outer);
-    const visibleFrom = Math.ceil(Math.log2((360 * VISIBLE_SHARE) / Math.sqrt((east - west) * (north - south))));
+    const visibleFrom = Math.ceil(
+      Math.log2((360 * VISIBLE_SHARE) / Math.sqrt((east - west) * (north - south))),
+    );
     const minZoom = Math.min(BASE_MAP.maxZoom, Math.max(kind === 'water' ? 6 : 8, visibleFrom));
-    const look = kind === 'water' ? { layer: 'water', properties: { name: labelOf(tags) } } : { layer: 'land', properties: { class: kind } };
+    const look =
+      kind === 'water'
+        ? { layer: 'water', properties: { name: labelOf(tags) } }
+        : { layer: 'land', properties: { class: kind } };
     const holes = inners.filter((inner) => encloses(outer, inner[0]!));
     builder.add({ ...look, geometry: 'polygon', minZoom }, closed(outer), holes.map(closed));
   }
@@ -49,14 +58,23 @@ function hospitalRank(tags: Tags): 1 | 2 {
   return tags.emergency === 'yes' || major.test(labelOf(tags)!) ? 1 : 2;
 }
 
-export function buildBaseMap({ ways, multipolygons, positionOf }: Extract, features: readonly NamedFeature[], bounds: Box): BaseMap {
+export function buildBaseMap(
+  { ways, multipolygons, positionOf }: Extract,
+  features: readonly NamedFeature[],
+  bounds: Box,
+): BaseMap {
   const builder = new BaseMapBuilder();
   const place = (chains: number[][]) => chains.map((chain) => chain.map(positionOf));
   const isRing = (chain: number[]) => chain[0] === chain.at(-1);
   const [west, south, east, north] = bounds;
   builder.add(
     { layer: 'coverage', geometry: 'polygon', minZoom: 0, properties: {} },
-    closed([[west, south], [east, south], [east, north], [west, north]]),
+    closed([
+      [west, south],
+      [east, south],
+      [east, north],
+      [west, north],
+    ]),
   );
 
   for (const { tags, nodes } of ways) {
@@ -69,7 +87,10 @@ export function buildBaseMap({ ways, multipolygons, positionOf }: Extract, featu
     addAreas(builder, tags, place(joinWays(outer, false)), place(joinWays(inner, false)));
   }
 
-  const coasts = joinWays(ways.filter(({ tags }) => lineKindOf(tags) === 'coast').map(({ nodes }) => nodes), true);
+  const coasts = joinWays(
+    ways.filter(({ tags }) => lineKindOf(tags) === 'coast').map(({ nodes }) => nodes),
+    true,
+  );
   const sea = seaOutlines(place(coasts.filter((coast) => !isRing(coast))), bounds);
   addAreas(builder, { natural: 'water' }, sea, place(coasts.filter(isRing)));
 
@@ -86,7 +107,12 @@ export function buildBaseMap({ ways, multipolygons, positionOf }: Extract, featu
     'hospital',
     features
       .filter(({ tags }) => isHospital(tags))
-      .map(({ lat, lon, tags }) => ({ lat, lon, minZoom: 12, properties: { name: labelOf(tags), rank: hospitalRank(tags) } }))
+      .map(({ lat, lon, tags }) => ({
+        lat,
+        lon,
+        minZoom: 12,
+        properties: { name: labelOf(tags), rank: hospitalRank(tags) },
+      }))
       .sort((a, b) => a.properties.rank - b.properties.rank),
   );
   return builder.finish();

@@ -45,7 +45,9 @@ function networkSizes(edges: Edges): Uint32Array {
     for (const junction of network) networkOf[junction] = sizes.length;
     sizes.push(network.length);
   }
-  return edges.from.map((from, edge) => (networkOf[from] === networkOf[edges.to[edge]!] ? sizes[networkOf[from]!]! : 0));
+  return edges.from.map((from, edge) =>
+    networkOf[from] === networkOf[edges.to[edge]!] ? sizes[networkOf[from]!]! : 0,
+  );
 }
 
 export function buildRoadGraph({ ways, nodeCount, positionOf }: Extract): RoadGraph {
@@ -63,7 +65,10 @@ export function buildRoadGraph({ ways, nodeCount, positionOf }: Extract): RoadGr
     return junctionAt[node]!;
   }
 
-  const columns = { from: [], to: [], metres: [], kmh: [], oneway: [] } as Record<'from' | 'to' | 'metres' | 'kmh' | 'oneway', number[]>;
+  const columns = { from: [], to: [], metres: [], kmh: [], oneway: [] } as Record<
+    'from' | 'to' | 'metres' | 'kmh' | 'oneway',
+    number[]
+  >;
   const lines = new LinePacker();
   for (const { road, nodes } of roads) {
     let start = 0;

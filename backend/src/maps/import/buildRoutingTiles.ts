@@ -5,11 +5,27 @@ import { OperatorError } from '../../operatorError';
 import { tileBuilder, valhallaConfig } from '../routing/valhalla';
 
 /** Lines of the builder's log that open its stages, in order. */
-const STAGES = ['Parsing ways', 'Parsing relations', 'Parsing nodes', 'Creating graph edges', 'tiles with', 'Enhancing local graph', 'HierarchyBuilder', 'Creating shortcuts', 'Validating, signing'];
+const STAGES = [
+  'Parsing ways',
+  'Parsing relations',
+  'Parsing nodes',
+  'Creating graph edges',
+  'Writing tile manifest',
+  'Enhancing local graph',
+  'HierarchyBuilder',
+  'Creating shortcuts',
+  'Validating, signing',
+];
 
-export async function buildRoutingTiles(file: string, tileDir: string, onProgress: (fraction: number) => void): Promise<void> {
+export async function buildRoutingTiles(
+  file: string,
+  tileDir: string,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
   const config = JSON.stringify(valhallaConfig(tileDir, 'std_out'));
-  const builder = spawn(tileBuilder, ['--inline-config', config, file], { stdio: ['ignore', 'pipe', 'pipe'] });
+  const builder = spawn(tileBuilder, ['--inline-config', config, file], {
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   process.once('exit', () => builder.kill('SIGKILL'));
   let complaint = '';
   createInterface(builder.stderr).on('line', (line) => (complaint = line.trim() || complaint));
@@ -19,6 +35,8 @@ export async function buildRoutingTiles(file: string, tileDir: string, onProgres
   });
   const [code, signal] = (await once(builder, 'close')) as [number | null, string | null];
   if (code !== 0) {
-    throw new OperatorError(`The roads in this file could not be prepared for routing (${complaint || signal || code}).`);
+    throw new OperatorError(
+      `The roads in this file could not be prepared for routing (${complaint || signal || code}).`,
+    );
   }
 }

@@ -1,11 +1,11 @@
 import { fork } from 'node:child_process';
-import { mkdir, mkdtemp, rm, stat } from 'node:fs/promises';
+import { mkdir, rm, stat } from 'node:fs/promises';
 import { totalmem } from 'node:os';
 import path from 'node:path';
 import type { ImportedMap, ImportProgress } from '@ambufleet/core/api/maps';
 import { OperatorError } from '../../operatorError';
 import { workerFile } from '../../paths';
-import { mapsDir, swapIn } from '../mapFolder';
+import { scratchPath, swapIn } from '../mapFolder';
 import { lowerPriority } from '../subprocess';
 import type { ImportMessage, MapContents } from './mapImport.worker';
 
@@ -23,7 +23,10 @@ export interface ImportOptions {
 const HEAP_MB = Math.round((0.75 * totalmem()) / 1024 ** 2);
 
 /** In a process of its own, which gives its memory back when it ends. */
-function build(folder: string, { file, background, signal, onProgress }: ImportOptions): Promise<MapContents> {
+function build(
+  folder: string,
+  { file, background, signal, onProgress }: ImportOptions,
+): Promise<MapContents> {
   return new Promise((resolve, reject) => {
     const child = fork(workerFile('mapImport'), [path.resolve(file), folder], {
       execArgv: [`--max-old-space-size=${HEAP_MB}`],
@@ -38,8 +41,9 @@ function build(folder: string, { file, background, signal, onProgress }: ImportO
     });
     child.on('error', reject);
     child.on('disconnect', () => {
+      const cause = signal?.aborted ? '.' : ', perhaps for lack of memory. Try a smaller extract.';
       // Messages that came before the disconnection are handed over first.
-      setImmediate(reject, new OperatorError('The import was stopped, perhaps for lack of memory. Try a smaller extract.'));
+      setImmediate(reject, new OperatorError(`The import was stopped${cause}`));
     });
   });
 }
@@ -47,15 +51,16 @@ function build(folder: string, { file, background, signal, onProgress }: ImportO
 /** Builds the map beside the one in use and swaps it in. If anything fails, the old map stays. */
 export async function importMap(options: ImportOptions): Promise<ImportedMap> {
   const { file, dataDir, fileName = path.basename(file), onProgress } = options;
-  if (!(await stat(file).catch(() => null))?.isFile()) throw new OperatorError(`There is no file at ${file}.`);
-  await mkdir(mapsDir(dataDir), { recursive: true, mode: 0o700 });
-  const folder = await mkdtemp(path.join(mapsDir(dataDir), 'map-'));
+  if (!(await stat(file).catch(() => null))?.isFile())
+    throw new OperatorError(`There is no file at ${file}.`);
+  const folder = await scratchPath(dataDir);
+  await mkdir(folder);
   const contents = await build(folder, options).catch(async (error: unknown) => {
     await rm(folder, { recursive: true, force: true, maxRetries: 3 });
     throw error;
   });
   onProgress?.({ step: 'finishing', percent: 99 });
   const map = { ...contents, fileName, importedAt: new Date().toISOString() };
-  await swapIn(dataDir, { folder, map });
+  await swapIn(dataDir, folder, map);
   return map;
 }

@@ -41,7 +41,9 @@ async function buildOwnFiles(): Promise<MapContents> {
   report('drawing', 26);
   const graph = buildRoadGraph(extract);
   if (graph.metres.length === 0) {
-    throw new OperatorError('The file has no roads. It may be cut short, or be an extract of something else.');
+    throw new OperatorError(
+      'The file has no roads. It may be cut short, or be an extract of something else.',
+    );
   }
   await writeFile(files.roadGraph, serialize(graph));
   report('drawing', 33);
@@ -53,7 +55,10 @@ async function buildOwnFiles(): Promise<MapContents> {
   return {
     id: await hashOfFile(),
     bounds: { south, west, north, east },
-    towns: localities.filter(({ kind }) => kind === 'city' || kind === 'town').slice(0, TOWNS_NAMED).map(({ name }) => name),
+    towns: localities
+      .filter(({ kind }) => kind === 'city' || kind === 'town')
+      .slice(0, TOWNS_NAMED)
+      .map(({ name }) => name),
     roadKm: Math.round(graph.metres.reduce((sum, metres) => sum + metres, 0) / 1000),
     localities: localities.length,
     hospitals: features.filter(({ tags }) => isHospital(tags)).length,
@@ -63,7 +68,8 @@ async function buildOwnFiles(): Promise<MapContents> {
 async function build(): Promise<ImportMessage> {
   try {
     const contents = await buildOwnFiles();
-    if (!routingProblem) await buildRoutingTiles(file, files.valhalla, (fraction) => report('routing', 40 + 58 * fraction));
+    if (!routingProblem)
+      await buildRoutingTiles(file, files.valhalla, (fraction) => report('routing', 40 + 58 * fraction));
     return { contents };
   } catch (error) {
     if (error instanceof OperatorError) return { refusal: error.message };

@@ -48,8 +48,13 @@ const SMALL_PLACES = ['quarter', 'hamlet', 'locality'];
 export function localitiesOf(features: readonly NamedFeature[]): Locality[] {
   return features
     .flatMap(({ lat, lon, tags }) => {
-      const kind = SMALL_PLACES.includes(tags.place ?? '') ? 'neighbourhood' : LOCALITY_KINDS.find((known) => known === tags.place);
+      const kind = SMALL_PLACES.includes(tags.place ?? '')
+        ? 'neighbourhood'
+        : LOCALITY_KINDS.find((known) => known === tags.place);
       return kind ? [{ lat, lon, kind, name: labelOf(tags)!, population: Number(tags.population) || 0 }] : [];
     })
-    .sort((a, b) => LOCALITY_KINDS.indexOf(a.kind) - LOCALITY_KINDS.indexOf(b.kind) || b.population - a.population);
+    .sort(
+      (a, b) =>
+        LOCALITY_KINDS.indexOf(a.kind) - LOCALITY_KINDS.indexOf(b.kind) || b.population - a.population,
+    );
 }

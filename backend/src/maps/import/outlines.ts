@@ -10,7 +10,9 @@ export function joinWays(ways: readonly number[][], directed: boolean): number[]
   function extend(chain: number[], backward: boolean): number[] {
     while (chain[0] !== chain.at(-1)) {
       const end = chain.at(-1)!;
-      const next = touching.get(end)?.find((way) => unused.has(way) && (!directed || way.at(backward ? -1 : 0) === end));
+      const next = touching
+        .get(end)
+        ?.find((way) => unused.has(way) && (!directed || way.at(backward ? -1 : 0) === end));
       if (!next) break;
       unused.delete(next);
       for (const node of (next[0] === end ? next : next.toReversed()).slice(1)) chain.push(node);
@@ -56,18 +58,28 @@ const SEA_MARGIN = 0.01;
 export function seaOutlines(coasts: readonly Position[][], [west, south, east, north]: Box): Position[][] {
   const extent = boxOf([[west, south], [east, north], ...coasts.flat()]);
   const box = extent.map((side, index) => side + (index < 2 ? -SEA_MARGIN : SEA_MARGIN)) as Box;
-  const corners: Position[] = [[box[0], box[3]], [box[2], box[3]], [box[2], box[1]], [box[0], box[1]]];
-  const stretches = coasts.map((line) => ({ line, start: onBorder(box, line[0]!), end: onBorder(box, line.at(-1)!) }));
+  const corners: Position[] = [
+    [box[0], box[3]],
+    [box[2], box[3]],
+    [box[2], box[1]],
+    [box[0], box[1]],
+  ];
+  const stretches = coasts.map((line) => ({
+    line,
+    start: onBorder(box, line[0]!),
+    end: onBorder(box, line.at(-1)!),
+  }));
   const unused = new Set(stretches);
   const outlines: Position[][] = [];
   for (const first of unused) {
     const parts: Position[][] = [];
-    for (let stretch = first; unused.delete(stretch); ) {
+    for (let stretch = first; unused.delete(stretch);) {
       const { line, start, end } = stretch;
       const ahead = (other: typeof first) => (other.start.turn - end.turn + 4) % 4;
       stretch = stretches.reduce((nearest, other) => (ahead(other) < ahead(nearest) ? other : nearest));
       parts.push([start.position], line, [end.position]);
-      for (let corner = Math.ceil(end.turn); corner < end.turn + ahead(stretch); corner++) parts.push([corners[corner % 4]!]);
+      for (let corner = Math.ceil(end.turn); corner < end.turn + ahead(stretch); corner++)
+        parts.push([corners[corner % 4]!]);
     }
     outlines.push(parts.flat());
   }

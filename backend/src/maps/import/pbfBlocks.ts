@@ -7,7 +7,10 @@ import { OperatorError } from '../../operatorError';
 export type Tags = Record<string, string>;
 
 export interface Member {
- type: string; ref: number; role: string }
+  type: string;
+  ref: number;
+  role: string;
+}
 
 export type OsmElement = { id: number; tags?: Tags } & (
   | { type: 'node'; lat: number; lon: number }
@@ -24,7 +27,8 @@ export interface Block {
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOCK_BYTES = 32 * 1024 ** 2;
 
-const WRONG_FORMAT = 'This is not an OpenStreetMap .osm.pbf file. Download the extract in the PBF format, not as XML, a shapefile or a zip.';
+const WRONG_FORMAT =
+  'This is not an OpenStreetMap .osm.pbf file. Download the extract in the PBF format, not as XML, a shapefile or a zip.';
 const CUT_SHORT = 'The file is cut short: its download did not finish. Download it again.';
 const DAMAGED = 'The file is damaged. Download it again.';
 
@@ -54,7 +58,7 @@ export async function listBlocks(file: FileHandle): Promise<Block[]> {
   if (size === 0) throw new OperatorError('The file is empty.');
   if (size < 4) throw new OperatorError(WRONG_FORMAT);
   const blocks: Block[] = [];
-  for (let position = 0; position < size; ) {
+  for (let position = 0; position < size;) {
     const [expectedType, complaint] = position === 0 ? ['OSMHeader', WRONG_FORMAT] : ['OSMData', DAMAGED];
     const headerLength = (await readBytes(file, { position, length: 4 })).readUInt32BE();
     if (headerLength > MAX_HEADER_BYTES) throw new OperatorError(complaint);
@@ -79,5 +83,7 @@ export async function readElements(file: FileHandle, block: Block): Promise<OsmE
   } catch (cause) {
     throw new OperatorError(DAMAGED, { cause });
   }
-  throw new OperatorError('The file is not compressed with zlib. Rewrite it with: osmium cat FILE -o new.osm.pbf');
+  throw new OperatorError(
+    'The file is not compressed with zlib. Rewrite it with: osmium cat FILE -o new.osm.pbf',
+  );
 }

@@ -61,7 +61,10 @@ class NodeTable {
  * A file holds nodes, then ways, then relations. Read backwards, it tells which ways and nodes are needed before
  * they come, so one pass is enough and the rest never takes memory.
  */
-async function* elementsBackwards(path: string, onProgress: (fraction: number) => void): AsyncGenerator<OsmElement[]> {
+async function* elementsBackwards(
+  path: string,
+  onProgress: (fraction: number) => void,
+): AsyncGenerator<OsmElement[]> {
   const file = await open(path);
   try {
     const blocks = (await listBlocks(file)).reverse();
@@ -103,7 +106,11 @@ export async function readExtract(path: string, onProgress: (fraction: number) =
         const way = { tags: wanted ? usefulTags(tags) : {}, nodes: element.refs };
         ways.push(way);
         if (memberWays.has(id)) memberWays.set(id, way);
-      } else if (tags && AREA_RELATIONS.includes(tags.type ?? '') && (isNamedPlace(tags) || areaKindOf(tags))) {
+      } else if (
+        tags &&
+        AREA_RELATIONS.includes(tags.type ?? '') &&
+        (isNamedPlace(tags) || areaKindOf(tags))
+      ) {
         const members = element.members.filter((member) => member.type === 'way');
         relations.push({ tags: usefulTags(tags), members });
         for (const { ref } of members) memberWays.set(ref, null);

@@ -3,7 +3,9 @@ import type { Tags } from './pbfBlocks';
 
 const NAME_KEY = /^((alt|old|short|official|loc|int)_)?name(:|$)/;
 const CLASSIFYING_KEYS = new Set(
-  'place amenity healthcare emergency highway junction railway public_transport aeroway shop tourism leisure building landuse office historic natural water waterway man_made bridge population'.split(' '),
+  'place amenity healthcare emergency highway junction railway public_transport aeroway shop tourism leisure building landuse office historic natural water waterway man_made bridge population'.split(
+    ' ',
+  ),
 );
 const ROAD_KEYS = new Set('oneway access vehicle motor_vehicle motorcar service area tunnel ref'.split(' '));
 
@@ -28,7 +30,12 @@ export function labelOf(tags: Tags): string | undefined {
 
 /** Bus routes, borders and the like have names, but are not somewhere to send an ambulance. */
 export function isNamedPlace(tags: Tags): boolean {
-  return labelOf(tags) !== undefined && !tags.route && !tags.power && (!tags.boundary || !!tags.place || !!tags.leisure);
+  return (
+    labelOf(tags) !== undefined &&
+    !tags.route &&
+    !tags.power &&
+    (!tags.boundary || !!tags.place || !!tags.leisure)
+  );
 }
 
 export function isHospital(tags: Tags): boolean {
@@ -65,8 +72,11 @@ export function roadOf(tags: Tags): Road | null {
   const highway = HIGHWAYS.get(tags.highway?.replace('_link', '') ?? '');
   if (!highway || tags.area === 'yes') return null;
   const access = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access ?? '';
-  const closed = CLOSED.has(access) || (access === 'private' && (tags.emergency === 'yes' || tags.service === 'emergency_access'));
-  const oneway = tags.oneway ?? (tags.junction === 'roundabout' || tags.junction === 'circular' ? 'yes' : 'no');
+  const closed =
+    CLOSED.has(access) ||
+    (access === 'private' && (tags.emergency === 'yes' || tags.service === 'emergency_access'));
+  const oneway =
+    tags.oneway ?? (tags.junction === 'roundabout' || tags.junction === 'circular' ? 'yes' : 'no');
   return {
     roadClass: highway.roadClass,
     kmh: closed ? 0 : RESTRICTED.has(access) ? RESTRICTED_KMH : highway.kmh,

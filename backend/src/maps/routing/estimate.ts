@@ -25,7 +25,10 @@ export function consecutivePairs<T>(items: readonly T[]): [T, T][] {
 }
 
 /** Rounds the running total, so that the legs add up to the distance that is billed. */
-export function measureLegs(legKms: readonly number[], citySpeedKmh: number): Pick<Route, 'routeKm' | 'legs'> {
+export function measureLegs(
+  legKms: readonly number[],
+  citySpeedKmh: number,
+): Pick<Route, 'routeKm' | 'legs'> {
   let total = 0;
   const legs = legKms.map((km) => {
     const before = roundKm(total);
@@ -37,5 +40,10 @@ export function measureLegs(legKms: readonly number[], citySpeedKmh: number): Pi
 
 export function estimateRoute(stops: readonly Point[], citySpeedKmh: number, reason: string): Route {
   const legKms = consecutivePairs(stops).map(([from, to]) => distanceKm(from, to) * DETOUR_FACTOR);
-  return { ...measureLegs(legKms, citySpeedKmh), routePolyline: encodePolyline(stops), source: 'estimate', estimateReason: reason };
+  return {
+    ...measureLegs(legKms, citySpeedKmh),
+    routePolyline: encodePolyline(stops),
+    source: 'estimate',
+    estimateReason: reason,
+  };
 }

@@ -26,7 +26,10 @@ answerCalls(async ({ sources, targets, maxMetres }: MatrixRequest) => {
   for (const [index, point] of (backward ? targets : sources).entries()) {
     const origin = snap(point);
     if (!origin) continue;
-    if (backward) inward(origin, others, maxMetres).forEach((value, source) => (metres[source * targets.length + index] = value));
+    if (backward)
+      inward(origin, others, maxMetres).forEach(
+        (value, source) => (metres[source * targets.length + index] = value),
+      );
     else metres.set(outward(origin, others, maxMetres), index * targets.length);
     // Calls take turns, so that an ETA does not wait behind a city's coverage.
     await setImmediate();

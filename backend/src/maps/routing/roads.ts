@@ -60,7 +60,7 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
     const index = failure === 'start_off_road' ? leg : leg + 1;
     const { lat, lon } = stops[index]!;
     const inside = lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
-    const where = inside ? `more than ${MAX_SNAP_METRES} m from a road` : 'outside the imported map';
+    const where = inside ? `more than ${MAX_SNAP_METRES / 1000} km from a road` : 'outside the imported map';
     return `${stopName(index, stops.length)} is ${where}.`;
   }
 
@@ -80,7 +80,10 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
         driven.push(leg);
       }
       return {
-        ...measureLegs(driven.map((leg) => leg.km), citySpeedKmh),
+        ...measureLegs(
+          driven.map((leg) => leg.km),
+          citySpeedKmh,
+        ),
         routePolyline: encodePolyline(driven.flatMap((leg) => decodePolyline(leg.polyline))),
         source: 'road',
         estimateReason: null,

@@ -9,7 +9,8 @@ import type { RoadGraph } from './roadGraph';
 import { createSnapper } from './snap';
 import { valhallaConfig } from './valhalla';
 
-export type LegResult = { km: number; polyline: string } | { failure: 'start_off_road' | 'end_off_road' | 'no_road' };
+export type LegResult =
+  { km: number; polyline: string } | { failure: 'start_off_road' | 'end_off_road' | 'no_road' };
 
 interface ValhallaAnswer {
   trip: { legs: [{ shape: string; summary: { length: number } }] };
@@ -27,7 +28,11 @@ const valhalla = new Actor(valhallaConfig(files.valhalla));
 async function drive(ends: Point[]): Promise<LegResult | null> {
   try {
     const locations = ends.map(({ lat, lon }) => ({ lat, lon, search_cutoff: 200 }));
-    const { trip } = (await valhalla.route({ locations, costing: 'auto', directions_type: 'none' })) as ValhallaAnswer;
+    const { trip } = (await valhalla.route({
+      locations,
+      costing: 'auto',
+      directions_type: 'none',
+    })) as ValhallaAnswer;
     const [{ shape, summary }] = trip.legs;
     return { km: summary.length, polyline: encodePolyline(decodePolyline(shape, 6)) };
   } catch (error) {

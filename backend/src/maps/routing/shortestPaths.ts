@@ -39,7 +39,8 @@ export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany 
   function search(origin: Snap, wanted: Set<number>, maxMetres: number): void {
     costs.fill(Infinity);
     queue.clear();
-    for (const [junction, distance] of ends(origin, true)) reach(junction, distance / graph.kmh[origin.edge]!, distance);
+    for (const [junction, distance] of ends(origin, true))
+      reach(junction, distance / graph.kmh[origin.edge]!, distance);
     while (queue.length > 0 && wanted.size > 0) {
       const cost = queue.peekValue()!;
       const junction = queue.pop()!;

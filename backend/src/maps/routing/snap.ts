@@ -3,7 +3,7 @@ import { indexLines, lineAt, type Position } from '../lines';
 import type { RoadGraph } from './roadGraph';
 
 /** Further than this from a road, a distance would leave out too much of the trip to bill on. */
-export const MAX_SNAP_METRES = 500;
+export const MAX_SNAP_METRES = 1000;
 
 const METRES_PER_DEGREE = EARTH_RADIUS_KM * 1000 * RADIANS_PER_DEGREE;
 
@@ -53,7 +53,8 @@ export function createSnapper(graph: RoadGraph): (point: Point, minKmh?: number)
       const size = graph.networkSize[edge]!;
       if (size < bestSize || graph.kmh[edge]! < minKmh) continue;
       const snap = project(point, lineAt(graph.lines, edge), edge, narrowing);
-      if (snap.gapMetres > metres || (best && size === bestSize && snap.gapMetres >= best.gapMetres)) continue;
+      if (snap.gapMetres > metres || (best && size === bestSize && snap.gapMetres >= best.gapMetres))
+        continue;
       [best, bestSize] = [snap, size];
     }
     return best;
@@ -61,5 +62,5 @@ export function createSnapper(graph: RoadGraph): (point: Point, minKmh?: number)
 
   // Most stops are beside a road, and the small search is much the quicker.
   return (point, minKmh = 0) =>
-    snapWithin(point, MAX_SNAP_METRES / 5, largest, minKmh) ?? snapWithin(point, MAX_SNAP_METRES, 1, minKmh);
+    snapWithin(point, MAX_SNAP_METRES / 10, largest, minKmh) ?? snapWithin(point, MAX_SNAP_METRES, 1, minKmh);
 }

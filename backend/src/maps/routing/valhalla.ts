@@ -9,7 +9,8 @@ export const routingProblem = existsSync(tileBuilder)
   ? null
   : `Road routing needs Linux (x64 or arm64) or a Mac with Apple silicon, and this server is ${process.platform} ${process.arch}.`;
 
-const COSTINGS = 'auto bus taxi truck pedestrian bicycle motor_scooter motorcycle multimodal transit bikeshare';
+const COSTINGS =
+  'auto bus taxi truck pedestrian bicycle motor_scooter motorcycle multimodal transit bikeshare';
 const costingLimits = {
   max_distance: 5_000_000,
   max_locations: 20,
@@ -65,14 +66,38 @@ export function valhallaConfig(tileDir: string, logging: 'std_out' | '' = ''): o
     meili: {
       mode: 'auto',
       customizable: [],
-      default: { sigma_z: 4.07, gps_accuracy: 5, beta: 3, max_route_distance_factor: 5, max_route_time_factor: 5, max_search_radius: 100, breakage_distance: 2000, interpolation_distance: 10, search_radius: 50, turn_penalty_factor: 0 },
+      default: {
+        sigma_z: 4.07,
+        gps_accuracy: 5,
+        beta: 3,
+        max_route_distance_factor: 5,
+        max_route_time_factor: 5,
+        max_search_radius: 100,
+        breakage_distance: 2000,
+        interpolation_distance: 10,
+        search_radius: 50,
+        turn_penalty_factor: 0,
+      },
       grid: { size: 500, cache_size: 1 },
     },
     service_limits: {
       ...Object.fromEntries(COSTINGS.split(' ').map((costing) => [costing, costingLimits])),
       skadi: { max_shape: 1, min_resample: 10 },
-      isochrone: { max_contours: 1, max_time_contour: 1, max_distance: 1, max_locations: 1, max_distance_contour: 1 },
-      trace: { max_distance: 1, max_gps_accuracy: 1, max_search_radius: 1, max_shape: 1, max_alternates: 1, max_alternates_shape: 1 },
+      isochrone: {
+        max_contours: 1,
+        max_time_contour: 1,
+        max_distance: 1,
+        max_locations: 1,
+        max_distance_contour: 1,
+      },
+      trace: {
+        max_distance: 1,
+        max_gps_accuracy: 1,
+        max_search_radius: 1,
+        max_shape: 1,
+        max_alternates: 1,
+        max_alternates_shape: 1,
+      },
       max_exclude_locations: 0,
       max_exclude_polygons_length: 0,
       max_exclude_polygons_vertices: 0,

@@ -21,7 +21,11 @@ function featuresOf({ geometry, properties }: Look, shapes: Position[][][]): Fea
   const geometries: Feature['geometry'][] =
     geometry === 'line'
       ? [{ type: 'MultiLineString', coordinates: shapes.flat() }]
-      : shapes.map((rings) => (geometry === 'point' ? { type: 'Point', coordinates: rings[0]![0]! } : { type: 'Polygon', coordinates: rings }));
+      : shapes.map((rings) =>
+          geometry === 'point'
+            ? { type: 'Point', coordinates: rings[0]![0]! }
+            : { type: 'Polygon', coordinates: rings },
+        );
   return geometries.map((shape) => ({ type: 'Feature', properties, geometry: shape }));
 }
 
@@ -50,7 +54,10 @@ export function createTileCutter(sources: readonly BaseMap[]): (address: TileAdd
     const layers = [...new Set(found.map(([layer]) => layer))].map((name) => {
       const features = found.flatMap(([layer, some]) => (layer === name ? some : []));
       const options = { clip: true, extent: EXTENT, buffer: BUFFER, tolerance: 2, maxZoom: 18 };
-      return [name, geoJSONToTile({ type: 'FeatureCollection', features }, address.z, address.x, address.y, options)] as const;
+      return [
+        name,
+        geoJSONToTile({ type: 'FeatureCollection', features }, address.z, address.x, address.y, options),
+      ] as const;
     });
     return fromVectorTileJs(toVectorTile(Object.fromEntries(layers), { extent: EXTENT }));
   };

@@ -34,14 +34,21 @@ async function townsMissingFrom(imported: BaseMap | null): Promise<BaseMap> {
     (await bundledTowns())
       .filter((town) => !drawn.some((place) => distanceKm(place, town) < SAME_TOWN_KM))
       .sort((a, b) => a.rank - b.rank)
-      .map(({ lat, lon, name, rank }) => ({ lat, lon, minZoom: TOWN_ZOOMS[rank], properties: { name, rank: rank + 1 } })),
+      .map(({ lat, lon, name, rank }) => ({
+        lat,
+        lon,
+        minZoom: TOWN_ZOOMS[rank],
+        properties: { name, rank: rank + 1 },
+      })),
   );
   return builder.finish();
 }
 
 const folder = process.argv[2];
 const imported = folder ? (deserialize(readFileSync(filesOf(folder).baseMap)) as BaseMap) : null;
-const cutter = townsMissingFrom(imported).then((towns) => createTileCutter(imported ? [imported, towns] : [towns]));
+const cutter = townsMissingFrom(imported).then((towns) =>
+  createTileCutter(imported ? [imported, towns] : [towns]),
+);
 
 answerCalls(async (address: TileAddress) => {
   const tile = (await cutter)(address);

@@ -52,6 +52,12 @@ export const importedMap = z.object({
 export type ImportedMap = z.output<typeof importedMap>;
 
 export const IMPORT_STEPS = ['reading', 'drawing', 'routing', 'finishing'] as const;
+export const IMPORT_STEP_LABELS: Record<(typeof IMPORT_STEPS)[number], string> = {
+  reading: 'Reading the file',
+  drawing: 'Collecting roads and places',
+  routing: 'Preparing road routing',
+  finishing: 'Putting the map in use',
+};
 
 export const importProgress = z.object({ step: z.enum(IMPORT_STEPS), percent: z.number() });
 export type ImportProgress = z.output<typeof importProgress>;
