@@ -9,6 +9,7 @@ import { tripsApi } from '@ambufleet/core/api/trips';
 import { usersApi } from '@ambufleet/core/api/users';
 import { vehiclesApi, type Vehicle, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { DAY, HOUR, toIso } from '@ambufleet/core/time';
+import type { Clock } from '../clock';
 import { nameOwners } from '../features/auth/owners';
 import type { Member } from './client';
 import type { World } from './world';
@@ -49,10 +50,17 @@ export function nextPhone(): string {
   return `+91${7_000_000_000 + ++serial}`;
 }
 
-export async function createOperator(world: World, city = 'Jaipur'): Promise<Operator> {
+export async function createOperator(world: World, city?: string): Promise<Operator> {
   const ownerPhone = nextPhone();
   await nameOwners(world.context.db, [ownerPhone], world.clock.now() + serial);
-  const owner = await world.signIn(ownerPhone);
+  return setUpOperator(await world.signIn(ownerPhone), world, city);
+}
+
+export async function setUpOperator(
+  owner: Member,
+  world: { signIn: World['signIn']; clock: Clock },
+  city = 'Jaipur',
+): Promise<Operator> {
   const { id: orgId } = await owner.api(organisationApi.setUp, { body: { name: 'Test Ambulance', city } });
   const admin = { ...owner, user: { ...owner.user, orgId } };
   await admin.api(rateCardsApi.create, { body: { vehicleType: 'BLS', ...STANDARD_RATES } });

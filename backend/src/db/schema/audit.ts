@@ -22,6 +22,7 @@ export const auditEntries = pgTable(
   },
   (table) => [
     index('audit_by_booking').on(table.bookingId, table.position),
+    index('audit_by_time').on(table.orgId, table.at),
     index('audit_by_organisation').on(table.orgId, table.position),
   ],
 );

@@ -17,7 +17,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId } from '../columns';
-import { hospitals } from './hospitals';
+import { hospitalReference } from './hospitals';
 import { owningOrganisation } from './organisations';
 import { userReference } from './users';
 import { vehicleReference } from './vehicles';
@@ -40,7 +40,7 @@ export const bookings = pgTable(
     patientPhone: text(),
     condition: text(),
     vehicleType: text({ enum: VEHICLE_TYPES }).notNull(),
-    hospitalId: uuid().references(() => hospitals.id),
+    hospitalId: hospitalReference(),
     referralSource: text(),
     stops: jsonb().$type<Stop[]>().notNull(),
     scheduledAt: instant().notNull(),
@@ -50,6 +50,8 @@ export const bookings = pgTable(
     vehicleId: vehicleReference(),
     driverId: userReference(),
     assignmentId: uuid(),
+    /** Differs from `driverId` after a change of crew. */
+    pickupDriverId: userReference(),
 
     codeNonce: text().notNull(),
     codeHash: text().notNull(),
@@ -66,6 +68,8 @@ export const bookings = pgTable(
     fareFinal: paise(),
     waitingMinutes: integer().notNull().default(0),
     paid: paise().notNull().default(0),
+    /** The part of `paid` that was billed to the hospital. */
+    billed: paise().notNull().default(0),
     writtenOff: paise().notNull().default(0),
 
     createdBy: userReference().notNull(),

@@ -19,13 +19,17 @@ export const hospitals = pgTable(
   (table) => [index('hospitals_by_name').on(table.orgId, table.name)],
 );
 
+export function hospitalReference() {
+  return uuid().references(() => hospitals.id);
+}
+
 export const rateCards = pgTable(
   'rate_cards',
   {
     id: primaryId(),
     orgId: owningOrganisation(),
     vehicleType: text({ enum: VEHICLE_TYPES }).notNull(),
-    hospitalId: uuid().references(() => hospitals.id),
+    hospitalId: hospitalReference(),
     baseFare: paise().notNull(),
     includedKm: doublePrecision().notNull(),
     perKm: paise().notNull(),

@@ -2,7 +2,7 @@ import { ROLES } from '@ambufleet/core/api/endpoint';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
-import { hospitals } from './hospitals';
+import { hospitalReference } from './hospitals';
 import { organisations } from './organisations';
 
 export const users = pgTable(
@@ -13,7 +13,7 @@ export const users = pgTable(
     name: text().notNull(),
     phone: text(),
     role: text({ enum: ROLES }).notNull(),
-    hospitalId: uuid().references(() => hospitals.id),
+    hospitalId: hospitalReference(),
     active: boolean().notNull().default(true),
     /** When the installer named this phone with `--owner`. */
     namedOwnerAt: instant(),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { assignments, bookings } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
@@ -152,7 +153,11 @@ export async function changeCrew(
   booking: LockedBooking,
   choice: CrewChoice & { reason: string },
 ): Promise<void> {
-  booking.expectStatus(['picked_up'], 'handed to another crew');
+  booking.expectStatus(ACTIVE_STATUSES, 'handed to another crew');
+  if (booking.record.status === 'dispatched') {
+    await unassign(booking, booking.caller.now, choice.reason);
+    return assign(booking, choice);
+  }
   const { driverId: relieved } = booking.record;
   const { regNumber, ...held } = await holdCrew(booking, choice);
   await booking.change(

@@ -10,6 +10,7 @@ import { readHospital } from '../hospitals/hospitals';
 import { takeNumber } from '../organisation/counters';
 import { customerOf, readTariff } from '../quotes/pricing';
 import { LockedBooking, type Caller } from './lockedBooking';
+import { bookingNumber } from './numbers';
 import { newCode } from './patientCode';
 import { quoteTrip, routeTrip, toStops } from './tripQuote';
 
@@ -67,7 +68,7 @@ export async function createBookings(
       ...trip,
       ...newCode(secret),
       serial: firstSerial + index,
-      number: `B-${String(firstSerial + index).padStart(6, '0')}`,
+      number: bookingNumber(firstSerial + index),
       scheduledAt,
       planned: seriesId !== undefined || isPlanned(scheduledAt, now),
     }));

@@ -7,14 +7,15 @@ import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { pageByOffset, pageByPosition, type Page } from '../../http/paging';
 import { contains, visibleTo, when } from '../../http/scope';
+import { readSerial } from './numbers';
 import { selectBookings, type BookingWithNames } from './view';
 
 type Query = Received<typeof bookingsApi.list>['query'];
 
-/** A booking number however it is typed (`B-000123`, `b123`, `123`), a phone, or words of a name. */
+/** A booking number, a phone, or words of a name. */
 function matchesSearch(actor: Actor, text: string): SQL | undefined {
-  const serial = /^#?(?:b[\s-]*)?(\d{1,9})$/i.exec(text)?.[1];
-  if (serial) return eq(bookings.serial, Number(serial));
+  const serial = readSerial(text);
+  if (serial !== null) return eq(bookings.serial, serial);
   const phone = normalisePhone(text);
   if (phone && actor.role !== 'driver') return eq(bookings.patientPhone, phone);
   return and(...text.split(/\s+/).map((word) => contains(bookings.patientName, word)));

@@ -27,7 +27,9 @@ export class LockedBooking {
 
   async audit(event: Event): Promise<void> {
     const { actor, now } = this.caller;
-    await recordAudit(this.tx, actor, { ...event, at: event.at ?? now, bookingId: this.record.id });
+    // Nothing would ever erase a note written after anonymising.
+    const note = this.record.anonymisedAt ? null : event.note;
+    await recordAudit(this.tx, actor, { ...event, note, at: event.at ?? now, bookingId: this.record.id });
   }
 
   async change(fields: Partial<BookingRecord>, event: Event): Promise<void> {

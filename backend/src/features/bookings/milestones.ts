@@ -49,7 +49,12 @@ export async function tryCode(booking: LockedBooking, step: Milestone & { code: 
 
   if (isRightCode(context.secret, record, step.code)) {
     const stops = record.stops.map((stop) => (stop.boards ? { ...stop, leftAt: stop.leftAt ?? at } : stop));
-    const fields = { stops, pickedUpAt: at, firstArrivedAt: record.firstArrivedAt ?? at };
+    const fields = {
+      stops,
+      pickedUpAt: at,
+      pickupDriverId: record.driverId,
+      firstArrivedAt: record.firstArrivedAt ?? at,
+    };
     return booking.move('picked_up', fields, { action: 'picked_up', at, note: step.reason });
   }
 

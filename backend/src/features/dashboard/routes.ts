@@ -25,7 +25,9 @@ export const dashboardRoutes: Feature = (host) => {
         (select coalesce(sum(fare_final), 0)::float8 from bookings where org_id = ${orgId}
           and completed_at >= ${dayStart} and completed_at < ${dayEnd}) as "revenueToday",
         (select coalesce(sum(amount), 0)::float8 from payments where org_id = ${orgId} and state = 'applied'
-          and method <> 'billed' and recorded_at >= ${dayStart} and recorded_at < ${dayEnd}) as "collectedToday",
+          and method <> 'billed' and recorded_at >= ${dayStart} and recorded_at < ${dayEnd})
+          + (select coalesce(sum(amount), 0)::float8 from invoice_payments where org_id = ${orgId}
+          and recorded_at >= ${dayStart} and recorded_at < ${dayEnd}) as "collectedToday",
         (select count(*)::int from payments where org_id = ${orgId} and state = 'review') as "paymentsInReview",
         exists (select from rate_cards where org_id = ${orgId}) as "rateCard",
         exists (select from vehicles where org_id = ${orgId} and archived_at is null) as "vehicle",

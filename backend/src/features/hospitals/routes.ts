@@ -1,8 +1,9 @@
 import { hospitalsApi } from '@ambufleet/core/api/hospitals';
 import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, lt } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { hospitals, rateCards } from '../../db/schema/hospitals';
+import { invoices } from '../../db/schema/invoices';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
 import type { Actor, Feature } from '../../http/host';
@@ -10,11 +11,22 @@ import { pageByOffset } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
 import { inOrganisation, visibleTo } from '../../http/scope';
 import { audited, onlyId } from '../audit/auditedWrite';
+import { readUninvoiced } from '../invoices/drafts';
 import { hospitalTies, readHospital } from './hospitals';
 
 async function refuseIfInUse(tx: Db, actor: Actor, id: string): Promise<void> {
   if (await tx.$count(bookings, and(eq(bookings.hospitalId, id), inArray(bookings.status, OPEN_STATUSES)))) {
     throw conflict('in_use', 'This hospital has open bookings. Finish or cancel them first.');
+  }
+  const unpaid = await tx.$count(
+    invoices,
+    and(eq(invoices.hospitalId, id), lt(invoices.paid, invoices.total)),
+  );
+  if (unpaid > 0 || (await readUninvoiced(tx, actor.orgId))(id).total !== 0) {
+    throw conflict(
+      'in_use',
+      'This hospital still owes money. Settle that first, or switch the hospital off.',
+    );
   }
   if (await tx.$count(users, and(inOrganisation(actor, users), eq(users.hospitalId, id)))) {
     throw conflict('in_use', 'This hospital has coordinators. Delete or move them first.');

@@ -7,7 +7,7 @@ import type { Context } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { lockBooking, type Caller, type LockedBooking } from '../bookings/lockedBooking';
-import { applyToBooking, type PaymentRecord } from './record';
+import { applyToBooking, withPayment, type PaymentRecord } from './record';
 
 interface LockedPayment {
   booking: LockedBooking;
@@ -52,15 +52,12 @@ export async function reversePayment({ booking, payment }: LockedPayment, reason
     recordedBy: caller.actor.id,
     recordedAt: caller.now,
   });
-  await booking.change(
-    { paid: record.paid - amount },
-    {
-      action: 'payment_reversed',
-      subjectId: payment.id,
-      from: `${formatRupees(amount)} ${method}`,
-      note: reason,
-    },
-  );
+  await booking.change(withPayment(record, method, -amount), {
+    action: 'payment_reversed',
+    subjectId: payment.id,
+    from: `${formatRupees(amount)} ${method}`,
+    note: reason,
+  });
   return id;
 }
 

@@ -18,6 +18,14 @@ import { takeBillNumber } from '../organisation/counters';
 type PaymentInput = Received<typeof paymentsApi.create>['body'];
 export type PaymentRecord = typeof payments.$inferSelect;
 
+export function withPayment(
+  { paid, billed }: BookingRecord,
+  method: PaymentRecord['method'],
+  amount: number,
+): Pick<BookingRecord, 'paid' | 'billed'> {
+  return { paid: paid + amount, billed: method === 'billed' ? billed + amount : billed };
+}
+
 /** Takes the amount off the balance, completing the trip if that settles it, and returns the receipt's number. */
 export async function applyToBooking(
   booking: LockedBooking,
@@ -31,7 +39,7 @@ export async function applyToBooking(
   if (owed === 0) throw conflict('nothing_owed', `Nothing is owed on ${record.number}.`);
   if (amount > owed) throw invalid('amount', `is more than the ${formatRupees(owed)} owed`);
   await booking.change(
-    { paid: record.paid + amount, lastMilestoneAt: at },
+    { ...withPayment(record, method, amount), lastMilestoneAt: at },
     { action: 'payment_recorded', subjectId: id, to: `${formatRupees(amount)} ${method}`, at },
   );
   await completeIfSettled(booking, at);

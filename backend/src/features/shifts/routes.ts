@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import type { Actor, Feature } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { found } from '../../http/refusals';
 import { visibleRow, visibleTo, when } from '../../http/scope';
 import { audited, onlyId } from '../audit/auditedWrite';
+import { recordAudit } from '../audit/record';
+import { copyLastWeek } from './copyWeek';
 import { attachDuty } from './duty';
 import { checkShift, selectShifts } from './shifts';
+import { touches } from './spell';
 
 export const shiftsRoutes: Feature = (host) => {
   const { db } = host.context;
@@ -21,13 +24,21 @@ export const shiftsRoutes: Feature = (host) => {
   host.route(shiftsApi.list, ({ actor, query }) => {
     const matching = and(
       visibleTo(actor, shifts),
-      when(query.from, (from) => gt(shifts.end, from)),
-      when(query.to, (to) => lt(shifts.start, to)),
+      touches(shifts, query.from, query.to),
       when(query.driverId, (id) => eq(shifts.driverId, id)),
       when(query.vehicleId, (id) => eq(shifts.vehicleId, id)),
     );
     return pageByOffset(query, selectShifts(db).where(matching).orderBy(shifts.start, shifts.id));
   });
+
+  host.route(shiftsApi.copyWeek, ({ actor, body, now }) =>
+    db.transaction(async (tx) => {
+      const outcome = await copyLastWeek(tx, actor.orgId, body.weekStart);
+      if (outcome.copied > 0)
+        await recordAudit(tx, actor, { action: 'week_copied', to: `${outcome.copied} shifts`, at: now });
+      return outcome;
+    }),
+  );
 
   host.write(
     shiftsApi.create,

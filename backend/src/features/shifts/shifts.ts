@@ -1,5 +1,4 @@
-import { DAY, formatIst, toMillis } from '@ambufleet/core/time';
-import { and, eq, getTableColumns, gt, gte, lt, ne, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, ne, or } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import { users } from '../../db/schema/users';
 import { vehicles } from '../../db/schema/vehicles';
@@ -7,8 +6,7 @@ import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { conflict, found, invalid } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
-
-const LONGEST_SHIFT_DAYS = 366;
+import { checkSpell, describeSpell, touches } from './spell';
 
 export type ShiftPlan = Pick<typeof shifts.$inferSelect, 'id' | 'driverId' | 'vehicleId' | 'start' | 'end'>;
 
@@ -22,10 +20,7 @@ export function selectShifts(db: Db) {
 
 /** Locks the vehicle and the driver, and refuses a shift that cannot be worked, naming the clash. */
 export async function checkShift(tx: Db, actor: Actor, plan: ShiftPlan): Promise<void> {
-  if (plan.end <= plan.start) throw invalid('end', 'must be after the start');
-  if (toMillis(plan.end) - toMillis(plan.start) > LONGEST_SHIFT_DAYS * DAY) {
-    throw invalid('end', `must be within ${LONGEST_SHIFT_DAYS} days of the start`);
-  }
+  checkSpell(plan);
   const vehicleRows = await tx
     .select()
     .from(vehicles)
@@ -44,15 +39,13 @@ export async function checkShift(tx: Db, actor: Actor, plan: ShiftPlan): Promise
     .where(
       and(
         or(eq(shifts.driverId, plan.driverId), eq(shifts.vehicleId, plan.vehicleId)),
-        lt(shifts.start, plan.end),
-        gt(shifts.end, plan.start),
+        touches(shifts, plan.start, plan.end),
         ne(shifts.id, plan.id),
       ),
     )
     .limit(1);
   if (clash) {
-    const [start, end] = [clash.start, clash.end].map((time) => formatIst(time, 'ddd D MMM HH:mm'));
-    const message = `This overlaps ${clash.driverName}'s shift on ${clash.regNumber}, ${start} to ${end}.`;
+    const message = `This overlaps ${clash.driverName}'s shift on ${clash.regNumber}, ${describeSpell(clash)}.`;
     throw conflict('shift_overlap', message, { shiftId: clash.id });
   }
 }

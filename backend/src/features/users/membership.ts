@@ -4,6 +4,7 @@ import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
+import { endSessionsOf } from '../../http/sessions';
 import { isActiveAdmin } from '../auth/owners';
 import { refuseIfOnTrip } from '../bookings/activeTrips';
 import { lockOrganisation } from '../organisation/organisation';
@@ -37,4 +38,13 @@ export async function releaseFromRole(tx: Db, actor: Actor, user: UserRecord, no
     await refuseIfOnTrip(tx, 'driver', user.id);
     await endShiftsOf(tx, 'driverId', user.id, now);
   }
+}
+
+export async function archiveUser(tx: Db, actor: Actor, user: UserRecord, now: string): Promise<void> {
+  await releaseFromRole(tx, actor, user, now);
+  await endSessionsOf(tx, user.id);
+  await tx
+    .update(users)
+    .set({ active: false, archivedAt: now, pushToken: null })
+    .where(eq(users.id, user.id));
 }

@@ -13,7 +13,7 @@ import { audited, onlyId } from '../audit/auditedWrite';
 import { recordAudit } from '../audit/record';
 import { issueAdminCode } from '../auth/signInCodes';
 import { readHospital } from '../hospitals/hospitals';
-import { lockUser, releaseFromRole } from './membership';
+import { archiveUser, lockUser, releaseFromRole } from './membership';
 
 const explainDuplicate = explainViolation({
   users_one_per_phone: conflict('duplicate', 'phone already belongs to a user', { field: 'phone' }),
@@ -86,9 +86,7 @@ export const usersRoutes: Feature = (host) => {
   host.write(
     usersApi.remove,
     audited('user_deleted', async ({ actor, params: { id }, now }, tx) => {
-      await releaseFromRole(tx, actor, await lockUser(tx, actor, id), now);
-      await endSessionsOf(tx, id);
-      await tx.update(users).set({ active: false, archivedAt: now, pushToken: null }).where(eq(users.id, id));
+      await archiveUser(tx, actor, await lockUser(tx, actor, id), now);
       return id;
     }),
     onlyId,

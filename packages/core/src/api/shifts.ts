@@ -44,6 +44,14 @@ export const shiftsApi = {
     }),
     response: pageOf(shift),
   }),
+  copyWeek: endpoint({
+    method: 'POST',
+    path: '/shifts/copy-week',
+    summary: 'Copy the week before `weekStart` onto it, passing over shifts that would overlap',
+    access: DESK,
+    body: z.object({ weekStart: rangeStart }),
+    response: z.object({ copied: z.number(), skipped: z.number() }),
+  }),
   readDuty: endpoint({
     method: 'GET',
     path: '/me/duty',

@@ -69,7 +69,7 @@ export const tripsApi = {
   changeCrew: endpoint({
     ...onBooking,
     path: '/bookings/:id/change-crew',
-    summary: 'Hand a picked-up patient to another vehicle and driver',
+    summary: 'Hand an active trip to another vehicle and driver',
     access: DESK,
     body: z.object({ vehicleId: id, driverId: optional(id), reason }),
   }),

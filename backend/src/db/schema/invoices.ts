@@ -1,0 +1,54 @@
+import { INVOICE_PAYMENT_METHODS } from '@ambufleet/core/api/invoices';
+import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { insertionOrder, instant, paise, primaryId } from '../columns';
+import { hospitalReference } from './hospitals';
+import { owningOrganisation } from './organisations';
+import { userReference } from './users';
+
+/** Its lines are the billed payments that carry its id. */
+export const invoices = pgTable(
+  'invoices',
+  {
+    id: primaryId(),
+    position: insertionOrder(),
+    orgId: owningOrganisation(),
+    hospitalId: hospitalReference().notNull(),
+    number: text().notNull(),
+    period: text().notNull(),
+    hospitalName: text().notNull(),
+    billingName: text(),
+    billingAddress: text(),
+    bookingIds: uuid().array().notNull(),
+    total: paise().notNull(),
+    paid: paise().notNull().default(0),
+    dueDate: date().notNull(),
+    issuedAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('invoices_one_per_month').on(table.hospitalId, table.period),
+    index('invoices_by_organisation').on(table.orgId, table.position),
+  ],
+);
+
+export const invoicePayments = pgTable(
+  'invoice_payments',
+  {
+    id: primaryId(),
+    position: insertionOrder(),
+    orgId: owningOrganisation(),
+    invoiceId: uuid()
+      .notNull()
+      .references(() => invoices.id),
+    /** Negative for a reversal. */
+    amount: paise().notNull(),
+    method: text({ enum: INVOICE_PAYMENT_METHODS }).notNull(),
+    reference: text(),
+    reversed: boolean().notNull().default(false),
+    recordedBy: userReference().notNull(),
+    recordedAt: instant().notNull(),
+  },
+  (table) => [
+    index('invoice_payments_by_invoice').on(table.invoiceId),
+    index('invoice_payments_by_time').on(table.orgId, table.recordedAt),
+  ],
+);

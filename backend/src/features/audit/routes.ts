@@ -1,0 +1,39 @@
+import { auditApi } from '@ambufleet/core/api/audit';
+import { and, desc, eq, gte, lt } from 'drizzle-orm';
+import { auditEntries } from '../../db/schema/audit';
+import { bookings } from '../../db/schema/bookings';
+import type { Feature } from '../../http/host';
+import { pageByPosition } from '../../http/paging';
+import { visibleTo, when } from '../../http/scope';
+import { readSerial } from '../bookings/numbers';
+import { selectAuditEntries } from './trail';
+
+export const auditRoutes: Feature = (host) => {
+  const { db } = host.context;
+
+  host.route(auditApi.list, ({ actor, query }) => {
+    const bookingWith = (number: string) =>
+      db
+        .select({ id: bookings.id })
+        .from(bookings)
+        .where(and(visibleTo(actor, bookings), eq(bookings.serial, readSerial(number) ?? 0)));
+    const matching = and(
+      visibleTo(actor, auditEntries),
+      when(query.from, (from) => gte(auditEntries.at, from)),
+      when(query.to, (to) => lt(auditEntries.at, to)),
+      when(query.actorId, (id) => eq(auditEntries.actorId, id)),
+      when(query.action, (action) => eq(auditEntries.action, action)),
+      when(query.bookingNumber, (number) => eq(auditEntries.bookingId, bookingWith(number))),
+    );
+    return pageByPosition(query, (position) =>
+      selectAuditEntries(db)
+        .where(
+          and(
+            matching,
+            when(position, (last) => lt(auditEntries.position, last)),
+          ),
+        )
+        .orderBy(desc(auditEntries.position)),
+    );
+  });
+};

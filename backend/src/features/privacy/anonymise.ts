@@ -1,0 +1,64 @@
+import type { Retention } from '@ambufleet/core/api/privacy';
+import { addIst, toIso } from '@ambufleet/core/time';
+import { and, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { alerts } from '../../db/schema/alerts';
+import { auditEntries, auditNotes } from '../../db/schema/audit';
+import { bookings } from '../../db/schema/bookings';
+import { payments } from '../../db/schema/payments';
+import type { Db } from '../../db/types';
+import type { BookingRecord, Context } from '../../http/host';
+import { found } from '../../http/refusals';
+import { inOrganisation } from '../../http/scope';
+import { LockedBooking, type Caller } from '../bookings/lockedBooking';
+import { NO_PATIENT_DATA } from '../bookings/view';
+import { readOrganisation } from '../organisation/organisation';
+
+export async function pastRetention(
+  db: Db,
+  { actor, now }: Caller,
+): Promise<Pick<Retention, 'retentionYears' | 'cutoff'> & { condition: SQL | undefined }> {
+  const { retentionYears } = await readOrganisation(db, actor.orgId);
+  const cutoff = toIso(addIst(now, -retentionYears, 'year'));
+  const ended = or(lt(bookings.completedAt, cutoff), lt(bookings.cancelledAt, cutoff));
+  return {
+    retentionYears,
+    cutoff,
+    condition: and(inOrganisation(actor, bookings), isNull(bookings.anonymisedAt), ended),
+  };
+}
+
+export async function previewRetention(db: Db, caller: Caller): Promise<Retention> {
+  const { condition, ...period } = await pastRetention(db, caller);
+  const rows = await db
+    .select({
+      completed: sql<number>`count(${bookings.completedAt})::int`,
+      cancelled: sql<number>`count(${bookings.cancelledAt})::int`,
+      oldest: sql`min(${bookings.createdAt})`.mapWith(bookings.createdAt),
+    })
+    .from(bookings)
+    .where(condition);
+  return { ...period, ...found(rows, 'organisation') };
+}
+
+/** Clears the patient from locked bookings and keeps the money. Listeners erase tracks and signatures. */
+export async function anonymise(
+  context: Context,
+  tx: Db,
+  caller: Caller,
+  records: readonly BookingRecord[],
+  why: 'retention' | 'patient request',
+): Promise<{ anonymised: number }> {
+  const ids = records.map(({ id }) => id);
+  const entries = tx
+    .select({ id: auditEntries.id })
+    .from(auditEntries)
+    .where(inArray(auditEntries.bookingId, ids));
+  await tx.delete(auditNotes).where(inArray(auditNotes.entryId, entries));
+  await tx.update(alerts).set({ ackNote: null }).where(inArray(alerts.bookingId, ids));
+  await tx.update(payments).set({ reference: null }).where(inArray(payments.bookingId, ids));
+  for (const record of records) {
+    const booking = new LockedBooking(context, tx, caller, record);
+    await booking.change({ ...NO_PATIENT_DATA, anonymisedAt: caller.now }, { action: 'anonymised', to: why });
+  }
+  return { anonymised: records.length };
+}

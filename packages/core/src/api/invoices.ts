@@ -1,0 +1,132 @@
+import { z } from 'zod';
+import { ADMIN, endpoint } from './endpoint';
+import { byId, choice, id, itemsOf, optional, pageOf, paging, requiredText, text, timestamp } from './fields';
+import { VEHICLE_TYPES } from './vehicles';
+
+export const ACCOUNT_HOLDERS = ['admin', 'hospital'] as const;
+export const INVOICE_STATUSES = ['open', 'part_paid', 'paid'] as const;
+export const INVOICE_PAYMENT_METHODS = ['bank', 'cheque', 'upi', 'cash', 'card'] as const;
+export const INVOICE_PAYMENT_METHOD_NAMES: Record<(typeof INVOICE_PAYMENT_METHODS)[number], string> = {
+  bank: 'Bank transfer',
+  cheque: 'Cheque',
+  upi: 'UPI',
+  cash: 'Cash',
+  card: 'Card',
+};
+
+const period = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'must be a month, such as 2027-01');
+
+export const invoice = z.object({
+  id,
+  number: z.string(),
+  hospitalId: id,
+  /** The name and the billing contact are as they stood on issue. */
+  hospitalName: z.string(),
+  billingName: z.string().nullable(),
+  billingAddress: z.string().nullable(),
+  period: z.string(),
+  bookingIds: z.array(id),
+  total: z.number(),
+  paid: z.number(),
+  dueDate: z.string(),
+  status: z.enum(INVOICE_STATUSES),
+  overdue: z.boolean(),
+  issuedAt: timestamp,
+});
+export type Invoice = z.output<typeof invoice>;
+
+const invoiceLine = z.object({
+  bookingId: id,
+  bookingNumber: z.string(),
+  completedAt: timestamp,
+  patientName: z.string().nullable(),
+  vehicleType: z.enum(VEHICLE_TYPES),
+  routeKm: z.number().nullable(),
+  /** Negative where an amount on an earlier invoice was reversed. */
+  amount: z.number(),
+});
+export type InvoiceLine = z.output<typeof invoiceLine>;
+
+const invoicePayment = z.object({
+  id,
+  amount: z.number(),
+  method: z.enum(INVOICE_PAYMENT_METHODS),
+  reference: z.string().nullable(),
+  reversed: z.boolean(),
+  recordedAt: timestamp,
+});
+export type InvoicePayment = z.output<typeof invoicePayment>;
+
+const invoiceInFull = invoice.extend({ lines: z.array(invoiceLine), payments: z.array(invoicePayment) });
+export type InvoiceInFull = z.output<typeof invoiceInFull>;
+
+const balance = z.object({
+  hospitalId: id,
+  hospitalName: z.string(),
+  outstanding: z.number(),
+  overdue: z.number(),
+  notInvoiced: z.number(),
+  /** The invoices that could be issued now. */
+  drafts: z.array(z.object({ period: z.string(), amount: z.number() })),
+});
+export type Balance = z.output<typeof balance>;
+
+export const invoicePaymentInput = z.object({
+  amount: z.int('must be a whole number of paise').min(1, 'must be more than zero'),
+  method: choice(INVOICE_PAYMENT_METHODS),
+  reference: optional(text(100)),
+});
+
+const one = { params: byId, response: invoiceInFull };
+
+export const invoicesApi = {
+  list: endpoint({
+    method: 'GET',
+    path: '/invoices',
+    summary: 'List invoices, newest first',
+    access: ACCOUNT_HOLDERS,
+    query: z.object({ ...paging, hospitalId: id.optional() }),
+    response: pageOf(invoice),
+  }),
+  read: endpoint({
+    ...one,
+    method: 'GET',
+    path: '/invoices/:id',
+    summary: 'Read an invoice',
+    access: ACCOUNT_HOLDERS,
+  }),
+  issue: endpoint({
+    method: 'POST',
+    path: '/invoices',
+    summary: "Issue a month's invoices, to one hospital or to all; the answer is all of that month's",
+    access: ADMIN,
+    status: 201,
+    body: z.object({ period, hospitalId: optional(id) }),
+    response: itemsOf(invoice),
+  }),
+  pay: endpoint({
+    ...one,
+    method: 'POST',
+    path: '/invoices/:id/payments',
+    summary: 'Record money received for an invoice',
+    access: ADMIN,
+    status: 201,
+    body: invoicePaymentInput,
+  }),
+  reversePayment: endpoint({
+    ...one,
+    method: 'POST',
+    path: '/invoices/:id/payments/:paymentId/reverse',
+    summary: 'Reverse a mistaken payment of an invoice',
+    access: ADMIN,
+    params: byId.extend({ paymentId: id }),
+    body: z.object({ reason: requiredText(500) }),
+  }),
+  balances: endpoint({
+    method: 'GET',
+    path: '/balances',
+    summary: 'What each hospital owes; a coordinator gets their own',
+    access: ACCOUNT_HOLDERS,
+    response: itemsOf(balance),
+  }),
+};

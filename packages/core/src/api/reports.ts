@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { ADMIN, endpoint } from './endpoint';
+import { itemsOf, rangeEnd, rangeStart } from './fields';
+
+const range = z
+  .object({ from: rangeStart, to: rangeEnd })
+  .refine(({ from, to }) => from < to, { path: ['to'], error: 'must not come before from' });
+export type ReportRange = z.output<typeof range>;
+
+/** Each row is one driver, vehicle, hospital or source. Money is paise; a share is null with nothing to divide by. */
+function report<Shape extends z.ZodRawShape>(name: string, summary: string, figures: Shape) {
+  const row = z.object({ key: z.string(), name: z.string(), ...figures });
+  return endpoint({
+    method: 'GET',
+    path: `/reports/${name}`,
+    summary,
+    access: ADMIN,
+    query: range,
+    response: itemsOf(row),
+  });
+}
+
+const figure = z.number();
+const share = z.number().nullable();
+
+export const reportsApi = {
+  drivers: report('drivers', 'Driver scorecards', {
+    trips: figure,
+    onTimePercent: share,
+    deviations: figure,
+    unacknowledgedDeviations: figure,
+  }),
+  utilization: report('utilization', 'On-trip hours against shift hours, by vehicle', {
+    tripHours: figure,
+    shiftHours: figure,
+    utilizationPercent: share,
+  }),
+  revenue: report('revenue', 'Final fares by hospital, for trips completed in the range', {
+    trips: figure,
+    revenue: figure,
+    collected: figure,
+    billed: figure,
+    writtenOff: figure,
+  }),
+  outstanding: report('outstanding', 'Invoiced and received in the range, and what was owed at its end', {
+    invoiced: figure,
+    received: figure,
+    outstanding: figure,
+    overdue: figure,
+  }),
+  referrals: report('referrals', 'Trips completed in the range, by referral source', {
+    trips: figure,
+    revenue: figure,
+  }),
+  collections: report('collections', 'Money taken in the range, by who took it and how', {
+    cash: figure,
+    upi: figure,
+    card: figure,
+    bank: figure,
+    total: figure,
+    inReview: figure,
+  }),
+};
