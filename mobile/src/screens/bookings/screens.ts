@@ -1,6 +1,5 @@
 import { BOOKERS, DESK } from '@ambufleet/core/api/endpoint';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -17,7 +16,7 @@ export const bookingsScreens: ScreenEntry[] = [
     path: 'bookings',
     title: 'Bookings',
     roles: BOOKERS,
-    load: notBuilt,
+    load: async () => (await import('./BookingsScreen')).BookingsScreen,
     menu: { icon: ClipboardList, rank: 20, group: 'Dispatch' },
   },
   {
@@ -25,13 +24,13 @@ export const bookingsScreens: ScreenEntry[] = [
     path: 'bookings/:id',
     title: 'Booking',
     roles: BOOKERS,
-    load: notBuilt,
+    load: async () => (await import('./BookingScreen')).BookingScreen,
   },
   {
     name: 'PaymentReview',
     path: 'payments/review',
     title: 'Payments to review',
     roles: DESK,
-    load: notBuilt,
+    load: async () => (await import('./PaymentReviewScreen')).PaymentReviewScreen,
   },
 ];

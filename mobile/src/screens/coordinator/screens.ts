@@ -1,5 +1,4 @@
 import House from 'lucide-react-native/icons/house';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -14,7 +13,7 @@ export const coordinatorScreens: ScreenEntry[] = [
     path: 'home',
     title: 'Home',
     roles: ['hospital'],
-    load: notBuilt,
+    load: async () => (await import('./CoordinatorHomeScreen')).CoordinatorHomeScreen,
     menu: { icon: House, rank: 10, group: 'Dispatch' },
   },
 ];

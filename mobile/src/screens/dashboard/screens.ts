@@ -1,6 +1,5 @@
 import { DESK } from '@ambufleet/core/api/endpoint';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -15,7 +14,7 @@ export const dashboardScreens: ScreenEntry[] = [
     path: 'dashboard',
     title: 'Dashboard',
     roles: DESK,
-    load: notBuilt,
+    load: async () => (await import('./DashboardScreen')).DashboardScreen,
     menu: { icon: LayoutDashboard, rank: 10, group: 'Dispatch' },
   },
 ];

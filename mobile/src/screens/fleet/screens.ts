@@ -3,7 +3,6 @@ import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Users from 'lucide-react-native/icons/users';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -21,7 +20,7 @@ export const fleetScreens: ScreenEntry[] = [
     path: 'rate-cards',
     title: 'Rate cards',
     roles: DESK,
-    load: notBuilt,
+    load: async () => (await import('./RateCardsScreen')).RateCardsScreen,
     menu: { icon: IndianRupee, rank: 150, group: 'Business' },
   },
   {
@@ -29,7 +28,7 @@ export const fleetScreens: ScreenEntry[] = [
     path: 'vehicles',
     title: 'Vehicles',
     roles: DESK,
-    load: notBuilt,
+    load: async () => (await import('./VehiclesScreen')).VehiclesScreen,
     menu: { icon: Ambulance, rank: 210, group: 'Fleet' },
   },
   {
@@ -37,7 +36,7 @@ export const fleetScreens: ScreenEntry[] = [
     path: 'drivers',
     title: 'Drivers',
     roles: DESK,
-    load: notBuilt,
+    load: async () => (await import('./PeopleScreen')).DriversScreen,
     menu: { icon: IdCard, rank: 220, group: 'Fleet' },
   },
   {
@@ -45,7 +44,7 @@ export const fleetScreens: ScreenEntry[] = [
     path: 'users',
     title: 'Users',
     roles: ADMIN,
-    load: notBuilt,
+    load: async () => (await import('./PeopleScreen')).UsersScreen,
     menu: { icon: Users, rank: 310, group: 'Organisation' },
   },
 ];

@@ -1,6 +1,5 @@
 import { ADMIN } from '@ambufleet/core/api/endpoint';
 import Settings from 'lucide-react-native/icons/settings';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -15,7 +14,7 @@ export const settingsScreens: ScreenEntry[] = [
     path: 'settings',
     title: 'Settings',
     roles: ADMIN,
-    load: notBuilt,
-    menu: { icon: Settings, rank: 320, group: 'Organisation' },
+    load: async () => (await import('./SettingsScreen')).SettingsScreen,
+    menu: { icon: Settings, rank: 320, group: 'Organisation', keepMounted: true },
   },
 ];

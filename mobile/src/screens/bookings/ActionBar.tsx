@@ -1,0 +1,120 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { CODE_TRIES } from '@ambufleet/core/bookingStatus';
+import { SECOND } from '@ambufleet/core/time';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { go } from '../../navigation/go';
+import { callPhone } from '../../platform/callPhone';
+import { useNow } from '../../session/clock';
+import { useProfile } from '../../session/useProfile';
+import { useLayout } from '../../theme/useLayout';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Dialog } from '../../ui/Dialog';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Stack';
+import { ACTIONS, actionsFor, type Action } from './actions';
+import { isCodeLocked, isFarePending, needsCall } from './standing';
+
+const PAGES: Partial<Record<Action, (booking: Booking) => void>> = {
+  edit: ({ id }) => go('EditBooking', { id }),
+  bookAgain: ({ id }) => go('NewBooking', { copyOf: id }),
+  track: ({ vehicleId }) => go('LiveMap', { vehicleId: vehicleId ?? undefined }),
+};
+
+function CallDriver({ booking }: { booking: Booking }) {
+  const { driverName, driverPhone } = booking;
+  if (!needsCall(booking, useNow(2 * SECOND))) return null;
+  return (
+    <Notice
+      tone="red"
+      title={`${driverName} has not accepted`}
+      message="Their phone may be locked. Call them, or unassign the trip."
+      action={
+        driverPhone && (
+          <Button size="small" icon={Phone} label="Call driver" onPress={() => callPhone(driverPhone)} />
+        )
+      }
+    />
+  );
+}
+
+/** What needs attention, the likeliest actions as buttons, and the rest under More. */
+export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (action: Action) => void }) {
+  const { role } = useProfile().user;
+  const { isPhone } = useLayout();
+  const [moreOpen, setMoreOpen] = useState(false);
+  const actions = actionsFor(booking, role);
+  const locked = isCodeLocked(booking);
+  const inNotices: Action[] = locked ? ['price', 'reissue'] : ['price'];
+  const listed = actions.filter((action) => !inNotices.includes(action));
+  const buttons = listed.slice(0, isPhone ? 2 : 3);
+  const rest = listed.slice(buttons.length);
+
+  function run(action: Action) {
+    setMoreOpen(false);
+    const openPage = PAGES[action];
+    if (openPage) openPage(booking);
+    else onOpen(action);
+  }
+
+  const button = (action: Action) =>
+    actions.includes(action) && (
+      <Button
+        key={action}
+        size="small"
+        kind={action === 'assign' || action === 'pay' ? 'dark' : 'secondary'}
+        label={ACTIONS[action].label}
+        icon={isPhone ? undefined : ACTIONS[action].icon}
+        onPress={() => run(action)}
+      />
+    );
+
+  return (
+    <>
+      {role !== 'hospital' && <CallDriver booking={booking} />}
+      {locked && (
+        <Notice
+          tone="red"
+          title="Code entry is locked"
+          message={`${CODE_TRIES} wrong codes were entered. A dispatcher can issue a new one.`}
+          action={button('reissue')}
+        />
+      )}
+      {isFarePending(booking) && (
+        <Notice
+          tone="amber"
+          title="Fare pending"
+          message="The trip can go ahead. A dispatcher must price it before it completes."
+          action={button('price')}
+        />
+      )}
+      {buttons.length > 0 && (
+        <Row wrap>
+          {buttons.map(button)}
+          {rest.length > 0 && (
+            <IconButton icon={Ellipsis} label="More actions" onPress={() => setMoreOpen(true)} />
+          )}
+        </Row>
+      )}
+      {moreOpen && (
+        <Dialog title={booking.number} width={380} onClose={() => setMoreOpen(false)}>
+          <Card flush>
+            {rest.map((action) => (
+              <ListRow
+                key={action}
+                title={ACTIONS[action].label}
+                icon={ACTIONS[action].icon}
+                tone={action === 'cancel' ? 'red' : 'grey'}
+                onPress={() => run(action)}
+              />
+            ))}
+          </Card>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { useState } from 'react';
+import { dotted, formatWhen } from '../../format';
+import { useBooking } from '../../queries/bookings';
+import { useNow } from '../../session/clock';
+import { Grid } from '../../ui/Grid';
+import { QueryView } from '../../ui/QueryView';
+import { Column, Row } from '../../ui/Stack';
+import { StatusBadge } from '../../ui/StatusBadge';
+import { Text } from '../../ui/Text';
+import { ActionBar } from './ActionBar';
+import { ActionDialog } from './ActionDialog';
+import type { Action } from './actions';
+import { AuditCard } from './AuditCard';
+import { FareCard } from './FareCard';
+import { CodeCard, CrewCard, PatientCard } from './PeopleCards';
+import { StopsCard } from './StopsCard';
+import { Timeline } from './Timeline';
+import { patientOf } from './wording';
+
+/** `beside` is for a place next to the list, which has the offline notice and no booking number in its title. */
+export function BookingDetail({ id, beside }: { id: string; beside?: boolean }) {
+  return (
+    <QueryView quiet={beside} query={useBooking(id)}>
+      {(booking) => <Detail booking={booking} numbered={beside} />}
+    </QueryView>
+  );
+}
+
+function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean }) {
+  const now = useNow();
+  const [action, setAction] = useState<Action | null>(null);
+  return (
+    <>
+      <Row justify="space-between" align="flex-start">
+        <Column grow gap="none">
+          <Text variant="section">{patientOf(booking)}</Text>
+          <Text tone="muted">
+            {dotted(
+              numbered && booking.number,
+              VEHICLE_TYPE_NAMES[booking.vehicleType],
+              formatWhen(booking.scheduledAt, now),
+              booking.hospitalName,
+            )}
+          </Text>
+        </Column>
+        <StatusBadge status={booking.status} />
+      </Row>
+      <ActionBar booking={booking} onOpen={setAction} />
+      <Timeline booking={booking} />
+      <Grid least={320}>
+        <Column>
+          <CodeCard booking={booking} />
+          <StopsCard booking={booking} />
+          <PatientCard booking={booking} />
+        </Column>
+        <Column>
+          <CrewCard booking={booking} />
+          <FareCard booking={booking} now={now} />
+          <AuditCard booking={booking} now={now} />
+        </Column>
+      </Grid>
+      {action && <ActionDialog action={action} booking={booking} onClose={() => setAction(null)} />}
+    </>
+  );
+}

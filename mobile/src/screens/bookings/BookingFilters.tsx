@@ -1,0 +1,115 @@
+import { BOOKING_STATUSES, OPEN_STATUSES, STATUS_NAMES } from '@ambufleet/core/bookingStatus';
+import { istDay } from '@ambufleet/core/time';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+import type { Routes } from '../../navigation/routes';
+import { Select } from '../../platform/Select';
+import { useShortcut } from '../../platform/useShortcut';
+import type { BookingFilter } from '../../queries/bookings';
+import { useHospitals } from '../../queries/hospitals';
+import { useProfile } from '../../session/useProfile';
+import { useLayout } from '../../theme/useLayout';
+import { DateRangePicker } from '../../ui/DateRangePicker';
+import { IconButton } from '../../ui/IconButton';
+import { SearchBox } from '../../ui/SearchBox';
+import { Segments } from '../../ui/Segments';
+import { Column, Row } from '../../ui/Stack';
+
+type Params = Routes['Bookings'];
+
+const VIEWS = [
+  { value: '', label: 'All' },
+  { value: 'open', label: 'Open' },
+  ...BOOKING_STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
+  { value: 'completedToday', label: 'Completed today' },
+];
+
+export function filterOf(
+  { status: view, hospitalId, from, to }: Params,
+  search: string,
+  now: number,
+): BookingFilter {
+  const shared = { hospitalId, from, to, q: search || undefined };
+  if (view === 'open') return { ...shared, status: OPEN_STATUSES };
+  if (view === 'completedToday') return { ...shared, completedFrom: istDay(now) };
+  const status = BOOKING_STATUSES.find((known) => known === view);
+  return { ...shared, status, order: status === 'pending' ? 'due' : undefined };
+}
+
+interface BookingFiltersProps {
+  params: Params;
+  onChange: (change: Params) => void;
+  /** Kept out of the URL, since it may be a patient's name. */
+  search: string;
+  onSearch: (text: string) => void;
+}
+
+export function BookingFilters({
+  params: { status = '', hospitalId = '', from, to },
+  onChange,
+  search,
+  onSearch,
+}: BookingFiltersProps) {
+  const { isPhone } = useLayout();
+  const hospitals = useHospitals().data ?? [];
+  const choosesHospital = useProfile().user.role !== 'hospital' && hospitals.length > 0;
+  const [unfolded, setUnfolded] = useState(false);
+  const narrowed = !!(hospitalId || from || to);
+  const searchBox = useRef<TextInput>(null);
+  useShortcut('/', () => searchBox.current?.focus());
+
+  const pickers = (
+    <>
+      {choosesHospital && (
+        <View style={!isPhone && { width: 200 }}>
+          <Select
+            label="Hospital"
+            value={hospitalId}
+            options={[
+              { value: '', label: 'Any hospital' },
+              ...hospitals.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            onChange={(id) => onChange({ hospitalId: id || undefined })}
+          />
+        </View>
+      )}
+      <View style={!isPhone && { minWidth: 170 }}>
+        <DateRangePicker optional value={{ from, to }} onChange={onChange} />
+      </View>
+    </>
+  );
+
+  return (
+    <Column gap="sm">
+      <Row align={isPhone ? 'center' : 'flex-start'}>
+        <SearchBox
+          ref={searchBox}
+          label="Search name, number or phone"
+          value={search}
+          onChange={onSearch}
+          frameStyle={{ flex: 1 }}
+        />
+        {isPhone ? (
+          <IconButton
+            icon={SlidersHorizontal}
+            label="Filters"
+            kind={narrowed ? 'dark' : 'filled'}
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        ) : (
+          pickers
+        )}
+      </Row>
+      {isPhone && unfolded && pickers}
+      <Segments
+        scroll
+        label="Status"
+        options={VIEWS}
+        value={status}
+        onChange={(view) => onChange({ status: view || undefined })}
+      />
+    </Column>
+  );
+}

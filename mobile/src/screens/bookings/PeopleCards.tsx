@@ -1,0 +1,101 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { isActive } from '@ambufleet/core/bookingStatus';
+import { formatPhone } from '@ambufleet/core/phone';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import Phone from 'lucide-react-native/icons/phone';
+import Share from 'lucide-react-native/icons/share-2';
+import { dotted, formatTime } from '../../format';
+import { callPhone } from '../../platform/callPhone';
+import { shareText } from '../../platform/shareText';
+import { useProfile } from '../../session/useProfile';
+import { Card } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
+import { IconButton } from '../../ui/IconButton';
+import { IconDisc } from '../../ui/IconDisc';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { toastError } from '../../ui/toast';
+
+const SEX_NAMES = { male: 'Male', female: 'Female', other: 'Other', unknown: null };
+
+export function CodeCard({ booking: { code, number } }: { booking: Booking }) {
+  const { organisation } = useProfile();
+  if (!code) return null;
+  const message = `${organisation.name}, booking ${number}. Tell the driver this code at pickup: ${code}`;
+  return (
+    <Card>
+      <Row>
+        <Column grow gap="none">
+          <Text variant="eyebrow">Patient code</Text>
+          <Text variant="figure" selectable testID="patient-code" style={{ letterSpacing: 6 }}>
+            {code}
+          </Text>
+          <Text variant="caption">The patient tells it to the driver at pickup.</Text>
+        </Column>
+        <IconButton
+          icon={Share}
+          label="Share the code"
+          onPress={() => shareText(message).catch(toastError)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function PatientCard({ booking }: { booking: Booking }) {
+  const { patientAge, patientSex, patientPhone, condition, referralSource } = booking;
+  if (booking.anonymisedAt) return null;
+  return (
+    <Card
+      title="Patient"
+      action={
+        patientPhone && (
+          <IconButton
+            icon={Phone}
+            label="Call the patient’s contact"
+            onPress={() => callPhone(patientPhone)}
+          />
+        )
+      }
+    >
+      <Fact label="Age and sex">
+        {dotted(patientAge !== null && `${patientAge} years`, SEX_NAMES[patientSex]) || 'Not known'}
+      </Fact>
+      <Fact label="Contact">{patientPhone ? formatPhone(patientPhone) : 'None'}</Fact>
+      {referralSource !== null && <Fact label="Referred by">{referralSource}</Fact>}
+      {condition !== null && (
+        <Column gap="none">
+          <Text tone="muted">Condition</Text>
+          <Text selectable>{condition}</Text>
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+export function CrewCard({
+  booking: { status, regNumber, driverName, driverPhone, acceptedAt },
+}: {
+  booking: Booking;
+}) {
+  if (!regNumber) return null;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconDisc icon={Ambulance} tone={isActive(status) ? 'blue' : 'grey'} />
+        <Column grow gap="none">
+          <Text variant="cardTitle">{regNumber}</Text>
+          <Text selectable>{dotted(driverName, driverPhone && formatPhone(driverPhone))}</Text>
+          {status === 'dispatched' && (
+            <Text variant="caption">
+              {acceptedAt ? `Accepted at ${formatTime(acceptedAt)}` : 'Not accepted yet'}
+            </Text>
+          )}
+        </Column>
+        {driverPhone && (
+          <IconButton icon={Phone} label={`Call ${driverName}`} onPress={() => callPhone(driverPhone)} />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import type { Role } from '@ambufleet/core/api/endpoint';
+import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Hand from 'lucide-react-native/icons/hand';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Scale from 'lucide-react-native/icons/scale';
+import Undo from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { isFarePending } from './standing';
+
+/** In the order that they are offered. */
+export const ACTIONS = {
+  assign: { label: 'Assign', icon: Ambulance },
+  pay: { label: 'Record payment', icon: Wallet },
+  track: { label: 'Show on map', icon: MapIcon },
+  edit: { label: 'Edit', icon: Pencil },
+  price: { label: 'Price trip', icon: IndianRupee },
+  standIn: { label: 'Act for the driver', icon: Hand },
+  unassign: { label: 'Unassign', icon: Undo },
+  changeCrew: { label: 'Change crew', icon: Repeat },
+  changeDrop: { label: 'Change drop', icon: MapPin },
+  reissue: { label: 'Re-issue code', icon: KeyRound },
+  replay: { label: 'Replay trip', icon: Play },
+  bookAgain: { label: 'Book again', icon: CopyPlus },
+  adjust: { label: 'Adjust fare', icon: Scale },
+  writeOff: { label: 'Write off', icon: CircleOff },
+  cancel: { label: 'Cancel booking', icon: Ban },
+};
+export type Action = keyof typeof ACTIONS;
+
+/** What the role can do to the booking as it stands. The server has the last word. */
+export function actionsFor(booking: Booking, role: Role): Action[] {
+  const { status, fareFinal, balance, stops } = booking;
+  const desk = role === 'admin' || role === 'dispatcher';
+  const pending = status === 'pending';
+  const steering = desk && isActive(status);
+  const owed = (balance ?? 0) > 0;
+  const offered: Record<Action, boolean> = {
+    assign: desk && pending,
+    pay: desk && owed,
+    track: steering,
+    edit: pending,
+    price: desk && isFarePending(booking),
+    standIn: steering,
+    unassign: desk && status === 'dispatched',
+    changeCrew: desk && status === 'picked_up',
+    changeDrop: steering,
+    reissue: desk && isBeforePickup(status),
+    replay: desk && booking.droppedAt !== null && stops.length > 0,
+    bookAgain: stops.length > 0,
+    adjust: desk && fareFinal !== null,
+    writeOff: role === 'admin' && owed,
+    cancel: desk ? isBeforePickup(status) : pending,
+  };
+  return (Object.keys(ACTIONS) as Action[]).filter((action) => offered[action]);
+}

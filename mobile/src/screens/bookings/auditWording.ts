@@ -1,0 +1,20 @@
+import type { AuditEntry } from '@ambufleet/core/api/bookings';
+import { BOOKING_STATUSES } from '@ambufleet/core/bookingStatus';
+
+const ACTION_NAMES: Record<string, string> = {
+  accepted: 'Trip accepted',
+  declined: 'Declined by the driver',
+  picked_up: 'Patient picked up',
+  dropped: 'Patient dropped',
+  wrong_code: 'Wrong code entered',
+  code_locked: 'Code entry locked',
+  code_reissued: 'New patient code issued',
+  payment_held: 'Payment held for review',
+};
+
+/** `Fare adjusted: ₹1,300 → ₹1,100`. A status move is already named by its action. */
+export function describeAudit({ action, from, to }: Pick<AuditEntry, 'action' | 'from' | 'to'>): string {
+  const name = ACTION_NAMES[action] ?? action.charAt(0).toUpperCase() + action.slice(1).replaceAll('_', ' ');
+  const values = [from, to].filter((value) => value && !BOOKING_STATUSES.some((status) => status === value));
+  return values.length > 0 ? `${name}: ${values.join(' → ')}` : name;
+}

@@ -1,0 +1,25 @@
+import type { Booking, CancelReason } from '@ambufleet/core/api/bookingRecord';
+import { formatRupees } from '@ambufleet/core/money';
+
+export const CANCEL_REASON_NAMES: Record<CancelReason, string> = {
+  caller_cancelled: 'Caller cancelled',
+  no_vehicle: 'No vehicle',
+  duplicate: 'Duplicate',
+  test: 'Test',
+  other: 'Other',
+};
+
+export function patientOf({ patientName, anonymisedAt }: Booking): string {
+  return patientName ?? (anonymisedAt ? 'Anonymised' : 'Unknown patient');
+}
+
+export function fareOf({ fareFinal, fareQuoted }: Booking): string {
+  const fare = fareFinal ?? fareQuoted;
+  return fare === null ? 'Fare pending' : formatRupees(fare);
+}
+
+/** The first words of each end: `Vaishali Nagar +1 → City Hospital`. */
+export function journeyOf({ stops }: Booking): string {
+  const [from, to] = [stops[0], stops.at(-1)].map((stop) => stop?.address.split(/,\s+(?=\D)/)[0]);
+  return from ? `${from}${stops.length > 2 ? ` +${stops.length - 2}` : ''} → ${to}` : '';
+}

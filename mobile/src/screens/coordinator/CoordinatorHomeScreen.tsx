@@ -1,0 +1,69 @@
+import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import Users from 'lucide-react-native/icons/users';
+import { go } from '../../navigation/go';
+import { POLL, useRead } from '../../queries/hooks';
+import { useProfile } from '../../session/useProfile';
+import { Card } from '../../ui/Card';
+import { Grid } from '../../ui/Grid';
+import { ListRow } from '../../ui/ListRow';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { BookingsPreview } from '../bookings/BookingsPreview';
+import { useNewBooking } from '../bookings/newBooking';
+import { NoBookings } from '../bookings/NoBookings';
+
+export function CoordinatorHomeScreen() {
+  const { organisation, hospitalName } = useProfile();
+  const latest = useRead(bookingsApi.list, { query: { limit: 1 } }, { poll: POLL });
+  return (
+    <Screen
+      dark
+      title={hospitalName ?? 'Your hospital'}
+      eyebrow={organisation.name}
+      mainAction={useNewBooking()}
+    >
+      <QueryView query={latest}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Card>
+              <NoBookings />
+            </Card>
+          ) : (
+            <Grid least={300}>
+              <BookingsPreview
+                title="Open bookings"
+                view="open"
+                filter={{ status: OPEN_STATUSES, order: 'due' }}
+                none="No trip is waiting or under way."
+              />
+              <BookingsPreview
+                title="Completed"
+                view="completed"
+                filter={{ status: 'completed' }}
+                none="No trip has been completed yet."
+              />
+            </Grid>
+          )
+        }
+      </QueryView>
+      <Card flush>
+        <ListRow
+          icon={ReceiptIndianRupee}
+          title="Invoices"
+          detail="Monthly bills and what is left to pay"
+          onPress={() => go('Invoices')}
+        />
+        <ListRow icon={Users} title="Staff" detail="Your hospital’s directory" onPress={() => go('Staff')} />
+        <ListRow
+          icon={CalendarDays}
+          title="Roster"
+          detail="Who is on duty this week"
+          onPress={() => go('Roster')}
+        />
+      </Card>
+    </Screen>
+  );
+}

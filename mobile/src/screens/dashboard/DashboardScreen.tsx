@@ -1,0 +1,137 @@
+import type { Dashboard } from '@ambufleet/core/api/dashboard';
+import { ACTIVE_STATUSES, DUE_AHEAD } from '@ambufleet/core/bookingStatus';
+import { formatRupees } from '@ambufleet/core/money';
+import { formatIst, MINUTE } from '@ambufleet/core/time';
+import { countOf, dotted } from '../../format';
+import { go } from '../../navigation/go';
+import { useOpenAlerts } from '../../queries/alerts';
+import { useDashboard } from '../../queries/dashboard';
+import { useNow } from '../../session/clock';
+import { useProfile } from '../../session/useProfile';
+import { useLayout } from '../../theme/useLayout';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Grid } from '../../ui/Grid';
+import { MetricTile } from '../../ui/MetricTile';
+import { Notice } from '../../ui/Notice';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { STATUSES } from '../../ui/StatusBadge';
+import { BookingsPreview } from '../bookings/BookingsPreview';
+import { useNewBooking } from '../bookings/newBooking';
+import { NoBookings } from '../bookings/NoBookings';
+import { AlertsPreview } from './AlertsPreview';
+import { SetupChecklist } from './SetupChecklist';
+
+function Tiles({
+  figures: { openTickets, waiting, revenueToday, collectedToday, vehicles },
+}: {
+  figures: Dashboard;
+}) {
+  const alerts = useOpenAlerts().data?.unacknowledged;
+  const { isPhone, pageWidth } = useLayout();
+  const fleetTile = (state: 'available' | 'on_trip' | 'offline', detail: string) => (
+    <MetricTile
+      {...STATUSES[state]}
+      value={vehicles[state]}
+      detail={detail}
+      onPress={() => go('Vehicles', { state })}
+    />
+  );
+  return (
+    // Two, three or six to a line, so that no line is left short.
+    <Grid least={isPhone ? pageWidth / 3 : pageWidth < 1120 ? pageWidth / 4 : 150}>
+      <MetricTile
+        label="Open tickets"
+        tone="amber"
+        value={openTickets}
+        detail={`${waiting} to assign`}
+        onPress={() => go('Bookings', { status: 'open' })}
+      />
+      <MetricTile
+        label="Today’s revenue"
+        tone="green"
+        value={formatRupees(revenueToday)}
+        detail={`${formatRupees(collectedToday)} collected`}
+        onPress={() => go('Bookings', { status: 'completedToday' })}
+      />
+      <MetricTile
+        label="Alerts"
+        tone={alerts ? 'red' : 'grey'}
+        value={alerts ?? '–'}
+        detail="to acknowledge"
+        onPress={() => go('Alerts')}
+      />
+      {fleetTile('available', 'with a driver on duty')}
+      {fleetTile(
+        'on_trip',
+        `of ${countOf(
+          Object.values(vehicles).reduce((sum, count) => sum + count),
+          'vehicle',
+        )}`,
+      )}
+      {fleetTile(
+        'offline',
+        vehicles.maintenance ? `and ${vehicles.maintenance} in maintenance` : 'no driver on duty',
+      )}
+    </Grid>
+  );
+}
+
+export function DashboardScreen() {
+  const { organisation } = useProfile();
+  const dashboard = useDashboard();
+  const now = useNow(MINUTE);
+  return (
+    <Screen
+      dark
+      title="Dashboard"
+      eyebrow={dotted(organisation.city, formatIst(now, 'dddd D MMMM'))}
+      mainAction={useNewBooking()}
+    >
+      <QueryView query={dashboard}>
+        {(figures) => (
+          <>
+            <Tiles figures={figures} />
+            {figures.paymentsInReview > 0 && (
+              <Notice
+                tone="amber"
+                title={`${countOf(figures.paymentsInReview, 'payment')} to review`}
+                message="A driver took money that the trip could not accept."
+                action={
+                  <Button kind="secondary" size="small" label="Review" onPress={() => go('PaymentReview')} />
+                }
+              />
+            )}
+            <SetupChecklist done={figures.setup} />
+            {figures.setup.booking ? (
+              <Grid least={300}>
+                <BookingsPreview
+                  title="To assign"
+                  view="pending"
+                  filter={{
+                    status: 'pending',
+                    order: 'due',
+                    to: formatIst(now + DUE_AHEAD, 'YYYY-MM-DDTHH:mm'),
+                  }}
+                  none="Nobody is waiting for a vehicle."
+                />
+                <BookingsPreview
+                  title="On the road"
+                  view="open"
+                  filter={{ status: ACTIVE_STATUSES }}
+                  none="No trip is under way."
+                />
+                <AlertsPreview now={now} />
+              </Grid>
+            ) : (
+              <Card>
+                <NoBookings />
+              </Card>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { userInput, usersApi, type User } from '@ambufleet/core/api/users';
+import { formatPhone } from '@ambufleet/core/phone';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useWatch } from 'react-hook-form';
+import { formatTime } from '../../format';
+import { useWrite } from '../../queries/hooks';
+import { useHospitalOptions } from '../../queries/hospitals';
+import { ROLE_NAMES } from '../../session/useProfile';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { optionsOf } from '../../ui/option';
+import { SelectField } from '../../ui/SelectField';
+import { SwitchField } from '../../ui/SwitchField';
+import { TextField } from '../../ui/TextField';
+import { toastError } from '../../ui/toast';
+import { useZodForm } from '../../ui/useZodForm';
+import { RecordDialog } from './RecordDialog';
+import type { EditorProps } from './useEditor';
+
+const ROLE_HINTS = {
+  admin: 'Can do everything, including rates, users and billing.',
+  dispatcher: 'Takes bookings, assigns vehicles and handles alerts.',
+  driver: 'Sees only their own trips and shifts.',
+  hospital: 'Sees only their hospital’s bookings and bills.',
+};
+
+function SignInCode({ user }: { user: User }) {
+  const { data, isPending, mutate } = useWrite(usersApi.issueSignInCode, { onError: toastError });
+  if (!data)
+    return (
+      <Button
+        kind="secondary"
+        size="small"
+        icon={KeyRound}
+        label="Issue a sign-in code"
+        busy={isPending}
+        onPress={() => mutate({ params: { id: user.id } })}
+      />
+    );
+  return (
+    <Notice
+      icon={KeyRound}
+      title={`Sign-in code ${data.code}`}
+      message={`Tell ${user.name}. It works once, until ${formatTime(data.expiresAt)}.`}
+    />
+  );
+}
+
+export function UserDialog({ record, noun, onClose }: EditorProps<User> & { noun: 'user' | 'driver' }) {
+  const form = useZodForm(userInput, {
+    name: record?.name ?? '',
+    phone: formatPhone(record?.phone ?? ''),
+    role: record?.role ?? (noun === 'driver' ? 'driver' : 'dispatcher'),
+    hospitalId: record?.hospitalId ?? null,
+    active: record?.active ?? true,
+  });
+  const { control } = form;
+  const role = useWatch({ control, name: 'role' });
+  const hospitals = useHospitalOptions(record?.hospitalId);
+  return (
+    <RecordDialog
+      noun={noun}
+      verb="Invite"
+      description={record ? undefined : 'They can sign in with this number at once.'}
+      calls={usersApi}
+      record={record}
+      form={form}
+      onClose={onClose}
+      ifDeleted="They are signed out and cannot sign in again. Their past trips and audit entries stay."
+    >
+      <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+      <TextField control={control} name="phone" label="Mobile number" inputMode="tel" />
+      {noun === 'user' && (
+        <SelectField
+          pills
+          control={control}
+          name="role"
+          label="Role"
+          hint={ROLE_HINTS[role]}
+          options={optionsOf(ROLE_NAMES)}
+        />
+      )}
+      {role === 'hospital' && (
+        <SelectField
+          control={control}
+          name="hospitalId"
+          label="Hospital"
+          hint={hospitals.length === 0 ? 'Add one under Hospitals first.' : undefined}
+          options={hospitals}
+        />
+      )}
+      {record && (
+        <SwitchField
+          control={control}
+          name="active"
+          label="Active"
+          hint="Switching this off signs them out."
+        />
+      )}
+      {record?.active && <SignInCode user={record} />}
+    </RecordDialog>
+  );
+}

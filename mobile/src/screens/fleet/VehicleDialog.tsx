@@ -1,0 +1,59 @@
+import { VEHICLE_TYPE_NAMES, vehicleInput, vehiclesApi, type Vehicle } from '@ambufleet/core/api/vehicles';
+import { isUsualPlate, plateKey } from '@ambufleet/core/plate';
+import { useWatch } from 'react-hook-form';
+import { optionsOf } from '../../ui/option';
+import { SelectField } from '../../ui/SelectField';
+import { SwitchField } from '../../ui/SwitchField';
+import { TextField } from '../../ui/TextField';
+import { useDebounced } from '../../ui/useDebounced';
+import { useZodForm } from '../../ui/useZodForm';
+import { RecordDialog } from './RecordDialog';
+import type { EditorProps } from './useEditor';
+
+export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
+  const { regNumber = '', type = 'BLS', gpsDeviceId, maintenance = false } = record ?? {};
+  const form = useZodForm(vehicleInput, { regNumber, type, gpsDeviceId: gpsDeviceId ?? '', maintenance });
+  const { control } = form;
+  const plate = useDebounced(useWatch({ control, name: 'regNumber' }), 800);
+  const unusual = plateKey(plate) !== '' && !isUsualPlate(plate);
+  return (
+    <RecordDialog
+      noun="vehicle"
+      calls={vehiclesApi}
+      record={record}
+      form={form}
+      onClose={onClose}
+      ifDeleted="It leaves the fleet and the map. Its past trips stay in reports."
+    >
+      <TextField
+        control={control}
+        name="regNumber"
+        label="Registration"
+        hint={
+          unusual
+            ? 'This is not a usual Indian plate. Check it; it can still be saved.'
+            : 'Such as RJ 14 PA 1234.'
+        }
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <SelectField pills control={control} name="type" label="Type" options={optionsOf(VEHICLE_TYPE_NAMES)} />
+      <TextField
+        control={control}
+        name="gpsDeviceId"
+        label="GPS device ID (optional)"
+        hint="The ID that its tracker sends, often the IMEI."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      {record && (
+        <SwitchField
+          control={control}
+          name="maintenance"
+          label="In maintenance"
+          hint="It is not offered for trips."
+        />
+      )}
+    </RecordDialog>
+  );
+}

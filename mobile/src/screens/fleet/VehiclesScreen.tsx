@@ -1,0 +1,107 @@
+import {
+  VEHICLE_STATES,
+  VEHICLE_TYPE_NAMES,
+  vehiclesApi,
+  type FleetVehicle,
+} from '@ambufleet/core/api/vehicles';
+import { plateKey } from '@ambufleet/core/plate';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { dotted, formatAgo } from '../../format';
+import { go, useParams } from '../../navigation/go';
+import { useFleet } from '../../queries/fleet';
+import { useNow } from '../../session/clock';
+import { EmptyState } from '../../ui/EmptyState';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { SearchBox } from '../../ui/SearchBox';
+import { Segments } from '../../ui/Segments';
+import { StatusBadge, STATUSES } from '../../ui/StatusBadge';
+import { Table, type TableColumn } from '../../ui/Table';
+import { useEditor } from './useEditor';
+import { VehicleDialog } from './VehicleDialog';
+
+function columnsAt(now: number): TableColumn<FleetVehicle>[] {
+  return [
+    { title: 'Registration', cell: (vehicle) => vehicle.regNumber },
+    { title: 'Type', cell: (vehicle) => VEHICLE_TYPE_NAMES[vehicle.type] },
+    { title: 'State', corner: true, cell: (vehicle) => <StatusBadge status={vehicle.state} /> },
+    {
+      title: 'Driver',
+      flex: 1.4,
+      cell: (vehicle) => dotted(vehicle.driverName, vehicle.bookingNumber) || null,
+    },
+    {
+      title: 'Last position',
+      cell: ({ lastFixAt, gpsDeviceId }) =>
+        lastFixAt ? formatAgo(lastFixAt, now) : gpsDeviceId ? 'None yet' : 'No tracker',
+    },
+  ];
+}
+
+function matches({ regNumber, driverName }: FleetVehicle, search: string): boolean {
+  return plateKey(`${regNumber} ${driverName ?? ''}`).includes(plateKey(search));
+}
+
+export function VehiclesScreen() {
+  const fleet = useFleet();
+  const now = useNow();
+  const [{ state = '' }, setParams] = useParams('Vehicles');
+  const [search, setSearch] = useState('');
+  const editor = useEditor<FleetVehicle>(vehiclesApi.create, 'Add vehicle');
+  const vehicles = useMemo(
+    () => [...(fleet.data?.vehicles ?? [])].sort((a, b) => (a.regNumber < b.regNumber ? -1 : 1)),
+    [fleet.data?.vehicles],
+  );
+  const inState = (wanted: string) => vehicles.filter((vehicle) => !wanted || vehicle.state === wanted);
+  const states = [
+    { value: '', label: 'All' },
+    ...VEHICLE_STATES.map((value) => ({ value, label: STATUSES[value].label })),
+  ];
+
+  return (
+    <Screen title="Vehicles" mainAction={editor.add}>
+      <QueryView query={fleet}>
+        {() =>
+          vehicles.length === 0 ? (
+            <EmptyState
+              icon={Ambulance}
+              title="No vehicles yet"
+              message="An admin adds each ambulance with its registration and type."
+            />
+          ) : (
+            <>
+              <SearchBox label="Search by registration or driver" value={search} onChange={setSearch} />
+              <Segments
+                scroll
+                label="State"
+                value={state}
+                options={states.map(({ value, label }) => ({
+                  value,
+                  label: `${label} ${inState(value).length}`,
+                }))}
+                onChange={(value) => setParams({ state: value || undefined })}
+              />
+              <Table
+                label="Vehicles"
+                columns={columnsAt(now)}
+                rows={inState(state).filter((vehicle) => matches(vehicle, search))}
+                keyOf={({ id }) => id}
+                onPress={editor.edit ?? (({ id }) => go('LiveMap', { vehicleId: id }))}
+                empty={
+                  <EmptyState
+                    icon={SearchX}
+                    title="No vehicles match"
+                    message="Try another state or search."
+                  />
+                }
+              />
+            </>
+          )
+        }
+      </QueryView>
+      {editor.dialog && <VehicleDialog {...editor.dialog} />}
+    </Screen>
+  );
+}

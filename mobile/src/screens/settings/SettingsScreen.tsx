@@ -1,0 +1,94 @@
+import { organisationApi, settingsInput } from '@ambufleet/core/api/organisation';
+import { formatPhone } from '@ambufleet/core/phone';
+import { useWrite } from '../../queries/hooks';
+import { useProfile } from '../../session/useProfile';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Form } from '../../ui/Form';
+import { NumberField } from '../../ui/NumberField';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { toast } from '../../ui/toast';
+import { submitWith, useZodForm } from '../../ui/useZodForm';
+
+export function SettingsScreen() {
+  const { organisation } = useProfile();
+  const update = useWrite(organisationApi.update);
+  const form = useZodForm(settingsInput, { ...organisation, phone: formatPhone(organisation.phone ?? '') });
+  const { control, formState } = form;
+  const submit = submitWith(form, async (body) => {
+    await update.mutateAsync({ body });
+    form.reset(form.getValues());
+    toast('Settings saved');
+  });
+
+  return (
+    <Screen
+      title="Settings"
+      width="form"
+      footer={
+        <>
+          {formState.isDirty && (
+            <Text variant="caption" align="center">
+              Your changes are not saved yet.
+            </Text>
+          )}
+          <Button label="Save settings" busy={formState.isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <Form form={form} submit={submit}>
+        <Card title="Organisation">
+          <TextField control={control} name="name" label="Name" />
+          <TextField control={control} name="city" label="City" hint="Maps and address search start here." />
+        </Card>
+        <Card title="Receipts and invoices">
+          <TextField control={control} name="address" label="Address (optional)" multiline />
+          <TextField control={control} name="phone" label="Phone (optional)" inputMode="tel" />
+          <TextField
+            control={control}
+            name="gstin"
+            label="GSTIN (optional)"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <TextField
+            control={control}
+            name="upiId"
+            label="UPI ID (optional)"
+            hint="Drivers show it as a QR code with the amount."
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Card>
+        <Card title="Dispatch">
+          <NumberField
+            control={control}
+            name="citySpeedKmh"
+            label="Usual speed in traffic"
+            unit="km/h"
+            hint="Arrival times are worked out from it."
+          />
+          <NumberField
+            control={control}
+            name="targetMinutes"
+            label="Response target"
+            unit="minutes"
+            hint="The demand map shows where no vehicle can arrive this soon."
+          />
+        </Card>
+        <Card title="Privacy">
+          <NumberField
+            control={control}
+            name="retentionYears"
+            label="Keep patient data for"
+            unit="years"
+            hint="Older bookings can be anonymised under Privacy."
+          />
+        </Card>
+      </Form>
+    </Screen>
+  );
+}
