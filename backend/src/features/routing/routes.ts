@@ -1,3 +1,31 @@
+import { mapsApi } from '@ambufleet/core/api/maps';
+import { pickupOrderApi } from '@ambufleet/core/api/pickupOrder';
+import { routingApi } from '@ambufleet/core/api/routing';
 import type { Feature } from '../../http/host';
+import { readOrganisation } from '../organisation/organisation';
+import { customerOf, priceDistance, readTariff } from '../quotes/pricing';
+import { findShorterOrder } from './shorterOrder';
+import { addTileRoute } from './tileRoute';
+import { addUploadRoute } from './uploadRoute';
 
-export const routingRoutes: Feature = () => {};
+export const routingRoutes: Feature = async (host) => {
+  const { db, maps } = host.context;
+
+  host.route(routingApi.route, async ({ actor, body }) =>
+    maps.route(body.stops, (await readOrganisation(db, actor.orgId)).citySpeedKmh),
+  );
+
+  host.route(pickupOrderApi.suggest, async ({ actor, body }) => {
+    const tariff = await readTariff(db, actor.orgId, await customerOf(db, actor, body));
+    const shorter = await findShorterOrder(maps, body.stops, tariff.citySpeedKmh);
+    if (!shorter) return { suggestion: null };
+    const [before, after] = [shorter.routeKm + shorter.kmSaved, shorter.routeKm].map((routeKm) =>
+      priceDistance(tariff.cardFor(body.vehicleType), { routeKm, source: 'road' }),
+    );
+    return { suggestion: { ...shorter, fareSaved: before && after ? before.fare - after.fare : null } };
+  });
+
+  host.route(mapsApi.status, () => Promise.resolve(maps.status()));
+  addTileRoute(host);
+  await addUploadRoute(host);
+};

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { ADMIN, endpoint } from './endpoint';
-import { timestamp } from './fields';
+import { requiredText, timestamp } from './fields';
 
 export const MAX_MAP_UPLOAD_BYTES = 1024 ** 3;
+export const TOO_LARGE_TO_UPLOAD = 'An upload may be at most 1 GB. Cut a smaller area, or import the file on the server with: ambufleet map import FILE';
 export const MAP_CREDIT = '© OpenStreetMap contributors · GeoNames';
 
 /**
@@ -11,14 +12,14 @@ export const MAP_CREDIT = '© OpenStreetMap contributors · GeoNames';
  *
  * | Layer    | Shape   | From zoom                        | Properties                                            |
  * |----------|---------|----------------------------------|-------------------------------------------------------|
- * | town     | point   | 3, thinned; needs no imported map| name, rank (1, the largest, to 4)                     |
+ * | town     | point   | 3, thinned; needs no imported map| name, rank (1, the largest, to 3)                     |
  * | coverage | polygon | 0                                | none: the area that the imported map covers           |
  * | land     | polygon | 8, small ones later              | class: park, wood, built, campus, hospital, airport   |
  * | water    | polygon | 6, small ones later              | name?                                                 |
  * | waterway | line    | 9                                | class: river, stream; name?                           |
  * | rail     | line    | 9                                | none                                                  |
  * | road     | line    | by class: see ROAD_CLASS_ZOOMS   | class, name?, oneway? (true: in the line's direction) |
- * | place    | point   | 8, thinned                       | class: city, town, suburb, village, neighbourhood; name, rank (1 to 5) |
+ * | place    | point   | 4, thinned                       | class: city, town, suburb, village, neighbourhood; name, rank (1 to 5) |
  * | hospital | point   | 12, thinned                      | name, rank (1, the largest, or 2)                     |
  *
  * `town` leaves out the towns that `place` already has, so both can be drawn.
@@ -87,7 +88,7 @@ export const mapsApi = {
     summary: 'Replace the map with the .osm.pbf file in the body (the first owner only)',
     access: ADMIN,
     status: 202,
-    query: z.object({ fileName: z.string().trim().min(1).max(200).default('map.osm.pbf') }),
+    query: z.object({ fileName: requiredText(200).default('map.osm.pbf') }),
     response: mapStatus,
   }),
 };

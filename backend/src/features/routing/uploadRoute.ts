@@ -1,0 +1,73 @@
+import { createWriteStream } from 'node:fs';
+import { open, rm } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
+import { pipeline } from 'node:stream/promises';
+import type { Received } from '@ambufleet/core/api/endpoint';
+import { mapsApi, MAX_MAP_UPLOAD_BYTES, TOO_LARGE_TO_UPLOAD } from '@ambufleet/core/api/maps';
+import { toIso } from '@ambufleet/core/time';
+import { schemaOf } from '../../http/createHost';
+import type { Actor, Host } from '../../http/host';
+import { conflict, forbidden, Refusal } from '../../http/refusals';
+import { listBlocks } from '../../maps/import/pbfBlocks';
+import { scratchPath } from '../../maps/mapFolder';
+import { OperatorError } from '../../operatorError';
+import { recordAudit } from '../audit/record';
+import { managesMap } from '../auth/owners';
+
+async function* withinLimit(body: IncomingMessage): AsyncGenerator<Buffer> {
+  const tooLarge = new Refusal(413, 'too_large', TOO_LARGE_TO_UPLOAD);
+  if (Number(body.headers['content-length']) > MAX_MAP_UPLOAD_BYTES) throw tooLarge;
+  let bytes = 0;
+  // Left open on a refusal, which still has to be sent.
+  for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+    if ((bytes += chunk.length) > MAX_MAP_UPLOAD_BYTES) throw tooLarge;
+    yield chunk;
+  }
+}
+
+/** Streams the body to disk, and refuses at once what is plainly not a whole .osm.pbf file. */
+async function receive(body: IncomingMessage, file: string): Promise<void> {
+  try {
+    await pipeline(withinLimit(body), createWriteStream(file));
+    const saved = await open(file);
+    await listBlocks(saved).finally(() => saved.close());
+  } catch (error) {
+    await rm(file, { force: true });
+    if (body.readableAborted) throw new Refusal(400, 'invalid', 'The upload was interrupted.');
+    throw error instanceof OperatorError ? new Refusal(422, 'not_a_map', error.message) : error;
+  }
+}
+
+export async function addUploadRoute({ app, context: { db, maps, dataDir, clock } }: Host): Promise<void> {
+  const { upload } = mapsApi;
+  let receiving = false;
+
+  await app.register((scope, _options, registered) => {
+    // The body is the file, whatever type the client gives it.
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', (_request, _body, parsed) => parsed(null));
+
+    scope.put<{ Querystring: Received<typeof upload>['query'] }>(
+      upload.path,
+      { config: { access: upload.access }, schema: schemaOf(upload) },
+      async (request, reply) => {
+        const actor = request.session as Actor;
+        if (!(await managesMap(db, actor.id))) throw forbidden("Only this server's first owner may replace its map.");
+        if (receiving || maps.status().importing) {
+          throw conflict('import_running', 'Another map is being imported. Wait for it to finish.');
+        }
+        receiving = true;
+        try {
+          const file = `${await scratchPath(dataDir)}.osm.pbf`;
+          await receive(request.raw, file);
+          await recordAudit(db, actor, { action: 'map_uploaded', at: toIso(clock.now()) });
+          maps.startImport(file, request.query.fileName);
+        } finally {
+          receiving = false;
+        }
+        return reply.code(upload.status).send(maps.status());
+      },
+    );
+    registered();
+  });
+}
