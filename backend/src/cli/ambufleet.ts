@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { OperatorError } from '../operatorError';
 import { version } from '../paths';
 import { addBackupCommand } from './backup';
+import { addMapCommand } from './mapImport';
 import { addRestoreCommand } from './restore';
 import { addServeCommand } from './serve';
 
@@ -29,7 +30,8 @@ const program = new Command('ambufleet')
   .version(version)
   .addHelpText('after', VARIABLES);
 
-for (const addCommand of [addServeCommand, addBackupCommand, addRestoreCommand]) addCommand(program);
+for (const addCommand of [addServeCommand, addMapCommand, addBackupCommand, addRestoreCommand])
+  addCommand(program);
 
 try {
   await program.parseAsync();

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ImportedMap } from '@ambufleet/core/api/maps';
 import { DAY } from '@ambufleet/core/time';
+import { syncPath, syncTree } from '../durable';
 
 /** A finished import. Its folder never changes; only `current.json`, which names the one in use, does. */
 export interface StoredMap {
@@ -51,14 +52,11 @@ export async function swapIn(dataDir: string, scratchFolder: string, map: Import
   const name = path.basename(scratchFolder).slice(1);
   const folder = path.join(mapsDir(dataDir), name);
   await writeFile(path.join(scratchFolder, POINTER), JSON.stringify({ folder: name, map }));
-  for (const entry of await readdir(scratchFolder, { recursive: true, withFileTypes: true })) {
-    if (!entry.isFile()) continue;
-    const file = await open(path.join(entry.parentPath, entry.name), 'r+');
-    await file.sync().finally(() => file.close());
-  }
+  await syncTree(scratchFolder);
   const previous = readCurrentMap(dataDir);
   await rename(scratchFolder, folder);
   await rename(path.join(folder, POINTER), pointerFile(dataDir));
+  await syncPath(mapsDir(dataDir));
   // A running server may still be answering from the previous map.
   await removeLeftovers(dataDir, [folder, previous?.folder, pointerFile(dataDir)]);
 }

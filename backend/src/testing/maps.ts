@@ -3,12 +3,13 @@ import { existsSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Point } from '@ambufleet/core/geo';
+import { type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
 import { offsetPoint, type OsmData, writeOsmFile } from '../demo/town/osmFile';
 import { inventTown, type Town, type TownSize } from '../demo/town/town';
 import { importMap } from '../maps/import/importMap';
 import type { Tags } from '../maps/import/pbfBlocks';
 import { mapsDir } from '../maps/mapFolder';
+import type { TileAddress } from '../maps/types';
 import { workerFile } from '../paths';
 
 /** Imports once for each content and each build of the importer, then copies. */
@@ -61,14 +62,12 @@ export function drawMap({ drawing, ways, nodes = {}, relations = [] }: Sketch): 
   data: OsmData;
   at(name: string): Point;
 } {
-  const marks = drawing
-    .split('\n')
-    .flatMap((row, y) =>
-      [...row.matchAll(/\w/g)].map(({ 0: name, index: x }) => ({
-        name,
-        point: offsetPoint(SKETCH_ORIGIN, x * SKETCH_METRES, -y * SKETCH_METRES),
-      })),
-    );
+  const marks = drawing.split('\n').flatMap((row, y) =>
+    [...row.matchAll(/\w/g)].map(({ 0: name, index: x }) => ({
+      name,
+      point: offsetPoint(SKETCH_ORIGIN, x * SKETCH_METRES, -y * SKETCH_METRES),
+    })),
+  );
   const nodeId = (name: string) => marks.findIndex((mark) => mark.name === name) + 1;
   const data: OsmData = {
     nodes: marks.map(({ name, point }) => ({ ...point, tags: nodes[name] })),
@@ -93,4 +92,9 @@ export async function installSketch(dataDir: string, sketch: Sketch): Promise<(n
   const { data, at } = drawMap(sketch);
   await install(dataDir, data);
   return at;
+}
+
+export function tileAt({ lat, lon }: Point, z: number): TileAddress {
+  const fromTop = (1 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI) / 2;
+  return { z, x: Math.floor(((lon + 180) / 360) * 2 ** z), y: Math.floor(fromTop * 2 ** z) };
 }

@@ -52,13 +52,14 @@ export async function addUploadRoute({ app, context: { db, maps, dataDir, clock 
       { config: { access: upload.access }, schema: schemaOf(upload) },
       async (request, reply) => {
         const actor = request.session as Actor;
-        if (!(await managesMap(db, actor.id))) throw forbidden("Only this server's first owner may replace its map.");
+        if (!(await managesMap(db, actor.id)))
+          throw forbidden("Only this server's first owner may replace its map.");
         if (receiving || maps.status().importing) {
           throw conflict('import_running', 'Another map is being imported. Wait for it to finish.');
         }
         receiving = true;
         try {
-          const file = `${await scratchPath(dataDir)}.osm.pbf`;
+          const file = await scratchPath(dataDir);
           await receive(request.raw, file);
           await recordAudit(db, actor, { action: 'map_uploaded', at: toIso(clock.now()) });
           maps.startImport(file, request.query.fileName);

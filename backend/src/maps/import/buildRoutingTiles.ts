@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { rm, symlink } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { OperatorError } from '../../operatorError';
 import { tileBuilder, valhallaConfig } from '../routing/valhalla';
@@ -23,7 +24,10 @@ export async function buildRoutingTiles(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const config = JSON.stringify(valhallaConfig(tileDir, 'std_out'));
-  const builder = spawn(tileBuilder, ['--inline-config', config, file], {
+  // The builder tells the format from the file's name.
+  const input = `${tileDir}.osm.pbf`;
+  await symlink(file, input);
+  const builder = spawn(tileBuilder, ['--inline-config', config, input], {
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   process.once('exit', () => builder.kill('SIGKILL'));
@@ -34,6 +38,7 @@ export async function buildRoutingTiles(
     if (stage >= 0) onProgress(stage / STAGES.length);
   });
   const [code, signal] = (await once(builder, 'close')) as [number | null, string | null];
+  await rm(input);
   if (code !== 0) {
     throw new OperatorError(
       `The roads in this file could not be prepared for routing (${complaint || signal || code}).`,

@@ -3,7 +3,8 @@ import { ADMIN, endpoint } from './endpoint';
 import { requiredText, timestamp } from './fields';
 
 export const MAX_MAP_UPLOAD_BYTES = 1024 ** 3;
-export const TOO_LARGE_TO_UPLOAD = 'An upload may be at most 1 GB. Cut a smaller area, or import the file on the server with: ambufleet map import FILE';
+export const TOO_LARGE_TO_UPLOAD =
+  'An upload may be at most 1 GB. Cut a smaller area, or import the file on the server with: ambufleet map import FILE';
 export const MAP_CREDIT = '© OpenStreetMap contributors · GeoNames';
 
 /**

@@ -1,0 +1,231 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { distanceKm } from '@ambufleet/core/geo';
+import { decodePolyline } from '@ambufleet/core/polyline';
+import { Actor } from '@valhallajs/valhallajs';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { makeTempDir, removeDir } from '../../testing/database';
+import { installMapFile, installSketch, installTown } from '../../testing/maps';
+import { processTree } from '../../testing/processTree';
+import { filesOf, readCurrentMap } from '../mapFolder';
+import { openMaps } from '../maps';
+import { drivingKm, drivingMinutes, measureLegs } from './estimate';
+import { valhallaConfig } from './valhalla';
+
+const SPEED = 22;
+
+function useMap(install) {
+  const fixture = {};
+  beforeAll(async () => {
+    fixture.dataDir = await makeTempDir();
+    fixture.installed = await install(fixture.dataDir);
+    fixture.maps = await openMaps(fixture);
+  });
+  afterAll(async () => {
+    await fixture.maps.close();
+    await removeDir(fixture.dataDir);
+  });
+  return fixture;
+}
+
+describe('on a drawn map', () => {
+  const oneway = { highway: 'residential', oneway: 'yes' };
+  const fixture = useMap((dataDir) =>
+    installSketch(dataDir, {
+      drawing: `
+               q     s         t
+          ij   |     |         g
+a---------b----c-----d---------e--------------f
+|         |          |         |
+|         |          |         z
+k---------l----1-----m--------yn
+
+
+
+
+
+
+
+
+
+
+
+               x                       uv`,
+      ways: {
+        abc: {},
+        cd: {},
+        de: {},
+        ef: {},
+        ak: {},
+        kl: {},
+        bl: {},
+        dm: {},
+        mn: {},
+        en: {},
+        l1m: oneway,
+        cq: oneway,
+        ij: { highway: 'service' },
+        ds: { highway: 'service', access: 'private' },
+        eg: { highway: 'service' },
+        gt: { highway: 'service' },
+        uv: {},
+      },
+      nodes: { g: { barrier: 'gate', access: 'no' } },
+      relations: [
+        {
+          members: { mn: 'from', n: 'via', en: 'to' },
+          tags: { type: 'restriction', restriction: 'no_left_turn' },
+        },
+      ],
+    }),
+  );
+  const route = (names) => fixture.maps.route([...names].map(fixture.installed), SPEED);
+
+  test.each([
+    ['along a street', 'af', 4.6],
+    ['with a one-way street', 'lm', 1.1],
+    ['round a one-way street', 'ml', 1.7],
+    ['past a banned turn', 'yz', 2.4],
+    ['into a one-way dead end, from its mouth', 'aq', 1.5],
+    ['out of a one-way dead end', 'qa', 1.5],
+    ['from a road that joins nothing', 'ia', 1],
+    ['into a private road', 'as', 2.3],
+    ['out of a private road', 'sa', 2.3],
+    ['to the street outside a locked gate', 'at', 3.1],
+    ['within a separate village', 'uv', 0.1],
+    ['to the same place', 'aa', 0],
+    ['through several stops', 'amlf', 8],
+  ])('%s', async (_, names, routeKm) => {
+    expect(await route(names)).toMatchObject({ source: 'road', routeKm, estimateReason: null });
+  });
+
+  test.each([
+    ['ax', 'The drop is more than 1 km from a road.'],
+    ['abxf', 'Pickup 3 is more than 1 km from a road.'],
+    ['au', 'The pickup has no road on the map to the drop.'],
+  ])('%s is only an estimate', async (names, estimateReason) => {
+    expect(await route(names)).toMatchObject({ source: 'estimate', estimateReason });
+  });
+
+  test.each([
+    { lat: 12.97, lon: 77.59 },
+    { lat: 90, lon: 180 },
+    { lat: -90, lon: -180 },
+  ])('a stop at %o is outside the map', async (far) => {
+    expect((await fixture.maps.route([fixture.installed('a'), far], SPEED)).estimateReason).toBe(
+      'The drop is outside the imported map.',
+    );
+  });
+
+  test('the line follows the road, at five decimals', async () => {
+    const line = decodePolyline((await route('ml')).routePolyline);
+    for (const name of 'mdbl')
+      expect(Math.min(...line.map((point) => distanceKm(point, fixture.installed(name))))).toBeLessThan(
+        0.002,
+      );
+  });
+
+  test('traffic keeps left', async () => {
+    const valhalla = new Actor(valhallaConfig(filesOf(readCurrentMap(fixture.dataDir).folder).valhalla));
+    const [{ nodes }] = await valhalla.locate({
+      locations: [fixture.installed('b')],
+      costing: 'auto',
+      verbose: true,
+    });
+    expect(nodes[0].drive_on_right).toBe(false);
+  });
+
+  test('the matrix heeds one-way streets, its limit, and stops with no road', async () => {
+    const kilometres = async (sources, targets, withinMinutes) =>
+      (
+        await fixture.maps.matrix(
+          [...sources].map(fixture.installed),
+          [...targets].map(fixture.installed),
+          SPEED,
+          withinMinutes,
+        )
+      ).map((row) => row.map((leg) => leg && Number(leg.km.toFixed(1))));
+    expect(await kilometres('l1', 'l1mxu')).toEqual([
+      [0, 0.5, 1.1, null, null],
+      [2.3, 0, 0.6, null, null],
+    ]);
+    expect(await kilometres('l1mxu', '1')).toEqual([[0.5], [0], [2.2], [null], [null]]);
+    expect(await kilometres('a', 'bf', 5)).toEqual([[1, null]]);
+    expect(await kilometres('', 'a')).toEqual([]);
+  });
+
+  test('routing carries on after its processes are killed', async () => {
+    const workers = processTree(process.pid).filter(({ command }) => command.includes(fixture.dataDir));
+    expect(workers.length).toBeGreaterThan(0);
+    const underWay = route('fk');
+    for (const { pid } of workers) process.kill(pid, 'SIGKILL');
+    expect((await underWay).source).toBe('road');
+    expect((await route('nb')).routeKm).toBe(2.4);
+  });
+});
+
+describe('in the invented town', () => {
+  const fixture = useMap(installTown);
+
+  test('every named place can be driven to and from, and the matrix agrees with the routes', async () => {
+    const { localities, hospitals, landmarks, centre } = fixture.installed;
+    const places = [...localities, ...hospitals, ...landmarks];
+    const routes = await Promise.all(
+      places.map((place) => fixture.maps.route([place, centre, place], SPEED)),
+    );
+    expect(routes.filter(({ source }) => source !== 'road')).toEqual([]);
+    const matrix = await fixture.maps.matrix(places, [centre], SPEED);
+    const gaps = routes
+      .map(({ legs }, index) => Math.abs(legs[0].km - matrix[index][0].km))
+      .sort((a, b) => a - b);
+    expect(gaps[gaps.length >> 1]).toBeLessThan(0.2);
+  });
+});
+
+const realFile = (name) => path.join(process.env.AMBUFLEET_TEST_DATA ?? '', name);
+
+describe.skipIf(!existsSync(realFile('jaipur.osm.pbf')))('in Jaipur', () => {
+  const fixture = useMap((dataDir) => installMapFile(dataDir, realFile('jaipur.osm.pbf')));
+
+  test("distances are within 3% of OSRM's at the median", async () => {
+    const rows = readFileSync(realFile('jaipur-routes.csv'), 'utf8').trim().split('\n').slice(1);
+    const errors = [];
+    for (const row of rows) {
+      const [fromLat, fromLon, toLat, toLon, km] = row.split(',').map(Number);
+      const route = await fixture.maps.route(
+        [
+          { lat: fromLat, lon: fromLon },
+          { lat: toLat, lon: toLon },
+        ],
+        SPEED,
+      );
+      expect(route.source).toBe('road');
+      errors.push(Math.abs(route.routeKm / km - 1));
+    }
+    expect(errors.sort((a, b) => a - b)[errors.length >> 1]).toBeLessThan(0.03);
+  });
+});
+
+test('legs add up to the billed distance', () => {
+  const leg = fc.double({ min: 0, max: 500, noNaN: true });
+  fc.assert(
+    fc.property(fc.array(leg, { minLength: 1, maxLength: 4 }), (kms) => {
+      const { routeKm, legs } = measureLegs(kms, SPEED);
+      expect(legs.reduce((sum, { km }) => sum + km, 0)).toBeCloseTo(routeKm, 6);
+      legs.forEach(({ km }, index) => expect(Math.abs(km - kms[index])).toBeLessThan(0.101));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a long drive leaves the city, and minutes convert back to the same distance', () => {
+  expect(drivingMinutes(11, SPEED)).toBe(30);
+  expect(drivingMinutes(255, 30)).toBe(360);
+  fc.assert(
+    fc.property(fc.nat(900), fc.integer({ min: 5, max: 80 }), (km, speed) => {
+      expect(drivingKm(drivingMinutes(km, speed), speed)).toBeCloseTo(km, 6);
+    }),
+    { seed: 1 },
+  );
+});
