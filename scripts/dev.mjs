@@ -37,7 +37,7 @@ for (const folder of ['backend', 'packages']) {
 
 const app = start(`npx expo start --web --port ${APP_PORT}`, {
   cwd: path.join(root, 'mobile'),
-  env: { ...expoSettings, ...process.env },
+  env: { ...expoSettings, EXPO_PUBLIC_SERVER_URL: 'http://127.0.0.1:4400', ...process.env },
 });
 process.on('exit', () => [server, app].forEach((child) => child?.kill()));
 process.on('SIGTERM', () => process.exit());

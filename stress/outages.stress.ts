@@ -24,7 +24,7 @@ test('PostgreSQL crashing gives a clear error, and the same server recovers', as
   for (let round = 0; round < sized(2, 25); round++) {
     await workload.progress(4);
     await site.postgres!.crash();
-    await expect(site.owner.api(serverApi.health)).rejects.toMatchObject({ status: 503 });
+    await expect(connect(site.server.url).api(serverApi.health)).rejects.toMatchObject({ status: 503 });
     await site.postgres!.start();
   }
   await workload.progress(4);
@@ -37,9 +37,13 @@ test('the routing process, killed under load, comes back', async () => {
   const workload = await Workload.mixed(site);
   for (let round = 0; round < sized(2, 20); round++) {
     // Stops that no cache holds.
-    const stops = site.town.hospitals.slice(0, 2).map(({ lat, lon }) => ({ lat: lat + (round + 1) / 5000, lon }));
+    const stops = site.town.hospitals
+      .slice(0, 2)
+      .map(({ lat, lon }) => ({ lat: lat + (round + 1) / 5000, lon }));
     expect(await site.desk(routingApi.route, { body: { stops } })).toMatchObject({ source: 'road' });
-    const routers = processTree(site.server.child.pid!).filter(({ command }) => command.includes('router.worker'));
+    const routers = processTree(site.server.child.pid!).filter(({ command }) =>
+      command.includes('router.worker'),
+    );
     expect(routers).not.toEqual([]);
     for (const { pid } of routers) process.kill(pid, 'SIGKILL');
     await workload.progress(4);
@@ -61,12 +65,17 @@ test('a hanging SMS gateway fails sign-in clearly, holds up nothing else, and is
 
   const site = await Site.open('embedded');
   await site.stopServers();
-  const env = { AMBUFLEET_SMS_URL: `http://127.0.0.1:${(gateway.address() as AddressInfo).port}/?text={text}` };
+  const env = {
+    AMBUFLEET_SMS_URL: `http://127.0.0.1:${(gateway.address() as AddressInfo).port}/?text={text}`,
+  };
   const { api } = connect((await site.addServer({ env })).url);
   const workload = await Workload.mixed(site);
   const body = { phone: OWNER_PHONE };
 
-  await expect(api(authApi.requestCode, { body })).rejects.toMatchObject({ status: 503, problem: { code: 'sms_failed' } });
+  await expect(api(authApi.requestCode, { body })).rejects.toMatchObject({
+    status: 503,
+    problem: { code: 'sms_failed' },
+  });
   expect(workload.receipts).not.toEqual([]);
   hanging = false;
   await api(authApi.requestCode, { body });
@@ -83,16 +92,23 @@ test('a full disk gives a clear error, and the same server recovers once there i
   const workload = await Workload.mixed(site);
   const { id } = await workload.book();
   // Notes that do not compress, so that the tables and the log must both grow.
-  workload.repeat(0, () => site.desk(bookingsApi.addNote, { params: { id }, body: { note: randomBytes(700).toString('base64') } }));
+  workload.repeat(0, () =>
+    site.desk(bookingsApi.addNote, { params: { id }, body: { note: randomBytes(700).toString('base64') } }),
+  );
 
   const ballast = path.join(disk, 'ballast');
   for (let round = 0; round < sized(1, 10); round++) {
     await workload.progress(4);
-    await expect(appendFile(ballast, Buffer.alloc(200 * 1024 * 1024))).rejects.toMatchObject({ code: 'ENOSPC' });
+    await expect(appendFile(ballast, Buffer.alloc(200 * 1024 * 1024))).rejects.toMatchObject({
+      code: 'ENOSPC',
+    });
     const before = site.outages.length;
     await workload.until(() => site.outages.length > before + 20);
     const backup = await runCommand(['backup', path.join(disk, 'backup.gz'), '--data', site.options.dataDir]);
-    expect(backup).toMatchObject({ status: 1, stderr: expect.stringMatching(/^error: .*no space left.*\n$/i) });
+    expect(backup).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(/^error: .*no space left.*\n$/i),
+    });
     await rm(ballast);
   }
   await workload.progress(4);

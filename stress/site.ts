@@ -2,35 +2,33 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type ApiClient, ApiError } from '@ambufleet/core/api/client';
 import { gpsApi } from '@ambufleet/core/api/gps';
-import { rateCardsApi } from '@ambufleet/core/api/rateCards';
-import { shiftsApi } from '@ambufleet/core/api/shifts';
-import { usersApi } from '@ambufleet/core/api/users';
 import { type Vehicle, vehiclesApi } from '@ambufleet/core/api/vehicles';
-import { DAY, HOUR, MINUTE, toIso } from '@ambufleet/core/time';
+import { MINUTE } from '@ambufleet/core/time';
 import { onTestFinished } from 'vitest';
+import { systemClock } from '../backend/src/clock';
 import type { Town } from '../backend/src/demo/town/town';
 import { connect, type Member } from '../backend/src/testing/client';
 import { makeTempDir, removeDir, seedEmbeddedDatabase } from '../backend/src/testing/database';
 import { installTown } from '../backend/src/testing/maps';
-import { nextPhone, STANDARD_RATES } from '../backend/src/testing/operator';
+import { nextPhone, type Operator, setUpOperator } from '../backend/src/testing/operator';
 import { type PostgresServer, startPostgres } from '../backend/src/testing/postgresServer';
-import { type ServerOptions, type ServerProcess, setUpOwner, startServer } from '../backend/src/testing/serverProcess';
+import {
+  OWNER_PHONE,
+  type ServerOptions,
+  type ServerProcess,
+  startServer,
+} from '../backend/src/testing/serverProcess';
 
 export const DATABASES = ['embedded', 'postgres'] as const;
 
 const PATIENCE_MS = 2 * MINUTE;
-
-export interface Crew {
-  vehicle: Vehicle;
-  driverPhone: string;
-}
 
 /** An operator in the invented town, on real server processes. Everything is removed when the test ends. */
 export class Site {
   readonly servers: ServerProcess[] = [];
   /** The code of each refusal that a call met and outlasted. `offline` is no answer at all. */
   readonly outages: string[] = [];
-  owner!: Member;
+  operator!: Operator;
   gpsKey!: string;
   private turn = 0;
 
@@ -44,15 +42,24 @@ export class Site {
     const dataDir = options.dataDir ?? (await makeTempDir());
     const postgres = database === 'postgres' ? await startPostgres() : undefined;
     if (!postgres) await seedEmbeddedDatabase(dataDir);
-    const site = new Site({ ...options, dataDir, databaseUrl: postgres?.url }, await installTown(dataDir), postgres);
+    const site = new Site(
+      { ...options, dataDir, databaseUrl: postgres?.url },
+      await installTown(dataDir),
+      postgres,
+    );
     onTestFinished(async () => {
       await site.stopServers('SIGKILL');
       await postgres?.remove();
       await removeDir(dataDir);
     });
 
-    site.owner = await setUpOwner(await site.addServer(), site.town.name);
-    await site.desk(rateCardsApi.create, { body: { vehicleType: 'BLS', ...STANDARD_RATES } });
+    await site.addServer();
+    const signIn = (phone: string) => site.signIn(phone);
+    site.operator = await setUpOperator(
+      await signIn(OWNER_PHONE),
+      { signIn, clock: systemClock },
+      site.town.name,
+    );
     site.gpsKey = (await site.desk(gpsApi.createKey, { body: { name: 'Trackers' } })).key;
     return site;
   }
@@ -83,31 +90,34 @@ export class Site {
         } catch (error) {
           if (!(error instanceof ApiError)) throw error;
           if (![0, 503].includes(error.status)) {
-            throw new Error(`${endpoint.method} ${endpoint.path}: ${error.status} ${error.message}\n${server?.output().slice(-2000)}`, { cause: error });
+            throw new Error(
+              `${endpoint.method} ${endpoint.path}: ${error.status} ${error.message}\n${server?.output().slice(-2000)}`,
+              { cause: error },
+            );
           }
           this.outages.push(error.problem.code);
         }
       }
-      throw new Error(`${endpoint.path} never recovered from ${this.outages.at(-1)}:\n${this.server.output().slice(-2000)}`);
+      throw new Error(
+        `${endpoint.path} never recovered from ${this.outages.at(-1)}:\n${this.server.output().slice(-2000)}`,
+      );
     };
   }
 
   get desk(): ApiClient {
-    return this.as(this.owner.token);
+    return this.as(this.operator.admin.token);
   }
 
   addVehicle(): Promise<Vehicle> {
     const serial = nextPhone().slice(-5);
-    return this.desk(vehiclesApi.create, { body: { regNumber: `MP 09 S ${serial}`, type: 'BLS', gpsDeviceId: `device-${serial}` } });
+    return this.desk(vehiclesApi.create, {
+      body: { regNumber: `MP 09 S ${serial}`, type: 'BLS', gpsDeviceId: `device-${serial}` },
+    });
   }
 
-  async addCrew(): Promise<Crew> {
-    const vehicle = await this.addVehicle();
-    const driverPhone = nextPhone();
-    const driver = await this.desk(usersApi.create, { body: { name: 'Trial Driver', phone: driverPhone, role: 'driver' } });
-    const times = { start: toIso(Date.now() - HOUR), end: toIso(Date.now() + DAY) };
-    await this.desk(shiftsApi.create, { body: { driverId: driver.id, vehicleId: vehicle.id, ...times } });
-    return { vehicle, driverPhone };
+  async signIn(phone: string): Promise<Member> {
+    const member = await this.server.signIn(phone);
+    return { ...member, api: this.as(member.token) };
   }
 }
 

@@ -4,11 +4,9 @@ import { alertsApi } from '@ambufleet/core/api/alerts';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { dashboardApi } from '@ambufleet/core/api/dashboard';
 import { notificationsApi } from '@ambufleet/core/api/notifications';
-import { usersApi } from '@ambufleet/core/api/users';
 import { type Vehicle, vehiclesApi } from '@ambufleet/core/api/vehicles';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { expect, test } from 'vitest';
-import { nextPhone } from '../backend/src/testing/operator';
 import { memoryMb } from '../backend/src/testing/processTree';
 import { median } from '../bench/harness';
 import { several, Site } from './site';
@@ -30,9 +28,7 @@ function diskMb(folder: string): number {
 }
 
 async function addDispatcher(site: Site): Promise<() => Promise<void>> {
-  const phone = nextPhone();
-  await site.desk(usersApi.create, { body: { name: 'Trial Dispatcher', phone, role: 'dispatcher' } });
-  const api = site.as((await site.server.signIn(phone)).token);
+  const { api } = await site.operator.addUser('dispatcher');
   const cursors: { fleet?: string; news?: string } = {};
   return async () => {
     cursors.fleet = (await api(vehiclesApi.list, { query: { since: cursors.fleet } })).cursor;
@@ -45,14 +41,16 @@ async function addDispatcher(site: Site): Promise<() => Promise<void>> {
 
 test(`${vehicles} vehicles, ${dispatchers} dispatchers and a booking a second for ${durationMs / MINUTE} minutes`, async () => {
   const site = await Site.open('embedded');
-  const onDuty = await several(crews, () => site.addCrew());
+  const onDuty = await several(crews, () => site.operator.addCrew());
   const fleet: Vehicle[] = onDuty.map((crew) => crew.vehicle);
   while (fleet.length < vehicles) fleet.push(await site.addVehicle());
   const polls = await several(dispatchers, () => addDispatcher(site));
 
   const workload = new Workload(site);
   polls.forEach((poll, index) => workload.repeat(POLL_MS, poll, (index * POLL_MS) / dispatchers));
-  onDuty.forEach((crew, index) => workload.repeat(crews * SECOND, () => workload.takeTrip(crew, (crews * SECOND) / 3), index * SECOND));
+  onDuty.forEach((crew, index) =>
+    workload.repeat(crews * SECOND, () => workload.takeTrip(crew, (crews * SECOND) / 3), index * SECOND),
+  );
   let second = 0;
   workload.repeat(SECOND, () => {
     const turn = second++ % FIX_EVERY_SECONDS;
@@ -62,7 +60,9 @@ test(`${vehicles} vehicles, ${dispatchers} dispatchers and a booking a second fo
   const folder = path.join(site.options.dataDir, 'database');
   const tablesBefore = diskMb(path.join(folder, 'base'));
   const memory: number[] = [];
-  workload.repeat(Math.min(durationMs / 16, POLL_MS), async () => memory.push(memoryMb(site.server.child.pid!)));
+  workload.repeat(Math.min(durationMs / 16, POLL_MS), async () =>
+    memory.push(memoryMb(site.server.child.pid!)),
+  );
   const end = Date.now() + durationMs;
   await workload.until(() => Date.now() > end);
   expect(site.server.output()).not.toMatch(/"level":[56]0/);
@@ -70,7 +70,9 @@ test(`${vehicles} vehicles, ${dispatchers} dispatchers and a booking a second fo
   expect(site.outages).toEqual([]);
 
   // The first half fills the database's and the router's caches.
-  const [earlier, later] = [2, 3].map((quarter) => median(memory.slice((quarter * memory.length) / 4, ((quarter + 1) * memory.length) / 4)));
+  const [earlier, later] = [2, 3].map((quarter) =>
+    median(memory.slice((quarter * memory.length) / 4, ((quarter + 1) * memory.length) / 4)),
+  );
   const grownMb = diskMb(path.join(folder, 'base')) - tablesBefore;
   const dataMb = (workload.fixes.length * BYTES.fix + workload.bookingIds.length * BYTES.trip) / 2 ** 20;
   const logMb = diskMb(path.join(folder, 'pg_wal'));

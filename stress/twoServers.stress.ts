@@ -46,14 +46,13 @@ test('two servers on one PostgreSQL act as one', async () => {
   const shown = new Map<string, FleetVehicle>();
   const heard: string[] = [];
   const cursors: { fleet?: string; notifications?: string } = {};
-  const crew = await site.addCrew();
-  const driver = site.as((await site.server.signIn(crew.driverPhone)).token);
+  const crew = await site.operator.addCrew();
   async function poll() {
     const fleet = await site.desk(vehiclesApi.list, { query: { since: cursors.fleet } });
     if (fleet.full) shown.clear();
     for (const vehicle of fleet.items) shown.set(vehicle.id, vehicle);
     for (const id of fleet.removedIds) shown.delete(id);
-    const news = await driver(notificationsApi.list, { query: { since: cursors.notifications } });
+    const news = await crew.driver.api(notificationsApi.list, { query: { since: cursors.notifications } });
     heard.push(...news.items.map(({ kind, bookingId }) => `${kind} ${bookingId}`));
     Object.assign(cursors, { fleet: fleet.cursor, notifications: news.cursor });
   }
@@ -65,11 +64,18 @@ test('two servers on one PostgreSQL act as one', async () => {
   for (let round = 0; round < sized(3, 30); round++) {
     const bookings = await several(20, () => workload.book());
     const body = { to: 'dispatched', vehicleId: crew.vehicle.id } as const;
-    const tries = await Promise.allSettled(bookings.map(({ id }) => site.desk(tripsApi.transition, { params: { id }, body })));
+    const tries = await Promise.allSettled(
+      bookings.map(({ id }) => site.desk(tripsApi.transition, { params: { id }, body })),
+    );
     const won = tries.flatMap((attempt) => (attempt.status === 'fulfilled' ? [attempt.value.id] : []));
-    const refusals = tries.flatMap((attempt) => (attempt.status === 'rejected' ? [attempt.reason.cause.status] : []));
+    const refusals = tries.flatMap((attempt) =>
+      attempt.status === 'rejected' ? [attempt.reason.cause.status] : [],
+    );
     expect(refusals).toEqual(Array(19).fill(409));
-    await site.desk(tripsApi.transition, { params: { id: won[0]! }, body: { to: 'cancelled', reason: 'test' } });
+    await site.desk(tripsApi.transition, {
+      params: { id: won[0]! },
+      body: { to: 'cancelled', reason: 'test' },
+    });
     expectedNews.push(`assigned ${won[0]}`, `cancelled ${won[0]}`);
   }
   await bothHaveLooked;

@@ -10,7 +10,8 @@ import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { openDatabase } from '../backend/src/db/open';
 import { type Db, queryRows } from '../backend/src/db/types';
-import { type Crew, several, type Site } from './site';
+import type { TestCrew } from '../backend/src/testing/operator';
+import { several, type Site } from './site';
 
 /** Trips and fixes sent to a site, with a ledger of all that it acknowledged. */
 export class Workload {
@@ -26,7 +27,7 @@ export class Workload {
   /** Four crews take trip after trip while their trackers report. */
   static async mixed(site: Site): Promise<Workload> {
     const workload = new Workload(site);
-    const crews = await several(4, () => site.addCrew());
+    const crews = await several(4, () => site.operator.addCrew());
     for (const crew of crews) workload.repeat(0, () => workload.takeTrip(crew));
     workload.repeat(50, () => workload.sendFixes(crews.map((crew) => crew.vehicle)));
     return workload;
@@ -61,20 +62,27 @@ export class Workload {
   async book(): Promise<Booking> {
     const { localities, hospitals } = this.site.town;
     const turn = this.bookingIds.length;
-    const stops = [localities[turn % localities.length]!, hospitals[turn % hospitals.length]!].map(({ name, lat, lon }, index) => ({
-      kind: index === 0 ? ('pickup' as const) : ('drop' as const),
-      address: name,
-      lat,
-      lon,
-    }));
+    const stops = [localities[turn % localities.length]!, hospitals[turn % hospitals.length]!].map(
+      ({ name, lat, lon }, index) => ({
+        kind: index === 0 ? ('pickup' as const) : ('drop' as const),
+        address: name,
+        lat,
+        lon,
+      }),
+    );
     const booking = await this.site.desk(bookingsApi.create, {
-      body: { patientName: `Patient ${turn}`, patientPhone: String(9_000_000_000 + turn), vehicleType: 'BLS', stops },
+      body: {
+        patientName: `Patient ${turn}`,
+        patientPhone: String(9_000_000_000 + turn),
+        vehicleType: 'BLS',
+        stops,
+      },
     });
     this.bookingIds.push(booking.id);
     return booking;
   }
 
-  async takeTrip({ vehicle }: Crew, pauseMs = 0): Promise<void> {
+  async takeTrip({ vehicle }: TestCrew, pauseMs = 0): Promise<void> {
     const { desk } = this.site;
     const { id, code, fareQuoted } = await this.book();
     const params = { id };
@@ -85,7 +93,9 @@ export class Workload {
     await desk(tripsApi.verifyCode, { params, body: { code: code ?? '' } });
     await sleep(pauseMs);
     const { fareFinal } = await desk(tripsApi.transition, { params, body: { to: 'dropped' } });
-    const payment = await desk(paymentsApi.create, { body: { bookingId: id, amount: fareFinal ?? 0, method: 'cash' } });
+    const payment = await desk(paymentsApi.create, {
+      body: { bookingId: id, amount: fareFinal ?? 0, method: 'cash' },
+    });
     this.receipts.push(payment.receiptNumber ?? '');
   }
 
@@ -113,16 +123,23 @@ export class Workload {
     await this.site.stopServers('SIGKILL');
     const { db, close } = await openDatabase(this.site.options);
     await this.checkLedger(db).finally(close);
-    console.log(`${this.bookingIds.length} bookings, ${this.receipts.length} payments and ${this.fixes.length} fixes are all there.`);
+    console.log(
+      `${this.bookingIds.length} bookings, ${this.receipts.length} payments and ${this.fixes.length} fixes are all there.`,
+    );
   }
 
   private async checkLedger(db: Db): Promise<void> {
-    const column = async (query: string) => (await queryRows<{ value: string }>(db, sql.raw(query))).map((row) => row.value);
-    expect(await column('select id::text as value from bookings order by id')).toEqual(this.bookingIds.toSorted());
+    const column = async (query: string) =>
+      (await queryRows<{ value: string }>(db, sql.raw(query))).map((row) => row.value);
+    expect(await column('select id::text as value from bookings order by id')).toEqual(
+      this.bookingIds.toSorted(),
+    );
 
     const receipts = await column('select receipt_number as value from payments order by 1');
     expect(receipts).toEqual(this.receipts.toSorted());
-    expect(receipts.map((receipt) => Number(receipt.split('/').at(-1)))).toEqual(receipts.map((_, index) => index + 1));
+    expect(receipts.map((receipt) => Number(receipt.split('/').at(-1)))).toEqual(
+      receipts.map((_, index) => index + 1),
+    );
 
     const trails = await column(`
       select b.status || ': ' || string_agg(a.to_value, ' ' order by a.position) as value
@@ -130,9 +147,11 @@ export class Workload {
         on a.booking_id = b.id and a.to_value in ('dispatched', 'picked_up', 'dropped', 'completed')
       where b.id in (select booking_id from payments) group by b.id`);
     expect(trails).toEqual(receipts.map(() => 'completed: dispatched picked_up dropped completed'));
-    expect(await column(`select booking_id as value from audit_entries where action = 'created' and booking_id is not null order by 1`)).toEqual(
-      this.bookingIds.toSorted(),
-    );
+    expect(
+      await column(
+        `select booking_id as value from audit_entries where action = 'created' and booking_id is not null order by 1`,
+      ),
+    ).toEqual(this.bookingIds.toSorted());
 
     const stored = new Set(
       await column(`

@@ -8,21 +8,26 @@ import { appliedMigrations, refuseNewerData } from '../db/migrations';
 import { connectDatabase, makePrivateFolder, type Storage } from '../db/open';
 import type { Db } from '../db/types';
 import { FolderInUse, lockFolder } from '../folderLock';
+import { pointerFile, readCurrentMap } from '../maps/mapFolder';
 import { OperatorError } from '../operatorError';
 import { version } from '../paths';
 import { matchingSecret } from '../secret';
-import { type BackupRecord, MAPS_FOLDER, writeBackup } from './format';
+import { type BackupRecord, writeBackup } from './format';
 import { dumpTables } from './tables';
 
+/** The map in use. Its folder never changes, and outlasts an import that replaces it meanwhile. */
 async function* mapFiles(dataDir: string): AsyncGenerator<BackupRecord> {
-  const folder = path.join(dataDir, MAPS_FOLDER);
-  for (const name of existsSync(folder) ? await readdir(folder, { recursive: true }) : []) {
-    const parts = name.split(path.sep);
-    // A leading dot marks an import that is still under way.
-    if (parts.some((part) => part.startsWith('.')) || !(await stat(path.join(folder, name))).isFile())
-      continue;
+  const current = readCurrentMap(dataDir);
+  if (!current) return;
+  const folder = path.basename(current.folder);
+  const pointer = Buffer.from(JSON.stringify({ ...current, folder }));
+  yield { kind: 'file', path: [path.basename(pointerFile(dataDir))], base64: pointer.toString('base64') };
+  for (const name of await readdir(current.folder, { recursive: true })) {
+    const file = path.join(current.folder, name);
+    if (!(await stat(file)).isFile()) continue;
+    const parts = [folder, ...name.split(path.sep)];
     yield { kind: 'file', path: parts, base64: '' };
-    for await (const chunk of createReadStream(path.join(folder, name), { highWaterMark: 1 << 20 })) {
+    for await (const chunk of createReadStream(file, { highWaterMark: 1 << 20 })) {
       yield { kind: 'file', path: parts, base64: (chunk as Buffer).toString('base64') };
     }
   }

@@ -10,9 +10,6 @@ import { OperatorError } from '../operatorError';
 
 // A backup is gzipped JSON, one record a line: the header, then tables, sequences and files, then the end.
 
-/** The part of the data folder that is copied file by file. */
-export const MAPS_FOLDER = 'maps';
-
 const FORMAT = 'ambufleet-backup';
 const LONGEST_LINE = 128 * 1024 * 1024;
 const NEWLINE = 0x0a;
@@ -34,7 +31,7 @@ const record = z.discriminatedUnion('kind', [
   /** Each row is PostgreSQL's own text for it, which reads back exactly whatever the columns' types. */
   z.object({ kind: z.literal('rows'), table: z.string(), rows: z.array(z.string()) }),
   z.object({ kind: z.literal('sequence'), name: z.string(), value: z.string() }),
-  /** A file is one or more of these, in order. */
+  /** A file of the maps folder is one or more of these, in order. */
   z.object({ kind: z.literal('file'), path: safePath, base64: z.string() }),
   z.object({ kind: z.literal('end') }),
 ]);

@@ -8,9 +8,10 @@ import { isSharedNow } from '../db/runningServers';
 import { organisations } from '../db/schema/organisations';
 import type { Database, Db } from '../db/types';
 import { syncTree } from '../durable';
+import { mapsDir } from '../maps/mapFolder';
 import { OperatorError } from '../operatorError';
 import { saveSecret } from '../secret';
-import { type BackupHeader, type BackupRecord, MAPS_FOLDER, readBackup, verifyBackup } from './format';
+import { type BackupHeader, type BackupRecord, readBackup, verifyBackup } from './format';
 import { loadTables } from './tables';
 
 async function refuseUnlessEmpty({ db, kind }: Database, backup: BackupHeader): Promise<void> {
@@ -50,7 +51,7 @@ export async function restore(file: string, storage: Storage): Promise<number> {
     );
   }
 
-  const maps = path.join(storage.dataDir, MAPS_FOLDER);
+  const maps = mapsDir(storage.dataDir);
   const unpacked = `${maps}.restoring`;
   const removeUnpacked = () => rm(unpacked, { recursive: true, force: true });
 
