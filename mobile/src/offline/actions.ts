@@ -62,7 +62,7 @@ export function genuine<E extends Endpoint>(endpoint: E, answer: Answer<E>): Ans
 }
 
 /** Whether the server itself said no, so that sending the same again would not help. */
-export function isRefusal(error: unknown): error is ApiError {
+export function isFinalRefusal(error: unknown): error is ApiError {
   if (!(error instanceof ApiError) || error.problem.code === NOT_OUR_SERVER) return false;
   return error.status >= 400 && error.status < 500 && !STATUSES_TO_RETRY.includes(error.status);
 }

@@ -2,16 +2,14 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { ApiClient } from '@ambufleet/core/api/client';
 import { MAX_PAGE_SIZE } from '@ambufleet/core/api/fields';
-import { serverApi } from '@ambufleet/core/api/server';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
-import { MINUTE, SECOND, toIso, toMillis } from '@ambufleet/core/time';
+import { SECOND, toIso } from '@ambufleet/core/time';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { deliver, genuine, isRefusal, type TripStep } from './actions';
+import { deliver, genuine, isFinalRefusal, type TripStep } from './actions';
 import type { DeviceStore } from './deviceStore';
 import {
-  clockCompared,
   delivered,
   dutyRead,
   recorded,
@@ -37,18 +35,17 @@ interface CourierParts {
   api: ApiClient;
   userId: string;
   newKey: () => string;
+  /** The server's time, as well as this device knows it. */
+  now: () => number;
 }
 
 const READ = { timeout: 8 * SECOND };
-/** A slower answer says too little about when the server read its clock. */
-const CLOCK_ROUND_TRIP = 4 * SECOND;
 
-export function createCourier({ device, api, userId, newKey }: CourierParts): Courier {
+export function createCourier({ device, api, userId, newKey, now }: CourierParts): Courier {
   const { store } = device;
   const isSignedIn = () => store.getState().snapshot.userId === userId;
   const unsent = () => (isSignedIn() ? selectUnsent(store.getState()) : []);
   let turn: Promise<unknown> = Promise.resolve();
-  let clockComparedAt = -Infinity;
 
   /** One exchange at a time, so that a slow read cannot undo a later write. */
   function inTurn(exchange: () => Promise<void>): Promise<void> {
@@ -72,21 +69,10 @@ export function createCourier({ device, api, userId, newKey }: CourierParts): Co
           delivered(isSignedIn() ? { action, ...delivery } : { action, payment: delivery.payment }),
         );
       } catch (error) {
-        if (!isRefusal(error)) throw error;
+        if (!isFinalRefusal(error)) throw error;
         store.dispatch(refused({ action, message: error.message }));
       }
     }
-  }
-
-  async function compareClocks(): Promise<void> {
-    const askedAt = device.now();
-    if (Math.abs(askedAt - clockComparedAt) < MINUTE) return;
-    const { now } = genuine(serverApi.health, await api(serverApi.health, READ));
-    const roundTrip = device.now() - askedAt;
-    if (Math.abs(roundTrip) > CLOCK_ROUND_TRIP) return;
-    const error = Math.round(toMillis(now) - (askedAt + roundTrip / 2));
-    store.dispatch(clockCompared(store.getState().outbox.clockOffset + error));
-    clockComparedAt = device.now();
   }
 
   async function readTrips(): Promise<void> {
@@ -95,16 +81,15 @@ export function createCourier({ device, api, userId, newKey }: CourierParts): Co
     const [page, duty] = await Promise.all([
       api(bookingsApi.list, { ...READ, query }),
       api(shiftsApi.readDuty, READ),
-      compareClocks(),
     ]);
     const unsettledIds = unsent().map(({ bookingId }) => bookingId);
     keep(dutyRead(genuine(shiftsApi.readDuty, duty)));
-    keep(tripsRead({ trips: genuine(bookingsApi.list, page).items, unsettledIds, at: device.now() }));
+    keep(tripsRead({ trips: genuine(bookingsApi.list, page).items, unsettledIds, at: now() }));
   }
 
   return {
     record({ id: bookingId, number: bookingNumber, assignmentId }, step) {
-      const at = toIso(device.now());
+      const at = toIso(now());
       store.dispatch(recorded({ key: newKey(), userId, bookingId, bookingNumber, assignmentId, at, step }));
       return device.save();
     },

@@ -10,8 +10,6 @@ export interface DeviceStore {
   loaded: Promise<void>;
   /** Resolves once the state as it stands is on disk. */
   save(): Promise<void>;
-  /** The server's time, as well as this device knows it. */
-  now(): number;
 }
 
 const openTripsOnly = createTransform(
@@ -20,7 +18,7 @@ const openTripsOnly = createTransform(
   { whitelist: ['snapshot'] },
 );
 
-export function createDeviceStore(disk: KeyValueStorage, deviceTime: () => number = Date.now): DeviceStore {
+export function createDeviceStore(disk: KeyValueStorage): DeviceStore {
   const storage = orderedStorage(disk);
   const store = configureStore({
     // One key, so that an action leaves the queue in the same write that brings its effect on the trip.
@@ -51,6 +49,5 @@ export function createDeviceStore(disk: KeyValueStorage, deviceTime: () => numbe
       store.dispatch(savingChanged({ failing: write.status === 'rejected' }));
       if (write.status === 'rejected') throw write.reason;
     },
-    now: () => deviceTime() + store.getState().outbox.clockOffset,
   };
 }

@@ -17,8 +17,6 @@ export interface Setback {
 interface Outbox {
   waiting: QueuedAction[];
   setbacks: Setback[];
-  /** The server's clock minus the device's, in milliseconds. */
-  clockOffset: number;
 }
 
 /** What the server last said to one user. */
@@ -38,7 +36,6 @@ export const delivered = createAction<Delivery & { action: QueuedAction }>('outb
 export const refused = createAction<{ action: QueuedAction; message: string }>('outbox/refused');
 export const setbackDismissed = createAction<string>('outbox/setbackDismissed');
 export const setbackRetried = createAction<QueuedAction>('outbox/setbackRetried');
-export const clockCompared = createAction<number>('outbox/clockCompared');
 export const userChanged = createAction<string | null>('snapshot/userChanged');
 export const tripsRead = createAction<{ trips: Booking[]; unsettledIds: string[]; at: number }>(
   'snapshot/tripsRead',
@@ -49,7 +46,7 @@ export const cursorMoved = createAction<string>('snapshot/cursorMoved');
 export const noticeChanged = createAction<Notification | null>('snapshot/noticeChanged');
 export const savingChanged = createAction<{ failing: boolean }>('saving/changed');
 
-const outbox = createReducer<Outbox>({ waiting: [], setbacks: [], clockOffset: 0 }, (on) => {
+const outbox = createReducer<Outbox>({ waiting: [], setbacks: [] }, (on) => {
   const remove = (state: Outbox, key: string) => {
     state.waiting = state.waiting.filter((action) => action.key !== key);
     state.setbacks = state.setbacks.filter(({ action }) => action.key !== key);
@@ -72,9 +69,6 @@ const outbox = createReducer<Outbox>({ waiting: [], setbacks: [], clockOffset: 0
     .addCase(setbackRetried, (state, { payload }) => {
       remove(state, payload.key);
       state.waiting.push(payload);
-    })
-    .addCase(clockCompared, (state, { payload }) => {
-      state.clockOffset = payload;
     });
 });
 

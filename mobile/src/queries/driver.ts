@@ -1,0 +1,74 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { receiptsApi } from '@ambufleet/core/api/receipts';
+import { istDay } from '@ambufleet/core/time';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useSelector } from 'react-redux';
+import type { TripStep } from '../offline/actions';
+import { createCourier, type Courier } from '../offline/courier';
+import { device } from '../offline/device';
+import type { DeviceState } from '../offline/slices';
+import { reportError } from '../platform/crashReports';
+import { serverNow, toServerTime, useNow } from '../session/clock';
+import { useProfile } from '../session/useProfile';
+import { api } from './api';
+import { FAST_POLL, POLL, READS, useAll, useRead } from './hooks';
+
+const SYNC_KEY = [READS, 'driver'];
+const couriers = new Map<string, Courier>();
+
+export const useDevice = useSelector.withTypes<DeviceState>();
+
+/** One for each user, even across sign-ins, so that no action is ever in flight twice. */
+export function useCourier(): Courier {
+  const userId = useProfile().user.id;
+  return courierOf(userId);
+}
+
+function courierOf(userId: string): Courier {
+  const courier = couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, now: serverNow });
+  couriers.set(userId, courier);
+  return courier;
+}
+
+/** The state of the exchange with the server. What it reads lands in the device's store. One caller polls. */
+export function useSync({ poll = false } = {}) {
+  const courier = useCourier();
+  const updatedAt = useDevice(({ snapshot }) => snapshot.updatedAt);
+  const { error, refetch } = useQuery({
+    queryKey: SYNC_KEY,
+    queryFn: () => courier.sync().then(() => null),
+    // Without data, react-query would clear the error at each try, and the offline notice would blink.
+    initialData: null,
+    initialDataUpdatedAt: 0,
+    retry: false,
+    refetchInterval: poll && FAST_POLL,
+    refetchIntervalInBackground: true,
+  });
+  if (updatedAt === null) return { data: undefined, error, refetch, dataUpdatedAt: 0 };
+  return { data: true, error, refetch, dataUpdatedAt: updatedAt - toServerTime(0) };
+}
+
+/** Never rejects: a step that could not be saved is still queued, and a second try would record it twice. */
+export function useRecordStep(): (trip: Booking, step: TripStep) => Promise<void> {
+  const courier = useCourier();
+  const client = useQueryClient();
+  return async (trip, step) => {
+    await courier.record(trip, step).catch((error: unknown) => reportError(error, 'queue'));
+    void client.invalidateQueries({ queryKey: SYNC_KEY });
+  };
+}
+
+export function useCompletedToday() {
+  const completedFrom = istDay(useNow());
+  return useAll(bookingsApi.list, { query: { status: ['completed'], completedFrom } }, { poll: 6 * POLL });
+}
+
+export function useReceipt(id: string) {
+  return useRead(receiptsApi.read, { params: { id } }, { poll: FAST_POLL });
+}
+
+export function readReceipt(id: string) {
+  return api(receiptsApi.read, { params: { id } });
+}

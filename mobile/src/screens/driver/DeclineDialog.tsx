@@ -1,0 +1,21 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { useRecordStep } from '../../queries/driver';
+import { Button } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+
+const REASONS = ['Vehicle problem', 'Too far away', 'Shift is ending', 'Another reason'];
+
+export function DeclineDialog({ trip, onClose }: { trip: Booking; onClose: () => void }) {
+  const record = useRecordStep();
+  function decline(reason: string) {
+    onClose();
+    void record(trip, { kind: 'decline', reason });
+  }
+  return (
+    <Dialog title="Why are you declining?" description="The trip goes back to the dispatcher." onClose={onClose}>
+      {REASONS.map((reason) => (
+        <Button key={reason} kind="secondary" label={reason} onPress={() => decline(reason)} />
+      ))}
+    </Dialog>
+  );
+}

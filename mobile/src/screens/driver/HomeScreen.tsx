@@ -1,0 +1,121 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { isActive } from '@ambufleet/core/bookingStatus';
+import { formatRupees } from '@ambufleet/core/money';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import { dotted, formatWhen } from '../../format';
+import { go } from '../../navigation/go';
+import { selectTrips } from '../../offline/slices';
+import { useCompletedToday, useDevice, useSync } from '../../queries/driver';
+import { useNow } from '../../session/clock';
+import { useProfile } from '../../session/useProfile';
+import { color } from '../../theme';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListRow } from '../../ui/ListRow';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { StatusBadge } from '../../ui/StatusBadge';
+import { Text } from '../../ui/Text';
+import { LatestMessage } from './LatestMessage';
+import { nextStep } from './nextStep';
+import { NextStepButtons } from './NextStepButtons';
+import { QueueNotices } from './QueueNotices';
+import { ShiftCard } from './ShiftCard';
+import { StopSummary } from './StopSummary';
+
+function open({ id }: Booking): void {
+  go('DriverTrip', { id });
+}
+
+function ActiveTripCard({ trip }: { trip: Booking }) {
+  const now = useNow();
+  const next = nextStep(trip);
+  const incoming = next.kind === 'accept';
+  const seq = 'stop' in next ? next.stop.seq : 1;
+  return (
+    <Card
+      title={`${incoming ? 'New trip' : 'Current trip'} ${trip.number}`}
+      action={!incoming && <StatusBadge status={trip.status} />}
+      style={incoming && { borderColor: color.brand, borderWidth: 2 }}
+    >
+      <Text tone="muted">
+        {dotted(
+          trip.planned && `Pickup ${formatWhen(trip.scheduledAt, now)}`,
+          trip.vehicleType,
+          trip.routeKm !== null && `${trip.routeKm} km`,
+          trip.condition,
+        )}
+      </Text>
+      {trip.stops.slice(seq - 1).map((stop) => (
+        <StopSummary key={stop.seq} trip={trip} stop={stop} prominent={stop.seq === seq} />
+      ))}
+    </Card>
+  );
+}
+
+function TripList({ title, trips }: { title: string; trips: Booking[] }) {
+  if (trips.length === 0) return null;
+  return (
+    <Card flush title={title}>
+      {trips.map((trip) => {
+        const amount = trip.status === 'dropped' ? trip.balance : trip.fareFinal;
+        return (
+          <ListRow
+            key={trip.id}
+            title={dotted(trip.number, trip.patientName)}
+            detail={trip.stops.at(-1)?.address}
+            trailing={<Text variant="cardTitle">{amount === null ? 'Fare pending' : formatRupees(amount)}</Text>}
+            onPress={() => open(trip)}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+function MainButtons({ trip }: { trip: Booking }) {
+  if (nextStep(trip).kind === 'accept') return <NextStepButtons trip={trip} onAccepted={() => open(trip)} />;
+  return <Button size="large" label="Continue trip" onPress={() => open(trip)} />;
+}
+
+export function HomeScreen() {
+  const { user, organisation } = useProfile();
+  const sync = useSync();
+  const trips = useDevice(selectTrips);
+  const duty = useDevice(({ snapshot }) => snapshot.duty);
+  const active = trips.find(({ status }) => isActive(status));
+  const earlier = (useCompletedToday().data ?? []).filter(({ id }) => !trips.some((trip) => trip.id === id));
+  const completed = [...trips.filter(({ status }) => status === 'completed'), ...earlier];
+
+  return (
+    <Screen
+      dark
+      width="form"
+      eyebrow={organisation.name}
+      title={user.name}
+      footer={active && <MainButtons key={active.assignmentId} trip={active} />}
+    >
+      <QueryView query={sync}>
+        {() => (
+          <>
+            <QueueNotices />
+            <LatestMessage />
+            {active ? (
+              <ActiveTripCard trip={active} />
+            ) : (
+              <EmptyState
+                icon={Ambulance}
+                title="No trip assigned"
+                message={duty?.onDuty ? 'Keep this app open. It vibrates when a trip comes.' : 'Trips come only while you are on duty.'}
+              />
+            )}
+            <TripList title="Money to collect" trips={trips.filter(({ status }) => status === 'dropped')} />
+            {duty && <ShiftCard duty={duty} />}
+            <TripList title="Completed today" trips={completed} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

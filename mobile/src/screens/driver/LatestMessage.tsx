@@ -1,0 +1,32 @@
+import { useDispatch } from 'react-redux';
+import { formatWhen } from '../../format';
+import { noticeChanged } from '../../offline/slices';
+import { describeMessage } from '../../push/wording';
+import { useDevice } from '../../queries/driver';
+import { useNow } from '../../session/clock';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Stack';
+import { NavigateButton } from './NavigateButton';
+
+/** The dispatcher's last word, which stays until it is dismissed or a new trip replaces it. */
+export function LatestMessage() {
+  const message = useDevice(({ snapshot }) => snapshot.notice);
+  const dispatch = useDispatch();
+  const now = useNow();
+  if (!message) return null;
+  const { place } = message;
+  return (
+    <Notice
+      tone={place ? 'blue' : 'amber'}
+      title={describeMessage(message)}
+      message={`From dispatch · ${formatWhen(message.at, now)}`}
+      action={
+        <Row>
+          {place && <NavigateButton size="small" to={{ ...place, address: place.name }} />}
+          <Button kind="secondary" size="small" label="Got it" onPress={() => dispatch(noticeChanged(null))} />
+        </Row>
+      }
+    />
+  );
+}

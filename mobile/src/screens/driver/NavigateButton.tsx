@@ -1,0 +1,27 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import { Linking, Platform } from 'react-native';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { toast } from '../../ui/toast';
+import { directionsLinks, type Destination } from './handOff';
+
+interface NavigateButtonProps extends Pick<ButtonProps, 'size' | 'style'> {
+  to: Destination;
+  locationRefused?: boolean;
+}
+
+async function openFirst([link, ...others]: string[]): Promise<void> {
+  if (link === undefined) return toast('This phone has no map app or browser.', { trouble: true });
+  await Linking.openURL(link).catch(() => openFirst(others));
+}
+
+export function NavigateButton({ to, locationRefused = false, ...look }: NavigateButtonProps) {
+  return (
+    <Button
+      kind="dark"
+      icon={Navigation}
+      label="Navigate"
+      onPress={() => openFirst(directionsLinks(to, Platform.OS, locationRefused))}
+      {...look}
+    />
+  );
+}

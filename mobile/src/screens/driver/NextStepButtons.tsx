@@ -1,0 +1,80 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { useEffect, useState } from 'react';
+import { go } from '../../navigation/go';
+import { useRecordStep } from '../../queries/driver';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { Row } from '../../ui/Stack';
+import { CodeDialog } from './CodeDialog';
+import { DeclineDialog } from './DeclineDialog';
+import { nextStep } from './nextStep';
+import { PaymentDialog } from './PaymentDialog';
+
+const LABELS = {
+  accept: 'Accept',
+  arrive: 'Arrived',
+  depart: 'Left',
+  code: 'Enter patient code',
+  drop: 'Dropped',
+  awaitFare: 'Back to home',
+  pay: 'Record payment',
+  complete: 'Complete trip',
+};
+
+/** The next step appears under the same thumb, so a double tap on a rough road must not take it too. */
+const SETTLE_MS = 600;
+
+export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepted?: () => void }) {
+  const record = useRecordStep();
+  const [dialog, setDialog] = useState<'decline' | 'code' | 'pay' | null>(null);
+  const next = nextStep(trip);
+  const stepName = 'stop' in next ? `${next.kind} ${next.stop.seq}` : next.kind;
+  const [settledStep, setSettledStep] = useState<string | null>(null);
+  const close = () => setDialog(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledStep(stepName), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [stepName]);
+
+  async function advance() {
+    switch (next.kind) {
+      case 'accept':
+        void record(trip, { kind: 'accept' });
+        return onAccepted?.();
+      case 'arrive':
+      case 'depart':
+        return record(trip, { kind: next.kind, seq: next.stop.seq });
+      case 'drop': {
+        const question = { title: 'Is the patient dropped?', message: next.stop.address, action: 'Yes, dropped' };
+        return (await confirm(question)) && record(trip, { kind: 'drop' });
+      }
+      case 'code':
+      case 'pay':
+        return setDialog(next.kind);
+      case 'complete':
+        void record(trip, { kind: 'complete' });
+        return go('DriverHome');
+      case 'awaitFare':
+        return go('DriverHome');
+    }
+  }
+
+  return (
+    <Row>
+      {next.kind === 'accept' && (
+        <Button kind="secondary" size="large" label="Decline" onPress={() => setDialog('decline')} />
+      )}
+      <Button
+        size="large"
+        label={LABELS[next.kind]}
+        disabled={settledStep !== stepName}
+        onPress={advance}
+        style={{ flex: 1 }}
+      />
+      {dialog === 'decline' && <DeclineDialog trip={trip} onClose={close} />}
+      {dialog === 'code' && next.kind === 'code' && <CodeDialog trip={trip} onClose={close} />}
+      {dialog === 'pay' && next.kind === 'pay' && <PaymentDialog trip={trip} onClose={close} />}
+    </Row>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { formatRupees } from '@ambufleet/core/money';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import Signature from 'lucide-react-native/icons/signature';
+import { useState } from 'react';
+import { dotted } from '../../format';
+import { selectUnsent } from '../../offline/slices';
+import { printDocument } from '../../platform/print';
+import { acknowledgementDocument, describeTender } from '../../print/receipt';
+import { useDevice, useReceipt, useRecordStep, useSync } from '../../queries/driver';
+import { useProfile } from '../../session/useProfile';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { toastError } from '../../ui/toast';
+import { CallOfficeButton } from './CallOfficeButton';
+import { ReceiptButton } from './ReceiptButton';
+import { SignatureDialog } from './SignatureDialog';
+
+function FareCard({ trip }: { trip: Booking }) {
+  if (trip.fareFinal === null || trip.balance === null) {
+    return (
+      <Notice
+        tone="amber"
+        title="Fare pending"
+        message="Your dispatcher must price this trip before it can be paid. The fare will appear here."
+        action={<CallOfficeButton />}
+      />
+    );
+  }
+  return (
+    <Card>
+      <Text variant="eyebrow">{trip.balance > 0 ? 'To collect' : 'Nothing left to collect'}</Text>
+      <Text variant="figure">{trip.balance > 0 ? formatRupees(trip.balance) : 'Settled'}</Text>
+      {trip.fareLines.map(({ kind, label, amount }) => (
+        <Fact key={kind} label={label}>
+          {formatRupees(amount)}
+        </Fact>
+      ))}
+      <Fact strong label="Fare">
+        {formatRupees(trip.fareFinal)}
+      </Fact>
+      {trip.paid > 0 && <Fact label="Paid">{formatRupees(trip.paid)}</Fact>}
+      {trip.writtenOff > 0 && <Fact label="Written off">{formatRupees(trip.writtenOff)}</Fact>}
+    </Card>
+  );
+}
+
+/** After the drop: the fare, the payments, the receipt and the signature. */
+export function Settlement({ trip }: { trip: Booking }) {
+  const { organisation } = useProfile();
+  const record = useRecordStep();
+  const offline = !!useSync().error;
+  const receipt = useReceipt(trip.id).data;
+  const [signing, setSigning] = useState(false);
+  const [justSigned, setJustSigned] = useState<string | null>(null);
+
+  const steps = useDevice(selectUnsent).flatMap(({ bookingId, step }) => (bookingId === trip.id ? [step] : []));
+  const unsentPayments = steps.filter((step) => step.kind === 'pay');
+  const signature = justSigned ?? steps.find((step) => step.kind === 'sign')?.path ?? receipt?.signature ?? null;
+
+  function sign(path: string) {
+    setJustSigned(path);
+    void record(trip, { kind: 'sign', path });
+  }
+
+  const acknowledge = () =>
+    printDocument(acknowledgementDocument(organisation, trip, unsentPayments, signature)).catch(toastError);
+
+  return (
+    <>
+      <FareCard trip={trip} />
+      {trip.paid > 0 && (
+        <Card title="Receipt">
+          {receipt?.payments.map((payment) => (
+            <Fact key={payment.id} label={dotted(payment.receiptNumber, describeTender(payment))}>
+              {formatRupees(payment.amount)}
+            </Fact>
+          ))}
+          {offline || steps.some(({ kind }) => kind === 'pay' || kind === 'sign') ? (
+            <>
+              <Text tone="muted">The numbered receipt needs a connection. Until then you can give this.</Text>
+              <Button kind="dark" icon={FileClock} label="Provisional acknowledgement" onPress={acknowledge} />
+            </>
+          ) : (
+            <ReceiptButton kind="dark" bookingId={trip.id} />
+          )}
+        </Card>
+      )}
+      {signature ? (
+        <Badge tone="green" icon={Signature} label="Signed" />
+      ) : (
+        <Button kind="secondary" icon={Signature} label="Take signature (optional)" onPress={() => setSigning(true)} />
+      )}
+      {signing && <SignatureDialog onSign={sign} onClose={() => setSigning(false)} />}
+    </>
+  );
+}

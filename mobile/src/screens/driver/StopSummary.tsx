@@ -1,0 +1,29 @@
+import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { dotted } from '../../format';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { nameStop } from './nextStep';
+
+interface StopSummaryProps {
+  trip: Booking;
+  stop: Stop;
+  /** The stop to drive to, set large enough to read from the wheel. */
+  prominent?: boolean;
+  note?: string | null;
+}
+
+export function StopSummary({ trip, stop, prominent, note }: StopSummaryProps) {
+  const boardsHere = stop.boards && trip.stops.length > 2 && 'Patient boards';
+  return (
+    <Column gap="xs">
+      <Text variant="eyebrow">{dotted(nameStop(trip, stop), boardsHere, note)}</Text>
+      <Text variant={prominent ? 'section' : 'strong'}>{stop.address}</Text>
+      {!!stop.directions && (
+        <Text variant={prominent ? 'cardTitle' : 'body'} tone="muted">
+          “{stop.directions}”
+        </Text>
+      )}
+      {stop.approximate && <Text tone="amber">The pin is approximate. Go by the address, or call.</Text>}
+    </Column>
+  );
+}

@@ -1,0 +1,50 @@
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import { go, useParams } from '../../navigation/go';
+import { selectTrips } from '../../offline/slices';
+import { useCompletedToday, useDevice, useSync } from '../../queries/driver';
+import { EmptyState } from '../../ui/EmptyState';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { StatusBadge } from '../../ui/StatusBadge';
+import { Journey } from './Journey';
+import { LatestMessage } from './LatestMessage';
+import { nextStep } from './nextStep';
+import { NextStepButtons } from './NextStepButtons';
+import { QueueNotices } from './QueueNotices';
+import { Settlement } from './Settlement';
+
+export function TripScreen() {
+  const [{ id }] = useParams('DriverTrip');
+  const sync = useSync();
+  const held = useDevice(selectTrips).find((trip) => trip.id === id);
+  const completed = useCompletedToday().data?.find((trip) => trip.id === id);
+  const trip = held ?? completed;
+  const next = trip && nextStep(trip);
+
+  return (
+    <Screen
+      width="form"
+      title={trip?.number ?? 'Trip'}
+      actions={trip && <StatusBadge status={trip.status} />}
+      footer={held && <NextStepButtons trip={held} />}
+    >
+      <QueryView query={sync}>
+        {() => (
+          <>
+            <QueueNotices />
+            <LatestMessage />
+            {next && ('stop' in next ? <Journey trip={trip} stop={next.stop} /> : <Settlement trip={trip} />)}
+            {!trip && (
+              <EmptyState
+                icon={Ambulance}
+                title="This trip is no longer with you"
+                message="It was declined, cancelled, closed by the office or given to another crew."
+                action={{ label: 'Back to home', onPress: () => go('DriverHome') }}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
