@@ -1,6 +1,18 @@
 import type { ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import { device, deviceReady } from './offline/device';
+import { startCrashReports } from './platform/crashReports';
+import { useSignal } from './signal';
+import { CrashBoundary } from './ui/CrashBoundary';
+
+startCrashReports();
 
 /** What outlives a session. */
 export function DeviceProviders({ children }: { children: ReactNode }) {
-  return children;
+  const ready = useSignal(deviceReady);
+  return (
+    <CrashBoundary>
+      <Provider store={device.store}>{ready && children}</Provider>
+    </CrashBoundary>
+  );
 }

@@ -1,4 +1,30 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { isNews, usePush } from '../push/usePush';
+import { describeMessage } from '../push/wording';
+import { refreshReads } from '../queries/hooks';
+import { DriverServices } from '../screens/driver/DriverServices';
+import { useProfile } from '../session/useProfile';
+import { toast } from '../ui/toast';
+import { go } from './go';
+
+/** Alerts are announced from the alert list, which knows which of them are still open. */
+function DeclineWatcher({ userId }: { userId: string }) {
+  const client = useQueryClient();
+  usePush(userId, (message) => {
+    const { kind, bookingId: id } = message;
+    if (kind !== 'declined' || !id || !isNews(message)) return;
+    void refreshReads(client);
+    toast(describeMessage(message), {
+      trouble: true,
+      action: { label: 'Open', onPress: () => go('Booking', { id }) },
+    });
+  });
+  return null;
+}
+
 /** What runs beside the screens for as long as anyone is signed in. */
 export function MemberServices() {
-  return null;
+  const { id, role } = useProfile().user;
+  if (role === 'hospital') return null;
+  return role === 'driver' ? <DriverServices userId={id} /> : <DeclineWatcher userId={id} />;
 }

@@ -1,6 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
-import type { Answer, Endpoint } from '@ambufleet/core/api/endpoint';
 import {
   PAYMENT_METHOD_NAMES,
   paymentsApi,
@@ -56,9 +55,12 @@ const NOT_OUR_SERVER = 'unexpected_answer';
 const STATUSES_TO_RETRY = [401, 408, 429];
 
 /** A hospital's Wi-Fi portal answers every call with 200 and a page of its own, which is no delivery. */
-export function genuine<E extends Endpoint>(endpoint: E, answer: Answer<E>): Answer<E> {
-  if (typeof answer === 'object' && endpoint.response.safeParse(answer).success) return answer;
-  throw new ApiError(0, { code: NOT_OUR_SERVER, message: 'Cannot reach the server.' });
+export function distrustingPortals(api: ApiClient): ApiClient {
+  return async (endpoint, ...input) => {
+    const answer = await api(endpoint, ...input);
+    if (typeof answer === 'object') return answer;
+    throw new ApiError(0, { code: NOT_OUR_SERVER, message: 'Cannot reach the server.' });
+  };
 }
 
 /** Whether the server itself said no, so that sending the same again would not help. */
@@ -71,33 +73,32 @@ export async function deliver(api: ApiClient, action: QueuedAction): Promise<Del
   const { step, bookingId: id, key: idempotencyKey, at, assignmentId } = action;
   const body = { at, assignmentId };
   const call = { params: { id }, idempotencyKey, body };
-  const withTrip = (trip: Booking): Delivery => ({ trip: genuine(tripsApi.transition, trip) });
 
   switch (step.kind) {
     case 'accept':
-      return withTrip(await api(tripsApi.accept, call));
+      return { trip: await api(tripsApi.accept, call) };
     case 'arrive':
     case 'depart':
-      return withTrip(await api(tripsApi[step.kind], { ...call, params: { id, seq: step.seq } }));
+      return { trip: await api(tripsApi[step.kind], { ...call, params: { id, seq: step.seq } }) };
     case 'decline':
-      return withTrip(
-        await api(tripsApi.transition, { ...call, body: { ...body, to: 'pending', reason: step.reason } }),
-      );
+      return {
+        trip: await api(tripsApi.transition, {
+          ...call,
+          body: { ...body, to: 'pending', reason: step.reason },
+        }),
+      };
     case 'drop':
     case 'complete': {
       const to = step.kind === 'drop' ? 'dropped' : 'completed';
-      return withTrip(await api(tripsApi.transition, { ...call, body: { ...body, to } }));
+      return { trip: await api(tripsApi.transition, { ...call, body: { ...body, to } }) };
     }
     case 'sign':
-      genuine(receiptsApi.sign, await api(receiptsApi.sign, { ...call, body: { ...body, path: step.path } }));
+      await api(receiptsApi.sign, { ...call, body: { ...body, path: step.path } });
       return {};
     case 'pay': {
       const { amount, method, reference } = step;
-      const payment = await api(paymentsApi.create, {
-        idempotencyKey,
-        body: { ...body, bookingId: id, amount, method, reference },
-      });
-      return { payment: genuine(paymentsApi.create, payment) };
+      const tender = { ...body, bookingId: id, amount, method, reference };
+      return { payment: await api(paymentsApi.create, { idempotencyKey, body: tender }) };
     }
   }
 }

@@ -1,16 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /**
- * All that the app keeps on the device, besides the token and the queue's own store, and whether it
- * outlives sign-out. Any other read stays in memory, since it may name a patient.
+ * All that screens may keep on the device, besides the session and the queue's own store. Any other read
+ * stays in memory, since it may name a patient.
  */
-const OUTLIVES_SIGN_OUT = {
-  serverAddress: true,
-  profile: false,
-  bookingDraft: false,
-};
+const KEPT_NAMES = ['bookingDraft'] as const;
 
-type KeptName = keyof typeof OUTLIVES_SIGN_OUT;
+type KeptName = (typeof KEPT_NAMES)[number];
 
 export interface Kept<Value> {
   read(): Promise<Value | null>;
@@ -26,7 +22,6 @@ export function keptOnDevice<Value>(name: KeptName): Kept<Value> {
   };
 }
 
-export async function eraseAtSignOut(): Promise<void> {
-  const names = Object.entries(OUTLIVES_SIGN_OUT).flatMap(([name, outlives]) => (outlives ? [] : [name]));
-  await AsyncStorage.multiRemove(names);
+export function eraseAtSignOut(): Promise<void> {
+  return AsyncStorage.multiRemove(KEPT_NAMES);
 }

@@ -7,17 +7,9 @@ import { tripsApi } from '@ambufleet/core/api/trips';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { SECOND, toIso } from '@ambufleet/core/time';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { deliver, genuine, isFinalRefusal, type TripStep } from './actions';
+import { deliver, distrustingPortals, isFinalRefusal, type TripStep } from './actions';
 import type { DeviceStore } from './deviceStore';
-import {
-  delivered,
-  dutyRead,
-  recorded,
-  refused,
-  selectUnsent,
-  tripRead,
-  tripsRead,
-} from './slices';
+import { delivered, dutyRead, recorded, refused, selectUnsent, tripRead, tripsRead } from './slices';
 
 /** Carries one driver's actions to the server, and their trips back. */
 export interface Courier {
@@ -41,7 +33,8 @@ interface CourierParts {
 
 const READ = { timeout: 8 * SECOND };
 
-export function createCourier({ device, api, userId, newKey, now }: CourierParts): Courier {
+export function createCourier({ device, userId, newKey, now, ...parts }: CourierParts): Courier {
+  const api = distrustingPortals(parts.api);
   const { store } = device;
   const isSignedIn = () => store.getState().snapshot.userId === userId;
   const unsent = () => (isSignedIn() ? selectUnsent(store.getState()) : []);
@@ -83,8 +76,8 @@ export function createCourier({ device, api, userId, newKey, now }: CourierParts
       api(shiftsApi.readDuty, READ),
     ]);
     const unsettledIds = unsent().map(({ bookingId }) => bookingId);
-    keep(dutyRead(genuine(shiftsApi.readDuty, duty)));
-    keep(tripsRead({ trips: genuine(bookingsApi.list, page).items, unsettledIds, at: now() }));
+    keep(dutyRead(duty));
+    keep(tripsRead({ trips: page.items, unsettledIds, at: now() }));
   }
 
   return {
@@ -105,12 +98,12 @@ export function createCourier({ device, api, userId, newKey, now }: CourierParts
       inTurn(async () => {
         await sendQueued();
         const trip = await api(tripsApi.verifyCode, { params: { id }, body: { code, assignmentId } });
-        keep(tripRead(genuine(tripsApi.verifyCode, trip)));
+        keep(tripRead(trip));
       }),
 
     setDuty: (onDuty) =>
       inTurn(async () => {
-        keep(dutyRead(genuine(shiftsApi.setDuty, await api(shiftsApi.setDuty, { body: { onDuty } }))));
+        keep(dutyRead(await api(shiftsApi.setDuty, { body: { onDuty } })));
       }),
   };
 }

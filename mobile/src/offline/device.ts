@@ -19,8 +19,7 @@ void device.loaded.then(() => {
   deviceReady.set(true);
 });
 
-onSessionEnd(async (reason) => {
-  // Someone whose session ran out comes straight back to their draft.
-  if (reason === 'signedOut') await eraseAtSignOut();
+onSessionEnd(async () => {
+  await eraseAtSignOut();
   erasePrintedFiles();
 });

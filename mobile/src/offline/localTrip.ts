@@ -19,7 +19,7 @@ function stamped(trip: Booking, seq: number, field: keyof Stop & `${string}At`, 
 
 function withBalance(trip: Booking): Booking {
   if (trip.fareFinal === null) return trip;
-  const balance = trip.fareFinal - trip.paid - trip.writtenOff;
+  const balance = Math.max(0, trip.fareFinal - trip.paid - trip.writtenOff);
   return { ...trip, balance, status: balance === 0 && trip.status === 'dropped' ? 'completed' : trip.status };
 }
 

@@ -56,8 +56,15 @@ const outbox = createReducer<Outbox>({ waiting: [], setbacks: [] }, (on) => {
   })
     .addCase(delivered, (state, { payload: { action, payment } }) => {
       remove(state, action.key);
-      if (payment?.state !== 'review') return;
-      state.setbacks.push({ action, outcome: 'review', message: payment.reviewReason ?? '' });
+      if (!payment || action.step.kind !== 'pay') return;
+      // The server applies what is owed, and holds the rest of a larger payment for review.
+      const held = action.step.amount - (payment.state === 'applied' ? payment.amount : 0);
+      if (held === 0) return;
+      state.setbacks.push({
+        action: { ...action, step: { ...action.step, amount: held } },
+        outcome: 'review',
+        message: `${payment.reviewReason ?? 'More than was owed'}.`,
+      });
     })
     .addCase(refused, (state, { payload }) => {
       remove(state, payload.action.key);
@@ -106,7 +113,9 @@ const snapshot = createReducer(BLANK, (on) => {
     .addCase(tripRead, (state, { payload }) => replaceTrip(state, payload))
     .addCase(delivered, (state, { payload: { action, trip, payment } }) => {
       if (trip) replaceTrip(state, trip);
-      if (payment?.state === 'applied') state.trips = state.trips.map((held) => applyAction(held, action));
+      if (payment?.state !== 'applied') return;
+      const taken: QueuedAction = { ...action, step: { ...payment, kind: 'pay' } };
+      state.trips = state.trips.map((held) => applyAction(held, taken));
     })
     .addCase(dutyRead, (state, { payload }) => {
       state.duty = replaceEqualDeep(original(state)?.duty, payload);

@@ -1,7 +1,7 @@
 import { authApi } from '@ambufleet/core/api/auth';
 import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
 import { notificationsApi } from '@ambufleet/core/api/notifications';
-import { genuine } from '../offline/actions';
+import { distrustingPortals } from '../offline/actions';
 import type { DeviceStore } from '../offline/deviceStore';
 import { cursorMoved } from '../offline/slices';
 import type { MessageHandler, PushGateway } from './gateway';
@@ -31,9 +31,8 @@ export function createLocalGateway({
 
     async function collect(): Promise<void> {
       const since = device.store.getState().snapshot.pushCursor ?? undefined;
-      const answer = await api(notificationsApi.list, { query: { since } });
+      const { items, cursor } = await distrustingPortals(api)(notificationsApi.list, { query: { since } });
       if (stopped) return;
-      const { items, cursor } = genuine(notificationsApi.list, answer);
       // In one tick, so that the cursor and whatever the handlers store reach the disk together.
       device.store.dispatch(cursorMoved(cursor));
       for (const message of items) for (const handler of handlers) handler(message);

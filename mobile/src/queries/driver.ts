@@ -27,7 +27,8 @@ export function useCourier(): Courier {
 }
 
 function courierOf(userId: string): Courier {
-  const courier = couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, now: serverNow });
+  const courier =
+    couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, now: serverNow });
   couriers.set(userId, courier);
   return courier;
 }

@@ -7,6 +7,12 @@ export function CallOfficeButton() {
   const { phone } = useProfile().organisation;
   if (!phone) return null;
   return (
-    <Button kind="secondary" icon={Phone} label="Call dispatcher" onPress={() => callPhone(phone)} style={{ flexGrow: 1 }} />
+    <Button
+      kind="secondary"
+      icon={Phone}
+      label="Call dispatcher"
+      onPress={() => callPhone(phone)}
+      style={{ flexGrow: 1 }}
+    />
   );
 }

@@ -2,7 +2,6 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { CODE_TRIES } from '@ambufleet/core/bookingStatus';
 import { useFormState } from 'react-hook-form';
-import { countOf } from '../../format';
 import { useCourier, useSync } from '../../queries/driver';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
@@ -19,7 +18,8 @@ const LOCKED = {
 };
 const OFFLINE = {
   title: 'The code needs a connection',
-  message: 'Only the server can check it, so it cannot be saved for later. Find signal, or ask your dispatcher to enter it.',
+  message:
+    'Only the server can check it, so it cannot be saved for later. Find signal, or ask your dispatcher to enter it.',
 };
 
 export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => void }) {
@@ -50,7 +50,13 @@ export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => vo
         obstacle ? (
           <CallOfficeButton />
         ) : (
-          <Button size="large" label="Confirm pickup" busy={isSubmitting} onPress={submit} style={{ flex: 1 }} />
+          <Button
+            size="large"
+            label="Confirm pickup"
+            busy={isSubmitting}
+            onPress={submit}
+            style={{ flex: 1 }}
+          />
         )
       }
     >
@@ -62,7 +68,7 @@ export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => vo
             control={form.control}
             name="code"
             label="Code"
-            hint={`${countOf(triesLeft, 'try', 'tries')} left`}
+            hint={`Tries left: ${triesLeft}`}
             inputMode="numeric"
             autoFocus
             style={{ minHeight: 64, fontSize: 28, letterSpacing: 12, textAlign: 'center' }}

@@ -12,7 +12,11 @@ export function DeclineDialog({ trip, onClose }: { trip: Booking; onClose: () =>
     void record(trip, { kind: 'decline', reason });
   }
   return (
-    <Dialog title="Why are you declining?" description="The trip goes back to the dispatcher." onClose={onClose}>
+    <Dialog
+      title="Why are you declining?"
+      description="The trip goes back to the dispatcher."
+      onClose={onClose}
+    >
       {REASONS.map((reason) => (
         <Button key={reason} kind="secondary" label={reason} onPress={() => decline(reason)} />
       ))}

@@ -65,7 +65,9 @@ function TripList({ title, trips }: { title: string; trips: Booking[] }) {
             key={trip.id}
             title={dotted(trip.number, trip.patientName)}
             detail={trip.stops.at(-1)?.address}
-            trailing={<Text variant="cardTitle">{amount === null ? 'Fare pending' : formatRupees(amount)}</Text>}
+            trailing={
+              <Text variant="cardTitle">{amount === null ? 'Fare pending' : formatRupees(amount)}</Text>
+            }
             onPress={() => open(trip)}
           />
         );
@@ -107,7 +109,11 @@ export function HomeScreen() {
               <EmptyState
                 icon={Ambulance}
                 title="No trip assigned"
-                message={duty?.onDuty ? 'Keep this app open. It vibrates when a trip comes.' : 'Trips come only while you are on duty.'}
+                message={
+                  duty?.onDuty
+                    ? 'Keep this app open. It vibrates when a trip comes.'
+                    : 'Trips come only while you are on duty.'
+                }
               />
             )}
             <TripList title="Money to collect" trips={trips.filter(({ status }) => status === 'dropped')} />

@@ -18,7 +18,11 @@ function describeProgress({ arrivedAt, leftAt }: Stop): string | null {
   return arrivedAt && `Arrived ${formatTime(arrivedAt)}`;
 }
 
-function PatientCard({ trip: { patientName, patientAge, patientSex, patientPhone, condition } }: { trip: Booking }) {
+function PatientCard({
+  trip: { patientName, patientAge, patientSex, patientPhone, condition },
+}: {
+  trip: Booking;
+}) {
   return (
     <Card>
       <Column gap="xs">
@@ -32,7 +36,9 @@ function PatientCard({ trip: { patientName, patientAge, patientSex, patientPhone
         </Text>
         {!!condition && <Text>{condition}</Text>}
       </Column>
-      {!!patientPhone && <Button kind="secondary" icon={Phone} label="Call patient" onPress={() => callPhone(patientPhone)} />}
+      {!!patientPhone && (
+        <Button kind="secondary" icon={Phone} label="Call patient" onPress={() => callPhone(patientPhone)} />
+      )}
     </Card>
   );
 }
@@ -48,7 +54,10 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
         <NavigateButton to={stop} locationRefused={refused} />
       </Card>
       {refused && (
-        <Notice tone="amber" message="Location is off. Navigate goes by address, and tracking relies on the vehicle’s GPS." />
+        <Notice
+          tone="amber"
+          message="Location is off. Navigate goes by address, and tracking relies on the vehicle’s GPS."
+        />
       )}
       <PatientCard trip={trip} />
       <Card>

@@ -24,7 +24,12 @@ export function LatestMessage() {
       action={
         <Row>
           {place && <NavigateButton size="small" to={{ ...place, address: place.name }} />}
-          <Button kind="secondary" size="small" label="Got it" onPress={() => dispatch(noticeChanged(null))} />
+          <Button
+            kind="secondary"
+            size="small"
+            label="Got it"
+            onPress={() => dispatch(noticeChanged(null))}
+          />
         </Row>
       }
     />

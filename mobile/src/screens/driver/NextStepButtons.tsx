@@ -46,7 +46,11 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
       case 'depart':
         return record(trip, { kind: next.kind, seq: next.stop.seq });
       case 'drop': {
-        const question = { title: 'Is the patient dropped?', message: next.stop.address, action: 'Yes, dropped' };
+        const question = {
+          title: 'Is the patient dropped?',
+          message: next.stop.address,
+          action: 'Yes, dropped',
+        };
         return (await confirm(question)) && record(trip, { kind: 'drop' });
       }
       case 'code':

@@ -21,7 +21,10 @@ function UpiRequest({ amount, note }: { amount: number; note: string }) {
   if (!upiId) return <Notice message="There is no QR code until your admin adds a UPI ID in Settings." />;
   return (
     <Column align="center" gap="none">
-      <QrCode text={upiLink({ upiId, name }, amount, note)} label={`QR code to pay ${formatRupees(amount)} to ${upiId}`} />
+      <QrCode
+        text={upiLink({ upiId, name }, amount, note)}
+        label={`QR code to pay ${formatRupees(amount)} to ${upiId}`}
+      />
       <Text variant="strong">{upiId}</Text>
       <Text variant="caption" align="center">
         Save only once the payer’s app says it is paid.
@@ -64,7 +67,11 @@ export function PaymentDialog({ trip, onClose }: { trip: Booking; onClose: () =>
         name="amount"
         label="Amount"
         selectTextOnFocus
-        hint={payable && amount < balance ? `${formatRupees(balance - amount)} will remain` : 'Enter less to split the payment'}
+        hint={
+          payable && amount < balance
+            ? `${formatRupees(balance - amount)} will remain`
+            : 'Enter less to split the payment'
+        }
       />
       {method === 'upi' && payable && <UpiRequest amount={amount} note={trip.number} />}
       {hasReference && <TextField control={form.control} name="reference" label="Reference (optional)" />}

@@ -2,7 +2,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useDispatch } from 'react-redux';
 import { countOf, formatTime } from '../../format';
 import { describeStep } from '../../offline/actions';
-import { selectSetbacks, selectUnsent, setbackDismissed, setbackRetried, type Setback } from '../../offline/slices';
+import {
+  selectSetbacks,
+  selectUnsent,
+  setbackDismissed,
+  setbackRetried,
+  type Setback,
+} from '../../offline/slices';
 import { useDevice, useSync } from '../../queries/driver';
 import { useNow } from '../../session/clock';
 import { Button } from '../../ui/Button';
@@ -35,7 +41,12 @@ function SetbackNotice({ action, outcome, message }: Setback) {
       action={
         <Row>
           {onlyRecordOfMoney && (
-            <Button kind="secondary" size="small" label="Send again" onPress={() => dispatch(setbackRetried(action))} />
+            <Button
+              kind="secondary"
+              size="small"
+              label="Send again"
+              onPress={() => dispatch(setbackRetried(action))}
+            />
           )}
           <Button kind="secondary" size="small" label="Dismiss" onPress={dismiss} />
         </Row>
@@ -62,7 +73,10 @@ export function QueueNotices() {
         />
       )}
       {heldUp && (
-        <Notice icon={CloudUpload} message={`${countOf(unsent.length, 'action')} not sent yet. Sending is automatic.`} />
+        <Notice
+          icon={CloudUpload}
+          message={`${countOf(unsent.length, 'action')} not sent yet. Sending is automatic.`}
+        />
       )}
       {setbacks.map((setback) => (
         <SetbackNotice key={setback.action.key} {...setback} />

@@ -7,7 +7,10 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import { toastError } from '../../ui/toast';
 
 /** For any role, once the trip has a numbered payment. */
-export function ReceiptButton({ bookingId, ...look }: { bookingId: string } & Pick<ButtonProps, 'kind' | 'size'>) {
+export function ReceiptButton({
+  bookingId,
+  ...look
+}: { bookingId: string } & Pick<ButtonProps, 'kind' | 'size'>) {
   const print = useMutation({
     mutationFn: async () => printDocument(receiptDocument(await readReceipt(bookingId))),
     onError: toastError,

@@ -58,9 +58,12 @@ export function Settlement({ trip }: { trip: Booking }) {
   const [signing, setSigning] = useState(false);
   const [justSigned, setJustSigned] = useState<string | null>(null);
 
-  const steps = useDevice(selectUnsent).flatMap(({ bookingId, step }) => (bookingId === trip.id ? [step] : []));
+  const steps = useDevice(selectUnsent).flatMap(({ bookingId, step }) =>
+    bookingId === trip.id ? [step] : [],
+  );
   const unsentPayments = steps.filter((step) => step.kind === 'pay');
-  const signature = justSigned ?? steps.find((step) => step.kind === 'sign')?.path ?? receipt?.signature ?? null;
+  const signature =
+    justSigned ?? steps.find((step) => step.kind === 'sign')?.path ?? receipt?.signature ?? null;
 
   function sign(path: string) {
     setJustSigned(path);
@@ -83,7 +86,12 @@ export function Settlement({ trip }: { trip: Booking }) {
           {offline || steps.some(({ kind }) => kind === 'pay' || kind === 'sign') ? (
             <>
               <Text tone="muted">The numbered receipt needs a connection. Until then you can give this.</Text>
-              <Button kind="dark" icon={FileClock} label="Provisional acknowledgement" onPress={acknowledge} />
+              <Button
+                kind="dark"
+                icon={FileClock}
+                label="Provisional acknowledgement"
+                onPress={acknowledge}
+              />
             </>
           ) : (
             <ReceiptButton kind="dark" bookingId={trip.id} />
@@ -93,7 +101,12 @@ export function Settlement({ trip }: { trip: Booking }) {
       {signature ? (
         <Badge tone="green" icon={Signature} label="Signed" />
       ) : (
-        <Button kind="secondary" icon={Signature} label="Take signature (optional)" onPress={() => setSigning(true)} />
+        <Button
+          kind="secondary"
+          icon={Signature}
+          label="Take signature (optional)"
+          onPress={() => setSigning(true)}
+        />
       )}
       {signing && <SignatureDialog onSign={sign} onClose={() => setSigning(false)} />}
     </>

@@ -17,7 +17,10 @@ export function ShiftCard({ duty: { onDuty, current, next } }: { duty: Duty }) {
     dotted(`${formatWhen(start, now)} to ${formatTime(end)}`, regNumber);
 
   return (
-    <Card title="Your shift" action={<Badge label={onDuty ? 'On duty' : 'Off duty'} tone={onDuty ? 'green' : 'grey'} />}>
+    <Card
+      title="Your shift"
+      action={<Badge label={onDuty ? 'On duty' : 'Off duty'} tone={onDuty ? 'green' : 'grey'} />}
+    >
       <Text variant={current ? 'strong' : 'body'}>
         {current ? describe(current) : 'You have no shift now. Your dispatcher sets shifts in the roster.'}
       </Text>

@@ -7,7 +7,13 @@ import { Button } from '../../ui/Button';
 import { cardFrame } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
 
-export function SignatureDialog({ onSign, onClose }: { onSign: (path: string) => void; onClose: () => void }) {
+export function SignatureDialog({
+  onSign,
+  onClose,
+}: {
+  onSign: (path: string) => void;
+  onClose: () => void;
+}) {
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [sheet, setSheet] = useState(0);
 
@@ -33,7 +39,12 @@ export function SignatureDialog({ onSign, onClose }: { onSign: (path: string) =>
             <SignaturePad key={sheet} onChange={setStrokes} />
           </View>
           <Button kind="secondary" label="Clear" onPress={clear} />
-          <Button label="Save signature" disabled={strokes.length === 0} onPress={save} style={{ flexGrow: 1 }} />
+          <Button
+            label="Save signature"
+            disabled={strokes.length === 0}
+            onPress={save}
+            style={{ flexGrow: 1 }}
+          />
         </>
       }
     />

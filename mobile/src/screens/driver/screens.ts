@@ -1,5 +1,4 @@
 import Ambulance from 'lucide-react-native/icons/ambulance';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -15,7 +14,7 @@ export const driverScreens: ScreenEntry[] = [
     path: 'driver',
     title: 'Trips',
     roles: ['driver'],
-    load: notBuilt,
+    load: async () => (await import('./HomeScreen')).HomeScreen,
     menu: { icon: Ambulance, rank: 10, group: 'Dispatch' },
   },
   {
@@ -23,6 +22,6 @@ export const driverScreens: ScreenEntry[] = [
     path: 'trips/:id',
     title: 'Trip',
     roles: ['driver'],
-    load: notBuilt,
+    load: async () => (await import('./TripScreen')).TripScreen,
   },
 ];

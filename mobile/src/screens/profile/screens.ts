@@ -1,6 +1,5 @@
 import { ROLES } from '@ambufleet/core/api/endpoint';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -15,7 +14,7 @@ export const profileScreens: ScreenEntry[] = [
     path: 'profile',
     title: 'Profile',
     roles: ROLES,
-    load: notBuilt,
+    load: async () => (await import('./ProfileScreen')).ProfileScreen,
     menu: { icon: CircleUserRound, rank: 900, group: 'Account' },
   },
 ];

@@ -1,0 +1,44 @@
+import { expect, type Page } from '@playwright/test';
+import { fill, press, shown } from './steps';
+
+/** From the incoming trip on the driver's home, through `earlierPickups`, to the boarding stop. */
+export async function acceptAndArrive(phone: Page, earlierPickups = 0): Promise<void> {
+  await press(phone, 'Accept');
+  for (let stop = 0; stop < earlierPickups; stop++) await passPickup(phone);
+  await press(phone, 'Arrived');
+}
+
+/** A pickup at which the patient does not board. */
+export async function passPickup(phone: Page): Promise<void> {
+  await press(phone, 'Arrived');
+  await press(phone, 'Left');
+}
+
+export async function enterCode(phone: Page, code: string): Promise<void> {
+  await press(phone, 'Enter patient code');
+  await fill(phone, { Code: code });
+  await press(phone, 'Confirm pickup');
+}
+
+export async function dropPatient(phone: Page): Promise<void> {
+  await press(phone, 'Dropped');
+  await press(phone, 'Yes, dropped');
+}
+
+/** The whole balance, unless `rupees` is given. */
+export async function recordPayment(phone: Page, method = 'Cash', rupees?: string): Promise<void> {
+  await press(phone, 'Record payment');
+  await phone.getByRole('radio', { name: method }).click();
+  if (rupees) await fill(phone, { Amount: rupees });
+  await press(phone, 'Save payment');
+}
+
+export async function completeTrip(phone: Page): Promise<void> {
+  await press(phone, 'Complete trip');
+  await expect(shown(phone, 'No trip assigned')).toBeVisible();
+}
+
+/** The page that was last sent to the print dialog. */
+export function printed(page: Page) {
+  return page.frameLocator('#printed-document').locator('body');
+}
