@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { Platform, Vibration } from 'react-native';
 import { device } from '../../offline/device';
 import { noticeChanged, selectTrips } from '../../offline/slices';
-import { playChime } from '../../platform/chime';
 import { isNews, usePush } from '../../push/usePush';
 import { describeMessage } from '../../push/wording';
 import { useDevice, useSync } from '../../queries/driver';
@@ -36,7 +35,6 @@ export function DriverServices({ userId }: { userId: string }) {
 
   useEffect(() => {
     if (!incoming || !mayVibrate()) return;
-    void Promise.allSettled([playChime()]);
     Vibration.vibrate(RING, true);
     return () => Vibration.cancel();
   }, [incoming]);
