@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   padded: { padding: gap.lg, gap: gap.md },
   flush: { overflow: 'hidden' },
   flushTitle: { padding: gap.lg },
-  action: { marginVertical: -gap.sm },
+  action: { marginVertical: -gap.xs },
 });

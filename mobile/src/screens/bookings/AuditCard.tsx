@@ -23,15 +23,7 @@ export function AuditCard({ booking, now }: { booking: Booking; now: number }) {
     <Card
       title="Audit trail"
       action={
-        mayNote && (
-          <Button
-            kind="quiet"
-            size="small"
-            label="Add note"
-            onPress={() => setNoting(true)}
-            style={styles.addNote}
-          />
-        )
+        mayNote && <Button kind="secondary" size="small" label="Add note" onPress={() => setNoting(true)} />
       }
     >
       <QueryView quiet query={trail}>
@@ -66,6 +58,5 @@ export function AuditCard({ booking, now }: { booking: Booking; now: number }) {
 }
 
 const styles = StyleSheet.create({
-  addNote: { marginRight: -gap.sm },
   entry: { paddingLeft: gap.md, borderLeftColor: color.line, borderLeftWidth: 2 },
 });

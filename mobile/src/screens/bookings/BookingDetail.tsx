@@ -33,20 +33,20 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
   const [action, setAction] = useState<Action | null>(null);
   return (
     <>
-      <Row justify="space-between" align="flex-start">
-        <Column grow gap="none">
+      <Column gap="none">
+        <Row justify="space-between">
           <Text variant="section">{patientOf(booking)}</Text>
-          <Text tone="muted">
-            {dotted(
-              numbered && booking.number,
-              VEHICLE_TYPE_NAMES[booking.vehicleType],
-              formatWhen(booking.scheduledAt, now),
-              booking.hospitalName,
-            )}
-          </Text>
-        </Column>
-        <StatusBadge status={booking.status} />
-      </Row>
+          <StatusBadge status={booking.status} />
+        </Row>
+        <Text tone="muted">
+          {dotted(
+            numbered && booking.number,
+            VEHICLE_TYPE_NAMES[booking.vehicleType],
+            formatWhen(booking.scheduledAt, now),
+            booking.hospitalName,
+          )}
+        </Text>
+      </Column>
       <ActionBar booking={booking} onOpen={setAction} />
       <Timeline booking={booking} />
       <Grid least={320}>

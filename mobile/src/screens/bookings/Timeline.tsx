@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     borderRadius: DISC / 2,
     borderWidth: 2,
   },
-  name: { marginTop: gap.xs, fontSize: 12 },
+  name: { marginTop: gap.xs, fontSize: 11 },
 });

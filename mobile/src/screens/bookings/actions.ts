@@ -53,7 +53,7 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
     price: desk && isFarePending(booking),
     standIn: steering,
     unassign: desk && status === 'dispatched',
-    changeCrew: desk && status === 'picked_up',
+    changeCrew: steering,
     changeDrop: steering,
     reissue: desk && isBeforePickup(status),
     replay: desk && booking.droppedAt !== null && stops.length > 0,

@@ -1,5 +1,8 @@
 import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { invoicesApi } from '@ambufleet/core/api/invoices';
 import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
+import { formatRupees } from '@ambufleet/core/money';
+import { MINUTE } from '@ambufleet/core/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Users from 'lucide-react-native/icons/users';
@@ -9,11 +12,44 @@ import { useProfile } from '../../session/useProfile';
 import { Card } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
 import { ListRow } from '../../ui/ListRow';
+import { MetricTile } from '../../ui/MetricTile';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { BookingsPreview } from '../bookings/BookingsPreview';
 import { useNewBooking } from '../bookings/newBooking';
 import { NoBookings } from '../bookings/NoBookings';
+
+function BalanceTiles() {
+  const balances = useRead(invoicesApi.balances, {}, { poll: MINUTE });
+  const openInvoices = () => go('Invoices');
+  return (
+    <QueryView quiet query={balances}>
+      {({ items: [balance] }) =>
+        balance && (
+          <Grid least={150}>
+            <MetricTile
+              label="Outstanding"
+              tone="blue"
+              value={formatRupees(balance.outstanding)}
+              onPress={openInvoices}
+            />
+            <MetricTile
+              label="Overdue"
+              tone={balance.overdue ? 'red' : 'grey'}
+              value={formatRupees(balance.overdue)}
+              onPress={openInvoices}
+            />
+            <MetricTile
+              label="Not yet invoiced"
+              value={formatRupees(balance.notInvoiced)}
+              onPress={openInvoices}
+            />
+          </Grid>
+        )
+      }
+    </QueryView>
+  );
+}
 
 export function CoordinatorHomeScreen() {
   const { organisation, hospitalName } = useProfile();
@@ -25,6 +61,7 @@ export function CoordinatorHomeScreen() {
       eyebrow={organisation.name}
       mainAction={useNewBooking()}
     >
+      <BalanceTiles />
       <QueryView query={latest}>
         {({ items }) =>
           items.length === 0 ? (

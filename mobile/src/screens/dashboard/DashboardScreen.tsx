@@ -79,9 +79,10 @@ function Tiles({
 }
 
 export function DashboardScreen() {
-  const { organisation } = useProfile();
+  const { organisation, user } = useProfile();
   const dashboard = useDashboard();
   const now = useNow(MINUTE);
+  const checklist = ({ setup }: Dashboard) => user.role === 'admin' && <SetupChecklist done={setup} />;
   return (
     <Screen
       dark
@@ -103,31 +104,36 @@ export function DashboardScreen() {
                 }
               />
             )}
-            <SetupChecklist done={figures.setup} />
             {figures.setup.booking ? (
-              <Grid least={300}>
-                <BookingsPreview
-                  title="To assign"
-                  view="pending"
-                  filter={{
-                    status: 'pending',
-                    order: 'due',
-                    to: formatIst(now + DUE_AHEAD, 'YYYY-MM-DDTHH:mm'),
-                  }}
-                  none="Nobody is waiting for a vehicle."
-                />
-                <BookingsPreview
-                  title="On the road"
-                  view="open"
-                  filter={{ status: ACTIVE_STATUSES }}
-                  none="No trip is under way."
-                />
-                <AlertsPreview now={now} />
-              </Grid>
+              <>
+                {checklist(figures)}
+                <Grid least={300}>
+                  <BookingsPreview
+                    title="To assign"
+                    view="pending"
+                    filter={{
+                      status: 'pending',
+                      order: 'due',
+                      to: formatIst(now + DUE_AHEAD, 'YYYY-MM-DDTHH:mm'),
+                    }}
+                    none="Nobody is waiting for a vehicle."
+                  />
+                  <BookingsPreview
+                    title="On the road"
+                    view="open"
+                    filter={{ status: ACTIVE_STATUSES }}
+                    none="No trip is under way."
+                  />
+                  <AlertsPreview now={now} />
+                </Grid>
+              </>
             ) : (
-              <Card>
-                <NoBookings />
-              </Card>
+              <Grid least={360}>
+                <Card style={{ flexGrow: 1, justifyContent: 'center' }}>
+                  <NoBookings />
+                </Card>
+                {checklist(figures)}
+              </Grid>
             )}
           </>
         )}

@@ -7,7 +7,6 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Route from 'lucide-react-native/icons/route';
 import { go } from '../../navigation/go';
-import { useProfile } from '../../session/useProfile';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
@@ -57,11 +56,10 @@ const STEPS = [
   },
 ] as const;
 
-/** Shown to an admin until every step is done. */
+/** Shown until every step is done. */
 export function SetupChecklist({ done }: { done: Dashboard['setup'] }) {
-  const { user } = useProfile();
   const left = STEPS.filter(({ key }) => !done[key]);
-  if (user.role !== 'admin' || left.length === 0) return null;
+  if (left.length === 0) return null;
   // An operator already at work needs only what is missing.
   const steps = done.booking ? left : STEPS;
   return (
