@@ -1,6 +1,6 @@
 import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, doublePrecision, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 import { owningOrganisation } from './organisations';
 
@@ -39,4 +39,8 @@ export const vehiclePositions = pgTable('vehicle_positions', {
   ignition: boolean(),
   acOn: boolean(),
   lastFixAt: instant(),
+  /** What the filters and alert rules remember between fixes, as JSON. */
+  memory: text().notNull().default('{}'),
+  /** The organisation's feed version that last wrote this row. */
+  version: bigint({ mode: 'number' }).notNull().default(0),
 });

@@ -10,7 +10,6 @@ export const DISCARD_REASONS = {
   unknown_device: 'No vehicle has this device',
   no_position: 'No position (0,0 or marked invalid)',
   future: 'Time over two minutes ahead (is the tracker sending IST as UTC?)',
-  too_old: 'Over 7 days old',
   duplicate: 'Sent again',
   jump: 'Jumped too far, unconfirmed',
 } as const;

@@ -55,7 +55,7 @@ export const vehicleInput = z.object({
 export const fleetVehicle = vehicle.extend({
   /** It has reported before, but not for over five minutes. */
   stale: z.boolean(),
-  /** The kinds of alert whose condition still holds, acknowledged or not. */
+  /** The kinds of alert whose condition still holds. An acknowledged silence is left to `stale`. */
   alerts: z.array(z.enum(ALERT_KINDS)),
 });
 export type FleetVehicle = z.output<typeof fleetVehicle>;

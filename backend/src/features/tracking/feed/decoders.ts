@@ -1,0 +1,138 @@
+import { IST_OFFSET } from '@ambufleet/core/time';
+import { CLOCK_TOLERANCE, type Report } from '../fix';
+import {
+  asSwitch,
+  isAbsent,
+  isRecord,
+  KMH_PER,
+  readDegrees,
+  readDeviceId,
+  readHeading,
+  readRecord,
+  readSpeed,
+  readSwitch,
+  readTime,
+  type ZonelessRule,
+} from './values';
+
+const indianTime: ZonelessRule = (wallClock) => wallClock - IST_OFFSET;
+
+/** Trackers keep UTC, unless someone has set them to Indian time, which shows as a time yet to come. */
+function readTrackerTime(value: unknown, field: string, now: number): number | null {
+  if (isAbsent(value)) return null;
+  return readTime(value, field, (wall) => (wall > now + CLOCK_TOLERANCE ? indianTime(wall) : wall));
+}
+
+/** One element of our own batch format. */
+export function decodeBatchFix(sent: unknown): Report {
+  const fix = readRecord(sent, 'a fix');
+  const deviceId = readDeviceId(fix.deviceId, 'deviceId');
+  const at = readTime(fix.at, 'at', indianTime);
+  const lat = readDegrees(fix.lat, 'lat', 90);
+  const lon = readDegrees(fix.lon, 'lon', 180);
+  return {
+    deviceId,
+    at,
+    lat,
+    lon,
+    located: (lat !== 0 || lon !== 0) && asSwitch(fix.valid) !== false,
+    speedKmh: readSpeed(fix.speedKmh, 'speedKmh', KMH_PER.kmh),
+    heading: readHeading(fix.heading, 'heading'),
+    ignition: readSwitch(fix.ignition, 'ignition'),
+    acOn: readSwitch(fix.acOn, 'acOn'),
+    signalsAt: at,
+    attributes: null,
+  };
+}
+
+interface TrackerMessage {
+  deviceId: string;
+  at: number;
+  signalsAt?: number;
+  lat: unknown;
+  lon: unknown;
+  valid: unknown;
+  speed: unknown;
+  kmhPerUnit: number;
+  heading: unknown;
+  attributes: unknown;
+}
+
+function toReport(message: TrackerMessage): Report {
+  const hasPlace = !isAbsent(message.lat) || !isAbsent(message.lon);
+  const lat = hasPlace ? readDegrees(message.lat, 'latitude', 90) : 0;
+  const lon = hasPlace ? readDegrees(message.lon, 'longitude', 180) : 0;
+  const attributes = isRecord(message.attributes) ? message.attributes : {};
+  return {
+    deviceId: message.deviceId,
+    at: message.at,
+    lat,
+    lon,
+    located: (lat !== 0 || lon !== 0) && asSwitch(message.valid) !== false,
+    speedKmh: readSpeed(message.speed, 'speed', message.kmhPerUnit),
+    heading: readHeading(message.heading, 'heading'),
+    ignition: asSwitch(attributes.ignition),
+    acOn: null,
+    signalsAt: message.signalsAt ?? message.at,
+    attributes,
+  };
+}
+
+/** What Traccar posts with `forward.type=json`. */
+export function decodeTraccar(body: unknown, now: number): Report {
+  const message = readRecord(body, 'the body');
+  const position = readRecord(message.position, 'position');
+  const deviceId = readDeviceId(readRecord(message.device, 'device').uniqueId, 'device.uniqueId');
+  const deviceTime = readTrackerTime(position.deviceTime, 'position.deviceTime', now);
+  const at = readTrackerTime(position.fixTime, 'position.fixTime', now) ?? deviceTime ?? now;
+  // A message without a location repeats the previous fix, and only its device time is new.
+  const isLater = deviceTime !== null && deviceTime > at && deviceTime <= now + CLOCK_TOLERANCE;
+  return toReport({
+    deviceId,
+    at,
+    signalsAt: isLater ? deviceTime : at,
+    lat: position.latitude,
+    lon: position.longitude,
+    valid: position.valid,
+    speed: position.speed,
+    kmhPerUnit: KMH_PER.knot,
+    heading: position.course,
+    attributes: position.attributes,
+  });
+}
+
+/** The OsmAnd protocol as a query string or a form. */
+export function decodeOsmAndFields(fields: Record<string, unknown>, now: number): Report {
+  const [lat, lon] =
+    typeof fields.location === 'string' ? fields.location.split(',') : [fields.lat, fields.lon];
+  return toReport({
+    deviceId: readDeviceId(fields.id ?? fields.deviceid, 'id'),
+    at: readTrackerTime(fields.timestamp, 'timestamp', now) ?? now,
+    lat,
+    lon,
+    valid: fields.valid,
+    speed: fields.speed,
+    kmhPerUnit: KMH_PER.knot,
+    heading: fields.bearing ?? fields.heading,
+    attributes: fields,
+  });
+}
+
+/** The JSON that Traccar Client 9 sends to an OsmAnd address. */
+export function decodeOsmAndJson(body: unknown, now: number): Report {
+  const message = readRecord(body, 'the body');
+  const deviceId = readDeviceId(message.device_id, 'device_id');
+  const location = readRecord(message.location, 'location');
+  const coords = readRecord(location.coords ?? {}, 'location.coords');
+  return toReport({
+    deviceId,
+    at: readTrackerTime(location.timestamp, 'location.timestamp', now) ?? now,
+    lat: coords.latitude,
+    lon: coords.longitude,
+    valid: true,
+    speed: coords.speed,
+    kmhPerUnit: KMH_PER.metrePerSecond,
+    heading: coords.heading,
+    attributes: location.extras,
+  });
+}
