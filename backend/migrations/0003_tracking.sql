@@ -2,7 +2,7 @@
 ALTER TABLE vehicle_positions SET (fillfactor = 40);--> statement-breakpoint
 ALTER TABLE feed_versions SET (fillfactor = 10);--> statement-breakpoint
 CREATE INDEX shifts_by_start ON shifts (org_id, starts_at);--> statement-breakpoint
-CREATE INDEX assignments_by_vehicle ON assignments (vehicle_id, ended_at);--> statement-breakpoint
+CREATE INDEX assignments_by_vehicle ON assignments (vehicle_id, coalesce(ended_at, 'infinity'));--> statement-breakpoint
 -- The trigger's arguments name the columns that hold the ids to note, before and after the change.
 CREATE FUNCTION note_fleet_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -13,9 +13,12 @@ export interface Signals {
   acOn: boolean | null;
 }
 
-/** One position of a vehicle. `at` is epoch milliseconds. */
-export interface Fix extends Point, Signals {
+export interface TimedPoint extends Point {
+  /** Epoch milliseconds. */
   at: number;
+}
+
+export interface Fix extends TimedPoint, Signals {
   speedKmh: number | null;
   heading: number | null;
 }

@@ -73,7 +73,7 @@ export const vehiclesApi = {
     path: '/vehicles',
     summary: 'The whole fleet, or with `since` only what changed',
     access: DESK,
-    query: z.object({ since: text(200).optional() }),
+    query: z.object({ since: text(4000).optional() }),
     response: z.object({
       items: z.array(fleetVehicle),
       nextCursor: z.null(),

@@ -1,17 +1,17 @@
 import { distanceKm } from '@ambufleet/core/geo';
 import { HOUR } from '@ambufleet/core/time';
-import type { Fix } from '../fix';
+import type { TimedPoint } from '../fix';
 
 const SHORTEST_JUMP_KM = 1;
 const TOP_SPEED_KMH = 170;
 
 /** Whether no ambulance could have driven between the two fixes. */
-export function isJump(from: Fix, to: Fix): boolean {
+export function isJump(from: TimedPoint, to: TimedPoint): boolean {
   const km = distanceKm(from, to);
   return km > SHORTEST_JUMP_KM && km > (TOP_SPEED_KMH * Math.abs(to.at - from.at)) / HOUR;
 }
 
 /** Whether `next` shows that the vehicle really went from `last` to `suspect`. */
-export function confirmsJump(last: Fix, suspect: Fix, next: Fix): boolean {
+export function confirmsJump(last: TimedPoint, suspect: TimedPoint, next: TimedPoint): boolean {
   return !isJump(suspect, next) && distanceKm(suspect, next) < distanceKm(last, next);
 }

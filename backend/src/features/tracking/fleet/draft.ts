@@ -1,0 +1,78 @@
+import type { AlertKind } from '@ambufleet/core/api/alerts';
+import type { DiscardReason } from '@ambufleet/core/api/gps';
+import { toIso } from '@ambufleet/core/time';
+import type { AlertEnd, NewAlert } from '../../alerts/alerts';
+import type { Fix } from '../fix';
+import type { OpenAlert, Posting, Tracked, Tracker } from './types';
+
+/** A vehicle as the filters and rules work on it. */
+export interface Subject {
+  readonly posting: Posting;
+  readonly tracker: Tracker;
+  openAlerts: readonly OpenAlert[];
+}
+
+export interface HistoryRow {
+  vehicleId: string;
+  bookingId: string | null;
+  fix: Fix;
+}
+
+export interface DiscardTally {
+  deviceId: string;
+  reason: DiscardReason;
+  count: number;
+}
+
+export function subjectOf({ posting, tracker }: Tracked): Subject {
+  return { posting, tracker: { ...tracker, memory: { ...tracker.memory } }, openAlerts: posting.openAlerts };
+}
+
+/** Everything that one write to the fleet will store. It changes nothing until then, and can be thrown away. */
+export class Draft {
+  readonly subjects = new Map<string, Subject>();
+  readonly history: HistoryRow[] = [];
+  readonly discards = new Map<string, DiscardTally>();
+  readonly raised: NewAlert[] = [];
+  readonly cleared: AlertEnd[] = [];
+
+  constructor(readonly now: number) {}
+
+  get touchesAlerts(): boolean {
+    return this.raised.length > 0 || this.cleared.length > 0;
+  }
+
+  /** The working copy of a vehicle, which will be stored. */
+  edit(tracked: Tracked): Subject {
+    const { id } = tracked.posting.vehicle;
+    let subject = this.subjects.get(id);
+    if (!subject) this.subjects.set(id, (subject = subjectOf(tracked)));
+    return subject;
+  }
+
+  noteDiscard(deviceId: string, reason: DiscardReason): void {
+    const key = `${reason} ${deviceId}`;
+    const tally = this.discards.get(key);
+    if (tally) tally.count += 1;
+    else this.discards.set(key, { deviceId, reason, count: 1 });
+  }
+
+  /** Does nothing while an alert of that kind is open, which makes it one alert an episode. */
+  raise(subject: Subject, kind: AlertKind): void {
+    if (subject.openAlerts.some((open) => open.kind === kind)) return;
+    const { id: vehicleId, bookingId, driverId } = subject.posting.vehicle;
+    subject.openAlerts = [...subject.openAlerts, { kind, bookingId, acknowledged: false }];
+    this.raised.push({ kind, vehicleId, bookingId, driverId });
+  }
+
+  clear(subject: Subject, kind: AlertKind): void {
+    if (!subject.openAlerts.some((open) => open.kind === kind)) return;
+    subject.openAlerts = subject.openAlerts.filter((open) => open.kind !== kind);
+    const vehicleId = subject.posting.vehicle.id;
+    const unstored = this.raised.find(
+      (alert) => alert.vehicleId === vehicleId && alert.kind === kind && !alert.clearedAt,
+    );
+    if (unstored) unstored.clearedAt = toIso(this.now);
+    else this.cleared.push({ vehicleId, kind });
+  }
+}

@@ -1,0 +1,75 @@
+import type { AlertKind } from '@ambufleet/core/api/alerts';
+import type { Vehicle } from '@ambufleet/core/api/vehicles';
+import type { Point } from '@ambufleet/core/geo';
+import type { AcSetting } from '../feed/acSource';
+import type { Fix, Signals } from '../fix';
+import type { Corridor } from '../rules/corridor';
+
+export interface ActiveTrip {
+  bookingId: string;
+  assignmentId: string;
+  /** When this vehicle took the trip. */
+  startedAt: number;
+  /** Since when the patient has been in this vehicle. */
+  boardedAt: number | null;
+  /** Null without a road route. */
+  corridor: Corridor | null;
+  /** `routing` until the road from the vehicle to the route has been looked for. */
+  approach: 'routing' | 'found' | 'none';
+}
+
+export interface OpenAlert {
+  kind: AlertKind;
+  bookingId: string | null;
+  acknowledged: boolean;
+}
+
+type Position = 'lastLat' | 'lastLon' | 'lastSpeedKmh' | 'heading' | 'ignition' | 'acOn' | 'lastFixAt';
+
+/** Everything about a vehicle that does not come from its tracker. */
+export interface Posting extends AcSetting {
+  vehicle: Omit<Vehicle, Position>;
+  driverPhone: string | null;
+  shiftEnd: string | null;
+  trip: ActiveTrip | null;
+  lastTripEnd: number | null;
+  openAlerts: readonly OpenAlert[];
+}
+
+export interface FenceMemory {
+  assignmentId: string;
+  reachedRoute: boolean;
+  /** Fixes in a row off the route. */
+  offRoute: number;
+  /** Fixes that came while the approach was being routed. */
+  unjudged?: Point[];
+}
+
+export interface FiledFix extends Fix {
+  bookingId: string | null;
+}
+
+/** What the filters and rules remember between fixes. */
+export interface Memory {
+  signalsAt?: number;
+  acOffSince?: number;
+  /** A jump that waits for the next fix to confirm it. */
+  suspect?: FiledFix;
+  silenceAlerted?: true;
+  fence?: FenceMemory;
+}
+
+/** One row of `vehicle_positions`. */
+export interface Tracker extends Signals {
+  fix: Omit<Fix, keyof Signals> | null;
+  memory: Memory;
+  version: number;
+}
+
+/** Replaced, never changed in place, so that what is derived from one can be cached by its identity. */
+export interface Tracked {
+  readonly posting: Posting;
+  readonly tracker: Readonly<Tracker>;
+}
+
+export const NEVER_REPORTED: Tracker = { fix: null, ignition: null, acOn: null, memory: {}, version: 0 };

@@ -1,0 +1,47 @@
+import type { GeofenceState } from '@ambufleet/core/api/fleet';
+import type { Point } from '@ambufleet/core/geo';
+import type { Draft, Subject } from '../fleet/draft';
+import type { ActiveTrip, FenceMemory, Memory } from '../fleet/types';
+
+const FIXES_FOR_DEVIATION = 3;
+const MOST_UNJUDGED = 20;
+
+function fenceOf({ fence }: Memory, { assignmentId }: ActiveTrip): FenceMemory {
+  return fence?.assignmentId === assignmentId ? fence : { assignmentId, reachedRoute: false, offRoute: 0 };
+}
+
+export function geofenceState(trip: ActiveTrip, memory: Memory): GeofenceState {
+  if (!trip.corridor) return 'off';
+  return trip.approach !== 'none' || fenceOf(memory, trip).reachedRoute ? 'armed' : 'waiting';
+}
+
+/** Route deviation: over 500 m from the trip's lines for three fixes in a row. `fix` is the newest, if any. */
+export function checkGeofence(draft: Draft, subject: Subject, fix?: Point): void {
+  const { trip } = subject.posting;
+  const { memory } = subject.tracker;
+  if (memory.fence?.assignmentId !== trip?.assignmentId || !trip?.corridor) {
+    memory.fence = undefined;
+    draft.clear(subject, 'route_deviation');
+  }
+  if (!trip?.corridor) return;
+
+  const { assignmentId, unjudged = [], ...fence } = fenceOf(memory, trip);
+  const points = fix ? [...unjudged, { lat: fix.lat, lon: fix.lon }] : unjudged;
+  if (points.length === 0) return;
+  if (trip.approach === 'routing') {
+    if (fix) memory.fence = { assignmentId, ...fence, unjudged: points.slice(-MOST_UNJUDGED) };
+    return;
+  }
+  let { reachedRoute, offRoute } = fence;
+  for (const point of points) {
+    if (trip.corridor.contains(point)) {
+      reachedRoute = true;
+      offRoute = 0;
+      draft.clear(subject, 'route_deviation');
+    } else if (reachedRoute || trip.approach === 'found') {
+      offRoute += 1;
+      if (offRoute >= FIXES_FOR_DEVIATION) draft.raise(subject, 'route_deviation');
+    }
+  }
+  memory.fence = { assignmentId, reachedRoute, offRoute };
+}
