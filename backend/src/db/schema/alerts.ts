@@ -28,6 +28,12 @@ export const alerts = pgTable(
     uniqueIndex('alerts_one_per_episode')
       .on(table.vehicleId, table.kind)
       .where(sql`${table.clearedAt} is null and ${table.kind} <> 'code_locked'`),
+    index('alerts_open')
+      .on(table.vehicleId)
+      .where(sql`${table.clearedAt} is null`),
+    index('alerts_unacknowledged')
+      .on(table.orgId, table.position)
+      .where(sql`${table.ackAt} is null`),
     index('alerts_by_organisation').on(table.orgId, table.position),
     index('alerts_by_time').on(table.orgId, table.raisedAt),
     index('alerts_by_booking').on(table.bookingId),

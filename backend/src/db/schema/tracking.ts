@@ -38,7 +38,9 @@ export const fleetChanges = pgTable(
     xid: bigint({ mode: 'number' })
       .notNull()
       .default(sql`pg_current_xact_id()::text::bigint`),
-    at: instant().notNull().default(sql`now()`),
+    at: instant()
+      .notNull()
+      .default(sql`now()`),
   },
   (table) => [index('fleet_changes_by_transaction').on(table.orgId, table.xid)],
 );

@@ -1,3 +1,111 @@
-import type { Feature } from '../../http/host';
+import { alertsApi } from '@ambufleet/core/api/alerts';
+import { and, desc, eq, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { alerts } from '../../db/schema/alerts';
+import { bookings } from '../../db/schema/bookings';
+import { users } from '../../db/schema/users';
+import { vehicles } from '../../db/schema/vehicles';
+import type { Db } from '../../db/types';
+import type { Actor, Feature } from '../../http/host';
+import { pageByPosition } from '../../http/paging';
+import { found } from '../../http/refusals';
+import { inOrganisation, when } from '../../http/scope';
+import { recordAudit } from '../audit/record';
+import { currentFleet } from '../tracking/fleet/fleet';
+import { feedSilentSince } from '../tracking/rules/silence';
 
-export const alertsRoutes: Feature = () => {};
+function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined) {
+  const { id, position, kind, vehicleId, bookingId, raisedAt, clearedAt, ackBy, ackAt, ackNote } = alerts;
+  return db
+    .select({
+      ...{ id, position, kind, vehicleId, bookingId, raisedAt, clearedAt, ackBy, ackAt, ackNote },
+      regNumber: vehicles.regNumber,
+      vehicleType: vehicles.type,
+      bookingNumber: bookings.number,
+      ackByName: users.name,
+    })
+    .from(alerts)
+    .innerJoin(vehicles, eq(vehicles.id, vehicleId))
+    .leftJoin(bookings, eq(bookings.id, bookingId))
+    .leftJoin(users, eq(users.id, ackBy))
+    .where(and(inOrganisation(actor, alerts), filter))
+    .orderBy(desc(position));
+}
+
+function whenSet(wanted: boolean | undefined, column: PgColumn): SQL | undefined {
+  return when(wanted, (isSet) => (isSet ? isNotNull(column) : isNull(column)));
+}
+
+interface Acknowledgement {
+  actor: Actor;
+  now: string;
+  body: { note?: string | null };
+}
+
+/** The first acknowledgement stands. */
+function acknowledge(tx: Db, { actor, now, body }: Acknowledgement, which: SQL) {
+  return tx
+    .update(alerts)
+    .set({ ackBy: actor.id, ackAt: now, ackNote: body.note ?? null })
+    .where(and(inOrganisation(actor, alerts), isNull(alerts.ackAt), which))
+    .returning({ bookingId: alerts.bookingId, kind: alerts.kind });
+}
+
+export const alertsRoutes: Feature = (host) => {
+  const { db } = host.context;
+
+  host.route(alertsApi.list, async ({ actor, query }) => {
+    const filter = and(
+      whenSet(query.acknowledged, alerts.ackAt),
+      whenSet(query.cleared, alerts.clearedAt),
+      when(query.kind, (kind) => eq(alerts.kind, kind)),
+      when(query.bookingId, (id) => eq(alerts.bookingId, id)),
+      when(query.vehicleId, (id) => eq(alerts.vehicleId, id)),
+    );
+    const page = await pageByPosition(query, (position) =>
+      selectAlerts(
+        db,
+        actor,
+        and(
+          filter,
+          when(position, (last) => lt(alerts.position, last)),
+        ),
+      ),
+    );
+    const fleet = await currentFleet(host.context, actor.orgId);
+    return {
+      ...page,
+      unacknowledged: await db.$count(alerts, and(inOrganisation(actor, alerts), isNull(alerts.ackAt))),
+      feedSilentSince: feedSilentSince(fleet.vehicles.values(), fleet.horizon.at),
+    };
+  });
+
+  host.write(
+    alertsApi.acknowledge,
+    (call, commit) =>
+      commit(async (tx) => {
+        const { id } = call.params;
+        const [first] = await acknowledge(tx, call, eq(alerts.id, id));
+        if (first) {
+          const event = { action: 'alert_acknowledged', at: call.now, subjectId: id, to: first.kind };
+          await recordAudit(tx, call.actor, { ...event, bookingId: first.bookingId ?? undefined });
+        }
+        return id;
+      }),
+    async ({ actor }, id) => found(await selectAlerts(db, actor, eq(alerts.id, id)), 'alert'),
+  );
+
+  // What an idempotency key remembers of this call is the count.
+  host.write(
+    alertsApi.acknowledgeAll,
+    (call, commit) =>
+      commit(async (tx) => {
+        const { kind } = call.body;
+        const { length } = await acknowledge(tx, call, eq(alerts.kind, kind));
+        if (length > 0)
+          await recordAudit(tx, call.actor, { action: 'alerts_acknowledged', at: call.now, to: kind });
+        return String(length);
+      }),
+    (_call, count) => Promise.resolve({ acknowledged: Number(count) }),
+  );
+};

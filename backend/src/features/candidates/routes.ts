@@ -1,3 +1,29 @@
+import { candidatesApi } from '@ambufleet/core/api/candidates';
 import type { Feature } from '../../http/host';
+import { readBookingRecord } from '../bookings/lockedBooking';
+import { readOrganisation } from '../organisation/organisation';
+import { currentFleet } from '../tracking/fleet/fleet';
+import { roadTimes } from '../tracking/trips/roadTimes';
+import { rankVehicles, toCandidate } from './candidates';
 
-export const candidatesRoutes: Feature = () => {};
+const TIMED_BY_ROAD = 5;
+
+export const candidatesRoutes: Feature = (host) => {
+  const { db, maps } = host.context;
+
+  host.route(candidatesApi.list, async ({ actor, params, query }) => {
+    const booking = await readBookingRecord(db, actor, params.id);
+    const { citySpeedKmh } = await readOrganisation(db, actor.orgId);
+    const fleet = await currentFleet(host.context, actor.orgId);
+    const carrier = booking.status === 'picked_up' ? fleet.vehicles.get(booking.vehicleId ?? '') : undefined;
+    const place = carrier?.tracker.fix ?? booking.stops[0];
+    const target = place ? { lat: place.lat, lon: place.lon } : null;
+
+    const { offered, notOffered } = rankVehicles(fleet.vehicles.values(), booking, target);
+    const sources = offered.slice(0, TIMED_BY_ROAD).flatMap(({ tracked }) => tracked.tracker.fix ?? []);
+    const roads = target && query.eta !== false ? await roadTimes(maps, sources, target, citySpeedKmh) : [];
+    const outlook = { booking, citySpeedKmh, now: fleet.horizon.at };
+    const items = offered.map((ranked, index) => toCandidate(ranked, roads[index] ?? null, outlook));
+    return { items, notOffered, target };
+  });
+};

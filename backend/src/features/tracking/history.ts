@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE, toIso } from '@ambufleet/core/time';
 import { sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../../db/types';
+import { queryRows, type Db } from '../../db/types';
+import { CLOCK_TOLERANCE, unpackFix, type Fix } from './fix';
 import { CHANGES_REACH } from './fleet/horizon';
 
 const KEEP_EVERY_FIX = HOUR;
@@ -19,6 +20,22 @@ function deleteOldest(table: string, column: string, before: number): SQL {
   return sql`delete from ${from} where ctid = any(array(
     select ctid from ${from} where ${order} < ${before} order by ${order} limit ${ROWS_AT_ONCE} for update skip locked
   ))`;
+}
+
+/** Every stored fix of a vehicle from `from` up to `to`, on trips or not. */
+export async function readHistory(db: Db, vehicleId: string, from: number, to: number): Promise<Fix[]> {
+  const wanted = sql`fix.vehicle_id = ${vehicleId} and at >= ${from} and at < ${to}`;
+  const rows = await queryRows<{ at: number; reading: string }>(
+    db,
+    sql`select at::float8, reading from recent_fixes fix where ${wanted}
+      union select at, reading from thinned_fixes fix where ${wanted}
+        and slot between ${Math.floor(from / THINNED_SLOT)} and ${Math.floor(to / THINNED_SLOT)}
+      union select at, reading from trip_fixes fix join assignments using (booking_id, vehicle_id) where ${wanted}
+        and coalesce(ended_at, 'infinity') >= ${toIso(from - CLOCK_TOLERANCE)}
+        and started_at <= ${toIso(to + CLOCK_TOLERANCE)}
+      order by 1`,
+  );
+  return rows.map(unpackFix);
 }
 
 /** Thins fixes outside trips after an hour, and drops them after seven days. Trips' fixes are not touched. */
@@ -50,5 +67,7 @@ export async function tidyLogs(db: Db, now: number): Promise<void> {
       ) ranked where place > ${MOST_UNKNOWN_DEVICES}
     ) for update skip locked
   ))`);
-  await db.execute(sql`delete from fleet_changes where at < now() - make_interval(secs => ${(2 * CHANGES_REACH) / 1000})`);
+  await db.execute(
+    sql`delete from fleet_changes where at < now() - make_interval(secs => ${(2 * CHANGES_REACH) / 1000})`,
+  );
 }

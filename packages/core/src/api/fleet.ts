@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
 import { stop } from './bookingRecord';
 import { DESK, endpoint } from './endpoint';
-import { byId, id, itemsOf, point, timestamp } from './fields';
+import { byId, id, itemsOf, point, rangeEnd, rangeStart, timestamp } from './fields';
 import { fleetVehicle, VEHICLE_TYPES } from './vehicles';
 
 /** `waiting`: there is no road to the pickup, so it arms on reaching the route. `off`: no road route. */
@@ -93,5 +93,14 @@ export const fleetApi = {
     access: DESK,
     params: byId,
     response: tripTrack,
+  }),
+  history: endpoint({
+    method: 'GET',
+    path: '/vehicles/:id/history',
+    summary: "A vehicle's stored fixes over at most a day, oldest first; the last hour's by default",
+    access: DESK,
+    params: byId,
+    query: z.object({ from: rangeStart.optional(), to: rangeEnd.optional() }),
+    response: itemsOf(trackPoint.omit({ offRoute: true })),
   }),
 };

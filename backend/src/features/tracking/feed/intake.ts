@@ -40,7 +40,12 @@ function discard(draft: Draft, { receipt }: Outcome, deviceId: string | null, re
   if (deviceId !== null) draft.noteDiscard(deviceId, reason);
 }
 
-async function takeDeliveries(fleet: Fleet, deliveries: Delivery[], draft: Draft, db: Db): Promise<Outcome[]> {
+async function takeDeliveries(
+  fleet: Fleet,
+  deliveries: Delivery[],
+  draft: Draft,
+  db: Db,
+): Promise<Outcome[]> {
   const arrivals: { report: Report; outcome: Outcome }[] = [];
   const outcomes = deliveries.map(({ keyId, reports, malformed }) => {
     const receipt = { accepted: 0, discarded: 0 };
@@ -51,7 +56,11 @@ async function takeDeliveries(fleet: Fleet, deliveries: Delivery[], draft: Draft
     return outcome;
   });
   arrivals.sort((a, b) => a.report.at - b.report.at);
-  const past = await lookUpPast(db, fleet, arrivals.map(({ report }) => report));
+  const past = await lookUpPast(
+    db,
+    fleet,
+    arrivals.map(({ report }) => report),
+  );
 
   for (const { report, outcome } of arrivals) {
     const tracked = fleet.withDevice(report.deviceId);
@@ -92,7 +101,9 @@ export class Intake {
       const group = this.nextGroup();
       const deliveries = group.map(({ delivery }) => delivery);
       try {
-        const outcomes = await this.fleet.write((draft, db) => takeDeliveries(this.fleet, deliveries, draft, db));
+        const outcomes = await this.fleet.write((draft, db) =>
+          takeDeliveries(this.fleet, deliveries, draft, db),
+        );
         // Answering takes a while, so the next write sets off first.
         setImmediate(() => group.forEach(({ resolve }, index) => resolve(outcomes[index]!)));
       } catch (error) {
@@ -105,7 +116,8 @@ export class Intake {
   private nextGroup(): Waiting[] {
     let fixes = 0;
     let count = 0;
-    while (count < this.waiting.length && fixes < GROUP_FIXES) fixes += this.waiting[count++]!.delivery.reports.length;
+    while (count < this.waiting.length && fixes < GROUP_FIXES)
+      fixes += this.waiting[count++]!.delivery.reports.length;
     this.waitingFixes -= fixes;
     return this.waiting.splice(0, count);
   }

@@ -97,7 +97,8 @@ function advance(draft: Draft, subject: Subject, fix: FiledFix): void {
   subject.tracker.fix = fix;
   file(draft, subject, fix);
   endSilence(draft, subject);
-  if (fix.bookingId !== null && fix.bookingId === subject.posting.trip?.bookingId) checkGeofence(draft, subject, fix);
+  if (fix.bookingId !== null && fix.bookingId === subject.posting.trip?.bookingId)
+    checkGeofence(draft, subject, fix);
 }
 
 function tripOf({ posting, tracker }: Subject, past: Past, { at }: Pick<Fix, 'at'>): string | null {

@@ -61,7 +61,7 @@ export class Draft {
   raise(subject: Subject, kind: AlertKind): void {
     if (subject.openAlerts.some((open) => open.kind === kind)) return;
     const { id: vehicleId, bookingId, driverId } = subject.posting.vehicle;
-    subject.openAlerts = [...subject.openAlerts, { kind, bookingId, acknowledged: false }];
+    subject.openAlerts = [...subject.openAlerts, { kind, acknowledged: false }];
     this.raised.push({ kind, vehicleId, bookingId, driverId });
   }
 

@@ -1,6 +1,7 @@
 import { toIso } from '@ambufleet/core/time';
 import type { Db } from '../../../db/types';
 import type { Context } from '../../../http/host';
+import { transact } from '../../../http/idempotency';
 import { endAlerts, raiseAlerts } from '../../alerts/alerts';
 import { coalesce } from '../coalesce';
 import { Draft } from './draft';
@@ -9,7 +10,7 @@ import { loadPostings } from './postings';
 import { loadTrackers, lockFeed, storeDraft } from './store';
 import { NEVER_REPORTED, type Posting, type Tracked, type Tracker } from './types';
 
-/** Fills a draft from the fleet as it stands. It may be run twice, and must read only through `db`. */
+/** Fills a draft from the fleet as it stands. It may be run more than once, and must read only through `db`. */
 export type Work<Result> = (draft: Draft, db: Db) => Result | Promise<Result>;
 
 /**
@@ -62,19 +63,19 @@ export class Fleet {
   private async writeLocked<Result>(work: Work<Result>): Promise<Result> {
     const { orgId } = this;
     await this.catchUp();
-    const draft = new Draft(this.context.clock.now());
-    const result = await this.context.db.transaction(async (tx) => {
+    const stored = await transact(this.context.db, async (tx) => {
       await this.pullTrackers(tx, await lockFeed(tx, orgId));
-      const outcome = await work(draft, tx);
+      const draft = new Draft(this.context.clock.now());
+      const result = await work(draft, tx);
       if (!(await storeDraft(tx, draft, { orgId, feedVersion: this.feedVersion }))) {
         throw new Error('The feed version moved while it was locked.');
       }
       await endAlerts(tx, draft.cleared, toIso(draft.now));
       await raiseAlerts(tx, orgId, draft.raised, toIso(draft.now));
-      return outcome;
+      return { draft, result };
     });
-    this.adopt(draft);
-    return result;
+    this.adopt(stored.draft);
+    return stored.result;
   }
 
   private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -51,7 +51,11 @@ export async function readNews(db: Db, orgId: string, seen: Horizon | null, now:
   const { snapshot, version, keys, ids } = row!;
   const [, nextXid, running = ''] = snapshot.split(':');
   return {
-    horizon: { nextXid: Number(nextXid), runningXids: running.split(',').filter(Boolean).map(Number), at: now },
+    horizon: {
+      nextXid: Number(nextXid),
+      runningXids: running.split(',').filter(Boolean).map(Number),
+      at: now,
+    },
     feedVersion: Number(version),
     keyIds: keys,
     vehicleIds: ids.length > 0 ? await vehiclesOf(db, ids, from!, to!) : [],

@@ -14,7 +14,9 @@ const LARGE_FLEET = 1000;
 
 export function toFleetVehicle({ posting, tracker }: Tracked, now: number): FleetVehicle {
   const { fix } = tracker;
-  const showing = posting.openAlerts.filter(({ kind, acknowledged }) => kind !== 'stale_position' || !acknowledged);
+  const showing = posting.openAlerts.filter(
+    ({ kind, acknowledged }) => kind !== 'stale_position' || !acknowledged,
+  );
   return {
     ...posting.vehicle,
     lastLat: fix?.lat ?? null,
@@ -40,7 +42,9 @@ function writeCursor({ feedVersion, horizon: { at, nextXid, runningXids } }: Fle
 /** Null for a cursor that is not ours, or too old to say what has changed since. */
 function readCursor(text: string, fleet: Fleet): Cursor | null {
   if (!/^[\da-z]{1,10}(-[\da-z]{1,10}){2,}$/.test(text)) return null;
-  const [feedVersion = 0, at = 0, nextXid = 0, ...runningXids] = text.split('-').map((part) => parseInt(part, 36));
+  const [feedVersion = 0, at = 0, nextXid = 0, ...runningXids] = text
+    .split('-')
+    .map((part) => parseInt(part, 36));
   const isAhead = feedVersion > fleet.feedVersion || nextXid > fleet.horizon.nextXid;
   if (isAhead || Math.abs(fleet.horizon.at - at) >= CHANGES_REACH) return null;
   return { feedVersion, at, nextXid, runningXids };
@@ -89,7 +93,8 @@ const shared = new WeakMap<Fleet, { at: number; edition: number; listing: Listin
 function listAll(fleet: Fleet): Listing {
   const { at } = fleet.horizon;
   const last = shared.get(fleet);
-  if (last?.edition === fleet.postingsEdition && at >= last.at && at - last.at < SHARE_FOR) return last.listing;
+  if (last?.edition === fleet.postingsEdition && at >= last.at && at - last.at < SHARE_FOR)
+    return last.listing;
   const listing = new Listing(fleet, writeCursor(fleet), [...fleet.vehicles.values()], null);
   if (fleet.vehicles.size > LARGE_FLEET) shared.set(fleet, { at, edition: fleet.postingsEdition, listing });
   return listing;
@@ -109,5 +114,10 @@ export async function listFleet(db: Db, fleet: Fleet, since: string | undefined)
       reposted.has(posting.vehicle.id) ||
       isStale(tracker, seen.at) !== isStale(tracker, fleet.horizon.at),
   );
-  return new Listing(fleet, cursor, changed, vehicleIds.filter((id) => !fleet.vehicles.has(id)));
+  return new Listing(
+    fleet,
+    cursor,
+    changed,
+    vehicleIds.filter((id) => !fleet.vehicles.has(id)),
+  );
 }

@@ -17,7 +17,10 @@ function lines(values: string[]): SQL {
 }
 
 function scaled(values: (number | null)[], steps: number): SQL {
-  const column = plain('int4', values.map((value) => inSteps(value, steps)));
+  const column = plain(
+    'int4',
+    values.map((value) => inSteps(value, steps)),
+  );
   return sql`${column} / ${sql.raw(String(steps))}::float8`;
 }
 
@@ -26,11 +29,20 @@ function writeTrackers(subjects: Subject[]): SQL {
   const of = (field: keyof NonNullable<Tracker['fix']>) => trackers.map(({ fix }) => fix?.[field] ?? null);
   return sql`insert into vehicle_positions
       (vehicle_id, last_lat, last_lon, last_speed_kmh, heading, last_fix_at, ignition, ac_on, memory, version)
-    select ${plain('uuid', subjects.map(({ posting }) => posting.vehicle.id))},
+    select ${plain(
+      'uuid',
+      subjects.map(({ posting }) => posting.vehicle.id),
+    )},
       ${scaled(of('lat'), DEGREE_STEPS)}, ${scaled(of('lon'), DEGREE_STEPS)},
       ${scaled(of('speedKmh'), MEASURE_STEPS)}, ${scaled(of('heading'), MEASURE_STEPS)},
       to_timestamp(${plain('int8', of('at'))} / 1000::float8),
-      ${plain('bool', trackers.map(({ ignition }) => ignition))}, ${plain('bool', trackers.map(({ acOn }) => acOn))},
+      ${plain(
+        'bool',
+        trackers.map(({ ignition }) => ignition),
+      )}, ${plain(
+        'bool',
+        trackers.map(({ acOn }) => acOn),
+      )},
       ${lines(trackers.map(({ memory }) => JSON.stringify(memory)))}, version
     from claimed
     on conflict (vehicle_id) do update set last_lat = excluded.last_lat, last_lon = excluded.last_lon,
@@ -39,13 +51,22 @@ function writeTrackers(subjects: Subject[]): SQL {
 }
 
 function fixColumns(rows: HistoryRow[]): SQL {
-  return sql`${plain('uuid', rows.map(({ vehicleId }) => vehicleId))}, ${plain('int8', rows.map(({ fix }) => fix.at))},
+  return sql`${plain(
+    'uuid',
+    rows.map(({ vehicleId }) => vehicleId),
+  )}, ${plain(
+    'int8',
+    rows.map(({ fix }) => fix.at),
+  )},
     ${lines(rows.map(({ fix }) => packReading(fix)))}`;
 }
 
 function writeTripFixes(rows: HistoryRow[]): SQL {
   return sql`insert into trip_fixes (booking_id, vehicle_id, at, reading)
-    select ${plain('uuid', rows.map(({ bookingId }) => bookingId))}, ${fixColumns(rows)}
+    select ${plain(
+      'uuid',
+      rows.map(({ bookingId }) => bookingId),
+    )}, ${fixColumns(rows)}
     from claimed on conflict do nothing`;
 }
 
@@ -73,7 +94,11 @@ export interface Basis {
  * Stores a draft, but for its alerts, in one statement, as the next feed version. Stores nothing and answers
  * false if the draft was worked out from a copy of the fleet that is out of date.
  */
-export async function storeDraft(db: Db, draft: Draft, { orgId, feedVersion, horizon }: Basis): Promise<boolean> {
+export async function storeDraft(
+  db: Db,
+  draft: Draft,
+  { orgId, feedVersion, horizon }: Basis,
+): Promise<boolean> {
   const onTrips = draft.history.filter(({ bookingId }) => bookingId !== null);
   const others = draft.history.filter(({ bookingId }) => bookingId === null);
   const writes = [
@@ -114,7 +139,11 @@ interface TrackerRow extends Pick<Tracker, 'ignition' | 'acOn' | 'version'> {
   memory: string;
 }
 
-export async function loadTrackers(db: Db, orgId: string, afterVersion: number): Promise<Map<string, Tracker>> {
+export async function loadTrackers(
+  db: Db,
+  orgId: string,
+  afterVersion: number,
+): Promise<Map<string, Tracker>> {
   const rows = await queryRows<TrackerRow>(
     db,
     sql`select id, round(date_part('epoch', last_fix_at) * 1000) as at, last_lat as lat, last_lon as lon,

@@ -20,7 +20,6 @@ export interface ActiveTrip {
 
 export interface OpenAlert {
   kind: AlertKind;
-  bookingId: string | null;
   acknowledged: boolean;
 }
 
@@ -31,6 +30,8 @@ export interface Posting extends AcSetting {
   vehicle: Omit<Vehicle, Position>;
   driverPhone: string | null;
   shiftEnd: string | null;
+  /** The trip that the driver on duty is still finishing in another vehicle. */
+  driverBusyWith: string | null;
   trip: ActiveTrip | null;
   lastTripEnd: number | null;
   openAlerts: readonly OpenAlert[];

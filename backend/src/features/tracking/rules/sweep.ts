@@ -22,5 +22,6 @@ export async function sweep(fleet: Fleet): Promise<void> {
   await fleet.refresh();
   const trial = new Draft(fleet.horizon.at);
   checkEveryVehicle(fleet, trial);
-  if (trial.touchesAlerts || trial.subjects.size > 0) await fleet.write((draft) => checkEveryVehicle(fleet, draft));
+  if (trial.touchesAlerts || trial.subjects.size > 0)
+    await fleet.write((draft) => checkEveryVehicle(fleet, draft));
 }

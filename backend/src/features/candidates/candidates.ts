@@ -1,0 +1,102 @@
+import type { Candidate, CandidateWarning, PassedOver } from '@ambufleet/core/api/candidates';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
+import type { BookingRecord } from '../../http/host';
+import { DETOUR_FACTOR, drivingMinutes } from '../../maps/routing/estimate';
+import type { Posting, Tracked } from '../tracking/fleet/types';
+import { isStale } from '../tracking/rules/silence';
+
+const MOST_PASSED_OVER = 5;
+/** Boarding the patient, and handing them over. */
+const MINUTES_AT_STOPS = 20;
+
+export interface Ranked {
+  tracked: Tracked;
+  km: number | null;
+}
+
+type Obstacle = Pick<PassedOver, 'reason' | 'explanation'>;
+
+/** Why a vehicle cannot take the booking. After pickup any type will do, as when changing crew. */
+function obstacleOf({ vehicle, driverBusyWith }: Posting, booking: BookingRecord): Obstacle | null {
+  if (booking.status !== 'picked_up' && vehicle.type !== booking.vehicleType) {
+    const [has, needs] = [vehicle.type, booking.vehicleType].map((type) => VEHICLE_TYPE_NAMES[type]);
+    return { reason: 'other_type', explanation: `${has}, not ${needs}` };
+  }
+  if (vehicle.state === 'on_trip')
+    return { reason: 'on_trip', explanation: `On trip ${vehicle.bookingNumber}` };
+  if (vehicle.state === 'maintenance') return { reason: 'maintenance', explanation: 'In maintenance' };
+  if (vehicle.state === 'offline') return { reason: 'no_driver', explanation: 'No driver on duty' };
+  if (driverBusyWith && driverBusyWith !== booking.number) {
+    return { reason: 'driver_busy', explanation: `Its driver is finishing ${driverBusyWith}` };
+  }
+  return null;
+}
+
+function nearestFirst(a: Ranked, b: Ranked): number {
+  if (a.km !== b.km) return (a.km ?? Infinity) - (b.km ?? Infinity);
+  return a.tracked.posting.vehicle.regNumber < b.tracked.posting.vehicle.regNumber ? -1 : 1;
+}
+
+function describe({ tracked, km }: Ranked) {
+  const { id: vehicleId, regNumber, type } = tracked.posting.vehicle;
+  return { vehicleId, regNumber, type, distanceKm: km === null ? null : Math.round(km * 100) / 100 };
+}
+
+/** The vehicles that can take the booking, nearest first, and the nearer ones that cannot. */
+export function rankVehicles(
+  vehicles: Iterable<Tracked>,
+  booking: BookingRecord,
+  target: Point | null,
+): { offered: Ranked[]; notOffered: PassedOver[] } {
+  const offered: Ranked[] = [];
+  const blocked: (Ranked & { obstacle: Obstacle })[] = [];
+  for (const tracked of vehicles) {
+    if (tracked.posting.vehicle.bookingId === booking.id) continue;
+    const km = target && tracked.tracker.fix && distanceKm(tracked.tracker.fix, target);
+    const obstacle = obstacleOf(tracked.posting, booking);
+    if (obstacle) blocked.push({ tracked, km, obstacle });
+    else offered.push({ tracked, km });
+  }
+  offered.sort(nearestFirst);
+  // With nothing to offer, a vehicle of the right type is worth explaining wherever it is.
+  const isWorthExplaining = ({ km, obstacle }: (typeof blocked)[number]) =>
+    km === null
+      ? offered.length === 0 && obstacle.reason !== 'other_type'
+      : km < (offered[0]?.km ?? Infinity);
+  const nearer = blocked.filter(isWorthExplaining).sort(nearestFirst).slice(0, MOST_PASSED_OVER);
+  return { offered, notOffered: nearer.map((ranked) => ({ ...describe(ranked), ...ranked.obstacle })) };
+}
+
+export interface Outlook {
+  booking: BookingRecord;
+  citySpeedKmh: number;
+  now: number;
+}
+
+export function toCandidate(
+  ranked: Ranked,
+  road: { km: number; minutes: number } | null,
+  { booking, citySpeedKmh, now }: Outlook,
+): Candidate {
+  const { posting, tracker } = ranked.tracked;
+  const shiftEnd = posting.shiftEnd!;
+  const approach = road?.minutes ?? drivingMinutes((ranked.km ?? 0) * DETOUR_FACTOR, citySpeedKmh);
+  const start = Math.max(now + approach * MINUTE, toMillis(booking.scheduledAt));
+  const tripMinutes = booking.legs.reduce((sum, { minutes }) => sum + minutes, MINUTES_AT_STOPS);
+  const warnings: CandidateWarning[] = [];
+  if (!tracker.fix) warnings.push('no_fix');
+  if (isStale(tracker, now)) warnings.push('stale_fix');
+  if (toMillis(shiftEnd) < start + tripMinutes * MINUTE) warnings.push('shift_ending');
+  return {
+    ...describe(ranked),
+    driverId: posting.vehicle.driverId!,
+    driverName: posting.vehicle.driverName!,
+    roadKm: road?.km ?? null,
+    etaMinutes: road?.minutes ?? null,
+    lastFixAt: tracker.fix && toIso(tracker.fix.at),
+    shiftEnd,
+    warnings,
+  };
+}

@@ -1,0 +1,112 @@
+import { gpsApi, type DeviceHealth } from '@ambufleet/core/api/gps';
+import { plateKey } from '@ambufleet/core/plate';
+import { and, desc, eq, inArray, ne, notExists } from 'drizzle-orm';
+import { acSettings, feedDiscards } from '../../../db/schema/tracking';
+import { vehicles } from '../../../db/schema/vehicles';
+import type { Db } from '../../../db/types';
+import type { Host } from '../../../http/host';
+import { pageByOffset } from '../../../http/paging';
+import { found } from '../../../http/refusals';
+import { inOrganisation, visibleRow } from '../../../http/scope';
+import { audited } from '../../audit/auditedWrite';
+import { currentFleet } from '../fleet/fleet';
+import { toFleetVehicle } from '../fleet/listing';
+import type { Tracked } from '../fleet/types';
+import { isStale } from '../rules/silence';
+
+const UNKNOWN_DEVICES_SHOWN = 200;
+const WORST_FIRST: DeviceHealth['status'][] = ['stale', 'never', 'no_device', 'live'];
+
+function statusOf({ posting, tracker }: Tracked, now: number): DeviceHealth['status'] {
+  if (!posting.vehicle.gpsDeviceId) return 'no_device';
+  if (!tracker.fix) return 'never';
+  return isStale(tracker, now) ? 'stale' : 'live';
+}
+
+function matches({ posting: { vehicle } }: Tracked, typed: string): boolean {
+  const plate = plateKey(typed);
+  const isPlate = plate !== '' && plateKey(vehicle.regNumber).includes(plate);
+  return isPlate || (vehicle.gpsDeviceId ?? '').toLowerCase().includes(typed.toLowerCase());
+}
+
+async function describe(db: Db, orgId: string, page: Tracked[], now: number): Promise<DeviceHealth[]> {
+  const deviceIds = page.flatMap(({ posting }) => posting.vehicle.gpsDeviceId ?? []);
+  const discards = await db
+    .select()
+    .from(feedDiscards)
+    .where(
+      and(
+        eq(feedDiscards.orgId, orgId),
+        inArray(feedDiscards.deviceId, deviceIds),
+        ne(feedDiscards.reason, 'unknown_device'),
+      ),
+    )
+    .orderBy(desc(feedDiscards.lastAt), feedDiscards.reason);
+  return page.map((tracked) => {
+    const { id: vehicleId, regNumber, gpsDeviceId, lastFixAt, acOn } = toFleetVehicle(tracked, now);
+    const { acSource, acInverted } = tracked.posting;
+    return {
+      ...{ vehicleId, regNumber, gpsDeviceId, lastFixAt, acOn, acSource, acInverted },
+      status: statusOf(tracked, now),
+      discards: discards.filter(({ deviceId }) => deviceId === gpsDeviceId),
+    };
+  });
+}
+
+export function healthRoutes(host: Host): void {
+  const { context } = host;
+  const { db } = context;
+
+  host.route(gpsApi.devices, async ({ actor: { orgId }, query }) => {
+    const fleet = await currentFleet(context, orgId);
+    const now = fleet.horizon.at;
+    const counts = { live: 0, stale: 0, never: 0, no_device: 0 };
+    for (const tracked of fleet.vehicles.values()) counts[statusOf(tracked, now)] += 1;
+    const listed = [...fleet.vehicles.values()]
+      .filter((tracked) => matches(tracked, query.q ?? ''))
+      .map((tracked) => {
+        const order = `${WORST_FIRST.indexOf(statusOf(tracked, now))}${plateKey(tracked.posting.vehicle.regNumber)}`;
+        return { tracked, order };
+      })
+      .sort((a, b) => (a.order < b.order ? -1 : 1));
+    const { items, nextCursor } = await pageByOffset(query, {
+      limit: (count) => ({ offset: (start) => Promise.resolve(listed.slice(start, start + count)) }),
+    });
+    const page = items.map(({ tracked }) => tracked);
+    return { items: await describe(db, orgId, page, now), nextCursor, counts };
+  });
+
+  host.route(gpsApi.unknownDevices, async ({ actor }) => {
+    const { deviceId, count: fixes, lastAt: lastSeenAt, reason } = feedDiscards;
+    const owner = db
+      .select()
+      .from(vehicles)
+      .where(and(inOrganisation(actor, vehicles), eq(vehicles.gpsDeviceId, deviceId)));
+    const items = await db
+      .select({ deviceId, fixes, lastSeenAt })
+      .from(feedDiscards)
+      .where(and(inOrganisation(actor, feedDiscards), eq(reason, 'unknown_device'), notExists(owner)))
+      .orderBy(desc(lastSeenAt), deviceId)
+      .limit(UNKNOWN_DEVICES_SHOWN);
+    return { items };
+  });
+
+  host.write(
+    gpsApi.setAcSource,
+    audited('ac_source_changed', async ({ actor, params, body }, tx) => {
+      const { id } = found(
+        await tx
+          .select()
+          .from(vehicles)
+          .where(visibleRow(actor, vehicles, params.id)),
+        'vehicle',
+      );
+      await tx
+        .insert(acSettings)
+        .values({ ...body, vehicleId: id, orgId: actor.orgId })
+        .onConflictDoUpdate({ target: acSettings.vehicleId, set: body });
+      return id;
+    }),
+    () => Promise.resolve({ ok: true as const }),
+  );
+}

@@ -1,0 +1,114 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Endpoint } from '@ambufleet/core/api/endpoint';
+import { gpsApi } from '@ambufleet/core/api/gps';
+import { SECOND } from '@ambufleet/core/time';
+import formBody from '@fastify/formbody';
+import type { FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
+import { schemaOf } from '../../../http/createHost';
+import { bearerToken } from '../../../http/guard';
+import type { Host } from '../../../http/host';
+import { Refusal } from '../../../http/refusals';
+import type { Report } from '../fix';
+import { fleetOf } from '../fleet/fleet';
+import { decodeBatch, type Decoded } from './batch';
+import { decodeOsmAndFields, decodeOsmAndJson, decodeTraccar } from './decoders';
+import { Intake } from './intake';
+import { KeyRing, keyRoutes, type FeedKey } from './keys';
+import { isRecord, Malformed } from './values';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    feedKey: FeedKey | null;
+  }
+}
+
+const BATCH_BYTES = 4 * 1024 * 1024;
+const LONGEST_ROUTING_WAIT = 2 * SECOND;
+
+type Decoder = (request: FastifyRequest, now: number) => Decoded;
+
+function one(report: Report): Decoded {
+  return { reports: [report], malformed: [] };
+}
+
+const decodeOsmAnd: Decoder = ({ query, body }, now) => {
+  if (isRecord(body) && 'device_id' in body) return one(decodeOsmAndJson(body, now));
+  return one(decodeOsmAndFields({ ...(isRecord(body) && body), ...(isRecord(query) && query) }, now));
+};
+
+const FEEDS: [Endpoint, Decoder, bodyLimit?: number][] = [
+  [gpsApi.fixes, ({ body }) => decodeBatch(body), BATCH_BYTES],
+  [gpsApi.traccar, ({ body }, now) => one(decodeTraccar(body, now))],
+  [gpsApi.osmAndGet, decodeOsmAnd],
+  [gpsApi.osmAndPost, decodeOsmAnd],
+];
+
+function badKey(): Refusal {
+  return new Refusal(401, 'bad_key', 'The GPS key is missing, wrong or revoked.');
+}
+
+/** Checks the key before the body is read. */
+function admitWith(ring: KeyRing): onRequestHookHandler {
+  return (request, _reply, done) => {
+    const key = (request.params as { key?: string }).key ?? bearerToken(request);
+    if (!key) return done(badKey());
+    request.feedKey = ring.recall(key) ?? null;
+    if (request.feedKey) return done();
+    ring.lookUp(key).then((feedKey) => {
+      request.feedKey = feedKey ?? null;
+      done(feedKey ? undefined : badKey());
+    }, done);
+  };
+}
+
+export async function feedRoutes(host: Host, finishRouting: () => Promise<void>): Promise<void> {
+  const { context } = host;
+  const ring = new KeyRing(context);
+  const intakes = new Map<string, Intake>();
+  keyRoutes(host, ring);
+
+  async function deliver(
+    { id: keyId, orgId }: FeedKey,
+    { reports, malformed, problems }: Decoded,
+  ): Promise<string> {
+    let intake = intakes.get(orgId);
+    if (!intake) intakes.set(orgId, (intake = new Intake(fleetOf(context, orgId))));
+    if (intake.isOverloaded)
+      throw new Refusal(429, 'too_fast', 'Fixes are arriving faster than they can be stored.');
+    const { receipt, keyRevoked, awaitsRouting } = await intake.take({ keyId, reports, malformed });
+    if (keyRevoked) {
+      ring.forget(keyId);
+      throw badKey();
+    }
+    // The answer then comes after any alert that these fixes raise.
+    if (awaitsRouting)
+      await Promise.race([finishRouting(), sleep(LONGEST_ROUTING_WAIT, null, { ref: false })]);
+    return JSON.stringify(problems ? { ...receipt, problems } : receipt);
+  }
+
+  await host.app.register(async (app: FastifyInstance) => {
+    await app.register(formBody);
+    app.decorateRequest('feedKey', null);
+    for (const [endpoint, decode, bodyLimit] of FEEDS) {
+      app.route({
+        method: endpoint.method,
+        url: endpoint.path,
+        config: { access: endpoint.access },
+        // The schema only documents the call: the decoders do the checking.
+        schema: schemaOf(endpoint),
+        validatorCompiler: () => () => true,
+        exposeHeadRoute: false,
+        bodyLimit,
+        onRequest: admitWith(ring),
+        handler(request, reply) {
+          void reply.type('application/json; charset=utf-8');
+          try {
+            return deliver(request.feedKey!, decode(request, context.clock.now()));
+          } catch (error) {
+            throw error instanceof Malformed ? new Refusal(400, 'invalid', error.message) : error;
+          }
+        },
+      });
+    }
+  });
+}

@@ -1,0 +1,87 @@
+import { fleetApi } from '@ambufleet/core/api/fleet';
+import { vehiclesApi } from '@ambufleet/core/api/vehicles';
+import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
+import { DAY, HOUR, toIso, toMillis } from '@ambufleet/core/time';
+import { and, eq, lte } from 'drizzle-orm';
+import { bookings } from '../../../db/schema/bookings';
+import { schemaOf } from '../../../http/createHost';
+import type { Actor, Host } from '../../../http/host';
+import { invalid, notFound } from '../../../http/refusals';
+import { inOrganisation } from '../../../http/scope';
+import { readBookingRecord } from '../../bookings/lockedBooking';
+import { CLOCK_TOLERANCE } from '../fix';
+import { readHistory } from '../history';
+import { readCard } from '../trips/card';
+import { readTrack } from '../trips/track';
+import { currentFleet } from './fleet';
+import { listFleet } from './listing';
+import type { Tracked } from './types';
+
+const MOST_PINS = 500;
+const SMALLEST_ZIPPED_BYTES = 1024;
+
+export function fleetRoutes(host: Host): void {
+  const { app, context } = host;
+  const { db } = context;
+
+  async function findVehicle({ orgId }: Actor, id: string): Promise<Tracked> {
+    const tracked = (await currentFleet(context, orgId)).vehicles.get(id);
+    if (!tracked) throw notFound('vehicle');
+    return tracked;
+  }
+
+  // The answer is put together from bytes that callers share, so it skips the serializer and the compressor.
+  const { list } = vehiclesApi;
+  app.get<{ Querystring: { since?: string } }>(
+    list.path,
+    { config: { access: list.access }, schema: schemaOf(list), compress: false },
+    async (request, reply) => {
+      const fleet = await currentFleet(context, (request.session as Actor).orgId);
+      const listing = await listFleet(db, fleet, request.query.since);
+      void reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
+      const takesGzip = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(request.headers['accept-encoding'] ?? '');
+      if (!takesGzip || listing.json.length < SMALLEST_ZIPPED_BYTES) return listing.json;
+      void reply.header('content-encoding', 'gzip');
+      return listing.gzipped();
+    },
+  );
+
+  host.route(fleetApi.card, async ({ actor, params }) =>
+    readCard(context, actor, await findVehicle(actor, params.id)),
+  );
+
+  host.route(fleetApi.track, async ({ actor, params }) =>
+    readTrack(db, await readBookingRecord(db, actor, params.id)),
+  );
+
+  host.route(fleetApi.history, async ({ actor, params, query, now }) => {
+    await findVehicle(actor, params.id);
+    const to = query.to ? toMillis(query.to) : toMillis(now) + CLOCK_TOLERANCE + 1;
+    const from = query.from ? toMillis(query.from) : toMillis(query.to ?? now) - HOUR;
+    if (from > to) throw invalid('from', 'must be before to');
+    if (toMillis(query.to ?? now) - from > DAY) throw invalid('from', 'must be at most a day before to');
+    const fixes = await readHistory(db, params.id, from, to);
+    return { items: fixes.map((fix) => ({ ...fix, at: toIso(fix.at) })) };
+  });
+
+  host.route(fleetApi.waiting, async ({ actor, now }) => {
+    const { id, number, vehicleType, planned, scheduledAt, stops, status } = bookings;
+    const rows = await db
+      .select({ id, number, vehicleType, planned, scheduledAt, stops })
+      .from(bookings)
+      .where(
+        and(
+          inOrganisation(actor, bookings),
+          eq(status, 'pending'),
+          lte(scheduledAt, toIso(toMillis(now) + DUE_AHEAD)),
+        ),
+      )
+      .orderBy(scheduledAt, bookings.serial)
+      .limit(MOST_PINS);
+    return {
+      items: rows.flatMap(({ stops: [first], ...booking }) =>
+        first ? { ...booking, lat: first.lat, lon: first.lon, address: first.address } : [],
+      ),
+    };
+  });
+}

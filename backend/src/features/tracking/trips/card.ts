@@ -1,0 +1,59 @@
+import type { CurrentTrip, VehicleCard } from '@ambufleet/core/api/fleet';
+import type { Point } from '@ambufleet/core/geo';
+import { encodePolyline } from '@ambufleet/core/polyline';
+import type { Actor, Context } from '../../../http/host';
+import { estimateRoute } from '../../../maps/routing/estimate';
+import { readBookingRecord } from '../../bookings/lockedBooking';
+import { readOrganisation } from '../../organisation/organisation';
+import { toFleetVehicle } from '../fleet/listing';
+import type { ActiveTrip, Tracked } from '../fleet/types';
+import { geofenceState } from '../rules/geofence';
+import { nextStopOf } from './nextStop';
+import { roadTimes } from './roadTimes';
+import { readTripFixes, readTripLines } from './track';
+
+async function etaOf(
+  { db, maps }: Context,
+  orgId: string,
+  from: Point,
+  to: Point,
+): Promise<CurrentTrip['eta']> {
+  const { citySpeedKmh } = await readOrganisation(db, orgId);
+  const [road] = await roadTimes(maps, [from], to, citySpeedKmh);
+  if (road) return { ...road, source: 'road' };
+  const [estimate] = estimateRoute([from, to], citySpeedKmh, '').legs;
+  return estimate ? { ...estimate, source: 'estimate' } : null;
+}
+
+async function describeTrip(
+  context: Context,
+  actor: Actor,
+  { posting, tracker }: Tracked,
+  trip: ActiveTrip,
+): Promise<CurrentTrip> {
+  const { db } = context;
+  const booking = await readBookingRecord(db, actor, trip.bookingId);
+  const { id: bookingId, number, status, dispatchedAt, acceptedAt, stops, routePolyline } = booking;
+  const nextStop = nextStopOf(booking);
+  const lines = await readTripLines(db, bookingId);
+  const fixes = await readTripFixes(db, bookingId);
+  return {
+    ...{ bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, routePolyline },
+    eta: tracker.fix && nextStop && (await etaOf(context, actor.orgId, tracker.fix, nextStop)),
+    approachPolyline:
+      lines.findLast((line) => line.assignmentId === trip.assignmentId && line.polyline)?.polyline ?? null,
+    trailPolyline: encodePolyline(fixes.filter(({ vehicleId }) => vehicleId === posting.vehicle.id)),
+    geofence: geofenceState(trip, tracker.memory),
+  };
+}
+
+export async function readCard(context: Context, actor: Actor, tracked: Tracked): Promise<VehicleCard> {
+  const { trip, driverPhone, shiftEnd } = tracked.posting;
+  const { fix } = tracked.tracker;
+  const [locality, currentTrip] = await Promise.all([
+    fix && context.places.locality({ lat: fix.lat, lon: fix.lon }),
+    trip && describeTrip(context, actor, tracked, trip),
+  ]);
+  const vehicle = toFleetVehicle(tracked, context.clock.now());
+  return { vehicle, locality: locality?.name ?? null, driverPhone, shiftEnd, trip: currentTrip };
+}

@@ -1,0 +1,59 @@
+import { isActive } from '@ambufleet/core/bookingStatus';
+import type { Point } from '@ambufleet/core/geo';
+import { eq } from 'drizzle-orm';
+import { tripFixes, tripLines } from '../../../db/schema/tracking';
+import { vehiclePositions } from '../../../db/schema/vehicles';
+import type { Db } from '../../../db/types';
+import type { BookingChange, BookingRecord } from '../../../http/host';
+import { endAlerts, eraseAlertNotes } from '../../alerts/alerts';
+import { nextStopOf } from './nextStop';
+
+async function positionOf(tx: Db, vehicleId: string | null): Promise<Point | null> {
+  if (!vehicleId) return null;
+  const [row] = await tx.select().from(vehiclePositions).where(eq(vehiclePositions.vehicleId, vehicleId));
+  return row && row.lastLat !== null && row.lastLon !== null ? { lat: row.lastLat, lon: row.lastLon } : null;
+}
+
+/** From the vehicle to its next stop, by way of the vehicle that it relieves. Routing has to wait for the commit. */
+async function planApproach(tx: Db, before: BookingRecord, after: BookingRecord, now: string): Promise<void> {
+  const start = await positionOf(tx, after.vehicleId);
+  const stop = nextStopOf(after);
+  if (!start || !stop) return;
+  const relieved = before.vehicleId === after.vehicleId ? null : await positionOf(tx, before.vehicleId);
+  const waypoints = [start, ...(relieved ? [relieved] : []), { lat: stop.lat, lon: stop.lon }];
+  const { orgId, id: bookingId, assignmentId } = after;
+  await tx.insert(tripLines).values({ orgId, bookingId, assignmentId, waypoints, createdAt: now });
+}
+
+async function eraseTrack(tx: Db, bookingId: string): Promise<void> {
+  await tx.delete(tripFixes).where(eq(tripFixes.bookingId, bookingId));
+  await tx.delete(tripLines).where(eq(tripLines.bookingId, bookingId));
+  await eraseAlertNotes(tx, bookingId);
+}
+
+/** Keeps a trip's lines and alerts in step with its booking. */
+export async function followBooking({ tx, before, after }: BookingChange, now: string): Promise<void> {
+  if (!before) return;
+  if (after.anonymisedAt && !before.anonymisedAt) await eraseTrack(tx, after.id);
+
+  const isReassigned = before.assignmentId !== after.assignmentId;
+  const { vehicleId } = before;
+  if (vehicleId && isActive(before.status) && (isReassigned || !isActive(after.status))) {
+    await endAlerts(
+      tx,
+      [
+        { vehicleId, kind: 'route_deviation' },
+        { vehicleId, kind: 'ac_off' },
+      ],
+      now,
+    );
+  }
+  if (!isActive(after.status)) return;
+
+  const isRerouted = before.routePolyline !== after.routePolyline;
+  if (isRerouted && before.onRoads) {
+    const { orgId, id: bookingId, routePolyline: polyline } = before;
+    await tx.insert(tripLines).values({ orgId, bookingId, polyline, createdAt: now });
+  }
+  if (after.onRoads && (isReassigned || isRerouted)) await planApproach(tx, before, after, now);
+}
