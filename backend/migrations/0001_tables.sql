@@ -252,6 +252,77 @@ CREATE TABLE "staff_duties" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ac_settings" (
+	"vehicle_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"ac_source" text NOT NULL,
+	"ac_inverted" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feed_discards" (
+	"org_id" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"reason" text NOT NULL,
+	"count" bigint NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "feed_discards_org_id_device_id_reason_pk" PRIMARY KEY("org_id","device_id","reason")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_versions" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fleet_changes" (
+	"org_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"xid" bigint DEFAULT pg_current_xact_id()::text::bigint NOT NULL,
+	"at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gps_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "gps_keys_keyHash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "recent_fixes" (
+	"vehicle_id" uuid NOT NULL,
+	"at" bigint NOT NULL,
+	"reading" text NOT NULL,
+	CONSTRAINT "recent_fixes_at_vehicle_id_pk" PRIMARY KEY("at","vehicle_id")
+);
+--> statement-breakpoint
+CREATE TABLE "thinned_fixes" (
+	"slot" bigint NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"at" bigint NOT NULL,
+	"reading" text NOT NULL,
+	CONSTRAINT "thinned_fixes_slot_vehicle_id_pk" PRIMARY KEY("slot","vehicle_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_fixes" (
+	"booking_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"at" bigint NOT NULL,
+	"reading" text NOT NULL,
+	CONSTRAINT "trip_fixes_booking_id_at_vehicle_id_pk" PRIMARY KEY("booking_id","at","vehicle_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"assignment_id" uuid,
+	"waypoints" jsonb,
+	"polyline" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key_hash" text NOT NULL,
@@ -298,7 +369,9 @@ CREATE TABLE "vehicle_positions" (
 	"heading" double precision,
 	"ignition" boolean,
 	"ac_on" boolean,
-	"last_fix_at" timestamp (3) with time zone
+	"last_fix_at" timestamp (3) with time zone,
+	"memory" text DEFAULT '{}' NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "vehicles" (
@@ -356,6 +429,13 @@ ALTER TABLE "signatures" ADD CONSTRAINT "signatures_org_id_organisations_id_fk" 
 ALTER TABLE "staff" ADD CONSTRAINT "staff_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_hospital_id_hospitals_id_fk" FOREIGN KEY ("hospital_id") REFERENCES "public"."hospitals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_duties" ADD CONSTRAINT "staff_duties_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ac_settings" ADD CONSTRAINT "ac_settings_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ac_settings" ADD CONSTRAINT "ac_settings_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_discards" ADD CONSTRAINT "feed_discards_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_versions" ADD CONSTRAINT "feed_versions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gps_keys" ADD CONSTRAINT "gps_keys_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_lines" ADD CONSTRAINT "trip_lines_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_lines" ADD CONSTRAINT "trip_lines_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -364,6 +444,8 @@ ALTER TABLE "users" ADD CONSTRAINT "users_hospital_id_hospitals_id_fk" FOREIGN K
 ALTER TABLE "vehicle_positions" ADD CONSTRAINT "vehicle_positions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_per_episode" ON "alerts" USING btree ("vehicle_id","kind") WHERE "alerts"."cleared_at" is null and "alerts"."kind" <> 'code_locked';--> statement-breakpoint
+CREATE INDEX "alerts_open" ON "alerts" USING btree ("vehicle_id") WHERE "alerts"."cleared_at" is null;--> statement-breakpoint
+CREATE INDEX "alerts_unacknowledged" ON "alerts" USING btree ("org_id","position") WHERE "alerts"."ack_at" is null;--> statement-breakpoint
 CREATE INDEX "alerts_by_organisation" ON "alerts" USING btree ("org_id","position");--> statement-breakpoint
 CREATE INDEX "alerts_by_time" ON "alerts" USING btree ("org_id","raised_at");--> statement-breakpoint
 CREATE INDEX "alerts_by_booking" ON "alerts" USING btree ("booking_id");--> statement-breakpoint
@@ -402,6 +484,9 @@ CREATE INDEX "shifts_by_driver" ON "shifts" USING btree ("driver_id","ends_at");
 CREATE INDEX "shifts_by_vehicle" ON "shifts" USING btree ("vehicle_id","ends_at");--> statement-breakpoint
 CREATE INDEX "staff_by_hospital" ON "staff" USING btree ("hospital_id","name");--> statement-breakpoint
 CREATE INDEX "staff_duties_by_member" ON "staff_duties" USING btree ("staff_id","ends_at");--> statement-breakpoint
+CREATE INDEX "fleet_changes_by_transaction" ON "fleet_changes" USING btree ("org_id","xid");--> statement-breakpoint
+CREATE INDEX "trip_lines_by_booking" ON "trip_lines" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "trip_lines_unrouted" ON "trip_lines" USING btree ("created_at") WHERE "trip_lines"."waypoints" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_by_age" ON "idempotency_keys" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_one_per_phone" ON "users" USING btree ("phone") WHERE "users"."archived_at" is null;--> statement-breakpoint
