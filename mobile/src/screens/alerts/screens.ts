@@ -1,7 +1,7 @@
 import { DESK } from '@ambufleet/core/api/endpoint';
 import Bell from 'lucide-react-native/icons/bell';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
+import { AlertBadge } from './AlertBadge';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -15,7 +15,7 @@ export const alertsScreens: ScreenEntry[] = [
     path: 'alerts',
     title: 'Alerts',
     roles: DESK,
-    load: notBuilt,
-    menu: { icon: Bell, rank: 40, group: 'Dispatch' },
+    load: async () => (await import('./AlertsScreen')).AlertsScreen,
+    menu: { icon: Bell, rank: 40, group: 'Dispatch', Badge: AlertBadge },
   },
 ];

@@ -6,6 +6,8 @@ import type { MapVehicle, VehicleLook } from '../../platform/map/types';
 const MOVING_KMH = 3;
 
 const STATUS_TESTS = {
+  /** Waiting bookings are shown with the vehicles that could take them. */
+  waiting: (vehicle) => vehicle.free,
   free: (vehicle) => vehicle.free,
   on_trip: ({ state }) => state === 'on_trip',
   alerts: ({ alerts }) => alerts.length > 0,
@@ -67,9 +69,13 @@ export function lookOf({ state, free }: Pick<FleetVehicle, 'state' | 'free'>): V
 
 const LOOK_URGENCY: Record<VehicleLook, number> = { busy: 3, free: 4, offline: 5, maintenance: 6 };
 
+export function needsAttention({ alerts, stale, state }: FleetVehicle): boolean {
+  return alerts.length > 0 || (stale && state !== 'maintenance');
+}
+
 function urgency(vehicle: FleetVehicle): number {
   if (vehicle.alerts.length > 0) return vehicle.state === 'on_trip' ? 0 : 1;
-  return vehicle.stale && vehicle.state !== 'maintenance' ? 2 : LOOK_URGENCY[lookOf(vehicle)];
+  return needsAttention(vehicle) ? 2 : LOOK_URGENCY[lookOf(vehicle)];
 }
 
 /** Trouble with a trip, other trouble, then the rest. Each group keeps the fleet's order, so rows do not jump about. */

@@ -1,6 +1,5 @@
 import { DESK } from '@ambufleet/core/api/endpoint';
 import MapIcon from 'lucide-react-native/icons/map';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -15,7 +14,7 @@ export const liveMapScreens: ScreenEntry[] = [
     path: 'map',
     title: 'Live map',
     roles: DESK,
-    load: notBuilt,
-    menu: { icon: MapIcon, rank: 30, group: 'Dispatch' },
+    load: async () => (await import('./LiveMapScreen')).LiveMapScreen,
+    menu: { icon: MapIcon, rank: 30, group: 'Dispatch', keepMounted: true },
   },
 ];

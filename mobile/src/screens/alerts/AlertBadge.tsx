@@ -1,0 +1,6 @@
+import { useOpenAlerts } from '../../queries/alerts';
+import { CountBubble } from '../../ui/CountBubble';
+
+export function AlertBadge() {
+  return <CountBubble count={useOpenAlerts().data?.unacknowledged ?? 0} />;
+}

@@ -1,0 +1,35 @@
+import type { AlertKind } from '@ambufleet/core/api/alerts';
+import type { LucideIcon } from 'lucide-react-native';
+import Lock from 'lucide-react-native/icons/lock';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+
+interface AlertGuide {
+  icon: LucideIcon;
+  cause: string;
+  usualNotes: string[];
+}
+
+export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
+  route_deviation: {
+    icon: RouteOff,
+    cause: 'Over 500 m from the planned route for three fixes.',
+    usualNotes: ['Avoiding traffic', 'Road closed', 'Called the driver'],
+  },
+  ac_off: {
+    icon: ThermometerSun,
+    cause: 'Off for over five minutes since pickup.',
+    usualNotes: ['Called the driver', 'Asked for by the family', 'Unit is faulty'],
+  },
+  stale_position: {
+    icon: SatelliteDish,
+    cause: 'No position for five minutes.',
+    usualNotes: ['Parked', 'No network there', 'Tracker is down'],
+  },
+  code_locked: {
+    icon: Lock,
+    cause: 'Five wrong codes. Open the booking to issue a new one.',
+    usualNotes: ['New code issued', 'Called the patient'],
+  },
+};

@@ -1,0 +1,70 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { isActive } from '@ambufleet/core/bookingStatus';
+import Clock from 'lucide-react-native/icons/clock';
+import { dotted } from '../../format';
+import { go } from '../../navigation/go';
+import { Button } from '../../ui/Button';
+import { IconDisc } from '../../ui/IconDisc';
+import { QueryView, type Reading } from '../../ui/QueryView';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { AlreadyMoved } from '../assign/AssignSheet';
+import { CandidateList } from '../assign/CandidateList';
+import { DetailPage } from './Panel';
+import { waitOf } from './waiting';
+
+interface BookingDetailsProps {
+  query: Reading<Booking>;
+  now: number;
+  onVehicle: (vehicleId: string) => void;
+  onClose: () => void;
+}
+
+/** A waiting booking with its candidates, to assign on the spot. */
+export function BookingDetails({ query, now, onVehicle, onClose }: BookingDetailsProps) {
+  const held = query.data;
+  const wait = held?.status === 'pending' ? waitOf(held.scheduledAt, now) : undefined;
+  const showVehicle = ({ vehicleId }: Booking) => vehicleId && onVehicle(vehicleId);
+  return (
+    <DetailPage
+      title={held?.number ?? 'Booking'}
+      subtitle={held && dotted(VEHICLE_TYPE_NAMES[held.vehicleType], wait?.long)}
+      symbol={<IconDisc icon={Clock} tone={wait?.overdue ? 'red' : 'amber'} />}
+      closeLabel="Close the booking"
+      onClose={onClose}
+    >
+      <QueryView quiet query={query}>
+        {(booking) => (
+          <>
+            <Column gap="none">
+              <Text variant="strong">{booking.stops[0]?.address}</Text>
+              <Text variant="caption" numberOfLines={2}>
+                {dotted(booking.stops.length > 1 && `To ${booking.stops.at(-1)?.address}`, booking.condition)}
+              </Text>
+            </Column>
+            {wait ? (
+              <CandidateList key={booking.id} booking={booking} onAssigned={showVehicle} />
+            ) : (
+              <AlreadyMoved booking={booking} />
+            )}
+            {isActive(booking.status) && (
+              <Button
+                kind="dark"
+                size="small"
+                label="Show the vehicle"
+                onPress={() => showVehicle(booking)}
+              />
+            )}
+            <Button
+              kind="secondary"
+              size="small"
+              label="Open booking"
+              onPress={() => go('Booking', { id: booking.id })}
+            />
+          </>
+        )}
+      </QueryView>
+    </DetailPage>
+  );
+}

@@ -1,0 +1,197 @@
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useContext, useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useParams } from '../../navigation/go';
+import { PageContext } from '../../navigation/pageContext';
+import { MapCanvas } from '../../platform/map/MapCanvas';
+import type { MapCamera, MapHandle, MapViewport } from '../../platform/map/types';
+import { POLL } from '../../queries/hooks';
+import { gap, size } from '../../theme';
+import { useLayout } from '../../theme/useLayout';
+import { useDemandLayer } from '../demand/useDemandLayer';
+import { BookingDetails } from './BookingDetails';
+import type { Selection } from './FleetList';
+import { readFilter, type FleetFilter } from './fleetView';
+import { withoutOutliers } from './framing';
+import { MapOverlay } from './MapOverlay';
+import { Overview } from './Overview';
+import { DetailPage, PANEL_REACH, SidePanel } from './Panel';
+import { Sheet, SHEET_STOP, sheetHeights } from './Sheet';
+import { useAim, type Subject } from './useAim';
+import { useFleetScene, type FleetScene } from './useFleetScene';
+import { VehicleDetails } from './VehicleDetails';
+
+const NO_SELECTION = { vehicleId: undefined, bookingId: undefined };
+
+function cameraFor(subject: Subject, key: string, scene: FleetScene): MapCamera | undefined {
+  const { marker } = scene;
+  if (subject === 'follow')
+    return marker && { key: `${key}:${marker.lat},${marker.lon}`, points: [marker], maxZoom: 'current' };
+  if (subject === 'selection') return { key, points: scene.selectionPoints() };
+  if (subject !== 'fleet' && subject !== 'everything') return undefined;
+  const points = scene.loaded ? [...scene.vehicles, ...scene.pins] : [];
+  return { key, points: subject === 'fleet' ? withoutOutliers(points) : points, maxZoom: 14 };
+}
+
+export function LiveMapScreen() {
+  const [{ vehicleId, layer, show, ...params }, setParams] = useParams('LiveMap');
+  const bookingId = vehicleId ? undefined : params.bookingId;
+  const selectedId = vehicleId ?? bookingId;
+  const filter = readFilter(show);
+  const demandShown = layer === 'demand';
+  const { isPhone } = useLayout();
+  const { focused } = useContext(PageContext);
+  const insets = useSafeAreaInsets();
+  const map = useRef<MapHandle>(null);
+
+  const [search, setSearch] = useState('');
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [mapFailed, setMapFailed] = useState(false);
+  const [tappedId, setTappedId] = useState<string>();
+  const scene = useFleetScene({ filter, search, vehicleId, bookingId });
+  const demand = useDemandLayer({ active: demandShown, viewport });
+  const overlay = demandShown ? demand.map : undefined;
+
+  const [height, setHeight] = useState(0);
+  const heights = useMemo(() => sheetHeights(height, insets.top), [height, insets.top]);
+  const page = selectedId ?? (demandShown ? 'demand' : 'overview');
+  const restingStop = mapFailed
+    ? SHEET_STOP.full
+    : page === 'overview' && !search
+      ? SHEET_STOP.peek
+      : SHEET_STOP.half;
+  const [sheet, setSheet] = useState<{ page: string; stop: number | null }>({ page, stop: null });
+  if (sheet.page !== page) setSheet({ page, stop: null });
+  const stop = sheet.stop ?? restingStop;
+  const moveSheet = (to: number) => setSheet((before) => ({ ...before, stop: to }));
+  const clear = {
+    top: insets.top,
+    left: isPhone ? 0 : PANEL_REACH,
+    bottom: isPhone ? heights[stop === SHEET_STOP.peek ? SHEET_STOP.peek : SHEET_STOP.half] : 0,
+  };
+
+  // On a phone the rising sheet may cover what was tapped.
+  const { subject, key, aimAt } = useAim({
+    selectedId,
+    inView: !isPhone && tappedId === selectedId,
+    demandKey: overlay?.camera?.key,
+  });
+  const camera = subject === 'demand' ? overlay?.camera : cameraFor(subject, key, scene);
+  const lines = useMemo(
+    () => [...scene.drawing.lines, ...(overlay?.lines ?? [])],
+    [scene.drawing.lines, overlay?.lines],
+  );
+  const pins = useMemo(() => [...scene.pins, ...(overlay?.pins ?? [])], [scene.pins, overlay?.pins]);
+
+  const select = useCallback(
+    (selection: Selection | null, onMap?: string) => {
+      Keyboard.dismiss();
+      setTappedId(onMap);
+      setParams({ ...NO_SELECTION, ...selection });
+    },
+    [setParams],
+  );
+  const setFilter = useCallback((to: FleetFilter | undefined) => setParams({ show: to }), [setParams]);
+  const close = () => select(null);
+  const toggleDemand = () => setParams({ ...NO_SELECTION, layer: demandShown ? undefined : 'demand' });
+
+  function pressPin(id: string) {
+    if (scene.pins.some((pin) => pin.id === id)) return select({ bookingId: id }, id);
+    close();
+    overlay?.onPinPress?.(id);
+  }
+
+  function pressArea(id: string) {
+    close();
+    overlay?.onAreaPress?.(id);
+  }
+
+  const content = vehicleId ? (
+    <VehicleDetails
+      key={vehicleId}
+      vehicle={scene.selected}
+      card={scene.card}
+      following={subject === 'follow'}
+      onFollow={scene.marker && !mapFailed ? (on) => aimAt(on ? 'follow' : 'nothing') : undefined}
+      onClose={close}
+    />
+  ) : bookingId ? (
+    <BookingDetails
+      key={bookingId}
+      query={scene.booking}
+      now={scene.now}
+      onVehicle={(id) => select({ vehicleId: id })}
+      onClose={close}
+    />
+  ) : demandShown ? (
+    <DetailPage title="Demand" closeLabel="Close demand" onClose={toggleDemand}>
+      {demand.panel}
+    </DetailPage>
+  ) : (
+    <Overview
+      scene={scene}
+      filter={filter}
+      search={search}
+      onFilter={setFilter}
+      onSearch={setSearch}
+      onSearchFocus={() => moveSheet(SHEET_STOP.full)}
+      onSelect={select}
+    />
+  );
+
+  return (
+    <GestureHandlerRootView
+      style={styles.screen}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+    >
+      {focused && <StatusBar style="dark" />}
+      <MapCanvas
+        ref={map}
+        label="Live map of the fleet"
+        camera={camera}
+        padding={{ ...clear, top: clear.top + size.target + gap.md }}
+        vehicles={scene.vehicles}
+        selectedVehicleId={vehicleId}
+        glideMs={POLL}
+        stops={scene.drawing.stops}
+        areas={overlay?.areas}
+        lines={lines}
+        pins={pins}
+        onVehiclePress={(id) => select({ vehicleId: id }, id)}
+        onPinPress={pressPin}
+        onAreaPress={overlay && pressArea}
+        onPress={close}
+        onPan={() => subject !== 'nothing' && aimAt('nothing')}
+        onViewportChange={setViewport}
+        onFailure={() => setMapFailed(true)}
+      />
+      <MapOverlay
+        scene={scene}
+        clear={clear}
+        legend={demandShown && demand.legend}
+        demandShown={demandShown}
+        onToggleDemand={toggleDemand}
+        view={
+          mapFailed
+            ? undefined
+            : { zoomBy: (levels) => map.current?.zoomBy(levels), showAll: () => aimAt('everything') }
+        }
+      />
+      {isPhone ? (
+        height > 0 && (
+          <Sheet heights={heights} stop={stop} onStop={moveSheet}>
+            {content}
+          </Sheet>
+        )
+      ) : (
+        <SidePanel>{content}</SidePanel>
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});

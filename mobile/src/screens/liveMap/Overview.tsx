@@ -1,0 +1,80 @@
+import { useCallback, useDeferredValue, useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { useShortcut } from '../../platform/useShortcut';
+import { gap } from '../../theme';
+import { QueryView } from '../../ui/QueryView';
+import { SearchBox } from '../../ui/SearchBox';
+import { Column } from '../../ui/Stack';
+import { CountFilters } from './CountFilters';
+import { entriesOf, FleetList, selectionOf, type Selection } from './FleetList';
+import type { FleetFilter } from './fleetView';
+import type { FleetScene } from './useFleetScene';
+
+const NONE = [] as const;
+
+interface OverviewProps {
+  scene: FleetScene;
+  filter: FleetFilter | undefined;
+  search: string;
+  onFilter: (filter: FleetFilter | undefined) => void;
+  onSearch: (text: string) => void;
+  onSearchFocus: () => void;
+  onSelect: (selection: Selection) => void;
+}
+
+/** Counts, search and the list. It needs no map. */
+export function Overview({
+  scene,
+  filter,
+  search,
+  onFilter,
+  onSearch,
+  onSearchFocus,
+  onSelect,
+}: OverviewProps) {
+  const box = useRef<TextInput>(null);
+  useShortcut('/', () => box.current?.focus());
+  const waiting = filter === undefined || filter === 'waiting' ? scene.waiting : NONE;
+  // The list is drawn after the map, in a task of its own.
+  const vehicles = useDeferredValue(scene.shown);
+  const showAll = useCallback(() => {
+    onFilter(undefined);
+    onSearch('');
+  }, [onFilter, onSearch]);
+
+  function openFirstMatch() {
+    const first = entriesOf(scene.shown, waiting).find((entry) => typeof entry !== 'string');
+    if (first) onSelect(selectionOf(first));
+  }
+
+  return (
+    <QueryView quiet query={scene.fleet}>
+      {() => (
+        <>
+          <Column style={styles.top}>
+            <CountFilters counts={scene.counts} filter={filter} onChange={onFilter} />
+            <SearchBox
+              ref={box}
+              label="Search plate, driver or booking"
+              value={search}
+              onChange={onSearch}
+              onFocus={onSearchFocus}
+              onSubmitEditing={openFirstMatch}
+            />
+          </Column>
+          <FleetList
+            vehicles={vehicles}
+            waiting={waiting}
+            now={scene.now}
+            onShowAll={filter || search ? showAll : undefined}
+            onSelect={onSelect}
+          />
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: gap.lg, paddingBottom: gap.xs },
+});

@@ -1,0 +1,78 @@
+import type { CurrentTrip, GeofenceState } from '@ambufleet/core/api/fleet';
+import { ACCEPT_WITHIN } from '@ambufleet/core/bookingStatus';
+import { MINUTE, toMillis } from '@ambufleet/core/time';
+import { useState } from 'react';
+import { dotted, formatTime } from '../../format';
+import { go } from '../../navigation/go';
+import { useNow } from '../../session/clock';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Column, Row } from '../../ui/Stack';
+import { StatusBadge } from '../../ui/StatusBadge';
+import { Text } from '../../ui/Text';
+import { AssignSheet } from '../assign/AssignSheet';
+import { formatEta, formatKm } from '../assign/wording';
+import { LineKey } from './LineKey';
+
+const GEOFENCE_NOTES: Partial<Record<GeofenceState, string>> = {
+  waiting: 'Route alerts start once it reaches the route.',
+  off: 'Route alerts are off: this trip has no road route.',
+};
+
+export function TripSummary({ trip }: { trip: CurrentTrip }) {
+  const { bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, eta, geofence } = trip;
+  const now = useNow();
+  const [changing, setChanging] = useState(false);
+  const unanswered =
+    status === 'dispatched' &&
+    !acceptedAt &&
+    dispatchedAt !== null &&
+    now - toMillis(dispatchedAt) > ACCEPT_WITHIN;
+
+  return (
+    <Card title={number} action={<StatusBadge status={status} />}>
+      {unanswered && <Notice tone="amber" title="Call driver" message="The trip has not been accepted." />}
+      {nextStop && (
+        <Column gap="xs">
+          <Text variant="eyebrow">{`Next: ${nextStop.kind}, stop ${nextStop.seq} of ${stops.length}`}</Text>
+          <Text variant="strong">{nextStop.address}</Text>
+          {nextStop.arrivedAt ? (
+            <Text tone="green">{`Arrived ${formatTime(nextStop.arrivedAt)}`}</Text>
+          ) : (
+            eta && (
+              <Row wrap align="baseline">
+                <Text variant="cardTitle" tone="blue">{`ETA ${formatEta(eta.minutes)}`}</Text>
+                <Text variant="caption">
+                  {dotted(
+                    formatTime(now + eta.minutes * MINUTE),
+                    formatKm(eta.km),
+                    eta.source === 'estimate' && 'estimated',
+                  )}
+                </Text>
+              </Row>
+            )
+          )}
+        </Column>
+      )}
+      <LineKey
+        kinds={[
+          ...(trip.approachPolyline ? (['approach'] as const) : []),
+          ...(trip.routePolyline ? (['route'] as const) : []),
+          'trail',
+        ]}
+      />
+      {GEOFENCE_NOTES[geofence] && <Text variant="caption">{GEOFENCE_NOTES[geofence]}</Text>}
+      <Row wrap>
+        <Button
+          kind="secondary"
+          size="small"
+          label="Open booking"
+          onPress={() => go('Booking', { id: bookingId })}
+        />
+        <Button kind="quiet" size="small" label="Change crew" onPress={() => setChanging(true)} />
+      </Row>
+      <AssignSheet bookingId={changing ? bookingId : null} onClose={() => setChanging(false)} />
+    </Card>
+  );
+}

@@ -1,0 +1,123 @@
+import { alertName } from '@ambufleet/core/api/alerts';
+import type { VehicleCard } from '@ambufleet/core/api/fleet';
+import { VEHICLE_TYPE_NAMES, type FleetVehicle } from '@ambufleet/core/api/vehicles';
+import { MINUTE, SECOND, toMillis } from '@ambufleet/core/time';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Phone from 'lucide-react-native/icons/phone';
+import { dotted, formatAgo, formatWhen } from '../../format';
+import { callPhone } from '../../platform/callPhone';
+import { VehicleSymbol } from '../../platform/map/VehicleSymbol';
+import { useNow } from '../../session/clock';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { QueryView, type Reading } from '../../ui/QueryView';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { VehicleAlerts } from '../alerts/VehicleAlerts';
+import { lookOf } from './fleetView';
+import { DetailPage } from './Panel';
+import { coolingName, Readings, switchReading } from './Readings';
+import { formatSpeed, statusOf } from './rows';
+import { TripSummary } from './TripSummary';
+
+interface VehicleDetailsProps {
+  /** From the fleet, so that the card opens at once, and offline too. */
+  vehicle: FleetVehicle | undefined;
+  card: Reading<VehicleCard>;
+  following: boolean;
+  /** Left out where there is nothing to follow on. */
+  onFollow: ((following: boolean) => void) | undefined;
+  onClose: () => void;
+}
+
+export function VehicleDetails({ vehicle, card, following, onFollow, onClose }: VehicleDetailsProps) {
+  const locality = card.data?.locality;
+  return (
+    <DetailPage
+      title={vehicle?.regNumber ?? 'Vehicle'}
+      subtitle={vehicle && dotted(VEHICLE_TYPE_NAMES[vehicle.type], locality && `Near ${locality}`)}
+      symbol={vehicle && <VehicleSymbol type={vehicle.type} look={lookOf(vehicle)} stale={vehicle.stale} />}
+      closeLabel="Close the vehicle"
+      onClose={onClose}
+    >
+      {vehicle && (
+        <Column gap="sm">
+          <Row>
+            <Row grow wrap gap="xs">
+              <Badge {...statusOf(vehicle)} />
+              {vehicle.alerts.map((kind) => (
+                <Badge key={kind} tone="red" label={alertName(kind, vehicle.type)} />
+              ))}
+            </Row>
+            {onFollow && (
+              <Chip
+                icon={LocateFixed}
+                label="Follow"
+                selected={following}
+                onPress={() => onFollow(!following)}
+              />
+            )}
+          </Row>
+          <Instruments vehicle={vehicle} />
+        </Column>
+      )}
+      <QueryView quiet query={card}>
+        {(loaded) => (
+          <>
+            <Driver card={loaded} />
+            <VehicleAlerts vehicleId={loaded.vehicle.id} />
+            {loaded.trip && <TripSummary trip={loaded.trip} />}
+          </>
+        )}
+      </QueryView>
+    </DetailPage>
+  );
+}
+
+function fixAge(lastFixAt: string | null, now: number): string {
+  if (lastFixAt === null) return 'Never';
+  const age = Math.max(0, now - toMillis(lastFixAt));
+  return age < MINUTE ? `${Math.floor(age / SECOND)} s ago` : formatAgo(lastFixAt, now);
+}
+
+function Instruments({ vehicle }: { vehicle: FleetVehicle }) {
+  const now = useNow(SECOND);
+  return (
+    <Readings
+      readings={[
+        { label: 'Speed', value: formatSpeed(vehicle.lastSpeedKmh) },
+        switchReading('Ignition', vehicle.ignition),
+        switchReading(coolingName(vehicle.type), vehicle.acOn, vehicle.alerts.includes('ac_off')),
+        { label: 'Last fix', value: fixAge(vehicle.lastFixAt, now), trouble: vehicle.stale },
+      ]}
+    />
+  );
+}
+
+function Driver({ card: { vehicle, driverPhone, shiftEnd } }: { card: VehicleCard }) {
+  const now = useNow();
+  if (vehicle.driverName === null) return <Text tone="muted">No driver is on duty.</Text>;
+  const shift =
+    shiftEnd && toMillis(shiftEnd) > now
+      ? `Shift ends ${formatWhen(shiftEnd, now).replace('Today ', '')}`
+      : 'Shift has ended';
+  return (
+    <Row>
+      <Column grow gap="none">
+        <Text variant="cardTitle">{vehicle.driverName}</Text>
+        <Text variant="caption">{shift}</Text>
+      </Column>
+      {driverPhone && (
+        <Button
+          kind="dark"
+          size="small"
+          icon={Phone}
+          label="Call"
+          aria-label={`Call ${vehicle.driverName}`}
+          onPress={() => callPhone(driverPhone)}
+        />
+      )}
+    </Row>
+  );
+}

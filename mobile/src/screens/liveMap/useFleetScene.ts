@@ -1,0 +1,94 @@
+import type { Point } from '@ambufleet/core/geo';
+import { useMemo } from 'react';
+import type { MapLine, MapStop } from '../../platform/map/types';
+import { useBooking } from '../../queries/bookings';
+import { useFleet, useVehicleCard, useWaitingBookings } from '../../queries/fleet';
+import { useNow } from '../../session/clock';
+import { countFleet, narrowFleet, searchFor, toMapVehicles, type FleetFilter } from './fleetView';
+import { nearest } from './framing';
+import { lineOnMap, stopsOnMap } from './tripDrawing';
+import { waitingPin } from './waiting';
+
+const NONE = [] as const;
+const CANDIDATES_IN_FRAME = 3;
+
+interface Choices {
+  filter: FleetFilter | undefined;
+  search: string;
+  vehicleId: string | undefined;
+  bookingId: string | undefined;
+}
+
+export type FleetScene = ReturnType<typeof useFleetScene>;
+
+/** Everything that the live map shows for the dispatcher's choices. */
+export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices) {
+  const fleet = useFleet();
+  const allWaiting = useWaitingBookings().data?.items;
+  const card = useVehicleCard(vehicleId);
+  const booking = useBooking(bookingId);
+  const now = useNow();
+
+  const all = fleet.data?.vehicles ?? NONE;
+  const counts = useMemo(() => ({ ...countFleet(all), waiting: allWaiting?.length ?? 0 }), [all, allWaiting]);
+  const shown = useMemo(() => narrowFleet(all, filter, search), [all, filter, search]);
+  const waiting = useMemo(() => {
+    const matches = searchFor(search);
+    return (allWaiting ?? NONE).filter(({ number, address }) => matches(number, address));
+  }, [allWaiting, search]);
+
+  // The card and the fleet are polled apart, and the marker must agree with the card's trail.
+  const carded = card.data?.vehicle;
+  const selected = useMemo(() => {
+    const listed = all.find(({ id }) => id === vehicleId);
+    return listed && (listed.lastFixAt ?? '') > (carded?.lastFixAt ?? '') ? listed : (carded ?? listed);
+  }, [all, carded, vehicleId]);
+  const others = useMemo(() => toMapVehicles(shown).filter(({ id }) => id !== vehicleId), [shown, vehicleId]);
+  const [marker] = useMemo(() => toMapVehicles(selected ? [selected] : NONE), [selected]);
+  const vehicles = useMemo(() => (marker ? [...others, marker] : others), [others, marker]);
+  const pins = useMemo(
+    () => waiting.map((one) => waitingPin(one, now, one.id === bookingId)),
+    [waiting, now, bookingId],
+  );
+
+  const trip = card.data?.trip;
+  const chosen = booking.data;
+  const drawing = useMemo((): { lines: MapLine[]; stops: MapStop[] } => {
+    if (chosen) {
+      const lines = lineOnMap(chosen.source === 'road' ? 'route' : 'estimate', chosen.routePolyline);
+      return { lines, stops: stopsOnMap(chosen.stops) };
+    }
+    const lines = [
+      ...lineOnMap('approach', trip?.approachPolyline),
+      ...lineOnMap('route', trip?.routePolyline),
+      ...lineOnMap('trail', trip?.trailPolyline),
+    ];
+    return { lines, stops: stopsOnMap(trip?.stops ?? NONE) };
+  }, [trip, chosen]);
+
+  /** Empty until what is chosen has loaded. */
+  function selectionPoints(): readonly Point[] {
+    const pickup = chosen?.stops[0];
+    if (!pickup) return marker && card.isFetched ? [marker, ...drawing.stops] : NONE;
+    const able = toMapVehicles(all.filter(({ free, type }) => free && type === chosen.vehicleType));
+    return [pickup, ...nearest(able, pickup, CANDIDATES_IN_FRAME)];
+  }
+
+  const loaded = fleet.data !== undefined && allWaiting !== undefined;
+  return {
+    fleet,
+    card,
+    booking,
+    now,
+    loaded,
+    counts,
+    shown,
+    waiting,
+    selected,
+    marker,
+    vehicles,
+    pins,
+    drawing,
+    selectionPoints,
+  };
+}
