@@ -3,11 +3,9 @@ import { Vibration } from 'react-native';
 
 let player: AudioPlayer | undefined;
 
-/** Resolves to whether it could be played. */
-export async function playChime(): Promise<boolean> {
+export async function playChime(): Promise<void> {
   Vibration.vibrate();
   player ??= createAudioPlayer(require('../../assets/chime.wav'));
   await player.seekTo(0);
   player.play();
-  return true;
 }

@@ -31,7 +31,7 @@ export class GoogleError extends Error {
 }
 
 export interface GoogleTiles {
-  /** Resolves once Google has accepted the key. */
+  /** Resolves if Google is serving tiles for the key. */
   check(): Promise<void>;
   tile(z: number, x: number, y: number, etag?: string): Promise<AxiosResponse<Buffer>>;
   copyright(view: Record<'zoom' | 'north' | 'south' | 'east' | 'west', number>): Promise<string>;
@@ -106,7 +106,8 @@ export function connectGoogleTiles(key: string, baseURL: string, now: () => numb
   }
 
   return {
-    check: async () => void (await token()),
+    // A session outlives its key or its quota, so only a tile proves them.
+    check: async () => void (await inSession({ url: '/v1/2dtiles/0/0/0' })),
     tile: (z, x, y, etag) =>
       inSession({ url: `/v1/2dtiles/${z}/${x}/${y}`, headers: { 'If-None-Match': etag } }),
     copyright: async (params) =>
