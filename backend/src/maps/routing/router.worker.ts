@@ -31,6 +31,8 @@ async function drive(ends: Point[]): Promise<LegResult | null> {
     const { trip } = (await valhalla.route({
       locations,
       costing: 'auto',
+      // With its usual ten minutes, Valhalla can settle for a long way round to a private road.
+      costing_options: { auto: { destination_only_penalty: 60 } },
       directions_type: 'none',
     })) as ValhallaAnswer;
     const [{ shape, summary }] = trip.legs;

@@ -1,6 +1,5 @@
 import { ADMIN } from '@ambufleet/core/api/endpoint';
 import Route from 'lucide-react-native/icons/route';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -15,7 +14,7 @@ export const mapsScreens: ScreenEntry[] = [
     path: 'map-data',
     title: 'Map data',
     roles: ADMIN,
-    load: notBuilt,
+    load: async () => (await import('./MapDataScreen')).MapDataScreen,
     menu: { icon: Route, rank: 240, group: 'Fleet' },
   },
 ];

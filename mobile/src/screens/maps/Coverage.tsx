@@ -1,0 +1,63 @@
+import type { ImportedMap } from '@ambufleet/core/api/maps';
+import { distanceKm } from '@ambufleet/core/geo';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { dotted, formatDate } from '../../format';
+import { MapCanvas } from '../../platform/map/MapCanvas';
+import { useProfile } from '../../session/useProfile';
+import { tones } from '../../theme';
+import { useLayout } from '../../theme/useLayout';
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { Grid } from '../../ui/Grid';
+import { MetricTile } from '../../ui/MetricTile';
+import { Notice } from '../../ui/Notice';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+/** What the map in use holds, and where it reaches. */
+export function Coverage({ map }: { map: ImportedMap }) {
+  const { isPhone } = useLayout();
+  const { city, centre } = useProfile().organisation;
+  const { south, west, north, east } = map.bounds;
+  const { camera, areas } = useMemo(() => {
+    const ring = [
+      { lat: south, lon: west },
+      { lat: south, lon: east },
+      { lat: north, lon: east },
+      { lat: north, lon: west },
+    ];
+    const { solid } = tones.blue;
+    return {
+      camera: { key: map.id, points: ring },
+      areas: [{ id: 'coverage', ring, fill: solid, opacity: 0.03, outline: solid, outlineWidth: 2 }],
+    };
+  }, [map.id, south, west, north, east]);
+  const kmTo = (lat: number, lon: number) => Math.ceil(distanceKm({ lat: south, lon: west }, { lat, lon }));
+  const missesCity =
+    centre && (centre.lat < south || centre.lat > north || centre.lon < west || centre.lon > east);
+
+  return (
+    <Column gap="lg">
+      {missesCity && (
+        <Notice
+          tone="amber"
+          title={`This map does not cover ${city}`}
+          message="Trips there get only an estimated distance. Import an extract that includes your city."
+        />
+      )}
+      <Grid least={150}>
+        <MetricTile tone="blue" label="Area" value={`${kmTo(south, east)} × ${kmTo(north, west)} km`} />
+        <MetricTile tone="blue" label="Roads" value={`${map.roadKm.toLocaleString('en-IN')} km`} />
+        <MetricTile tone="green" label="Localities" value={map.localities.toLocaleString('en-IN')} />
+        <MetricTile tone="green" label="Hospitals" value={map.hospitals.toLocaleString('en-IN')} />
+      </Grid>
+      <Card flush title={map.towns.join(', ') || 'Coverage'} action={<Badge tone="green" label="In use" />}>
+        <View style={{ height: isPhone ? 300 : 440 }}>
+          <MapCanvas label="The area that the map covers" camera={camera} areas={areas} />
+        </View>
+      </Card>
+      <Text variant="caption">{dotted(map.fileName, `imported ${formatDate(map.importedAt)}`)}</Text>
+    </Column>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  IMPORT_STEP_LABELS,
+  mapsApi,
+  MAX_MAP_UPLOAD_BYTES,
+  TOO_LARGE_TO_UPLOAD,
+  type MapStatus,
+} from '@ambufleet/core/api/maps';
+import { SECOND } from '@ambufleet/core/time';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { messageOf } from '../../format';
+import { pickFile } from '../../platform/pickFile';
+import { api } from '../../queries/api';
+import { POLL, readKey, refreshReads, useRead } from '../../queries/hooks';
+import { confirm } from '../../ui/confirm';
+import { toast } from '../../ui/toast';
+
+export interface ImportActivity {
+  fileName: string;
+  label: string;
+  percent: number;
+  /** Only while the file is still being sent. */
+  cancel?: () => void;
+}
+
+interface MapImport {
+  status: UseQueryResult<MapStatus>;
+  activity: ImportActivity | null;
+  failure: string | null;
+  chooseFile: () => Promise<void>;
+}
+
+/** Sending a file, and then following the server's import of it. */
+export function useMapImport(): MapImport {
+  const client = useQueryClient();
+  const status = useRead(mapsApi.status, {}, { poll: (data) => (data?.importing ? SECOND / 2 : POLL) });
+  const [sending, setSending] = useState<ImportActivity | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  const { map, importing, importError } = status.data ?? {};
+
+  const importedAt = status.data && (map?.importedAt ?? 'never');
+  const seenImportedAt = useRef(importedAt);
+  useEffect(() => {
+    if (seenImportedAt.current && seenImportedAt.current !== importedAt) {
+      toast('The new map is in use.');
+      void refreshReads(client);
+    }
+    seenImportedAt.current = importedAt;
+  }, [client, importedAt]);
+
+  async function chooseFile(): Promise<void> {
+    const stop = new AbortController();
+    try {
+      const file = await pickFile();
+      if (!file) return;
+      if (file.blob.size > MAX_MAP_UPLOAD_BYTES) throw new Error(TOO_LARGE_TO_UPLOAD);
+      const question = {
+        title: `Replace the map with ${file.name}?`,
+        message:
+          'The new file must cover your whole area, since the two are not merged. Existing bookings keep their fares.',
+        action: 'Replace',
+      };
+      if (map && !(await confirm(question))) return;
+      const show = (percent: number) =>
+        setSending({ fileName: file.name, label: 'Sending the file', percent, cancel: () => stop.abort() });
+      setRefusal(null);
+      show(0);
+      const started = await api(mapsApi.upload, {
+        query: { fileName: file.name },
+        upload: { contentType: 'application/octet-stream', data: file.blob },
+        timeout: 0,
+        signal: stop.signal,
+        onUploadProgress: ({ progress = 0 }) => show(Math.round(100 * progress)),
+      });
+      client.setQueryData(readKey(mapsApi.status, {}), started);
+    } catch (error) {
+      if (!stop.signal.aborted) setRefusal(messageOf(error));
+    }
+    setSending(null);
+  }
+
+  const activity =
+    sending ?? (importing ? { ...importing, label: IMPORT_STEP_LABELS[importing.step] } : null);
+  return { status, activity, failure: activity ? null : (refusal ?? importError ?? null), chooseFile };
+}
