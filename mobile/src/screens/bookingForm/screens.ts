@@ -1,11 +1,14 @@
-import { BOOKERS } from '@ambufleet/core/api/endpoint';
-import { notBuilt } from '../../navigation/notBuilt';
+import { BOOKERS, DESK } from '@ambufleet/core/api/endpoint';
+import Star from 'lucide-react-native/icons/star';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    NewBooking: { hospitalId?: string; copyOf?: string };
+    /** `copyOf` books an earlier trip again, and `returnOf` books its way back. */
+    NewBooking: { hospitalId?: string; copyOf?: string; returnOf?: string };
     EditBooking: { id: string };
+    BookingSaved: { id: string };
+    SavedPlaces: object;
   }
 }
 
@@ -15,13 +18,28 @@ export const bookingFormScreens: ScreenEntry[] = [
     path: 'bookings/new',
     title: 'New booking',
     roles: BOOKERS,
-    load: notBuilt,
+    load: async () => (await import('./NewBookingScreen')).NewBookingScreen,
   },
   {
     name: 'EditBooking',
     path: 'bookings/:id/edit',
     title: 'Edit booking',
     roles: BOOKERS,
-    load: notBuilt,
+    load: async () => (await import('./EditBookingScreen')).EditBookingScreen,
+  },
+  {
+    name: 'BookingSaved',
+    path: 'bookings/:id/saved',
+    title: 'Booking saved',
+    roles: BOOKERS,
+    load: async () => (await import('./BookingSavedScreen')).BookingSavedScreen,
+  },
+  {
+    name: 'SavedPlaces',
+    path: 'saved-places',
+    title: 'Saved places',
+    roles: DESK,
+    load: async () => (await import('./place/SavedPlacesScreen')).SavedPlacesScreen,
+    menu: { icon: Star, rank: 250, group: 'Fleet' },
   },
 ];

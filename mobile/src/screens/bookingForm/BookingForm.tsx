@@ -1,0 +1,157 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import type { EarlierPatient } from '@ambufleet/core/api/intake';
+import { useRef, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useShortcut } from '../../platform/useShortcut';
+import { color, corner, gap, lift } from '../../theme';
+import { useLayout } from '../../theme/useLayout';
+import { Screen } from '../../ui/Screen';
+import { submitWith } from '../../ui/useZodForm';
+import { CallerField } from './CallerField';
+import { DuplicateWarnings } from './DuplicateWarnings';
+import { FareCard } from './FareCard';
+import type { BookingFormState, Submission } from './formSchema';
+import { AccountFields, PatientFields } from './PatientFields';
+import { SaveBar } from './SaveBar';
+import { ShortcutHints } from './ShortcutHints';
+import { StopList } from './stops/StopList';
+import { TripMap } from './stops/TripMap';
+import { useStops } from './stops/useStops';
+import { usePricing } from './usePricing';
+import { stopsInUse } from './values';
+import { VehicleTiles } from './VehicleTiles';
+import { WhenFields } from './WhenFields';
+
+interface BookingFormProps {
+  title: string;
+  form: BookingFormState;
+  /** The booking being edited. */
+  booking?: Booking;
+  saveLabel: string;
+  /** Stays in view above the form. */
+  notices?: ReactNode;
+  onPatient?: (patient: EarlierPatient) => void;
+  onSave: (submission: Submission) => Promise<void>;
+}
+
+const FORM_WIDTH = 500;
+const FARE_WIDTH = 340;
+const HINTS = { Enter: 'next', 'Alt+P': 'add pickup', 'Alt+1–4': 'vehicle', 'Ctrl+Enter': 'save' };
+
+/** One page, in the order of a call: who is calling, from where to where, in what, for whom and when. */
+export function BookingForm({
+  title,
+  form,
+  booking,
+  saveLabel,
+  notices,
+  onPatient,
+  onSave,
+}: BookingFormProps) {
+  const { pageWidth, gutter, isPhone } = useLayout();
+  const hasSideMap = pageWidth >= FORM_WIDTH + 280;
+  const hasFareOnMap = pageWidth >= FORM_WIDTH + FARE_WIDTH + 180;
+  const editor = useStops(form);
+  const pricing = usePricing(form, booking);
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const isSaving = useRef(false);
+
+  async function save(): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    await editor.settled();
+    await submitWith(form, onSave)();
+    isSaving.current = false;
+    const unplaced = stopsInUse(form.getValues('stops')).find(({ place }) => !place);
+    if (unplaced && !form.getFieldState('patientPhone').error) editor.focus(unplaced.key);
+  }
+  useShortcut('mod+enter', save);
+
+  function reveal(row: View): void {
+    if (!isPhone || !content.current) return;
+    row.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
+  }
+
+  function goToStops(): void {
+    const next = editor.stops.find(({ place }) => !place);
+    if (next) editor.focus(next.key);
+    else form.setFocus('patientName');
+  }
+
+  const fareCard = <FareCard form={form} pricing={pricing} />;
+  return (
+    <View style={styles.page}>
+      <View style={hasSideMap ? styles.besideMap : styles.fill}>
+        <Screen
+          title={title}
+          width="form"
+          scroll={false}
+          footer={
+            <>
+              <SaveBar
+                form={form}
+                pricing={pricing}
+                fareBefore={booking?.fareQuoted}
+                label={saveLabel}
+                onSave={save}
+              />
+              <ShortcutHints hints={HINTS} />
+            </>
+          }
+        >
+          {notices}
+          <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            style={{ marginHorizontal: -gutter }}
+          >
+            <View ref={content} collapsable={false} style={[styles.fields, { paddingHorizontal: gutter }]}>
+              <CallerField form={form} autoFocus={!booking} onPatient={onPatient} onDone={goToStops} />
+              <DuplicateWarnings form={form} reason="same_phone" exceptId={booking?.id} />
+              <StopList
+                editor={editor}
+                pricing={pricing}
+                reveal={reveal}
+                onDone={() => form.setFocus('patientName')}
+              />
+              <DuplicateWarnings form={form} reason="nearby_pickup" exceptId={booking?.id} />
+              {!hasSideMap && (
+                <View style={styles.preview}>
+                  <TripMap editor={editor} pricing={pricing} />
+                </View>
+              )}
+              <VehicleTiles form={form} pricing={pricing} />
+              {!hasFareOnMap && fareCard}
+              <PatientFields form={form} onDone={Keyboard.dismiss} />
+              <WhenFields form={form} mayRepeat={!booking} />
+              <AccountFields form={form} />
+            </View>
+          </ScrollView>
+        </Screen>
+      </View>
+      {hasSideMap && (
+        <View style={styles.fill}>
+          <TripMap editor={editor} pricing={pricing} padding={hasFareOnMap ? { bottom: 250 } : undefined} />
+          {hasFareOnMap && <View style={styles.fareOnMap}>{fareCard}</View>}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  besideMap: { width: FORM_WIDTH, borderRightColor: color.line, borderRightWidth: 1 },
+  fields: { gap: gap.lg, paddingBottom: gap.xl },
+  preview: { height: 240, overflow: 'hidden', borderRadius: corner.card },
+  fareOnMap: {
+    position: 'absolute',
+    left: gap.lg,
+    bottom: gap.xl,
+    width: FARE_WIDTH,
+    borderRadius: corner.card,
+    ...lift,
+  },
+});

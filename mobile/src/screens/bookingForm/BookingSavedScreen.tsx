@@ -1,0 +1,152 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { candidatesApi } from '@ambufleet/core/api/candidates';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { formatRupees } from '@ambufleet/core/money';
+import { useQueryClient } from '@tanstack/react-query';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { dotted } from '../../format';
+import { goInstead, useParams } from '../../navigation/go';
+import { shareText } from '../../platform/shareText';
+import { useShortcut } from '../../platform/useShortcut';
+import { useBooking } from '../../queries/bookings';
+import { useMay, useProfile } from '../../session/useProfile';
+import { color, corner, gap } from '../../theme';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Column, Row } from '../../ui/Stack';
+import { StatusBadge } from '../../ui/StatusBadge';
+import { Text } from '../../ui/Text';
+import { AssignSheet } from '../assign/AssignSheet';
+import { formatTripTime, shareMessage } from './shareMessage';
+import { ShortcutHints } from './ShortcutHints';
+import { seriesKey } from './useCreateBooking';
+
+const SHARE =
+  Platform.OS === 'web' ? { label: 'Copy message', icon: Copy } : { label: 'Share message', icon: Share2 };
+
+function CodePanel({ booking }: { booking: Booking }) {
+  const { code, number, patientName, vehicleType, fareQuoted, routeKm, stops, scheduledAt, createdAt } =
+    booking;
+  return (
+    <Column align="center" gap="sm" style={styles.panel}>
+      {code !== undefined && (
+        <>
+          <Text variant="eyebrow" tone="mutedOnDark">
+            Patient code
+          </Text>
+          <Text
+            selectable
+            tone="onDark"
+            testID="patient-code"
+            maxFontSizeMultiplier={1.2}
+            style={styles.code}
+          >
+            {code}
+          </Text>
+        </>
+      )}
+      <Row wrap justify="center">
+        <Text variant="cardTitle" tone="onDark">
+          {dotted(number, fareQuoted === null ? 'Fare pending' : formatRupees(fareQuoted))}
+        </Text>
+        <StatusBadge status={booking.status} />
+      </Row>
+      <Text tone="mutedOnDark" align="center">
+        {dotted(
+          patientName,
+          VEHICLE_TYPE_NAMES[vehicleType],
+          fareQuoted !== null && `${routeKm} km`,
+          scheduledAt > createdAt && formatTripTime(scheduledAt),
+        )}
+        {'\n'}
+        {stops.map(({ address }) => address.split(', ')[0]).join(' → ')}
+      </Text>
+    </Column>
+  );
+}
+
+function Saved({ booking }: { booking: Booking }) {
+  const { id, seriesId, status, regNumber, driverName } = booking;
+  const { organisation } = useProfile();
+  const client = useQueryClient();
+  const [series] = useState(() => client.getQueryData<Booking[]>(seriesKey(seriesId)));
+  const [isAssigning, setAssigning] = useState(false);
+  const canAssign = useMay()(candidatesApi.list) && status === 'pending';
+  const message = shareMessage(organisation, series ?? [booking]);
+
+  const assign = () => setAssigning(true);
+  const share = () => shareText(message);
+  const bookReturn = () => goInstead('NewBooking', { returnOf: id });
+  useShortcut('a', assign, canAssign);
+  useShortcut('c', share);
+  useShortcut('r', bookReturn);
+
+  return (
+    <>
+      <CodePanel booking={booking} />
+      {regNumber !== null && (
+        <Notice tone="green" icon={Ambulance} message={`Assigned to ${dotted(regNumber, driverName)}`} />
+      )}
+      {canAssign && <Button size="large" icon={Ambulance} label="Assign" onPress={assign} />}
+      <Card title="Message for the caller">
+        <Text selectable>{message}</Text>
+        <Button kind={canAssign ? 'secondary' : 'dark'} {...SHARE} onPress={share} />
+      </Card>
+      <Row wrap>
+        <Button
+          size="small"
+          kind="secondary"
+          style={styles.grow}
+          icon={Plus}
+          label="New booking"
+          onPress={() => goInstead('NewBooking')}
+        />
+        <Button
+          size="small"
+          kind="secondary"
+          style={styles.grow}
+          icon={Undo2}
+          label="Return trip"
+          onPress={bookReturn}
+        />
+        <Button
+          size="small"
+          kind="secondary"
+          style={styles.grow}
+          label="Open booking"
+          onPress={() => goInstead('Booking', { id })}
+        />
+      </Row>
+      <ShortcutHints
+        hints={{ ...(canAssign && { A: 'assign' }), C: 'copy message', R: 'return trip', N: 'new booking' }}
+      />
+      <AssignSheet bookingId={isAssigning ? id : null} onClose={() => setAssigning(false)} />
+    </>
+  );
+}
+
+export function BookingSavedScreen() {
+  const [{ id }] = useParams('BookingSaved');
+  const query = useBooking(id);
+  return (
+    <Screen title="Booking saved" width="form">
+      <QueryView query={query}>{(booking) => <Saved booking={booking} />}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: gap.xl, backgroundColor: color.night, borderRadius: corner.sheet },
+  // The padding balances the spacing that follows the last digit.
+  code: { fontSize: 72, lineHeight: 80, fontWeight: '700', letterSpacing: 14, paddingLeft: 14 },
+  grow: { flexGrow: 1 },
+});

@@ -1,0 +1,85 @@
+import { useWatch } from 'react-hook-form';
+import { useHospitalOptions } from '../../queries/hospitals';
+import { useProfile } from '../../session/useProfile';
+import { Field } from '../../ui/Field';
+import { NumberField } from '../../ui/NumberField';
+import { SelectField } from '../../ui/SelectField';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { KEEPS_KEYBOARD } from './browserProps';
+import type { BookingFormState } from './formSchema';
+
+const SEXES = [
+  { value: 'male', label: 'Male' },
+  { value: 'female', label: 'Female' },
+  { value: 'other', label: 'Other' },
+  { value: 'unknown', label: 'Unknown' },
+];
+
+export function PatientFields({ form, onDone }: { form: BookingFormState; onDone: () => void }) {
+  const { control, setFocus } = form;
+  return (
+    <>
+      <Row align="flex-start">
+        <Column grow>
+          <TextField
+            control={control}
+            name="patientName"
+            label="Patient name"
+            placeholder="Blank if unknown"
+            autoCapitalize="words"
+            autoCorrect={false}
+            onSubmitEditing={() => setFocus('patientAge')}
+            {...KEEPS_KEYBOARD}
+          />
+        </Column>
+        <Column style={{ width: 96 }}>
+          <NumberField
+            control={control}
+            name="patientAge"
+            label="Age"
+            inputMode="numeric"
+            onSubmitEditing={() => setFocus('condition')}
+            {...KEEPS_KEYBOARD}
+          />
+        </Column>
+      </Row>
+      <SelectField pills control={control} name="patientSex" label="Sex" options={SEXES} />
+      <TextField
+        control={control}
+        name="condition"
+        label="Condition"
+        placeholder="What the crew should know"
+        enterKeyHint="done"
+        onSubmitEditing={onDone}
+      />
+    </>
+  );
+}
+
+/** Who is billed and who referred. A coordinator's hospital is fixed. */
+export function AccountFields({ form: { control } }: { form: BookingFormState }) {
+  const isCoordinator = useProfile().user.role === 'hospital';
+  const hospitalId = useWatch({ control, name: 'hospitalId' });
+  const hospitals = useHospitalOptions(hospitalId);
+  return (
+    <>
+      {isCoordinator ? (
+        <Field label="Hospital">
+          <Text>{hospitals.find(({ value }) => value === hospitalId)?.label ?? 'Your hospital'}</Text>
+        </Field>
+      ) : (
+        <SelectField
+          control={control}
+          name="hospitalId"
+          label="Hospital"
+          hint="Its rate card applies, and the trip can be billed to it."
+          none="None: the patient pays"
+          options={hospitals}
+        />
+      )}
+      <TextField control={control} name="referralSource" label="Referral source" placeholder="Optional" />
+    </>
+  );
+}

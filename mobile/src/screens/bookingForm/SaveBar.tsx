@@ -1,0 +1,55 @@
+import { formatRupees } from '@ambufleet/core/money';
+import { useFormState } from 'react-hook-form';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { describeDistance } from './FareCard';
+import type { BookingFormState } from './formSchema';
+import type { Pricing } from './usePricing';
+
+interface SaveBarProps {
+  form: BookingFormState;
+  pricing: Pricing;
+  /** For an edit; null was "fare pending". */
+  fareBefore?: number | null;
+  label: string;
+  onSave: () => unknown;
+}
+
+function summarise(
+  { quote, error, isUpdating }: Pricing,
+  before?: number | null,
+): [fare: string, detail: string] {
+  if (error) return ['No fare', 'The route failed'];
+  if (isUpdating) return ['Pricing…', 'Finding the route'];
+  if (!quote) return ['No fare yet', 'Add a pickup and a drop'];
+  const { fare } = quote;
+  const now = fare === null ? 'Fare pending' : formatRupees(fare);
+  if (before === undefined || before === fare) return [now, describeDistance(quote)];
+  if (before === null) return [now, 'Was pending'];
+  const change =
+    fare === null ? '' : `, ${formatRupees(Math.abs(fare - before))} ${fare > before ? 'more' : 'less'}`;
+  return [now, `Was ${formatRupees(before)}${change}`];
+}
+
+export function SaveBar({ form: { control }, pricing, fareBefore, label, onSave }: SaveBarProps) {
+  const { errors, isSubmitting } = useFormState({ control });
+  const [fare, detail] = summarise(pricing, fareBefore);
+  return (
+    <>
+      {errors.root?.message !== undefined && (
+        <Notice tone="red" title="Not saved" message={errors.root.message} />
+      )}
+      <Row gap="md">
+        <Column grow gap="none" role="status" aria-label="Fare so far">
+          <Text variant="cardTitle" style={{ fontSize: 20, lineHeight: 26 }}>
+            {fare}
+          </Text>
+          <Text variant="caption">{detail}</Text>
+        </Column>
+        <Button label={label} busy={isSubmitting} onPress={onSave} />
+      </Row>
+    </>
+  );
+}

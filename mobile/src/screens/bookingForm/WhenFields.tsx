@@ -1,0 +1,106 @@
+import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
+import { formatIst, HOUR, istWeekday, MINUTE, toMillis } from '@ambufleet/core/time';
+import { useController, useWatch } from 'react-hook-form';
+import { countOf, formatDate, formatWhen } from '../../format';
+import { WALL_FORMATS } from '../../platform/inputProps';
+import { useNow } from '../../session/clock';
+import { Chip } from '../../ui/Chip';
+import { DateTimeField } from '../../ui/DateTimeField';
+import { Field } from '../../ui/Field';
+import { Notice } from '../../ui/Notice';
+import { Segments } from '../../ui/Segments';
+import { Row } from '../../ui/Stack';
+import { plannedTrips, scheduledTime, type BookingFormState } from './formSchema';
+import type { FormValues } from './values';
+
+const TIMINGS = [
+  { value: 'now', label: 'Now' },
+  { value: 'later', label: 'Later' },
+  { value: 'repeat', label: 'Repeat' },
+] as const;
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+const HALF_HOUR = 30 * MINUTE;
+
+function Weekdays({ form: { control } }: { form: BookingFormState }) {
+  const {
+    field: { value: chosen, onChange },
+    fieldState,
+  } = useController({ control, name: 'weekdays' });
+  return (
+    <Field label="Days" error={fieldState.error?.message}>
+      <Row wrap gap="xs">
+        {MONDAY_FIRST.map((day) => (
+          <Chip
+            key={day}
+            label={WEEKDAYS[day]!}
+            selected={chosen.includes(day)}
+            style={{ flexGrow: 1, paddingHorizontal: 0 }}
+            onPress={() =>
+              onChange(chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day])
+            }
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+function describeTrips(trips: string[] | null, now: number): string {
+  const [first, last] = [trips?.[0], trips?.at(-1)];
+  if (!trips || !first || !last) return `Up to ${MAX_REPEATS} trips, each with its own code.`;
+  if (trips.length > MAX_REPEATS) return `That is more than ${MAX_REPEATS} trips.`;
+  return `${countOf(trips.length, 'trip')}, from ${formatWhen(first, now)} to ${formatDate(last)}, each with its own code.`;
+}
+
+export function WhenFields({ form, mayRepeat }: { form: BookingFormState; mayRepeat: boolean }) {
+  const { control, setValue } = form;
+  const now = useNow();
+  const [when, scheduledAt, weekdays, until] = useWatch({
+    control,
+    name: ['when', 'scheduledAt', 'weekdays', 'until'],
+  });
+  const time = scheduledTime({ when, scheduledAt });
+
+  function choose(timing: FormValues['when']): void {
+    const inAboutAnHour = Math.ceil((now + HOUR) / HALF_HOUR) * HALF_HOUR;
+    setValue('when', timing);
+    if (timing !== 'now' && !scheduledAt)
+      setValue('scheduledAt', formatIst(inAboutAnHour, WALL_FORMATS.datetime));
+    if (timing === 'repeat' && weekdays.length === 0)
+      setValue('weekdays', [istWeekday(time ?? inAboutAnHour)]);
+  }
+
+  return (
+    <>
+      <Field label="When">
+        <Segments
+          label="When"
+          options={mayRepeat ? TIMINGS : TIMINGS.slice(0, 2)}
+          value={when}
+          onChange={choose}
+        />
+      </Field>
+      {when !== 'now' && (
+        <DateTimeField
+          control={control}
+          name="scheduledAt"
+          label={when === 'later' ? 'Pickup time' : 'Starting'}
+        />
+      )}
+      {time && toMillis(time) < now - 5 * MINUTE && <Notice tone="amber" message="That time has passed." />}
+      {when === 'repeat' && (
+        <>
+          <Weekdays form={form} />
+          <DateTimeField
+            control={control}
+            name="until"
+            mode="date"
+            label="Last day"
+            hint={describeTrips(plannedTrips({ when, scheduledAt, weekdays, until }), now)}
+          />
+        </>
+      )}
+    </>
+  );
+}

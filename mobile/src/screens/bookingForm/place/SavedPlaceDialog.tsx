@@ -1,0 +1,90 @@
+import { placeInput } from '@ambufleet/core/api/bookingRecord';
+import { savedPlaceInput, savedPlacesApi, type SavedPlace } from '@ambufleet/core/api/places';
+import type { Point } from '@ambufleet/core/geo';
+import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { MapCanvas } from '../../../platform/map/MapCanvas';
+import { useWrite } from '../../../queries/hooks';
+import { corner } from '../../../theme';
+import { Button } from '../../../ui/Button';
+import { confirm } from '../../../ui/confirm';
+import { FormDialog } from '../../../ui/FormDialog';
+import { TextField } from '../../../ui/TextField';
+import { toast, toastError } from '../../../ui/toast';
+import { useZodForm } from '../../../ui/useZodForm';
+import { unnamedPin, type ChosenPlace } from './chosenPlace';
+import { PlaceField } from './PlaceField';
+
+const schema = savedPlaceInput.pick({ name: true, directions: true }).extend({ place: placeInput });
+const MAX_AREA_LENGTH = 170;
+
+interface SavedPlaceDialogProps {
+  /** The place being changed. */
+  saved?: SavedPlace;
+  /** What a new one starts from. */
+  start?: { place: ChosenPlace; directions: string };
+  onClose: () => void;
+}
+
+export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProps) {
+  const form = useZodForm(schema, {
+    name: saved?.name ?? start?.place.address.split(', ')[0] ?? '',
+    directions: saved?.directions ?? start?.directions ?? '',
+    place: saved ? { ...unnamedPin(saved), ...(saved.area && { address: saved.area }) } : start?.place,
+  });
+  const { control } = form;
+  const place: (Point & { address: string }) | null | undefined = useWatch({ control, name: 'place' });
+  const [pinnedAddress, setPinnedAddress] = useState<string>();
+  const create = useWrite(savedPlacesApi.create);
+  const update = useWrite(savedPlacesApi.update);
+  const remove = useWrite(savedPlacesApi.remove, { onSuccess: onClose, onError: toastError });
+  const stops = useMemo(
+    () => (place ? [{ ...place, id: 'place', kind: 'pickup' as const, number: 1, name: place.address }] : []),
+    [place],
+  );
+
+  /** Moving the pin to the very gate keeps the address that was searched for. */
+  function pin(point: Point): void {
+    const moved = { ...unnamedPin(point), ...(place && { address: place.address }) };
+    setPinnedAddress(moved.address);
+    form.setValue('place', moved, { shouldDirty: true, shouldValidate: true });
+  }
+
+  async function askToDelete({ id, name }: SavedPlace): Promise<void> {
+    const message = 'Bookings that used it keep their address.';
+    if (await confirm({ title: `Delete ${name}?`, message, action: 'Delete' }))
+      remove.mutate({ params: { id } });
+  }
+
+  return (
+    <FormDialog
+      title={saved ? 'Edit saved place' : 'Save a place'}
+      description="It comes first when anyone at the desk searches for it."
+      form={form}
+      onClose={onClose}
+      extraAction={saved && <Button kind="danger" label="Delete" onPress={() => askToDelete(saved)} />}
+      onSave={async ({ name, directions, place: { address, lat, lon } }) => {
+        const area = address.split(', ').filter((part) => !name.includes(part));
+        const body = { name, directions, lat, lon, area: area.join(', ').slice(0, MAX_AREA_LENGTH) };
+        await (saved ? update.mutateAsync({ params: { id: saved.id }, body }) : create.mutateAsync({ body }));
+        toast(`${name} saved`);
+      }}
+    >
+      <TextField control={control} name="name" label="Name" placeholder="City Hospital, emergency gate" />
+      <PlaceField control={control} name="place" label="Where" hint="Then drag the pin to the very gate." />
+      <MapCanvas
+        label="Position of the place"
+        style={{ flex: 0, flexBasis: 200, borderRadius: corner.card }}
+        stops={stops}
+        camera={{
+          key: place?.address ?? '',
+          points: place?.address === pinnedAddress ? [] : stops,
+          maxZoom: 17,
+        }}
+        onPress={pin}
+        onStopMove={(_, point) => pin(point)}
+      />
+      <TextField control={control} name="directions" label="Directions for the driver" />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,138 @@
+import { savedPlacesApi } from '@ambufleet/core/api/places';
+import type { Leg } from '@ambufleet/core/api/routing';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import Star from 'lucide-react-native/icons/star';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { dotted } from '../../../format';
+import { useMay } from '../../../session/useProfile';
+import { color, gap, size } from '../../../theme';
+import { Field } from '../../../ui/Field';
+import { IconButton } from '../../../ui/IconButton';
+import { Input } from '../../../ui/Input';
+import { Column, Row } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { formatEta, formatKm } from '../../assign/wording';
+import { arrowStep, KEEPS_KEYBOARD, type KeyPress } from '../browserProps';
+import { PlaceBox } from '../place/PlaceBox';
+import { SavedPlaceDialog } from '../place/SavedPlaceDialog';
+import { stopLabel, type FormStop } from '../values';
+import { StopHandle } from './StopHandle';
+import type { Stops } from './useStops';
+
+interface StopRowProps {
+  editor: Stops;
+  stop: FormStop;
+  index: number;
+  /** To the next stop. */
+  leg?: Leg;
+  dragProps: ViewProps;
+  onTyping: () => void;
+  onDone: (search?: Promise<unknown>) => void;
+}
+
+export function StopRow({ editor, stop, index, leg, dragProps, onTyping, onDone }: StopRowProps) {
+  const { key, place, directions } = stop;
+  const count = editor.stops.length;
+  const label = stopLabel(index, count);
+  const isDrop = index === count - 1;
+  const error = editor.errorOf(index);
+  const maySave = useMay()(savedPlacesApi.create);
+  const [isSaving, setSaving] = useState(false);
+
+  function moveWithAlt(event: KeyPress): void {
+    if (!event.nativeEvent.altKey || arrowStep(event) === 0) return;
+    event.preventDefault();
+    editor.move(index, index + arrowStep(event));
+  }
+
+  return (
+    <Row align="flex-start" gap="xs">
+      <Column style={styles.besideBox}>
+        <StopHandle
+          label={label}
+          number={index + 1}
+          count={count}
+          onStep={(step) => editor.move(index, index + step)}
+          {...dragProps}
+        />
+      </Column>
+      <Column grow gap="xs">
+        <Field label={label} error={error}>
+          <PlaceBox
+            ref={(box) => editor.attach(key, box)}
+            label={label}
+            value={stop}
+            near={editor.stops.find((other) => other !== stop && other.place)?.place}
+            offersUsualDrops={isDrop}
+            invalid={!!error}
+            onChange={(value, found) => {
+              if (!value.place && (place || stop.text === '')) onTyping();
+              editor.setPlace(key, value, found);
+            }}
+            onFocus={() => editor.aim(key)}
+            onKeyPress={moveWithAlt}
+            onDone={onDone}
+            after={
+              count > 2 &&
+              !isDrop && (
+                <IconButton
+                  icon={X}
+                  kind="quiet"
+                  label={`Remove ${label}`}
+                  style={styles.inBox}
+                  onPress={() => editor.remove(key)}
+                />
+              )
+            }
+          />
+        </Field>
+        {(place || directions !== '') && (
+          <Input
+            aria-label={`Directions for ${label}`}
+            placeholder="Directions: house, floor, lift"
+            value={directions}
+            maxLength={500}
+            onChangeText={(text) => editor.setDirections(key, text)}
+            onSubmitEditing={() => onDone()}
+            frameStyle={styles.directions}
+            after={
+              maySave &&
+              place && (
+                <IconButton
+                  icon={Star}
+                  kind="quiet"
+                  label={`Save ${label} as a place`}
+                  style={styles.inBox}
+                  onPress={() => setSaving(true)}
+                />
+              )
+            }
+            {...KEEPS_KEYBOARD}
+          />
+        )}
+        {place?.approximate && (
+          <Text variant="caption" tone="amber">
+            Approximate: the middle of the area. Drag the pin if you can.
+          </Text>
+        )}
+        {leg && (
+          <Row gap="xs">
+            <ArrowDown size={14} color={color.muted} />
+            <Text variant="caption">{dotted(formatKm(leg.km), formatEta(leg.minutes))}</Text>
+          </Row>
+        )}
+      </Column>
+      {isSaving && place && (
+        <SavedPlaceDialog start={{ place, directions }} onClose={() => setSaving(false)} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  besideBox: { paddingTop: gap.xl, marginLeft: -gap.xs, width: size.target },
+  inBox: { marginRight: -10, marginLeft: -gap.sm },
+  directions: { backgroundColor: color.fill, borderColor: color.line },
+});

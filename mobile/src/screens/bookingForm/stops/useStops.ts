@@ -1,0 +1,114 @@
+import type { FoundPlace } from '@ambufleet/core/api/places';
+import { MAX_STOPS } from '@ambufleet/core/api/routing';
+import type { Point } from '@ambufleet/core/geo';
+import { useEffect, useRef, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import type { TextInput } from 'react-native';
+import { nameOfPosition } from '../../../queries/places';
+import type { BookingFormState } from '../formSchema';
+import { boxHolding, unnamedPin, type BoxValue } from '../place/chosenPlace';
+import { blankStop, boardingStop, isSame, positionsOf, stopsInUse, type FormStop } from '../values';
+
+/** The list of stops and every change to it, whether made in a box, by dragging a row or on the map. */
+export function useStops(form: BookingFormState) {
+  const stops = useWatch({ control: form.control, name: 'stops' });
+  const { errors, isSubmitted } = useFormState({ control: form.control, name: 'stops' });
+  const [focusedKey, setFocusedKey] = useState<string | null>(null);
+  /** Where the stops were after the last change made on the map, which must not then move under the hand. */
+  const [pinned, setPinned] = useState<Point[]>([]);
+  const boxes = useRef(new Map<string, TextInput>());
+  const lookUps = useRef<unknown[]>([]);
+  const awaitedKey = useRef<string | null>(null);
+
+  function focus(key: string): void {
+    const box = boxes.current.get(key);
+    awaitedKey.current = box ? null : key;
+    box?.focus();
+  }
+  useEffect(() => {
+    if (awaitedKey.current) focus(awaitedKey.current);
+  });
+
+  function change(edit: (current: FormStop[]) => FormStop[]): void {
+    const before = form.getValues('stops');
+    const after = edit(before);
+    // A typed distance belongs to the stops that it was typed for.
+    if (!isSame(positionsOf(before), positionsOf(after))) form.setValue('manualKm', null);
+    form.setValue('stops', after, { shouldValidate: isSubmitted });
+  }
+
+  function update(key: string, edit: (stop: FormStop) => Partial<FormStop>): void {
+    change((current) => current.map((stop) => (stop.key === key ? { ...stop, ...edit(stop) } : stop)));
+  }
+
+  /** The patient stays with their pickup wherever it moves. */
+  function rearrange(arrange: (current: FormStop[]) => FormStop[]): void {
+    change((current) =>
+      arrange(current.map((stop) => ({ ...stop, boards: stop === boardingStop(current) }))),
+    );
+  }
+
+  function pin(key: string, point: Point): void {
+    const place = unnamedPin(point);
+    update(key, () => boxHolding(place));
+    setPinned(positionsOf(form.getValues('stops')));
+    setFocusedKey(null);
+    const naming = nameOfPosition(place).then(
+      (address) =>
+        update(key, (stop) =>
+          isSame(stop.place, boxHolding(place).place) ? boxHolding({ ...place, address }) : {},
+        ),
+      // The pin stands, under its numbers.
+      () => {},
+    );
+    lookUps.current.push(naming);
+  }
+
+  const canAdd = stops.length < MAX_STOPS;
+  return {
+    stops,
+    canAdd,
+    /** The stop that a tap on the map would set. */
+    target: stops.find(({ key }) => key === focusedKey) ?? stops.find(({ place }) => !place),
+    wasPinned: isSame(pinned, positionsOf(stops)),
+    errorOf: (index: number) => errors.stops?.[index]?.message,
+    focus,
+    pin,
+    aim: setFocusedKey,
+    leave(search?: Promise<unknown>): void {
+      setFocusedKey(null);
+      lookUps.current.push(search);
+    },
+    /** A save that overtakes a search or a pin's name waits for it. */
+    settled: () => Promise.all(lookUps.current.splice(0)),
+    attach(key: string, box: TextInput | null): void {
+      if (box) boxes.current.set(key, box);
+      else boxes.current.delete(key);
+    },
+    setPlace(key: string, value: BoxValue, found?: FoundPlace): void {
+      update(key, ({ directions }) => ({ ...value, directions: directions || (found?.directions ?? '') }));
+    },
+    setDirections: (key: string, directions: string) => update(key, () => ({ directions })),
+    setBoarding: (key: string) => change((all) => all.map((stop) => ({ ...stop, boards: stop.key === key }))),
+    add(): void {
+      if (!canAdd) return;
+      const added = blankStop();
+      change((current) => [...current.slice(0, -1), added, ...current.slice(-1)]);
+      focus(added.key);
+    },
+    remove: (key: string) => change((current) => current.filter((stop) => stop.key !== key)),
+    move(from: number, to: number): void {
+      if (to < 0 || to >= stops.length) return;
+      rearrange((current) => {
+        const moved = [...current];
+        moved.splice(to, 0, ...moved.splice(from, 1));
+        return moved;
+      });
+    },
+    /** `order` counts only the stops in use. */
+    reorder: (order: number[]) =>
+      rearrange((current) => order.flatMap((at) => stopsInUse(current)[at] ?? [])),
+  };
+}
+
+export type Stops = ReturnType<typeof useStops>;

@@ -1,0 +1,117 @@
+import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import type { EarlierPatient } from '@ambufleet/core/api/intake';
+import type { VehicleType } from '@ambufleet/core/api/vehicles';
+import type { Point } from '@ambufleet/core/geo';
+import { boxHolding, type BoxValue } from './place/chosenPlace';
+
+/** Whether a stop is a pickup or the drop is only a matter of its place in the list. */
+export interface FormStop extends BoxValue {
+  key: string;
+  directions: string;
+  boards: boolean;
+}
+
+export interface FormValues {
+  patientPhone: string;
+  patientName: string;
+  patientAge: number | null;
+  patientSex: Booking['patientSex'];
+  condition: string;
+  vehicleType: VehicleType;
+  hospitalId: string | null;
+  referralSource: string;
+  stops: FormStop[];
+  manualKm: number | null;
+  when: 'now' | 'later' | 'repeat';
+  /** Indian wall time as typed, or an ISO time as loaded. */
+  scheduledAt: string;
+  weekdays: number[];
+  until: string;
+}
+
+export function blankStop(): FormStop {
+  return { key: Math.random().toString(36).slice(2), text: '', place: null, directions: '', boards: false };
+}
+
+export function blankValues(hospitalId: string | null): FormValues {
+  return {
+    ...{ patientPhone: '', patientName: '', patientAge: null, patientSex: 'unknown', condition: '' },
+    ...{
+      vehicleType: 'BLS',
+      hospitalId,
+      referralSource: '',
+      stops: [blankStop(), blankStop()],
+      manualKm: null,
+    },
+    ...{ when: 'now', scheduledAt: '', weekdays: [], until: '' },
+  };
+}
+
+function toFormStop(stop: Stop): FormStop {
+  return {
+    ...boxHolding(stop),
+    key: `stop-${stop.seq}`,
+    directions: stop.directions ?? '',
+    boards: stop.boards,
+  };
+}
+
+type Trip = Omit<EarlierPatient, 'bookingId' | 'trips'>;
+
+/** The same patient and stops, wanted now. */
+export function bookingAgain(trip: Trip): FormValues {
+  const blank = blankValues(trip.hospitalId);
+  return {
+    ...blank,
+    patientPhone: trip.patientPhone?.replace(/^\+91/, '') ?? '',
+    patientName: trip.patientName ?? '',
+    patientAge: trip.patientAge,
+    patientSex: trip.patientSex,
+    condition: trip.condition ?? '',
+    vehicleType: trip.vehicleType,
+    referralSource: trip.referralSource ?? '',
+    stops: trip.stops.length > 0 ? trip.stops.map(toFormStop) : blank.stops,
+  };
+}
+
+/** From the drop back to where the patient boarded. */
+export function returnTrip(trip: Trip): FormValues {
+  const [drop, home] = [trip.stops.at(-1), trip.stops.find(({ boards }) => boards)];
+  const stops = drop && home ? [drop, home].map((stop) => ({ ...stop, boards: stop === drop })) : [];
+  return bookingAgain({ ...trip, stops });
+}
+
+export function valuesOf(booking: Booking): FormValues {
+  return {
+    ...bookingAgain(booking),
+    manualKm: booking.source === 'manual' ? booking.routeKm : null,
+    ...(booking.scheduledAt !== booking.createdAt && {
+      when: 'later',
+      scheduledAt: booking.scheduledAt,
+    }),
+  };
+}
+
+export function stopLabel(index: number, count: number): string {
+  if (index === count - 1) return 'Drop';
+  return count > 2 ? `Pickup ${index + 1}` : 'Pickup';
+}
+
+/** An added pickup that was left empty is passed over, so it never holds up a quote or a save. */
+export function stopsInUse(stops: readonly FormStop[]): FormStop[] {
+  const pickups = stops.slice(0, -1).filter(({ text }) => text.trim() !== '');
+  return [...(pickups.length > 0 ? pickups : stops.slice(0, 1)), ...stops.slice(-1)];
+}
+
+export function positionsOf(stops: readonly FormStop[]): Point[] {
+  return stops.flatMap(({ place }) => (place ? { lat: place.lat, lon: place.lon } : []));
+}
+
+export function boardingStop(stops: readonly FormStop[]): FormStop | undefined {
+  const pickups = stopsInUse(stops).slice(0, -1);
+  return pickups.find(({ boards }) => boards) ?? pickups[0];
+}
+
+export function isSame(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}

@@ -1,0 +1,12 @@
+import { MAX_REPEATS } from './api/bookings';
+import { DAY, istWeekday, toIso, toMillis } from './time';
+
+/** The same time of day on each chosen weekday, from `first` until before `until`. It stops one past the limit. */
+export function repeatTimes(first: string, weekdays: readonly number[], until: string): string[] {
+  const times: string[] = [];
+  const end = weekdays.length > 0 ? toMillis(until) : 0;
+  for (let time = toMillis(first); time < end && times.length <= MAX_REPEATS; time += DAY) {
+    if (weekdays.includes(istWeekday(time))) times.push(toIso(time));
+  }
+  return times;
+}
