@@ -86,9 +86,11 @@ function Saved({ booking }: { booking: Booking }) {
   const assign = () => setAssigning(true);
   const share = () => shareText(message);
   const bookReturn = () => goInstead('NewBooking', { returnOf: id });
+  const bookAnother = () => goInstead('NewBooking');
   useShortcut('a', assign, canAssign);
   useShortcut('c', share);
   useShortcut('r', bookReturn);
+  useShortcut('n', bookAnother);
 
   return (
     <>
@@ -108,7 +110,7 @@ function Saved({ booking }: { booking: Booking }) {
           style={styles.grow}
           icon={Plus}
           label="New booking"
-          onPress={() => goInstead('NewBooking')}
+          onPress={bookAnother}
         />
         <Button
           size="small"

@@ -23,7 +23,7 @@ export function PlaceField<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const place: ChosenPlace | null = value ?? null;
+  const place = (value ?? null) as ChosenPlace | null;
   const [typed, setTyped] = useState('');
   return (
     <Field label={label} hint={hint} error={error && 'Search for the place and choose it from the list.'}>

@@ -1,0 +1,48 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { fill, press } from './steps';
+
+export function placeBox(page: Page, label: string): Locator {
+  return page.getByRole('combobox', { name: label, exact: true });
+}
+
+/** Types a name, or `LAT, LON`, and takes the first result. */
+export async function choosePlace(page: Page, label: string, text: string): Promise<void> {
+  const box = placeBox(page, label);
+  await box.fill(text);
+  await box.press('Enter');
+  await expect(page.getByRole('textbox', { name: `Directions for ${label}`, exact: true })).toBeVisible();
+  await expect(box).toHaveAttribute('aria-expanded', 'false');
+}
+
+/** The pickups, then the drop. */
+export async function chooseStops(page: Page, stops: readonly string[]): Promise<void> {
+  for (let added = 2; added < stops.length; added++) await press(page, 'Add pickup');
+  for (const [index, text] of stops.entries()) {
+    const pickup = stops.length > 2 ? `Pickup ${index + 1}` : 'Pickup';
+    await choosePlace(page, index === stops.length - 1 ? 'Drop' : pickup, text);
+  }
+}
+
+export interface SavedBooking {
+  id: string;
+  code: string;
+}
+
+/** Reads the "Booking saved" page, once it shows. */
+export async function savedBooking(page: Page): Promise<SavedBooking> {
+  const code = await page.getByTestId('patient-code').filter({ visible: true }).innerText();
+  await page.waitForURL(/\/saved$/);
+  return { id: page.url().split('/').at(-2) ?? '', code };
+}
+
+/** Fills the open form and saves it. `fields` go by label, such as `Phone` and `Patient name`. */
+export async function bookThroughForm(
+  page: Page,
+  stops: readonly string[],
+  fields: Record<string, string> = {},
+): Promise<SavedBooking> {
+  await chooseStops(page, stops);
+  await fill(page, fields);
+  await press(page, 'Save booking');
+  return savedBooking(page);
+}
