@@ -130,6 +130,7 @@ test('the desk runs a trip for a silent driver, prices it, and settles the money
   await save(page, 'Price trip');
 
   await press(page, 'Record payment');
+  await expect(page.getByLabel('Amount')).toBeFocused();
   await save(page, 'Record payment', { Amount: '900' });
   await press(page, /^Reverse ₹900/);
   await save(page, 'Reverse payment', { Reason: 'Typed the wrong amount' });

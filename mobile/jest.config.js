@@ -28,7 +28,7 @@ function onPlatform(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
     moduleNameMapper: { '^lucide-react-native/icons/(.*)$': `${lucideIcons}/$1.js` },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/nativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/nativeMocks.ts', '<rootDir>/src/testing/quietPolling.ts'],
   };
 }
 

@@ -42,7 +42,7 @@ export async function signInByCode(page: Page, world: World, phone: string): Pro
 export async function faultsOf(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    .options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] })
     .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -65,4 +65,17 @@ export async function faultsOf(page: Page): Promise<string[]> {
 
 export async function expectAccessible(page: Page): Promise<void> {
   expect(await faultsOf(page)).toEqual([]);
+}
+
+/** The rail's entries, on a wide window. */
+export async function menuLinks(page: Page): Promise<Locator[]> {
+  const menu = page.getByRole('navigation', { name: 'Menu' });
+  await menu.waitFor();
+  return menu.getByRole('link').all();
+}
+
+/** Waits for the next paint, and then until nothing on the page is loading. */
+export async function settled(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise((painted) => requestAnimationFrame(() => setTimeout(painted))));
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }

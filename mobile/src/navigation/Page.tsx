@@ -2,6 +2,7 @@ import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { CrashBoundary } from '../ui/CrashBoundary';
 import { QueryView } from '../ui/QueryView';
 import { PageContext } from './pageContext';
 import type { ScreenEntry } from './routes';
@@ -20,7 +21,13 @@ export function Page({ screen }: { screen: ScreenEntry }) {
   return (
     <PageContext value={page}>
       <View style={{ flex: 1 }}>
-        <QueryView query={code}>{(Content) => <Content />}</QueryView>
+        <QueryView query={code}>
+          {(Content) => (
+            <CrashBoundary>
+              <Content />
+            </CrashBoundary>
+          )}
+        </QueryView>
       </View>
     </PageContext>
   );

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { onSessionEnd, type SessionEnd } from '../session/session';
 import { color, corner, gap, size } from '../theme';
 
 const CHEVRON = encodeURIComponent(
@@ -27,8 +28,15 @@ const PAGE_STYLE = `
   .control.invalid { border-color: ${color.brand}; }
 `;
 
+/** Whoever signs in next starts at their home. After an expired session, the user returns to the same page. */
+function forgetPage(reason: SessionEnd): void {
+  if (reason === 'signedOut') history.replaceState(null, '', '/app/');
+  document.title = 'Ambufleet';
+}
+
 /** Gestures need no root in a browser, which keeps their libraries out of the first load. */
 export function AppFrame({ children }: { children: ReactNode }) {
+  useEffect(() => onSessionEnd(forgetPage), []);
   return (
     <>
       <style>{PAGE_STYLE}</style>

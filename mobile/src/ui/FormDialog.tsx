@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useEffect, type ReactNode } from 'react';
+import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useLayout } from '../theme/useLayout';
 import { Button } from './Button';
 import { confirm } from './confirm';
 import { Dialog } from './Dialog';
@@ -34,6 +35,13 @@ export function FormDialog<Values extends FieldValues, Output>({
     await onSave(values);
     onClose();
   });
+
+  // On a phone the keyboard would hide the rest of the form.
+  const { isPhone } = useLayout();
+  useEffect(() => {
+    const [first] = form.control._names.mount;
+    if (first && !isPhone) form.setFocus(first as FieldPath<Values>);
+  }, [form, isPhone]);
 
   async function leave() {
     const question = { title: 'Discard your changes?', action: 'Discard', cancel: 'Keep editing' };

@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { ReceiptButton } from '../driver/ReceiptButton';
 import { ReverseDialog } from './dialogs/moneyDialogs';
 import { fareOf } from './wording';
 
@@ -76,6 +77,7 @@ function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
           })
         }
       </QueryView>
+      {booking.paid > 0 && <ReceiptButton bookingId={booking.id} kind="secondary" size="small" />}
       {reversing && <ReverseDialog payment={reversing} onClose={() => setReversing(null)} />}
     </Card>
   );
