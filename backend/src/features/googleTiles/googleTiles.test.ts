@@ -78,7 +78,9 @@ test('a refused key is reported without being shown or logged', async () => {
 
 test('with no key there is no Google', async () => {
   vi.stubEnv('AMBUFLEET_GOOGLE_TILES_KEY', '');
-  await world.restart();
+  await world.close();
+  world = await startWorld();
+  operator = await createOperator(world);
   expect(await operator.dispatcher.api(googleTilesApi.status)).toEqual({ available: false, problem: null });
   expect((await operator.dispatcher.send('GET', TILE)).status).toBe(404);
 });

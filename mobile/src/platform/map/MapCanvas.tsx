@@ -75,19 +75,14 @@ export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
     if (cameraKey !== undefined) obeyCamera();
   }, [cameraKey]);
 
-  const crowd = useMemo(
-    () => viewport && crowdMarks({ vehicles, selectedVehicleId, pins }, viewport, MARK_LIMITS),
-    [vehicles, selectedVehicleId, pins, viewport],
-  );
   const draggable = props.onStopMove !== undefined;
-  const marks = useMemo(
-    () => [
-      ...arrowheads(lines),
-      ...stops.map((stop) => stopMark(stop, draggable)),
-      ...(crowd?.marks ?? NONE),
-    ],
-    [lines, stops, draggable, crowd],
+  const stopMarks = useMemo(() => stops.map((stop) => stopMark(stop, draggable)), [stops, draggable]);
+  const crowd = useMemo(
+    () =>
+      viewport && crowdMarks({ vehicles, selectedVehicleId, pins, stops: stopMarks }, viewport, MARK_LIMITS),
+    [vehicles, selectedVehicleId, pins, stopMarks, viewport],
   );
+  const marks = useMemo(() => [...arrowheads(lines), ...(crowd?.marks ?? NONE)], [lines, crowd]);
   const tethers = crowd?.tethers.length ? crowd.tethers : null;
   const strokes = useMemo(() => (tethers ? [...lines, ...tethers] : lines), [lines, tethers]);
 

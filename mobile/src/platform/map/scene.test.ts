@@ -29,7 +29,8 @@ function vehicle(number, more = {}) {
 
 const fleetOf = (count, more = () => ({})) =>
   Array.from({ length: count }, (_, number) => vehicle(number, more(number)));
-const draw = (vehicles, zoom, more = {}) => crowdMarks({ vehicles, pins: [], ...more }, viewAt(zoom), LIMITS);
+const draw = (vehicles, zoom, more = {}) =>
+  crowdMarks({ vehicles, pins: [], stops: [], ...more }, viewAt(zoom), LIMITS);
 const names = ({ marks }) => marks.map(({ name }) => name);
 
 test('vehicles that touch cluster with their counts when zoomed out', () => {

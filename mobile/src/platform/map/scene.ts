@@ -3,7 +3,7 @@ import { alertGroupArt, ARROWHEAD, clusterArt, headingArt, pinArt, stopArt, vehi
 import { alone, gather, type Group } from './clusters';
 import { fanOut } from './fanOut';
 import { bearing, toPixel, within } from './projection';
-import type { Mark, Stroke } from './surface';
+import { LEVELS, type Mark, type Stroke } from './surface';
 import type { MapLine, MapPin, MapStop, MapVehicle, MapViewport, VehicleLook } from './types';
 
 /** From here in, vehicles that touch fan out instead of clustering. */
@@ -12,9 +12,7 @@ const OFF_SCREEN_MARGIN = 0.08;
 /** The share of the limit that vehicles with alerts may take before they are grouped with each other. */
 const ALERT_SHARE = 0.6;
 
-const LEVELS = { arrow: 1, cluster: 2, vehicle: 3, stop: 4, pin: 5, alert: 6, selected: 7 };
-
-export const LOOK_NAMES: Record<VehicleLook, string> = {
+const LOOK_NAMES: Record<VehicleLook, string> = {
   free: 'Free',
   busy: 'On trip',
   offline: 'Offline',
@@ -31,11 +29,13 @@ export interface Crowd {
   vehicles: readonly MapVehicle[];
   selectedVehicleId?: string;
   pins: readonly MapPin[];
+  /** The others make room for these. */
+  stops: readonly Mark[];
 }
 
 /** The marks for what is in view: never more than the limits, however large the fleet. */
 export function crowdMarks(
-  { vehicles, selectedVehicleId, pins }: Crowd,
+  { vehicles, selectedVehicleId, pins, stops }: Crowd,
   viewport: MapViewport,
   limits: MarkLimits,
 ): { marks: Mark[]; tethers: Stroke[] } {
@@ -59,7 +59,7 @@ export function crowdMarks(
 
   // Whatever comes first keeps its place.
   return fanOut(
-    [...selected, ...shownPins.map(pinMark), ...alerts.map(groupMark), ...others.map(groupMark)],
+    [...stops, ...selected, ...shownPins.map(pinMark), ...alerts.map(groupMark), ...others.map(groupMark)],
     viewport.zoom,
   );
 }

@@ -7,6 +7,8 @@ export interface Vantage extends Point {
   zoom: number;
 }
 
+export const LEVELS = { arrow: 1, cluster: 2, vehicle: 3, stop: 4, pin: 5, alert: 6, selected: 7 };
+
 /** Anything that stands on the map at a fixed size. */
 export interface Mark extends Point {
   key: string;
@@ -14,7 +16,7 @@ export interface Mark extends Point {
   art?: Art;
   /** A second picture, turned about the same point. */
   pointer?: { art: Art; degrees: number };
-  /** Higher is drawn on top. */
+  /** One of LEVELS: higher is drawn on top. */
   level: number;
   glides?: boolean;
   draggable?: boolean;

@@ -13,6 +13,7 @@ interface Tile {
   /** Read out in place of an abbreviated label. */
   name?: string;
   tone: Tone;
+  wide?: boolean;
 }
 
 const ROWS: Tile[][] = [
@@ -31,7 +32,7 @@ const ROWS: Tile[][] = [
     { filter: 'alerts', label: 'Alerts', name: 'With alerts', tone: 'red' },
     { filter: 'stale', label: 'Stale', tone: 'grey' },
     { filter: 'offline', label: 'Offline', tone: 'grey' },
-    { filter: 'maintenance', label: 'Repair', name: 'In for repair', tone: 'grey' },
+    { filter: 'maintenance', label: 'Maintenance', tone: 'grey', wide: true },
   ],
 ];
 
@@ -58,7 +59,7 @@ export function CountFilters({ counts, filter, onChange }: CountFiltersProps) {
                 aria-checked={chosen}
                 aria-label={`${count} ${tile.name ?? tile.label}`}
                 activeColor={chosen ? color.nightRaised : color.line}
-                style={[styles.tile, { backgroundColor: ground }]}
+                style={[styles.tile, { backgroundColor: ground, flex: tile.wide ? 1.6 : 1 }]}
                 onPress={() => onChange(chosen ? undefined : tile.filter)}
               >
                 <Text tone={ink} style={styles.count}>
@@ -78,7 +79,6 @@ export function CountFilters({ counts, filter, onChange }: CountFiltersProps) {
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: size.control,

@@ -57,7 +57,7 @@ export function TripSummary({ trip }: { trip: CurrentTrip }) {
       )}
       <LineKey
         kinds={[
-          ...(trip.approachPolyline ? (['approach'] as const) : []),
+          ...(status === 'dispatched' && trip.approachPolyline ? (['approach'] as const) : []),
           ...(trip.routePolyline ? (['route'] as const) : []),
           'trail',
         ]}

@@ -59,7 +59,7 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
       return { lines, stops: stopsOnMap(chosen.stops) };
     }
     const lines = [
-      ...lineOnMap('approach', trip?.approachPolyline),
+      ...lineOnMap('approach', trip?.status === 'dispatched' ? trip.approachPolyline : null),
       ...lineOnMap('route', trip?.routePolyline),
       ...lineOnMap('trail', trip?.trailPolyline),
     ];

@@ -25,7 +25,7 @@ const BOLD = ['Map SemiBold', ...FACES];
 /** Widths in points at zooms 8, 11, 14 and 18, least important road first. */
 const ROAD_WIDTHS: Record<RoadClass, [number, number, number, number]> = {
   service: [0, 0, 1, 8],
-  minor: [0, 0.3, 2.4, 18],
+  minor: [0, 0.1, 2.4, 18],
   tertiary: [0, 1, 4.5, 24],
   secondary: [0.4, 1.6, 5.5, 28],
   primary: [0.7, 2.2, 6.5, 32],

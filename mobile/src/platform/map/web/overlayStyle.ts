@@ -49,6 +49,13 @@ export function overlayStyle(): StyleSpecification {
         paint: { 'line-color': ['get', 'outline'], 'line-width': ['coalesce', ['get', 'outlineWidth'], 1] },
       },
       ...strokeLayers(),
+      {
+        id: 'tether-spot',
+        type: 'circle',
+        source: 'strokes',
+        filter: ['==', ['get', 'kind'], 'tether'],
+        paint: { 'circle-radius': 3, 'circle-color': STROKE_STYLES.tether.color },
+      },
     ],
   };
 }
