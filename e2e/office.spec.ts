@@ -117,6 +117,11 @@ test('the desk runs a trip for a silent driver, prices it, and settles the money
   await save(page, 'Issue new code');
   await expect(page.getByTestId('patient-code')).not.toHaveText(booking.code);
 
+  await fromMore(page, 'Change drop');
+  await fill(page, { 'New drop': '26.85, 75.80' });
+  await page.getByRole('option').first().click();
+  await save(page, 'Change drop', { Reason: 'No bed free', 'Distance (optional)': '25' });
+
   for (const step of ['Arrived at pickup', 'Patient picked up', 'Patient dropped']) {
     await press(page, 'Act for the driver');
     await page.getByRole('radio', { name: step }).click();
@@ -145,6 +150,7 @@ test('the desk runs a trip for a silent driver, prices it, and settles the money
 
   const trail = page.getByRole('list', { name: 'Audit trail' });
   for (const line of [
+    'No bed free',
     'Phone is dead',
     'Fare adjusted: ₹1,300 → ₹1,200',
     'Written off: ₹200',

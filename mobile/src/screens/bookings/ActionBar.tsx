@@ -22,6 +22,7 @@ import { isCodeLocked, isFarePending, needsCall } from './standing';
 const PAGES: Partial<Record<Action, (booking: Booking) => void>> = {
   edit: ({ id }) => go('EditBooking', { id }),
   bookAgain: ({ id }) => go('NewBooking', { copyOf: id }),
+  returnTrip: ({ id }) => go('NewBooking', { returnOf: id }),
   track: ({ vehicleId }) => go('LiveMap', { vehicleId: vehicleId ?? undefined }),
 };
 

@@ -1,18 +1,30 @@
 import type { ComponentType } from 'react';
+import { Dialog } from '../../ui/Dialog';
 import { AssignSheet } from '../assign/AssignSheet';
+import { TripReplay } from '../replay/TripReplay';
 import type { Action } from './actions';
 import type { BookingDialogProps } from './dialogs/props';
 import { AdjustFareDialog, PaymentDialog, PriceDialog, WriteOffDialog } from './dialogs/moneyDialogs';
 import { StandInDialog } from './dialogs/StandInDialog';
-import { CancelDialog, ReissueDialog, UnassignDialog } from './dialogs/tripDialogs';
+import { CancelDialog, ChangeDropDialog, ReissueDialog, UnassignDialog } from './dialogs/tripDialogs';
 
 function CrewDialog({ booking, onClose }: BookingDialogProps) {
   return <AssignSheet bookingId={booking.id} onClose={onClose} />;
 }
 
+function ReplayDialog({ booking, onClose }: BookingDialogProps) {
+  return (
+    <Dialog title={booking.number} width={760} onClose={onClose}>
+      <TripReplay bookingId={booking.id} />
+    </Dialog>
+  );
+}
+
 const DIALOGS: Partial<Record<Action, ComponentType<BookingDialogProps>>> = {
   assign: CrewDialog,
   changeCrew: CrewDialog,
+  changeDrop: ChangeDropDialog,
+  replay: ReplayDialog,
   pay: PaymentDialog,
   price: PriceDialog,
   standIn: StandInDialog,

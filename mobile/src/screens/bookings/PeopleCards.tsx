@@ -15,13 +15,15 @@ import { IconDisc } from '../../ui/IconDisc';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
+import { shareMessage } from '../bookingForm/shareMessage';
 
 const SEX_NAMES = { male: 'Male', female: 'Female', other: 'Other', unknown: null };
 
-export function CodeCard({ booking: { code, number } }: { booking: Booking }) {
+export function CodeCard({ booking }: { booking: Booking }) {
   const { organisation } = useProfile();
+  const { code } = booking;
   if (!code) return null;
-  const message = `${organisation.name}, booking ${number}. Tell the driver this code at pickup: ${code}`;
+  const message = shareMessage(organisation, [booking]);
   return (
     <Card>
       <Row>

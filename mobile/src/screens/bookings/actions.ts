@@ -2,6 +2,7 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Role } from '@ambufleet/core/api/endpoint';
 import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
 import Ambulance from 'lucide-react-native/icons/ambulance';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
@@ -32,6 +33,7 @@ export const ACTIONS = {
   reissue: { label: 'Re-issue code', icon: KeyRound },
   replay: { label: 'Replay trip', icon: Play },
   bookAgain: { label: 'Book again', icon: CopyPlus },
+  returnTrip: { label: 'Return trip', icon: ArrowLeftRight },
   adjust: { label: 'Adjust fare', icon: Scale },
   writeOff: { label: 'Write off', icon: CircleOff },
   cancel: { label: 'Cancel booking', icon: Ban },
@@ -58,6 +60,7 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
     reissue: desk && isBeforePickup(status),
     replay: desk && booking.droppedAt !== null && stops.length > 0,
     bookAgain: stops.length > 0,
+    returnTrip: stops.length > 0 && status !== 'cancelled',
     adjust: desk && fareFinal !== null,
     writeOff: role === 'admin' && owed,
     cancel: desk ? isBeforePickup(status) : pending,

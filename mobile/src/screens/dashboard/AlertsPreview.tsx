@@ -1,5 +1,4 @@
 import { alertName } from '@ambufleet/core/api/alerts';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { dotted, formatAgo } from '../../format';
 import { go } from '../../navigation/go';
 import { useOpenAlerts } from '../../queries/alerts';
@@ -7,6 +6,7 @@ import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { QueryView } from '../../ui/QueryView';
 import { Quiet, Section } from '../../ui/Section';
+import { ALERT_GUIDES } from '../alerts/guides';
 
 export function AlertsPreview({ now }: { now: number }) {
   const openAlerts = () => go('Alerts');
@@ -21,7 +21,7 @@ export function AlertsPreview({ now }: { now: number }) {
               {items.slice(0, 6).map((alert) => (
                 <ListRow
                   key={alert.id}
-                  icon={TriangleAlert}
+                  icon={ALERT_GUIDES[alert.kind].icon}
                   tone={alert.clearedAt ? 'grey' : 'red'}
                   title={alertName(alert.kind, alert.vehicleType)}
                   detail={dotted(
