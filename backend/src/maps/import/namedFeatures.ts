@@ -5,7 +5,7 @@ import type { Tags } from './pbfBlocks';
 import type { Extract } from './readExtract';
 import { isNamedPlace, isSearchTag, labelOf, pickTags } from './tags';
 
-function middleOfArea(outline: Position[]): Position {
+export function middleOfArea(outline: Position[]): Position {
   const [west, south, east, north] = boxOf(outline);
   return [(west + east) / 2, (south + north) / 2];
 }

@@ -30,7 +30,7 @@ export function Coverage({ map }: { map: ImportedMap }) {
     const { solid } = tones.blue;
     return {
       camera: { key: map.id, points: ring },
-      areas: [{ id: 'coverage', ring, fill: solid, opacity: 0.03, outline: solid, outlineWidth: 2 }],
+      areas: [{ id: 'coverage', ring, fill: solid, opacity: 0, outline: solid, outlineWidth: 2 }],
     };
   }, [map.id, south, west, north, east]);
   const kmTo = (lat: number, lon: number) => Math.ceil(distanceKm({ lat: south, lon: west }, { lat, lon }));
@@ -47,8 +47,8 @@ export function Coverage({ map }: { map: ImportedMap }) {
         />
       )}
       <Grid least={150}>
-        <MetricTile tone="blue" label="Area" value={`${kmTo(south, east)} × ${kmTo(north, west)} km`} />
-        <MetricTile tone="blue" label="Roads" value={`${map.roadKm.toLocaleString('en-IN')} km`} />
+        <MetricTile tone="blue" label="Area in km" value={`${kmTo(south, east)} × ${kmTo(north, west)}`} />
+        <MetricTile tone="blue" label="Roads in km" value={map.roadKm.toLocaleString('en-IN')} />
         <MetricTile tone="green" label="Localities" value={map.localities.toLocaleString('en-IN')} />
         <MetricTile tone="green" label="Hospitals" value={map.hospitals.toLocaleString('en-IN')} />
       </Grid>

@@ -26,7 +26,7 @@ export function MapDataScreen() {
   return (
     <Screen
       title="Map data"
-      subtitle="The roads and places behind every search, route and fare"
+      subtitle="The roads and places behind every fare"
       mainAction={status.data?.map ? upload('Replace map') : undefined}
     >
       <QueryView query={status}>

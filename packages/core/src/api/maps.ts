@@ -16,7 +16,7 @@ export const MAP_CREDIT = '© OpenStreetMap contributors · GeoNames';
  * | town     | point   | 3, thinned; needs no imported map| name, rank (1, the largest, to 3)                     |
  * | coverage | polygon | 0                                | none: the area that the imported map covers           |
  * | land     | polygon | 8, small ones later              | class: park, wood, built, campus, hospital, airport   |
- * | water    | polygon | 6, small ones later              | name?                                                 |
+ * | water    | polygon | 6, small ones later              | none; a named one also has a point, with the name     |
  * | waterway | line    | 9                                | class: river, stream; name?                           |
  * | rail     | line    | 9                                | none                                                  |
  * | road     | line    | by class: see ROAD_CLASS_ZOOMS   | class, name?, oneway? (true: in the line's direction) |
