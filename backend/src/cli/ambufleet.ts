@@ -5,6 +5,7 @@ import { OperatorError } from '../operatorError';
 import { version } from '../paths';
 import { addBackupCommand } from './backup';
 import { addMapCommand } from './mapImport';
+import { addDemoCommand } from './demo';
 import { addRestoreCommand } from './restore';
 import { addServeCommand } from './serve';
 
@@ -30,7 +31,13 @@ const program = new Command('ambufleet')
   .version(version)
   .addHelpText('after', VARIABLES);
 
-for (const addCommand of [addServeCommand, addMapCommand, addBackupCommand, addRestoreCommand])
+for (const addCommand of [
+  addServeCommand,
+  addDemoCommand,
+  addMapCommand,
+  addBackupCommand,
+  addRestoreCommand,
+])
   addCommand(program);
 
 try {
