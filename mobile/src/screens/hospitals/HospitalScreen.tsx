@@ -1,0 +1,76 @@
+import { hospitalsApi, type Hospital } from '@ambufleet/core/api/hospitals';
+import { invoicesApi } from '@ambufleet/core/api/invoices';
+import { formatPhone } from '@ambufleet/core/phone';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { countOf } from '../../format';
+import { go, useParams } from '../../navigation/go';
+import { useHospitals } from '../../queries/hospitals';
+import { useMay } from '../../session/useProfile';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Fact } from '../../ui/Fact';
+import { optionsOf } from '../../ui/option';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Segments } from '../../ui/Segments';
+import { Row } from '../../ui/Stack';
+import { useEditor } from '../fleet/useEditor';
+import { Account } from '../invoices/Account';
+import { StaffRoster } from '../roster/StaffRoster';
+import { HospitalDialog } from './HospitalDialog';
+import { StaffList } from './StaffList';
+import HospitalIcon from 'lucide-react-native/icons/hospital';
+
+const TAB_NAMES = { invoices: 'Invoices', staff: 'Staff', roster: 'Roster' };
+const TABS = { invoices: Account, staff: StaffList, roster: StaffRoster };
+
+function Billing({ hospital, onEdit }: { hospital: Hospital; onEdit?: (hospital: Hospital) => void }) {
+  return (
+    <Card title="Billing">
+      <Fact label="Contact">{hospital.billingName ?? '—'}</Fact>
+      <Fact label="Phone">{formatPhone(hospital.billingPhone ?? '—')}</Fact>
+      <Fact label="Address">{hospital.billingAddress ?? '—'}</Fact>
+      <Fact label="Credit">{countOf(hospital.creditDays, 'day')}</Fact>
+      <Row wrap>
+        {onEdit && <Button kind="secondary" size="small" icon={Pencil} label="Edit" onPress={() => onEdit(hospital)} />}
+        <Button kind="secondary" size="small" label="See bookings" onPress={() => go('Bookings', { hospitalId: hospital.id })} />
+      </Row>
+    </Card>
+  );
+}
+
+export function HospitalScreen() {
+  const [{ id, tab: chosenTab }, setParams] = useParams('Hospital');
+  const hospitals = useHospitals();
+  const hospital = hospitals.data?.find((each) => each.id === id);
+  const editor = useEditor<Hospital>(hospitalsApi.create, 'Add hospital');
+  const keepsAccounts = useMay()(invoicesApi.list);
+  const tab = chosenTab === 'staff' || chosenTab === 'roster' ? chosenTab : 'invoices';
+  const Tab = TABS[tab];
+
+  return (
+    <Screen title={hospital?.name ?? 'Hospital'} subtitle={hospital?.active === false ? 'Switched off' : undefined}>
+      <QueryView query={hospitals}>
+        {() =>
+          hospital ? (
+            <>
+              <Billing hospital={hospital} onEdit={editor.edit} />
+              {keepsAccounts && (
+                <>
+                  <Row>
+                    <Segments label="Show" options={optionsOf(TAB_NAMES)} value={tab} onChange={(next) => setParams({ tab: next })} />
+                  </Row>
+                  <Tab hospitalId={id} />
+                </>
+              )}
+            </>
+          ) : (
+            <EmptyState icon={HospitalIcon} title="This hospital has been deleted" action={{ label: 'All hospitals', kind: 'secondary', onPress: () => go('Hospitals') }} />
+          )
+        }
+      </QueryView>
+      {editor.dialog && <HospitalDialog {...editor.dialog} />}
+    </Screen>
+  );
+}

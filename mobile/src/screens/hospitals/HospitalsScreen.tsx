@@ -1,0 +1,63 @@
+import { hospitalsApi, type Hospital } from '@ambufleet/core/api/hospitals';
+import { formatRupees } from '@ambufleet/core/money';
+import { formatPhone } from '@ambufleet/core/phone';
+import HospitalIcon from 'lucide-react-native/icons/hospital';
+import { useState } from 'react';
+import { countOf, dotted } from '../../format';
+import { go } from '../../navigation/go';
+import { useHospitals } from '../../queries/hospitals';
+import { useBalances } from '../../queries/invoices';
+import { Badge } from '../../ui/Badge';
+import { EmptyState } from '../../ui/EmptyState';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { SearchBox } from '../../ui/SearchBox';
+import { Table, type TableColumn } from '../../ui/Table';
+import { useEditor } from '../fleet/useEditor';
+import { BALANCE_PARTS } from '../invoices/BalanceTiles';
+import { HospitalDialog } from './HospitalDialog';
+
+export function HospitalsScreen() {
+  const hospitals = useHospitals();
+  const balances = useBalances().data?.items;
+  const editor = useEditor<Hospital>(hospitalsApi.create, 'Add hospital');
+  const [search, setSearch] = useState('');
+  const balanceOf = ({ id }: Hospital) => balances?.find(({ hospitalId }) => hospitalId === id);
+
+  const columns: TableColumn<Hospital>[] = [
+    { title: 'Hospital', flex: 2, cell: ({ name }) => name },
+    { title: 'Billing contact', flex: 1.6, cell: (row) => dotted(row.billingName, formatPhone(row.billingPhone ?? '')) || null },
+    { title: 'Credit', flex: 0.7, cell: ({ creditDays }) => countOf(creditDays, 'day') },
+    ...(balances ? BALANCE_PARTS : []).map(({ key, label }) => ({
+      title: label,
+      align: 'right' as const,
+      cell: (row: Hospital) => formatRupees(balanceOf(row)?.[key] ?? 0),
+    })),
+    { title: 'Status', corner: true, cell: ({ active }) => <Badge label={active ? 'Active' : 'Off'} tone={active ? 'green' : 'grey'} /> },
+  ];
+
+  return (
+    <Screen title="Hospitals" mainAction={editor.add}>
+      <QueryView query={hospitals}>
+        {(rows) =>
+          rows.length === 0 ? (
+            <EmptyState icon={HospitalIcon} title="No hospitals yet" message="An admin adds each hospital that books trips and is billed monthly." />
+          ) : (
+            <>
+              <SearchBox label="Search hospitals" value={search} onChange={setSearch} />
+              <Table
+                label="Hospitals"
+                columns={columns}
+                rows={rows.filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))}
+                keyOf={({ id }) => id}
+                onPress={({ id }) => go('Hospital', { id })}
+                empty={<EmptyState icon={HospitalIcon} title="No hospital matches" message="Check the spelling." />}
+              />
+            </>
+          )
+        }
+      </QueryView>
+      {editor.dialog && <HospitalDialog {...editor.dialog} />}
+    </Screen>
+  );
+}

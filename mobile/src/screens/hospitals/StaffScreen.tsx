@@ -1,0 +1,11 @@
+import { useProfile } from '../../session/useProfile';
+import { Screen } from '../../ui/Screen';
+import { StaffList } from './StaffList';
+
+export function StaffScreen() {
+  return (
+    <Screen title="Staff" subtitle={useProfile().hospitalName ?? undefined}>
+      <StaffList />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  INVOICE_PAYMENT_METHOD_NAMES,
+  invoicePaymentInput,
+  invoicesApi,
+  type InvoiceInFull,
+  type InvoicePayment,
+} from '@ambufleet/core/api/invoices';
+import { formatRupees } from '@ambufleet/core/money';
+import { useState } from 'react';
+import { dotted, formatDate } from '../../format';
+import { useWrite } from '../../queries/hooks';
+import { useMay } from '../../session/useProfile';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { FormDialog } from '../../ui/FormDialog';
+import { ListRow } from '../../ui/ListRow';
+import { optionsOf } from '../../ui/option';
+import { RupeeField } from '../../ui/RupeeField';
+import { Section } from '../../ui/Section';
+import { SelectField } from '../../ui/SelectField';
+import { TextField } from '../../ui/TextField';
+import { toast } from '../../ui/toast';
+import { useZodForm } from '../../ui/useZodForm';
+
+interface DialogProps {
+  invoice: InvoiceInFull;
+  onClose: () => void;
+}
+
+export function PayInvoiceDialog({ invoice: { id, total, paid }, onClose }: DialogProps) {
+  const pay = useWrite(invoicesApi.pay, { onSuccess: () => toast('Payment recorded') });
+  const form = useZodForm(invoicePaymentInput, { amount: total - paid, method: 'bank' });
+  const { control } = form;
+  return (
+    <FormDialog title="Record a payment" form={form} onSave={(body) => pay.mutateAsync({ params: { id }, body })} onClose={onClose}>
+      <RupeeField control={control} name="amount" label="Amount" />
+      <SelectField control={control} name="method" label="Method" options={optionsOf(INVOICE_PAYMENT_METHOD_NAMES)} />
+      <TextField control={control} name="reference" label="Reference" hint="The cheque or transfer number." />
+    </FormDialog>
+  );
+}
+
+function ReverseDialog({ invoice: { id }, payment, onClose }: DialogProps & { payment: InvoicePayment }) {
+  const reverse = useWrite(invoicesApi.reversePayment, { onSuccess: () => toast('Payment reversed') });
+  const form = useZodForm(invoicesApi.reversePayment.body, { reason: '' });
+  return (
+    <FormDialog
+      title={`Reverse ${formatRupees(payment.amount)}?`}
+      saveLabel="Reverse payment"
+      form={form}
+      onSave={(body) => reverse.mutateAsync({ params: { id, paymentId: payment.id }, body })}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="reason" label="Reason" />
+    </FormDialog>
+  );
+}
+
+export function InvoicePayments({ invoice }: { invoice: InvoiceInFull }) {
+  const [reversing, setReversing] = useState<InvoicePayment | null>(null);
+  const mayReverse = useMay()(invoicesApi.reversePayment);
+  if (invoice.payments.length === 0) return null;
+  return (
+    <Section title="Payments">
+      <Card flush>
+        {invoice.payments.map((payment) => (
+          <ListRow
+            key={payment.id}
+            title={dotted(formatRupees(payment.amount), payment.amount < 0 && 'Reversal', payment.reversed && 'Reversed')}
+            detail={dotted(formatDate(payment.recordedAt), INVOICE_PAYMENT_METHOD_NAMES[payment.method], payment.reference)}
+            trailing={
+              mayReverse && payment.amount > 0 && !payment.reversed && (
+                <Button kind="quiet" size="small" label="Reverse" onPress={() => setReversing(payment)} />
+              )
+            }
+          />
+        ))}
+      </Card>
+      {reversing && <ReverseDialog invoice={invoice} payment={reversing} onClose={() => setReversing(null)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import { invoicesApi, type InvoiceInFull, type InvoiceLine } from '@ambufleet/core/api/invoices';
+import { formatRupees } from '@ambufleet/core/money';
+import Download from 'lucide-react-native/icons/download';
+import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { dotted, formatDate } from '../../format';
+import { go, useParams } from '../../navigation/go';
+import { PRINT_VERB, printDocument } from '../../platform/print';
+import { saveTextFile } from '../../platform/saveTextFile';
+import { toFileName } from '../../print/document';
+import { useRead } from '../../queries/hooks';
+import { useMay, useProfile } from '../../session/useProfile';
+import { Button } from '../../ui/Button';
+import { Grid } from '../../ui/Grid';
+import { MetricTile } from '../../ui/MetricTile';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Row } from '../../ui/Stack';
+import { Table, type TableColumn } from '../../ui/Table';
+import { toastError } from '../../ui/toast';
+import { describeTrip, invoiceCsv, invoiceDocument } from './invoiceFiles';
+import { InvoicePayments, PayInvoiceDialog } from './InvoicePayments';
+import { formatDueDate, formatPeriod, standingOf } from './wording';
+
+const LINE_COLUMNS: TableColumn<InvoiceLine>[] = [
+  { title: 'Booking', cell: ({ bookingNumber }) => bookingNumber },
+  { title: 'Date', cell: ({ completedAt }) => formatDate(completedAt) },
+  { title: 'Patient', flex: 1.5, cell: ({ patientName }) => patientName },
+  { title: 'Trip', flex: 1.5, cell: describeTrip },
+  { title: 'Amount', align: 'right', corner: true, cell: ({ amount }) => formatRupees(amount) },
+];
+
+function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
+  const { organisation } = useProfile();
+  const [paying, setPaying] = useState(false);
+  const mayPay = useMay()(invoicesApi.pay) && invoice.status !== 'paid';
+  const { label, tone } = standingOf(invoice);
+  const print = () => printDocument(invoiceDocument(invoice, organisation)).catch(toastError);
+  const saveCsv = () => saveTextFile(`${toFileName(`Invoice ${invoice.number}`)}.csv`, invoiceCsv(invoice)).catch(toastError);
+  return (
+    <>
+      <Grid least={150}>
+        <MetricTile label="Total" value={formatRupees(invoice.total)} detail={`Issued ${formatDate(invoice.issuedAt)}`} />
+        <MetricTile label="To pay" tone={tone} value={formatRupees(invoice.total - invoice.paid)} detail={dotted(label, `due ${formatDueDate(invoice)}`)} />
+      </Grid>
+      <Row wrap>
+        {mayPay && <Button size="small" label="Record payment" onPress={() => setPaying(true)} />}
+        <Button kind="secondary" size="small" icon={Printer} label={PRINT_VERB} onPress={print} />
+        <Button kind="secondary" size="small" icon={Download} label="Export CSV" onPress={saveCsv} />
+      </Row>
+      <InvoicePayments invoice={invoice} />
+      <Section title="Trips">
+        <Table label="Trips" columns={LINE_COLUMNS} rows={invoice.lines} keyOf={({ bookingId }) => bookingId} onPress={({ bookingId }) => go('Booking', { id: bookingId })} />
+      </Section>
+      {paying && <PayInvoiceDialog invoice={invoice} onClose={() => setPaying(false)} />}
+    </>
+  );
+}
+
+export function InvoiceScreen() {
+  const [{ id }] = useParams('Invoice');
+  const query = useRead(invoicesApi.read, { params: { id } });
+  const { data } = query;
+  return (
+    <Screen title={data?.number ?? 'Invoice'} subtitle={data && dotted(data.hospitalName, formatPeriod(data.period))}>
+      <QueryView query={query}>{(invoice) => <InvoiceBody invoice={invoice} />}</QueryView>
+    </Screen>
+  );
+}

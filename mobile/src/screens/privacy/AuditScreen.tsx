@@ -1,0 +1,78 @@
+import { AUDIT_ACTIONS, auditApi, type TrailEntry } from '@ambufleet/core/api/audit';
+import { usersApi } from '@ambufleet/core/api/users';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useState } from 'react';
+import { formatWhen } from '../../format';
+import { go, useParams } from '../../navigation/go';
+import { Select } from '../../platform/Select';
+import { useAll, usePages } from '../../queries/hooks';
+import { useNow } from '../../session/clock';
+import { DateRangePicker } from '../../ui/DateRangePicker';
+import { EmptyState } from '../../ui/EmptyState';
+import { Grid } from '../../ui/Grid';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { SearchBox } from '../../ui/SearchBox';
+import { Table, type TableColumn } from '../../ui/Table';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { useDebounced } from '../../ui/useDebounced';
+import { describeAudit } from '../bookings/auditWording';
+
+const ACTION_OPTIONS = AUDIT_ACTIONS.map((action) => ({ value: action, label: describeAudit({ action, from: null, to: null }) })).sort((a, b) =>
+  a.label.localeCompare(b.label),
+);
+
+function subjectCell({ bookingId, subject }: TrailEntry) {
+  if (!bookingId) return subject;
+  return (
+    <Touchable role="link" onPress={() => go('Booking', { id: bookingId })} style={{ minHeight: 44, justifyContent: 'center' }}>
+      <Text variant="strong" tone="blue">{subject}</Text>
+    </Touchable>
+  );
+}
+
+export function AuditScreen() {
+  const [{ from, to, actorId, action }, setParams] = useParams('Audit');
+  const [search, setSearch] = useState('');
+  const bookingNumber = useDebounced(search.trim()) || undefined;
+  const entries = usePages(auditApi.list, { query: { from, to, actorId, action, bookingNumber } });
+  const people = useAll(usersApi.list, {}).data ?? [];
+  const now = useNow();
+
+  const columns: TableColumn<TrailEntry>[] = [
+    { title: 'What', flex: 2, cell: describeAudit },
+    { title: 'On', flex: 1.2, corner: true, cell: subjectCell },
+    { title: 'By', flex: 1.2, cell: ({ actorName }) => actorName },
+    { title: 'When', cell: ({ at }) => formatWhen(at, now) },
+    { title: 'Note', flex: 1.5, cell: ({ note }) => note },
+  ];
+
+  return (
+    <Screen title="Audit trail" subtitle="Nobody can change or delete an entry.">
+      <Grid least={160}>
+        <SearchBox label="Booking number" value={search} onChange={setSearch} maxLength={20} />
+        <Select label="Action" value={action ?? ''} options={[{ value: '', label: 'Any action' }, ...ACTION_OPTIONS]} onChange={(value) => setParams({ action: value || undefined })} />
+        <Select
+          label="Person"
+          value={actorId ?? ''}
+          options={[{ value: '', label: 'Anyone' }, ...people.map(({ id, name }) => ({ value: id, label: name }))]}
+          onChange={(value) => setParams({ actorId: value || undefined })}
+        />
+        <DateRangePicker optional value={{ from, to }} onChange={setParams} />
+      </Grid>
+      <QueryView query={entries}>
+        {(rows) => (
+          <Table
+            label="Audit trail"
+            columns={columns}
+            rows={rows}
+            pages={entries}
+            keyOf={({ id }) => id}
+            empty={<EmptyState icon={ScrollText} title="No entries match" message="Loosen a filter." />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Answer } from '@ambufleet/core/api/endpoint';
+import type { reportsApi } from '@ambufleet/core/api/reports';
+import { toCsv } from '@ambufleet/core/csv';
+import { formatRupees, PAISE_PER_RUPEE } from '@ambufleet/core/money';
+
+export type ReportName = keyof typeof reportsApi;
+export type ReportRow = { key: string; name: string } & Record<string, unknown>;
+
+const UNITS = {
+  count: { suffix: '', show: (value: number) => value.toLocaleString('en-IN'), perUnit: 1 },
+  money: { suffix: ' (₹)', show: formatRupees, perUnit: PAISE_PER_RUPEE },
+  hours: { suffix: ' (h)', show: (value: number) => `${value.toFixed(1)} h`, perUnit: 1 },
+  percent: { suffix: ' (%)', show: (value: number) => `${Math.round(value)}%`, perUnit: 1 },
+};
+
+export type Figure<Key = string> = readonly [key: Key, title: string, unit: keyof typeof UNITS];
+
+export interface Report<Key = string> {
+  title: string;
+  /** What a row is. */
+  subject: string;
+  explanation: string;
+  /** The first is the one that is charted. */
+  figures: readonly [Figure<Key>, ...Figure<Key>[]];
+}
+
+export const REPORTS: { [Name in ReportName]: Report<keyof Answer<(typeof reportsApi)[Name]>['items'][number]> } = {
+  revenue: {
+    title: 'Revenue',
+    subject: 'Hospital',
+    explanation: 'Final fares of the trips completed on these dates, and how they were settled.',
+    figures: [['revenue', 'Revenue', 'money'], ['trips', 'Trips', 'count'], ['collected', 'Collected', 'money'], ['billed', 'Billed', 'money'], ['writtenOff', 'Written off', 'money']],
+  },
+  outstanding: {
+    title: 'Outstanding',
+    subject: 'Hospital',
+    explanation: 'Outstanding and overdue are as of the last date, and count every earlier invoice.',
+    figures: [['outstanding', 'Outstanding', 'money'], ['overdue', 'Overdue', 'money'], ['invoiced', 'Invoiced', 'money'], ['received', 'Received', 'money']],
+  },
+  collections: {
+    title: 'Collections',
+    subject: 'Taken by',
+    explanation: 'Money taken on these dates, less reversals. Money in review is not in the total.',
+    figures: [['total', 'Total', 'money'], ['cash', 'Cash', 'money'], ['upi', 'UPI', 'money'], ['card', 'Card', 'money'], ['bank', 'Bank', 'money'], ['inReview', 'In review', 'money']],
+  },
+  referrals: {
+    title: 'Referrals',
+    subject: 'Source',
+    explanation: 'Trips completed on these dates, by who referred them.',
+    figures: [['revenue', 'Revenue', 'money'], ['trips', 'Trips', 'count']],
+  },
+  drivers: {
+    title: 'Driver scorecards',
+    subject: 'Driver',
+    explanation: 'On time means reaching the first pickup within 15 minutes of the booked time.',
+    figures: [['trips', 'Trips', 'count'], ['onTimePercent', 'On time', 'percent'], ['deviations', 'Deviations', 'count'], ['unacknowledgedDeviations', 'Unacknowledged', 'count']],
+  },
+  utilization: {
+    title: 'Utilization',
+    subject: 'Vehicle',
+    explanation: 'Hours from dispatch to drop, against the hours rostered so far.',
+    figures: [['utilizationPercent', 'Utilization', 'percent'], ['tripHours', 'On trip', 'hours'], ['shiftHours', 'On shift', 'hours']],
+  },
+};
+
+export function valueOf(row: ReportRow, [key]: Figure): number | null {
+  const value = row[key];
+  return typeof value === 'number' ? value : null;
+}
+
+export function showFigure(row: ReportRow, figure: Figure): string {
+  const value = valueOf(row, figure);
+  return value === null ? '—' : UNITS[figure[2]].show(value);
+}
+
+/** Shares do not add up, so they have no total. */
+export function totalRow({ figures }: Report, rows: readonly ReportRow[]): ReportRow {
+  const sums = figures
+    .filter(([, , unit]) => unit !== 'percent')
+    .map((figure) => [figure[0], rows.reduce((sum, row) => sum + (valueOf(row, figure) ?? 0), 0)] as const);
+  return { ...Object.fromEntries(sums), key: 'total', name: 'Total' };
+}
+
+export function reportCsv({ subject, figures }: Report, rows: readonly ReportRow[]): string {
+  const cell = (row: ReportRow, figure: Figure) => {
+    const value = valueOf(row, figure);
+    return value && value / UNITS[figure[2]].perUnit;
+  };
+  return toCsv([
+    [subject, ...figures.map(([, title, unit]) => title + UNITS[unit].suffix)],
+    ...rows.map((row) => [row.name, ...figures.map((figure) => cell(row, figure))]),
+  ]);
+}

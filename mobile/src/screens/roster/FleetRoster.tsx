@@ -1,0 +1,101 @@
+import { shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { countOf } from '../../format';
+import { go, useParams } from '../../navigation/go';
+import { useFleet } from '../../queries/fleet';
+import { useAll, useWrite } from '../../queries/hooks';
+import { useDrivers } from '../../queries/users';
+import { serverNow } from '../../session/clock';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loading } from '../../ui/Loading';
+import { optionsOf } from '../../ui/option';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Segments } from '../../ui/Segments';
+import { Row } from '../../ui/Stack';
+import { toast, toastError } from '../../ui/toast';
+import { ShiftDialog } from './ShiftDialog';
+import { useWeek } from './useWeek';
+import { suggestedTimes } from './week';
+import { WeekGrid, type GridRow } from './WeekGrid';
+import { WeekPicker } from './WeekPicker';
+
+const VIEWS = {
+  driver: { heading: 'Driver', key: 'driverId', detail: 'regNumber' },
+  vehicle: { heading: 'Vehicle', key: 'vehicleId', detail: 'driverName' },
+} as const;
+
+function announceCopy({ copied, skipped }: { copied: number; skipped: number }): void {
+  if (copied + skipped === 0) return toast('Last week has no shifts to copy');
+  toast(`Copied ${countOf(copied, 'shift')}${skipped > 0 ? `; ${skipped} would overlap` : ''}`);
+}
+
+function asOptions(rows: readonly GridRow[] = []) {
+  return rows.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function FleetRoster() {
+  const [params, setParams] = useParams('Roster');
+  const by = params.by === 'vehicle' ? 'vehicle' : 'driver';
+  const week = useWeek(params.day, (day) => setParams({ day }));
+  const shifts = useAll(shiftsApi.list, { query: week.range });
+  const drivers = useDrivers().data?.filter(({ active }) => active);
+  const vehicles = useFleet()
+    .data?.vehicles.map(({ id, regNumber }) => ({ id, name: regNumber }))
+    .sort((a, b) => a.name.localeCompare(b.name));
+  const copy = useWrite(shiftsApi.copyWeek, { onSuccess: announceCopy, onError: toastError });
+  const [editing, setEditing] = useState<Partial<Shift> | null>(null);
+  const add = (day: number, crew?: Partial<Shift>) => setEditing({ ...suggestedTimes(day, serverNow()), ...crew });
+  const { heading, key, detail } = VIEWS[by];
+
+  if (drivers?.length === 0 || vehicles?.length === 0) {
+    const page = vehicles?.length === 0 ? 'Vehicles' : 'Drivers';
+    return (
+      <Screen title="Roster">
+        <EmptyState
+          icon={CalendarDays}
+          title={`No ${page.toLowerCase()} yet`}
+          message="A shift puts a driver in a vehicle, so it needs one of each."
+          action={{ label: `Open ${page}`, onPress: () => go(page) }}
+        />
+      </Screen>
+    );
+  }
+
+  const rows = by === 'driver' ? drivers : vehicles;
+  return (
+    <Screen title="Roster" mainAction={{ label: 'Add shift', icon: Plus, onPress: () => add(week.day) }}>
+      <Row wrap justify="space-between" gap="md">
+        <WeekPicker week={week} />
+        <Row wrap>
+          <Segments label="Rows" options={optionsOf({ driver: 'By driver', vehicle: 'By vehicle' })} value={by} onChange={(view) => setParams({ by: view })} />
+          <Button kind="secondary" size="small" icon={Copy} label="Copy last week" busy={copy.isPending} onPress={() => copy.mutate({ body: { weekStart: week.range.from } })} />
+        </Row>
+      </Row>
+      <QueryView query={shifts}>
+        {(spells) =>
+          rows ? (
+            <WeekGrid
+              week={week}
+              heading={heading}
+              noun="shift"
+              rows={rows}
+              spells={spells}
+              rowOf={(shift) => shift[key]}
+              detailOf={(shift) => shift[detail]}
+              onEdit={setEditing}
+              onAdd={(id, day) => add(day, { [key]: id })}
+            />
+          ) : (
+            <Loading />
+          )
+        }
+      </QueryView>
+      {editing && <ShiftDialog shift={editing} drivers={asOptions(drivers)} vehicles={asOptions(vehicles)} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}

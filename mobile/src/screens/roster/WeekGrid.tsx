@@ -1,0 +1,120 @@
+import { formatIst } from '@ambufleet/core/time';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, corner, gap, size, tones } from '../../theme';
+import { useLayout } from '../../theme/useLayout';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import type { Week } from './useWeek';
+import { hoursOn, showsOn, type Spell } from './week';
+
+const ROWS_AT_A_TIME = 30;
+
+export interface GridRow {
+  id: string;
+  name: string;
+}
+
+interface WeekGridProps<S extends Spell> {
+  week: Week;
+  /** What the rows are: "Driver". */
+  heading: string;
+  noun: 'shift' | 'duty';
+  rows: readonly GridRow[];
+  spells: readonly S[];
+  rowOf: (spell: S) => string;
+  detailOf?: (spell: S) => string;
+  onEdit: (spell: S) => void;
+  onAdd: (rowId: string, day: number) => void;
+}
+
+function DayCell<S extends Spell>({
+  row,
+  day,
+  spells,
+  noun,
+  detailOf,
+  onEdit,
+  onAdd,
+}: WeekGridProps<S> & { row: GridRow; day: number }) {
+  const where = `${row.name}, ${formatIst(day, 'ddd D MMM')}`;
+  return (
+    <>
+      {spells.map((spell) => (
+        <Touchable
+          key={spell.id}
+          aria-label={`${hoursOn(spell, day)} ${detailOf?.(spell) ?? ''} for ${where}`}
+          activeColor={color.line}
+          onPress={() => onEdit(spell)}
+          style={styles.spell}
+        >
+          <Text variant="caption" tone="blue" style={styles.hours}>{hoursOn(spell, day)}</Text>
+          {detailOf && <Text variant="caption" tone="blue" numberOfLines={1}>{detailOf(spell)}</Text>}
+        </Touchable>
+      ))}
+      {spells.length === 0 && (
+        <Touchable aria-label={`Add a ${noun} for ${where}`} onPress={() => onAdd(row.id, day)} style={styles.add}>
+          <Plus size={16} color={color.muted} />
+        </Touchable>
+      )}
+    </>
+  );
+}
+
+/** A row for each person or vehicle, and a column for each day; a phone shows the chosen day. */
+export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
+  const { week, heading, rows, spells, rowOf } = props;
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  const days = useLayout().isPhone ? [week.day] : week.days;
+
+  return (
+    <>
+      <Card flush role="table" aria-label="Roster">
+        <View role="row" style={[styles.row, styles.head]}>
+          <Text role="columnheader" variant="eyebrow" style={styles.name}>{heading}</Text>
+          {days.map((day) => (
+            <Text key={day} role="columnheader" variant="eyebrow" align="center" tone={day === week.today ? 'plain' : 'muted'} style={styles.day}>
+              {day === week.today ? 'Today' : formatIst(day, 'ddd D')}
+            </Text>
+          ))}
+        </View>
+        {rows.slice(0, limit).map((row) => {
+          const theirs = spells.filter((spell) => rowOf(spell) === row.id);
+          return (
+            <View key={row.id} role="row" style={styles.row}>
+              <Text role="rowheader" variant="strong" style={styles.name}>{row.name}</Text>
+              {days.map((day, index) => (
+                <View key={day} role="cell" style={styles.day}>
+                  <DayCell {...props} row={row} day={day} spells={theirs.filter((spell) => showsOn(spell, day, index === 0))} />
+                </View>
+              ))}
+            </View>
+          );
+        })}
+      </Card>
+      {rows.length > limit && (
+        <Button kind="secondary" label="Show more" onPress={() => setLimit(limit + ROWS_AT_A_TIME)} style={styles.more} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: gap.xs, padding: gap.xs, borderTopColor: color.line, borderTopWidth: 1 },
+  head: { backgroundColor: color.fill, borderTopWidth: 0, paddingVertical: gap.md },
+  name: { flex: 1.2, alignSelf: 'center', paddingLeft: gap.md },
+  day: { flex: 1, gap: gap.xs, justifyContent: 'flex-end' },
+  spell: {
+    justifyContent: 'center',
+    minHeight: size.target,
+    paddingHorizontal: gap.sm,
+    borderRadius: corner.small,
+    backgroundColor: tones.blue.wash,
+  },
+  hours: { fontWeight: '600', fontVariant: ['tabular-nums'] },
+  add: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: size.target, borderRadius: corner.small },
+  more: { alignSelf: 'center' },
+});
