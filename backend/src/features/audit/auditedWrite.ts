@@ -1,3 +1,4 @@
+import type { AuditAction } from '@ambufleet/core/api/audit';
 import type { Db } from '../../db/types';
 import type { Actor, Commit } from '../../http/host';
 import { recordAudit } from './record';
@@ -9,7 +10,7 @@ interface Caller {
 
 /** A write on one record, which `work` returns the id of, with its audit entry in the same transaction. */
 export function audited<C extends Caller>(
-  action: string,
+  action: AuditAction,
   work: (call: NoInfer<C>, tx: Db) => Promise<string>,
 ): (call: C, commit: Commit) => Promise<string> {
   return (call, commit) =>

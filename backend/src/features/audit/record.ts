@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import type { AuditAction } from '@ambufleet/core/api/audit';
 import { auditEntries, auditNotes } from '../../db/schema/audit';
 import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 
 /** Only `note` may hold users' free text: the rest can never be erased. */
 export interface AuditEvent {
-  action: string;
+  action: AuditAction;
   at: string;
   bookingId?: string;
   subjectId?: string;

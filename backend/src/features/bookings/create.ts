@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { BookingInput } from '@ambufleet/core/api/bookingRecord';
 import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
-import { DAY, istWeekday, toIso, toMillis } from '@ambufleet/core/time';
+import { repeatTimes } from '@ambufleet/core/repeats';
+import { toMillis } from '@ambufleet/core/time';
 import { bookings } from '../../db/schema/bookings';
 import type { Commit, Context } from '../../http/host';
 import { found, invalid } from '../../http/refusals';
@@ -18,25 +19,21 @@ export function isPlanned(scheduledAt: string, bookedAt: string): boolean {
   return toMillis(scheduledAt) - toMillis(bookedAt) > DUE_AHEAD;
 }
 
-/** The same time of day on each chosen weekday, from `first` until before `until`. */
-export function repeatTimes(first: string, weekdays: readonly number[], until: string): string[] {
-  const times: string[] = [];
-  for (let time = toMillis(first); time < toMillis(until); time += DAY) {
-    if (weekdays.includes(istWeekday(time))) times.push(toIso(time));
-    if (times.length > MAX_REPEATS)
-      throw invalid('until', `gives more than ${MAX_REPEATS} trips; choose an earlier date`);
-  }
+export function seriesTimes(first: string, weekdays: readonly number[], until: string): string[] {
+  const times = repeatTimes(first, weekdays, until);
+  if (times.length > MAX_REPEATS)
+    throw invalid('until', `gives more than ${MAX_REPEATS} trips; choose an earlier date`);
   if (times.length === 0) throw invalid('until', 'comes before the first of the chosen weekdays');
   return times;
 }
 
-/** Books one trip and returns its id, or one at each of `seriesTimes` and returns the series' id. */
+/** Books one trip and returns its id, or one at each of `repeatsAt` and returns the series' id. */
 export async function createBookings(
   context: Context,
   caller: Caller,
   commit: Commit,
   input: BookingInput,
-  seriesTimes?: readonly string[],
+  repeatsAt?: readonly string[],
 ): Promise<string> {
   const { db, maps, secret } = context;
   const { actor, now } = caller;
@@ -46,7 +43,7 @@ export async function createBookings(
   }
   const tariff = await readTariff(db, actor.orgId, hospitalId);
   const route = await routeTrip(maps, input.stops, tariff.citySpeedKmh, input.manualKm);
-  const seriesId = seriesTimes && randomUUID();
+  const seriesId = repeatsAt && randomUUID();
   const trip = {
     ...input,
     ...quoteTrip(route, tariff.cardFor(input.vehicleType)),
@@ -62,7 +59,7 @@ export async function createBookings(
   };
 
   return commit(async (tx) => {
-    const times = seriesTimes ?? [input.scheduledAt ?? now];
+    const times = repeatsAt ?? [input.scheduledAt ?? now];
     const firstSerial = (await takeNumber(tx, actor.orgId, 'bookings', times.length)) - times.length + 1;
     const rows = times.map((scheduledAt, index) => ({
       ...trip,

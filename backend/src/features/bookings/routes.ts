@@ -6,7 +6,7 @@ import type { Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow, visibleTo } from '../../http/scope';
 import { selectAuditEntries } from '../audit/trail';
-import { createBookings, repeatTimes } from './create';
+import { createBookings, seriesTimes } from './create';
 import { editBooking } from './edit';
 import { listBookings } from './list';
 import { onBooking, readBookingRecord } from './lockedBooking';
@@ -31,7 +31,7 @@ export const bookingsRoutes: Feature = (host) => {
         call,
         commit,
         input,
-        repeatTimes(input.scheduledAt ?? call.now, weekdays, until),
+        seriesTimes(input.scheduledAt ?? call.now, weekdays, until),
       );
     },
     async ({ actor }, seriesId) => {

@@ -1,7 +1,7 @@
 import type { Retention } from '@ambufleet/core/api/privacy';
 import { addIst, toIso } from '@ambufleet/core/time';
 import { and, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
-import { alerts } from '../../db/schema/alerts';
+
 import { auditEntries, auditNotes } from '../../db/schema/audit';
 import { bookings } from '../../db/schema/bookings';
 import { payments } from '../../db/schema/payments';
@@ -40,7 +40,7 @@ export async function previewRetention(db: Db, caller: Caller): Promise<Retentio
   return { ...period, ...found(rows, 'organisation') };
 }
 
-/** Clears the patient from locked bookings and keeps the money. Listeners erase tracks and signatures. */
+/** Clears the patient from locked bookings and keeps the money. Listeners erase tracks, alert notes and signatures. */
 export async function anonymise(
   context: Context,
   tx: Db,
@@ -54,7 +54,7 @@ export async function anonymise(
     .from(auditEntries)
     .where(inArray(auditEntries.bookingId, ids));
   await tx.delete(auditNotes).where(inArray(auditNotes.entryId, entries));
-  await tx.update(alerts).set({ ackNote: null }).where(inArray(alerts.bookingId, ids));
+
   await tx.update(payments).set({ reference: null }).where(inArray(payments.bookingId, ids));
   for (const record of records) {
     const booking = new LockedBooking(context, tx, caller, record);

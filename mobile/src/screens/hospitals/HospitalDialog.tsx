@@ -29,8 +29,20 @@ export function HospitalDialog({ record, onClose }: EditorProps<Hospital>) {
       <TextField control={control} name="billingName" label="Billing contact" autoCapitalize="words" />
       <TextField control={control} name="billingPhone" label="Billing phone" inputMode="tel" />
       <TextField control={control} name="billingAddress" label="Billing address" />
-      <NumberField control={control} name="creditDays" label="Credit days" hint="An invoice falls due this long after it is issued." />
-      {record && <SwitchField control={control} name="active" label="Active" hint="Switching this off stops new bookings." />}
+      <NumberField
+        control={control}
+        name="creditDays"
+        label="Credit days"
+        hint="An invoice falls due this long after it is issued."
+      />
+      {record && (
+        <SwitchField
+          control={control}
+          name="active"
+          label="Active"
+          hint="Switching this off stops new bookings."
+        />
+      )}
     </RecordDialog>
   );
 }

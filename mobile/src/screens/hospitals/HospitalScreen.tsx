@@ -1,6 +1,7 @@
 import { hospitalsApi, type Hospital } from '@ambufleet/core/api/hospitals';
 import { invoicesApi } from '@ambufleet/core/api/invoices';
 import { formatPhone } from '@ambufleet/core/phone';
+import HospitalIcon from 'lucide-react-native/icons/hospital';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { countOf } from '../../format';
 import { go, useParams } from '../../navigation/go';
@@ -20,7 +21,6 @@ import { Account } from '../invoices/Account';
 import { StaffRoster } from '../roster/StaffRoster';
 import { HospitalDialog } from './HospitalDialog';
 import { StaffList } from './StaffList';
-import HospitalIcon from 'lucide-react-native/icons/hospital';
 
 const TAB_NAMES = { invoices: 'Invoices', staff: 'Staff', roster: 'Roster' };
 const TABS = { invoices: Account, staff: StaffList, roster: StaffRoster };
@@ -33,8 +33,15 @@ function Billing({ hospital, onEdit }: { hospital: Hospital; onEdit?: (hospital:
       <Fact label="Address">{hospital.billingAddress ?? '—'}</Fact>
       <Fact label="Credit">{countOf(hospital.creditDays, 'day')}</Fact>
       <Row wrap>
-        {onEdit && <Button kind="secondary" size="small" icon={Pencil} label="Edit" onPress={() => onEdit(hospital)} />}
-        <Button kind="secondary" size="small" label="See bookings" onPress={() => go('Bookings', { hospitalId: hospital.id })} />
+        {onEdit && (
+          <Button kind="secondary" size="small" icon={Pencil} label="Edit" onPress={() => onEdit(hospital)} />
+        )}
+        <Button
+          kind="secondary"
+          size="small"
+          label="See bookings"
+          onPress={() => go('Bookings', { hospitalId: hospital.id })}
+        />
       </Row>
     </Card>
   );
@@ -50,7 +57,10 @@ export function HospitalScreen() {
   const Tab = TABS[tab];
 
   return (
-    <Screen title={hospital?.name ?? 'Hospital'} subtitle={hospital?.active === false ? 'Switched off' : undefined}>
+    <Screen
+      title={hospital?.name ?? 'Hospital'}
+      subtitle={hospital?.active === false ? 'Switched off' : undefined}
+    >
       <QueryView query={hospitals}>
         {() =>
           hospital ? (
@@ -59,14 +69,23 @@ export function HospitalScreen() {
               {keepsAccounts && (
                 <>
                   <Row>
-                    <Segments label="Show" options={optionsOf(TAB_NAMES)} value={tab} onChange={(next) => setParams({ tab: next })} />
+                    <Segments
+                      label="Show"
+                      options={optionsOf(TAB_NAMES)}
+                      value={tab}
+                      onChange={(next) => setParams({ tab: next })}
+                    />
                   </Row>
                   <Tab hospitalId={id} />
                 </>
               )}
             </>
           ) : (
-            <EmptyState icon={HospitalIcon} title="This hospital has been deleted" action={{ label: 'All hospitals', kind: 'secondary', onPress: () => go('Hospitals') }} />
+            <EmptyState
+              icon={HospitalIcon}
+              title="This hospital has been deleted"
+              action={{ label: 'All hospitals', kind: 'secondary', onPress: () => go('Hospitals') }}
+            />
           )
         }
       </QueryView>

@@ -26,14 +26,22 @@ export function HospitalsScreen() {
 
   const columns: TableColumn<Hospital>[] = [
     { title: 'Hospital', flex: 2, cell: ({ name }) => name },
-    { title: 'Billing contact', flex: 1.6, cell: (row) => dotted(row.billingName, formatPhone(row.billingPhone ?? '')) || null },
+    {
+      title: 'Billing contact',
+      flex: 1.6,
+      cell: (row) => dotted(row.billingName, formatPhone(row.billingPhone ?? '')) || null,
+    },
     { title: 'Credit', flex: 0.7, cell: ({ creditDays }) => countOf(creditDays, 'day') },
     ...(balances ? BALANCE_PARTS : []).map(({ key, label }) => ({
       title: label,
       align: 'right' as const,
       cell: (row: Hospital) => formatRupees(balanceOf(row)?.[key] ?? 0),
     })),
-    { title: 'Status', corner: true, cell: ({ active }) => <Badge label={active ? 'Active' : 'Off'} tone={active ? 'green' : 'grey'} /> },
+    {
+      title: 'Status',
+      corner: true,
+      cell: ({ active }) => <Badge label={active ? 'Active' : 'Off'} tone={active ? 'green' : 'grey'} />,
+    },
   ];
 
   return (
@@ -41,7 +49,11 @@ export function HospitalsScreen() {
       <QueryView query={hospitals}>
         {(rows) =>
           rows.length === 0 ? (
-            <EmptyState icon={HospitalIcon} title="No hospitals yet" message="An admin adds each hospital that books trips and is billed monthly." />
+            <EmptyState
+              icon={HospitalIcon}
+              title="No hospitals yet"
+              message="An admin adds each hospital that books trips and is billed monthly."
+            />
           ) : (
             <>
               <SearchBox label="Search hospitals" value={search} onChange={setSearch} />
@@ -51,7 +63,9 @@ export function HospitalsScreen() {
                 rows={rows.filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))}
                 keyOf={({ id }) => id}
                 onPress={({ id }) => go('Hospital', { id })}
-                empty={<EmptyState icon={HospitalIcon} title="No hospital matches" message="Check the spelling." />}
+                empty={
+                  <EmptyState icon={HospitalIcon} title="No hospital matches" message="Check the spelling." />
+                }
               />
             </>
           )

@@ -18,7 +18,12 @@ const COLUMNS: TableColumn<StaffMember>[] = [
 ];
 
 function StaffDialog({ record, hospitalId, onClose }: EditorProps<StaffMember> & { hospitalId?: string }) {
-  const form = useZodForm(staffInput, { hospitalId, name: '', ...record, phone: formatPhone(record?.phone ?? '') });
+  const form = useZodForm(staffInput, {
+    hospitalId,
+    name: '',
+    ...record,
+    phone: formatPhone(record?.phone ?? ''),
+  });
   const { control } = form;
   return (
     <RecordDialog
@@ -41,14 +46,30 @@ function StaffDialog({ record, hospitalId, onClose }: EditorProps<StaffMember> &
 export function StaffList({ hospitalId }: { hospitalId?: string }) {
   const staff = useAll(staffApi.list, { query: { hospitalId } });
   const editor = useEditor<StaffMember>(staffApi.create, 'Add staff member');
-  const empty = <EmptyState icon={Users} title="No staff yet" message="List the people whom crews and dispatchers deal with." action={editor.add} />;
+  const empty = (
+    <EmptyState
+      icon={Users}
+      title="No staff yet"
+      message="List the people whom crews and dispatchers deal with."
+      action={editor.add}
+    />
+  );
   return (
     <>
       <QueryView query={staff}>
         {(rows) => (
           <>
-            {rows.length > 0 && editor.add && <Button kind="secondary" size="small" {...editor.add} style={{ alignSelf: 'flex-start' }} />}
-            <Table label="Staff" columns={COLUMNS} rows={rows} keyOf={({ id }) => id} onPress={editor.edit} empty={empty} />
+            {rows.length > 0 && editor.add && (
+              <Button kind="secondary" size="small" {...editor.add} style={{ alignSelf: 'flex-start' }} />
+            )}
+            <Table
+              label="Staff"
+              columns={COLUMNS}
+              rows={rows}
+              keyOf={({ id }) => id}
+              onPress={editor.edit}
+              empty={empty}
+            />
           </>
         )}
       </QueryView>

@@ -1,13 +1,12 @@
 import { DESK } from '@ambufleet/core/api/endpoint';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Users from 'lucide-react-native/icons/users';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
     Hospitals: object;
-    Hospital: { id: string };
+    Hospital: { id: string; tab?: string };
     Staff: object;
   }
 }
@@ -18,7 +17,7 @@ export const hospitalsScreens: ScreenEntry[] = [
     path: 'hospitals',
     title: 'Hospitals',
     roles: DESK,
-    load: notBuilt,
+    load: async () => (await import('./HospitalsScreen')).HospitalsScreen,
     menu: { icon: Hospital, rank: 110, group: 'Business' },
   },
   {
@@ -26,14 +25,14 @@ export const hospitalsScreens: ScreenEntry[] = [
     path: 'hospitals/:id',
     title: 'Hospital',
     roles: DESK,
-    load: notBuilt,
+    load: async () => (await import('./HospitalScreen')).HospitalScreen,
   },
   {
     name: 'Staff',
     path: 'staff',
     title: 'Staff',
     roles: ['hospital'],
-    load: notBuilt,
+    load: async () => (await import('./StaffScreen')).StaffScreen,
     menu: { icon: Users, rank: 130, group: 'Business' },
   },
 ];

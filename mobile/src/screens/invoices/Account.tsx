@@ -25,7 +25,9 @@ const COLUMNS: TableColumn<Invoice>[] = [
 /** What one hospital owes, or all that the user may see, with the invoices. */
 export function Account({ hospitalId }: { hospitalId?: string }) {
   const invoices = useInvoices(hospitalId);
-  const balances = useBalances().data?.items.filter((balance) => !hospitalId || balance.hospitalId === hospitalId);
+  const balances = useBalances().data?.items.filter(
+    (balance) => !hospitalId || balance.hospitalId === hospitalId,
+  );
   const issues = useMay()(invoicesApi.issue);
   return (
     <QueryView query={invoices}>
@@ -40,7 +42,13 @@ export function Account({ hospitalId }: { hospitalId?: string }) {
             pages={invoices}
             keyOf={({ id }) => id}
             onPress={({ id }) => go('Invoice', { id })}
-            empty={<EmptyState icon={ReceiptIndianRupee} title="No invoices yet" message="Trips billed to a hospital go on its invoice for the month." />}
+            empty={
+              <EmptyState
+                icon={ReceiptIndianRupee}
+                title="No invoices yet"
+                message="Trips billed to a hospital go on its invoice for the month."
+              />
+            }
           />
         </>
       )}

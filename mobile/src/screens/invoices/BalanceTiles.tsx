@@ -14,7 +14,9 @@ export function BalanceTiles({ balances }: { balances: readonly Balance[] }) {
     <Grid least={150}>
       {BALANCE_PARTS.map(({ key, label, tone }) => {
         const sum = balances.reduce((total, balance) => total + balance[key], 0);
-        return <MetricTile key={key} label={label} value={formatRupees(sum)} tone={sum > 0 ? tone : 'grey'} />;
+        return (
+          <MetricTile key={key} label={label} value={formatRupees(sum)} tone={sum > 0 ? tone : 'grey'} />
+        );
       })}
     </Grid>
   );

@@ -20,8 +20,13 @@ export function Drafts({ balances, hospitalId }: { balances: readonly Balance[];
   if (periods.length === 0) return null;
 
   async function askToIssue(period: string) {
-    const early = period === thisMonth ? 'This month is not over: later trips will go on next month’s invoice. ' : '';
-    const question = { title: `Issue ${formatPeriod(period)}?`, message: `${early}An issued invoice cannot be changed.`, action: 'Issue invoices' };
+    const early =
+      period === thisMonth ? 'This month is not over: later trips will go on next month’s invoice. ' : '';
+    const question = {
+      title: `Issue ${formatPeriod(period)}?`,
+      message: `${early}An issued invoice cannot be changed.`,
+      action: 'Issue invoices',
+    };
     if (await confirm(question)) issue.mutate({ body: { period, hospitalId } });
   }
 

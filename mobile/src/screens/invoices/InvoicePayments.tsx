@@ -32,9 +32,19 @@ export function PayInvoiceDialog({ invoice: { id, total, paid }, onClose }: Dial
   const form = useZodForm(invoicePaymentInput, { amount: total - paid, method: 'bank' });
   const { control } = form;
   return (
-    <FormDialog title="Record a payment" form={form} onSave={(body) => pay.mutateAsync({ params: { id }, body })} onClose={onClose}>
+    <FormDialog
+      title="Record a payment"
+      form={form}
+      onSave={(body) => pay.mutateAsync({ params: { id }, body })}
+      onClose={onClose}
+    >
       <RupeeField control={control} name="amount" label="Amount" />
-      <SelectField control={control} name="method" label="Method" options={optionsOf(INVOICE_PAYMENT_METHOD_NAMES)} />
+      <SelectField
+        control={control}
+        name="method"
+        label="Method"
+        options={optionsOf(INVOICE_PAYMENT_METHOD_NAMES)}
+      />
       <TextField control={control} name="reference" label="Reference" hint="The cheque or transfer number." />
     </FormDialog>
   );
@@ -66,17 +76,29 @@ export function InvoicePayments({ invoice }: { invoice: InvoiceInFull }) {
         {invoice.payments.map((payment) => (
           <ListRow
             key={payment.id}
-            title={dotted(formatRupees(payment.amount), payment.amount < 0 && 'Reversal', payment.reversed && 'Reversed')}
-            detail={dotted(formatDate(payment.recordedAt), INVOICE_PAYMENT_METHOD_NAMES[payment.method], payment.reference)}
+            title={dotted(
+              formatRupees(payment.amount),
+              payment.amount < 0 && 'Reversal',
+              payment.reversed && 'Reversed',
+            )}
+            detail={dotted(
+              formatDate(payment.recordedAt),
+              INVOICE_PAYMENT_METHOD_NAMES[payment.method],
+              payment.reference,
+            )}
             trailing={
-              mayReverse && payment.amount > 0 && !payment.reversed && (
+              mayReverse &&
+              payment.amount > 0 &&
+              !payment.reversed && (
                 <Button kind="quiet" size="small" label="Reverse" onPress={() => setReversing(payment)} />
               )
             }
           />
         ))}
       </Card>
-      {reversing && <ReverseDialog invoice={invoice} payment={reversing} onClose={() => setReversing(null)} />}
+      {reversing && (
+        <ReverseDialog invoice={invoice} payment={reversing} onClose={() => setReversing(null)} />
+      )}
     </Section>
   );
 }

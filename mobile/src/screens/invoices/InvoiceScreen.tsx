@@ -37,12 +37,22 @@ function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
   const mayPay = useMay()(invoicesApi.pay) && invoice.status !== 'paid';
   const { label, tone } = standingOf(invoice);
   const print = () => printDocument(invoiceDocument(invoice, organisation)).catch(toastError);
-  const saveCsv = () => saveTextFile(`${toFileName(`Invoice ${invoice.number}`)}.csv`, invoiceCsv(invoice)).catch(toastError);
+  const saveCsv = () =>
+    saveTextFile(`${toFileName(`Invoice ${invoice.number}`)}.csv`, invoiceCsv(invoice)).catch(toastError);
   return (
     <>
       <Grid least={150}>
-        <MetricTile label="Total" value={formatRupees(invoice.total)} detail={`Issued ${formatDate(invoice.issuedAt)}`} />
-        <MetricTile label="To pay" tone={tone} value={formatRupees(invoice.total - invoice.paid)} detail={dotted(label, `due ${formatDueDate(invoice)}`)} />
+        <MetricTile
+          label="Total"
+          value={formatRupees(invoice.total)}
+          detail={`Issued ${formatDate(invoice.issuedAt)}`}
+        />
+        <MetricTile
+          label="To pay"
+          tone={tone}
+          value={formatRupees(invoice.total - invoice.paid)}
+          detail={dotted(label, `due ${formatDueDate(invoice)}`)}
+        />
       </Grid>
       <Row wrap>
         {mayPay && <Button size="small" label="Record payment" onPress={() => setPaying(true)} />}
@@ -51,7 +61,13 @@ function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
       </Row>
       <InvoicePayments invoice={invoice} />
       <Section title="Trips">
-        <Table label="Trips" columns={LINE_COLUMNS} rows={invoice.lines} keyOf={({ bookingId }) => bookingId} onPress={({ bookingId }) => go('Booking', { id: bookingId })} />
+        <Table
+          label="Trips"
+          columns={LINE_COLUMNS}
+          rows={invoice.lines}
+          keyOf={({ bookingId }) => bookingId}
+          onPress={({ bookingId }) => go('Booking', { id: bookingId })}
+        />
       </Section>
       {paying && <PayInvoiceDialog invoice={invoice} onClose={() => setPaying(false)} />}
     </>
@@ -63,7 +79,10 @@ export function InvoiceScreen() {
   const query = useRead(invoicesApi.read, { params: { id } });
   const { data } = query;
   return (
-    <Screen title={data?.number ?? 'Invoice'} subtitle={data && dotted(data.hospitalName, formatPeriod(data.period))}>
+    <Screen
+      title={data?.number ?? 'Invoice'}
+      subtitle={data && dotted(data.hospitalName, formatPeriod(data.period))}
+    >
       <QueryView query={query}>{(invoice) => <InvoiceBody invoice={invoice} />}</QueryView>
     </Screen>
   );

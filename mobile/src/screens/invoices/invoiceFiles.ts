@@ -34,7 +34,15 @@ export function invoiceDocument(invoice: InvoiceInFull, issuer: Organisation): P
       <p>${invoice.billingAddress}</p>
       <h2>Ambulance trips, ${formatPeriod(invoice.period)}</h2>
       <table>
-        <thead><tr><th>Date</th><th>Booking</th><th>Patient</th><th>Trip</th><th class="amount">Amount</th></tr></thead>
+        <thead>
+          <tr>
+            <th>Date</th>
+            <th>Booking</th>
+            <th>Patient</th>
+            <th>Trip</th>
+            <th class="amount">Amount</th>
+          </tr>
+        </thead>
         ${lines}
       </table>
       <table>

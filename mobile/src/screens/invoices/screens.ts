@@ -1,9 +1,10 @@
+import { ACCOUNT_HOLDERS } from '@ambufleet/core/api/invoices';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
+    Invoice: { id: string };
     Invoices: { hospitalId?: string };
   }
 }
@@ -13,8 +14,15 @@ export const invoicesScreens: ScreenEntry[] = [
     name: 'Invoices',
     path: 'invoices',
     title: 'Invoices',
-    roles: ['admin', 'hospital'],
-    load: notBuilt,
+    roles: ACCOUNT_HOLDERS,
+    load: async () => (await import('./InvoicesScreen')).InvoicesScreen,
     menu: { icon: ReceiptIndianRupee, rank: 120, group: 'Business' },
+  },
+  {
+    name: 'Invoice',
+    path: 'invoices/:id',
+    title: 'Invoice',
+    roles: ACCOUNT_HOLDERS,
+    load: async () => (await import('./InvoiceScreen')).InvoiceScreen,
   },
 ];

@@ -19,15 +19,22 @@ import { Touchable } from '../../ui/Touchable';
 import { useDebounced } from '../../ui/useDebounced';
 import { describeAudit } from '../bookings/auditWording';
 
-const ACTION_OPTIONS = AUDIT_ACTIONS.map((action) => ({ value: action, label: describeAudit({ action, from: null, to: null }) })).sort((a, b) =>
-  a.label.localeCompare(b.label),
-);
+const ACTION_OPTIONS = AUDIT_ACTIONS.map((action) => ({
+  value: action,
+  label: describeAudit({ action, from: null, to: null }),
+})).sort((a, b) => a.label.localeCompare(b.label));
 
 function subjectCell({ bookingId, subject }: TrailEntry) {
   if (!bookingId) return subject;
   return (
-    <Touchable role="link" onPress={() => go('Booking', { id: bookingId })} style={{ minHeight: 44, justifyContent: 'center' }}>
-      <Text variant="strong" tone="blue">{subject}</Text>
+    <Touchable
+      role="link"
+      onPress={() => go('Booking', { id: bookingId })}
+      style={{ minHeight: 44, justifyContent: 'center' }}
+    >
+      <Text variant="strong" tone="blue">
+        {subject}
+      </Text>
     </Touchable>
   );
 }
@@ -52,11 +59,19 @@ export function AuditScreen() {
     <Screen title="Audit trail" subtitle="Nobody can change or delete an entry.">
       <Grid least={160}>
         <SearchBox label="Booking number" value={search} onChange={setSearch} maxLength={20} />
-        <Select label="Action" value={action ?? ''} options={[{ value: '', label: 'Any action' }, ...ACTION_OPTIONS]} onChange={(value) => setParams({ action: value || undefined })} />
+        <Select
+          label="Action"
+          value={action ?? ''}
+          options={[{ value: '', label: 'Any action' }, ...ACTION_OPTIONS]}
+          onChange={(value) => setParams({ action: value || undefined })}
+        />
         <Select
           label="Person"
           value={actorId ?? ''}
-          options={[{ value: '', label: 'Anyone' }, ...people.map(({ id, name }) => ({ value: id, label: name }))]}
+          options={[
+            { value: '', label: 'Anyone' },
+            ...people.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           onChange={(value) => setParams({ actorId: value || undefined })}
         />
         <DateRangePicker optional value={{ from, to }} onChange={setParams} />

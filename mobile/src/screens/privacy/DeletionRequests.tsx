@@ -16,8 +16,10 @@ export function DeletionRequests() {
   const erase = useWrite(privacyApi.eraseUser, { onSuccess: () => toast('Erased'), onError: toastError });
 
   async function askToErase({ id, name }: User) {
-    const message = 'They are signed out, and their name and phone are erased for good. Their trips and audit entries stay, under “Deleted user”.';
-    if (await confirm({ title: `Erase ${name}?`, message, action: 'Erase for good' })) erase.mutate({ params: { id } });
+    const message =
+      'They are signed out, and their name and phone are erased for good. Their trips and audit entries stay, under “Deleted user”.';
+    if (await confirm({ title: `Erase ${name}?`, message, action: 'Erase for good' }))
+      erase.mutate({ params: { id } });
   }
 
   return (
@@ -32,10 +34,19 @@ export function DeletionRequests() {
                 <Column grow gap="none">
                   <Text variant="strong">{user.name}</Text>
                   <Text variant="caption">
-                    {dotted(ROLE_NAMES[user.role], user.deletionRequestedAt && `asked ${formatDate(user.deletionRequestedAt)}`)}
+                    {dotted(
+                      ROLE_NAMES[user.role],
+                      user.deletionRequestedAt && `asked ${formatDate(user.deletionRequestedAt)}`,
+                    )}
                   </Text>
                 </Column>
-                <Button kind="danger" size="small" label="Erase" aria-label={`Erase ${user.name}`} onPress={() => askToErase(user)} />
+                <Button
+                  kind="danger"
+                  size="small"
+                  label="Erase"
+                  aria-label={`Erase ${user.name}`}
+                  onPress={() => askToErase(user)}
+                />
               </Row>
             ))
           )

@@ -44,9 +44,16 @@ function Matches({ bookings }: { bookings: readonly Booking[] }) {
           label="Log and anonymise"
           disabled={bookingIds.length === 0}
           busy={request.isPending}
-          onPress={async () => (await confirmAnonymising(bookingIds.length)) && request.mutate({ body: { bookingIds } })}
+          onPress={async () =>
+            (await confirmAnonymising(bookingIds.length)) && request.mutate({ body: { bookingIds } })
+          }
         />
-        <Button kind="quiet" size="small" label="Pick all" onPress={() => setPicked(bookings.map(({ id }) => id))} />
+        <Button
+          kind="quiet"
+          size="small"
+          label="Pick all"
+          onPress={() => setPicked(bookings.map(({ id }) => id))}
+        />
       </Row>
     </>
   );
@@ -59,7 +66,9 @@ export function PatientRequest() {
   const matches = useRead(bookingsApi.list, { query }, { enabled: q !== '' });
   return (
     <Card title="A patient’s own request">
-      <Text tone="muted">Find their finished bookings, and anonymise them now. The request goes in the audit trail.</Text>
+      <Text tone="muted">
+        Find their finished bookings, and anonymise them now. The request goes in the audit trail.
+      </Text>
       <SearchBox label="Patient’s phone or name" value={search} onChange={setSearch} maxLength={100} />
       {q !== '' && (
         <QueryView quiet query={matches}>

@@ -18,7 +18,10 @@ export function RetentionCard() {
 
   async function askToAnonymise(due: number) {
     if (!(await confirmAnonymising(due))) return;
-    mutate(undefined, { onSuccess: (total) => toast(`Anonymised ${countOf(total, 'booking')}`), onError: toastError });
+    mutate(undefined, {
+      onSuccess: (total) => toast(`Anonymised ${countOf(total, 'booking')}`),
+      onError: toastError,
+    });
   }
 
   return (
@@ -29,7 +32,8 @@ export function RetentionCard() {
           return (
             <>
               <Text tone="muted">
-                Patient data is kept for {countOf(retentionYears, 'year')}, so this covers bookings that ended before {formatDate(cutoff)}. {WHAT_GOES}
+                Patient data is kept for {countOf(retentionYears, 'year')}, so this covers bookings that ended
+                before {formatDate(cutoff)}. {WHAT_GOES}
               </Text>
               <Fact label="Completed bookings">{completed}</Fact>
               <Fact label="Cancelled bookings">{cancelled}</Fact>

@@ -1,12 +1,11 @@
 import { ADMIN } from '@ambufleet/core/api/endpoint';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    Audit: object;
+    Audit: { from?: string; to?: string; actorId?: string; action?: string };
     Privacy: object;
   }
 }
@@ -17,7 +16,7 @@ export const privacyScreens: ScreenEntry[] = [
     path: 'audit',
     title: 'Audit trail',
     roles: ADMIN,
-    load: notBuilt,
+    load: async () => (await import('./AuditScreen')).AuditScreen,
     menu: { icon: ScrollText, rank: 330, group: 'Organisation' },
   },
   {
@@ -25,7 +24,7 @@ export const privacyScreens: ScreenEntry[] = [
     path: 'privacy',
     title: 'Privacy',
     roles: ADMIN,
-    load: notBuilt,
+    load: async () => (await import('./PrivacyScreen')).PrivacyScreen,
     menu: { icon: ShieldCheck, rank: 340, group: 'Organisation' },
   },
 ];

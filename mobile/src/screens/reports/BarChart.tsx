@@ -19,11 +19,15 @@ export function BarChart({ rows, figure }: { rows: readonly ReportRow[]; figure:
     <Card title={rows.length > MOST_BARS ? `${figure[1]}: the top ${bars.length}` : figure[1]}>
       {bars.map((row) => (
         <Row key={row.key} wrap={isPhone} gap={isPhone ? 'xs' : 'md'}>
-          <Text numberOfLines={1} style={isPhone ? styles.nameAbove : styles.name}>{row.name}</Text>
+          <Text numberOfLines={1} style={isPhone ? styles.nameAbove : styles.name}>
+            {row.name}
+          </Text>
           <View style={styles.track}>
             <View style={[styles.bar, { width: `${(100 * sizeOf(row)) / largest}%` }]} />
           </View>
-          <Text variant="strong" align="right" style={styles.value}>{showFigure(row, figure)}</Text>
+          <Text variant="strong" align="right" style={styles.value}>
+            {showFigure(row, figure)}
+          </Text>
         </Row>
       ))}
     </Card>

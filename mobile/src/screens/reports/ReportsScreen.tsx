@@ -18,14 +18,26 @@ import { Table, type TableColumn } from '../../ui/Table';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { BarChart } from './BarChart';
-import { reportCsv, REPORTS, showFigure, totalRow, type Report, type ReportName, type ReportRow } from './catalogue';
+import {
+  reportCsv,
+  REPORTS,
+  showFigure,
+  totalRow,
+  type Report,
+  type ReportName,
+  type ReportRow,
+} from './catalogue';
 
 const NAMES = Object.keys(REPORTS) as ReportName[];
 
 function columnsOf({ subject, figures }: Report): TableColumn<ReportRow>[] {
   return [
     { title: subject, flex: 2, cell: ({ name }) => name },
-    ...figures.map((figure) => ({ title: figure[1], align: 'right' as const, cell: (row: ReportRow) => showFigure(row, figure) })),
+    ...figures.map((figure) => ({
+      title: figure[1],
+      align: 'right' as const,
+      cell: (row: ReportRow) => showFigure(row, figure),
+    })),
   ];
 }
 
@@ -40,7 +52,13 @@ export function ReportsScreen() {
 
   return (
     <Screen title="Reports">
-      <Segments scroll label="Report" options={NAMES.map((value) => ({ value, label: REPORTS[value].title }))} value={name} onChange={(next) => setParams({ report: next })} />
+      <Segments
+        scroll
+        label="Report"
+        options={NAMES.map((value) => ({ value, label: REPORTS[value].title }))}
+        value={name}
+        onChange={(next) => setParams({ report: next })}
+      />
       <Row align="flex-start" justify="space-between" gap="md">
         <View style={{ flex: 1, maxWidth: 360 }}>
           <DateRangePicker value={{ from, to }} onChange={setParams} />
@@ -50,7 +68,9 @@ export function ReportsScreen() {
           icon={Download}
           label="Export CSV"
           disabled={rows.length === 0}
-          onPress={() => saveTextFile(`${name}-${from}-to-${to}.csv`, reportCsv(report, rows)).catch(toastError)}
+          onPress={() =>
+            saveTextFile(`${name}-${from}-to-${to}.csv`, reportCsv(report, rows)).catch(toastError)
+          }
         />
       </Row>
       <Text variant="caption">{report.explanation}</Text>
@@ -58,11 +78,20 @@ export function ReportsScreen() {
         <QueryView query={query}>
           {() =>
             rows.length === 0 ? (
-              <EmptyState icon={ChartColumn} title="Nothing on these dates" message="Choose a longer range." />
+              <EmptyState
+                icon={ChartColumn}
+                title="Nothing on these dates"
+                message="Choose a longer range."
+              />
             ) : (
               <>
                 <BarChart rows={rows} figure={report.figures[0]} />
-                <Table label={report.title} columns={columnsOf(report)} rows={[totalRow(report, rows), ...rows]} keyOf={({ key }) => key} />
+                <Table
+                  label={report.title}
+                  columns={columnsOf(report)}
+                  rows={[totalRow(report, rows), ...rows]}
+                  keyOf={({ key }) => key}
+                />
               </>
             )
           }

@@ -24,42 +24,74 @@ export interface Report<Key = string> {
   figures: readonly [Figure<Key>, ...Figure<Key>[]];
 }
 
-export const REPORTS: { [Name in ReportName]: Report<keyof Answer<(typeof reportsApi)[Name]>['items'][number]> } = {
+export const REPORTS: {
+  [Name in ReportName]: Report<keyof Answer<(typeof reportsApi)[Name]>['items'][number]>;
+} = {
   revenue: {
     title: 'Revenue',
     subject: 'Hospital',
     explanation: 'Final fares of the trips completed on these dates, and how they were settled.',
-    figures: [['revenue', 'Revenue', 'money'], ['trips', 'Trips', 'count'], ['collected', 'Collected', 'money'], ['billed', 'Billed', 'money'], ['writtenOff', 'Written off', 'money']],
+    figures: [
+      ['revenue', 'Revenue', 'money'],
+      ['trips', 'Trips', 'count'],
+      ['collected', 'Collected', 'money'],
+      ['billed', 'Billed', 'money'],
+      ['writtenOff', 'Written off', 'money'],
+    ],
   },
   outstanding: {
     title: 'Outstanding',
     subject: 'Hospital',
     explanation: 'Outstanding and overdue are as of the last date, and count every earlier invoice.',
-    figures: [['outstanding', 'Outstanding', 'money'], ['overdue', 'Overdue', 'money'], ['invoiced', 'Invoiced', 'money'], ['received', 'Received', 'money']],
+    figures: [
+      ['outstanding', 'Outstanding', 'money'],
+      ['overdue', 'Overdue', 'money'],
+      ['invoiced', 'Invoiced', 'money'],
+      ['received', 'Received', 'money'],
+    ],
   },
   collections: {
     title: 'Collections',
     subject: 'Taken by',
     explanation: 'Money taken on these dates, less reversals. Money in review is not in the total.',
-    figures: [['total', 'Total', 'money'], ['cash', 'Cash', 'money'], ['upi', 'UPI', 'money'], ['card', 'Card', 'money'], ['bank', 'Bank', 'money'], ['inReview', 'In review', 'money']],
+    figures: [
+      ['total', 'Total', 'money'],
+      ['cash', 'Cash', 'money'],
+      ['upi', 'UPI', 'money'],
+      ['card', 'Card', 'money'],
+      ['bank', 'Bank', 'money'],
+      ['inReview', 'In review', 'money'],
+    ],
   },
   referrals: {
     title: 'Referrals',
     subject: 'Source',
     explanation: 'Trips completed on these dates, by who referred them.',
-    figures: [['revenue', 'Revenue', 'money'], ['trips', 'Trips', 'count']],
+    figures: [
+      ['revenue', 'Revenue', 'money'],
+      ['trips', 'Trips', 'count'],
+    ],
   },
   drivers: {
     title: 'Driver scorecards',
     subject: 'Driver',
     explanation: 'On time means reaching the first pickup within 15 minutes of the booked time.',
-    figures: [['trips', 'Trips', 'count'], ['onTimePercent', 'On time', 'percent'], ['deviations', 'Deviations', 'count'], ['unacknowledgedDeviations', 'Unacknowledged', 'count']],
+    figures: [
+      ['trips', 'Trips', 'count'],
+      ['onTimePercent', 'On time', 'percent'],
+      ['deviations', 'Deviations', 'count'],
+      ['unacknowledgedDeviations', 'Unacknowledged', 'count'],
+    ],
   },
   utilization: {
     title: 'Utilization',
     subject: 'Vehicle',
     explanation: 'Hours from dispatch to drop, against the hours rostered so far.',
-    figures: [['utilizationPercent', 'Utilization', 'percent'], ['tripHours', 'On trip', 'hours'], ['shiftHours', 'On shift', 'hours']],
+    figures: [
+      ['utilizationPercent', 'Utilization', 'percent'],
+      ['tripHours', 'On trip', 'hours'],
+      ['shiftHours', 'On shift', 'hours'],
+    ],
   },
 };
 

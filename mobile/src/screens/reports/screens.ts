@@ -1,11 +1,10 @@
 import { ADMIN } from '@ambufleet/core/api/endpoint';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    Reports: { report?: string };
+    Reports: { report?: string; from?: string; to?: string };
   }
 }
 
@@ -15,7 +14,7 @@ export const reportsScreens: ScreenEntry[] = [
     path: 'reports',
     title: 'Reports',
     roles: ADMIN,
-    load: notBuilt,
+    load: async () => (await import('./ReportsScreen')).ReportsScreen,
     menu: { icon: ChartColumn, rank: 140, group: 'Business' },
   },
 ];

@@ -49,7 +49,8 @@ export function FleetRoster() {
     .sort((a, b) => a.name.localeCompare(b.name));
   const copy = useWrite(shiftsApi.copyWeek, { onSuccess: announceCopy, onError: toastError });
   const [editing, setEditing] = useState<Partial<Shift> | null>(null);
-  const add = (day: number, crew?: Partial<Shift>) => setEditing({ ...suggestedTimes(day, serverNow()), ...crew });
+  const add = (day: number, crew?: Partial<Shift>) =>
+    setEditing({ ...suggestedTimes(day, serverNow()), ...crew });
   const { heading, key, detail } = VIEWS[by];
 
   if (drivers?.length === 0 || vehicles?.length === 0) {
@@ -72,8 +73,20 @@ export function FleetRoster() {
       <Row wrap justify="space-between" gap="md">
         <WeekPicker week={week} />
         <Row wrap>
-          <Segments label="Rows" options={optionsOf({ driver: 'By driver', vehicle: 'By vehicle' })} value={by} onChange={(view) => setParams({ by: view })} />
-          <Button kind="secondary" size="small" icon={Copy} label="Copy last week" busy={copy.isPending} onPress={() => copy.mutate({ body: { weekStart: week.range.from } })} />
+          <Segments
+            label="Rows"
+            options={optionsOf({ driver: 'By driver', vehicle: 'By vehicle' })}
+            value={by}
+            onChange={(view) => setParams({ by: view })}
+          />
+          <Button
+            kind="secondary"
+            size="small"
+            icon={Copy}
+            label="Copy last week"
+            busy={copy.isPending}
+            onPress={() => copy.mutate({ body: { weekStart: week.range.from } })}
+          />
         </Row>
       </Row>
       <QueryView query={shifts}>
@@ -95,7 +108,14 @@ export function FleetRoster() {
           )
         }
       </QueryView>
-      {editing && <ShiftDialog shift={editing} drivers={asOptions(drivers)} vehicles={asOptions(vehicles)} onClose={() => setEditing(null)} />}
+      {editing && (
+        <ShiftDialog
+          shift={editing}
+          drivers={asOptions(drivers)}
+          vehicles={asOptions(vehicles)}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,12 @@ interface ShiftDialogProps {
   onClose: () => void;
 }
 
-export function ShiftDialog({ shift: { id, driverId, vehicleId, start, end }, drivers, vehicles, onClose }: ShiftDialogProps) {
+export function ShiftDialog({
+  shift: { id, driverId, vehicleId, start, end },
+  drivers,
+  vehicles,
+  onClose,
+}: ShiftDialogProps) {
   const form = useZodForm(shiftInput, { driverId, vehicleId, start, end });
   const { control } = form;
   return (

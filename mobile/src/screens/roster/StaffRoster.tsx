@@ -1,4 +1,10 @@
-import { staffApi, staffDutiesApi, staffDutyInput, type StaffDuty, type StaffMember } from '@ambufleet/core/api/staff';
+import {
+  staffApi,
+  staffDutiesApi,
+  staffDutyInput,
+  type StaffDuty,
+  type StaffMember,
+} from '@ambufleet/core/api/staff';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -17,12 +23,32 @@ import { suggestedTimes } from './week';
 import { WeekGrid } from './WeekGrid';
 import { WeekPicker } from './WeekPicker';
 
-function DutyDialog({ duty: { id, ...values }, staff, onClose }: { duty: Partial<StaffDuty>; staff: StaffMember[]; onClose: () => void }) {
+function DutyDialog({
+  duty: { id, ...values },
+  staff,
+  onClose,
+}: {
+  duty: Partial<StaffDuty>;
+  staff: StaffMember[];
+  onClose: () => void;
+}) {
   const form = useZodForm(staffDutyInput, values);
   const { control } = form;
   return (
-    <RecordDialog noun="duty" calls={staffDutiesApi} record={id ? { id } : undefined} form={form} onClose={onClose} ifDeleted="It comes off the roster.">
-      <SelectField control={control} name="staffId" label="Staff member" options={staff.map((member) => ({ value: member.id, label: member.name }))} />
+    <RecordDialog
+      noun="duty"
+      calls={staffDutiesApi}
+      record={id ? { id } : undefined}
+      form={form}
+      onClose={onClose}
+      ifDeleted="It comes off the roster."
+    >
+      <SelectField
+        control={control}
+        name="staffId"
+        label="Staff member"
+        options={staff.map((member) => ({ value: member.id, label: member.name }))}
+      />
       <DateTimeField control={control} name="start" label="Start" />
       <DateTimeField control={control} name="end" label="End" hint="A night duty ends on the next day." />
     </RecordDialog>
@@ -36,22 +62,42 @@ export function StaffRoster({ hospitalId }: { hospitalId?: string }) {
   const staff = useAll(staffApi.list, { query: { hospitalId } });
   const duties = useAll(staffDutiesApi.list, { query: { hospitalId, ...week.range } });
   const [editing, setEditing] = useState<Partial<StaffDuty> | null>(null);
-  const add = (staffId: string | undefined, day: number) => setEditing({ staffId, ...suggestedTimes(day, serverNow()) });
+  const add = (staffId: string | undefined, day: number) =>
+    setEditing({ staffId, ...suggestedTimes(day, serverNow()) });
 
   return (
     <QueryView query={staff}>
       {(members) =>
         members.length === 0 ? (
-          <EmptyState icon={CalendarDays} title="Nobody to roster yet" message="Add people under Staff, then give them duties here." />
+          <EmptyState
+            icon={CalendarDays}
+            title="Nobody to roster yet"
+            message="Add people under Staff, then give them duties here."
+          />
         ) : (
           <>
             <Row wrap justify="space-between" gap="md">
               <WeekPicker week={week} />
-              <Button kind="secondary" size="small" icon={Plus} label="Add duty" onPress={() => add(undefined, week.day)} />
+              <Button
+                kind="secondary"
+                size="small"
+                icon={Plus}
+                label="Add duty"
+                onPress={() => add(undefined, week.day)}
+              />
             </Row>
             <QueryView quiet query={duties}>
               {(spells) => (
-                <WeekGrid week={week} heading="Staff member" noun="duty" rows={members} spells={spells} rowOf={({ staffId }) => staffId} onEdit={setEditing} onAdd={add} />
+                <WeekGrid
+                  week={week}
+                  heading="Staff member"
+                  noun="duty"
+                  rows={members}
+                  spells={spells}
+                  rowOf={({ staffId }) => staffId}
+                  onEdit={setEditing}
+                  onAdd={add}
+                />
               )}
             </QueryView>
             {editing && <DutyDialog duty={editing} staff={members} onClose={() => setEditing(null)} />}

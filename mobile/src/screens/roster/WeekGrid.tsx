@@ -51,12 +51,22 @@ function DayCell<S extends Spell>({
           onPress={() => onEdit(spell)}
           style={styles.spell}
         >
-          <Text variant="caption" tone="blue" style={styles.hours}>{hoursOn(spell, day)}</Text>
-          {detailOf && <Text variant="caption" tone="blue" numberOfLines={1}>{detailOf(spell)}</Text>}
+          <Text variant="caption" tone="blue" style={styles.hours}>
+            {hoursOn(spell, day)}
+          </Text>
+          {detailOf && (
+            <Text variant="caption" tone="blue" numberOfLines={1}>
+              {detailOf(spell)}
+            </Text>
+          )}
         </Touchable>
       ))}
       {spells.length === 0 && (
-        <Touchable aria-label={`Add a ${noun} for ${where}`} onPress={() => onAdd(row.id, day)} style={styles.add}>
+        <Touchable
+          aria-label={`Add a ${noun} for ${where}`}
+          onPress={() => onAdd(row.id, day)}
+          style={styles.add}
+        >
           <Plus size={16} color={color.muted} />
         </Touchable>
       )}
@@ -74,9 +84,18 @@ export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
     <>
       <Card flush role="table" aria-label="Roster">
         <View role="row" style={[styles.row, styles.head]}>
-          <Text role="columnheader" variant="eyebrow" style={styles.name}>{heading}</Text>
+          <Text role="columnheader" variant="eyebrow" style={styles.name}>
+            {heading}
+          </Text>
           {days.map((day) => (
-            <Text key={day} role="columnheader" variant="eyebrow" align="center" tone={day === week.today ? 'plain' : 'muted'} style={styles.day}>
+            <Text
+              key={day}
+              role="columnheader"
+              variant="eyebrow"
+              align="center"
+              tone={day === week.today ? 'plain' : 'muted'}
+              style={styles.day}
+            >
               {day === week.today ? 'Today' : formatIst(day, 'ddd D')}
             </Text>
           ))}
@@ -85,10 +104,17 @@ export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
           const theirs = spells.filter((spell) => rowOf(spell) === row.id);
           return (
             <View key={row.id} role="row" style={styles.row}>
-              <Text role="rowheader" variant="strong" style={styles.name}>{row.name}</Text>
+              <Text role="rowheader" variant="strong" style={styles.name}>
+                {row.name}
+              </Text>
               {days.map((day, index) => (
                 <View key={day} role="cell" style={styles.day}>
-                  <DayCell {...props} row={row} day={day} spells={theirs.filter((spell) => showsOn(spell, day, index === 0))} />
+                  <DayCell
+                    {...props}
+                    row={row}
+                    day={day}
+                    spells={theirs.filter((spell) => showsOn(spell, day, index === 0))}
+                  />
                 </View>
               ))}
             </View>
@@ -96,7 +122,12 @@ export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
         })}
       </Card>
       {rows.length > limit && (
-        <Button kind="secondary" label="Show more" onPress={() => setLimit(limit + ROWS_AT_A_TIME)} style={styles.more} />
+        <Button
+          kind="secondary"
+          label="Show more"
+          onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
+          style={styles.more}
+        />
       )}
     </>
   );
@@ -115,6 +146,12 @@ const styles = StyleSheet.create({
     backgroundColor: tones.blue.wash,
   },
   hours: { fontWeight: '600', fontVariant: ['tabular-nums'] },
-  add: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: size.target, borderRadius: corner.small },
+  add: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: size.target,
+    borderRadius: corner.small,
+  },
   more: { alignSelf: 'center' },
 });

@@ -37,8 +37,12 @@ export function WeekPicker({ week: { day, days, choose } }: { week: Week }) {
                 onPress={() => choose(each)}
                 style={[styles.day, each === day && { backgroundColor: color.text }]}
               >
-                <Text variant="caption" style={ink}>{formatIst(each, 'ddd')}</Text>
-                <Text variant="strong" style={ink}>{formatIst(each, 'D')}</Text>
+                <Text variant="caption" style={ink}>
+                  {formatIst(each, 'ddd')}
+                </Text>
+                <Text variant="strong" style={ink}>
+                  {formatIst(each, 'D')}
+                </Text>
               </Touchable>
             );
           })}

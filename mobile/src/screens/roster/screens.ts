@@ -1,11 +1,10 @@
 import { BOOKERS } from '@ambufleet/core/api/endpoint';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    Roster: object;
+    Roster: { day?: string; by?: string };
   }
 }
 
@@ -15,7 +14,7 @@ export const rosterScreens: ScreenEntry[] = [
     path: 'roster',
     title: 'Roster',
     roles: BOOKERS,
-    load: notBuilt,
+    load: async () => (await import('./RosterScreen')).RosterScreen,
     menu: { icon: CalendarDays, rank: 60, group: 'Dispatch' },
   },
 ];

@@ -1,4 +1,13 @@
-import { DAY, formatIst, HOUR, istWeekday, startOfIst, toIso, toMillis, type Moment } from '@ambufleet/core/time';
+import {
+  DAY,
+  formatIst,
+  HOUR,
+  istWeekday,
+  startOfIst,
+  toIso,
+  toMillis,
+  type Moment,
+} from '@ambufleet/core/time';
 import { formatTime } from '../../format';
 
 export const WEEK = 7 * DAY;

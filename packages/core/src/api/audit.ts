@@ -3,6 +3,65 @@ import { auditEntry } from './bookings';
 import { ADMIN, endpoint } from './endpoint';
 import { id, pageOf, paging, rangeEnd, rangeStart, text } from './fields';
 
+const AUDITED_RECORDS = ['user', 'vehicle', 'hospital', 'rate_card', 'shift', 'staff', 'staff_duty'] as const;
+const RECORD_CHANGES = ['added', 'changed', 'deleted'] as const;
+
+export const AUDIT_ACTIONS = [
+  'created',
+  'edited',
+  'note',
+  'distance_set',
+  'priced',
+  'assigned',
+  'unassigned',
+  'accepted',
+  'declined',
+  'arrived',
+  'left',
+  'wrong_code',
+  'code_locked',
+  'code_reissued',
+  'picked_up',
+  'crew_changed',
+  'drop_changed',
+  'dropped',
+  'signed',
+  'completed',
+  'cancelled',
+  'payment_recorded',
+  'payment_held',
+  'payment_reviewed',
+  'payment_reversed',
+  'fare_adjusted',
+  'written_off',
+  'invoice_issued',
+  'invoice_paid',
+  'invoice_payment_reversed',
+  'organisation_created',
+  'settings_changed',
+  'map_uploaded',
+  'sign_in_code_issued',
+  'went_on_duty',
+  'went_off_duty',
+  'week_copied',
+  'place_saved',
+  'place_changed',
+  'place_deleted',
+  'alert_acknowledged',
+  'alerts_acknowledged',
+  'gps_key_added',
+  'gps_key_revoked',
+  'ac_source_changed',
+  'history_imported',
+  'history_import_undone',
+  'standby_move_sent',
+  'deletion_requested',
+  'user_erased',
+  'anonymised',
+  ...AUDITED_RECORDS.flatMap((record) => RECORD_CHANGES.map((change) => `${record}_${change}` as const)),
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
 const trailEntry = auditEntry.extend({
   /** The booking's number, or the name of whatever else was acted on. */
   subject: z.string().nullable(),
