@@ -1,12 +1,11 @@
 const NATIONAL_LENGTH = 10;
-const PREFIXES = ['', '0', '91', '091', '910', '0091'];
+const PREFIXES = ['', '0', '91', '091', '0091', '+91', '+910'];
 
 /** `+91` and ten digits, or null. Prefixes go by length, since 9123456789 is a whole number. */
 export function normalisePhone(typed: string): string | null {
   const compact = typed.replace(/[\s\p{Cf}\p{Pd}().]/gu, '');
-  if (!/^(\+91)?\d+$/.test(compact)) return null;
   const national = compact.slice(-NATIONAL_LENGTH);
-  const prefix = compact.slice(0, -NATIONAL_LENGTH).replace('+', '');
+  const prefix = compact.slice(0, -NATIONAL_LENGTH);
   return /^[1-9]\d{9}$/.test(national) && PREFIXES.includes(prefix) ? `+91${national}` : null;
 }
 

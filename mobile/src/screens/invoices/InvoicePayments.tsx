@@ -16,8 +16,9 @@ import { FormDialog } from '../../ui/FormDialog';
 import { ListRow } from '../../ui/ListRow';
 import { optionsOf } from '../../ui/option';
 import { RupeeField } from '../../ui/RupeeField';
-import { Section } from '../../ui/Section';
+
 import { SelectField } from '../../ui/SelectField';
+import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { useZodForm } from '../../ui/useZodForm';
@@ -71,7 +72,8 @@ export function InvoicePayments({ invoice }: { invoice: InvoiceInFull }) {
   const mayReverse = useMay()(invoicesApi.reversePayment);
   if (invoice.payments.length === 0) return null;
   return (
-    <Section title="Payments">
+    <>
+      <Text variant="section">Payments</Text>
       <Card flush>
         {invoice.payments.map((payment) => (
           <ListRow
@@ -99,6 +101,6 @@ export function InvoicePayments({ invoice }: { invoice: InvoiceInFull }) {
       {reversing && (
         <ReverseDialog invoice={invoice} payment={reversing} onClose={() => setReversing(null)} />
       )}
-    </Section>
+    </>
   );
 }

@@ -15,9 +15,10 @@ import { Grid } from '../../ui/Grid';
 import { MetricTile } from '../../ui/MetricTile';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { Section } from '../../ui/Section';
+
 import { Row } from '../../ui/Stack';
 import { Table, type TableColumn } from '../../ui/Table';
+import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { describeTrip, invoiceCsv, invoiceDocument } from './invoiceFiles';
 import { InvoicePayments, PayInvoiceDialog } from './InvoicePayments';
@@ -60,15 +61,15 @@ function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
         <Button kind="secondary" size="small" icon={Download} label="Export CSV" onPress={saveCsv} />
       </Row>
       <InvoicePayments invoice={invoice} />
-      <Section title="Trips">
-        <Table
-          label="Trips"
-          columns={LINE_COLUMNS}
-          rows={invoice.lines}
-          keyOf={({ bookingId }) => bookingId}
-          onPress={({ bookingId }) => go('Booking', { id: bookingId })}
-        />
-      </Section>
+      <Text variant="section">Trips</Text>
+      <Table
+        label="Trips"
+        columns={LINE_COLUMNS}
+        rows={invoice.lines}
+        keyOf={({ bookingId }) => bookingId}
+        onPress={({ bookingId }) => go('Booking', { id: bookingId })}
+      />
+
       {paying && <PayInvoiceDialog invoice={invoice} onClose={() => setPaying(false)} />}
     </>
   );
