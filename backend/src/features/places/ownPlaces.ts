@@ -10,12 +10,15 @@ import type { Actor } from '../../http/host';
 import { visibleTo } from '../../http/scope';
 import { buildGazetteer, findMatches, type Gazetteer } from '../../maps/places/gazetteer';
 import { phrasesOf } from '../../maps/places/nameSearch';
+import { similarity } from '../../maps/places/similarity';
 import { joinAddress } from '../../maps/places/surroundings';
-import { spellingOf } from '../../maps/places/words';
+import { plainWords, spellingOf } from '../../maps/places/words';
 
 export interface OwnPlace extends Omit<FoundPlace, 'distanceKm'> {
   /** For an often-used place, the latest booking that went there. */
   bookingId: string | null;
+  /** Used for one patient only, so it may well be their home. */
+  isPersonal: boolean;
 }
 
 interface PlaceBook {
@@ -28,6 +31,8 @@ const RECENT_BOOKINGS = 1000;
 const MOST_USED = 300;
 /** A weaker match is no reason to stand ahead of the map's results. */
 const LEAST_FIT = 0.75;
+/** The locality in an address is not enough: some of the name must have been typed. */
+const LEAST_NAME_FIT = 0.4;
 /** How long another server's change takes to show. */
 const FRESH_FOR = 10 * SECOND;
 
@@ -35,8 +40,8 @@ interface UsedStop extends Point {
   address: string;
   approximate: boolean;
   bookingId: string;
-  /** Different patients dropped there. More than one, and it is nobody's home. */
   patients: number;
+  patientsDropped: number;
 }
 
 function readUsedStops(db: Db, actor: Actor): Promise<UsedStop[]> {
@@ -51,24 +56,26 @@ function readUsedStops(db: Db, actor: Actor): Promise<UsedStop[]> {
     db,
     sql`select stop.address, stop.lat, stop.lon, bool_or(stop.approximate) as approximate,
           (array_agg(id order by serial desc))[1] as "bookingId",
-          count(distinct coalesce(patient_phone, patient_name)) filter (where stop.kind = 'drop')::int as patients
+          count(distinct coalesce(patient_phone, patient_name))::int as patients,
+          count(distinct coalesce(patient_phone, patient_name))
+            filter (where stop.kind = 'drop')::int as "patientsDropped"
         from ${recent} recent,
           jsonb_to_recordset(stops) as stop(kind text, address text, lat float8, lon float8, approximate boolean)
         group by 1, 2, 3 having count(*) > 1
-        order by patients desc, count(distinct coalesce(series_id, id)) desc, 1 limit ${MOST_USED}`,
+        order by "patientsDropped" desc, count(distinct coalesce(series_id, id)) desc, 1 limit ${MOST_USED}`,
   );
 }
 
 async function readPlaceBook(db: Db, actor: Actor): Promise<PlaceBook> {
   const savedRows = await db.select().from(savedPlaces).where(visibleTo(actor, savedPlaces));
   const saved = savedRows.map(({ name, area, lat, lon, directions }) => ({
-    ...{ name, lat, lon, directions, kind: 'saved', approximate: false, bookingId: null },
+    ...{ name, lat, lon, directions, kind: 'saved', approximate: false, bookingId: null, isPersonal: false },
     address: joinAddress(name, area),
   }));
-  const used = (await readUsedStops(db, actor)).map(({ patients, ...stop }) => ({
-    isUsualDrop: patients > 1,
+  const used = (await readUsedStops(db, actor)).map(({ patients, patientsDropped, ...stop }) => ({
+    isUsualDrop: patientsDropped > 1,
     place: saved.find(({ lat, lon }) => lat === stop.lat && lon === stop.lon) ?? {
-      ...{ ...stop, kind: 'used', directions: null },
+      ...{ ...stop, kind: 'used', directions: null, isPersonal: patients < 2 },
       // A house number alone is no name.
       name: /^.*?\p{L}{3}[^,]*/u.exec(stop.address)?.[0] ?? stop.address,
     },
@@ -124,10 +131,14 @@ export function openOwnPlaces(db: Db) {
 
     async search(actor: Actor, text: string, near: Point | null, limit: number): Promise<OwnPlace[]> {
       const { places, gazetteer } = await bookOf(actor);
-      const words = phrasesOf(text).flat();
-      const matches = words.length > 0 ? findMatches(gazetteer, spellingOf(words), near) : [];
-      const best = matches.filter(({ fit }) => fit >= LEAST_FIT).sort((a, b) => b.score - a.score);
-      return notErased(best.slice(0, limit).flatMap(({ index }) => places[index] ?? []));
+      const typed = spellingOf(phrasesOf(text).flat());
+      if (typed.words.length === 0) return [];
+      const best = findMatches(gazetteer, typed, near)
+        .filter(({ fit }) => fit >= LEAST_FIT)
+        .sort((a, b) => b.score - a.score)
+        .flatMap(({ index }) => places[index] ?? [])
+        .filter(({ name }) => similarity(typed, spellingOf(plainWords(name))) >= LEAST_NAME_FIT);
+      return notErased(best.slice(0, limit));
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Feature } from '../../http/host';
 import { namePosition } from '../../maps/places/finder';
 import { readPastedText, type Reading } from '../../maps/places/pastedText';
 import { readOrganisation } from '../organisation/organisation';
-import { openOwnPlaces } from './ownPlaces';
+import { openOwnPlaces, type OwnPlace } from './ownPlaces';
 import { attachSavedPlaces } from './savedPlaces';
 
 /** The organisation's own places lead the list, but never fill it. */
@@ -16,6 +16,20 @@ function present(place: Place & { directions?: string | null }, near: Point | nu
     ...{ name, address, lat, lon, kind, approximate, directions },
     distanceKm: near && roundKm(distanceKm(near, place)),
   };
+}
+
+function ownFirst(ours: OwnPlace[], others: Place[]): Place[] {
+  const leading: Place[] = [];
+  const trailing: Place[] = [];
+  for (const place of ours) {
+    const twin = others.find((other) => other.address === place.address && distanceKm(other, place) < 0.005);
+    if (twin && place.kind === 'used') leading.push(twin);
+    // One patient's pin "Near City Hospital" must never be taken for the hospital.
+    else if (place.isPersonal && others.some(({ name }) => place.address.includes(name)))
+      trailing.push(place);
+    else leading.push(place);
+  }
+  return [...new Set([...leading, ...others.slice(0, MOST_OWN), ...trailing, ...others])];
 }
 
 function whyNothing({ shortCode, pin }: Reading): string | null {
@@ -43,14 +57,9 @@ export const placesRoutes: Feature = (host) => {
     const reading = readPastedText(q);
     const ours = reading.shortCode ? [] : await own.search(actor, reading.words, near, MOST_OWN);
     const others = await places.search(q, { near, limit });
-    // A place of the map that is often used moves up, and stays what the map says it is.
-    const leading = ours.map(
-      (place) =>
-        (place.bookingId &&
-          others.find((other) => distanceKm(other, place) < 0.005 && other.address === place.address)) ||
-        place,
-    );
-    const items = [...new Set([...leading, ...others])].slice(0, limit).map((place) => present(place, near));
+    const items = ownFirst(ours, others)
+      .slice(0, limit)
+      .map((place) => present(place, near));
     return { items, notice: reading.notice ?? (items.length === 0 ? whyNothing(reading) : null) };
   });
 

@@ -54,10 +54,9 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     if (positions.length > 0) return positions.slice(0, limit).map(named);
     if (shortCode) {
       // Words around a code name its town, unless they are only chat.
-      const [inWords] = search(words, near, 5).filter(({ name, kind }) =>
-        kind === 'pin_code' ? true : words.toLowerCase().includes(name.toLowerCase()) || kind === 'town',
-      );
-      const reference = inWords ?? near;
+      const isNamed = ({ name, fit }: Hit) =>
+        name.length > 3 && (fit > 0.9 || words.toLowerCase().includes(name.toLowerCase()));
+      const reference = names.search(words, near, null).find(isNamed) ?? near;
       return reference ? [shortCode.locate(reference)].filter(isOnEarth).map(named) : [];
     }
     const postalArea = findPin(pin);

@@ -65,7 +65,10 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
       const tail = words.slice(-count);
       if (isCommon(soundOf(tail[0]!)) && (count === 1 || !/^(new|sec)/.test(tail[0]!))) continue;
       const key = areaKey(tail);
-      const hit = lookUp(tail, near).find(
+      const hits = lookUp(tail, near);
+      // Post offices are often named after a hospital, which is then the place meant and not its whereabouts.
+      if (hits[0]?.kind === 'hospital' && hits[0].fit > 0.95) continue;
+      const hit = hits.find(
         ({ kind, fit, name }) =>
           REACH_KM[kind] && fit >= CLOSE_FIT && (fit > 0.96 || plainWords(name).length === count),
       );
@@ -115,6 +118,7 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
         rest[rest.length - 1] = last.slice(0, -found.count);
       } else rest.pop();
       if (!found.area || (area && distanceKm(area, found.area) > 2 * area.reachKm)) continue;
+      if (area && found.area.reachKm > area.reachKm) continue;
       area = found.area;
       if (!found.hit) continue;
       const score = area.reachKm > 10 ? 0.8 : found.hit.score - 0.15;

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 import { Worker } from 'node:worker_threads';
 import { workerFile } from '../../paths';
-import type { NamedFeature } from '../types';
+import type { MapInfo } from '../types';
 import { DATA_FILES } from './bundledData';
 import type { BundledPlaces } from './bundledPlaces';
 import type { MapPlaces } from './mapPlaces';
@@ -14,13 +14,13 @@ const WORKER = workerFile('placeIndex');
 const STORED_INDEX = path.join(path.dirname(WORKER), 'bundledPlaces.cache');
 
 /** Indexing takes seconds and much memory, so it happens in a thread that then goes away. */
-async function buildInWorker<Built>(features?: NamedFeature[]): Promise<Built> {
-  const [built] = (await once(new Worker(WORKER, { workerData: features }), 'message')) as [Built];
+async function buildInWorker<Built>(featuresFile?: string): Promise<Built> {
+  const [built] = (await once(new Worker(WORKER, { workerData: featuresFile }), 'message')) as [Built];
   return built;
 }
 
-export function indexMap(features: NamedFeature[]): Promise<MapPlaces> {
-  return buildInWorker(features);
+export function indexMap({ namedFeaturesFile }: MapInfo): Promise<MapPlaces> {
+  return buildInWorker(namedFeaturesFile);
 }
 
 /** Changes with the code that builds the index, its data, and the engine whose format it is stored in. */

@@ -6,7 +6,8 @@ import { indexMap, loadBundledPlaces } from './placeIndex';
 const DEFAULT_LIMIT = 8;
 
 async function openFinder(maps: Maps): Promise<Finder> {
-  const map = maps.current() ? maps.namedFeatures().then(indexMap) : buildMapPlaces([]);
+  const current = maps.current();
+  const map = current ? indexMap(current) : buildMapPlaces([]);
   return finderOver(...(await Promise.all([loadBundledPlaces(), map])));
 }
 

@@ -1,17 +1,19 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import { useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { useShortcut } from '../../platform/useShortcut';
 import { color, corner, gap, lift } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
 import { Screen } from '../../ui/Screen';
 import { submitWith } from '../../ui/useZodForm';
+import { focusGently } from './browserProps';
 import { CallerField } from './CallerField';
 import { DuplicateWarnings } from './DuplicateWarnings';
 import { FareCard } from './FareCard';
 import type { BookingFormState, Submission } from './formSchema';
 import { AccountFields, PatientFields } from './PatientFields';
+import { SavedPlaceDialog } from './place/SavedPlaceDialog';
 import { SaveBar } from './SaveBar';
 import { ShortcutHints } from './ShortcutHints';
 import { StopList } from './stops/StopList';
@@ -36,6 +38,7 @@ interface BookingFormProps {
 
 const FORM_WIDTH = 500;
 const FARE_WIDTH = 340;
+const FARE_HEIGHT = 250;
 const HINTS = { Enter: 'next', 'Alt+P': 'add pickup', 'Alt+1–4': 'vehicle', 'Ctrl+Enter': 'save' };
 
 /** One page, in the order of a call: who is calling, from where to where, in what, for whom and when. */
@@ -55,28 +58,34 @@ export function BookingForm({
   const pricing = usePricing(form, booking);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const nameBox = useRef<TextInput>(null);
   const isSaving = useRef(false);
 
   async function save(): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
     await editor.settled();
-    await submitWith(form, onSave)();
-    isSaving.current = false;
+    await submitWith(form, onSave)().finally(() => (isSaving.current = false));
     const unplaced = stopsInUse(form.getValues('stops')).find(({ place }) => !place);
     if (unplaced && !form.getFieldState('patientPhone').error) editor.focus(unplaced.key);
   }
-  useShortcut('mod+enter', save);
+  useShortcut('mod+enter', save, !editor.starred);
 
   function reveal(row: View): void {
     if (!isPhone || !content.current) return;
     row.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
   }
 
+  /** A phone shows the route and the fare instead, which its keyboard would hide. */
+  function goToPatient(): void {
+    if (isPhone) Keyboard.dismiss();
+    else focusGently(nameBox.current);
+  }
+
   function goToStops(): void {
     const next = editor.stops.find(({ place }) => !place);
     if (next) editor.focus(next.key);
-    else form.setFocus('patientName');
+    else goToPatient();
   }
 
   const fareCard = <FareCard form={form} pricing={pricing} />;
@@ -109,12 +118,7 @@ export function BookingForm({
             <View ref={content} collapsable={false} style={[styles.fields, { paddingHorizontal: gutter }]}>
               <CallerField form={form} autoFocus={!booking} onPatient={onPatient} onDone={goToStops} />
               <DuplicateWarnings form={form} reason="same_phone" exceptId={booking?.id} />
-              <StopList
-                editor={editor}
-                pricing={pricing}
-                reveal={reveal}
-                onDone={() => form.setFocus('patientName')}
-              />
+              <StopList editor={editor} pricing={pricing} reveal={reveal} onDone={goToPatient} />
               <DuplicateWarnings form={form} reason="nearby_pickup" exceptId={booking?.id} />
               {!hasSideMap && (
                 <View style={styles.preview}>
@@ -123,16 +127,21 @@ export function BookingForm({
               )}
               <VehicleTiles form={form} pricing={pricing} />
               {!hasFareOnMap && fareCard}
-              <PatientFields form={form} onDone={Keyboard.dismiss} />
+              <PatientFields form={form} nameBox={nameBox} />
               <WhenFields form={form} mayRepeat={!booking} />
               <AccountFields form={form} />
             </View>
           </ScrollView>
         </Screen>
       </View>
+      {editor.starred && <SavedPlaceDialog start={editor.starred} onClose={() => editor.star(null)} />}
       {hasSideMap && (
         <View style={styles.fill}>
-          <TripMap editor={editor} pricing={pricing} padding={hasFareOnMap ? { bottom: 250 } : undefined} />
+          <TripMap
+            editor={editor}
+            pricing={pricing}
+            padding={hasFareOnMap ? { top: FARE_HEIGHT } : undefined}
+          />
           {hasFareOnMap && <View style={styles.fareOnMap}>{fareCard}</View>}
         </View>
       )}
@@ -145,11 +154,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   besideMap: { width: FORM_WIDTH, borderRightColor: color.line, borderRightWidth: 1 },
   fields: { gap: gap.lg, paddingBottom: gap.xl },
-  preview: { height: 240, overflow: 'hidden', borderRadius: corner.card },
+  preview: { height: 280, overflow: 'hidden', borderRadius: corner.card },
   fareOnMap: {
     position: 'absolute',
     left: gap.lg,
-    bottom: gap.xl,
+    top: gap.lg,
     width: FARE_WIDTH,
     borderRadius: corner.card,
     ...lift,

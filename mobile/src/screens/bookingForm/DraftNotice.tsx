@@ -1,8 +1,10 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
+import { useShortcut } from '../../platform/useShortcut';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
 export function DraftNotice({ onDiscard }: { onDiscard: () => void }) {
+  useShortcut('alt+x', onDiscard);
   return (
     <Notice
       icon={FilePen}

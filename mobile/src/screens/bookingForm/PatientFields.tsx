@@ -1,4 +1,6 @@
+import type { Ref } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { useHospitalOptions } from '../../queries/hospitals';
 import { useProfile } from '../../session/useProfile';
 import { Field } from '../../ui/Field';
@@ -17,7 +19,7 @@ const SEXES = [
   { value: 'unknown', label: 'Unknown' },
 ];
 
-export function PatientFields({ form, onDone }: { form: BookingFormState; onDone: () => void }) {
+export function PatientFields({ form, nameBox }: { form: BookingFormState; nameBox: Ref<TextInput> }) {
   const { control, setFocus } = form;
   return (
     <>
@@ -25,7 +27,9 @@ export function PatientFields({ form, onDone }: { form: BookingFormState; onDone
         <Column grow>
           <TextField
             control={control}
+            ref={nameBox}
             name="patientName"
+            maxLength={100}
             label="Patient name"
             placeholder="Blank if unknown"
             autoCapitalize="words"
@@ -52,7 +56,6 @@ export function PatientFields({ form, onDone }: { form: BookingFormState; onDone
         label="Condition"
         placeholder="What the crew should know"
         enterKeyHint="done"
-        onSubmitEditing={onDone}
       />
     </>
   );

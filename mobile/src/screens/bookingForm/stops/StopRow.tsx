@@ -3,7 +3,6 @@ import type { Leg } from '@ambufleet/core/api/routing';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { dotted } from '../../../format';
 import { useMay } from '../../../session/useProfile';
@@ -16,7 +15,6 @@ import { Text } from '../../../ui/Text';
 import { formatEta, formatKm } from '../../assign/wording';
 import { arrowStep, KEEPS_KEYBOARD, type KeyPress } from '../browserProps';
 import { PlaceBox } from '../place/PlaceBox';
-import { SavedPlaceDialog } from '../place/SavedPlaceDialog';
 import { stopLabel, type FormStop } from '../values';
 import { StopHandle } from './StopHandle';
 import type { Stops } from './useStops';
@@ -39,7 +37,6 @@ export function StopRow({ editor, stop, index, leg, dragProps, onTyping, onDone 
   const isDrop = index === count - 1;
   const error = editor.errorOf(index);
   const maySave = useMay()(savedPlacesApi.create);
-  const [isSaving, setSaving] = useState(false);
 
   function moveWithAlt(event: KeyPress): void {
     if (!event.nativeEvent.altKey || arrowStep(event) === 0) return;
@@ -105,7 +102,7 @@ export function StopRow({ editor, stop, index, leg, dragProps, onTyping, onDone 
                   kind="quiet"
                   label={`Save ${label} as a place`}
                   style={styles.inBox}
-                  onPress={() => setSaving(true)}
+                  onPress={() => editor.star({ place, directions })}
                 />
               )
             }
@@ -124,9 +121,6 @@ export function StopRow({ editor, stop, index, leg, dragProps, onTyping, onDone 
           </Row>
         )}
       </Column>
-      {isSaving && place && (
-        <SavedPlaceDialog start={{ place, directions }} onClose={() => setSaving(false)} />
-      )}
     </Row>
   );
 }

@@ -15,8 +15,6 @@ interface TripMapProps {
   padding?: MapPadding;
 }
 
-const CAPSULE_ROOM = 32;
-
 /** The route with its numbered pins. A tap sets the stop in hand, and any pin can be dragged. */
 export function TripMap({ editor, pricing: { quote, isUpdating }, padding }: TripMapProps) {
   const { stops, target } = editor;
@@ -60,7 +58,7 @@ export function TripMap({ editor, pricing: { quote, isUpdating }, padding }: Tri
         label="Map of the trip"
         stops={pins}
         lines={lines}
-        padding={{ top: CAPSULE_ROOM, ...padding }}
+        padding={padding}
         camera={{
           key: JSON.stringify(positionsOf(stops)),
           points: holdsStill ? [] : [...pins, ...(lines[0]?.points ?? [])],
@@ -70,7 +68,7 @@ export function TripMap({ editor, pricing: { quote, isUpdating }, padding }: Tri
         onStopMove={editor.pin}
       />
       <View style={styles.capsule}>
-        <Text variant="strong" tone="onDark">
+        <Text variant="caption" tone="onDark">
           {hint}
         </Text>
       </View>
@@ -82,10 +80,10 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   capsule: {
     position: 'absolute',
-    top: gap.md,
+    bottom: gap.xl,
     alignSelf: 'center',
     paddingHorizontal: gap.md,
-    paddingVertical: 6,
+    paddingVertical: gap.xs,
     backgroundColor: color.night,
     borderRadius: corner.pill,
     pointerEvents: 'none',

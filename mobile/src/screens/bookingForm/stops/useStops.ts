@@ -6,7 +6,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { nameOfPosition } from '../../../queries/places';
 import type { BookingFormState } from '../formSchema';
-import { boxHolding, unnamedPin, type BoxValue } from '../place/chosenPlace';
+import { boxHolding, unnamedPin, type BoxValue, type ChosenPlace } from '../place/chosenPlace';
 import { blankStop, boardingStop, isSame, positionsOf, stopsInUse, type FormStop } from '../values';
 
 /** The list of stops and every change to it, whether made in a box, by dragging a row or on the map. */
@@ -16,6 +16,7 @@ export function useStops(form: BookingFormState) {
   const [focusedKey, setFocusedKey] = useState<string | null>(null);
   /** Where the stops were after the last change made on the map, which must not then move under the hand. */
   const [pinned, setPinned] = useState<Point[]>([]);
+  const [starred, star] = useState<{ place: ChosenPlace; directions: string } | null>(null);
   const boxes = useRef(new Map<string, TextInput>());
   const lookUps = useRef<unknown[]>([]);
   const awaitedKey = useRef<string | null>(null);
@@ -72,6 +73,9 @@ export function useStops(form: BookingFormState) {
     target: stops.find(({ key }) => key === focusedKey) ?? stops.find(({ place }) => !place),
     wasPinned: isSame(pinned, positionsOf(stops)),
     errorOf: (index: number) => errors.stops?.[index]?.message,
+    /** The stop that is being made a saved place. */
+    starred,
+    star,
     focus,
     pin,
     aim: setFocusedKey,
