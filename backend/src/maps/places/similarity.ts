@@ -65,10 +65,11 @@ function isNumber(word: string): boolean {
 }
 
 function asWhole(typed: Spelling, name: Spelling): number {
-  const alike = Math.max(
-    likeness(typed.words.join(''), name.words.join('')),
-    soundLikeness(typed.sounds.join(''), name.sounds.join('')),
-  );
+  const [letters, nameLetters] = [typed.words.join(''), name.words.join('')];
+  const bySound = soundLikeness(typed.sounds.join(''), name.sounds.join(''));
+  // Very short names often sound alike by chance.
+  const isChance = letters.length < 7 && countSlips(letters, nameLetters, 1) > 1;
+  const alike = Math.max(likeness(letters, nameLetters), bySound * (isChance ? 0.92 : 1));
   if (alike === 0) return 0;
   // Sector 15 is not a misspelling of Sector 14.
   return typed.words.filter(isNumber).join() === name.words.filter(isNumber).join() ? alike : alike * 0.8;
@@ -81,7 +82,11 @@ function asWord(typed: Spelling, at: number, name: Spelling, nameAt: number): nu
   if (isNumber(word)) return 0;
   const unfinished = at === typed.words.length - 1;
   if (sound === nameSound) return SAME_SOUND;
-  const begins = nameWord.startsWith(word) ? 0.87 : nameSound.startsWith(sound) ? 0.8 : 0;
+  const begins = nameWord.startsWith(word)
+    ? 0.87
+    : sound.length > 2 && nameSound.startsWith(sound)
+      ? 0.78
+      : 0;
   if (begins && (unfinished || word.length > 2)) {
     return begins + (0.06 * word.length) / Math.max(word.length, nameWord.length) - (unfinished ? 0 : 0.1);
   }
@@ -136,5 +141,8 @@ function wordByWord(typed: Spelling, name: Spelling): number {
 /** How well a name answers what was typed, from 0 to 1. */
 export function similarity(typed: Spelling, name: Spelling): number {
   const whole = asWhole(typed, name);
-  return whole >= SAME_SOUND ? whole : Math.max(whole, wordByWord(typed, name));
+  // Between two single words, there is nothing more to find than an unfinished one.
+  const isOneWordEach = typed.words.length + name.words.length === 2;
+  const isSettled = whole > 0 && isOneWordEach && !name.words[0]!.startsWith(typed.words[0]!);
+  return whole >= SAME_SOUND || isSettled ? whole : Math.max(whole, wordByWord(typed, name));
 }

@@ -20,7 +20,7 @@ import { StopList } from './stops/StopList';
 import { TripMap } from './stops/TripMap';
 import { useStops } from './stops/useStops';
 import { usePricing } from './usePricing';
-import { stopsInUse } from './values';
+import { stopsInUse, type FormValues } from './values';
 import { VehicleTiles } from './VehicleTiles';
 import { WhenFields } from './WhenFields';
 
@@ -59,6 +59,7 @@ export function BookingForm({
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const nameBox = useRef<TextInput>(null);
+  const ageBox = useRef<TextInput>(null);
   const isSaving = useRef(false);
 
   async function save(): Promise<void> {
@@ -66,8 +67,18 @@ export function BookingForm({
     isSaving.current = true;
     await editor.settled();
     await submitWith(form, onSave)().finally(() => (isSaving.current = false));
+    showFirstFault();
+  }
+
+  /** A wrong phone number is focused by the form itself. */
+  function showFirstFault(): void {
+    const isWrong = (name: keyof FormValues) => form.getFieldState(name).invalid;
     const unplaced = stopsInUse(form.getValues('stops')).find(({ place }) => !place);
-    if (unplaced && !form.getFieldState('patientPhone').error) editor.focus(unplaced.key);
+    if (isWrong('patientPhone')) return;
+    if (unplaced) editor.focus(unplaced.key);
+    else if (isWrong('patientAge')) ageBox.current?.focus();
+    else if (isWrong('scheduledAt') || isWrong('weekdays') || isWrong('until'))
+      scroller.current?.scrollToEnd();
   }
   useShortcut('mod+enter', save, !editor.starred);
 
@@ -127,7 +138,7 @@ export function BookingForm({
               )}
               <VehicleTiles form={form} pricing={pricing} />
               {!hasFareOnMap && fareCard}
-              <PatientFields form={form} nameBox={nameBox} />
+              <PatientFields form={form} nameBox={nameBox} ageBox={ageBox} />
               <WhenFields form={form} mayRepeat={!booking} />
               <AccountFields form={form} />
             </View>

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { useRef, type Ref, type RefObject } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { useHospitalOptions } from '../../queries/hospitals';
@@ -9,7 +9,7 @@ import { SelectField } from '../../ui/SelectField';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { KEEPS_KEYBOARD } from './browserProps';
+import { focusGently, KEEPS_KEYBOARD } from './browserProps';
 import type { BookingFormState } from './formSchema';
 
 const SEXES = [
@@ -19,8 +19,15 @@ const SEXES = [
   { value: 'unknown', label: 'Unknown' },
 ];
 
-export function PatientFields({ form, nameBox }: { form: BookingFormState; nameBox: Ref<TextInput> }) {
-  const { control, setFocus } = form;
+interface PatientFieldsProps {
+  form: BookingFormState;
+  nameBox: Ref<TextInput>;
+  ageBox: RefObject<TextInput | null>;
+}
+
+export function PatientFields({ form: { control }, nameBox, ageBox }: PatientFieldsProps) {
+  // The form's own `setFocus` waits for a timer, and a quick typist's next keys would land in the old box.
+  const conditionBox = useRef<TextInput>(null);
   return (
     <>
       <Row align="flex-start">
@@ -34,17 +41,18 @@ export function PatientFields({ form, nameBox }: { form: BookingFormState; nameB
             placeholder="Blank if unknown"
             autoCapitalize="words"
             autoCorrect={false}
-            onSubmitEditing={() => setFocus('patientAge')}
+            onSubmitEditing={() => ageBox.current?.focus()}
             {...KEEPS_KEYBOARD}
           />
         </Column>
         <Column style={{ width: 96 }}>
           <NumberField
             control={control}
+            ref={ageBox}
             name="patientAge"
             label="Age"
             inputMode="numeric"
-            onSubmitEditing={() => setFocus('condition')}
+            onSubmitEditing={() => focusGently(conditionBox.current)}
             {...KEEPS_KEYBOARD}
           />
         </Column>
@@ -52,6 +60,8 @@ export function PatientFields({ form, nameBox }: { form: BookingFormState; nameB
       <SelectField pills control={control} name="patientSex" label="Sex" options={SEXES} />
       <TextField
         control={control}
+        ref={conditionBox}
+        maxLength={1000}
         name="condition"
         label="Condition"
         placeholder="What the crew should know"
@@ -82,7 +92,13 @@ export function AccountFields({ form: { control } }: { form: BookingFormState })
           options={hospitals}
         />
       )}
-      <TextField control={control} name="referralSource" label="Referral source" placeholder="Optional" />
+      <TextField
+        control={control}
+        name="referralSource"
+        maxLength={100}
+        label="Referral source"
+        placeholder="Optional"
+      />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { Input, type InputProps } from '../../../ui/Input';
 import { Notice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { KEEPS_KEYBOARD, type KeyPress } from '../browserProps';
+import { inBrowser, KEEPS_KEYBOARD, type KeyPress } from '../browserProps';
 import { useChoiceList } from '../useChoiceList';
 import { boxHolding, type BoxValue, type ChosenPlace } from './chosenPlace';
 import { PlaceChoice } from './PlaceChoice';
@@ -86,6 +86,7 @@ export function PlaceBox({
         value={text}
         maxLength={MAX_SEARCH_LENGTH}
         autoCorrect={false}
+        style={inBrowser({ textOverflow: 'ellipsis' })}
         selectTextOnFocus={!!place}
         onChangeText={(typed) => onChange({ text: typed, place: null })}
         onKeyPress={pressKey}

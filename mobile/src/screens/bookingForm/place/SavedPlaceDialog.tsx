@@ -79,7 +79,7 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
         camera={{
           key: place?.address ?? '',
           points: place?.address === pinnedAddress ? [] : stops,
-          maxZoom: 17,
+          maxZoom: 16,
         }}
         onPress={pin}
         onStopMove={(_, point) => pin(point)}

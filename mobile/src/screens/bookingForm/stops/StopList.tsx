@@ -82,6 +82,7 @@ export function StopList({ editor, pricing, reveal, onDone }: StopListProps) {
               stop={stop}
               index={index}
               leg={legs?.[inUse.indexOf(stop)]}
+              isEstimate={!!pricing.quote?.estimateReason}
               dragProps={drag.handleProps(index)}
               onDone={(search) => goOnFrom(index, search)}
               onTyping={() => {

@@ -25,12 +25,13 @@ interface StopRowProps {
   index: number;
   /** To the next stop. */
   leg?: Leg;
+  isEstimate: boolean;
   dragProps: ViewProps;
   onTyping: () => void;
   onDone: (search?: Promise<unknown>) => void;
 }
 
-export function StopRow({ editor, stop, index, leg, dragProps, onTyping, onDone }: StopRowProps) {
+export function StopRow({ editor, stop, index, leg, isEstimate, dragProps, onTyping, onDone }: StopRowProps) {
   const { key, place, directions } = stop;
   const count = editor.stops.length;
   const label = stopLabel(index, count);
@@ -117,7 +118,9 @@ export function StopRow({ editor, stop, index, leg, dragProps, onTyping, onDone 
         {leg && (
           <Row gap="xs">
             <ArrowDown size={14} color={color.muted} />
-            <Text variant="caption">{dotted(formatKm(leg.km), formatEta(leg.minutes))}</Text>
+            <Text variant="caption">
+              {dotted(formatKm(leg.km), formatEta(leg.minutes), isEstimate && 'estimate')}
+            </Text>
           </Row>
         )}
       </Column>
