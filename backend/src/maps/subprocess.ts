@@ -31,6 +31,7 @@ export class Subprocess<Input, Output> {
   private readonly unfinished = new Set<Promise<unknown>>();
   private idleTimer: NodeJS.Timeout | undefined;
   private nextId = 0;
+  private closed = false;
 
   constructor(
     private readonly name: string,
@@ -39,6 +40,7 @@ export class Subprocess<Input, Output> {
 
   /** Calls store nothing, so one that the process died under is made once more. */
   async call(input: Input): Promise<Output> {
+    if (this.closed) throw new Error(`The ${this.name} process is closed.`);
     clearTimeout(this.idleTimer);
     const answer = this.send(input).catch((error: unknown) => {
       if (error instanceof SubprocessExited) return this.send(input);
@@ -51,13 +53,18 @@ export class Subprocess<Input, Output> {
       this.unfinished.delete(answer);
       const { idleMs } = this.options;
       if (idleMs && this.unfinished.size === 0)
-        this.idleTimer = setTimeout(() => void this.stop(), idleMs).unref();
+        this.idleTimer = setTimeout(() => this.stop(), idleMs).unref();
     }
   }
 
   /** Lets the calls under way finish first. */
-  async stop(): Promise<void> {
-    while (this.unfinished.size > 0) await Promise.allSettled(this.unfinished);
+  async close(): Promise<void> {
+    this.closed = true;
+    await Promise.allSettled(this.unfinished);
+    this.stop();
+  }
+
+  private stop(): void {
     clearTimeout(this.idleTimer);
     this.running?.child.kill('SIGKILL');
     this.running = null;

@@ -28,6 +28,7 @@ function build(
   { file, background, signal, onProgress }: ImportOptions,
 ): Promise<MapContents> {
   return new Promise((resolve, reject) => {
+    signal?.throwIfAborted();
     const child = fork(workerFile('mapImport'), [path.resolve(file), folder], {
       execArgv: [`--max-old-space-size=${HEAP_MB}`],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

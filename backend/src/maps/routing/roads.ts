@@ -8,7 +8,7 @@ import { Subprocess } from '../subprocess';
 import { type Maps, RoutingUnavailable } from '../types';
 import { consecutivePairs, drivingKm, drivingMinutes, estimateRoute, measureLegs } from './estimate';
 import type { MatrixRequest } from './matrix.worker';
-import type { LegResult } from './router.worker';
+import type { LegFailure, LegResult } from './router.worker';
 import { MAX_SNAP_METRES } from './snap';
 import { routingProblem } from './valhalla';
 
@@ -17,6 +17,8 @@ export type Roads = Pick<Maps, 'route' | 'matrix' | 'close'>;
 /** One for each leg of the longest trip. */
 const ROUTING_THREADS = Math.min(4, availableParallelism());
 const CACHED_LEGS = 5000;
+/** About 300 m: a house beside the map's outermost road is still on the map. */
+const MARGIN_DEGREES = 0.003;
 
 function unavailable(cause: unknown): never {
   throw new RoutingUnavailable('Road routing is not answering. Try again.', { cause });
@@ -25,6 +27,12 @@ function unavailable(cause: unknown): never {
 function stopName(index: number, count: number): string {
   if (index === count - 1) return 'The drop';
   return count === 2 ? 'The pickup' : `Pickup ${index + 1}`;
+}
+
+function explain(failure: LegFailure, leg: number, stopCount: number): string {
+  const [start, end] = [stopName(leg, stopCount), stopName(leg + 1, stopCount)];
+  if (failure === 'no_road') return `${start} has no road on the map to ${end.toLowerCase()}.`;
+  return `${failure === 'start_off_road' ? start : end} is more than ${MAX_SNAP_METRES / 1000} km from a road.`;
 }
 
 /** Routing on one imported map, in other processes, so that a native crash cannot stop dispatch. */
@@ -53,15 +61,10 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
     return leg;
   }
 
-  function explain(stops: readonly Point[], leg: number, failure: string): string {
-    if (failure === 'no_road') {
-      return `${stopName(leg, stops.length)} has no road on the map to ${stopName(leg + 1, stops.length).toLowerCase()}.`;
-    }
-    const index = failure === 'start_off_road' ? leg : leg + 1;
-    const { lat, lon } = stops[index]!;
-    const inside = lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
-    const where = inside ? `more than ${MAX_SNAP_METRES / 1000} km from a road` : 'outside the imported map';
-    return `${stopName(index, stops.length)} is ${where}.`;
+  function isOutside({ lat, lon }: Point): boolean {
+    return (
+      Math.max(bounds.south - lat, lat - bounds.north, bounds.west - lon, lon - bounds.east) > MARGIN_DEGREES
+    );
   }
 
   if (!routingProblem) {
@@ -73,10 +76,18 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
   return {
     async route(stops, citySpeedKmh) {
       if (routingProblem) return estimateRoute(stops, citySpeedKmh, routingProblem);
+      const outside = stops.findIndex(isOutside);
+      if (outside >= 0)
+        return estimateRoute(
+          stops,
+          citySpeedKmh,
+          `${stopName(outside, stops.length)} is outside the imported map.`,
+        );
       const results = await Promise.all(consecutivePairs(stops).map(findLeg)).catch(unavailable);
       const driven = [];
       for (const [index, leg] of results.entries()) {
-        if ('failure' in leg) return estimateRoute(stops, citySpeedKmh, explain(stops, index, leg.failure));
+        if ('failure' in leg)
+          return estimateRoute(stops, citySpeedKmh, explain(leg.failure, index, stops.length));
         driven.push(leg);
       }
       return {
@@ -104,7 +115,7 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
     },
 
     async close() {
-      await Promise.all([router.stop(), matrices.stop()]);
+      await Promise.all([router.close(), matrices.close()]);
     },
   };
 }

@@ -9,8 +9,8 @@ import type { RoadGraph } from './roadGraph';
 import { createSnapper } from './snap';
 import { valhallaConfig } from './valhalla';
 
-export type LegResult =
-  { km: number; polyline: string } | { failure: 'start_off_road' | 'end_off_road' | 'no_road' };
+export type LegFailure = 'start_off_road' | 'end_off_road' | 'no_road';
+export type LegResult = { km: number; polyline: string } | { failure: LegFailure };
 
 interface ValhallaAnswer {
   trip: { legs: [{ shape: string; summary: { length: number } }] };

@@ -27,6 +27,6 @@ export function openTiles(folder: string | undefined): Tiles {
       cache.set(key, tile);
       return tile.bytes;
     },
-    close: () => cutter.stop(),
+    close: () => cutter.close(),
   };
 }
