@@ -12,7 +12,7 @@ import { writeOsmFile } from '../../demo/town/osmFile';
 import { writeTown } from '../../demo/town/town';
 import { drawMap, tileAt } from '../../testing/maps';
 import { createOperator } from '../../testing/operator';
-import { runCommand } from '../../testing/serverProcess';
+import { runCommand, setUpOwner, startServer } from '../../testing/serverProcess';
 import { startWorld } from '../../testing/world';
 
 // One road of 12 km, with a stop every 4 km.
@@ -146,4 +146,24 @@ test('a running server takes up a map imported at the command line, and keeps it
   expect(tile.names('water')).toContain(town.lake.name);
   expect(tile.answer.headers.get('cache-control')).toMatch(/max-age/);
   expect((await fetchTile(town.lake, 12, '?v=older')).answer.headers.get('cache-control')).toBe('no-store');
+});
+
+test('on a processor that Valhalla is not built for, the server imports, starts and says why it only estimates', async () => {
+  const disguise = encodeURIComponent('Object.defineProperty(process, "arch", { value: "riscv64" })');
+  const server = await startServer({
+    map: file,
+    env: { NODE_OPTIONS: `--import=data:text/javascript,${disguise}` },
+  });
+  try {
+    const { api } = await setUpOwner(server);
+    const { map, routingProblem } = await api(mapsApi.status);
+    expect(map.roadKm).toBe(12);
+    expect(routingProblem).toMatch(/^Road routing needs Linux.*riscv64/);
+    expect(await api(routingApi.route, { body: { stops: [at('a'), at('b')] } })).toMatchObject({
+      source: 'estimate',
+      estimateReason: routingProblem,
+    });
+  } finally {
+    await server.stop();
+  }
 });

@@ -79,7 +79,8 @@ test('a tile has the roads, labels and areas, a lake with its island, and no bor
     hospital: { name: 'City Hospital', rank: 1 },
   });
   expect(layers.water.feature(0).loadGeometry()).toHaveLength(2);
-  expect(layers.water.feature(1).properties.name).toBe('Man Sagar');
+  const closer = new VectorTile(new PbfReader(cut(tileAt(at('i'), 14))));
+  expect(closer.layers.water.feature(1).properties.name).toBe('Man Sagar');
 });
 
 test.each([
