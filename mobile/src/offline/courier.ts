@@ -39,6 +39,7 @@ export function createCourier({ device, userId, newKey, now, ...parts }: Courier
   const isSignedIn = () => store.getState().snapshot.userId === userId;
   const unsent = () => (isSignedIn() ? selectUnsent(store.getState()) : []);
   let turn: Promise<unknown> = Promise.resolve();
+  let waitingSync: Promise<void> | null = null;
 
   /** One exchange at a time, so that a slow read cannot undo a later write. */
   function inTurn(exchange: () => Promise<void>): Promise<void> {
@@ -75,9 +76,8 @@ export function createCourier({ device, userId, newKey, now, ...parts }: Courier
       api(bookingsApi.list, { ...READ, query }),
       api(shiftsApi.readDuty, READ),
     ]);
-    const unsettledIds = unsent().map(({ bookingId }) => bookingId);
     keep(dutyRead(duty));
-    keep(tripsRead({ trips: page.items, unsettledIds, at: now() }));
+    keep(tripsRead({ trips: page.items, unsent: unsent(), at: now() }));
   }
 
   return {
@@ -87,12 +87,14 @@ export function createCourier({ device, userId, newKey, now, ...parts }: Courier
       return device.save();
     },
 
+    // Calls share a sync that has yet to start, or they would pile up behind a network that hangs.
     sync: () =>
-      inTurn(async () => {
+      (waitingSync ??= inTurn(async () => {
+        waitingSync = null;
         // An action that cannot go yet stays counted on screen, and must not hide a new trip.
         await Promise.allSettled([sendQueued()]);
         await readTrips();
-      }),
+      })),
 
     verifyCode: ({ id, assignmentId }, code) =>
       inTurn(async () => {

@@ -1,7 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Notification } from '@ambufleet/core/api/notifications';
 import type { Duty } from '@ambufleet/core/api/shifts';
-import { MINUTE } from '@ambufleet/core/time';
+import { DAY, MINUTE, toMillis } from '@ambufleet/core/time';
 import { combineReducers, createAction, createReducer, createSelector, original } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Delivery, QueuedAction } from './actions';
@@ -37,7 +37,7 @@ export const refused = createAction<{ action: QueuedAction; message: string }>('
 export const setbackDismissed = createAction<string>('outbox/setbackDismissed');
 export const setbackRetried = createAction<QueuedAction>('outbox/setbackRetried');
 export const userChanged = createAction<string | null>('snapshot/userChanged');
-export const tripsRead = createAction<{ trips: Booking[]; unsettledIds: string[]; at: number }>(
+export const tripsRead = createAction<{ trips: Booking[]; unsent: QueuedAction[]; at: number }>(
   'snapshot/tripsRead',
 );
 export const tripRead = createAction<Booking>('snapshot/tripRead');
@@ -88,6 +88,11 @@ const BLANK: Snapshot = {
   notice: null,
 };
 
+/** Such a trip is no longer in the server's list of open ones, but its receipt may still be on screen. */
+function isJustCompleted({ status, droppedAt }: Booking, now: number): boolean {
+  return status === 'completed' && now - toMillis(droppedAt ?? now) < DAY;
+}
+
 function replaceTrip(state: Snapshot, trip: Booking): void {
   state.trips = state.trips.flatMap((held) =>
     held.id !== trip.id ? [held] : trip.driverId === state.userId ? [trip] : [],
@@ -99,14 +104,15 @@ const snapshot = createReducer(BLANK, (on) => {
   on.addCase(userChanged, (state, { payload: userId }) =>
     userId === state.userId ? state : { ...BLANK, userId },
   )
-    .addCase(tripsRead, (state, { payload: { trips, unsettledIds, at } }) => {
+    .addCase(tripsRead, (state, { payload: { trips, unsent, at } }) => {
       const held = original(state)?.trips ?? [];
-      // A trip with unsent actions keeps its old copy: the new one may already count a payment whose answer was lost.
+      // The server's copy may already count a payment whose answer was lost, so it waits until that is settled.
+      const fresh = trips.filter(({ id }) => !unsent.some(({ bookingId, step }) => bookingId === id && step.kind === 'pay'));
       const kept = held.filter(
-        ({ id, status }) =>
-          unsettledIds.includes(id) || (status === 'completed' && !trips.some((trip) => trip.id === id)),
+        (trip) =>
+          !fresh.some(({ id }) => id === trip.id) &&
+          (unsent.some(({ bookingId }) => bookingId === trip.id) || isJustCompleted(trip, at)),
       );
-      const fresh = trips.filter(({ id }) => !kept.some((trip) => trip.id === id));
       state.trips = replaceEqualDeep(held, [...fresh, ...kept]);
       state.updatedAt = at - (at % MINUTE);
     })

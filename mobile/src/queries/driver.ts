@@ -1,8 +1,8 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { receiptsApi } from '@ambufleet/core/api/receipts';
-import { istDay } from '@ambufleet/core/time';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { DAY, istDay, MINUTE } from '@ambufleet/core/time';
+import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useSelector } from 'react-redux';
 import type { TripStep } from '../offline/actions';
@@ -13,19 +13,13 @@ import { reportError } from '../platform/crashReports';
 import { serverNow, toServerTime, useNow } from '../session/clock';
 import { useProfile } from '../session/useProfile';
 import { api } from './api';
-import { FAST_POLL, POLL, READS, useAll, useRead } from './hooks';
+import { FAST_POLL, READS, useAll, useRead } from './hooks';
 
-const SYNC_KEY = [READS, 'driver'];
 const couriers = new Map<string, Courier>();
 
 export const useDevice = useSelector.withTypes<DeviceState>();
 
 /** One for each user, even across sign-ins, so that no action is ever in flight twice. */
-export function useCourier(): Courier {
-  const userId = useProfile().user.id;
-  return courierOf(userId);
-}
-
 function courierOf(userId: string): Courier {
   const courier =
     couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, now: serverNow });
@@ -33,12 +27,16 @@ function courierOf(userId: string): Courier {
   return courier;
 }
 
+export function useCourier(): Courier {
+  return courierOf(useProfile().user.id);
+}
+
 /** The state of the exchange with the server. What it reads lands in the device's store. One caller polls. */
 export function useSync({ poll = false } = {}) {
   const courier = useCourier();
   const updatedAt = useDevice(({ snapshot }) => snapshot.updatedAt);
   const { error, refetch } = useQuery({
-    queryKey: SYNC_KEY,
+    queryKey: [READS, 'driver'],
     queryFn: () => courier.sync().then(() => null),
     // Without data, react-query would clear the error at each try, and the offline notice would blink.
     initialData: null,
@@ -54,20 +52,22 @@ export function useSync({ poll = false } = {}) {
 /** Never rejects: a step that could not be saved is still queued, and a second try would record it twice. */
 export function useRecordStep(): (trip: Booking, step: TripStep) => Promise<void> {
   const courier = useCourier();
-  const client = useQueryClient();
   return async (trip, step) => {
     await courier.record(trip, step).catch((error: unknown) => reportError(error, 'queue'));
-    void client.invalidateQueries({ queryKey: SYNC_KEY });
+    // If this fails, the poll tries again and shows why.
+    void Promise.allSettled([courier.sync()]);
   };
 }
 
-export function useCompletedToday() {
-  const completedFrom = istDay(useNow());
-  return useAll(bookingsApi.list, { query: { status: ['completed'], completedFrom } }, { poll: 6 * POLL });
+/** Since yesterday began, so that a night shift keeps its receipts past midnight. */
+export function useRecentlyCompleted() {
+  const completedFrom = istDay(useNow(MINUTE) - DAY);
+  return useAll(bookingsApi.list, { query: { status: ['completed'], completedFrom } }, { poll: MINUTE });
 }
 
-export function useReceipt(id: string) {
-  return useRead(receiptsApi.read, { params: { id } }, { poll: FAST_POLL });
+/** Read afresh each time that the trip's queued actions have all gone. */
+export function useReceipt(id: string, allSent: boolean) {
+  return useRead(receiptsApi.read, { params: { id } }, { enabled: allSent, staleTime: 0 });
 }
 
 export function readReceipt(id: string) {

@@ -44,7 +44,7 @@ export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => vo
   return (
     <Dialog
       title="Patient code"
-      description="Ask the patient or their attendant for the 4 digits."
+      description="Ask the patient for their 4 digits."
       onClose={onClose}
       footer={
         obstacle ? (

@@ -5,7 +5,7 @@ import Ambulance from 'lucide-react-native/icons/ambulance';
 import { dotted, formatWhen } from '../../format';
 import { go } from '../../navigation/go';
 import { selectTrips } from '../../offline/slices';
-import { useCompletedToday, useDevice, useSync } from '../../queries/driver';
+import { useRecentlyCompleted, useDevice, useSync } from '../../queries/driver';
 import { useNow } from '../../session/clock';
 import { useProfile } from '../../session/useProfile';
 import { color } from '../../theme';
@@ -87,7 +87,7 @@ export function HomeScreen() {
   const trips = useDevice(selectTrips);
   const duty = useDevice(({ snapshot }) => snapshot.duty);
   const active = trips.find(({ status }) => isActive(status));
-  const earlier = (useCompletedToday().data ?? []).filter(({ id }) => !trips.some((trip) => trip.id === id));
+  const earlier = (useRecentlyCompleted().data ?? []).filter(({ id }) => !trips.some((trip) => trip.id === id));
   const completed = [...trips.filter(({ status }) => status === 'completed'), ...earlier];
 
   return (
@@ -118,7 +118,7 @@ export function HomeScreen() {
             )}
             <TripList title="Money to collect" trips={trips.filter(({ status }) => status === 'dropped')} />
             {duty && <ShiftCard duty={duty} />}
-            <TripList title="Completed today" trips={completed} />
+            <TripList title="Recently completed" trips={completed} />
           </>
         )}
       </QueryView>

@@ -6,7 +6,7 @@ import { callPhone } from '../../platform/callPhone';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
-import { Column } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CallOfficeButton } from './CallOfficeButton';
 import { NavigateButton } from './NavigateButton';
@@ -67,9 +67,9 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
             <StopSummary key={other.seq} trip={trip} stop={other} note={describeProgress(other)} />
           ))}
       </Card>
-      <Column>
-        <CallOfficeButton />
-      </Column>
+      <Row>
+<CallOfficeButton />
+</Row>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { go } from '../../navigation/go';
 import { useRecordStep } from '../../queries/driver';
 import { Button } from '../../ui/Button';
@@ -9,6 +9,7 @@ import { CodeDialog } from './CodeDialog';
 import { DeclineDialog } from './DeclineDialog';
 import { nextStep } from './nextStep';
 import { PaymentDialog } from './PaymentDialog';
+import { useSettled } from './useSettled';
 
 const LABELS = {
   accept: 'Accept',
@@ -21,21 +22,12 @@ const LABELS = {
   complete: 'Complete trip',
 };
 
-/** The next step appears under the same thumb, so a double tap on a rough road must not take it too. */
-const SETTLE_MS = 600;
-
 export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepted?: () => void }) {
   const record = useRecordStep();
   const [dialog, setDialog] = useState<'decline' | 'code' | 'pay' | null>(null);
   const next = nextStep(trip);
-  const stepName = 'stop' in next ? `${next.kind} ${next.stop.seq}` : next.kind;
-  const [settledStep, setSettledStep] = useState<string | null>(null);
+  const settled = useSettled('stop' in next ? `${next.kind} ${next.stop.seq}` : next.kind);
   const close = () => setDialog(null);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledStep(stepName), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [stepName]);
 
   async function advance() {
     switch (next.kind) {
@@ -72,7 +64,7 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
       <Button
         size="large"
         label={LABELS[next.kind]}
-        disabled={settledStep !== stepName}
+        disabled={!settled}
         onPress={advance}
         style={{ flex: 1 }}
       />

@@ -39,7 +39,8 @@ export function PaymentDialog({ trip, onClose }: { trip: Booking; onClose: () =>
   const schema = paymentInput.pick({ method: true, reference: true }).extend({
     amount: paymentInput.shape.amount.max(balance, `must be at most the ${formatRupees(balance)} due`),
   });
-  const form = useZodForm(schema, { method: 'cash', amount: balance, reference: '' });
+  // No method is chosen, since Save opens under the thumb and a double tap would record it.
+  const form = useZodForm(schema, { amount: balance, reference: '' });
   const [method, amount] = useWatch({ control: form.control, name: ['method', 'amount'] });
   const payable = amount > 0 && amount <= balance;
   const hasReference = method === 'upi' || method === 'card';

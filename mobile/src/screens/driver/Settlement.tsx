@@ -54,13 +54,13 @@ export function Settlement({ trip }: { trip: Booking }) {
   const { organisation } = useProfile();
   const record = useRecordStep();
   const offline = !!useSync().error;
-  const receipt = useReceipt(trip.id).data;
   const [signing, setSigning] = useState(false);
   const [justSigned, setJustSigned] = useState<string | null>(null);
 
   const steps = useDevice(selectUnsent).flatMap(({ bookingId, step }) =>
     bookingId === trip.id ? [step] : [],
   );
+  const receipt = useReceipt(trip.id, steps.length === 0).data;
   const unsentPayments = steps.filter((step) => step.kind === 'pay');
   const signature =
     justSigned ?? steps.find((step) => step.kind === 'sign')?.path ?? receipt?.signature ?? null;

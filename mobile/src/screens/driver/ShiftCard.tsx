@@ -1,4 +1,5 @@
 import type { Duty, Shift } from '@ambufleet/core/api/shifts';
+import { istDay } from '@ambufleet/core/time';
 import { useMutation } from '@tanstack/react-query';
 import { dotted, formatTime, formatWhen } from '../../format';
 import { useCourier } from '../../queries/driver';
@@ -14,7 +15,7 @@ export function ShiftCard({ duty: { onDuty, current, next } }: { duty: Duty }) {
   const now = useNow();
   const change = useMutation({ mutationFn: (on: boolean) => courier.setDuty(on), onError: toastError });
   const describe = ({ start, end, regNumber }: Shift) =>
-    dotted(`${formatWhen(start, now)} to ${formatTime(end)}`, regNumber);
+    dotted(`${formatWhen(start, now)} to ${istDay(start) === istDay(end) ? formatTime(end) : formatWhen(end, now)}`, regNumber);
 
   return (
     <Card

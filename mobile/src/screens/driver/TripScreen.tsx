@@ -1,7 +1,7 @@
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import { go, useParams } from '../../navigation/go';
 import { selectTrips } from '../../offline/slices';
-import { useCompletedToday, useDevice, useSync } from '../../queries/driver';
+import { useRecentlyCompleted, useDevice, useSync } from '../../queries/driver';
 import { EmptyState } from '../../ui/EmptyState';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
@@ -17,7 +17,7 @@ export function TripScreen() {
   const [{ id }] = useParams('DriverTrip');
   const sync = useSync();
   const held = useDevice(selectTrips).find((trip) => trip.id === id);
-  const completed = useCompletedToday().data?.find((trip) => trip.id === id);
+  const completed = useRecentlyCompleted().data?.find((trip) => trip.id === id);
   const trip = held ?? completed;
   const next = trip && nextStep(trip);
 
