@@ -2,7 +2,6 @@ import { authApi } from '@ambufleet/core/api/auth';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { paymentsApi } from '@ambufleet/core/api/payments';
 import { tripsApi } from '@ambufleet/core/api/trips';
-import { isActive } from '@ambufleet/core/bookingStatus';
 import { HOUR, MINUTE } from '@ambufleet/core/time';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { seededRandom } from '../backend/src/random';
@@ -13,7 +12,10 @@ import { createLocalGateway } from '../mobile/src/push/localGateway';
 import { nextStep } from '../mobile/src/screens/driver/nextStep';
 import { FaultyPhone } from './faultyPhone';
 
-const SEEDS = Array.from({ length: Number(process.env.AMBUFLEET_QUEUE_SEEDS ?? 20) }, (_, index) => index + 1);
+const SEEDS = Array.from(
+  { length: Number(process.env.AMBUFLEET_QUEUE_SEEDS ?? 20) },
+  (_, index) => index + 1,
+);
 const AUDITED_AS = { accept: 'accepted', arrive: 'arrived', depart: 'left', drop: 'dropped', sign: 'signed' };
 const [PICKUP, DROP] = JAIPUR_STOPS;
 
@@ -40,7 +42,7 @@ async function driveThroughFaults(seed) {
   await operator.drive(booking, crew, 'dispatched');
 
   const skew = seed % 4 === 0 ? pick([-26 * HOUR, -4 * MINUTE, 9 * HOUR]) : 0;
-  const reassignAfter = seed % 3 === 0 ? pick([2, 4, 6]) : Infinity;
+  const reassignAt = { 0: 'picked_up', 3: pick(['dispatched', 'picked_up']) }[seed % 6];
   const phone = new FaultyPhone(random, () => world.clock.now() + skew);
   const signInAgain = async () => phone.signIn(await world.signIn(crew.driver.user.phone));
   const recorded = [];
@@ -60,7 +62,8 @@ async function driveThroughFaults(seed) {
     if (kind === 'code') return phone.attempt(phone.courier.verifyCode(trip, booking.code));
     if (kind !== 'pay') return record(trip, { kind, seq: stop.seq });
     fareShown ??= trip.fareFinal;
-    if (!recorded.some(({ step }) => step.kind === 'sign')) return record(trip, { kind: 'sign', path: 'M1 1L9 9' });
+    if (!recorded.some(({ step }) => step.kind === 'sign'))
+      return record(trip, { kind: 'sign', path: 'M1 1L9 9' });
     const amount = Math.min(trip.balance, pick([40_050, 70_000, Infinity]));
     return record(trip, { kind, amount, method: pick(['cash', 'upi', 'card']), reference: null });
   }
@@ -87,10 +90,15 @@ async function driveThroughFaults(seed) {
     world.clock.advance(random() * 5 * MINUTE);
 
     const onServer = await read();
-    if (!reassigned && recorded.length >= reassignAfter && isActive(onServer.status)) {
-      await operator.dispatcher.api(tripsApi.changeCrew, { params, body: { vehicleId: relief.vehicle.id, reason: 'Breakdown' } });
+    if (!reassigned && recorded.length > 0 && onServer.status === reassignAt) {
+      await operator.dispatcher.api(tripsApi.changeCrew, {
+        params,
+        body: { vehicleId: relief.vehicle.id, reason: 'Breakdown' },
+      });
       phone.offline = reassigned = true;
     }
+    // These drivers hear nothing of it until they have been paid.
+    if (reassigned && seed % 6 === 0 && trip && trip.status !== 'completed') continue;
     if (phone.member && random() < 0.2) {
       const mishap = pick(Object.keys(mishaps));
       faultsSeen.add(mishap);
@@ -107,7 +115,8 @@ async function driveThroughFaults(seed) {
 }
 
 test.each(SEEDS)('seed %i: each action is applied once, in order, or visibly refused', async (seed) => {
-  const { operator, crew, phone, params, recorded, reassigned, skew, fareShown, booking } = await driveThroughFaults(seed);
+  const { operator, crew, phone, params, recorded, reassigned, skew, fareShown, booking } =
+    await driveThroughFaults(seed);
   const driverId = crew.driver.user.id;
   const setbacks = selectSetbacks(phone.state);
   const refusedKeys = setbacks.filter(({ outcome }) => outcome === 'refused').map(({ action }) => action.key);
@@ -116,7 +125,9 @@ test.each(SEEDS)('seed %i: each action is applied once, in order, or visibly ref
   expect([...new Set(phone.sendings.map(({ key }) => key))]).toEqual(recorded.map(({ key }) => key));
 
   const audit = await operator.dispatcher.api(bookingsApi.audit, { params });
-  const audited = audit.items.map(({ action }) => action).filter((action) => Object.values(AUDITED_AS).includes(action));
+  const audited = audit.items
+    .map(({ action }) => action)
+    .filter((action) => Object.values(AUDITED_AS).includes(action));
   const applied = recorded.filter(({ key, step }) => step.kind !== 'pay' && !refusedKeys.includes(key));
   expect(audited).toEqual(applied.map(({ step }) => AUDITED_AS[step.kind]));
 
@@ -132,22 +143,42 @@ test.each(SEEDS)('seed %i: each action is applied once, in order, or visibly ref
 });
 
 test('those seeds met every kind of fault', () => {
-  const kinds = ['lost reply', 'repeat', 'restart mid-send', 'slow storage', 'failed write', 'portal', 'proxy', '401'];
-  expect([...faultsSeen]).toEqual(expect.arrayContaining([...kinds, 'restart', 'another driver', 'reassigned with money']));
+  const kinds = [
+    'lost reply',
+    'repeat',
+    'restart mid-send',
+    'slow storage',
+    'failed write',
+    'portal',
+    'proxy',
+    '401',
+  ];
+  expect([...faultsSeen]).toEqual(
+    expect.arrayContaining([...kinds, 'restart', 'another driver', 'reassigned with money']),
+  );
 });
 
 test('no push message is missed or repeated across restarts', async () => {
   const operator = await createOperator(world);
   const crew = await operator.addCrew();
   const booking = await operator.book();
-  const move = (to) => operator.dispatcher.api(tripsApi.transition, { params: { id: booking.id }, body: { to, vehicleId: crew.vehicle.id } });
+  const move = (to) =>
+    operator.dispatcher.api(tripsApi.transition, {
+      params: { id: booking.id },
+      body: { to, vehicleId: crew.vehicle.id },
+    });
   const phone = new FaultyPhone(seededRandom(1), world.clock.now);
   phone.member = crew.driver;
   const heard = [];
 
   async function openAppUntilItHears(count) {
     await phone.launch();
-    const gateway = createLocalGateway({ api: phone.api, device: phone.device, deviceName: 'Test', intervalMs: 5 });
+    const gateway = createLocalGateway({
+      api: phone.api,
+      device: phone.device,
+      deviceName: 'Test',
+      intervalMs: 5,
+    });
     gateway.onMessage(({ kind }) => heard.push(kind));
     const stop = gateway.register(crew.driver.user.id);
     await vi.waitUntil(() => heard.length >= count, 30_000);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError } from '@ambufleet/core/api/client';
+import { seededRandom } from '../backend/src/random';
 import { createCourier } from '../mobile/src/offline/courier';
 import { createDeviceStore } from '../mobile/src/offline/deviceStore';
 import { userChanged } from '../mobile/src/offline/slices';
@@ -21,11 +22,12 @@ export class FaultyPhone {
   sendings = [];
 
   constructor(random, now) {
-    Object.assign(this, { random, now });
+    // The disk has its own numbers, since how often it is written depends on timing.
+    Object.assign(this, { random, diskRandom: seededRandom(random() * 2 ** 31), now });
   }
 
-  #strikes(fault) {
-    const strikes = this.random() < this.faultRate;
+  #strikes(fault, random = this.random) {
+    const strikes = random() < this.faultRate;
     if (strikes) this.faultsSeen.add(fault);
     return strikes;
   }
@@ -34,9 +36,9 @@ export class FaultyPhone {
   async launch() {
     const run = (this.run = deferred());
     const onDisk = async (fault, work) => {
-      await sleep(this.#strikes('slow storage') ? 25 : 0);
+      await sleep(this.#strikes('slow storage', this.diskRandom) ? 25 : 0);
       if (this.run !== run) return forever();
-      if (fault && this.#strikes(fault)) throw new Error('The disk is full');
+      if (fault && this.#strikes(fault, this.diskRandom)) throw new Error('The disk is full');
       return work();
     };
     this.device = createDeviceStore({
@@ -52,7 +54,13 @@ export class FaultyPhone {
     this.member = member;
     const userId = member?.user.id ?? null;
     this.device.store.dispatch(userChanged(userId));
-    this.courier = createCourier({ device: this.device, api: this.api, userId, newKey: randomUUID, now: this.now });
+    this.courier = createCourier({
+      device: this.device,
+      api: this.api,
+      userId,
+      newKey: randomUUID,
+      now: this.now,
+    });
   }
 
   get state() {
@@ -70,11 +78,19 @@ export class FaultyPhone {
     const key = input?.idempotencyKey;
     if (this.offline) throw NO_ANSWER;
     if (key && this.#strikes('portal')) return '<html>Sign in to the hospital Wi-Fi</html>';
-    if (key && this.#strikes('proxy')) throw new ApiError(403, { code: 'unexpected_answer', message: 'Blocked' });
-    if (key) this.sendings.push({ key, userId: member.user.id, saved: [...this.disk.values()].join().includes(key) });
+    if (key && this.#strikes('proxy'))
+      throw new ApiError(403, { code: 'unexpected_answer', message: 'Blocked' });
+    if (key)
+      this.sendings.push({
+        key,
+        userId: member.user.id,
+        saved: [...this.disk.values()].join().includes(key),
+      });
 
     const copies = key && this.#strikes('repeat') ? 2 : 1;
-    const [result] = await Promise.allSettled(Array.from({ length: copies }, () => member.api(endpoint, input)));
+    const [result] = await Promise.allSettled(
+      Array.from({ length: copies }, () => member.api(endpoint, input)),
+    );
     if (key && this.#strikes('restart mid-send')) run.resolve('killed');
     else if (key && this.#strikes('lost reply')) throw NO_ANSWER;
     else if (result.status === 'fulfilled') return result.value;

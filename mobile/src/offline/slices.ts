@@ -107,7 +107,9 @@ const snapshot = createReducer(BLANK, (on) => {
     .addCase(tripsRead, (state, { payload: { trips, unsent, at } }) => {
       const held = original(state)?.trips ?? [];
       // The server's copy may already count a payment whose answer was lost, so it waits until that is settled.
-      const fresh = trips.filter(({ id }) => !unsent.some(({ bookingId, step }) => bookingId === id && step.kind === 'pay'));
+      const fresh = trips.filter(
+        ({ id }) => !unsent.some(({ bookingId, step }) => bookingId === id && step.kind === 'pay'),
+      );
       const kept = held.filter(
         (trip) =>
           !fresh.some(({ id }) => id === trip.id) &&

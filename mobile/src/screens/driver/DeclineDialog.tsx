@@ -20,7 +20,13 @@ export function DeclineDialog({ trip, onClose }: { trip: Booking; onClose: () =>
       onClose={onClose}
     >
       {REASONS.map((reason) => (
-        <Button key={reason} kind="secondary" label={reason} disabled={!settled} onPress={() => decline(reason)} />
+        <Button
+          key={reason}
+          kind="secondary"
+          label={reason}
+          disabled={!settled}
+          onPress={() => decline(reason)}
+        />
       ))}
     </Dialog>
   );

@@ -87,7 +87,9 @@ export function HomeScreen() {
   const trips = useDevice(selectTrips);
   const duty = useDevice(({ snapshot }) => snapshot.duty);
   const active = trips.find(({ status }) => isActive(status));
-  const earlier = (useRecentlyCompleted().data ?? []).filter(({ id }) => !trips.some((trip) => trip.id === id));
+  const earlier = (useRecentlyCompleted().data ?? []).filter(
+    ({ id }) => !trips.some((trip) => trip.id === id),
+  );
   const completed = [...trips.filter(({ status }) => status === 'completed'), ...earlier];
 
   return (

@@ -68,8 +68,8 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
           ))}
       </Card>
       <Row>
-<CallOfficeButton />
-</Row>
+        <CallOfficeButton />
+      </Row>
     </>
   );
 }

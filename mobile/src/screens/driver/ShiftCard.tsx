@@ -15,7 +15,10 @@ export function ShiftCard({ duty: { onDuty, current, next } }: { duty: Duty }) {
   const now = useNow();
   const change = useMutation({ mutationFn: (on: boolean) => courier.setDuty(on), onError: toastError });
   const describe = ({ start, end, regNumber }: Shift) =>
-    dotted(`${formatWhen(start, now)} to ${istDay(start) === istDay(end) ? formatTime(end) : formatWhen(end, now)}`, regNumber);
+    dotted(
+      `${formatWhen(start, now)} to ${istDay(start) === istDay(end) ? formatTime(end) : formatWhen(end, now)}`,
+      regNumber,
+    );
 
   return (
     <Card
