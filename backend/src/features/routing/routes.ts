@@ -11,8 +11,11 @@ import { addUploadRoute } from './uploadRoute';
 export const routingRoutes: Feature = async (host) => {
   const { db, maps } = host.context;
 
-  host.route(routingApi.route, async ({ actor, body }) =>
-    maps.route(body.stops, (await readOrganisation(db, actor.orgId)).citySpeedKmh),
+  // Gzip would add milliseconds to a small answer that is mostly polyline, which hardly shrinks.
+  host.route(
+    routingApi.route,
+    async ({ actor, body }) => maps.route(body.stops, (await readOrganisation(db, actor.orgId)).citySpeedKmh),
+    { compress: false },
   );
 
   host.route(pickupOrderApi.suggest, async ({ actor, body }) => {
