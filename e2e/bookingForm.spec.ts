@@ -26,6 +26,16 @@ async function drag(page, handle, by) {
   await page.mouse.up();
 }
 
+async function dragByFinger(page, handle, by) {
+  await handle.scrollIntoViewIfNeeded();
+  const { x, y } = await handle.boundingBox();
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', [{ x: x + 20, y: y + 20 }]);
+  for (const share of [0.3, 0.6, 1]) await touch('touchMove', [{ x: x + 20, y: y + 20 + share * by.y }]);
+  await touch('touchEnd', []);
+}
+
 test('by keyboard, a new caller takes at most 12 keys and a repeat 5, and Assign is one more', async ({
   open,
 }) => {
@@ -77,7 +87,7 @@ for (const [size, viewport] of Object.entries({ desktop: DESKTOP, phone: PHONE }
       body: { vehicleType: 'ALS', ...STANDARD_RATES, baseFare: 250_000 },
     });
     const [near, far, hospital] = [town.localities[0], town.localities.at(-5), town.hospitals[0]];
-    const page = await open(dispatcher, 'bookings/new', { viewport });
+    const page = await open(dispatcher, 'bookings/new', { viewport, hasTouch: size === 'phone' });
 
     await fill(page, { Phone: '12345' });
     await press(page, 'Save booking');
@@ -104,7 +114,8 @@ for (const [size, viewport] of Object.entries({ desktop: DESKTOP, phone: PHONE }
     await expect(first).not.toHaveValue(nearFirst);
     await page.getByRole('slider', { name: 'Move Pickup 2' }).press('ArrowUp');
     await expect(first).toHaveValue(nearFirst);
-    await drag(page, page.getByRole('slider', { name: 'Move Pickup 1' }), { x: 0, y: 110 });
+    const dragRow = size === 'phone' ? dragByFinger : drag;
+    await dragRow(page, page.getByRole('slider', { name: 'Move Pickup 1' }), { x: 0, y: 110 });
     await expect(first).not.toHaveValue(nearFirst);
 
     await page.reload();

@@ -10,11 +10,16 @@ async function counted(
   await page.getByRole('button', { name: 'New booking' }).first().waitFor();
   const tally = await page.evaluateHandle(() => {
     const counts = { actions: 0 };
-    const count = (event: Event) => {
-      const isText = event instanceof KeyboardEvent && event.key.length === 1;
-      if (!isText || !(event.target instanceof HTMLInputElement)) counts.actions++;
-    };
-    for (const type of ['keydown', 'pointerdown']) addEventListener(type, count, true);
+    for (const type of ['keydown', 'pointerdown']) {
+      addEventListener(
+        type,
+        (event) => {
+          const isText = event instanceof KeyboardEvent && event.key.length === 1;
+          if (!isText || !(event.target instanceof HTMLInputElement)) counts.actions++;
+        },
+        true,
+      );
+    }
     return counts;
   });
   await page.keyboard.press('n');

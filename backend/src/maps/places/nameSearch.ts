@@ -63,6 +63,7 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
   function trailingArea(words: string[], most: number, near: Point | null) {
     for (let count = Math.min(3, most); count > 0; count--) {
       const tail = words.slice(-count);
+      // "New Delhi" and "Sector 14" are areas; "Nagar" and "Hospital Parel" are not.
       if (isCommon(soundOf(tail[0]!)) && (count === 1 || !/^(new|sec)/.test(tail[0]!))) continue;
       const key = areaKey(tail);
       const hits = lookUp(tail, near);

@@ -10,6 +10,7 @@ import { color, gap } from '../../theme';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Fact } from '../../ui/Fact';
 import { Notice } from '../../ui/Notice';
 import { NumberField } from '../../ui/NumberField';
 import { Column, Row } from '../../ui/Stack';
@@ -32,15 +33,6 @@ export function describeDistance({ routeKm, legs, source }: Quote): string {
   );
 }
 
-function Line({ label, amount }: { label: string; amount: string }) {
-  return (
-    <Row justify="space-between" align="flex-start">
-      <Text tone="muted">{label}</Text>
-      <Text style={styles.amount}>{amount}</Text>
-    </Row>
-  );
-}
-
 function FareLines({ quote: { lines, fare, rateCard } }: { quote: Quote }) {
   const hospital = useHospitals().data?.find(({ id }) => id === rateCard?.hospitalId);
   if (fare === null || !rateCard) return null;
@@ -48,7 +40,9 @@ function FareLines({ quote: { lines, fare, rateCard } }: { quote: Quote }) {
   return (
     <Column gap="xs">
       {lines.map(({ kind, label, amount }) => (
-        <Line key={kind} label={label} amount={formatRupees(amount)} />
+        <Fact key={kind} label={label}>
+          {formatRupees(amount)}
+        </Fact>
       ))}
       <Row justify="space-between" style={styles.total}>
         <Text variant="cardTitle">Total</Text>
@@ -141,7 +135,6 @@ export function FareCard({ form, pricing }: { form: BookingFormState; pricing: P
 }
 
 const styles = StyleSheet.create({
-  amount: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   total: { marginTop: gap.xs, paddingTop: gap.sm, borderTopColor: color.line, borderTopWidth: 1 },
   setKm: { marginVertical: -gap.sm },
 });

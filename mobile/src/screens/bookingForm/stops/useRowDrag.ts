@@ -53,9 +53,11 @@ export function useRowDrag(keys: readonly string[], onMove: (from: number, to: n
         return true;
       },
       onResponderMove: (event) => setDrag(dragOf(index, event)),
-      onResponderRelease() {
+      onResponderRelease(event) {
+        // From the event, since a quick flick can end before its last move is drawn.
+        const { to } = dragOf(index, event);
         setDrag(null);
-        if (drag && drag.to !== index) onMove(index, drag.to);
+        if (to !== index) onMove(index, to);
       },
       onResponderTerminate: () => setDrag(null),
     }),
