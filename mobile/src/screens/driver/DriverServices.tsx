@@ -1,14 +1,15 @@
+import type { Notification } from '@ambufleet/core/api/notifications';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { Platform, Vibration } from 'react-native';
 import { device } from '../../offline/device';
-import { noticeChanged, selectTrips } from '../../offline/slices';
+import { noticeChanged, selectTrips, type DeviceState } from '../../offline/slices';
 import { isNews, usePush } from '../../push/usePush';
 import { describeMessage } from '../../push/wording';
 import { useDevice, useSync } from '../../queries/driver';
 import { toast } from '../../ui/toast';
-import { nextStep } from './nextStep';
+import { isIncoming } from './nextStep';
 
 const RING = [0, 700, 300, 700, 1500];
 
@@ -17,20 +18,31 @@ function mayVibrate(): boolean {
   return Platform.OS !== 'web' || navigator.userActivation?.hasBeenActive;
 }
 
+function hasIncomingTrip(state: DeviceState): boolean {
+  return selectTrips(state).some(isIncoming);
+}
+
 /** Runs behind every screen of a driver: the queue, push, the ring and the wake lock. */
 export function DriverServices({ userId }: { userId: string }) {
   const { refetch } = useSync({ poll: true });
-  const incoming = useDevice((state) => selectTrips(state).some((trip) => nextStep(trip).kind === 'accept'));
+  const incoming = useDevice(hasIncomingTrip);
   const working = useDevice(
     ({ snapshot }) => !!snapshot.duty?.onDuty || snapshot.trips.some(({ status }) => isActive(status)),
   );
 
+  async function announce(message: Notification) {
+    await refetch();
+    if (message.kind !== 'assigned') {
+      toast(describeMessage(message), { trouble: message.kind !== 'standby' });
+      if (!hasIncomingTrip(device.store.getState()) && mayVibrate()) Vibration.vibrate(RING);
+    } else if (hasIncomingTrip(device.store.getState())) {
+      toast(describeMessage(message));
+    }
+  }
+
   usePush(userId, (message) => {
     device.store.dispatch(noticeChanged(message.kind === 'assigned' ? null : message));
-    if (!isNews(message)) return;
-    toast(describeMessage(message), { trouble: message.kind !== 'assigned' && message.kind !== 'standby' });
-    if (!incoming && message.kind !== 'assigned' && mayVibrate()) Vibration.vibrate(RING);
-    void refetch();
+    if (isNews(message)) void announce(message);
   });
 
   useEffect(() => {

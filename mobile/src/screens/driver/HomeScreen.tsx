@@ -18,7 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { Text } from '../../ui/Text';
 import { LatestMessage } from './LatestMessage';
-import { nextStep } from './nextStep';
+import { isIncoming, nextStep } from './nextStep';
 import { NextStepButtons } from './NextStepButtons';
 import { QueueNotices } from './QueueNotices';
 import { ShiftCard } from './ShiftCard';
@@ -77,7 +77,7 @@ function TripList({ title, trips }: { title: string; trips: Booking[] }) {
 }
 
 function MainButtons({ trip }: { trip: Booking }) {
-  if (nextStep(trip).kind === 'accept') return <NextStepButtons trip={trip} onAccepted={() => open(trip)} />;
+  if (isIncoming(trip)) return <NextStepButtons trip={trip} onAccepted={() => open(trip)} />;
   return <Button size="large" label="Continue trip" onPress={() => open(trip)} />;
 }
 
@@ -103,11 +103,10 @@ export function HomeScreen() {
       <QueryView query={sync}>
         {() => (
           <>
+            {active && <ActiveTripCard trip={active} />}
             <QueueNotices />
             <LatestMessage />
-            {active ? (
-              <ActiveTripCard trip={active} />
-            ) : (
+            {!active && (
               <EmptyState
                 icon={Ambulance}
                 title="No trip assigned"

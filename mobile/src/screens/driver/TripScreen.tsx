@@ -2,13 +2,15 @@ import Ambulance from 'lucide-react-native/icons/ambulance';
 import { go, useParams } from '../../navigation/go';
 import { selectTrips } from '../../offline/slices';
 import { useRecentlyCompleted, useDevice, useSync } from '../../queries/driver';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { Journey } from './Journey';
 import { LatestMessage } from './LatestMessage';
-import { nextStep } from './nextStep';
+import { isIncoming, nextStep } from './nextStep';
 import { NextStepButtons } from './NextStepButtons';
 import { QueueNotices } from './QueueNotices';
 import { Settlement } from './Settlement';
@@ -16,7 +18,9 @@ import { Settlement } from './Settlement';
 export function TripScreen() {
   const [{ id }] = useParams('DriverTrip');
   const sync = useSync();
-  const held = useDevice(selectTrips).find((trip) => trip.id === id);
+  const trips = useDevice(selectTrips);
+  const anotherWaits = trips.some((trip) => trip.id !== id && isIncoming(trip));
+  const held = trips.find((trip) => trip.id === id);
   const completed = useRecentlyCompleted().data?.find((trip) => trip.id === id);
   const trip = held ?? completed;
   const next = trip && nextStep(trip);
@@ -31,6 +35,13 @@ export function TripScreen() {
       <QueryView query={sync}>
         {() => (
           <>
+            {anotherWaits && (
+              <Notice
+                tone="red"
+                message="A new trip is waiting for you."
+                action={<Button size="small" label="See it" onPress={() => go('DriverHome')} />}
+              />
+            )}
             <QueueNotices />
             <LatestMessage />
             {next && ('stop' in next ? <Journey trip={trip} stop={next.stop} /> : <Settlement trip={trip} />)}
