@@ -6,14 +6,7 @@ import { tripsApi } from '@ambufleet/core/api/trips';
 import { HOUR, MINUTE, toIso } from '@ambufleet/core/time';
 import { notify } from '../backend/src/features/notifications/notify';
 import { createOperator, JAIPUR_STOPS } from '../backend/src/testing/operator';
-import {
-  acceptAndArrive,
-  completeTrip,
-  dropPatient,
-  enterCode,
-  printed,
-  recordPayment,
-} from './harness/driver';
+import { acceptAndArrive, completeTrip, dropPatient, printed, recordPayment } from './harness/driver';
 import { expectAccessible, fill, openFromMenu, press, shown, signInByCode } from './harness/steps';
 import { expect, PHONE, test, useWorld } from './harness/test';
 

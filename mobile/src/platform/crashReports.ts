@@ -17,7 +17,6 @@ export function startCrashReports(): void {
   const platforms = (Constants.expoConfig?.extra?.crashlytics ?? []) as string[];
   if (!platforms.includes(Platform.OS)) return;
 
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- importing it unlinked throws
   const firebase =
     require('@react-native-firebase/crashlytics') as typeof import('@react-native-firebase/crashlytics');
   const crashlytics = firebase.getCrashlytics();
