@@ -3,7 +3,7 @@ import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
 import HospitalIcon from 'lucide-react-native/icons/hospital';
 import { useState } from 'react';
-import { countOf, dotted } from '../../format';
+import { countOf } from '../../format';
 import { go } from '../../navigation/go';
 import { useHospitals } from '../../queries/hospitals';
 import { useBalances } from '../../queries/invoices';
@@ -26,11 +26,7 @@ export function HospitalsScreen() {
 
   const columns: TableColumn<Hospital>[] = [
     { title: 'Hospital', flex: 2, cell: ({ name }) => name },
-    {
-      title: 'Billing contact',
-      flex: 1.6,
-      cell: (row) => dotted(row.billingName, formatPhone(row.billingPhone ?? '')) || null,
-    },
+    { title: 'Billing phone', flex: 1.2, cell: ({ billingPhone }) => billingPhone && formatPhone(billingPhone) },
     { title: 'Credit', flex: 0.7, cell: ({ creditDays }) => countOf(creditDays, 'day') },
     ...(balances ? BALANCE_PARTS : []).map(({ key, label }) => ({
       title: label,

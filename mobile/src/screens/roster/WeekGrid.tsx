@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import type { Week } from './useWeek';
-import { hoursOn, showsOn, type Spell } from './week';
+import { hoursOn, spellsOn, type Spell } from './week';
 
 const ROWS_AT_A_TIME = 30;
 
@@ -113,7 +113,7 @@ export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
                     {...props}
                     row={row}
                     day={day}
-                    spells={theirs.filter((spell) => showsOn(spell, day, index === 0))}
+                    spells={spellsOn(theirs, day, index === 0)}
                   />
                 </View>
               ))}
@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: gap.xs, padding: gap.xs, borderTopColor: color.line, borderTopWidth: 1 },
   head: { backgroundColor: color.fill, borderTopWidth: 0, paddingVertical: gap.md },
   name: { flex: 1.2, alignSelf: 'center', paddingLeft: gap.md },
-  day: { flex: 1, gap: gap.xs, justifyContent: 'flex-end' },
+  day: { flex: 1, gap: gap.xs, justifyContent: 'center' },
   spell: {
     justifyContent: 'center',
     minHeight: size.target,

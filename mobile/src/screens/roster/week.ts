@@ -25,10 +25,11 @@ export function weekStartOf(moment: Moment): number {
   return startOfIst(moment, 'day') - ((istWeekday(moment) + 6) % 7) * DAY;
 }
 
-/** A spell shows on the day that it starts. It shows again only where it would otherwise go unseen. */
-export function showsOn({ start, end }: Spell, day: number, isFirstDay: boolean): boolean {
-  if (toMillis(start) >= day) return toMillis(start) < day + DAY;
-  return isFirstDay ? toMillis(end) > day : toMillis(end) >= day + DAY;
+/** A spell shows on the day that it starts, and on a later one only if it would otherwise go unseen. */
+export function spellsOn<S extends Spell>(spells: readonly S[], day: number, isFirstShown: boolean): S[] {
+  const starting = spells.filter(({ start }) => toMillis(start) >= day && toMillis(start) < day + DAY);
+  if (starting.length > 0) return starting;
+  return spells.filter(({ start, end }) => toMillis(start) < day && toMillis(end) > (isFirstShown ? day : day + DAY - 1));
 }
 
 /** `19:00–07:00 +1` ends on the next day. */
