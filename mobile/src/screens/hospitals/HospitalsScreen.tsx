@@ -26,7 +26,11 @@ export function HospitalsScreen() {
 
   const columns: TableColumn<Hospital>[] = [
     { title: 'Hospital', flex: 2, cell: ({ name }) => name },
-    { title: 'Billing phone', flex: 1.2, cell: ({ billingPhone }) => billingPhone && formatPhone(billingPhone) },
+    {
+      title: 'Billing phone',
+      flex: 1.2,
+      cell: ({ billingPhone }) => billingPhone && formatPhone(billingPhone),
+    },
     { title: 'Credit', flex: 0.7, cell: ({ creditDays }) => countOf(creditDays, 'day') },
     ...(balances ? BALANCE_PARTS : []).map(({ key, label }) => ({
       title: label,

@@ -109,12 +109,7 @@ export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
               </Text>
               {days.map((day, index) => (
                 <View key={day} role="cell" style={styles.day}>
-                  <DayCell
-                    {...props}
-                    row={row}
-                    day={day}
-                    spells={spellsOn(theirs, day, index === 0)}
-                  />
+                  <DayCell {...props} row={row} day={day} spells={spellsOn(theirs, day, index === 0)} />
                 </View>
               ))}
             </View>

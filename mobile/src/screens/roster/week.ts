@@ -29,7 +29,9 @@ export function weekStartOf(moment: Moment): number {
 export function spellsOn<S extends Spell>(spells: readonly S[], day: number, isFirstShown: boolean): S[] {
   const starting = spells.filter(({ start }) => toMillis(start) >= day && toMillis(start) < day + DAY);
   if (starting.length > 0) return starting;
-  return spells.filter(({ start, end }) => toMillis(start) < day && toMillis(end) > (isFirstShown ? day : day + DAY - 1));
+  return spells.filter(
+    ({ start, end }) => toMillis(start) < day && toMillis(end) > (isFirstShown ? day : day + DAY - 1),
+  );
 }
 
 /** `19:00–07:00 +1` ends on the next day. */
