@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { globalAgent } from 'node:http';
 import { toMillis, type Moment } from '@ambufleet/core/time';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
@@ -89,6 +90,9 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
     const closing = server.app.close();
     server.app.server.closeAllConnections();
     await closing;
+    // A kept-alive socket to the old server would fail the first call to the next.
+    const kept = Object.values(globalAgent.freeSockets).flat();
+    for (const socket of kept) if (socket?.remotePort === Number(new URL(url).port)) socket.destroy();
   }
 
   return {

@@ -52,7 +52,9 @@ it('leaves nothing of a patient in the whole database once retention has passed,
     ],
   };
   const write = async (member, method, path, body) => {
-    const answer = await member.send(method, path, body, { 'Idempotency-Key': `Zubeida ${crypto.randomUUID()}` });
+    const answer = await member.send(method, path, body, {
+      'Idempotency-Key': `Zubeida ${crypto.randomUUID()}`,
+    });
     expect([path, answer.status < 300]).toEqual([path, true]);
   };
 
