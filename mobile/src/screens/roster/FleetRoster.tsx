@@ -1,6 +1,5 @@
 import { shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { countOf } from '../../format';
@@ -72,7 +71,7 @@ export function FleetRoster() {
     <Screen title="Roster" mainAction={{ label: 'Add shift', icon: Plus, onPress: () => add(week.day) }}>
       <Row wrap justify="space-between" gap="md">
         <WeekPicker week={week} />
-        <Row wrap>
+        <Row wrap style={{ flexShrink: 1 }}>
           <Segments
             label="Rows"
             options={optionsOf({ driver: 'By driver', vehicle: 'By vehicle' })}
@@ -82,7 +81,6 @@ export function FleetRoster() {
           <Button
             kind="secondary"
             size="small"
-            icon={Copy}
             label="Copy last week"
             busy={copy.isPending}
             onPress={() => copy.mutate({ body: { weekStart: week.range.from } })}
