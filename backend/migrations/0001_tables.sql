@@ -460,7 +460,8 @@ CREATE UNIQUE INDEX "bookings_one_trip_per_driver" ON "bookings" USING btree ("d
 CREATE INDEX "bookings_by_status" ON "bookings" USING btree ("org_id","status","serial");--> statement-breakpoint
 CREATE INDEX "bookings_by_hospital" ON "bookings" USING btree ("hospital_id","serial");--> statement-breakpoint
 CREATE INDEX "bookings_by_driver" ON "bookings" USING btree ("driver_id","status");--> statement-breakpoint
-CREATE INDEX "bookings_by_schedule" ON "bookings" USING btree ("org_id","scheduled_at");--> statement-breakpoint
+CREATE INDEX "bookings_by_schedule" ON "bookings" USING btree ("org_id","scheduled_at","serial");--> statement-breakpoint
+CREATE INDEX "bookings_by_cancellation" ON "bookings" USING btree ("org_id","cancelled_at") WHERE "bookings"."cancelled_at" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_by_completion" ON "bookings" USING btree ("org_id","completed_at");--> statement-breakpoint
 CREATE INDEX "bookings_by_phone" ON "bookings" USING btree ("org_id","patient_phone");--> statement-breakpoint
 CREATE INDEX "bookings_by_series" ON "bookings" USING btree ("series_id") WHERE "bookings"."series_id" is not null;--> statement-breakpoint

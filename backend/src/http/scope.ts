@@ -49,6 +49,10 @@ export function when<T>(
 }
 
 /** Users' text stays text: `%` and `_` match only themselves. */
+export function likeLiteral(text: string): string {
+  return text.replace(/[\\%_]/g, '\\$&');
+}
+
 export function contains(column: PgColumn, text: string): SQL {
-  return ilike(column, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
+  return ilike(column, `%${likeLiteral(text)}%`);
 }

@@ -93,7 +93,10 @@ export const bookings = pgTable(
     index('bookings_by_status').on(table.orgId, table.status, table.serial),
     index('bookings_by_hospital').on(table.hospitalId, table.serial),
     index('bookings_by_driver').on(table.driverId, table.status),
-    index('bookings_by_schedule').on(table.orgId, table.scheduledAt),
+    index('bookings_by_schedule').on(table.orgId, table.scheduledAt, table.serial),
+    index('bookings_by_cancellation')
+      .on(table.orgId, table.cancelledAt)
+      .where(sql`${table.cancelledAt} is not null`),
     index('bookings_by_completion').on(table.orgId, table.completedAt),
     index('bookings_by_phone').on(table.orgId, table.patientPhone),
     index('bookings_by_series')

@@ -209,7 +209,12 @@ it('lists by number, name, phone and day, a page at a time', async () => {
   const list = (query) => own.dispatcher.api(bookingsApi.list, { query });
   const serials = async (query) => (await list(query)).items.map(({ number }) => Number(number.slice(2)));
   expect(await serials({ q: 'verma ASH' })).toEqual([1]);
-  expect(await serials({ q: '%' })).toEqual([2]);
+  expect(await serials({ q: '00%' })).toEqual([2]);
+  expect(await serials({ q: 'v' })).toEqual([1]);
+  expect(await serials({ q: '%' })).toEqual([]);
+  const firstOfRange = await list({ from: '2027-01-01', limit: 2 });
+  expect(firstOfRange.items.map(({ number }) => number)).toEqual(['B-000001', 'B-000003']);
+  expect(await serials({ from: '2027-01-01', cursor: firstOfRange.nextCursor })).toEqual([2]);
   expect(await serials({ q: '098111 11111' })).toEqual([2]);
   expect(await serials({ q: 'आशा' })).toEqual([3]);
   expect(await serials({ q: 'b-000003' })).toEqual([3]);

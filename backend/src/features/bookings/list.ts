@@ -1,16 +1,23 @@
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { Received } from '@ambufleet/core/api/endpoint';
 import { normalisePhone } from '@ambufleet/core/phone';
-import { and, desc, eq, gte, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, ilike, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { pageByOffset, pageByPosition, type Page } from '../../http/paging';
-import { contains, visibleTo, when } from '../../http/scope';
+import { contains, likeLiteral, visibleTo, when } from '../../http/scope';
 import { readSerial } from './numbers';
 import { selectBookings, type BookingWithNames } from './view';
 
 type Query = Received<typeof bookingsApi.list>['query'];
+
+/** The trigram index finds a word of one or two letters only where it starts a word of the name. */
+function inName(word: string): SQL | undefined {
+  if (word.length >= 3) return contains(bookings.patientName, word);
+  const start = `${likeLiteral(word)}%`;
+  return or(ilike(bookings.patientName, start), ilike(bookings.patientName, `% ${start}`));
+}
 
 /** A booking number, a phone, or words of a name. */
 function matchesSearch(actor: Actor, text: string): SQL | undefined {
@@ -18,7 +25,7 @@ function matchesSearch(actor: Actor, text: string): SQL | undefined {
   if (serial !== null) return eq(bookings.serial, serial);
   const phone = normalisePhone(text);
   if (phone && actor.role !== 'driver') return eq(bookings.patientPhone, phone);
-  return and(...text.split(/\s+/).map((word) => contains(bookings.patientName, word)));
+  return and(...text.split(/\s+/).map(inName));
 }
 
 export function listBookings(db: Db, actor: Actor, query: Query): Promise<Page<BookingWithNames>> {
@@ -37,14 +44,14 @@ export function listBookings(db: Db, actor: Actor, query: Query): Promise<Page<B
       selectBookings(db).where(matching).orderBy(bookings.scheduledAt, bookings.serial),
     );
   }
+  // A range of dates is read in its own order, so that an old one does not walk back through every later booking.
+  const order = query.from || query.to ? [bookings.scheduledAt, bookings.serial] : [bookings.serial];
+  const key = sql.join(order, sql`, `);
+  const after = (serial: number): SQL =>
+    sql`(${key}) < (select ${key} from ${bookings} where ${bookings.orgId} = ${actor.orgId} and ${bookings.serial} = ${serial}::bigint)`;
   return pageByPosition(query, (position) =>
     selectBookings(db)
-      .where(
-        and(
-          matching,
-          when(position, (serial) => sql`${bookings.serial} < ${serial}::bigint`),
-        ),
-      )
-      .orderBy(desc(bookings.serial)),
+      .where(and(matching, when(position, after)))
+      .orderBy(...order.map(desc)),
   );
 }

@@ -61,7 +61,7 @@ export const bookingsApi = {
   list: endpoint({
     method: 'GET',
     path: '/bookings',
-    summary: 'List bookings, newest first; `from` and `to` apply to `scheduledAt`',
+    summary: 'List bookings, newest first; with `from` or `to`, by `scheduledAt`, latest first',
     access: ROLES,
     query: z.object({
       ...paging,
