@@ -93,6 +93,11 @@ test.each([
   });
 });
 
+test('naming another city never puts a local guess first', () => {
+  expect(finder.search('Lotus Hospital Kolkata', MUMBAI, 5)[0].address).toMatch(/Kolkata/);
+  expect(finder.search('Edward Memorial Chennai', MUMBAI, 5)[0].address).toMatch(/Chennai/);
+});
+
 test('of namesakes across India, the nearest comes first', () => {
   for (const city of ['Bengaluru', 'Lucknow']) {
     const centre = bare.findCity(city);

@@ -24,6 +24,7 @@ const REACH_KM: Partial<Record<Kind, number>> = {
   ...{ locality: 3.5, post_office: 5, street: 3 },
 };
 const DISTRICT_REACH_KM = 35;
+const TOWN_SIZED_KM = 10;
 
 interface Whereabouts extends Point {
   reachKm: number;
@@ -103,8 +104,13 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
    * Reads an address from its end, where each area named narrows the search for what stands before it. The
    * areas are answers too, the smaller the better, for when the house or landmark itself is not on the map.
    */
-  function readAddress(phrases: string[][], near: Point | null, known: Whereabouts | null): Hit[] {
-    const hits: Hit[] = [];
+  function readAddress(
+    phrases: string[][],
+    near: Point | null,
+    known: Whereabouts | null,
+    guesses: Hit[],
+  ): Hit[] {
+    let hits = [...guesses];
     const rest = [...phrases];
     let area = known;
     for (let depth = 0; depth < 5 && rest.length > 0; depth++) {
@@ -120,9 +126,11 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
       } else rest.pop();
       if (!found.area || (area && distanceKm(area, found.area) > 2 * area.reachKm)) continue;
       if (area && found.area.reachKm > area.reachKm) continue;
+      // Once a town is named, earlier guesses in other towns fall behind.
+      if (!area && found.area.reachKm > TOWN_SIZED_KM) hits = within(found.area, hits);
       area = found.area;
       if (!found.hit) continue;
-      const score = area.reachKm > 10 ? 0.8 : found.hit.score - 0.15;
+      const score = area.reachKm > TOWN_SIZED_KM ? 0.8 : found.hit.score - 0.15;
       hits.push({ ...found.hit, fit: 0.6, score: score + depth / 100 });
     }
     for (const words of rest) {
@@ -137,11 +145,11 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
     const words = plainWords(text);
     const area = postalArea && { ...postalArea, reachKm: 12 };
     const isName = words.length > 0 && words.length <= MAX_WORDS;
-    const hits = isName ? within(area, lookUp(words, area ?? near)) : [];
+    let hits = isName ? within(area, lookUp(words, area ?? near)) : [];
     const phrases = phrasesOf(text);
     const isOneWord = words.length === 1;
     if (!isOneWord && !hits.some(({ fit }) => fit >= CLOSE_FIT)) {
-      hits.push(...readAddress(phrases, near, area));
+      hits = readAddress(phrases, near, area, hits);
       // The map may know only the initials of what was spelt out.
       for (const short of phrases.length === 1 ? initialisms(phrases[0]!) : []) {
         if (short.length === 1 || short[0]!.length < 3) continue;
