@@ -36,7 +36,10 @@ interface PlaceChoiceProps {
 export function PlaceChoice({ place, ...rest }: PlaceChoiceProps) {
   const { name, address, kind, approximate, distanceKm } = place;
   const { word, icon, tone } = KINDS[kind] ?? { icon: MapPin };
-  const area = address.startsWith(name) ? address.slice(name.length + 2) : address;
+  const area = address
+    .split(', ')
+    .filter((part) => !name.split(', ').includes(part))
+    .join(', ');
   return (
     <ChoiceRow
       {...rest}
