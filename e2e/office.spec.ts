@@ -3,7 +3,7 @@ import { paymentsApi } from '@ambufleet/core/api/payments';
 import { rateCardsApi } from '@ambufleet/core/api/rateCards';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { createOperator, STANDARD_RATES } from '../backend/src/testing/operator';
-import { expectAccessible, fill, openFromMenu, press, shown } from './harness/steps';
+import { expectAccessible, fill, openFromMenu, press, saveDialog, shown } from './harness/steps';
 import { expect, PHONE, test, useWorld } from './harness/test';
 
 const world = useWorld();
@@ -11,14 +11,6 @@ const world = useWorld();
 async function fromMore(page, action) {
   await press(page, 'More actions');
   await press(page.getByRole('dialog'), action);
-}
-
-/** Fills the open dialog, saves it, and waits for it to close. */
-async function save(page, button, values = {}) {
-  const dialog = page.getByRole('dialog');
-  await fill(dialog, values);
-  await press(dialog, button);
-  await expect(dialog).toHaveCount(0);
 }
 
 test('check 11: deleting a vehicle on an active trip is refused with a message, as is its driver', async ({
@@ -65,7 +57,7 @@ test('an admin manages users, rates and settings, and each refusal shows beside 
   await page.keyboard.press('Escape');
   await press(page, 'Keep editing');
   await page.getByRole('radio', { name: 'Hospital coordinator' }).click();
-  await save(page, 'Invite', { 'Mobile number': '0 98290-11111', Hospital: 'City Hospital' });
+  await saveDialog(page, 'Invite', { 'Mobile number': '0 98290-11111', Hospital: 'City Hospital' });
 
   await press(page, 'Farah <b>Khan</b>');
   await press(page, 'Issue a sign-in code');
@@ -84,7 +76,7 @@ test('an admin manages users, rates and settings, and each refusal shows beside 
   await press(dialog, 'Save');
   await expect(shown(page, 'Base fare must be in rupees')).toBeVisible();
   await expect(shown(page, 'Included distance is required')).toBeVisible();
-  await save(page, 'Save', { 'Base fare': '₹1,250', 'Included distance': '5' });
+  await saveDialog(page, 'Save', { 'Base fare': '₹1,250', 'Included distance': '5' });
   const { items } = await operator.admin.api(rateCardsApi.list);
   expect(items.find((card) => card.hospitalId === hospital.id)).toMatchObject({
     baseFare: 125_000,
@@ -114,39 +106,39 @@ test('the desk runs a trip for a silent driver, prices it, and settles the money
   await expectAccessible(page);
 
   await fromMore(page, 'Re-issue code');
-  await save(page, 'Issue new code');
+  await saveDialog(page, 'Issue new code');
   await expect(page.getByTestId('patient-code')).not.toHaveText(booking.code);
 
   await fromMore(page, 'Change drop');
   await fill(page, { 'New drop': '26.85, 75.80' });
   await page.getByRole('option').first().click();
-  await save(page, 'Change drop', { Reason: 'No bed free', 'Distance (optional)': '25' });
+  await saveDialog(page, 'Change drop', { Reason: 'No bed free', 'Distance (optional)': '25' });
 
   for (const step of ['Arrived at pickup', 'Patient picked up', 'Patient dropped']) {
     await press(page, 'Act for the driver');
     await page.getByRole('radio', { name: step }).click();
-    await save(page, 'Record', { Reason: 'Phone is dead' });
+    await saveDialog(page, 'Record', { Reason: 'Phone is dead' });
   }
 
   await press(page, 'Price trip');
   await press(page.getByRole('dialog'), 'Price trip');
   await expect(shown(page, 'There is no ALS rate card')).toBeVisible();
   await operator.admin.api(rateCardsApi.create, { body: { vehicleType: 'ALS', ...STANDARD_RATES } });
-  await save(page, 'Price trip');
+  await saveDialog(page, 'Price trip');
 
   await press(page, 'Record payment');
   await expect(page.getByLabel('Amount')).toBeFocused();
-  await save(page, 'Record payment', { Amount: '900' });
+  await saveDialog(page, 'Record payment', { Amount: '900' });
   await press(page, /^Reverse ₹900/);
-  await save(page, 'Reverse payment', { Reason: 'Typed the wrong amount' });
+  await saveDialog(page, 'Reverse payment', { Reason: 'Typed the wrong amount' });
   await press(page, 'Record payment');
-  await save(page, 'Record payment', { Amount: '1,000' });
+  await saveDialog(page, 'Record payment', { Amount: '1,000' });
   await fromMore(page, 'Adjust fare');
-  await save(page, 'Adjust fare', { 'New fare': '1200', Reason: 'Agreed with the family' });
+  await saveDialog(page, 'Adjust fare', { 'New fare': '1200', Reason: 'Agreed with the family' });
   await fromMore(page, 'Write off');
-  await save(page, 'Write off', { Reason: 'Cannot pay' });
+  await saveDialog(page, 'Write off', { Reason: 'Cannot pay' });
   await press(page, 'Add note');
-  await save(page, 'Add note', { Note: 'Family thanked the crew' });
+  await saveDialog(page, 'Add note', { Note: 'Family thanked the crew' });
 
   const trail = page.getByRole('list', { name: 'Audit trail' });
   for (const line of [
@@ -198,13 +190,13 @@ test('the list pages, searches and filters; a booking is unassigned and cancelle
   await row(oldest.number).click();
 
   await press(page, 'Unassign');
-  await save(page, 'Unassign');
+  await saveDialog(page, 'Unassign');
   await expect(row(oldest.number)).toContainText('Pending');
   await fromMore(page, 'Cancel booking');
   await press(page.getByRole('dialog'), 'Cancel booking');
   await expect(shown(page, 'Reason is required')).toBeVisible();
   await page.getByRole('radio', { name: 'Duplicate' }).click();
-  await save(page, 'Cancel booking');
+  await saveDialog(page, 'Cancel booking');
   await expect(row(oldest.number)).toContainText('Cancelled');
 
   await crew.driver.api(paymentsApi.create, {
@@ -213,6 +205,6 @@ test('the list pages, searches and filters; a booking is unassigned and cancelle
   await openFromMenu(page, 'Dashboard');
   await press(page, 'Review');
   await press(page, 'Mark handed back');
-  await save(page, 'Mark handed back');
+  await saveDialog(page, 'Mark handed back');
   await expect(shown(page, 'Nothing to review')).toBeVisible();
 });

@@ -15,6 +15,18 @@ export async function fill(within: Page | Locator, values: Record<string, string
   }
 }
 
+/** Fills the open dialog, saves it, and waits for it to close. */
+export async function saveDialog(
+  page: Page,
+  button: string,
+  values: Record<string, string> = {},
+): Promise<void> {
+  const dialog = page.getByRole('dialog');
+  await fill(dialog, values);
+  await press(dialog, button);
+  await expect(dialog).toHaveCount(0);
+}
+
 /** Pages behind the one in front are still in the document, so this finds only text that shows. */
 export function shown(within: Page | Locator, text: string | RegExp): Locator {
   return within.getByText(text).filter({ visible: true }).first();
