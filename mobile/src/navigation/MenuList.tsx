@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { color, corner, gap, size } from '../theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -14,6 +14,9 @@ const LOOKS = {
   },
   light: { ink: color.text, currentInk: color.text, hover: color.fill, current: color.brandWash },
 };
+
+/** A mouse needs less room than a thumb, which lets an admin's whole rail fit a laptop's screen. */
+const HAS_MOUSE = Platform.OS === 'web' && window.matchMedia('(pointer: fine)').matches;
 
 interface MenuListProps {
   menu: MenuScreen[];
@@ -42,7 +45,11 @@ export function MenuList({ menu, current, look, onChosen }: MenuListProps) {
               role="link"
               aria-current={isCurrent ? 'page' : undefined}
               activeColor={isCurrent ? inks.current : inks.hover}
-              style={[styles.entry, isCurrent && { backgroundColor: inks.current }]}
+              style={[
+                styles.entry,
+                HAS_MOUSE && look === 'dark' && styles.tight,
+                isCurrent && { backgroundColor: inks.current },
+              ]}
               onPress={() => {
                 onChosen?.();
                 openMenuPage(name);
@@ -72,5 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.md,
     borderRadius: corner.small,
   },
+  tight: { minHeight: 32 },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: color.brand },
 });

@@ -27,10 +27,11 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
           items.length === 0 ? (
             empty
           ) : (
-            <FlashList
+            <FlashList<Item | undefined>
               data={items}
-              keyExtractor={(item) => item.id}
-              renderItem={({ item }) => renderItem(item)}
+              // Just after the list shrinks, FlashList may still ask for a row past its end.
+              keyExtractor={(item, index) => item?.id ?? String(index)}
+              renderItem={({ item }) => (item ? renderItem(item) : null)}
               ItemSeparatorComponent={Spacer}
               ListFooterComponent={query.hasNextPage && !query.error ? Loading : null}
               onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}

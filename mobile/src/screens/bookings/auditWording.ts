@@ -1,3 +1,4 @@
+import { ALERT_KINDS, alertName } from '@ambufleet/core/api/alerts';
 import type { AuditEntry } from '@ambufleet/core/api/bookings';
 import { BOOKING_STATUSES } from '@ambufleet/core/bookingStatus';
 
@@ -12,9 +13,14 @@ const ACTION_NAMES: Record<string, string> = {
   payment_held: 'Payment held for review',
 };
 
+function inWords(value: string | null): string | null {
+  const alert = ALERT_KINDS.find((kind) => kind === value);
+  return alert ? alertName(alert, '') : value;
+}
+
 /** `Fare adjusted: ₹1,300 → ₹1,100`. A status move is already named by its action. */
 export function describeAudit({ action, from, to }: Pick<AuditEntry, 'action' | 'from' | 'to'>): string {
   const name = ACTION_NAMES[action] ?? action.charAt(0).toUpperCase() + action.slice(1).replaceAll('_', ' ');
   const values = [from, to].filter((value) => value && !BOOKING_STATUSES.some((status) => status === value));
-  return values.length > 0 ? `${name}: ${values.join(' → ')}` : name;
+  return values.length > 0 ? `${name}: ${values.map(inWords).join(' → ')}` : name;
 }

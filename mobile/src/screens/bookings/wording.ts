@@ -18,8 +18,13 @@ export function fareOf({ fareFinal, fareQuoted }: Booking): string {
   return fare === null ? 'Fare pending' : formatRupees(fare);
 }
 
+/** Up to the first comma that follows a word, so that a house number keeps its street. */
+function leadingWords(address: string): string {
+  return /^.*?[\p{L}\p{M}]{3}[^,]*/u.exec(address)?.[0] ?? address;
+}
+
 /** The first words of each end: `Vaishali Nagar +1 → City Hospital`. */
 export function journeyOf({ stops }: Booking): string {
-  const [from, to] = [stops[0], stops.at(-1)].map((stop) => stop?.address.split(/,\s+(?=\D)/)[0]);
+  const [from, to] = [stops[0], stops.at(-1)].map((stop) => stop && leadingWords(stop.address));
   return from ? `${from}${stops.length > 2 ? ` +${stops.length - 2}` : ''} → ${to}` : '';
 }
