@@ -158,6 +158,46 @@ test('those seeds met every kind of fault', () => {
   );
 });
 
+async function phoneWithMoneyToCollect() {
+  const operator = await createOperator(world);
+  const crew = await operator.addCrew();
+  await operator.drive(await operator.book(), crew, 'dropped');
+  const phone = new FaultyPhone(seededRandom(1), world.clock.now);
+  phone.member = crew.driver;
+  await phone.launch();
+  await phone.courier.sync();
+  const trip = () => selectTrips(phone.state)[0];
+  return {
+    phone,
+    trip,
+    payPart: () =>
+      phone.courier.record(trip(), { kind: 'pay', amount: 50_000, method: 'cash', reference: null }),
+    paidOnServer: async () => total((await operator.dispatcher.api(paymentsApi.list)).items),
+  };
+}
+
+test('a payment that the phone cannot save is flagged, and goes only once it is saved', async () => {
+  const { phone, payPart, paidOnServer } = await phoneWithMoneyToCollect();
+  phone.constantFault = 'failed write';
+  await expect(payPart()).rejects.toThrow('full');
+  await phone.courier.sync();
+  expect([phone.state.savingFails, await paidOnServer()]).toEqual([true, 0]);
+
+  phone.constantFault = null;
+  await phone.courier.sync();
+  expect([phone.state.savingFails, await paidOnServer()]).toEqual([false, 50_000]);
+});
+
+test('a payment whose answer is lost is counted once on screen, before and after it is settled', async () => {
+  const { phone, trip, payPart, paidOnServer } = await phoneWithMoneyToCollect();
+  await payPart();
+  for (const fault of ['lost reply', 'lost reply', null]) {
+    phone.constantFault = fault;
+    await phone.courier.sync();
+    expect([trip().balance, await paidOnServer()]).toEqual([80_000, 50_000]);
+  }
+});
+
 test('no push message is missed or repeated across restarts', async () => {
   const operator = await createOperator(world);
   const crew = await operator.addCrew();

@@ -15,6 +15,8 @@ export class FaultyPhone {
   offline = false;
   /** The chance of each fault on each call. */
   faultRate = 0;
+  /** A fault that strikes every time. */
+  constantFault = null;
   faultsSeen = new Set();
   /** Whose token goes with a call. */
   member = null;
@@ -27,7 +29,7 @@ export class FaultyPhone {
   }
 
   #strikes(fault, random = this.random) {
-    const strikes = random() < this.faultRate;
+    const strikes = random() < this.faultRate || fault === this.constantFault;
     if (strikes) this.faultsSeen.add(fault);
     return strikes;
   }
