@@ -92,7 +92,9 @@ export const FleetList = memo(function FleetList({
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
       renderScrollComponent={Scroller}
-      renderItem={({ item }) => {
+      renderItem={({ item }: { item: Entry | undefined }) => {
+        // FlashList can ask for a row just after the data has lost it.
+        if (item === undefined) return null;
         if (typeof item === 'string') {
           return (
             <Text variant="eyebrow" style={styles.heading}>

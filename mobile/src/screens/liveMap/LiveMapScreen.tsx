@@ -18,7 +18,7 @@ import { withoutOutliers } from './framing';
 import { MapOverlay } from './MapOverlay';
 import { Overview } from './Overview';
 import { DetailPage, PANEL_REACH, SidePanel } from './Panel';
-import { Sheet, SHEET_STOP, sheetHeights } from './Sheet';
+import { CLIPPED, Sheet, SHEET_STOP, sheetHeights } from './Sheet';
 import { useAim, type Subject } from './useAim';
 import { useFleetScene, type FleetScene } from './useFleetScene';
 import { VehicleDetails } from './VehicleDetails';
@@ -193,5 +193,5 @@ export function LiveMapScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
+  screen: { flex: 1, ...CLIPPED },
 });

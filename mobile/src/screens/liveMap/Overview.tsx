@@ -1,10 +1,11 @@
-import { useCallback, useDeferredValue, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useShortcut } from '../../platform/useShortcut';
 import { gap } from '../../theme';
 import { QueryView } from '../../ui/QueryView';
 import { SearchBox } from '../../ui/SearchBox';
 import { Column } from '../../ui/Stack';
+import { useDebounced } from '../../ui/useDebounced';
 import { CountFilters } from './CountFilters';
 import { entriesOf, FleetList, selectionOf, type Selection } from './FleetList';
 import type { FleetFilter } from './fleetView';
@@ -35,8 +36,9 @@ export function Overview({
   const box = useRef<TextInput>(null);
   useShortcut('/', () => box.current?.focus());
   const waiting = filter === undefined || filter === 'waiting' ? scene.waiting : NONE;
-  // The list is drawn after the map, in a task of its own.
-  const vehicles = useDeferredValue(scene.shown);
+  // The list is drawn after the map, in a task of its own. Not with useDeferredValue: FlashList changes its own
+  // state while rendering, so an interrupted render leaves it with rows that the data does not have.
+  const vehicles = useDebounced(scene.shown, 0);
   const showAll = useCallback(() => {
     onFilter(undefined);
     onSearch('');

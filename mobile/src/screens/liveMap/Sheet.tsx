@@ -3,14 +3,26 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { color, corner, lift } from '../../theme';
 import { PanelScroller } from './Panel';
 
 export const SHEET_STOP = { peek: 0, half: 1, full: 2 } as const;
 
+/** A browser scrolls a merely hidden overflow to whatever takes the focus, which would carry the map away. */
+export const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as Pick<ViewStyle, 'overflow'>;
+
 /** Enough for the counts. */
 const PEEK_HEIGHT = 140;
+const HANDLE_HEIGHT = 28;
 /** The status capsule stays in view above a full sheet. */
 const CAPSULE_ROOM = 68;
 
@@ -33,6 +45,14 @@ export function Sheet({
   children,
 }: Stepping & { heights: number[]; children: ReactNode }) {
   const Scroller = useBottomSheetScrollableCreator<ScrollViewProps>();
+
+  // The keyboard can reach controls that are below the edge of a lowered sheet.
+  const revealFocus: ViewProps['onFocus'] = ({ target, currentTarget }) => {
+    if (!(Platform.OS === 'web' && target instanceof Element && currentTarget instanceof Element)) return;
+    const depth = target.getBoundingClientRect().top - currentTarget.getBoundingClientRect().top;
+    if (depth + 2 * HANDLE_HEIGHT > (heights[stop] ?? 0)) onStop(SHEET_STOP.full);
+  };
+
   return (
     <SteppingContext value={{ stop, onStop }}>
       <BottomSheet
@@ -40,6 +60,7 @@ export function Sheet({
         index={stop}
         onChange={(index) => index >= 0 && onStop(index)}
         enableDynamicSizing={false}
+        containerStyle={CLIPPED}
         animateOnMount={false}
         handleComponent={Handle}
         backgroundComponent={Background}
@@ -48,7 +69,9 @@ export function Sheet({
         accessibilityRole="none"
         accessibilityLabel={null}
       >
-        <PanelScroller value={Scroller}>{children}</PanelScroller>
+        <View style={styles.content} onFocus={revealFocus}>
+          <PanelScroller value={Scroller}>{children}</PanelScroller>
+        </View>
       </BottomSheet>
     </SteppingContext>
   );
@@ -76,7 +99,8 @@ function Background({ style }: BottomSheetBackgroundProps) {
 }
 
 const styles = StyleSheet.create({
-  handle: { height: 28, alignItems: 'center', justifyContent: 'center' },
+  content: { flex: 1 },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 40, height: 5, borderRadius: corner.pill, backgroundColor: color.fieldLine },
   background: {
     borderTopLeftRadius: corner.sheet,

@@ -53,10 +53,12 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
 
   const trip = card.data?.trip;
   const chosen = booking.data;
+  const pinned = pins.some(({ selected }) => selected);
   const drawing = useMemo((): { lines: MapLine[]; stops: MapStop[] } => {
     if (chosen) {
       const lines = lineOnMap(chosen.source === 'road' ? 'route' : 'estimate', chosen.routePolyline);
-      return { lines, stops: stopsOnMap(chosen.stops) };
+      // A waiting booking's pin stands on its first stop.
+      return { lines, stops: stopsOnMap(chosen.stops.slice(pinned ? 1 : 0)) };
     }
     const lines = [
       ...lineOnMap('approach', trip?.status === 'dispatched' ? trip.approachPolyline : null),
@@ -64,7 +66,7 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
       ...lineOnMap('trail', trip?.trailPolyline),
     ];
     return { lines, stops: stopsOnMap(trip?.stops ?? NONE) };
-  }, [trip, chosen]);
+  }, [trip, chosen, pinned]);
 
   /** Empty until what is chosen has loaded. */
   function selectionPoints(): readonly Point[] {
