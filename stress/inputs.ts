@@ -136,19 +136,22 @@ export class Inputs {
   }
 
   /** The input with one place in it, present or not, replaced by an awkward value. */
-  spoil(schema: Schema, input: unknown, depth = 0): unknown {
+  spoil(schema: Schema, input: unknown, depth = 0, isPartOfUrl = false): unknown {
     const inner = (schema.anyOf ?? schema.oneOf)?.[0] ?? schema;
     const keys = Object.keys(inner.properties ?? {}).filter(
       (key) => Object.keys(inner.properties![key]!.properties ?? { key }).length > 0,
     );
-    const goesDeeper = depth === 0 || this.random() < 0.95;
+    const goesDeeper = depth === 0 || isPartOfUrl || this.random() < 0.95;
     if (goesDeeper && inner.items && Array.isArray(input)) {
       return input.with(-1, this.spoil(inner.items, input.at(-1), depth + 1));
     }
     if (goesDeeper && keys.length > 0) {
       const key = this.pick(keys);
       const record = (input ?? {}) as Record<string, unknown>;
-      return { ...record, [key]: this.spoil(inner.properties![key]!, record[key], depth + 1) };
+      return {
+        ...record,
+        [key]: this.spoil(inner.properties![key]!, record[key], depth + 1, depth === 0 && key !== 'body'),
+      };
     }
     if (depth === 0) return input;
     const { minimum, maximum, maxLength } = inner;

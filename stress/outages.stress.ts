@@ -8,11 +8,14 @@ import { authApi } from '@ambufleet/core/api/auth';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { routingApi } from '@ambufleet/core/api/routing';
 import { serverApi } from '@ambufleet/core/api/server';
-import { expect, onTestFinished, test } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { outageOf } from '../backend/src/db/errors';
+import { openDatabase } from '../backend/src/db/open';
 import { connect } from '../backend/src/testing/client';
 import { processTree } from '../backend/src/testing/processTree';
 import { OWNER_PHONE, runCommand } from '../backend/src/testing/serverProcess';
-import { Site } from './site';
+import { several, Site } from './site';
 import { sized } from './size';
 import { smallDisk } from './smallDisk';
 import { Workload } from './workload';
@@ -115,4 +118,25 @@ test('a full disk gives a clear error, and the same server recovers once there i
   await workload.expectNothingLost();
   expect(site.outages).toContain('disk_full');
   expect(site.outages).not.toContain('offline');
+});
+
+test('the embedded engine, stopped by a log that cannot grow, recovers once there is room', async ({
+  skip,
+}) => {
+  const disk = await smallDisk(120);
+  if (!disk) return skip('a small disk cannot be mounted here');
+  const { db, close } = await openDatabase({ dataDir: disk });
+  onTestFinished(close);
+  await db.execute(sql`create table kept as select 1`);
+  const ballast = path.join(disk, 'ballast');
+  await expect(appendFile(ballast, Buffer.alloc(120 * 1024 * 1024))).rejects.toMatchObject({
+    code: 'ENOSPC',
+  });
+
+  const floodTheLog = sql`select pg_logical_emit_message(true, '', repeat('x', 1000000)) from generate_series(1, 40)`;
+  const outages = await several(20, () => db.execute(floodTheLog).catch(outageOf));
+  expect(new Set(outages)).toEqual(new Set(['disk_full']));
+  await rm(ballast);
+  await vi.waitFor(() => db.execute(floodTheLog), { timeout: 60_000, interval: 250 });
+  expect((await db.execute(sql`select * from kept`)).rows).toHaveLength(1);
 });

@@ -83,7 +83,7 @@ test('oversized and deeply nested input is refused by a server with a capped hea
   await expectRefused('POST', '/demand/imports', '500 MB', filler(500), csv);
   await expectRefused('GET', `/places?q=${'a'.repeat(100_000)}`, 'a long query', []);
   await expectRefused('GET', '/bookings', 'a long header', [], { cookie: 'a'.repeat(100_000) });
-  expect(faults, site.server.output().slice(-3000)).toEqual([]);
+  expect(faults, site.loggedErrors()).toEqual([]);
 
   // The same process still does the main job.
   const workload = new Workload(site);

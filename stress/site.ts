@@ -91,7 +91,7 @@ export class Site {
           if (!(error instanceof ApiError)) throw error;
           if (![0, 503].includes(error.status)) {
             throw new Error(
-              `${endpoint.method} ${endpoint.path}: ${error.status} ${error.message}\n${server?.output().slice(-2000)}`,
+              `${endpoint.method} ${endpoint.path}: ${error.status} ${error.message}\n${this.loggedErrors()}`,
               { cause: error },
             );
           }
@@ -99,9 +99,18 @@ export class Site {
         }
       }
       throw new Error(
-        `${endpoint.path} never recovered from ${this.outages.at(-1)}:\n${this.server.output().slice(-2000)}`,
+        `${endpoint.path} never recovered from ${this.outages.at(-1)}:\n${this.loggedErrors()}`,
       );
     };
+  }
+
+  /** The last few. */
+  loggedErrors(): string {
+    const lines = this.servers.flatMap((server) => server.output().split('\n'));
+    return lines
+      .filter((line) => /"level":[56]0|Error/.test(line))
+      .slice(-10)
+      .join('\n');
   }
 
   get desk(): ApiClient {

@@ -65,7 +65,7 @@ test(`${vehicles} vehicles, ${dispatchers} dispatchers and a booking a second fo
   );
   const end = Date.now() + durationMs;
   await workload.until(() => Date.now() > end);
-  expect(site.server.output()).not.toMatch(/"level":[56]0/);
+  expect(site.loggedErrors()).toBe('');
   await workload.expectNothingLost();
   expect(site.outages).toEqual([]);
 

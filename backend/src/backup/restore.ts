@@ -36,7 +36,7 @@ async function* unpackingFiles(records: AsyncIterable<BackupRecord>, folder: str
       continue;
     }
     const file = path.join(folder, ...record.path);
-    await mkdir(path.dirname(file), { recursive: true });
+    await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
     await appendFile(file, record.base64, 'base64');
   }
 }

@@ -1,4 +1,4 @@
-import { chmod, mkdir } from 'node:fs/promises';
+import { chmod, mkdir, readdir } from 'node:fs/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { openEmbedded } from './embedded/open';
 import { migrate } from './migrations';
@@ -15,7 +15,8 @@ export interface Storage {
 /** The folder holds patient data and the secret, so only its owner may look inside. */
 export async function makePrivateFolder(folder: string): Promise<void> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  await chmod(folder, 0o700);
+  // One with other things in it, such as /tmp, is not ours to close. Our parts of it are private by themselves.
+  if ((await readdir(folder)).length === 0) await chmod(folder, 0o700);
 }
 
 /** Opens the database and leaves its schema as it is. */

@@ -5,10 +5,14 @@ import { DatabaseUnreachable } from '../errors';
 import type { WorkerRequest } from './database.worker';
 import { WorkerSocket } from './workerSocket';
 
+/** While the engine cannot run, as on a full disk, queries fail at once rather than each try a start. */
+const RESTART_PAUSE_MS = 1000;
+
 /** The thread that runs the engine. After a crash, the next connection starts another, which recovers. */
 export class EngineThread {
   private worker: Worker | undefined;
   private socket: WorkerSocket | undefined;
+  private failedStart: { at: number; error: Error } | undefined;
 
   constructor(
     private readonly folder: string,
@@ -22,7 +26,9 @@ export class EngineThread {
     worker.on('error', (error) => (reason = error.message));
     worker.on('exit', () => {
       this.worker = undefined;
-      this.socket?.destroy(new DatabaseUnreachable(reason));
+      const error = new DatabaseUnreachable(reason);
+      if (!this.socket?.hasAnswered) this.failedStart = { at: performance.now(), error };
+      this.socket?.destroy(error);
       this.onExit();
     });
     return worker;
@@ -31,6 +37,9 @@ export class EngineThread {
   /** Replaces the one connection. */
   connect(): WorkerSocket {
     const { port1, port2 } = new MessageChannel();
+    if (this.failedStart && performance.now() - this.failedStart.at < RESTART_PAUSE_MS) {
+      return new WorkerSocket(port1).destroy(this.failedStart.error);
+    }
     this.worker ??= this.start();
     this.worker.postMessage({ connect: port2 } satisfies WorkerRequest, [port2]);
     return (this.socket = new WorkerSocket(port1));

@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import fs from 'node:fs';
 import path from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
@@ -59,6 +59,8 @@ test('a damaged folder is reported and left as it is', async () => {
   const control = path.join(embeddedFolder(damaged), 'global', 'pg_control');
   await writeFile(control, 'x');
   await expect(openEmbedded(damaged)).rejects.toThrow(/Cannot open the database in .*pg_control/);
+  await rm(path.join(embeddedFolder(damaged), 'PG_VERSION'));
+  await expect(openEmbedded(damaged)).rejects.toThrow('something other than a whole database');
   expect(fs.readFileSync(control, 'utf8')).toBe('x');
 });
 

@@ -7,10 +7,12 @@ export class WorkerSocket extends Duplex {
   state: 'idle' | 'running' | 'idle in transaction' = 'idle';
   /** When `state` was last set, by `performance.now()`. */
   since = performance.now();
+  hasAnswered = false;
 
   constructor(private readonly port: MessagePort) {
     super({ allowHalfOpen: false });
     port.on('message', ({ bytes, inTransaction }: WorkerAnswer) => {
+      this.hasAnswered = true;
       this.enter(inTransaction ? 'idle in transaction' : 'idle');
       this.push(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
     });
@@ -22,7 +24,7 @@ export class WorkerSocket extends Duplex {
   }
 
   connect() {
-    process.nextTick(() => this.emit('connect'));
+    if (!this.destroyed) process.nextTick(() => this.emit('connect'));
   }
 
   setNoDelay() {}
