@@ -20,7 +20,8 @@ export function Page({ screen }: { screen: ScreenEntry }) {
   if (screen.menu && !chosen && !screen.menu.keepMounted) return null;
   return (
     <PageContext value={page}>
-      <View style={{ flex: 1 }}>
+      {/* In a browser, a page that is only covered would still take the keyboard's focus. */}
+      <View style={{ flex: 1, visibility: screen.menu && !chosen ? 'hidden' : undefined }}>
         <QueryView query={code}>
           {(Content) => (
             <CrashBoundary>

@@ -38,3 +38,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// A test of the map itself replaces this with a stand-in that records what is drawn.
+jest.mock('react-native-maps', () => ({ __esModule: true, default: () => null }));

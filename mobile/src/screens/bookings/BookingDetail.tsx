@@ -35,7 +35,9 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
     <>
       <Column gap="none">
         <Row justify="space-between">
-          <Text variant="section">{patientOf(booking)}</Text>
+          <Column grow>
+            <Text variant="section">{patientOf(booking)}</Text>
+          </Column>
           <StatusBadge status={booking.status} />
         </Row>
         <Text tone="muted">
