@@ -14,11 +14,11 @@ import {
   text,
   timestamp,
 } from './fields';
+import { position } from './places';
 import { VEHICLE_TYPES } from './vehicles';
 
 /** About 0.7 km² a cell. Nothing finer leaves the server. */
 export const FINEST_RESOLUTION = 8;
-export const COARSEST_RESOLUTION = 3;
 export const DEFAULT_PERIOD_DAYS = 30;
 export const FEWEST_PICKUPS_FOR_ADVICE = 30;
 export const MAX_POSTS = 200;
@@ -67,6 +67,8 @@ const period = { from: rangeStart.optional(), to: rangeEnd.optional() };
 const kindOfPickup = { vehicleType: choice(VEHICLE_TYPES).optional(), timing: choice(TIMINGS).optional() };
 const timeOfWeek = { weekdays: weekdays.optional(), hours: hours.optional() };
 const resolution = whole(0, FINEST_RESOLUTION);
+/** For a map: the answer then has outlines, for at most the 3,000 cells nearest to this `LAT,LON`. */
+const drawnAround = position.optional();
 
 export const demandFilter = z.object({
   ...period,
@@ -85,7 +87,7 @@ const heat = z.object({
   cells: z.array(cell.extend({ count: z.number() })),
   /** 168 counts, from Sunday 00:00 in India, under every filter but weekdays and hours. */
   rhythm: z.array(z.number()),
-  /** Where most of the pickups lie, leaving out far-flung ones. */
+  /** With `drawnAround`, two corners around most of the pickups, leaving out far-flung ones. */
   view: z.array(point),
   /** The first and last pickup held, under no filter. */
   recorded: z.object({ from: timestamp, to: timestamp }).nullable(),
@@ -200,7 +202,7 @@ export const demandApi = {
     summary: 'Pickups by H3 cell; the last 30 days by default',
     query: demandFilter.extend({
       resolution: resolution.default(FINEST_RESOLUTION),
-      outlines: flag.optional(),
+      drawnAround,
     }),
     response: heat,
   }),
@@ -232,7 +234,7 @@ export const demandApi = {
       ...period,
       ...kindOfPickup,
       resolution: resolution.default(7),
-      outlines: flag.optional(),
+      drawnAround,
     }),
     response: z.object({ total: z.number(), cells: z.array(cell.extend({ expected: z.number() })), pickups }),
   }),

@@ -30,7 +30,7 @@ export const foundPlace = place.extend({
 export type FoundPlace = z.output<typeof foundPlace>;
 
 /** `LAT,LON` in a query string. */
-const position = z
+export const position = z
   .string('must be LAT,LON')
   .regex(/^\s*-?\d+(\.\d+)?\s*,\s*-?\d+(\.\d+)?\s*$/, 'must be LAT,LON')
   .transform((typed) => {

@@ -1,0 +1,54 @@
+import type { VehicleType } from '@ambufleet/core/api/vehicles';
+import { centreOf } from '../cells';
+import type { Outlook } from '../history/outlook';
+import { choosePosts, rankPosts } from '../model/posts';
+import { offerService } from '../service';
+import { coverNow } from './fleetCover';
+import { planMoves, type MoveRequest } from './planMoves';
+import { lacksRoads, learnRoads, nextBatch } from './roadCache';
+import { sitesAround, Terrain } from './terrain';
+import type { Travel } from './travel';
+
+/** Among posts that cover the same calls, the search prefers the one nearer to them. */
+const PREFERENCE_FOR_NEARNESS = 0.01;
+
+const methods = {
+  nextBatch,
+  learnRoads,
+
+  /** The vehicles' own cells come first, since coverage needs only those. */
+  cellsLackingRoads: (travel: Travel, demandCells: string[], vehicleCells: string[]) =>
+    [...new Set([...vehicleCells, ...sitesAround(travel, demandCells)])].filter((cell) =>
+      lacksRoads(travel, cell),
+    ),
+
+  posts(travel: Travel, outlook: Outlook, count: number) {
+    const terrain = new Terrain(travel, outlook);
+    const sites = terrain.refined(terrain.drivableSites());
+    const reaches = sites.map((site) => terrain.reachFrom(site, PREFERENCE_FOR_NEARNESS));
+    const { chosen, runnerUp } = choosePosts(terrain.demand, reaches, count);
+    const exactReach = (place: number) => terrain.reachFrom(sites[place]!);
+    const { ranked, oneMoreAdds } = rankPosts(
+      terrain.demand,
+      chosen.map(exactReach),
+      runnerUp.map(exactReach),
+    );
+    const items = ranked.map(({ place, adds }) => ({ ...centreOf(sites[chosen[place]!]!), adds }));
+    return { items, oneMoreAdds, basis: terrain.basis(sites) };
+  },
+
+  coverage(travel: Travel, outlook: Outlook, request: MoveRequest, only?: VehicleType) {
+    const terrain = new Terrain(travel, outlook);
+    const sites = terrain.drivableSites();
+    const basis = terrain.basis(sites);
+    return {
+      ...coverNow(terrain, outlook.mix, request.fleet, only),
+      // New advice waits for the road times, or it would change when they come.
+      moves: planMoves(terrain, outlook.mix, basis === 'measuring' ? [] : sites, request),
+      basis,
+    };
+  },
+};
+
+export type AdviceMethods = typeof methods;
+offerService(methods);

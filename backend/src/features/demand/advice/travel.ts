@@ -1,0 +1,43 @@
+import { FINEST_RESOLUTION } from '@ambufleet/core/api/demand';
+import { getHexagonEdgeLengthAvg } from 'h3-js';
+import { DETOUR_FACTOR, drivingKm } from '../../../maps/routing/estimate';
+import type { MapInfo } from '../../../maps/types';
+
+/** With more rings of cells than this in reach, coarser cells lose nothing and cost a seventh. */
+const MOST_EDGES_IN_REACH = 16;
+
+/** What "in reach" means for one question. */
+export interface Travel {
+  resolution: number;
+  limitKm: number;
+  /** Kilometres travelled for each one in a straight line, where no road is known. */
+  detour: number;
+  map: Pick<MapInfo, 'id' | 'bounds'> | null;
+}
+
+export function edgeKm(resolution: number): number {
+  return getHexagonEdgeLengthAvg(resolution, 'km');
+}
+
+function travelWithin(limitKm: number, detour: number, map: Travel['map']): Travel {
+  let resolution = FINEST_RESOLUTION;
+  while (limitKm / detour > MOST_EDGES_IN_REACH * edgeKm(resolution)) resolution -= 1;
+  return { resolution, limitKm, detour, map };
+}
+
+export function straightLine(km: number): Travel {
+  return travelWithin(km, 1, null);
+}
+
+export function driving(minutes: number, citySpeedKmh: number, map: MapInfo | null): Travel {
+  return travelWithin(
+    drivingKm(minutes, citySpeedKmh),
+    DETOUR_FACTOR,
+    map && { id: map.id, bounds: map.bounds },
+  );
+}
+
+/** A cell whose centre is this far inside the limit is wholly in reach; this far outside, not at all. */
+export function marginKm({ resolution, detour, limitKm }: Travel): number {
+  return Math.min(limitKm, edgeKm(resolution) * (Math.sqrt(3) / 2) * detour);
+}

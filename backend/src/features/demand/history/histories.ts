@@ -1,0 +1,106 @@
+import { isDeepStrictEqual } from 'node:util';
+import { MINUTE } from '@ambufleet/core/time';
+import { and, asc, eq, lt, sql } from 'drizzle-orm';
+import { bookedPickups, historyBlocks } from '../../../db/schema/demand';
+import { queryRows, type Db } from '../../../db/types';
+import { when } from '../../../http/scope';
+import { openService, type Service } from '../service';
+import { takingTurns } from '../turns';
+import type { Copy, HistoryMethods } from './demandHistory.worker';
+import type { Block } from './importedRows';
+
+const BOOKINGS_A_STATEMENT = 2000;
+const NO_BOOKING = '00000000-0000-0000-0000-000000000000';
+const KEPT_WHILE_IDLE = 30 * MINUTE;
+
+type Question = Exclude<keyof HistoryMethods, 'open' | 'putBookings' | 'putFile' | 'countFiles'>;
+type InputOf<Name extends Question> =
+  Parameters<HistoryMethods[Name]> extends [Copy, ...infer Rest] ? Rest : never;
+
+export interface Histories {
+  /** Answers from a copy in another process, which is first brought up to date with the database. */
+  ask<Name extends Question>(
+    orgId: string,
+    question: Name,
+    ...input: InputOf<Name>
+  ): Promise<ReturnType<HistoryMethods[Name]>>;
+  close(): Promise<void>;
+}
+
+interface Stored {
+  /** Every transaction before this one has ended. */
+  oldestOpen: string;
+  nextUnused: string;
+  importIds: string[];
+}
+
+async function readBlocks(db: Db, importId: string): Promise<Block[]> {
+  const blocks: Block[] = [];
+  for (;;) {
+    const [block] = await db
+      .select({ places: historyBlocks.places, packed: historyBlocks.packed })
+      .from(historyBlocks)
+      .where(and(eq(historyBlocks.importId, importId), eq(historyBlocks.position, blocks.length)));
+    if (!block) return blocks;
+    blocks.push(block);
+  }
+}
+
+async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): Promise<Copy> {
+  const { copy, seenBefore, importIds } = await worker.call('open', orgId);
+  const [stored] = await queryRows<Stored>(
+    db,
+    sql`select pg_snapshot_xmin(pg_current_snapshot())::text as "oldestOpen",
+          pg_snapshot_xmax(pg_current_snapshot())::text as "nextUnused",
+          array(select id::text from history_imports where org_id = ${orgId} and complete order by position) as "importIds"`,
+  );
+  const { oldestOpen, nextUnused, importIds: storedIds } = stored!;
+  const { changedIn, bookingId } = bookedPickups;
+
+  for (let after = { changedIn: seenBefore, bookingId: NO_BOOKING }; Number(nextUnused) > seenBefore;) {
+    const rows = await db
+      .select()
+      .from(bookedPickups)
+      .where(
+        and(
+          eq(bookedPickups.orgId, orgId),
+          sql`(${changedIn}, ${bookingId}) > (${after.changedIn}, ${after.bookingId})`,
+          // Restored rows carry another database's transaction numbers, and are read with the first load.
+          when(seenBefore || null, () => lt(changedIn, Number(nextUnused))),
+        ),
+      )
+      .orderBy(asc(changedIn), asc(bookingId))
+      .limit(BOOKINGS_A_STATEMENT);
+    const isLast = rows.length < BOOKINGS_A_STATEMENT;
+    await worker.call('putBookings', copy, rows, isLast ? Number(oldestOpen) : seenBefore);
+    if (isLast) break;
+    after = rows.at(-1)!;
+  }
+
+  if (!isDeepStrictEqual(importIds, storedIds)) {
+    for (const id of storedIds.filter((storedId) => !importIds.includes(storedId))) {
+      await worker.call('putFile', copy, id, await readBlocks(db, id));
+    }
+    await worker.call('countFiles', copy, storedIds);
+  }
+  return copy;
+}
+
+export function openHistories(db: Db): Histories {
+  const worker = openService<HistoryMethods>('demandHistory', KEPT_WHILE_IDLE);
+  const inTurn = takingTurns();
+  return {
+    ask(orgId, question, ...input) {
+      const attempt = async () => {
+        const copy = await inTurn(orgId, () => catchUp(db, worker, orgId));
+        return worker.call(
+          question,
+          ...([copy, ...input] as unknown as Parameters<HistoryMethods[typeof question]>),
+        );
+      };
+      // A copy that was lost half-way is built again.
+      return attempt().catch(attempt);
+    },
+    close: () => worker.stop(),
+  };
+}

@@ -1,0 +1,118 @@
+import type { demandApi, ImportReport } from '@ambufleet/core/api/demand';
+import type { Received } from '@ambufleet/core/api/endpoint';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { HOUR, toIso } from '@ambufleet/core/time';
+import { and, eq, lt, not, sum } from 'drizzle-orm';
+import { historyBlocks, historyImports } from '../../../db/schema/demand';
+import type { Context } from '../../../http/host';
+import { found, Refusal } from '../../../http/refusals';
+import { keyedHash } from '../../../keyedHash';
+import { recordAudit } from '../../audit/record';
+import { readOrganisation } from '../../organisation/organisation';
+import type { Histories } from '../history/histories';
+import { localityName } from '../names';
+import { findPlaces } from './findPlaces';
+import type { PackedHistory } from './packHistory';
+import { readUpload, type ReportProgress } from './readUpload';
+
+const MOST_ROWS_HELD = 5_000_000;
+const SAME_REGION_KM = 300;
+
+export interface Upload {
+  orgId: string;
+  userId: string;
+  bytes: Uint8Array;
+  query: Received<typeof demandApi.importHistory>['query'];
+  report: ReportProgress;
+}
+
+function looksSwapped(sample: readonly Point[], city: Point | null): boolean {
+  const isNear = (point: Point): boolean => city !== null && distanceKm(point, city) < SAME_REGION_KM;
+  return (
+    sample.length > 0 &&
+    sample.every(({ lat, lon }) => !isNear({ lat, lon }) && isNear({ lat: lon, lon: lat }))
+  );
+}
+
+async function refusePastCapacity({ db }: Context, orgId: string, adding: number): Promise<void> {
+  const [held] = await db
+    .select({ rows: sum(historyImports.rows) })
+    .from(historyImports)
+    .where(eq(historyImports.orgId, orgId));
+  if (Number(held?.rows) + adding <= MOST_ROWS_HELD) return;
+  throw new Refusal(413, 'too_large', 'Imports can hold 5,000,000 rows in all. Undo an old import first.');
+}
+
+/** One short statement a block, so that dispatch is never kept waiting. The last statement makes them count. */
+async function store(
+  { db, clock }: Context,
+  { orgId, userId, query, report }: Upload,
+  history: PackedHistory,
+): Promise<string> {
+  const { rows, from, to, blocks } = history;
+  const values = {
+    orgId,
+    name: query.name || 'History',
+    rows,
+    from: from!,
+    to: to!,
+    createdAt: toIso(clock.now()),
+  };
+  const { id } = found(await db.insert(historyImports).values(values).returning(), 'import');
+  for (const [position, block] of blocks.entries()) {
+    report('storing', position / blocks.length);
+    await db.insert(historyBlocks).values({ ...block, importId: id, position });
+  }
+  await db.transaction(async (tx) => {
+    await tx.update(historyImports).set({ complete: true }).where(eq(historyImports.id, id));
+    await recordAudit(
+      tx,
+      { id: userId, orgId },
+      { action: 'history_imported', subjectId: id, to: `${rows} rows`, at: values.createdAt },
+    );
+  });
+  return id;
+}
+
+export async function importHistory(
+  context: Context,
+  histories: Histories,
+  upload: Upload,
+): Promise<ImportReport> {
+  const { orgId, bytes, query, report } = upload;
+  const { places, secret, clock, db } = context;
+  const { centre } = await readOrganisation(db, orgId);
+  const salt = parseInt(keyedHash(secret, 'history', orgId).slice(0, 8), 16);
+  const history = await readUpload(
+    { bytes, salt, now: clock.now(), dateOrder: query.dateOrder },
+    (names) => findPlaces(places, names, centre, (share) => report('placing', share)),
+    report,
+  );
+  const { rows, blocks, sample, notes, ...findings } = history;
+  const imported = await histories.ask(orgId, 'countNew', blocks);
+  if (imported > 0) await refusePastCapacity(context, orgId, rows);
+  return {
+    ...findings,
+    id: imported > 0 && !query.preview ? await store(context, upload, history) : null,
+    imported,
+    duplicates: rows - imported,
+    sample: await Promise.all(
+      sample.map(async ({ lat, lon, ...row }) => ({
+        ...row,
+        area: await localityName(places, { lat, lon }),
+      })),
+    ),
+    notes: looksSwapped(sample, centre)
+      ? [...notes, 'Latitude and longitude look swapped: the other way round, these rows lie near your city.']
+      : notes,
+  };
+}
+
+/** Clears what a server left behind by stopping in the middle of an import. */
+export async function forgetUnfinishedImports({ db, clock }: Context): Promise<void> {
+  const isAbandoned = and(
+    not(historyImports.complete),
+    lt(historyImports.createdAt, toIso(clock.now() - HOUR)),
+  );
+  await db.delete(historyImports).where(isAbandoned);
+}

@@ -1,0 +1,115 @@
+import { request } from 'node:http';
+import { demandApi, MAX_IMPORT_BYTES } from '@ambufleet/core/api/demand';
+import { distanceKm } from '@ambufleet/core/geo';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { createOperator } from '../../../testing/operator';
+import { startWorld } from '../../../testing/world';
+
+let world, shared;
+beforeAll(async () => {
+  world = await startWorld({ frozenAt: '2027-01-06T04:30:00Z' });
+  shared = (await createOperator(world)).admin;
+  await upload(shared, CLEAN);
+});
+afterAll(() => world.close());
+
+const upload = (member, data, query?) =>
+  member.api(demandApi.importHistory, { query, upload: { contentType: 'text/csv', data } });
+const total = async (member) => (await member.api(demandApi.heat)).total;
+const fileOf = (...rows) => ['time,lat,lon', ...rows].join('\n');
+const CLEAN =
+  'time,lat,lon,vehicle type\n2026-12-20 17:40,26.9126,75.7423,BLS\n2027-01-02 00:05,26.9317,75.7958,ALS\n';
+
+it.each([
+  [
+    'semicolons and decimal commas',
+    'Time;Lat;Lon;Vehicle type\r\n20.12.2026 17:40;26,9126;75,7423;bls\r\n02.01.2027 00:05;26,9317;75,7958;als\r\n',
+  ],
+  [
+    'a byte-order mark, a title and blank rows',
+    `\uFEFFTrips 2026,,,\n\n${CLEAN.replaceAll('\n', '\n,,,\n')}`,
+  ],
+  [
+    'other headings, day-first dates and am/pm',
+    'Pickup Date,Call Time,Latitude,LONGITUDE,Ambulance Type\n20/12/2026,5:40 pm,26.9126,75.7423,Basic\n2/1/27,12:05 AM,26.9317,75.7958,Advanced',
+  ],
+  [
+    'times in UTC',
+    CLEAN.replace('2026-12-20 17:40', '2026-12-20T12:10:00Z').replace(
+      '2027-01-02 00:05',
+      '2027-01-01T18:35:00Z',
+    ),
+  ],
+])('reads a file with %s as the same calls as the clean one', async (_name, data) => {
+  const report = await upload(shared, data, { preview: true });
+  expect(report).toMatchObject({ imported: 0, duplicates: 2, rejected: [] });
+  expect(report.sample).toMatchObject([
+    { at: '2026-12-20T12:10:00.000Z', vehicleType: 'BLS' },
+    { at: '2027-01-01T18:35:00.000Z', vehicleType: 'ALS' },
+  ]);
+});
+
+it('stores nothing on a preview, and lists refused rows with their reasons', async () => {
+  const data = fileOf(
+    '2026-12-21 10:00,26.9,75.8',
+    'yesterday,26.9,75.8',
+    '2026-12-21 10:00,96,75.8',
+    '2026-12-21 10:00,0,0',
+    '2030-01-01 10:00,26.9,75.8',
+  );
+  const { imported, rejected } = await upload(shared, data, { preview: true });
+  expect([imported, await total(shared)]).toEqual([1, 2]);
+  expect(rejected).toEqual(
+    ['not a date', 'latitude', '0, 0', 'future'].map((cause, index) => ({
+      row: index + 3,
+      reason: expect.stringContaining(cause),
+    })),
+  );
+  await expect(upload(shared, 'name,age\nAsha,40')).rejects.toThrow('latitude and longitude');
+});
+
+it('counts equal rows of one file apart and overlapping files once, and undoes one without the other', async () => {
+  const { admin } = await createOperator(world);
+  const [a, b, c] = [21, 22, 23].map((day) => `2026-12-${day} 10:00,26.9,75.8`);
+  const first = await upload(admin, fileOf(a, a, b));
+  expect([first.imported, (await upload(admin, fileOf(a, a, b))).imported]).toEqual([3, 0]);
+  expect(await upload(admin, fileOf(b, c))).toMatchObject({ imported: 1, duplicates: 1 });
+  expect(await total(admin)).toBe(4);
+  await admin.api(demandApi.undoImport, { params: first });
+  expect(await total(admin)).toBe(2);
+});
+
+it('places rows by PIN code or locality, and keeps a far-flung row out of the view', async () => {
+  const { admin } = await createOperator(world);
+  const rows = [
+    ...Array(20).fill('2026-12-21 10:00,,302021'),
+    '2026-12-21 11:00,Mansarovar,',
+    '2026-12-21 12:00,,600001',
+    '2026-12-21 13:00,Xqzwv Kjhg,',
+  ];
+  expect(await upload(admin, ['time,locality,pin code', ...rows].join('\n'))).toMatchObject({
+    imported: 22,
+    rejected: [{ row: 24 }],
+  });
+  const { view, cells } = await admin.api(demandApi.heat, { query: { drawnAround: '26.9,75.8' } });
+  const nearJaipur = (point) => distanceKm(point, { lat: 26.9, lon: 75.8 }) < 20;
+  expect(cells.filter(nearJaipur).reduce((sum, { count }) => sum + count, 0)).toBe(21);
+  expect(view.map(nearJaipur)).toEqual([true, true]);
+});
+
+it('refuses a file over the limit before reading it', async () => {
+  const headers = {
+    authorization: `Bearer ${shared.token}`,
+    'content-type': 'text/csv',
+    'content-length': MAX_IMPORT_BYTES + 1,
+  };
+  const call = request(`${world.url}/demand/imports`, { method: 'POST', headers, agent: false });
+  const status = await new Promise((resolve, reject) =>
+    call
+      .on('response', (answer) => resolve(answer.statusCode))
+      .on('error', reject)
+      .flushHeaders(),
+  );
+  call.destroy();
+  expect(status).toBe(413);
+});

@@ -1,0 +1,80 @@
+import type { ImportReport } from '@ambufleet/core/api/demand';
+import type { Point } from '@ambufleet/core/geo';
+import { SECOND, toIso } from '@ambufleet/core/time';
+import { cellAt, centreOf, DISTRICT_RESOLUTION } from '../cells';
+import { markOf, ROW_WIDTH, TAGS, toBlocks, typeCode, type Block } from '../history/importedRows';
+import { Numbering, placeKey } from '../history/places';
+import { Refusals, type Reading } from './readHistory';
+import { quoted } from './readRow';
+
+const SAMPLE_ROWS = 5;
+/** Above MAX_IMPORT_ROWS, and small enough that seconds times this is still an exact number. */
+const ROW_SLOTS = 2 ** 20;
+
+export interface PackedHistory extends Omit<ImportReport, 'id' | 'imported' | 'duplicates' | 'sample'> {
+  rows: number;
+  blocks: Block[];
+  /** With the centre of each row's cell. */
+  sample: (Omit<ImportReport['sample'][number], 'area'> & Point)[];
+}
+
+/** The same for the same spot to about 10 m, and of no use for finding that spot without the server's secret. */
+function tagOf({ lat, lon }: Point, salt: number): number {
+  const stir = (value: number): number => Math.imul(value ^ (value >>> 15), 0x2c1b3c6d);
+  return (stir(stir(stir(Math.round(lat * 1e4) ^ salt) ^ Math.round(lon * 1e4)) ^ salt) >>> 8) % TAGS;
+}
+
+/** Turns positions into cells, and drops everything finer. `found` has a position for each of the place names. */
+export function packHistory(
+  { rows, placeNames, refusals, ...reading }: Reading,
+  found: readonly (Point | null)[],
+  salt: number,
+  onProgress: (share: number) => void,
+): PackedHistory {
+  const places = new Numbering();
+  const placeOf = (point: Point): number =>
+    places.add(placeKey(cellAt(point), cellAt(point, DISTRICT_RESOLUTION)));
+  const namedPlaces = found.map((point) => point && placeOf(point));
+  const unplaced = new Refusals();
+  const sample: PackedHistory['sample'] = [];
+  const unsorted = new Uint32Array(rows.length * 2);
+  const order = new Float64Array(rows.length);
+  let count = 0;
+
+  for (const { row, at, where, vehicleType } of rows) {
+    if (row % 4096 === 0) onProgress(count / rows.length);
+    const point = typeof where === 'number' ? found[where] : where;
+    if (!point) {
+      unplaced.add(
+        row,
+        `No locality or PIN code like ${quoted(placeNames[Number(where)]!)} was found near your city.`,
+      );
+      continue;
+    }
+    if (count < SAMPLE_ROWS) sample.push({ row, at: toIso(at), vehicleType, ...centreOf(cellAt(point)) });
+    unsorted[count * 2] = typeof where === 'number' ? namedPlaces[where]! : placeOf(point);
+    unsorted[count * 2 + 1] = markOf(tagOf(point, salt), typeCode(vehicleType));
+    order[count] = Math.floor(at / SECOND) * ROW_SLOTS + count++;
+  }
+
+  const packed = new Uint32Array(count * ROW_WIDTH);
+  order
+    .subarray(0, count)
+    .sort()
+    .forEach((key, position) => {
+      const index = key % ROW_SLOTS;
+      packed[position * ROW_WIDTH] = (key - index) / ROW_SLOTS;
+      packed[position * ROW_WIDTH + 1] = unsorted[index * 2]!;
+      packed[position * ROW_WIDTH + 2] = unsorted[index * 2 + 1]!;
+    });
+  const timeOf = (seconds?: number): string | null => (seconds ? toIso(seconds * SECOND) : null);
+  return {
+    ...reading,
+    ...refusals.joinedWith(unplaced),
+    rows: count,
+    blocks: toBlocks(packed, places.texts),
+    sample,
+    from: timeOf(packed[0]),
+    to: timeOf(packed.at(-ROW_WIDTH)),
+  };
+}

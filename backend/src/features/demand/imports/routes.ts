@@ -1,0 +1,80 @@
+import { demandApi } from '@ambufleet/core/api/demand';
+import type { Answer } from '@ambufleet/core/api/endpoint';
+import { HOUR } from '@ambufleet/core/time';
+import { and, desc } from 'drizzle-orm';
+import { historyImports } from '../../../db/schema/demand';
+import { schemaOf } from '../../../http/createHost';
+import type { Actor, Host } from '../../../http/host';
+import { found, Refusal } from '../../../http/refusals';
+import { visibleRow, visibleTo } from '../../../http/scope';
+import { audited } from '../../audit/auditedWrite';
+import type { Histories } from '../history/histories';
+import { takingTurns } from '../turns';
+import { forgetUnfinishedImports, importHistory, type Upload } from './importHistory';
+import { receiveBody } from './readUpload';
+
+/** Each may hold 100 MB while it waits for its turn. */
+const MOST_UPLOADS_AT_ONCE = 4;
+
+export async function attachImports(host: Host, histories: Histories): Promise<void> {
+  const { context } = host;
+  const progressOf = new Map<string, Answer<typeof demandApi.importProgress>>();
+  const inTurn = takingTurns();
+  let uploads = 0;
+
+  await host.app.register(async (scope) => {
+    // Browsers call a CSV anything from text/plain to application/vnd.ms-excel. The handler reads the stream.
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+    const { path, access, response } = demandApi.importHistory;
+    const schema = schemaOf(demandApi.importHistory);
+    const options = {
+      config: { access },
+      schema: { ...schema, response: { ...(schema.response as object), 200: response } },
+    };
+
+    scope.post<{ Querystring: Upload['query'] }>(path, options, async ({ raw, query, session }, reply) => {
+      const { id: userId, orgId } = session as Actor;
+      if (uploads >= MOST_UPLOADS_AT_ONCE) {
+        throw new Refusal(429, 'too_fast', 'Other files are being imported. Try again in a minute.');
+      }
+      uploads += 1;
+      try {
+        const bytes = await receiveBody(raw);
+        const report: Upload['report'] = (stage, share) => progressOf.set(userId, { stage, share });
+        const answer = await inTurn('import', () =>
+          importHistory(context, histories, { orgId, userId, bytes, query, report }),
+        );
+        return await reply.code(query.preview ? 200 : 201).send(answer);
+      } finally {
+        uploads -= 1;
+        progressOf.delete(userId);
+      }
+    });
+  });
+
+  host.route(
+    demandApi.importProgress,
+    async ({ actor }) => progressOf.get(actor.id) ?? { stage: null, share: 0 },
+  );
+
+  host.route(demandApi.imports, async ({ actor }) => ({
+    items: await context.db
+      .select()
+      .from(historyImports)
+      .where(and(visibleTo(actor, historyImports), historyImports.complete))
+      .orderBy(desc(historyImports.position)),
+    nextCursor: null,
+  }));
+
+  host.write(
+    demandApi.undoImport,
+    audited('history_import_undone', async ({ actor, params }, tx) => {
+      const mine = visibleRow(actor, historyImports, params.id);
+      return found(await tx.delete(historyImports).where(mine).returning(), 'import').id;
+    }),
+    async () => ({ ok: true as const }),
+  );
+
+  host.every(HOUR, 'forget unfinished imports', () => forgetUnfinishedImports(context));
+}
