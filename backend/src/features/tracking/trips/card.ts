@@ -1,5 +1,6 @@
 import type { CurrentTrip, VehicleCard } from '@ambufleet/core/api/fleet';
 import type { Point } from '@ambufleet/core/geo';
+import { nextStopOf } from '@ambufleet/core/nextStop';
 import { encodePolyline } from '@ambufleet/core/polyline';
 import type { Actor, Context } from '../../../http/host';
 import { estimateRoute } from '../../../maps/routing/estimate';
@@ -8,7 +9,6 @@ import { readOrganisation } from '../../organisation/organisation';
 import { toFleetVehicle } from '../fleet/listing';
 import type { ActiveTrip, Tracked } from '../fleet/types';
 import { geofenceState } from '../rules/geofence';
-import { nextStopOf } from './nextStop';
 import { roadTimes } from './roadTimes';
 import { readTripFixes, readTripLines } from './track';
 

@@ -1,12 +1,12 @@
 import { isActive } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
+import { nextStopOf } from '@ambufleet/core/nextStop';
 import { eq } from 'drizzle-orm';
 import { tripFixes, tripLines } from '../../../db/schema/tracking';
 import { vehiclePositions } from '../../../db/schema/vehicles';
 import type { Db } from '../../../db/types';
 import type { BookingChange, BookingRecord } from '../../../http/host';
 import { endAlerts, eraseAlertNotes } from '../../alerts/alerts';
-import { nextStopOf } from './nextStop';
 
 async function positionOf(tx: Db, vehicleId: string | null): Promise<Point | null> {
   if (!vehicleId) return null;

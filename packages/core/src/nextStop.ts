@@ -1,8 +1,7 @@
-import type { Stop } from '@ambufleet/core/api/bookingRecord';
-import type { BookingRecord } from '../../../http/host';
+import type { Booking, Stop } from './api/bookingRecord';
 
 /** Where an active trip is heading, or waiting. A missed Arrived or Left holds nothing up. */
-export function nextStopOf({ stops, status }: Pick<BookingRecord, 'stops' | 'status'>): Stop | null {
+export function nextStopOf({ stops, status }: Pick<Booking, 'stops' | 'status'>): Stop | null {
   const hasBoarded = status === 'picked_up';
   const passed = stops.findLastIndex((stop) => stop.leftAt !== null || (hasBoarded && stop.boards));
   const reached = stops.findLastIndex((stop) => stop.arrivedAt !== null);
