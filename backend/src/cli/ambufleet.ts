@@ -6,6 +6,7 @@ import { version } from '../paths';
 import { addBackupCommand } from './backup';
 import { addMapCommand } from './mapImport';
 import { addDemoCommand } from './demo';
+import { addReplayCommand } from './replay';
 import { addRestoreCommand } from './restore';
 import { addServeCommand } from './serve';
 
@@ -35,6 +36,7 @@ for (const addCommand of [
   addServeCommand,
   addDemoCommand,
   addMapCommand,
+  addReplayCommand,
   addBackupCommand,
   addRestoreCommand,
 ])

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { alertsApi, type AlertKind } from '@ambufleet/core/api/alerts';
 import { fleetApi } from '@ambufleet/core/api/fleet';
 import { gpsApi, type SentFix } from '@ambufleet/core/api/gps';
@@ -43,6 +44,11 @@ export async function createTrackedOperator(world: World) {
         world.clock.advance(10 * SECOND);
         await send(fixOf(crew, point, fields));
       }
+    },
+    async restart() {
+      await world.restart();
+      // Lets the clients notice that their kept-alive connections have closed.
+      await sleep(20);
     },
     bookTrip: (from: Point, to: Point) =>
       operator.book({

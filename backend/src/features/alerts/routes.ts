@@ -87,7 +87,12 @@ export const alertsRoutes: Feature = (host) => {
         const { id } = call.params;
         const [first] = await acknowledge(tx, call, eq(alerts.id, id));
         if (first) {
-          const event = { action: 'alert_acknowledged', at: call.now, subjectId: id, to: first.kind };
+          const event = {
+            action: 'alert_acknowledged' as const,
+            at: call.now,
+            subjectId: id,
+            to: first.kind,
+          };
           await recordAudit(tx, call.actor, { ...event, bookingId: first.bookingId ?? undefined });
         }
         return id;

@@ -1,6 +1,5 @@
 import { ADMIN } from '@ambufleet/core/api/endpoint';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -15,7 +14,7 @@ export const gpsScreens: ScreenEntry[] = [
     path: 'gps',
     title: 'GPS feeds',
     roles: ADMIN,
-    load: notBuilt,
+    load: async () => (await import('./GpsScreen')).GpsScreen,
     menu: { icon: SatelliteDish, rank: 230, group: 'Fleet' },
   },
 ];

@@ -221,7 +221,7 @@ describe('faults of real feeds', () => {
 
   it('believes a jump that the next fix confirms, even across a restart', async () => {
     await op.visit(crew, [FAR]);
-    await world.restart();
+    await op.restart();
     await op.visit(crew, [{ ...FAR, lat: 26.9515 }]);
     expect((await op.listed(crew)).lastLat).toBe(26.9515);
     expect((await op.historyOf(crew)).map(({ lat }) => lat)).toEqual([HERE.lat, FAR.lat, 26.9515]);
@@ -275,7 +275,7 @@ describe('storage', () => {
     );
     const receipts = await Promise.all(fixes.map((fix) => op.send(fix)));
     expect(receipts.every(({ accepted }) => accepted === 1)).toBe(true);
-    await world.restart();
+    await op.restart();
     expect(await op.historyOf(crew)).toHaveLength(150);
     expect((await op.listed(crew)).lastFixAt).toBe(ago(0));
   });

@@ -15,7 +15,7 @@ import type { Tracked } from '../fleet/types';
 import { isStale } from '../rules/silence';
 
 const UNKNOWN_DEVICES_SHOWN = 200;
-const WORST_FIRST: DeviceHealth['status'][] = ['stale', 'never', 'no_device', 'live'];
+const WORST_FIRST: DeviceHealth['status'][] = ['stale', 'no_device', 'never', 'live'];
 
 function statusOf({ posting, tracker }: Tracked, now: number): DeviceHealth['status'] {
   if (!posting.vehicle.gpsDeviceId) return 'no_device';
@@ -88,7 +88,8 @@ export function healthRoutes(host: Host): void {
       .where(and(inOrganisation(actor, feedDiscards), eq(reason, 'unknown_device'), notExists(owner)))
       .orderBy(desc(lastSeenAt), deviceId)
       .limit(UNKNOWN_DEVICES_SHOWN);
-    return { items };
+    // In order of time, the rows of devices that keep sending would shuffle under the admin's finger.
+    return { items: items.sort((a, b) => (a.deviceId < b.deviceId ? -1 : 1)) };
   });
 
   host.write(

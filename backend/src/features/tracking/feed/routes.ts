@@ -12,7 +12,8 @@ import type { Report } from '../fix';
 import { fleetOf } from '../fleet/fleet';
 import { decodeBatch, type Decoded } from './batch';
 import { decodeOsmAndFields, decodeOsmAndJson, decodeTraccar } from './decoders';
-import { Intake } from './intake';
+import { GroupCommit } from './groupCommit';
+import { storeDeliveries } from './intake';
 import { KeyRing, keyRoutes, type FeedKey } from './keys';
 import { isRecord, Malformed } from './values';
 
@@ -64,7 +65,7 @@ function admitWith(ring: KeyRing): onRequestHookHandler {
 export async function feedRoutes(host: Host, finishRouting: () => Promise<void>): Promise<void> {
   const { context } = host;
   const ring = new KeyRing(context);
-  const intakes = new Map<string, Intake>();
+  const intakes = new Map<string, GroupCommit>();
   keyRoutes(host, ring);
 
   async function deliver(
@@ -72,7 +73,10 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
     { reports, malformed, problems }: Decoded,
   ): Promise<string> {
     let intake = intakes.get(orgId);
-    if (!intake) intakes.set(orgId, (intake = new Intake(fleetOf(context, orgId))));
+    if (!intake) {
+      intake = new GroupCommit((deliveries) => storeDeliveries(fleetOf(context, orgId), deliveries));
+      intakes.set(orgId, intake);
+    }
     if (intake.isOverloaded)
       throw new Refusal(429, 'too_fast', 'Fixes are arriving faster than they can be stored.');
     const { receipt, keyRevoked, awaitsRouting } = await intake.take({ keyId, reports, malformed });

@@ -14,6 +14,8 @@ export interface Recording {
   /** Oldest first. */
   fixes: RecordedFix[];
   skipped: { row: number; reason: string }[];
+  /** Its dates, such as 01/02/2027, could be read either way. */
+  assumedDayFirst?: true;
 }
 
 const LAYOUT: TableLayout<Field> = {
@@ -39,7 +41,7 @@ function timeText({ at, date }: Record<Field, string>): string {
   return date && /^\d\d?[:.]\d\d([:. ]|$)/.test(at) ? `${date} ${at}` : at;
 }
 
-function dateOrderIn(table: Table<Field>): DateOrder {
+function dateOrderIn(table: Table<Field>): DateOrder | 'either' {
   const seen = new Set<ReturnType<typeof dateOrderOf>>();
   table.forEachRow(({ values }) => seen.add(dateOrderOf(timeText(values))));
   if (seen.has('month_first') && seen.has('day_first')) {
@@ -47,7 +49,8 @@ function dateOrderIn(table: Table<Field>): DateOrder {
       'Some dates have the day first and some the month. Write them all as 2027-01-31.',
     );
   }
-  return seen.has('month_first') ? 'month_first' : 'day_first';
+  if (seen.has('month_first')) return 'month_first';
+  return seen.has('either') && !seen.has('day_first') ? 'either' : 'day_first';
 }
 
 function toFix(values: Record<Field, string>, { headings }: Table<Field>, order: DateOrder): RecordedFix {
@@ -90,11 +93,15 @@ function toFix(values: Record<Field, string>, { headings }: Table<Field>, order:
 export function readFixes(bytes: Uint8Array): Recording {
   const table = openTable(bytes, LAYOUT);
   const order = dateOrderIn(table);
-  const recording: Recording = { fixes: [], skipped: [] };
+  const recording: Recording = {
+    fixes: [],
+    skipped: [],
+    ...(order === 'either' && { assumedDayFirst: true }),
+  };
   table.forEachRow(({ number: row, values, fault }) => {
     try {
       if (fault) throw new BadValue(fault);
-      recording.fixes.push(toFix(values, table, order));
+      recording.fixes.push(toFix(values, table, order === 'either' ? 'day_first' : order));
     } catch (error) {
       if (!(error instanceof BadValue)) throw error;
       recording.skipped.push({ row, reason: error.message });

@@ -26,7 +26,8 @@ async function loadFixes(file: string): Promise<RecordedFix[]> {
     throw new OperatorError(`${file} is over ${MOST_MEGABYTES} MB. Split it.`);
   }
   try {
-    const { fixes, skipped } = readFixes(await readFile(file));
+    const { fixes, skipped, assumedDayFirst } = readFixes(await readFile(file));
+    if (assumedDayFirst) console.error('Dates such as 01/02/2027 were read with the day first.');
     for (const { row, reason } of skipped.slice(0, SKIPPED_ROWS_SHOWN))
       console.error(`Skipped row ${row}: ${reason}`);
     if (skipped.length > SKIPPED_ROWS_SHOWN) console.error(`Skipped ${skipped.length} rows in all.`);

@@ -58,7 +58,7 @@ describe('route deviation', () => {
     await op.visit(crew, [...thrice(near), off, off, near, off, off]);
     expect(await deviations()).toEqual([]);
 
-    await world.restart();
+    await op.restart();
     await op.visit(crew, [off]);
     const raised = { bookingId: booking.id, bookingNumber: booking.number, raisedAt: now(), clearedAt: null };
     await op.visit(crew, thrice(off));
@@ -155,7 +155,7 @@ describe('AC off', () => {
     await startTrip('picked_up');
     await wait(5 * MINUTE);
     expect(await acAlerts()).toEqual([]);
-    await world.restart();
+    await op.restart();
     await wait(SECOND);
     await op.visit(crew, [midway], { acOn: false });
     expect(await acAlerts()).toMatchObject([{ clearedAt: null }]);
@@ -198,7 +198,7 @@ describe('stale position', () => {
       alerts: ['stale_position'],
     });
 
-    await world.restart();
+    await op.restart();
     await wait(10 * MINUTE);
     await op.send(op.fixOf(crew, midway, { at: toIso(lastFix + MINUTE) }));
     await wait(MINUTE);

@@ -1,0 +1,80 @@
+import type { Delivery, Outcome } from './intake';
+
+/** The embedded database does one thing at a time, so one write should not keep a dispatcher waiting. */
+const MOST_GROUP_FIXES = 5000;
+/** A group with this many requests or fixes is worth a write without waiting for more. */
+const FULL_REQUESTS = 96;
+const FULL_FIXES = 500;
+const LONGEST_REST = 50;
+const MOST_WAITING_FIXES = 200_000;
+
+interface Waiting {
+  delivery: Delivery;
+  resolve(outcome: Outcome): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Requests that arrive together share one write, and each is answered once it is on disk.
+ *
+ * Written back to back, a steady trickle of single fixes would keep the database busy all the time. So after a
+ * write it rests until as many requests wait as were in flight: that is at once when senders wait for their
+ * answers, and grows to LONGEST_REST when they do not.
+ */
+export class GroupCommit {
+  private readonly waiting: Waiting[] = [];
+  private waitingFixes = 0;
+  private writing = false;
+  private inFlightBefore = 0;
+  private rest: NodeJS.Timeout | undefined;
+
+  constructor(private readonly write: (deliveries: Delivery[]) => Promise<Outcome[]>) {}
+
+  get isOverloaded(): boolean {
+    return this.waitingFixes > MOST_WAITING_FIXES;
+  }
+
+  take(delivery: Delivery): Promise<Outcome> {
+    return new Promise((resolve, reject) => {
+      this.waiting.push({ delivery, resolve, reject });
+      this.waitingFixes += delivery.reports.length;
+      this.writeIfDue();
+    });
+  }
+
+  private writeIfDue(): void {
+    if (this.writing || this.waiting.length === 0) return;
+    const isFull =
+      this.waiting.length >= Math.min(this.inFlightBefore, FULL_REQUESTS) || this.waitingFixes >= FULL_FIXES;
+    if (isFull || !this.rest) void this.writeGroup();
+  }
+
+  private async writeGroup(): Promise<void> {
+    this.writing = true;
+    clearTimeout(this.rest);
+    const group = this.nextGroup();
+    try {
+      const outcomes = await this.write(group.map(({ delivery }) => delivery));
+      // Answering takes a while, so the next write sets off first.
+      setImmediate(() => group.forEach(({ resolve }, index) => resolve(outcomes[index]!)));
+    } catch (error) {
+      for (const { reject } of group) reject(error);
+    }
+    this.writing = false;
+    this.inFlightBefore = group.length + this.waiting.length;
+    this.rest = setTimeout(() => {
+      this.rest = undefined;
+      this.writeIfDue();
+    }, LONGEST_REST);
+    this.writeIfDue();
+  }
+
+  private nextGroup(): Waiting[] {
+    let fixes = 0;
+    let count = 0;
+    while (count < this.waiting.length && fixes < MOST_GROUP_FIXES)
+      fixes += this.waiting[count++]!.delivery.reports.length;
+    this.waitingFixes -= fixes;
+    return this.waiting.splice(0, count);
+  }
+}
