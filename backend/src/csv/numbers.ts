@@ -1,10 +1,11 @@
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** A number with a decimal point or comma, and no grouping. */
 export function readNumber(typed: string): number | null {
-  if (DECIMAL.test(typed)) return Number(typed);
-  const plain = typed.normalize('NFKC').replace(/^'/, '').replace('−', '-').replace(',', '.').trim();
-  return DECIMAL.test(plain) ? Number(plain) : null;
+  const plain = DECIMAL.test(typed)
+    ? typed
+    : typed.normalize('NFKC').replace(/^'/, '').replace('−', '-').replace(',', '.').trim();
+  return DECIMAL.test(plain) && Number.isFinite(Number(plain)) ? Number(plain) : null;
 }
 
 const ANGLE = /^(-?[\d.,]+) ?°? ?(?:([\d.,]+) ?['′’] ?(?:([\d.,]+) ?(?:["″”]|'') ?)?)?([NSEW])?$/i;
@@ -16,6 +17,6 @@ export function readDegrees(typed: string): number | null {
   const [, whole = '', minutes = '0', seconds = '0', side = ''] = ANGLE.exec(typed) ?? [];
   const part = (text: string): number => Math.abs(readNumber(text) ?? NaN);
   const size = part(whole) + part(minutes) / 60 + part(seconds) / 3600;
-  if (Number.isNaN(size)) return null;
+  if (!Number.isFinite(size)) return null;
   return whole.startsWith('-') || /[SW]/i.test(side) ? -size : size;
 }

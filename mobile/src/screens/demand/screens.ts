@@ -1,6 +1,5 @@
 import { DESK } from '@ambufleet/core/api/endpoint';
 import Flame from 'lucide-react-native/icons/flame';
-import { notBuilt } from '../../navigation/notBuilt';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -15,7 +14,7 @@ export const demandScreens: ScreenEntry[] = [
     path: 'demand',
     title: 'Demand',
     roles: DESK,
-    load: notBuilt,
+    load: async () => (await import('./history/HistoryScreen')).HistoryScreen,
     menu: { icon: Flame, rank: 50, group: 'Dispatch' },
   },
 ];

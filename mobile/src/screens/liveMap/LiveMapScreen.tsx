@@ -10,7 +10,7 @@ import type { MapCamera, MapHandle, MapViewport } from '../../platform/map/types
 import { POLL } from '../../queries/hooks';
 import { gap, size } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
-import { useDemandLayer } from './noDemand';
+import { useDemandLayer } from '../demand/useDemandLayer';
 import { BookingDetails } from './BookingDetails';
 import type { Selection } from './FleetList';
 import { readFilter, type FleetFilter } from './fleetView';
