@@ -5,6 +5,9 @@ import { createOperator } from '../backend/src/testing/operator';
 import { faultsOf, menuLinks, settled } from './harness/steps';
 import { DESKTOP, expect, PHONE, TABLET, test, useWorld } from './harness/test';
 
+// Maps are drawn in software here, which can hold a busy machine up.
+test.use({ actionTimeout: 60_000 });
+
 const LONG_NAME = 'Venkatanarasimharajuvaripeta Subramaniam Krishnamurthy Iyer';
 
 let town;

@@ -1,5 +1,6 @@
-import { organisationApi, settingsInput } from '@ambufleet/core/api/organisation';
+import { organisationApi, settingsInput, type Organisation } from '@ambufleet/core/api/organisation';
 import { formatPhone } from '@ambufleet/core/phone';
+import { useEffect } from 'react';
 import { useWrite } from '../../queries/hooks';
 import { useProfile } from '../../session/useProfile';
 import { Button } from '../../ui/Button';
@@ -12,10 +13,16 @@ import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { submitWith, useZodForm } from '../../ui/useZodForm';
 
+function asTyped(organisation: Organisation) {
+  return { ...organisation, phone: formatPhone(organisation.phone ?? '') };
+}
+
 export function SettingsScreen() {
   const { organisation } = useProfile();
   const update = useWrite(organisationApi.update);
-  const form = useZodForm(settingsInput, { ...organisation, phone: formatPhone(organisation.phone ?? '') });
+  const form = useZodForm(settingsInput, asTyped(organisation));
+  // The app opens on the profile that the device kept, and a save must not write its old values back.
+  useEffect(() => form.reset(asTyped(organisation), { keepDirtyValues: true }), [form, organisation]);
   const { control, formState } = form;
   const submit = submitWith(form, async (body) => {
     await update.mutateAsync({ body });
