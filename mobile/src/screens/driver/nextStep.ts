@@ -1,22 +1,12 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { nextStopOf } from '@ambufleet/core/nextStop';
 
 export type NextStep =
   | { kind: 'accept' | 'arrive' | 'depart' | 'code' | 'drop'; stop: Stop }
   | { kind: 'awaitFare' | 'pay' | 'complete' };
 
-/** A missed Arrived or Left never holds the driver back: a later milestone counts as passing that stop. */
-function currentStop({ stops, status }: Booking): Stop | undefined {
-  const boarding = stops.find(({ boards }) => boards)?.seq ?? 1;
-  const reached = Math.max(
-    status === 'picked_up' ? boarding + 1 : 1,
-    ...stops.map(({ seq, arrivedAt, leftAt }) => (leftAt ? seq + 1 : arrivedAt ? seq : 1)),
-  );
-  const seq = Math.min(reached, status === 'dispatched' ? boarding : stops.length);
-  return stops.find((stop) => stop.seq === seq);
-}
-
 export function nextStep(trip: Booking): NextStep {
-  const stop = currentStop(trip);
+  const stop = nextStopOf(trip);
   if (trip.status === 'dropped') return { kind: trip.balance === null ? 'awaitFare' : 'pay' };
   if (trip.status === 'completed' || !stop) return { kind: 'complete' };
   if (stop.kind === 'drop') return { kind: 'drop', stop };
