@@ -14,7 +14,6 @@ test('an admin connects a phone, attaches it, sets its AC source, reads its disc
   const page = await open(admin, 'gps');
   const dialog = page.getByRole('dialog');
   await expect(shown(page, 'No feed is connected')).toBeVisible();
-  await expectAccessible(page);
 
   await press(page, 'Connect a feed');
   await fill(dialog, { Name: 'Phones' });
@@ -44,6 +43,7 @@ test('an admin connects a phone, attaches it, sets its AC source, reads its disc
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Keys and set-up' }).click();
+  await expectAccessible(page);
   await press(page, 'Revoke Phones');
   await press(dialog, 'Revoke');
   await expect(shown(page, 'No feed is connected')).toBeVisible();

@@ -19,5 +19,10 @@ export function Snippet({ label, text }: { label: string; text: string }) {
 
 const styles = StyleSheet.create({
   frame: { paddingLeft: gap.md, backgroundColor: color.fill, borderRadius: corner.card },
-  code: { flex: 1, paddingVertical: 13, fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  code: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: 13,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+  },
 });

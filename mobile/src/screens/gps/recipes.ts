@@ -1,4 +1,4 @@
-export const FEED_KINDS = { traccar: 'Traccar server', phone: 'Phone', custom: 'Your own system' } as const;
+export const FEED_KINDS = { traccar: 'Traccar', phone: 'Phone', custom: 'Own system' } as const;
 export type FeedKind = keyof typeof FEED_KINDS;
 
 export interface Recipe {
