@@ -84,6 +84,8 @@ function tidy(cell: string): string {
 export function openTable<Field extends string>(bytes: Uint8Array, layout: TableLayout<Field>): Table<Field> {
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   if (isBlank(text)) throw new UnreadableTable('The file is empty.');
+  if (text.includes('\0'))
+    throw new UnreadableTable('This is not UTF-8 text. From a spreadsheet, save it as “CSV UTF-8”.');
   const header = findHeader(text, layout);
   const fields = Object.keys(layout.headings) as Field[];
   const columns = fields.map((field) => header.columns.get(field) ?? -1);

@@ -6,6 +6,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { version } from '../paths';
 import { answerError, describeForLog } from './errors';
 import { notFound, Refusal } from './refusals';
@@ -38,7 +39,13 @@ export async function createApp({ logStream, trustProxy, corsOrigin }: AppOption
     forceCloseConnections: 'idle',
     frameworkErrors: answerError,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<ZodType>((route) => {
+    const validate = validatorCompiler(route);
+    if (route.httpPart !== 'querystring') return validate;
+    // `?status=&q=` is how a form sends filters that were left blank.
+    return (query: object) =>
+      validate(Object.fromEntries(Object.entries(query).filter(([, value]) => value !== '')));
+  });
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {

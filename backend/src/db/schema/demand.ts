@@ -38,6 +38,8 @@ export const historyImports = pgTable(
     position: insertionOrder().notNull(),
     name: text().notNull(),
     rows: integer().notNull(),
+    /** How many of them no earlier import held. */
+    added: integer().notNull(),
     from: instant('first_at').notNull(),
     to: instant('last_at').notNull(),
     createdAt: instant().notNull(),

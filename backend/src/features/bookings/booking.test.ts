@@ -216,6 +216,7 @@ it('lists by number, name, phone and day, a page at a time', async () => {
   expect(firstOfRange.items.map(({ number }) => number)).toEqual(['B-000001', 'B-000003']);
   expect(await serials({ from: '2027-01-01', cursor: firstOfRange.nextCursor })).toEqual([2]);
   expect(await serials({ q: '098111 11111' })).toEqual([2]);
+  expect(await serials({ status: '', hospitalId: '', from: '', q: '' })).toEqual([3, 2, 1]);
   expect(await serials({ q: 'आशा' })).toEqual([3]);
   expect(await serials({ q: 'b-000003' })).toEqual([3]);
   expect(await serials({ from: '2027-01-07', to: '2027-01-07' })).toEqual([1]);

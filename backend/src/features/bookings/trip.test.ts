@@ -38,6 +38,9 @@ describe('a trip', () => {
 
     await operator.drive(booking, crew, 'dispatched');
     expect(await kindsFor(driver)).toEqual(['assigned']);
+    const heardSince = (since) => driver.api(notificationsApi.list, { query: { since } });
+    const { items, cursor } = await heardSince('2027-01-06T04:29:00Z');
+    expect([items.length, (await heardSince(cursor)).items]).toEqual([1, []]);
     expect(await driver.api(tripsApi.accept, { params })).not.toHaveProperty('code');
     await driver.api(tripsApi.arrive, { params: { ...params, seq: 1 } });
     world.clock.advance(7.9 * MINUTE);
@@ -257,7 +260,10 @@ describe('assignment', () => {
       await operator.addCrew(),
       await operator.addCrew(),
     ];
-    await operator.admin.send('PATCH', `/vehicles/${broken.vehicle.id}`, { maintenance: true });
+    await operator.admin.send('PATCH', `/vehicles/${broken.vehicle.id}`, {
+      state: 'maintenance',
+      gpsDeviceId: 860000000000017,
+    });
     await resting.driver.api(shiftsApi.setDuty, { body: { onDuty: false } });
     const booking = await operator.book();
     const refusal = async ({ vehicle }) =>

@@ -12,7 +12,8 @@ export async function localityName(places: Places, point: Point): Promise<string
 /** A landmark or street with its locality: enough for a driver to know the spot. */
 export async function landmarkName(places: Places, point: Point): Promise<string> {
   const [spot, locality] = [await places.describe(point), await localityName(places, point)];
-  return spot && !spot.name.includes(locality) ? `${spot.name}, ${locality}` : (spot?.name ?? locality);
+  const name = spot?.name.replace(/^Near /, '') ?? locality;
+  return name.includes(locality) ? name : `${name}, ${locality}`;
 }
 
 /** A cell's locality, and a landmark too where several of the cells share that locality. */

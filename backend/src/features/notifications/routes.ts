@@ -11,7 +11,9 @@ const KEPT_FOR = 30 * DAY;
 export const notificationsRoutes: Feature = (host) => {
   const { db, clock } = host.context;
 
-  host.route(notificationsApi.list, async ({ actor, query: { since }, now }) => {
+  host.route(notificationsApi.list, async ({ actor, query, now }) => {
+    const since = query.since ?? toIso(toMillis(now) - DAY);
+    const after = typeof since === 'number' ? since : await lastSerialAt(actor.orgId, since);
     const atDesk = actor.role === 'admin' || actor.role === 'dispatcher';
     const rows = await db
       .select()
@@ -20,25 +22,22 @@ export const notificationsRoutes: Feature = (host) => {
         and(
           inOrganisation(actor, notifications),
           atDesk ? isNull(notifications.userId) : eq(notifications.userId, actor.id),
-          since ? gt(notifications.serial, Number(since)) : gt(notifications.at, toIso(toMillis(now) - DAY)),
+          gt(notifications.serial, after),
         ),
       )
       .orderBy(notifications.serial)
       .limit(MAX_PAGE_SIZE);
     return {
       items: rows.map(({ id, at, message }) => ({ id, at, ...message })),
-      // With nothing new in the last day, the cursor must still pass over older ones.
-      cursor: String(
-        rows.at(-1)?.serial ?? (since || (await lastSerialBefore(actor.orgId, toMillis(now) - DAY))),
-      ),
+      cursor: String(rows.at(-1)?.serial ?? after),
     };
   });
 
-  async function lastSerialBefore(orgId: string, time: number): Promise<number> {
+  async function lastSerialAt(orgId: string, time: string): Promise<number> {
     const [last] = await db
       .select({ serial: notifications.serial })
       .from(notifications)
-      .where(and(eq(notifications.orgId, orgId), lte(notifications.at, toIso(time))))
+      .where(and(eq(notifications.orgId, orgId), lte(notifications.at, time)))
       .orderBy(desc(notifications.serial))
       .limit(1);
     return last?.serial ?? 0;

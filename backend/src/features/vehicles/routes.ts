@@ -1,4 +1,4 @@
-import { vehiclesApi } from '@ambufleet/core/api/vehicles';
+import { vehiclesApi, type VehicleState } from '@ambufleet/core/api/vehicles';
 import { plateKey } from '@ambufleet/core/plate';
 import { eq } from 'drizzle-orm';
 import { vehicles } from '../../db/schema/vehicles';
@@ -18,6 +18,12 @@ const explainDuplicate = explainViolation({
     field: 'gpsDeviceId',
   }),
 });
+
+function maintenanceOf({ maintenance, state }: { maintenance?: boolean; state?: VehicleState }): {
+  maintenance?: boolean;
+} {
+  return { maintenance: maintenance ?? (state && state === 'maintenance') };
+}
 
 async function lockVehicle(tx: Db, actor: Actor, id: string): Promise<typeof vehicles.$inferSelect> {
   return found(
@@ -41,7 +47,7 @@ export const vehiclesRoutes: Feature = (host) => {
     audited('vehicle_added', async ({ actor, body }, tx) => {
       const rows = await tx
         .insert(vehicles)
-        .values({ ...body, orgId: actor.orgId, plateKey: plateKey(body.regNumber) })
+        .values({ ...body, ...maintenanceOf(body), orgId: actor.orgId, plateKey: plateKey(body.regNumber) })
         .returning({ id: vehicles.id })
         .catch(explainDuplicate);
       return found(rows, 'vehicle').id;
@@ -56,7 +62,7 @@ export const vehiclesRoutes: Feature = (host) => {
       if (body.type && body.type !== before.type) await refuseIfOnTrip(tx, 'vehicle', id);
       await tx
         .update(vehicles)
-        .set({ ...body, plateKey: plateKey(body.regNumber ?? before.regNumber) })
+        .set({ ...body, ...maintenanceOf(body), plateKey: plateKey(body.regNumber ?? before.regNumber) })
         .where(eq(vehicles.id, id))
         .catch(explainDuplicate);
       return id;

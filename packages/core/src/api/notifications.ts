@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ALERT_KINDS } from './alerts';
 import { endpoint, ROLES } from './endpoint';
-import { id, point, timestamp } from './fields';
+import { id, instant, point, timestamp } from './fields';
 
 export const NOTIFICATION_KINDS = [
   'assigned',
@@ -30,12 +30,20 @@ export const notificationsApi = {
   list: endpoint({
     method: 'GET',
     path: '/notifications',
-    summary: "What happened after the cursor `since`, oldest first; without it, the last day's",
+    summary: "What happened after `since`, a cursor or a time, oldest first; without it, the last day's",
     access: ROLES,
     query: z.object({
       since: z
-        .string()
-        .regex(/^\d{0,15}$/, 'must be a cursor from an earlier answer')
+        .union(
+          [
+            z
+              .string()
+              .regex(/^\d{1,15}$/)
+              .transform(Number),
+            instant,
+          ],
+          'must be a cursor from an earlier answer, or a time',
+        )
         .optional(),
     }),
     response: z.object({ items: z.array(notification), cursor: z.string() }),

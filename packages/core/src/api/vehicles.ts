@@ -47,8 +47,12 @@ export const vehicleInput = z.object({
     .toUpperCase()
     .refine((plate) => plate === '' || plateKey(plate) !== '', 'needs letters or digits'),
   type: choice(VEHICLE_TYPES),
-  gpsDeviceId: optional(text(100)),
+  gpsDeviceId: optional(
+    z.preprocess((id: string) => (Number.isSafeInteger(id) ? String(id) : id), text(100)),
+  ),
   maintenance: z.boolean().optional(),
+  /** Another way to set `maintenance`. The other states are derived, so they only clear it. */
+  state: choice(VEHICLE_STATES).optional(),
 });
 
 /** A vehicle as the fleet's list gives it, with what the server's rules say of it. */

@@ -3,6 +3,7 @@ import { notificationsApi } from '@ambufleet/core/api/notifications';
 import { distanceKm } from '@ambufleet/core/geo';
 import { DAY, fromIst, HOUR, toIso } from '@ambufleet/core/time';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { importCsv } from '../../../testing/demand';
 import { installSketch } from '../../../testing/maps';
 import { createTrackedOperator } from '../../../testing/tracking';
 import { startWorld } from '../../../testing/world';
@@ -33,10 +34,7 @@ async function withHistory(callsADay) {
   return operator;
 }
 
-const importRows = ({ admin }, rows) =>
-  admin.api(demandApi.importHistory, {
-    upload: { contentType: 'text/csv', data: ['time,lat,lon', ...rows].join('\n') },
-  });
+const importRows = ({ admin }, rows) => importCsv(admin, ['time,lat,lon', ...rows].join('\n'));
 
 describe('the forecast and the posts', () => {
   it('follow the volume, the rhythm and the places of the past, and ignore what came after `from`', async () => {

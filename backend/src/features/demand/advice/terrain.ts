@@ -61,10 +61,13 @@ export class Terrain {
     return sites.some((site) => lacksRoads(this.travel, site)) ? 'measuring' : 'road';
   }
 
-  /** Leaves out the sites that the map shows to have no road. */
+  /** Leaves out sites with no road, and empty ones past the map's edge, which straight lines would flatter. */
   drivableSites(): string[] {
-    return sitesAround(this.travel, this.cells).filter(
-      (site) => roadRow(this.travel, site)?.cells.length !== 0,
+    const isMapped = this.basis([]) === 'road';
+    return sitesAround(this.travel, this.cells).filter((site) =>
+      isOnMap(this.travel, centreOf(site))
+        ? roadRow(this.travel, site)?.cells.length !== 0
+        : !isMapped || this.numbers.has(site),
     );
   }
 

@@ -4,7 +4,7 @@ import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { HOUR, toIso } from '@ambufleet/core/time';
 import { and, eq, lt, not, sum } from 'drizzle-orm';
 import { historyBlocks, historyImports } from '../../../db/schema/demand';
-import type { Context } from '../../../http/host';
+import type { Commit, Context } from '../../../http/host';
 import { found, Refusal } from '../../../http/refusals';
 import { keyedHash } from '../../../keyedHash';
 import { recordAudit } from '../../audit/record';
@@ -24,6 +24,8 @@ export interface Upload {
   bytes: Uint8Array;
   query: Received<typeof demandApi.importHistory>['query'];
   report: ReportProgress;
+  /** Stores once for the request's Idempotency-Key, and gives the import's id. */
+  once: (act: (commit: Commit) => Promise<string>) => Promise<string>;
 }
 
 function looksSwapped(sample: readonly Point[], city: Point | null): boolean {
@@ -47,13 +49,15 @@ async function refusePastCapacity({ db }: Context, orgId: string, adding: number
 async function store(
   { db, clock }: Context,
   { orgId, userId, query, report }: Upload,
-  history: PackedHistory,
+  history: PackedHistory & { added: number },
+  commit: Commit,
 ): Promise<string> {
-  const { rows, from, to, blocks } = history;
+  const { rows, added, from, to, blocks } = history;
   const values = {
     orgId,
     name: query.name || 'History',
     rows,
+    added,
     from: from!,
     to: to!,
     createdAt: toIso(clock.now()),
@@ -63,15 +67,15 @@ async function store(
     report('storing', position / blocks.length);
     await db.insert(historyBlocks).values({ ...block, importId: id, position });
   }
-  await db.transaction(async (tx) => {
+  return commit(async (tx) => {
     await tx.update(historyImports).set({ complete: true }).where(eq(historyImports.id, id));
     await recordAudit(
       tx,
       { id: userId, orgId },
       { action: 'history_imported', subjectId: id, to: `${rows} rows`, at: values.createdAt },
     );
+    return id;
   });
-  return id;
 }
 
 export async function importHistory(
@@ -89,11 +93,18 @@ export async function importHistory(
     report,
   );
   const { rows, blocks, sample, notes, ...findings } = history;
-  const imported = await histories.ask(orgId, 'countNew', blocks);
-  if (imported > 0) await refusePastCapacity(context, orgId, rows);
+  const added = await histories.ask(orgId, 'countNew', blocks);
+  if (added > 0) await refusePastCapacity(context, orgId, rows);
+  const id = query.preview
+    ? ''
+    : await upload.once(async (commit) =>
+        added > 0 ? store(context, upload, { ...history, added }, commit) : '',
+      );
+  const [stored] = id ? await db.select().from(historyImports).where(eq(historyImports.id, id)) : [];
+  const imported = stored?.added ?? added;
   return {
     ...findings,
-    id: imported > 0 && !query.preview ? await store(context, upload, history) : null,
+    id: stored?.id ?? null,
     imported,
     duplicates: rows - imported,
     sample: await Promise.all(

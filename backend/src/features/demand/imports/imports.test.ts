@@ -2,6 +2,7 @@ import { request } from 'node:http';
 import { demandApi, MAX_IMPORT_BYTES } from '@ambufleet/core/api/demand';
 import { distanceKm } from '@ambufleet/core/geo';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { importCsv } from '../../../testing/demand';
 import { createOperator } from '../../../testing/operator';
 import { startWorld } from '../../../testing/world';
 
@@ -9,12 +10,10 @@ let world, shared;
 beforeAll(async () => {
   world = await startWorld({ frozenAt: '2027-01-06T04:30:00Z' });
   shared = (await createOperator(world)).admin;
-  await upload(shared, CLEAN);
+  await importCsv(shared, CLEAN);
 });
 afterAll(() => world.close());
 
-const upload = (member, data, query?) =>
-  member.api(demandApi.importHistory, { query, upload: { contentType: 'text/csv', data } });
 const total = async (member) => (await member.api(demandApi.heat)).total;
 const fileOf = (...rows) => ['time,lat,lon', ...rows].join('\n');
 const CLEAN =
@@ -41,7 +40,7 @@ it.each([
     ),
   ],
 ])('reads a file with %s as the same calls as the clean one', async (_name, data) => {
-  const report = await upload(shared, data, { preview: true });
+  const report = await importCsv(shared, data, { preview: true });
   expect(report).toMatchObject({ imported: 0, duplicates: 2, rejected: [] });
   expect(report.sample).toMatchObject([
     { at: '2026-12-20T12:10:00.000Z', vehicleType: 'BLS' },
@@ -57,7 +56,7 @@ it('stores nothing on a preview, and lists refused rows with their reasons', asy
     '2026-12-21 10:00,0,0',
     '2030-01-01 10:00,26.9,75.8',
   );
-  const { imported, rejected } = await upload(shared, data, { preview: true });
+  const { imported, rejected } = await importCsv(shared, data, { preview: true });
   expect([imported, await total(shared)]).toEqual([1, 2]);
   expect(rejected).toEqual(
     ['not a date', 'latitude', '0, 0', 'future'].map((cause, index) => ({
@@ -65,15 +64,15 @@ it('stores nothing on a preview, and lists refused rows with their reasons', asy
       reason: expect.stringContaining(cause),
     })),
   );
-  await expect(upload(shared, 'name,age\nAsha,40')).rejects.toThrow('latitude and longitude');
+  await expect(importCsv(shared, 'name,age\nAsha,40')).rejects.toThrow('latitude and longitude');
 });
 
 it('counts equal rows of one file apart and overlapping files once, and undoes one without the other', async () => {
   const { admin } = await createOperator(world);
   const [a, b, c] = [21, 22, 23].map((day) => `2026-12-${day} 10:00,26.9,75.8`);
-  const first = await upload(admin, fileOf(a, a, b));
-  expect([first.imported, (await upload(admin, fileOf(a, a, b))).imported]).toEqual([3, 0]);
-  expect(await upload(admin, fileOf(b, c))).toMatchObject({ imported: 1, duplicates: 1 });
+  const first = await importCsv(admin, fileOf(a, a, b));
+  expect([first.imported, (await importCsv(admin, fileOf(a, a, b))).imported]).toEqual([3, 0]);
+  expect(await importCsv(admin, fileOf(b, c))).toMatchObject({ imported: 1, duplicates: 1 });
   expect(await total(admin)).toBe(4);
   await admin.api(demandApi.undoImport, { params: first });
   expect(await total(admin)).toBe(2);
@@ -87,7 +86,7 @@ it('places rows by PIN code or locality, and keeps a far-flung row out of the vi
     '2026-12-21 12:00,,600001',
     '2026-12-21 13:00,Xqzwv Kjhg,',
   ];
-  expect(await upload(admin, ['time,locality,pin code', ...rows].join('\n'))).toMatchObject({
+  expect(await importCsv(admin, ['time,locality,pin code', ...rows].join('\n'))).toMatchObject({
     imported: 22,
     rejected: [{ row: 24 }],
   });
@@ -95,6 +94,18 @@ it('places rows by PIN code or locality, and keeps a far-flung row out of the vi
   const nearJaipur = (point) => distanceKm(point, { lat: 26.9, lon: 75.8 }) < 20;
   expect(cells.filter(nearJaipur).reduce((sum, { count }) => sum + count, 0)).toBe(21);
   expect(view.map(nearJaipur)).toEqual([true, true]);
+});
+
+it('answers a repeated Idempotency-Key with the same import, and names a file that is not UTF-8', async () => {
+  const { admin } = await createOperator(world);
+  const send = () =>
+    admin.api(demandApi.importHistory, {
+      idempotencyKey: 'once',
+      upload: { contentType: 'text/csv', data: CLEAN },
+    });
+  const first = await send();
+  expect([first.imported, await send()]).toEqual([2, first]);
+  await expect(importCsv(admin, Buffer.from(CLEAN, 'utf16le'))).rejects.toThrow('CSV UTF-8');
 });
 
 it('refuses a file over the limit before reading it', async () => {

@@ -1,7 +1,7 @@
 import type { ImportReport } from '@ambufleet/core/api/demand';
 import type { Point } from '@ambufleet/core/geo';
 import { SECOND, toIso } from '@ambufleet/core/time';
-import { cellAt, centreOf, DISTRICT_RESOLUTION } from '../cells';
+import { cellAt, DISTRICT_RESOLUTION } from '../cells';
 import { markOf, ROW_WIDTH, TAGS, toBlocks, typeCode, type Block } from '../history/importedRows';
 import { Numbering, placeKey } from '../history/places';
 import { Refusals, type Reading } from './readHistory';
@@ -14,7 +14,7 @@ const ROW_SLOTS = 2 ** 20;
 export interface PackedHistory extends Omit<ImportReport, 'id' | 'imported' | 'duplicates' | 'sample'> {
   rows: number;
   blocks: Block[];
-  /** With the centre of each row's cell. */
+  /** With each row's position, which is named but never sent. */
   sample: (Omit<ImportReport['sample'][number], 'area'> & Point)[];
 }
 
@@ -51,7 +51,7 @@ export function packHistory(
       );
       continue;
     }
-    if (count < SAMPLE_ROWS) sample.push({ row, at: toIso(at), vehicleType, ...centreOf(cellAt(point)) });
+    if (count < SAMPLE_ROWS) sample.push({ row, at: toIso(at), vehicleType, lat: point.lat, lon: point.lon });
     unsorted[count * 2] = typeof where === 'number' ? namedPlaces[where]! : placeOf(point);
     unsorted[count * 2 + 1] = markOf(tagOf(point, salt), typeCode(vehicleType));
     order[count] = Math.floor(at / SECOND) * ROW_SLOTS + count++;

@@ -1,10 +1,11 @@
 import { demandApi } from '@ambufleet/core/api/demand';
 import type { Answer } from '@ambufleet/core/api/endpoint';
-import { HOUR } from '@ambufleet/core/time';
+import { HOUR, toIso } from '@ambufleet/core/time';
 import { and, desc } from 'drizzle-orm';
 import { historyImports } from '../../../db/schema/demand';
 import { schemaOf } from '../../../http/createHost';
 import type { Actor, Host } from '../../../http/host';
+import { actOnce } from '../../../http/idempotency';
 import { found, Refusal } from '../../../http/refusals';
 import { visibleRow, visibleTo } from '../../../http/scope';
 import { audited } from '../../audit/auditedWrite';
@@ -33,7 +34,9 @@ export async function attachImports(host: Host, histories: Histories): Promise<v
       schema: { ...schema, response: { ...(schema.response as object), 200: response } },
     };
 
-    scope.post<{ Querystring: Upload['query'] }>(path, options, async ({ raw, query, session }, reply) => {
+    scope.post<{ Querystring: Upload['query'] }>(path, options, async (request, reply) => {
+      const { raw, query, session } = request;
+      const once: Upload['once'] = (act) => actOnce(context.db, request, toIso(context.clock.now()), act);
       const { id: userId, orgId } = session as Actor;
       if (uploads >= MOST_UPLOADS_AT_ONCE) {
         throw new Refusal(429, 'too_fast', 'Other files are being imported. Try again in a minute.');
@@ -43,7 +46,7 @@ export async function attachImports(host: Host, histories: Histories): Promise<v
         const bytes = await receiveBody(raw);
         const report: Upload['report'] = (stage, share) => progressOf.set(userId, { stage, share });
         const answer = await inTurn('import', () =>
-          importHistory(context, histories, { orgId, userId, bytes, query, report }),
+          importHistory(context, histories, { orgId, userId, bytes, query, report, once }),
         );
         return await reply.code(query.preview ? 200 : 201).send(answer);
       } finally {

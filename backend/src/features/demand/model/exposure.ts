@@ -46,9 +46,11 @@ export function exposureOf(times: Float64Array): Exposure {
     if (silence > limit) stretches.push({ from: times[first]!, to: times[first]!, ageAtEnd: age });
     else stretches.at(-1)!.from = times[first]!;
   }
-  // The records began a little before their first pickup; and less than a day is never taken for a rate.
+  // The records reach a little past their first and last pickups, and less than a day is never taken for a rate.
   const margin = Math.max(ages[first]! / (times.length - first), DAY - ages[first]!, HOUR / 60);
-  stretches.at(-1)!.from -= margin;
+  stretches.at(-1)!.from -= margin / 2;
+  stretches[0]!.to += margin / 2;
+  stretches[0]!.ageAtEnd -= margin / 2;
 
   return {
     first,

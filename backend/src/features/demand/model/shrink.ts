@@ -1,3 +1,6 @@
+/** A handful of pickups at one moment must not look like an endless rush. */
+const LARGEST_VARIANCE = 1;
+
 export function sum(values: Iterable<number>): number {
   let total = 0;
   for (const value of values) total += value;
@@ -23,6 +26,6 @@ export function shrunkFactors(observed: Float64Array, expected: Float64Array, fr
     noise += (2 * (weight * mean) ** 2) / freedom;
   });
   // One standard error is taken off, so that chance alone seldom makes a pattern.
-  const variance = Math.max(0, excess - Math.sqrt(noise)) / (scale || 1);
+  const variance = Math.min(LARGEST_VARIANCE, Math.max(0, excess - Math.sqrt(noise)) / (scale || 1));
   return expected.map((mean, group) => (1 + variance * observed[group]!) / (1 + variance * mean));
 }
