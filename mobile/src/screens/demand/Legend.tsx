@@ -2,20 +2,24 @@ import { StyleSheet, View } from 'react-native';
 import { color, corner, gap, lift } from '../../theme';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { HEAT_OPACITY, type Band } from './scale';
-import { amount } from './wording';
+import type { Scale } from './scale';
 
-export function Legend({ title, bands }: { title: string; bands: readonly Band[] }) {
-  if (bands.length === 0) return null;
+export function Legend({ title, scale }: { title: string; scale: Scale }) {
   return (
-    <Column role="group" aria-label="Legend" gap="xs" style={styles.card}>
-      <Text variant="eyebrow">{title}</Text>
+    <Column role="group" aria-label="Legend" gap="none" style={styles.legend}>
+      <Text variant="caption">{title}</Text>
       <Row gap="none">
-        {bands.map(({ least, shade }) => (
-          <Column key={shade} gap="none" style={styles.band}>
-            <View style={[styles.swatch, { backgroundColor: shade }]} />
-            <Text variant="caption" tone="plain">{`${amount(least)}+`}</Text>
-          </Column>
+        {scale.floors.map((floor, band) => (
+          <View key={floor} style={styles.band}>
+            <View style={[styles.swatch, { backgroundColor: scale.colors[band] }]} />
+            <Text variant="caption" tone="plain">
+              {floor.toLocaleString('en-IN', {
+                notation: 'compact',
+                maximumSignificantDigits: floor < 0.1 ? 1 : 2,
+              })}
+              {band === scale.floors.length - 1 && '+'}
+            </Text>
+          </View>
         ))}
       </Row>
     </Column>
@@ -23,7 +27,13 @@ export function Legend({ title, bands }: { title: string; bands: readonly Band[]
 }
 
 const styles = StyleSheet.create({
-  card: { padding: gap.sm, borderRadius: corner.card, backgroundColor: color.surface, ...lift },
-  band: { minWidth: 44 },
-  swatch: { height: 10, opacity: HEAT_OPACITY },
+  legend: {
+    paddingHorizontal: gap.sm,
+    paddingVertical: gap.xs,
+    borderRadius: corner.card,
+    backgroundColor: color.surface,
+    ...lift,
+  },
+  band: { width: 36 },
+  swatch: { height: 8, opacity: 0.75 },
 });

@@ -1,48 +1,45 @@
-import type { DemandCell } from '@ambufleet/core/api/demand';
+import { FINEST_RESOLUTION, type DemandCell } from '@ambufleet/core/api/demand';
 import { decodePolyline } from '@ambufleet/core/polyline';
 import type { MapArea } from '../../platform/map/types';
-import { color } from '../../theme';
 
-/** One hue from light to dark, which reads the same with any colour blindness, and is no vehicle's colour. */
-export const SHADES = ['#DCD3F0', '#BBA8E2', '#9576CD', '#6F45B0', '#461A85'] as const;
-export const HEAT_OPACITY = 0.6;
-/** Ranks, not amounts, so that one busy hospital cannot wash out the rest. */
-const RANKS = [0, 0.4, 0.7, 0.88, 0.97];
+/** One hue from light to dark, so that the order survives every kind of colour blindness. No marker is purple. */
+export const SHADES = ['#E3D7F4', '#C2A5E6', '#9B6FD3', '#7038B3', '#45107A'];
+export const GAP_SHADES = ['#FEE0B6', '#FDB863', '#F08A24', '#C85A00', '#8A3500'];
+/** Hexagons stay about the same size on screen: each resolution is 2.6 times finer, or 1.4 zoom levels. */
+const FINEST_FROM_ZOOM = 11.4;
+const ZOOM_A_RESOLUTION = 1.4;
+const FILL_OPACITY = 0.55;
 
-export interface Band {
-  least: number;
-  shade: string;
+export interface Scale {
+  /** The least value of each band, rising. */
+  floors: number[];
+  colors: string[];
 }
 
-export function bandsOf(values: readonly number[]): Band[] {
-  const sorted = [...values].sort((one, other) => one - other);
-  const steps =
-    sorted.length === 0 ? [] : [...new Set(RANKS.map((rank) => sorted[Math.floor(rank * sorted.length)]!))];
-  const shadeOf = (step: number) =>
-    steps.length === 1 ? 2 : Math.round((step * (SHADES.length - 1)) / (steps.length - 1));
-  return steps.map((least, step) => ({ least, shade: SHADES[shadeOf(step)]! }));
-}
-
-export function shadeOf(bands: readonly Band[], value: number): string {
-  return bands.reduce<string>((shade, band) => (value >= band.least ? band.shade : shade), SHADES[0]);
-}
-
-export function hexagon(
-  { id, outline = '' }: DemandCell,
-  fill: string,
-  opacity: number,
-  selected = false,
-): MapArea {
-  return {
-    id,
-    ring: decodePolyline(outline),
-    fill,
-    opacity,
-    ...(selected && { outline: color.text, outlineWidth: 3 }),
-  };
-}
-
-/** Each step out makes cells about 2.6 times as wide, so they stay large enough to tap. */
 export function resolutionAt(zoom: number): number {
-  return Math.max(3, Math.min(8, Math.floor((zoom - 10.6) / 1.4) + 8));
+  return Math.max(
+    1,
+    FINEST_RESOLUTION - Math.max(0, Math.ceil((FINEST_FROM_ZOOM - zoom) / ZOOM_A_RESOLUTION)),
+  );
+}
+
+/** Bands by rank rather than by size, so that one busy hospital cannot wash out the rest. */
+export function scaleOf(values: readonly number[], shades = SHADES): Scale {
+  const sorted = [...values].sort((a, b) => a - b);
+  const atRank = (share: number) => sorted[Math.floor(share * sorted.length)] ?? 0;
+  const rounded = [0.4, 0.65, 0.85, 0.96].map((share) => Number(atRank(share).toPrecision(2)));
+  const floors = [
+    ...new Set([atRank(0), ...rounded.filter((floor) => floor > atRank(0) && floor <= (sorted.at(-1) ?? 0))]),
+  ];
+  const shadeOf = (band: number) =>
+    floors.length === 1 ? 2 : Math.round((band * (shades.length - 1)) / (floors.length - 1));
+  return { floors, colors: floors.map((_, band) => shades[shadeOf(band)]!) };
+}
+
+export function colorOn({ floors, colors }: Scale, value: number): string {
+  return colors[Math.max(0, floors.filter((floor) => floor <= value).length - 1)]!;
+}
+
+export function hexagon({ id, outline = '' }: DemandCell, fill: string, look?: Partial<MapArea>): MapArea {
+  return { id, ring: decodePolyline(outline), fill, opacity: FILL_OPACITY, ...look };
 }

@@ -4,7 +4,8 @@ import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    Demand: object;
+    Demand: Routes['LiveMap'];
+    DemandHistory: object;
   }
 }
 
@@ -14,7 +15,14 @@ export const demandScreens: ScreenEntry[] = [
     path: 'demand',
     title: 'Demand',
     roles: DESK,
-    load: async () => (await import('./history/HistoryScreen')).HistoryScreen,
+    load: async () => (await import('../liveMap/LiveMapScreen')).DemandMapScreen,
     menu: { icon: Flame, rank: 50, group: 'Dispatch' },
+  },
+  {
+    name: 'DemandHistory',
+    path: 'demand/history',
+    title: 'Import history',
+    roles: DESK,
+    load: async () => (await import('./HistoryScreen')).HistoryScreen,
   },
 ];

@@ -1,31 +1,43 @@
-import type { VehicleType } from '@ambufleet/core/api/vehicles';
-import { useState } from 'react';
+import { FINEST_RESOLUTION } from '@ambufleet/core/api/demand';
+import type { Point } from '@ambufleet/core/geo';
+import { useEffect, useState } from 'react';
 import type { MapViewport } from '../../platform/map/types';
+import { serverNow } from '../../session/clock';
+import { useProfile } from '../../session/useProfile';
+import { namedRanges } from '../../ui/DateRangePicker';
+import { optionsOf } from '../../ui/option';
 import { Segments } from '../../ui/Segments';
-import { useCoverageView } from './advice/useCoverageView';
-import { useForecastView } from './advice/useForecastView';
-import { usePostsView } from './advice/usePostsView';
-import { usePastView } from './past/usePastView';
+import type { DemandLayer, ViewInput } from './layer';
 import { resolutionAt } from './scale';
-import { FilterSelect, TYPE_OPTIONS, type DemandView, type ViewInput } from './view';
+import { VIEW_NAMES, type DemandSettings, type DemandView } from './settings';
+import { useCoverageView } from './useCoverageView';
+import { useForecastView } from './useForecastView';
+import { usePastView } from './usePastView';
+import { usePostsView } from './usePostsView';
 
-const VIEWS = [
-  { value: 'past', label: 'Past' },
-  { value: 'forecast', label: 'Forecast' },
-  { value: 'coverage', label: 'Coverage' },
-  { value: 'posts', label: 'Posts' },
-] as const;
-type ViewName = (typeof VIEWS)[number]['value'];
+const MS_AN_HOUR_PLAYED = 900;
 
-/** The centre moves in coarse steps, so that an ordinary pan asks for nothing. */
-function gridOf(viewport: MapViewport | null): ViewInput['grid'] {
-  if (!viewport) return { resolution: 8, drawnAround: '0,0' };
-  const { south, north, west, east } = viewport.bounds;
-  const step = (degrees: number, limit: number) =>
-    Math.max(-limit, Math.min(limit, Math.round(degrees * 5) / 5));
+function firstSettings(): DemandSettings {
+  return {
+    view: 'past',
+    range: namedRanges(serverNow())['Last 30 days'],
+    weekdays: [],
+    hours: [],
+    playing: false,
+    forecast: { startsInHours: 0, hours: 4 },
+    postCount: 5,
+  };
+}
+
+function drawingFor(viewport: MapViewport | null, city: Point | null): ViewInput['drawing'] {
+  // The middle is coarse, so that a small pan asks for nothing new.
+  const around = (lat: number, lon: number) => `${lat.toFixed(1)},${(((lon + 540) % 360) - 180).toFixed(1)}`;
+  if (!viewport)
+    return { resolution: FINEST_RESOLUTION, drawnAround: around(city?.lat ?? 0, city?.lon ?? 0) };
+  const { north, south, east, west } = viewport.bounds;
   return {
     resolution: resolutionAt(viewport.zoom),
-    drawnAround: `${step((south + north) / 2, 90)},${step((west + east) / 2, 180)}`,
+    drawnAround: around((north + south) / 2, (east + west) / 2),
   };
 }
 
@@ -35,37 +47,45 @@ export function useDemandLayer({
 }: {
   active: boolean;
   viewport: MapViewport | null;
-}): DemandView {
-  const [shown, setShown] = useState<ViewName>('past');
-  const [vehicleType, setVehicleType] = useState<VehicleType>();
-  const typeSelect = (
-    <FilterSelect
-      label="Vehicle type"
-      all="All vehicles"
-      options={TYPE_OPTIONS}
-      value={vehicleType}
-      onChange={setVehicleType}
-    />
-  );
-  const inputOf = (view: ViewName): ViewInput => ({
-    active: active && shown === view,
-    vehicleType,
-    typeSelect,
-    grid: gridOf(viewport),
+}): DemandLayer {
+  const [settings, setSettings] = useState(firstSettings);
+  const change = (changed: Partial<DemandSettings>) => setSettings((before) => ({ ...before, ...changed }));
+  const { centre } = useProfile().organisation;
+  const isPlaying = active && settings.playing && settings.view === 'past';
+
+  useEffect(() => {
+    if (!isPlaying) return;
+    const nextHour = (before: DemandSettings) => ({ ...before, hours: [((before.hours[0] ?? 0) + 1) % 24] });
+    const timer = setInterval(() => setSettings(nextHour), MS_AN_HOUR_PLAYED);
+    return () => clearInterval(timer);
+  }, [isPlaying]);
+
+  const drawing = drawingFor(viewport, centre);
+  const inputFor = (view: DemandView): ViewInput => ({
+    settings,
+    change,
+    drawing,
+    shown: active && settings.view === view,
   });
-  const view = {
-    past: usePastView(inputOf('past')),
-    forecast: useForecastView(inputOf('forecast')),
-    coverage: useCoverageView(inputOf('coverage')),
-    posts: usePostsView(inputOf('posts')),
-  }[shown];
+  const views: Record<DemandView, DemandLayer> = {
+    past: usePastView(inputFor('past')),
+    forecast: useForecastView(inputFor('forecast')),
+    coverage: useCoverageView(inputFor('coverage')),
+    posts: usePostsView(inputFor('posts')),
+  };
+  const layer = views[settings.view];
 
   return {
-    ...view,
+    ...layer,
     panel: (
       <>
-        <Segments scroll label="Demand view" options={VIEWS} value={shown} onChange={setShown} />
-        {view.panel}
+        <Segments
+          label="Demand view"
+          options={optionsOf(VIEW_NAMES)}
+          value={settings.view}
+          onChange={(view) => change({ view, playing: false, focus: undefined })}
+        />
+        {layer.panel}
       </>
     ),
   };

@@ -1,43 +1,62 @@
-import { FEWEST_PICKUPS_FOR_ADVICE, type Area, type TravelBasis } from '@ambufleet/core/api/demand';
-import { countOf } from '../../format';
+import type { Area, TravelBasis } from '@ambufleet/core/api/demand';
+import { toCsv } from '@ambufleet/core/csv';
 
 export function percent(share: number): string {
   return `${Math.round(share * 100)}%`;
 }
 
-export function points(share: number): string {
-  return `+${(share * 100).toFixed(share < 0.1 ? 1 : 0)}%`;
-}
-
-export function amount(value: number): string {
-  return value.toLocaleString(
-    'en-IN',
-    value < 10 ? { maximumSignificantDigits: 2 } : { maximumFractionDigits: 0 },
-  );
-}
-
-export function clock(hour: number): string {
+export function clockHour(hour: number): string {
   return `${String(hour).padStart(2, '0')}:00`;
 }
 
 export function changeOf({ count, countBefore }: Area): string {
   if (countBefore === 0) return 'None before';
-  return `${count < countBefore ? '−' : '+'}${percent(Math.abs(count / countBefore - 1))}`;
+  const change = Math.round((100 * (count - countBefore)) / countBefore);
+  return change === 0 ? 'No change' : `${change > 0 ? '+' : '−'}${Math.abs(change)}%`;
 }
 
-/** The busiest three hours in a row. */
-export function peakOf({ byHour, count }: Area): string | null {
-  const runs = byHour.map((first, hour) => first + byHour[(hour + 1) % 24]! + byHour[(hour + 2) % 24]!);
-  const start = runs.indexOf(Math.max(...runs));
-  return count === 0 ? null : `${clock(start)}–${clock((start + 3) % 24)}`;
-}
+const PEAK_LENGTH = 3;
 
-export function tooFew(pickups: number): string {
-  return `Advice needs at least ${FEWEST_PICKUPS_FOR_ADVICE} pickups, and this has ${countOf(pickups, 'pickup')}. Import past trips, or keep taking bookings.`;
+/** The busiest three hours in a row, which may run past midnight. */
+export function peakHours({ byHour, count }: Area): string {
+  if (count === 0) return '—';
+  const within = (start: number) =>
+    [...byHour, ...byHour].slice(start, start + PEAK_LENGTH).reduce((sum, calls) => sum + calls);
+  const start = [...byHour.keys()].reduce((best, hour) => (within(hour) > within(best) ? hour : best));
+  return `${clockHour(start)}–${clockHour((start + PEAK_LENGTH) % 24)}`;
 }
 
 export const BASIS_NOTES: Record<TravelBasis, string> = {
-  road: 'Times are by road, at your city speed.',
-  measuring: 'Road times are still being measured. Distance stands in for now.',
-  distance: 'No map covers this area, so times are estimated from distance.',
+  road: 'Times are by road, at your city’s usual speed.',
+  measuring: 'Road times are still being worked out, so some are by distance for now.',
+  distance: 'No road map covers these calls, so times are estimated from straight-line distance.',
 };
+
+export function areasCsv(areas: readonly Area[]): string {
+  return toCsv([
+    [
+      'Area',
+      'Pickups',
+      'Period before',
+      'Peak hours',
+      'Median minutes to arrive',
+      '90th percentile',
+      'Unserved',
+      'Latitude',
+      'Longitude',
+      'H3 cell',
+    ],
+    ...areas.map((area) => [
+      area.name,
+      area.count,
+      area.countBefore,
+      peakHours(area),
+      area.medianMinutes,
+      area.p90Minutes,
+      area.unserved,
+      area.lat,
+      area.lon,
+      area.id,
+    ]),
+  ]);
+}

@@ -35,8 +35,13 @@ function cameraFor(subject: Subject, key: string, scene: FleetScene): MapCamera 
   return { key, points: subject === 'fleet' ? withoutOutliers(points) : points, maxZoom: 14 };
 }
 
-export function LiveMapScreen() {
-  const [{ vehicleId, layer, show, ...params }, setParams] = useParams('LiveMap');
+/** The menu's Demand page is the same map, opened with that layer on. */
+export function DemandMapScreen() {
+  return <LiveMapScreen usualLayer="demand" />;
+}
+
+export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' | 'demand' }) {
+  const [{ vehicleId, layer = usualLayer, show, ...params }, setParams] = useParams('LiveMap');
   const bookingId = vehicleId ? undefined : params.bookingId;
   const selectedId = vehicleId ?? bookingId;
   const filter = readFilter(show);
@@ -95,7 +100,7 @@ export function LiveMapScreen() {
   );
   const setFilter = useCallback((to: FleetFilter | undefined) => setParams({ show: to }), [setParams]);
   const close = () => select(null);
-  const toggleDemand = () => setParams({ ...NO_SELECTION, layer: demandShown ? undefined : 'demand' });
+  const toggleDemand = () => setParams({ ...NO_SELECTION, layer: demandShown ? 'fleet' : 'demand' });
 
   function pressPin(id: string) {
     if (scene.pins.some((pin) => pin.id === id)) return select({ bookingId: id }, id);
@@ -126,7 +131,7 @@ export function LiveMapScreen() {
       onClose={close}
     />
   ) : demandShown ? (
-    <DetailPage title="Demand" closeLabel="Close demand" onClose={toggleDemand}>
+    <DetailPage key={demand.page} title="Demand" closeLabel="Close demand" onClose={toggleDemand}>
       {demand.panel}
     </DetailPage>
   ) : (
