@@ -1,3 +1,0 @@
-import { Loading } from '../ui/Loading';
-
-export const notBuilt = async () => Loading;
