@@ -46,11 +46,14 @@ export function exposureOf(times: Float64Array): Exposure {
     if (silence > limit) stretches.push({ from: times[first]!, to: times[first]!, ageAtEnd: age });
     else stretches.at(-1)!.from = times[first]!;
   }
-  // The records reach a little past their first and last pickups, and less than a day is never taken for a rate.
+  // Each stretch reaches a little past its first and last pickups, so that no pickup lies in an hour that was never
+  // recorded. Less than a day is never taken for a rate.
   const margin = Math.max(ages[first]! / (times.length - first), DAY - ages[first]!, HOUR / 60);
-  stretches.at(-1)!.from -= margin / 2;
-  stretches[0]!.to += margin / 2;
-  stretches[0]!.ageAtEnd -= margin / 2;
+  for (const stretch of stretches) {
+    stretch.from -= margin / 2;
+    stretch.to += margin / 2;
+    stretch.ageAtEnd -= margin / 2;
+  }
 
   return {
     first,

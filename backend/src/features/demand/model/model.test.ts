@@ -47,7 +47,7 @@ test('follows demand that has moved, and is not fooled by a gap in the records',
   expectNear(sum(between(withGap, 0, 168).values()), 168 * 19 * 0.2, 0.1);
 });
 
-test('any history gives a finite forecast that is never negative', () => {
+test("a day's forecast is never negative, nor over twice all the pickups ever seen", () => {
   const pickups = fc.array(fc.tuple(fc.oneof(fc.nat(3), fc.nat(900 * DAY)), fc.nat(18)), {
     minLength: 1,
     maxLength: 40,
@@ -63,7 +63,7 @@ test('any history gives a finite forecast that is never negative', () => {
       const expected = [...between(past, 0, 24).values()];
       expect(expected.every((value) => value >= 0)).toBe(true);
       expect(sum(expected)).toBeGreaterThan(0);
-      expect(sum(expected)).toBeLessThan(rows.length * 24);
+      expect(sum(expected)).toBeLessThan(rows.length * 2);
     }),
     { seed: 1 },
   );
