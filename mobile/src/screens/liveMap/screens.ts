@@ -15,6 +15,6 @@ export const liveMapScreens: ScreenEntry[] = [
     title: 'Live map',
     roles: DESK,
     load: async () => (await import('./LiveMapScreen')).LiveMapScreen,
-    menu: { icon: MapIcon, rank: 30, group: 'Dispatch', keepMounted: true },
+    menu: { icon: MapIcon, rank: 30, group: 'Dispatch' },
   },
 ];
