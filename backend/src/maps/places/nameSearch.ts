@@ -13,6 +13,11 @@ export interface Hit extends Entry {
 /** Commas, pleas, and the words that tie one landmark to the next. Hindi puts those after the landmark. */
 const PHRASE_BREAK =
   /[,;:|\n]|\s-\s|\b(?:near(?: by| to)?|nr|opp(?:osite)?(?: to)?|behind|beside|next to|in ?front of|adjacent to|close to|at|please|pl[sz]|come|fast|quickly|urgent(?:ly)?|jaldi|ke (?:paas|pass?|samne|saamne|p(?:i|ee)chh?e))\b|के (?:पास|सामने|पीछे)/i;
+/** No map has these. */
+const HOUSE_NUMBER = /\b(?:plot|flat|house|door|h)\b[. ]*(?:no\b[. ]*)?[a-z]?-?\d[\w/-]*/gi;
+/** "4th block" or "sector 5": a part of a locality, which may be known only as a whole. */
+const SUBDIVISION =
+  /\b\d+(?:st|nd|rd|th)? (?:block|stage|phase|cross|main)\b|\b(?:sector|block|phase|stage)[ -]*\d+\b/gi;
 const MAX_WORDS = 12;
 const MAX_PHRASES = 6;
 /** A fit that is the name itself, give or take a slip. */
@@ -141,7 +146,8 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
   }
 
   /** Best first. `postalArea` is where a PIN code in the text lies. */
-  function search(text: string, near: Point | null, postalArea: Point | null): Hit[] {
+  function search(typed: string, near: Point | null, postalArea: Point | null): Hit[] {
+    const text = typed.replace(HOUSE_NUMBER, ' ');
     const words = plainWords(text);
     const area = postalArea && { ...postalArea, reachKm: 12 };
     const isName = words.length > 0 && words.length <= MAX_WORDS;
@@ -150,6 +156,11 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
     const isOneWord = words.length === 1;
     if (!isOneWord && !hits.some(({ fit }) => fit >= CLOSE_FIT)) {
       hits = readAddress(phrases, near, area, hits);
+      const undivided = text.replace(SUBDIVISION, ' ');
+      if (undivided !== text) {
+        const wholes = readAddress(phrasesOf(undivided), near, area, []);
+        hits.push(...wholes.map((hit) => ({ ...hit, score: hit.score - 0.1 })));
+      }
       // The map may know only the initials of what was spelt out.
       for (const short of phrases.length === 1 ? initialisms(phrases[0]!) : []) {
         if (short.length === 1 || short[0]!.length < 3) continue;
