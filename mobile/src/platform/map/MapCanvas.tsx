@@ -1,6 +1,7 @@
 import type { Point } from '@ambufleet/core/geo';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -32,15 +33,9 @@ const NONE = [] as const;
 
 /** The app's one map. It decides what is drawn where; the platform's surface only draws. */
 export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
-  const {
-    camera,
-    areas = NONE,
-    lines = NONE,
-    stops = NONE,
-    pins = NONE,
-    vehicles = NONE,
-    selectedVehicleId,
-  } = props;
+  const { camera, areas = NONE, lines = NONE, stops = NONE, pins = NONE, selectedVehicleId } = props;
+  // Clustering thousands gets a task of its own, after the screen that passed them in has been drawn.
+  const vehicles = useDeferredValue(props.vehicles ?? NONE);
   const { top = 0, right = 0, bottom = 0, left = 0 } = props.padding ?? {};
   const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
   const { centre } = useProfile().organisation;

@@ -5,6 +5,7 @@ import type { Mark, SurfaceProps } from '../surface';
 /** A mark that jumps further than this has been regrouped or found again, not driven. */
 const LONGEST_GLIDE = 600;
 const SETTLE_MS = 250;
+const MARKS_A_FRAME = 24;
 
 interface Drawn {
   mark: Mark;
@@ -39,6 +40,7 @@ function paint(element: HTMLElement, art: Art | undefined, before: Art | undefin
  */
 export class MarkerLayer {
   private readonly drawn = new Map<string, Drawn>();
+  private nextFrame = 0;
   private readonly stillness = matchMedia('(prefers-reduced-motion: reduce)');
 
   constructor(
@@ -47,6 +49,7 @@ export class MarkerLayer {
   ) {
     // A glide is measured in points of the old zoom.
     map.on('zoomstart', () => this.drawn.forEach(({ glide }) => glide?.animation.cancel()));
+    map.on('remove', () => cancelAnimationFrame(this.nextFrame));
   }
 
   draw(marks: readonly Mark[], glideMs: number): void {
@@ -58,23 +61,28 @@ export class MarkerLayer {
       this.drawn.delete(key);
     }
 
+    cancelAnimationFrame(this.nextFrame);
+    this.drawFrom(marks, 0, glideMs);
+  }
+
+  /** A few marks a frame, so that a large fleet's refresh never holds up a click. */
+  private drawFrom(marks: readonly Mark[], first: number, glideMs: number): void {
+    const next = first + MARKS_A_FRAME;
+    const batch = marks.slice(first, next);
     // Reading a glide's progress after a write to the page would lay it out again for every mark.
-    const left = new Map([...this.drawn].map(([key, { glide }]) => [key, unfinishedShare(glide?.animation)]));
-    for (const mark of marks) {
+    const left = batch.map(({ key }) => unfinishedShare(this.drawn.get(key)?.glide?.animation));
+    for (const [index, mark] of batch.entries()) {
       const known = this.drawn.get(mark.key);
       const before = known?.mark;
       const drawn = known ?? this.add(mark);
       drawn.mark = mark;
       this.dress(drawn, before);
       if (before && (before.lat !== mark.lat || before.lon !== mark.lon)) {
-        this.move(
-          drawn,
-          before,
-          left.get(mark.key) ?? 0,
-          mark.pointer ? glideMs : Math.min(glideMs, SETTLE_MS),
-        );
+        this.move(drawn, before, left[index] ?? 0, mark.pointer ? glideMs : Math.min(glideMs, SETTLE_MS));
       }
     }
+    if (next < marks.length)
+      this.nextFrame = requestAnimationFrame(() => this.drawFrom(marks, next, glideMs));
   }
 
   private add(mark: Mark): Drawn {
