@@ -4,6 +4,11 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { Scale } from './scale';
 
+function shortly(value: number): string {
+  const rounded = Number(value.toPrecision(value < 0.1 ? 1 : 2));
+  return rounded >= 1000 ? `${rounded / 1000}k` : String(rounded);
+}
+
 export function Legend({ title, scale }: { title: string; scale: Scale }) {
   return (
     <Column role="group" aria-label="Legend" gap="none" style={styles.legend}>
@@ -13,10 +18,7 @@ export function Legend({ title, scale }: { title: string; scale: Scale }) {
           <View key={floor} style={styles.band}>
             <View style={[styles.swatch, { backgroundColor: scale.colors[band] }]} />
             <Text variant="caption" tone="plain">
-              {floor.toLocaleString('en-IN', {
-                notation: 'compact',
-                maximumSignificantDigits: floor < 0.1 ? 1 : 2,
-              })}
+              {shortly(floor)}
               {band === scale.floors.length - 1 && '+'}
             </Text>
           </View>
