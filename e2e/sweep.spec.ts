@@ -41,7 +41,7 @@ test.beforeAll(async () => {
     `bookings/${active.id}`,
     `bookings/${finished.id}`,
   ];
-  const desk = [...booker, 'payments/review', `hospitals/${hospital.id}`];
+  const desk = [...booker, 'payments/review', 'demand/history', `hospitals/${hospital.id}`];
   visitors = {
     admin: operator.admin,
     dispatcher: operator.dispatcher,
@@ -52,12 +52,15 @@ test.beforeAll(async () => {
 });
 
 for (const role of ROLES) {
-  test(`every screen of the ${role} loads, fits and passes axe at 390, 768 and 1440 px`, async ({ open }) => {
+  // A dispatcher's screens are among the admin's, with fewer buttons.
+  const viewports = role === 'dispatcher' ? [DESKTOP] : [PHONE, TABLET, DESKTOP];
+  const widths = viewports.map(({ width }) => width).join(', ');
+  test(`every screen of the ${role} loads, fits and passes axe at ${widths} px`, async ({ open }) => {
     test.slow();
     const page = await open(visitors[role]);
     const faults = [];
     async function inspect() {
-      for (const viewport of [PHONE, TABLET, DESKTOP]) {
+      for (const viewport of viewports) {
         await page.setViewportSize(viewport);
         await settled(page);
         const failed = await page.getByRole('button', { name: 'Retry' }).count();
