@@ -16,10 +16,8 @@ export function useFleet(): UseQueryResult<Fleet> {
     queryKey: FLEET_KEY,
     async queryFn({ client, signal }) {
       const held = client.getQueryData<Fleet>(FLEET_KEY);
-      const changes = await api(vehiclesApi.list, { query: { since: held?.cursor }, signal });
-      // Parsing thousands of vehicles is a long enough task by itself.
-      if (changes.items.length > 1000) await new Promise((resolve) => setTimeout(resolve));
-      return applyChanges(held, changes);
+      const query = { since: held?.cursor, brief: true };
+      return applyChanges(held, await api(vehiclesApi.list, { query, signal }));
     },
     refetchInterval: POLL,
     subscribed: useContext(PageContext).focused,

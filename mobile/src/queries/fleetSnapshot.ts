@@ -1,5 +1,5 @@
 import type { Answer } from '@ambufleet/core/api/endpoint';
-import type { FleetVehicle, vehiclesApi } from '@ambufleet/core/api/vehicles';
+import { afterMovement, type FleetVehicle, type vehiclesApi } from '@ambufleet/core/api/vehicles';
 
 export interface Fleet {
   /** The same array as before when nothing has changed, and the same object for each unchanged vehicle. */
@@ -11,13 +11,17 @@ export interface Fleet {
 }
 
 export function applyChanges(held: Fleet | undefined, answer: Answer<typeof vehiclesApi.list>): Fleet {
-  const { items, removedIds, full, cursor, feedSilentSince } = answer;
+  const { items, moved, removedIds, full, cursor, feedSilentSince } = answer;
   if (full || !held) return { vehicles: items, cursor, feedSilentSince };
-  if (items.length === 0 && removedIds.length === 0) return { ...held, cursor, feedSilentSince };
+  if (items.length + moved.length + removedIds.length === 0) return { ...held, cursor, feedSilentSince };
 
   const byId = new Map<string, FleetVehicle>();
   for (const vehicle of held.vehicles) byId.set(vehicle.id, vehicle);
   for (const vehicle of items) byId.set(vehicle.id, vehicle);
+  for (const movement of moved) {
+    const known = byId.get(movement[0]);
+    if (known) byId.set(known.id, afterMovement(known, movement));
+  }
   for (const id of removedIds) byId.delete(id);
   return { vehicles: [...byId.values()], cursor, feedSilentSince };
 }

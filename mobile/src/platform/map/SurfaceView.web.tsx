@@ -20,7 +20,10 @@ export const FAILURE_CAUSE = 'It needs WebGL, and a connection the first time th
 
 const FILL_PARENT = { position: 'absolute', inset: 0, zIndex: 0 } as const;
 
-/** Draws with MapLibre, which is loaded only when a map is first shown. */
+// Screens are fetched in the background, so this has MapLibre ready before a map is asked for. A failure shows then.
+import('./web/engine').catch(() => {});
+
+/** Draws with MapLibre, which stays out of the first load. */
 export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
   const { areas, strokes, marks, glideMs, padding } = props;
   const container = useRef<HTMLDivElement>(null);

@@ -21,6 +21,7 @@ test('changes replace, add and remove vehicles, and a full answer replaces every
   const answer = {
     items: [vehicle('2', { stale: true }), vehicle('4')],
     removedIds: ['3'],
+    moved: [],
     full: false,
     cursor: 'b',
   };

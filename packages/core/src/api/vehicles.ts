@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { plateKey } from '../plate';
 import { ALERT_KINDS } from './alerts';
 import { DESK, endpoint } from './endpoint';
-import { choice, id, optional, requiredText, text, timestamp } from './fields';
+import { choice, flag, id, optional, requiredText, text, timestamp } from './fields';
 import { recordEndpoints } from './records';
 
 export const VEHICLE_TYPES = ['BLS', 'ALS', 'PTS', 'mortuary'] as const;
@@ -64,6 +64,33 @@ export const fleetVehicle = vehicle.extend({
 });
 export type FleetVehicle = z.output<typeof fleetVehicle>;
 
+const { shape } = fleetVehicle;
+
+/** What a tracker changes, without field names: a quarter of the size of a whole vehicle. */
+const movement = z.tuple([
+  id,
+  shape.lastLat,
+  shape.lastLon,
+  shape.lastSpeedKmh,
+  shape.heading,
+  shape.ignition,
+  shape.acOn,
+  shape.lastFixAt,
+  shape.stale,
+  shape.alerts,
+]);
+export type Movement = z.output<typeof movement>;
+
+export function toMovement(vehicle: FleetVehicle): Movement {
+  const { lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, stale, alerts } = vehicle;
+  return [vehicle.id, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, stale, alerts];
+}
+
+export function afterMovement(vehicle: FleetVehicle, moved: Movement): FleetVehicle {
+  const [, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, stale, alerts] = moved;
+  return { ...vehicle, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, stale, alerts };
+}
+
 export const vehiclesApi = {
   ...recordEndpoints({
     path: '/vehicles',
@@ -77,7 +104,7 @@ export const vehiclesApi = {
     path: '/vehicles',
     summary: 'The whole fleet, or with `since` only what changed',
     access: DESK,
-    query: z.object({ since: text(4000).optional() }),
+    query: z.object({ since: text(4000).optional(), brief: flag.optional() }),
     response: z.object({
       items: z.array(fleetVehicle),
       nextCursor: z.null(),
@@ -85,6 +112,8 @@ export const vehiclesApi = {
       /** True when `items` is the whole fleet and replaces what the client holds. */
       full: z.boolean(),
       removedIds: z.array(id),
+      /** With `since` and `brief`: vehicles of which only the tracker has news, in place of their `items`. */
+      moved: z.array(movement),
       /** The server's clock, for ages that a wrong clock on the device cannot skew. */
       now: timestamp,
       /** When every vehicle that has ever reported is stale, and there are several: the last fix of any. */

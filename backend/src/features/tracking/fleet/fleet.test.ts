@@ -4,7 +4,7 @@ import { gpsApi } from '@ambufleet/core/api/gps';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { usersApi } from '@ambufleet/core/api/users';
-import { vehiclesApi, type FleetVehicle } from '@ambufleet/core/api/vehicles';
+import { afterMovement, vehiclesApi, type FleetVehicle } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import { HOUR, MINUTE, SECOND, toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
@@ -58,6 +58,21 @@ function watch(token: string) {
 }
 
 describe('GET /vehicles', () => {
+  it('gives a move briefly when asked, and any other change whole', async () => {
+    const op = await createTrackedOperator(world);
+    const [moving, booked] = [await op.addCrew(), await op.addCrew()];
+    const list = (query?) => op.dispatcher.api(vehiclesApi.list, { query });
+    world.clock.advance(10_000);
+    const before = await list();
+    await op.visit(moving, [{ lat: 26.9, lon: 75.8 }], { speedKmh: 30, ignition: true, acOn: false });
+    await op.drive(await op.book(), booked, 'dispatched');
+
+    const { items, moved } = await list({ since: before.cursor, brief: true });
+    expect(items).toEqual([await op.listed(booked)]);
+    const held = before.items.find(({ id }) => id === moving.vehicle.id);
+    expect(moved.map((movement) => afterMovement(held, movement))).toEqual([await op.listed(moving)]);
+  });
+
   it('gives each change, and only the vehicle that it touches, from either server', async () => {
     const op = await createTrackedOperator(world);
     const [crew, spare] = [await op.addCrew(), await op.addCrew()];

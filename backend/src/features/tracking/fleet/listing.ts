@@ -1,4 +1,4 @@
-import type { FleetVehicle } from '@ambufleet/core/api/vehicles';
+import { toMovement, type FleetVehicle } from '@ambufleet/core/api/vehicles';
 import { toIso } from '@ambufleet/core/time';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
@@ -68,7 +68,13 @@ export class Listing {
   private zipped: Promise<Buffer> | undefined;
 
   /** `removedIds` is null for the whole fleet. */
-  constructor(fleet: Fleet, cursor: string, vehicles: Tracked[], removedIds: string[] | null) {
+  constructor(
+    fleet: Fleet,
+    cursor: string,
+    vehicles: Tracked[],
+    removedIds: string[] | null,
+    moved: Tracked[] = [],
+  ) {
     const now = fleet.horizon.at;
     const items = vehicles.map((tracked) => render(tracked, now));
     if (items[0]) items[0] = items[0].subarray(1);
@@ -77,6 +83,7 @@ export class Listing {
       cursor,
       full: removedIds === null,
       removedIds: removedIds ?? [],
+      moved: moved.map((tracked) => toMovement(toFleetVehicle(tracked, now))),
       now: toIso(now),
       feedSilentSince: feedSilentSince(fleet.vehicles.values(), now),
     });
@@ -101,7 +108,11 @@ function listAll(fleet: Fleet): Listing {
 }
 
 /** The fleet, or what has changed in it since a cursor that any server gave out. */
-export async function listFleet(db: Db, fleet: Fleet, since: string | undefined): Promise<Listing> {
+export async function listFleet(
+  db: Db,
+  fleet: Fleet,
+  { since, brief }: { since?: string; brief?: boolean },
+): Promise<Listing> {
   const seen = since ? readCursor(since, fleet) : null;
   if (!seen) return listAll(fleet);
   // Taken first: whatever the copy learns during the next query is then sent again, rather than never.
@@ -114,10 +125,13 @@ export async function listFleet(db: Db, fleet: Fleet, since: string | undefined)
       reposted.has(posting.vehicle.id) ||
       isStale(tracker, seen.at) !== isStale(tracker, fleet.horizon.at),
   );
+  const isWhole = ({ posting }: Tracked): boolean => !brief || reposted.has(posting.vehicle.id);
+  const removedIds = vehicleIds.filter((id) => !fleet.vehicles.has(id));
   return new Listing(
     fleet,
     cursor,
-    changed,
-    vehicleIds.filter((id) => !fleet.vehicles.has(id)),
+    changed.filter(isWhole),
+    removedIds,
+    changed.filter((tracked) => !isWhole(tracked)),
   );
 }

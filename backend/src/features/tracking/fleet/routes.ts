@@ -32,12 +32,12 @@ export function fleetRoutes(host: Host): void {
 
   // The answer is put together from bytes that callers share, so it skips the serializer and the compressor.
   const { list } = vehiclesApi;
-  app.get<{ Querystring: { since?: string } }>(
+  app.get<{ Querystring: { since?: string; brief?: boolean } }>(
     list.path,
     { config: { access: list.access }, schema: schemaOf(list), compress: false },
     async (request, reply) => {
       const fleet = await currentFleet(context, (request.session as Actor).orgId);
-      const listing = await listFleet(db, fleet, request.query.since);
+      const listing = await listFleet(db, fleet, request.query);
       void reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
       const takesGzip = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(request.headers['accept-encoding'] ?? '');
       if (!takesGzip || listing.json.length < SMALLEST_ZIPPED_BYTES) return listing.json;
