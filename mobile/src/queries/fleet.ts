@@ -17,7 +17,10 @@ export function useFleet(): UseQueryResult<Fleet> {
     async queryFn({ client, signal }) {
       const held = client.getQueryData<Fleet>(FLEET_KEY);
       const query = { since: held?.cursor, brief: true };
-      return applyChanges(held, await api(vehiclesApi.list, { query, signal }));
+      const changes = await api(vehiclesApi.list, { query, signal });
+      // Reading thousands of changes is a long enough task without applying them too.
+      await new Promise((resolve) => setTimeout(resolve));
+      return applyChanges(held, changes);
     },
     refetchInterval: POLL,
     subscribed: useContext(PageContext).focused,

@@ -54,8 +54,8 @@ export function fanOut(marks: readonly Mark[], zoom: number): { marks: Mark[]; t
     if (shift === PLACES[0]) return mark;
 
     const moved = toPoint({ x: spot.x + shift.x, y: spot.y + shift.y }, zoom);
-    // A moving vehicle would glide away from its tether.
-    if (!mark.pointer && !NEAR_PLACES.includes(shift))
+    // A moving vehicle would glide away from its tether, and a cluster has no one spot to be tied to.
+    if (!mark.pointer && mark.target?.kind !== 'cluster' && !NEAR_PLACES.includes(shift))
       tethers.push({ id: `tether:${mark.key}`, kind: 'tether', points: [mark, moved] });
     return { ...mark, ...moved };
   });
