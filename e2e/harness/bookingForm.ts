@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { fill, press } from './steps';
+import { press } from './steps';
 
 export function placeBox(page: Page, label: string): Locator {
   return page.getByRole('combobox', { name: label, exact: true });
@@ -33,16 +33,4 @@ export async function savedBooking(page: Page): Promise<SavedBooking> {
   const code = await page.getByTestId('patient-code').filter({ visible: true }).innerText();
   await page.waitForURL(/\/saved$/);
   return { id: page.url().split('/').at(-2) ?? '', code };
-}
-
-/** Fills the open form and saves it. `fields` go by label, such as `Phone` and `Patient name`. */
-export async function bookThroughForm(
-  page: Page,
-  stops: readonly string[],
-  fields: Record<string, string> = {},
-): Promise<SavedBooking> {
-  await chooseStops(page, stops);
-  await fill(page, fields);
-  await press(page, 'Save booking');
-  return savedBooking(page);
 }
