@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
@@ -8,10 +9,39 @@ import typescript from 'typescript-eslint';
 const extensions = ['.ts', '.tsx', '.js', '.mjs'];
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**'];
 
-/** Files under each of `folders` may not import from any of `above`. */
-function below(root, folders, above) {
-  const within = (names) => names.map((name) => `${root}/${name}`);
-  return { target: within(folders), from: within(above), message: 'Imports point down.' };
+/** In each list, a folder imports only those after it. `|` joins folders that may not import each other. */
+const LAYERS = {
+  '.': 'backend|mobile packages',
+  'backend/src': 'cli demo|backup features http maps|csv db workers',
+  'backend/src/features': `privacy|reports|receipts|demand|candidates|dashboard|intake|places|routing|googleTiles|rateCards|staff
+    users tracking invoices|payments bookings alerts quotes vehicles shifts hospitals auth notifications organisation audit`,
+  'mobile/src': 'app screens components map data ui navigation platform text theme',
+  'mobile/src/data': 'push queries offline session',
+  'mobile/src/screens': foldersOf('mobile/src/screens').join('|'),
+};
+
+function foldersOf(root) {
+  const entries = readdirSync(new URL(root, import.meta.url), { withFileTypes: true });
+  return entries.filter((entry) => entry.isDirectory() && entry.name !== 'testing').map(({ name }) => name);
+}
+
+function zonesOf([root, order]) {
+  const layers = order.split(/\s+/).map((layer) => layer.split('|'));
+  const unlisted = root === '.' ? [] : foldersOf(root).filter((name) => !layers.flat().includes(name));
+  if (unlisted.length > 0) throw new Error(`Add ${unlisted} to the layers of ${root}.`);
+  return layers.flatMap((layer, depth) =>
+    layer.flatMap((folder) =>
+      layers
+        .slice(0, depth + 1)
+        .flat()
+        .filter((other) => other !== folder)
+        .map((other) => ({
+          target: `${root}/${folder}`,
+          from: `${root}/${other}`,
+          message: 'Imports point down.',
+        })),
+    ),
+  );
 }
 
 export default defineConfig(
@@ -31,6 +61,13 @@ export default defineConfig(
       eqeqeq: ['error', 'smart'],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
+      'import-x/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       // Metro takes assets and lazy native modules by `require`, and so do Jest's mock factories.
       '@typescript-eslint/no-require-imports': 'off',
@@ -44,15 +81,8 @@ export default defineConfig(
         {
           basePath: import.meta.dirname,
           zones: [
-            below('.', ['packages/core'], ['backend', 'mobile']),
-            below('.', ['backend'], ['mobile', 'bench', 'e2e', 'stress']),
-            below('.', ['mobile'], ['backend']),
-            below('backend/src', ['db'], ['maps', 'http', 'features', 'demo', 'cli']),
-            below('backend/src', ['maps'], ['db', 'features', 'demo', 'cli']),
-            below('backend/src', ['http'], ['features', 'demo', 'cli']),
-            below('backend/src', ['features'], ['demo', 'cli']),
-            below('mobile/src', ['theme'], ['ui', 'queries', 'screens', 'navigation']),
-            below('mobile/src', ['ui', 'queries', 'offline', 'platform'], ['screens']),
+            ...Object.entries(LAYERS).flatMap(zonesOf),
+            { target: ['backend', 'mobile', 'packages'], from: ['bench', 'e2e', 'integration', 'stress'] },
           ],
         },
       ],

@@ -1,6 +1,6 @@
+import { usersApi } from '@ambufleet/core/api/users';
 import { nameOwners } from '../backend/src/features/auth/owners';
 import { createOperator } from '../backend/src/testing/operator';
-import { usersApi } from '@ambufleet/core/api/users';
 import { expectAccessible, fill, openFromMenu, press, shown, signInByCode } from './harness/steps';
 import { expect, PHONE, test, useWorld } from './harness/test';
 

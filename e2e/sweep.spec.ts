@@ -1,5 +1,5 @@
-import { paymentsApi } from '@ambufleet/core/api/payments';
 import { ROLES } from '@ambufleet/core/api/endpoint';
+import { paymentsApi } from '@ambufleet/core/api/payments';
 import { installTown } from '../backend/src/testing/maps';
 import { createOperator } from '../backend/src/testing/operator';
 import { faultsOf, menuLinks, settled } from './harness/steps';

@@ -2,14 +2,14 @@ import { authApi } from '@ambufleet/core/api/auth';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { paymentsApi } from '@ambufleet/core/api/payments';
 import { tripsApi } from '@ambufleet/core/api/trips';
+import { nextStep } from '@ambufleet/core/nextStep';
 import { HOUR, MINUTE } from '@ambufleet/core/time';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { seededRandom } from '../backend/src/random';
 import { createOperator, JAIPUR_STOPS } from '../backend/src/testing/operator';
 import { startWorld } from '../backend/src/testing/world';
-import { selectSetbacks, selectTrips, selectUnsent } from '../mobile/src/offline/slices';
-import { createLocalGateway } from '../mobile/src/push/localGateway';
-import { nextStep } from '../mobile/src/screens/driver/nextStep';
+import { selectSetbacks, selectTrips, selectUnsent } from '../mobile/src/data/offline/slices';
+import { createLocalGateway } from '../mobile/src/data/push/localGateway';
 import { FaultyPhone } from './faultyPhone';
 
 const SEEDS = Array.from(

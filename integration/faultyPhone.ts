@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError } from '@ambufleet/core/api/client';
 import { seededRandom } from '../backend/src/random';
-import { createCourier } from '../mobile/src/offline/courier';
-import { createDeviceStore } from '../mobile/src/offline/deviceStore';
-import { userChanged } from '../mobile/src/offline/slices';
+import { createCourier } from '../mobile/src/data/offline/courier';
+import { createDeviceStore } from '../mobile/src/data/offline/deviceStore';
+import { userChanged } from '../mobile/src/data/offline/slices';
 
 const NO_ANSWER = new ApiError(0, { code: 'offline', message: 'Cannot reach the server.' });
 const forever = () => new Promise(() => {});

@@ -1,6 +1,6 @@
 // Draws the app's icon, splash and favicon into mobile/assets.
-import { chromium } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
+import { chromium } from '@playwright/test';
 
 const RED = '#D62828';
 const PIN = 'M50 92C39 78 18 62 18 40a32 32 0 0 1 64 0c0 22-21 38-32 52z';

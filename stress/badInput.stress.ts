@@ -1,5 +1,5 @@
-import { gpsApi } from '@ambufleet/core/api/gps';
 import { problem } from '@ambufleet/core/api/fields';
+import { gpsApi } from '@ambufleet/core/api/gps';
 import { expect, test } from 'vitest';
 import { seededRandom } from '../backend/src/random';
 import { Inputs } from './inputs';

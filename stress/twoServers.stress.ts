@@ -1,12 +1,12 @@
-import { alertsApi } from '@ambufleet/core/api/alerts';
-import { notificationsApi } from '@ambufleet/core/api/notifications';
-import { tripsApi } from '@ambufleet/core/api/trips';
-import { type FleetVehicle, vehiclesApi } from '@ambufleet/core/api/vehicles';
-import { gpsApi } from '@ambufleet/core/api/gps';
-import { MINUTE, toIso } from '@ambufleet/core/time';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { alertsApi } from '@ambufleet/core/api/alerts';
+import { gpsApi } from '@ambufleet/core/api/gps';
+import { notificationsApi } from '@ambufleet/core/api/notifications';
+import { tripsApi } from '@ambufleet/core/api/trips';
+import { type FleetVehicle, vehiclesApi } from '@ambufleet/core/api/vehicles';
+import { MINUTE, toIso } from '@ambufleet/core/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { makeTempDir, removeDir } from '../backend/src/testing/database';
 import { installTown } from '../backend/src/testing/maps';

@@ -28,17 +28,20 @@ export interface Services {
 export type BookingRecord = typeof bookings.$inferSelect;
 
 export interface BookingChange {
+  context: Context;
   tx: Db;
   /** Null when the booking is new. */
   before: BookingRecord | null;
   after: BookingRecord;
 }
 
+/** Runs in the transaction of every write to a booking. */
+export type BookingListener = (change: BookingChange) => void | Promise<void>;
+
 export interface Context extends Services {
   db: Db;
   log: FastifyBaseLogger;
-  /** Run in the transaction of every write to a booking. */
-  bookingListeners: ((change: BookingChange) => Promise<void>)[];
+  bookingListeners: readonly BookingListener[];
 }
 
 /** Who is calling. `orgId` is null for an owner who has not set up yet. */

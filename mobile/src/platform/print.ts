@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { toFileName, toPage, type PrintedDocument } from '../print/document';
+import { toFileName, toPage, type PrintedDocument } from '../text/print/document';
 
 /** Starts a button's label: "Share receipt" on a phone, "Print or save receipt" on the web. */
 export const PRINT_VERB: string = 'Share';

@@ -1,4 +1,4 @@
-import { toPage, type PrintedDocument } from '../print/document';
+import { toPage, type PrintedDocument } from '../text/print/document';
 
 export const PRINT_VERB: string = 'Print or save';
 

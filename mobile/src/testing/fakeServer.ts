@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { http } from '../queries/api';
+import { http } from '../data/api';
 
 /** Return one from a handler to refuse the call. Status 0 is no answer at all. */
 export class Refusal {

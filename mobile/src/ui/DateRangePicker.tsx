@@ -1,10 +1,10 @@
 import { addIst, DAY, istDay, startOfIst } from '@ambufleet/core/time';
 import { useState } from 'react';
-import { DateTimeInput } from '../platform/DateTimeInput';
-import { Select } from '../platform/Select';
-import { serverNow } from '../session/clock';
+import { serverNow } from '../platform/clock';
+import { DateTimeInput } from './DateTimeInput';
 import { Field } from './Field';
 import { Grid } from './Grid';
+import { Select } from './Select';
 import { Column } from './Stack';
 
 /** Indian days as `YYYY-MM-DD`, both included. */

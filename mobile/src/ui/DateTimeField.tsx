@@ -1,8 +1,8 @@
 import { formatIst } from '@ambufleet/core/time';
 import { useController, type FieldValues } from 'react-hook-form';
-import { DateTimeInput } from '../platform/DateTimeInput';
-import { WALL_FORMATS, type DateTimeMode } from '../platform/inputProps';
+import { DateTimeInput } from './DateTimeInput';
 import { Field, type Bound } from './Field';
+import { WALL_FORMATS, type DateTimeMode } from './inputProps';
 
 /** The form may start with an ISO time, and gets Indian wall time with no zone, which the API reads as such. */
 export function DateTimeField<Values extends FieldValues, Output>({

@@ -1,8 +1,8 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { Select } from '../platform/Select';
 import { Field, type Bound } from './Field';
 import type { Option } from './option';
 import { Segments } from './Segments';
+import { Select } from './Select';
 
 interface SelectFieldProps<Values extends FieldValues, Output> extends Bound<Values, Output> {
   options: readonly Option[];

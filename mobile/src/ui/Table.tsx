@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Pages } from '../queries/hooks';
 import { color, corner, gap, size } from '../theme';
 import { useLayout } from '../theme/useLayout';
 import { Button } from './Button';
@@ -30,7 +29,7 @@ interface TableProps<Item> {
   onPress?: (item: Item) => void;
   empty?: ReactElement;
   /** The paged read that `rows` came from, if more can be fetched. */
-  pages?: Pick<Pages<unknown>, 'hasNextPage' | 'isFetchingNextPage' | 'fetchNextPage'>;
+  pages?: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
 }
 
 type RowProps<Item> = Pick<TableProps<Item>, 'columns' | 'onPress'> & { item: Item };

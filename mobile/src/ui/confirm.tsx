@@ -1,5 +1,5 @@
 import { Alert, Platform } from 'react-native';
-import { createSignal, useSignal } from '../signal';
+import { createSignal, useSignal } from '../platform/signal';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 

@@ -8,7 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { messageOf } from '../format';
+import { messageOf } from '../text/format';
 
 /** A form checked by the same schema as the server's. */
 export function useZodForm<Values extends FieldValues, Output extends FieldValues>(

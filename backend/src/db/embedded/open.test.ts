@@ -1,5 +1,5 @@
-import { rm, writeFile } from 'node:fs/promises';
 import fs from 'node:fs';
+import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';

@@ -6,13 +6,11 @@ import { bookings } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
 import { vehicles } from '../../db/schema/vehicles';
 import type { Db } from '../../db/types';
-import type { Actor, Feature } from '../../http/host';
+import type { Actor, Context, Feature } from '../../http/host';
 import { pageByPosition } from '../../http/paging';
 import { found } from '../../http/refusals';
 import { inOrganisation, when } from '../../http/scope';
 import { recordAudit } from '../audit/record';
-import { currentFleet } from '../tracking/fleet/fleet';
-import { feedSilentSince } from '../tracking/rules/silence';
 
 function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined) {
   const { id, position, kind, vehicleId, bookingId, raisedAt, clearedAt, ackBy, ackAt, ackNote } = alerts;
@@ -51,66 +49,70 @@ function acknowledge(tx: Db, { actor, now, body }: Acknowledgement, which: SQL) 
     .returning({ bookingId: alerts.bookingId, kind: alerts.kind });
 }
 
-export const alertsRoutes: Feature = (host) => {
-  const { db } = host.context;
+/** Since when the whole feed has been silent. Tracking raises alerts, so it is given rather than imported. */
+type FeedSilence = (context: Context, orgId: string) => Promise<string | null>;
 
-  host.route(alertsApi.list, async ({ actor, query }) => {
-    const filter = and(
-      whenSet(query.acknowledged, alerts.ackAt),
-      whenSet(query.cleared, alerts.clearedAt),
-      when(query.kind, (kind) => eq(alerts.kind, kind)),
-      when(query.bookingId, (id) => eq(alerts.bookingId, id)),
-      when(query.vehicleId, (id) => eq(alerts.vehicleId, id)),
-    );
-    const page = await pageByPosition(query, (position) =>
-      selectAlerts(
-        db,
-        actor,
-        and(
-          filter,
-          when(position, (last) => lt(alerts.position, last)),
+export const alertsRoutes =
+  (feedSilenceOf: FeedSilence): Feature =>
+  (host) => {
+    const { db } = host.context;
+
+    host.route(alertsApi.list, async ({ actor, query }) => {
+      const filter = and(
+        whenSet(query.acknowledged, alerts.ackAt),
+        whenSet(query.cleared, alerts.clearedAt),
+        when(query.kind, (kind) => eq(alerts.kind, kind)),
+        when(query.bookingId, (id) => eq(alerts.bookingId, id)),
+        when(query.vehicleId, (id) => eq(alerts.vehicleId, id)),
+      );
+      const page = await pageByPosition(query, (position) =>
+        selectAlerts(
+          db,
+          actor,
+          and(
+            filter,
+            when(position, (last) => lt(alerts.position, last)),
+          ),
         ),
-      ),
+      );
+      return {
+        ...page,
+        unacknowledged: await db.$count(alerts, and(inOrganisation(actor, alerts), isNull(alerts.ackAt))),
+        feedSilentSince: await feedSilenceOf(host.context, actor.orgId),
+      };
+    });
+
+    host.write(
+      alertsApi.acknowledge,
+      (call, commit) =>
+        commit(async (tx) => {
+          const { id } = call.params;
+          const [first] = await acknowledge(tx, call, eq(alerts.id, id));
+          if (first) {
+            const event = {
+              action: 'alert_acknowledged' as const,
+              at: call.now,
+              subjectId: id,
+              to: first.kind,
+            };
+            await recordAudit(tx, call.actor, { ...event, bookingId: first.bookingId ?? undefined });
+          }
+          return id;
+        }),
+      async ({ actor }, id) => found(await selectAlerts(db, actor, eq(alerts.id, id)), 'alert'),
     );
-    const fleet = await currentFleet(host.context, actor.orgId);
-    return {
-      ...page,
-      unacknowledged: await db.$count(alerts, and(inOrganisation(actor, alerts), isNull(alerts.ackAt))),
-      feedSilentSince: feedSilentSince(fleet.vehicles.values(), fleet.horizon.at),
-    };
-  });
 
-  host.write(
-    alertsApi.acknowledge,
-    (call, commit) =>
-      commit(async (tx) => {
-        const { id } = call.params;
-        const [first] = await acknowledge(tx, call, eq(alerts.id, id));
-        if (first) {
-          const event = {
-            action: 'alert_acknowledged' as const,
-            at: call.now,
-            subjectId: id,
-            to: first.kind,
-          };
-          await recordAudit(tx, call.actor, { ...event, bookingId: first.bookingId ?? undefined });
-        }
-        return id;
-      }),
-    async ({ actor }, id) => found(await selectAlerts(db, actor, eq(alerts.id, id)), 'alert'),
-  );
-
-  // What an idempotency key remembers of this call is the count.
-  host.write(
-    alertsApi.acknowledgeAll,
-    (call, commit) =>
-      commit(async (tx) => {
-        const { kind } = call.body;
-        const { length } = await acknowledge(tx, call, eq(alerts.kind, kind));
-        if (length > 0)
-          await recordAudit(tx, call.actor, { action: 'alerts_acknowledged', at: call.now, to: kind });
-        return String(length);
-      }),
-    (_call, count) => Promise.resolve({ acknowledged: Number(count) }),
-  );
-};
+    // What an idempotency key remembers of this call is the count.
+    host.write(
+      alertsApi.acknowledgeAll,
+      (call, commit) =>
+        commit(async (tx) => {
+          const { kind } = call.body;
+          const { length } = await acknowledge(tx, call, eq(alerts.kind, kind));
+          if (length > 0)
+            await recordAudit(tx, call.actor, { action: 'alerts_acknowledged', at: call.now, to: kind });
+          return String(length);
+        }),
+      (_call, count) => Promise.resolve({ acknowledged: Number(count) }),
+    );
+  };

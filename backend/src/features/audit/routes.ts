@@ -1,11 +1,11 @@
 import { auditApi } from '@ambufleet/core/api/audit';
+import { readSerial } from '@ambufleet/core/bookingNumber';
 import { and, desc, eq, gte, lt } from 'drizzle-orm';
 import { auditEntries } from '../../db/schema/audit';
 import { bookings } from '../../db/schema/bookings';
 import type { Feature } from '../../http/host';
 import { pageByPosition } from '../../http/paging';
 import { visibleTo, when } from '../../http/scope';
-import { readSerial } from '../bookings/numbers';
 import { selectAuditEntries } from './trail';
 
 export const auditRoutes: Feature = (host) => {

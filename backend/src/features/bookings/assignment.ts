@@ -10,8 +10,8 @@ import type { BookingRecord } from '../../http/host';
 import { conflict, found, type Refusal } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { notify } from '../notifications/notify';
+import { holdsCrew } from '../vehicles/activeTrips';
 import { selectCrews, type Crew } from '../vehicles/crew';
-import { holdsCrew } from './activeTrips';
 import type { LockedBooking } from './lockedBooking';
 
 export interface CrewChoice {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { BookingInput } from '@ambufleet/core/api/bookingRecord';
 import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
+import { bookingNumber } from '@ambufleet/core/bookingNumber';
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { repeatTimes } from '@ambufleet/core/repeats';
 import { toMillis } from '@ambufleet/core/time';
@@ -11,7 +12,6 @@ import { readHospital } from '../hospitals/hospitals';
 import { takeNumber } from '../organisation/counters';
 import { customerOf, readTariff } from '../quotes/pricing';
 import { LockedBooking, type Caller } from './lockedBooking';
-import { bookingNumber } from './numbers';
 import { newCode } from './patientCode';
 import { quoteTrip, routeTrip, toStops } from './tripQuote';
 
@@ -70,13 +70,11 @@ export async function createBookings(
       planned: seriesId !== undefined || isPlanned(scheduledAt, now),
     }));
     const created = await tx.insert(bookings).values(rows).returning();
-    for (const after of created) {
-      const booking = new LockedBooking(context, tx, caller, after);
-      await booking.audit({ action: 'created', to: 'pending' });
-      if (after.source === 'manual')
-        await booking.audit({ action: 'distance_set', to: `${after.routeKm} km` });
-      for (const listener of context.bookingListeners) await listener({ tx, before: null, after });
-    }
+    for (const record of created)
+      await new LockedBooking(context, tx, caller, record).announce(null, {
+        action: 'created',
+        to: 'pending',
+      });
     return seriesId ?? found(created, 'booking').id;
   });
 }

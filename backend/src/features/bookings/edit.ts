@@ -71,9 +71,6 @@ export async function editBooking(context: Context, call: EditCall, commit: Comm
         ...(quote && { from: fareText(before.fareQuoted), to: fareText(quote.fareQuoted) }),
       },
     );
-    if (quote?.source === 'manual' && (before.source !== 'manual' || quote.routeKm !== before.routeKm)) {
-      await booking.audit({ action: 'distance_set', to: `${quote.routeKm} km` });
-    }
     return before.id;
   });
 }

@@ -1,5 +1,6 @@
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { Received } from '@ambufleet/core/api/endpoint';
+import { readSerial } from '@ambufleet/core/bookingNumber';
 import { normalisePhone } from '@ambufleet/core/phone';
 import { and, desc, eq, gte, ilike, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
@@ -7,7 +8,6 @@ import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { pageByOffset, pageByPosition, type Page } from '../../http/paging';
 import { contains, likeLiteral, visibleTo, when } from '../../http/scope';
-import { readSerial } from './numbers';
 import { selectBookings, type BookingWithNames } from './view';
 
 type Query = Received<typeof bookingsApi.list>['query'];

@@ -36,8 +36,16 @@ export class LockedBooking {
     const { tx, record: before } = this;
     await tx.update(bookings).set(fields).where(eq(bookings.id, before.id));
     this.record = { ...before, ...fields };
+    await this.announce(before, event);
+  }
+
+  /** Audits what was just stored, a typed distance included, and tells the listeners. `before` is null for a new booking. */
+  async announce(before: BookingRecord | null, event: Event): Promise<void> {
+    const { context, tx, record: after } = this;
     await this.audit(event);
-    for (const listener of this.context.bookingListeners) await listener({ tx, before, after: this.record });
+    if (after.source === 'manual' && (before?.source !== 'manual' || before.routeKm !== after.routeKm))
+      await this.audit({ action: 'distance_set', to: `${after.routeKm} km` });
+    for (const listener of context.bookingListeners) await listener({ context, tx, before, after });
   }
 
   async move(to: BookingStatus, fields: Partial<BookingRecord>, event: Event): Promise<void> {

@@ -6,7 +6,7 @@ import { conflict, invalid } from '../../http/refusals';
 import { priceDistance, readTariff } from '../quotes/pricing';
 import { tellOfTrip } from './assignment';
 import { expectVersion } from './edit';
-import { lockBooking, readBookingRecord, wrongStatus, type LockedBooking } from './lockedBooking';
+import { lockBooking, readBookingRecord, wrongStatus } from './lockedBooking';
 import { completeIfSettled } from './settlement';
 import { fareText, quoteTrip, routeTrip, toStops, type TripQuote } from './tripQuote';
 
@@ -20,13 +20,6 @@ async function requote(
   const tariff = await readTariff(db, booking.orgId, booking.hospitalId);
   const route = await routeTrip(maps, stops, tariff.citySpeedKmh, manualKm);
   return quoteTrip(route, booking.rateCard ?? tariff.cardFor(booking.vehicleType));
-}
-
-async function auditTypedDistance(
-  booking: LockedBooking,
-  manualKm: number | null | undefined,
-): Promise<void> {
-  if (manualKm) await booking.audit({ action: 'distance_set', to: `${booking.record.routeKm} km` });
 }
 
 export async function priceBooking(
@@ -59,7 +52,6 @@ export async function priceBooking(
       { ...quote, fareFinal: record.status === 'dropped' ? priced.fare : null, version: record.version + 1 },
       { action: 'priced', from: fareText(record.fareQuoted), to: fareText(priced.fare) },
     );
-    await auditTypedDistance(booking, manualKm);
     await completeIfSettled(booking, call.now);
     return record.id;
   });
@@ -90,7 +82,6 @@ export async function changeDrop(
         note: reason,
       },
     );
-    await auditTypedDistance(booking, manualKm);
     await tellOfTrip(booking, record.driverId, 'drop_changed');
     return record.id;
   });

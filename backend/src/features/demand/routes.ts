@@ -7,7 +7,6 @@ import type { Actor, Feature, Host } from '../../http/host';
 import { found, notFound } from '../../http/refusals';
 import { attachAdvice } from './advice/routes';
 import { openHistories } from './history/histories';
-import { recordBooking } from './history/recordBookings';
 import { attachImports } from './imports/routes';
 import { nameApart } from './names';
 import { comingPeriod, pastPeriod } from './periods';
@@ -30,10 +29,9 @@ function routeJson<E extends Endpoint>(
 }
 
 export const demandRoutes: Feature = async (host) => {
-  const { db, places, bookingListeners } = host.context;
+  const { db, places } = host.context;
   const histories = openHistories(db);
   host.app.addHook('onClose', () => histories.close());
-  bookingListeners.push(recordBooking);
 
   routeJson(host, demandApi.heat, (orgId, { resolution, drawnAround, ...query }, now) =>
     histories.ask(

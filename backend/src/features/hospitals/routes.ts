@@ -11,7 +11,7 @@ import { pageByOffset } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
 import { inOrganisation, visibleTo } from '../../http/scope';
 import { audited, onlyId } from '../audit/auditedWrite';
-import { readUninvoiced } from '../invoices/drafts';
+import { readUninvoiced } from './drafts';
 import { hospitalTies, readHospital } from './hospitals';
 
 async function refuseIfInUse(tx: Db, actor: Actor, id: string): Promise<void> {

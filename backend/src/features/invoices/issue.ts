@@ -11,10 +11,10 @@ import { invalid } from '../../http/refusals';
 import { inOrganisation, when } from '../../http/scope';
 import { recordAudit } from '../audit/record';
 import type { Caller } from '../bookings/lockedBooking';
+import { completionMonth, notYetInvoiced, readUninvoiced, type Draft } from '../hospitals/drafts';
 import { readHospital } from '../hospitals/hospitals';
 import { takeBillNumber } from '../organisation/counters';
 import { lockOrganisation } from '../organisation/organisation';
-import { completionMonth, notYetInvoiced, readUninvoiced, type Draft } from './drafts';
 
 async function issueOne(
   tx: Db,

@@ -9,8 +9,8 @@ import type { Db } from '../../db/types';
 import { found } from '../../http/refusals';
 import { visibleRow, visibleTo } from '../../http/scope';
 import type { Caller } from '../bookings/lockedBooking';
+import { readUninvoiced } from '../hospitals/drafts';
 import { hospitalTies } from '../hospitals/hospitals';
-import { readUninvoiced } from './drafts';
 
 export function presentInvoice(row: typeof invoices.$inferSelect, now: string): Invoice {
   if (row.paid >= row.total) return { ...row, status: 'paid', overdue: false };

@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { bookings } from '../../db/schema/bookings';
 import { savedPlaces } from '../../db/schema/places';
 import { queryRows, type Db } from '../../db/types';
-import type { Actor } from '../../http/host';
+import type { Actor, BookingChange } from '../../http/host';
 import { visibleTo } from '../../http/scope';
 import { buildGazetteer, findMatches, type Gazetteer } from '../../maps/places/gazetteer';
 import { phrasesOf } from '../../maps/places/nameSearch';
@@ -96,7 +96,7 @@ async function readPlaceBook(db: Db, actor: Actor): Promise<PlaceBook> {
 }
 
 /** Saved and often-used places. Use is read from recent bookings, so no copy of a patient's home is stored. */
-export function openOwnPlaces(db: Db) {
+function openOwnPlaces(db: Db) {
   const books = new LRUCache<string, Promise<PlaceBook>>({ max: 200, ttl: FRESH_FOR });
 
   function bookOf(actor: Actor): Promise<PlaceBook> {
@@ -144,3 +144,15 @@ export function openOwnPlaces(db: Db) {
 }
 
 export type OwnPlaces = ReturnType<typeof openOwnPlaces>;
+
+const opened = new WeakMap<Db, OwnPlaces>();
+
+export function ownPlacesOf(db: Db): OwnPlaces {
+  const own = opened.get(db) ?? openOwnPlaces(db);
+  opened.set(db, own);
+  return own;
+}
+
+export function refreshOwnPlaces({ context, before, after }: BookingChange): void {
+  if (before?.version !== after.version) ownPlacesOf(context.db).forget(after.orgId);
+}

@@ -4,7 +4,7 @@ import type { Feature } from '../../http/host';
 import { namePosition } from '../../maps/places/finder';
 import { readPastedText, type Reading } from '../../maps/places/pastedText';
 import { readOrganisation } from '../organisation/organisation';
-import { openOwnPlaces, type OwnPlace } from './ownPlaces';
+import { ownPlacesOf, type OwnPlace } from './ownPlaces';
 import { attachSavedPlaces } from './savedPlaces';
 
 /** The organisation's own places lead the list, but never fill it. */
@@ -38,13 +38,9 @@ function whyNothing({ shortCode, pin }: Reading): string | null {
 }
 
 export const placesRoutes: Feature = (host) => {
-  const { db, places, bookingListeners } = host.context;
-  const own = openOwnPlaces(db);
+  const { db, places } = host.context;
+  const own = ownPlacesOf(db);
   attachSavedPlaces(host, own);
-
-  bookingListeners.push(async ({ before, after }) => {
-    if (before?.version !== after.version) own.forget(after.orgId);
-  });
 
   host.route(placesApi.search, async ({ actor, query: { q, limit, near: given } }) => {
     const near = given ?? (await readOrganisation(db, actor.orgId)).centre;

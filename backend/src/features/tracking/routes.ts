@@ -10,7 +10,6 @@ import { fleetRoutes } from './fleet/routes';
 import { tidyHistory, tidyLogs } from './history';
 import { sweep } from './rules/sweep';
 import { routeApproaches } from './trips/approaches';
-import { followBooking } from './trips/tripChanges';
 
 const SWEEP_EVERY = 5 * SECOND;
 const ROUTE_EVERY = SECOND;
@@ -27,7 +26,6 @@ export const trackingRoutes: Feature = async (host) => {
   await feedRoutes(host, finishRouting);
   fleetRoutes(host);
   healthRoutes(host);
-  context.bookingListeners.push((change) => followBooking(change, toIso(clock.now())));
 
   host.every(ROUTE_EVERY, 'route approaches', route);
   host.every(SWEEP_EVERY, 'check the timed alert rules', async () => {

@@ -6,9 +6,9 @@ import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { endSessionsOf } from '../../http/sessions';
 import { isActiveAdmin } from '../auth/owners';
-import { refuseIfOnTrip } from '../bookings/activeTrips';
 import { lockOrganisation } from '../organisation/organisation';
 import { endShiftsOf } from '../shifts/shifts';
+import { refuseIfOnTrip } from '../vehicles/activeTrips';
 
 export type UserRecord = typeof users.$inferSelect;
 

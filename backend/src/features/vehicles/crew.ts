@@ -7,7 +7,7 @@ import { users } from '../../db/schema/users';
 import { vehiclePositions, vehicles } from '../../db/schema/vehicles';
 import type { Db } from '../../db/types';
 import { inOrganisation } from '../../http/scope';
-import { holdsCrew } from '../bookings/activeTrips';
+import { holdsCrew } from './activeTrips';
 
 const trip = alias(bookings, 'trip');
 const otherTrip = alias(bookings, 'other_trip');

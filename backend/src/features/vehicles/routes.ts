@@ -8,8 +8,8 @@ import type { Actor, Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { audited, onlyId } from '../audit/auditedWrite';
-import { refuseIfOnTrip } from '../bookings/activeTrips';
 import { endShiftsOf } from '../shifts/shifts';
+import { refuseIfOnTrip } from './activeTrips';
 import { selectCrews } from './crew';
 
 const explainDuplicate = explainViolation({

@@ -1,6 +1,6 @@
 import { distanceKm } from '@ambufleet/core/geo';
-import { distance } from 'fastest-levenshtein';
 import fc from 'fast-check';
+import { distance } from 'fastest-levenshtein';
 import { beforeAll, expect, test } from 'vitest';
 import { isInIndia } from './bundledData';
 import { finderOver } from './finder';

@@ -1,4 +1,4 @@
-import { useOpenAlerts } from '../../queries/alerts';
+import { useOpenAlerts } from '../../data/queries/alerts';
 import { CountBubble } from '../../ui/CountBubble';
 
 export function AlertBadge() {

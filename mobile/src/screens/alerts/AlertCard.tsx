@@ -2,15 +2,15 @@ import { alertName, type Alert } from '@ambufleet/core/api/alerts';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet } from 'react-native';
-import { dotted, formatAgo, formatTime, formatWhen } from '../../format';
+import { ALERT_GUIDES } from '../../components/alerts/guides';
 import { go } from '../../navigation/go';
+import { dotted, formatAgo, formatTime, formatWhen } from '../../text/format';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconDisc } from '../../ui/IconDisc';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { ALERT_GUIDES } from './guides';
 
 interface AlertCardProps {
   alert: Alert;

@@ -5,17 +5,17 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dotted } from '../../format';
+import { SILENT_FEED } from '../../components/alerts/SilentFeedNotice';
+import { useOpenAlerts } from '../../data/queries/alerts';
 import { go, navigationRef } from '../../navigation/go';
 import { playChime } from '../../platform/chime';
-import { useOpenAlerts } from '../../queries/alerts';
+import { dotted } from '../../text/format';
 import { color, corner, gap, lift, size, tones } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { arrivals } from './arrivals';
-import { SILENT_FEED } from './SilentFeedNotice';
 import { soundOn } from './sound';
 
 /** On a phone the banner covers the header, so it leaves by itself. The count on the menu stays. */

@@ -1,6 +1,6 @@
 import { playChime } from '../../platform/chime';
 import { secureStorage } from '../../platform/secureStorage';
-import { createSignal } from '../../signal';
+import { createSignal } from '../../platform/signal';
 
 const KEY = 'ambufleet.alertSound';
 

@@ -3,7 +3,7 @@ import { requiredText } from '@ambufleet/core/api/fields';
 import { serverApi } from '@ambufleet/core/api/server';
 import { useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
-import { serverAddress, setServerAddress } from '../../session/serverAddress';
+import { serverAddress, setServerAddress } from '../../data/session/serverAddress';
 import { Button } from '../../ui/Button';
 import { Form } from '../../ui/Form';
 import { TextField } from '../../ui/TextField';

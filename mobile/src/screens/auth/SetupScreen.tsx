@@ -1,6 +1,6 @@
 import { organisationApi, setupInput } from '@ambufleet/core/api/organisation';
-import { useWrite } from '../../queries/hooks';
-import { signOut } from '../../session/session';
+import { useWrite } from '../../data/queries/hooks';
+import { signOut } from '../../data/session/session';
 import { Button } from '../../ui/Button';
 import { Fact } from '../../ui/Fact';
 import { Form } from '../../ui/Form';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setServerAddress } from '../../session/serverAddress';
-import { currentProfile } from '../../session/session';
+import { setServerAddress } from '../../data/session/serverAddress';
+import { currentProfile } from '../../data/session/session';
 import { Refusal } from '../../testing/fakeServer';
 import { renderScreen } from '../../testing/render';
 import { sampleProfile } from '../../testing/samples';

@@ -3,16 +3,16 @@ import { normalisePhone } from '@ambufleet/core/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { countOf, dotted } from '../../format';
-import { useEarlierPatients } from '../../queries/intake';
+import { useEarlierPatients } from '../../data/queries/intake';
+import { countOf, dotted } from '../../text/format';
+import { KEEPS_KEYBOARD } from '../../ui/browserProps';
 import { Card } from '../../ui/Card';
+import { ChoiceRow } from '../../ui/ChoiceRow';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { KEEPS_KEYBOARD } from './browserProps';
-import { ChoiceRow } from './ChoiceRow';
+import { useChoiceList } from '../../ui/useChoiceList';
 import type { BookingFormState } from './formSchema';
-import { useChoiceList } from './useChoiceList';
 
 interface CallerFieldProps {
   form: BookingFormState;

@@ -1,7 +1,7 @@
 import FilePen from 'lucide-react-native/icons/file-pen';
-import { useShortcut } from '../../platform/useShortcut';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { useShortcut } from '../../ui/useShortcut';
 
 export function DraftNotice({ onDiscard }: { onDiscard: () => void }) {
   useShortcut('alt+x', onDiscard);

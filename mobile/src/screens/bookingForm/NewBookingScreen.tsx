@@ -1,11 +1,11 @@
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { QueryView } from '../../components/QueryView';
+import { useBooking } from '../../data/queries/bookings';
+import { useProfile } from '../../data/session/useProfile';
 import { goInstead, useParams } from '../../navigation/go';
-import { useBooking } from '../../queries/bookings';
-import { useProfile } from '../../session/useProfile';
 import { Loading } from '../../ui/Loading';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { BookingForm } from './BookingForm';
 import { useDraftSlot, type DraftSlot } from './draft';

@@ -1,15 +1,15 @@
 import { useRef, type Ref, type RefObject } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { useHospitalOptions } from '../../queries/hospitals';
-import { useProfile } from '../../session/useProfile';
+import { useHospitalOptions } from '../../data/queries/hospitals';
+import { useProfile } from '../../data/session/useProfile';
+import { focusGently, KEEPS_KEYBOARD } from '../../ui/browserProps';
 import { Field } from '../../ui/Field';
 import { NumberField } from '../../ui/NumberField';
 import { SelectField } from '../../ui/SelectField';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { focusGently, KEEPS_KEYBOARD } from './browserProps';
 import type { BookingFormState } from './formSchema';
 
 const SEXES = [

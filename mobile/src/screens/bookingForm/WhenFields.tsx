@@ -1,12 +1,12 @@
 import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
 import { formatIst, HOUR, istWeekday, MINUTE, toMillis } from '@ambufleet/core/time';
 import { useController, useWatch } from 'react-hook-form';
-import { countOf, formatDate, formatWhen } from '../../format';
-import { WALL_FORMATS } from '../../platform/inputProps';
-import { useNow } from '../../session/clock';
+import { useNow } from '../../platform/clock';
+import { countOf, formatDate, formatWhen } from '../../text/format';
 import { Chip } from '../../ui/Chip';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { Field } from '../../ui/Field';
+import { WALL_FORMATS } from '../../ui/inputProps';
 import { Notice } from '../../ui/Notice';
 import { Segments } from '../../ui/Segments';
 import { Row } from '../../ui/Stack';

@@ -8,7 +8,7 @@ import { compareEdits } from './otherEdits';
 import { landingIndex } from './stops/useRowDrag';
 import { blankValues } from './values';
 
-jest.mock('../../platform/map/MapCanvas', () => ({ MapCanvas: () => null }));
+jest.mock('../../map/MapCanvas', () => ({ MapCanvas: () => null }));
 
 const QUOTE = {
   ...{

@@ -1,7 +1,7 @@
 import { HOUR } from '@ambufleet/core/time';
 import { useEffect, useState } from 'react';
-import { keptOnDevice } from '../../offline/allowList';
-import { useProfile } from '../../session/useProfile';
+import { keptOnDevice } from '../../data/offline/allowList';
+import { useProfile } from '../../data/session/useProfile';
 import type { Submission } from './formSchema';
 import type { FormValues } from './values';
 

@@ -1,5 +1,5 @@
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
-import { formatDate, formatTime } from '../../format';
+import { formatDate, formatTime } from '../../text/format';
 import { isSame, type FormValues } from './values';
 
 type Part = { label: string; fields: (keyof FormValues)[]; describe?: (values: FormValues) => string };

@@ -2,7 +2,7 @@ import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
-import { boxHolding, type BoxValue } from './place/chosenPlace';
+import { boxHolding, type BoxValue } from '../../components/place/chosenPlace';
 
 /** Whether a stop is a pickup or the drop is only a matter of its place in the list. */
 export interface FormStop extends BoxValue {

@@ -4,12 +4,13 @@ import { SECOND } from '@ambufleet/core/time';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
+import { isCodeLocked, isFarePending, needsCall } from '../../components/bookings/standing';
+import { useProfile } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
-import { callPhone } from '../../platform/callPhone';
-import { useNow } from '../../session/clock';
-import { useProfile } from '../../session/useProfile';
+import { useNow } from '../../platform/clock';
 import { useLayout } from '../../theme/useLayout';
 import { Button } from '../../ui/Button';
+import { callPhone } from '../../ui/callPhone';
 import { Card } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
@@ -17,7 +18,6 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { ACTIONS, actionsFor, type Action } from './actions';
-import { isCodeLocked, isFarePending, needsCall } from './standing';
 
 const PAGES: Partial<Record<Action, (booking: Booking) => void>> = {
   edit: ({ id }) => go('EditBooking', { id }),

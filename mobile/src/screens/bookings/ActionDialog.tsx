@@ -1,12 +1,12 @@
 import type { ComponentType } from 'react';
+import { AssignSheet } from '../../components/assign/AssignSheet';
 import { Dialog } from '../../ui/Dialog';
-import { AssignSheet } from '../assign/AssignSheet';
-import { TripReplay } from '../replay/TripReplay';
 import type { Action } from './actions';
-import type { BookingDialogProps } from './dialogs/props';
 import { AdjustFareDialog, PaymentDialog, PriceDialog, WriteOffDialog } from './dialogs/moneyDialogs';
+import type { BookingDialogProps } from './dialogs/props';
 import { StandInDialog } from './dialogs/StandInDialog';
 import { CancelDialog, ChangeDropDialog, ReissueDialog, UnassignDialog } from './dialogs/tripDialogs';
+import { TripReplay } from './replay/TripReplay';
 
 function CrewDialog({ booking, onClose }: BookingDialogProps) {
   return <AssignSheet bookingId={booking.id} onClose={onClose} />;

@@ -2,17 +2,17 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { dotted, formatWhen } from '../../format';
-import { useBookingAudit } from '../../queries/bookings';
-import { useMay } from '../../session/useProfile';
+import { QueryView } from '../../components/QueryView';
+import { useBookingAudit } from '../../data/queries/bookings';
+import { useMay } from '../../data/session/useProfile';
+import { describeAudit } from '../../text/auditWording';
+import { dotted, formatWhen } from '../../text/format';
 import { color, gap } from '../../theme';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { QueryView } from '../../ui/QueryView';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { describeAudit } from './auditWording';
 import { EndpointDialog } from './dialogs/EndpointDialog';
 
 export function AuditCard({ booking, now }: { booking: Booking; now: number }) {

@@ -1,13 +1,14 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { useState } from 'react';
-import { dotted, formatWhen } from '../../format';
-import { useBooking } from '../../queries/bookings';
-import { useNow } from '../../session/clock';
+import { patientOf } from '../../components/bookings/wording';
+import { QueryView } from '../../components/QueryView';
+import { StatusBadge } from '../../components/StatusBadge';
+import { useBooking } from '../../data/queries/bookings';
+import { useNow } from '../../platform/clock';
+import { dotted, formatWhen } from '../../text/format';
 import { Grid } from '../../ui/Grid';
-import { QueryView } from '../../ui/QueryView';
 import { Column, Row } from '../../ui/Stack';
-import { StatusBadge } from '../../ui/StatusBadge';
 import { Text } from '../../ui/Text';
 import { ActionBar } from './ActionBar';
 import { ActionDialog } from './ActionDialog';
@@ -17,7 +18,6 @@ import { FareCard } from './FareCard';
 import { CodeCard, CrewCard, PatientCard } from './PeopleCards';
 import { StopsCard } from './StopsCard';
 import { Timeline } from './Timeline';
-import { patientOf } from './wording';
 
 /** `beside` is for a place next to the list, which has the offline notice and no booking number in its title. */
 export function BookingDetail({ id, beside }: { id: string; beside?: boolean }) {

@@ -3,18 +3,18 @@ import { istDay } from '@ambufleet/core/time';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
+import type { BookingFilter } from '../../data/queries/bookings';
+import { useHospitals } from '../../data/queries/hospitals';
+import { useProfile } from '../../data/session/useProfile';
 import type { Routes } from '../../navigation/routes';
-import { Select } from '../../platform/Select';
-import { useShortcut } from '../../platform/useShortcut';
-import type { BookingFilter } from '../../queries/bookings';
-import { useHospitals } from '../../queries/hospitals';
-import { useProfile } from '../../session/useProfile';
 import { useLayout } from '../../theme/useLayout';
 import { DateRangePicker } from '../../ui/DateRangePicker';
 import { IconButton } from '../../ui/IconButton';
 import { SearchBox } from '../../ui/SearchBox';
 import { Segments } from '../../ui/Segments';
+import { Select } from '../../ui/Select';
 import { Column, Row } from '../../ui/Stack';
+import { useShortcut } from '../../ui/useShortcut';
 
 type Params = Routes['Bookings'];
 

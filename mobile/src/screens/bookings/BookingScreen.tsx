@@ -1,5 +1,5 @@
+import { useBooking } from '../../data/queries/bookings';
 import { useParams } from '../../navigation/go';
-import { useBooking } from '../../queries/bookings';
 import { Screen } from '../../ui/Screen';
 import { BookingDetail } from './BookingDetail';
 

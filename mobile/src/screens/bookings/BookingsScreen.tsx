@@ -1,21 +1,21 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { BookingItem } from '../../components/bookings/BookingItem';
+import { openBooking, useNewBooking } from '../../components/bookings/newBooking';
+import { NoBookings } from '../../components/bookings/NoBookings';
+import { PagedList } from '../../components/PagedList';
+import { useBookings } from '../../data/queries/bookings';
 import { useParams } from '../../navigation/go';
-import { useBookings } from '../../queries/bookings';
-import { useNow } from '../../session/clock';
+import { useNow } from '../../platform/clock';
 import { gap } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
 import { EmptyState } from '../../ui/EmptyState';
-import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { useDebounced } from '../../ui/useDebounced';
 import { BookingDetail } from './BookingDetail';
 import { BookingFilters, filterOf } from './BookingFilters';
-import { BookingItem } from './BookingItem';
-import { openBooking, useNewBooking } from './newBooking';
-import { NoBookings } from './NoBookings';
 
 const LIST_WIDTH = 380;
 const NO_FILTER = { status: undefined, hospitalId: undefined, from: undefined, to: undefined };

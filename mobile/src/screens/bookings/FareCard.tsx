@@ -3,18 +3,18 @@ import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core
 import { formatRupees } from '@ambufleet/core/money';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { dotted, formatWhen } from '../../format';
-import { POLL, useAll } from '../../queries/hooks';
-import { useMay } from '../../session/useProfile';
+import { fareOf } from '../../components/bookings/wording';
+import { QueryView } from '../../components/QueryView';
+import { ReceiptButton } from '../../components/ReceiptButton';
+import { POLL, useAll } from '../../data/queries/hooks';
+import { useMay } from '../../data/session/useProfile';
+import { dotted, formatWhen } from '../../text/format';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { IconButton } from '../../ui/IconButton';
-import { QueryView } from '../../ui/QueryView';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { ReceiptButton } from '../driver/ReceiptButton';
 import { ReverseDialog } from './dialogs/moneyDialogs';
-import { fareOf } from './wording';
 
 export function FareCard({ booking, now }: { booking: Booking; now: number }) {
   const { fareLines, fareFinal, writtenOff, balance, status } = booking;

@@ -2,19 +2,19 @@ import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core
 import { formatRupees } from '@ambufleet/core/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
-import { dotted, formatWhen } from '../../format';
-import { POLL, useAll } from '../../queries/hooks';
-import { useNow } from '../../session/clock';
+import { openBooking } from '../../components/bookings/newBooking';
+import { QueryView } from '../../components/QueryView';
+import { POLL, useAll } from '../../data/queries/hooks';
+import { useNow } from '../../platform/clock';
+import { dotted, formatWhen } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { EndpointDialog } from './dialogs/EndpointDialog';
-import { openBooking } from './newBooking';
 
 const OUTCOMES = {
   applied: {

@@ -4,18 +4,18 @@ import { formatPhone } from '@ambufleet/core/phone';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Phone from 'lucide-react-native/icons/phone';
 import Share from 'lucide-react-native/icons/share-2';
-import { dotted, formatTime } from '../../format';
-import { callPhone } from '../../platform/callPhone';
-import { shareText } from '../../platform/shareText';
-import { useProfile } from '../../session/useProfile';
+import { useProfile } from '../../data/session/useProfile';
+import { dotted, formatTime } from '../../text/format';
+import { shareMessage } from '../../text/shareMessage';
+import { callPhone } from '../../ui/callPhone';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { IconButton } from '../../ui/IconButton';
 import { IconDisc } from '../../ui/IconDisc';
+import { shareText } from '../../ui/shareText';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
-import { shareMessage } from '../bookingForm/shareMessage';
 
 const SEX_NAMES = { male: 'Male', female: 'Female', other: 'Other', unknown: null };
 

@@ -1,11 +1,11 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { nameStop } from '@ambufleet/core/nextStep';
 import { StyleSheet } from 'react-native';
-import { dotted, formatTime } from '../../format';
+import { dotted, formatTime } from '../../text/format';
 import { color } from '../../theme';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { nameStop } from '../driver/nextStep';
 
 const SOURCES = { road: 'by road', manual: 'as typed', estimate: 'estimated' };
 

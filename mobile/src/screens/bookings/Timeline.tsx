@@ -3,12 +3,12 @@ import { STATUS_NAMES } from '@ambufleet/core/bookingStatus';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { formatTime } from '../../format';
+import { CANCEL_REASON_NAMES } from '../../components/bookings/wording';
+import { formatTime } from '../../text/format';
 import { color, gap, tones } from '../../theme';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { CANCEL_REASON_NAMES } from './wording';
 
 function stepsOf(booking: Booking) {
   const booked = { name: 'Booked', at: booking.createdAt };

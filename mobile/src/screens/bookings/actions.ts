@@ -17,7 +17,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { isFarePending } from './standing';
+import { isFarePending } from '../../components/bookings/standing';
 
 /** In the order that they are offered. */
 export const ACTIONS = {

@@ -6,18 +6,18 @@ import { MINUTE } from '@ambufleet/core/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Users from 'lucide-react-native/icons/users';
+import { BookingsPreview } from '../../components/bookings/BookingsPreview';
+import { useNewBooking } from '../../components/bookings/newBooking';
+import { NoBookings } from '../../components/bookings/NoBookings';
+import { QueryView } from '../../components/QueryView';
+import { POLL, useRead } from '../../data/queries/hooks';
+import { useProfile } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
-import { POLL, useRead } from '../../queries/hooks';
-import { useProfile } from '../../session/useProfile';
 import { Card } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
 import { ListRow } from '../../ui/ListRow';
 import { MetricTile } from '../../ui/MetricTile';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { BookingsPreview } from '../bookings/BookingsPreview';
-import { useNewBooking } from '../bookings/newBooking';
-import { NoBookings } from '../bookings/NoBookings';
 
 function BalanceTiles() {
   const balances = useRead(invoicesApi.balances, {}, { poll: MINUTE });

@@ -1,12 +1,12 @@
 import { alertName } from '@ambufleet/core/api/alerts';
-import { dotted, formatAgo } from '../../format';
+import { ALERT_GUIDES } from '../../components/alerts/guides';
+import { QueryView } from '../../components/QueryView';
+import { useOpenAlerts } from '../../data/queries/alerts';
 import { go } from '../../navigation/go';
-import { useOpenAlerts } from '../../queries/alerts';
+import { dotted, formatAgo } from '../../text/format';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { QueryView } from '../../ui/QueryView';
 import { Quiet, Section } from '../../ui/Section';
-import { ALERT_GUIDES } from '../alerts/guides';
 
 export function AlertsPreview({ now }: { now: number }) {
   const openAlerts = () => go('Alerts');

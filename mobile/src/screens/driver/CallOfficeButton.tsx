@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
-import { callPhone } from '../../platform/callPhone';
-import { useProfile } from '../../session/useProfile';
+import { useProfile } from '../../data/session/useProfile';
 import { Button } from '../../ui/Button';
+import { callPhone } from '../../ui/callPhone';
 
 export function CallOfficeButton() {
   const { phone } = useProfile().organisation;

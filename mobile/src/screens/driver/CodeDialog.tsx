@@ -2,7 +2,7 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { CODE_TRIES } from '@ambufleet/core/bookingStatus';
 import { useFormState } from 'react-hook-form';
-import { useCourier, useSync } from '../../queries/driver';
+import { useCourier, useSync } from '../../data/queries/driver';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Form } from '../../ui/Form';

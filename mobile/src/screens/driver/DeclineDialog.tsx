@@ -1,5 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
-import { useRecordStep } from '../../queries/driver';
+import { useRecordStep } from '../../data/queries/driver';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { useSettled } from './useSettled';

@@ -1,15 +1,15 @@
 import type { Notification } from '@ambufleet/core/api/notifications';
 import { isActive } from '@ambufleet/core/bookingStatus';
+import { isIncoming } from '@ambufleet/core/nextStep';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { Platform, Vibration } from 'react-native';
-import { device } from '../../offline/device';
-import { noticeChanged, selectTrips, type DeviceState } from '../../offline/slices';
-import { isNews, usePush } from '../../push/usePush';
-import { describeMessage } from '../../push/wording';
-import { useDevice, useSync } from '../../queries/driver';
+import { device } from '../../data/offline/device';
+import { noticeChanged, selectTrips, type DeviceState } from '../../data/offline/slices';
+import { isNews, usePush } from '../../data/push/usePush';
+import { describeMessage } from '../../data/push/wording';
+import { useDevice, useSync } from '../../data/queries/driver';
 import { toast } from '../../ui/toast';
-import { isIncoming } from './nextStep';
 
 const RING = [0, 700, 300, 700, 1500];
 

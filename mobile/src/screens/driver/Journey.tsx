@@ -1,9 +1,9 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import { distanceKm, roundKm } from '@ambufleet/core/geo';
 import Phone from 'lucide-react-native/icons/phone';
-import { dotted, formatTime } from '../../format';
-import { callPhone } from '../../platform/callPhone';
+import { dotted, formatTime } from '../../text/format';
 import { Button } from '../../ui/Button';
+import { callPhone } from '../../ui/callPhone';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';

@@ -1,9 +1,9 @@
 import { useDispatch } from 'react-redux';
-import { formatWhen } from '../../format';
-import { noticeChanged } from '../../offline/slices';
-import { describeMessage } from '../../push/wording';
-import { useDevice } from '../../queries/driver';
-import { useNow } from '../../session/clock';
+import { noticeChanged } from '../../data/offline/slices';
+import { describeMessage } from '../../data/push/wording';
+import { useDevice } from '../../data/queries/driver';
+import { useNow } from '../../platform/clock';
+import { formatWhen } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';

@@ -1,13 +1,13 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { nextStep } from '@ambufleet/core/nextStep';
 import { useState } from 'react';
+import { useRecordStep } from '../../data/queries/driver';
 import { go } from '../../navigation/go';
-import { useRecordStep } from '../../queries/driver';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Row } from '../../ui/Stack';
 import { CodeDialog } from './CodeDialog';
 import { DeclineDialog } from './DeclineDialog';
-import { nextStep } from './nextStep';
 import { PaymentDialog } from './PaymentDialog';
 import { useSettled } from './useSettled';
 

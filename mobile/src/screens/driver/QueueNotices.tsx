@@ -1,16 +1,16 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useDispatch } from 'react-redux';
-import { countOf, formatTime } from '../../format';
-import { describeStep } from '../../offline/actions';
+import { describeStep } from '../../data/offline/actions';
 import {
   selectSetbacks,
   selectUnsent,
   setbackDismissed,
   setbackRetried,
   type Setback,
-} from '../../offline/slices';
-import { useDevice, useSync } from '../../queries/driver';
-import { useNow } from '../../session/clock';
+} from '../../data/offline/slices';
+import { useDevice, useSync } from '../../data/queries/driver';
+import { useNow } from '../../platform/clock';
+import { countOf, formatTime } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Notice } from '../../ui/Notice';

@@ -3,12 +3,13 @@ import { formatRupees } from '@ambufleet/core/money';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Signature from 'lucide-react-native/icons/signature';
 import { useState } from 'react';
-import { dotted } from '../../format';
-import { selectUnsent } from '../../offline/slices';
+import { ReceiptButton } from '../../components/ReceiptButton';
+import { selectUnsent } from '../../data/offline/slices';
+import { useDevice, useReceipt, useRecordStep, useSync } from '../../data/queries/driver';
+import { useProfile } from '../../data/session/useProfile';
 import { printDocument } from '../../platform/print';
-import { acknowledgementDocument, describeTender } from '../../print/receipt';
-import { useDevice, useReceipt, useRecordStep, useSync } from '../../queries/driver';
-import { useProfile } from '../../session/useProfile';
+import { dotted } from '../../text/format';
+import { acknowledgementDocument, describeTender } from '../../text/print/receipt';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -17,7 +18,6 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { CallOfficeButton } from './CallOfficeButton';
-import { ReceiptButton } from './ReceiptButton';
 import { SignatureDialog } from './SignatureDialog';
 
 function FareCard({ trip }: { trip: Booking }) {

@@ -1,9 +1,9 @@
 import type { Duty, Shift } from '@ambufleet/core/api/shifts';
 import { istDay } from '@ambufleet/core/time';
 import { useMutation } from '@tanstack/react-query';
-import { dotted, formatTime, formatWhen } from '../../format';
-import { useCourier } from '../../queries/driver';
-import { useNow } from '../../session/clock';
+import { useCourier } from '../../data/queries/driver';
+import { useNow } from '../../platform/clock';
+import { dotted, formatTime, formatWhen } from '../../text/format';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

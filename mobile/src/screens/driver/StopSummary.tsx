@@ -1,8 +1,8 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
-import { dotted } from '../../format';
+import { nameStop } from '@ambufleet/core/nextStep';
+import { dotted } from '../../text/format';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { nameStop } from './nextStep';
 
 interface StopSummaryProps {
   trip: Booking;

@@ -3,19 +3,19 @@ import { formatPhone } from '@ambufleet/core/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { dotted } from '../../format';
-import { callPhone } from '../../platform/callPhone';
-import { usePages } from '../../queries/hooks';
-import { useHospitals } from '../../queries/hospitals';
-import { ROLE_NAMES } from '../../session/useProfile';
+import { QueryView } from '../../components/QueryView';
+import { useEditor } from '../../components/records/useEditor';
+import { usePages } from '../../data/queries/hooks';
+import { useHospitals } from '../../data/queries/hospitals';
+import { ROLE_NAMES } from '../../data/session/useProfile';
+import { dotted } from '../../text/format';
 import { Badge } from '../../ui/Badge';
+import { callPhone } from '../../ui/callPhone';
 import { EmptyState } from '../../ui/EmptyState';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { SearchBox } from '../../ui/SearchBox';
 import { Table, type TableColumn } from '../../ui/Table';
 import { useDebounced } from '../../ui/useDebounced';
-import { useEditor } from './useEditor';
 import { UserDialog } from './UserDialog';
 
 function Standing({ user }: { user: User }) {

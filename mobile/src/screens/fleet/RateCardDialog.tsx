@@ -3,7 +3,9 @@ import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { computeFare } from '@ambufleet/core/fare';
 import { formatRupees } from '@ambufleet/core/money';
 import { useWatch } from 'react-hook-form';
-import { useHospitalOptions } from '../../queries/hospitals';
+import { RecordDialog } from '../../components/records/RecordDialog';
+import type { EditorProps } from '../../components/records/useEditor';
+import { useHospitalOptions } from '../../data/queries/hospitals';
 import { Grid } from '../../ui/Grid';
 import { Notice } from '../../ui/Notice';
 import { NumberField } from '../../ui/NumberField';
@@ -11,8 +13,6 @@ import { optionsOf } from '../../ui/option';
 import { RupeeField } from '../../ui/RupeeField';
 import { SelectField } from '../../ui/SelectField';
 import { useZodForm } from '../../ui/useZodForm';
-import { RecordDialog } from './RecordDialog';
-import type { EditorProps } from './useEditor';
 
 const EXAMPLE_KM = 25;
 

@@ -2,15 +2,15 @@ import { rateCardsApi, type RateCard } from '@ambufleet/core/api/rateCards';
 import { VEHICLE_TYPE_NAMES, VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { formatRupees } from '@ambufleet/core/money';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import { useHospitals } from '../../queries/hospitals';
-import { useRateCards } from '../../queries/rateCards';
+import { QueryView } from '../../components/QueryView';
+import { useEditor } from '../../components/records/useEditor';
+import { useHospitals } from '../../data/queries/hospitals';
+import { useRateCards } from '../../data/queries/rateCards';
 import { EmptyState } from '../../ui/EmptyState';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Table, type TableColumn } from '../../ui/Table';
 import { Text } from '../../ui/Text';
 import { RateCardDialog } from './RateCardDialog';
-import { useEditor } from './useEditor';
 
 export function RateCardsScreen() {
   const cards = useRateCards();

@@ -2,10 +2,12 @@ import { userInput, usersApi, type User } from '@ambufleet/core/api/users';
 import { formatPhone } from '@ambufleet/core/phone';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useWatch } from 'react-hook-form';
-import { formatTime } from '../../format';
-import { useWrite } from '../../queries/hooks';
-import { useHospitalOptions } from '../../queries/hospitals';
-import { ROLE_NAMES } from '../../session/useProfile';
+import { RecordDialog } from '../../components/records/RecordDialog';
+import type { EditorProps } from '../../components/records/useEditor';
+import { useWrite } from '../../data/queries/hooks';
+import { useHospitalOptions } from '../../data/queries/hospitals';
+import { ROLE_NAMES } from '../../data/session/useProfile';
+import { formatTime } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { optionsOf } from '../../ui/option';
@@ -14,8 +16,6 @@ import { SwitchField } from '../../ui/SwitchField';
 import { TextField } from '../../ui/TextField';
 import { toastError } from '../../ui/toast';
 import { useZodForm } from '../../ui/useZodForm';
-import { RecordDialog } from './RecordDialog';
-import type { EditorProps } from './useEditor';
 
 const ROLE_HINTS = {
   admin: 'Can do everything, including rates, users and billing.',

@@ -1,14 +1,14 @@
 import { VEHICLE_TYPE_NAMES, vehicleInput, vehiclesApi, type Vehicle } from '@ambufleet/core/api/vehicles';
 import { isUsualPlate, plateKey } from '@ambufleet/core/plate';
 import { useWatch } from 'react-hook-form';
+import { RecordDialog } from '../../components/records/RecordDialog';
+import type { EditorProps } from '../../components/records/useEditor';
 import { optionsOf } from '../../ui/option';
 import { SelectField } from '../../ui/SelectField';
 import { SwitchField } from '../../ui/SwitchField';
 import { TextField } from '../../ui/TextField';
 import { useDebounced } from '../../ui/useDebounced';
 import { useZodForm } from '../../ui/useZodForm';
-import { RecordDialog } from './RecordDialog';
-import type { EditorProps } from './useEditor';
 
 export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
   const { regNumber = '', type = 'BLS', gpsDeviceId, maintenance = false } = record ?? {};

@@ -8,18 +8,18 @@ import { plateKey } from '@ambufleet/core/plate';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { dotted, formatAgo } from '../../format';
+import { QueryView } from '../../components/QueryView';
+import { useEditor } from '../../components/records/useEditor';
+import { StatusBadge, STATUSES } from '../../components/StatusBadge';
+import { useFleet } from '../../data/queries/fleet';
 import { go, useParams } from '../../navigation/go';
-import { useFleet } from '../../queries/fleet';
-import { useNow } from '../../session/clock';
+import { useNow } from '../../platform/clock';
+import { dotted, formatAgo } from '../../text/format';
 import { EmptyState } from '../../ui/EmptyState';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { SearchBox } from '../../ui/SearchBox';
 import { Segments } from '../../ui/Segments';
-import { StatusBadge, STATUSES } from '../../ui/StatusBadge';
 import { Table, type TableColumn } from '../../ui/Table';
-import { useEditor } from './useEditor';
 import { VehicleDialog } from './VehicleDialog';
 
 function columnsAt(now: number): TableColumn<FleetVehicle>[] {

@@ -1,7 +1,7 @@
 import { ADMIN, DESK } from '@ambufleet/core/api/endpoint';
-import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import IdCard from 'lucide-react-native/icons/id-card';
+import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Users from 'lucide-react-native/icons/users';
 import type { ScreenEntry } from '../../navigation/routes';
 

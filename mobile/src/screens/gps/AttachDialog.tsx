@@ -1,12 +1,12 @@
 import { gpsApi, type DeviceHealth } from '@ambufleet/core/api/gps';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
 import { useState } from 'react';
-import { useRead, useWrite } from '../../queries/hooks';
+import { QueryView } from '../../components/QueryView';
+import { useRead, useWrite } from '../../data/queries/hooks';
 import { Card } from '../../ui/Card';
 import { confirm } from '../../ui/confirm';
 import { Dialog } from '../../ui/Dialog';
 import { ListRow } from '../../ui/ListRow';
-import { QueryView } from '../../ui/QueryView';
 import { SearchBox } from '../../ui/SearchBox';
 import { Quiet } from '../../ui/Section';
 import { toast, toastError } from '../../ui/toast';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { serverAddress } from '../../session/serverAddress';
+import { serverAddress } from '../../data/session/serverAddress';
 import { Notice } from '../../ui/Notice';
 import { optionsOf } from '../../ui/option';
 import { Segments } from '../../ui/Segments';

@@ -1,10 +1,10 @@
 import { gpsApi, type GpsKey } from '@ambufleet/core/api/gps';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { POLL, useRead } from '../../queries/hooks';
+import { QueryView } from '../../components/QueryView';
+import { POLL, useRead } from '../../data/queries/hooks';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { ConnectGuide } from './ConnectGuide';

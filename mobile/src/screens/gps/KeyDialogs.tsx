@@ -1,5 +1,5 @@
 import { gpsApi, gpsKeyInput } from '@ambufleet/core/api/gps';
-import { useWrite } from '../../queries/hooks';
+import { useWrite } from '../../data/queries/hooks';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { FormDialog } from '../../ui/FormDialog';

@@ -1,8 +1,8 @@
 import { gpsApi, type GpsKey } from '@ambufleet/core/api/gps';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { dotted, formatAgo, formatDate } from '../../format';
-import { useWrite } from '../../queries/hooks';
-import { useNow } from '../../session/clock';
+import { useWrite } from '../../data/queries/hooks';
+import { useNow } from '../../platform/clock';
+import { dotted, formatAgo, formatDate } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { confirm } from '../../ui/confirm';

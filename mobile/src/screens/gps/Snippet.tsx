@@ -1,8 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { Platform, StyleSheet } from 'react-native';
-import { copyText } from '../../platform/shareText';
 import { color, corner, gap } from '../../theme';
 import { IconButton } from '../../ui/IconButton';
+import { copyText } from '../../ui/shareText';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 

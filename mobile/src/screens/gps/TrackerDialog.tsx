@@ -1,7 +1,7 @@
 import { AC_SOURCES, acSetting, DISCARD_REASONS, gpsApi, type DeviceHealth } from '@ambufleet/core/api/gps';
-import { countOf, dotted, formatAgo, formatWhen } from '../../format';
-import { useWrite } from '../../queries/hooks';
-import { useNow } from '../../session/clock';
+import { useWrite } from '../../data/queries/hooks';
+import { useNow } from '../../platform/clock';
+import { countOf, dotted, formatAgo, formatWhen } from '../../text/format';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { FormDialog } from '../../ui/FormDialog';

@@ -1,11 +1,11 @@
 import { DISCARD_REASONS, gpsApi, type DeviceHealth } from '@ambufleet/core/api/gps';
 import { useState } from 'react';
-import { formatAgo } from '../../format';
-import { POLL, usePages, useRead } from '../../queries/hooks';
-import { useNow } from '../../session/clock';
+import { QueryView } from '../../components/QueryView';
+import { POLL, usePages, useRead } from '../../data/queries/hooks';
+import { useNow } from '../../platform/clock';
+import { formatAgo } from '../../text/format';
 import { Grid } from '../../ui/Grid';
 import { MetricTile } from '../../ui/MetricTile';
-import { QueryView } from '../../ui/QueryView';
 import { SearchBox } from '../../ui/SearchBox';
 import { Quiet } from '../../ui/Section';
 import { Table, type TableColumn } from '../../ui/Table';

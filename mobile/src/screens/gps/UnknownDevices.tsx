@@ -1,13 +1,13 @@
 import { gpsApi } from '@ambufleet/core/api/gps';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useState } from 'react';
-import { countOf, dotted, formatAgo } from '../../format';
-import { POLL, useRead } from '../../queries/hooks';
-import { useNow } from '../../session/clock';
+import { QueryView } from '../../components/QueryView';
+import { POLL, useRead } from '../../data/queries/hooks';
+import { useNow } from '../../platform/clock';
+import { countOf, dotted, formatAgo } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { QueryView } from '../../ui/QueryView';
 import { AttachDialog } from './AttachDialog';
 
 const SHOWN_AT_FIRST = 5;

@@ -1,11 +1,11 @@
 import { hospitalInput, hospitalsApi, type Hospital } from '@ambufleet/core/api/hospitals';
 import { formatPhone } from '@ambufleet/core/phone';
+import { RecordDialog } from '../../components/records/RecordDialog';
+import type { EditorProps } from '../../components/records/useEditor';
 import { NumberField } from '../../ui/NumberField';
 import { SwitchField } from '../../ui/SwitchField';
 import { TextField } from '../../ui/TextField';
 import { useZodForm } from '../../ui/useZodForm';
-import { RecordDialog } from '../fleet/RecordDialog';
-import type { EditorProps } from '../fleet/useEditor';
 
 export function HospitalDialog({ record, onClose }: EditorProps<Hospital>) {
   const form = useZodForm(hospitalInput, {

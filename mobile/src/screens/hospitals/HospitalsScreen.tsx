@@ -3,18 +3,18 @@ import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
 import HospitalIcon from 'lucide-react-native/icons/hospital';
 import { useState } from 'react';
-import { countOf } from '../../format';
+import { BALANCE_PARTS } from '../../components/invoices/BalanceTiles';
+import { QueryView } from '../../components/QueryView';
+import { useEditor } from '../../components/records/useEditor';
+import { useHospitals } from '../../data/queries/hospitals';
+import { useBalances } from '../../data/queries/invoices';
 import { go } from '../../navigation/go';
-import { useHospitals } from '../../queries/hospitals';
-import { useBalances } from '../../queries/invoices';
+import { countOf } from '../../text/format';
 import { Badge } from '../../ui/Badge';
 import { EmptyState } from '../../ui/EmptyState';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { SearchBox } from '../../ui/SearchBox';
 import { Table, type TableColumn } from '../../ui/Table';
-import { useEditor } from '../fleet/useEditor';
-import { BALANCE_PARTS } from '../invoices/BalanceTiles';
 import { HospitalDialog } from './HospitalDialog';
 
 export function HospitalsScreen() {

@@ -1,15 +1,15 @@
 import { staffApi, staffInput, type StaffMember } from '@ambufleet/core/api/staff';
 import { formatPhone } from '@ambufleet/core/phone';
 import Users from 'lucide-react-native/icons/users';
-import { useAll } from '../../queries/hooks';
+import { QueryView } from '../../components/QueryView';
+import { RecordDialog } from '../../components/records/RecordDialog';
+import { useEditor, type EditorProps } from '../../components/records/useEditor';
+import { useAll } from '../../data/queries/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { QueryView } from '../../ui/QueryView';
 import { Table, type TableColumn } from '../../ui/Table';
 import { TextField } from '../../ui/TextField';
 import { useZodForm } from '../../ui/useZodForm';
-import { RecordDialog } from '../fleet/RecordDialog';
-import { useEditor, type EditorProps } from '../fleet/useEditor';
 
 const COLUMNS: TableColumn<StaffMember>[] = [
   { title: 'Name', cell: ({ name }) => name },

@@ -1,4 +1,4 @@
-import { useProfile } from '../../session/useProfile';
+import { useProfile } from '../../data/session/useProfile';
 import { Screen } from '../../ui/Screen';
 import { StaffList } from './StaffList';
 

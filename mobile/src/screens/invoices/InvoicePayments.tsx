@@ -7,9 +7,9 @@ import {
 } from '@ambufleet/core/api/invoices';
 import { formatRupees } from '@ambufleet/core/money';
 import { useState } from 'react';
-import { dotted, formatDate } from '../../format';
-import { useWrite } from '../../queries/hooks';
-import { useMay } from '../../session/useProfile';
+import { useWrite } from '../../data/queries/hooks';
+import { useMay } from '../../data/session/useProfile';
+import { dotted, formatDate } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormDialog } from '../../ui/FormDialog';

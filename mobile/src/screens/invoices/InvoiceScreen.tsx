@@ -3,17 +3,18 @@ import { formatRupees } from '@ambufleet/core/money';
 import Download from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
-import { dotted, formatDate } from '../../format';
+import { formatDueDate, formatPeriod, standingOf } from '../../components/invoices/wording';
+import { QueryView } from '../../components/QueryView';
+import { useRead } from '../../data/queries/hooks';
+import { useMay, useProfile } from '../../data/session/useProfile';
 import { go, useParams } from '../../navigation/go';
 import { PRINT_VERB, printDocument } from '../../platform/print';
 import { saveTextFile } from '../../platform/saveTextFile';
-import { toFileName } from '../../print/document';
-import { useRead } from '../../queries/hooks';
-import { useMay, useProfile } from '../../session/useProfile';
+import { dotted, formatDate } from '../../text/format';
+import { toFileName } from '../../text/print/document';
 import { Button } from '../../ui/Button';
 import { Grid } from '../../ui/Grid';
 import { MetricTile } from '../../ui/MetricTile';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 
 import { Row } from '../../ui/Stack';
@@ -22,7 +23,6 @@ import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { describeTrip, invoiceCsv, invoiceDocument } from './invoiceFiles';
 import { InvoicePayments, PayInvoiceDialog } from './InvoicePayments';
-import { formatDueDate, formatPeriod, standingOf } from './wording';
 
 const LINE_COLUMNS: TableColumn<InvoiceLine>[] = [
   { title: 'Booking', cell: ({ bookingNumber }) => bookingNumber },

@@ -1,7 +1,7 @@
+import { Account } from '../../components/invoices/Account';
+import { useProfile } from '../../data/session/useProfile';
 import { useParams } from '../../navigation/go';
-import { useProfile } from '../../session/useProfile';
 import { Screen } from '../../ui/Screen';
-import { Account } from './Account';
 
 export function InvoicesScreen() {
   const [{ hospitalId }] = useParams('Invoices');

@@ -4,10 +4,10 @@ import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { toCsv } from '@ambufleet/core/csv';
 import { formatRupees, PAISE_PER_RUPEE } from '@ambufleet/core/money';
 import { istDay } from '@ambufleet/core/time';
-import { dotted, formatDate } from '../../format';
-import { amountRow, GST_EXEMPTION, letterhead, type PrintedDocument } from '../../print/document';
-import { html } from '../../print/html';
-import { formatDueDate, formatPeriod } from './wording';
+import { formatDueDate, formatPeriod } from '../../components/invoices/wording';
+import { dotted, formatDate } from '../../text/format';
+import { amountRow, GST_EXEMPTION, letterhead, type PrintedDocument } from '../../text/print/document';
+import { html } from '../../text/print/html';
 
 export function describeTrip({ vehicleType, routeKm, amount }: InvoiceLine): string {
   return dotted(amount < 0 && 'Credit', VEHICLE_TYPE_NAMES[vehicleType], routeKm !== null && `${routeKm} km`);

@@ -4,12 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SilentFeedNotice } from '../../components/alerts/SilentFeedNotice';
+import { OfflineNotice } from '../../components/QueryView';
 import { corner, gap, lift, size } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
 import { IconButton } from '../../ui/IconButton';
-import { OfflineNotice } from '../../ui/QueryView';
 import { Column } from '../../ui/Stack';
-import { SilentFeedNotice } from '../alerts/SilentFeedNotice';
 import { StatusCapsule } from './StatusCapsule';
 import type { FleetScene } from './useFleetScene';
 

@@ -1,11 +1,11 @@
 import { useCallback, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { useShortcut } from '../../platform/useShortcut';
+import { QueryView } from '../../components/QueryView';
 import { gap } from '../../theme';
-import { QueryView } from '../../ui/QueryView';
 import { SearchBox } from '../../ui/SearchBox';
 import { Column } from '../../ui/Stack';
 import { useDebounced } from '../../ui/useDebounced';
+import { useShortcut } from '../../ui/useShortcut';
 import { CountFilters } from './CountFilters';
 import { entriesOf, FleetList, selectionOf, type Selection } from './FleetList';
 import type { FleetFilter } from './fleetView';

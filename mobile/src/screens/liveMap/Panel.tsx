@@ -2,11 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useShortcut } from '../../platform/useShortcut';
 import { color, corner, gap, lift } from '../../theme';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useShortcut } from '../../ui/useShortcut';
 
 const PANEL_WIDTH = 400;
 /** How much of the map's left side the panel covers. */

@@ -2,18 +2,18 @@ import type { CurrentTrip, GeofenceState } from '@ambufleet/core/api/fleet';
 import { ACCEPT_WITHIN } from '@ambufleet/core/bookingStatus';
 import { MINUTE, toMillis } from '@ambufleet/core/time';
 import { useState } from 'react';
-import { dotted, formatTime } from '../../format';
+import { AssignSheet } from '../../components/assign/AssignSheet';
+import { StatusBadge } from '../../components/StatusBadge';
+import { LineKey } from '../../components/tracking/LineKey';
 import { go } from '../../navigation/go';
-import { useNow } from '../../session/clock';
+import { useNow } from '../../platform/clock';
+import { dotted, formatTime } from '../../text/format';
+import { formatEta, formatKm } from '../../text/travel';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
-import { StatusBadge } from '../../ui/StatusBadge';
 import { Text } from '../../ui/Text';
-import { AssignSheet } from '../assign/AssignSheet';
-import { formatEta, formatKm } from '../assign/wording';
-import { LineKey } from './LineKey';
 
 const GEOFENCE_NOTES: Partial<Record<GeofenceState, string>> = {
   waiting: 'Route alerts start once it reaches the route.',

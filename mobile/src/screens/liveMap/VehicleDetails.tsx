@@ -4,22 +4,23 @@ import { VEHICLE_TYPE_NAMES, type FleetVehicle } from '@ambufleet/core/api/vehic
 import { MINUTE, SECOND, toMillis } from '@ambufleet/core/time';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Phone from 'lucide-react-native/icons/phone';
-import { dotted, formatAgo, formatWhen } from '../../format';
-import { callPhone } from '../../platform/callPhone';
-import { VehicleSymbol } from '../../platform/map/VehicleSymbol';
-import { useNow } from '../../session/clock';
+import { QueryView, type Reading } from '../../components/QueryView';
+import { coolingName, Readings, switchReading } from '../../components/tracking/Readings';
+import { VehicleSymbol } from '../../map/VehicleSymbol';
+import { useNow } from '../../platform/clock';
+import { dotted, formatAgo, formatWhen } from '../../text/format';
+import { formatSpeed } from '../../text/travel';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { callPhone } from '../../ui/callPhone';
 import { Chip } from '../../ui/Chip';
-import { QueryView, type Reading } from '../../ui/QueryView';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { VehicleAlerts } from '../alerts/VehicleAlerts';
 import { lookOf } from './fleetView';
 import { DetailPage } from './Panel';
-import { coolingName, Readings, switchReading } from './Readings';
-import { formatSpeed, statusOf } from './rows';
+import { statusOf } from './rows';
 import { TripSummary } from './TripSummary';
+import { VehicleAlerts } from './VehicleAlerts';
 
 interface VehicleDetailsProps {
   /** From the fleet, so that the card opens at once, and offline too. */

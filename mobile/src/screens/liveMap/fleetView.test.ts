@@ -1,4 +1,4 @@
-import { applyChanges } from '../../queries/fleetSnapshot';
+import { applyChanges } from '../../data/queries/fleetSnapshot';
 import { arrivals } from '../alerts/arrivals';
 import { exceptionsFirst, narrowFleet } from './fleetView';
 

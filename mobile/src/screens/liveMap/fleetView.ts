@@ -1,9 +1,10 @@
 import { VEHICLE_TYPES, type FleetVehicle, type VehicleType } from '@ambufleet/core/api/vehicles';
+import { bookingNumber, readSerial } from '@ambufleet/core/bookingNumber';
 import { plateKey } from '@ambufleet/core/plate';
-import type { MapVehicle, VehicleLook } from '../../platform/map/types';
+import { headingWhileMoving } from '../../components/tracking/heading';
+import type { MapVehicle, VehicleLook } from '../../map/types';
 
 /** Below this a tracker's heading is noise. */
-const MOVING_KMH = 3;
 
 const STATUS_TESTS = {
   /** Waiting bookings are shown with the vehicles that could take them. */
@@ -43,8 +44,8 @@ export function searchFor(typed: string): (...fields: (string | null)[]) => bool
   const letters = [...plateKey(typed)];
   const pattern = new RegExp(letters.join('[^\\p{L}\\p{N}]*'), 'iu');
   // People leave the zeros out of a booking's number: B-123 for B-000123.
-  const shortNumber = /^B(\d+)$/.exec(letters.join(''))?.[1];
-  const number = shortNumber && `B-${shortNumber.padStart(6, '0')}`;
+  const serial = letters[0] === 'B' ? readSerial(letters.join('')) : null;
+  const number = serial !== null && bookingNumber(serial);
   return (...fields) => fields.some((field) => field !== null && (field === number || pattern.test(field)));
 }
 
@@ -83,10 +84,6 @@ export function exceptionsFirst(vehicles: readonly FleetVehicle[]): FleetVehicle
   const groups: FleetVehicle[][] = [];
   for (const vehicle of vehicles) (groups[urgency(vehicle)] ??= []).push(vehicle);
   return groups.flat();
-}
-
-export function headingWhileMoving(heading: number | null, speedKmh: number | null): number | null {
-  return (speedKmh ?? 0) >= MOVING_KMH ? heading : null;
 }
 
 /** Those that have a position. */

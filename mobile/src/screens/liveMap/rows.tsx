@@ -4,13 +4,14 @@ import { VEHICLE_TYPE_NAMES, type FleetVehicle } from '@ambufleet/core/api/vehic
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { dotted, formatAgo } from '../../format';
-import { VehicleSymbol } from '../../platform/map/VehicleSymbol';
+import { STATUSES } from '../../components/StatusBadge';
+import { VehicleSymbol } from '../../map/VehicleSymbol';
+import { dotted, formatAgo } from '../../text/format';
+import { formatSpeed } from '../../text/travel';
 import { gap, type Tone } from '../../theme';
 import { Badge } from '../../ui/Badge';
 import { IconDisc } from '../../ui/IconDisc';
 import { Column } from '../../ui/Stack';
-import { STATUSES } from '../../ui/StatusBadge';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { lookOf } from './fleetView';
@@ -19,10 +20,6 @@ import { waitOf } from './waiting';
 export function statusOf({ state, free }: FleetVehicle): { label: string; tone: Tone } {
   if (state !== 'available') return STATUSES[state];
   return free ? { label: 'Free', tone: 'green' } : { label: 'Driver busy', tone: 'blue' };
-}
-
-export function formatSpeed(speedKmh: number | null): string {
-  return speedKmh === null ? 'Unknown' : `${Math.round(speedKmh)} km/h`;
 }
 
 function motionOf({ lastFixAt, stale, lastSpeedKmh }: FleetVehicle, now: number): string | null {

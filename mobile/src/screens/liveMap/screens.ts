@@ -1,10 +1,12 @@
 import { DESK } from '@ambufleet/core/api/endpoint';
+import Flame from 'lucide-react-native/icons/flame';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
     LiveMap: { vehicleId?: string; bookingId?: string; layer?: string; show?: string };
+    Demand: Routes['LiveMap'];
   }
 }
 
@@ -16,5 +18,13 @@ export const liveMapScreens: ScreenEntry[] = [
     roles: DESK,
     load: async () => (await import('./LiveMapScreen')).LiveMapScreen,
     menu: { icon: MapIcon, rank: 30, group: 'Dispatch' },
+  },
+  {
+    name: 'Demand',
+    path: 'demand',
+    title: 'Demand',
+    roles: DESK,
+    load: async () => (await import('./LiveMapScreen')).DemandMapScreen,
+    menu: { icon: Flame, rank: 50, group: 'Dispatch' },
   },
 ];

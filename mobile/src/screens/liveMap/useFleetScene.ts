@@ -1,12 +1,12 @@
 import type { Point } from '@ambufleet/core/geo';
 import { useMemo } from 'react';
-import type { MapLine, MapStop } from '../../platform/map/types';
-import { useBooking } from '../../queries/bookings';
-import { useFleet, useVehicleCard, useWaitingBookings } from '../../queries/fleet';
-import { useNow } from '../../session/clock';
+import { lineOnMap, stopsOnMap } from '../../components/tracking/tripDrawing';
+import { useBooking } from '../../data/queries/bookings';
+import { useFleet, useVehicleCard, useWaitingBookings } from '../../data/queries/fleet';
+import type { MapLine, MapStop } from '../../map/types';
+import { useNow } from '../../platform/clock';
 import { countFleet, narrowFleet, searchFor, toMapVehicles, type FleetFilter } from './fleetView';
 import { nearest } from './framing';
-import { lineOnMap, stopsOnMap } from './tripDrawing';
 import { waitingPin } from './waiting';
 
 const NONE = [] as const;

@@ -1,8 +1,8 @@
 import type { WaitingBooking } from '@ambufleet/core/api/fleet';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { MINUTE, toMillis } from '@ambufleet/core/time';
-import type { MapPin } from '../../platform/map/types';
-import { formatSpan } from '../assign/wording';
+import type { MapPin } from '../../map/types';
+import { formatSpan } from '../../text/travel';
 
 const OVERDUE_AFTER = 10 * MINUTE;
 

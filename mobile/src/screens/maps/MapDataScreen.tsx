@@ -1,11 +1,11 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import Upload from 'lucide-react-native/icons/upload';
-import { useProfile } from '../../session/useProfile';
+import { QueryView } from '../../components/QueryView';
+import { useProfile } from '../../data/session/useProfile';
 import { useLayout } from '../../theme/useLayout';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Coverage } from './Coverage';

@@ -8,10 +8,10 @@ import {
 import { SECOND } from '@ambufleet/core/time';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { messageOf } from '../../format';
+import { api } from '../../data/api';
+import { POLL, readKey, refreshReads, useRead } from '../../data/queries/hooks';
 import { pickFile } from '../../platform/pickFile';
-import { api } from '../../queries/api';
-import { POLL, readKey, refreshReads, useRead } from '../../queries/hooks';
+import { messageOf } from '../../text/format';
 import { confirm } from '../../ui/confirm';
 import { toast } from '../../ui/toast';
 

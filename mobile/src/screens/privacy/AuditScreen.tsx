@@ -2,22 +2,22 @@ import { AUDIT_ACTIONS, auditApi, type TrailEntry } from '@ambufleet/core/api/au
 import { usersApi } from '@ambufleet/core/api/users';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
-import { formatWhen } from '../../format';
+import { QueryView } from '../../components/QueryView';
+import { useAll, usePages } from '../../data/queries/hooks';
 import { go, useParams } from '../../navigation/go';
-import { Select } from '../../platform/Select';
-import { useAll, usePages } from '../../queries/hooks';
-import { useNow } from '../../session/clock';
+import { useNow } from '../../platform/clock';
+import { describeAudit } from '../../text/auditWording';
+import { formatWhen } from '../../text/format';
 import { DateRangePicker } from '../../ui/DateRangePicker';
 import { EmptyState } from '../../ui/EmptyState';
 import { Grid } from '../../ui/Grid';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { SearchBox } from '../../ui/SearchBox';
+import { Select } from '../../ui/Select';
 import { Table, type TableColumn } from '../../ui/Table';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useDebounced } from '../../ui/useDebounced';
-import { describeAudit } from '../bookings/auditWording';
 
 const ACTION_OPTIONS = AUDIT_ACTIONS.map((action) => ({
   value: action,

@@ -1,12 +1,12 @@
 import { privacyApi } from '@ambufleet/core/api/privacy';
 import type { User } from '@ambufleet/core/api/users';
-import { dotted, formatDate } from '../../format';
-import { POLL, useRead, useWrite } from '../../queries/hooks';
-import { ROLE_NAMES } from '../../session/useProfile';
+import { QueryView } from '../../components/QueryView';
+import { POLL, useRead, useWrite } from '../../data/queries/hooks';
+import { ROLE_NAMES } from '../../data/session/useProfile';
+import { dotted, formatDate } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { confirm } from '../../ui/confirm';
-import { QueryView } from '../../ui/QueryView';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toast, toastError } from '../../ui/toast';

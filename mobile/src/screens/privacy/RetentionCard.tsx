@@ -1,12 +1,12 @@
 import { privacyApi } from '@ambufleet/core/api/privacy';
-import { countOf, formatDate } from '../../format';
+import { QueryView } from '../../components/QueryView';
+import { useRead } from '../../data/queries/hooks';
+import { useAnonymiseAll } from '../../data/queries/privacy';
 import { go } from '../../navigation/go';
-import { useRead } from '../../queries/hooks';
-import { useAnonymiseAll } from '../../queries/privacy';
+import { countOf, formatDate } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
-import { QueryView } from '../../ui/QueryView';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toast, toastError } from '../../ui/toast';

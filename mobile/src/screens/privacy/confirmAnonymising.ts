@@ -1,4 +1,4 @@
-import { countOf } from '../../format';
+import { countOf } from '../../text/format';
 import { confirm } from '../../ui/confirm';
 
 export const WHAT_GOES =

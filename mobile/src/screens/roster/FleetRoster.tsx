@@ -2,26 +2,26 @@ import { shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { countOf } from '../../format';
+import { QueryView } from '../../components/QueryView';
+import { useWeek } from '../../components/roster/useWeek';
+import { suggestedTimes } from '../../components/roster/week';
+import { WeekGrid, type GridRow } from '../../components/roster/WeekGrid';
+import { WeekPicker } from '../../components/roster/WeekPicker';
+import { useFleet } from '../../data/queries/fleet';
+import { useAll, useWrite } from '../../data/queries/hooks';
+import { useDrivers } from '../../data/queries/users';
 import { go, useParams } from '../../navigation/go';
-import { useFleet } from '../../queries/fleet';
-import { useAll, useWrite } from '../../queries/hooks';
-import { useDrivers } from '../../queries/users';
-import { serverNow } from '../../session/clock';
+import { serverNow } from '../../platform/clock';
+import { countOf } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
 import { optionsOf } from '../../ui/option';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { Row } from '../../ui/Stack';
 import { toast, toastError } from '../../ui/toast';
 import { ShiftDialog } from './ShiftDialog';
-import { useWeek } from './useWeek';
-import { suggestedTimes } from './week';
-import { WeekGrid, type GridRow } from './WeekGrid';
-import { WeekPicker } from './WeekPicker';
 
 const VIEWS = {
   driver: { heading: 'Driver', key: 'driverId', detail: 'regNumber' },

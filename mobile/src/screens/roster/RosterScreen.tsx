@@ -1,7 +1,7 @@
-import { useProfile } from '../../session/useProfile';
+import { StaffRoster } from '../../components/roster/StaffRoster';
+import { useProfile } from '../../data/session/useProfile';
 import { Screen } from '../../ui/Screen';
 import { FleetRoster } from './FleetRoster';
-import { StaffRoster } from './StaffRoster';
 
 export function RosterScreen() {
   const { user, hospitalName } = useProfile();

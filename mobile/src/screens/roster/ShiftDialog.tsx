@@ -1,9 +1,9 @@
 import { shiftInput, shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
-import type { Option } from '../../ui/option';
+import { RecordDialog } from '../../components/records/RecordDialog';
 import { DateTimeField } from '../../ui/DateTimeField';
+import type { Option } from '../../ui/option';
 import { SelectField } from '../../ui/SelectField';
 import { useZodForm } from '../../ui/useZodForm';
-import { RecordDialog } from '../fleet/RecordDialog';
 
 interface ShiftDialogProps {
   /** With an id, the shift to edit; without, what a new one starts from. */

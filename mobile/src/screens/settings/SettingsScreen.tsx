@@ -1,8 +1,8 @@
 import { organisationApi, settingsInput, type Organisation } from '@ambufleet/core/api/organisation';
 import { formatPhone } from '@ambufleet/core/phone';
 import { useEffect } from 'react';
-import { useWrite } from '../../queries/hooks';
-import { useProfile } from '../../session/useProfile';
+import { useWrite } from '../../data/queries/hooks';
+import { useProfile } from '../../data/session/useProfile';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Form } from '../../ui/Form';

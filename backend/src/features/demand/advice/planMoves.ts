@@ -1,9 +1,9 @@
 import { distanceKm } from '@ambufleet/core/geo';
+import { DETOUR_FACTOR, drivingMinutes } from '../../../maps/routing/estimate';
 import { centreOf } from '../cells';
 import { TYPE_CODES } from '../history/importedRows';
 import { Cover, type Reach } from '../model/cover';
 import { sum } from '../model/shrink';
-import { DETOUR_FACTOR, drivingMinutes } from '../../../maps/routing/estimate';
 import { demandByType, typesServedBy, type FreeVehicle } from './fleetCover';
 import type { Terrain } from './terrain';
 

@@ -1,7 +1,7 @@
-import { toMovement, type FleetVehicle } from '@ambufleet/core/api/vehicles';
-import { toIso } from '@ambufleet/core/time';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import { toMovement, type FleetVehicle } from '@ambufleet/core/api/vehicles';
+import { toIso } from '@ambufleet/core/time';
 import type { Db } from '../../../db/types';
 import { feedSilentSince, isStale } from '../rules/silence';
 import type { Fleet } from './fleet';

@@ -1,8 +1,9 @@
+import type { Context } from '../../../http/host';
 import { Draft, subjectOf } from '../fleet/draft';
-import type { Fleet } from '../fleet/fleet';
+import { currentFleet, type Fleet } from '../fleet/fleet';
 import { checkCooling } from './cooling';
 import { checkGeofence } from './geofence';
-import { checkSilence } from './silence';
+import { checkSilence, feedSilentSince } from './silence';
 
 function checkEveryVehicle(fleet: Fleet, draft: Draft): void {
   for (const [id, tracked] of fleet.vehicles) {
@@ -24,4 +25,9 @@ export async function sweep(fleet: Fleet): Promise<void> {
   checkEveryVehicle(fleet, trial);
   if (trial.touchesAlerts || trial.subjects.size > 0)
     await fleet.write((draft) => checkEveryVehicle(fleet, draft));
+}
+
+export async function feedSilenceOf(context: Context, orgId: string): Promise<string | null> {
+  const fleet = await currentFleet(context, orgId);
+  return feedSilentSince(fleet.vehicles.values(), fleet.horizon.at);
 }

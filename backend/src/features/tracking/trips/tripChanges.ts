@@ -1,6 +1,7 @@
 import { isActive } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
 import { nextStopOf } from '@ambufleet/core/nextStop';
+import { toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
 import { tripFixes, tripLines } from '../../../db/schema/tracking';
 import { vehiclePositions } from '../../../db/schema/vehicles';
@@ -32,8 +33,9 @@ async function eraseTrack(tx: Db, bookingId: string): Promise<void> {
 }
 
 /** Keeps a trip's lines and alerts in step with its booking. */
-export async function followBooking({ tx, before, after }: BookingChange, now: string): Promise<void> {
+export async function followBooking({ context, tx, before, after }: BookingChange): Promise<void> {
   if (!before) return;
+  const now = toIso(context.clock.now());
   if (after.anonymisedAt && !before.anonymisedAt) await eraseTrack(tx, after.id);
 
   const isReassigned = before.assignmentId !== after.assignmentId;

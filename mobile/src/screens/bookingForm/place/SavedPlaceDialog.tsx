@@ -3,8 +3,10 @@ import { savedPlaceInput, savedPlacesApi, type SavedPlace } from '@ambufleet/cor
 import type { Point } from '@ambufleet/core/geo';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { MapCanvas } from '../../../platform/map/MapCanvas';
-import { useWrite } from '../../../queries/hooks';
+import { unnamedPin, type ChosenPlace } from '../../../components/place/chosenPlace';
+import { PlaceField } from '../../../components/place/PlaceField';
+import { useWrite } from '../../../data/queries/hooks';
+import { MapCanvas } from '../../../map/MapCanvas';
 import { corner } from '../../../theme';
 import { Button } from '../../../ui/Button';
 import { confirm } from '../../../ui/confirm';
@@ -12,8 +14,6 @@ import { FormDialog } from '../../../ui/FormDialog';
 import { TextField } from '../../../ui/TextField';
 import { toast, toastError } from '../../../ui/toast';
 import { useZodForm } from '../../../ui/useZodForm';
-import { unnamedPin, type ChosenPlace } from './chosenPlace';
-import { PlaceField } from './PlaceField';
 
 const schema = savedPlaceInput.pick({ name: true, directions: true }).extend({ place: placeInput });
 const MAX_AREA_LENGTH = 170;

@@ -2,12 +2,12 @@ import type { SavedPlace } from '@ambufleet/core/api/places';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
-import { dotted } from '../../../format';
-import { useSavedPlaces } from '../../../queries/places';
+import { QueryView } from '../../../components/QueryView';
+import { useSavedPlaces } from '../../../data/queries/places';
+import { dotted } from '../../../text/format';
 import { Card } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ListRow } from '../../../ui/ListRow';
-import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
 import { SavedPlaceDialog } from './SavedPlaceDialog';
 

@@ -1,8 +1,8 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { color, corner, size } from '../../../theme';
+import { arrowStep, inBrowser, type KeyPress } from '../../../ui/browserProps';
 import { Text } from '../../../ui/Text';
-import { arrowStep, inBrowser, type KeyPress } from '../browserProps';
 
 interface StopHandleProps extends ViewProps {
   label: string;

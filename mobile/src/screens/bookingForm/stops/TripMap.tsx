@@ -1,8 +1,8 @@
 import { decodePolyline } from '@ambufleet/core/polyline';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MapCanvas } from '../../../platform/map/MapCanvas';
-import type { MapLine, MapPadding, MapStop } from '../../../platform/map/types';
+import { MapCanvas } from '../../../map/MapCanvas';
+import type { MapLine, MapPadding, MapStop } from '../../../map/types';
 import { color, corner, gap, lift } from '../../../theme';
 import { Text } from '../../../ui/Text';
 import type { Pricing } from '../usePricing';

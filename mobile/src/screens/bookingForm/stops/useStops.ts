@@ -4,9 +4,14 @@ import type { Point } from '@ambufleet/core/geo';
 import { useEffect, useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { nameOfPosition } from '../../../queries/places';
+import {
+  boxHolding,
+  unnamedPin,
+  type BoxValue,
+  type ChosenPlace,
+} from '../../../components/place/chosenPlace';
+import { nameOfPosition } from '../../../data/queries/places';
 import type { BookingFormState } from '../formSchema';
-import { boxHolding, unnamedPin, type BoxValue, type ChosenPlace } from '../place/chosenPlace';
 import { blankStop, boardingStop, isSame, positionsOf, stopsInUse, type FormStop } from '../values';
 
 /** The list of stops and every change to it, whether made in a box, by dragging a row or on the map. */

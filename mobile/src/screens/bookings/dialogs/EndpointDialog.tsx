@@ -2,7 +2,7 @@ import type { Endpoint, Sent } from '@ambufleet/core/api/endpoint';
 import type { ReactNode } from 'react';
 import type { Control, DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { useWrite } from '../../../queries/hooks';
+import { useWrite } from '../../../data/queries/hooks';
 import { FormDialog } from '../../../ui/FormDialog';
 import { toast } from '../../../ui/toast';
 import { useZodForm } from '../../../ui/useZodForm';

@@ -1,13 +1,13 @@
-import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core/api/payments';
 import { paise } from '@ambufleet/core/api/fields';
+import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core/api/payments';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { formatRupees } from '@ambufleet/core/money';
+import { fareOf } from '../../../components/bookings/wording';
 import { NumberField } from '../../../ui/NumberField';
 import { optionsOf } from '../../../ui/option';
 import { RupeeField } from '../../../ui/RupeeField';
 import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
-import { fareOf } from '../wording';
 import { EndpointDialog } from './EndpointDialog';
 import type { BookingDialogProps } from './props';
 

@@ -2,12 +2,12 @@ import { CANCEL_REASONS } from '@ambufleet/core/api/bookingRecord';
 import { choice } from '@ambufleet/core/api/fields';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { z } from 'zod';
+import { CANCEL_REASON_NAMES } from '../../../components/bookings/wording';
+import { PlaceField } from '../../../components/place/PlaceField';
 import { NumberField } from '../../../ui/NumberField';
 import { optionsOf } from '../../../ui/option';
 import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
-import { PlaceField } from '../../bookingForm/place/PlaceField';
-import { CANCEL_REASON_NAMES } from '../wording';
 import { EndpointDialog } from './EndpointDialog';
 import type { BookingDialogProps } from './props';
 

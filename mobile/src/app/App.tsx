@@ -1,0 +1,58 @@
+import { authApi } from '@ambufleet/core/api/auth';
+import { MINUTE } from '@ambufleet/core/time';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createQueryClient } from '../data/queries/client';
+import { useRead } from '../data/queries/hooks';
+import { useServerHealth } from '../data/queries/server';
+import { currentProfile, setProfile } from '../data/session/session';
+import { isMember, MemberContext } from '../data/session/useProfile';
+import { useSignal } from '../platform/signal';
+import { SetupScreen } from '../screens/auth/SetupScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { ConfirmHost } from '../ui/confirm';
+import { ToastHost } from '../ui/toast';
+import { AppFrame } from './AppFrame';
+import { DeviceProviders } from './DeviceProviders';
+import { MemberApp } from './MemberApp';
+
+/** Give it a `key` for each user, so that nobody sees what another has read. */
+function QueryCache({ children }: { children: ReactNode }) {
+  const [client] = useState(createQueryClient);
+  useEffect(() => () => client.clear(), [client]);
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}
+
+/** Keeps the clock, and the user's role and organisation, in step with the server. */
+function SessionRefresh() {
+  useServerHealth();
+  const { data } = useRead(authApi.readProfile, {}, { poll: MINUTE });
+  useEffect(() => data && setProfile(data), [data]);
+  return null;
+}
+
+export function App() {
+  const profile = useSignal(currentProfile);
+  return (
+    <AppFrame>
+      <SafeAreaProvider>
+        <DeviceProviders>
+          <QueryCache key={profile && `${profile.user.id} ${profile.user.role} ${profile.user.hospitalId}`}>
+            {profile ? <SessionRefresh /> : <SignInScreen />}
+            {profile &&
+              (isMember(profile) ? (
+                <MemberContext value={profile}>
+                  <MemberApp />
+                </MemberContext>
+              ) : (
+                <SetupScreen />
+              ))}
+          </QueryCache>
+          <ConfirmHost />
+          <ToastHost />
+        </DeviceProviders>
+      </SafeAreaProvider>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,30 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { isNews, usePush } from '../data/push/usePush';
+import { describeMessage } from '../data/push/wording';
+import { refreshReads } from '../data/queries/hooks';
+import { useProfile } from '../data/session/useProfile';
+import { go } from '../navigation/go';
+import { DriverServices } from '../screens/driver/DriverServices';
+import { toast } from '../ui/toast';
+
+/** Alerts are announced from the alert list, which knows which of them are still open. */
+function DeclineWatcher({ userId }: { userId: string }) {
+  const client = useQueryClient();
+  usePush(userId, (message) => {
+    const { kind, bookingId: id } = message;
+    if (kind !== 'declined' || !id || !isNews(message)) return;
+    void refreshReads(client);
+    toast(describeMessage(message), {
+      trouble: true,
+      action: { label: 'Open', onPress: () => go('Booking', { id }) },
+    });
+  });
+  return null;
+}
+
+/** What runs beside the screens for as long as anyone is signed in. */
+export function MemberServices() {
+  const { id, role } = useProfile().user;
+  if (role === 'hospital') return null;
+  return role === 'driver' ? <DriverServices userId={id} /> : <DeclineWatcher userId={id} />;
+}

@@ -1,0 +1,64 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { isRefusal, isUnreachable } from '../data/api';
+import { toServerTime } from '../platform/clock';
+import { formatTime } from '../text/format';
+import { EmptyState } from '../ui/EmptyState';
+import { Loading } from '../ui/Loading';
+import { Notice } from '../ui/Notice';
+
+/** The part of a react-query result that the states need. */
+export interface Reading<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  dataUpdatedAt: number;
+  refetch: () => unknown;
+}
+
+/** Says that the data on screen is old. Nothing shows while reads succeed. */
+export function OfflineNotice({ query }: { query: Reading<unknown> }) {
+  if (!query.error || !query.dataUpdatedAt) return null;
+  const cause = isUnreachable(query.error) ? 'Offline' : 'Could not refresh';
+  return (
+    <Notice
+      tone="amber"
+      icon={WifiOff}
+      message={`${cause} – last updated ${formatTime(toServerTime(query.dataUpdatedAt))}`}
+    />
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
+  const offline = isUnreachable(error);
+  return (
+    <EmptyState
+      icon={offline ? WifiOff : TriangleAlert}
+      tone={offline ? 'amber' : 'red'}
+      title={offline ? 'You are offline' : 'This could not be loaded'}
+      message={error.message}
+      action={{ label: 'Retry', kind: 'secondary', onPress: onRetry }}
+    />
+  );
+}
+
+interface QueryViewProps<Data> {
+  query: Reading<Data>;
+  /** Leaves out the offline notice, where the screen already has one. */
+  quiet?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Loading, then the data or an error with Retry. When a later read fails, the last data stays. */
+export function QueryView<Data>({ query, quiet, children }: QueryViewProps<Data>) {
+  const { data, error } = query;
+  if (error && (data === undefined || isRefusal(error)))
+    return <ErrorState error={error} onRetry={query.refetch} />;
+  if (data === undefined) return <Loading />;
+  return (
+    <>
+      {!quiet && <OfflineNotice query={query} />}
+      {children(data)}
+    </>
+  );
+}

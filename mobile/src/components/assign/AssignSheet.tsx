@@ -1,0 +1,62 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { isActive, STATUS_NAMES, type BookingStatus } from '@ambufleet/core/bookingStatus';
+import { useState } from 'react';
+import { useBooking } from '../../data/queries/bookings';
+import { dotted } from '../../text/format';
+import { Dialog } from '../../ui/Dialog';
+import { Notice } from '../../ui/Notice';
+import { QueryView } from '../QueryView';
+import { CandidateList } from './CandidateList';
+
+interface AssignSheetProps {
+  /** Closed while null. */
+  bookingId: string | null;
+  onClose: () => void;
+  onAssigned?: (booking: Booking) => void;
+}
+
+/** Assigns a Pending booking, or changes the crew of one that is under way. */
+export function AssignSheet({ bookingId, ...rest }: AssignSheetProps) {
+  return bookingId === null ? null : <OpenSheet key={bookingId} bookingId={bookingId} {...rest} />;
+}
+
+function OpenSheet({ bookingId, onClose, onAssigned }: AssignSheetProps) {
+  const query = useBooking(bookingId);
+  const booking = query.data;
+  // A tap meant to assign must never become a change of crew because a colleague was quicker.
+  const [openedAt, setOpenedAt] = useState<BookingStatus>();
+  if (booking && !openedAt) setOpenedAt(booking.status);
+  const changing = openedAt !== undefined && isActive(openedAt);
+
+  return (
+    <Dialog
+      title={changing ? 'Change crew' : 'Assign a vehicle'}
+      description={
+        booking && dotted(booking.number, VEHICLE_TYPE_NAMES[booking.vehicleType], booking.stops[0]?.address)
+      }
+      onClose={onClose}
+    >
+      <QueryView quiet query={query}>
+        {(current) =>
+          (changing ? isActive(current.status) : current.status === 'pending') ? (
+            <CandidateList
+              booking={current}
+              onAssigned={(assigned) => {
+                onClose();
+                onAssigned?.(assigned);
+              }}
+            />
+          ) : (
+            <AlreadyMoved booking={current} />
+          )
+        }
+      </QueryView>
+    </Dialog>
+  );
+}
+
+export function AlreadyMoved({ booking }: { booking: Booking }) {
+  const crew = isActive(booking.status) ? ` ${booking.regNumber} with ${booking.driverName} has it.` : '';
+  return <Notice tone="amber" message={`${booking.number} is now ${STATUS_NAMES[booking.status]}.${crew}`} />;
+}

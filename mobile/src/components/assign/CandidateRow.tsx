@@ -1,0 +1,86 @@
+import type { Candidate, CandidateWarning } from '@ambufleet/core/api/candidates';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { VehicleSymbol } from '../../map/VehicleSymbol';
+import { dotted, formatAgo, formatTime } from '../../text/format';
+import { formatEta, formatKm } from '../../text/travel';
+import { color, corner, gap } from '../../theme';
+import { Badge } from '../../ui/Badge';
+import { cardFrame } from '../../ui/Card';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+interface CandidateRowProps {
+  candidate: Candidate;
+  now: number;
+  nearest: boolean;
+  busy: boolean;
+  onPress: () => void;
+}
+
+function warningText(warning: CandidateWarning, { lastFixAt, shiftEnd }: Candidate, now: number): string {
+  if (warning === 'shift_ending') return `Shift ends ${formatTime(shiftEnd)}`;
+  return lastFixAt ? `Last fix ${formatAgo(lastFixAt, now)}` : 'No GPS position';
+}
+
+export function CandidateRow({ candidate, now, nearest, busy, onPress }: CandidateRowProps) {
+  const { regNumber, type, driverName, distanceKm, roadKm, etaMinutes, warnings } = candidate;
+  const away = distanceKm !== null && `${formatKm(distanceKm)} away`;
+  const eta = etaMinutes !== null && formatEta(etaMinutes);
+  const cautions = warnings.map((warning) => warningText(warning, candidate, now));
+  return (
+    <Touchable
+      aria-label={[`Assign ${regNumber}`, driverName, away, eta && `${eta} by road`, ...cautions]
+        .filter(Boolean)
+        .join(', ')}
+      aria-busy={busy}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Row>
+        <VehicleSymbol type={type} look="free" stale={warnings.includes('stale_fix')} />
+        <Column grow gap="none">
+          <Text variant="strong" numberOfLines={1}>
+            {regNumber}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {driverName}
+          </Text>
+        </Column>
+        <View style={[styles.action, nearest && styles.nearest]}>
+          {busy ? (
+            <ActivityIndicator size={20} color={nearest ? color.onDark : color.text} />
+          ) : (
+            <Text variant="strong" tone={nearest ? 'onDark' : 'plain'}>
+              Assign
+            </Text>
+          )}
+        </View>
+      </Row>
+      <Row wrap style={styles.details}>
+        {eta && <Text variant="strong">{eta}</Text>}
+        {away && (
+          <Text variant="caption">{dotted(away, roadKm !== null && `${formatKm(roadKm)} by road`)}</Text>
+        )}
+        {cautions.map((caution) => (
+          <Badge key={caution} tone="amber" label={caution} />
+        ))}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...cardFrame, padding: gap.md, gap: 2 },
+  details: { paddingLeft: 48 },
+  action: {
+    alignItems: 'center',
+    minWidth: 80,
+    paddingVertical: gap.sm,
+    paddingHorizontal: gap.md,
+    borderRadius: corner.pill,
+    borderWidth: 1,
+    borderColor: color.fieldLine,
+  },
+  nearest: { backgroundColor: color.brand, borderColor: color.brand },
+});

@@ -1,0 +1,73 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { formatRupees } from '@ambufleet/core/money';
+import Lock from 'lucide-react-native/icons/lock';
+import Phone from 'lucide-react-native/icons/phone';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../data/session/useProfile';
+import { dotted, formatWhen } from '../../text/format';
+import { color, gap } from '../../theme';
+import { Badge } from '../../ui/Badge';
+import { cardFrame } from '../../ui/Card';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { StatusBadge } from '../StatusBadge';
+import { isCodeLocked, needsCall } from './standing';
+import { fareOf, journeyOf, patientOf } from './wording';
+
+function Trouble({ booking, now }: { booking: Booking; now: number }) {
+  const desk = useProfile().user.role !== 'hospital';
+  if (isCodeLocked(booking)) return <Badge tone="red" icon={Lock} label="Code locked" />;
+  if (desk && needsCall(booking, now)) return <Badge tone="red" icon={Phone} label="Call driver" />;
+  return booking.balance ? (
+    <Badge tone="amber" label={`${formatRupees(booking.balance)} to collect`} />
+  ) : null;
+}
+
+interface BookingItemProps {
+  booking: Booking;
+  now: number;
+  selected?: boolean;
+  onPress: (id: string) => void;
+}
+
+export const BookingItem = memo(function BookingItem({ booking, now, selected, onPress }: BookingItemProps) {
+  return (
+    <Touchable
+      aria-current={selected || undefined}
+      onPress={() => onPress(booking.id)}
+      style={[styles.item, selected && styles.selected]}
+    >
+      <Row justify="space-between">
+        <Text variant="cardTitle" numberOfLines={1}>
+          {patientOf(booking)}
+        </Text>
+        <StatusBadge status={booking.status} />
+      </Row>
+      <Text numberOfLines={1}>{journeyOf(booking)}</Text>
+      <Row justify="space-between">
+        <Text variant="caption" numberOfLines={1}>
+          {dotted(
+            booking.number,
+            formatWhen(booking.scheduledAt, now),
+            VEHICLE_TYPE_NAMES[booking.vehicleType],
+          )}
+        </Text>
+        {booking.status !== 'cancelled' && (
+          <Text variant="strong" style={styles.fare}>
+            {fareOf(booking)}
+          </Text>
+        )}
+      </Row>
+      <Trouble booking={booking} now={now} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  item: { ...cardFrame, gap: gap.xs, paddingHorizontal: gap.lg, paddingVertical: gap.md },
+  selected: { borderColor: color.text, backgroundColor: color.fill },
+  fare: { flexShrink: 0 },
+});

@@ -1,0 +1,22 @@
+import type { Invoice } from '@ambufleet/core/api/invoices';
+import { formatIst, fromIst } from '@ambufleet/core/time';
+import { formatDate } from '../../text/format';
+import type { Tone } from '../../theme';
+
+const STANDINGS: Record<Invoice['status'], { label: string; tone: Tone }> = {
+  open: { label: 'Open', tone: 'blue' },
+  part_paid: { label: 'Part paid', tone: 'amber' },
+  paid: { label: 'Paid', tone: 'green' },
+};
+
+export function standingOf({ status, overdue }: Invoice): { label: string; tone: Tone } {
+  return overdue ? { label: 'Overdue', tone: 'red' } : STANDINGS[status];
+}
+
+export function formatPeriod(period: string): string {
+  return formatIst(fromIst(period), 'MMMM YYYY');
+}
+
+export function formatDueDate({ dueDate }: Invoice): string {
+  return formatDate(fromIst(dueDate));
+}

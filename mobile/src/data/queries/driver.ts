@@ -1,0 +1,75 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { receiptsApi } from '@ambufleet/core/api/receipts';
+import { DAY, istDay, MINUTE } from '@ambufleet/core/time';
+import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useSelector } from 'react-redux';
+import { serverNow, toServerTime, useNow } from '../../platform/clock';
+import { reportError } from '../../platform/crashReports';
+import { api } from '../api';
+import type { TripStep } from '../offline/actions';
+import { createCourier, type Courier } from '../offline/courier';
+import { device } from '../offline/device';
+import type { DeviceState } from '../offline/slices';
+import { useProfile } from '../session/useProfile';
+import { FAST_POLL, READS, useAll, useRead } from './hooks';
+
+const couriers = new Map<string, Courier>();
+
+export const useDevice = useSelector.withTypes<DeviceState>();
+
+/** One for each user, even across sign-ins, so that no action is ever in flight twice. */
+function courierOf(userId: string): Courier {
+  const courier =
+    couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, now: serverNow });
+  couriers.set(userId, courier);
+  return courier;
+}
+
+export function useCourier(): Courier {
+  return courierOf(useProfile().user.id);
+}
+
+/** The state of the exchange with the server. What it reads lands in the device's store. One caller polls. */
+export function useSync({ poll = false } = {}) {
+  const courier = useCourier();
+  const updatedAt = useDevice(({ snapshot }) => snapshot.updatedAt);
+  const { error, refetch } = useQuery({
+    queryKey: [READS, 'driver'],
+    queryFn: () => courier.sync().then(() => null),
+    // Without data, react-query would clear the error at each try, and the offline notice would blink.
+    initialData: null,
+    initialDataUpdatedAt: 0,
+    retry: false,
+    refetchInterval: poll && FAST_POLL,
+    refetchIntervalInBackground: true,
+  });
+  if (updatedAt === null) return { data: undefined, error, refetch, dataUpdatedAt: 0 };
+  return { data: true, error, refetch, dataUpdatedAt: updatedAt - toServerTime(0) };
+}
+
+/** Never rejects: a step that could not be saved is still queued, and a second try would record it twice. */
+export function useRecordStep(): (trip: Booking, step: TripStep) => Promise<void> {
+  const courier = useCourier();
+  return async (trip, step) => {
+    await courier.record(trip, step).catch((error: unknown) => reportError(error, 'queue'));
+    // If this fails, the poll tries again and shows why.
+    void Promise.allSettled([courier.sync()]);
+  };
+}
+
+/** Since yesterday began, so that a night shift keeps its receipts past midnight. */
+export function useRecentlyCompleted() {
+  const completedFrom = istDay(useNow(MINUTE) - DAY);
+  return useAll(bookingsApi.list, { query: { status: ['completed'], completedFrom } }, { poll: MINUTE });
+}
+
+/** Read afresh each time that the trip's queued actions have all gone. */
+export function useReceipt(id: string, allSent: boolean) {
+  return useRead(receiptsApi.read, { params: { id } }, { enabled: allSent, staleTime: 0 });
+}
+
+export function readReceipt(id: string) {
+  return api(receiptsApi.read, { params: { id } });
+}

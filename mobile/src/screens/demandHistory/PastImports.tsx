@@ -1,0 +1,59 @@
+import { demandApi, type HistoryImport } from '@ambufleet/core/api/demand';
+import { QueryView } from '../../components/QueryView';
+import { useRead, useWrite } from '../../data/queries/hooks';
+import { countOf, dotted, formatDate } from '../../text/format';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { confirm } from '../../ui/confirm';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { toast, toastError } from '../../ui/toast';
+
+export function PastImports() {
+  const imports = useRead(demandApi.imports, {});
+  const undo = useWrite(demandApi.undoImport, {
+    onSuccess: () => toast('Import undone'),
+    onError: toastError,
+  });
+
+  async function askToUndo({ id, name }: HistoryImport) {
+    const message = 'Its pickups leave the map, except those that another file holds too.';
+    if (await confirm({ title: `Undo ${name}?`, message, action: 'Undo import' }))
+      undo.mutate({ params: { id } });
+  }
+
+  return (
+    <>
+      <Text variant="section">Imported files</Text>
+      <QueryView query={imports}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Text tone="muted">None yet.</Text>
+          ) : (
+            <Card flush>
+              {items.map((file) => (
+                <ListRow
+                  key={file.id}
+                  title={file.name}
+                  detail={dotted(
+                    countOf(file.rows, 'row'),
+                    `${formatDate(file.from)} to ${formatDate(file.to)}`,
+                  )}
+                  trailing={
+                    <Button
+                      kind="secondary"
+                      size="small"
+                      label="Undo"
+                      aria-label={`Undo ${file.name}`}
+                      onPress={() => askToUndo(file)}
+                    />
+                  }
+                />
+              ))}
+            </Card>
+          )
+        }
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { encodePolyline } from '@ambufleet/core/polyline';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../testing/render';
+import { colorOn, resolutionAt, scaleOf, SHADES } from './scale';
+import { useDemandLayer } from './useDemandLayer';
+
+const outline = encodePolyline([
+  { lat: 26.9, lon: 75.8 },
+  { lat: 26.91, lon: 75.8 },
+  { lat: 26.9, lon: 75.81 },
+]);
+const cell = { id: '883da218d1fffff', lat: 26.9, lon: 75.8, count: 40, outline };
+const area = {
+  ...cell,
+  name: 'Bani Park',
+  countBefore: 32,
+  byHour: Array(24).fill(1),
+  medianMinutes: 8,
+  p90Minutes: 14,
+  unserved: 2,
+};
+
+test('draws a hexagon for each cell, and opens its details', async () => {
+  const drawn = jest.fn();
+  function Layer() {
+    const { map, panel } = useDemandLayer({ active: true, viewport: null });
+    drawn(map.areas);
+    return panel;
+  }
+  const recorded = { from: '2026-12-01T00:00:00Z', to: '2027-01-01T00:00:00Z' };
+  await renderScreen(<Layer />, {
+    role: 'dispatcher',
+    answers: {
+      'GET /demand': { total: 40, cells: [cell], rhythm: Array(168).fill(1), view: [], recorded },
+      'GET /demand/areas': { items: [area] },
+      [`GET /demand/areas/${cell.id}`]: area,
+      'GET /hospitals': { items: [], nextCursor: null },
+    },
+  });
+  fireEvent.press(await screen.findByText('Bani Park'));
+  expect(await screen.findByText('+25%')).toBeTruthy();
+  expect(drawn.mock.lastCall[0].map(({ id, ring }) => [id, ring.length])).toEqual([
+    [cell.id, 3],
+    ['chosen', 3],
+  ]);
+});
+
+test('one busy hospital does not wash out the other cells', () => {
+  const counts = [...Array.from({ length: 99 }, (_, index) => index + 1), 50_000];
+  const scale = scaleOf(counts);
+  expect(new Set(counts.slice(0, -1).map((count) => colorOn(scale, count))).size).toBe(SHADES.length);
+});
+
+test('hexagons get finer with zoom, and stop at resolution 8', () => {
+  expect([8, 10.5, 11.5, 20].map(resolutionAt)).toEqual([5, 7, 8, 8]);
+});

@@ -1,0 +1,58 @@
+import type { Area, TravelBasis } from '@ambufleet/core/api/demand';
+import { toCsv } from '@ambufleet/core/csv';
+
+export function clockHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}
+
+export function changeOf({ count, countBefore }: Area): string {
+  if (countBefore === 0) return 'None before';
+  const change = Math.round((100 * (count - countBefore)) / countBefore);
+  return change === 0 ? 'No change' : `${change > 0 ? '+' : '−'}${Math.abs(change)}%`;
+}
+
+const PEAK_LENGTH = 3;
+
+/** The busiest three hours in a row, which may run past midnight. */
+export function peakHours({ byHour, count }: Area): string {
+  if (count === 0) return '—';
+  const within = (start: number) =>
+    [...byHour, ...byHour].slice(start, start + PEAK_LENGTH).reduce((sum, calls) => sum + calls);
+  const start = [...byHour.keys()].reduce((best, hour) => (within(hour) > within(best) ? hour : best));
+  return `${clockHour(start)}–${clockHour((start + PEAK_LENGTH) % 24)}`;
+}
+
+export const BASIS_NOTES: Record<TravelBasis, string> = {
+  road: 'Times are by road, at your city’s usual speed.',
+  measuring: 'Road times are still being worked out, so some are by distance for now.',
+  distance: 'No road map covers these calls, so times are estimated from straight-line distance.',
+};
+
+export function areasCsv(areas: readonly Area[]): string {
+  return toCsv([
+    [
+      'Area',
+      'Pickups',
+      'Period before',
+      'Peak hours',
+      'Median minutes to arrive',
+      '90th percentile',
+      'Unserved',
+      'Latitude',
+      'Longitude',
+      'H3 cell',
+    ],
+    ...areas.map((area) => [
+      area.name,
+      area.count,
+      area.countBefore,
+      peakHours(area),
+      area.medianMinutes,
+      area.p90Minutes,
+      area.unserved,
+      area.lat,
+      area.lon,
+      area.id,
+    ]),
+  ]);
+}

@@ -1,0 +1,25 @@
+import type { Booking, Stop } from './api/bookingRecord';
+import { nextStopOf } from './nextStop';
+
+export type NextStep =
+  | { kind: 'accept' | 'arrive' | 'depart' | 'code' | 'drop'; stop: Stop }
+  | { kind: 'awaitFare' | 'pay' | 'complete' };
+
+export function nextStep(trip: Booking): NextStep {
+  const stop = nextStopOf(trip);
+  if (trip.status === 'dropped') return { kind: trip.balance === null ? 'awaitFare' : 'pay' };
+  if (trip.status === 'completed' || !stop) return { kind: 'complete' };
+  if (stop.kind === 'drop') return { kind: 'drop', stop };
+  if (stop.arrivedAt) return { kind: stop.boards ? 'code' : 'depart', stop };
+  const started = trip.acceptedAt ?? trip.pickedUpAt ?? trip.stops.find(({ arrivedAt }) => arrivedAt);
+  return { kind: started ? 'arrive' : 'accept', stop };
+}
+
+export function isIncoming(trip: Booking): boolean {
+  return nextStep(trip).kind === 'accept';
+}
+
+export function nameStop({ stops }: Booking, { kind, seq }: Stop): string {
+  if (kind === 'drop') return 'Drop';
+  return stops.length > 2 ? `Pickup ${seq} of ${stops.length - 1}` : 'Pickup';
+}
