@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { announce, root, run } from './shell.mjs';
 
-const OLDEST_NODE = '20.19';
+const OLDEST_NODE = '20.19.4';
 
 function lockedPackages(file) {
   return fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')).packages : {};
