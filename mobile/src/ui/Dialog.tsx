@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, corner, gap, lift } from '../theme';
 import { useLayout } from '../theme/useLayout';
+import { DialogSubject } from './dialogSubject';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { SubmitContext } from './submitContext';
@@ -23,6 +24,7 @@ interface DialogProps {
 /** A sheet from the bottom on a phone, and a centred dialog elsewhere. It is open for as long as it is mounted. */
 export function Dialog({ title, description, onClose, footer, width = 480, children }: DialogProps) {
   const { isPhone } = useLayout();
+  const subject = useContext(DialogSubject);
   const insets = useSafeAreaInsets();
   const shape = isPhone ? [styles.sheet, { paddingBottom: insets.bottom }] : [styles.centred, { width }];
   return (
@@ -41,6 +43,7 @@ export function Dialog({ title, description, onClose, footer, width = 480, child
           <Row align="flex-start" style={styles.header}>
             <Column grow gap="xs" style={styles.heading}>
               <Text variant="section">{title}</Text>
+              {subject !== undefined && <Text variant="strong">{subject}</Text>}
               {description !== undefined && <Text tone="muted">{description}</Text>}
             </Column>
             <IconButton icon={X} label="Close" onPress={onClose} />

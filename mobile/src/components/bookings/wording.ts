@@ -1,5 +1,6 @@
 import type { Booking, CancelReason } from '@ambufleet/core/api/bookingRecord';
 import { formatRupees } from '@ambufleet/core/money';
+import { dotted } from '../../text/format';
 
 export const CANCEL_REASON_NAMES: Record<CancelReason, string> = {
   caller_cancelled: 'Caller cancelled',
@@ -11,6 +12,11 @@ export const CANCEL_REASON_NAMES: Record<CancelReason, string> = {
 
 export function patientOf({ patientName, anonymisedAt }: Booking): string {
   return patientName ?? (anonymisedAt ? 'Anonymised' : 'Unknown patient');
+}
+
+/** `B-000123 · Asha Verma` */
+export function nameBooking(booking: Booking): string {
+  return dotted(booking.number, patientOf(booking));
 }
 
 export function fareOf({ fareFinal, fareQuoted }: Booking): string {

@@ -1,12 +1,13 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { useState } from 'react';
-import { patientOf } from '../../components/bookings/wording';
+import { nameBooking, patientOf } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useBooking } from '../../data/queries/bookings';
 import { useNow } from '../../platform/clock';
 import { dotted, formatWhen } from '../../text/format';
+import { DialogSubject } from '../../ui/dialogSubject';
 import { Grid } from '../../ui/Grid';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -32,7 +33,7 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
   const now = useNow();
   const [action, setAction] = useState<Action | null>(null);
   return (
-    <>
+    <DialogSubject value={nameBooking(booking)}>
       <Column gap="none">
         <Row justify="space-between">
           <Column grow>
@@ -64,6 +65,6 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
         </Column>
       </Grid>
       {action && <ActionDialog action={action} booking={booking} onClose={() => setAction(null)} />}
-    </>
+    </DialogSubject>
   );
 }

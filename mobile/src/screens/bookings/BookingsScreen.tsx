@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useDeferredValue, useEffect, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BookingItem } from '../../components/bookings/BookingItem';
 import { openBooking, useNewBooking } from '../../components/bookings/newBooking';
@@ -16,6 +16,7 @@ import { Column, Row } from '../../ui/Stack';
 import { useDebounced } from '../../ui/useDebounced';
 import { BookingDetail } from './BookingDetail';
 import { BookingFilters, filterOf } from './BookingFilters';
+import { useSelection } from './useSelection';
 
 const LIST_WIDTH = 380;
 const NO_FILTER = { status: undefined, hospitalId: undefined, from: undefined, to: undefined };
@@ -27,13 +28,9 @@ export function BookingsScreen() {
   const filter = filterOf(params, useDebounced(search.trim()), now);
   const bookings = useBookings(filter);
   const split = useLayout().pageWidth >= 900;
-  const select = useCallback((id: string) => setParams({ selected: id }), [setParams]);
+  const select = useCallback((id?: string) => setParams({ selected: id }), [setParams]);
 
-  // The first booking is pinned, so that a newer one arriving does not take the detail away.
-  const first = bookings.isPlaceholderData ? undefined : bookings.data?.[0]?.id;
-  useEffect(() => {
-    if (split && first && !params.selected) select(first);
-  }, [split, first, params.selected, select]);
+  useSelection(split, filter, bookings, params.selected, select);
   const selected = useDeferredValue(params.selected);
 
   function clearFilters() {
