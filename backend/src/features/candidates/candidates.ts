@@ -4,7 +4,7 @@ import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
 import type { BookingRecord } from '../../http/host';
 import { DETOUR_FACTOR, drivingMinutes } from '../../maps/routing/estimate';
-import type { Posting, Tracked } from '../tracking/fleet/types';
+import type { Unit, Tracked } from '../tracking/fleet/types';
 import { isStale } from '../tracking/rules/silence';
 
 const MOST_PASSED_OVER = 5;
@@ -19,7 +19,7 @@ export interface Ranked {
 type Obstacle = Pick<PassedOver, 'reason' | 'explanation'>;
 
 /** Why a vehicle cannot take the booking. After pickup any type will do, as when changing crew. */
-function obstacleOf({ vehicle, driverBusyWith }: Posting, booking: BookingRecord): Obstacle | null {
+function obstacleOf({ vehicle, driverBusyWith }: Unit, booking: BookingRecord): Obstacle | null {
   if (booking.status !== 'picked_up' && vehicle.type !== booking.vehicleType) {
     const [has, needs] = [vehicle.type, booking.vehicleType].map((type) => VEHICLE_TYPE_NAMES[type]);
     return { reason: 'other_type', explanation: `${has}, not ${needs}` };
@@ -36,11 +36,11 @@ function obstacleOf({ vehicle, driverBusyWith }: Posting, booking: BookingRecord
 
 function nearestFirst(a: Ranked, b: Ranked): number {
   if (a.km !== b.km) return (a.km ?? Infinity) - (b.km ?? Infinity);
-  return a.tracked.posting.vehicle.regNumber < b.tracked.posting.vehicle.regNumber ? -1 : 1;
+  return a.tracked.unit.vehicle.regNumber < b.tracked.unit.vehicle.regNumber ? -1 : 1;
 }
 
 function describe({ tracked, km }: Ranked) {
-  const { id: vehicleId, regNumber, type } = tracked.posting.vehicle;
+  const { id: vehicleId, regNumber, type } = tracked.unit.vehicle;
   return { vehicleId, regNumber, type, distanceKm: km === null ? null : Math.round(km * 100) / 100 };
 }
 
@@ -53,9 +53,9 @@ export function rankVehicles(
   const offered: Ranked[] = [];
   const blocked: (Ranked & { obstacle: Obstacle })[] = [];
   for (const tracked of vehicles) {
-    if (tracked.posting.vehicle.bookingId === booking.id) continue;
+    if (tracked.unit.vehicle.bookingId === booking.id) continue;
     const km = target && tracked.tracker.fix && distanceKm(tracked.tracker.fix, target);
-    const obstacle = obstacleOf(tracked.posting, booking);
+    const obstacle = obstacleOf(tracked.unit, booking);
     if (obstacle) blocked.push({ tracked, km, obstacle });
     else offered.push({ tracked, km });
   }
@@ -80,8 +80,8 @@ export function toCandidate(
   road: { km: number; minutes: number } | null,
   { booking, citySpeedKmh, now }: Outlook,
 ): Candidate {
-  const { posting, tracker } = ranked.tracked;
-  const shiftEnd = posting.shiftEnd!;
+  const { unit, tracker } = ranked.tracked;
+  const shiftEnd = unit.shiftEnd!;
   const approach = road?.minutes ?? drivingMinutes((ranked.km ?? 0) * DETOUR_FACTOR, citySpeedKmh);
   const start = Math.max(now + approach * MINUTE, toMillis(booking.scheduledAt));
   const tripMinutes = booking.legs.reduce((sum, { minutes }) => sum + minutes, MINUTES_AT_STOPS);
@@ -91,8 +91,8 @@ export function toCandidate(
   if (toMillis(shiftEnd) < start + tripMinutes * MINUTE) warnings.push('shift_ending');
   return {
     ...describe(ranked),
-    driverId: posting.vehicle.driverId!,
-    driverName: posting.vehicle.driverName!,
+    driverId: unit.vehicle.driverId!,
+    driverName: unit.vehicle.driverName!,
     roadKm: road?.km ?? null,
     etaMinutes: road?.minutes ?? null,
     lastFixAt: tracker.fix && toIso(tracker.fix.at),

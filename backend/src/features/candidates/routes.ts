@@ -22,7 +22,7 @@ export const candidatesRoutes: Feature = (host) => {
     const { offered, notOffered } = rankVehicles(fleet.vehicles.values(), booking, target);
     const sources = offered.slice(0, TIMED_BY_ROAD).flatMap(({ tracked }) => tracked.tracker.fix ?? []);
     const roads = target && query.eta !== false ? await roadTimes(maps, sources, target, citySpeedKmh) : [];
-    const outlook = { booking, citySpeedKmh, now: fleet.horizon.at };
+    const outlook = { booking, citySpeedKmh, now: fleet.cursor.at };
     const items = offered.map((ranked, index) => toCandidate(ranked, roads[index] ?? null, outlook));
     return { items, notOffered, target };
   });

@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE, toIso } from '@ambufleet/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Db } from '../../db/types';
 import { CLOCK_TOLERANCE, unpackFix, type Fix } from './fix';
-import { CHANGES_REACH } from './fleet/horizon';
+import { CHANGES_REACH } from './fleet/changes';
 
 const KEEP_EVERY_FIX = HOUR;
 const KEEP_THINNED = 7 * DAY;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Point } from '@ambufleet/core/geo';
 import { LRUCache } from 'lru-cache';
+import type { Snapshot } from '../../../db/snapshot';
 import { describeCell } from '../cells';
 import { sum } from '../model/shrink';
 import { offerService } from '../service';
@@ -29,11 +30,11 @@ function historyOf({ orgId, copyId }: Copy): History {
 const methods = {
   open(orgId: string) {
     const { copyId, history } = copies.memo(orgId);
-    return { copy: { orgId, copyId }, seenBefore: history.seenBefore, importIds: history.importIds };
+    return { copy: { orgId, copyId }, seen: history.seen, importIds: history.importIds };
   },
-  putBookings(copy: Copy, rows: BookedRow[], seenBefore: number) {
+  putBookings(copy: Copy, rows: BookedRow[], seen: Snapshot | null) {
     historyOf(copy).putBookings(rows);
-    historyOf(copy).seenBefore = seenBefore;
+    historyOf(copy).seen = seen;
   },
   putFile: (copy: Copy, id: string, blocks: Block[]) => historyOf(copy).putFile(id, blocks),
   countFiles: (copy: Copy, ids: string[]) => historyOf(copy).countFiles(ids),

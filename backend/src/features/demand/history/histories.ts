@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { MINUTE } from '@ambufleet/core/time';
-import { and, asc, eq, lt, sql } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 import { bookedPickups, historyBlocks } from '../../../db/schema/demand';
+import { currentSnapshot, parseSnapshot, writtenSince } from '../../../db/snapshot';
 import { queryRows, type Db } from '../../../db/types';
 import { when } from '../../../http/scope';
 import { openService, type Service } from '../service';
@@ -27,13 +28,6 @@ export interface Histories {
   close(): Promise<void>;
 }
 
-interface Stored {
-  /** Every transaction before this one has ended. */
-  oldestOpen: string;
-  nextUnused: string;
-  importIds: string[];
-}
-
 async function readBlocks(db: Db, importId: string): Promise<Block[]> {
   const blocks: Block[] = [];
   for (;;) {
@@ -47,17 +41,16 @@ async function readBlocks(db: Db, importId: string): Promise<Block[]> {
 }
 
 async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): Promise<Copy> {
-  const { copy, seenBefore, importIds } = await worker.call('open', orgId);
-  const [stored] = await queryRows<Stored>(
+  const { copy, seen, importIds } = await worker.call('open', orgId);
+  const [stored] = await queryRows<{ snapshot: string; ids: string[] }>(
     db,
-    sql`select pg_snapshot_xmin(pg_current_snapshot())::text as "oldestOpen",
-          pg_snapshot_xmax(pg_current_snapshot())::text as "nextUnused",
-          array(select id::text from history_imports where org_id = ${orgId} and complete order by position) as "importIds"`,
+    sql`select ${currentSnapshot} as snapshot,
+          array(select id::text from history_imports where org_id = ${orgId} and complete order by position) as ids`,
   );
-  const { oldestOpen, nextUnused, importIds: storedIds } = stored!;
+  const { snapshot, ids: storedIds } = stored!;
   const { changedIn, bookingId } = bookedPickups;
 
-  for (let after = { changedIn: seenBefore, bookingId: NO_BOOKING }; Number(nextUnused) > seenBefore;) {
+  for (let after = { changedIn: 0, bookingId: NO_BOOKING }; ; ) {
     const rows = await db
       .select()
       .from(bookedPickups)
@@ -65,14 +58,13 @@ async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): 
         and(
           eq(bookedPickups.orgId, orgId),
           sql`(${changedIn}, ${bookingId}) > (${after.changedIn}, ${after.bookingId})`,
-          // Restored rows carry another database's transaction numbers, and are read with the first load.
-          when(seenBefore || null, () => lt(changedIn, Number(nextUnused))),
+          when(seen, (since) => writtenSince(changedIn, since)),
         ),
       )
       .orderBy(asc(changedIn), asc(bookingId))
       .limit(BOOKINGS_A_STATEMENT);
     const isLast = rows.length < BOOKINGS_A_STATEMENT;
-    await worker.call('putBookings', copy, rows, isLast ? Number(oldestOpen) : seenBefore);
+    await worker.call('putBookings', copy, rows, isLast ? parseSnapshot(snapshot) : seen);
     if (isLast) break;
     after = rows.at(-1)!;
   }

@@ -1,3 +1,4 @@
+import type { Snapshot } from '../../../db/snapshot';
 import type { DemandFilter } from '@ambufleet/core/api/demand';
 import { SECOND, toMillis } from '@ambufleet/core/time';
 import type { bookedPickups } from '../../../db/schema/demand';
@@ -43,8 +44,8 @@ export type Visit = (
 /** One organisation's pickups in memory. */
 export class History {
   readonly places = new PlaceList();
-  /** Changes by this transaction and later ones may be missing. */
-  seenBefore = 0;
+  /** Null until every booking has been put in once. */
+  seen: Snapshot | null = null;
   private readonly booked = new Map<string, Booked>();
   private readonly files = new Map<string, ImportedRows>();
   private imported: ImportedRows = new Uint32Array();

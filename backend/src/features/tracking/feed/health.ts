@@ -17,20 +17,20 @@ import { isStale } from '../rules/silence';
 const UNKNOWN_DEVICES_SHOWN = 200;
 const WORST_FIRST: DeviceHealth['status'][] = ['stale', 'no_device', 'never', 'live'];
 
-function statusOf({ posting, tracker }: Tracked, now: number): DeviceHealth['status'] {
-  if (!posting.vehicle.gpsDeviceId) return 'no_device';
+function statusOf({ unit, tracker }: Tracked, now: number): DeviceHealth['status'] {
+  if (!unit.vehicle.gpsDeviceId) return 'no_device';
   if (!tracker.fix) return 'never';
   return isStale(tracker, now) ? 'stale' : 'live';
 }
 
-function matches({ posting: { vehicle } }: Tracked, typed: string): boolean {
+function matches({ unit: { vehicle } }: Tracked, typed: string): boolean {
   const plate = plateKey(typed);
   const isPlate = plate !== '' && plateKey(vehicle.regNumber).includes(plate);
   return isPlate || (vehicle.gpsDeviceId ?? '').toLowerCase().includes(typed.toLowerCase());
 }
 
 async function describe(db: Db, orgId: string, page: Tracked[], now: number): Promise<DeviceHealth[]> {
-  const deviceIds = page.flatMap(({ posting }) => posting.vehicle.gpsDeviceId ?? []);
+  const deviceIds = page.flatMap(({ unit }) => unit.vehicle.gpsDeviceId ?? []);
   const discards = await db
     .select()
     .from(feedDiscards)
@@ -44,7 +44,7 @@ async function describe(db: Db, orgId: string, page: Tracked[], now: number): Pr
     .orderBy(desc(feedDiscards.lastAt), feedDiscards.reason);
   return page.map((tracked) => {
     const { id: vehicleId, regNumber, gpsDeviceId, lastFixAt, acOn } = toFleetVehicle(tracked, now);
-    const { acSource, acInverted } = tracked.posting;
+    const { acSource, acInverted } = tracked.unit;
     return {
       ...{ vehicleId, regNumber, gpsDeviceId, lastFixAt, acOn, acSource, acInverted },
       status: statusOf(tracked, now),
@@ -59,13 +59,13 @@ export function healthRoutes(host: Host): void {
 
   host.route(gpsApi.devices, async ({ actor: { orgId }, query }) => {
     const fleet = await currentFleet(context, orgId);
-    const now = fleet.horizon.at;
+    const now = fleet.cursor.at;
     const counts = { live: 0, stale: 0, never: 0, no_device: 0 };
     for (const tracked of fleet.vehicles.values()) counts[statusOf(tracked, now)] += 1;
     const listed = [...fleet.vehicles.values()]
       .filter((tracked) => matches(tracked, query.q ?? ''))
       .map((tracked) => {
-        const order = `${WORST_FIRST.indexOf(statusOf(tracked, now))}${plateKey(tracked.posting.vehicle.regNumber)}`;
+        const order = `${WORST_FIRST.indexOf(statusOf(tracked, now))}${plateKey(tracked.unit.vehicle.regNumber)}`;
         return { tracked, order };
       })
       .sort((a, b) => (a.order < b.order ? -1 : 1));

@@ -52,11 +52,11 @@ async function takeDeliveries(
 
   for (const { report, outcome } of arrivals) {
     const tracked = fleet.withDevice(report.deviceId);
-    const subject = tracked && draft.edit(tracked);
-    const verdict = subject ? takeReport(draft, past, subject, report) : 'unknown_device';
+    const edited = tracked && draft.edit(tracked);
+    const verdict = edited ? takeReport(draft, past, edited, report) : 'unknown_device';
     if (verdict === 'stored') outcome.receipt.accepted += 1;
     else discard(draft, outcome, report.deviceId, verdict);
-    if (subject?.tracker.memory.fence?.unjudged) outcome.awaitsRouting = true;
+    if (edited?.tracker.memory.fence?.unjudged) outcome.awaitsRouting = true;
   }
   return outcomes;
 }

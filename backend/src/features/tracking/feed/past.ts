@@ -24,8 +24,8 @@ export async function lookUpPast(db: Db, fleet: Fleet, reports: readonly Report[
   const times: number[] = [];
   for (const { deviceId, at, located } of reports) {
     const tracked = located ? fleet.withDevice(deviceId) : undefined;
-    if (tracked && (at < (tracked.tracker.fix?.at ?? 0) || at < (tracked.posting.lastTripEnd ?? 0))) {
-      vehicleIds.push(tracked.posting.vehicle.id);
+    if (tracked && (at < (tracked.tracker.fix?.at ?? 0) || at < (tracked.unit.lastTripEnd ?? 0))) {
+      vehicleIds.push(tracked.unit.vehicle.id);
       times.push(at);
     }
   }

@@ -1,6 +1,6 @@
 import type { DiscardReason } from '@ambufleet/core/api/gps';
 import { CLOCK_TOLERANCE, type Fix, type Report } from '../fix';
-import type { Draft, Subject } from '../fleet/draft';
+import type { Draft, EditedVehicle } from '../fleet/draft';
 import type { FiledFix } from '../fleet/types';
 import { checkCooling } from '../rules/cooling';
 import { checkGeofence } from '../rules/geofence';
@@ -12,7 +12,7 @@ import { momentKey, type Past } from './past';
 export interface Arrival {
   draft: Draft;
   past: Past;
-  subject: Subject;
+  edited: EditedVehicle;
   report: Report;
   fix: FiledFix;
 }
@@ -24,8 +24,8 @@ type Step = (arrival: Arrival) => Verdict | void;
 const refuseFuture: Step = ({ draft, fix }) => (fix.at > draft.now + CLOCK_TOLERANCE ? 'future' : undefined);
 
 /** Ignition and AC count even from a message whose position does not. */
-const takeSignals: Step = ({ draft, subject, report, fix }) => {
-  const { tracker } = subject;
+const takeSignals: Step = ({ draft, edited, report, fix }) => {
+  const { tracker } = edited;
   const { memory } = tracker;
   if (report.signalsAt < (memory.signalsAt ?? 0)) return;
   const isRepeat = report.signalsAt === memory.signalsAt;
@@ -37,32 +37,32 @@ const takeSignals: Step = ({ draft, subject, report, fix }) => {
   if (fix.acOn === true) memory.acOffSince = undefined;
   // A repeat does not say when its new value was read.
   if (fix.acOn === false) memory.acOffSince ??= isRepeat ? draft.now : report.signalsAt;
-  checkCooling(draft, subject, report.signalsAt);
+  checkCooling(draft, edited, report.signalsAt);
 };
 
 const requirePosition: Step = ({ report }) => (report.located ? undefined : 'no_position');
 
-const dropRepeat: Step = ({ subject: { tracker }, fix }) =>
+const dropRepeat: Step = ({ edited: { tracker }, fix }) =>
   fix.at === tracker.fix?.at || fix.at === tracker.memory.suspect?.at ? 'duplicate' : undefined;
 
 /** A fix older than the marker is history, and sets off no rule. */
-const fileBacklog: Step = ({ draft, past, subject, fix }) => {
-  if (fix.at > (subject.tracker.fix?.at ?? -1)) return;
-  const key = momentKey(subject.posting.vehicle.id, fix.at);
+const fileBacklog: Step = ({ draft, past, edited, fix }) => {
+  if (fix.at > (edited.tracker.fix?.at ?? -1)) return;
+  const key = momentKey(edited.unit.vehicle.id, fix.at);
   if (past.get(key)?.stored) return 'duplicate';
   past.set(key, { stored: true, bookingId: fix.bookingId });
-  file(draft, subject, fix);
+  file(draft, edited, fix);
   return 'stored';
 };
 
 /** The fix after a jump says whether the jump was real. */
-const settleSuspect: Step = ({ draft, subject, report, fix }) => {
-  const { fix: last, memory } = subject.tracker;
+const settleSuspect: Step = ({ draft, edited, report, fix }) => {
+  const { fix: last, memory } = edited.tracker;
   const { suspect } = memory;
   if (!suspect || !last) return;
   if (confirmsJump(last, suspect, fix)) {
     memory.suspect = undefined;
-    for (const real of suspect.at < fix.at ? [suspect, fix] : [fix, suspect]) advance(draft, subject, real);
+    for (const real of suspect.at < fix.at ? [suspect, fix] : [fix, suspect]) advance(draft, edited, real);
     return 'stored';
   }
   if (fix.at < suspect.at) return isJump(last, fix) ? 'jump' : undefined;
@@ -70,13 +70,13 @@ const settleSuspect: Step = ({ draft, subject, report, fix }) => {
   draft.noteDiscard(report.deviceId, 'jump');
 };
 
-const holdJump: Step = ({ subject: { tracker }, fix }) => {
+const holdJump: Step = ({ edited: { tracker }, fix }) => {
   if (!tracker.fix || !isJump(tracker.fix, fix)) return;
   tracker.memory.suspect = fix;
   return 'stored';
 };
 
-const moveMarker: Step = ({ draft, subject, fix }) => advance(draft, subject, fix);
+const moveMarker: Step = ({ draft, edited, fix }) => advance(draft, edited, fix);
 
 const STEPS = [
   refuseFuture,
@@ -89,31 +89,31 @@ const STEPS = [
   moveMarker,
 ];
 
-function file(draft: Draft, subject: Subject, fix: FiledFix): void {
-  draft.history.push({ vehicleId: subject.posting.vehicle.id, bookingId: fix.bookingId, fix });
+function file(draft: Draft, edited: EditedVehicle, fix: FiledFix): void {
+  draft.history.push({ vehicleId: edited.unit.vehicle.id, bookingId: fix.bookingId, fix });
 }
 
-function advance(draft: Draft, subject: Subject, fix: FiledFix): void {
-  subject.tracker.fix = fix;
-  file(draft, subject, fix);
-  endSilence(draft, subject);
-  if (fix.bookingId !== null && fix.bookingId === subject.posting.trip?.bookingId)
-    checkGeofence(draft, subject, fix);
+function advance(draft: Draft, edited: EditedVehicle, fix: FiledFix): void {
+  edited.tracker.fix = fix;
+  file(draft, edited, fix);
+  endSilence(draft, edited);
+  if (fix.bookingId !== null && fix.bookingId === edited.unit.trip?.bookingId)
+    checkGeofence(draft, edited, fix);
 }
 
-function tripOf({ posting, tracker }: Subject, past: Past, { at }: Pick<Fix, 'at'>): string | null {
-  const recorded = past.size > 0 ? past.get(momentKey(posting.vehicle.id, at))?.bookingId : null;
+function tripOf({ unit, tracker }: EditedVehicle, past: Past, { at }: Pick<Fix, 'at'>): string | null {
+  const recorded = past.size > 0 ? past.get(momentKey(unit.vehicle.id, at))?.bookingId : null;
   const isLive = at > (tracker.fix?.at ?? 0);
-  const { trip } = posting;
+  const { trip } = unit;
   return recorded ?? (isLive && trip && at >= trip.startedAt - CLOCK_TOLERANCE ? trip.bookingId : null);
 }
 
 /** Takes one report of a known vehicle through the filters and rules. */
-export function takeReport(draft: Draft, past: Past, subject: Subject, report: Report): Verdict {
+export function takeReport(draft: Draft, past: Past, edited: EditedVehicle, report: Report): Verdict {
   const { at, lat, lon, speedKmh, heading, ignition } = report;
-  const acOn = readAc(report, subject.posting);
-  const fix = { at, lat, lon, speedKmh, heading, ignition, acOn, bookingId: tripOf(subject, past, report) };
-  const arrival = { draft, past, subject, report, fix };
+  const acOn = readAc(report, edited.unit);
+  const fix = { at, lat, lon, speedKmh, heading, ignition, acOn, bookingId: tripOf(edited, past, report) };
+  const arrival = { draft, past, edited, report, fix };
   for (const step of STEPS) {
     const verdict = step(arrival);
     if (verdict) return verdict;

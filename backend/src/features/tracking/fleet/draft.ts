@@ -3,11 +3,11 @@ import type { DiscardReason } from '@ambufleet/core/api/gps';
 import { toIso } from '@ambufleet/core/time';
 import type { AlertEnd, NewAlert } from '../../alerts/alerts';
 import type { Fix } from '../fix';
-import type { OpenAlert, Posting, Tracked, Tracker } from './types';
+import type { OpenAlert, Unit, Tracked, Tracker } from './types';
 
 /** A vehicle as the filters and rules work on it. */
-export interface Subject {
-  readonly posting: Posting;
+export interface EditedVehicle {
+  readonly unit: Unit;
   readonly tracker: Tracker;
   openAlerts: readonly OpenAlert[];
 }
@@ -24,13 +24,13 @@ export interface DiscardTally {
   count: number;
 }
 
-export function subjectOf({ posting, tracker }: Tracked): Subject {
-  return { posting, tracker: { ...tracker, memory: { ...tracker.memory } }, openAlerts: posting.openAlerts };
+export function editableCopy({ unit, tracker }: Tracked): EditedVehicle {
+  return { unit, tracker: { ...tracker, memory: { ...tracker.memory } }, openAlerts: unit.openAlerts };
 }
 
 /** Everything that one write to the fleet will store. It changes nothing until then, and can be thrown away. */
 export class Draft {
-  readonly subjects = new Map<string, Subject>();
+  readonly vehicles = new Map<string, EditedVehicle>();
   readonly history: HistoryRow[] = [];
   readonly discards = new Map<string, DiscardTally>();
   readonly raised: NewAlert[] = [];
@@ -43,11 +43,11 @@ export class Draft {
   }
 
   /** The working copy of a vehicle, which will be stored. */
-  edit(tracked: Tracked): Subject {
-    const { id } = tracked.posting.vehicle;
-    let subject = this.subjects.get(id);
-    if (!subject) this.subjects.set(id, (subject = subjectOf(tracked)));
-    return subject;
+  edit(tracked: Tracked): EditedVehicle {
+    const { id } = tracked.unit.vehicle;
+    let edited = this.vehicles.get(id);
+    if (!edited) this.vehicles.set(id, (edited = editableCopy(tracked)));
+    return edited;
   }
 
   noteDiscard(deviceId: string, reason: DiscardReason): void {
@@ -58,17 +58,17 @@ export class Draft {
   }
 
   /** Does nothing while an alert of that kind is open, which makes it one alert an episode. */
-  raise(subject: Subject, kind: AlertKind): void {
-    if (subject.openAlerts.some((open) => open.kind === kind)) return;
-    const { id: vehicleId, bookingId, driverId } = subject.posting.vehicle;
-    subject.openAlerts = [...subject.openAlerts, { kind, acknowledged: false }];
+  raise(edited: EditedVehicle, kind: AlertKind): void {
+    if (edited.openAlerts.some((open) => open.kind === kind)) return;
+    const { id: vehicleId, bookingId, driverId } = edited.unit.vehicle;
+    edited.openAlerts = [...edited.openAlerts, { kind, acknowledged: false }];
     this.raised.push({ kind, vehicleId, bookingId, driverId });
   }
 
-  clear(subject: Subject, kind: AlertKind): void {
-    if (!subject.openAlerts.some((open) => open.kind === kind)) return;
-    subject.openAlerts = subject.openAlerts.filter((open) => open.kind !== kind);
-    const vehicleId = subject.posting.vehicle.id;
+  clear(edited: EditedVehicle, kind: AlertKind): void {
+    if (!edited.openAlerts.some((open) => open.kind === kind)) return;
+    edited.openAlerts = edited.openAlerts.filter((open) => open.kind !== kind);
+    const vehicleId = edited.unit.vehicle.id;
     const unstored = this.raised.find(
       (alert) => alert.vehicleId === vehicleId && alert.kind === kind && !alert.clearedAt,
     );

@@ -5,29 +5,27 @@ import { transact } from '../../../http/idempotency';
 import { endAlerts, raiseAlerts } from '../../alerts/alerts';
 import { coalesce } from '../coalesce';
 import { Draft } from './draft';
-import { CHANGES_REACH, readNews, type Horizon } from './horizon';
-import { loadPostings } from './postings';
+import { CHANGES_REACH, readChanges, type Cursor } from './changes';
+import { loadUnits } from './units';
 import { loadTrackers, lockFeed, storeDraft } from './store';
-import { NEVER_REPORTED, type Posting, type Tracked, type Tracker } from './types';
+import { NEVER_REPORTED, type Unit, type Tracked, type Tracker } from './types';
 
 /** Fills a draft from the fleet as it stands. It may be run more than once, and must read only through `db`. */
 export type Work<Result> = (draft: Draft, db: Db) => Result | Promise<Result>;
 
 /**
- * This server's copy of one organisation's fleet. The database holds the truth: every read first asks it what
- * has changed, and every write is refused by it if the copy was out of date.
+ * This server's mirror of one organisation's fleet. The database holds the truth: every read first asks it what
+ * has changed, and every write is refused by it if the mirror was out of date.
  */
 export class Fleet {
   readonly vehicles = new Map<string, Tracked>();
   keyIds: ReadonlySet<string> = new Set();
   feedVersion = -1;
-  horizon: Horizon = { nextXid: 0, runningXids: [], at: -Infinity };
-  /** Counts changes to anything but trackers. */
-  postingsEdition = 0;
+  cursor: Cursor = { nextXid: 0, runningXids: [], at: -Infinity };
 
   private readonly idByDevice = new Map<string, string>();
-  /** Trackers of vehicles so new that their posting has not been read yet. */
-  private readonly unposted = new Map<string, Tracker>();
+  /** Trackers of vehicles so new that their unit has not been read yet. */
+  private readonly earlyTrackers = new Map<string, Tracker>();
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -47,11 +45,11 @@ export class Fleet {
   write<Result>(work: Work<Result>): Promise<Result> {
     return this.inTurn(async () => {
       const { db, clock } = this.context;
-      const { orgId, feedVersion, horizon } = this;
+      const { orgId, feedVersion, cursor } = this;
       const draft = new Draft(clock.now());
-      if (draft.now - horizon.at < CHANGES_REACH) {
+      if (draft.now - cursor.at < CHANGES_REACH) {
         const result = await work(draft, db);
-        if (!draft.touchesAlerts && (await storeDraft(db, draft, { orgId, feedVersion, horizon }))) {
+        if (!draft.touchesAlerts && (await storeDraft(db, draft, { orgId, feedVersion, cursor }))) {
           this.adopt(draft);
           return result;
         }
@@ -87,33 +85,32 @@ export class Fleet {
   private async catchUp(): Promise<void> {
     const { db, clock } = this.context;
     const now = clock.now();
-    const seen = Math.abs(now - this.horizon.at) < CHANGES_REACH ? this.horizon : null;
-    const news = await readNews(db, this.orgId, seen, now);
-    if (!seen || news.vehicleIds.length > 0) {
-      const postings = await loadPostings(db, this.orgId, toIso(now), seen ? news.vehicleIds : null);
-      this.repost(seen ? news.vehicleIds : [...this.vehicles.keys()], postings);
+    const seen = Math.abs(now - this.cursor.at) < CHANGES_REACH ? this.cursor : null;
+    const changes = await readChanges(db, this.orgId, seen, now);
+    if (!seen || changes.vehicleIds.length > 0) {
+      const units = await loadUnits(db, this.orgId, toIso(now), seen ? changes.vehicleIds : null);
+      this.replaceUnits(seen ? changes.vehicleIds : [...this.vehicles.keys()], units);
     }
-    await this.pullTrackers(db, news.feedVersion);
-    this.keyIds = new Set(news.keyIds);
-    this.horizon = news.horizon;
+    await this.pullTrackers(db, changes.feedVersion);
+    this.keyIds = new Set(changes.keyIds);
+    this.cursor = changes.cursor;
   }
 
-  /** Replaces the postings of `ids`. One that is not among `postings` has been deleted. */
-  private repost(ids: string[], postings: Posting[]): void {
-    const remaining = new Set(postings.map(({ vehicle }) => vehicle.id));
+  /** Replaces the units of `ids`. One that is not among `units` has been deleted. */
+  private replaceUnits(ids: string[], units: Unit[]): void {
+    const remaining = new Set(units.map(({ vehicle }) => vehicle.id));
     for (const id of ids) {
-      const deviceId = this.vehicles.get(id)?.posting.vehicle.gpsDeviceId;
+      const deviceId = this.vehicles.get(id)?.unit.vehicle.gpsDeviceId;
       if (deviceId && this.idByDevice.get(deviceId) === id) this.idByDevice.delete(deviceId);
       if (!remaining.has(id)) this.vehicles.delete(id);
     }
-    for (const posting of postings) {
-      const { id, gpsDeviceId } = posting.vehicle;
-      const tracker = this.vehicles.get(id)?.tracker ?? this.unposted.get(id) ?? NEVER_REPORTED;
-      this.unposted.delete(id);
-      this.vehicles.set(id, { posting, tracker });
+    for (const unit of units) {
+      const { id, gpsDeviceId } = unit.vehicle;
+      const tracker = this.vehicles.get(id)?.tracker ?? this.earlyTrackers.get(id) ?? NEVER_REPORTED;
+      this.earlyTrackers.delete(id);
+      this.vehicles.set(id, { unit, tracker });
       if (gpsDeviceId) this.idByDevice.set(gpsDeviceId, id);
     }
-    this.postingsEdition += 1;
   }
 
   private async pullTrackers(db: Db, feedVersion: number): Promise<void> {
@@ -121,25 +118,25 @@ export class Fleet {
     // A version that went back means that the database was restored.
     const after = feedVersion < this.feedVersion ? -1 : this.feedVersion;
     for (const [id, tracker] of await loadTrackers(db, this.orgId, after)) {
-      const posting = this.vehicles.get(id)?.posting;
-      if (posting) this.vehicles.set(id, { posting, tracker });
-      else this.unposted.set(id, tracker);
+      const unit = this.vehicles.get(id)?.unit;
+      if (unit) this.vehicles.set(id, { unit, tracker });
+      else this.earlyTrackers.set(id, tracker);
     }
     this.feedVersion = feedVersion;
   }
 
   private adopt(draft: Draft): void {
     this.feedVersion += 1;
-    for (const [id, { posting, tracker }] of draft.subjects) {
+    for (const [id, { unit, tracker }] of draft.vehicles) {
       tracker.version = this.feedVersion;
-      this.vehicles.set(id, { posting, tracker });
+      this.vehicles.set(id, { unit, tracker });
     }
   }
 }
 
 const fleetsByServer = new WeakMap<Context, Map<string, Fleet>>();
 
-/** The copy as it stands: refresh it before reading. */
+/** The mirror as it stands: refresh it before reading. */
 export function fleetOf(context: Context, orgId: string): Fleet {
   let fleets = fleetsByServer.get(context);
   if (!fleets) fleetsByServer.set(context, (fleets = new Map()));

@@ -4,7 +4,6 @@ import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { DAY, HOUR, toIso, toMillis } from '@ambufleet/core/time';
 import { and, eq, lte } from 'drizzle-orm';
 import { bookings } from '../../../db/schema/bookings';
-import { schemaOf } from '../../../http/createHost';
 import type { Actor, Host } from '../../../http/host';
 import { invalid, notFound } from '../../../http/refusals';
 import { inOrganisation } from '../../../http/scope';
@@ -18,10 +17,9 @@ import { listFleet } from './listing';
 import type { Tracked } from './types';
 
 const MOST_PINS = 500;
-const SMALLEST_ZIPPED_BYTES = 1024;
 
 export function fleetRoutes(host: Host): void {
-  const { app, context } = host;
+  const { context } = host;
   const { db } = context;
 
   async function findVehicle({ orgId }: Actor, id: string): Promise<Tracked> {
@@ -30,20 +28,8 @@ export function fleetRoutes(host: Host): void {
     return tracked;
   }
 
-  // The answer is put together from bytes that callers share, so it skips the serializer and the compressor.
-  const { list } = vehiclesApi;
-  app.get<{ Querystring: { since?: string; brief?: boolean } }>(
-    list.path,
-    { config: { access: list.access }, schema: schemaOf(list), compress: false },
-    async (request, reply) => {
-      const fleet = await currentFleet(context, (request.session as Actor).orgId);
-      const listing = await listFleet(db, fleet, request.query);
-      void reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-      const takesGzip = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(request.headers['accept-encoding'] ?? '');
-      if (!takesGzip || listing.json.length < SMALLEST_ZIPPED_BYTES) return listing.json;
-      void reply.header('content-encoding', 'gzip');
-      return listing.gzipped();
-    },
+  host.route(vehiclesApi.list, async ({ actor, query }) =>
+    listFleet(db, await currentFleet(context, actor.orgId), query),
   );
 
   host.route(fleetApi.card, async ({ actor, params }) =>

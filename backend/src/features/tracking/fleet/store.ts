@@ -2,8 +2,8 @@ import { toIso } from '@ambufleet/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Db } from '../../../db/types';
 import { DEGREE_STEPS, inSteps, MEASURE_STEPS, packReading } from '../fix';
-import type { DiscardTally, Draft, HistoryRow, Subject } from './draft';
-import { unseenChanges, type Horizon } from './horizon';
+import type { DiscardTally, Draft, HistoryRow, EditedVehicle } from './draft';
+import { unseenChanges, type Cursor } from './changes';
 import type { Memory, Tracker } from './types';
 
 /** A column of rows from one parameter. The values must need no quoting: ids, numbers and booleans. */
@@ -24,14 +24,14 @@ function scaled(values: (number | null)[], steps: number): SQL {
   return sql`${column} / ${sql.raw(String(steps))}::float8`;
 }
 
-function writeTrackers(subjects: Subject[]): SQL {
-  const trackers = subjects.map(({ tracker }) => tracker);
+function writeTrackers(edited: EditedVehicle[]): SQL {
+  const trackers = edited.map(({ tracker }) => tracker);
   const of = (field: keyof NonNullable<Tracker['fix']>) => trackers.map(({ fix }) => fix?.[field] ?? null);
   return sql`insert into vehicle_positions
       (vehicle_id, last_lat, last_lon, last_speed_kmh, heading, last_fix_at, ignition, ac_on, memory, version)
     select ${plain(
       'uuid',
-      subjects.map(({ posting }) => posting.vehicle.id),
+      edited.map(({ unit }) => unit.vehicle.id),
     )},
       ${scaled(of('lat'), DEGREE_STEPS)}, ${scaled(of('lon'), DEGREE_STEPS)},
       ${scaled(of('speedKmh'), MEASURE_STEPS)}, ${scaled(of('heading'), MEASURE_STEPS)},
@@ -86,8 +86,8 @@ function writeDiscards(orgId: string, tallies: DiscardTally[], now: number): SQL
 export interface Basis {
   orgId: string;
   feedVersion: number;
-  /** If given, a change to the fleet beyond this horizon also refuses the write. */
-  horizon?: Horizon;
+  /** If given, a change to the fleet beyond this cursor also refuses the write. */
+  cursor?: Cursor;
 }
 
 /**
@@ -97,12 +97,12 @@ export interface Basis {
 export async function storeDraft(
   db: Db,
   draft: Draft,
-  { orgId, feedVersion, horizon }: Basis,
+  { orgId, feedVersion, cursor }: Basis,
 ): Promise<boolean> {
   const onTrips = draft.history.filter(({ bookingId }) => bookingId !== null);
   const others = draft.history.filter(({ bookingId }) => bookingId === null);
   const writes = [
-    draft.subjects.size > 0 && writeTrackers([...draft.subjects.values()]),
+    draft.vehicles.size > 0 && writeTrackers([...draft.vehicles.values()]),
     onTrips.length > 0 && writeTripFixes(onTrips),
     others.length > 0 && writeOtherFixes(others),
     draft.discards.size > 0 && writeDiscards(orgId, [...draft.discards.values()], draft.now),
@@ -111,7 +111,7 @@ export async function storeDraft(
     db,
     sql`with claimed as (
       update feed_versions set version = version + 1 where org_id = ${orgId} and version = ${feedVersion}
-        ${horizon && sql`and not exists (${unseenChanges(orgId, horizon)})`}
+        ${cursor && sql`and not exists (${unseenChanges(orgId, cursor)})`}
       returning version
     ) ${sql.join(writes.map((write, index) => sql`, ${sql.raw(`write${index}`)} as (${write})`))}
     select 1 from claimed`,

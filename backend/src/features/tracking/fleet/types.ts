@@ -25,8 +25,8 @@ export interface OpenAlert {
 
 type Position = 'lastLat' | 'lastLon' | 'lastSpeedKmh' | 'heading' | 'ignition' | 'acOn' | 'lastFixAt';
 
-/** Everything about a vehicle that does not come from its tracker. */
-export interface Posting extends AcSetting {
+/** A vehicle with its crew, trip and alerts: all that does not come from its tracker. */
+export interface Unit extends AcSetting {
   vehicle: Omit<Vehicle, Position>;
   driverPhone: string | null;
   shiftEnd: string | null;
@@ -67,9 +67,9 @@ export interface Tracker extends Signals {
   version: number;
 }
 
-/** Replaced, never changed in place, so that what is derived from one can be cached by its identity. */
+/** Replaced, never changed in place, so that a draft can be thrown away. */
 export interface Tracked {
-  readonly posting: Posting;
+  readonly unit: Unit;
   readonly tracker: Readonly<Tracker>;
 }
 

@@ -1,6 +1,6 @@
 import type { GeofenceState } from '@ambufleet/core/api/fleet';
 import type { Point } from '@ambufleet/core/geo';
-import type { Draft, Subject } from '../fleet/draft';
+import type { Draft, EditedVehicle } from '../fleet/draft';
 import type { ActiveTrip, FenceMemory, Memory } from '../fleet/types';
 
 const FIXES_FOR_DEVIATION = 3;
@@ -16,12 +16,12 @@ export function geofenceState(trip: ActiveTrip, memory: Memory): GeofenceState {
 }
 
 /** Route deviation: over 500 m from the trip's lines for three fixes in a row. `fix` is the newest, if any. */
-export function checkGeofence(draft: Draft, subject: Subject, fix?: Point): void {
-  const { trip } = subject.posting;
-  const { memory } = subject.tracker;
+export function checkGeofence(draft: Draft, edited: EditedVehicle, fix?: Point): void {
+  const { trip } = edited.unit;
+  const { memory } = edited.tracker;
   if (memory.fence?.assignmentId !== trip?.assignmentId || !trip?.corridor) {
     memory.fence = undefined;
-    draft.clear(subject, 'route_deviation');
+    draft.clear(edited, 'route_deviation');
   }
   if (!trip?.corridor) return;
 
@@ -37,10 +37,10 @@ export function checkGeofence(draft: Draft, subject: Subject, fix?: Point): void
     if (trip.corridor.contains(point)) {
       reachedRoute = true;
       offRoute = 0;
-      draft.clear(subject, 'route_deviation');
+      draft.clear(edited, 'route_deviation');
     } else if (reachedRoute || trip.approach === 'found') {
       offRoute += 1;
-      if (offRoute >= FIXES_FOR_DEVIATION) draft.raise(subject, 'route_deviation');
+      if (offRoute >= FIXES_FOR_DEVIATION) draft.raise(edited, 'route_deviation');
     }
   }
   memory.fence = { assignmentId, reachedRoute, offRoute };

@@ -1,5 +1,5 @@
 import { MINUTE, toIso } from '@ambufleet/core/time';
-import type { Draft, Subject } from '../fleet/draft';
+import type { Draft, EditedVehicle } from '../fleet/draft';
 import type { Tracked, Tracker } from '../fleet/types';
 
 const STALE_AFTER = 5 * MINUTE;
@@ -9,20 +9,20 @@ export function isStale({ fix }: Pick<Tracker, 'fix'>, now: number): boolean {
 }
 
 /** A fix ends a silence only if it is fresh itself, so that a slow backlog brings no second alert. */
-export function endSilence(draft: Draft, subject: Subject): void {
-  if (isStale(subject.tracker, draft.now)) return;
-  subject.tracker.memory.silenceAlerted = undefined;
-  draft.clear(subject, 'stale_position');
+export function endSilence(draft: Draft, edited: EditedVehicle): void {
+  if (isStale(edited.tracker, draft.now)) return;
+  edited.tracker.memory.silenceAlerted = undefined;
+  draft.clear(edited, 'stale_position');
 }
 
 /** Stale position: no fix for over five minutes. One alert a silence, and none in maintenance. */
-export function checkSilence(draft: Draft, subject: Subject): void {
-  const { memory } = subject.tracker;
-  if (!isStale(subject.tracker, draft.now)) endSilence(draft, subject);
-  else if (subject.posting.vehicle.maintenance) draft.clear(subject, 'stale_position');
+export function checkSilence(draft: Draft, edited: EditedVehicle): void {
+  const { memory } = edited.tracker;
+  if (!isStale(edited.tracker, draft.now)) endSilence(draft, edited);
+  else if (edited.unit.vehicle.maintenance) draft.clear(edited, 'stale_position');
   else if (!memory.silenceAlerted) {
     memory.silenceAlerted = true;
-    draft.raise(subject, 'stale_position');
+    draft.raise(edited, 'stale_position');
   }
 }
 

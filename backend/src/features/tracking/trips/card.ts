@@ -28,7 +28,7 @@ async function etaOf(
 async function describeTrip(
   context: Context,
   actor: Actor,
-  { posting, tracker }: Tracked,
+  { unit, tracker }: Tracked,
   trip: ActiveTrip,
 ): Promise<CurrentTrip> {
   const { db } = context;
@@ -42,13 +42,13 @@ async function describeTrip(
     eta: tracker.fix && nextStop && (await etaOf(context, actor.orgId, tracker.fix, nextStop)),
     approachPolyline:
       lines.findLast((line) => line.assignmentId === trip.assignmentId && line.polyline)?.polyline ?? null,
-    trailPolyline: encodePolyline(fixes.filter(({ vehicleId }) => vehicleId === posting.vehicle.id)),
+    trailPolyline: encodePolyline(fixes.filter(({ vehicleId }) => vehicleId === unit.vehicle.id)),
     geofence: geofenceState(trip, tracker.memory),
   };
 }
 
 export async function readCard(context: Context, actor: Actor, tracked: Tracked): Promise<VehicleCard> {
-  const { trip, driverPhone, shiftEnd } = tracked.posting;
+  const { trip, driverPhone, shiftEnd } = tracked.unit;
   const { fix } = tracked.tracker;
   const [locality, currentTrip] = await Promise.all([
     fix && context.places.locality({ lat: fix.lat, lon: fix.lon }),

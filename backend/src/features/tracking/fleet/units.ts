@@ -4,7 +4,7 @@ import { vehicles } from '../../../db/schema/vehicles';
 import { queryRows, type Db } from '../../../db/types';
 import { selectCrews } from '../../vehicles/crew';
 import { Corridor } from '../rules/corridor';
-import type { ActiveTrip, OpenAlert, Posting } from './types';
+import type { ActiveTrip, OpenAlert, Unit } from './types';
 
 interface TripRow extends Omit<ActiveTrip, 'corridor' | 'approach'> {
   route: string | null;
@@ -55,13 +55,13 @@ function toTrip({ route, lines, ...trip }: TripRow): ActiveTrip {
   };
 }
 
-/** The postings of some vehicles, or with null of the whole fleet, in order of plate. */
-export async function loadPostings(
+/** The units of some vehicles, or with null of the whole fleet, in order of plate. */
+export async function loadUnits(
   db: Db,
   orgId: string,
   now: string,
   ids: string[] | null,
-): Promise<Posting[]> {
+): Promise<Unit[]> {
   const filter = ids ? sql`${vehicles.id} = any(${sql.param(ids)}::uuid[])` : undefined;
   const crews = await selectCrews(db, orgId, now, filter).orderBy(vehicles.plateKey);
   const rows = await readParticulars(
