@@ -1,14 +1,11 @@
-/** Calls share runs of `job`, which never overlap. Each call gets a run that starts after it was made. */
-export function coalesce<Result>(job: () => Promise<Result>): () => Promise<Result> {
-  let running: Promise<unknown> = Promise.resolve();
+import { Mutex } from 'async-mutex';
+
+/** Calls share runs of `job`, which take the mutex. Each call gets a run that starts after it was made. */
+export function coalesce<Result>(job: () => Promise<Result>, mutex = new Mutex()): () => Promise<Result> {
   let next: Promise<Result> | undefined;
-  return () => {
-    if (next) return next;
-    next = running.then(() => {
+  return () =>
+    (next ??= mutex.runExclusive(() => {
       next = undefined;
       return job();
-    });
-    running = next.catch(() => {});
-    return next;
-  };
+    }));
 }

@@ -50,7 +50,7 @@ async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): 
   const { snapshot, ids: storedIds } = stored!;
   const { changedIn, bookingId } = bookedPickups;
 
-  for (let after = { changedIn: 0, bookingId: NO_BOOKING }; ; ) {
+  for (let after = { changedIn: 0, bookingId: NO_BOOKING }; ;) {
     const rows = await db
       .select()
       .from(bookedPickups)

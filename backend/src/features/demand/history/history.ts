@@ -1,7 +1,7 @@
-import type { Snapshot } from '../../../db/snapshot';
 import type { DemandFilter } from '@ambufleet/core/api/demand';
 import { SECOND, toMillis } from '@ambufleet/core/time';
 import type { bookedPickups } from '../../../db/schema/demand';
+import type { Snapshot } from '../../../db/snapshot';
 import { hourOfWeek } from '../model/week';
 import {
   fromBlocks,

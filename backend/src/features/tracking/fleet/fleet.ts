@@ -1,14 +1,15 @@
 import { toIso } from '@ambufleet/core/time';
+import { Mutex } from 'async-mutex';
 import type { Db } from '../../../db/types';
 import type { Context } from '../../../http/host';
 import { transact } from '../../../http/idempotency';
 import { endAlerts, raiseAlerts } from '../../alerts/alerts';
 import { coalesce } from '../coalesce';
-import { Draft } from './draft';
 import { CHANGES_REACH, readChanges, type Cursor } from './changes';
-import { loadUnits } from './units';
+import { Draft } from './draft';
 import { loadTrackers, lockFeed, storeDraft } from './store';
 import { NEVER_REPORTED, type Unit, type Tracked, type Tracker } from './types';
+import { loadUnits } from './units';
 
 /** Fills a draft from the fleet as it stands. It may be run more than once, and must read only through `db`. */
 export type Work<Result> = (draft: Draft, db: Db) => Result | Promise<Result>;
@@ -26,7 +27,7 @@ export class Fleet {
   private readonly idByDevice = new Map<string, string>();
   /** Trackers of vehicles so new that their unit has not been read yet. */
   private readonly earlyTrackers = new Map<string, Tracker>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly mutex = new Mutex();
 
   constructor(
     private readonly context: Pick<Context, 'db' | 'clock'>,
@@ -34,7 +35,7 @@ export class Fleet {
   ) {}
 
   /** Brings in everything that was committed before the call. */
-  readonly refresh = coalesce(() => this.inTurn(() => this.catchUp()));
+  readonly refresh = coalesce(() => this.catchUp(), this.mutex);
 
   withDevice(deviceId: string): Tracked | undefined {
     const id = this.idByDevice.get(deviceId);
@@ -43,7 +44,7 @@ export class Fleet {
 
   /** Works out a draft and stores it. Usually that is one statement; else it is done again under a lock. */
   write<Result>(work: Work<Result>): Promise<Result> {
-    return this.inTurn(async () => {
+    return this.mutex.runExclusive(async () => {
       const { db, clock } = this.context;
       const { orgId, feedVersion, cursor } = this;
       const draft = new Draft(clock.now());
@@ -74,12 +75,6 @@ export class Fleet {
     });
     this.adopt(stored.draft);
     return stored.result;
-  }
-
-  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(task);
-    this.queue = result.catch(() => {});
-    return result;
   }
 
   private async catchUp(): Promise<void> {

@@ -3,8 +3,8 @@ import { toIso } from '@ambufleet/core/time';
 import type { z } from 'zod';
 import type { Db } from '../../../db/types';
 import { feedSilentSince, isStale } from '../rules/silence';
-import type { Fleet } from './fleet';
 import { CHANGES_REACH, readChanges, type Cursor } from './changes';
+import type { Fleet } from './fleet';
 import type { Tracked } from './types';
 
 export function toFleetVehicle({ unit, tracker }: Tracked, now: number): FleetVehicle {

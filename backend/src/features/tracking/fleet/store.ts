@@ -2,8 +2,8 @@ import { toIso } from '@ambufleet/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Db } from '../../../db/types';
 import { DEGREE_STEPS, inSteps, MEASURE_STEPS, packReading } from '../fix';
-import type { DiscardTally, Draft, HistoryRow, EditedVehicle } from './draft';
 import { unseenChanges, type Cursor } from './changes';
+import type { DiscardTally, Draft, HistoryRow, EditedVehicle } from './draft';
 import type { Memory, Tracker } from './types';
 
 /** A column of rows from one parameter. The values must need no quoting: ids, numbers and booleans. */

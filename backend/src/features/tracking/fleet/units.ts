@@ -56,12 +56,7 @@ function toTrip({ route, lines, ...trip }: TripRow): ActiveTrip {
 }
 
 /** The units of some vehicles, or with null of the whole fleet, in order of plate. */
-export async function loadUnits(
-  db: Db,
-  orgId: string,
-  now: string,
-  ids: string[] | null,
-): Promise<Unit[]> {
+export async function loadUnits(db: Db, orgId: string, now: string, ids: string[] | null): Promise<Unit[]> {
   const filter = ids ? sql`${vehicles.id} = any(${sql.param(ids)}::uuid[])` : undefined;
   const crews = await selectCrews(db, orgId, now, filter).orderBy(vehicles.plateKey);
   const rows = await readParticulars(
