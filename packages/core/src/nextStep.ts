@@ -1,18 +1,20 @@
 import type { Booking, Stop } from './api/bookingRecord';
+import { openHandover, unansweredSince } from './handover';
 import { nextStopOf } from './nextStop';
 
 export type NextStep =
-  | { kind: 'accept' | 'arrive' | 'depart' | 'code' | 'drop'; stop: Stop }
+  | { kind: 'accept' | 'takeOver' | 'arrive' | 'depart' | 'code' | 'drop'; stop: Stop }
   | { kind: 'awaitFare' | 'pay' | 'complete' };
 
 export function nextStep(trip: Booking): NextStep {
   const stop = nextStopOf(trip);
   if (trip.status === 'dropped') return { kind: trip.balance === null ? 'awaitFare' : 'pay' };
   if (trip.status === 'completed' || !stop) return { kind: 'complete' };
+  if (unansweredSince(trip)) return { kind: 'accept', stop };
+  if (openHandover(trip)) return { kind: 'takeOver', stop };
   if (stop.kind === 'drop') return { kind: 'drop', stop };
   if (stop.arrivedAt) return { kind: stop.boards ? 'code' : 'depart', stop };
-  const started = trip.acceptedAt ?? trip.pickedUpAt ?? trip.stops.find(({ arrivedAt }) => arrivedAt);
-  return { kind: started ? 'arrive' : 'accept', stop };
+  return { kind: 'arrive', stop };
 }
 
 export function isIncoming(trip: Booking): boolean {

@@ -1,4 +1,5 @@
-import type { Booking, Stop } from './api/bookingRecord';
+import type { Booking, Handover, HandoverPlace, Stop } from './api/bookingRecord';
+import { openHandover } from './handover';
 
 /** Where an active trip is heading, or waiting. A missed Arrived or Left holds nothing up. */
 export function nextStopOf({ stops, status }: Pick<Booking, 'stops' | 'status'>): Stop | null {
@@ -12,4 +13,12 @@ export function nextStopOf({ stops, status }: Pick<Booking, 'stops' | 'status'>)
         stops.findIndex((stop) => stop.boards),
       );
   return stops[Math.min(Math.max(passed + 1, reached), furthest)] ?? null;
+}
+
+/** Where the crew must drive now: to an open handover, whose place may be unknown, or else to the next stop. */
+export function nextPlaceOf(
+  trip: Pick<Booking, 'stops' | 'status'> & { handover: Handover | null },
+): HandoverPlace | null {
+  const handover = openHandover(trip);
+  return handover ? handover.place : nextStopOf(trip);
 }

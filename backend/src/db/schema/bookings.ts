@@ -1,4 +1,10 @@
-import { CANCEL_REASONS, PATIENT_SEXES, type Stop } from '@ambufleet/core/api/bookingRecord';
+import {
+  CANCEL_REASONS,
+  PATIENT_SEXES,
+  type Diversion,
+  type Handover,
+  type Stop,
+} from '@ambufleet/core/api/bookingRecord';
 import { DISTANCE_SOURCES } from '@ambufleet/core/api/quotes';
 import type { RateCard } from '@ambufleet/core/api/rateCards';
 import type { Leg } from '@ambufleet/core/api/routing';
@@ -52,6 +58,8 @@ export const bookings = pgTable(
     assignmentId: uuid(),
     /** Differs from `driverId` after a change of crew. */
     pickupDriverId: userReference(),
+    handover: jsonb().$type<Handover>(),
+    diversions: jsonb().$type<Diversion[]>(),
 
     codeNonce: text().notNull(),
     codeHash: text().notNull(),

@@ -1,7 +1,8 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { isBeforePickup } from '@ambufleet/core/bookingStatus';
 import type { FareLine } from '@ambufleet/core/fare';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { openHandover } from '@ambufleet/core/handover';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { hospitals } from '../../db/schema/hospitals';
 import { users } from '../../db/schema/users';
@@ -21,7 +22,17 @@ export const NO_PATIENT_DATA = {
   condition: null,
   stops: [],
   routePolyline: null,
+  handover: null,
+  diversions: null,
 } satisfies Partial<BookingRecord>;
+
+type RelievedCrew = Pick<NonNullable<Booking['handover']>, 'regNumber' | 'driverName' | 'driverPhone'>;
+
+const relievedCrew = sql<RelievedCrew | null>`case when ${bookings.handover} is not null then (
+  select json_build_object('regNumber', vehicle.reg_number, 'driverName', driver.name, 'driverPhone', driver.phone)
+  from vehicles vehicle, users driver
+  where vehicle.id = (${bookings.handover} ->> 'vehicleId')::uuid
+    and driver.id = (${bookings.handover} ->> 'driverId')::uuid) end`;
 
 export function selectBookings(db: Db) {
   return db
@@ -30,6 +41,8 @@ export function selectBookings(db: Db) {
       position: bookings.serial,
       hospitalName: hospitals.name,
       regNumber: vehicles.regNumber,
+      assignedType: vehicles.type,
+      relievedCrew,
       driverName: users.name,
       driverPhone: users.phone,
     })
@@ -54,6 +67,11 @@ function fareLinesOf(booking: BookingRecord): FareLine[] {
     : priced.lines;
 }
 
+function handoverOf(row: BookingWithNames): Booking['handover'] {
+  const { handover, relievedCrew: crew } = row;
+  return handover && crew && { ...handover, ...crew, driverPhone: openHandover(row) && crew.driverPhone };
+}
+
 function isTheirs(actor: Actor, booking: BookingRecord): boolean {
   if (actor.role === 'driver') return booking.driverId === actor.id;
   return actor.role !== 'hospital' || booking.hospitalId === actor.hospitalId;
@@ -61,7 +79,7 @@ function isTheirs(actor: Actor, booking: BookingRecord): boolean {
 
 /** A booking as this caller may see it. One that they have just let go of comes without its patient. */
 export function presentBooking(actor: Actor, row: BookingWithNames): Booking {
-  const booking = { ...row, fareLines: fareLinesOf(row), balance: balanceOf(row) };
+  const booking = { ...row, handover: handoverOf(row), fareLines: fareLinesOf(row), balance: balanceOf(row) };
   if (!isTheirs(actor, row))
     return { ...booking, ...NO_PATIENT_DATA, referralSource: null, driverPhone: null };
   const closed = row.status === 'completed' || row.status === 'cancelled';

@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
+import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import {
   PAYMENT_METHOD_NAMES,
   paymentsApi,
@@ -12,7 +13,7 @@ import { formatRupees } from '@ambufleet/core/money';
 
 /** What a driver can record without signal. The patient code is not among them: only the server knows it. */
 export type TripStep =
-  | { kind: 'accept' | 'drop' | 'complete' }
+  | { kind: 'accept' | 'takeOver' | 'drop' | 'complete' }
   | { kind: 'decline'; reason: string }
   | { kind: 'arrive' | 'depart'; seq: number }
   | { kind: 'sign'; path: string }
@@ -38,6 +39,7 @@ export interface Delivery {
 const STEP_NAMES = {
   accept: 'Accept',
   decline: 'Decline',
+  takeOver: 'Patient on board',
   arrive: 'Arrived',
   depart: 'Left',
   drop: 'Dropped',
@@ -77,6 +79,8 @@ export async function deliver(api: ApiClient, action: QueuedAction): Promise<Del
   switch (step.kind) {
     case 'accept':
       return { trip: await api(tripsApi.accept, call) };
+    case 'takeOver':
+      return { trip: await api(mishapsApi.takeOver, call) };
     case 'arrive':
     case 'depart':
       return { trip: await api(tripsApi[step.kind], { ...call, params: { id, seq: step.seq } }) };

@@ -6,7 +6,8 @@ import type { QueuedAction } from './actions';
 /** The server holds a step's time to no earlier than the one before, and waiting is billed on those times. */
 function notBeforeEarlierSteps(trip: Booking, at: string): string {
   const stopTimes = trip.stops.flatMap(({ arrivedAt, leftAt }) => [arrivedAt, leftAt]);
-  return [trip.dispatchedAt, trip.acceptedAt, trip.pickedUpAt, ...stopTimes].reduce<string>(
+  const relayTimes = [trip.handover?.calledAt, trip.handover?.doneAt];
+  return [trip.dispatchedAt, trip.acceptedAt, trip.pickedUpAt, ...relayTimes, ...stopTimes].reduce<string>(
     (latest, time) => (time && time > latest ? time : latest),
     at,
   );
@@ -41,6 +42,8 @@ export function applyAction(trip: Booking, action: QueuedAction): Booking {
       return { ...trip, acceptedAt: trip.acceptedAt ?? at };
     case 'decline':
       return trip.status === 'dispatched' ? { ...trip, status: 'pending', driverId: null } : trip;
+    case 'takeOver':
+      return { ...trip, handover: trip.handover && { ...trip.handover, doneAt: trip.handover.doneAt ?? at } };
     case 'arrive':
       return stamped(trip, step.seq, 'arrivedAt', at);
     case 'depart':

@@ -13,6 +13,7 @@ import { useSettled } from './useSettled';
 
 const LABELS = {
   accept: 'Accept',
+  takeOver: 'Patient on board',
   arrive: 'Arrived',
   depart: 'Left',
   code: 'Enter patient code',
@@ -34,6 +35,10 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
       case 'accept':
         void record(trip, { kind: 'accept' });
         return onAccepted?.();
+      case 'takeOver': {
+        const question = { title: 'Is the patient in your vehicle?', action: 'Yes, on board' };
+        return (await confirm(question)) && record(trip, { kind: 'takeOver' });
+      }
       case 'arrive':
       case 'depart':
         return record(trip, { kind: next.kind, seq: next.stop.seq });
@@ -58,7 +63,8 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
 
   return (
     <Row>
-      {next.kind === 'accept' && (
+      {/* A trip with a patient aboard cannot go back to Pending, so a relief who cannot go calls the office. */}
+      {next.kind === 'accept' && trip.status === 'dispatched' && (
         <Button kind="secondary" size="large" label="Decline" onPress={() => setDialog('decline')} />
       )}
       <Button

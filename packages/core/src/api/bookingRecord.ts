@@ -27,6 +27,38 @@ export const stop = z.object({
 });
 export type Stop = z.output<typeof stop>;
 
+export const handoverPlace = stop.pick({
+  address: true,
+  lat: true,
+  lon: true,
+  directions: true,
+  approximate: true,
+});
+export type HandoverPlace = z.output<typeof handoverPlace>;
+
+/** A change of crew with the patient aboard. It is not among `stops`, and bills no distance or waiting. */
+export const handover = z.object({
+  /** Null while nobody knows where the relieved vehicle stands. */
+  place: handoverPlace.nullable(),
+  /** The crew that is relieved. */
+  vehicleId: id,
+  driverId: id,
+  /** When the present relief was sent. */
+  calledAt: timestamp,
+  doneAt: timestamp.nullable(),
+});
+export type Handover = z.output<typeof handover>;
+
+/** A change of drop after the vehicle had set out for it. */
+export const diversion = z.object({
+  /** The address of the drop that was given up. */
+  from: z.string(),
+  /** Null where a typed distance stood in for it. */
+  turnedAt: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+  at: timestamp,
+});
+export type Diversion = z.output<typeof diversion>;
+
 export const booking = z.object({
   id,
   orgId: id,
@@ -52,11 +84,19 @@ export const booking = z.object({
 
   vehicleId: id.nullable(),
   regNumber: z.string().nullable(),
+  /** Of the vehicle sent, which for a relief may not be the `vehicleType` that sets the fare. */
+  assignedType: z.enum(VEHICLE_TYPES).nullable(),
   driverId: id.nullable(),
   driverName: z.string().nullable(),
   driverPhone: z.string().nullable(),
   /** Changes with every assignment. A queued action names the one that it belongs to. */
   assignmentId: id.nullable(),
+  /** The latest one. `driverPhone` is given only until it is made. */
+  handover: handover
+    .extend({ regNumber: z.string(), driverName: z.string(), driverPhone: z.string().nullable() })
+    .nullable(),
+  /** Oldest first; null if there was none. */
+  diversions: z.array(diversion).nullable(),
 
   /** On a single booking, until pickup, and never for a driver. */
   code: z.string().optional(),

@@ -8,6 +8,7 @@ export const NOTIFICATION_KINDS = [
   'unassigned',
   'cancelled',
   'drop_changed',
+  'handover_moved',
   'standby',
   'declined',
   'alert',
@@ -21,6 +22,8 @@ export const notification = z.object({
   bookingId: id.optional(),
   vehicleId: id.optional(),
   alertKind: z.enum(ALERT_KINDS).optional(),
+  /** With `unassigned`: the plate of the vehicle that is coming for the patient on board. */
+  relief: z.string().optional(),
   /** Where a standby move leads. */
   place: point.extend({ name: z.string() }).optional(),
 });

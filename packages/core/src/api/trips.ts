@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
 import { booking, placeInput } from './bookingRecord';
 import { ADMIN, CREW, DESK, endpoint, ROLES } from './endpoint';
-import { byId, choice, id, instant, MAX_PAISE, optional, paise, requiredText, text } from './fields';
+import { byId, choice, id, instant, MAX_PAISE, optional, paise, point, requiredText, text } from './fields';
 import { manualKm } from './quotes';
 import { MAX_STOPS } from './routing';
 
@@ -17,6 +17,18 @@ export const milestone = z.object({
   reason: optional(text(500)),
 });
 export type Milestone = z.output<typeof milestone>;
+
+export const diversionInput = z.object({
+  drop: placeInput,
+  /** Where the vehicle turned; by default, where its tracker has it now. */
+  turnedAt: optional(point),
+  /** Of the whole trip. */
+  manualKm: optional(manualKm),
+});
+export type DiversionInput = z.output<typeof diversionInput>;
+
+/** Sent with a change whose fare was shown first, so that no other is stored. Null is "fare pending". */
+export const expectedFare = paise.nullable().optional();
 
 const onBooking = { method: 'POST', params: byId, response: booking } as const;
 const onStop = {
@@ -71,14 +83,24 @@ export const tripsApi = {
     path: '/bookings/:id/change-crew',
     summary: 'Hand an active trip to another vehicle and driver',
     access: DESK,
-    body: z.object({ vehicleId: id, driverId: optional(id), reason }),
+    body: z.object({
+      vehicleId: id,
+      driverId: optional(id),
+      /** The assignment that is meant to end, so that a colleague's relief is not replaced unseen. */
+      assignmentId: optional(id),
+      /** Puts the relieved vehicle in maintenance. */
+      offRoad: z.boolean('must be true or false').optional(),
+      /** Where the relief fetches a patient who is aboard; by default, where the relieved vehicle is. */
+      handoverAt: optional(placeInput),
+      reason,
+    }),
   }),
   changeDrop: endpoint({
     ...onBooking,
     path: '/bookings/:id/change-drop',
     summary: 'Divert an active trip, and requote it',
     access: DESK,
-    body: z.object({ drop: placeInput, manualKm: optional(manualKm), reason }),
+    body: diversionInput.extend({ expectedFare, reason }),
   }),
   price: endpoint({
     ...onBooking,

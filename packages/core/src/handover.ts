@@ -1,0 +1,27 @@
+import type { Booking, Handover, Stop } from './api/bookingRecord';
+
+interface Relayed<H> extends Pick<Booking, 'stops' | 'status'> {
+  handover: H | null;
+}
+type Times = Pick<Handover, 'calledAt' | 'doneAt'>;
+
+/** A change of crew clears every unfinished Arrived, so one that stands is the present crew's. */
+function isMarkedSince(stops: readonly Stop[], moment: string): boolean {
+  return stops.some(({ arrivedAt, leftAt }) => (leftAt ? leftAt > moment : arrivedAt !== null));
+}
+
+/** The handover that the relief has still to make. As with any missed step, a later one stands in for it. */
+export function openHandover<H extends Times>({ status, stops, handover }: Relayed<H>): H | null {
+  if (status !== 'picked_up' || !handover || handover.doneAt) return null;
+  return isMarkedSince(stops, handover.calledAt) ? null : handover;
+}
+
+/** Since when the crew that holds the trip has been asked to take it, while they have given no sign. */
+export function unansweredSince(
+  trip: Relayed<Times> & Pick<Booking, 'acceptedAt' | 'dispatchedAt'>,
+): string | null {
+  const { status, acceptedAt, dispatchedAt, stops } = trip;
+  if (acceptedAt) return null;
+  if (status !== 'dispatched') return openHandover(trip)?.calledAt ?? null;
+  return dispatchedAt && !isMarkedSince(stops, dispatchedAt) ? dispatchedAt : null;
+}
