@@ -10,6 +10,18 @@ import { sha256 } from './sessions';
 /** Long enough for a phone that stays offline, or signed out, for months. */
 const KEYS_KEPT_FOR = 180 * DAY;
 const DEADLOCK_RETRIES = 3;
+/** Stands for the record of a write that was given up before it stored anything. */
+const NO_RECORD = '00000000-0000-0000-0000-000000000000';
+
+interface KeyedCall {
+  method: string;
+  url: string;
+  key: string;
+}
+
+function hashKey({ method, url, key }: KeyedCall): string {
+  return sha256(`${method} ${url} ${key}`);
+}
 
 /** Runs `work` again if PostgreSQL chose its transaction as the victim of a deadlock. */
 export async function transact<T>(
@@ -36,7 +48,7 @@ export async function actOnce(
   if (!key || !request.session) return act((work) => transact(db, work));
 
   const userId = request.session.id;
-  const keyHash = sha256(`${request.method} ${request.url} ${String(key)}`);
+  const keyHash = hashKey({ method: request.method, url: request.url, key: String(key) });
   const thisKey = and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.keyHash, keyHash));
   const earlierRecord = async (from: Db): Promise<string | null> =>
     (await from.select().from(idempotencyKeys).where(thisKey))[0]?.recordId ?? null;
@@ -55,6 +67,21 @@ export async function actOnce(
     });
 
   return (await earlierRecord(db)) ?? act(commit);
+}
+
+/** The record that a write stored. Null uses up its key, so that it stores nothing if it is still on its way. */
+export async function settleKey(
+  db: Db,
+  userId: string,
+  call: KeyedCall,
+  now: string,
+): Promise<string | null> {
+  const [row] = await db
+    .insert(idempotencyKeys)
+    .values({ userId, keyHash: hashKey(call), recordId: NO_RECORD, at: now })
+    .onConflictDoUpdate({ target: [idempotencyKeys.userId, idempotencyKeys.keyHash], set: { at: now } })
+    .returning({ recordId: idempotencyKeys.recordId });
+  return row?.recordId === NO_RECORD ? null : (row?.recordId ?? null);
 }
 
 export async function forgetOldKeys({ db, clock }: Context): Promise<void> {

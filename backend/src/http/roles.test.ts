@@ -101,6 +101,9 @@ function roleTable(ids) {
       { ...trip, hospitalId: ids.hospitals, weekdays: [1], until: '2027-01-12' },
     ],
     'PATCH /bookings/{id}': ['ADH', {}],
+    'GET /bookings/{id}/series': ['ADH'],
+    'PATCH /bookings/{id}/series': ['ADH', { trips: [{ id: ids.bookings, version: 1 }] }],
+    'POST /bookings/settle': ['ADH', { key: 'never sent' }],
     'POST /bookings/{id}/transition': [
       'ADRH',
       (role) => ({ to: role === 'driver' ? 'completed' : 'cancelled' }),

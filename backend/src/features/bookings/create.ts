@@ -6,7 +6,8 @@ import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { repeatTimes } from '@ambufleet/core/repeats';
 import { toMillis } from '@ambufleet/core/time';
 import { bookings } from '../../db/schema/bookings';
-import type { Commit, Context } from '../../http/host';
+import type { Db } from '../../db/types';
+import type { Actor, Commit, Context } from '../../http/host';
 import { found, invalid } from '../../http/refusals';
 import { readHospital } from '../hospitals/hospitals';
 import { takeNumber } from '../organisation/counters';
@@ -17,6 +18,11 @@ import { quoteTrip, routeTrip, toStops } from './tripQuote';
 
 export function isPlanned(scheduledAt: string, bookedAt: string): boolean {
   return toMillis(scheduledAt) - toMillis(bookedAt) > DUE_AHEAD;
+}
+
+export async function expectOpenHospital(db: Db, actor: Actor, hospitalId: string | null): Promise<void> {
+  if (hospitalId && !(await readHospital(db, actor, hospitalId)).active)
+    throw invalid('hospitalId', 'has been switched off');
 }
 
 export function seriesTimes(first: string, weekdays: readonly number[], until: string): string[] {
@@ -38,9 +44,7 @@ export async function createBookings(
   const { db, maps, secret } = context;
   const { actor, now } = caller;
   const hospitalId = await customerOf(db, actor, input);
-  if (hospitalId && !(await readHospital(db, actor, hospitalId)).active) {
-    throw invalid('hospitalId', 'is a hospital that has been switched off');
-  }
+  await expectOpenHospital(db, actor, hospitalId);
   const tariff = await readTariff(db, actor.orgId, hospitalId);
   const route = await routeTrip(maps, input.stops, tariff.citySpeedKmh, input.manualKm);
   const seriesId = repeatsAt && randomUUID();

@@ -1,12 +1,14 @@
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
+import type { Db } from '../../db/types';
 import type { BookingRecord, Call, Commit, Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
 import { customerOf, readTariff } from '../quotes/pricing';
-import { isPlanned } from './create';
-import { lockBooking, readBookingRecord, wrongStatus } from './lockedBooking';
+import { expectOpenHospital, isPlanned } from './create';
+import { lockBooking, readBookingRecord, wrongStatus, type Caller } from './lockedBooking';
 import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
 
 type EditCall = Call<typeof bookingsApi.update>;
+type Changes = EditCall['body'];
 
 export function expectVersion(booking: BookingRecord, version: number): void {
   if (booking.version === version) return;
@@ -19,11 +21,12 @@ export function expectVersion(booking: BookingRecord, version: number): void {
   );
 }
 
-/** Null while the stops, distance, type and hospital stand, so that the frozen rate card does too. */
+/** Null while a priced trip's stops, distance, type and hospital stand, so that its frozen rate card does too. */
 async function requote(
   { db, maps }: Context,
-  { actor, body }: EditCall,
+  { actor }: Caller,
   before: BookingRecord,
+  body: Changes,
   hospitalId: string | null,
 ): Promise<TripQuote | null> {
   const moved = body.stops !== undefined && !samePositions(body.stops, before.stops);
@@ -31,7 +34,8 @@ async function requote(
   const typed = actor.role === 'hospital' ? undefined : body.manualKm;
   const manualKm = typed === undefined && !moved ? manualBefore : (typed ?? null);
   const vehicleType = body.vehicleType ?? before.vehicleType;
-  const sameDistance = !moved && manualKm === manualBefore;
+  // A map or a rate card may have come since the fare was left pending.
+  const sameDistance = !moved && manualKm === manualBefore && before.fareQuoted !== null;
   if (sameDistance && vehicleType === before.vehicleType && hospitalId === before.hospitalId) return null;
 
   const tariff = await readTariff(db, actor.orgId, hospitalId);
@@ -41,16 +45,22 @@ async function requote(
   return quoteTrip(route, tariff.cardFor(vehicleType));
 }
 
-export async function editBooking(context: Context, call: EditCall, commit: Commit): Promise<string> {
-  const { actor, params, body } = call;
+/** Does an edit's slow work, and returns what stores it. */
+export async function planEdit(
+  context: Context,
+  call: Caller,
+  before: BookingRecord,
+  body: Changes,
+): Promise<(tx: Db) => Promise<string>> {
+  const { actor } = call;
   const { stops, scheduledAt, patientSex, version, manualKm, ...details } = body;
-  const before = await readBookingRecord(context.db, actor, params.id);
   if (before.status !== 'pending') throw wrongStatus(before, 'edited');
   const wanted = body.hospitalId === undefined ? before.hospitalId : body.hospitalId;
   const hospitalId = await customerOf(context.db, actor, { hospitalId: wanted, manualKm });
-  const quote = await requote(context, call, before, hospitalId);
+  if (hospitalId !== before.hospitalId) await expectOpenHospital(context.db, actor, hospitalId);
+  const quote = await requote(context, call, before, body, hospitalId);
 
-  return commit(async (tx) => {
+  return async (tx) => {
     const booking = await lockBooking(context, tx, call, before.id);
     booking.expectStatus(['pending'], 'edited');
     expectVersion(booking.record, version ?? before.version);
@@ -72,5 +82,10 @@ export async function editBooking(context: Context, call: EditCall, commit: Comm
       },
     );
     return before.id;
-  });
+  };
+}
+
+export async function editBooking(context: Context, call: EditCall, commit: Commit): Promise<string> {
+  const before = await readBookingRecord(context.db, call.actor, call.params.id);
+  return commit(await planEdit(context, call, before, call.body));
 }

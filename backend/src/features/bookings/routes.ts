@@ -1,15 +1,16 @@
 import { bookingsApi } from '@ambufleet/core/api/bookings';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { auditEntries } from '../../db/schema/audit';
 import { bookings } from '../../db/schema/bookings';
 import type { Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
-import { visibleRow, visibleTo } from '../../http/scope';
+import { visibleRow } from '../../http/scope';
 import { selectAuditEntries } from '../audit/trail';
 import { createBookings, seriesTimes } from './create';
 import { editBooking } from './edit';
 import { listBookings } from './list';
 import { onBooking, readBookingRecord } from './lockedBooking';
+import { attachSavedTripRoutes, tripsRenderer } from './savedTrips';
 import { attachTripRoutes } from './tripRoutes';
 import { bookingRenderer, presentBooking, presentWithCode, selectBookings } from './view';
 
@@ -19,6 +20,7 @@ export const bookingsRoutes: Feature = (host) => {
   const render = bookingRenderer(context);
 
   attachTripRoutes(host);
+  attachSavedTripRoutes(host);
   host.write(bookingsApi.create, (call, commit) => createBookings(context, call, commit, call.body), render);
   host.write(bookingsApi.update, (call, commit) => editBooking(context, call, commit), render);
 
@@ -34,12 +36,7 @@ export const bookingsRoutes: Feature = (host) => {
         seriesTimes(input.scheduledAt ?? call.now, weekdays, until),
       );
     },
-    async ({ actor }, seriesId) => {
-      const rows = await selectBookings(db)
-        .where(and(eq(bookings.seriesId, seriesId), visibleTo(actor, bookings)))
-        .orderBy(bookings.serial);
-      return { items: rows.map((row) => presentWithCode(secret, actor, row)) };
-    },
+    tripsRenderer(context),
   );
 
   host.route(bookingsApi.list, async ({ actor, query }) => {
