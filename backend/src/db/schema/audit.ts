@@ -1,4 +1,6 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { FieldChange } from '@ambufleet/core/fieldChanges';
+import { sql } from 'drizzle-orm';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { insertionOrder, instant, primaryId } from '../columns';
 import { bookingReference } from './bookings';
 import { owningOrganisation } from './organisations';
@@ -18,10 +20,14 @@ export const auditEntries = pgTable(
     action: text().notNull(),
     from: text('from_value'),
     to: text('to_value'),
+    changes: jsonb().$type<FieldChange[]>(),
     at: instant().notNull(),
   },
   (table) => [
     index('audit_by_booking').on(table.bookingId, table.position),
+    index('audit_by_subject')
+      .on(table.subjectId)
+      .where(sql`${table.subjectId} is not null`),
     index('audit_by_time').on(table.orgId, table.at),
     index('audit_by_organisation').on(table.orgId, table.position),
   ],

@@ -15,6 +15,8 @@ export const shifts = pgTable(
     start: instant('starts_at').notNull(),
     end: instant('ends_at').notNull(),
     switchedOff: boolean().notNull().default(false),
+    /** Its driver is switched off, or no longer a driver. Others may then have the vehicle for these hours. */
+    suspended: boolean().notNull().default(false),
   },
   (table) => [
     index('shifts_by_end').on(table.orgId, table.end),
