@@ -2,7 +2,7 @@ import { serverApi } from '@ambufleet/core/api/server';
 import { HOUR } from '@ambufleet/core/time';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { bookingListeners, features } from './features/all';
+import { bookingListeners, erasers, features } from './features/all';
 import { createApp, type AppOptions } from './http/createApp';
 import { createHost } from './http/createHost';
 import { serveDashboard } from './http/dashboardFiles';
@@ -27,7 +27,7 @@ export interface Server {
 
 export async function buildServer(services: Services, options: ServerOptions = {}): Promise<Server> {
   const app = await createApp(options);
-  const context: Context = { ...services, db: services.database.db, log: app.log, bookingListeners };
+  const context: Context = { ...services, db: services.database.db, log: app.log, bookingListeners, erasers };
   const jobs = createJobs(app.log);
   const host = createHost(app, context, jobs);
 

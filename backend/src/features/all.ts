@@ -1,11 +1,24 @@
+import { clearWithBooking, deleteWithBooking, deleteWithUser, keep, type Eraser } from '../db/erasers';
+import { alerts } from '../db/schema/alerts';
+import { auditEntries } from '../db/schema/audit';
+import { assignments, bookings } from '../db/schema/bookings';
+import { bookedPickups } from '../db/schema/demand';
+import { invoices } from '../db/schema/invoices';
+import { notifications } from '../db/schema/notifications';
+import { payments } from '../db/schema/payments';
+import { shifts } from '../db/schema/shifts';
+import { signatures } from '../db/schema/signatures';
+import { tripFixes, tripLines } from '../db/schema/tracking';
+import { idempotencyKeys, sessions, signInCodes } from '../db/schema/users';
 import type { BookingListener, Feature } from '../http/host';
 import { alertsRoutes } from './alerts/routes';
 import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
 import { bookingsRoutes } from './bookings/routes';
+import { NO_PATIENT_DATA } from './bookings/view';
 import { candidatesRoutes } from './candidates/routes';
 import { dashboardRoutes } from './dashboard/routes';
-import { recordBooking } from './demand/history/recordBookings';
+import { eraseDistricts, recordBooking } from './demand/history/recordBookings';
 import { demandRoutes } from './demand/routes';
 import { googleTilesRoutes } from './googleTiles/routes';
 import { hospitalsRoutes } from './hospitals/routes';
@@ -17,9 +30,17 @@ import { paymentsRoutes } from './payments/routes';
 import { refreshOwnPlaces } from './places/ownPlaces';
 import { placesRoutes } from './places/routes';
 import { privacyRoutes } from './privacy/routes';
+import {
+  blankUserInAlertNotes,
+  blankUserInAuditNotes,
+  blankUserInInvoicePayments,
+  blankUserInPayments,
+  eraseAuditNotes,
+  eraseNameAndPhone,
+} from './privacy/userErasers';
 import { quotesRoutes } from './quotes/routes';
 import { rateCardsRoutes } from './rateCards/routes';
-import { eraseSignature, receiptsRoutes } from './receipts/routes';
+import { receiptsRoutes } from './receipts/routes';
 import { reportsRoutes } from './reports/routes';
 import { routingRoutes } from './routing/routes';
 import { shiftsRoutes } from './shifts/routes';
@@ -59,9 +80,37 @@ export const features: Feature[] = [
   vehiclesRoutes,
 ];
 
-export const bookingListeners: BookingListener[] = [
-  recordBooking,
-  refreshOwnPlaces,
-  eraseSignature,
-  followBooking,
+export const bookingListeners: BookingListener[] = [recordBooking, refreshOwnPlaces, followBooking];
+
+/** `erasers.test.ts` fails for a table tied to a booking or a user, or a free-form column of one, that is not here. */
+export const erasers: Eraser[] = [
+  // When a booking is anonymised.
+  clearWithBooking(bookings, bookings.id, NO_PATIENT_DATA),
+  clearWithBooking(payments, payments.bookingId, { reference: null }),
+  clearWithBooking(alerts, alerts.bookingId, { ackNote: null }),
+  deleteWithBooking(signatures.bookingId),
+  deleteWithBooking(tripFixes.bookingId),
+  deleteWithBooking(tripLines.bookingId),
+  eraseDistricts,
+  eraseAuditNotes,
+
+  // When a user is erased.
+  eraseNameAndPhone,
+  deleteWithUser(sessions.userId),
+  deleteWithUser(signInCodes.userId),
+  deleteWithUser(idempotencyKeys.userId),
+  deleteWithUser(notifications.userId),
+  blankUserInAuditNotes,
+  blankUserInAlertNotes,
+  blankUserInPayments,
+  blankUserInInvoicePayments,
+
+  // What stays, since it names nobody.
+  keep(assignments),
+  keep(auditEntries, 'action', 'from', 'to'),
+  keep(bookedPickups, 'cells'),
+  keep(bookings, 'number', 'referralSource', 'codeNonce', 'codeHash', 'routeKm', 'legs', 'rateCard'),
+  keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress'),
+  keep(payments, 'receiptNumber', 'reviewReason'),
+  keep(shifts),
 ];

@@ -7,6 +7,7 @@ import type {
   RouteShorthandOptions,
 } from 'fastify';
 import type { Clock } from '../clock';
+import type { Eraser } from '../db/erasers';
 import type { bookings } from '../db/schema/bookings';
 import type { Database, Db } from '../db/types';
 import type { Maps, Places } from '../maps/types';
@@ -42,6 +43,7 @@ export interface Context extends Services {
   db: Db;
   log: FastifyBaseLogger;
   bookingListeners: readonly BookingListener[];
+  erasers: readonly Eraser[];
 }
 
 /** Who is calling. `orgId` is null for an owner who has not set up yet. */

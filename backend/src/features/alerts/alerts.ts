@@ -1,5 +1,5 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, inArray, isNull, sql } from 'drizzle-orm';
 import { alerts } from '../../db/schema/alerts';
 import { vehicles } from '../../db/schema/vehicles';
 import { queryRows, type Db } from '../../db/types';
@@ -64,9 +64,4 @@ export async function endAlertsOfDeletedVehicles(db: Db, now: string): Promise<v
     .update(alerts)
     .set({ clearedAt: now })
     .where(and(isNull(alerts.clearedAt), inArray(alerts.vehicleId, deleted)));
-}
-
-/** A note is free text, so it goes when its booking is anonymised. */
-export async function eraseAlertNotes(tx: Db, bookingId: string): Promise<void> {
-  await tx.update(alerts).set({ ackNote: null }).where(eq(alerts.bookingId, bookingId));
 }

@@ -1,16 +1,12 @@
 import type { Retention } from '@ambufleet/core/api/privacy';
 import { addIst, toIso } from '@ambufleet/core/time';
 import { and, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
-
-import { auditEntries, auditNotes } from '../../db/schema/audit';
 import { bookings } from '../../db/schema/bookings';
-import { payments } from '../../db/schema/payments';
 import type { Db } from '../../db/types';
 import type { BookingRecord, Context } from '../../http/host';
 import { found } from '../../http/refusals';
 import { inOrganisation } from '../../http/scope';
 import { LockedBooking, type Caller } from '../bookings/lockedBooking';
-import { NO_PATIENT_DATA } from '../bookings/view';
 import { readOrganisation } from '../organisation/organisation';
 
 export async function pastRetention(
@@ -40,7 +36,7 @@ export async function previewRetention(db: Db, caller: Caller): Promise<Retentio
   return { ...period, ...found(rows, 'organisation') };
 }
 
-/** Clears the patient from locked bookings and keeps the money. Listeners erase tracks, alert notes and signatures. */
+/** Clears the patient from locked bookings and keeps the money. */
 export async function anonymise(
   context: Context,
   tx: Db,
@@ -49,16 +45,9 @@ export async function anonymise(
   why: 'retention' | 'patient request',
 ): Promise<{ anonymised: number }> {
   const ids = records.map(({ id }) => id);
-  const entries = tx
-    .select({ id: auditEntries.id })
-    .from(auditEntries)
-    .where(inArray(auditEntries.bookingId, ids));
-  await tx.delete(auditNotes).where(inArray(auditNotes.entryId, entries));
-
-  await tx.update(payments).set({ reference: null }).where(inArray(payments.bookingId, ids));
-  for (const record of records) {
-    const booking = new LockedBooking(context, tx, caller, record);
-    await booking.change({ ...NO_PATIENT_DATA, anonymisedAt: caller.now }, { action: 'anonymised', to: why });
-  }
+  for (const eraser of context.erasers) await eraser.ofBookings?.(tx, ids);
+  await tx.update(bookings).set({ anonymisedAt: caller.now }).where(inArray(bookings.id, ids));
+  for (const record of records)
+    await new LockedBooking(context, tx, caller, record).audit({ action: 'anonymised', to: why });
   return { anonymised: records.length };
 }

@@ -30,7 +30,7 @@ export const privacyRoutes: Feature = (host) => {
       const theUser = and(eq(users.id, id), eq(users.orgId, actor.orgId));
       const user = found(await tx.select().from(users).where(theUser).for('no key update'), 'user');
       if (!user.archivedAt) await archiveUser(tx, actor, user, now);
-      await tx.update(users).set({ name: 'Deleted user', phone: null }).where(theUser);
+      for (const eraser of context.erasers) await eraser.ofUser?.(tx, { ...user, orgId: actor.orgId });
       return id;
     }),
     onlyId,

@@ -3,7 +3,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { payments } from '../../db/schema/payments';
 import { signatures } from '../../db/schema/signatures';
-import type { BookingChange, Feature } from '../../http/host';
+import type { Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { onBooking } from '../bookings/lockedBooking';
@@ -55,7 +55,3 @@ export const receiptsRoutes: Feature = (host) => {
     () => Promise.resolve({ ok: true as const }),
   );
 };
-
-export async function eraseSignature({ tx, after }: BookingChange): Promise<void> {
-  if (after.anonymisedAt) await tx.delete(signatures).where(eq(signatures.bookingId, after.id));
-}

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { SECOND, toMillis } from '@ambufleet/core/time';
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
+import type { Eraser } from '../../../db/erasers';
 import { bookedPickups, thisTransaction } from '../../../db/schema/demand';
 import type { BookingChange, BookingRecord } from '../../../http/host';
 import { cellAt, DISTRICT_RESOLUTION } from '../cells';
@@ -25,13 +26,6 @@ function pickupsOf(booking: BookingRecord) {
 }
 
 export async function recordBooking({ tx, before, after }: BookingChange): Promise<void> {
-  if (after.anonymisedAt) {
-    await tx
-      .update(bookedPickups)
-      .set({ districts: null, changedIn: thisTransaction })
-      .where(eq(bookedPickups.bookingId, after.id));
-    return;
-  }
   const pickups = pickupsOf(after);
   if (before && isDeepStrictEqual(pickups, pickupsOf(before))) return;
   await tx
@@ -39,3 +33,14 @@ export async function recordBooking({ tx, before, after }: BookingChange): Promi
     .values({ ...pickups, bookingId: after.id, orgId: after.orgId })
     .onConflictDoUpdate({ target: bookedPickups.bookingId, set: { ...pickups, changedIn: thisTransaction } });
 }
+
+/** A cell and its district together would narrow down where the pickup was. */
+export const eraseDistricts: Eraser = {
+  table: bookedPickups,
+  erases: [bookedPickups.districts],
+  ofBookings: (tx, ids) =>
+    tx
+      .update(bookedPickups)
+      .set({ districts: null, changedIn: thisTransaction })
+      .where(inArray(bookedPickups.bookingId, ids)),
+};

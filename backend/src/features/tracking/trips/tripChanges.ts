@@ -3,11 +3,11 @@ import type { Point } from '@ambufleet/core/geo';
 import { nextStopOf } from '@ambufleet/core/nextStop';
 import { toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
-import { tripFixes, tripLines } from '../../../db/schema/tracking';
+import { tripLines } from '../../../db/schema/tracking';
 import { vehiclePositions } from '../../../db/schema/vehicles';
 import type { Db } from '../../../db/types';
 import type { BookingChange, BookingRecord } from '../../../http/host';
-import { endAlerts, eraseAlertNotes } from '../../alerts/alerts';
+import { endAlerts } from '../../alerts/alerts';
 
 async function positionOf(tx: Db, vehicleId: string | null): Promise<Point | null> {
   if (!vehicleId) return null;
@@ -26,17 +26,10 @@ async function planApproach(tx: Db, before: BookingRecord, after: BookingRecord,
   await tx.insert(tripLines).values({ orgId, bookingId, assignmentId, waypoints, createdAt: now });
 }
 
-async function eraseTrack(tx: Db, bookingId: string): Promise<void> {
-  await tx.delete(tripFixes).where(eq(tripFixes.bookingId, bookingId));
-  await tx.delete(tripLines).where(eq(tripLines.bookingId, bookingId));
-  await eraseAlertNotes(tx, bookingId);
-}
-
 /** Keeps a trip's lines and alerts in step with its booking. */
 export async function followBooking({ context, tx, before, after }: BookingChange): Promise<void> {
   if (!before) return;
   const now = toIso(context.clock.now());
-  if (after.anonymisedAt && !before.anonymisedAt) await eraseTrack(tx, after.id);
 
   const isReassigned = before.assignmentId !== after.assignmentId;
   const { vehicleId } = before;
