@@ -1,28 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import Svg from 'react-native-svg';
 import { MemberContext } from '../data/session/useProfile';
+import { animateMarkerToCoordinate, animateToRegion, Marker } from '../testing/nativeMaps';
 import { sampleProfile } from '../testing/samples';
 import { MapCanvas, MARK_LIMITS } from './MapCanvas';
 
-const mockMove = jest.fn();
 jest.mock('./phone/provider', () => ({ hasGoogle: true }));
-jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } = require('react');
-  const native =
-    (name) =>
-    ({ ref, ...props }) => {
-      useImperativeHandle(ref, () => ({ animateToRegion: mockMove, animateMarkerToCoordinate() {} }));
-      return createElement(name, { ...props, testID: name });
-    };
-  return {
-    __esModule: true,
-    default: native('map'),
-    Marker: native('marker'),
-    Polygon: native('polygon'),
-    Polyline: native('line'),
-    PROVIDER_GOOGLE: 'google',
-  };
-});
 
 const CITY = { latitude: 26.9, longitude: 75.8, latitudeDelta: 0.4, longitudeDelta: 0.2 };
 
@@ -48,7 +32,7 @@ const canvas = (props) => (
 );
 
 function show(props) {
-  mockMove.mockClear();
+  animateToRegion.mockClear();
   render(canvas(props));
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 780 } } });
   fireEvent(screen.getByTestId('map'), 'regionChangeComplete', CITY);
@@ -81,7 +65,7 @@ test('a marker is a bitmap with no views inside, and can be tapped', () => {
 
   const marker = screen.getByLabelText('RJ 14 PA 1000, BLS, Free');
   expect(marker.props).toMatchObject({
-    icon: { uri: 'data:image/png;base64,UE5H' },
+    [Platform.OS === 'android' ? 'image' : 'icon']: { uri: 'data:image/png;base64,UE5H' },
     tracksViewChanges: false,
     opacity: 1,
   });
@@ -93,9 +77,9 @@ test('a marker is a bitmap with no views inside, and can be tapped', () => {
 test('the camera moves for a new key, and never for new data', () => {
   show({ camera: { key: 'first', points: fleetOf(2) } });
   screen.rerender(canvas({ camera: { key: 'first', points: fleetOf(9) } }));
-  expect(mockMove).toHaveBeenCalledTimes(1);
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
   screen.rerender(canvas({ camera: { key: 'second', points: fleetOf(9) } }));
-  expect(mockMove).toHaveBeenCalledTimes(2);
+  expect(animateToRegion).toHaveBeenCalledTimes(2);
 });
 
 test('a stop is dragged to a new place', () => {
@@ -105,4 +89,33 @@ test('a stop is dragged to a new place', () => {
     nativeEvent: { coordinate: { latitude: 27, longitude: 76 } },
   });
   expect(onStopMove).toHaveBeenCalledWith('a', { lat: 27, lon: 76 });
+});
+
+test('a prop that the native view lacks is refused', () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const prop = Platform.OS === 'android' ? 'icon' : 'centerOffset';
+  expect(() => render(<Marker {...{ [prop]: {} }} />)).toThrow(`has no prop ${prop}`);
+});
+
+test('areas and lines are drawn with props that this platform has', () => {
+  const points = fleetOf(3);
+  show({
+    areas: [{ id: 'cell', ring: points, fill: '#D62828', opacity: 0.5 }],
+    onAreaPress() {},
+    lines: [{ id: 'way', kind: 'approach', points }],
+  });
+  expect(screen.getByTestId('polygon').props.fillColor).toBe('#D6282880');
+  expect(screen.getByTestId('line').props.coordinates).toHaveLength(3);
+});
+
+test('a marker is never animated as it appears, and on Android glides when its vehicle moves', () => {
+  animateMarkerToCoordinate.mockClear();
+  const [vehicle] = fleetOf(1, { heading: null });
+  show({ vehicles: [vehicle] });
+  expect(animateMarkerToCoordinate).not.toHaveBeenCalled();
+
+  const moves = [vehicle.lat + 0.001, vehicle.lat];
+  for (const lat of moves) screen.rerender(canvas({ vehicles: [{ ...vehicle, lat }] }));
+  const glides = animateMarkerToCoordinate.mock.calls.map(([{ latitude }]) => latitude);
+  expect(glides).toEqual(Platform.OS === 'android' ? moves : []);
 });

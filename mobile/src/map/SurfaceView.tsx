@@ -34,7 +34,7 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
   const { start, width, padding, areas, strokes, marks, onAreaPress } = props;
   const map = useRef<MapView>(null);
   const rest = useRef(start);
-  const { bitmapOf, darkroom } = useBitmaps(marks);
+  const { bitmapOf, offscreen } = useBitmaps(marks);
 
   useImperativeHandle(ref, () => ({
     moveTo: (to, animated) => map.current?.animateToRegion(regionAround(to), animated ? CAMERA_MS : 1),
@@ -99,7 +99,7 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
 
   return (
     <>
-      {darkroom}
+      {offscreen}
       <MapView
         ref={map}
         accessibilityLabel={props.label}
@@ -113,8 +113,7 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
         maxZoomLevel={MAX_ZOOM}
         rotateEnabled={false}
         pitchEnabled={false}
-        toolbarEnabled={false}
-        moveOnMarkerPress={false}
+        {...(Platform.OS === 'android' && { toolbarEnabled: false, moveOnMarkerPress: false })}
         onMapReady={() => report(regionAround(start, 0.5))}
         onRegionChangeComplete={report}
         onPanDrag={props.onPan}

@@ -31,7 +31,7 @@ const LOOKS: Record<VehicleLook, { fill: string; path: string }> = {
   maintenance: { fill: tones.amber.text, path: 'M-8-14h16l8 14l-8 14h-16l-8-14z' },
 };
 
-function picture(width: number, height: number, anchorY: number, body: string): Art {
+export function picture(width: number, height: number, anchorY: number, body: string): Art {
   const box = `${-width / 2} ${-anchorY} ${width} ${height}`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${box}">${body}</svg>`;
   return { svg, width, height, anchorY };

@@ -7,11 +7,9 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
+// The picker's own JavaScript runs; only Android's dialogs beneath it are absent.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-linking', () => ({ createURL: () => 'ambufleet://' }));
 jest.mock('expo-audio', () => ({ createAudioPlayer: () => ({ play: jest.fn(), seekTo: jest.fn() }) }));
@@ -20,7 +18,10 @@ jest.mock('expo-secure-store', () => {
   const kept = new Map();
   return {
     getItem: (key) => kept.get(key) ?? null,
-    setItem: (key, value) => void kept.set(key, value),
+    setItem(key, value) {
+      if (!/^[\w.-]+$/.test(key) || typeof value !== 'string') throw new Error(`SecureStore refuses ${key}`);
+      kept.set(key, value);
+    },
     deleteItemAsync: async (key) => void kept.delete(key),
   };
 });
@@ -36,5 +37,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// A test of the map itself replaces this with a stand-in that records what is drawn.
-jest.mock('react-native-maps', () => ({ __esModule: true, default: () => null }));
+jest.mock('react-native-maps', () => require('./nativeMaps'));

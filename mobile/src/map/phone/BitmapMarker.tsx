@@ -5,6 +5,7 @@ import { Marker, type LatLng, type MapMarker, type MapMarkerProps } from 'react-
 import type { Art } from '../art';
 import type { Mark } from '../surface';
 import { hasGoogle } from './provider';
+import { turnedPointer } from './turnedPointer';
 
 export function toLatLng({ lat, lon }: Point): LatLng {
   return { latitude: lat, longitude: lon };
@@ -14,8 +15,8 @@ export function fromLatLng({ latitude, longitude }: LatLng): Point {
   return { lat: latitude, lon: longitude };
 }
 
-/** Google's iOS marker wraps an `image` in a view, and Apple's ignores an `icon`. */
-const PICTURE_PROP = hasGoogle ? 'icon' : 'image';
+/** Only Google's iOS marker has `icon`, and it would wrap an `image` in a view. */
+const PICTURE_PROP = hasGoogle && Platform.OS === 'ios' ? 'icon' : 'image';
 
 interface Props {
   mark: Mark;
@@ -26,19 +27,12 @@ interface Props {
 }
 
 export function BitmapMarker({ mark, bitmapOf, glideMs, onPress, onMove }: Props): ReactNode {
-  const { art, pointer, level } = mark;
+  const { art, level } = mark;
+  const pointer = turnedPointer(mark);
   const shared = { at: mark, glideMs: mark.glides ? glideMs : 0, onPress };
   return (
     <>
-      {pointer && (
-        <Sprite
-          {...shared}
-          art={pointer.art}
-          uri={bitmapOf(pointer.art)}
-          rotation={pointer.degrees}
-          zIndex={2 * level}
-        />
-      )}
+      {pointer && <Sprite {...shared} art={pointer} uri={bitmapOf(pointer)} zIndex={2 * level} />}
       {art && (
         <Sprite
           {...shared}
@@ -71,7 +65,11 @@ function Sprite({ at, art, uri, glideMs, ...rest }: SpriteProps): ReactNode {
   const commanded = Platform.OS === 'android' && glideMs > 0;
   const [origin] = useState(at);
   const { lat, lon } = at;
+  const reached = useRef(at);
   useEffect(() => {
+    // Animating a marker that is not yet on the map crashes Android, so only a move is animated.
+    if (lat === reached.current.lat && lon === reached.current.lon) return;
+    reached.current = { lat, lon };
     if (commanded) marker.current?.animateMarkerToCoordinate(toLatLng({ lat, lon }), glideMs);
   }, [commanded, lat, lon, glideMs]);
 

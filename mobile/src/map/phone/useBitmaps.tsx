@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { parse } from 'react-native-svg';
 import type { Art } from '../art';
 import type { Mark } from '../surface';
+import { turnedPointer } from './turnedPointer';
 
 const KEPT = 600;
 const AT_ONCE = 30;
@@ -11,7 +12,7 @@ interface Bitmaps {
   /** A PNG as a data URI, once it has been made. */
   bitmapOf: (art: Art) => string | undefined;
   /** Mount this behind the map: pictures are drawn there to be captured. */
-  darkroom: ReactNode;
+  offscreen: ReactNode;
 }
 
 /**
@@ -21,7 +22,7 @@ interface Bitmaps {
 export function useBitmaps(marks: readonly Mark[]): Bitmaps {
   const [made, setMade] = useState<ReadonlyMap<string, string>>(new Map());
   const wanted = useMemo(
-    () => new Set(marks.flatMap(({ art, pointer }) => [art?.svg ?? [], pointer?.art.svg ?? []].flat())),
+    () => new Set(marks.flatMap((mark) => [mark.art?.svg ?? [], turnedPointer(mark)?.svg ?? []].flat())),
     [marks],
   );
   const batch = [...wanted].filter((svg) => !made.has(svg)).slice(0, AT_ONCE);
@@ -35,24 +36,24 @@ export function useBitmaps(marks: readonly Mark[]): Bitmaps {
 
   return {
     bitmapOf: (art) => made.get(art.svg),
-    darkroom: (
-      <View style={styles.darkroom} aria-hidden collapsable={false}>
+    offscreen: (
+      <View style={styles.offscreen} aria-hidden collapsable={false}>
         {batch.map((svg) => (
-          <Exposure key={svg} svg={svg} onCaptured={(base64) => keep(svg, base64)} />
+          <Capture key={svg} svg={svg} onCaptured={(base64) => keep(svg, base64)} />
         ))}
       </View>
     ),
   };
 }
 
-function Exposure({ svg, onCaptured }: { svg: string; onCaptured: (base64: string) => void }): ReactNode {
+function Capture({ svg, onCaptured }: { svg: string; onCaptured: (base64: string) => void }): ReactNode {
   const drawing = useRef<Svg>(null);
   const tree = useMemo(() => parse(svg), [svg]);
   return (
     <Svg
       {...tree?.props}
       ref={drawing}
-      style={styles.exposure}
+      style={styles.capture}
       onLayout={() => drawing.current?.toDataURL((base64) => base64 && onCaptured(base64))}
     >
       {tree?.children}
@@ -61,6 +62,6 @@ function Exposure({ svg, onCaptured }: { svg: string; onCaptured: (base64: strin
 }
 
 const styles = StyleSheet.create({
-  darkroom: { position: 'absolute', width: 160, height: 60, pointerEvents: 'none' },
-  exposure: { position: 'absolute' },
+  offscreen: { position: 'absolute', width: 160, height: 80, pointerEvents: 'none' },
+  capture: { position: 'absolute' },
 });

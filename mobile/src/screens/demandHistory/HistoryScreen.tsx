@@ -43,11 +43,10 @@ export function HistoryScreen() {
     setFile(chosen);
     store.reset();
     preview.reset();
-    if (chosen.blob.size <= MAX_IMPORT_BYTES) preview.mutate(callFor(chosen, true));
+    preview.mutate(callFor(chosen, true));
   }
 
-  const fault =
-    file && file.blob.size > MAX_IMPORT_BYTES ? TOO_LARGE : (preview.error ?? store.error)?.message;
+  const fault = (preview.error ?? store.error)?.message;
   const report = file && preview.data;
   return (
     <Screen
@@ -78,7 +77,7 @@ export function HistoryScreen() {
             icon={Upload}
             label="Choose a CSV file"
             busy={busy}
-            onPress={() => pickFile().then(choose, toastError)}
+            onPress={() => pickFile(MAX_IMPORT_BYTES, TOO_LARGE).then(choose, toastError)}
           />
         </Row>
       </Card>

@@ -51,9 +51,8 @@ export function useMapImport(): MapImport {
   async function chooseFile(): Promise<void> {
     const stop = new AbortController();
     try {
-      const file = await pickFile();
+      const file = await pickFile(MAX_MAP_UPLOAD_BYTES, TOO_LARGE_TO_UPLOAD);
       if (!file) return;
-      if (file.blob.size > MAX_MAP_UPLOAD_BYTES) throw new Error(TOO_LARGE_TO_UPLOAD);
       const question = {
         title: `Replace the map with ${file.name}?`,
         message:
