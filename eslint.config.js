@@ -12,7 +12,7 @@ const tests = ['**/*.test.{ts,tsx}', '**/testing/**'];
 /** In each list, a folder imports only those after it. `|` joins folders that may not import each other. */
 const LAYERS = {
   '.': 'backend|mobile packages',
-  'backend/src': 'cli demo|backup features http maps|csv db workers',
+  'backend/src': 'cli demo|backup features http maps|csv|sms db workers',
   'backend/src/features': `privacy|reports|receipts|demand|candidates|dashboard|intake|places|routing|googleTiles|rateCards|staff
     users tracking invoices|payments bookings alerts quotes vehicles shifts hospitals auth notifications organisation audit`,
   'mobile/src': 'app screens components map data ui navigation platform text theme',

@@ -71,7 +71,7 @@ export async function startAmbufleet(options: StartOptions): Promise<Running> {
       openDatabase(options),
       import('./server'),
       import('./features/auth/owners'),
-      import('./features/auth/sms'),
+      import('./sms/sms'),
       import('./maps/maps'),
       import('./maps/places/places'),
     ]);

@@ -11,9 +11,7 @@ import type { Eraser } from '../db/erasers';
 import type { bookings } from '../db/schema/bookings';
 import type { Database, Db } from '../db/types';
 import type { Maps, Places } from '../maps/types';
-
-/** Sends one SMS. Throws when the gateway refuses or does not answer. */
-export type SmsGateway = (to: string, text: string) => Promise<void>;
+import type { Sms } from '../sms/sms';
 
 /** What the server is built from. */
 export interface Services {
@@ -23,7 +21,7 @@ export interface Services {
   dataDir: string;
   maps: Maps;
   places: Places;
-  sms: { kind: 'sms' | 'console'; send: SmsGateway };
+  sms: Sms;
 }
 
 export type BookingRecord = typeof bookings.$inferSelect;

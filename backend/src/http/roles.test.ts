@@ -55,6 +55,8 @@ function roleTable(ids) {
       'A',
       'PATCH /organisation',
       'PUT /map',
+      'GET /sms',
+      'POST /sms/test',
       'GET /audit',
       ...reports.map((name) => `GET /reports/${name}`),
     ),

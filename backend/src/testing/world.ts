@@ -12,6 +12,7 @@ import { openSession } from '../http/sessions';
 import { openMaps } from '../maps/maps';
 import { openPlaces } from '../maps/places/places';
 import { buildServer, type Server, type ServerOptions } from '../server';
+import { MESSAGES } from '../sms/messages';
 import { connect, type Client, type Member } from './client';
 import { makeTempDir, openTestDatabase, removeDir } from './database';
 
@@ -69,7 +70,11 @@ export async function startWorld(options: WorldOptions = {}): Promise<World> {
   const logLines: string[] = [];
   const sms = options.sms ?? {
     kind: 'sms',
-    send: (to, text) => Promise.resolve(void outbox.push({ to, text })),
+    wording: (kind) => MESSAGES[kind].wording,
+    async deliver(_kind, { to, text }) {
+      outbox.push({ to, text });
+      return { sent: true, detail: 'The gateway answered 200.' };
+    },
   };
   const services = { database, clock, secret: randomBytes(32), dataDir, maps, places, sms };
   const logStream = {

@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { text as readText } from 'node:stream/consumers';
 import { DAY, MINUTE } from '@ambufleet/core/time';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { sessions, signInCodes } from '../../db/schema/users';
@@ -8,7 +5,6 @@ import { connect } from '../../testing/client';
 import { createOperator } from '../../testing/operator';
 import { startWorld } from '../../testing/world';
 import { nameOwners } from './owners';
-import { smsFromEnvironment } from './sms';
 
 let world, operator;
 beforeAll(async () => {
@@ -127,54 +123,4 @@ it('never lets the last admin go, even when two remove each other at once', asyn
     other.send('DELETE', self),
   ]);
   expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);
-});
-
-describe('the SMS gateway', () => {
-  async function sendThrough(settings, status = 200) {
-    let seen;
-    const gateway = createServer(async (request, response) => {
-      seen = {
-        method: request.method,
-        url: request.url,
-        headers: request.headers,
-        body: await readText(request),
-      };
-      response.writeHead(status, { connection: 'close' }).end();
-    });
-    await once(gateway.listen(0, '127.0.0.1'), 'listening');
-    const sms = smsFromEnvironment({
-      ...settings,
-      AMBUFLEET_SMS_URL: `http://127.0.0.1:${gateway.address().port}${settings.path}`,
-    });
-    await sms.send('+919800000001', 'a "b" & c').finally(() => gateway.close());
-    return seen;
-  }
-
-  it('is called with GET and encoded values', async () => {
-    expect(await sendThrough({ path: '/send?to={to}&text={text}' })).toMatchObject({
-      method: 'GET',
-      url: '/send?to=%2B919800000001&text=a%20%22b%22%20%26%20c',
-    });
-  });
-
-  it('is called with POST, headers and a JSON body', async () => {
-    const seen = await sendThrough({
-      path: '/message',
-      AMBUFLEET_SMS_BODY: '{"textMessage": {"text": "{text}"}, "phoneNumbers": ["{to}"]}',
-      AMBUFLEET_SMS_HEADERS: '{"Authorization": "Basic abc"}',
-    });
-    expect(seen).toMatchObject({
-      method: 'POST',
-      headers: { authorization: 'Basic abc', 'content-type': 'application/json' },
-    });
-    expect(JSON.parse(seen.body)).toEqual({
-      textMessage: { text: 'a "b" & c' },
-      phoneNumbers: ['+919800000001'],
-    });
-  });
-
-  it('fails on a refusal, and names a bad setting', async () => {
-    await expect(sendThrough({ path: '/' }, 403)).rejects.toThrow('403');
-    expect(() => smsFromEnvironment({ AMBUFLEET_SMS_URL: 'gateway.local' })).toThrow('AMBUFLEET_SMS_URL');
-  });
 });

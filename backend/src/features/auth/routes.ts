@@ -7,9 +7,18 @@ import { rateLimit } from '../../http/guard';
 import type { Feature } from '../../http/host';
 import { Refusal } from '../../http/refusals';
 import { openSession } from '../../http/sessions';
+import { sendSms } from '../../sms/sms';
 import { recordAudit } from '../audit/record';
 import { readProfile } from './profile';
-import { issueSmsCode, redeemCode } from './signInCodes';
+import {
+  acceptSentCode,
+  type CodeRequest,
+  drawCode,
+  redeemCode,
+  releaseSms,
+  reserveSms,
+} from './signInCodes';
+import { attachSmsRoutes } from './smsRoutes';
 
 /** Generous, since many phones share one carrier address. */
 const CALLS_PER_ADDRESS = 100;
@@ -31,20 +40,22 @@ export const authRoutes: Feature = (host) => {
   host.route(
     authApi.requestCode,
     async ({ body: { phone }, now }) => {
-      const issued = await db.transaction(async (tx) =>
-        issueSmsCode({ tx, secret, now, userId: (await lockInvitedUser(tx, phone)).id }),
-      );
-      if (!issued) return { sentBy: 'admin' as const };
-      await sms
-        .send(phone, `${issued.code} is your Ambufleet sign-in code. It is good for 5 minutes.`)
-        .catch(() => {
-          throw new Refusal(
-            503,
-            'sms_failed',
-            'The SMS gateway did not take the code. Try again, or ask your admin for one.',
-          );
-        });
-      return { sentBy: sms.kind };
+      const forUser = <T>(work: (request: CodeRequest) => Promise<T>) =>
+        db.transaction(async (tx) =>
+          work({ tx, secret, now, userId: (await lockInvitedUser(tx, phone)).id }),
+        );
+      if (!(await forUser(reserveSms))) return { sentBy: 'admin' as const };
+      const code = drawCode();
+      if (!(await sendSms(host.context, phone, 'sign_in', { code })).sent) {
+        await forUser(releaseSms);
+        throw new Refusal(
+          503,
+          'sms_failed',
+          'The SMS gateway did not take the code. Try again, or ask your admin for one.',
+        );
+      }
+      const isGood = await forUser((request) => acceptSentCode(request, code));
+      return { sentBy: isGood ? sms.kind : ('admin' as const) };
     },
     limitedByAddress(),
   );
@@ -90,6 +101,8 @@ export const authRoutes: Feature = (host) => {
       }),
     (_call, id) => readProfile(db, id),
   );
+
+  attachSmsRoutes(host);
 
   host.every(HOUR, 'forget expired sessions', async () => {
     await db.delete(sessions).where(lt(sessions.expiresAt, toIso(clock.now())));

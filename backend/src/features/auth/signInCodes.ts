@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { signInCodes } from '../../db/schema/users';
 import type { Db } from '../../db/types';
 import { Refusal } from '../../http/refusals';
@@ -34,35 +34,35 @@ function isUsable(stored: StoredCode, now: string): boolean {
   return stored.triesLeft > 0 && stored.expiresAt >= now;
 }
 
-async function storeNewCode(
-  { tx, secret, userId, now }: CodeRequest,
-  rest: Pick<StoredCode, 'fromAdmin' | 'sentInWindow' | 'windowStart'>,
-): Promise<IssuedCode> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+export function drawCode(): string {
+  return String(randomInt(1_000_000)).padStart(6, '0');
+}
+
+function asStored({ secret, userId, now }: CodeRequest, code: string) {
   const expiresAt = toIso(toMillis(now) + CODE_LIFE);
-  const row = {
-    ...rest,
-    userId,
-    codeHash: keyedHash(secret, 'sign-in', userId, code),
-    triesLeft: TRIES,
-    expiresAt,
-  };
+  return { codeHash: keyedHash(secret, 'sign-in', userId, code), triesLeft: TRIES, expiresAt };
+}
+
+export async function issueAdminCode(request: CodeRequest): Promise<IssuedCode> {
+  const { tx, userId, now } = request;
+  const code = drawCode();
+  const row = { ...asStored(request, code), userId, fromAdmin: true, sentInWindow: 0, windowStart: now };
   await tx.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.userId, set: row });
-  return { code, expiresAt };
+  return { code, expiresAt: row.expiresAt };
 }
 
-export function issueAdminCode(request: CodeRequest): Promise<IssuedCode> {
-  return storeNewCode(request, { fromAdmin: true, sentInWindow: 0, windowStart: request.now });
-}
-
-/** Null while an admin's code is still good, since asking for an SMS is the app's first step with one too. */
-export async function issueSmsCode(request: CodeRequest): Promise<IssuedCode | null> {
+/**
+ * Counts an SMS that is about to be sent. False while an admin's code is still good, since asking for an SMS
+ * is the app's first step with one too.
+ */
+export async function reserveSms(request: CodeRequest): Promise<boolean> {
+  const { tx, userId, now } = request;
   const stored = await storedCode(request);
-  if (stored?.fromAdmin && isUsable(stored, request.now)) return null;
+  if (stored?.fromAdmin && isUsable(stored, now)) return false;
 
-  const windowLeft = stored ? toMillis(stored.windowStart) + THROTTLE_WINDOW - toMillis(request.now) : 0;
+  const windowLeft = stored ? toMillis(stored.windowStart) + THROTTLE_WINDOW - toMillis(now) : 0;
   const { sentInWindow, windowStart } =
-    stored && windowLeft > 0 ? stored : { sentInWindow: 0, windowStart: request.now };
+    stored && windowLeft > 0 ? stored : { sentInWindow: 0, windowStart: now };
   if (sentInWindow >= CODES_PER_WINDOW) {
     const minutes = Math.ceil(windowLeft / MINUTE);
     throw new Refusal(
@@ -71,7 +71,31 @@ export async function issueSmsCode(request: CodeRequest): Promise<IssuedCode | n
       `Too many codes. Try again in ${minutes} min, or ask your admin for one.`,
     );
   }
-  return storeNewCode(request, { fromAdmin: false, sentInWindow: sentInWindow + 1, windowStart });
+  const count = { fromAdmin: false, sentInWindow: sentInWindow + 1, windowStart };
+  await tx
+    .insert(signInCodes)
+    .values({ ...count, userId, codeHash: '', triesLeft: 0, expiresAt: now })
+    .onConflictDoUpdate({ target: signInCodes.userId, set: count });
+  return true;
+}
+
+/** Takes back the count of an SMS that the gateway did not send. */
+export async function releaseSms({ tx, userId }: CodeRequest): Promise<void> {
+  await tx
+    .update(signInCodes)
+    .set({ sentInWindow: sql`greatest(${signInCodes.sentInWindow} - 1, 0)` })
+    .where(eq(signInCodes.userId, userId));
+}
+
+/**
+ * A code is good only once it is sent: failed sends are not counted, so they must bring no new tries.
+ * False if an admin has issued one meanwhile, which stands.
+ */
+export async function acceptSentCode(request: CodeRequest, code: string): Promise<boolean> {
+  const { tx, userId } = request;
+  if ((await storedCode(request))?.fromAdmin) return false;
+  await tx.update(signInCodes).set(asStored(request, code)).where(eq(signInCodes.userId, userId));
+  return true;
 }
 
 /** Returns the refusal rather than throwing it, so that a wrong try is committed. */

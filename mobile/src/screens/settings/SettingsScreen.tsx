@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { submitWith, useZodForm } from '../../ui/useZodForm';
+import { SmsCard } from './SmsCard';
 
 function asTyped(organisation: Organisation) {
   return { ...organisation, phone: formatPhone(organisation.phone ?? '') };
@@ -96,6 +97,7 @@ export function SettingsScreen() {
           />
         </Card>
       </Form>
+      <SmsCard />
     </Screen>
   );
 }
