@@ -92,6 +92,9 @@ export const bookings = pgTable(
     cancelledAt: instant(),
     cancelReason: text({ enum: CANCEL_REASONS }),
     lastMilestoneAt: instant().notNull(),
+    /** When the patient's own request was logged, and by whom. It is carried out once the booking has ended. */
+    erasureRequestedAt: instant(),
+    erasureRequestedBy: userReference(),
     anonymisedAt: instant(),
   },
   (table) => [
@@ -106,6 +109,12 @@ export const bookings = pgTable(
       .on(table.orgId, table.cancelledAt)
       .where(sql`${table.cancelledAt} is not null`),
     index('bookings_by_completion').on(table.orgId, table.completedAt),
+    index('bookings_owed_erasure')
+      .on(table.orgId, table.serial)
+      .where(sql`${table.erasureRequestedAt} is not null and ${table.anonymisedAt} is null`),
+    index('bookings_retained')
+      .on(table.orgId, sql`coalesce(${table.completedAt}, ${table.cancelledAt})`)
+      .where(sql`${table.anonymisedAt} is null`),
     index('bookings_by_phone').on(table.orgId, table.patientPhone),
     index('bookings_by_series')
       .on(table.seriesId)
