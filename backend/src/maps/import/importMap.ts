@@ -1,13 +1,11 @@
-import { fork } from 'node:child_process';
 import { mkdir, rm, stat } from 'node:fs/promises';
 import { totalmem } from 'node:os';
 import path from 'node:path';
 import type { ImportedMap, ImportProgress } from '@ambufleet/core/api/maps';
 import { OperatorError } from '../../operatorError';
-import { workerFile } from '../../paths';
+import { startProcess, WorkerStopped } from '../../workers/worker';
 import { scratchPath, swapIn } from '../mapFolder';
-import { lowerPriority } from '../subprocess';
-import type { ImportMessage, MapContents } from './mapImport.worker';
+import type { ImportMethods, MapContents } from './mapImport.worker';
 
 export interface ImportOptions {
   file: string;
@@ -23,30 +21,28 @@ export interface ImportOptions {
 const HEAP_MB = Math.round((0.75 * totalmem()) / 1024 ** 2);
 
 /** In a process of its own, which gives its memory back when it ends. */
-function build(
+async function build(
   folder: string,
   { file, background, signal, onProgress }: ImportOptions,
 ): Promise<MapContents> {
-  return new Promise((resolve, reject) => {
-    signal?.throwIfAborted();
-    const child = fork(workerFile('mapImport'), [path.resolve(file), folder], {
-      execArgv: [`--max-old-space-size=${HEAP_MB}`],
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-    });
-    if (background) lowerPriority(child);
-    signal?.addEventListener('abort', () => child.connected && child.disconnect());
-    child.on('message', (message: ImportMessage) => {
-      if ('progress' in message) onProgress?.(message.progress);
-      else if ('contents' in message) resolve(message.contents);
-      else reject(new OperatorError(message.refusal));
-    });
-    child.on('error', reject);
-    child.on('disconnect', () => {
-      const cause = signal?.aborted ? '.' : ', perhaps for lack of memory. Try a smaller extract.';
-      // Messages that came before the disconnection are handed over first.
-      setImmediate(reject, new OperatorError(`The import was stopped${cause}`));
-    });
-  });
+  signal?.throwIfAborted();
+  const { rpc, stop } = startProcess<ImportMethods>(
+    'mapImport',
+    { args: [path.resolve(file), folder], execArgv: [`--max-old-space-size=${HEAP_MB}`], background },
+    { onProgress },
+  );
+  signal?.addEventListener('abort', stop);
+  try {
+    const outcome = await rpc.build();
+    if ('refusal' in outcome) throw new OperatorError(outcome.refusal);
+    return outcome;
+  } catch (error) {
+    if (!(error instanceof WorkerStopped)) throw error;
+    const cause = signal?.aborted ? '.' : ', perhaps for lack of memory. Try a smaller extract.';
+    throw new OperatorError(`The import was stopped${cause}`);
+  } finally {
+    await stop();
+  }
 }
 
 /** Builds the map beside the one in use and swaps it in. If anything fails, the old map stays. */

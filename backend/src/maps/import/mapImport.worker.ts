@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { serialize } from 'node:v8';
 import type { ImportedMap, ImportProgress } from '@ambufleet/core/api/maps';
 import { OperatorError } from '../../operatorError';
+import { serve } from '../../workers/serve';
 import { indexLines } from '../lines';
 import { filesOf } from '../mapFolder';
 import { routingProblem } from '../routing/valhalla';
@@ -16,18 +17,19 @@ import { readExtract } from './readExtract';
 import { isHospital } from './tags';
 
 export type MapContents = Omit<ImportedMap, 'fileName' | 'importedAt'>;
-export type ImportMessage = { progress: ImportProgress } | { contents: MapContents } | { refusal: string };
+export type ImportMethods = { build: typeof build };
 
 const [file, folder] = process.argv.slice(2) as [string, string];
 const files = filesOf(folder);
 const TOWNS_NAMED = 5;
+const caller = serve<{ onProgress(progress: ImportProgress): void }>({ build });
 
 let reported = -1;
 function report(step: ImportProgress['step'], exactPercent: number): void {
   const percent = Math.round(exactPercent);
   if (percent <= reported) return;
   reported = percent;
-  process.send?.({ progress: { step, percent } } satisfies ImportMessage);
+  void caller.onProgress.asEvent({ step, percent });
 }
 
 async function hashOfFile(): Promise<string> {
@@ -65,19 +67,15 @@ async function buildOwnFiles(): Promise<MapContents> {
   };
 }
 
-async function build(): Promise<ImportMessage> {
+async function build(): Promise<MapContents | { refusal: string }> {
   try {
     const contents = await buildOwnFiles();
     if (!routingProblem)
       await buildRoutingTiles(file, files.valhalla, (fraction) => report('routing', 40 + 58 * fraction));
-    return { contents };
+    return contents;
   } catch (error) {
     if (error instanceof OperatorError) return { refusal: error.message };
     if ((error as NodeJS.ErrnoException).code === 'ENOSPC') return { refusal: 'The disk is full.' };
     throw error;
   }
 }
-
-process.on('disconnect', () => process.exit());
-const outcome = await build();
-process.send?.(outcome, () => process.disconnect());

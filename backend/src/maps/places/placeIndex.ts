@@ -1,26 +1,22 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { readFile, rename, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
-import { Worker } from 'node:worker_threads';
 import { workerFile } from '../../paths';
+import { startThread } from '../../workers/worker';
 import type { MapInfo } from '../types';
 import { DATA_FILES } from './bundledData';
 import type { BundledPlaces } from './bundledPlaces';
 import type { MapPlaces } from './mapPlaces';
+import type { IndexMethods } from './placeIndex.worker';
 
 const WORKER = workerFile('placeIndex');
 const STORED_INDEX = path.join(path.dirname(WORKER), 'bundledPlaces.cache');
 
 /** Indexing takes seconds and much memory, so it happens in a thread that then goes away. */
-async function buildInWorker<Built>(featuresFile?: string): Promise<Built> {
-  const [built] = (await once(new Worker(WORKER, { workerData: featuresFile }), 'message')) as [Built];
-  return built;
-}
-
 export function indexMap({ namedFeaturesFile }: MapInfo): Promise<MapPlaces> {
-  return buildInWorker(namedFeaturesFile);
+  const { rpc, stop } = startThread<IndexMethods>('placeIndex');
+  return rpc.indexMap(namedFeaturesFile).finally(stop);
 }
 
 /** Changes with the code that builds the index, its data, and the engine whose format it is stored in. */
@@ -38,7 +34,8 @@ async function readOrBuild(): Promise<BundledPlaces> {
   if (stored?.subarray(0, stamp.length).equals(stamp)) {
     return deserialize(stored.subarray(stamp.length)) as BundledPlaces;
   }
-  const built = await buildInWorker<BundledPlaces>();
+  const { rpc, stop } = startThread<IndexMethods>('placeIndex');
+  const built = await rpc.indexBundled().finally(stop);
   const unfinished = `${STORED_INDEX}.${randomUUID()}`;
   // An installation that cannot be written to only builds it again at each start.
   await writeFile(unfinished, [stamp, serialize(built)], { flush: true })

@@ -2,24 +2,18 @@ import { readFileSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 import { deserialize } from 'node:v8';
 import type { Point } from '@ambufleet/core/geo';
+import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
-import { answerCalls } from '../subprocess';
 import type { RoadGraph } from './roadGraph';
 import { createOneToMany } from './shortestPaths';
 import { createSnapper } from './snap';
-
-export interface MatrixRequest {
-  sources: readonly Point[];
-  targets: readonly Point[];
-  maxMetres: number;
-}
 
 const graph = deserialize(readFileSync(filesOf(process.argv[2]!).roadGraph)) as RoadGraph;
 const snap = createSnapper(graph);
 const [outward, inward] = [createOneToMany(graph, false), createOneToMany(graph, true)];
 
 /** Answers with metres, a row a source, NaN where there is no way. */
-answerCalls(async ({ sources, targets, maxMetres }: MatrixRequest) => {
+async function distances(sources: Point[], targets: Point[], maxMetres: number): Promise<Float32Array> {
   const metres = new Float32Array(sources.length * targets.length).fill(NaN);
   const backward = targets.length < sources.length;
   const others = (backward ? sources : targets).map((point) => snap(point));
@@ -35,4 +29,7 @@ answerCalls(async ({ sources, targets, maxMetres }: MatrixRequest) => {
     await setImmediate();
   }
   return metres;
-});
+}
+
+export type MatrixMethods = { distances: typeof distances };
+serve({ distances });

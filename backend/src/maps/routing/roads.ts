@@ -3,12 +3,12 @@ import type { Point } from '@ambufleet/core/geo';
 import { decodePolyline, encodePolyline } from '@ambufleet/core/polyline';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { LRUCache } from 'lru-cache';
+import { openService } from '../../workers/service';
 import type { StoredMap } from '../mapFolder';
-import { Subprocess } from '../subprocess';
 import { type Maps, RoutingUnavailable } from '../types';
 import { consecutivePairs, drivingKm, drivingMinutes, estimateRoute, measureLegs } from './estimate';
-import type { MatrixRequest } from './matrix.worker';
-import type { LegFailure, LegResult } from './router.worker';
+import type { MatrixMethods } from './matrix.worker';
+import type { LegFailure, LegResult, RouterMethods } from './router.worker';
 import { MAX_SNAP_METRES } from './snap';
 import { routingProblem } from './valhalla';
 
@@ -37,12 +37,12 @@ function explain(failure: LegFailure, leg: number, stopCount: number): string {
 
 /** Routing on one imported map, in other processes, so that a native crash cannot stop dispatch. */
 export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
-  const router = new Subprocess<[Point, Point], LegResult>('router', {
+  const router = openService<RouterMethods>('router', {
     args: [folder],
     timeoutMs: 15 * SECOND,
     env: { UV_THREADPOOL_SIZE: String(ROUTING_THREADS) },
   });
-  const matrices = new Subprocess<MatrixRequest, Float32Array>('matrix', {
+  const matrices = openService<MatrixMethods>('matrix', {
     args: [folder],
     timeoutMs: 5 * MINUTE,
     background: true,
@@ -54,7 +54,7 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
     const key = `${from.lat},${from.lon},${to.lat},${to.lon}`;
     let leg = legs.get(key);
     if (!leg) {
-      leg = router.call([position(from), position(to)]);
+      leg = router.call('findLeg', position(from), position(to));
       legs.set(key, leg);
       leg.catch(() => legs.delete(key));
     }
@@ -104,7 +104,7 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
     async matrix(sources, targets, citySpeedKmh, withinMinutes = Infinity) {
       const maxMetres = 1000 * drivingKm(withinMinutes, citySpeedKmh);
       const metres = await matrices
-        .call({ sources: sources.map(position), targets: targets.map(position), maxMetres })
+        .call('distances', sources.map(position), targets.map(position), maxMetres)
         .catch(unavailable);
       return sources.map((_, source) =>
         targets.map((_, target) => {

@@ -3,8 +3,8 @@ import { deserialize } from 'node:v8';
 import type { Point } from '@ambufleet/core/geo';
 import { decodePolyline, encodePolyline } from '@ambufleet/core/polyline';
 import { Actor } from '@valhallajs/valhallajs';
+import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
-import { answerCalls } from '../subprocess';
 import type { RoadGraph } from './roadGraph';
 import { createSnapper } from './snap';
 import { valhallaConfig } from './valhalla';
@@ -43,7 +43,7 @@ async function drive(ends: Point[]): Promise<LegResult | null> {
   }
 }
 
-answerCalls(async ([from, to]: [Point, Point]): Promise<LegResult> => {
+async function findLeg(from: Point, to: Point): Promise<LegResult> {
   const [start, end] = [snap(from), snap(to)];
   if (!start) return { failure: 'start_off_road' };
   if (!end) return { failure: 'end_off_road' };
@@ -52,4 +52,7 @@ answerCalls(async ([from, to]: [Point, Point]): Promise<LegResult> => {
     if (leg) return leg;
   }
   return { failure: 'no_road' };
-});
+}
+
+export type RouterMethods = { findLeg: typeof findLeg };
+serve({ findLeg });

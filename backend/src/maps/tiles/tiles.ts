@@ -1,7 +1,8 @@
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { LRUCache } from 'lru-cache';
-import { Subprocess } from '../subprocess';
-import type { Maps, TileAddress } from '../types';
+import { openService } from '../../workers/service';
+import type { Maps } from '../types';
+import type { TileMethods } from './tiles.worker';
 
 export type Tiles = Pick<Maps, 'tile' | 'close'>;
 
@@ -10,7 +11,7 @@ const ENTRY_OVERHEAD_BYTES = 256;
 
 /** Cuts tiles when first asked for, in another process. With no folder they hold only the bundled towns. */
 export function openTiles(folder: string | undefined): Tiles {
-  const cutter = new Subprocess<TileAddress, Buffer | null>('tiles', {
+  const cutter = openService<TileMethods>('tiles', {
     args: folder ? [folder] : [],
     timeoutMs: 60 * SECOND,
     background: true,
@@ -23,7 +24,7 @@ export function openTiles(folder: string | undefined): Tiles {
   return {
     async tile({ z, x, y }) {
       const key = `${z}/${x}/${y}`;
-      const tile = cache.get(key) ?? { bytes: await cutter.call({ z, x, y }) };
+      const tile = cache.get(key) ?? { bytes: await cutter.call('cut', { z, x, y }) };
       cache.set(key, tile);
       return tile.bytes;
     },

@@ -2,10 +2,10 @@ import { readFileSync } from 'node:fs';
 import { deserialize } from 'node:v8';
 import { gzipSync } from 'node:zlib';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { serve } from '../../workers/serve';
 import { lineAt } from '../lines';
 import { filesOf } from '../mapFolder';
 import { bundledTowns } from '../places/towns';
-import { answerCalls } from '../subprocess';
 import type { TileAddress } from '../types';
 import { type BaseMap, BaseMapBuilder } from './baseMap';
 import { createTileCutter } from './cutTile';
@@ -50,7 +50,10 @@ const cutter = townsMissingFrom(imported).then((towns) =>
   createTileCutter(imported ? [imported, towns] : [towns]),
 );
 
-answerCalls(async (address: TileAddress) => {
+async function cut(address: TileAddress): Promise<Buffer | null> {
   const tile = (await cutter)(address);
   return tile && gzipSync(tile);
-});
+}
+
+export type TileMethods = { cut: typeof cut };
+serve({ cut });

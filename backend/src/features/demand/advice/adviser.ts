@@ -2,11 +2,10 @@ import { setTimeout } from 'node:timers/promises';
 import { MINUTE } from '@ambufleet/core/time';
 import type { Context } from '../../../http/host';
 import { drivingMinutes } from '../../../maps/routing/estimate';
-import { openService, type Service } from '../service';
+import { openService, type Service } from '../../../workers/service';
 import type { AdviceMethods } from './demandAdvice.worker';
 import { marginKm, type Travel } from './travel';
 
-const KEPT_WHILE_IDLE = 30 * MINUTE;
 /** Only distances are cached, so the speed given to the router does not matter. */
 const ANY_SPEED = 20;
 
@@ -22,7 +21,7 @@ export interface Adviser extends Service<AdviceMethods> {
 
 /** The process that works out coverage, posts and moves. */
 export function openAdviser({ maps, log }: Context): Adviser {
-  const worker = openService<AdviceMethods>('demandAdvice', KEPT_WHILE_IDLE);
+  const worker = openService<AdviceMethods>('demandAdvice', { timeoutMs: 2 * MINUTE, idleMs: 30 * MINUTE });
   const filling = new Map<string, Promise<void>>();
   let isStopping = false;
 
@@ -57,10 +56,10 @@ export function openAdviser({ maps, log }: Context): Adviser {
       }
       await Promise.race([filling.get(key), setTimeout(patienceMs, undefined, { ref: false })]);
     },
-    async stop() {
+    async close() {
       isStopping = true;
       await Promise.all(filling.values());
-      await worker.stop();
+      await worker.close();
     },
   };
 }

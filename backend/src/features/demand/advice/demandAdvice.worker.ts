@@ -1,8 +1,8 @@
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
+import { serve } from '../../../workers/serve';
 import { centreOf } from '../cells';
 import type { Outlook } from '../history/outlook';
 import { choosePosts, rankPosts } from '../model/posts';
-import { offerService } from '../service';
 import { coverNow } from './fleetCover';
 import { planMoves, type MoveRequest } from './planMoves';
 import { lacksRoads, learnRoads, nextBatch } from './roadCache';
@@ -51,4 +51,4 @@ const methods = {
 };
 
 export type AdviceMethods = typeof methods;
-offerService(methods);
+serve(methods);

@@ -19,7 +19,7 @@ const PATIENCE_FOR_ROADS = 12 * SECOND;
 export function attachAdvice(host: Host, histories: Histories): void {
   const { db, maps, places } = host.context;
   const adviser = openAdviser(host.context);
-  host.app.addHook('onClose', () => adviser.stop());
+  host.app.addHook('onClose', () => adviser.close());
   const readCoverage = coverageReader(host.context, histories, adviser);
   const inTurn = takingTurns();
   const done = async () => ({ ok: true as const });

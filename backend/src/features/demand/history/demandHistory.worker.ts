@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Point } from '@ambufleet/core/geo';
 import { LRUCache } from 'lru-cache';
 import type { Snapshot } from '../../../db/snapshot';
+import { serve } from '../../../workers/serve';
 import { describeCell } from '../cells';
 import { sum } from '../model/shrink';
-import { offerService } from '../service';
 import { areasOf, busiestAreas, drawable, heatOf, type Filter } from './counts';
 import { History, type BookedRow } from './history';
 import type { Block } from './importedRows';
@@ -62,4 +62,4 @@ const methods = {
 };
 
 export type HistoryMethods = typeof methods;
-offerService(methods);
+serve(methods);

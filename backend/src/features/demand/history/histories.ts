@@ -5,14 +5,13 @@ import { bookedPickups, historyBlocks } from '../../../db/schema/demand';
 import { currentSnapshot, parseSnapshot, writtenSince } from '../../../db/snapshot';
 import { queryRows, type Db } from '../../../db/types';
 import { when } from '../../../http/scope';
-import { openService, type Service } from '../service';
+import { openService, type Service } from '../../../workers/service';
 import { takingTurns } from '../turns';
 import type { Copy, HistoryMethods } from './demandHistory.worker';
 import type { Block } from './importedRows';
 
 const BOOKINGS_A_STATEMENT = 2000;
 const NO_BOOKING = '00000000-0000-0000-0000-000000000000';
-const KEPT_WHILE_IDLE = 30 * MINUTE;
 
 type Question = Exclude<keyof HistoryMethods, 'open' | 'putBookings' | 'putFile' | 'countFiles'>;
 type InputOf<Name extends Question> =
@@ -79,7 +78,7 @@ async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): 
 }
 
 export function openHistories(db: Db): Histories {
-  const worker = openService<HistoryMethods>('demandHistory', KEPT_WHILE_IDLE);
+  const worker = openService<HistoryMethods>('demandHistory', { timeoutMs: 2 * MINUTE, idleMs: 30 * MINUTE });
   const inTurn = takingTurns();
   return {
     ask(orgId, question, ...input) {
@@ -93,6 +92,6 @@ export function openHistories(db: Db): Histories {
       // A copy that was lost half-way is built again.
       return attempt().catch(attempt);
     },
-    close: () => worker.stop(),
+    close: () => worker.close(),
   };
 }

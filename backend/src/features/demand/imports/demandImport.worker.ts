@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { parentPort, workerData } from 'node:worker_threads';
 import { MAX_IMPORT_ROWS } from '@ambufleet/core/api/demand';
 import type { Point } from '@ambufleet/core/geo';
 import { UnreadableTable } from '../../../csv/table';
 import type { DateOrder } from '../../../csv/times';
+import { serve } from '../../../workers/serve';
 import { packHistory, type PackedHistory } from './packHistory';
 import { readHistory, TooManyRows } from './readHistory';
 
@@ -14,12 +13,13 @@ export interface ImportJob {
   salt: number;
 }
 
-/** `placeNames` is answered with a position or null for each. */
-export type ImportMessage =
-  | { stage: 'reading' | 'placing'; share: number }
-  | { placeNames: string[] }
-  | { refusal: string; tooLarge: boolean }
-  | { packed: PackedHistory };
+export interface ImportCallbacks {
+  /** A position or null for each name. */
+  locate(names: string[]): Promise<(Point | null)[]>;
+  report(stage: 'reading' | 'placing', share: number): void;
+}
+
+type Outcome = PackedHistory | { refusal: string; tooLarge: boolean };
 
 const TITLE_LINES = 100;
 const [NEWLINE, QUOTE, ZERO, NINE] = [...'\n"09'].map((sign) => sign.charCodeAt(0)) as [
@@ -41,21 +41,18 @@ function isFarTooLong(bytes: Uint8Array): boolean {
   return lines > MAX_IMPORT_ROWS + TITLE_LINES;
 }
 
-const port = parentPort!;
-const tell = (message: ImportMessage): void => port.postMessage(message);
-const { bytes, now, dateOrder, salt } = workerData as ImportJob;
-
-try {
-  if (isFarTooLong(bytes)) throw new TooManyRows();
-  const reading = readHistory(bytes, {
-    now,
-    dateOrder,
-    onProgress: (share) => tell({ stage: 'reading', share }),
-  });
-  tell({ placeNames: reading.placeNames });
-  const [found] = (await once(port, 'message')) as [(Point | null)[]];
-  tell({ packed: packHistory(reading, found, salt, (share) => tell({ stage: 'placing', share })) });
-} catch (error) {
-  if (!(error instanceof UnreadableTable || error instanceof TooManyRows)) throw error;
-  tell({ refusal: error.message, tooLarge: error instanceof TooManyRows });
+async function read({ bytes, now, dateOrder, salt }: ImportJob): Promise<Outcome> {
+  const report = caller.report.asEvent;
+  try {
+    if (isFarTooLong(bytes)) throw new TooManyRows();
+    const reading = readHistory(bytes, { now, dateOrder, onProgress: (share) => report('reading', share) });
+    const found = await caller.locate(reading.placeNames);
+    return packHistory(reading, found, salt, (share) => report('placing', share));
+  } catch (error) {
+    if (!(error instanceof UnreadableTable || error instanceof TooManyRows)) throw error;
+    return { refusal: error.message, tooLarge: error instanceof TooManyRows };
+  }
 }
+
+export type ImportMethods = { read: typeof read };
+const caller = serve<ImportCallbacks>({ read });

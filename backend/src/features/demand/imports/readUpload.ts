@@ -1,11 +1,8 @@
-import { on } from 'node:events';
 import type { IncomingMessage } from 'node:http';
-import { Worker } from 'node:worker_threads';
 import { MAX_IMPORT_BYTES } from '@ambufleet/core/api/demand';
-import type { Point } from '@ambufleet/core/geo';
 import { Refusal } from '../../../http/refusals';
-import { workerFile } from '../../../paths';
-import type { ImportJob, ImportMessage } from './demandImport.worker';
+import { startThread } from '../../../workers/worker';
+import type { ImportCallbacks, ImportJob, ImportMethods } from './demandImport.worker';
 import type { PackedHistory } from './packHistory';
 
 export type ReportProgress = (stage: 'reading' | 'placing' | 'storing', share: number) => void;
@@ -39,23 +36,13 @@ export async function receiveBody(request: IncomingMessage): Promise<Uint8Array>
 /** Reads the file in a thread of its own, which asks `locate` for the places that rows give by name. */
 export async function readUpload(
   job: ImportJob,
-  locate: (names: string[]) => Promise<(Point | null)[]>,
+  locate: ImportCallbacks['locate'],
   report: ReportProgress,
 ): Promise<PackedHistory> {
-  const worker = new Worker(workerFile('demandImport'), { workerData: job });
-  try {
-    for await (const [message] of on(worker, 'message') as AsyncIterable<[ImportMessage]>) {
-      if ('packed' in message) return message.packed;
-      if ('refusal' in message) {
-        throw message.tooLarge
-          ? new Refusal(413, 'too_large', message.refusal)
-          : new Refusal(422, 'unreadable_file', message.refusal);
-      }
-      if ('placeNames' in message) worker.postMessage(await locate(message.placeNames));
-      else report(message.stage, message.share);
-    }
-    throw new Error('The import thread ended without an answer.');
-  } finally {
-    await worker.terminate();
-  }
+  const { rpc, stop } = startThread<ImportMethods>('demandImport', { locate, report });
+  const outcome = await rpc.read(job).finally(stop);
+  if (!('refusal' in outcome)) return outcome;
+  throw outcome.tooLarge
+    ? new Refusal(413, 'too_large', outcome.refusal)
+    : new Refusal(422, 'unreadable_file', outcome.refusal);
 }
