@@ -12,7 +12,7 @@ import {
   passPickup,
   recordPayment,
 } from './harness/driver';
-import { fill, openFromMenu, press, saveDialog, shown, signInByCode } from './harness/steps';
+import { fill, openFromMenu, press, saveDialog, settled, shown, signInByCode } from './harness/steps';
 import { expect, PHONE, test, useWorld } from './harness/test';
 
 const OWNER = '9811100001';
@@ -20,11 +20,23 @@ const DISPATCHER = '9811100002';
 const DRIVER = '9811100003';
 const PLATE = 'RJ 14 PA 1234';
 
+/** `npm run screenshots` keeps pictures of this journey for docs/first-day.md. */
+async function picture(page, name) {
+  if (process.env.npm_lifecycle_event !== 'screenshots') return;
+  await settled(page);
+  // Long enough for the map's tiles to draw and for a toast to go.
+  await page.waitForTimeout(4500);
+  await page.screenshot({ path: `docs/first-day/${name}.jpg`, quality: 80 });
+}
+
 async function setUp(page, world, city) {
   await nameOwners(world.context.db, [`+91${OWNER}`], world.clock.now());
   await signInByCode(page, world, OWNER);
   await fill(page, { 'Organisation name': 'Lifeline Ambulance', City: city, 'Your name': 'Meera Rao' });
   await press(page, 'Create organisation');
+
+  await shown(page, 'Add a rate card').waitFor();
+  await picture(page, 'checklist');
 
   /** Follows the dashboard's checklist to a page, and adds one record there. */
   async function add(step, button, save, values) {
@@ -73,6 +85,7 @@ async function runMainJob(open, world, { city, stops, leastKm, mostKm }) {
   await expect(quote).toContainText('₹');
   await expect(quote).not.toHaveAttribute('aria-busy', 'true');
   const quoted = await quote.innerText();
+  await picture(desk, 'booking');
   await press(desk, 'Save booking');
   const { code } = await savedBooking(desk);
   await press(desk, 'Assign');
@@ -87,6 +100,7 @@ async function runMainJob(open, world, { city, stops, leastKm, mostKm }) {
   expect(quoted).toContain(fare);
 
   await acceptAndArrive(phone);
+  await picture(phone, 'driver');
   await enterCode(phone, code);
   await passPickup(phone);
   await dropPatient(phone);
@@ -107,6 +121,7 @@ async function runMainJob(open, world, { city, stops, leastKm, mostKm }) {
     ]);
   }
   await expectCompleted();
+  await picture(desk, 'paid');
   await world.restart();
   await desk.reload();
   await expectCompleted();
