@@ -113,6 +113,7 @@ function roleTable(ids) {
     ...each(
       'ADR',
       'POST /bookings/{id}/accept',
+      'POST /bookings/{id}/take-over',
       'POST /bookings/{id}/stops/{seq}/arrive',
       'POST /bookings/{id}/stops/{seq}/depart',
     ),
@@ -124,10 +125,13 @@ function roleTable(ids) {
       'POST /bookings/{id}/reissue-code',
       'POST /bookings/{id}/price',
       'GET /bookings/{id}/candidates',
+      'GET /bookings/{id}/whereabouts',
       'GET /bookings/{id}/track',
     ),
     'POST /bookings/{id}/change-crew': ['AD', { ...reason, vehicleId: ids.vehicles }],
     'POST /bookings/{id}/change-drop': ['AD', { ...reason, drop: JAIPUR_STOPS[1] }],
+    'POST /bookings/{id}/change-drop/preview': ['AD', { drop: JAIPUR_STOPS[1] }],
+    'PUT /bookings/{id}/handover': ['AD', { place: JAIPUR_STOPS[1] }],
     'POST /bookings/{id}/adjust-fare': ['AD', { ...reason, fareFinal: 140_000 }],
     'POST /bookings/{id}/write-off': ['A', { ...reason, amount: 100 }],
 

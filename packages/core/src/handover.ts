@@ -1,4 +1,5 @@
 import type { Booking, Handover, Stop } from './api/bookingRecord';
+import { isActive } from './bookingStatus';
 
 interface Relayed<H> extends Pick<Booking, 'stops' | 'status'> {
   handover: H | null;
@@ -10,9 +11,14 @@ function isMarkedSince(stops: readonly Stop[], moment: string): boolean {
   return stops.some(({ arrivedAt, leftAt }) => (leftAt ? leftAt > moment : arrivedAt !== null));
 }
 
+/** Since when the patient has been in the vehicle that they are in. Left counts where the code is still to come. */
+export function boardedAt({ stops, handover }: Relayed<Times>): string | null {
+  return handover?.doneAt ?? stops.find(({ boards }) => boards)?.leftAt ?? null;
+}
+
 /** The handover that the relief has still to make. As with any missed step, a later one stands in for it. */
 export function openHandover<H extends Times>({ status, stops, handover }: Relayed<H>): H | null {
-  if (status !== 'picked_up' || !handover || handover.doneAt) return null;
+  if (!handover || handover.doneAt || !(status === 'pending' || isActive(status))) return null;
   return isMarkedSince(stops, handover.calledAt) ? null : handover;
 }
 
@@ -21,7 +27,7 @@ export function unansweredSince(
   trip: Relayed<Times> & Pick<Booking, 'acceptedAt' | 'dispatchedAt'>,
 ): string | null {
   const { status, acceptedAt, dispatchedAt, stops } = trip;
-  if (acceptedAt) return null;
-  if (status !== 'dispatched') return openHandover(trip)?.calledAt ?? null;
+  if (acceptedAt || !isActive(status)) return null;
+  if (trip.handover || status === 'picked_up') return openHandover(trip)?.calledAt ?? null;
   return dispatchedAt && !isMarkedSince(stops, dispatchedAt) ? dispatchedAt : null;
 }

@@ -22,3 +22,9 @@ export function nextPlaceOf(
   const handover = openHandover(trip);
   return handover ? handover.place : nextStopOf(trip);
 }
+
+/** Whether the vehicle may have set out for the drop, so that changing it turns it round. Left can be missed. */
+export function isBoundForDrop({ stops, status }: Pick<Booking, 'stops' | 'status'>): boolean {
+  const [pickup, drop] = stops.slice(-2);
+  return !!pickup?.leftAt || (status === 'picked_up' && !!(pickup?.arrivedAt ?? drop?.arrivedAt));
+}

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { Handover } from '@ambufleet/core/api/bookingRecord';
+import type { Milestone } from '@ambufleet/core/api/trips';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
-import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
+import { unansweredSince } from '@ambufleet/core/handover';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { assignments, bookings } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
@@ -12,7 +14,9 @@ import { visibleRow } from '../../http/scope';
 import { notify } from '../notifications/notify';
 import { holdsCrew } from '../vehicles/activeTrips';
 import { selectCrews, type Crew } from '../vehicles/crew';
+import { clearCodeLock, passCodeLock } from './codeLock';
 import type { LockedBooking } from './lockedBooking';
+import { handoverLeftBy } from './whereabouts';
 
 export interface CrewChoice {
   vehicleId: string;
@@ -47,7 +51,7 @@ function whyUnfit(crew: Crew, booking: BookingRecord, driverId: string | null | 
 }
 
 /** The locks make rivals take turns; the unique indexes on active trips are the guarantee. */
-async function holdCrew(
+export async function holdCrew(
   booking: LockedBooking,
   { vehicleId, driverId }: CrewChoice,
 ): Promise<Held & { regNumber: string }> {
@@ -82,8 +86,11 @@ async function holdCrew(
   }
 
   const held = { vehicleId, driverId: crew.driverId };
-  const assignmentId = randomUUID();
   await endAssignment(booking, now);
+  // A driver who stays on keeps the assignment's id, so that the steps and cash queued on their phone still count.
+  const keptId = crew.driverId === record.driverId ? record.assignmentId : null;
+  if (keptId) await tx.update(assignments).set({ id: randomUUID() }).where(eq(assignments.id, keptId));
+  const assignmentId = keptId ?? randomUUID();
   await tx.insert(assignments).values({
     ...held,
     id: assignmentId,
@@ -107,11 +114,24 @@ export async function endAssignment({ tx, record }: LockedBooking, at: string): 
 export function tellOfTrip(
   { tx, record, caller }: LockedBooking,
   driverId: string | null,
-  kind: 'assigned' | 'unassigned' | 'cancelled' | 'drop_changed' | 'declined',
+  kind: 'assigned' | 'unassigned' | 'cancelled' | 'drop_changed' | 'handover_moved' | 'declined',
 ): Promise<void> {
   return notify(tx, record.orgId, caller.now, [
     { userId: driverId, message: { kind, bookingId: record.id } },
   ]);
+}
+
+/** What stands when a crew goes: the stops that it left. The wait for the next crew is then nobody's to pay. */
+export function finishedWork(record: BookingRecord): Pick<BookingRecord, 'stops' | 'firstArrivedAt'> {
+  return {
+    stops: record.stops.map((stop) => (stop.leftAt ? stop : { ...stop, arrivedAt: null })),
+    firstArrivedAt: record.stops.some(({ leftAt }) => leftAt) ? record.firstArrivedAt : null,
+  };
+}
+
+/** There is nothing to hand over to the vehicle that the patient is still in. */
+export function handoverTo(left: Handover | null, vehicleId: string, now: string): Handover | null {
+  return left && left.vehicleId !== vehicleId ? { ...left, calledAt: now } : null;
 }
 
 export async function assign(booking: LockedBooking, choice: CrewChoice): Promise<void> {
@@ -119,19 +139,32 @@ export async function assign(booking: LockedBooking, choice: CrewChoice): Promis
     throw await takenBy(booking.tx, eq(bookings.id, booking.record.id));
   booking.expectMove('dispatched');
   const { regNumber, ...held } = await holdCrew(booking, choice);
+  const { now } = booking.caller;
   await booking.move(
     'dispatched',
-    { ...held, dispatchedAt: booking.caller.now },
+    { ...held, dispatchedAt: now, handover: handoverTo(booking.record.handover, held.vehicleId, now) },
     { action: 'assigned', subjectId: held.vehicleId, note: regNumber },
   );
+  await passCodeLock(booking);
   await tellOfTrip(booking, held.driverId, 'assigned');
+}
+
+/** The app offers Decline only on a trip that has not begun, so one that it sends for a begun trip is out of date. */
+export function refuseLateDecline({ record, caller }: LockedBooking, { at, assignmentId }: Milestone): void {
+  const isQueued = caller.actor.role === 'driver' && (at ?? assignmentId);
+  if (!isQueued || record.status !== 'dispatched' || unansweredSince(record)) return;
+  throw conflict(
+    'already_begun',
+    `The office has ${record.number} as accepted, so it is still yours. Call them if you cannot go.`,
+  );
 }
 
 /** The driver declines, or a dispatcher takes the trip back. */
 export async function unassign(booking: LockedBooking, at: string, note?: string | null): Promise<void> {
   booking.expectMove('pending');
-  const { driverId, stops } = booking.record;
-  const declined = booking.caller.actor.role === 'driver';
+  const { tx, record, caller } = booking;
+  const declined = caller.actor.role === 'driver';
+  await clearCodeLock(booking);
   await endAssignment(booking, at);
   await booking.move(
     'pending',
@@ -141,29 +174,12 @@ export async function unassign(booking: LockedBooking, at: string, note?: string
       assignmentId: null,
       dispatchedAt: null,
       acceptedAt: null,
-      firstArrivedAt: null,
-      stops: stops.map((stop) => ({ ...stop, arrivedAt: null, leftAt: null })),
+      ...finishedWork(record),
+      handover: await handoverLeftBy(tx, record, caller.now),
     },
     { action: declined ? 'declined' : 'unassigned', at, note },
   );
-  await (declined ? tellOfTrip(booking, null, 'declined') : tellOfTrip(booking, driverId, 'unassigned'));
-}
-
-export async function changeCrew(
-  booking: LockedBooking,
-  choice: CrewChoice & { reason: string },
-): Promise<void> {
-  booking.expectStatus(ACTIVE_STATUSES, 'handed to another crew');
-  if (booking.record.status === 'dispatched') {
-    await unassign(booking, booking.caller.now, choice.reason);
-    return assign(booking, choice);
-  }
-  const { driverId: relieved } = booking.record;
-  const { regNumber, ...held } = await holdCrew(booking, choice);
-  await booking.change(
-    { ...held, lastMilestoneAt: booking.caller.now },
-    { action: 'crew_changed', subjectId: held.vehicleId, to: regNumber, note: choice.reason },
-  );
-  if (relieved !== held.driverId) await tellOfTrip(booking, relieved, 'unassigned');
-  await tellOfTrip(booking, held.driverId, 'assigned');
+  await (declined
+    ? tellOfTrip(booking, null, 'declined')
+    : tellOfTrip(booking, record.driverId, 'unassigned'));
 }

@@ -1,3 +1,4 @@
+import { CODE_TRIES } from '@ambufleet/core/bookingStatus';
 import { and, eq, isNull } from 'drizzle-orm';
 import { alerts } from '../../db/schema/alerts';
 import { notify } from '../notifications/notify';
@@ -19,4 +20,11 @@ export async function clearCodeLock({ tx, record, caller }: LockedBooking): Prom
     .update(alerts)
     .set({ clearedAt: caller.now })
     .where(and(eq(alerts.bookingId, record.id), eq(alerts.kind, 'code_locked'), isNull(alerts.clearedAt)));
+}
+
+/** A new crew inherits the tries, so a lock is raised again in their name. */
+export async function passCodeLock(booking: LockedBooking): Promise<void> {
+  if (booking.record.codeAttempts < CODE_TRIES) return;
+  await clearCodeLock(booking);
+  await raiseCodeLock(booking);
 }

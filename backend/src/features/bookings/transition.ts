@@ -6,7 +6,7 @@ import { countWaitingMinutes } from '@ambufleet/core/fare';
 import { formatRupees } from '@ambufleet/core/money';
 import { conflict, forbidden, invalid } from '../../http/refusals';
 import { priceDistance } from '../quotes/pricing';
-import { assign, endAssignment, tellOfTrip, unassign } from './assignment';
+import { assign, endAssignment, refuseLateDecline, tellOfTrip, unassign } from './assignment';
 import { clearCodeLock } from './codeLock';
 import type { LockedBooking } from './lockedBooking';
 import { completeIfSettled, owedOn } from './settlement';
@@ -68,6 +68,7 @@ export async function transition(booking: LockedBooking, request: Request): Prom
       if (!vehicleId) throw invalid('vehicleId', 'is required to assign');
       return assign(booking, { vehicleId, driverId });
     case 'pending':
+      refuseLateDecline(booking, request);
       return unassign(booking, at, reason);
     case 'picked_up':
       throw conflict('code_needed', 'A patient is picked up only by entering their code.');

@@ -1,12 +1,15 @@
+import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import type { Host } from '../../http/host';
-import { changeCrew } from './assignment';
-import { onBooking } from './lockedBooking';
+import { changeDrop, previewDrop } from './diversion';
+import { onBooking, readBookingRecord } from './lockedBooking';
 import { accept, codeRefusal, markStop, reissueCode, tryCode } from './milestones';
-import { changeDrop, priceBooking } from './reprice';
+import { changeCrew, moveHandover, takeOver } from './relief';
+import { priceBooking } from './reprice';
 import { adjustFare, writeOff } from './settlement';
 import { transition } from './transition';
 import { bookingRenderer } from './view';
+import { describeWhereabouts } from './whereabouts';
 
 export function attachTripRoutes(host: Host): void {
   const { context } = host;
@@ -42,11 +45,21 @@ export function attachTripRoutes(host: Host): void {
     },
   );
   host.write(tripsApi.reissueCode, onBooking(context, reissueCode), render);
+  host.route(mishapsApi.whereabouts, async ({ actor, params, now }) =>
+    describeWhereabouts(context, await readBookingRecord(context.db, actor, params.id), now),
+  );
+  host.write(tripsApi.changeCrew, (call, commit) => changeCrew(context, call, commit), render);
   host.write(
-    tripsApi.changeCrew,
-    onBooking(context, (booking, { body }) => changeCrew(booking, body)),
+    mishapsApi.moveHandover,
+    onBooking(context, (booking, { body }) => moveHandover(booking, body.place)),
     render,
   );
+  host.write(
+    mishapsApi.takeOver,
+    onBooking(context, (booking, { body }) => takeOver(booking, body)),
+    render,
+  );
+  host.route(mishapsApi.previewDrop, (call) => previewDrop(context, call));
   host.write(tripsApi.changeDrop, (call, commit) => changeDrop(context, call, commit), render);
   host.write(tripsApi.price, (call, commit) => priceBooking(context, call, commit), render);
   host.write(

@@ -1,6 +1,10 @@
 import { candidatesApi } from '@ambufleet/core/api/candidates';
+import { boardedAt } from '@ambufleet/core/handover';
+import { nextStopOf } from '@ambufleet/core/nextStop';
 import type { Feature } from '../../http/host';
+import { finishedWork } from '../bookings/assignment';
 import { readBookingRecord } from '../bookings/lockedBooking';
+import { readWhereabouts } from '../bookings/whereabouts';
 import { readOrganisation } from '../organisation/organisation';
 import { currentFleet } from '../tracking/fleet/fleet';
 import { roadTimes } from '../tracking/trips/roadTimes';
@@ -11,12 +15,14 @@ const TIMED_BY_ROAD = 5;
 export const candidatesRoutes: Feature = (host) => {
   const { db, maps } = host.context;
 
-  host.route(candidatesApi.list, async ({ actor, params, query }) => {
+  host.route(candidatesApi.list, async ({ actor, params, query, now }) => {
     const booking = await readBookingRecord(db, actor, params.id);
     const { citySpeedKmh } = await readOrganisation(db, actor.orgId);
     const fleet = await currentFleet(host.context, actor.orgId);
-    const carrier = booking.status === 'picked_up' ? fleet.vehicles.get(booking.vehicleId ?? '') : undefined;
-    const place = carrier?.tracker.fix ?? booking.stops[0];
+    const aboard = await readWhereabouts(db, booking, now);
+    const boarding = boardedAt(booking) ? booking.stops.find(({ boards }) => boards) : null;
+    const place =
+      query.near ?? aboard.place ?? boarding ?? nextStopOf({ ...booking, ...finishedWork(booking) });
     const target = place ? { lat: place.lat, lon: place.lon } : null;
 
     const { offered, notOffered } = rankVehicles(fleet.vehicles.values(), booking, target);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
 import { byId, flag, id, point, timestamp } from './fields';
+import { position } from './places';
 import { VEHICLE_TYPES } from './vehicles';
 
 export const CANDIDATE_WARNINGS = ['stale_fix', 'no_fix', 'shift_ending'] as const;
@@ -41,13 +42,13 @@ export const candidatesApi = {
     summary: 'Free vehicles of the right type, nearest first',
     access: DESK,
     params: byId,
-    /** `eta=false` skips the road times, and so answers at once. */
-    query: z.object({ eta: flag.optional() }),
+    /** `eta=false` skips the road times, and so answers at once. `near` stands in for `target`. */
+    query: z.object({ eta: flag.optional(), near: position.optional() }),
     response: z.object({
       items: z.array(candidate),
       /** The few vehicles nearer than the first of `items` that are not offered. */
       notOffered: z.array(passedOver),
-      /** The first pickup or, once the patient is on board, the vehicle that carries them. */
+      /** The next pickup or, once the patient is on board, where they are, failing which where they boarded. */
       target: point.nullable(),
     }),
   }),

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
-import { stop } from './bookingRecord';
+import { MINUTE } from '../time';
+import { handover, stop } from './bookingRecord';
 import { DESK, endpoint } from './endpoint';
 import { byId, id, itemsOf, point, rangeEnd, rangeStart, timestamp } from './fields';
 import { fleetVehicle, VEHICLE_TYPES } from './vehicles';
+
+/** How long a fix says where a vehicle is. */
+export const STALE_AFTER = 5 * MINUTE;
 
 /** `waiting`: there is no road to the pickup, so it arms on reaching the route. `off`: no road route. */
 export const GEOFENCE_STATES = ['armed', 'waiting', 'off'] as const;
@@ -17,7 +21,11 @@ export const currentTrip = z.object({
   acceptedAt: timestamp.nullable(),
   stops: z.array(stop),
   nextStop: stop.nullable(),
-  /** From the vehicle to `nextStop`; null without a position. */
+  /** Since when the driver has been asked to accept, while they have given no sign. */
+  unansweredSince: timestamp.nullable(),
+  /** One still to be made, which comes before `nextStop`. */
+  handover: handover.nullable(),
+  /** From the vehicle to the handover, or else to `nextStop`; null without both positions. */
   eta: z.object({ km: z.number(), minutes: z.number(), source: z.enum(['road', 'estimate']) }).nullable(),
   /** Lines are encoded to 5 decimals. This one leads from where the vehicle was assigned to the route. */
   approachPolyline: z.string().nullable(),

@@ -35,7 +35,8 @@ function readParticulars(db: Db, ids: string[]): Promise<Particulars[]> {
         from alerts where vehicle_id = vehicle.id and cleared_at is null) as "openAlerts",
       (select json_build_object(
           'bookingId', trip.id, 'assignmentId', trip.assignment_id, 'startedAt', ${millis('started_at')},
-          'boardedAt', case when status = 'picked_up' then ${millis('greatest(picked_up_at, started_at)')} end,
+          'boardedAt', case when status = 'picked_up' and (handover is null or handover ->> 'doneAt' is not null)
+            then ${millis("greatest(picked_up_at, started_at, (handover ->> 'doneAt')::timestamptz)")} end,
           'route', case when on_roads then route_polyline end,
           'lines', (select json_agg(json_build_object('routing', waypoints is not null, 'polyline', polyline))
             from trip_lines line where line.booking_id = trip.id and line.assignment_id = trip.assignment_id))

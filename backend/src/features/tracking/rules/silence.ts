@@ -1,8 +1,7 @@
-import { MINUTE, toIso } from '@ambufleet/core/time';
+import { STALE_AFTER } from '@ambufleet/core/api/fleet';
+import { toIso } from '@ambufleet/core/time';
 import type { Draft, EditedVehicle } from '../fleet/draft';
 import type { Tracked, Tracker } from '../fleet/types';
-
-const STALE_AFTER = 5 * MINUTE;
 
 export function isStale({ fix }: Pick<Tracker, 'fix'>, now: number): boolean {
   return fix !== null && now - fix.at > STALE_AFTER;

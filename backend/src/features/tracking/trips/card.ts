@@ -1,6 +1,7 @@
 import type { CurrentTrip, VehicleCard } from '@ambufleet/core/api/fleet';
 import type { Point } from '@ambufleet/core/geo';
-import { nextStopOf } from '@ambufleet/core/nextStop';
+import { openHandover, unansweredSince } from '@ambufleet/core/handover';
+import { nextPlaceOf, nextStopOf } from '@ambufleet/core/nextStop';
 import { encodePolyline } from '@ambufleet/core/polyline';
 import type { Actor, Context } from '../../../http/host';
 import { estimateRoute } from '../../../maps/routing/estimate';
@@ -35,11 +36,14 @@ async function describeTrip(
   const booking = await readBookingRecord(db, actor, trip.bookingId);
   const { id: bookingId, number, status, dispatchedAt, acceptedAt, stops, routePolyline } = booking;
   const nextStop = nextStopOf(booking);
+  const nextPlace = nextPlaceOf(booking);
   const lines = await readTripLines(db, bookingId);
   const fixes = await readTripFixes(db, bookingId);
   return {
     ...{ bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, routePolyline },
-    eta: tracker.fix && nextStop && (await etaOf(context, actor.orgId, tracker.fix, nextStop)),
+    unansweredSince: unansweredSince(booking),
+    handover: openHandover(booking),
+    eta: tracker.fix && nextPlace && (await etaOf(context, actor.orgId, tracker.fix, nextPlace)),
     approachPolyline:
       lines.findLast((line) => line.assignmentId === trip.assignmentId && line.polyline)?.polyline ?? null,
     trailPolyline: encodePolyline(fixes.filter(({ vehicleId }) => vehicleId === unit.vehicle.id)),

@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
-import { nextStopOf } from '@ambufleet/core/nextStop';
+import { nextPlaceOf, nextStopOf } from '@ambufleet/core/nextStop';
 import { toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
 import { tripLines } from '../../../db/schema/tracking';
@@ -15,13 +16,12 @@ async function positionOf(tx: Db, vehicleId: string | null): Promise<Point | nul
   return row && row.lastLat !== null && row.lastLon !== null ? { lat: row.lastLat, lon: row.lastLon } : null;
 }
 
-/** From the vehicle to its next stop, by way of the vehicle that it relieves. Routing has to wait for the commit. */
-async function planApproach(tx: Db, before: BookingRecord, after: BookingRecord, now: string): Promise<void> {
+/** From the vehicle to its next stop, by way of an open handover. Routing has to wait for the commit. */
+async function planApproach(tx: Db, after: BookingRecord, now: string): Promise<void> {
   const start = await positionOf(tx, after.vehicleId);
-  const stop = nextStopOf(after);
-  if (!start || !stop) return;
-  const relieved = before.vehicleId === after.vehicleId ? null : await positionOf(tx, before.vehicleId);
-  const waypoints = [start, ...(relieved ? [relieved] : []), { lat: stop.lat, lon: stop.lon }];
+  const [place, stop] = [nextPlaceOf(after), nextStopOf(after)];
+  if (!start || !place || !stop) return;
+  const waypoints = [...new Set([start, place, stop])].map(({ lat, lon }) => ({ lat, lon }));
   const { orgId, id: bookingId, assignmentId } = after;
   await tx.insert(tripLines).values({ orgId, bookingId, assignmentId, waypoints, createdAt: now });
 }
@@ -31,7 +31,7 @@ export async function followBooking({ context, tx, before, after }: BookingChang
   if (!before) return;
   const now = toIso(context.clock.now());
 
-  const isReassigned = before.assignmentId !== after.assignmentId;
+  const isReassigned = before.assignmentId !== after.assignmentId || before.vehicleId !== after.vehicleId;
   const { vehicleId } = before;
   if (vehicleId && isActive(before.status) && (isReassigned || !isActive(after.status))) {
     await endAlerts(
@@ -50,5 +50,10 @@ export async function followBooking({ context, tx, before, after }: BookingChang
     const { orgId, id: bookingId, routePolyline: polyline } = before;
     await tx.insert(tripLines).values({ orgId, bookingId, polyline, createdAt: now });
   }
-  if (after.onRoads && (isReassigned || isRerouted)) await planApproach(tx, before, after, now);
+  const isHandoverMoved = !isDeepStrictEqual(before.handover?.place, after.handover?.place);
+  // The roads of another vehicle, or to the wrong place, no longer guide the assignment.
+  if (after.assignmentId === before.assignmentId && (isReassigned || isHandoverMoved)) {
+    await tx.update(tripLines).set({ assignmentId: null }).where(eq(tripLines.bookingId, after.id));
+  }
+  if (after.onRoads && (isReassigned || isRerouted || isHandoverMoved)) await planApproach(tx, after, now);
 }
