@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError } from '@ambufleet/core/api/client';
+import { HOUR } from '@ambufleet/core/time';
 import { seededRandom } from '../backend/src/random';
 import { createCourier } from '../mobile/src/data/offline/courier';
 import { createDeviceStore } from '../mobile/src/data/offline/deviceStore';
@@ -23,9 +24,26 @@ export class FaultyPhone {
   /** Each sending of a queued action: its key, who sent it, and whether it was on disk by then. */
   sendings = [];
 
+  /** How far the phone's time of day is from `now`. */
+  clockError = 0;
+
+  /** `now` is the true time. */
   constructor(random, now) {
     // The disk has its own numbers, since how often it is written depends on timing.
     Object.assign(this, { random, diskRandom: seededRandom(random() * 2 ** 31), now });
+    this.#uncounted = now() - HOUR;
+  }
+
+  #uncounted;
+
+  /** Call it as the true time moves on by `duration`: uptime does not count that. */
+  sleep(duration) {
+    this.#uncounted += duration;
+  }
+
+  reboot() {
+    this.#uncounted = this.now();
+    return this.launch();
   }
 
   #strikes(fault, random = this.random) {
@@ -61,7 +79,8 @@ export class FaultyPhone {
       api: this.api,
       userId,
       newKey: randomUUID,
-      now: this.now,
+      now: () => this.now() + this.clockError,
+      uptime: () => this.now() - this.#uncounted,
     });
   }
 

@@ -3,6 +3,7 @@ import { HOUR } from '@ambufleet/core/time';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { bookingListeners, erasers, features } from './features/all';
+import { readSightings } from './features/tracking/trips/sightings';
 import { createApp, type AppOptions } from './http/createApp';
 import { createHost } from './http/createHost';
 import { serveDashboard } from './http/dashboardFiles';
@@ -27,7 +28,14 @@ export interface Server {
 
 export async function buildServer(services: Services, options: ServerOptions = {}): Promise<Server> {
   const app = await createApp(options);
-  const context: Context = { ...services, db: services.database.db, log: app.log, bookingListeners, erasers };
+  const context: Context = {
+    ...services,
+    db: services.database.db,
+    log: app.log,
+    bookingListeners,
+    erasers,
+    readSightings,
+  };
   const jobs = createJobs(app.log);
   const host = createHost(app, context, jobs);
 

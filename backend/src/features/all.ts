@@ -14,6 +14,7 @@ import type { BookingListener, Feature } from '../http/host';
 import { alertsRoutes } from './alerts/routes';
 import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
+import { followPickups } from './bookings/pickupAlerts';
 import { bookingsRoutes } from './bookings/routes';
 import { NO_PATIENT_DATA } from './bookings/view';
 import { candidatesRoutes } from './candidates/routes';
@@ -80,7 +81,12 @@ export const features: Feature[] = [
   vehiclesRoutes,
 ];
 
-export const bookingListeners: BookingListener[] = [recordBooking, refreshOwnPlaces, followBooking];
+export const bookingListeners: BookingListener[] = [
+  recordBooking,
+  refreshOwnPlaces,
+  followBooking,
+  followPickups,
+];
 
 /** `erasers.test.ts` fails for a table tied to a booking or a user, or a free-form column of one, that is not here. */
 export const erasers: Eraser[] = [

@@ -1,4 +1,5 @@
 import type { Answer, Endpoint, Received, Role } from '@ambufleet/core/api/endpoint';
+import type { Point } from '@ambufleet/core/geo';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -37,11 +38,18 @@ export interface BookingChange {
 /** Runs in the transaction of every write to a booking. */
 export type BookingListener = (change: BookingChange) => void | Promise<void>;
 
+/** Where a vehicle was, at a time in epoch milliseconds. */
+export interface Sighting extends Point {
+  at: number;
+}
+
 export interface Context extends Services {
   db: Db;
   log: FastifyBaseLogger;
   bookingListeners: readonly BookingListener[];
   erasers: readonly Eraser[];
+  /** Where a trip's vehicle has been, oldest first, from `since` or earlier. Tracking gives it to bookings. */
+  readSightings(db: Db, booking: BookingRecord, since: number): Promise<Sighting[]>;
 }
 
 /** Who is calling. `orgId` is null for an owner who has not set up yet. */

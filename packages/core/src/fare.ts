@@ -1,5 +1,4 @@
 import { formatRupees, PAISE_PER_RUPEE } from './money';
-import { MINUTE, toMillis } from './time';
 
 /** Money is in paise. */
 export interface Rates {
@@ -19,12 +18,6 @@ export interface Fare {
   fare: number;
   /** They add up to `fare`. */
   lines: FareLine[];
-}
-
-interface StopTimes {
-  kind: 'pickup' | 'drop';
-  arrivedAt: string | null;
-  leftAt: string | null;
 }
 
 const METRES_PER_KM = 1000;
@@ -60,11 +53,4 @@ export function computeFare(rates: Rates, routeKm: number, waitingMinutes = 0): 
   };
 }
 
-/** Arrived to Left at each pickup, counted no earlier than the booked time, in whole minutes a stop. */
-export function countWaitingMinutes(stops: readonly StopTimes[], scheduledAt: string): number {
-  return stops.reduce((minutes, { kind, arrivedAt, leftAt }) => {
-    if (kind !== 'pickup' || !arrivedAt || !leftAt) return minutes;
-    const waited = toMillis(leftAt) - Math.max(toMillis(arrivedAt), toMillis(scheduledAt));
-    return minutes + Math.max(0, Math.floor(waited / MINUTE));
-  }, 0);
-}
+export { countWaitingMinutes } from './waiting';

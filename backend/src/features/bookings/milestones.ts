@@ -1,41 +1,81 @@
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
-import type { Milestone } from '@ambufleet/core/api/trips';
+import type { Milestone, TimedMilestone } from '@ambufleet/core/api/trips';
+import type { Meter } from '@ambufleet/core/api/waiting';
 import { ACTIVE_STATUSES, CODE_TRIES } from '@ambufleet/core/bookingStatus';
+import { measureWait } from '@ambufleet/core/waiting';
 import { conflict, found, Refusal } from '../../http/refusals';
 import { clearCodeLock, raiseCodeLock } from './codeLock';
 import type { LockedBooking } from './lockedBooking';
 import { isRightCode, newCode } from './patientCode';
+import { earlierOf, isQueued, laterOf, latestTimeOf, placeInTrip, stopTimes } from './stepTime';
+import { withStop, withTimeAway } from './waiting';
 
-function withStop(stops: readonly Stop[], changed: Stop): Stop[] {
-  return stops.map((stop) => (stop.seq === changed.seq ? changed : stop));
+type Mark = 'arrivedAt' | 'leftAt';
+
+/** The first time recorded stands, unless the driver's queue brings an earlier one than the desk could know. */
+function standingTime(
+  booking: LockedBooking,
+  step: TimedMilestone,
+  recorded: string | null,
+  at: string,
+): string {
+  return recorded && !isQueued(booking, step) ? recorded : earlierOf(recorded, at);
 }
 
-export async function accept(booking: LockedBooking, step: Milestone): Promise<void> {
-  const at = booking.timeOf(step);
-  booking.expectStatus(ACTIVE_STATUSES, 'accepted');
-  if (booking.record.acceptedAt) return;
+/** A queued step still belongs in the record of a trip that the desk has taken on to its drop. */
+function expectUnderWay(booking: LockedBooking, step: TimedMilestone, done: string): void {
+  if (!(booking.record.droppedAt && isQueued(booking, step))) booking.expectStatus(ACTIVE_STATUSES, done);
+}
+
+export async function accept(booking: LockedBooking, step: TimedMilestone): Promise<void> {
+  const { stops, acceptedAt, lastMilestoneAt } = booking.record;
+  const placed = await placeInTrip(booking, step, [], stopTimes(stops));
+  expectUnderWay(booking, step, 'accepted');
+  const at = standingTime(booking, step, acceptedAt, placed);
+  if (at === acceptedAt) return;
   await booking.change(
-    { acceptedAt: at, lastMilestoneAt: at },
+    { acceptedAt: at, lastMilestoneAt: laterOf(lastMilestoneAt, at) },
     { action: 'accepted', at, note: step.reason },
   );
 }
 
-/** Arrived or Left. The first time recorded stands. */
+function meterAfter(booking: LockedBooking, stop: Stop, mark: Mark, step: TimedMilestone): Meter {
+  const { droppedAt, scheduledAt } = booking.record;
+  // A stop that was left unfinished by another crew starts afresh.
+  const meter = stop.arrivedAt || stop.leftAt ? { ...stop.meter } : {};
+  if (droppedAt) meter.billedMinutes = measureWait(stop, scheduledAt).billed;
+  if (mark === 'leftAt') return { ...meter, waitedMs: meter.waitedMs ?? step.waitedMs ?? undefined };
+  const isTimed = typeof step.ageMs === 'number';
+  const arrivedBy = earlierOf(meter.arrivedBy ?? stop.arrivedAt, latestTimeOf(booking, step));
+  return { ...meter, arrivedBy: isTimed ? arrivedBy : undefined };
+}
+
+/** Arrived or Left. */
 export async function markStop(
   booking: LockedBooking,
   seq: number,
-  mark: 'arrivedAt' | 'leftAt',
-  step: Milestone,
+  mark: Mark,
+  step: TimedMilestone,
 ): Promise<void> {
-  const at = booking.timeOf(step);
-  booking.expectStatus(ACTIVE_STATUSES, 'marked at a stop');
-  const { stops, firstArrivedAt, pickedUpAt } = booking.record;
+  const { stops, acceptedAt, firstArrivedAt, pickedUpAt, lastMilestoneAt } = booking.record;
+  const times = [acceptedAt, ...stopTimes(stops)];
+  const place = 2 * seq - (mark === 'arrivedAt' ? 1 : 0);
+  const placed = await placeInTrip(booking, step, times.slice(0, place), times.slice(place + 1));
+  expectUnderWay(booking, step, 'marked at a stop');
   const stop = found(stops.slice(seq - 1), 'stop');
   if (stop.kind === 'drop' && mark === 'leftAt') throw conflict('not_a_pickup', 'At the drop, mark Dropped.');
-  if (stop[mark]) return;
-  const firstArrival = stop.kind === 'pickup' && !pickedUpAt ? (firstArrivedAt ?? at) : firstArrivedAt;
+  const at = standingTime(booking, step, stop[mark], placed);
+  const bringsStopwatch = typeof step.waitedMs === 'number' && stop.meter?.waitedMs === undefined;
+  if (at === stop[mark] && !bringsStopwatch) return;
+
+  const marked = { ...stop, [mark]: at, meter: meterAfter(booking, stop, mark, step) };
+  const mayBeFirst = stop.kind === 'pickup' && (firstArrivedAt ?? !pickedUpAt);
   await booking.change(
-    { stops: withStop(stops, { ...stop, [mark]: at }), firstArrivedAt: firstArrival, lastMilestoneAt: at },
+    {
+      stops: await withTimeAway(booking, withStop(stops, marked)),
+      firstArrivedAt: mayBeFirst ? earlierOf(firstArrivedAt, at) : firstArrivedAt,
+      lastMilestoneAt: laterOf(lastMilestoneAt, at),
+    },
     { action: mark === 'arrivedAt' ? 'arrived' : 'left', to: `stop ${seq}`, at, note: step.reason },
   );
 }
@@ -50,7 +90,7 @@ export async function tryCode(booking: LockedBooking, step: Milestone & { code: 
   if (isRightCode(context.secret, record, step.code)) {
     const stops = record.stops.map((stop) => (stop.boards ? { ...stop, leftAt: stop.leftAt ?? at } : stop));
     const fields = {
-      stops,
+      stops: await withTimeAway(booking, stops),
       pickedUpAt: at,
       pickupDriverId: record.driverId,
       firstArrivedAt: record.firstArrivedAt ?? at,

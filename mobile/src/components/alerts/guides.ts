@@ -1,5 +1,7 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
 import type { LucideIcon } from 'lucide-react-native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
@@ -31,5 +33,15 @@ export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
     icon: Lock,
     cause: 'Five wrong codes. Open the booking to issue a new one.',
     usualNotes: ['New code issued', 'Called the patient'],
+  },
+  code_missing: {
+    icon: KeyRound,
+    cause: 'The driver left with the patient, and nobody has entered the code. Open the booking to enter it.',
+    usualNotes: ['Code entered', 'Called the driver'],
+  },
+  waiting_to_confirm: {
+    icon: Hourglass,
+    cause: 'Part of a wait is not billed until you confirm it. Open the booking to do so.',
+    usualNotes: ['Confirmed', 'Not to be billed'],
   },
 };

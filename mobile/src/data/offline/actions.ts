@@ -10,12 +10,14 @@ import {
 import { receiptsApi } from '@ambufleet/core/api/receipts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { formatRupees } from '@ambufleet/core/money';
+import { elapsedAtLeast } from './stopwatch';
 
 /** What a driver can record without signal. The patient code is not among them: only the server knows it. */
 export type TripStep =
   | { kind: 'accept' | 'takeOver' | 'drop' | 'complete' }
   | { kind: 'decline'; reason: string }
-  | { kind: 'arrive' | 'depart'; seq: number }
+  | { kind: 'arrive'; seq: number }
+  | { kind: 'depart'; seq: number; waitedMs?: number }
   | { kind: 'sign'; path: string }
   | { kind: 'pay'; amount: number; method: PaymentMethod; reference: string | null };
 
@@ -28,6 +30,8 @@ export interface QueuedAction {
   assignmentId: string | null;
   /** When it happened, on the server's clock. */
   at: string;
+  /** The phone's uptime then. The first release did not store it. */
+  uptime?: number;
   step: TripStep;
 }
 
@@ -71,9 +75,15 @@ export function isFinalRefusal(error: unknown): error is ApiError {
   return error.status >= 400 && error.status < 500 && !STATUSES_TO_RETRY.includes(error.status);
 }
 
-export async function deliver(api: ApiClient, action: QueuedAction): Promise<Delivery> {
+/** The step is in order, but the server cannot take it until someone has entered the patient code. */
+export function awaitsCode(error: unknown): boolean {
+  return error instanceof ApiError && error.problem.code === 'code_needed';
+}
+
+export async function deliver(api: ApiClient, action: QueuedAction, uptime: number): Promise<Delivery> {
   const { step, bookingId: id, key: idempotencyKey, at, assignmentId } = action;
-  const body = { at, assignmentId };
+  const ageMs = action.uptime === undefined ? undefined : elapsedAtLeast(action.uptime, uptime);
+  const body = { at, assignmentId, ageMs };
   const call = { params: { id }, idempotencyKey, body };
 
   switch (step.kind) {
@@ -82,8 +92,12 @@ export async function deliver(api: ApiClient, action: QueuedAction): Promise<Del
     case 'takeOver':
       return { trip: await api(mishapsApi.takeOver, call) };
     case 'arrive':
-    case 'depart':
-      return { trip: await api(tripsApi[step.kind], { ...call, params: { id, seq: step.seq } }) };
+    case 'depart': {
+      const { kind, seq, ...timing } = step;
+      return {
+        trip: await api(tripsApi[kind], { ...call, params: { id, seq }, body: { ...body, ...timing } }),
+      };
+    }
     case 'decline':
       return {
         trip: await api(tripsApi.transition, {

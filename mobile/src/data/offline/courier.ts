@@ -1,15 +1,27 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
-import type { ApiClient } from '@ambufleet/core/api/client';
+import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
 import { MAX_PAGE_SIZE } from '@ambufleet/core/api/fields';
+import { serverApi } from '@ambufleet/core/api/server';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
-import { SECOND, toIso } from '@ambufleet/core/time';
+import { SECOND, toIso, toMillis } from '@ambufleet/core/time';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { deliver, distrustingPortals, isFinalRefusal, type TripStep } from './actions';
+import { Mutex } from 'async-mutex';
+import { awaitsCode, deliver, distrustingPortals, isFinalRefusal, type TripStep } from './actions';
 import type { DeviceStore } from './deviceStore';
-import { delivered, dutyRead, recorded, refused, selectUnsent, tripRead, tripsRead } from './slices';
+import {
+  delivered,
+  dutyRead,
+  recorded,
+  refused,
+  selectUnsent,
+  timeChecked,
+  tripRead,
+  tripsRead,
+} from './slices';
+import { earliestTime, needsTimeCheck, waitedAtLeast } from './stopwatch';
 
 /** Carries one driver's actions to the server, and their trips back. */
 export interface Courier {
@@ -17,7 +29,7 @@ export interface Courier {
   record(trip: Booking, step: TripStep): Promise<void>;
   /** Sends what is queued, then reads the trips. Rejects if the server could not be reached. */
   sync(): Promise<void>;
-  /** Never queued. What is queued goes first, since Arrived must precede it. */
+  /** Never queued. What is queued goes first, since Arrived must precede it. Gives up after ten seconds. */
   verifyCode(trip: Booking, code: string): Promise<void>;
   setDuty(onDuty: boolean): Promise<void>;
 }
@@ -29,44 +41,83 @@ interface CourierParts {
   newKey: () => string;
   /** The server's time, as well as this device knows it. */
   now: () => number;
+  /** Milliseconds on a clock that the user cannot set. */
+  uptime: () => number;
 }
 
 const READ = { timeout: 8 * SECOND };
+const CODE_PATIENCE = 10 * SECOND;
 
-export function createCourier({ device, userId, newKey, now, ...parts }: CourierParts): Courier {
+/** Rejects once the time is up, whatever `work` is waiting for, and aborts its signal. */
+function within(patience: number, work: (signal: AbortSignal) => Promise<void>): Promise<void> {
+  const limit = new AbortController();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new ApiError(0, { code: 'offline', message: 'Cannot reach the server.' }));
+      limit.abort();
+    }, patience);
+    void work(limit.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export function createCourier({ device, userId, newKey, now, uptime, ...parts }: CourierParts): Courier {
   const api = distrustingPortals(parts.api);
   const { store } = device;
   const isSignedIn = () => store.getState().snapshot.userId === userId;
   const unsent = () => (isSignedIn() ? selectUnsent(store.getState()) : []);
-  let turn: Promise<unknown> = Promise.resolve();
+  // One exchange at a time, so that a slow read cannot undo a later write.
+  const exchanges = new Mutex();
   let waitingSync: Promise<void> | null = null;
-
-  /** One exchange at a time, so that a slow read cannot undo a later write. */
-  function inTurn(exchange: () => Promise<void>): Promise<void> {
-    const result = turn.then(exchange, exchange);
-    turn = result;
-    return result;
-  }
 
   function keep(answer: UnknownAction): void {
     if (isSignedIn()) store.dispatch(answer);
   }
 
   async function sendQueued(): Promise<void> {
-    for (let action = unsent()[0]; action; action = unsent()[0]) {
+    // A trip that waits for its code keeps its own steps back, and no other trip's.
+    const heldBack = new Set<string>();
+    const next = () => unsent().find(({ bookingId }) => !heldBack.has(bookingId));
+    for (let action = next(); action; action = next()) {
       await device.save();
       // Whoever signed in during the save must not send it under their own name.
       if (!isSignedIn()) return;
       try {
-        const delivery = await deliver(api, action);
+        const delivery = await deliver(api, action, uptime());
         store.dispatch(
           delivered(isSignedIn() ? { action, ...delivery } : { action, payment: delivery.payment }),
         );
       } catch (error) {
         if (!isFinalRefusal(error)) throw error;
-        store.dispatch(refused({ action, message: error.message }));
+        if (awaitsCode(error)) heldBack.add(action.bookingId);
+        else store.dispatch(refused({ action, message: error.message }));
       }
     }
+  }
+
+  async function checkTime(): Promise<void> {
+    if (!needsTimeCheck(store.getState().snapshot.timeCheck, uptime(), now())) return;
+    const health = await api(serverApi.health, READ);
+    keep(timeChecked({ serverTime: toMillis(health.now), uptime: uptime() }));
+  }
+
+  /** Left takes the stopwatch's reading with it. */
+  function timed({ id, assignmentId }: Booking, step: TripStep): TripStep {
+    const { outbox, snapshot } = store.getState();
+    const onServer = snapshot.trips.find((trip) => trip.id === id);
+    if (step.kind !== 'depart' || !onServer) return step;
+    const arrival = outbox.lastArrival;
+    const isHere =
+      arrival?.assignmentId === assignmentId &&
+      arrival.step.kind === 'arrive' &&
+      arrival.step.seq === step.seq;
+    const readings = {
+      uptime: uptime(),
+      uptimeAtArrival: isHere ? arrival.uptime : undefined,
+      check: snapshot.timeCheck,
+    };
+    return { ...step, waitedMs: waitedAtLeast(onServer, step.seq, readings) };
   }
 
   async function readTrips(): Promise<void> {
@@ -75,21 +126,24 @@ export function createCourier({ device, userId, newKey, now, ...parts }: Courier
     const [page, duty] = await Promise.all([
       api(bookingsApi.list, { ...READ, query }),
       api(shiftsApi.readDuty, READ),
+      checkTime(),
     ]);
     keep(dutyRead(duty));
     keep(tripsRead({ trips: page.items, unsent: unsent(), at: now() }));
   }
 
   return {
-    record({ id: bookingId, number: bookingNumber, assignmentId }, step) {
-      const at = toIso(now());
-      store.dispatch(recorded({ key: newKey(), userId, bookingId, bookingNumber, assignmentId, at, step }));
+    record(trip, step) {
+      const { id: bookingId, number: bookingNumber, assignmentId } = trip;
+      const at = toIso(Math.max(now(), earliestTime(store.getState().snapshot.timeCheck, uptime())));
+      const action = { key: newKey(), userId, bookingId, bookingNumber, assignmentId, at, uptime: uptime() };
+      store.dispatch(recorded({ ...action, step: timed(trip, step) }));
       return device.save();
     },
 
     // Calls share a sync that has yet to start, or they would pile up behind a network that hangs.
     sync: () =>
-      (waitingSync ??= inTurn(async () => {
+      (waitingSync ??= exchanges.runExclusive(async () => {
         waitingSync = null;
         // An action that cannot go yet stays counted on screen, and must not hide a new trip.
         await Promise.allSettled([sendQueued()]);
@@ -97,14 +151,20 @@ export function createCourier({ device, userId, newKey, now, ...parts }: Courier
       })),
 
     verifyCode: ({ id, assignmentId }, code) =>
-      inTurn(async () => {
-        await sendQueued();
-        const trip = await api(tripsApi.verifyCode, { params: { id }, body: { code, assignmentId } });
-        keep(tripRead(trip));
-      }),
+      within(CODE_PATIENCE, (signal) =>
+        exchanges.runExclusive(async () => {
+          await sendQueued();
+          const trip = await api(tripsApi.verifyCode, {
+            signal,
+            params: { id },
+            body: { code, assignmentId },
+          });
+          keep(tripRead(trip));
+        }),
+      ),
 
     setDuty: (onDuty) =>
-      inTurn(async () => {
+      exchanges.runExclusive(async () => {
         keep(dutyRead(await api(shiftsApi.setDuty, { body: { onDuty } })));
       }),
   };

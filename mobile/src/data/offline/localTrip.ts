@@ -1,6 +1,7 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import { isActive } from '@ambufleet/core/bookingStatus';
-import { computeFare, countWaitingMinutes } from '@ambufleet/core/fare';
+import { computeFare } from '@ambufleet/core/fare';
+import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import type { QueuedAction } from './actions';
 
 /** The server holds a step's time to no earlier than the one before, and waiting is billed on those times. */
@@ -16,6 +17,18 @@ function notBeforeEarlierSteps(trip: Booking, at: string): string {
 function stamped(trip: Booking, seq: number, field: keyof Stop & `${string}At`, at: string): Booking {
   const stops = trip.stops.map((stop) => (stop.seq === seq ? { ...stop, [field]: stop[field] ?? at } : stop));
   return { ...trip, stops };
+}
+
+/** A driver who has left with the patient goes on as if picked up, while the server still waits for the code. */
+export function carriedOn(trip: Booking): Booking {
+  return hasLeftWithoutCode(trip) ? { ...trip, status: 'picked_up' } : trip;
+}
+
+function departed(trip: Booking, seq: number, at: string, waitedMs: number | undefined): Booking {
+  const stops = trip.stops.map((stop) =>
+    stop.seq === seq ? { ...stop, meter: { waitedMs, ...stop.meter } } : stop,
+  );
+  return carriedOn(stamped({ ...trip, stops }, seq, 'leftAt', at));
 }
 
 function withBalance(trip: Booking): Booking {
@@ -47,7 +60,7 @@ export function applyAction(trip: Booking, action: QueuedAction): Booking {
     case 'arrive':
       return stamped(trip, step.seq, 'arrivedAt', at);
     case 'depart':
-      return stamped(trip, step.seq, 'leftAt', at);
+      return departed(trip, step.seq, at, step.waitedMs);
     case 'drop':
       return trip.status === 'picked_up' ? dropped(trip, at) : trip;
     case 'pay':

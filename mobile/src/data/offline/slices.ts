@@ -2,10 +2,12 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Notification } from '@ambufleet/core/api/notifications';
 import type { Duty } from '@ambufleet/core/api/shifts';
 import { DAY, MINUTE, toMillis } from '@ambufleet/core/time';
+import { hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import { combineReducers, createAction, createReducer, createSelector, original } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Delivery, QueuedAction } from './actions';
-import { applyAction } from './localTrip';
+import { applyAction, carriedOn } from './localTrip';
+import type { TimeCheck } from './stopwatch';
 
 /** An action that did not take effect. `review`: the office holds the payment, and will settle it. */
 export interface Setback {
@@ -17,6 +19,8 @@ export interface Setback {
 interface Outbox {
   waiting: QueuedAction[];
   setbacks: Setback[];
+  /** Kept after it is sent, since the wait is timed from it. */
+  lastArrival?: QueuedAction;
 }
 
 /** What the server last said to one user. */
@@ -26,6 +30,7 @@ export interface Snapshot {
   duty: Duty | null;
   /** On the server's clock, to the minute. Null until the first read. */
   updatedAt: number | null;
+  timeCheck?: TimeCheck;
   /** Saved in one write with the notice that it brought, so that a restart neither misses nor repeats one. */
   pushCursor: string | null;
   notice: Notification | null;
@@ -41,6 +46,7 @@ export const tripsRead = createAction<{ trips: Booking[]; unsent: QueuedAction[]
   'snapshot/tripsRead',
 );
 export const tripRead = createAction<Booking>('snapshot/tripRead');
+export const timeChecked = createAction<TimeCheck>('snapshot/timeChecked');
 export const dutyRead = createAction<Duty>('snapshot/dutyRead');
 export const cursorMoved = createAction<string>('snapshot/cursorMoved');
 export const noticeChanged = createAction<Notification | null>('snapshot/noticeChanged');
@@ -53,6 +59,7 @@ const outbox = createReducer<Outbox>({ waiting: [], setbacks: [] }, (on) => {
   };
   on.addCase(recorded, (state, { payload }) => {
     state.waiting.push(payload);
+    if (payload.step.kind === 'arrive') state.lastArrival = payload;
   })
     .addCase(delivered, (state, { payload: { action, payment } }) => {
       remove(state, action.key);
@@ -108,7 +115,7 @@ const snapshot = createReducer(BLANK, (on) => {
       const held = original(state)?.trips ?? [];
       // The server's copy may already count a payment whose answer was lost, so it waits until that is settled.
       const fresh = trips.filter(
-        ({ id }) => !unsent.some(({ bookingId, step }) => bookingId === id && step.kind === 'pay'),
+        ({ id }) => unsent.find(({ bookingId }) => bookingId === id)?.step.kind !== 'pay',
       );
       const kept = held.filter(
         (trip) =>
@@ -124,6 +131,9 @@ const snapshot = createReducer(BLANK, (on) => {
       if (payment?.state !== 'applied') return;
       const taken: QueuedAction = { ...action, step: { ...payment, kind: 'pay' } };
       state.trips = state.trips.map((held) => applyAction(held, taken));
+    })
+    .addCase(timeChecked, (state, { payload }) => {
+      state.timeCheck = payload;
     })
     .addCase(dutyRead, (state, { payload }) => {
       state.duty = replaceEqualDeep(original(state)?.duty, payload);
@@ -160,5 +170,12 @@ export const selectSetbacks = createSelector(
 export const selectTrips = createSelector(
   [(state: DeviceState) => state.snapshot.trips, selectUnsent],
   (trips, unsent) =>
-    trips.map((trip) => unsent.reduce(applyAction, trip)).filter(({ driverId }) => driverId !== null),
+    trips
+      .map((trip) => unsent.reduce(applyAction, carriedOn(trip)))
+      .filter(({ driverId }) => driverId !== null),
+);
+
+/** Trips that the driver has carried on with, and whose code the server says nobody has entered. */
+export const selectLackingCode = createSelector([(state: DeviceState) => state.snapshot.trips], (trips) =>
+  trips.filter(hasLeftWithoutCode),
 );

@@ -21,8 +21,9 @@ export const useDevice = useSelector.withTypes<DeviceState>();
 
 /** One for each user, even across sign-ins, so that no action is ever in flight twice. */
 function courierOf(userId: string): Courier {
+  const clocks = { now: serverNow, uptime: () => performance.now() };
   const courier =
-    couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, now: serverNow });
+    couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, ...clocks });
   couriers.set(userId, courier);
   return courier;
 }

@@ -17,6 +17,7 @@ import type { Action } from './actions';
 import { AuditCard } from './AuditCard';
 import { FareCard } from './FareCard';
 import { CodeCard, CrewCard, PatientCard } from './PeopleCards';
+import { PickupNotices } from './PickupNotices';
 import { StopsCard } from './StopsCard';
 import { Timeline } from './Timeline';
 
@@ -50,6 +51,7 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
           )}
         </Text>
       </Column>
+      <PickupNotices booking={booking} onStandIn={() => setAction('standIn')} />
       <ActionBar booking={booking} onOpen={setAction} />
       <Timeline booking={booking} />
       <Grid least={320}>

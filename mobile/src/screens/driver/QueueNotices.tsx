@@ -15,6 +15,7 @@ import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
+import { MissingCodeNotices } from './MissingCodeNotices';
 
 /** With a good signal an action is gone within this, and a notice would only make the screen jump. */
 const SLOW_AFTER = 2000;
@@ -72,6 +73,7 @@ export function QueueNotices() {
           message="Free some storage, and keep the app open until your actions are sent."
         />
       )}
+      <MissingCodeNotices />
       {heldUp && (
         <Notice
           icon={CloudUpload}

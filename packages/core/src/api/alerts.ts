@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
 import { byId, choice, flag, id, optional, pageOf, paging, text, timestamp } from './fields';
 
-export const ALERT_KINDS = ['route_deviation', 'ac_off', 'stale_position', 'code_locked'] as const;
+export const ALERT_KINDS = [
+  'route_deviation',
+  'ac_off',
+  'stale_position',
+  'code_locked',
+  'code_missing',
+  'waiting_to_confirm',
+] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 const ALERT_NAMES: Record<AlertKind, string> = {
@@ -10,6 +17,8 @@ const ALERT_NAMES: Record<AlertKind, string> = {
   ac_off: 'AC off',
   stale_position: 'No GPS signal',
   code_locked: 'Patient code locked',
+  code_missing: 'Left without the code',
+  waiting_to_confirm: 'Waiting to confirm',
 };
 
 export function alertName(kind: AlertKind, vehicleType: string): string {

@@ -18,6 +18,7 @@ export const AUDIT_ACTIONS = [
   'declined',
   'arrived',
   'left',
+  'waiting_confirmed',
   'wrong_code',
   'code_locked',
   'code_reissued',

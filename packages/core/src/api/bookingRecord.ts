@@ -5,6 +5,7 @@ import { DISTANCE_SOURCES, fareLine, manualKm } from './quotes';
 import { rateCard } from './rateCards';
 import { leg, MAX_STOPS } from './routing';
 import { VEHICLE_TYPES } from './vehicles';
+import { meter } from './waiting';
 
 export const PATIENT_SEXES = ['male', 'female', 'other', 'unknown'] as const;
 export const CANCEL_REASONS = ['duplicate', 'test', 'no_vehicle', 'caller_cancelled', 'other'] as const;
@@ -24,6 +25,7 @@ export const stop = z.object({
   approximate: z.boolean(),
   arrivedAt: timestamp.nullable(),
   leftAt: timestamp.nullable(),
+  meter: meter.optional(),
 });
 export type Stop = z.output<typeof stop>;
 

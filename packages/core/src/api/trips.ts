@@ -5,6 +5,7 @@ import { ADMIN, CREW, DESK, endpoint, ROLES } from './endpoint';
 import { byId, choice, id, instant, MAX_PAISE, optional, paise, point, requiredText, text } from './fields';
 import { manualKm } from './quotes';
 import { MAX_STOPS } from './routing';
+import { stopwatchMs } from './waiting';
 
 const reason = requiredText(500);
 
@@ -17,6 +18,15 @@ export const milestone = z.object({
   reason: optional(text(500)),
 });
 export type Milestone = z.output<typeof milestone>;
+
+/** The steps that waiting depends on may bring evidence that does not rest on the phone's time of day. */
+const timedMilestone = milestone.extend({
+  /** It happened at least this long before it was sent. */
+  ageMs: stopwatchMs,
+  /** With Left: the vehicle waited at least this long after the booked time. No more is billed unconfirmed. */
+  waitedMs: stopwatchMs,
+});
+export type TimedMilestone = z.output<typeof timedMilestone>;
 
 export const diversionInput = z.object({
   drop: placeInput,
@@ -35,7 +45,7 @@ const onStop = {
   ...onBooking,
   params: byId.extend({ seq: z.coerce.number<number>().int().min(1).max(MAX_STOPS) }),
   access: CREW,
-  body: milestone,
+  body: timedMilestone,
 };
 
 export const tripsApi = {
@@ -57,10 +67,20 @@ export const tripsApi = {
     path: '/bookings/:id/accept',
     summary: 'Accept the trip',
     access: CREW,
-    body: milestone,
+    body: timedMilestone.omit({ waitedMs: true }),
   }),
   arrive: endpoint({ ...onStop, path: '/bookings/:id/stops/:seq/arrive', summary: 'Arrive at a stop' }),
   depart: endpoint({ ...onStop, path: '/bookings/:id/stops/:seq/depart', summary: 'Leave a pickup' }),
+  confirmWaiting: endpoint({
+    ...onStop,
+    path: '/bookings/:id/stops/:seq/confirm-waiting',
+    summary: 'Say how many minutes of the wait at a pickup to bill',
+    access: DESK,
+    body: z.object({
+      minutes: z.int('must be a whole number').min(0, 'cannot be negative'),
+      reason: optional(text(500)),
+    }),
+  }),
   verifyCode: endpoint({
     ...onBooking,
     path: '/bookings/:id/verify-code',

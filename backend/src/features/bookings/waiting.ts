@@ -1,0 +1,81 @@
+import type { Stop } from '@ambufleet/core/api/bookingRecord';
+import { distanceKm } from '@ambufleet/core/geo';
+import { HOUR, MINUTE, toMillis } from '@ambufleet/core/time';
+import { measureWait } from '@ambufleet/core/waiting';
+import type { Sighting } from '../../http/host';
+import { conflict, found, invalid } from '../../http/refusals';
+import { priceDistance } from '../quotes/pricing';
+import type { LockedBooking } from './lockedBooking';
+import { adjustFare } from './settlement';
+
+const FAR_KM = 0.5;
+/** An approximate pin may be the middle of a whole PIN code. */
+const FAR_FROM_APPROXIMATE_KM = 3;
+const FIX_IS_FRESH_FOR = 5 * MINUTE;
+const CITY_KMH = 20;
+
+export function withStop(stops: readonly Stop[], changed: Stop): Stop[] {
+  return stops.map((stop) => (stop.seq === changed.seq ? changed : stop));
+}
+
+/**
+ * How much of a wait the vehicle was far from the stop. A far fix counts until the next one; where that is near,
+ * or never comes, for no longer than it stays fresh or the drive would take.
+ */
+function timeAway(stop: Stop, from: number, to: number, fixes: readonly Sighting[]): number {
+  const isFar = (fix: Sighting | undefined) =>
+    !!fix && distanceKm(fix, stop) > (stop.approximate ? FAR_FROM_APPROXIMATE_KM : FAR_KM);
+  return fixes.reduce((away, fix, index) => {
+    const next = fixes[index + 1];
+    if (!isFar(fix) || fix.at < from - FIX_IS_FRESH_FOR) return away;
+    const drive = (distanceKm(fix, stop) / CITY_KMH) * HOUR;
+    const known = isFar(next) ? Infinity : fix.at + Math.max(FIX_IS_FRESH_FOR, drive);
+    return away + Math.max(0, Math.min(known, next?.at ?? to, to) - Math.max(fix.at, from));
+  }, 0);
+}
+
+/** The stops, each finished wait checked against where the vehicle was. */
+export async function withTimeAway({ context, tx, record }: LockedBooking, stops: Stop[]): Promise<Stop[]> {
+  const waits = stops.flatMap((stop) => {
+    if (stop.kind !== 'pickup' || !stop.arrivedAt || !stop.leftAt) return [];
+    const from = Math.max(toMillis(stop.arrivedAt), toMillis(record.scheduledAt));
+    const to = toMillis(stop.leftAt);
+    return to - from >= MINUTE ? [{ stop, from, to }] : [];
+  });
+  if (!waits[0]) return stops;
+  const fixes = await context.readSightings(tx, record, waits[0].from - FIX_IS_FRESH_FOR);
+  return waits.reduce((checked, { stop, from, to }) => {
+    const awayMs = Math.round(timeAway(stop, from, to, fixes));
+    return withStop(checked, { ...stop, meter: { ...stop.meter, awayMs } });
+  }, stops);
+}
+
+/** The desk says how much of a wait to bill. After Dropped that adjusts the fare, and any earlier adjustment stands. */
+export async function confirmWaiting(
+  booking: LockedBooking,
+  seq: number,
+  { minutes, reason }: { minutes: number; reason?: string | null },
+): Promise<void> {
+  booking.expectStatus(['pending', 'dispatched', 'picked_up', 'dropped', 'completed'], 'billed for waiting');
+  const { record } = booking;
+  const stop = found(record.stops.slice(seq - 1), 'stop');
+  const { recorded, billed } = measureWait(stop, record.scheduledAt);
+  if (!stop.leftAt) throw conflict('still_waiting', 'The vehicle has not left this stop.');
+  if (stop.meter?.confirmed) {
+    const message = `${billed} minutes of waiting have already been confirmed here. Adjust the fare instead.`;
+    throw conflict('already_confirmed', message);
+  }
+  const most = Math.max(recorded, billed);
+  if (minutes > most) throw invalid('minutes', `is more than the ${most} recorded`);
+
+  const meter = { ...stop.meter, billedMinutes: minutes, confirmed: true };
+  const waitingMinutes = record.droppedAt ? record.waitingMinutes - billed + minutes : record.waitingMinutes;
+  await booking.change(
+    { stops: withStop(record.stops, { ...stop, meter }), waitingMinutes },
+    { action: 'waiting_confirmed', to: `${minutes} of ${recorded} min at stop ${seq}`, note: reason },
+  );
+  const fareWith = (waited: number) => priceDistance(record.rateCard, record, waited)?.fare ?? 0;
+  const difference = fareWith(waitingMinutes) - fareWith(record.waitingMinutes);
+  if (record.fareFinal !== null && difference !== 0)
+    await adjustFare(booking, Math.max(0, record.fareFinal + difference), 'Waiting confirmed');
+}

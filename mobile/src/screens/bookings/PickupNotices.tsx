@@ -1,0 +1,54 @@
+import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { tripsApi } from '@ambufleet/core/api/trips';
+import { nameStop } from '@ambufleet/core/nextStep';
+import { hasLeftWithoutCode, UNCONFIRMED_MINUTES, waitsToConfirm, type Wait } from '@ambufleet/core/waiting';
+import { useState } from 'react';
+import { useMay } from '../../data/session/useProfile';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { WaitingDialog } from './dialogs/WaitingDialog';
+
+function whyUnconfirmed({ vouched, billed }: Wait): string {
+  if (billed !== Math.min(vouched, UNCONFIRMED_MINUTES))
+    return 'The driver’s times came after the fare was fixed.';
+  return vouched > billed
+    ? 'Over an hour is billed only once you confirm it.'
+    : 'The phone was asleep or restarted, or its clock was changed, so it could not time the rest.';
+}
+
+/** What only the desk can settle about a pickup. */
+export function PickupNotices({ booking, onStandIn }: { booking: Booking; onStandIn: () => void }) {
+  const [confirming, setConfirming] = useState<Stop | null>(null);
+  if (!useMay()(tripsApi.confirmWaiting)) return null;
+  return (
+    <>
+      {hasLeftWithoutCode(booking) && (
+        <Notice
+          tone="red"
+          title="The driver left without the code"
+          message="Their drop and any payment wait on their phone until you record the patient as picked up."
+          action={<Button size="small" label="Record pickup" onPress={onStandIn} />}
+        />
+      )}
+      {waitsToConfirm(booking).map(({ stop, ...wait }) => (
+        <Notice
+          key={stop.seq}
+          tone="amber"
+          title={`${nameStop(booking, stop)}: ${wait.recorded} min of waiting, ${wait.billed} billed`}
+          message={whyUnconfirmed(wait)}
+          action={
+            <Button
+              size="small"
+              kind="secondary"
+              label="Confirm waiting"
+              onPress={() => setConfirming(stop)}
+            />
+          }
+        />
+      ))}
+      {confirming && (
+        <WaitingDialog booking={booking} stop={confirming} onClose={() => setConfirming(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import type { Booking, Stop } from './api/bookingRecord';
+import { MINUTE, toMillis } from './time';
+
+/** The most that one stop bills before the desk confirms it. */
+export const UNCONFIRMED_MINUTES = 60;
+
+type MeteredStop = Pick<Stop, 'kind' | 'arrivedAt' | 'leftAt' | 'meter'>;
+type Trip = Pick<Booking, 'status' | 'stops' | 'scheduledAt'>;
+
+/** In whole minutes, from the booked time at the earliest, and without the time spent elsewhere. */
+export interface Wait {
+  /** From Arrived to Left. */
+  recorded: number;
+  /** The part of that which no setting of a phone's clock could have added. */
+  vouched: number;
+  billed: number;
+}
+
+export function measureWait({ kind, arrivedAt, leftAt, meter = {} }: MeteredStop, scheduledAt: string): Wait {
+  if (kind !== 'pickup' || !arrivedAt || !leftAt) return { recorded: 0, vouched: 0, billed: 0 };
+  const span = toMillis(leftAt) - Math.max(toMillis(arrivedAt), toMillis(scheduledAt));
+  const timed = Math.min(span, meter.waitedMs ?? toMillis(leftAt) - toMillis(meter.arrivedBy ?? arrivedAt));
+  const minutesOf = (ms: number) => Math.max(0, Math.floor((ms - (meter.awayMs ?? 0)) / MINUTE));
+  const vouched = minutesOf(timed);
+  return {
+    // The network's delay alone makes the two differ by a moment.
+    recorded: span - timed < MINUTE ? vouched : minutesOf(span),
+    vouched,
+    billed: meter.billedMinutes ?? Math.min(vouched, UNCONFIRMED_MINUTES),
+  };
+}
+
+export function countWaitingMinutes(stops: readonly MeteredStop[], scheduledAt: string): number {
+  return stops.reduce((minutes, stop) => minutes + measureWait(stop, scheduledAt).billed, 0);
+}
+
+/** The stops whose bill is not what their times say, until the desk has had its word. */
+export function waitsToConfirm({ status, stops, scheduledAt }: Trip): (Wait & { stop: Stop })[] {
+  if (status === 'cancelled') return [];
+  return stops
+    .filter(({ meter }) => meter && !meter.confirmed)
+    .map((stop) => ({ ...measureWait(stop, scheduledAt), stop }))
+    .filter(({ recorded, billed }) => recorded !== billed);
+}
+
+/** The driver has left with the patient, and nobody has entered the code. */
+export function hasLeftWithoutCode({ status, stops }: Pick<Trip, 'status' | 'stops'>): boolean {
+  return status === 'dispatched' && stops.some(({ boards, leftAt }) => boards && leftAt !== null);
+}
