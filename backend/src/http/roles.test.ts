@@ -117,6 +117,7 @@ function roleTable(ids) {
       'POST /bookings/{id}/stops/{seq}/arrive',
       'POST /bookings/{id}/stops/{seq}/depart',
     ),
+    'POST /bookings/{id}/stops/{seq}/confirm-waiting': ['AD', { minutes: 0 }],
     'POST /bookings/{id}/verify-code': ['ADR', { code: '0000' }],
     'POST /bookings/{id}/notes': ['ADR', { note: 'Checking roles' }],
     'PUT /bookings/{id}/signature': ['ADR', { path: 'M1 1L2 2' }],

@@ -52,5 +52,3 @@ export function computeFare(rates: Rates, routeKm: number, waitingMinutes = 0): 
     ],
   };
 }
-
-export { countWaitingMinutes } from './waiting';

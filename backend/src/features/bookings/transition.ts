@@ -2,14 +2,15 @@ import { CANCEL_REASONS } from '@ambufleet/core/api/bookingRecord';
 import type { Received, Role } from '@ambufleet/core/api/endpoint';
 import type { tripsApi } from '@ambufleet/core/api/trips';
 import { STATUS_NAMES, type BookingStatus } from '@ambufleet/core/bookingStatus';
-import { countWaitingMinutes } from '@ambufleet/core/fare';
 import { formatRupees } from '@ambufleet/core/money';
+import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import { conflict, forbidden, invalid } from '../../http/refusals';
 import { priceDistance } from '../quotes/pricing';
 import { assign, endAssignment, refuseLateDecline, tellOfTrip, unassign } from './assignment';
 import { clearCodeLock } from './codeLock';
 import type { LockedBooking } from './lockedBooking';
 import { completeIfSettled, owedOn } from './settlement';
+import { withTimeAway } from './waiting';
 
 type Request = Received<typeof tripsApi.transition>['body'];
 
@@ -39,11 +40,15 @@ async function cancel(booking: LockedBooking, { reason, note }: Request): Promis
 
 async function drop(booking: LockedBooking, at: string, note: Request['reason']): Promise<void> {
   const { record } = booking;
-  const waitingMinutes = countWaitingMinutes(record.stops, record.scheduledAt);
+  if (hasLeftWithoutCode(record))
+    throw conflict('code_needed', `The patient code for ${record.number} must be entered first.`);
+  // Fixes may have come in since the stops were left.
+  const stops = await withTimeAway(booking, record.stops);
+  const waitingMinutes = countWaitingMinutes(stops, record.scheduledAt);
   const fareFinal = priceDistance(record.rateCard, record, waitingMinutes)?.fare ?? null;
   await booking.move(
     'dropped',
-    { droppedAt: at, waitingMinutes, fareFinal },
+    { stops, droppedAt: at, waitingMinutes, fareFinal },
     { action: 'dropped', at, note },
   );
   await endAssignment(booking, at);

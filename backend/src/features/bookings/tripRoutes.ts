@@ -9,6 +9,7 @@ import { priceBooking } from './reprice';
 import { adjustFare, writeOff } from './settlement';
 import { transition } from './transition';
 import { bookingRenderer } from './view';
+import { confirmWaiting } from './waiting';
 import { describeWhereabouts } from './whereabouts';
 
 export function attachTripRoutes(host: Host): void {
@@ -33,6 +34,11 @@ export function attachTripRoutes(host: Host): void {
   host.write(
     tripsApi.depart,
     onBooking(context, (booking, { params, body }) => markStop(booking, params.seq, 'leftAt', body)),
+    render,
+  );
+  host.write(
+    tripsApi.confirmWaiting,
+    onBooking(context, (booking, { params, body }) => confirmWaiting(booking, params.seq, body)),
     render,
   );
   host.write(
