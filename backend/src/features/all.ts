@@ -113,7 +113,7 @@ export const erasers: Eraser[] = [
 
   // What stays, since it names nobody.
   keep(assignments),
-  keep(auditEntries, 'action', 'from', 'to'),
+  keep(auditEntries, 'action', 'from', 'to', 'changes'),
   keep(bookedPickups, 'cells'),
   keep(bookings, 'number', 'referralSource', 'codeNonce', 'codeHash', 'routeKm', 'legs', 'rateCard'),
   keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress'),

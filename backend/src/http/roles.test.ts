@@ -78,6 +78,8 @@ function roleTable(ids) {
     ...resource('/staff', 'AH', 'AH', { name: 'New', hospitalId: ids.hospitals }),
     ...resource('/staff-duties', 'AH', 'AH', { ...spell, staffId: ids.staff }),
     ...resource('/saved-places', 'AD', 'AD', { name: 'New gate', lat: 26.9, lon: 75.8 }),
+    ...each('A', ...['users', 'vehicles', 'hospitals'].map((kind) => `GET /${kind}/{id}/dependants`)),
+    'GET /staff/{id}/dependants': ['AH'],
     'POST /shifts/copy-week': ['AD', { weekStart: '2027-03-01' }],
     'GET /me/duty': ['R'],
     'PUT /me/duty': ['R', { onDuty: true }],

@@ -1,5 +1,5 @@
-import { alertsApi } from '@ambufleet/core/api/alerts';
-import { and, desc, eq, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
+import { alertsApi, type Alert } from '@ambufleet/core/api/alerts';
+import { and, desc, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { alerts } from '../../db/schema/alerts';
 import { bookings } from '../../db/schema/bookings';
@@ -8,9 +8,18 @@ import { vehicles } from '../../db/schema/vehicles';
 import type { Db } from '../../db/types';
 import type { Actor, Context, Feature } from '../../http/host';
 import { pageByPosition } from '../../http/paging';
-import { found } from '../../http/refusals';
+import { conflict, found } from '../../http/refusals';
 import { inOrganisation, when } from '../../http/scope';
 import { recordAudit } from '../audit/record';
+
+const laterNotes = sql<Alert['laterNotes']>`(
+  select coalesce(json_agg(json_build_object(
+    'byName', author.name, 'note', note, 'at', to_char(entry.at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  ) order by entry.position), '[]')
+  from audit_entries as entry
+  join audit_notes on entry_id = entry.id
+  join users as author on author.id = entry.actor_id
+  where entry.subject_id = alerts.id and entry.action = 'alert_note_added')`;
 
 function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined) {
   const { id, position, kind, vehicleId, bookingId, raisedAt, clearedAt, ackBy, ackAt, ackNote } = alerts;
@@ -21,6 +30,8 @@ function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined) {
       vehicleType: vehicles.type,
       bookingNumber: bookings.number,
       ackByName: users.name,
+      laterNotes,
+      anonymisedAt: bookings.anonymisedAt,
     })
     .from(alerts)
     .innerJoin(vehicles, eq(vehicles.id, vehicleId))
@@ -46,7 +57,7 @@ function acknowledge(tx: Db, { actor, now, body }: Acknowledgement, which: SQL) 
     .update(alerts)
     .set({ ackBy: actor.id, ackAt: now, ackNote: body.note ?? null })
     .where(and(inOrganisation(actor, alerts), isNull(alerts.ackAt), which))
-    .returning({ bookingId: alerts.bookingId, kind: alerts.kind });
+    .returning({ id: alerts.id });
 }
 
 /** Since when the whole feed has been silent. Tracking raises alerts, so it is given rather than imported. */
@@ -86,17 +97,21 @@ export const alertsRoutes =
       alertsApi.acknowledge,
       (call, commit) =>
         commit(async (tx) => {
-          const { id } = call.params;
-          const [first] = await acknowledge(tx, call, eq(alerts.id, id));
-          if (first) {
-            const event = {
-              action: 'alert_acknowledged' as const,
-              at: call.now,
-              subjectId: id,
-              to: first.kind,
-            };
-            await recordAudit(tx, call.actor, { ...event, bookingId: first.bookingId ?? undefined });
-          }
+          const {
+            actor,
+            params: { id },
+            body: { note },
+            now,
+          } = call;
+          const [isFirst] = await acknowledge(tx, call, eq(alerts.id, id));
+          const alert = found(await selectAlerts(tx, actor, eq(alerts.id, id)), 'alert');
+          if (note && alert.anonymisedAt)
+            throw conflict('anonymised', 'An anonymised booking takes no notes.');
+          const event = { at: now, subjectId: id, to: alert.kind, bookingId: alert.bookingId ?? undefined };
+          const isRepeat = alert.ackBy === actor.id && alert.ackNote === note;
+          if (isFirst) await recordAudit(tx, actor, { ...event, action: 'alert_acknowledged' });
+          else if (note && !isRepeat)
+            await recordAudit(tx, actor, { ...event, action: 'alert_note_added', note });
           return id;
         }),
       async ({ actor }, id) => found(await selectAlerts(db, actor, eq(alerts.id, id)), 'alert'),

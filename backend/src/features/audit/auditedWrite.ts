@@ -1,23 +1,27 @@
 import type { AuditAction } from '@ambufleet/core/api/audit';
 import type { Db } from '../../db/types';
 import type { Actor, Commit } from '../../http/host';
-import { recordAudit } from './record';
+import { recordAudit, type AuditEvent } from './record';
 
 interface Caller {
   actor: Actor;
   now: string;
 }
 
-/** A write on one record, which `work` returns the id of, with its audit entry in the same transaction. */
+/** The record's id, alone or with more for the trail. */
+type Outcome = string | (Pick<AuditEvent, 'from' | 'to' | 'changes'> & { subjectId: string });
+
+/** A write on one record, with its audit entry in the same transaction. */
 export function audited<C extends Caller>(
   action: AuditAction,
-  work: (call: NoInfer<C>, tx: Db) => Promise<string>,
+  work: (call: NoInfer<C>, tx: Db) => Promise<Outcome>,
 ): (call: C, commit: Commit) => Promise<string> {
   return (call, commit) =>
     commit(async (tx) => {
-      const subjectId = await work(call, tx);
-      await recordAudit(tx, call.actor, { action, subjectId, at: call.now });
-      return subjectId;
+      const outcome = await work(call, tx);
+      const event = typeof outcome === 'string' ? { subjectId: outcome } : outcome;
+      await recordAudit(tx, call.actor, { ...event, action, at: call.now });
+      return event.subjectId;
     });
 }
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AuditAction } from '@ambufleet/core/api/audit';
+import type { FieldChange } from '@ambufleet/core/fieldChanges';
+import { eq, inArray } from 'drizzle-orm';
 import { auditEntries, auditNotes } from '../../db/schema/audit';
 import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
@@ -12,6 +14,7 @@ export interface AuditEvent {
   subjectId?: string;
   from?: string | null;
   to?: string | null;
+  changes?: FieldChange[];
   note?: string | null;
 }
 
@@ -23,4 +26,13 @@ export async function recordAudit(
   const id = randomUUID();
   await tx.insert(auditEntries).values({ ...event, id, orgId: actor.orgId, actorId: actor.id });
   if (note) await tx.insert(auditNotes).values({ entryId: id, note });
+}
+
+/** For a deleted record, whose edits left personal values in notes. */
+export async function eraseNotesAbout(tx: Db, subjectId: string): Promise<void> {
+  const entries = tx
+    .select({ id: auditEntries.id })
+    .from(auditEntries)
+    .where(eq(auditEntries.subjectId, subjectId));
+  await tx.delete(auditNotes).where(inArray(auditNotes.entryId, entries));
 }

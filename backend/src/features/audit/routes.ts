@@ -6,12 +6,13 @@ import { bookings } from '../../db/schema/bookings';
 import type { Feature } from '../../http/host';
 import { pageByPosition } from '../../http/paging';
 import { visibleTo, when } from '../../http/scope';
+import { changeNamer } from './changeNames';
 import { selectAuditEntries } from './trail';
 
 export const auditRoutes: Feature = (host) => {
   const { db } = host.context;
 
-  host.route(auditApi.list, ({ actor, query }) => {
+  host.route(auditApi.list, async ({ actor, query }) => {
     const bookingWith = (number: string) =>
       db
         .select({ id: bookings.id })
@@ -25,7 +26,7 @@ export const auditRoutes: Feature = (host) => {
       when(query.action, (action) => eq(auditEntries.action, action)),
       when(query.bookingNumber, (number) => eq(auditEntries.bookingId, bookingWith(number))),
     );
-    return pageByPosition(query, (position) =>
+    const page = await pageByPosition(query, (position) =>
       selectAuditEntries(db)
         .where(
           and(
@@ -35,5 +36,13 @@ export const auditRoutes: Feature = (host) => {
         )
         .orderBy(desc(auditEntries.position)),
     );
+    const named = await changeNamer(
+      db,
+      page.items.flatMap(({ changes }) => changes ?? []),
+    );
+    return {
+      ...page,
+      items: page.items.map((entry) => ({ ...entry, changes: entry.changes?.map(named) ?? [] })),
+    };
   });
 };

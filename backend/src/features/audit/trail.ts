@@ -9,6 +9,8 @@ const subject = sql<string | null>`coalesce(
   (select reg_number from vehicles where id = audit_entries.subject_id),
   (select name from hospitals where id = audit_entries.subject_id),
   (select name from staff where id = audit_entries.subject_id),
+  (select name from saved_places where id = audit_entries.subject_id),
+  (select staff.name from staff_duties join staff on staff.id = staff_id where staff_duties.id = audit_entries.subject_id),
   (select vehicle_type from rate_cards where id = audit_entries.subject_id),
   (select number from invoices where id = audit_entries.subject_id),
   (select reg_number from shifts join vehicles on vehicles.id = vehicle_id where shifts.id = audit_entries.subject_id))`;

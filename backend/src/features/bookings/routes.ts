@@ -10,6 +10,7 @@ import { createBookings, seriesTimes } from './create';
 import { editBooking } from './edit';
 import { listBookings } from './list';
 import { onBooking, readBookingRecord } from './lockedBooking';
+import { readableTrail } from './readableTrail';
 import { attachSavedTripRoutes, tripsRenderer } from './savedTrips';
 import { attachTripRoutes } from './tripRoutes';
 import { bookingRenderer, presentBooking, presentWithCode, selectBookings } from './view';
@@ -54,9 +55,7 @@ export const bookingsRoutes: Feature = (host) => {
     const entries = await selectAuditEntries(db)
       .where(eq(auditEntries.bookingId, id))
       .orderBy(auditEntries.position);
-    // The desk's reasons may quote the code or a phone, which a driver must not see.
-    const hidden = ({ action }: { action: string }): boolean => actor.role === 'driver' && action !== 'note';
-    return { items: entries.map((entry) => (hidden(entry) ? { ...entry, note: null } : entry)) };
+    return { items: readableTrail(actor, entries) };
   });
 
   host.write(

@@ -4,12 +4,14 @@ import { and, eq, inArray, lt } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { hospitals, rateCards } from '../../db/schema/hospitals';
 import { invoices } from '../../db/schema/invoices';
+import { staff } from '../../db/schema/staff';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
 import type { Actor, Feature } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
-import { inOrganisation, visibleTo } from '../../http/scope';
+import { inOrganisation, visibleRow, visibleTo } from '../../http/scope';
+import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
 import { readUninvoiced } from './drafts';
 import { hospitalTies, readHospital } from './hospitals';
@@ -33,11 +35,30 @@ async function refuseIfInUse(tx: Db, actor: Actor, id: string): Promise<void> {
   }
 }
 
+async function lockHospital(tx: Db, actor: Actor, id: string): Promise<typeof hospitals.$inferSelect> {
+  return found(
+    await tx
+      .select()
+      .from(hospitals)
+      .where(visibleRow(actor, hospitals, id))
+      .for('no key update'),
+    'hospital',
+  );
+}
+
 export const hospitalsRoutes: Feature = (host) => {
   const { db } = host.context;
   const render = ({ actor }: { actor: Actor }, id: string) => readHospital(db, actor, id);
 
   host.route(hospitalsApi.read, (call) => render(call, call.params.id));
+
+  host.route(hospitalsApi.dependants, async ({ actor, params }) => {
+    const { id } = await readHospital(db, actor, params.id);
+    return {
+      rateCards: await db.$count(rateCards, eq(rateCards.hospitalId, id)),
+      staff: await db.$count(staff, and(inOrganisation(actor, staff), eq(staff.hospitalId, id))),
+    };
+  });
 
   host.route(hospitalsApi.list, ({ actor, query }) =>
     pageByOffset(
@@ -68,13 +89,14 @@ export const hospitalsRoutes: Feature = (host) => {
 
   host.write(
     hospitalsApi.update,
-    audited('hospital_changed', async ({ actor, params: { id }, body }, tx) => {
-      await readHospital(tx, actor, id);
-      await tx
-        .update(hospitals)
-        .set({ ...body, id })
-        .where(eq(hospitals.id, id));
-      return id;
+    edited('hospital_changed', {
+      personal: ['billingName', 'billingPhone'],
+      lock: ({ actor, params }, tx) => lockHospital(tx, actor, params.id),
+      save: ({ body }, tx, { id }) =>
+        tx
+          .update(hospitals)
+          .set({ ...body, id })
+          .where(eq(hospitals.id, id)),
     }),
     render,
   );
@@ -82,7 +104,7 @@ export const hospitalsRoutes: Feature = (host) => {
   host.write(
     hospitalsApi.remove,
     audited('hospital_deleted', async ({ actor, params: { id }, now }, tx) => {
-      await readHospital(tx, actor, id);
+      await lockHospital(tx, actor, id);
       await refuseIfInUse(tx, actor, id);
       await tx.delete(rateCards).where(eq(rateCards.hospitalId, id));
       await tx.update(hospitals).set({ archivedAt: now }).where(eq(hospitals.id, id));

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { organisationApi } from '@ambufleet/core/api/organisation';
+import { organisationApi, type Organisation } from '@ambufleet/core/api/organisation';
 import type { Point } from '@ambufleet/core/geo';
 import { and, eq, isNull } from 'drizzle-orm';
 import { organisations } from '../../db/schema/organisations';
 import { users } from '../../db/schema/users';
-import type { Feature } from '../../http/host';
+import type { Call, Feature } from '../../http/host';
 import { conflict, forbidden } from '../../http/refusals';
+import { edited } from '../audit/auditedEdit';
 import { recordAudit } from '../audit/record';
-import { readOrganisation } from './organisation';
+import { lockOrganisation, readOrganisation } from './organisation';
 
 export const organisationRoutes: Feature = (host) => {
   const { db, places } = host.context;
@@ -42,17 +43,17 @@ export const organisationRoutes: Feature = (host) => {
 
   host.write(
     organisationApi.update,
-    async ({ actor, body, now }, commit) => {
-      const before = await readOrganisation(db, actor.orgId);
-      const centre = body.city && body.city !== before.city ? await centreOf(body.city) : before.centre;
-      return commit(async (tx) => {
-        await tx
-          .update(organisations)
-          .set({ ...body, centre })
-          .where(eq(organisations.id, actor.orgId));
-        await recordAudit(tx, actor, { action: 'settings_changed', at: now });
-        return actor.orgId;
-      });
+    async (call, commit) => {
+      const { actor, body } = call;
+      const centre = body.city ? await centreOf(body.city) : null;
+      return edited<Call<typeof organisationApi.update>, Organisation>('settings_changed', {
+        lock: (_call, tx) => lockOrganisation(tx, actor.orgId).then(() => readOrganisation(tx, actor.orgId)),
+        save: (_call, tx, before) =>
+          tx
+            .update(organisations)
+            .set({ ...body, centre: body.city && body.city !== before.city ? centre : before.centre })
+            .where(eq(organisations.id, actor.orgId)),
+      })(call, commit);
     },
     (_call, id) => readOrganisation(db, id),
   );

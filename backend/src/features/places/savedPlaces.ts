@@ -1,10 +1,13 @@
 import { MAX_SAVED_PLACES, savedPlacesApi } from '@ambufleet/core/api/places';
+import { eq } from 'drizzle-orm';
 import { savedPlaces } from '../../db/schema/places';
 import type { Actor, Host } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow, visibleTo } from '../../http/scope';
+import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
+import { eraseNotesAbout } from '../audit/record';
 import type { OwnPlaces } from './ownPlaces';
 
 const NOUN = 'saved place';
@@ -59,16 +62,23 @@ export function attachSavedPlaces(host: Host, own: OwnPlaces): void {
 
   host.write(
     savedPlacesApi.update,
-    audited('place_changed', async ({ actor, params: { id }, body }, tx) => {
-      const row = visibleRow(actor, savedPlaces, id);
-      return found(
-        await tx
+    edited('place_changed', {
+      // It may be a regular patient's home.
+      personal: ['name', 'area', 'directions', 'lat', 'lon'],
+      lock: async ({ actor, params }, tx) =>
+        found(
+          await tx
+            .select()
+            .from(savedPlaces)
+            .where(visibleRow(actor, savedPlaces, params.id))
+            .for('no key update'),
+          NOUN,
+        ),
+      save: ({ body }, tx, { id }) =>
+        tx
           .update(savedPlaces)
           .set({ ...body, id })
-          .where(row)
-          .returning(),
-        NOUN,
-      ).id;
+          .where(eq(savedPlaces.id, id)),
     }),
     afterChange,
   );
@@ -76,13 +86,15 @@ export function attachSavedPlaces(host: Host, own: OwnPlaces): void {
   host.write(
     savedPlacesApi.remove,
     audited('place_deleted', async ({ actor, params: { id } }, tx) => {
-      return found(
+      found(
         await tx
           .delete(savedPlaces)
           .where(visibleRow(actor, savedPlaces, id))
           .returning(),
         NOUN,
-      ).id;
+      );
+      await eraseNotesAbout(tx, id);
+      return id;
     }),
     (call, id) => {
       own.forget(call.actor.orgId);

@@ -1,11 +1,12 @@
 import { rateCardsApi } from '@ambufleet/core/api/rateCards';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { rateCards } from '../../db/schema/hospitals';
 import { explainViolation } from '../../http/databaseFaults';
 import type { Actor, Feature } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow, visibleTo } from '../../http/scope';
+import { changesBetween, edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
 import { readHospital } from '../hospitals/hospitals';
 
@@ -55,32 +56,41 @@ export const rateCardsRoutes: Feature = (host) => {
 
   host.write(
     rateCardsApi.update,
-    audited('rate_card_changed', async ({ actor, params: { id }, body }, tx) => {
-      if (body.hospitalId) await readHospital(tx, actor, body.hospitalId, 'hospitalId');
-      const rows = await tx
-        .update(rateCards)
-        .set({ ...body, id })
-        .where(visibleRow(actor, rateCards, id))
-        .returning()
-        .catch(explainDuplicate);
-      return found(rows, 'rate card').id;
+    edited('rate_card_changed', {
+      lock: async ({ actor, params }, tx) =>
+        found(
+          await tx
+            .select()
+            .from(rateCards)
+            .where(visibleRow(actor, rateCards, params.id))
+            .for('no key update'),
+          'rate card',
+        ),
+      async save({ actor, body }, tx, { id }) {
+        if (body.hospitalId) await readHospital(tx, actor, body.hospitalId, 'hospitalId');
+        await tx
+          .update(rateCards)
+          .set({ ...body, id })
+          .where(eq(rateCards.id, id))
+          .catch(explainDuplicate);
+      },
     }),
     render,
   );
 
   host.write(
     rateCardsApi.remove,
-    audited(
-      'rate_card_deleted',
-      async ({ actor, params: { id } }, tx) =>
-        found(
-          await tx
-            .delete(rateCards)
-            .where(visibleRow(actor, rateCards, id))
-            .returning(),
-          'rate card',
-        ).id,
-    ),
+    audited('rate_card_deleted', async ({ actor, params: { id } }, tx) => {
+      const card = found(
+        await tx
+          .delete(rateCards)
+          .where(visibleRow(actor, rateCards, id))
+          .returning(),
+        'rate card',
+      );
+      const nothing = Object.fromEntries(Object.keys(card).map((field) => [field, null]));
+      return { subjectId: id, changes: changesBetween(card, nothing) };
+    }),
     onlyId,
   );
 };

@@ -31,7 +31,7 @@ export function vehicleUtilization({ orgId, from, to: rangeEnd, now }: ReportSco
     where org_id = ${orgId} and (ended_at > ${from} or ended_at is null) and started_at < ${to} group by 1
   ), on_shift as (
     select vehicle_id as id, ${hours(sql`starts_at`, sql`ends_at`)} as shift_hours from shifts
-    where org_id = ${orgId} and ends_at > ${from} and starts_at < ${to} group by 1
+    where org_id = ${orgId} and ends_at > ${from} and starts_at < ${to} and not suspended group by 1
   )
   select id as key, reg_number as name,
     round(coalesce(trip_hours, 0)::numeric, 2)::float8 as "tripHours",

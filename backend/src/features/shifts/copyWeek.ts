@@ -15,7 +15,7 @@ export async function copyLastWeek(
       select shifts.* from shifts
       join users on users.id = driver_id and users.active and users.role = 'driver'
       join vehicles on vehicles.id = vehicle_id and vehicles.archived_at is null
-      where shifts.org_id = ${orgId} and starts_at >= ${toIso(toMillis(weekStart) - 7 * DAY)} and starts_at < ${weekStart}
+      where shifts.org_id = ${orgId} and not suspended and starts_at >= ${toIso(toMillis(weekStart) - 7 * DAY)} and starts_at < ${weekStart}
     ), copies as (
       insert into shifts (org_id, driver_id, vehicle_id, starts_at, ends_at)
       select org_id, driver_id, vehicle_id, starts_at + interval '168 hours', ends_at + interval '168 hours' from last_week

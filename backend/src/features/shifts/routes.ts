@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
+import { describeSpell } from '@ambufleet/core/spells';
 import { and, eq } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import type { Actor, Feature } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { found } from '../../http/refusals';
 import { visibleRow, visibleTo, when } from '../../http/scope';
+import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
 import { recordAudit } from '../audit/record';
 import { copyLastWeek } from './copyWeek';
 import { attachDuty } from './duty';
-import { checkShift, selectShifts } from './shifts';
-import { touches } from './spell';
+import { checkShift, lockShift, selectShifts } from './shifts';
+import { deleteHours, following, hoursAlreadyWorked, touches } from './spell';
 
 export const shiftsRoutes: Feature = (host) => {
   const { db } = host.context;
@@ -53,40 +55,36 @@ export const shiftsRoutes: Feature = (host) => {
 
   host.write(
     shiftsApi.update,
-    audited('shift_changed', async ({ actor, params: { id }, body }, tx) => {
-      const before = found(
+    edited('shift_changed', {
+      lock: ({ actor, params }, tx) => lockShift(tx, actor, params.id),
+      async save({ actor, body, now }, tx, before) {
+        const wanted = { ...before, ...body };
+        const sameDriver = wanted.driverId === before.driverId;
+        const handedOver = !sameDriver || wanted.vehicleId !== before.vehicleId;
+        const worked = hoursAlreadyWorked(before, wanted, handedOver, now);
+        const after = following(wanted, worked);
+        await checkShift(tx, actor, after);
         await tx
-          .select()
-          .from(shifts)
-          .where(visibleRow(actor, shifts, id))
-          .for('update'),
-        'shift',
-      );
-      const after = { ...before, ...body };
-      await checkShift(tx, actor, after);
-      const switchedOff = before.switchedOff && after.driverId === before.driverId;
-      await tx
-        .update(shifts)
-        .set({ ...body, switchedOff })
-        .where(eq(shifts.id, id));
-      return id;
+          .update(shifts)
+          .set({ ...after, switchedOff: before.switchedOff && sameDriver, suspended: false })
+          .where(eq(shifts.id, before.id));
+        if (worked) await tx.insert(shifts).values({ ...before, ...worked, id: randomUUID() });
+      },
     }),
     render,
   );
 
   host.write(
     shiftsApi.remove,
-    audited(
-      'shift_deleted',
-      async ({ actor, params: { id } }, tx) =>
-        found(
-          await tx
-            .delete(shifts)
-            .where(visibleRow(actor, shifts, id))
-            .returning(),
-          'shift',
-        ).id,
-    ),
-    onlyId,
+    audited('shift_deleted', async ({ actor, params: { id }, query, now }, tx) => {
+      const shift = await lockShift(tx, actor, id);
+      const hours = await deleteHours(tx, shifts, shift, query, now);
+      return {
+        subjectId: shift.vehicleId,
+        from: describeSpell(hours),
+        changes: [{ field: 'driverId', from: shift.driverId, to: null }],
+      };
+    }),
+    (call) => onlyId(call, call.params.id),
   );
 };

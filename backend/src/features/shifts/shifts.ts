@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, gt, gte, ne, or } from 'drizzle-orm';
+import { describeSpell } from '@ambufleet/core/spells';
+import { and, eq, getTableColumns, ne, not, or } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import { users } from '../../db/schema/users';
 import { vehicles } from '../../db/schema/vehicles';
@@ -6,7 +7,7 @@ import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { conflict, found, invalid } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
-import { checkSpell, describeSpell, touches } from './spell';
+import { checkSpell, touches } from './spell';
 
 export type ShiftPlan = Pick<typeof shifts.$inferSelect, 'id' | 'driverId' | 'vehicleId' | 'start' | 'end'>;
 
@@ -38,7 +39,10 @@ export async function checkShift(tx: Db, actor: Actor, plan: ShiftPlan): Promise
   const [clash] = await selectShifts(tx)
     .where(
       and(
-        or(eq(shifts.driverId, plan.driverId), eq(shifts.vehicleId, plan.vehicleId)),
+        or(
+          eq(shifts.driverId, plan.driverId),
+          and(eq(shifts.vehicleId, plan.vehicleId), not(shifts.suspended)),
+        ),
         touches(shifts, plan.start, plan.end),
         ne(shifts.id, plan.id),
       ),
@@ -50,16 +54,13 @@ export async function checkShift(tx: Db, actor: Actor, plan: ShiftPlan): Promise
   }
 }
 
-/** Cuts the running shift short and drops those to come; past ones stay for the reports. */
-export async function endShiftsOf(
-  tx: Db,
-  holder: 'driverId' | 'vehicleId',
-  id: string,
-  now: string,
-): Promise<void> {
-  await tx.delete(shifts).where(and(eq(shifts[holder], id), gte(shifts.start, now)));
-  await tx
-    .update(shifts)
-    .set({ end: now })
-    .where(and(eq(shifts[holder], id), gt(shifts.end, now)));
+export async function lockShift(tx: Db, actor: Actor, id: string): Promise<typeof shifts.$inferSelect> {
+  return found(
+    await tx
+      .select()
+      .from(shifts)
+      .where(visibleRow(actor, shifts, id))
+      .for('update'),
+    'shift',
+  );
 }

@@ -1,21 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { staffDutiesApi, type StaffDuty } from '@ambufleet/core/api/staff';
-import { and, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
+import { describeSpell } from '@ambufleet/core/spells';
+import { and, eq, getTableColumns, gt, ne, type SQL } from 'drizzle-orm';
 import { staff, staffDuties } from '../../db/schema/staff';
 import type { Db } from '../../db/types';
 import type { Actor, Host } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow, visibleTo, when } from '../../http/scope';
+import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
-import { checkSpell, describeSpell, touches } from '../shifts/spell';
+import { checkSpell, deleteHours, following, hoursAlreadyWorked, touches } from '../shifts/spell';
+
+type StoredDuty = typeof staffDuties.$inferSelect;
+
+/** A deleted member's worked duties stay on the roster. */
+const presentOrPast = { orgId: staff.orgId, hospitalId: staff.hospitalId };
 
 function selectDuties(db: Db, actor: Actor, filter: SQL | undefined) {
   return db
-    .select(getTableColumns(staffDuties))
+    .select({ ...getTableColumns(staffDuties), staffName: staff.name })
     .from(staffDuties)
     .innerJoin(staff, eq(staff.id, staffDuties.staffId))
-    .where(and(visibleTo(actor, staff), filter))
+    .where(and(visibleTo(actor, presentOrPast), filter))
     .orderBy(staffDuties.start, staffDuties.id);
 }
 
@@ -23,7 +30,18 @@ async function readDuty(db: Db, actor: Actor, id: string): Promise<StaffDuty> {
   return found(await selectDuties(db, actor, eq(staffDuties.id, id)), 'duty');
 }
 
-async function saveDuty(tx: Db, actor: Actor, duty: StaffDuty): Promise<string> {
+async function lockDuty(tx: Db, actor: Actor, id: string): Promise<StoredDuty> {
+  return found(
+    await selectDuties(tx, actor, eq(staffDuties.id, id)).for('update', { of: staffDuties }),
+    'duty',
+  );
+}
+
+export function dutiesToCome(staffId: string, now: string): SQL | undefined {
+  return and(eq(staffDuties.staffId, staffId), gt(staffDuties.end, now));
+}
+
+async function saveDuty(tx: Db, actor: Actor, duty: StoredDuty): Promise<string> {
   checkSpell(duty);
   const members = await tx
     .select()
@@ -60,19 +78,25 @@ export function attachStaffDuties(host: Host): void {
 
   host.write(
     staffDutiesApi.update,
-    audited('staff_duty_changed', async ({ actor, params, body }, tx) =>
-      saveDuty(tx, actor, { ...(await readDuty(tx, actor, params.id)), ...body }),
-    ),
+    edited('staff_duty_changed', {
+      lock: ({ actor, params }, tx) => lockDuty(tx, actor, params.id),
+      async save({ actor, body, now }, tx, before) {
+        const wanted = { ...before, ...body };
+        const worked = hoursAlreadyWorked(before, wanted, wanted.staffId !== before.staffId, now);
+        await saveDuty(tx, actor, following(wanted, worked));
+        if (worked) await tx.insert(staffDuties).values({ ...worked, staffId: before.staffId });
+      },
+    }),
     render,
   );
 
   host.write(
     staffDutiesApi.remove,
-    audited('staff_duty_deleted', async ({ actor, params }, tx) => {
-      const { id } = await readDuty(tx, actor, params.id);
-      await tx.delete(staffDuties).where(eq(staffDuties.id, id));
-      return id;
+    audited('staff_duty_deleted', async ({ actor, params, query, now }, tx) => {
+      const duty = await lockDuty(tx, actor, params.id);
+      const hours = await deleteHours(tx, staffDuties, duty, query, now);
+      return { subjectId: duty.staffId, from: describeSpell(hours) };
     }),
-    onlyId,
+    (call) => onlyId(call, call.params.id),
   );
 }

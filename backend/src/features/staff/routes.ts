@@ -1,13 +1,16 @@
 import { staffApi } from '@ambufleet/core/api/staff';
 import { and, eq } from 'drizzle-orm';
-import { staff } from '../../db/schema/staff';
+import { staff, staffDuties } from '../../db/schema/staff';
 import type { Actor, Feature } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { found, invalid } from '../../http/refusals';
 import { visibleRow, visibleTo, when } from '../../http/scope';
+import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
+import { eraseNotesAbout } from '../audit/record';
 import { readHospital } from '../hospitals/hospitals';
-import { attachStaffDuties } from './duties';
+import { deleteHours } from '../shifts/spell';
+import { attachStaffDuties, dutiesToCome } from './duties';
 
 export const staffRoutes: Feature = (host) => {
   const { db } = host.context;
@@ -22,6 +25,11 @@ export const staffRoutes: Feature = (host) => {
 
   attachStaffDuties(host);
   host.route(staffApi.read, (call) => render(call, call.params.id));
+
+  host.route(staffApi.dependants, async (call) => {
+    const { id } = await render(call, call.params.id);
+    return { duties: await db.$count(staffDuties, dutiesToCome(id, call.now)) };
+  });
 
   host.route(staffApi.list, ({ actor, query }) => {
     const matching = and(
@@ -50,15 +58,25 @@ export const staffRoutes: Feature = (host) => {
 
   host.write(
     staffApi.update,
-    audited('staff_changed', async ({ actor, params: { id }, body }, tx) => {
-      const hospitalId = body.hospitalId ?? undefined;
-      if (hospitalId) await readHospital(tx, actor, hospitalId, 'hospitalId');
-      const rows = await tx
-        .update(staff)
-        .set({ ...body, hospitalId, id })
-        .where(visibleRow(actor, staff, id))
-        .returning();
-      return found(rows, 'staff member').id;
+    edited('staff_changed', {
+      personal: ['name', 'phone'],
+      lock: async ({ actor, params }, tx) =>
+        found(
+          await tx
+            .select()
+            .from(staff)
+            .where(visibleRow(actor, staff, params.id))
+            .for('no key update'),
+          'staff member',
+        ),
+      async save({ actor, body }, tx, { id }) {
+        const hospitalId = body.hospitalId ?? undefined;
+        if (hospitalId) await readHospital(tx, actor, hospitalId, 'hospitalId');
+        await tx
+          .update(staff)
+          .set({ ...body, hospitalId, id })
+          .where(eq(staff.id, id));
+      },
     }),
     render,
   );
@@ -71,7 +89,11 @@ export const staffRoutes: Feature = (host) => {
         .set({ archivedAt: now, phone: null })
         .where(visibleRow(actor, staff, id))
         .returning();
-      return found(rows, 'staff member').id;
+      found(rows, 'staff member');
+      for (const duty of await tx.select().from(staffDuties).where(dutiesToCome(id, now)).for('update'))
+        await deleteHours(tx, staffDuties, duty, {}, now);
+      await eraseNotesAbout(tx, id);
+      return id;
     }),
     onlyId,
   );

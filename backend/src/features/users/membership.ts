@@ -7,8 +7,9 @@ import { visibleRow } from '../../http/scope';
 import { endSessionsOf } from '../../http/sessions';
 import { isActiveAdmin } from '../auth/owners';
 import { lockOrganisation } from '../organisation/organisation';
-import { endShiftsOf } from '../shifts/shifts';
+import { endShiftsOf, suspendShiftsOf } from '../shifts/suspension';
 import { refuseIfOnTrip } from '../vehicles/activeTrips';
+import { protectOwner } from './rank';
 
 export type UserRecord = typeof users.$inferSelect;
 
@@ -26,6 +27,7 @@ export async function lockUser(tx: Db, actor: Actor, id: string): Promise<UserRe
 /** Readies a locked user for losing their role, or refuses where the organisation still needs them in it. */
 export async function releaseFromRole(tx: Db, actor: Actor, user: UserRecord, now: string): Promise<void> {
   if (user.role === 'admin') {
+    if (!user.deletionRequestedAt) protectOwner(actor, user, "switch off or delete the owner's account");
     await lockOrganisation(tx, actor.orgId);
     const others = await tx.$count(
       users,
@@ -36,12 +38,13 @@ export async function releaseFromRole(tx: Db, actor: Actor, user: UserRecord, no
   }
   if (user.role === 'driver') {
     await refuseIfOnTrip(tx, 'driver', user.id);
-    await endShiftsOf(tx, 'driverId', user.id, now);
+    await suspendShiftsOf(tx, user.id, now);
   }
 }
 
 export async function archiveUser(tx: Db, actor: Actor, user: UserRecord, now: string): Promise<void> {
   await releaseFromRole(tx, actor, user, now);
+  await endShiftsOf(tx, 'driverId', user.id, now);
   await endSessionsOf(tx, user.id);
   await tx
     .update(users)

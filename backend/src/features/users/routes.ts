@@ -9,11 +9,14 @@ import { pageByOffset } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusals';
 import { contains, visibleTo, when } from '../../http/scope';
 import { endSessionsOf } from '../../http/sessions';
+import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
 import { recordAudit } from '../audit/record';
 import { issueAdminCode } from '../auth/signInCodes';
 import { readHospital } from '../hospitals/hospitals';
+import { countShiftsToCome, resumeShiftsOf } from '../shifts/suspension';
 import { archiveUser, lockUser, releaseFromRole } from './membership';
+import { protectAdmin } from './rank';
 
 const explainDuplicate = explainViolation({
   users_one_per_phone: conflict('duplicate', 'phone already belongs to a user', { field: 'phone' }),
@@ -46,6 +49,11 @@ export const usersRoutes: Feature = (host) => {
 
   host.route(usersApi.read, (call) => render(call, call.params.id));
 
+  host.route(usersApi.dependants, async (call) => {
+    const { id } = await render(call, call.params.id);
+    return { shifts: await countShiftsToCome(db, 'driverId', id, call.now) };
+  });
+
   host.route(usersApi.list, ({ actor, query }) => {
     const matching = and(
       listedFor(actor),
@@ -66,19 +74,24 @@ export const usersRoutes: Feature = (host) => {
 
   host.write(
     usersApi.update,
-    audited('user_changed', async ({ actor, params: { id }, body, now }, tx) => {
-      const before = await lockUser(tx, actor, id);
-      const after = { ...before, ...body };
-      if (after.role !== before.role || (before.active && !after.active))
-        await releaseFromRole(tx, actor, before, now);
-      const lostPhone = after.phone !== before.phone && id !== actor.id;
-      if (!after.active || lostPhone) await endSessionsOf(tx, id);
-      await tx
-        .update(users)
-        .set({ ...body, hospitalId: await hospitalFor(tx, actor, after) })
-        .where(eq(users.id, id))
-        .catch(explainDuplicate);
-      return id;
+    edited('user_changed', {
+      personal: ['name', 'phone'],
+      lock: ({ actor, params }, tx) => lockUser(tx, actor, params.id),
+      async save({ actor, params: { id }, body, now }, tx, before) {
+        const after = { ...before, ...body };
+        for (const field of ['phone', 'role'] as const)
+          if (after[field] !== before[field]) await protectAdmin(tx, actor, before, field);
+        if (after.role !== before.role || (before.active && !after.active))
+          await releaseFromRole(tx, actor, before, now);
+        if (after.role === 'driver' && after.active) await resumeShiftsOf(tx, id, now);
+        const lostPhone = after.phone !== before.phone && id !== actor.id;
+        if (!after.active || lostPhone) await endSessionsOf(tx, id);
+        await tx
+          .update(users)
+          .set({ ...body, hospitalId: await hospitalFor(tx, actor, after) })
+          .where(eq(users.id, id))
+          .catch(explainDuplicate);
+      },
     }),
     render,
   );
@@ -94,7 +107,9 @@ export const usersRoutes: Feature = (host) => {
 
   host.route(usersApi.issueSignInCode, ({ actor, params: { id }, now }) =>
     db.transaction(async (tx) => {
-      if (!(await lockUser(tx, actor, id)).active) throw conflict('inactive', 'Activate this user first.');
+      const user = await lockUser(tx, actor, id);
+      await protectAdmin(tx, actor, user, 'sign-in code');
+      if (!user.active) throw conflict('inactive', 'Activate this user first.');
       await recordAudit(tx, actor, { action: 'sign_in_code_issued', subjectId: id, at: now });
       return issueAdminCode({ tx, secret, now, userId: id });
     }),

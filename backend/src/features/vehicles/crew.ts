@@ -60,6 +60,7 @@ export function selectCrews(db: Db, orgId: string, now: string, filter?: SQL) {
         eq(shifts.vehicleId, vehicles.id),
         lte(shifts.start, now),
         gt(shifts.end, now),
+        not(shifts.suspended),
         or(sql`${trip.id} is null`, eq(shifts.driverId, trip.driverId)),
       ),
     )

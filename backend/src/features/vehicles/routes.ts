@@ -7,8 +7,9 @@ import { explainViolation } from '../../http/databaseFaults';
 import type { Actor, Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
+import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
-import { endShiftsOf } from '../shifts/shifts';
+import { countShiftsToCome, endShiftsOf } from '../shifts/suspension';
 import { refuseIfOnTrip } from './activeTrips';
 import { selectCrews } from './crew';
 
@@ -42,6 +43,11 @@ export const vehiclesRoutes: Feature = (host) => {
 
   host.route(vehiclesApi.read, (call) => render(call, call.params.id));
 
+  host.route(vehiclesApi.dependants, async (call) => {
+    const { id } = await render(call, call.params.id);
+    return { shifts: await countShiftsToCome(host.context.db, 'vehicleId', id, call.now) };
+  });
+
   host.write(
     vehiclesApi.create,
     audited('vehicle_added', async ({ actor, body }, tx) => {
@@ -57,15 +63,16 @@ export const vehiclesRoutes: Feature = (host) => {
 
   host.write(
     vehiclesApi.update,
-    audited('vehicle_changed', async ({ actor, params: { id }, body }, tx) => {
-      const before = await lockVehicle(tx, actor, id);
-      if (body.type && body.type !== before.type) await refuseIfOnTrip(tx, 'vehicle', id);
-      await tx
-        .update(vehicles)
-        .set({ ...body, ...maintenanceOf(body), plateKey: plateKey(body.regNumber ?? before.regNumber) })
-        .where(eq(vehicles.id, id))
-        .catch(explainDuplicate);
-      return id;
+    edited('vehicle_changed', {
+      lock: ({ actor, params }, tx) => lockVehicle(tx, actor, params.id),
+      async save({ params: { id }, body }, tx, before) {
+        if (body.type && body.type !== before.type) await refuseIfOnTrip(tx, 'vehicle', id);
+        await tx
+          .update(vehicles)
+          .set({ ...body, ...maintenanceOf(body), plateKey: plateKey(body.regNumber ?? before.regNumber) })
+          .where(eq(vehicles.id, id))
+          .catch(explainDuplicate);
+      },
     }),
     render,
   );

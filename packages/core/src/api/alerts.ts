@@ -39,6 +39,8 @@ export const alert = z.object({
   ackByName: z.string().nullable(),
   ackAt: timestamp.nullable(),
   ackNote: z.string().nullable(),
+  /** From those who acknowledged it after the first, oldest first. */
+  laterNotes: z.array(z.object({ byName: z.string(), at: timestamp, note: z.string() })),
 });
 export type Alert = z.output<typeof alert>;
 
@@ -66,7 +68,7 @@ export const alertsApi = {
   acknowledge: endpoint({
     method: 'POST',
     path: '/alerts/:id/ack',
-    summary: 'Acknowledge an alert with a note',
+    summary: 'Acknowledge an alert with a note; if it already is, the note joins `laterNotes`',
     access: DESK,
     params: byId,
     body: z.object({ note: optional(text(500)) }),

@@ -53,6 +53,7 @@ export const AUDIT_ACTIONS = [
   'place_changed',
   'place_deleted',
   'alert_acknowledged',
+  'alert_note_added',
   'alerts_acknowledged',
   'gps_key_added',
   'gps_key_revoked',
@@ -67,9 +68,13 @@ export const AUDIT_ACTIONS = [
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
+const fieldValue = z.union([z.string(), z.number(), z.boolean()]).nullable().optional();
+
 const trailEntry = auditEntry.extend({
   /** The booking's number, or the name of whatever else was acted on. */
   subject: z.string().nullable(),
+  /** What an edit changed. Personal values, such as names and phones, are in `note` instead. */
+  changes: z.array(z.object({ field: z.string(), from: fieldValue, to: fieldValue })),
 });
 export type TrailEntry = z.output<typeof trailEntry>;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ADMIN, endpoint } from './endpoint';
 import { byId, choice, done, id, itemsOf, pageOf, paging, requiredText, text, timestamp } from './fields';
+import { editOf } from './records';
 
 export const MAX_BATCH_FIXES = 5000;
 export const MAX_DEVICE_ID_LENGTH = 100;
@@ -132,7 +133,7 @@ export const gpsApi = {
     summary: "Choose where a vehicle's tracker reports the AC",
     access: ADMIN,
     params: byId,
-    body: acSetting,
+    body: editOf(acSetting),
     response: done,
   }),
   unknownDevices: endpoint({

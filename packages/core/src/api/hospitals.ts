@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BOOKERS, endpoint } from './endpoint';
 import { id, optional, pageOf, paging, phone, requiredText, text } from './fields';
-import { recordEndpoints } from './records';
+import { dependantsEndpoint, recordEndpoints } from './records';
 
 export const hospital = z.object({
   id,
@@ -34,6 +34,7 @@ export const hospitalsApi = {
     response: hospital,
     readers: BOOKERS,
   }),
+  dependants: dependantsEndpoint('/hospitals'),
   list: endpoint({
     method: 'GET',
     path: '/hospitals',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ADMIN, endpoint, ROLES } from './endpoint';
 import { id, optional, phone, point, requiredText, text, timestamp } from './fields';
+import { editOf } from './records';
 
 export const organisation = z.object({
   id,
@@ -65,6 +66,6 @@ export const organisationApi = {
     method: 'PATCH',
     summary: "Change the organisation's settings",
     access: ADMIN,
-    body: settingsInput,
+    body: editOf(settingsInput),
   }),
 };

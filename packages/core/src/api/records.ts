@@ -12,6 +12,28 @@ interface RecordKind<Shape extends z.ZodRawShape, Response extends z.ZodType> {
   writers?: readonly Role[];
 }
 
+/** The body of an edit: any of the fields, and in `expected` the values that its sender last saw. */
+export function editOf<Shape extends z.ZodRawShape>(input: z.ZodObject<Shape>) {
+  const fields = input.partial();
+  return fields.extend({ expected: fields.optional() });
+}
+
+const count = z.number().optional();
+/** Shifts and duties count only while they have hours to come. */
+const dependants = z.object({ shifts: count, rateCards: count, staff: count, duties: count });
+export type Dependants = z.output<typeof dependants>;
+
+export function dependantsEndpoint(path: string, access: readonly Role[] = ADMIN) {
+  return endpoint({
+    method: 'GET',
+    path: `${path}/:id/dependants`,
+    summary: 'Count the records that deleting this one would take with it',
+    access,
+    params: byId,
+    response: dependants,
+  });
+}
+
 /** The calls on one record of a plain resource. Lists differ, so each resource declares its own. */
 export function recordEndpoints<Shape extends z.ZodRawShape, Response extends z.ZodType>({
   path,
@@ -33,7 +55,7 @@ export function recordEndpoints<Shape extends z.ZodRawShape, Response extends z.
       response,
     }),
     read: endpoint({ ...one, method: 'GET', summary: `Read a ${noun}`, access: readers }),
-    update: endpoint({ ...one, method: 'PATCH', summary: `Change a ${noun}`, body: input.partial() }),
+    update: endpoint({ ...one, method: 'PATCH', summary: `Change a ${noun}`, body: editOf(input) }),
     remove: endpoint({ ...one, method: 'DELETE', summary: `Delete a ${noun}`, response: byId }),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CREW, DESK, endpoint } from './endpoint';
-import { id, instant, pageOf, paging, rangeEnd, rangeStart, timestamp } from './fields';
+import { flag, id, instant, pageOf, paging, rangeEnd, rangeStart, timestamp } from './fields';
 import { recordEndpoints } from './records';
 
 export const shift = z.object({
@@ -13,6 +13,8 @@ export const shift = z.object({
   end: timestamp,
   /** The driver has gone off duty within this shift. */
   switchedOff: z.boolean(),
+  /** Kept for a driver whom an admin has switched off. It crews nothing and counts in no report. */
+  suspended: z.boolean(),
 });
 export type Shift = z.output<typeof shift>;
 
@@ -21,15 +23,25 @@ export const shiftInput = z.object({ driverId: id, vehicleId: id, start: instant
 const duty = z.object({ onDuty: z.boolean(), current: shift.nullable(), next: shift.nullable() });
 export type Duty = z.output<typeof duty>;
 
+/** Which hours of a shift or duty to delete. Past ones stay unless `neverWorked` is given. */
+export const hoursToDelete = z.object({
+  from: rangeStart.optional(),
+  to: rangeEnd.optional(),
+  neverWorked: flag.optional(),
+});
+
+const oneShift = recordEndpoints({
+  path: '/shifts',
+  noun: 'shift',
+  input: shiftInput,
+  response: shift,
+  readers: CREW,
+  writers: DESK,
+});
+
 export const shiftsApi = {
-  ...recordEndpoints({
-    path: '/shifts',
-    noun: 'shift',
-    input: shiftInput,
-    response: shift,
-    readers: CREW,
-    writers: DESK,
-  }),
+  ...oneShift,
+  remove: endpoint({ ...oneShift.remove, query: hoursToDelete }),
   list: endpoint({
     method: 'GET',
     path: '/shifts',

@@ -14,7 +14,8 @@ import {
   timestamp,
 } from './fields';
 import { ACCOUNT_HOLDERS } from './invoices';
-import { recordEndpoints } from './records';
+import { dependantsEndpoint, recordEndpoints } from './records';
+import { hoursToDelete } from './shifts';
 
 const keepers = { readers: ACCOUNT_HOLDERS, writers: ACCOUNT_HOLDERS };
 
@@ -36,7 +37,7 @@ export const staffInput = z.object({
   phone: optional(phone),
 });
 
-const staffDuty = z.object({ id, staffId: id, start: timestamp, end: timestamp });
+const staffDuty = z.object({ id, staffId: id, staffName: z.string(), start: timestamp, end: timestamp });
 export type StaffDuty = z.output<typeof staffDuty>;
 
 export const staffDutyInput = z.object({ staffId: id, start: instant, end: instant });
@@ -49,6 +50,7 @@ export const staffApi = {
     input: staffInput,
     response: staffMember,
   }),
+  dependants: dependantsEndpoint('/staff', ACCOUNT_HOLDERS),
   list: endpoint({
     method: 'GET',
     path: '/staff',
@@ -59,14 +61,17 @@ export const staffApi = {
   }),
 };
 
+const oneDuty = recordEndpoints({
+  ...keepers,
+  path: '/staff-duties',
+  noun: 'duty',
+  input: staffDutyInput,
+  response: staffDuty,
+});
+
 export const staffDutiesApi = {
-  ...recordEndpoints({
-    ...keepers,
-    path: '/staff-duties',
-    noun: 'duty',
-    input: staffDutyInput,
-    response: staffDuty,
-  }),
+  ...oneDuty,
+  remove: endpoint({ ...oneDuty.remove, query: hoursToDelete }),
   list: endpoint({
     method: 'GET',
     path: '/staff-duties',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ADMIN, DESK, endpoint, ROLES } from './endpoint';
 import { byId, choice, id, mobile, optional, pageOf, paging, requiredText, text, timestamp } from './fields';
-import { recordEndpoints } from './records';
+import { dependantsEndpoint, recordEndpoints } from './records';
 
 export const user = z.object({
   id,
@@ -28,6 +28,7 @@ export const userInput = z.object({
 
 export const usersApi = {
   ...recordEndpoints({ path: '/users', noun: 'user', input: userInput, response: user, readers: DESK }),
+  dependants: dependantsEndpoint('/users'),
   list: endpoint({
     method: 'GET',
     path: '/users',

@@ -3,7 +3,7 @@ import { plateKey } from '../plate';
 import { ALERT_KINDS } from './alerts';
 import { DESK, endpoint } from './endpoint';
 import { choice, flag, id, optional, requiredText, text, timestamp } from './fields';
-import { recordEndpoints } from './records';
+import { dependantsEndpoint, recordEndpoints } from './records';
 
 export const VEHICLE_TYPES = ['BLS', 'ALS', 'PTS', 'mortuary'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
@@ -99,6 +99,7 @@ export const vehiclesApi = {
     response: vehicle,
     readers: DESK,
   }),
+  dependants: dependantsEndpoint('/vehicles'),
   list: endpoint({
     method: 'GET',
     path: '/vehicles',

@@ -8,7 +8,7 @@ import type { Host } from '../../../http/host';
 import { pageByOffset } from '../../../http/paging';
 import { found } from '../../../http/refusals';
 import { inOrganisation, visibleRow } from '../../../http/scope';
-import { audited } from '../../audit/auditedWrite';
+import { edited } from '../../audit/auditedEdit';
 import { currentFleet } from '../fleet/fleet';
 import { toFleetVehicle } from '../fleet/listing';
 import type { Tracked } from '../fleet/types';
@@ -94,19 +94,26 @@ export function healthRoutes(host: Host): void {
 
   host.write(
     gpsApi.setAcSource,
-    audited('ac_source_changed', async ({ actor, params, body }, tx) => {
-      const { id } = found(
-        await tx
-          .select()
-          .from(vehicles)
-          .where(visibleRow(actor, vehicles, params.id)),
-        'vehicle',
-      );
-      await tx
-        .insert(acSettings)
-        .values({ ...body, vehicleId: id, orgId: actor.orgId })
-        .onConflictDoUpdate({ target: acSettings.vehicleId, set: body });
-      return id;
+    edited('ac_source_changed', {
+      async lock({ actor, params: { id } }, tx) {
+        found(
+          await tx
+            .select()
+            .from(vehicles)
+            .where(visibleRow(actor, vehicles, id))
+            .for('no key update'),
+          'vehicle',
+        );
+        const [stored] = await tx.select().from(acSettings).where(eq(acSettings.vehicleId, id));
+        return { id, acSource: stored?.acSource ?? 'ac', acInverted: stored?.acInverted ?? false };
+      },
+      save({ actor, body }, tx, before) {
+        const { id, acSource, acInverted } = { ...before, ...body };
+        return tx
+          .insert(acSettings)
+          .values({ acSource, acInverted, vehicleId: id, orgId: actor.orgId })
+          .onConflictDoUpdate({ target: acSettings.vehicleId, set: { acSource, acInverted } });
+      },
     }),
     () => Promise.resolve({ ok: true as const }),
   );
