@@ -73,6 +73,8 @@ export function sampleBooking(changes = {}) {
     fareLines: [{ kind: 'base', label: 'Base fare', amount: 130000 }],
     waitingMinutes: 0,
     paid: 0,
+    billed: 0,
+    inReview: 0,
     writtenOff: 0,
     createdBy: ID,
     createdAt: CREATED,

@@ -1,4 +1,5 @@
 import type { Booking, Stop } from './api/bookingRecord';
+import { isOwing } from './balance';
 import { openHandover, unansweredSince } from './handover';
 import { nextStopOf } from './nextStop';
 
@@ -9,7 +10,7 @@ export type NextStep =
 export function nextStep(trip: Booking): NextStep {
   const stop = nextStopOf(trip);
   if (trip.status === 'dropped') return { kind: trip.balance === null ? 'awaitFare' : 'pay' };
-  if (trip.status === 'completed' || !stop) return { kind: 'complete' };
+  if (trip.status === 'completed' || !stop) return { kind: isOwing(trip) ? 'pay' : 'complete' };
   if (unansweredSince(trip)) return { kind: 'accept', stop };
   if (openHandover(trip)) return { kind: 'takeOver', stop };
   if (stop.kind === 'drop') return { kind: 'drop', stop };

@@ -30,6 +30,10 @@ import { vehicleReference } from './vehicles';
 
 const holdsCrew = sql`status in ('dispatched', 'picked_up')`;
 
+/** `balanceOf` and `isOwing`, for queries. */
+export const balance = sql`(fare_final - paid - written_off)`;
+export const owing = sql`${balance} > 0`;
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -79,6 +83,7 @@ export const bookings = pgTable(
     /** The part of `paid` that was billed to the hospital. */
     billed: paise().notNull().default(0),
     writtenOff: paise().notNull().default(0),
+    inReview: paise().notNull().default(0),
 
     createdBy: userReference().notNull(),
     createdAt: instant().notNull(),
@@ -95,6 +100,8 @@ export const bookings = pgTable(
     /** When the patient's own request was logged, and by whom. It is carried out once the booking has ended. */
     erasureRequestedAt: instant(),
     erasureRequestedBy: userReference(),
+    /** On the server's clock, however long ago the driver recorded the change. */
+    changedAt: instant(),
     anonymisedAt: instant(),
   },
   (table) => [
@@ -104,6 +111,8 @@ export const bookings = pgTable(
     index('bookings_by_status').on(table.orgId, table.status, table.serial),
     index('bookings_by_hospital').on(table.hospitalId, table.serial),
     index('bookings_by_driver').on(table.driverId, table.status),
+    index('bookings_by_change').on(table.driverId, table.changedAt),
+    index('bookings_owing').on(table.orgId, table.serial).where(owing),
     index('bookings_by_schedule').on(table.orgId, table.scheduledAt, table.serial),
     index('bookings_by_cancellation')
       .on(table.orgId, table.cancelledAt)

@@ -1,4 +1,4 @@
-import { INVOICE_PAYMENT_METHODS } from '@ambufleet/core/api/invoices';
+import { INVOICE_ENTRY_KINDS, INVOICE_ENTRY_METHODS } from '@ambufleet/core/api/invoices';
 import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { insertionOrder, instant, paise, primaryId } from '../columns';
 import { hospitalReference } from './hospitals';
@@ -21,6 +21,8 @@ export const invoices = pgTable(
     bookingIds: uuid().array().notNull(),
     total: paise().notNull(),
     paid: paise().notNull().default(0),
+    /** The sum of its credit notes. */
+    credited: paise().notNull().default(0),
     dueDate: date().notNull(),
     issuedAt: instant().notNull(),
   },
@@ -39,9 +41,9 @@ export const invoicePayments = pgTable(
     invoiceId: uuid()
       .notNull()
       .references(() => invoices.id),
-    /** Negative for a reversal. */
+    kind: text({ enum: INVOICE_ENTRY_KINDS }).notNull().default('payment'),
     amount: paise().notNull(),
-    method: text({ enum: INVOICE_PAYMENT_METHODS }).notNull(),
+    method: text({ enum: INVOICE_ENTRY_METHODS }).notNull(),
     reference: text(),
     reversed: boolean().notNull().default(false),
     recordedBy: userReference().notNull(),
@@ -50,5 +52,25 @@ export const invoicePayments = pgTable(
   (table) => [
     index('invoice_payments_by_invoice').on(table.invoiceId),
     index('invoice_payments_by_time').on(table.orgId, table.recordedAt),
+  ],
+);
+
+/** Its one line is the reversal that carries its id. */
+export const creditNotes = pgTable(
+  'credit_notes',
+  {
+    id: primaryId(),
+    position: insertionOrder(),
+    orgId: owningOrganisation(),
+    invoiceId: uuid()
+      .notNull()
+      .references(() => invoices.id),
+    number: text().notNull(),
+    amount: paise().notNull(),
+    issuedAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('credit_notes_one_per_number').on(table.orgId, table.number),
+    index('credit_notes_by_invoice').on(table.invoiceId),
   ],
 );

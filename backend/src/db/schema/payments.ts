@@ -20,6 +20,8 @@ export const payments = pgTable(
     state: text({ enum: PAYMENT_STATES }).notNull(),
     reviewReason: text(),
     reversesId: uuid(),
+    /** The payment that records the same money as this duplicate. */
+    duplicateOf: uuid(),
     reversed: boolean().notNull().default(false),
     /** Who holds the money. A reversal keeps the original's, so that their total nets out. */
     collectedBy: userReference().notNull(),
@@ -27,12 +29,17 @@ export const payments = pgTable(
     recordedAt: instant().notNull(),
     /** The invoice that took this billed amount. */
     invoiceId: uuid(),
+    /** On the reversal of an amount that was already invoiced, which no later invoice takes. */
+    creditNoteId: uuid(),
   },
   (table) => [
     uniqueIndex('payments_one_per_receipt').on(table.orgId, table.receiptNumber),
     index('payments_by_booking').on(table.bookingId),
     index('payments_by_state').on(table.orgId, table.state, table.position),
     index('payments_by_time').on(table.orgId, table.recordedAt),
+    index('payments_by_credit_note')
+      .on(table.creditNoteId)
+      .where(sql`${table.creditNoteId} is not null`),
     index('payments_by_invoice')
       .on(table.invoiceId, table.orgId)
       .where(sql`${table.method} = 'billed'`),

@@ -1,9 +1,10 @@
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { Received } from '@ambufleet/core/api/endpoint';
 import { readSerial } from '@ambufleet/core/bookingNumber';
+import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { normalisePhone } from '@ambufleet/core/phone';
 import { and, desc, eq, gte, ilike, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
-import { bookings } from '../../db/schema/bookings';
+import { bookings, owing } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { pageByOffset, pageByPosition, type Page } from '../../http/paging';
@@ -36,6 +37,14 @@ export function listBookings(db: Db, actor: Actor, query: Query): Promise<Page<B
     when(query.from, (from) => gte(bookings.scheduledAt, from)),
     when(query.to, (to) => lt(bookings.scheduledAt, to)),
     when(query.completedFrom, (from) => gte(bookings.completedAt, from)),
+    query.owing ? owing : undefined,
+    query.unfinished
+      ? or(
+          inArray(bookings.status, OPEN_STATUSES),
+          owing,
+          when(query.changedSince, (since) => gte(bookings.changedAt, since)),
+        )
+      : undefined,
     when(query.q, (text) => matchesSearch(actor, text)),
   );
   if (query.order === 'due') {

@@ -34,8 +34,9 @@ export class LockedBooking {
 
   async change(fields: Partial<BookingRecord>, event: Event): Promise<void> {
     const { tx, record: before } = this;
-    await tx.update(bookings).set(fields).where(eq(bookings.id, before.id));
-    this.record = { ...before, ...fields };
+    const changed = { ...fields, changedAt: this.caller.now };
+    await tx.update(bookings).set(changed).where(eq(bookings.id, before.id));
+    this.record = { ...before, ...changed };
     await this.announce(before, event);
   }
 

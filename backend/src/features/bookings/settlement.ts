@@ -1,7 +1,7 @@
+import { balanceOf } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { conflict, invalid } from '../../http/refusals';
 import type { LockedBooking } from './lockedBooking';
-import { balanceOf } from './view';
 
 /** A Dropped booking completes by itself once nothing is owed. */
 export async function completeIfSettled(booking: LockedBooking, at: string): Promise<void> {

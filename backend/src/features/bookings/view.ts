@@ -1,4 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { balanceOf } from '@ambufleet/core/balance';
 import { isBeforePickup } from '@ambufleet/core/bookingStatus';
 import type { FareLine } from '@ambufleet/core/fare';
 import { openHandover } from '@ambufleet/core/handover';
@@ -53,10 +54,6 @@ export function selectBookings(db: Db) {
 }
 
 export type BookingWithNames = Awaited<ReturnType<typeof selectBookings>>[number];
-
-export function balanceOf({ fareFinal, paid, writtenOff }: BookingRecord): number | null {
-  return fareFinal === null ? null : fareFinal - paid - writtenOff;
-}
 
 function fareLinesOf(booking: BookingRecord): FareLine[] {
   const priced = priceDistance(booking.rateCard, booking, booking.waitingMinutes);

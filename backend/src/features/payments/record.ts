@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Received } from '@ambufleet/core/api/endpoint';
 import type { paymentsApi } from '@ambufleet/core/api/payments';
+import { balanceOf } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { clampMoment } from '@ambufleet/core/time';
 import { and, eq } from 'drizzle-orm';
@@ -12,7 +13,6 @@ import { conflict, found, invalid, notFound } from '../../http/refusals';
 import { inOrganisation } from '../../http/scope';
 import { LockedBooking, type Caller } from '../bookings/lockedBooking';
 import { completeIfSettled, owedOn } from '../bookings/settlement';
-import { balanceOf } from '../bookings/view';
 import { takeBillNumber } from '../organisation/counters';
 
 type PaymentInput = Received<typeof paymentsApi.create>['body'];

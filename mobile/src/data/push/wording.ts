@@ -1,4 +1,5 @@
 import type { Notification } from '@ambufleet/core/api/notifications';
+import { formatRupees } from '@ambufleet/core/money';
 
 const WORDING = {
   assigned: 'New trip assigned',
@@ -9,9 +10,13 @@ const WORDING = {
   standby: 'Move to standby',
   declined: 'A driver declined a trip',
   alert: 'New alert',
+  money_owed: 'Money to collect',
+  money_held: 'Already paid to another driver',
+  payment_reviewed: 'The office reviewed your payment',
 };
 
-export function describeMessage({ kind, place, relief }: Notification): string {
+export function describeMessage({ kind, place, relief, money }: Notification): string {
+  if (money) return `${WORDING[kind]}: ${formatRupees(money.amount)} for ${money.bookingNumber}`;
   if (relief) return `${relief} is coming for the patient. Stay with them until it arrives`;
   return place ? `${WORDING[kind]}: ${place.name}` : WORDING[kind];
 }

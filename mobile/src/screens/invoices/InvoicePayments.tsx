@@ -85,7 +85,7 @@ export function InvoicePayments({ invoice }: { invoice: InvoiceInFull }) {
             )}
             detail={dotted(
               formatDate(payment.recordedAt),
-              INVOICE_PAYMENT_METHOD_NAMES[payment.method],
+              payment.method !== 'credit' && INVOICE_PAYMENT_METHOD_NAMES[payment.method],
               payment.reference,
             )}
             trailing={

@@ -117,7 +117,11 @@ export const booking = z.object({
   waitingMinutes: z.number(),
   /** Payments of every method, billed included. */
   paid: z.number(),
+  /** The part of `paid` that was billed to the hospital. */
+  billed: z.number(),
   writtenOff: z.number(),
+  /** Money that drivers took and the desk has yet to review. It is not in `paid`. */
+  inReview: z.number(),
   /** Null until there is a final fare. */
   balance: z.number().nullable(),
 

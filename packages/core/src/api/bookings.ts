@@ -5,6 +5,7 @@ import { BOOKERS, CREW, endpoint, ROLES } from './endpoint';
 import {
   byId,
   choice,
+  flag,
   id,
   itemsOf,
   listOf,
@@ -70,6 +71,11 @@ export const bookingsApi = {
       from: rangeStart.optional(),
       to: rangeEnd.optional(),
       completedFrom: rangeStart.optional(),
+      /** Only trips whose final fare is not all settled, Dropped or Completed. */
+      owing: flag.optional(),
+      /** Only trips that are open or owing, and with `changedSince` any other that has changed since then. */
+      unfinished: flag.optional(),
+      changedSince: rangeStart.optional(),
       q: text(100).optional(),
       /** `due` is by `scheduledAt`, earliest first. */
       order: z.enum(['newest', 'due']).default('newest'),

@@ -6,6 +6,9 @@ import { VEHICLE_TYPES } from './vehicles';
 export const ACCOUNT_HOLDERS = ['admin', 'hospital'] as const;
 export const INVOICE_STATUSES = ['open', 'part_paid', 'paid'] as const;
 export const INVOICE_PAYMENT_METHODS = ['bank', 'cheque', 'upi', 'cash', 'card'] as const;
+/** `credit` moves what was overpaid on one invoice to another of the same hospital. No money changes hands. */
+export const INVOICE_ENTRY_METHODS = [...INVOICE_PAYMENT_METHODS, 'credit'] as const;
+export const INVOICE_ENTRY_KINDS = ['payment', 'refund', 'reversal', 'transfer'] as const;
 export const INVOICE_PAYMENT_METHOD_NAMES: Record<(typeof INVOICE_PAYMENT_METHODS)[number], string> = {
   bank: 'Bank transfer',
   cheque: 'Cheque',
@@ -50,7 +53,8 @@ export type InvoiceLine = z.output<typeof invoiceLine>;
 const invoicePayment = z.object({
   id,
   amount: z.number(),
-  method: z.enum(INVOICE_PAYMENT_METHODS),
+  kind: z.enum(INVOICE_ENTRY_KINDS),
+  method: z.enum(INVOICE_ENTRY_METHODS),
   reference: z.string().nullable(),
   reversed: z.boolean(),
   recordedAt: timestamp,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ALERT_KINDS } from './alerts';
 import { endpoint, ROLES } from './endpoint';
 import { id, instant, point, timestamp } from './fields';
+import { REVIEW_OUTCOMES } from './payments';
 
 export const NOTIFICATION_KINDS = [
   'assigned',
@@ -12,6 +13,9 @@ export const NOTIFICATION_KINDS = [
   'standby',
   'declined',
   'alert',
+  'money_owed',
+  'money_held',
+  'payment_reviewed',
 ] as const;
 
 /** Ids and public places only: never anything of a patient. */
@@ -24,6 +28,10 @@ export const notification = z.object({
   alertKind: z.enum(ALERT_KINDS).optional(),
   /** With `unassigned`: the plate of the vehicle that is coming for the patient on board. */
   relief: z.string().optional(),
+  /** The money that it is about, and how its review ended. */
+  money: z
+    .object({ bookingNumber: z.string(), amount: z.number(), outcome: z.enum(REVIEW_OUTCOMES).optional() })
+    .optional(),
   /** Where a standby move leads. */
   place: point.extend({ name: z.string() }).optional(),
 });

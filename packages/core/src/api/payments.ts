@@ -12,8 +12,11 @@ export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = {
   billed: 'Billed to hospital',
 };
 
-/** `review`: a driver took money that the trip could not accept. `returned`: it was handed back. */
-export const PAYMENT_STATES = ['applied', 'review', 'returned'] as const;
+/** `returned`: it was handed back. `duplicate`: another payment already records the same money. */
+export const REVIEW_OUTCOMES = ['applied', 'returned', 'duplicate'] as const;
+export type ReviewOutcome = (typeof REVIEW_OUTCOMES)[number];
+/** `review`: a driver took money that the trip could not accept. */
+export const PAYMENT_STATES = ['review', ...REVIEW_OUTCOMES] as const;
 
 export const payment = z.object({
   id,
