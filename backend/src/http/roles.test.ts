@@ -135,6 +135,7 @@ function roleTable(ids) {
     'POST /bookings/{id}/change-drop': ['AD', { ...reason, drop: JAIPUR_STOPS[1] }],
     'POST /bookings/{id}/change-drop/preview': ['AD', { drop: JAIPUR_STOPS[1] }],
     'PUT /bookings/{id}/handover': ['AD', { place: JAIPUR_STOPS[1] }],
+    'PUT /vehicles/{id}/maintenance': ['AD', { maintenance: false }],
     'POST /bookings/{id}/adjust-fare': ['AD', { ...reason, fareFinal: 140_000 }],
     'POST /bookings/{id}/write-off': ['A', { ...reason, amount: 100 }],
 

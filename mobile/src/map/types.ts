@@ -36,8 +36,8 @@ export interface MapPadding {
 export interface MapStop extends Point {
   id: string;
   kind: 'pickup' | 'drop';
-  /** Written on the pin. */
-  number: number;
+  /** Written on the pin. H marks a handover. */
+  number: number | 'H';
   /** Read out, and shown on hover. */
   name: string;
   selected?: boolean;

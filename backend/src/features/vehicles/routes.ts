@@ -1,3 +1,4 @@
+import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { vehiclesApi, type VehicleState } from '@ambufleet/core/api/vehicles';
 import { plateKey } from '@ambufleet/core/plate';
 import { eq } from 'drizzle-orm';
@@ -12,6 +13,7 @@ import { audited, onlyId } from '../audit/auditedWrite';
 import { countShiftsToCome, endShiftsOf } from '../shifts/suspension';
 import { refuseIfOnTrip } from './activeTrips';
 import { selectCrews } from './crew';
+import { setMaintenance } from './maintenance';
 
 const explainDuplicate = explainViolation({
   vehicles_one_per_plate: conflict('duplicate', 'regNumber is already in your fleet', { field: 'regNumber' }),
@@ -74,6 +76,16 @@ export const vehiclesRoutes: Feature = (host) => {
           .catch(explainDuplicate);
       },
     }),
+    render,
+  );
+
+  host.write(
+    mishapsApi.setMaintenance,
+    (call, commit) =>
+      commit(async (tx) => {
+        await setMaintenance(tx, call, call.params.id, call.body.maintenance);
+        return call.params.id;
+      }),
     render,
   );
 

@@ -8,6 +8,7 @@ import { Dialog } from '../../ui/Dialog';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../QueryView';
 import { CandidateList } from './CandidateList';
+import { CrewChange } from './CrewChange';
 
 interface AssignSheetProps {
   /** Closed while null. */
@@ -29,6 +30,11 @@ function OpenSheet({ bookingId, onClose, onAssigned }: AssignSheetProps) {
   if (booking && !openedAt) setOpenedAt(booking.status);
   const changing = openedAt !== undefined && isActive(openedAt);
 
+  function finish(assigned: Booking) {
+    onClose();
+    onAssigned?.(assigned);
+  }
+
   return (
     <Dialog
       title={changing ? 'Change crew' : 'Assign a vehicle'}
@@ -38,19 +44,13 @@ function OpenSheet({ bookingId, onClose, onAssigned }: AssignSheetProps) {
       onClose={onClose}
     >
       <QueryView quiet query={query}>
-        {(current) =>
-          (changing ? isActive(current.status) : current.status === 'pending') ? (
-            <CandidateList
-              booking={current}
-              onAssigned={(assigned) => {
-                onClose();
-                onAssigned?.(assigned);
-              }}
-            />
-          ) : (
-            <AlreadyMoved booking={current} />
-          )
-        }
+        {(current) => {
+          if (changing && isActive(current.status))
+            return <CrewChange booking={current} onChanged={finish} />;
+          if (!changing && current.status === 'pending')
+            return <CandidateList booking={current} onAssigned={finish} />;
+          return <AlreadyMoved booking={current} />;
+        }}
       </QueryView>
     </Dialog>
   );

@@ -1,4 +1,5 @@
 import type { Candidate, CandidateWarning } from '@ambufleet/core/api/candidates';
+import { VEHICLE_TYPE_NAMES, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { VehicleSymbol } from '../../map/VehicleSymbol';
 import { dotted, formatAgo, formatTime } from '../../text/format';
@@ -13,6 +14,7 @@ import { Touchable } from '../../ui/Touchable';
 interface CandidateRowProps {
   candidate: Candidate;
   now: number;
+  bookedType: VehicleType;
   nearest: boolean;
   busy: boolean;
   onPress: () => void;
@@ -23,11 +25,13 @@ function warningText(warning: CandidateWarning, { lastFixAt, shiftEnd }: Candida
   return lastFixAt ? `Last fix ${formatAgo(lastFixAt, now)}` : 'No GPS position';
 }
 
-export function CandidateRow({ candidate, now, nearest, busy, onPress }: CandidateRowProps) {
+export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPress }: CandidateRowProps) {
   const { regNumber, type, driverName, distanceKm, roadKm, etaMinutes, warnings } = candidate;
   const away = distanceKm !== null && `${formatKm(distanceKm)} away`;
   const eta = etaMinutes !== null && formatEta(etaMinutes);
   const cautions = warnings.map((warning) => warningText(warning, candidate, now));
+  if (type !== bookedType)
+    cautions.unshift(`${VEHICLE_TYPE_NAMES[type]}, not ${VEHICLE_TYPE_NAMES[bookedType]}`);
   return (
     <Touchable
       aria-label={[`Assign ${regNumber}`, driverName, away, eta && `${eta} by road`, ...cautions]

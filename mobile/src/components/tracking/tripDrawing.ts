@@ -1,4 +1,5 @@
-import type { Stop } from '@ambufleet/core/api/bookingRecord';
+import type { Handover, Stop } from '@ambufleet/core/api/bookingRecord';
+import type { CurrentTrip } from '@ambufleet/core/api/fleet';
 import { decodePolyline } from '@ambufleet/core/polyline';
 import type { MapLine, MapStop } from '../../map/types';
 
@@ -11,6 +12,17 @@ export function stopsOnMap(stops: readonly Stop[]): MapStop[] {
     lon,
     name: `${kind === 'drop' ? 'Drop' : 'Pickup'}: ${address}`,
   }));
+}
+
+export function handoverOnMap(handover: Handover | null | undefined): MapStop[] {
+  if (!handover?.place) return [];
+  const { address, lat, lon } = handover.place;
+  return [{ id: 'handover', number: 'H', kind: 'pickup', lat, lon, name: `Handover: ${address}` }];
+}
+
+/** The road to the patient matters until they are in this vehicle. */
+export function approachOf({ status, handover, approachPolyline }: CurrentTrip): string | null {
+  return status === 'dispatched' || handover ? approachPolyline : null;
 }
 
 /** No line where there is no polyline, or only its first point. */

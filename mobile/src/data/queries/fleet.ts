@@ -1,6 +1,8 @@
 import { candidatesApi } from '@ambufleet/core/api/candidates';
 import { fleetApi } from '@ambufleet/core/api/fleet';
+import { formatPosition } from '@ambufleet/core/api/places';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
+import type { Point } from '@ambufleet/core/geo';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { PageContext } from '../../navigation/pageContext';
@@ -42,14 +44,15 @@ export function useTripTrack(bookingId: string) {
 }
 
 /** The list comes at once; the one with road times takes its place when it is ready. */
-export function useCandidates(bookingId: string | undefined) {
+export function useCandidates(bookingId: string | undefined, near?: Point | null) {
+  const query = { near: near ? formatPosition(near) : undefined };
   const params = { id: bookingId ?? '' };
   const enabled = bookingId !== undefined;
-  const timed = useRead(candidatesApi.list, { params }, { enabled, poll: POLL });
+  const timed = useRead(candidatesApi.list, { params, query }, { enabled, poll: POLL });
   const fresh = timed.isFetchedAfterMount && timed.data !== undefined;
   const quick = useRead(
     candidatesApi.list,
-    { params, query: { eta: false } },
+    { params, query: { ...query, eta: false } },
     { enabled: enabled && !fresh },
   );
   return fresh ? timed : quick;

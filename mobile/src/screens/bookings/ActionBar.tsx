@@ -18,6 +18,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { ACTIONS, actionsFor, type Action } from './actions';
+import { HandoverNotice } from './HandoverNotice';
 
 const PAGES: Partial<Record<Action, (booking: Booking) => void>> = {
   edit: ({ id }) => go('EditBooking', { id }),
@@ -33,7 +34,7 @@ function CallDriver({ booking }: { booking: Booking }) {
     <Notice
       tone="red"
       title={`${driverName} has not accepted`}
-      message="Their phone may be locked. Call them, or unassign the trip."
+      message={`Their phone may be locked. Call them, or ${booking.status === 'dispatched' ? 'unassign the trip' : 'change the crew'}.`}
       action={
         driverPhone && (
           <Button size="small" icon={Phone} label="Call driver" onPress={() => callPhone(driverPhone)} />
@@ -50,7 +51,7 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
   const [moreOpen, setMoreOpen] = useState(false);
   const actions = actionsFor(booking, role);
   const locked = isCodeLocked(booking);
-  const inNotices: Action[] = locked ? ['price', 'reissue'] : ['price'];
+  const inNotices: Action[] = locked ? ['price', 'moveHandover', 'reissue'] : ['price', 'moveHandover'];
   const listed = actions.filter((action) => !inNotices.includes(action));
   const buttons = listed.slice(0, isPhone ? 2 : 3);
   const rest = listed.slice(buttons.length);
@@ -77,6 +78,7 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
   return (
     <>
       {role !== 'hospital' && <CallDriver booking={booking} />}
+      <HandoverNotice booking={booking} correct={button('moveHandover')} />
       {locked && (
         <Notice
           tone="red"

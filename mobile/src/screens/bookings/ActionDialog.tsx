@@ -2,10 +2,12 @@ import type { ComponentType } from 'react';
 import { AssignSheet } from '../../components/assign/AssignSheet';
 import { Dialog } from '../../ui/Dialog';
 import type { Action } from './actions';
+import { ChangeDropDialog } from './dialogs/ChangeDropDialog';
 import { AdjustFareDialog, PaymentDialog, PriceDialog, WriteOffDialog } from './dialogs/moneyDialogs';
+import { MoveHandoverDialog } from './dialogs/MoveHandoverDialog';
 import type { BookingDialogProps } from './dialogs/props';
 import { StandInDialog } from './dialogs/StandInDialog';
-import { CancelDialog, ChangeDropDialog, ReissueDialog, UnassignDialog } from './dialogs/tripDialogs';
+import { CancelDialog, ReissueDialog, UnassignDialog } from './dialogs/tripDialogs';
 import { TripReplay } from './replay/TripReplay';
 
 function CrewDialog({ booking, onClose }: BookingDialogProps) {
@@ -24,6 +26,7 @@ const DIALOGS: Partial<Record<Action, ComponentType<BookingDialogProps>>> = {
   assign: CrewDialog,
   changeCrew: CrewDialog,
   changeDrop: ChangeDropDialog,
+  moveHandover: MoveHandoverDialog,
   replay: ReplayDialog,
   pay: PaymentDialog,
   price: PriceDialog,

@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { isActive } from '@ambufleet/core/bookingStatus';
+import { openHandover } from '@ambufleet/core/handover';
 import { formatPhone } from '@ambufleet/core/phone';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Phone from 'lucide-react-native/icons/phone';
@@ -75,11 +76,8 @@ export function PatientCard({ booking }: { booking: Booking }) {
   );
 }
 
-export function CrewCard({
-  booking: { status, regNumber, driverName, driverPhone, acceptedAt },
-}: {
-  booking: Booking;
-}) {
+export function CrewCard({ booking }: { booking: Booking }) {
+  const { status, regNumber, driverName, driverPhone, acceptedAt, handover } = booking;
   if (!regNumber) return null;
   return (
     <Card>
@@ -88,9 +86,17 @@ export function CrewCard({
         <Column grow gap="none">
           <Text variant="cardTitle">{regNumber}</Text>
           <Text selectable>{dotted(driverName, driverPhone && formatPhone(driverPhone))}</Text>
-          {status === 'dispatched' && (
+          {(status === 'dispatched' || openHandover(booking)) && (
             <Text variant="caption">
               {acceptedAt ? `Accepted at ${formatTime(acceptedAt)}` : 'Not accepted yet'}
+            </Text>
+          )}
+          {handover && (
+            <Text variant="caption">
+              {dotted(
+                `Relief for ${handover.regNumber}`,
+                handover.doneAt && `handed over ${formatTime(handover.doneAt)}`,
+              )}
             </Text>
           )}
         </Column>

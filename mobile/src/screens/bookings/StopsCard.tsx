@@ -46,6 +46,10 @@ export function StopsCard({ booking }: { booking: Booking }) {
                 stop.leftAt && `left ${formatTime(stop.leftAt)}`,
               )}
             </Text>
+            {stop.kind === 'drop' &&
+              booking.diversions?.map(({ from, at }, index) => (
+                <Text key={index} variant="caption">{`Diverted from ${from} at ${formatTime(at)}`}</Text>
+              ))}
           </Column>
         </Row>
       ))}

@@ -1,6 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Role } from '@ambufleet/core/api/endpoint';
 import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
+import { openHandover } from '@ambufleet/core/handover';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
@@ -30,6 +31,7 @@ export const ACTIONS = {
   unassign: { label: 'Unassign', icon: Undo },
   changeCrew: { label: 'Change crew', icon: Repeat },
   changeDrop: { label: 'Change drop', icon: MapPin },
+  moveHandover: { label: 'Set handover place', icon: MapPin },
   reissue: { label: 'Re-issue code', icon: KeyRound },
   replay: { label: 'Replay trip', icon: Play },
   bookAgain: { label: 'Book again', icon: CopyPlus },
@@ -57,6 +59,7 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
     unassign: desk && status === 'dispatched',
     changeCrew: steering,
     changeDrop: steering,
+    moveHandover: desk && openHandover(booking) !== null,
     reissue: desk && isBeforePickup(status),
     replay: desk && booking.droppedAt !== null && stops.length > 0,
     bookAgain: stops.length > 0,

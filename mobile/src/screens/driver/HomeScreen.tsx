@@ -1,8 +1,10 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { isActive } from '@ambufleet/core/bookingStatus';
+import { openHandover } from '@ambufleet/core/handover';
 import { formatRupees } from '@ambufleet/core/money';
 import { isIncoming, nextStep } from '@ambufleet/core/nextStep';
 import Ambulance from 'lucide-react-native/icons/ambulance';
+import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
 import { selectTrips } from '../../data/offline/slices';
@@ -18,6 +20,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { CallOfficeButton } from './CallOfficeButton';
+import { HandoverSummary } from './HandoverSummary';
 import { LatestMessage } from './LatestMessage';
 import { NextStepButtons } from './NextStepButtons';
 import { QueueNotices } from './QueueNotices';
@@ -32,6 +36,7 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
   const now = useNow();
   const next = nextStep(trip);
   const incoming = next.kind === 'accept';
+  const handover = openHandover(trip);
   const seq = 'stop' in next ? next.stop.seq : 1;
   return (
     <Card
@@ -47,9 +52,12 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
           trip.condition,
         )}
       </Text>
+      <CodeTriesNotice booking={trip} advice="Ask your dispatcher for a new one before you arrive." />
+      {handover && <HandoverSummary trip={trip} handover={handover} />}
       {trip.stops.slice(seq - 1).map((stop) => (
-        <StopSummary key={stop.seq} trip={trip} stop={stop} prominent={stop.seq === seq} />
+        <StopSummary key={stop.seq} trip={trip} stop={stop} prominent={!handover && stop.seq === seq} />
       ))}
+      {incoming && handover && <CallOfficeButton />}
     </Card>
   );
 }

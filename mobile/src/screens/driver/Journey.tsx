@@ -1,6 +1,8 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import { distanceKm, roundKm } from '@ambufleet/core/geo';
+import { openHandover } from '@ambufleet/core/handover';
 import Phone from 'lucide-react-native/icons/phone';
+import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
 import { dotted, formatTime } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { callPhone } from '../../ui/callPhone';
@@ -9,6 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CallOfficeButton } from './CallOfficeButton';
+import { HandoverSummary } from './HandoverSummary';
 import { NavigateButton } from './NavigateButton';
 import { StopSummary } from './StopSummary';
 import { useWhereabouts } from './useWhereabouts';
@@ -46,14 +49,22 @@ function PatientCard({
 /** Until the drop: where to go, who to fetch, and the other stops. */
 export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
   const { position, refused } = useWhereabouts();
-  const away = position && `${roundKm(distanceKm(position, stop))} km direct`;
+  const handover = openHandover(trip);
+  const place = handover ? handover.place : stop;
+  const away = position && place && `${roundKm(distanceKm(position, place))} km direct`;
   return (
     <>
       <Card>
-        <StopSummary prominent trip={trip} stop={stop} note={describeProgress(stop) ?? away} />
-        <NavigateButton to={stop} locationRefused={refused} />
+        {handover ? (
+          <HandoverSummary trip={trip} handover={handover} note={away} />
+        ) : (
+          <StopSummary prominent trip={trip} stop={stop} note={describeProgress(stop) ?? away} />
+        )}
+        {/* A spot by the roadside has no address that a map app could find. */}
+        {place && <NavigateButton to={place} locationRefused={refused && !handover} />}
       </Card>
-      {refused && (
+      <CodeTriesNotice booking={trip} advice="Ask your dispatcher for a new one." />
+      {refused && !handover && (
         <Notice
           tone="amber"
           message="Location is off. Navigate goes by address, and tracking relies on the vehicle’s GPS."
@@ -62,7 +73,7 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
       <PatientCard trip={trip} />
       <Card>
         {trip.stops
-          .filter(({ seq }) => seq !== stop.seq)
+          .filter(({ seq }) => handover || seq !== stop.seq)
           .map((other) => (
             <StopSummary key={other.seq} trip={trip} stop={other} note={describeProgress(other)} />
           ))}

@@ -15,15 +15,30 @@ interface StopSummaryProps {
 export function StopSummary({ trip, stop, prominent, note }: StopSummaryProps) {
   const boardsHere = stop.boards && trip.stops.length > 2 && 'Patient boards';
   return (
+    <PlaceSummary
+      heading={dotted(nameStop(trip, stop), boardsHere, note)}
+      place={stop}
+      prominent={prominent}
+    />
+  );
+}
+
+interface PlaceSummaryProps extends Pick<StopSummaryProps, 'prominent'> {
+  heading: string;
+  place: Pick<Stop, 'address' | 'directions' | 'approximate'>;
+}
+
+export function PlaceSummary({ heading, place, prominent }: PlaceSummaryProps) {
+  return (
     <Column gap="xs">
-      <Text variant="eyebrow">{dotted(nameStop(trip, stop), boardsHere, note)}</Text>
-      <Text variant={prominent ? 'section' : 'strong'}>{stop.address}</Text>
-      {!!stop.directions && (
+      <Text variant="eyebrow">{heading}</Text>
+      <Text variant={prominent ? 'section' : 'strong'}>{place.address}</Text>
+      {!!place.directions && (
         <Text variant={prominent ? 'cardTitle' : 'body'} tone="muted">
-          “{stop.directions}”
+          “{place.directions}”
         </Text>
       )}
-      {stop.approximate && <Text tone="amber">The pin is approximate. Go by the address, or call.</Text>}
+      {place.approximate && <Text tone="amber">The pin is approximate. Go by the address, or call.</Text>}
     </Column>
   );
 }

@@ -1,10 +1,11 @@
 import type { CurrentTrip, GeofenceState } from '@ambufleet/core/api/fleet';
-import { ACCEPT_WITHIN } from '@ambufleet/core/bookingStatus';
-import { MINUTE, toMillis } from '@ambufleet/core/time';
+import { MINUTE } from '@ambufleet/core/time';
 import { useState } from 'react';
 import { AssignSheet } from '../../components/assign/AssignSheet';
+import { isOverdue } from '../../components/bookings/standing';
 import { StatusBadge } from '../../components/StatusBadge';
 import { LineKey } from '../../components/tracking/LineKey';
+import { approachOf } from '../../components/tracking/tripDrawing';
 import { go } from '../../navigation/go';
 import { useNow } from '../../platform/clock';
 import { dotted, formatTime } from '../../text/format';
@@ -21,23 +22,25 @@ const GEOFENCE_NOTES: Partial<Record<GeofenceState, string>> = {
 };
 
 export function TripSummary({ trip }: { trip: CurrentTrip }) {
-  const { bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, eta, geofence } = trip;
+  const { bookingId, number, status, handover, stops, nextStop, eta, geofence } = trip;
   const now = useNow();
   const [changing, setChanging] = useState(false);
-  const unanswered =
-    status === 'dispatched' &&
-    !acceptedAt &&
-    dispatchedAt !== null &&
-    now - toMillis(dispatchedAt) > ACCEPT_WITHIN;
+  const unanswered = isOverdue(trip.unansweredSince, now);
 
   return (
     <Card title={number} action={<StatusBadge status={status} />}>
       {unanswered && <Notice tone="amber" title="Call driver" message="The trip has not been accepted." />}
       {nextStop && (
         <Column gap="xs">
-          <Text variant="eyebrow">{`Next: ${nextStop.kind}, stop ${nextStop.seq} of ${stops.length}`}</Text>
-          <Text variant="strong">{nextStop.address}</Text>
-          {nextStop.arrivedAt ? (
+          <Text variant="eyebrow">
+            {handover ? 'Next: handover' : `Next: ${nextStop.kind}, stop ${nextStop.seq} of ${stops.length}`}
+          </Text>
+          <Text variant="strong">
+            {handover
+              ? (handover.place?.address ?? 'Position not known. Set it on the booking.')
+              : nextStop.address}
+          </Text>
+          {nextStop.arrivedAt && !handover ? (
             <Text tone="green">{`Arrived ${formatTime(nextStop.arrivedAt)}`}</Text>
           ) : (
             eta && (
@@ -57,7 +60,7 @@ export function TripSummary({ trip }: { trip: CurrentTrip }) {
       )}
       <LineKey
         kinds={[
-          ...(status === 'dispatched' && trip.approachPolyline ? (['approach'] as const) : []),
+          ...(approachOf(trip) ? (['approach'] as const) : []),
           ...(trip.routePolyline ? (['route'] as const) : []),
           'trail',
         ]}

@@ -17,6 +17,7 @@ import { Chip } from '../../ui/Chip';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { lookOf } from './fleetView';
+import { MaintenanceButton } from './MaintenanceButton';
 import { DetailPage } from './Panel';
 import { statusOf } from './rows';
 import { TripSummary } from './TripSummary';
@@ -68,7 +69,11 @@ export function VehicleDetails({ vehicle, card, following, onFollow, onClose }: 
           <>
             <Driver card={loaded} />
             <VehicleAlerts vehicleId={loaded.vehicle.id} />
-            {loaded.trip && <TripSummary trip={loaded.trip} />}
+            {loaded.trip ? (
+              <TripSummary trip={loaded.trip} />
+            ) : (
+              <MaintenanceButton vehicle={loaded.vehicle} />
+            )}
           </>
         )}
       </QueryView>

@@ -1,6 +1,6 @@
 import type { Point } from '@ambufleet/core/geo';
 import { useMemo } from 'react';
-import { lineOnMap, stopsOnMap } from '../../components/tracking/tripDrawing';
+import { approachOf, handoverOnMap, lineOnMap, stopsOnMap } from '../../components/tracking/tripDrawing';
 import { useBooking } from '../../data/queries/bookings';
 import { useFleet, useVehicleCard, useWaitingBookings } from '../../data/queries/fleet';
 import type { MapLine, MapStop } from '../../map/types';
@@ -61,11 +61,11 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
       return { lines, stops: stopsOnMap(chosen.stops.slice(pinned ? 1 : 0)) };
     }
     const lines = [
-      ...lineOnMap('approach', trip?.status === 'dispatched' ? trip.approachPolyline : null),
+      ...lineOnMap('approach', trip && approachOf(trip)),
       ...lineOnMap('route', trip?.routePolyline),
       ...lineOnMap('trail', trip?.trailPolyline),
     ];
-    return { lines, stops: stopsOnMap(trip?.stops ?? NONE) };
+    return { lines, stops: [...stopsOnMap(trip?.stops ?? NONE), ...handoverOnMap(trip?.handover)] };
   }, [trip, chosen, pinned]);
 
   /** Empty until what is chosen has loaded. */

@@ -2,6 +2,7 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Organisation } from '@ambufleet/core/api/organisation';
 import { PAYMENT_METHOD_NAMES, type Payment } from '@ambufleet/core/api/payments';
 import { SIGNATURE_BOX, type Receipt } from '@ambufleet/core/api/receipts';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { formatIst } from '@ambufleet/core/time';
 import { amountRow, GST_EXEMPTION, letterhead, type PrintedDocument } from './document';
 import { html, type Html } from './html';
@@ -26,6 +27,11 @@ function factRow(label: string, value: string | null): Html {
   }`;
 }
 
+function describeVehicle({ regNumber, assignedType, vehicleType }: Booking): string | null {
+  const [sent, booked] = [assignedType ?? vehicleType, vehicleType].map((type) => VEHICLE_TYPE_NAMES[type]);
+  return regNumber && `${regNumber} (${sent}${sent === booked ? '' : `, charged as ${booked}`})`;
+}
+
 function tripAndMoney(trip: Booking, paymentRows: Html[]): Html {
   return html`<h2>Trip ${trip.number}</h2>
     <table>
@@ -33,9 +39,11 @@ function tripAndMoney(trip: Booking, paymentRows: Html[]): Html {
         factRow('Patient', trip.patientName),
         factRow('Hospital', trip.hospitalName),
         trip.stops.map(({ kind, address }) => factRow(kind === 'drop' ? 'Drop' : 'Pickup', address)),
+        trip.diversions?.map(({ from }) => factRow('Diverted from', from)) ?? [],
         factRow('Dropped', trip.droppedAt && dated(trip.droppedAt)),
         factRow('Distance', trip.routeKm === null ? null : `${trip.routeKm} km`),
-        factRow('Ambulance', trip.regNumber && `${trip.regNumber} (${trip.vehicleType})`),
+        factRow('Ambulance', describeVehicle(trip)),
+        factRow('In relief of', trip.handover?.regNumber ?? null),
         factRow('Driver', trip.driverName),
       ]}
     </table>

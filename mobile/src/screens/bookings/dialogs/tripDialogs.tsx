@@ -3,8 +3,6 @@ import { choice } from '@ambufleet/core/api/fields';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { z } from 'zod';
 import { CANCEL_REASON_NAMES } from '../../../components/bookings/wording';
-import { PlaceField } from '../../../components/place/PlaceField';
-import { NumberField } from '../../../ui/NumberField';
 import { optionsOf } from '../../../ui/option';
 import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
@@ -61,35 +59,6 @@ export function UnassignDialog({
       onClose={onClose}
     >
       {(control) => <TextField control={control} name="reason" label="Reason (optional)" />}
-    </EndpointDialog>
-  );
-}
-
-export function ChangeDropDialog({ booking: { id, stops }, onClose }: BookingDialogProps) {
-  return (
-    <EndpointDialog
-      endpoint={tripsApi.changeDrop}
-      id={id}
-      defaults={{ reason: '' }}
-      title="Change the drop"
-      description={`It is ${stops.at(-1)?.address} now. The trip is quoted again, and the driver is told.`}
-      saveLabel="Change drop"
-      done="Drop changed"
-      onClose={onClose}
-    >
-      {(control) => (
-        <>
-          <PlaceField control={control} name="drop" label="New drop" near={stops.at(-2)} />
-          <TextField control={control} name="reason" label="Reason" />
-          <NumberField
-            control={control}
-            name="manualKm"
-            label="Distance (optional)"
-            unit="km"
-            hint="Of the whole trip. Leave it blank to measure by road."
-          />
-        </>
-      )}
     </EndpointDialog>
   );
 }

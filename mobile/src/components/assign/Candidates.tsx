@@ -1,0 +1,103 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import type { Candidate, PassedOver } from '@ambufleet/core/api/candidates';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import type { Point } from '@ambufleet/core/geo';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import { useState } from 'react';
+import { useCandidates } from '../../data/queries/fleet';
+import { useNow } from '../../platform/clock';
+import { countOf, dotted } from '../../text/format';
+import { formatKm } from '../../text/travel';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { CodeTriesNotice } from '../bookings/CodeTriesNotice';
+import { QueryView } from '../QueryView';
+import { CandidateRow } from './CandidateRow';
+
+const FIRST_SHOWN = 6;
+const MORE_SHOWN = 20;
+
+interface CandidatesProps {
+  booking: Booking;
+  /** Measures from here, in place of where the server has the patient. */
+  near?: Point | null;
+  /** The call that `onChoose` makes. */
+  write: { isPending: boolean; error: Error | null; variables?: { body: { vehicleId?: string | null } } };
+  onChoose: (candidate: Candidate) => void;
+}
+
+/** Free vehicles in straight-line order. */
+export function Candidates({ booking, near, write, onChoose }: CandidatesProps) {
+  const candidates = useCandidates(booking.id, near);
+  const now = useNow();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const wanted = booking.status === 'picked_up' ? '' : `${VEHICLE_TYPE_NAMES[booking.vehicleType]} `;
+
+  return (
+    <Column>
+      <CodeTriesNotice
+        booking={booking}
+        advice="It stays locked for the next driver. Re-issue it on the booking."
+      />
+      {write.error && <Notice tone="red" title="Not assigned" message={write.error.message} />}
+      <QueryView query={candidates}>
+        {({ items, notOffered }) => (
+          <>
+            {items.length === 0 && (
+              <EmptyState
+                icon={Ambulance}
+                tone="amber"
+                title={`No ${wanted}vehicle is free`}
+                message="A vehicle is offered when it has no trip and its driver is on shift. This list updates by itself."
+              />
+            )}
+            <Column gap="sm">
+              {items.slice(0, shown).map((candidate, index) => (
+                <CandidateRow
+                  key={candidate.vehicleId}
+                  candidate={candidate}
+                  now={now}
+                  bookedType={booking.vehicleType}
+                  nearest={index === 0}
+                  busy={write.isPending && write.variables?.body.vehicleId === candidate.vehicleId}
+                  onPress={() => write.isPending || onChoose(candidate)}
+                />
+              ))}
+            </Column>
+            {items.length > shown && (
+              <Button
+                kind="quiet"
+                size="small"
+                label={`Show more (${countOf(items.length - shown, 'other')})`}
+                onPress={() => setShown(shown + MORE_SHOWN)}
+              />
+            )}
+            {notOffered.length > 0 && (
+              <NotOffered
+                vehicles={notOffered}
+                title={items.length > 0 ? 'Nearer, but not offered' : 'Not offered'}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Column>
+  );
+}
+
+function NotOffered({ vehicles, title }: { vehicles: PassedOver[]; title: string }) {
+  return (
+    <Column gap="sm">
+      <Text variant="eyebrow">{title}</Text>
+      {vehicles.map(({ vehicleId, regNumber, distanceKm, explanation }) => (
+        <Column key={vehicleId} gap="none">
+          <Text>{dotted(regNumber, distanceKm !== null && formatKm(distanceKm))}</Text>
+          <Text variant="caption">{explanation}</Text>
+        </Column>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { formatPhone } from '@ambufleet/core/phone';
+import Phone from 'lucide-react-native/icons/phone';
+import { dotted } from '../../text/format';
+import { Button } from '../../ui/Button';
+import { callPhone } from '../../ui/callPhone';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { PlaceSummary } from './StopSummary';
+
+interface HandoverSummaryProps {
+  trip: Booking;
+  handover: NonNullable<Booking['handover']>;
+  note?: string | null;
+}
+
+/** Where a relief fetches the patient, and whom to ring there. */
+export function HandoverSummary({ trip, handover, note }: HandoverSummaryProps) {
+  const { place, regNumber, driverName, driverPhone } = handover;
+  const isOwn = handover.driverId === trip.driverId;
+  return (
+    <Column gap="sm">
+      <PlaceSummary
+        prominent
+        heading={dotted('Handover', note)}
+        place={place ?? { address: 'Position not known', directions: null, approximate: false }}
+      />
+      <Text variant="strong">
+        {isOwn
+          ? `Move the patient from ${regNumber} to ${trip.regNumber}.`
+          : `Fetch the patient from ${regNumber}.${place ? '' : ` Ask ${driverName} where it is.`}`}
+      </Text>
+      {!isOwn && driverPhone && (
+        <>
+          <Text selectable>{dotted(driverName, formatPhone(driverPhone))}</Text>
+          <Button
+            kind="secondary"
+            icon={Phone}
+            label="Call first driver"
+            onPress={() => callPhone(driverPhone)}
+          />
+        </>
+      )}
+    </Column>
+  );
+}
