@@ -7,7 +7,7 @@ import { finderOver } from './finder';
 import { entryAt } from './gazetteer';
 import { buildMapPlaces } from './mapPlaces';
 import { loadBundledPlaces } from './placeIndex';
-import { countSlips } from './similarity';
+import { countTypos } from './similarity';
 
 const MUMBAI = { lat: 19.07, lon: 72.88 };
 const at = (north, east, tags) => ({ lat: 19 + north / 111, lon: 72.84 + east / 105, tags });
@@ -159,16 +159,16 @@ test('any text gives a bounded list of real positions', () => {
   );
 });
 
-test('slips are the edit distance, except that a swap counts once', () => {
+test('typos are the edit distance, except that a swap counts once', () => {
   const word = fc.string({ unit: fc.constantFrom('a', 'b', 'c'), maxLength: 7 });
   fc.assert(
     fc.property(word, word, (a, b) => {
-      const slips = countSlips(a, b, 9);
+      const typos = countTypos(a, b, 9);
       return (
-        slips <= distance(a, b) && 2 * slips >= distance(a, b) && countSlips(a, b, 1) === Math.min(slips, 2)
+        typos <= distance(a, b) && 2 * typos >= distance(a, b) && countTypos(a, b, 1) === Math.min(typos, 2)
       );
     }),
     { seed: 1, numRuns: 1000 },
   );
-  expect(countSlips('nagar', 'ngaar', 3)).toBe(1);
+  expect(countTypos('nagar', 'ngaar', 3)).toBe(1);
 });

@@ -4,13 +4,14 @@ import type { BundledPlaces } from './bundledPlaces';
 import { isOnEarth } from './coordinates';
 import { entryAt, type Kind } from './gazetteer';
 import type { MapPlaces } from './mapPlaces';
-import { nameSearchIn, phrasesOf, type Hit } from './nameSearch';
+import { FIT, nameSearchIn, phrasesOf, type Hit } from './nameSearch';
 import { readPastedText, type PastedPosition } from './pastedText';
 import { shortlist } from './shortlist';
 import { joinAddress, surroundingsIn, type Surroundings } from './surroundings';
 
 const PUBLIC_KINDS: Partial<Record<Kind, string>> = { city: 'town', district_seat: 'town', shop: 'landmark' };
 const TOWN_KINDS: Kind[] = ['city', 'district_seat', 'town'];
+const FAR_FROM_PIN_KM = 25;
 
 /** A position named by what is around it, or by its numbers where nothing is. */
 export function namePosition(position: PastedPosition, described: Place | null): Place {
@@ -55,7 +56,7 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     if (shortCode) {
       // Words around a code name its town, unless they are only chat.
       const isNamed = ({ name, fit }: Hit) =>
-        name.length > 3 && (fit > 0.9 || words.toLowerCase().includes(name.toLowerCase()));
+        name.length > 3 && (fit > FIT.sure || words.toLowerCase().includes(name.toLowerCase()));
       const reference = names.search(words, near, null).find(isNamed) ?? near;
       return reference ? [shortCode.locate(reference)].filter(isOnEarth).map(named) : [];
     }
@@ -65,21 +66,21 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     if (!postalArea) return places;
     // The PIN code is a better answer than a whole town, or than a namesake somewhere else.
     const better = hits.findIndex(
-      (hit) => hit.fit < 0.75 || TOWN_KINDS.includes(hit.kind) || distanceKm(hit, postalArea) > 25,
+      (hit) => hit.fit < FIT.fair || TOWN_KINDS.includes(hit.kind) || distanceKm(hit, postalArea) > FAR_FROM_PIN_KM,
     );
     return places.toSpliced(Math.min(better < 0 ? limit : better, 2), 0, postalArea).slice(0, limit);
   }
 
   function findCity(name: string): Place | null {
     const [words] = phrasesOf(name);
-    const isSettlement = ({ kind, fit }: Hit) => TOWN_KINDS.includes(kind) && fit > 0.8;
+    const isSettlement = ({ kind, fit }: Hit) => TOWN_KINDS.includes(kind) && fit > FIT.good;
     const state = name.toLowerCase();
     const towns = words ? names.lookUp(words, null).filter(isSettlement) : [];
     const town =
-      towns.find(({ area, fit }) => fit > 0.96 && area && state.includes(area.toLowerCase())) ??
-      towns.find(({ fit }) => fit > 0.96) ??
+      towns.find(({ area, fit }) => fit > FIT.spelling && area && state.includes(area.toLowerCase())) ??
+      towns.find(({ fit }) => fit > FIT.spelling) ??
       towns[0] ??
-      names.search(name, null, null).find((hit) => isSettlement(hit) || hit.fit > 0.96);
+      names.search(name, null, null).find((hit) => isSettlement(hit) || hit.fit > FIT.spelling);
     return town ? toPlace(town, surroundings) : null;
   }
 

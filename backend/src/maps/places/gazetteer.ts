@@ -2,14 +2,14 @@ import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { initialisms, withOtherCityNames } from './aliases';
 import {
   buildGramIndex,
-  buildSlipIndex,
-  keysAboutOneSlipFrom,
+  buildTypoIndex,
+  keysAboutOneTypoFrom,
   likeliestKeys,
   type GramIndex,
   type Postings,
 } from './gramIndex';
 import { packText, textAt, type PackedText } from './packedText';
-import { countSlips, similarity } from './similarity';
+import { countTypos, similarity } from './similarity';
 import { plainWords, soundOf, type Spelling } from './words';
 
 /** What each kind of place adds to its score: callers name a hospital or a locality sooner than a shop. */
@@ -51,7 +51,7 @@ export interface Gazetteer {
   keys: PackedText;
   keyEntries: Uint32Array;
   grams: GramIndex;
-  slips: Postings;
+  typos: Postings;
 }
 
 const MICRO = 1e6;
@@ -100,7 +100,7 @@ export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
     keys: packText(keys),
     keyEntries: Uint32Array.from(keyEntries),
     grams: buildGramIndex(keys.map((key) => readKey(key).sounds)),
-    slips: buildSlipIndex(keys.map(lettersOf)),
+    typos: buildTypoIndex(keys.map(lettersOf)),
   };
 }
 
@@ -125,15 +125,17 @@ export interface Match {
 
 const NEARNESS = 0.2;
 const LEAST_FIT = 0.55;
+const HALF_NEAR_KM = 60;
+const INITIALS_DISCOUNT = { withWords: 0.96, alone: 0.88 };
 const CANDIDATES = 32;
 
-/** Nearly whole across a city, half at 60 km, and never quite nothing, so that namesakes sort by distance. */
+/** Nearly whole across a city, and never quite nothing, so that namesakes sort by distance. */
 function nearness(km: number): number {
-  return NEARNESS / (1 + km / 60);
+  return NEARNESS / (1 + km / HALF_NEAR_KM);
 }
 
 export function findMatches(gazetteer: Gazetteer, typed: Spelling, near: Point | null): Match[] {
-  const { keys, keyEntries, kinds, lats, lons, grams, slips } = gazetteer;
+  const { keys, keyEntries, kinds, lats, lons, grams, typos } = gazetteer;
   const bonusOf = (key: number) => {
     const index = keyEntries[key]!;
     const km = near ? distanceKm(near, { lat: lats[index]! / MICRO, lon: lons[index]! / MICRO }) : Infinity;
@@ -144,17 +146,18 @@ export function findMatches(gazetteer: Gazetteer, typed: Spelling, near: Point |
   const letters = typed.words.join('');
   const candidates = new Set([
     ...likeliestKeys(grams, typed.sounds, { count: CANDIDATES, bonusOf, mostBonus }),
-    ...[...keysAboutOneSlipFrom(slips, letters)].filter(
-      (key) => countSlips(letters, lettersOf(textAt(keys, key)), 1) <= 1,
+    ...[...keysAboutOneTypoFrom(typos, letters)].filter(
+      (key) => countTypos(letters, lettersOf(textAt(keys, key)), 1) <= 1,
     ),
   ]);
 
   const matches = new Map<number, Match>();
   for (const key of candidates) {
     const name = readKey(textAt(keys, key));
-    // Initials have no letters to spare for a slip.
+    // Initials have no letters to spare for a typo.
     if (name.isInitials && !typed.words.includes(name.words[0]!)) continue;
-    const fit = similarity(typed, name) * (name.isInitials ? (name.words.length > 1 ? 0.96 : 0.88) : 1);
+    const discount = name.words.length > 1 ? INITIALS_DISCOUNT.withWords : INITIALS_DISCOUNT.alone;
+    const fit = similarity(typed, name) * (name.isInitials ? discount : 1);
     const index = keyEntries[key]!;
     if (fit > (matches.get(index)?.fit ?? LEAST_FIT)) {
       matches.set(index, { gazetteer, index, fit, score: fit + bonusOf(key) });

@@ -4,12 +4,19 @@ export interface Postings {
   keys: Uint32Array;
 }
 
-/** Finds the keys that share runs of three letters with a query, whatever the spaces and slips. */
+/** Finds the keys that share runs of three letters with a query, whatever the spaces and typos. */
 export interface GramIndex extends Postings {
   /** For each key, the summed rarity of its grams. */
   weights: Float32Array;
 }
 
+/** Capped, since the grams that a typo makes are the rarest of all. */
+const MOST_RARITY = 6;
+/** An overlap weighs the share of the query that a key has, and the share of the key that the query has. */
+const OVERLAP = { ofQuery: 0.65, ofKey: 0.35, least: 0.2 };
+const BUCKETS = { least: 1021, most: 200_003, perKey: 8, perShortName: 3 };
+
+/** FNV-1a. */
 function bucketOf(text: string, buckets: number, skipAt = -1): number {
   let hash = 0x811c9dc5;
   for (let at = 0; at < text.length; at++) {
@@ -36,24 +43,24 @@ function filePostings(filed: readonly (readonly number[])[], count: number): Pos
   return { starts, keys };
 }
 
-/** Longer names have grams enough to outlast a slip. */
+/** Longer names have grams enough to outlast a typo. */
 const SHORT_NAME = 16;
 
 function clippedBuckets(name: string, count: number): number[] {
   return Array.from({ length: name.length + 1 }, (_, at) => bucketOf(name, count, at));
 }
 
-/** Files short names whole and with each letter left out: two spellings one slip apart share such a form. */
-export function buildSlipIndex(names: readonly string[]): Postings {
-  const count = 1021 + names.length * 3;
+/** Files short names whole and with each letter left out: two spellings one typo apart share such a form. */
+export function buildTypoIndex(names: readonly string[]): Postings {
+  const count = BUCKETS.least + names.length * BUCKETS.perShortName;
   return filePostings(
     names.map((name) => (name.length > SHORT_NAME ? [] : clippedBuckets(name, count))),
     count,
   );
 }
 
-/** Every short name within one slip of `typed`, among others that are not. */
-export function keysAboutOneSlipFrom({ starts, keys }: Postings, typed: string): Set<number> {
+/** Every short name within one typo of `typed`, among others that are not. */
+export function keysAboutOneTypoFrom({ starts, keys }: Postings, typed: string): Set<number> {
   const found = new Set<number>();
   for (const bucket of typed.length > SHORT_NAME + 1 ? [] : clippedBuckets(typed, starts.length - 1)) {
     for (let at = starts[bucket]!; at < starts[bucket + 1]!; at++) found.add(keys[at]!);
@@ -62,12 +69,11 @@ export function keysAboutOneSlipFrom({ starts, keys }: Postings, typed: string):
 }
 
 function rarity(starts: Uint32Array, bucket: number, keyCount: number): number {
-  // Capped, since the grams that a slip makes are the rarest of all.
-  return Math.min(6, Math.log(1 + keyCount / (1 + starts[bucket + 1]! - starts[bucket]!)));
+  return Math.min(MOST_RARITY, Math.log(1 + keyCount / (1 + starts[bucket + 1]! - starts[bucket]!)));
 }
 
 export function buildGramIndex(keys: readonly (readonly string[])[]): GramIndex {
-  const count = Math.min(200_003, 1021 + keys.length * 8);
+  const count = Math.min(BUCKETS.most, BUCKETS.least + keys.length * BUCKETS.perKey);
   const filed = keys.map((sounds) => [...gramBuckets(sounds, count)]);
   const postings = filePostings(filed, count);
   const weights = Float32Array.from(filed, (buckets) =>
@@ -102,14 +108,18 @@ export function likeliestKeys(
 
   let best: { key: number; score: number }[] = [];
   let bar = 0;
-  const keepBest = () => (best = best.sort((a, b) => b.score - a.score).slice(0, count));
+  const leaders = () => best.sort((a, b) => b.score - a.score).slice(0, count);
   for (let at = 0; at < touchedCount; at++) {
     const key = touched[at]!;
-    const overlap = (0.65 * shared[key]!) / queryWeight + 0.35 * Math.min(1, shared[key]! / weights[key]!);
+    const overlap = (OVERLAP.ofQuery * shared[key]!) / queryWeight + OVERLAP.ofKey * Math.min(1, shared[key]! / weights[key]!);
     shared[key] = 0;
-    if (overlap < 0.2 || overlap + mostBonus <= bar) continue;
+    if (overlap < OVERLAP.least || overlap + mostBonus <= bar) continue;
     const score = overlap + bonusOf(key);
-    if (score > bar && best.push({ key, score }) === 2 * count) bar = keepBest().at(-1)!.score;
+    if (score > bar) best.push({ key, score });
+    if (best.length === 2 * count) {
+      best = leaders();
+      bar = best.at(-1)!.score;
+    }
   }
-  return keepBest().map(({ key }) => key);
+  return leaders().map(({ key }) => key);
 }

@@ -1,4 +1,5 @@
 import type { Point } from '@ambufleet/core/geo';
+import plusCodes from 'pluscodes';
 
 /** India Post's grid, read from the north-west corner: a square of 36°, quartered both ways ten times. */
 const DIGIPIN_SYMBOLS = 'FC98J327K456LMPT';
@@ -22,10 +23,10 @@ export function findDigipin(text: string): Point | null {
   return { lat: north - side / 2, lon: west + side / 2 };
 }
 
-/** Open Location Code: five pairs of base-20 digits, then single digits on a grid of 5 rows and 4 columns. */
-const PLUS_DIGITS = '23456789CFGHJMPQRVWX';
 const PLUS_CODE = /(?<![\w+])((?:[2-9CFGHJMPQRVWX]{2}){2,4})\+([2-9CFGHJMPQRVWX]{2,7})(?![\w+])/i;
 const DIGITS_BEFORE_PLUS = 8;
+/** A full code's first two digits count steps of 20°, of which there are 9 and 18. */
+const ON_EARTH = /^[2-9C][2-9CFGHJMPQRV]/i;
 
 export interface PlusCode {
   written: string;
@@ -38,25 +39,17 @@ export interface PlusCode {
 export function findPlusCode(text: string): PlusCode | null {
   const [written, before = '', after = ''] = PLUS_CODE.exec(text) ?? [];
   if (!written) return null;
-  const missingPairs = (DIGITS_BEFORE_PLUS - before.length) / 2;
-  const period = 400 / 20 ** missingPairs;
-  const digits = [...(before + after).toUpperCase()].map((digit) => PLUS_DIGITS.indexOf(digit));
-  if (missingPairs === 0 && (digits[0]! > 8 || digits[1]! > 17)) return null;
-
-  let [south, west, height, width] = [0, 0, period, period];
-  digits.forEach((digit, at) => {
-    if (at >= before.length + 2) {
-      south += Math.floor(digit / 4) * (height /= 5);
-      west += (digit % 4) * (width /= 4);
-    } else if (at % 2 === 0) south += digit * (height /= 20);
-    else west += digit * (width /= 20);
-  });
-  const first = { lat: south + height / 2 - 90, lon: west + width / 2 - 180 };
-  const nearestRepeat = (value: number, to: number) =>
-    missingPairs === 0 ? value : value + period * Math.round((to - value) / period);
+  const isShort = before.length < DIGITS_BEFORE_PLUS;
+  if (!isShort && !ON_EARTH.test(before)) return null;
+  // `expand` is right only for a code that ends two digits after the plus.
+  const [code, finerDigits] = [`${before}+${after.slice(0, 2)}`.toUpperCase(), after.slice(2).toUpperCase()];
   return {
     written,
-    isShort: missingPairs > 0,
-    locate: ({ lat, lon }) => ({ lat: nearestRepeat(first.lat, lat), lon: nearestRepeat(first.lon, lon) }),
+    isShort,
+    locate({ lat, lon }) {
+      const full = plusCodes.expand(code, { latitude: lat, longitude: lon });
+      const { latitude, longitude } = plusCodes.decode(full + finerDigits)!;
+      return { lat: latitude, lon: longitude };
+    },
   };
 }

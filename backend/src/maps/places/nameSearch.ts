@@ -20,8 +20,15 @@ const SUBDIVISION =
   /\b\d+(?:st|nd|rd|th)? (?:block|stage|phase|cross|main)\b|\b(?:sector|block|phase|stage)[ -]*\d+\b/gi;
 const MAX_WORDS = 12;
 const MAX_PHRASES = 6;
-/** A fit that is the name itself, give or take a slip. */
-const CLOSE_FIT = 0.86;
+const MAX_AREAS = 5;
+/** Fits: `close` is the name give or take a typo, and `spelling` the name in another spelling. */
+export const FIT = { area: 0.6, fair: 0.75, good: 0.8, close: 0.86, sure: 0.9, joined: 0.95, spelling: 0.96 };
+/** Taken off the score of a hit that answers only part of the text, or a rewording of it. */
+const PENALTY = { phrase: 0.03, initials: 0.08, undivided: 0.1, withItsArea: 0.1, areaAlone: 0.15 };
+/** Added for lying in a named area (less towards its edge), just outside it, or beyond `nearReach` reaches. */
+const IN_AREA = { centre: 0.1, lessAtEdge: 0.08, near: -0.08, nearReach: 1.5, far: -0.25 };
+/** A town's score when it is all that is found of an address. Each area within another gains a little. */
+const AREA_SCORE = { town: 0.8, perDepth: 0.01 };
 
 /** How far each kind of area reaches, when it is given as the whereabouts of something else. */
 const REACH_KM: Partial<Record<Kind, number>> = {
@@ -29,9 +36,10 @@ const REACH_KM: Partial<Record<Kind, number>> = {
   ...{ locality: 3.5, post_office: 5, street: 3 },
 };
 const DISTRICT_REACH_KM = 35;
+const PIN_REACH_KM = 12;
 const TOWN_SIZED_KM = 10;
 
-interface Whereabouts extends Point {
+interface NamedArea extends Point {
   reachKm: number;
   /** A district's post offices are within it however far they lie from its middle. */
   district?: string;
@@ -45,7 +53,11 @@ export function phrasesOf(text: string): string[][] {
     .slice(-MAX_PHRASES);
 }
 
-function byScore(a: { score: number }, b: { score: number }): number {
+export function rescored(hit: Hit, change: number): Hit {
+  return { ...hit, score: hit.score + change };
+}
+
+export function byScore(a: { score: number }, b: { score: number }): number {
   return b.score - a.score;
 }
 
@@ -74,10 +86,10 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
       const key = areaKey(tail);
       const hits = lookUp(tail, near);
       // Post offices are often named after a hospital, which is then the place meant and not its whereabouts.
-      if (hits[0]?.kind === 'hospital' && hits[0].fit > 0.95) continue;
+      if (hits[0]?.kind === 'hospital' && hits[0].fit > FIT.joined) continue;
       const hit = hits.find(
         ({ kind, fit, name }) =>
-          REACH_KM[kind] && fit >= CLOSE_FIT && (fit > 0.96 || plainWords(name).length === count),
+          REACH_KM[kind] && fit >= FIT.close && (fit > FIT.spelling || plainWords(name).length === count),
       );
       const [district] = [...(bundled.districts.get(key) ?? [])].sort((a, b) =>
         near ? distanceKm(a, near) - distanceKm(b, near) : 0,
@@ -96,12 +108,13 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
     return null;
   }
 
-  function within(area: Whereabouts | null, hits: Hit[]): Hit[] {
+  function within(area: NamedArea | null, hits: Hit[]): Hit[] {
     if (!area) return hits;
     return hits.map((hit) => {
       const inDistrict = area.district && areaKey(plainWords(hit.area).slice(0, -1)) === area.district;
       const share = Math.min(distanceKm(hit, area) / area.reachKm, inDistrict ? 1 : Infinity);
-      return { ...hit, score: hit.score + (share <= 1 ? 0.1 - 0.08 * share : share < 1.5 ? -0.08 : -0.25) };
+      const outside = share < IN_AREA.nearReach ? IN_AREA.near : IN_AREA.far;
+      return rescored(hit, share <= 1 ? IN_AREA.centre - IN_AREA.lessAtEdge * share : outside);
     });
   }
 
@@ -112,21 +125,21 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
   function readAddress(
     phrases: string[][],
     near: Point | null,
-    known: Whereabouts | null,
+    known: NamedArea | null,
     guesses: Hit[],
   ): Hit[] {
     let hits = [...guesses];
     const rest = [...phrases];
     let area = known;
-    for (let depth = 0; depth < 5 && rest.length > 0; depth++) {
+    for (let depth = 0; depth < MAX_AREAS && rest.length > 0; depth++) {
       const last = rest.at(-1)!;
       const found = trailingArea(last, last.length - (rest.length === 1 ? 1 : 0), area ?? near);
       if (!found) break;
       if (found.count < last.length) {
         // "Jal Mahal" is one name, though Mahal is a village too.
         const whole = within(area, lookUp(last, area ?? near));
-        if (whole.some(({ fit }) => fit >= CLOSE_FIT)) break;
-        hits.push(...whole.map((hit) => ({ ...hit, score: hit.score - 0.1 })));
+        if (whole.some(({ fit }) => fit >= FIT.close)) break;
+        hits.push(...whole.map((hit) => rescored(hit, -PENALTY.withItsArea)));
         rest[rest.length - 1] = last.slice(0, -found.count);
       } else rest.pop();
       if (!found.area || (area && distanceKm(area, found.area) > 2 * area.reachKm)) continue;
@@ -135,12 +148,12 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
       if (!area && found.area.reachKm > TOWN_SIZED_KM) hits = within(found.area, hits);
       area = found.area;
       if (!found.hit) continue;
-      const score = area.reachKm > TOWN_SIZED_KM ? 0.8 : found.hit.score - 0.15;
-      hits.push({ ...found.hit, fit: 0.6, score: score + depth / 100 });
+      const score = area.reachKm > TOWN_SIZED_KM ? AREA_SCORE.town : found.hit.score - PENALTY.areaAlone;
+      hits.push({ ...found.hit, fit: FIT.area, score: score + depth * AREA_SCORE.perDepth });
     }
     for (const words of rest) {
       const inArea = within(area, lookUp(words, area ?? near));
-      hits.push(...inArea.map((hit) => ({ ...hit, score: hit.score - 0.03 })));
+      hits.push(...inArea.map((hit) => rescored(hit, -PENALTY.phrase)));
     }
     return hits;
   }
@@ -149,23 +162,23 @@ export function nameSearchIn(bundled: BundledPlaces, mapped: Gazetteer) {
   function search(typed: string, near: Point | null, postalArea: Point | null): Hit[] {
     const text = typed.replace(HOUSE_NUMBER, ' ');
     const words = plainWords(text);
-    const area = postalArea && { ...postalArea, reachKm: 12 };
+    const area = postalArea && { ...postalArea, reachKm: PIN_REACH_KM };
     const isName = words.length > 0 && words.length <= MAX_WORDS;
     let hits = isName ? within(area, lookUp(words, area ?? near)) : [];
     const phrases = phrasesOf(text);
     const isOneWord = words.length === 1;
-    if (!isOneWord && !hits.some(({ fit }) => fit >= CLOSE_FIT)) {
+    if (!isOneWord && !hits.some(({ fit }) => fit >= FIT.close)) {
       hits = readAddress(phrases, near, area, hits);
       const undivided = text.replace(SUBDIVISION, ' ');
       if (undivided !== text) {
         const wholes = readAddress(phrasesOf(undivided), near, area, []);
-        hits.push(...wholes.map((hit) => ({ ...hit, score: hit.score - 0.1 })));
+        hits.push(...wholes.map((hit) => rescored(hit, -PENALTY.undivided)));
       }
       // The map may know only the initials of what was spelt out.
       for (const short of phrases.length === 1 ? initialisms(phrases[0]!) : []) {
         if (short.length === 1 || short[0]!.length < 3) continue;
         const named = lookUp(short, near).filter(({ name }) => plainWords(name).includes(short[0]!));
-        hits.push(...named.map((hit) => ({ ...hit, score: hit.score - 0.08 })));
+        hits.push(...named.map((hit) => rescored(hit, -PENALTY.initials)));
       }
     }
     return hits.sort(byScore);

@@ -1,12 +1,16 @@
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { areaKey } from './bundledPlaces';
-import type { Hit } from './nameSearch';
+import { byScore, rescored, type Hit } from './nameSearch';
 import { plainWords } from './words';
 
 const FIRST_SCREENFUL = 5;
 const MOST_STRETCHES_OF_A_STREET = 3;
 /** A result this much weaker than the best is noise. */
 const WEAKEST = 0.42;
+/** Namesakes nearer than this are one place. */
+const SAME_PLACE_KM = { towns: 12, ofOneKind: 0.25, bundled: 4 };
+/** For a far-off namesake of a better hit: `exact` for each such hit, up to two. */
+const REPEAT_PENALTY = { exact: 0.06, guessed: 0.2 };
 
 function isTown({ kind }: Hit): boolean {
   return kind === 'city' || kind === 'district_seat' || kind === 'town';
@@ -15,8 +19,8 @@ function isTown({ kind }: Hit): boolean {
 /** Whether two hits of one name are one place. A post office has only its PIN code's position. */
 function coincide(kept: Hit, hit: Hit): boolean {
   const km = distanceKm(kept, hit);
-  if (isTown(kept) && isTown(hit)) return km < 12;
-  return kept.isBundled === hit.isBundled && kept.kind === hit.kind ? km < 0.25 : hit.isBundled && km < 4;
+  if (isTown(kept) && isTown(hit)) return km < SAME_PLACE_KM.towns;
+  return kept.isBundled === hit.isBundled && kept.kind === hit.kind ? km < SAME_PLACE_KM.ofOneKind : hit.isBundled && km < SAME_PLACE_KM.bundled;
 }
 
 const FAR_KM = 100;
@@ -29,9 +33,9 @@ function withVariety(hits: readonly Hit[], near: Point | null): Hit[] {
       const earlier = seen.get(hit.name) ?? 0;
       seen.set(hit.name, earlier + 1);
       if (earlier === 0 || (near && distanceKm(hit, near) < FAR_KM)) return hit;
-      return { ...hit, score: hit.score - (hit.fit === 1 ? 0.06 * Math.min(earlier, 2) : 0.2) };
+      return rescored(hit, -(hit.fit === 1 ? REPEAT_PENALTY.exact * Math.min(earlier, 2) : REPEAT_PENALTY.guessed));
     })
-    .sort((a, b) => b.score - a.score);
+    .sort(byScore);
 }
 
 /** The best hits, without repeats. */
