@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { isNews, usePush } from '../data/push/usePush';
+import { isRecent, usePush } from '../data/push/usePush';
 import { describeMessage } from '../data/push/wording';
 import { refreshReads } from '../data/queries/hooks';
 import { useProfile } from '../data/session/useProfile';
@@ -12,7 +12,7 @@ function DeclineWatcher({ userId }: { userId: string }) {
   const client = useQueryClient();
   usePush(userId, (message) => {
     const { kind, bookingId: id } = message;
-    if (kind !== 'declined' || !id || !isNews(message)) return;
+    if (kind !== 'declined' || !id || !isRecent(message)) return;
     void refreshReads(client);
     toast(describeMessage(message), {
       trouble: true,

@@ -15,7 +15,7 @@ import { useProfile } from '../data/session/useProfile';
 import { EmptyState } from '../ui/EmptyState';
 import { GROUND } from './palette';
 import { frame } from './projection';
-import { arrowheads, crowdMarks, FAN_ZOOM, stopMark, type MarkLimits } from './scene';
+import { arrowheads, layOutMarks, FAN_ZOOM, stopMark, type MarkLimits } from './scene';
 import type { Mark, SurfaceHandle } from './surface';
 import { CAN_DRAW, FAILURE_CAUSE, SurfaceView } from './SurfaceView';
 import type { MapCamera, MapProps, MapViewport } from './types';
@@ -72,13 +72,13 @@ export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
 
   const draggable = props.onStopMove !== undefined;
   const stopMarks = useMemo(() => stops.map((stop) => stopMark(stop, draggable)), [stops, draggable]);
-  const crowd = useMemo(
+  const placed = useMemo(
     () =>
-      viewport && crowdMarks({ vehicles, selectedVehicleId, pins, stops: stopMarks }, viewport, MARK_LIMITS),
+      viewport && layOutMarks({ vehicles, selectedVehicleId, pins, stops: stopMarks }, viewport, MARK_LIMITS),
     [vehicles, selectedVehicleId, pins, stopMarks, viewport],
   );
-  const marks = useMemo(() => [...arrowheads(lines), ...(crowd?.marks ?? NONE)], [lines, crowd]);
-  const tethers = crowd?.tethers.length ? crowd.tethers : null;
+  const marks = useMemo(() => [...arrowheads(lines), ...(placed?.marks ?? NONE)], [lines, placed]);
+  const tethers = placed?.tethers.length ? placed.tethers : null;
   const strokes = useMemo(() => (tethers ? [...lines, ...tethers] : lines), [lines, tethers]);
 
   function pressMark({ target }: Mark): void {

@@ -7,7 +7,7 @@ import { hasGoogle } from './phone/provider';
 import { useBitmaps } from './phone/useBitmaps';
 import { TILE_SIZE } from './projection';
 import { STROKE_ORDER, STROKE_STYLES } from './strokes';
-import { CAMERA_MS, MAX_ZOOM, MIN_ZOOM, type SurfaceProps, type Vantage } from './surface';
+import { CAMERA_MS, MAX_ZOOM, MIN_ZOOM, type SurfaceProps, type CameraPosition } from './surface';
 
 /** Without a key iOS falls back to Apple's map, while Android would crash. */
 export const CAN_DRAW = hasGoogle || Platform.OS === 'ios';
@@ -49,9 +49,9 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
   const degreesAtZoomZero = (360 * (width - padding.left - padding.right)) / TILE_SIZE;
 
   /** A region is fitted whole, so a flat one sets the zoom by its width alone. */
-  function regionAround(vantage: Vantage, flatness = 10): Region {
-    const longitudeDelta = degreesAtZoomZero / 2 ** vantage.zoom;
-    return { ...toLatLng(vantage), longitudeDelta, latitudeDelta: longitudeDelta / flatness };
+  function regionAround(position: CameraPosition, flatness = 10): Region {
+    const longitudeDelta = degreesAtZoomZero / 2 ** position.zoom;
+    return { ...toLatLng(position), longitudeDelta, latitudeDelta: longitudeDelta / flatness };
   }
 
   function report({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): void {

@@ -1,6 +1,6 @@
 import type { Point } from '@ambufleet/core/geo';
 import Supercluster from 'supercluster';
-import type { Tally } from './art';
+import type { Tally } from './icons';
 import { TILE_SIZE } from './projection';
 import type { MapVehicle } from './types';
 

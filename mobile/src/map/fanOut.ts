@@ -33,8 +33,8 @@ export function fanOut(marks: readonly Mark[], zoom: number): { marks: Mark[]; t
   const taken: Box[] = [];
   const tethers: Stroke[] = [];
   const placed = marks.map((mark) => {
-    if (!mark.art) return mark;
-    const { width, height, anchorY } = mark.art;
+    if (!mark.icon) return mark;
+    const { width, height, anchorY } = mark.icon;
     const spot = toPixel(mark, zoom);
     const middleY = spot.y - anchorY + height / 2;
     const halfWidth = (width * SOLID_SHARE) / 2;

@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE, type Point } from '@ambufleet/core/geo';
-import { MIN_ZOOM, type Vantage } from './surface';
+import { MIN_ZOOM, type CameraPosition } from './surface';
 import type { MapBounds } from './types';
 
 export const TILE_SIZE = 256;
@@ -38,7 +38,12 @@ export function cornersOf(points: readonly Point[]): [Point, Point] {
 }
 
 /** The closest view, up to `maxZoom`, that holds every point in a frame of the given size. */
-export function frame(points: readonly Point[], width: number, height: number, maxZoom: number): Vantage {
+export function frame(
+  points: readonly Point[],
+  width: number,
+  height: number,
+  maxZoom: number,
+): CameraPosition {
   const [northWest, southEast] = cornersOf(points);
   const [from, to] = [toPixel(northWest, 0), toPixel(southEast, 0)];
   const scale = Math.min(Math.max(1, width) / (to.x - from.x), Math.max(1, height) / (to.y - from.y));

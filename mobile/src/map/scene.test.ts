@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { frame, toPixel, toPoint } from './projection';
-import { crowdMarks } from './scene';
+import { layOutMarks } from './scene';
 
 const HOSPITAL = { lat: 26.9, lon: 75.8 };
 const LIMITS = { vehicles: 60, pins: 30 };
@@ -30,7 +30,7 @@ function vehicle(number, more = {}) {
 const fleetOf = (count, more = () => ({})) =>
   Array.from({ length: count }, (_, number) => vehicle(number, more(number)));
 const draw = (vehicles, zoom, more = {}) =>
-  crowdMarks({ vehicles, pins: [], stops: [], ...more }, viewAt(zoom), LIMITS);
+  layOutMarks({ vehicles, pins: [], stops: [], ...more }, viewAt(zoom), LIMITS);
 const names = ({ marks }) => marks.map(({ name }) => name);
 
 test('vehicles that touch cluster with their counts when zoomed out', () => {
@@ -95,7 +95,7 @@ test('every vehicle in view is drawn exactly once, within the limit, and no aler
 });
 
 test('states differ in shape, and a stale vehicle keeps its shape but turns grey', () => {
-  const svgOf = (more) => draw([vehicle(0, more)], 12).marks[0].art.svg;
+  const svgOf = (more) => draw([vehicle(0, more)], 12).marks[0].icon.svg;
   const shapeOf = (more) => /<path d="([^"]+)"/.exec(svgOf(more))[1];
   expect(new Set(['free', 'busy', 'offline', 'maintenance'].map((look) => shapeOf({ look }))).size).toBe(4);
   expect(shapeOf({ stale: true })).toBe(shapeOf({}));
@@ -105,7 +105,7 @@ test('states differ in shape, and a stale vehicle keeps its shape but turns grey
 
 test('text on a pin stays text', () => {
   const pins = [{ id: 'p', ...HOSPITAL, kind: 'post', text: '<img src=x>', name: 'Post' }];
-  expect(draw([], 12, { pins }).marks[0].art.svg).not.toContain('<img');
+  expect(draw([], 12, { pins }).marks[0].icon.svg).not.toContain('<img');
 });
 
 test('a framed view holds its points, and one point is shown at the closest zoom', () => {

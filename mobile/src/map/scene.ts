@@ -1,7 +1,7 @@
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
-import { alertGroupArt, ARROWHEAD, clusterArt, headingArt, pinArt, stopArt, vehicleArt } from './art';
 import { alone, gather, type Group } from './clusters';
 import { fanOut } from './fanOut';
+import { alertGroupIcon, ARROWHEAD, clusterIcon, headingIcon, pinIcon, stopIcon, vehicleIcon } from './icons';
 import { bearing, toPixel, within } from './projection';
 import { LEVELS, type Mark, type Stroke } from './surface';
 import type { MapLine, MapPin, MapStop, MapVehicle, MapViewport, VehicleLook } from './types';
@@ -25,7 +25,7 @@ export interface MarkLimits {
   pins: number;
 }
 
-export interface Crowd {
+export interface MapItems {
   vehicles: readonly MapVehicle[];
   selectedVehicleId?: string;
   pins: readonly MapPin[];
@@ -34,8 +34,8 @@ export interface Crowd {
 }
 
 /** The marks for what is in view: never more than the limits, however large the fleet. */
-export function crowdMarks(
-  { vehicles, selectedVehicleId, pins, stops }: Crowd,
+export function layOutMarks(
+  { vehicles, selectedVehicleId, pins, stops }: MapItems,
   viewport: MapViewport,
   limits: MarkLimits,
 ): { marks: Mark[]; tethers: Stroke[] } {
@@ -80,8 +80,8 @@ function vehicleMark(vehicle: MapVehicle, selected: boolean): Mark {
     name: [regNumber, VEHICLE_TYPE_NAMES[type], LOOK_NAMES[look], stale && 'stale', alert && 'has an alert']
       .filter(Boolean)
       .join(', '),
-    art: vehicleArt(vehicle, selected),
-    pointer: heading === null ? undefined : { art: headingArt(vehicle), degrees: heading },
+    icon: vehicleIcon(vehicle, selected),
+    pointer: heading === null ? undefined : { icon: headingIcon(vehicle), degrees: heading },
     level: selected ? LEVELS.selected : alert ? LEVELS.alert : LEVELS.vehicle,
     glides: true,
     target: { kind: 'vehicle', id },
@@ -96,7 +96,7 @@ function groupMark(group: Group): Mark {
     lat,
     lon,
     name: first.alert ? `${count} vehicles with alerts` : `${count} vehicles: ${free} free, ${busy} on trip`,
-    art: first.alert ? alertGroupArt(count) : clusterArt(group),
+    icon: first.alert ? alertGroupIcon(count) : clusterIcon(group),
     level: first.alert ? LEVELS.alert : LEVELS.cluster,
     target: { kind: 'cluster', members },
   };
@@ -105,7 +105,7 @@ function groupMark(group: Group): Mark {
 function pinMark(pin: MapPin): Mark {
   const { id, lat, lon, name, selected } = pin;
   const level = selected ? LEVELS.selected : LEVELS.pin;
-  return { key: `pin:${id}`, lat, lon, name, art: pinArt(pin), level, target: { kind: 'pin', id } };
+  return { key: `pin:${id}`, lat, lon, name, icon: pinIcon(pin), level, target: { kind: 'pin', id } };
 }
 
 export function stopMark(stop: MapStop, draggable: boolean): Mark {
@@ -116,7 +116,7 @@ export function stopMark(stop: MapStop, draggable: boolean): Mark {
     lat,
     lon,
     name,
-    art: stopArt(stop),
+    icon: stopIcon(stop),
     level,
     draggable,
     target: { kind: 'stop', id },
@@ -127,7 +127,7 @@ export function arrowheads(lines: readonly MapLine[]): Mark[] {
   return lines.flatMap(({ id, kind, points }) => {
     const [from, to] = points.slice(-2);
     if (kind !== 'move' || !from || !to) return [];
-    const pointer = { art: ARROWHEAD, degrees: bearing(from, to) };
+    const pointer = { icon: ARROWHEAD, degrees: bearing(from, to) };
     return [{ key: `arrow:${id}`, lat: to.lat, lon: to.lon, name: '', pointer, level: LEVELS.arrow }];
   });
 }

@@ -1,9 +1,9 @@
 import type { Point } from '@ambufleet/core/geo';
 import type { Ref } from 'react';
-import type { Art } from './art';
+import type { MarkerIcon } from './icons';
 import type { MapArea, MapLine, MapPadding, MapViewport } from './types';
 
-export interface Vantage extends Point {
+export interface CameraPosition extends Point {
   zoom: number;
 }
 
@@ -13,9 +13,9 @@ export const LEVELS = { arrow: 1, cluster: 2, vehicle: 3, stop: 4, pin: 5, alert
 export interface Mark extends Point {
   key: string;
   name: string;
-  art?: Art;
+  icon?: MarkerIcon;
   /** A second picture, turned about the same point. */
-  pointer?: { art: Art; degrees: number };
+  pointer?: { icon: MarkerIcon; degrees: number };
   /** One of LEVELS: higher is drawn on top. */
   level: number;
   glides?: boolean;
@@ -31,7 +31,7 @@ export interface Stroke extends Omit<MapLine, 'kind'> {
 
 export interface SurfaceHandle {
   /** Puts the point in the middle of what the padding leaves. */
-  moveTo: (to: Vantage, animated: boolean) => void;
+  moveTo: (to: CameraPosition, animated: boolean) => void;
   zoomBy: (levels: number) => void;
 }
 
@@ -39,7 +39,7 @@ export interface SurfaceHandle {
 export interface SurfaceProps {
   ref: Ref<SurfaceHandle>;
   label: string;
-  start: Vantage;
+  start: CameraPosition;
   width: number;
   padding: Required<MapPadding>;
   areas: readonly MapArea[];

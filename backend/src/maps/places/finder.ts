@@ -66,7 +66,8 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     if (!postalArea) return places;
     // The PIN code is a better answer than a whole town, or than a namesake somewhere else.
     const better = hits.findIndex(
-      (hit) => hit.fit < FIT.fair || TOWN_KINDS.includes(hit.kind) || distanceKm(hit, postalArea) > FAR_FROM_PIN_KM,
+      (hit) =>
+        hit.fit < FIT.fair || TOWN_KINDS.includes(hit.kind) || distanceKm(hit, postalArea) > FAR_FROM_PIN_KM,
     );
     return places.toSpliced(Math.min(better < 0 ? limit : better, 2), 0, postalArea).slice(0, limit);
   }

@@ -111,7 +111,9 @@ export function likeliestKeys(
   const leaders = () => best.sort((a, b) => b.score - a.score).slice(0, count);
   for (let at = 0; at < touchedCount; at++) {
     const key = touched[at]!;
-    const overlap = (OVERLAP.ofQuery * shared[key]!) / queryWeight + OVERLAP.ofKey * Math.min(1, shared[key]! / weights[key]!);
+    const overlap =
+      (OVERLAP.ofQuery * shared[key]!) / queryWeight +
+      OVERLAP.ofKey * Math.min(1, shared[key]! / weights[key]!);
     shared[key] = 0;
     if (overlap < OVERLAP.least || overlap + mostBonus <= bar) continue;
     const score = overlap + bonusOf(key);

@@ -20,7 +20,9 @@ function isTown({ kind }: Hit): boolean {
 function coincide(kept: Hit, hit: Hit): boolean {
   const km = distanceKm(kept, hit);
   if (isTown(kept) && isTown(hit)) return km < SAME_PLACE_KM.towns;
-  return kept.isBundled === hit.isBundled && kept.kind === hit.kind ? km < SAME_PLACE_KM.ofOneKind : hit.isBundled && km < SAME_PLACE_KM.bundled;
+  return kept.isBundled === hit.isBundled && kept.kind === hit.kind
+    ? km < SAME_PLACE_KM.ofOneKind
+    : hit.isBundled && km < SAME_PLACE_KM.bundled;
 }
 
 const FAR_KM = 100;
@@ -33,7 +35,10 @@ function withVariety(hits: readonly Hit[], near: Point | null): Hit[] {
       const earlier = seen.get(hit.name) ?? 0;
       seen.set(hit.name, earlier + 1);
       if (earlier === 0 || (near && distanceKm(hit, near) < FAR_KM)) return hit;
-      return rescored(hit, -(hit.fit === 1 ? REPEAT_PENALTY.exact * Math.min(earlier, 2) : REPEAT_PENALTY.guessed));
+      return rescored(
+        hit,
+        -(hit.fit === 1 ? REPEAT_PENALTY.exact * Math.min(earlier, 2) : REPEAT_PENALTY.guessed),
+      );
     })
     .sort(byScore);
 }

@@ -85,7 +85,9 @@ function asWhole(typed: Spelling, name: Spelling): number {
   const alike = Math.max(likeness(letters, nameLetters), bySound * (isChance ? DISCOUNT.chanceSound : 1));
   if (alike === 0) return 0;
   // Sector 15 is not a misspelling of Sector 14.
-  return typed.words.filter(isNumber).join() === name.words.filter(isNumber).join() ? alike : alike * DISCOUNT.otherNumber;
+  return typed.words.filter(isNumber).join() === name.words.filter(isNumber).join()
+    ? alike
+    : alike * DISCOUNT.otherNumber;
 }
 
 function asWord(typed: Spelling, at: number, name: Spelling, nameAt: number): number {
@@ -149,7 +151,10 @@ function wordByWord(typed: Spelling, name: Spelling): number {
   }
   const [ofTyped, ofName] = [shareMatched(typed, typedMatched), shareMatched(name, nameMatched)];
   // A name found whole within a longer text is a fair answer too.
-  return Math.max(ofTyped * (TEXT_IN_NAME.base + TEXT_IN_NAME.rest * ofName), ofName ** 2 * (NAME_IN_TEXT.base + NAME_IN_TEXT.rest * ofTyped));
+  return Math.max(
+    ofTyped * (TEXT_IN_NAME.base + TEXT_IN_NAME.rest * ofName),
+    ofName ** 2 * (NAME_IN_TEXT.base + NAME_IN_TEXT.rest * ofTyped),
+  );
 }
 
 /** How well a name answers what was typed, from 0 to 1. */

@@ -18,11 +18,11 @@ const gateway = createLocalGateway({
   onFault: (error) => reportError(error, 'push'),
 });
 
-const NEWS_FOR = 15 * MINUTE;
+const RECENT_FOR = 15 * MINUTE;
 
 /** A first sign-in is handed the whole of the last day, most of which is not worth an interruption. */
-export function isNews({ at }: Notification): boolean {
-  return serverNow() - toMillis(at) < NEWS_FOR;
+export function isRecent({ at }: Notification): boolean {
+  return serverNow() - toMillis(at) < RECENT_FOR;
 }
 
 export function usePush(userId: string, handler: MessageHandler): void {

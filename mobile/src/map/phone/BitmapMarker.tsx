@@ -2,7 +2,7 @@ import type { Point } from '@ambufleet/core/geo';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Marker, type LatLng, type MapMarker, type MapMarkerProps } from 'react-native-maps';
-import type { Art } from '../art';
+import type { MarkerIcon } from '../icons';
 import type { Mark } from '../surface';
 import { hasGoogle } from './provider';
 import { turnedPointer } from './turnedPointer';
@@ -20,24 +20,24 @@ const PICTURE_PROP = hasGoogle && Platform.OS === 'ios' ? 'icon' : 'image';
 
 interface Props {
   mark: Mark;
-  bitmapOf: (art: Art) => string | undefined;
+  bitmapOf: (icon: MarkerIcon) => string | undefined;
   glideMs: number;
   onPress: () => void;
   onMove: (to: Point) => void;
 }
 
 export function BitmapMarker({ mark, bitmapOf, glideMs, onPress, onMove }: Props): ReactNode {
-  const { art, level } = mark;
+  const { icon, level } = mark;
   const pointer = turnedPointer(mark);
   const shared = { at: mark, glideMs: mark.glides ? glideMs : 0, onPress };
   return (
     <>
-      {pointer && <Sprite {...shared} art={pointer} uri={bitmapOf(pointer)} zIndex={2 * level} />}
-      {art && (
+      {pointer && <Sprite {...shared} icon={pointer} uri={bitmapOf(pointer)} zIndex={2 * level} />}
+      {icon && (
         <Sprite
           {...shared}
-          art={art}
-          uri={bitmapOf(art)}
+          icon={icon}
+          uri={bitmapOf(icon)}
           zIndex={2 * level + 1}
           accessibilityLabel={mark.name}
           draggable={mark.draggable}
@@ -50,12 +50,12 @@ export function BitmapMarker({ mark, bitmapOf, glideMs, onPress, onMove }: Props
 
 interface SpriteProps extends Omit<MapMarkerProps, 'coordinate'> {
   at: Point;
-  art: Art;
+  icon: MarkerIcon;
   uri: string | undefined;
   glideMs: number;
 }
 
-function Sprite({ at, art, uri, glideMs, ...rest }: SpriteProps): ReactNode {
+function Sprite({ at, icon, uri, glideMs, ...rest }: SpriteProps): ReactNode {
   const marker = useRef<MapMarker>(null);
   // The last picture stays up while the next is being made.
   const [shownUri, setShownUri] = useState(uri);
@@ -80,7 +80,7 @@ function Sprite({ at, art, uri, glideMs, ...rest }: SpriteProps): ReactNode {
       coordinate={toLatLng(commanded ? origin : at)}
       {...(shownUri && { [PICTURE_PROP]: { uri: shownUri } })}
       opacity={shownUri ? 1 : 0}
-      anchor={{ x: 0.5, y: art.anchorY / art.height }}
+      anchor={{ x: 0.5, y: icon.anchorY / icon.height }}
       tracksViewChanges={false}
       stopPropagation
     />

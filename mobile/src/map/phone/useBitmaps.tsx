@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { parse } from 'react-native-svg';
-import type { Art } from '../art';
+import type { MarkerIcon } from '../icons';
 import type { Mark } from '../surface';
 import { turnedPointer } from './turnedPointer';
 
@@ -10,7 +10,7 @@ const AT_ONCE = 30;
 
 interface Bitmaps {
   /** A PNG as a data URI, once it has been made. */
-  bitmapOf: (art: Art) => string | undefined;
+  bitmapOf: (icon: MarkerIcon) => string | undefined;
   /** Mount this behind the map: pictures are drawn there to be captured. */
   offscreen: ReactNode;
 }
@@ -22,7 +22,7 @@ interface Bitmaps {
 export function useBitmaps(marks: readonly Mark[]): Bitmaps {
   const [made, setMade] = useState<ReadonlyMap<string, string>>(new Map());
   const wanted = useMemo(
-    () => new Set(marks.flatMap((mark) => [mark.art?.svg ?? [], turnedPointer(mark)?.svg ?? []].flat())),
+    () => new Set(marks.flatMap((mark) => [mark.icon?.svg ?? [], turnedPointer(mark)?.svg ?? []].flat())),
     [marks],
   );
   const batch = [...wanted].filter((svg) => !made.has(svg)).slice(0, AT_ONCE);
@@ -35,7 +35,7 @@ export function useBitmaps(marks: readonly Mark[]): Bitmaps {
   }
 
   return {
-    bitmapOf: (art) => made.get(art.svg),
+    bitmapOf: (icon) => made.get(icon.svg),
     offscreen: (
       <View style={styles.offscreen} aria-hidden collapsable={false}>
         {batch.map((svg) => (

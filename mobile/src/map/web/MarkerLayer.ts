@@ -1,5 +1,5 @@
 import { Marker, type Map as MapLibre } from 'maplibre-gl';
-import type { Art } from '../art';
+import type { MarkerIcon } from '../icons';
 import type { Mark, SurfaceProps } from '../surface';
 
 /** A mark that jumps further than this has been regrouped or found again, not driven. */
@@ -23,15 +23,15 @@ function child(parent: HTMLElement, className = ''): HTMLElement {
   return parent.appendChild(Object.assign(document.createElement('div'), { className }));
 }
 
-function paint(element: HTMLElement, art: Art | undefined, before: Art | undefined): void {
-  if (art?.svg === before?.svg) return;
-  // Art escapes every piece of text that it draws.
-  element.innerHTML = art?.svg ?? '';
-  if (!art) return;
+function paint(element: HTMLElement, icon: MarkerIcon | undefined, before: MarkerIcon | undefined): void {
+  if (icon?.svg === before?.svg) return;
+  // An icon escapes every piece of text that it draws.
+  element.innerHTML = icon?.svg ?? '';
+  if (!icon) return;
   element.firstElementChild?.setAttribute('aria-hidden', 'true');
-  element.style.left = `${-art.width / 2}px`;
-  element.style.top = `${-art.anchorY}px`;
-  element.style.transformOrigin = `50% ${art.anchorY}px`;
+  element.style.left = `${-icon.width / 2}px`;
+  element.style.top = `${-icon.anchorY}px`;
+  element.style.transformOrigin = `50% ${icon.anchorY}px`;
 }
 
 /**
@@ -116,8 +116,8 @@ export class MarkerLayer {
   }
 
   private dress({ mark, marker, face, pointer }: Drawn, before: Mark | undefined): void {
-    paint(face, mark.art, before?.art);
-    paint(pointer, mark.pointer?.art, before?.pointer?.art);
+    paint(face, mark.icon, before?.icon);
+    paint(pointer, mark.pointer?.icon, before?.pointer?.icon);
     if (mark.pointer) pointer.style.rotate = `${Math.round(mark.pointer.degrees)}deg`;
     if (mark.level !== before?.level) marker.getElement().style.zIndex = String(mark.level);
     if (mark.target && mark.name !== before?.name) face.title = face.ariaLabel = mark.name;

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { Platform, Vibration } from 'react-native';
 import { device } from '../../data/offline/device';
 import { noticeChanged, selectTrips, type DeviceState } from '../../data/offline/slices';
-import { isNews, usePush } from '../../data/push/usePush';
+import { isRecent, usePush } from '../../data/push/usePush';
 import { describeMessage } from '../../data/push/wording';
 import { useDevice, useSync } from '../../data/queries/driver';
 import { toast } from '../../ui/toast';
@@ -42,7 +42,7 @@ export function DriverServices({ userId }: { userId: string }) {
 
   usePush(userId, (message) => {
     device.store.dispatch(noticeChanged(message.kind === 'assigned' ? null : message));
-    if (isNews(message)) void announce(message);
+    if (isRecent(message)) void announce(message);
   });
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { VEHICLE_TYPE_NAMES, VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { StyleSheet } from 'react-native';
-import { TYPE_CODES } from '../../map/art';
+import { TYPE_CODES } from '../../map/icons';
 import { color, corner, gap, size, tones, type Tone } from '../../theme';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';

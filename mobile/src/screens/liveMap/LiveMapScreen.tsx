@@ -19,20 +19,20 @@ import { MapOverlay } from './MapOverlay';
 import { Overview } from './Overview';
 import { DetailPage, PANEL_REACH, SidePanel } from './Panel';
 import { CLIPPED, Sheet, SHEET_STOP, sheetHeights } from './Sheet';
-import { useAim, type Subject } from './useAim';
+import { useCameraTarget, type CameraTarget } from './useCameraTarget';
 import { useFleetScene, type FleetScene } from './useFleetScene';
 import { VehicleDetails } from './VehicleDetails';
 
 const NO_SELECTION = { vehicleId: undefined, bookingId: undefined };
 
-function cameraFor(subject: Subject, key: string, scene: FleetScene): MapCamera | undefined {
+function cameraFor(target: CameraTarget, key: string, scene: FleetScene): MapCamera | undefined {
   const { marker } = scene;
-  if (subject === 'follow')
+  if (target === 'follow')
     return marker && { key: `${key}:${marker.lat},${marker.lon}`, points: [marker], maxZoom: 'current' };
-  if (subject === 'selection') return { key, points: scene.selectionPoints() };
-  if (subject !== 'fleet' && subject !== 'everything') return undefined;
+  if (target === 'selection') return { key, points: scene.selectionPoints() };
+  if (target !== 'fleet' && target !== 'everything') return undefined;
   const points = scene.loaded ? [...scene.vehicles, ...scene.pins] : [];
-  return { key, points: subject === 'fleet' ? withoutOutliers(points) : points, maxZoom: 14 };
+  return { key, points: target === 'fleet' ? withoutOutliers(points) : points, maxZoom: 14 };
 }
 
 /** The menu's Demand page is the same map, opened with that layer on. */
@@ -78,12 +78,12 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
   };
 
   // On a phone the rising sheet may cover what was tapped.
-  const { subject, key, aimAt } = useAim({
+  const { target, key, aimAt } = useCameraTarget({
     selectedId,
     inView: !isPhone && tappedId === selectedId,
     demandKey: overlay?.camera?.key,
   });
-  const camera = subject === 'demand' ? overlay?.camera : cameraFor(subject, key, scene);
+  const camera = target === 'demand' ? overlay?.camera : cameraFor(target, key, scene);
   const lines = useMemo(
     () => [...scene.drawing.lines, ...(overlay?.lines ?? [])],
     [scene.drawing.lines, overlay?.lines],
@@ -118,7 +118,7 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
       key={vehicleId}
       vehicle={scene.selected}
       card={scene.card}
-      following={subject === 'follow'}
+      following={target === 'follow'}
       onFollow={scene.marker && !mapFailed ? (on) => aimAt(on ? 'follow' : 'nothing') : undefined}
       onClose={close}
     />
@@ -168,7 +168,7 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
         onPinPress={pressPin}
         onAreaPress={overlay && pressArea}
         onPress={close}
-        onPan={() => subject !== 'nothing' && aimAt('nothing')}
+        onPan={() => target !== 'nothing' && aimAt('nothing')}
         onViewportChange={setViewport}
         onFailure={() => setMapFailed(true)}
       />

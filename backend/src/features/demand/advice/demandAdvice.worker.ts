@@ -3,10 +3,10 @@ import { serve } from '../../../workers/serve';
 import { centreOf } from '../cells';
 import type { Outlook } from '../history/outlook';
 import { choosePosts, rankPosts } from '../model/posts';
+import { sitesAround, DemandGrid } from './demandGrid';
 import { coverNow } from './fleetCover';
 import { planMoves, type MoveRequest } from './planMoves';
 import { lacksRoads, learnRoads, nextBatch } from './roadCache';
-import { sitesAround, Terrain } from './terrain';
 import type { Travel } from './travel';
 
 /** Among posts that cover the same calls, the search prefers the one nearer to them. */
@@ -23,28 +23,24 @@ const methods = {
     ),
 
   posts(travel: Travel, outlook: Outlook, count: number) {
-    const terrain = new Terrain(travel, outlook);
-    const sites = terrain.refined(terrain.drivableSites());
-    const reaches = sites.map((site) => terrain.reachFrom(site, PREFERENCE_FOR_NEARNESS));
-    const { chosen, runnerUp } = choosePosts(terrain.demand, reaches, count);
-    const exactReach = (place: number) => terrain.reachFrom(sites[place]!);
-    const { ranked, oneMoreAdds } = rankPosts(
-      terrain.demand,
-      chosen.map(exactReach),
-      runnerUp.map(exactReach),
-    );
+    const grid = new DemandGrid(travel, outlook);
+    const sites = grid.refined(grid.drivableSites());
+    const reaches = sites.map((site) => grid.reachFrom(site, PREFERENCE_FOR_NEARNESS));
+    const { chosen, runnerUp } = choosePosts(grid.demand, reaches, count);
+    const exactReach = (place: number) => grid.reachFrom(sites[place]!);
+    const { ranked, oneMoreAdds } = rankPosts(grid.demand, chosen.map(exactReach), runnerUp.map(exactReach));
     const items = ranked.map(({ place, adds }) => ({ ...centreOf(sites[chosen[place]!]!), adds }));
-    return { items, oneMoreAdds, basis: terrain.basis(sites) };
+    return { items, oneMoreAdds, basis: grid.basis(sites) };
   },
 
   coverage(travel: Travel, outlook: Outlook, request: MoveRequest, only?: VehicleType) {
-    const terrain = new Terrain(travel, outlook);
-    const sites = terrain.drivableSites();
-    const basis = terrain.basis(sites);
+    const grid = new DemandGrid(travel, outlook);
+    const sites = grid.drivableSites();
+    const basis = grid.basis(sites);
     return {
-      ...coverNow(terrain, outlook.mix, request.fleet, only),
+      ...coverNow(grid, outlook.mix, request.fleet, only),
       // New advice waits for the road times, or it would change when they come.
-      moves: planMoves(terrain, outlook.mix, basis === 'measuring' ? [] : sites, request),
+      moves: planMoves(grid, outlook.mix, basis === 'measuring' ? [] : sites, request),
       basis,
     };
   },

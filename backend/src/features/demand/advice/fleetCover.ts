@@ -3,7 +3,7 @@ import { VEHICLE_TYPES, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { describeCell } from '../cells';
 import { TYPE_CODES, typeCode, UNKNOWN_TYPE } from '../history/importedRows';
 import { sum } from '../model/shrink';
-import type { Terrain } from './terrain';
+import type { DemandGrid } from './demandGrid';
 
 const MOST_GAPS = 800;
 /** The gaps drawn hold this much of the missed demand; the rest is a haze of nearly empty cells. */
@@ -21,21 +21,21 @@ export function typesServedBy(type: VehicleType): number[] {
 }
 
 /** Each cell's demand for each type in turn. */
-export function demandByType({ demand }: Terrain, mix: Float32Array): Float64Array {
+export function demandByType({ demand }: DemandGrid, mix: Float32Array): Float64Array {
   return Float64Array.from(
     { length: demand.length * TYPE_CODES },
     (_, at) => demand[Math.floor(at / TYPE_CODES)]! * mix[at]!,
   );
 }
 
-function measure(terrain: Terrain, mix: Float32Array, fleet: readonly FreeVehicle[], only?: VehicleType) {
+function measure(grid: DemandGrid, mix: Float32Array, fleet: readonly FreeVehicle[], only?: VehicleType) {
   const counted = only && typesServedBy(only);
-  const wanted = demandByType(terrain, mix).map((share, at) =>
+  const wanted = demandByType(grid, mix).map((share, at) =>
     !counted || counted.includes(at % TYPE_CODES) ? share : 0,
   );
   const missed = wanted.slice();
   for (const vehicle of fleet.filter(({ type }) => !only || type === only)) {
-    const { cells, parts } = terrain.reachFrom(vehicle.cell);
+    const { cells, parts } = grid.reachFrom(vehicle.cell);
     for (const type of typesServedBy(vehicle.type)) {
       cells.forEach((cell, index) => (missed[cell * TYPE_CODES + type]! *= 1 - parts[index]!));
     }
@@ -44,10 +44,10 @@ function measure(terrain: Terrain, mix: Float32Array, fleet: readonly FreeVehicl
   return { wanted, missed, total, coverage: total > 0 ? 1 - sum(missed) / total : 0 };
 }
 
-function gapsOf(terrain: Terrain, { wanted, missed, total }: ReturnType<typeof measure>): Coverage['gaps'] {
+function gapsOf(grid: DemandGrid, { wanted, missed, total }: ReturnType<typeof measure>): Coverage['gaps'] {
   const ofCell = (shares: Float64Array, cell: number): number =>
     sum(shares.subarray(cell * TYPE_CODES, (cell + 1) * TYPE_CODES)) / total;
-  const gaps = terrain.cells
+  const gaps = grid.cells
     .map((id, cell) => ({ id, missed: ofCell(missed, cell), wanted: ofCell(wanted, cell) }))
     .filter((gap) => gap.missed > gap.wanted / 2)
     .sort((one, other) => other.missed - one.missed);
@@ -60,17 +60,17 @@ function gapsOf(terrain: Terrain, { wanted, missed, total }: ReturnType<typeof m
 
 /** Coverage with the free vehicles where they stand. */
 export function coverNow(
-  terrain: Terrain,
+  grid: DemandGrid,
   mix: Float32Array,
   fleet: readonly FreeVehicle[],
   only?: VehicleType,
 ) {
-  const chosen = measure(terrain, mix, fleet, only);
+  const chosen = measure(grid, mix, fleet, only);
   const byType = VEHICLE_TYPES.flatMap((vehicleType) => {
-    const { coverage, total } = measure(terrain, mix, fleet, vehicleType);
+    const { coverage, total } = measure(grid, mix, fleet, vehicleType);
     const freeVehicles = fleet.filter(({ type }) => type === vehicleType).length;
     const isWanted = mix.some((share, at) => share > 0 && at % TYPE_CODES === typeCode(vehicleType));
     return isWanted || (freeVehicles > 0 && total > 0) ? [{ vehicleType, coverage, freeVehicles }] : [];
   });
-  return { coverage: chosen.coverage, gaps: gapsOf(terrain, chosen), byType };
+  return { coverage: chosen.coverage, gaps: gapsOf(grid, chosen), byType };
 }

@@ -4,8 +4,8 @@ import { centreOf } from '../cells';
 import { TYPE_CODES } from '../history/importedRows';
 import { Cover, type Reach } from '../model/cover';
 import { sum } from '../model/shrink';
+import type { DemandGrid } from './demandGrid';
 import { demandByType, typesServedBy, type FreeVehicle } from './fleetCover';
-import type { Terrain } from './terrain';
 
 const MOST_SUGGESTIONS = 3;
 /** Shares of demand. The distance between the two is what keeps advice from flipping. */
@@ -52,7 +52,7 @@ function forTypes({ cells, parts }: Reach, types: readonly number[]): Reach {
 
 /** Each move's coverage takes the moves before it as done. Without `sites`, only standing moves are weighed. */
 export function planMoves(
-  terrain: Terrain,
+  grid: DemandGrid,
   mix: Float32Array,
   sites: readonly string[],
   { fleet, standing, citySpeedKmh }: MoveRequest,
@@ -63,9 +63,9 @@ export function planMoves(
   const numbers = new Map(cells.map((cell, number) => [cell, number]));
   const centres = sites.map(centreOf);
   const types = [...new Set(fleet.map(({ type }) => type))];
-  const demand = demandByType(terrain, mix);
+  const demand = demandByType(grid, mix);
   const total = sum(demand);
-  const reaches = cells.map((cell) => terrain.reachFrom(cell));
+  const reaches = cells.map((cell) => grid.reachFrom(cell));
   const cover = new Cover(
     demand.map((share) => share / total),
     types.flatMap((type) => {

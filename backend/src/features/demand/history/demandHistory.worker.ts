@@ -10,45 +10,45 @@ import { History, type BookedRow } from './history';
 import type { Block } from './importedRows';
 import { outlookOf, type OutlookRequest } from './outlook';
 
-/** Names one copy of a history, so that an update meant for a copy that was lost is not applied to a new one. */
-export interface Copy {
+/** Names one mirror of a history, so that an update meant for a mirror that was lost is not applied to a new one. */
+export interface MirrorRef {
   orgId: string;
-  copyId: string;
+  mirrorId: string;
 }
 
-const copies = new LRUCache<string, { copyId: string; history: History }>({
+const mirrors = new LRUCache<string, { mirrorId: string; history: History }>({
   max: 50,
-  memoMethod: () => ({ copyId: randomUUID(), history: new History() }),
+  memoMethod: () => ({ mirrorId: randomUUID(), history: new History() }),
 });
 
-function historyOf({ orgId, copyId }: Copy): History {
-  const held = copies.get(orgId);
-  if (held?.copyId !== copyId) throw new Error('That copy of the history is gone.');
+function historyOf({ orgId, mirrorId }: MirrorRef): History {
+  const held = mirrors.get(orgId);
+  if (held?.mirrorId !== mirrorId) throw new Error('That mirror of the history is gone.');
   return held.history;
 }
 
 const methods = {
   open(orgId: string) {
-    const { copyId, history } = copies.memo(orgId);
-    return { copy: { orgId, copyId }, seen: history.seen, importIds: history.importIds };
+    const { mirrorId, history } = mirrors.memo(orgId);
+    return { mirror: { orgId, mirrorId }, seen: history.seen, importIds: history.importIds };
   },
-  putBookings(copy: Copy, rows: BookedRow[], seen: Snapshot | null) {
-    historyOf(copy).putBookings(rows);
-    historyOf(copy).seen = seen;
+  putBookings(mirror: MirrorRef, rows: BookedRow[], seen: Snapshot | null) {
+    historyOf(mirror).putBookings(rows);
+    historyOf(mirror).seen = seen;
   },
-  putFile: (copy: Copy, id: string, blocks: Block[]) => historyOf(copy).putFile(id, blocks),
-  countFiles: (copy: Copy, ids: string[]) => historyOf(copy).countFiles(ids),
-  countNew: (copy: Copy, blocks: Block[]) => historyOf(copy).countNew(blocks),
-  areas: (copy: Copy, filter: Filter, ids: string[]) => areasOf(historyOf(copy), filter, ids),
-  busiestAreas: (copy: Copy, filter: Filter, resolution: number, limit: number) =>
-    busiestAreas(historyOf(copy), filter, resolution, limit),
-  outlook: (copy: Copy, request: OutlookRequest) => outlookOf(historyOf(copy), request),
+  putFile: (mirror: MirrorRef, id: string, blocks: Block[]) => historyOf(mirror).putFile(id, blocks),
+  countFiles: (mirror: MirrorRef, ids: string[]) => historyOf(mirror).countFiles(ids),
+  countNew: (mirror: MirrorRef, blocks: Block[]) => historyOf(mirror).countNew(blocks),
+  areas: (mirror: MirrorRef, filter: Filter, ids: string[]) => areasOf(historyOf(mirror), filter, ids),
+  busiestAreas: (mirror: MirrorRef, filter: Filter, resolution: number, limit: number) =>
+    busiestAreas(historyOf(mirror), filter, resolution, limit),
+  outlook: (mirror: MirrorRef, request: OutlookRequest) => outlookOf(historyOf(mirror), request),
 
   // These answers can be long, so they are turned into JSON here and not on the server's own thread.
-  heatJson: (copy: Copy, filter: Filter, resolution: number, now: number, drawnAround?: Point) =>
-    JSON.stringify(heatOf(historyOf(copy), filter, resolution, now, drawnAround)),
-  forecastJson(copy: Copy, request: OutlookRequest, drawnAround?: Point) {
-    const { cells: ids, expected, pickups } = outlookOf(historyOf(copy), request);
+  heatJson: (mirror: MirrorRef, filter: Filter, resolution: number, now: number, drawnAround?: Point) =>
+    JSON.stringify(heatOf(historyOf(mirror), filter, resolution, now, drawnAround)),
+  forecastJson(mirror: MirrorRef, request: OutlookRequest, drawnAround?: Point) {
+    const { cells: ids, expected, pickups } = outlookOf(historyOf(mirror), request);
     const cells = ids.map((id, cell) => ({
       ...describeCell(id),
       expected: Number(expected[cell]!.toPrecision(5)),

@@ -7,7 +7,7 @@ import { queryRows, type Db } from '../../../db/types';
 import { when } from '../../../http/scope';
 import { openService, type Service } from '../../../workers/service';
 import { takingTurns } from '../turns';
-import type { Copy, HistoryMethods } from './demandHistory.worker';
+import type { MirrorRef, HistoryMethods } from './demandHistory.worker';
 import type { Block } from './importedRows';
 
 const BOOKINGS_A_STATEMENT = 2000;
@@ -15,10 +15,10 @@ const NO_BOOKING = '00000000-0000-0000-0000-000000000000';
 
 type Question = Exclude<keyof HistoryMethods, 'open' | 'putBookings' | 'putFile' | 'countFiles'>;
 type InputOf<Name extends Question> =
-  Parameters<HistoryMethods[Name]> extends [Copy, ...infer Rest] ? Rest : never;
+  Parameters<HistoryMethods[Name]> extends [MirrorRef, ...infer Rest] ? Rest : never;
 
 export interface Histories {
-  /** Answers from a copy in another process, which is first brought up to date with the database. */
+  /** Answers from a mirror in another process, which is first brought up to date with the database. */
   ask<Name extends Question>(
     orgId: string,
     question: Name,
@@ -39,8 +39,8 @@ async function readBlocks(db: Db, importId: string): Promise<Block[]> {
   }
 }
 
-async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): Promise<Copy> {
-  const { copy, seen, importIds } = await worker.call('open', orgId);
+async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): Promise<MirrorRef> {
+  const { mirror, seen, importIds } = await worker.call('open', orgId);
   const [stored] = await queryRows<{ snapshot: string; ids: string[] }>(
     db,
     sql`select ${currentSnapshot} as snapshot,
@@ -63,18 +63,18 @@ async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): 
       .orderBy(asc(changedIn), asc(bookingId))
       .limit(BOOKINGS_A_STATEMENT);
     const isLast = rows.length < BOOKINGS_A_STATEMENT;
-    await worker.call('putBookings', copy, rows, isLast ? parseSnapshot(snapshot) : seen);
+    await worker.call('putBookings', mirror, rows, isLast ? parseSnapshot(snapshot) : seen);
     if (isLast) break;
     after = rows.at(-1)!;
   }
 
   if (!isDeepStrictEqual(importIds, storedIds)) {
     for (const id of storedIds.filter((storedId) => !importIds.includes(storedId))) {
-      await worker.call('putFile', copy, id, await readBlocks(db, id));
+      await worker.call('putFile', mirror, id, await readBlocks(db, id));
     }
-    await worker.call('countFiles', copy, storedIds);
+    await worker.call('countFiles', mirror, storedIds);
   }
-  return copy;
+  return mirror;
 }
 
 export function openHistories(db: Db): Histories {
@@ -83,13 +83,13 @@ export function openHistories(db: Db): Histories {
   return {
     ask(orgId, question, ...input) {
       const attempt = async () => {
-        const copy = await inTurn(orgId, () => catchUp(db, worker, orgId));
+        const mirror = await inTurn(orgId, () => catchUp(db, worker, orgId));
         return worker.call(
           question,
-          ...([copy, ...input] as unknown as Parameters<HistoryMethods[typeof question]>),
+          ...([mirror, ...input] as unknown as Parameters<HistoryMethods[typeof question]>),
         );
       };
-      // A copy that was lost half-way is built again.
+      // A mirror that was lost half-way is built again.
       return attempt().catch(attempt);
     },
     close: () => worker.close(),

@@ -5,7 +5,7 @@ import { color, tones } from '../theme';
 import type { MapPin, MapStop, MapVehicle, VehicleLook } from './types';
 
 /** A marker's picture: inlined on the web, turned into a bitmap on phones. */
-export interface Art {
+export interface MarkerIcon {
   svg: string;
   width: number;
   height: number;
@@ -31,7 +31,7 @@ const LOOKS: Record<VehicleLook, { fill: string; path: string }> = {
   maintenance: { fill: tones.amber.text, path: 'M-8-14h16l8 14l-8 14h-16l-8-14z' },
 };
 
-export function picture(width: number, height: number, anchorY: number, body: string): Art {
+export function picture(width: number, height: number, anchorY: number, body: string): MarkerIcon {
   const box = `${-width / 2} ${-anchorY} ${width} ${height}`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${box}">${body}</svg>`;
   return { svg, width, height, anchorY };
@@ -66,11 +66,11 @@ function shield(vehicle: Symbolised): string {
 }
 
 /** A vehicle's symbol alone, for lists. */
-export function symbolArt(vehicle: Symbolised): Art {
+export function symbolIcon(vehicle: Symbolised): MarkerIcon {
   return picture(40, 40, 20, shield(vehicle));
 }
 
-export function vehicleArt(vehicle: MapVehicle, selected: boolean): Art {
+export function vehicleIcon(vehicle: MapVehicle, selected: boolean): MarkerIcon {
   const tag = vehicle.alert ? tones.red.solid : selected ? color.text : WHITE;
   const body = [
     (selected || vehicle.alert) && halo(23, selected ? color.text : tones.red.solid),
@@ -88,7 +88,7 @@ function dart(path: string, fill: string): string {
 }
 
 /** Long enough to clear the plate's tag when it points south. */
-export function headingArt(vehicle: MapVehicle): Art {
+export function headingIcon(vehicle: MapVehicle): MarkerIcon {
   return picture(24, 36, 35, dart('M0-33l9 21h-18z', fillOf(vehicle)));
 }
 
@@ -105,7 +105,7 @@ function shortCount(count: number): string {
 }
 
 /** A ring that shows the shares of free and busy vehicles around their count. */
-export function clusterArt({ count, free, busy }: Tally): Art {
+export function clusterIcon({ count, free, busy }: Tally): MarkerIcon {
   const radius = count < 10 ? 14 : count < 100 ? 16 : 18;
   const round = 2 * Math.PI * radius;
   const arc = (stroke: string, share: number): string =>
@@ -121,7 +121,7 @@ export function clusterArt({ count, free, busy }: Tally): Art {
   return picture(50, 50, 25, body);
 }
 
-export function alertGroupArt(count: number): Art {
+export function alertGroupIcon(count: number): MarkerIcon {
   return picture(
     50,
     50,
@@ -130,7 +130,7 @@ export function alertGroupArt(count: number): Art {
   );
 }
 
-export function stopArt({ kind, number, selected }: MapStop): Art {
+export function stopIcon({ kind, number, selected }: MapStop): MarkerIcon {
   const body =
     (selected ? halo(21, color[kind]) : '') + disc(14, color[kind]) + lettering(String(number), 0, 14, WHITE);
   return picture(44, 44, 22, body);
@@ -143,7 +143,7 @@ const PIN_PAINTS = {
 } as const;
 
 /** A flag whose tip is on the spot. */
-export function pinArt({ kind, text, selected }: MapPin): Art {
+export function pinIcon({ kind, text, selected }: MapPin): MarkerIcon {
   const { fill, ink } = PIN_PAINTS[kind];
   const half = Math.max(15, Math.ceil(text.length * 3.6) + 9);
   const side = half - 8;

@@ -1,13 +1,13 @@
 import { useCallback, useState } from 'react';
 
 /** What the camera was last told to show. Nothing but the user's own acts changes it. */
-export type Subject = 'fleet' | 'everything' | 'selection' | 'follow' | 'demand' | 'nothing';
+export type CameraTarget = 'fleet' | 'everything' | 'selection' | 'follow' | 'demand' | 'nothing';
 
 interface Aim {
-  subject: Subject;
-  /** Differs each time, so that asking for the same subject again moves the view again. */
+  target: CameraTarget;
+  /** Differs each time, so that asking for the same target again moves the view again. */
   key: string;
-  aimAt: (subject: Subject) => void;
+  aimAt: (target: CameraTarget) => void;
 }
 
 interface Cues {
@@ -18,12 +18,12 @@ interface Cues {
 }
 
 /** Selections come from links and Back as well as from taps, so the aim follows the cues and not the events. */
-export function useAim({ selectedId, inView, demandKey }: Cues): Aim {
-  const [aim, setAim] = useState<{ subject: Subject; turn: number }>({
-    subject: selectedId ? 'selection' : 'fleet',
+export function useCameraTarget({ selectedId, inView, demandKey }: Cues): Aim {
+  const [aim, setAim] = useState<{ target: CameraTarget; turn: number }>({
+    target: selectedId ? 'selection' : 'fleet',
     turn: 0,
   });
-  const aimAt = useCallback((subject: Subject) => setAim(({ turn }) => ({ subject, turn: turn + 1 })), []);
+  const aimAt = useCallback((target: CameraTarget) => setAim(({ turn }) => ({ target, turn: turn + 1 })), []);
 
   const [seen, setSeen] = useState({ selectedId, demandKey: undefined as string | undefined });
   if (seen.selectedId !== selectedId || seen.demandKey !== demandKey) {
@@ -31,5 +31,5 @@ export function useAim({ selectedId, inView, demandKey }: Cues): Aim {
     if (seen.selectedId !== selectedId) aimAt(selectedId && !inView ? 'selection' : 'nothing');
     else if (demandKey && !selectedId) aimAt('demand');
   }
-  return { subject: aim.subject, key: String(aim.turn), aimAt };
+  return { target: aim.target, key: String(aim.turn), aimAt };
 }

@@ -32,7 +32,7 @@ export function sitesAround(travel: Travel, demandCells: readonly string[]): str
 }
 
 /** Expected demand laid out on the ground, and who reaches it from where. */
-export class Terrain {
+export class DemandGrid {
   readonly cells: string[];
   /** Each cell's share of all expected demand. */
   readonly demand: Float64Array;
