@@ -6,7 +6,14 @@ import { tripsApi } from '@ambufleet/core/api/trips';
 import { HOUR, MINUTE, toIso } from '@ambufleet/core/time';
 import { notify } from '../backend/src/features/notifications/notify';
 import { createOperator, JAIPUR_STOPS } from '../backend/src/testing/operator';
-import { acceptAndArrive, completeTrip, dropPatient, printed, recordPayment } from './harness/driver';
+import {
+  acceptAndArrive,
+  completeTrip,
+  dropPatient,
+  passTime,
+  printed,
+  recordPayment,
+} from './harness/driver';
 import { expectAccessible, fill, openFromMenu, press, shown, signInByCode } from './harness/steps';
 import { expect, PHONE, test, useWorld } from './harness/test';
 
@@ -136,8 +143,11 @@ test('check 9: with the network cut, Dropped and a split payment arrive once, an
 
   await network.setOffline(true);
   await press(phone, 'Arrived');
-  world().clock.advance(7.5 * MINUTE);
-  await phone.evaluate((now) => (Date.now = () => now), world().clock.now());
+  await expect(shown(phone, 'You are 5.1 km from this stop')).toBeVisible();
+  await press(phone, 'Yes, arrived');
+  await passTime(world(), phone, 7.5 * MINUTE);
+  // Half an hour on the phone's clock adds nothing.
+  await phone.evaluate((now) => (Date.now = () => now), world().clock.now() + 30 * MINUTE);
   await press(phone, 'Left');
   await dropPatient(phone);
   await expect(shown(phone, 'Waiting, 7 min × ₹5')).toBeVisible();

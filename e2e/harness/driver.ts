@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { World } from '../../backend/src/testing/world';
 import { fill, press, shown } from './steps';
 
 /** From the incoming trip on the driver's home, through `earlierPickups`, to the boarding stop. */
@@ -12,6 +13,17 @@ export async function acceptAndArrive(phone: Page, earlierPickups = 0): Promise<
 export async function passPickup(phone: Page): Promise<void> {
   await press(phone, 'Arrived');
   await press(phone, 'Left');
+}
+
+/** Moves the server's clock on, and both of the phone's: its time of day and its uptime. */
+export async function passTime(world: World, phone: Page, duration: number): Promise<void> {
+  world.clock.advance(duration);
+  await phone.evaluate((skipped) => {
+    for (const clock of [Date, performance]) {
+      const now = clock.now.bind(clock);
+      clock.now = () => now() + skipped;
+    }
+  }, duration);
 }
 
 export async function enterCode(phone: Page, code: string): Promise<void> {

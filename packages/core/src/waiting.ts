@@ -1,8 +1,12 @@
 import type { Booking, Stop } from './api/bookingRecord';
+import { distanceKm, type Point } from './geo';
 import { MINUTE, toMillis } from './time';
 
 /** The most that one stop bills before the desk confirms it. */
 export const UNCONFIRMED_MINUTES = 60;
+const FAR_KM = 0.5;
+/** An approximate pin may be the middle of a whole PIN code. */
+const FAR_FROM_APPROXIMATE_KM = 3;
 
 type MeteredStop = Pick<Stop, 'kind' | 'arrivedAt' | 'leftAt' | 'meter'>;
 type Trip = Pick<Booking, 'status' | 'stops' | 'scheduledAt'>;
@@ -14,6 +18,10 @@ export interface Wait {
   /** The part of that which no setting of a phone's clock could have added. */
   vouched: number;
   billed: number;
+}
+
+export function isFarFrom(stop: Stop, position: Point): boolean {
+  return distanceKm(position, stop) > (stop.approximate ? FAR_FROM_APPROXIMATE_KM : FAR_KM);
 }
 
 export function measureWait({ kind, arrivedAt, leftAt, meter = {} }: MeteredStop, scheduledAt: string): Wait {

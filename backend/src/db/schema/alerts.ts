@@ -27,7 +27,7 @@ export const alerts = pgTable(
   (table) => [
     uniqueIndex('alerts_one_per_episode')
       .on(table.vehicleId, table.kind)
-      .where(sql`${table.clearedAt} is null and ${table.kind} <> 'code_locked'`),
+      .where(sql`${table.clearedAt} is null and ${table.kind} not in ('code_locked', 'waiting_to_confirm')`),
     index('alerts_open')
       .on(table.vehicleId)
       .where(sql`${table.clearedAt} is null`),

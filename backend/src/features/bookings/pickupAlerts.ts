@@ -1,22 +1,31 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
 import { toIso } from '@ambufleet/core/time';
 import { hasLeftWithoutCode, waitsToConfirm } from '@ambufleet/core/waiting';
+import { and, eq, isNull } from 'drizzle-orm';
+import { alerts } from '../../db/schema/alerts';
 import type { BookingChange, BookingRecord } from '../../http/host';
-import { endAlerts, raiseAlerts } from '../alerts/alerts';
+import { raiseAlerts } from '../alerts/alerts';
 
-const stopsToConfirm = (booking: BookingRecord) => waitsToConfirm(booking).map(({ stop }) => stop.seq);
+/** Until Dropped, the stopwatch reading that vouches for a wait may be next in the phone's queue. */
+function hasWaitToConfirm(booking: BookingRecord): boolean {
+  return waitsToConfirm(booking).some(({ vouched, billed }) => booking.droppedAt || vouched > billed);
+}
 
-/** Tells the desk of what only it can settle: a wait to confirm, and a patient who left without the code. */
+const CONDITIONS: [AlertKind, (booking: BookingRecord) => boolean][] = [
+  ['code_missing', hasLeftWithoutCode],
+  ['waiting_to_confirm', hasWaitToConfirm],
+];
+
+/** Keeps an alert open for what only the desk can settle: a patient who left without the code, a wait to confirm. */
 export async function followPickups({ context, tx, before, after }: BookingChange): Promise<void> {
-  if (!before?.vehicleId) return;
-  const { orgId, id: bookingId, vehicleId, driverId } = before;
+  if (!before) return;
+  const { orgId, id: bookingId, vehicleId, driverId } = after;
   const now = toIso(context.clock.now());
-  const raise = (kind: AlertKind, clearedAt?: string) =>
-    raiseAlerts(tx, orgId, [{ kind, vehicleId, bookingId, driverId, clearedAt }], now);
-
-  if (stopsToConfirm(after).some((seq) => !stopsToConfirm(before).includes(seq)))
-    await raise('waiting_to_confirm', now);
-  if (hasLeftWithoutCode(before) === hasLeftWithoutCode(after)) return;
-  if (hasLeftWithoutCode(after)) await raise('code_missing');
-  else await endAlerts(tx, [{ vehicleId, kind: 'code_missing' }], now);
+  for (const [kind, holds] of CONDITIONS) {
+    if (holds(before) === holds(after) && before.vehicleId === vehicleId) continue;
+    const open = and(eq(alerts.bookingId, bookingId), eq(alerts.kind, kind), isNull(alerts.clearedAt));
+    if (holds(before)) await tx.update(alerts).set({ clearedAt: now }).where(open);
+    if (holds(after) && vehicleId)
+      await raiseAlerts(tx, orgId, [{ kind, vehicleId, bookingId, driverId }], now);
+  }
 }

@@ -1,16 +1,13 @@
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import { distanceKm } from '@ambufleet/core/geo';
 import { HOUR, MINUTE, toMillis } from '@ambufleet/core/time';
-import { measureWait } from '@ambufleet/core/waiting';
+import { isFarFrom, measureWait } from '@ambufleet/core/waiting';
 import type { Sighting } from '../../http/host';
 import { conflict, found, invalid } from '../../http/refusals';
 import { priceDistance } from '../quotes/pricing';
 import type { LockedBooking } from './lockedBooking';
 import { adjustFare } from './settlement';
 
-const FAR_KM = 0.5;
-/** An approximate pin may be the middle of a whole PIN code. */
-const FAR_FROM_APPROXIMATE_KM = 3;
 const FIX_IS_FRESH_FOR = 5 * MINUTE;
 const CITY_KMH = 20;
 
@@ -23,13 +20,11 @@ export function withStop(stops: readonly Stop[], changed: Stop): Stop[] {
  * or never comes, for no longer than it stays fresh or the drive would take.
  */
 function timeAway(stop: Stop, from: number, to: number, fixes: readonly Sighting[]): number {
-  const isFar = (fix: Sighting | undefined) =>
-    !!fix && distanceKm(fix, stop) > (stop.approximate ? FAR_FROM_APPROXIMATE_KM : FAR_KM);
   return fixes.reduce((away, fix, index) => {
     const next = fixes[index + 1];
-    if (!isFar(fix) || fix.at < from - FIX_IS_FRESH_FOR) return away;
+    if (!isFarFrom(stop, fix) || fix.at < from - FIX_IS_FRESH_FOR) return away;
     const drive = (distanceKm(fix, stop) / CITY_KMH) * HOUR;
-    const known = isFar(next) ? Infinity : fix.at + Math.max(FIX_IS_FRESH_FOR, drive);
+    const known = next && isFarFrom(stop, next) ? Infinity : fix.at + Math.max(FIX_IS_FRESH_FOR, drive);
     return away + Math.max(0, Math.min(known, next?.at ?? to, to) - Math.max(fix.at, from));
   }, 0);
 }

@@ -6,6 +6,7 @@ import { go } from '../../navigation/go';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Row } from '../../ui/Stack';
+import { ArrivedButton } from './ArrivedButton';
 import { CodeDialog } from './CodeDialog';
 import { DeclineDialog } from './DeclineDialog';
 import { PaymentDialog } from './PaymentDialog';
@@ -14,7 +15,6 @@ import { useSettled } from './useSettled';
 const LABELS = {
   accept: 'Accept',
   takeOver: 'Patient on board',
-  arrive: 'Arrived',
   depart: 'Left',
   code: 'Enter patient code',
   drop: 'Dropped',
@@ -39,7 +39,6 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
         const question = { title: 'Is the patient in your vehicle?', action: 'Yes, on board' };
         return (await confirm(question)) && record(trip, { kind: 'takeOver' });
       }
-      case 'arrive':
       case 'depart':
         return record(trip, { kind: next.kind, seq: next.stop.seq });
       case 'drop': {
@@ -67,13 +66,17 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
       {next.kind === 'accept' && trip.status === 'dispatched' && (
         <Button kind="secondary" size="large" label="Decline" onPress={() => setDialog('decline')} />
       )}
-      <Button
-        size="large"
-        label={LABELS[next.kind]}
-        disabled={!settled}
-        onPress={advance}
-        style={{ flex: 1 }}
-      />
+      {next.kind === 'arrive' ? (
+        <ArrivedButton trip={trip} stop={next.stop} disabled={!settled} />
+      ) : (
+        <Button
+          size="large"
+          label={LABELS[next.kind]}
+          disabled={!settled}
+          onPress={advance}
+          style={{ flex: 1 }}
+        />
+      )}
       {dialog === 'decline' && <DeclineDialog trip={trip} onClose={close} />}
       {dialog === 'code' && next.kind === 'code' && <CodeDialog trip={trip} onClose={close} />}
       {dialog === 'pay' && next.kind === 'pay' && <PaymentDialog trip={trip} onClose={close} />}

@@ -32,7 +32,7 @@ function readParticulars(db: Db, ids: string[]): Promise<Particulars[]> {
         where vehicle_id = vehicle.id and coalesce(ended_at, 'infinity') < 'infinity'
         order by coalesce(ended_at, 'infinity') desc limit 1) as "lastTripEnd",
       (select json_agg(json_build_object('kind', kind, 'acknowledged', ack_at is not null) order by position)
-        from alerts where vehicle_id = vehicle.id and cleared_at is null) as "openAlerts",
+        from alerts where vehicle_id = vehicle.id and cleared_at is null and kind <> 'waiting_to_confirm') as "openAlerts",
       (select json_build_object(
           'bookingId', trip.id, 'assignmentId', trip.assignment_id, 'startedAt', ${millis('started_at')},
           'boardedAt', case when status = 'picked_up' and (handover is null or handover ->> 'doneAt' is not null)

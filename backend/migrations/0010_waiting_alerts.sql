@@ -1,0 +1,2 @@
+DROP INDEX "alerts_one_per_episode";--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_one_per_episode" ON "alerts" USING btree ("vehicle_id","kind") WHERE "alerts"."cleared_at" is null and "alerts"."kind" not in ('code_locked', 'waiting_to_confirm');

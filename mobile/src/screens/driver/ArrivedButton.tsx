@@ -1,0 +1,25 @@
+import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { distanceKm, roundKm } from '@ambufleet/core/geo';
+import { isFarFrom } from '@ambufleet/core/waiting';
+import { useRecordStep } from '../../data/queries/driver';
+import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
+import { useWhereabouts } from './useWhereabouts';
+
+/** Arrived starts the meter, so far from the stop it asks first. */
+export function ArrivedButton({ trip, stop, disabled }: { trip: Booking; stop: Stop; disabled: boolean }) {
+  const record = useRecordStep();
+  const { position } = useWhereabouts();
+
+  async function arrive() {
+    const question = position &&
+      isFarFrom(stop, position) && {
+        title: `You are ${roundKm(distanceKm(position, stop))} km from this stop`,
+        message: 'Arrived starts the waiting charge. Have you reached it?',
+        action: 'Yes, arrived',
+      };
+    if (!question || (await confirm(question))) await record(trip, { kind: 'arrive', seq: stop.seq });
+  }
+
+  return <Button size="large" label="Arrived" disabled={disabled} onPress={arrive} style={{ flex: 1 }} />;
+}
