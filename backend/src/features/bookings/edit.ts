@@ -1,3 +1,4 @@
+import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { Db } from '../../db/types';
 import type { BookingRecord, Call, Commit, Context } from '../../http/host';
@@ -45,6 +46,18 @@ async function requote(
   return quoteTrip(route, tariff.cardFor(vehicleType));
 }
 
+/** A trip that was unassigned may have finished pickups, whose times and waiting stand wherever they move in the list. */
+function keepingVisits(stops: Stop[], before: readonly Stop[]): Stop[] {
+  const finished = before.filter(({ leftAt }) => leftAt !== null);
+  return stops.map((stop) => {
+    const at = finished.findIndex(
+      (old) => stop.kind === 'pickup' && !stop.boards && samePositions([old], [stop]),
+    );
+    const [visit] = at < 0 ? [] : finished.splice(at, 1);
+    return visit ? { ...visit, ...stop, arrivedAt: visit.arrivedAt, leftAt: visit.leftAt } : stop;
+  });
+}
+
 /** Does an edit's slow work, and returns what stores it. */
 export async function planEdit(
   context: Context,
@@ -69,7 +82,7 @@ export async function planEdit(
       {
         ...details,
         ...quote,
-        ...(stops && { stops: toStops(stops) }),
+        ...(stops && { stops: keepingVisits(toStops(stops), booking.record.stops) }),
         ...(patientSex !== undefined && { patientSex: patientSex ?? 'unknown' }),
         hospitalId,
         scheduledAt: time,

@@ -4,7 +4,7 @@ import { and, eq, or } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import type { Actor, BookingRecord, Call, Commit, Context, Host } from '../../http/host';
 import { settleKey } from '../../http/idempotency';
-import { invalid } from '../../http/refusals';
+import { forbidden, invalid } from '../../http/refusals';
 import { visibleTo } from '../../http/scope';
 import { planEdit } from './edit';
 import { readBookingRecord } from './lockedBooking';
@@ -66,7 +66,12 @@ export function attachSavedTripRoutes(host: Host): void {
     for (const { method, path } of saves) {
       const url = path.replace(':id', bookingId ?? '');
       const savedId = await settleKey(context.db, call.actor.id, { method, url, key }, call.now);
-      if (savedId) return render(call, savedId);
+      if (!savedId) continue;
+      const stored = await render(call, savedId);
+      // An empty answer would invite a second booking.
+      if (stored.items.length === 0)
+        throw forbidden('It was saved, and has since been moved to another hospital.');
+      return stored;
     }
     return { items: [] };
   });
