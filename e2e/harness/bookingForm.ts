@@ -34,3 +34,11 @@ export async function savedBooking(page: Page): Promise<SavedBooking> {
   await page.waitForURL(/\/saved$/);
   return { id: page.url().split('/').at(-2) ?? '', code };
 }
+
+/** One click, once the map listens. A repeated click would meet the pin that the first had dropped. */
+export async function tapMap(page: Page, position?: { x: number; y: number }): Promise<void> {
+  const canvas = page.locator('.maplibregl-canvas').filter({ visible: true });
+  await canvas.waitFor();
+  await expect(page.getByRole('progressbar', { name: 'Loading the map' })).toHaveCount(0);
+  await canvas.click({ position });
+}

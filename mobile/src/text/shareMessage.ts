@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Organisation } from '@ambufleet/core/api/organisation';
+import { isBeforePickup } from '@ambufleet/core/bookingStatus';
 import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
 import { formatIst } from '@ambufleet/core/time';
@@ -9,9 +10,16 @@ export function formatTripTime(scheduledAt: string): string {
 }
 
 /** For the caller. It may be forwarded or read on a locked screen, so it names no patient and no condition. */
-export function shareMessage({ name, phone }: Organisation, trips: readonly Booking[]): string {
+export function shareMessage({ name, phone }: Organisation, booked: readonly Booking[]): string {
+  const questions = phone && `Questions? Call ${formatPhone(phone)}.`;
+  const standing = booked.filter(({ status }) => status !== 'cancelled');
+  const toCome = standing.filter(({ status }) => isBeforePickup(status));
+  const trips = toCome.length > 0 ? toCome : standing.slice(-1);
   const [first] = trips;
-  if (!first) return '';
+  if (!first) {
+    const what = booked.length > 1 ? `all ${booked.length} trips are` : `booking ${booked[0]?.number} is`;
+    return [`${name}: ${what} cancelled.`, questions].filter(Boolean).join('\n');
+  }
   const { number, fareQuoted, code, scheduledAt, createdAt } = first;
   const isSeries = trips.length > 1;
   const fare = fareQuoted === null ? 'Fare to be confirmed.' : `Fare ${formatRupees(fareQuoted)}`;
@@ -28,7 +36,7 @@ export function shareMessage({ name, phone }: Organisation, trips: readonly Book
           ...trips.map((trip) => `${formatTripTime(trip.scheduledAt)}: ${trip.number}, code ${trip.code}`),
         ]
       : [code && `Give the driver code ${code} at pickup.`]),
-    phone && `Questions? Call ${formatPhone(phone)}.`,
+    questions,
   ]
     .filter(Boolean)
     .join('\n');

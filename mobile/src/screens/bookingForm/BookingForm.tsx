@@ -1,6 +1,6 @@
-import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import { useRef, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { color, corner, gap, lift } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
@@ -11,14 +11,16 @@ import { submitWith } from '../../ui/useZodForm';
 import { CallerField } from './CallerField';
 import { DuplicateWarnings } from './DuplicateWarnings';
 import { FareCard } from './FareCard';
-import type { BookingFormState, Submission } from './formSchema';
 import { AccountFields, PatientFields } from './PatientFields';
 import { SavedPlaceDialog } from './place/SavedPlaceDialog';
 import { SaveBar } from './SaveBar';
+import { SavingNotice } from './saving/SavingNotice';
+import type { Saving } from './saving/useSaving';
 import { ShortcutHints } from './ShortcutHints';
 import { StopList } from './stops/StopList';
 import { TripMap } from './stops/TripMap';
 import { useStops } from './stops/useStops';
+import type { BookingDraft } from './useBookingForm';
 import { usePricing } from './usePricing';
 import { stopsInUse, type FormValues } from './values';
 import { VehicleTiles } from './VehicleTiles';
@@ -26,14 +28,13 @@ import { WhenFields } from './WhenFields';
 
 interface BookingFormProps {
   title: string;
-  form: BookingFormState;
-  /** The booking being edited. */
-  booking?: Booking;
-  saveLabel: string;
+  draft: BookingDraft;
+  saving: Saving;
+  /** It began as a new booking, though it may have been stored since. */
+  isNew: boolean;
   /** Stays in view above the form. */
   notices?: ReactNode;
   onPatient?: (patient: EarlierPatient) => void;
-  onSave: (submission: Submission) => Promise<void>;
 }
 
 const FORM_WIDTH = 500;
@@ -42,15 +43,9 @@ const FARE_HEIGHT = 250;
 const HINTS = { Enter: 'next', 'Alt+P': 'add pickup', 'Alt+1–4': 'vehicle', 'Ctrl+Enter': 'save' };
 
 /** One page, in the order of a call: who is calling, from where to where, in what, for whom and when. */
-export function BookingForm({
-  title,
-  form,
-  booking,
-  saveLabel,
-  notices,
-  onPatient,
-  onSave,
-}: BookingFormProps) {
+export function BookingForm({ title, draft, saving, isNew, notices, onPatient }: BookingFormProps) {
+  const [{ form }, { booking }] = [draft, saving];
+  const isRepeat = useWatch({ control: form.control, name: 'when' }) === 'repeat';
   const { pageWidth, gutter, isPhone } = useLayout();
   const hasSideMap = pageWidth >= FORM_WIDTH + 280;
   const hasFareOnMap = pageWidth >= FORM_WIDTH + FARE_WIDTH + 180;
@@ -66,7 +61,7 @@ export function BookingForm({
     if (isSaving.current) return;
     isSaving.current = true;
     await editor.settled();
-    await submitWith(form, onSave)().finally(() => (isSaving.current = false));
+    await submitWith(form, saving.save)().finally(() => (isSaving.current = false));
     showFirstFault();
   }
 
@@ -113,7 +108,8 @@ export function BookingForm({
                 form={form}
                 pricing={pricing}
                 fareBefore={booking?.fareQuoted}
-                label={saveLabel}
+                label={isNew ? `Save ${isRepeat ? 'bookings' : 'booking'}` : 'Save changes'}
+                isInDoubt={saving.isInDoubt}
                 onSave={save}
               />
               <ShortcutHints hints={HINTS} />
@@ -121,13 +117,14 @@ export function BookingForm({
           }
         >
           {notices}
+          <SavingNotice draft={draft} saving={saving} isNew={isNew} />
           <ScrollView
             ref={scroller}
             keyboardShouldPersistTaps="handled"
             style={{ marginHorizontal: -gutter }}
           >
             <View ref={content} collapsable={false} style={[styles.fields, { paddingHorizontal: gutter }]}>
-              <CallerField form={form} autoFocus={!booking} onPatient={onPatient} onDone={goToStops} />
+              <CallerField form={form} autoFocus={isNew} onPatient={onPatient} onDone={goToStops} />
               <DuplicateWarnings form={form} reason="same_phone" exceptId={booking?.id} />
               <StopList editor={editor} pricing={pricing} reveal={reveal} onDone={goToPatient} />
               <DuplicateWarnings form={form} reason="nearby_pickup" exceptId={booking?.id} />

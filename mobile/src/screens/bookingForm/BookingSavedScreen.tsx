@@ -2,7 +2,6 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { candidatesApi } from '@ambufleet/core/api/candidates';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { formatRupees } from '@ambufleet/core/money';
-import { useQueryClient } from '@tanstack/react-query';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,7 +12,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { AssignSheet } from '../../components/assign/AssignSheet';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
-import { useBooking } from '../../data/queries/bookings';
+import { useBooking, useSeries } from '../../data/queries/bookings';
 import { useMay, useProfile } from '../../data/session/useProfile';
 import { goInstead, useParams } from '../../navigation/go';
 import { dotted } from '../../text/format';
@@ -28,7 +27,6 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useShortcut } from '../../ui/useShortcut';
 import { ShortcutHints } from './ShortcutHints';
-import { seriesKey } from './useCreateBooking';
 
 const SHARE =
   Platform.OS === 'web' ? { label: 'Copy message', icon: Copy } : { label: 'Share message', icon: Share2 };
@@ -74,14 +72,12 @@ function CodePanel({ booking }: { booking: Booking }) {
   );
 }
 
-function Saved({ booking }: { booking: Booking }) {
-  const { id, seriesId, status, regNumber, driverName } = booking;
+function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
+  const { id, status, regNumber, driverName } = booking;
   const { organisation } = useProfile();
-  const client = useQueryClient();
-  const [series] = useState(() => client.getQueryData<Booking[]>(seriesKey(seriesId)));
   const [isAssigning, setAssigning] = useState(false);
   const canAssign = useMay()(candidatesApi.list) && status === 'pending';
-  const message = shareMessage(organisation, series ?? [booking]);
+  const message = shareMessage(organisation, trips);
 
   const assign = () => setAssigning(true);
   const share = () => shareText(message);
@@ -95,7 +91,7 @@ function Saved({ booking }: { booking: Booking }) {
   return (
     <>
       <CodePanel booking={booking} />
-      {regNumber !== null && (
+      {regNumber !== null && status !== 'cancelled' && (
         <Notice tone="green" icon={Ambulance} message={`Assigned to ${dotted(regNumber, driverName)}`} />
       )}
       {canAssign && <Button size="large" icon={Ambulance} label="Assign" onPress={assign} />}
@@ -139,9 +135,19 @@ function Saved({ booking }: { booking: Booking }) {
 export function BookingSavedScreen() {
   const [{ id }] = useParams('BookingSaved');
   const query = useBooking(id);
+  const series = useSeries(query.data?.seriesId ? id : null);
+  const isCancelled = query.data?.status === 'cancelled' && !query.data.seriesId;
   return (
-    <Screen title="Booking saved" width="form">
-      <QueryView query={query}>{(booking) => <Saved booking={booking} />}</QueryView>
+    <Screen title={isCancelled ? 'Booking cancelled' : 'Booking saved'} width="form">
+      <QueryView query={query}>
+        {(booking) =>
+          booking.seriesId ? (
+            <QueryView query={series}>{({ items }) => <Saved booking={booking} trips={items} />}</QueryView>
+          ) : (
+            <Saved booking={booking} trips={[booking]} />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,4 @@
-import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { QueryView } from '../../components/QueryView';
 import { useBooking } from '../../data/queries/bookings';
 import { useProfile } from '../../data/session/useProfile';
@@ -10,8 +8,9 @@ import { Screen } from '../../ui/Screen';
 import { BookingForm } from './BookingForm';
 import { useDraftSlot, type DraftSlot } from './draft';
 import { DraftNotice } from './DraftNotice';
+import { useSaving } from './saving/useSaving';
 import { useBookingForm } from './useBookingForm';
-import { useCreateBooking } from './useCreateBooking';
+import { useEarlierPatient } from './useEarlierPatient';
 import { blankValues, bookingAgain, returnTrip, type FormValues } from './values';
 
 interface NewBookingProps {
@@ -24,44 +23,23 @@ interface NewBookingProps {
 
 function NewBooking({ title, start, slot, isCopy }: NewBookingProps) {
   const [initial] = useState(start);
-  const state = useBookingForm(initial, slot);
-  const { form } = state;
-  const book = useCreateBooking(state);
-  const isRepeat = useWatch({ control: form.control, name: 'when' }) === 'repeat';
+  const draft = useBookingForm(slot, initial);
+  const saving = useSaving(draft, ({ id }) => goInstead('BookingSaved', { id }));
+  const fillFrom = useEarlierPatient(draft.form, initial);
 
-  /** What this call has already given wins over what the last one gave. */
-  function fillFrom(patient: EarlierPatient): void {
-    const { when, scheduledAt, weekdays, until, condition, hospitalId, stops } = form.getValues();
-    const earlier = bookingAgain(patient);
-    form.reset({
-      ...{ ...earlier, when, scheduledAt, weekdays, until },
-      condition: condition || earlier.condition,
-      hospitalId: hospitalId ?? earlier.hospitalId,
-      stops: stops.some(({ place }) => place) ? stops : earlier.stops,
-    });
+  function discard(): void {
+    draft.rebase(undefined, initial);
+    setTimeout(() => draft.form.setFocus('patientPhone'));
   }
 
   return (
     <BookingForm
       title={title}
-      form={form}
-      saveLabel={isRepeat ? 'Save bookings' : 'Save booking'}
-      notices={
-        state.isRestored && (
-          <DraftNotice
-            onDiscard={() => {
-              state.startOver(initial);
-              setTimeout(() => form.setFocus('patientPhone'));
-            }}
-          />
-        )
-      }
-      onPatient={isCopy ? undefined : fillFrom}
-      onSave={async (submission) => {
-        const { id } = await book(submission);
-        state.finish();
-        goInstead('BookingSaved', { id });
-      }}
+      draft={draft}
+      saving={saving}
+      isNew
+      notices={draft.isRestored && !draft.notes.base && <DraftNotice onDiscard={discard} />}
+      onPatient={isCopy || draft.notes.base ? undefined : fillFrom}
     />
   );
 }

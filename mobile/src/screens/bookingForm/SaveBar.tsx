@@ -14,6 +14,8 @@ interface SaveBarProps {
   /** For an edit; null was "fare pending". */
   fareBefore?: number | null;
   label: string;
+  /** The last save got no answer. */
+  isInDoubt: boolean;
   onSave: () => unknown;
 }
 
@@ -33,13 +35,21 @@ function summarise(
   return [now, `Was ${formatRupees(before)}${change}`];
 }
 
-export function SaveBar({ form: { control }, pricing, fareBefore, label, onSave }: SaveBarProps) {
+export function SaveBar({ form: { control }, pricing, fareBefore, label, isInDoubt, onSave }: SaveBarProps) {
   const { errors, isSubmitting } = useFormState({ control });
   const [fare, detail] = summarise(pricing, fareBefore);
   return (
     <>
-      {errors.root?.message !== undefined && (
-        <Notice tone="red" title="Not saved" message={errors.root.message} />
+      {isInDoubt ? (
+        <Notice
+          tone="red"
+          title="Perhaps not saved"
+          message={`${errors.root?.message ?? 'No answer came.'} Saving again will not book it twice.`}
+        />
+      ) : (
+        errors.root?.message !== undefined && (
+          <Notice tone="red" title="Not saved" message={errors.root.message} />
+        )
       )}
       <Row gap="md">
         <Column grow gap="none" role="status" aria-label="Fare so far">

@@ -87,7 +87,10 @@ export function VehicleTiles({ form: { control }, pricing }: { form: BookingForm
             chosen={type === field.value}
             pricing={pricing}
             free={free?.find((vehicles) => vehicles.type === type)}
-            onChoose={() => field.onChange(type)}
+            onChoose={() => {
+              field.onChange(type);
+              field.onBlur();
+            }}
           />
         ))}
       </Row>

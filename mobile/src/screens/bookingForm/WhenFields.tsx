@@ -76,7 +76,7 @@ export function WhenFields({ form, mayRepeat }: { form: BookingFormState; mayRep
       <Field label="When">
         <Segments
           label="When"
-          options={mayRepeat ? TIMINGS : TIMINGS.slice(0, 2)}
+          options={mayRepeat || when === 'repeat' ? TIMINGS : TIMINGS.slice(0, 2)}
           value={when}
           onChange={choose}
         />

@@ -2,18 +2,13 @@ import { HOUR } from '@ambufleet/core/time';
 import { useEffect, useState } from 'react';
 import { keptOnDevice } from '../../data/offline/allowList';
 import { useProfile } from '../../data/session/useProfile';
-import type { Submission } from './formSchema';
-import type { FormValues } from './values';
+import type { Draft } from './draftTypes';
+import { fromFirstRelease, withEveryField, type FirstDraft } from './earlierDrafts';
 
-export interface Draft {
-  values: FormValues;
-  /** For an edit, the booking as it stood when the edit began. */
-  base?: { version: number; values: FormValues };
-  /** A save that got no answer, and so may have gone through. */
-  unanswered?: { key: string; submission: Submission };
-}
-
-type Drafts = Record<string, Draft & { savedAt: number }>;
+type Drafts = Record<
+  string,
+  ((Draft & { format: 2 }) | (FirstDraft & { format?: never })) & { savedAt: number }
+>;
 
 /** About a shift. An older draft is another day's caller. */
 const KEPT_FOR = 12 * HOUR;
@@ -47,10 +42,13 @@ export function useDraftSlot(purpose: string): DraftSlot | null {
   useEffect(() => {
     const keep = (draft: Draft | null) =>
       changeDrafts((drafts) => {
-        if (draft) drafts[name] = { ...draft, savedAt: Date.now() };
+        if (draft) drafts[name] = { ...draft, format: 2, savedAt: Date.now() };
         else delete drafts[name];
       });
-    void changeDrafts(() => {}).then((drafts) => setSlot({ name, keep, found: drafts[name] ?? null }));
+    void changeDrafts(() => {}).then(({ [name]: kept }) => {
+      const found = kept && withEveryField(kept.format ? kept : fromFirstRelease(kept, name));
+      setSlot({ name, keep, found: found ?? null });
+    });
   }, [name]);
   return slot?.name === name ? slot : null;
 }

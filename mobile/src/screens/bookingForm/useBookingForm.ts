@@ -1,52 +1,71 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import type { Draft, DraftSlot } from './draft';
+import type { DraftSlot } from './draft';
+import type { Draft, Stored } from './draftTypes';
 import { formSchema, type BookingFormState } from './formSchema';
-import { isSame, type FormValues } from './values';
+import { changesBetween } from './saving/changes';
+import type { FormValues } from './values';
 
-type DraftNotes = Omit<Draft, 'values'>;
+type Notes = Omit<Draft, 'values'>;
 
-/** The form's state, with every change kept as a draft until `finish`. */
-export function useBookingForm(initial: FormValues, slot: DraftSlot, initialNotes: DraftNotes = {}) {
+/** The form's state, with every change kept as a draft until `finish`. `edited` is the booking that it edits. */
+export function useBookingForm(slot: DraftSlot, initial: FormValues, edited?: Stored) {
   const form: BookingFormState = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: slot.found?.values ?? initial,
   });
   const [isRestored, setRestored] = useState(slot.found !== null);
-  const notes = useRef<DraftNotes | null>(slot.found ?? initialNotes);
-  const untouched = useRef(initial);
+  const [notes, setNotes] = useState<Notes>(slot.found ?? { base: edited });
+  /** A save outlasts the render that began it, so it reads these. */
+  const latest = useRef({ notes, isFinished: false, isOpen: true });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          if (!notes.current) return;
-          const isWorthKeeping = notes.current.unanswered || !isSame(values, untouched.current);
-          void slot.keep(isWorthKeeping ? { ...notes.current, values } : null);
-        },
-      }),
-    [form, slot],
-  );
+  function keep(): Promise<unknown> {
+    const { notes, isFinished } = latest.current;
+    const values = form.getValues();
+    const isWorthKeeping =
+      notes.unanswered ||
+      notes.base?.isOwnSave ||
+      changesBetween(notes.base?.values ?? initial, values).length > 0;
+    return slot.keep(isWorthKeeping && !isFinished ? { ...notes, values } : null);
+  }
+
+  function note(change: Notes): Promise<unknown> {
+    latest.current.notes = { ...latest.current.notes, ...change };
+    setNotes(latest.current.notes);
+    return keep();
+  }
+
+  const onChange = useEffectEvent(() => void keep());
+  useEffect(() => {
+    const state = latest.current;
+    state.isOpen = true;
+    const unsubscribe = form.subscribe({ formState: { values: true }, callback: () => onChange() });
+    return () => {
+      state.isOpen = false;
+      unsubscribe();
+    };
+  }, [form]);
 
   return {
     form,
     isRestored,
-    notes: () => notes.current ?? {},
-    note(change: DraftNotes): Promise<unknown> {
-      notes.current = { ...notes.current, ...change };
-      return slot.keep({ ...notes.current, values: form.getValues() });
-    },
-    startOver(values: FormValues, fresh: DraftNotes = {}): void {
-      [notes.current, untouched.current] = [fresh, values];
+    notes,
+    latestNotes: () => latest.current.notes,
+    note,
+    /** Goes on with `values`, as changes to `base`, or as a new booking. */
+    rebase(base: Stored | undefined, values: FormValues): void {
       form.reset(values);
       setRestored(false);
-      void slot.keep(null);
+      void note({ base, unanswered: undefined });
     },
-    finish(): void {
-      notes.current = null;
-      void slot.keep(null);
+    /** Erases the draft. False if the user has left the form meanwhile. */
+    finish(): boolean {
+      latest.current.isFinished = true;
+      void keep();
+      return latest.current.isOpen;
     },
   };
 }
+
+export type BookingDraft = ReturnType<typeof useBookingForm>;

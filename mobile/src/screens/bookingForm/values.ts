@@ -8,6 +8,8 @@ import { boxHolding, type BoxValue } from '../../components/place/chosenPlace';
 export interface FormStop extends BoxValue {
   key: string;
   directions: string;
+  /** Where the directions lead, if they came with a saved place or a booking. */
+  directionsCameWith?: Point;
   boards: boolean;
 }
 
@@ -47,13 +49,17 @@ export function blankValues(hospitalId: string | null): FormValues {
   };
 }
 
+export function withItsDirections(stop: FormStop): FormStop {
+  return stop.directions ? { ...stop, directionsCameWith: positionsOf([stop])[0] } : stop;
+}
+
 function toFormStop(stop: Stop): FormStop {
-  return {
+  return withItsDirections({
     ...boxHolding(stop),
     key: `stop-${stop.seq}`,
     directions: stop.directions ?? '',
     boards: stop.boards,
-  };
+  });
 }
 
 type Trip = Omit<EarlierPatient, 'bookingId' | 'trips'>;

@@ -11,8 +11,10 @@ import {
   type ChosenPlace,
 } from '../../../components/place/chosenPlace';
 import { nameOfPosition } from '../../../data/queries/places';
+import { toast } from '../../../ui/toast';
 import type { BookingFormState } from '../formSchema';
 import { blankStop, boardingStop, isSame, positionsOf, stopsInUse, type FormStop } from '../values';
+import { directionsAt } from './directions';
 
 /** The list of stops and every change to it, whether made in a box, by dragging a row or on the map. */
 export function useStops(form: BookingFormState) {
@@ -95,9 +97,20 @@ export function useStops(form: BookingFormState) {
       else boxes.current.delete(key);
     },
     setPlace(key: string, value: BoxValue, found?: FoundPlace): void {
-      update(key, ({ directions }) => ({ ...value, directions: directions || (found?.directions ?? '') }));
+      if (!found) return update(key, () => value);
+      const before = form.getValues('stops').find((stop) => stop.key === key);
+      if (!before) return;
+      const after = directionsAt(before, found, found.directions);
+      update(key, () => ({ ...value, ...after }));
+      if (!before.directions || before.directions === after.directions) return;
+      const putBack = () =>
+        update(key, () => ({ directions: before.directions, directionsCameWith: undefined }));
+      toast('The directions for the earlier place were removed.', {
+        action: { label: 'Put back', onPress: putBack },
+      });
     },
-    setDirections: (key: string, directions: string) => update(key, () => ({ directions })),
+    setDirections: (key: string, directions: string) =>
+      update(key, () => ({ directions, ...(directions === '' && { directionsCameWith: undefined }) })),
     setBoarding: (key: string) => change((all) => all.map((stop) => ({ ...stop, boards: stop.key === key }))),
     add(): void {
       if (!canAdd) return;

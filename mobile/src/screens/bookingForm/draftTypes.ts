@@ -1,0 +1,25 @@
+import type { FormValues } from './values';
+
+/** A booking as the form last knew it. */
+export interface Stored {
+  id: string;
+  version: number;
+  values: FormValues;
+  /** The trips of a repeat that hold these values, if not all do. */
+  tripIds?: string[];
+  /** This form has stored something, and the user is yet to see the outcome. */
+  isOwnSave?: boolean;
+}
+
+/** One save, under its idempotency key. */
+export interface Attempt extends Pick<Stored, 'values' | 'tripIds'> {
+  key: string;
+}
+
+export interface Draft {
+  values: FormValues;
+  /** What `values` are changes to: the booking being edited, or the one that this form has made. */
+  base?: Stored;
+  /** A save that got no answer, and so may have gone through. */
+  unanswered?: Attempt;
+}
