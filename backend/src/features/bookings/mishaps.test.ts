@@ -1,0 +1,339 @@
+import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { candidatesApi } from '@ambufleet/core/api/candidates';
+import { fleetApi } from '@ambufleet/core/api/fleet';
+import { mishapsApi } from '@ambufleet/core/api/mishaps';
+import { notificationsApi } from '@ambufleet/core/api/notifications';
+import { shiftsApi } from '@ambufleet/core/api/shifts';
+import { tripsApi } from '@ambufleet/core/api/trips';
+import { CODE_TRIES } from '@ambufleet/core/bookingStatus';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { nextStep } from '@ambufleet/core/nextStep';
+import { decodePolyline } from '@ambufleet/core/polyline';
+import { MINUTE, toIso } from '@ambufleet/core/time';
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import type { TestCrew } from '../../testing/operator';
+import { createTrackedOperator, installHighStreet, type TrackedOperator } from '../../testing/tracking';
+import { startWorld, type World } from '../../testing/world';
+
+let world: World;
+let op: TrackedOperator;
+let first: TestCrew;
+let relief: TestCrew;
+let at: (name: string) => Point;
+
+beforeAll(async () => {
+  world = await startWorld({
+    frozenAt: '2027-01-06T04:30:00Z',
+    prepareDataDir: async (dir) => (at = await installHighStreet(dir)),
+  });
+  op = await createTrackedOperator(world);
+});
+beforeEach(async () => void ([first, relief] = [await op.addCrew(), await op.addCrew()]));
+afterAll(() => world.close());
+
+const now = () => toIso(world.clock.now());
+const place = (name: string) => ({ address: `Place ${name}`, ...at(name) });
+/** So many km along the 3 km from `p` to `d`. */
+const along = (km: number) => ({
+  lat: at('p').lat,
+  lon: at('p').lon + ((at('d').lon - at('p').lon) * km) / 3,
+});
+const read = (params) => op.dispatcher.api(bookingsApi.read, { params });
+const post = (member, { id }, path, body = {}) => member.send('POST', `/bookings/${id}/${path}`, body);
+const tripOnMap = async ({ vehicle }: TestCrew) =>
+  (await op.dispatcher.api(fleetApi.card, { params: vehicle })).trip!;
+const lastNotice = async ({ driver }: TestCrew) => (await driver.api(notificationsApi.list)).items.at(-1);
+const drop = ({ driver }: TestCrew, params) =>
+  driver.api(tripsApi.transition, { params, body: { to: 'dropped' } });
+const changeCrew = (params, { vehicle }: TestCrew, more = {}) =>
+  op.dispatcher.api(tripsApi.changeCrew, {
+    params,
+    body: { vehicleId: vehicle.id, reason: 'Breakdown', ...more },
+  });
+const divert = (params, to: string, more = {}) =>
+  op.dispatcher.api(tripsApi.changeDrop, { params, body: { drop: place(to), reason: 'No bed', ...more } });
+
+async function driveTo(crew: TestCrew, point: Point, fields = {}) {
+  world.clock.advance(4 * MINUTE);
+  await op.visit(crew, [point], fields);
+}
+
+/** From `p` to `d`, with the patient aboard the first crew's vehicle. */
+async function startTrip(fields = {}) {
+  const stops = [
+    { kind: 'pickup' as const, ...place('p') },
+    { kind: 'drop' as const, ...place('d') },
+  ];
+  return op.drive(await op.book({ stops, ...fields }), first, 'picked_up');
+}
+
+async function startTwoPickups(boarding: number) {
+  const pickups = ['g', 'p'].map((name, index) => ({
+    kind: 'pickup' as const,
+    ...place(name),
+    boards: index + 1 === boarding,
+  }));
+  return op.drive(
+    await op.book({ stops: [...pickups, { kind: 'drop', ...place('d') }] }),
+    first,
+    'dispatched',
+  );
+}
+
+describe('a breakdown with the patient aboard', () => {
+  it('sends the relief to the broken vehicle, which leaves the road, and bills nothing for it', async () => {
+    const booking = await startTrip();
+    await driveTo(first, along(1));
+    await op.visit(relief, [at('g')], { acOn: false });
+    const changed = await changeCrew(booking, relief, { offRoad: true });
+    expect(changed.stops).toEqual(booking.stops);
+    expect((await op.listed(first)).state).toBe('maintenance');
+    expect(await lastNotice(first)).toMatchObject({ kind: 'unassigned', relief: relief.vehicle.regNumber });
+
+    const held = await relief.driver.api(bookingsApi.read, { params: booking });
+    expect(nextStep(held).kind).toBe('accept');
+    expect(held.handover).toMatchObject({
+      regNumber: first.vehicle.regNumber,
+      driverPhone: first.driver.user.phone,
+    });
+    expect(distanceKm(held.handover!.place!, along(1))).toBeLessThan(0.01);
+
+    world.clock.advance(20 * MINUTE);
+    await world.runJobs();
+    const onMap = await tripOnMap(relief);
+    expect(onMap).toMatchObject({
+      unansweredSince: held.handover!.calledAt,
+      eta: { km: 3 },
+      geofence: 'armed',
+    });
+    expect(distanceKm(decodePolyline(onMap.approachPolyline!)[0]!, at('g'))).toBeLessThan(0.01);
+    expect(await op.alertsOf(relief, 'ac_off')).toEqual([]);
+
+    expect(nextStep((await post(relief.driver, booking, 'accept')).body).kind).toBe('takeOver');
+    await op.visit(relief, [along(1)], { acOn: false });
+    const aboard = (await post(relief.driver, booking, 'take-over')).body;
+    expect([nextStep(aboard).kind, aboard.handover.driverPhone]).toEqual(['drop', null]);
+    expect(await tripOnMap(relief)).toMatchObject({ handover: null, eta: { km: 2 } });
+    await driveTo(relief, along(2), { acOn: false });
+    await driveTo(relief, at('d'), { acOn: false });
+    expect(await op.alertsOf(relief, 'ac_off')).toHaveLength(1);
+    expect(await drop(relief, booking)).toMatchObject({ routeKm: 3, waitingMinutes: 0, fareFinal: 100_000 });
+
+    await op.dispatcher.api(mishapsApi.setMaintenance, {
+      params: first.vehicle,
+      body: { maintenance: false },
+    });
+    expect((await op.listed(first)).state).toBe('available');
+  });
+
+  it('takes no fix from before the pickup for its position, and lets the desk give one', async () => {
+    await op.visit(first, [at('g')]);
+    await driveTo(relief, at('s'));
+    const booking = await startTrip();
+    expect((await changeCrew(booking, relief)).handover).toMatchObject({ place: null });
+    expect(await tripOnMap(relief)).toMatchObject({ eta: null, approachPolyline: null, geofence: 'waiting' });
+
+    const body = { place: { ...place('g'), directions: 'Under the flyover' } };
+    await op.dispatcher.api(mishapsApi.moveHandover, { params: booking, body });
+    await world.runJobs();
+    expect(await tripOnMap(relief)).toMatchObject({ handover: body, eta: { km: 4 }, geofence: 'armed' });
+    expect((await lastNotice(relief))?.kind).toBe('handover_moved');
+    await op.visit(relief, [at('s'), at('s'), at('s')]);
+    expect(await op.alertsOf(relief, 'route_deviation')).toEqual([]);
+  });
+
+  it('follows the patient through a second and a third breakdown', async () => {
+    const [second, third] = [await op.addCrew('ALS'), await op.addCrew()];
+    const booking = await startTrip();
+    await driveTo(first, along(1));
+    const { handover } = await changeCrew(booking, relief);
+    await driveTo(relief, at('g'));
+    const { target } = await op.dispatcher.api(candidatesApi.list, { params: booking });
+    expect(distanceKm(target!, along(1))).toBeLessThan(0.01);
+    expect(await changeCrew(booking, second)).toMatchObject({
+      assignedType: 'ALS',
+      vehicleType: 'BLS',
+      handover: { ...handover, calledAt: now() },
+    });
+    expect((await lastNotice(first))?.relief).toBe(second.vehicle.regNumber);
+    expect((await lastNotice(relief))?.relief).toBeUndefined();
+
+    await post(second.driver, booking, 'take-over');
+    await driveTo(second, along(2));
+    const again = (await changeCrew(booking, third)).handover!;
+    expect(again).toMatchObject({ driverPhone: second.driver.user.phone, doneAt: null });
+    expect(distanceKm(again.place!, along(2))).toBeLessThan(0.01);
+
+    const repaired = await changeCrew(booking, second);
+    expect([repaired.handover, nextStep(repaired).kind]).toEqual([null, 'drop']);
+  });
+
+  it('keeps the queued steps of a driver who goes on in a replacement vehicle', async () => {
+    const booking = await startTrip();
+    await driveTo(first, along(1));
+    await op.admin.api(shiftsApi.update, { params: relief.shift, body: { end: now() } });
+    await op.admin.api(shiftsApi.update, { params: first.shift, body: { end: now() } });
+    const spell = {
+      start: now(),
+      end: first.shift.end,
+      driverId: first.driver.user.id,
+      vehicleId: relief.vehicle.id,
+    };
+    await op.dispatcher.api(shiftsApi.create, { body: spell });
+
+    const changed = await changeCrew(booking, relief, { offRoad: true });
+    expect(changed).toMatchObject({
+      driverId: first.driver.user.id,
+      handover: { vehicleId: first.vehicle.id },
+    });
+    expect([(await op.listed(first)).state, (await op.listed(relief)).state]).toEqual([
+      'maintenance',
+      'on_trip',
+    ]);
+    const queued = { to: 'dropped', at: now(), assignmentId: booking.assignmentId };
+    expect((await post(first.driver, booking, 'transition', queued)).body.status).toBe('dropped');
+  });
+
+  it("does not replace a colleague's relief, nor take it off the road, from a stale screen", async () => {
+    const booking = await startTrip();
+    await changeCrew(booking, relief);
+    const stale = { assignmentId: booking.assignmentId, offRoad: true };
+    await expect(changeCrew(booking, await op.addCrew(), stale)).rejects.toThrow('has just changed the crew');
+    expect(await op.listed(relief)).toMatchObject({ bookingId: booking.id, maintenance: false });
+  });
+});
+
+describe('a change of crew between pickups', () => {
+  it.each([1, 2])(
+    'keeps the finished stop and bills no wait for the relief, boarding at %i',
+    async (boarding) => {
+      const booking = await startTwoPickups(boarding);
+      await post(first.driver, booking, 'stops/1/arrive');
+      world.clock.advance(7 * MINUTE);
+      await (boarding === 1
+        ? post(first.driver, booking, 'verify-code', { code: booking.code })
+        : post(first.driver, booking, 'stops/1/depart'));
+      world.clock.advance(5 * MINUTE);
+      const [finished] = (await post(first.driver, booking, 'stops/2/arrive')).body.stops;
+      world.clock.advance(10 * MINUTE);
+
+      const changed = await changeCrew(booking, relief);
+      expect(changed.stops).toMatchObject([finished, { arrivedAt: null }, {}]);
+      expect(nextStep(changed)).toMatchObject({ kind: 'accept', stop: { seq: 2 } });
+      world.clock.advance(40 * MINUTE);
+      await post(relief.driver, booking, 'stops/2/arrive');
+      world.clock.advance(2 * MINUTE);
+      await (boarding === 2
+        ? post(relief.driver, booking, 'verify-code', { code: booking.code })
+        : post(relief.driver, booking, 'stops/2/depart'));
+      expect(nextStep(await read(booking)).kind).toBe('drop');
+      expect(await drop(relief, booking)).toMatchObject({ waitingMinutes: 9, fareFinal: 104_500 });
+    },
+  );
+
+  it('keeps it through Unassign too, and ranks vehicles by the pickup still to make', async () => {
+    const booking = await startTwoPickups(2);
+    await post(first.driver, booking, 'stops/1/arrive');
+    const [finished] = (await post(first.driver, booking, 'stops/1/depart')).body.stops;
+    expect((await post(op.dispatcher, booking, 'transition', { to: 'pending' })).body.stops[0]).toEqual(
+      finished,
+    );
+    expect((await op.dispatcher.api(candidatesApi.list, { params: booking })).target).toEqual(at('p'));
+  });
+
+  it('raises a code lock again in the name of the new crew', async () => {
+    const booking = await startTwoPickups(1);
+    const code = booking.code === '0000' ? '0001' : '0000';
+    for (let tries = 0; tries < CODE_TRIES; tries++)
+      await post(first.driver, booking, 'verify-code', { code });
+    expect((await changeCrew(booking, relief)).codeAttempts).toBe(CODE_TRIES);
+    expect(await op.alertsOf(first, 'code_locked')).toMatchObject([{ clearedAt: now() }]);
+    expect(await op.alertsOf(relief, 'code_locked')).toMatchObject([{ clearedAt: null }]);
+    await post(op.dispatcher, booking, 'reissue-code');
+    expect(await op.alertsOf(relief, 'code_locked')).toMatchObject([{ clearedAt: now() }]);
+  });
+});
+
+describe('a queued Decline', () => {
+  it.each([
+    [[], 'pending'],
+    [['accept'], 'dispatched'],
+    [['stops/1/arrive'], 'dispatched'],
+  ])('after the desk recorded %j leaves the trip %s', async (steps, status) => {
+    const booking = await startTwoPickups(1);
+    const decline = { to: 'pending', at: now(), assignmentId: booking.assignmentId };
+    world.clock.advance(MINUTE);
+    for (const step of steps) await post(op.dispatcher, booking, step, { reason: 'By phone' });
+    const answer = await post(first.driver, booking, 'transition', decline);
+    expect([answer.status, (await read(booking)).status]).toEqual([status === 'pending' ? 200 : 409, status]);
+  });
+});
+
+describe('a diversion', () => {
+  const preview = (params, to: string, more = {}) =>
+    op.dispatcher.api(mishapsApi.previewDrop, { params, body: { drop: place(to), ...more } });
+
+  it('bills the road to each turn plus the new leg, as previewed', async () => {
+    const booking = await startTrip();
+    await driveTo(first, at('d'));
+    expect(await preview(booking, 's')).toMatchObject({ routeKm: 8, drivenKm: 3, before: { routeKm: 3 } });
+    expect((await read(booking)).routeKm).toBe(3);
+    await divert(booking, 's');
+    await driveTo(first, at('s'));
+
+    const shown = await preview(booking, 'g');
+    expect(shown).toMatchObject({ routeKm: 12, drivenKm: 8, fare: 104_000 });
+    await expect(divert(booking, 'g', { expectedFare: 100_000 })).rejects.toThrow('The fare is now ₹1,040');
+    await driveTo(first, at('p'));
+    const diverted = await divert(booking, 'g', { turnedAt: shown.turnedAt, expectedFare: shown.fare });
+    expect(diverted).toMatchObject({
+      stops: [{ seq: 1 }, { seq: 2, kind: 'drop', ...place('g') }],
+      diversions: [{ from: 'Place d' }, { from: 'Place s' }],
+      legs: [{ km: 12 }],
+    });
+    expect((await post(op.dispatcher, booking, 'price')).body.routeKm).toBe(12);
+    expect(await drop(first, booking)).toMatchObject({ routeKm: 12, source: 'road', fareFinal: 104_000 });
+  });
+
+  it('has no turn while pickups remain', async () => {
+    await op.visit(first, [at('s')]);
+    const booking = await startTwoPickups(1);
+    expect(await divert(booking, 's')).toMatchObject({ routeKm: 4, diversions: null });
+    await post(first.driver, booking, 'verify-code', { code: booking.code });
+    expect(await divert(booking, 'd')).toMatchObject({ routeKm: 5, diversions: null });
+  });
+
+  it('asks where a vehicle with no recent fix turned', async () => {
+    const booking = await startTrip();
+    await driveTo(first, along(1));
+    world.clock.advance(6 * MINUTE);
+    const refusal = await post(op.dispatcher, booking, 'change-drop', { drop: place('s'), reason: 'No bed' });
+    expect([refusal.status, refusal.body.field]).toEqual([422, 'turnedAt']);
+    expect((await divert(booking, 's', { turnedAt: at('d') })).routeKm).toBe(8);
+  });
+
+  it('keeps a typed distance for the part already driven', async () => {
+    const booking = await startTrip({ manualKm: 24 });
+    expect(await preview(booking, 's', { turnedAt: along(1.5) })).toMatchObject({
+      drivenKm: 12,
+      routeKm: 15.5,
+    });
+    expect(await divert(booking, 's', { manualKm: 30 })).toMatchObject({ routeKm: 30, fareQuoted: 140_000 });
+    await driveTo(first, at('s'));
+    expect(await divert(booking, 'g')).toMatchObject({ routeKm: 34, source: 'manual', fareQuoted: 148_000 });
+  });
+
+  it('is never billed on an estimate', async () => {
+    const booking = await startTrip({ manualKm: 24 });
+    const offTheMap = { drop: { address: 'Far away', lat: 22, lon: 80 }, turnedAt: at('d') };
+    expect(await divert(booking, 's', offTheMap)).toMatchObject({ source: 'estimate', fareQuoted: null });
+  });
+
+  it('turns where the patient waits, not where the relief is', async () => {
+    const booking = await startTrip();
+    await driveTo(first, at('d'));
+    await op.visit(relief, [at('g')]);
+    await changeCrew(booking, relief);
+    expect((await divert(booking, 's')).routeKm).toBe(8);
+  });
+});
