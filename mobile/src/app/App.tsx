@@ -1,10 +1,11 @@
 import { authApi } from '@ambufleet/core/api/auth';
+import type { Role } from '@ambufleet/core/api/endpoint';
 import { MINUTE } from '@ambufleet/core/time';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from '../data/queries/client';
-import { useRead } from '../data/queries/hooks';
+import { POLL, useRead } from '../data/queries/hooks';
 import { useServerHealth } from '../data/queries/server';
 import { currentProfile, setProfile } from '../data/session/session';
 import { isMember, MemberContext } from '../data/session/useProfile';
@@ -25,9 +26,10 @@ function QueryCache({ children }: { children: ReactNode }) {
 }
 
 /** Keeps the clock, and the user's role and organisation, in step with the server. */
-function SessionRefresh() {
+function SessionRefresh({ role }: { role: Role }) {
   useServerHealth();
-  const { data } = useRead(authApi.readProfile, {}, { poll: MINUTE });
+  // This is how a page that polls nothing else learns that its user was switched off. A driver's app always polls.
+  const { data } = useRead(authApi.readProfile, {}, { poll: role === 'driver' ? MINUTE : POLL });
   useEffect(() => data && setProfile(data), [data]);
   return null;
 }
@@ -39,7 +41,7 @@ export function App() {
       <SafeAreaProvider>
         <DeviceProviders>
           <QueryCache key={profile && `${profile.user.id} ${profile.user.role} ${profile.user.hospitalId}`}>
-            {profile ? <SessionRefresh /> : <SignInScreen />}
+            {profile ? <SessionRefresh role={profile.user.role} /> : <SignInScreen />}
             {profile &&
               (isMember(profile) ? (
                 <MemberContext value={profile}>
@@ -48,8 +50,8 @@ export function App() {
               ) : (
                 <SetupScreen />
               ))}
+            <ConfirmHost />
           </QueryCache>
-          <ConfirmHost />
           <ToastHost />
         </DeviceProviders>
       </SafeAreaProvider>

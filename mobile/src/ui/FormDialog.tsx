@@ -11,7 +11,7 @@ interface FormDialogProps<Values extends FieldValues, Output> {
   title: string;
   description?: string;
   form: UseFormReturn<Values, unknown, Output>;
-  /** The dialog closes once this resolves, and shows why if it rejects. */
+  /** The dialog closes once this resolves to anything but false, and shows why if it rejects. */
   onSave: (values: Output) => Promise<unknown>;
   onClose: () => void;
   saveLabel?: string;
@@ -32,8 +32,7 @@ export function FormDialog<Values extends FieldValues, Output>({
 }: FormDialogProps<Values, Output>) {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const submit = submitWith(form, async (values) => {
-    await onSave(values);
-    onClose();
+    if ((await onSave(values)) !== false) onClose();
   });
 
   // On a phone the keyboard would hide the rest of the form.

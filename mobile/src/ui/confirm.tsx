@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Alert, Platform } from 'react-native';
 import { createSignal, useSignal } from '../platform/signal';
 import { Button } from './Button';
@@ -30,6 +31,8 @@ export function confirm({ cancel = 'Not now', ...question }: Question): Promise<
 
 export function ConfirmHost() {
   const question = useSignal(asked);
+  // A question may name a patient, so it does not outlive the session that asked it.
+  useEffect(() => () => asked.set(null), []);
   if (!question) return null;
   const answer = (agreed: boolean) => () => {
     asked.set(null);

@@ -49,9 +49,16 @@ export const usersRoutes: Feature = (host) => {
 
   host.route(usersApi.read, (call) => render(call, call.params.id));
 
-  host.route(usersApi.dependants, async (call) => {
-    const { id } = await render(call, call.params.id);
-    return { shifts: await countShiftsToCome(db, 'driverId', id, call.now) };
+  // It is asked before an erasure too, so it reaches deleted users.
+  host.route(usersApi.dependants, async ({ actor, params: { id }, now }) => {
+    found(
+      await db
+        .select()
+        .from(users)
+        .where(and(eq(users.id, id), eq(users.orgId, actor.orgId))),
+      'user',
+    );
+    return { shifts: await countShiftsToCome(db, 'driverId', id, now) };
   });
 
   host.route(usersApi.list, ({ actor, query }) => {

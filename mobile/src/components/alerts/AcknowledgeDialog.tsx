@@ -1,6 +1,7 @@
 import { alertName, alertsApi, type Alert } from '@ambufleet/core/api/alerts';
 import { useWrite } from '../../data/queries/hooks';
-import { countOf, dotted } from '../../text/format';
+import { useProfile } from '../../data/session/useProfile';
+import { countOf, dotted, formatTime } from '../../text/format';
 import { Chip } from '../../ui/Chip';
 import { FormDialog } from '../../ui/FormDialog';
 import { Row } from '../../ui/Stack';
@@ -17,12 +18,25 @@ interface AcknowledgeDialogProps {
 
 export function AcknowledgeDialog({ alert, onClose }: AcknowledgeDialogProps) {
   const form = useZodForm(alertsApi.acknowledge.body, { note: '' });
-  const one = useWrite(alertsApi.acknowledge, { onSuccess: () => toast('Alert acknowledged') });
-  const all = useWrite(alertsApi.acknowledgeAll, {
-    onSuccess: ({ acknowledged }) => toast(`${countOf(acknowledged, 'alert')} acknowledged`),
-  });
+  const { user } = useProfile();
+  const one = useWrite(alertsApi.acknowledge);
+  const all = useWrite(alertsApi.acknowledgeAll);
   const outage = alert === 'outage';
   const kind = outage ? 'stale_position' : alert.kind;
+
+  async function acknowledge(id: string, note?: string | null) {
+    const { ackBy, ackByName, ackAt, ackNote } = await one.mutateAsync({ params: { id }, body: { note } });
+    if (ackBy === user.id || !ackAt) return toast('Alert acknowledged');
+    const theirs = `${ackByName} had acknowledged this at ${formatTime(ackAt)}${ackNote ? `: “${ackNote}”` : ''}.`;
+    toast(note ? `${theirs} Your note was added.` : theirs, { trouble: true });
+  }
+
+  async function acknowledgeAll(note?: string | null) {
+    const { acknowledged } = await all.mutateAsync({ body: { note, kind } });
+    if (acknowledged === 0)
+      throw new Error('Someone has acknowledged them all already, so nothing was stored.');
+    toast(`${countOf(acknowledged, 'alert')} acknowledged`);
+  }
 
   return (
     <FormDialog
@@ -32,11 +46,7 @@ export function AcknowledgeDialog({ alert, onClose }: AcknowledgeDialogProps) {
       }
       form={form}
       saveLabel="Acknowledge"
-      onSave={(body) =>
-        outage
-          ? all.mutateAsync({ body: { ...body, kind } })
-          : one.mutateAsync({ params: { id: alert.id }, body })
-      }
+      onSave={({ note }) => (outage ? acknowledgeAll(note) : acknowledge(alert.id, note))}
       onClose={onClose}
     >
       <TextField

@@ -1,33 +1,33 @@
 import type { Endpoint } from '@ambufleet/core/api/endpoint';
 import type { byId } from '@ambufleet/core/api/fields';
-import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useWrite } from '../../data/queries/hooks';
-import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
 import { FormDialog } from '../../ui/FormDialog';
 import { toast } from '../../ui/toast';
+import { DeleteButton, type DeleteCalls, type Deletion } from './DeleteButton';
+import { useEdit } from './useEdit';
 
-interface RecordCalls {
+interface RecordCalls extends DeleteCalls {
   create: Endpoint & { body: z.ZodType<unknown, FieldValues> };
   update: Endpoint & { params: typeof byId; body: z.ZodType<unknown, FieldValues> };
-  remove: Endpoint & { params: typeof byId };
 }
 
 interface RecordDialogProps<Values extends FieldValues, Output> {
   /** In lower case: "vehicle". */
   noun: string;
   calls: RecordCalls;
-  /** Left out for a new one. */
+  /** As the form opened with it; left out for a new one. */
   record?: { id: string };
   form: UseFormReturn<Values, unknown, Output>;
   /** Takes the place of "Add". */
   verb?: 'Invite';
   description?: string;
-  /** What the question before deleting explains. */
-  ifDeleted: string;
+  /** What the question before deleting explains, or else each way of deleting. */
+  ifDeleted: string | Deletion[];
+  /** Asks before an edit that reaches other records. False goes back to the form. */
+  agreeTo?: (values: Output) => Promise<boolean>;
   onClose: () => void;
   children: ReactNode;
 }
@@ -40,30 +40,24 @@ export function RecordDialog<Values extends FieldValues, Output extends FieldVal
   form,
   verb,
   ifDeleted,
+  agreeTo,
   onClose,
   ...rest
 }: RecordDialogProps<Values, Output>) {
   const announce = (done: string) => toast(`${noun.charAt(0).toUpperCase()}${noun.slice(1)} ${done}`);
   const create = useWrite(calls.create, { onSuccess: () => announce(verb ? 'invited' : 'added') });
   const update = useWrite(calls.update, { onSuccess: () => announce('saved') });
-  const remove = useWrite(calls.remove, {
-    onSuccess() {
-      announce('deleted');
-      onClose();
-    },
-    onError: ({ message }) => form.setError('root', { message }),
-  });
+  const edit = useEdit(record);
+  const question = { label: 'Delete', title: `Delete this ${noun}?`, action: `Delete ${noun}` };
+  const deletions =
+    typeof ifDeleted === 'string'
+      ? record && [{ ...question, id: record.id, message: ifDeleted }]
+      : ifDeleted;
 
-  async function askToDelete(id: string) {
-    if (
-      await confirm({
-        title: `Delete this ${noun}?`,
-        message: ifDeleted,
-        action: `Delete ${noun}`,
-        cancel: 'Keep it',
-      })
-    )
-      remove.mutate({ params: { id } });
+  async function save(values: Output) {
+    if (!record) return create.mutateAsync({ body: values });
+    if (agreeTo && !(await agreeTo(values))) return false;
+    return edit.save(values, (body) => update.mutateAsync({ params: { id: record.id }, body }));
   }
 
   return (
@@ -71,21 +65,21 @@ export function RecordDialog<Values extends FieldValues, Output extends FieldVal
       title={`${record ? 'Edit' : (verb ?? 'Add')} ${noun}`}
       form={form}
       saveLabel={record ? undefined : verb}
-      onSave={(body) =>
-        record ? update.mutateAsync({ params: { id: record.id }, body }) : create.mutateAsync({ body })
-      }
+      onSave={save}
       onClose={onClose}
-      extraAction={
-        record && (
-          <Button
-            kind="danger"
-            icon={Trash}
-            label="Delete"
-            busy={remove.isPending}
-            onPress={() => askToDelete(record.id)}
-          />
-        )
-      }
+      extraAction={deletions?.map((deletion) => (
+        <DeleteButton
+          key={deletion.label}
+          calls={calls}
+          deletion={deletion}
+          onDeleted={() => {
+            if (deletion.done) toast(deletion.done);
+            else announce('deleted');
+            onClose();
+          }}
+          onError={({ message }) => form.setError('root', { message })}
+        />
+      ))}
       {...rest}
     />
   );

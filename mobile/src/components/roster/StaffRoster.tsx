@@ -18,30 +18,29 @@ import { Row } from '../../ui/Stack';
 import { useZodForm } from '../../ui/useZodForm';
 import { QueryView } from '../QueryView';
 import { RecordDialog } from '../records/RecordDialog';
+import { deletionsOf, reachOfEdit, type ChosenCell } from './spellEditing';
 import { useWeek } from './useWeek';
 import { suggestedTimes } from './week';
 import { WeekGrid } from './WeekGrid';
 import { WeekPicker } from './WeekPicker';
 
-function DutyDialog({
-  duty: { id, ...values },
-  staff,
-  onClose,
-}: {
-  duty: Partial<StaffDuty>;
+interface DutyDialogProps extends ChosenCell<StaffDuty> {
   staff: StaffMember[];
   onClose: () => void;
-}) {
+}
+
+function DutyDialog({ record, values, day, now, staff, onClose }: DutyDialogProps) {
   const form = useZodForm(staffDutyInput, values);
   const { control } = form;
   return (
     <RecordDialog
       noun="duty"
+      description={record && reachOfEdit('duty', record, now)}
       calls={staffDutiesApi}
-      record={id ? { id } : undefined}
+      record={record}
       form={form}
       onClose={onClose}
-      ifDeleted="It comes off the roster."
+      ifDeleted={record ? deletionsOf('duty', record, day, now) : []}
     >
       <SelectField
         control={control}
@@ -61,14 +60,14 @@ export function StaffRoster({ hospitalId }: { hospitalId?: string }) {
   const week = useWeek(chosenDay, setChosenDay);
   const staff = useAll(staffApi.list, { query: { hospitalId } });
   const duties = useAll(staffDutiesApi.list, { query: { hospitalId, ...week.range } });
-  const [editing, setEditing] = useState<Partial<StaffDuty> | null>(null);
+  const [editing, setEditing] = useState<ChosenCell<StaffDuty> | null>(null);
   const add = (staffId: string | undefined, day: number) =>
-    setEditing({ staffId, ...suggestedTimes(day, serverNow()) });
+    setEditing({ values: { staffId, ...suggestedTimes(day, serverNow()) }, day, now: serverNow() });
 
   return (
     <QueryView query={staff}>
       {(members) =>
-        members.length === 0 ? (
+        members.length === 0 && !duties.data?.length ? (
           <EmptyState
             icon={CalendarDays}
             title="Nobody to roster yet"
@@ -94,13 +93,13 @@ export function StaffRoster({ hospitalId }: { hospitalId?: string }) {
                   noun="duty"
                   rows={members}
                   spells={spells}
-                  rowOf={({ staffId }) => staffId}
-                  onEdit={setEditing}
+                  rowOf={({ staffId, staffName }) => ({ id: staffId, name: staffName })}
+                  onEdit={(record, day) => setEditing({ record, values: record, day, now: serverNow() })}
                   onAdd={add}
                 />
               )}
             </QueryView>
-            {editing && <DutyDialog duty={editing} staff={members} onClose={() => setEditing(null)} />}
+            {editing && <DutyDialog {...editing} staff={members} onClose={() => setEditing(null)} />}
           </>
         )
       }

@@ -16,6 +16,8 @@ const ROWS_AT_A_TIME = 30;
 export interface GridRow {
   id: string;
   name: string;
+  /** Switched off or deleted: it shows what it had, and takes nothing new. */
+  former?: boolean;
 }
 
 interface WeekGridProps<S extends Spell> {
@@ -25,10 +27,18 @@ interface WeekGridProps<S extends Spell> {
   noun: 'shift' | 'duty';
   rows: readonly GridRow[];
   spells: readonly S[];
-  rowOf: (spell: S) => string;
+  rowOf: (spell: S) => GridRow;
   detailOf?: (spell: S) => string;
-  onEdit: (spell: S) => void;
+  onEdit: (spell: S, day: number) => void;
   onAdd: (rowId: string, day: number) => void;
+}
+
+const toneOf = ({ suspended }: Spell) => (suspended ? 'amber' : 'blue');
+
+function withFormer(rows: readonly GridRow[], named: readonly GridRow[]): GridRow[] {
+  const all = new Map(rows.map((row) => [row.id, row]));
+  for (const row of named) if (!all.has(row.id)) all.set(row.id, { ...row, former: true });
+  return [...all.values()];
 }
 
 function DayCell<S extends Spell>({
@@ -45,23 +55,23 @@ function DayCell<S extends Spell>({
     <>
       {spells.map((spell) => (
         <Touchable
-          key={spell.id}
+          key={spell.id + spell.start}
           aria-label={`${hoursOn(spell, day)} ${detailOf?.(spell) ?? ''} for ${where}`}
           activeColor={color.line}
-          onPress={() => onEdit(spell)}
-          style={styles.spell}
+          onPress={() => onEdit(spell, day)}
+          style={[styles.spell, { backgroundColor: tones[toneOf(spell)].wash }]}
         >
-          <Text variant="caption" tone="blue" style={styles.hours}>
+          <Text variant="caption" tone={toneOf(spell)} style={styles.hours}>
             {hoursOn(spell, day)}
           </Text>
           {detailOf && (
-            <Text variant="caption" tone="blue" numberOfLines={1}>
+            <Text variant="caption" tone={toneOf(spell)} numberOfLines={1}>
               {detailOf(spell)}
             </Text>
           )}
         </Touchable>
       ))}
-      {spells.length === 0 && (
+      {spells.length === 0 && !row.former && (
         <Touchable
           aria-label={`Add a ${noun} for ${where}`}
           onPress={() => onAdd(row.id, day)}
@@ -76,7 +86,8 @@ function DayCell<S extends Spell>({
 
 /** A row for each person or vehicle, and a column for each day; a phone shows the chosen day. */
 export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
-  const { week, heading, rows, spells, rowOf } = props;
+  const { week, heading, spells, rowOf } = props;
+  const rows = withFormer(props.rows, spells.map(rowOf));
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
   const days = useLayout().isPhone ? [week.day] : week.days;
 
@@ -101,10 +112,15 @@ export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
           ))}
         </View>
         {rows.slice(0, limit).map((row) => {
-          const theirs = spells.filter((spell) => rowOf(spell) === row.id);
+          const theirs = spells.filter((spell) => rowOf(spell).id === row.id);
           return (
             <View key={row.id} role="row" style={styles.row}>
-              <Text role="rowheader" variant="strong" style={styles.name}>
+              <Text
+                role="rowheader"
+                variant="strong"
+                tone={row.former ? 'muted' : undefined}
+                style={styles.name}
+              >
                 {row.name}
               </Text>
               {days.map((day, index) => (
@@ -138,7 +154,6 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     paddingHorizontal: gap.sm,
     borderRadius: corner.small,
-    backgroundColor: tones.blue.wash,
   },
   hours: { fontWeight: '600', fontVariant: ['tabular-nums'] },
   add: {

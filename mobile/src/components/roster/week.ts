@@ -1,3 +1,4 @@
+import { within } from '@ambufleet/core/spells';
 import {
   DAY,
   formatIst,
@@ -18,6 +19,8 @@ export interface Spell {
   id: string;
   start: string;
   end: string;
+  /** Nobody is working it. */
+  suspended?: boolean;
 }
 
 /** Weeks begin on Monday. */
@@ -25,18 +28,26 @@ export function weekStartOf(moment: Moment): number {
   return startOfIst(moment, 'day') - ((istWeekday(moment) + 6) % 7) * DAY;
 }
 
-/** A spell shows on the day that it starts, and on a later one only if it would otherwise go unseen. */
+export function isLong({ start, end }: Spell): boolean {
+  return toMillis(end) - toMillis(start) > DAY;
+}
+
+export function hoursOf(day: number): Pick<Spell, 'start' | 'end'> {
+  return { start: toIso(day), end: toIso(day + DAY) };
+}
+
+/** A long spell shows on each of its days. A night's shows on the next only if it would otherwise go unseen. */
 export function spellsOn<S extends Spell>(spells: readonly S[], day: number, isFirstShown: boolean): S[] {
-  const starting = spells.filter(({ start }) => toMillis(start) >= day && toMillis(start) < day + DAY);
-  if (starting.length > 0) return starting;
-  return spells.filter(
-    ({ start, end }) => toMillis(start) < day && toMillis(end) > (isFirstShown ? day : day + DAY - 1),
-  );
+  const touching = spells.filter((spell) => within(spell, hoursOf(day)));
+  const starts = ({ start }: Spell) => toMillis(start) >= day;
+  if (isFirstShown && !touching.some(starts)) return touching;
+  return touching.filter((spell) => starts(spell) || isLong(spell));
 }
 
 /** `19:00–07:00 +1` ends on the next day. */
 export function hoursOn({ start, end }: Spell, day: number): string {
   if (toMillis(start) < day) return toMillis(end) >= day + DAY ? 'All day' : `Until ${formatTime(end)}`;
+  if (toMillis(start) === day && toMillis(end) >= day + DAY) return 'All day';
   const daysLater = Math.floor((toMillis(end) - 1 - day) / DAY);
   return `${formatTime(start)}–${formatTime(end)}${daysLater > 0 ? ` +${daysLater}` : ''}`;
 }

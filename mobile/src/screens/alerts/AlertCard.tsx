@@ -51,6 +51,9 @@ export function AlertCard({ alert, now, onAcknowledge }: AlertCardProps) {
           {ackAt && (
             <Text>{`Acknowledged by ${ackByName} at ${formatTime(ackAt)}${ackNote ? `: ${ackNote}` : ''}`}</Text>
           )}
+          {alert.laterNotes.map(({ byName, at, note }, index) => (
+            <Text key={index}>{`${byName} added at ${formatTime(at)}: ${note}`}</Text>
+          ))}
         </Column>
       </Row>
       <Row wrap style={styles.actions}>

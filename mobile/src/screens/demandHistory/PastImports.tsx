@@ -16,8 +16,8 @@ export function PastImports() {
     onError: toastError,
   });
 
-  async function askToUndo({ id, name }: HistoryImport) {
-    const message = 'Its pickups leave the map, except those that another file holds too.';
+  async function askToUndo({ id, name, rows }: HistoryImport) {
+    const message = `This takes ${countOf(rows, 'pickup')} off the map, less any that another file holds too.`;
     if (await confirm({ title: `Undo ${name}?`, message, action: 'Undo import' }))
       undo.mutate({ params: { id } });
   }

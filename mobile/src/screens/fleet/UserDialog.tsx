@@ -2,6 +2,7 @@ import { userInput, usersApi, type User } from '@ambufleet/core/api/users';
 import { formatPhone } from '@ambufleet/core/phone';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useWatch } from 'react-hook-form';
+import { countDependants } from '../../components/records/dependants';
 import { RecordDialog } from '../../components/records/RecordDialog';
 import type { EditorProps } from '../../components/records/useEditor';
 import { useWrite } from '../../data/queries/hooks';
@@ -9,6 +10,7 @@ import { useHospitalOptions } from '../../data/queries/hospitals';
 import { ROLE_NAMES } from '../../data/session/useProfile';
 import { formatTime } from '../../text/format';
 import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
 import { Notice } from '../../ui/Notice';
 import { optionsOf } from '../../ui/option';
 import { SelectField } from '../../ui/SelectField';
@@ -46,6 +48,17 @@ function SignInCode({ user }: { user: User }) {
   );
 }
 
+async function agreeToGaps(user: User, after: Partial<Pick<User, 'role' | 'active'>>): Promise<boolean> {
+  const drives = ({ role, active }: typeof after) => role === 'driver' && active;
+  const shifts = drives(user) && !drives(after) && (await countDependants(usersApi.dependants, user.id));
+  if (!shifts) return true;
+  return confirm({
+    title: `Leave ${shifts} without a driver?`,
+    message: `The roster shows the gaps. If ${user.name} drives again, they get back the hours that no relief has taken.`,
+    action: after.active ? 'Change role' : 'Switch off',
+  });
+}
+
 export function UserDialog({ record, noun, onClose }: EditorProps<User> & { noun: 'user' | 'driver' }) {
   const form = useZodForm(userInput, {
     name: record?.name ?? '',
@@ -66,7 +79,8 @@ export function UserDialog({ record, noun, onClose }: EditorProps<User> & { noun
       record={record}
       form={form}
       onClose={onClose}
-      ifDeleted="They are signed out and cannot sign in again. Their past trips and audit entries stay."
+      agreeTo={record && ((values) => agreeToGaps(record, values))}
+      ifDeleted="They are signed out and cannot sign in again. Their past trips, worked hours and audit entries stay."
     >
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={control} name="phone" label="Mobile number" inputMode="tel" />
@@ -94,7 +108,11 @@ export function UserDialog({ record, noun, onClose }: EditorProps<User> & { noun
           control={control}
           name="active"
           label="Active"
-          hint="Switching this off signs them out."
+          hint={
+            role === 'driver'
+              ? 'Switching this off signs them out. Their shifts are kept for their return.'
+              : 'Switching this off signs them out.'
+          }
         />
       )}
       {record?.active && <SignInCode user={record} />}

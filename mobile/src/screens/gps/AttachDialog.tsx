@@ -34,7 +34,7 @@ export function AttachDialog({ deviceId, onClose }: { deviceId: string; onClose:
       action: 'Replace',
     };
     if (gpsDeviceId && !(await confirm(question))) return;
-    update.mutate({ params: { id: vehicleId }, body: { gpsDeviceId: deviceId } });
+    update.mutate({ params: { id: vehicleId }, body: { gpsDeviceId: deviceId, expected: { gpsDeviceId } } });
   }
 
   return (

@@ -1,4 +1,5 @@
 import { AC_SOURCES, acSetting, DISCARD_REASONS, gpsApi, type DeviceHealth } from '@ambufleet/core/api/gps';
+import { useEdit } from '../../components/records/useEdit';
 import { useWrite } from '../../data/queries/hooks';
 import { useNow } from '../../platform/clock';
 import { countOf, dotted, formatAgo, formatWhen } from '../../text/format';
@@ -18,11 +19,12 @@ export function TrackerDialog({ tracker, onClose }: { tracker: DeviceHealth; onC
   const now = useNow();
   const form = useZodForm(acSetting, { acSource, acInverted });
   const save = useWrite(gpsApi.setAcSource);
+  const edit = useEdit(tracker);
   return (
     <FormDialog
       title={regNumber}
       form={form}
-      onSave={(body) => save.mutateAsync({ params: { id: vehicleId }, body })}
+      onSave={(values) => edit.save(values, (body) => save.mutateAsync({ params: { id: vehicleId }, body }))}
       onClose={onClose}
     >
       <Fact label="Device">{gpsDeviceId ?? 'None'}</Fact>

@@ -23,7 +23,7 @@ export function HospitalDialog({ record, onClose }: EditorProps<Hospital>) {
       record={record}
       form={form}
       onClose={onClose}
-      ifDeleted="Its rate cards go with it. Its past bookings and invoices stay."
+      ifDeleted="Its past bookings and invoices stay."
     >
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={control} name="billingName" label="Billing contact" autoCapitalize="words" />

@@ -33,7 +33,7 @@ function StaffDialog({ record, hospitalId, onClose }: EditorProps<StaffMember> &
       record={record}
       form={form}
       onClose={onClose}
-      ifDeleted="They come off the directory and the roster."
+      ifDeleted="They come off the directory. The duties that they have worked stay on the roster."
     >
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={control} name="position" label="Position" />

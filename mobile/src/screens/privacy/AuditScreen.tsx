@@ -1,5 +1,6 @@
 import { AUDIT_ACTIONS, auditApi, type TrailEntry } from '@ambufleet/core/api/audit';
 import { usersApi } from '@ambufleet/core/api/users';
+import { describeChange } from '@ambufleet/core/fieldChanges';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { QueryView } from '../../components/QueryView';
@@ -39,6 +40,12 @@ function subjectCell({ bookingId, subject }: TrailEntry) {
   );
 }
 
+/** The note has a personal field's values, until they are erased and only its name is left. */
+function detailsOf({ changes, note }: TrailEntry): string | null {
+  const lines = changes.filter(({ to }) => to !== undefined || !note).map(describeChange);
+  return [note, ...lines].filter(Boolean).join('\n') || null;
+}
+
 export function AuditScreen() {
   const [{ from, to, actorId, action }, setParams] = useParams('Audit');
   const [search, setSearch] = useState('');
@@ -52,7 +59,7 @@ export function AuditScreen() {
     { title: 'On', flex: 1.2, corner: true, cell: subjectCell },
     { title: 'By', flex: 1.2, cell: ({ actorName }) => actorName },
     { title: 'When', cell: ({ at }) => formatWhen(at, now) },
-    { title: 'Note', flex: 1.5, cell: ({ note }) => note },
+    { title: 'Details', flex: 2, cell: detailsOf },
   ];
 
   return (

@@ -1,6 +1,7 @@
 import { privacyApi } from '@ambufleet/core/api/privacy';
-import type { User } from '@ambufleet/core/api/users';
+import { usersApi, type User } from '@ambufleet/core/api/users';
 import { QueryView } from '../../components/QueryView';
+import { withDependants } from '../../components/records/dependants';
 import { POLL, useRead, useWrite } from '../../data/queries/hooks';
 import { ROLE_NAMES } from '../../data/session/useProfile';
 import { dotted, formatDate } from '../../text/format';
@@ -16,8 +17,11 @@ export function DeletionRequests() {
   const erase = useWrite(privacyApi.eraseUser, { onSuccess: () => toast('Erased'), onError: toastError });
 
   async function askToErase({ id, name }: User) {
-    const message =
-      'They are signed out, and their name and phone are erased for good. Their trips and audit entries stay, under “Deleted user”.';
+    const message = await withDependants(
+      'They are signed out, and their name and phone are erased for good. Their trips and audit entries stay, under “Deleted user”.',
+      usersApi.dependants,
+      id,
+    );
     if (await confirm({ title: `Erase ${name}?`, message, action: 'Erase for good' }))
       erase.mutate({ params: { id } });
   }
@@ -45,7 +49,7 @@ export function DeletionRequests() {
                   size="small"
                   label="Erase"
                   aria-label={`Erase ${user.name}`}
-                  onPress={() => askToErase(user)}
+                  onPress={() => askToErase(user).catch(toastError)}
                 />
               </Row>
             ))

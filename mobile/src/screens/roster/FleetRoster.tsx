@@ -1,8 +1,10 @@
 import { shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
+import { within } from '@ambufleet/core/spells';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { QueryView } from '../../components/QueryView';
+import type { ChosenCell } from '../../components/roster/spellEditing';
 import { useWeek } from '../../components/roster/useWeek';
 import { suggestedTimes } from '../../components/roster/week';
 import { WeekGrid, type GridRow } from '../../components/roster/WeekGrid';
@@ -11,21 +13,23 @@ import { useFleet } from '../../data/queries/fleet';
 import { useAll, useWrite } from '../../data/queries/hooks';
 import { useDrivers } from '../../data/queries/users';
 import { go, useParams } from '../../navigation/go';
-import { serverNow } from '../../platform/clock';
+import { serverNow, toServerTime } from '../../platform/clock';
 import { countOf } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loading } from '../../ui/Loading';
+import { Notice } from '../../ui/Notice';
 import { optionsOf } from '../../ui/option';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { Row } from '../../ui/Stack';
 import { toast, toastError } from '../../ui/toast';
+import { withGaps } from './gaps';
 import { ShiftDialog } from './ShiftDialog';
 
 const VIEWS = {
-  driver: { heading: 'Driver', key: 'driverId', detail: 'regNumber' },
-  vehicle: { heading: 'Vehicle', key: 'vehicleId', detail: 'driverName' },
+  driver: { heading: 'Driver', key: 'driverId', name: 'driverName', detail: 'regNumber' },
+  vehicle: { heading: 'Vehicle', key: 'vehicleId', name: 'regNumber', detail: 'driverName' },
 } as const;
 
 function announceCopy({ copied, skipped }: { copied: number; skipped: number }): void {
@@ -42,17 +46,22 @@ export function FleetRoster() {
   const by = params.by === 'vehicle' ? 'vehicle' : 'driver';
   const week = useWeek(params.day, (day) => setParams({ day }));
   const shifts = useAll(shiftsApi.list, { query: week.range });
-  const drivers = useDrivers().data?.filter(({ active }) => active);
+  const spells = withGaps(shifts.data ?? [], toServerTime(shifts.dataUpdatedAt));
+  const gaps = spells.filter(
+    (spell) => spell.suspended && within(spell, { start: week.range.from, end: week.range.to }),
+  );
+  const everyDriver = useDrivers().data;
+  const drivers = everyDriver?.filter(({ active }) => active);
   const vehicles = useFleet()
     .data?.vehicles.map(({ id, regNumber }) => ({ id, name: regNumber }))
     .sort((a, b) => a.name.localeCompare(b.name));
   const copy = useWrite(shiftsApi.copyWeek, { onSuccess: announceCopy, onError: toastError });
-  const [editing, setEditing] = useState<Partial<Shift> | null>(null);
+  const [editing, setEditing] = useState<ChosenCell<Shift> | null>(null);
   const add = (day: number, crew?: Partial<Shift>) =>
-    setEditing({ ...suggestedTimes(day, serverNow()), ...crew });
-  const { heading, key, detail } = VIEWS[by];
+    setEditing({ values: { ...suggestedTimes(day, serverNow()), ...crew }, day, now: serverNow() });
+  const { heading, key, name, detail } = VIEWS[by];
 
-  if (drivers?.length === 0 || vehicles?.length === 0) {
+  if (spells.length === 0 && (everyDriver?.length === 0 || vehicles?.length === 0)) {
     const page = vehicles?.length === 0 ? 'Vehicles' : 'Drivers';
     return (
       <Screen title="Roster">
@@ -87,8 +96,15 @@ export function FleetRoster() {
           />
         </Row>
       </Row>
+      {gaps.length > 0 && (
+        <Notice
+          tone="amber"
+          title={`No driver for ${countOf(gaps.length, 'shift')} this week`}
+          message="Their drivers are switched off. Choose an amber shift to give its hours to a relief."
+        />
+      )}
       <QueryView query={shifts}>
-        {(spells) =>
+        {() =>
           rows ? (
             <WeekGrid
               week={week}
@@ -96,9 +112,9 @@ export function FleetRoster() {
               noun="shift"
               rows={rows}
               spells={spells}
-              rowOf={(shift) => shift[key]}
-              detailOf={(shift) => shift[detail]}
-              onEdit={setEditing}
+              rowOf={(shift) => ({ id: shift[key], name: shift[name] })}
+              detailOf={(shift) => (shift.suspended ? 'Needs a relief' : shift[detail])}
+              onEdit={(record, day) => setEditing({ record, values: record, day, now: serverNow() })}
               onAdd={(id, day) => add(day, { [key]: id })}
             />
           ) : (
@@ -108,7 +124,7 @@ export function FleetRoster() {
       </QueryView>
       {editing && (
         <ShiftDialog
-          shift={editing}
+          {...editing}
           drivers={asOptions(drivers)}
           vehicles={asOptions(vehicles)}
           onClose={() => setEditing(null)}

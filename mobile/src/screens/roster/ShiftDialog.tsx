@@ -1,34 +1,44 @@
 import { shiftInput, shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
+import { within } from '@ambufleet/core/spells';
+import { toIso } from '@ambufleet/core/time';
 import { RecordDialog } from '../../components/records/RecordDialog';
+import { deletionsOf, reachOfEdit, type ChosenCell } from '../../components/roster/spellEditing';
+import { hoursOf, isLong } from '../../components/roster/week';
 import { DateTimeField } from '../../ui/DateTimeField';
 import type { Option } from '../../ui/option';
 import { SelectField } from '../../ui/SelectField';
 import { useZodForm } from '../../ui/useZodForm';
 
-interface ShiftDialogProps {
-  /** With an id, the shift to edit; without, what a new one starts from. */
-  shift: Partial<Shift>;
+interface ShiftDialogProps extends ChosenCell<Shift> {
   drivers: Option[];
   vehicles: Option[];
   onClose: () => void;
 }
 
-export function ShiftDialog({
-  shift: { id, driverId, vehicleId, start, end },
-  drivers,
-  vehicles,
-  onClose,
-}: ShiftDialogProps) {
-  const form = useZodForm(shiftInput, { driverId, vehicleId, start, end });
+/** A relief gets a shift of their own, so that the suspended one is there for its driver to come back to. */
+function reliefFor(gap: Shift, day: number, now: number): Partial<Shift> {
+  const ahead = within(gap, { start: toIso(now) }) ?? gap;
+  const { start, end } = (isLong(gap) && within(ahead, hoursOf(day))) || ahead;
+  return { vehicleId: gap.vehicleId, start, end };
+}
+
+export function ShiftDialog({ record, values, day, now, drivers, vehicles, onClose }: ShiftDialogProps) {
+  const gap = record?.suspended ? record : undefined;
+  const form = useZodForm(shiftInput, gap ? reliefFor(gap, day, now) : values);
   const { control } = form;
   return (
     <RecordDialog
       noun="shift"
+      description={
+        gap
+          ? `${gap.driverName} is not driving for now, so ${gap.regNumber} needs a relief for these hours.`
+          : record && reachOfEdit('shift', record, now)
+      }
       calls={shiftsApi}
-      record={id ? { id } : undefined}
+      record={gap ? undefined : record}
       form={form}
       onClose={onClose}
-      ifDeleted="The vehicle goes offline for these hours. A trip under way carries on."
+      ifDeleted={record ? deletionsOf('shift', record, day, now) : []}
     >
       <SelectField control={control} name="driverId" label="Driver" options={drivers} />
       <SelectField control={control} name="vehicleId" label="Vehicle" options={vehicles} />

@@ -1,6 +1,7 @@
 import { organisationApi, settingsInput, type Organisation } from '@ambufleet/core/api/organisation';
 import { formatPhone } from '@ambufleet/core/phone';
 import { useEffect } from 'react';
+import { useEdit } from '../../components/records/useEdit';
 import { useWrite } from '../../data/queries/hooks';
 import { useProfile } from '../../data/session/useProfile';
 import { Button } from '../../ui/Button';
@@ -22,12 +23,20 @@ export function SettingsScreen() {
   const { organisation } = useProfile();
   const update = useWrite(organisationApi.update);
   const form = useZodForm(settingsInput, asTyped(organisation));
-  // The app opens on the profile that the device kept, and a save must not write its old values back.
-  useEffect(() => form.reset(asTyped(organisation), { keepDirtyValues: true }), [form, organisation]);
+  const edit = useEdit(organisation);
+  // Fields that the user has not typed in follow the server.
+  useEffect(() => {
+    const untouched = Object.entries(organisation).filter(
+      ([field]) => !form.getFieldState(field as never).isDirty,
+    );
+    edit.see(Object.fromEntries(untouched));
+    form.reset(asTyped(organisation), { keepDirtyValues: true, keepErrors: true });
+  }, [edit, form, organisation]);
   const { control, formState } = form;
-  const submit = submitWith(form, async (body) => {
-    await update.mutateAsync({ body });
-    form.reset(form.getValues());
+  const submit = submitWith(form, async (values) => {
+    const saved = await edit.save(values, (body) => update.mutateAsync({ body }));
+    edit.see(saved);
+    form.reset(asTyped(saved));
     toast('Settings saved');
   });
 
@@ -38,8 +47,8 @@ export function SettingsScreen() {
       footer={
         <>
           {formState.isDirty && (
-            <Text variant="caption" align="center">
-              Your changes are not saved yet.
+            <Text variant="caption" align="center" tone={formState.errors.root && 'red'}>
+              {formState.errors.root?.message ?? 'Your changes are not saved yet.'}
             </Text>
           )}
           <Button label="Save settings" busy={formState.isSubmitting} onPress={submit} />

@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { unnamedPin, type ChosenPlace } from '../../../components/place/chosenPlace';
 import { PlaceField } from '../../../components/place/PlaceField';
+import { useEdit } from '../../../components/records/useEdit';
 import { useWrite } from '../../../data/queries/hooks';
 import { MapCanvas } from '../../../map/MapCanvas';
 import { corner } from '../../../theme';
@@ -37,6 +38,7 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
   const [pinnedAddress, setPinnedAddress] = useState<string>();
   const create = useWrite(savedPlacesApi.create);
   const update = useWrite(savedPlacesApi.update);
+  const edit = useEdit(saved);
   const remove = useWrite(savedPlacesApi.remove, { onSuccess: onClose, onError: toastError });
   const stops = useMemo(
     () => (place ? [{ ...place, id: 'place', kind: 'pickup' as const, number: 1, name: place.address }] : []),
@@ -65,8 +67,10 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
       extraAction={saved && <Button kind="danger" label="Delete" onPress={() => askToDelete(saved)} />}
       onSave={async ({ name, directions, place: { address, lat, lon } }) => {
         const area = address.split(', ').filter((part) => !name.includes(part));
-        const body = { name, directions, lat, lon, area: area.join(', ').slice(0, MAX_AREA_LENGTH) };
-        await (saved ? update.mutateAsync({ params: { id: saved.id }, body }) : create.mutateAsync({ body }));
+        const values = { name, directions, lat, lon, area: area.join(', ').slice(0, MAX_AREA_LENGTH) };
+        await (saved
+          ? edit.save(values, (body) => update.mutateAsync({ params: { id: saved.id }, body }))
+          : create.mutateAsync({ body: values }));
         toast(`${name} saved`);
       }}
     >
