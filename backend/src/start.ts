@@ -63,7 +63,7 @@ export async function startAmbufleet(options: StartOptions): Promise<Running> {
     const [
       database,
       { buildServer },
-      { hasAdmin, nameOwners },
+      { hasAdmin, nameOwners, nameOwnersOnce },
       { smsFromEnvironment },
       { openMaps },
       { openPlaces },
@@ -79,7 +79,7 @@ export async function startAmbufleet(options: StartOptions): Promise<Running> {
     const { db } = database;
     const sms = options.sms ?? smsFromEnvironment();
     const secret = await settleSecret(db, dataDir, options.replaceSecret);
-    await nameOwners(db, options.owners ?? [], clock.now());
+    await nameOwnersOnce(db, secret, options.owners ?? [], clock.now());
     if (options.whenNoAdmin && !(await hasAdmin(db)))
       await nameOwners(db, await options.whenNoAdmin(), clock.now());
 

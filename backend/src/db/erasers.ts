@@ -1,5 +1,6 @@
-import { getTableColumns, inArray } from 'drizzle-orm';
+import { and, getTableColumns, inArray, isNull } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { bookings } from './schema/bookings';
 import type { Db } from './types';
 
 /** What erasure takes from one table, or why it takes nothing. */
@@ -20,6 +21,9 @@ export interface ErasedUser {
   name: string;
   phone: string | null;
 }
+
+/** The bookings that may suggest a patient or a place for a new one. */
+export const isRemembered = and(isNull(bookings.anonymisedAt), isNull(bookings.erasureRequestedAt));
 
 export function columnsOf(table: PgTable): PgColumn[] {
   return Object.values(getTableColumns(table));

@@ -32,7 +32,7 @@ export async function connectDatabase({ dataDir, databaseUrl }: Storage): Promis
 
 /** Opens the database, brought up to date. */
 export async function openDatabase(storage: Storage): Promise<Database> {
-  const { db, kind, close, startUpkeep } = await connectDatabase(storage);
+  const { db, kind, scrub, close, startUpkeep } = await connectDatabase(storage);
   try {
     await migrate(db);
   } catch (error) {
@@ -40,5 +40,5 @@ export async function openDatabase(storage: Storage): Promise<Database> {
     throw error;
   }
   startUpkeep?.();
-  return { db, kind, close };
+  return { db, kind, scrub, close };
 }

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import pg from 'pg';
 import { DatabaseUnreachable } from './errors';
+import type { Scrub } from './types';
 
 /** A transaction that sends nothing for this long is rolled back. */
 export const IDLE_TRANSACTION_MS = 20 * SECOND;
@@ -43,5 +44,6 @@ export interface Driver {
   pool: pg.Pool;
   /** Begins what a long-running process needs and a migration or a restore must be spared. */
   startUpkeep?(): void;
+  scrub?: Scrub;
   close(): Promise<void>;
 }

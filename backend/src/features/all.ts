@@ -3,12 +3,12 @@ import { alerts } from '../db/schema/alerts';
 import { auditEntries } from '../db/schema/audit';
 import { assignments, bookings } from '../db/schema/bookings';
 import { bookedPickups } from '../db/schema/demand';
-import { invoices } from '../db/schema/invoices';
+import { creditNotes, invoices } from '../db/schema/invoices';
 import { notifications } from '../db/schema/notifications';
 import { payments } from '../db/schema/payments';
 import { shifts } from '../db/schema/shifts';
 import { signatures } from '../db/schema/signatures';
-import { tripFixes, tripLines } from '../db/schema/tracking';
+import { tripLines } from '../db/schema/tracking';
 import { idempotencyKeys, sessions, signInCodes } from '../db/schema/users';
 import type { BookingListener, Feature } from '../http/host';
 import { alertsRoutes } from './alerts/routes';
@@ -48,6 +48,7 @@ import { shiftsRoutes } from './shifts/routes';
 import { staffRoutes } from './staff/routes';
 import { trackingRoutes } from './tracking/routes';
 import { feedSilenceOf } from './tracking/rules/sweep';
+import { eraseTrack } from './tracking/trips/eraseTrack';
 import { followBooking } from './tracking/trips/tripChanges';
 import { usersRoutes } from './users/routes';
 import { vehiclesRoutes } from './vehicles/routes';
@@ -91,11 +92,11 @@ export const bookingListeners: BookingListener[] = [
 /** `erasers.test.ts` fails for a table tied to a booking or a user, or a free-form column of one, that is not here. */
 export const erasers: Eraser[] = [
   // When a booking is anonymised.
+  eraseTrack,
   clearWithBooking(bookings, bookings.id, NO_PATIENT_DATA),
   clearWithBooking(payments, payments.bookingId, { reference: null }),
   clearWithBooking(alerts, alerts.bookingId, { ackNote: null }),
   deleteWithBooking(signatures.bookingId),
-  deleteWithBooking(tripFixes.bookingId),
   deleteWithBooking(tripLines.bookingId),
   eraseDistricts,
   eraseAuditNotes,
@@ -104,7 +105,6 @@ export const erasers: Eraser[] = [
   eraseNameAndPhone,
   deleteWithUser(sessions.userId),
   deleteWithUser(signInCodes.userId),
-  deleteWithUser(idempotencyKeys.userId),
   deleteWithUser(notifications.userId),
   blankUserInAuditNotes,
   blankUserInAlertNotes,
@@ -116,6 +116,8 @@ export const erasers: Eraser[] = [
   keep(auditEntries, 'action', 'from', 'to', 'changes'),
   keep(bookedPickups, 'cells'),
   keep(bookings, 'number', 'referralSource', 'codeNonce', 'codeHash', 'routeKm', 'legs', 'rateCard'),
+  keep(creditNotes, 'number'),
+  keep(idempotencyKeys, 'keyHash', 'recordId'),
   keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress'),
   keep(payments, 'receiptNumber', 'reviewReason'),
   keep(shifts),

@@ -185,6 +185,8 @@ function roleTable(ids) {
       'POST /users/{id}/sign-in-code',
       'POST /users/{id}/erase',
       'GET /privacy/requests',
+      'GET /privacy/deleted-users',
+      'GET /privacy/patient-requests',
       'GET /privacy/retention',
       'POST /privacy/anonymise',
     ),

@@ -44,7 +44,7 @@ export function sampleBooking(changes = {}) {
     leftAt: null,
   };
   const unset =
-    'hospitalId hospitalName referralSource seriesId vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fareFinal balance dispatchedAt acceptedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason anonymisedAt';
+    'hospitalId hospitalName referralSource seriesId vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fareFinal balance dispatchedAt acceptedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
   return {
     ...Object.fromEntries(unset.split(' ').map((field) => [field, null])),
     id: ID,

@@ -4,8 +4,10 @@ import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { lockFolder } from '../../folderLock';
 import { OperatorError } from '../../operatorError';
 import { type Driver, IDLE_TRANSACTION_MS, RecoveringPool, STATEMENT_LIMIT_MS } from '../pool';
+import type { Scrub } from '../types';
 import { EngineThread } from './engineThread';
 import { cachePlans } from './planCache';
+import { scrubFiles } from './scrub';
 import { checkpointIfDue, vacuumWhatIsDue } from './upkeep';
 
 const defaultTimings = {
@@ -67,6 +69,15 @@ export async function openEmbedded(dataDir: string, timings = defaultTimings): P
     }, timings.upkeepMs).unref();
   }
 
+  const scrub: Scrub = async (columns) => {
+    while (upkeep) await upkeep;
+    if (copiers.size > 0) return false;
+    const scrubbing = scrubFiles(pool, columns);
+    upkeep = scrubbing.catch(() => {}).finally(() => (upkeep = undefined));
+    await scrubbing;
+    return true;
+  };
+
   async function close() {
     clearInterval(timer);
     copiers.forEach((copier) => copier.destroy());
@@ -82,5 +93,5 @@ export async function openEmbedded(dataDir: string, timings = defaultTimings): P
     await close();
     throw new OperatorError(`Cannot open the database in ${dataDir}: ${(error as Error).message}.`);
   }
-  return { pool, startUpkeep, close };
+  return { pool, startUpkeep, scrub, close };
 }

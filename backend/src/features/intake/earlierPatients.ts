@@ -1,5 +1,6 @@
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
+import { isRemembered } from '../../db/erasers';
 import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
@@ -18,7 +19,7 @@ export async function findEarlierPatients(db: Db, actor: Actor, phone: string): 
       ...{ hospitalId, referralSource, stops, scheduledAt },
     })
     .from(bookings)
-    .where(and(visibleTo(actor, bookings), eq(patientPhone, phone), isNull(bookings.anonymisedAt)))
+    .where(and(visibleTo(actor, bookings), eq(patientPhone, phone), isRemembered))
     .orderBy(desc(bookings.serial))
     .limit(BOOKINGS_READ);
 

@@ -1,8 +1,9 @@
 import type { FoundPlace } from '@ambufleet/core/api/places';
 import type { Point } from '@ambufleet/core/geo';
 import { SECOND } from '@ambufleet/core/time';
-import { and, desc, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, inArray, ne, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { isRemembered } from '../../db/erasers';
 import { bookings } from '../../db/schema/bookings';
 import { savedPlaces } from '../../db/schema/places';
 import { queryRows, type Db } from '../../db/types';
@@ -49,7 +50,7 @@ function readUsedStops(db: Db, actor: Actor): Promise<UsedStop[]> {
   const recent = db
     .select({ id, serial, stops, patientPhone, patientName, seriesId })
     .from(bookings)
-    .where(and(visibleTo(actor, bookings), ne(bookings.status, 'cancelled')))
+    .where(and(visibleTo(actor, bookings), ne(bookings.status, 'cancelled'), isRemembered))
     .orderBy(desc(serial))
     .limit(RECENT_BOOKINGS);
   return queryRows(
@@ -116,7 +117,7 @@ function openOwnPlaces(db: Db) {
     const kept = await db
       .select({ id: bookings.id })
       .from(bookings)
-      .where(and(inArray(bookings.id, ids), isNull(bookings.anonymisedAt)));
+      .where(and(inArray(bookings.id, ids), isRemembered));
     return places.filter(({ bookingId }) => !bookingId || kept.some(({ id }) => id === bookingId));
   }
 

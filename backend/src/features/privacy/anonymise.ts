@@ -1,53 +1,57 @@
-import type { Retention } from '@ambufleet/core/api/privacy';
-import { addIst, toIso } from '@ambufleet/core/time';
-import { and, inArray, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
+import { toIso } from '@ambufleet/core/time';
+import { and, inArray, isNull, type SQL } from 'drizzle-orm';
+import { asBulkWork } from '../../db/bulkWork';
 import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
-import type { BookingRecord, Context } from '../../http/host';
-import { found } from '../../http/refusals';
-import { inOrganisation } from '../../http/scope';
-import { LockedBooking, type Caller } from '../bookings/lockedBooking';
-import { readOrganisation } from '../organisation/organisation';
+import type { Context } from '../../http/host';
+import { transact } from '../../http/idempotency';
+import { recordAudit } from '../audit/record';
+import { oweScrub } from './scrub';
 
-export async function pastRetention(
-  db: Db,
-  { actor, now }: Caller,
-): Promise<Pick<Retention, 'retentionYears' | 'cutoff'> & { condition: SQL | undefined }> {
-  const { retentionYears } = await readOrganisation(db, actor.orgId);
-  const cutoff = toIso(addIst(now, -retentionYears, 'year'));
-  const ended = or(lt(bookings.completedAt, cutoff), lt(bookings.cancelledAt, cutoff));
-  return {
-    retentionYears,
-    cutoff,
-    condition: and(inOrganisation(actor, bookings), isNull(bookings.anonymisedAt), ended),
-  };
-}
+/** Few enough that a booking being saved meanwhile waits only milliseconds. */
+const SLICE = 5;
 
-export async function previewRetention(db: Db, caller: Caller): Promise<Retention> {
-  const { condition, ...period } = await pastRetention(db, caller);
-  const rows = await db
-    .select({
-      completed: sql<number>`count(${bookings.completedAt})::int`,
-      cancelled: sql<number>`count(${bookings.cancelledAt})::int`,
-      oldest: sql`min(${bookings.createdAt})`.mapWith(bookings.createdAt),
-    })
+/** A patient's request is carried out in the name of the admin who logged it. */
+type Grounds = { why: 'retention'; actorId: string } | { why: 'patient request' };
+
+async function anonymiseSlice(context: Context, tx: Db, due: SQL | undefined, grounds: Grounds, now: string) {
+  const { id, orgId, erasureRequestedBy } = bookings;
+  const records = await tx
+    .select({ id, orgId, erasureRequestedBy })
     .from(bookings)
-    .where(condition);
-  return { ...period, ...found(rows, 'organisation') };
+    .where(and(due, isNull(bookings.anonymisedAt)))
+    .orderBy(id)
+    .for('no key update');
+  if (records.length === 0) return 0;
+
+  const ids = records.map((record) => record.id);
+  for (const eraser of context.erasers) await eraser.ofBookings?.(tx, ids);
+  await tx.update(bookings).set({ anonymisedAt: now }).where(inArray(id, ids));
+  for (const record of records) {
+    const actor = {
+      id: 'actorId' in grounds ? grounds.actorId : record.erasureRequestedBy!,
+      orgId: record.orgId,
+    };
+    await recordAudit(tx, actor, { action: 'anonymised', to: grounds.why, bookingId: record.id, at: now });
+  }
+  await oweScrub(context, tx, now);
+  return ids.length;
 }
 
-/** Clears the patient from locked bookings and keeps the money. */
+/** Clears the patient from those of these bookings that are still `due` once locked, and keeps the money. */
 export async function anonymise(
   context: Context,
-  tx: Db,
-  caller: Caller,
-  records: readonly BookingRecord[],
-  why: 'retention' | 'patient request',
-): Promise<{ anonymised: number }> {
-  const ids = records.map(({ id }) => id);
-  for (const eraser of context.erasers) await eraser.ofBookings?.(tx, ids);
-  await tx.update(bookings).set({ anonymisedAt: caller.now }).where(inArray(bookings.id, ids));
-  for (const record of records)
-    await new LockedBooking(context, tx, caller, record).audit({ action: 'anonymised', to: why });
-  return { anonymised: records.length };
+  found: readonly { id: string }[],
+  due: SQL | undefined,
+  grounds: Grounds,
+): Promise<number> {
+  let anonymised = 0;
+  for (let start = 0; start < found.length; start += SLICE) {
+    const ids = found.slice(start, start + SLICE).map(({ id }) => id);
+    const slice = and(inArray(bookings.id, ids), due);
+    anonymised += await asBulkWork(() =>
+      transact(context.db, (tx) => anonymiseSlice(context, tx, slice, grounds, toIso(context.clock.now()))),
+    );
+  }
+  return anonymised;
 }

@@ -1,70 +1,66 @@
-import { ANONYMISE_BATCH, privacyApi } from '@ambufleet/core/api/privacy';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { privacyApi } from '@ambufleet/core/api/privacy';
+import { SECOND } from '@ambufleet/core/time';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
-import type { Feature } from '../../http/host';
-import { transact } from '../../http/idempotency';
-import { found, notFound } from '../../http/refusals';
-import { visibleTo } from '../../http/scope';
+import type { Actor, Feature } from '../../http/host';
+import { pageByOffset } from '../../http/paging';
+import { found } from '../../http/refusals';
 import { audited, onlyId } from '../audit/auditedWrite';
-import { wrongStatus } from '../bookings/lockedBooking';
 import { archiveUser } from '../users/membership';
-import { anonymise, pastRetention, previewRetention } from './anonymise';
+import { anonymiseOwed, isOwed, selectRemaining, takePatientRequest } from './patientRequests';
+import { anonymisePastRetention, previewRetention } from './retention';
+import { attachScrubbing, oweScrub } from './scrub';
 
 export const privacyRoutes: Feature = (host) => {
   const { context } = host;
   const { db } = context;
 
-  // A user who was deleted after asking is still owed the erasure, so these two reach archived rows.
-  host.route(privacyApi.requests, async ({ actor }) => ({
-    items: await db
+  // Unlike every other list of users, this reaches archived rows.
+  const selectUnerased = ({ orgId }: Actor, which: SQL | undefined) =>
+    db
       .select()
       .from(users)
-      .where(and(eq(users.orgId, actor.orgId), isNotNull(users.deletionRequestedAt), isNotNull(users.phone)))
-      .orderBy(users.deletionRequestedAt),
+      .where(and(eq(users.orgId, orgId), isNotNull(users.phone), which));
+
+  host.route(privacyApi.requests, async ({ actor }) => ({
+    items: await selectUnerased(actor, isNotNull(users.deletionRequestedAt)).orderBy(
+      users.deletionRequestedAt,
+    ),
   }));
+
+  host.route(privacyApi.deletedUsers, ({ actor, query }) => {
+    const deleted = and(isNotNull(users.archivedAt), isNull(users.deletionRequestedAt));
+    return pageByOffset(query, selectUnerased(actor, deleted).orderBy(users.name, users.id));
+  });
 
   host.write(
     privacyApi.eraseUser,
     audited('user_erased', async ({ actor, params: { id }, now }, tx) => {
       const theUser = and(eq(users.id, id), eq(users.orgId, actor.orgId));
       const user = found(await tx.select().from(users).where(theUser).for('no key update'), 'user');
+      // Erased already, and "Deleted user" is not a name to look for in notes.
+      if (user.phone === null) return id;
       if (!user.archivedAt) await archiveUser(tx, actor, user, now);
       for (const eraser of context.erasers) await eraser.ofUser?.(tx, { ...user, orgId: actor.orgId });
+      await oweScrub(context, tx, now);
       return id;
     }),
     onlyId,
   );
 
   host.route(privacyApi.preview, (call) => previewRetention(db, call));
+  host.route(privacyApi.anonymise, async (call) => ({
+    anonymised: await anonymisePastRetention(context, call),
+  }));
 
-  host.route(privacyApi.anonymise, (call) =>
-    transact(db, async (tx) => {
-      const { condition } = await pastRetention(tx, call);
-      const records = await tx
-        .select()
-        .from(bookings)
-        .where(condition)
-        .limit(ANONYMISE_BATCH)
-        .for('no key update');
-      return anonymise(context, tx, call, records, 'retention');
-    }),
+  host.route(privacyApi.patientRequest, (call) => takePatientRequest(context, call, call.body.bookingIds));
+  host.route(privacyApi.owed, ({ actor, query }) =>
+    pageByOffset(query, selectRemaining(db, actor, isOwed).orderBy(bookings.scheduledAt, bookings.serial)),
   );
+  host.every(5 * SECOND, 'anonymise ended bookings that patients asked about', async () => {
+    await anonymiseOwed(context);
+  });
 
-  host.route(privacyApi.patientRequest, (call) =>
-    transact(db, async (tx) => {
-      const named = and(visibleTo(call.actor, bookings), inArray(bookings.id, call.body.bookingIds));
-      const records = await tx.select().from(bookings).where(named).for('no key update');
-      if (records.length < new Set(call.body.bookingIds).size) throw notFound('booking', 'bookingIds');
-      const open = records.find(({ status }) => status !== 'completed' && status !== 'cancelled');
-      if (open) throw wrongStatus(open, 'anonymised');
-      return anonymise(
-        context,
-        tx,
-        call,
-        records.filter(({ anonymisedAt }) => !anonymisedAt),
-        'patient request',
-      );
-    }),
-  );
+  attachScrubbing(host);
 };

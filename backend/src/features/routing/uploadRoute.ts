@@ -8,6 +8,7 @@ import { toIso } from '@ambufleet/core/time';
 import { schemaOf } from '../../http/createHost';
 import type { Actor, Host } from '../../http/host';
 import { conflict, forbidden, Refusal } from '../../http/refusals';
+import { unlessStalled } from '../../http/uploads';
 import { listBlocks } from '../../maps/import/pbfBlocks';
 import { scratchPath } from '../../maps/mapFolder';
 import { OperatorError } from '../../operatorError';
@@ -28,7 +29,7 @@ async function* withinLimit(body: IncomingMessage): AsyncGenerator<Buffer> {
 /** Streams the body to disk, and refuses at once what is plainly not a whole .osm.pbf file. */
 async function receive(body: IncomingMessage, file: string): Promise<void> {
   try {
-    await pipeline(withinLimit(body), createWriteStream(file));
+    await unlessStalled(body, () => pipeline(withinLimit(body), createWriteStream(file)));
     const saved = await open(file);
     await listBlocks(saved).finally(() => saved.close());
   } catch (error) {

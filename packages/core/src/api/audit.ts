@@ -67,6 +67,7 @@ export const AUDIT_ACTIONS = [
   'standby_move_sent',
   'deletion_requested',
   'user_erased',
+  'erasure_requested',
   'anonymised',
   ...AUDITED_RECORDS.flatMap((record) => RECORD_CHANGES.map((change) => `${record}_${change}` as const)),
 ] as const;

@@ -134,6 +134,8 @@ export const booking = z.object({
   completedAt: timestamp.nullable(),
   cancelledAt: timestamp.nullable(),
   cancelReason: z.enum(CANCEL_REASONS).nullable(),
+  /** The patient asked for erasure, which is owed until `anonymisedAt`. */
+  erasureRequestedAt: timestamp.nullable(),
   anonymisedAt: timestamp.nullable(),
 });
 export type Booking = z.output<typeof booking>;

@@ -12,6 +12,7 @@ export const DISCARD_REASONS = {
   no_position: 'No position (0,0 or marked invalid)',
   future: 'Time over two minutes ahead (is the tracker sending IST as UTC?)',
   duplicate: 'Sent again',
+  erased: 'Part of an anonymised trip',
   jump: 'Jumped too far, unconfirmed',
 } as const;
 export type DiscardReason = keyof typeof DISCARD_REASONS;

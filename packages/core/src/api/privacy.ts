@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { booking } from './bookingRecord';
 import { ADMIN, endpoint } from './endpoint';
-import { byId, id, itemsOf, timestamp } from './fields';
+import { byId, id, itemsOf, pageOf, paging, timestamp } from './fields';
 import { user } from './users';
 
 export const ANONYMISE_BATCH = 100;
@@ -17,6 +18,25 @@ export type Retention = z.output<typeof retention>;
 
 const anonymised = z.object({ anonymised: z.number() });
 
+/** A booking that still names its patient. */
+const remainingBooking = booking.pick({
+  id: true,
+  number: true,
+  status: true,
+  patientName: true,
+  scheduledAt: true,
+  erasureRequestedAt: true,
+});
+export type RemainingBooking = z.output<typeof remainingBooking>;
+
+const patientRequestOutcome = anonymised.extend({
+  /** Those named that have not ended. Each is anonymised when it does. */
+  owed: z.array(remainingBooking),
+  /** The latest bookings with the same phone that no request has named. They may be a relative's. */
+  samePhone: z.array(remainingBooking),
+});
+export type PatientRequestOutcome = z.output<typeof patientRequestOutcome>;
+
 export const privacyApi = {
   requests: endpoint({
     method: 'GET',
@@ -24,6 +44,14 @@ export const privacyApi = {
     summary: 'Users who have asked for their data to be deleted',
     access: ADMIN,
     response: itemsOf(user),
+  }),
+  deletedUsers: endpoint({
+    method: 'GET',
+    path: '/privacy/deleted-users',
+    summary: 'Deleted users whose name and phone are still held, and who have made no request',
+    access: ADMIN,
+    query: z.object(paging),
+    response: pageOf(user),
   }),
   eraseUser: endpoint({
     method: 'POST',
@@ -50,9 +78,17 @@ export const privacyApi = {
   patientRequest: endpoint({
     method: 'POST',
     path: '/privacy/patient-requests',
-    summary: "Log a patient's own request, and anonymise the finished bookings named",
+    summary: "Log a patient's own request, and anonymise each booking named, now or when it ends",
     access: ADMIN,
     body: z.object({ bookingIds: z.array(id).min(1, 'needs at least one booking').max(ANONYMISE_BATCH) }),
-    response: anonymised,
+    response: patientRequestOutcome,
+  }),
+  owed: endpoint({
+    method: 'GET',
+    path: '/privacy/patient-requests',
+    summary: 'Bookings that a patient has asked to have erased, and that have not ended',
+    access: ADMIN,
+    query: z.object(paging),
+    response: pageOf(remainingBooking),
   }),
 };

@@ -6,22 +6,19 @@ import { historyImports } from '../../../db/schema/demand';
 import { schemaOf } from '../../../http/createHost';
 import type { Actor, Host } from '../../../http/host';
 import { actOnce } from '../../../http/idempotency';
-import { found, Refusal } from '../../../http/refusals';
+import { found } from '../../../http/refusals';
 import { visibleRow, visibleTo } from '../../../http/scope';
 import { audited } from '../../audit/auditedWrite';
 import type { Histories } from '../history/histories';
 import { takingTurns } from '../turns';
 import { forgetUnfinishedImports, importHistory, type Upload } from './importHistory';
-import { receiveBody } from './readUpload';
-
-/** Each may hold 100 MB while it waits for its turn. */
-const MOST_UPLOADS_AT_ONCE = 4;
+import { UploadRoom } from './uploadRoom';
 
 export async function attachImports(host: Host, histories: Histories): Promise<void> {
   const { context } = host;
   const progressOf = new Map<string, Answer<typeof demandApi.importProgress>>();
   const inTurn = takingTurns();
-  let uploads = 0;
+  const room = new UploadRoom();
 
   await host.app.register(async (scope) => {
     // Browsers call a CSV anything from text/plain to application/vnd.ms-excel. The handler reads the stream.
@@ -38,21 +35,13 @@ export async function attachImports(host: Host, histories: Histories): Promise<v
       const { raw, query, session } = request;
       const once: Upload['once'] = (act) => actOnce(context.db, request, toIso(context.clock.now()), act);
       const { id: userId, orgId } = session as Actor;
-      if (uploads >= MOST_UPLOADS_AT_ONCE) {
-        throw new Refusal(429, 'too_fast', 'Other files are being imported. Try again in a minute.');
-      }
-      uploads += 1;
-      try {
-        const bytes = await receiveBody(raw);
-        const report: Upload['report'] = (stage, share) => progressOf.set(userId, { stage, share });
-        const answer = await inTurn('import', () =>
+      const report: Upload['report'] = (stage, share) => progressOf.set(userId, { stage, share });
+      const answer = await room.hold(orgId, raw, (bytes) =>
+        inTurn('import', () =>
           importHistory(context, histories, { orgId, userId, bytes, query, report, once }),
-        );
-        return await reply.code(query.preview ? 200 : 201).send(answer);
-      } finally {
-        uploads -= 1;
-        progressOf.delete(userId);
-      }
+        ).finally(() => progressOf.delete(userId)),
+      );
+      return reply.code(query.preview ? 200 : 201).send(answer);
     });
   });
 

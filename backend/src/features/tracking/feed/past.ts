@@ -9,6 +9,8 @@ export interface PastMoment {
   stored: boolean;
   /** The trip that the vehicle was on. */
   bookingId: string | null;
+  /** That trip has been anonymised, or one was about to start that has been. */
+  erased?: boolean | null;
 }
 
 /** Keyed by `momentKey`. */
@@ -24,7 +26,7 @@ export async function lookUpPast(db: Db, fleet: Fleet, reports: readonly Report[
   const times: number[] = [];
   for (const { deviceId, at, located } of reports) {
     const tracked = located ? fleet.withDevice(deviceId) : undefined;
-    if (tracked && (at < (tracked.tracker.fix?.at ?? 0) || at < (tracked.unit.lastTripEnd ?? 0))) {
+    if (tracked && (at < (tracked.tracker.fix?.at ?? 0) || at <= (tracked.unit.lastTripEnd ?? 0))) {
       vehicleIds.push(tracked.unit.vehicle.id);
       times.push(at);
     }
@@ -33,7 +35,8 @@ export async function lookUpPast(db: Db, fleet: Fleet, reports: readonly Report[
 
   const rows = await queryRows<PastMoment & { vehicleId: string; at: string }>(
     db,
-    sql`select asked.vehicle_id as "vehicleId", asked.at, trips.booking_id as "bookingId", coalesce(trips.stored,
+    sql`select asked.vehicle_id as "vehicleId", asked.at, trips.booking_id as "bookingId", trips.erased,
+      coalesce(trips.stored,
         (select true from recent_fixes where at = asked.at and vehicle_id = asked.vehicle_id),
         (select at = asked.at from thinned_fixes
           where slot = asked.at / ${THINNED_SLOT} and vehicle_id = asked.vehicle_id),
@@ -45,7 +48,9 @@ export async function lookUpPast(db: Db, fleet: Fleet, reports: readonly Report[
           select (array_agg(booking_id) filter (
               where started_at <= moment and moment < coalesce(ended_at, 'infinity')))[1] as booking_id,
             bool_or((select true from trip_fixes fix where fix.booking_id = assignments.booking_id
-              and fix.at = asked.at and fix.vehicle_id = asked.vehicle_id)) as stored
+              and fix.at = asked.at and fix.vehicle_id = asked.vehicle_id)) as stored,
+            (array_agg((select anonymised_at is not null from bookings where id = booking_id) order by started_at)
+              filter (where moment <= coalesce(ended_at, 'infinity')))[1] as erased
           from assignments
           where vehicle_id = asked.vehicle_id and coalesce(ended_at, 'infinity') >= moment - tolerance
             and started_at <= moment + tolerance

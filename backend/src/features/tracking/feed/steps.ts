@@ -42,6 +42,10 @@ const takeSignals: Step = ({ draft, edited, report, fix }) => {
 
 const requirePosition: Step = ({ report }) => (report.located ? undefined : 'no_position');
 
+/** A tracker that sends a trip again, or late, must not rebuild a track that was erased. */
+const dropErased: Step = ({ past, edited, fix }) =>
+  past.size > 0 && past.get(momentKey(edited.unit.vehicle.id, fix.at))?.erased ? 'erased' : undefined;
+
 const dropRepeat: Step = ({ edited: { tracker }, fix }) =>
   fix.at === tracker.fix?.at || fix.at === tracker.memory.suspect?.at ? 'duplicate' : undefined;
 
@@ -83,6 +87,7 @@ const STEPS = [
   takeSignals,
   requirePosition,
   dropRepeat,
+  dropErased,
   fileBacklog,
   settleSuspect,
   holdJump,
