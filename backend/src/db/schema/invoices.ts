@@ -1,4 +1,5 @@
 import { INVOICE_ENTRY_KINDS, INVOICE_ENTRY_METHODS } from '@ambufleet/core/api/invoices';
+import { sql } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { insertionOrder, instant, paise, primaryId } from '../columns';
 import { hospitalReference } from './hospitals';
@@ -31,6 +32,9 @@ export const invoices = pgTable(
     index('invoices_by_organisation').on(table.orgId, table.position),
   ],
 );
+
+/** Negative where the hospital has overpaid. */
+export const invoiceDue = sql`(${invoices.total} - ${invoices.paid} - ${invoices.credited})`;
 
 export const invoicePayments = pgTable(
   'invoice_payments',

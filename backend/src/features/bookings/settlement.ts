@@ -1,12 +1,31 @@
-import { balanceOf } from '@ambufleet/core/balance';
+import type { ReviewOutcome } from '@ambufleet/core/api/payments';
+import { balanceOf, leftToCollect } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { conflict, invalid } from '../../http/refusals';
+import { notify } from '../notifications/notify';
 import type { LockedBooking } from './lockedBooking';
 
 /** A Dropped booking completes by itself once nothing is owed. */
 export async function completeIfSettled(booking: LockedBooking, at: string): Promise<void> {
   if (booking.record.status !== 'dropped' || balanceOf(booking.record) !== 0) return;
   await booking.move('completed', { completedAt: at }, { action: 'completed', at });
+}
+
+export async function tellOfMoney(
+  { tx, record, caller }: LockedBooking,
+  driverId: string | null,
+  kind: 'money_owed' | 'money_held' | 'payment_reviewed',
+  money: { amount: number; outcome?: ReviewOutcome },
+): Promise<void> {
+  if (!driverId) return;
+  const message = { kind, bookingId: record.id, money: { ...money, bookingNumber: record.number } };
+  await notify(tx, record.orgId, caller.now, [{ userId: driverId, message }]);
+}
+
+/** For a debt that the desk has just made or raised, of which the driver knows nothing. */
+export async function tellOfDebt(booking: LockedBooking): Promise<void> {
+  const amount = leftToCollect(booking.record);
+  if (amount > 0) await tellOfMoney(booking, booking.record.driverId, 'money_owed', { amount });
 }
 
 /** What is left to pay on a trip that has its final fare. `done` completes "It cannot be …". */
@@ -41,6 +60,7 @@ export async function adjustFare(booking: LockedBooking, fareFinal: number, reas
     },
   );
   await completeIfSettled(booking, booking.caller.now);
+  if (fareFinal > owed + settled) await tellOfDebt(booking);
 }
 
 export async function writeOff(

@@ -2,7 +2,7 @@ import { dashboardApi, type Dashboard } from '@ambufleet/core/api/dashboard';
 import { DUE_AHEAD, OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { DAY, startOfIst, toIso, toMillis } from '@ambufleet/core/time';
 import { count, inArray, sql } from 'drizzle-orm';
-import { bookings } from '../../db/schema/bookings';
+import { balance, bookings, owing } from '../../db/schema/bookings';
 import { queryRows } from '../../db/types';
 import type { Feature } from '../../http/host';
 import { found } from '../../http/refusals';
@@ -28,6 +28,9 @@ export const dashboardRoutes: Feature = (host) => {
           and method <> 'billed' and recorded_at >= ${dayStart} and recorded_at < ${dayEnd})
           + (select coalesce(sum(amount), 0)::float8 from invoice_payments where org_id = ${orgId}
           and recorded_at >= ${dayStart} and recorded_at < ${dayEnd}) as "collectedToday",
+        (select coalesce(sum(${balance}), 0)::float8 from bookings where org_id = ${orgId} and ${owing})
+          as "owedByCallers",
+        (select count(*)::int from bookings where org_id = ${orgId} and ${owing}) as "tripsOwing",
         (select count(*)::int from payments where org_id = ${orgId} and state = 'review') as "paymentsInReview",
         exists (select from rate_cards where org_id = ${orgId}) as "rateCard",
         exists (select from vehicles where org_id = ${orgId} and archived_at is null) as "vehicle",

@@ -23,7 +23,12 @@ export const completionMonth = sql<
 >`to_char(${bookings.completedAt} at time zone 'Asia/Kolkata', 'YYYY-MM')`;
 
 export function notYetInvoiced(orgId: string): SQL | undefined {
-  return and(sql`${payments.method} = 'billed'`, isNull(payments.invoiceId), eq(payments.orgId, orgId));
+  return and(
+    sql`${payments.method} = 'billed'`,
+    isNull(payments.invoiceId),
+    isNull(payments.creditNoteId),
+    eq(payments.orgId, orgId),
+  );
 }
 
 function nextMonth(month: string): string {

@@ -1,9 +1,9 @@
 import { hospitalsApi } from '@ambufleet/core/api/hospitals';
 import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
-import { and, eq, inArray, lt } from 'drizzle-orm';
-import { bookings } from '../../db/schema/bookings';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { bookings, owing } from '../../db/schema/bookings';
 import { hospitals, rateCards } from '../../db/schema/hospitals';
-import { invoices } from '../../db/schema/invoices';
+import { invoiceDue, invoices } from '../../db/schema/invoices';
 import { staff } from '../../db/schema/staff';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
@@ -20,14 +20,14 @@ async function refuseIfInUse(tx: Db, actor: Actor, id: string): Promise<void> {
   if (await tx.$count(bookings, and(eq(bookings.hospitalId, id), inArray(bookings.status, OPEN_STATUSES)))) {
     throw conflict('in_use', 'This hospital has open bookings. Finish or cancel them first.');
   }
-  const unpaid = await tx.$count(
-    invoices,
-    and(eq(invoices.hospitalId, id), lt(invoices.paid, invoices.total)),
-  );
+  if (await tx.$count(bookings, and(eq(bookings.hospitalId, id), owing))) {
+    throw conflict('in_use', 'This hospital has trips with money to collect. Settle them first.');
+  }
+  const unpaid = await tx.$count(invoices, and(eq(invoices.hospitalId, id), sql`${invoiceDue} <> 0`));
   if (unpaid > 0 || (await readUninvoiced(tx, actor.orgId))(id).total !== 0) {
     throw conflict(
       'in_use',
-      'This hospital still owes money. Settle that first, or switch the hospital off.',
+      'This hospital still owes money, or is in credit. Settle that first, or switch the hospital off.',
     );
   }
   if (await tx.$count(users, and(inOrganisation(actor, users), eq(users.hospitalId, id)))) {

@@ -8,13 +8,14 @@ import { invoices } from '../../db/schema/invoices';
 import { payments } from '../../db/schema/payments';
 import type { Db } from '../../db/types';
 import { invalid } from '../../http/refusals';
-import { inOrganisation, when } from '../../http/scope';
+import { when } from '../../http/scope';
 import { recordAudit } from '../audit/record';
 import type { Caller } from '../bookings/lockedBooking';
 import { completionMonth, notYetInvoiced, readUninvoiced, type Draft } from '../hospitals/drafts';
 import { readHospital } from '../hospitals/hospitals';
 import { takeBillNumber } from '../organisation/counters';
 import { lockOrganisation } from '../organisation/organisation';
+import { applyCredit } from './entries';
 
 async function issueOne(
   tx: Db,
@@ -56,6 +57,7 @@ async function issueOne(
     issuedAt: now,
   });
   await recordAudit(tx, actor, { action: 'invoice_issued', subjectId: id, to: formatRupees(total), at: now });
+  await applyCredit(tx, { actor, now }, hospital.id);
 }
 
 /** A hospital that has its invoice for the month, or owes nothing for it, is passed over. */
@@ -75,7 +77,7 @@ export async function issueInvoices(
     .from(hospitals)
     .where(
       and(
-        inOrganisation(actor, hospitals),
+        eq(hospitals.orgId, actor.orgId),
         when(hospitalId, (id) => eq(hospitals.id, id)),
       ),
     )

@@ -6,7 +6,7 @@ import { pageByPosition } from '../../http/paging';
 import { visibleTo, when } from '../../http/scope';
 import type { Caller } from '../bookings/lockedBooking';
 import { issueInvoices } from './issue';
-import { payInvoice, reverseInvoicePayment } from './receive';
+import { payInvoice, refundInvoice, reverseInvoicePayment } from './receive';
 import { presentInvoice, readBalances, readInvoice } from './view';
 
 export const invoicesRoutes: Feature = (host) => {
@@ -53,6 +53,12 @@ export const invoicesRoutes: Feature = (host) => {
   host.write(
     invoicesApi.pay,
     (call, commit) => commit((tx) => payInvoice(tx, call, call.params.id, call.body)),
+    render,
+  );
+
+  host.write(
+    invoicesApi.refund,
+    (call, commit) => commit((tx) => refundInvoice(tx, call, call.params.id, call.body)),
     render,
   );
 

@@ -1,9 +1,9 @@
 import type { Balance, Invoice, InvoiceInFull } from '@ambufleet/core/api/invoices';
 import { istDay } from '@ambufleet/core/time';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { hospitals } from '../../db/schema/hospitals';
-import { invoicePayments, invoices } from '../../db/schema/invoices';
+import { creditNotes, invoiceDue, invoicePayments, invoices } from '../../db/schema/invoices';
 import { payments } from '../../db/schema/payments';
 import type { Db } from '../../db/types';
 import { found } from '../../http/refusals';
@@ -12,10 +12,26 @@ import type { Caller } from '../bookings/lockedBooking';
 import { readUninvoiced } from '../hospitals/drafts';
 import { hospitalTies } from '../hospitals/hospitals';
 
-export function presentInvoice(row: typeof invoices.$inferSelect, now: string): Invoice {
-  if (row.paid >= row.total) return { ...row, status: 'paid', overdue: false };
-  return { ...row, status: row.paid > 0 ? 'part_paid' : 'open', overdue: istDay(now) > row.dueDate };
+export type InvoiceRecord = typeof invoices.$inferSelect;
+
+export function dueOn({ total, paid, credited }: InvoiceRecord): number {
+  return total - paid - credited;
 }
+
+export function presentInvoice(row: InvoiceRecord, now: string): Invoice {
+  const due = dueOn(row);
+  if (due <= 0) return { ...row, due, status: 'paid', overdue: false };
+  return { ...row, due, status: row.paid > 0 ? 'part_paid' : 'open', overdue: istDay(now) > row.dueDate };
+}
+
+const TRIP = {
+  bookingId: bookings.id,
+  bookingNumber: bookings.number,
+  completedAt: sql`${bookings.completedAt}`.mapWith(bookings.createdAt),
+  patientName: bookings.patientName,
+  vehicleType: bookings.vehicleType,
+  routeKm: bookings.routeKm,
+};
 
 export async function readInvoice(db: Db, { actor, now }: Caller, id: string): Promise<InvoiceInFull> {
   const invoice = found(
@@ -27,15 +43,7 @@ export async function readInvoice(db: Db, { actor, now }: Caller, id: string): P
   );
   const amount = sql<number>`sum(${payments.amount})::float8`;
   const lines = await db
-    .select({
-      bookingId: bookings.id,
-      bookingNumber: bookings.number,
-      completedAt: sql`${bookings.completedAt}`.mapWith(bookings.createdAt),
-      patientName: bookings.patientName,
-      vehicleType: bookings.vehicleType,
-      routeKm: bookings.routeKm,
-      amount,
-    })
+    .select({ ...TRIP, amount })
     .from(payments)
     .innerJoin(bookings, eq(bookings.id, payments.bookingId))
     .where(and(sql`${payments.method} = 'billed'`, eq(payments.invoiceId, id)))
@@ -47,26 +55,37 @@ export async function readInvoice(db: Db, { actor, now }: Caller, id: string): P
     .from(invoicePayments)
     .where(eq(invoicePayments.invoiceId, id))
     .orderBy(invoicePayments.position);
-  return { ...presentInvoice(invoice, now), lines, payments: received };
+  const notes = await db
+    .select({ ...getTableColumns(creditNotes), ...TRIP })
+    .from(creditNotes)
+    .innerJoin(payments, eq(payments.creditNoteId, creditNotes.id))
+    .innerJoin(bookings, eq(bookings.id, payments.bookingId))
+    .where(eq(creditNotes.invoiceId, id))
+    .orderBy(creditNotes.position);
+  return { ...presentInvoice(invoice, now), lines, payments: received, creditNotes: notes };
 }
 
+/** A deleted hospital comes back for as long as a later correction leaves something between it and the operator. */
 export async function readBalances(db: Db, { actor, now }: Caller): Promise<Balance[]> {
-  const owed = sql`${invoices.total} - ${invoices.paid}`;
+  const owed = sql`greatest(${invoiceDue}, 0)`;
   const rows = await db
     .select({
       hospitalId: hospitals.id,
       hospitalName: hospitals.name,
+      archivedAt: hospitals.archivedAt,
+      inCredit: sql<number>`coalesce(sum(greatest(-${invoiceDue}, 0)), 0)::float8`,
       outstanding: sql<number>`coalesce(sum(${owed}), 0)::float8`,
       overdue: sql<number>`coalesce(sum(${owed}) filter (where ${invoices.dueDate} < ${istDay(now)}), 0)::float8`,
     })
     .from(hospitals)
     .leftJoin(invoices, eq(invoices.hospitalId, hospitals.id))
-    .where(visibleTo(actor, hospitals, hospitalTies))
+    .where(visibleTo(actor, { orgId: hospitals.orgId }, hospitalTies))
     .groupBy(hospitals.id)
     .orderBy(hospitals.name);
   const uninvoiced = await readUninvoiced(db, actor.orgId);
-  return rows.map((row) => {
+  return rows.flatMap((row) => {
     const { total, drafts } = uninvoiced(row.hospitalId);
-    return { ...row, notInvoiced: total, drafts };
+    const settled = !row.outstanding && !row.inCredit && !total;
+    return row.archivedAt && settled ? [] : [{ ...row, notInvoiced: total, drafts }];
   });
 }

@@ -18,7 +18,12 @@ export async function takeNumber(tx: Db, orgId: string, name: string, count = 1)
 }
 
 /** `R/26-27/000123`: consecutive within a financial year and at most 16 characters, as a bill of supply needs. */
-export async function takeBillNumber(tx: Db, orgId: string, series: 'R' | 'I', at: string): Promise<string> {
+export async function takeBillNumber(
+  tx: Db,
+  orgId: string,
+  series: 'R' | 'I' | 'C',
+  at: string,
+): Promise<string> {
   const prefix = `${series}/${financialYear(at)}/`;
   return prefix + String(await takeNumber(tx, orgId, prefix)).padStart(6, '0');
 }

@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { stands } from '@ambufleet/core/duplicatePayment';
 import { formatRupees } from '@ambufleet/core/money';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { payments } from '../../db/schema/payments';
 import type { Db } from '../../db/types';
 import type { Context } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { lockBooking, type Caller, type LockedBooking } from '../bookings/lockedBooking';
-import { applyToBooking, withPayment, type PaymentRecord } from './record';
+import { tellOfDebt } from '../bookings/settlement';
+import { issueCreditNote } from '../invoices/creditNote';
+import { lockOrganisation } from '../organisation/organisation';
+import { withPayment, type PaymentRecord } from './record';
 
-interface LockedPayment {
+export interface LockedPayment {
   booking: LockedBooking;
   payment: PaymentRecord;
 }
@@ -20,26 +24,47 @@ export async function lockPayment(
   caller: Caller,
   id: string,
 ): Promise<LockedPayment> {
-  const payment = found(
-    await tx
-      .select()
-      .from(payments)
-      .where(visibleRow(caller.actor, payments, id))
-      .for('no key update'),
-    'payment',
-  );
-  return { payment, booking: await lockBooking(context, tx, caller, payment.bookingId) };
+  const read = async () =>
+    found(
+      await tx
+        .select()
+        .from(payments)
+        .where(visibleRow(caller.actor, payments, id)),
+      'payment',
+    );
+  const { bookingId, method } = await read();
+  // Its booking's lock holds a payment, except against being invoiced.
+  if (method === 'billed') await lockOrganisation(tx, caller.actor.orgId);
+  return { booking: await lockBooking(context, tx, caller, bookingId), payment: await read() };
 }
 
 /** A mistake stays in the books beside its opposite. Returns the reversal's id. */
 export async function reversePayment({ booking, payment }: LockedPayment, reason: string): Promise<string> {
-  if (payment.state !== 'applied' || payment.reversed || payment.reversesId) {
+  if (!stands(payment)) {
     throw conflict('not_reversible', 'Only an applied payment can be reversed, and only once.');
   }
   const { tx, caller, record } = booking;
-  const { orgId, bookingId, method, amount, collectedBy } = payment;
+  const { orgId, bookingId, method, amount, collectedBy, invoiceId } = payment;
   const id = randomUUID();
   await tx.update(payments).set({ reversed: true }).where(eq(payments.id, payment.id));
+  // A driver's own record of this money no longer duplicates anything.
+  const reopened = await tx
+    .update(payments)
+    .set({ state: 'review', duplicateOf: null, reviewReason: 'The payment that it duplicated was reversed' })
+    .where(and(eq(payments.bookingId, bookingId), eq(payments.duplicateOf, payment.id)))
+    .returning({ amount: payments.amount });
+  await booking.change(
+    {
+      ...withPayment(record, method, -amount),
+      inReview: reopened.reduce((sum, held) => sum + held.amount, record.inReview),
+    },
+    {
+      action: 'payment_reversed',
+      subjectId: payment.id,
+      from: `${formatRupees(amount)} ${method}`,
+      note: reason,
+    },
+  );
   await tx.insert(payments).values({
     id,
     orgId,
@@ -49,26 +74,10 @@ export async function reversePayment({ booking, payment }: LockedPayment, reason
     amount: -amount,
     state: 'applied',
     reversesId: payment.id,
+    creditNoteId: invoiceId && (await issueCreditNote(booking, invoiceId, amount)),
     recordedBy: caller.actor.id,
     recordedAt: caller.now,
   });
-  await booking.change(withPayment(record, method, -amount), {
-    action: 'payment_reversed',
-    subjectId: payment.id,
-    from: `${formatRupees(amount)} ${method}`,
-    note: reason,
-  });
+  await tellOfDebt(booking);
   return id;
-}
-
-export async function reviewPayment(
-  { booking, payment }: LockedPayment,
-  { outcome, reason }: { outcome: 'applied' | 'returned'; reason?: string | null },
-): Promise<string> {
-  if (payment.state !== 'review') throw conflict('already_reviewed', 'This payment is not in review.');
-  await booking.audit({ action: 'payment_reviewed', subjectId: payment.id, to: outcome, note: reason });
-  const receiptNumber =
-    outcome === 'applied' ? await applyToBooking(booking, payment, booking.caller.now) : null;
-  await booking.tx.update(payments).set({ state: outcome, receiptNumber }).where(eq(payments.id, payment.id));
-  return payment.id;
 }

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Received } from '@ambufleet/core/api/endpoint';
 import type { paymentsApi } from '@ambufleet/core/api/payments';
 import { balanceOf } from '@ambufleet/core/balance';
+import { possibleOriginals } from '@ambufleet/core/duplicatePayment';
 import { formatRupees } from '@ambufleet/core/money';
-import { clampMoment } from '@ambufleet/core/time';
+import { clampMoment, toMillis } from '@ambufleet/core/time';
 import { and, eq } from 'drizzle-orm';
 import { assignments, bookings } from '../../db/schema/bookings';
 import { payments } from '../../db/schema/payments';
@@ -12,11 +13,14 @@ import type { BookingRecord, Context } from '../../http/host';
 import { conflict, found, invalid, notFound } from '../../http/refusals';
 import { inOrganisation } from '../../http/scope';
 import { LockedBooking, type Caller } from '../bookings/lockedBooking';
-import { completeIfSettled, owedOn } from '../bookings/settlement';
+import { completeIfSettled, owedOn, tellOfMoney } from '../bookings/settlement';
 import { takeBillNumber } from '../organisation/counters';
+import { selectDriversOf, selectPaymentsOf } from './view';
 
 type PaymentInput = Received<typeof paymentsApi.create>['body'];
 export type PaymentRecord = typeof payments.$inferSelect;
+
+export const EXCESS = 'More than was owed';
 
 export function withPayment(
   { paid, billed }: BookingRecord,
@@ -60,12 +64,40 @@ async function lockForPayment(context: Context, tx: Db, caller: Caller, id: stri
   return new LockedBooking(context, tx, caller, found(rows, 'booking', 'bookingId'));
 }
 
-/** Money that a driver already holds is never refused: what the trip cannot take goes to review. */
-function strayPart(
-  booking: BookingRecord,
-  { actor }: Caller,
+async function collectorOf(
+  { tx, caller: { actor }, record }: LockedBooking,
   input: PaymentInput,
-): { amount: number; reason: string } | null {
+): Promise<string> {
+  const { collectedBy, method } = input;
+  if (!collectedBy || collectedBy === actor.id || method === 'billed') return actor.id;
+  if (actor.role === 'driver') throw invalid('collectedBy', 'must be yourself');
+  if (!(await selectDriversOf(tx, record.id)).some(({ id }) => id === collectedBy))
+    throw invalid('collectedBy', `must be yourself or a driver of ${record.number}`);
+  return collectedBy;
+}
+
+/** A driver with no signal phones a payment in. Their own copy follows, and may still fit a part-paid fare. */
+async function wasPhonedIn(
+  { tx, caller: { actor, now }, record }: LockedBooking,
+  input: PaymentInput,
+): Promise<boolean> {
+  return possibleOriginals(input, await selectPaymentsOf(tx, record.id)).some(
+    ({ recordedBy, collectedBy, recordedAt, unmatched }) =>
+      recordedBy !== actor.id &&
+      (collectedBy === actor.id || toMillis(recordedAt) > toMillis(input.at ?? now)) &&
+      unmatched === input.amount,
+  );
+}
+
+/** Money that a driver already holds is never refused: what the trip cannot take goes to review. */
+async function strayPart(
+  locked: LockedBooking,
+  input: PaymentInput,
+): Promise<{ amount: number; reason: string } | null> {
+  const {
+    record: booking,
+    caller: { actor },
+  } = locked;
   if (actor.role !== 'driver' || input.method === 'billed') return null;
   const all = (reason: string) => ({ amount: input.amount, reason });
   if (booking.status === 'cancelled') return all('The trip was cancelled');
@@ -77,9 +109,10 @@ function strayPart(
   }
   // Without its assignment a payment was not queued, so the driver is there to hear a refusal.
   if (!input.assignmentId) return null;
+  if (await wasPhonedIn(locked, input)) return all('The same amount is already recorded for this trip');
   const owed = balanceOf(booking);
   if (owed === null) return all('The trip had no final fare');
-  return input.amount > owed ? { amount: input.amount - owed, reason: 'More than was owed' } : null;
+  return input.amount > owed ? { amount: input.amount - owed, reason: EXCESS } : null;
 }
 
 /** Returns the id of the applied payment, or of the one in review where nothing could be applied. */
@@ -92,7 +125,7 @@ export async function recordPayment(
   const { actor, now } = caller;
   const booking = await lockForPayment(context, tx, caller, input.bookingId);
   const { record } = booking;
-  const stray = strayPart(record, caller, input);
+  const stray = await strayPart(booking, input);
   const amount = input.amount - (stray?.amount ?? 0);
   const recordedAt = clampMoment(input.at ?? undefined, record.lastMilestoneAt, now);
   const { bookingId, method, reference } = input;
@@ -101,7 +134,7 @@ export async function recordPayment(
     bookingId,
     method,
     reference,
-    collectedBy: actor.id,
+    collectedBy: await collectorOf(booking, input),
     recordedBy: actor.id,
     recordedAt,
   };
@@ -116,11 +149,12 @@ export async function recordPayment(
     await tx
       .insert(payments)
       .values({ ...common, id: strayId, amount: stray.amount, state: 'review', reviewReason: stray.reason });
-    await booking.audit({
-      action: 'payment_held',
-      subjectId: strayId,
-      to: `${formatRupees(stray.amount)} ${method}`,
-    });
+    await booking.change(
+      { inReview: record.inReview + stray.amount },
+      { action: 'payment_held', subjectId: strayId, to: `${formatRupees(stray.amount)} ${method}` },
+    );
+    if (record.driverId !== actor.id && record.status !== 'cancelled')
+      await tellOfMoney(booking, record.driverId, 'money_held', { amount: stray.amount });
   }
   return amount > 0 ? appliedId : strayId;
 }

@@ -5,9 +5,11 @@ import type { Actor, Feature } from '../../http/host';
 import { pageByPosition } from '../../http/paging';
 import { found } from '../../http/refusals';
 import { when } from '../../http/scope';
-import { lockPayment, reversePayment, reviewPayment } from './corrections';
+import { readBookingRecord } from '../bookings/lockedBooking';
+import { lockPayment, reversePayment } from './corrections';
 import { recordPayment } from './record';
-import { selectPayments } from './view';
+import { reviewPayment } from './review';
+import { selectDriversOf, selectPayments } from './view';
 
 export const paymentsRoutes: Feature = (host) => {
   const { context } = host;
@@ -29,6 +31,11 @@ export const paymentsRoutes: Feature = (host) => {
       ),
     ),
   );
+
+  host.route(paymentsApi.collectors, async ({ actor, params }) => {
+    const { id } = await readBookingRecord(context.db, actor, params.id);
+    return { items: await selectDriversOf(context.db, id) };
+  });
 
   host.write(
     paymentsApi.create,

@@ -4,7 +4,7 @@ import type { SQL } from 'drizzle-orm';
 import { queryRows } from '../../db/types';
 import type { Feature } from '../../http/host';
 import { driverScorecards, vehicleUtilization } from './fleet';
-import { collections, outstandingByHospital, referrals, revenueByHospital } from './money';
+import { collections, outstandingByHospital, owedByCallers, referrals, revenueByHospital } from './money';
 import type { ReportScope } from './scope';
 
 type Report = (typeof reportsApi)[keyof typeof reportsApi];
@@ -13,6 +13,7 @@ const QUERIES: [Report, (scope: ReportScope) => SQL][] = [
   [reportsApi.drivers, driverScorecards],
   [reportsApi.utilization, vehicleUtilization],
   [reportsApi.revenue, revenueByHospital],
+  [reportsApi.owed, owedByCallers],
   [reportsApi.outstanding, outstandingByHospital],
   [reportsApi.referrals, referrals],
   [reportsApi.collections, collections],

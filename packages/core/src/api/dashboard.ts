@@ -7,6 +7,9 @@ const dashboard = z.object({
   /** Final fares of the trips completed today. */
   revenueToday: z.number(),
   collectedToday: z.number(),
+  /** The balances of Dropped and Completed trips, of any day. */
+  owedByCallers: z.number(),
+  tripsOwing: z.number(),
   vehicles: z.record(z.enum(VEHICLE_STATES), z.number()),
   /** Pending, and due within 45 minutes. */
   waiting: z.number(),

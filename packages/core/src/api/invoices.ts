@@ -30,7 +30,12 @@ export const invoice = z.object({
   period: z.string(),
   bookingIds: z.array(id),
   total: z.number(),
+  /** Payments less refunds, and credit moved from or to the hospital's other invoices. */
   paid: z.number(),
+  /** The sum of its credit notes. */
+  credited: z.number(),
+  /** Total, less paid and credited. Negative where the hospital has overpaid. */
+  due: z.number(),
   dueDate: z.string(),
   status: z.enum(INVOICE_STATUSES),
   overdue: z.boolean(),
@@ -45,7 +50,7 @@ const invoiceLine = z.object({
   patientName: z.string().nullable(),
   vehicleType: z.enum(VEHICLE_TYPES),
   routeKm: z.number().nullable(),
-  /** Negative where an amount on an earlier invoice was reversed. */
+  /** Negative only on an old invoice that took a reversal in place of a credit note. */
   amount: z.number(),
 });
 export type InvoiceLine = z.output<typeof invoiceLine>;
@@ -61,7 +66,14 @@ const invoicePayment = z.object({
 });
 export type InvoicePayment = z.output<typeof invoicePayment>;
 
-const invoiceInFull = invoice.extend({ lines: z.array(invoiceLine), payments: z.array(invoicePayment) });
+const creditNote = invoiceLine.extend({ id, number: z.string(), issuedAt: timestamp });
+export type CreditNote = z.output<typeof creditNote>;
+
+const invoiceInFull = invoice.extend({
+  lines: z.array(invoiceLine),
+  payments: z.array(invoicePayment),
+  creditNotes: z.array(creditNote),
+});
 export type InvoiceInFull = z.output<typeof invoiceInFull>;
 
 const balance = z.object({
@@ -69,6 +81,8 @@ const balance = z.object({
   hospitalName: z.string(),
   outstanding: z.number(),
   overdue: z.number(),
+  /** Overpaid, and waiting for a refund or the hospital's next invoice. */
+  inCredit: z.number(),
   notInvoiced: z.number(),
   /** The invoices that could be issued now. */
   drafts: z.array(z.object({ period: z.string(), amount: z.number() })),
@@ -117,11 +131,20 @@ export const invoicesApi = {
     status: 201,
     body: invoicePaymentInput,
   }),
+  refund: endpoint({
+    ...one,
+    method: 'POST',
+    path: '/invoices/:id/refunds',
+    summary: 'Record money paid back on an invoice that a credit note left overpaid',
+    access: ADMIN,
+    status: 201,
+    body: invoicePaymentInput,
+  }),
   reversePayment: endpoint({
     ...one,
     method: 'POST',
     path: '/invoices/:id/payments/:paymentId/reverse',
-    summary: 'Reverse a mistaken payment of an invoice',
+    summary: 'Reverse a mistaken payment or refund of an invoice',
     access: ADMIN,
     params: byId.extend({ paymentId: id }),
     body: z.object({ reason: requiredText(500) }),

@@ -1,6 +1,18 @@
 import { z } from 'zod';
 import { CREW, DESK, endpoint, ROLES } from './endpoint';
-import { byId, choice, id, optional, pageOf, paging, paise, requiredText, text, timestamp } from './fields';
+import {
+  byId,
+  choice,
+  id,
+  itemsOf,
+  optional,
+  pageOf,
+  paging,
+  paise,
+  requiredText,
+  text,
+  timestamp,
+} from './fields';
 import { milestone } from './trips';
 
 export const PAYMENT_METHODS = ['cash', 'upi', 'card', 'billed'] as const;
@@ -32,6 +44,13 @@ export const payment = z.object({
   reviewReason: z.string().nullable(),
   reversesId: id.nullable(),
   reversed: z.boolean(),
+  /** On a duplicate: the payment that records the same money. */
+  duplicateOf: id.nullable(),
+  /** On the reversal of an invoiced amount. */
+  creditNoteNumber: z.string().nullable(),
+  /** Who took the money, which is not always who recorded it. */
+  collectedBy: id,
+  collectedByName: z.string(),
   recordedBy: id,
   recordedByName: z.string(),
   recordedAt: timestamp,
@@ -43,6 +62,8 @@ export const paymentInput = milestone.omit({ reason: true }).extend({
   amount: paise.min(1, 'must be more than zero'),
   method: choice(PAYMENT_METHODS),
   reference: optional(text(100)),
+  /** For the desk: the driver who took the money. By default it is whoever records it. */
+  collectedBy: optional(id),
 });
 
 const one = { params: byId, response: payment };
@@ -79,8 +100,21 @@ export const paymentsApi = {
     ...one,
     method: 'POST',
     path: '/payments/:id/review',
-    summary: 'Apply stray money to its trip, or note that it was handed back',
+    summary: 'Apply stray money to its trip, or note that it was handed back or is already recorded',
     access: DESK,
-    body: z.object({ outcome: z.enum(['applied', 'returned']), reason: optional(text(500)) }),
+    body: z.object({
+      outcome: choice(REVIEW_OUTCOMES),
+      /** Needed for `duplicate` only where several payments could be the same money. */
+      duplicateOf: optional(id),
+      reason: optional(text(500)),
+    }),
+  }),
+  collectors: endpoint({
+    method: 'GET',
+    path: '/bookings/:id/drivers',
+    summary: 'The drivers who have held a trip, and so may have taken its money; the latest first',
+    access: DESK,
+    params: byId,
+    response: itemsOf(z.object({ id, name: z.string() })),
   }),
 };

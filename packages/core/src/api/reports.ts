@@ -7,7 +7,7 @@ const range = z
   .refine(({ from, to }) => from < to, { path: ['to'], error: 'must not come before from' });
 export type ReportRange = z.output<typeof range>;
 
-/** Each row is one driver, vehicle, hospital or source. Money is paise; a share is null with nothing to divide by. */
+/** Each row is one driver, vehicle, hospital, booking or source. Money is paise; a share is null with nothing to divide by. */
 function report<Shape extends z.ZodRawShape>(name: string, summary: string, figures: Shape) {
   const row = z.object({ key: z.string(), name: z.string(), ...figures });
   return endpoint({
@@ -41,12 +41,20 @@ export const reportsApi = {
     collected: figure,
     billed: figure,
     writtenOff: figure,
+    owed: figure,
+  }),
+  owed: report('owed', 'What callers owe now, by booking, on trips dropped by the end of the range', {
+    owed: figure,
+    fare: figure,
+    days: figure,
   }),
   outstanding: report('outstanding', 'Invoiced and received in the range, and what was owed at its end', {
     invoiced: figure,
+    credited: figure,
     received: figure,
     outstanding: figure,
     overdue: figure,
+    inCredit: figure,
   }),
   referrals: report('referrals', 'Trips completed in the range, by referral source', {
     trips: figure,
