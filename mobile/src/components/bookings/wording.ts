@@ -1,4 +1,5 @@
 import type { Booking, CancelReason } from '@ambufleet/core/api/bookingRecord';
+import type { Payment } from '@ambufleet/core/api/payments';
 import { formatRupees } from '@ambufleet/core/money';
 import { dotted } from '../../text/format';
 
@@ -22,6 +23,12 @@ export function nameBooking(booking: Booking): string {
 export function fareOf({ fareFinal, fareQuoted }: Booking): string {
   const fare = fareFinal ?? fareQuoted;
   return fare === null ? 'Fare pending' : formatRupees(fare);
+}
+
+export function whoTook(payment: Payment): string {
+  const { collectedBy, collectedByName, recordedBy, recordedByName, reversesId, method } = payment;
+  if (reversesId || method === 'billed') return recordedByName;
+  return `Taken by ${collectedByName}${recordedBy === collectedBy ? '' : `, recorded by ${recordedByName}`}`;
 }
 
 /** Up to the first comma that follows a word, so that a house number keeps its street. */

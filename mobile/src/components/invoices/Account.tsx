@@ -18,7 +18,7 @@ const COLUMNS: TableColumn<Invoice>[] = [
   { title: 'Month', flex: 1.2, cell: ({ period }) => formatPeriod(period) },
   { title: 'Due', cell: formatDueDate },
   { title: 'Total', align: 'right', cell: ({ total }) => formatRupees(total) },
-  { title: 'To pay', align: 'right', cell: ({ total, paid }) => formatRupees(total - paid) },
+  { title: 'To pay', align: 'right', cell: ({ due }) => formatRupees(Math.max(0, due)) },
   { title: 'Status', corner: true, cell: (invoice) => <Badge {...standingOf(invoice)} /> },
 ];
 

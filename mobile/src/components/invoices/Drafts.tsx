@@ -1,4 +1,4 @@
-import { invoicesApi, type Balance } from '@ambufleet/core/api/invoices';
+import { invoicesApi, type Balance, type Invoice } from '@ambufleet/core/api/invoices';
 import { formatRupees } from '@ambufleet/core/money';
 import { formatIst } from '@ambufleet/core/time';
 import { useWrite } from '../../data/queries/hooks';
@@ -11,9 +11,19 @@ import { ListRow } from '../../ui/ListRow';
 import { toast, toastError } from '../../ui/toast';
 import { formatPeriod } from './wording';
 
+/** The answer is all of the month's invoices, whoever issued them and for whatever they then came to. */
+function describeIssued(invoices: readonly Invoice[]): string {
+  if (invoices.length === 0) return 'Nothing was left to invoice';
+  const total = formatRupees(invoices.reduce((sum, invoice) => sum + invoice.total, 0));
+  return `The month has ${countOf(invoices.length, 'invoice')} issued, for ${total}`;
+}
+
 /** The months that have billed trips and no invoice yet, each with its Issue button. */
 export function Drafts({ balances, hospitalId }: { balances: readonly Balance[]; hospitalId?: string }) {
-  const issue = useWrite(invoicesApi.issue, { onSuccess: () => toast('Issued'), onError: toastError });
+  const issue = useWrite(invoicesApi.issue, {
+    onSuccess: ({ items }) => toast(describeIssued(items)),
+    onError: toastError,
+  });
   const thisMonth = formatIst(useNow(), 'YYYY-MM');
   const drafts = balances.flatMap((balance) => balance.drafts).filter(({ period }) => period <= thisMonth);
   const periods = [...new Set(drafts.map(({ period }) => period))].sort();

@@ -9,7 +9,12 @@ const STANDINGS: Record<Invoice['status'], { label: string; tone: Tone }> = {
   paid: { label: 'Paid', tone: 'green' },
 };
 
-export function standingOf({ status, overdue }: Invoice): { label: string; tone: Tone } {
+export function standingOf({ status, overdue, due, total, credited }: Invoice): {
+  label: string;
+  tone: Tone;
+} {
+  if (due < 0) return { label: 'In credit', tone: 'green' };
+  if (due === 0 && credited >= total) return { label: 'Credited', tone: 'grey' };
   return overdue ? { label: 'Overdue', tone: 'red' } : STANDINGS[status];
 }
 

@@ -104,7 +104,7 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
         </Row>
       )}
       {moreOpen && (
-        <Dialog title={booking.number} width={380} onClose={() => setMoreOpen(false)}>
+        <Dialog title="More actions" width={380} onClose={() => setMoreOpen(false)}>
           <Card flush>
             {rest.map((action) => (
               <ListRow

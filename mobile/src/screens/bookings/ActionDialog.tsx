@@ -3,8 +3,9 @@ import { AssignSheet } from '../../components/assign/AssignSheet';
 import { Dialog } from '../../ui/Dialog';
 import type { Action } from './actions';
 import { ChangeDropDialog } from './dialogs/ChangeDropDialog';
-import { AdjustFareDialog, PaymentDialog, PriceDialog, WriteOffDialog } from './dialogs/moneyDialogs';
+import { AdjustFareDialog, PriceDialog, WriteOffDialog } from './dialogs/moneyDialogs';
 import { MoveHandoverDialog } from './dialogs/MoveHandoverDialog';
+import { PaymentDialog } from './dialogs/PaymentDialog';
 import type { BookingDialogProps } from './dialogs/props';
 import { StandInDialog } from './dialogs/StandInDialog';
 import { CancelDialog, ReissueDialog, UnassignDialog } from './dialogs/tripDialogs';
@@ -16,7 +17,7 @@ function CrewDialog({ booking, onClose }: BookingDialogProps) {
 
 function ReplayDialog({ booking, onClose }: BookingDialogProps) {
   return (
-    <Dialog title={booking.number} width={760} onClose={onClose}>
+    <Dialog title="Trip replay" width={760} onClose={onClose}>
       <TripReplay bookingId={booking.id} />
     </Dialog>
   );

@@ -21,6 +21,7 @@ type Params = Routes['Bookings'];
 const VIEWS = [
   { value: '', label: 'All' },
   { value: 'open', label: 'Open' },
+  { value: 'owing', label: 'Money owed' },
   ...BOOKING_STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
   { value: 'completedToday', label: 'Completed today' },
 ];
@@ -32,6 +33,7 @@ export function filterOf(
 ): BookingFilter {
   const shared = { hospitalId, from, to, q: search || undefined };
   if (view === 'open') return { ...shared, status: OPEN_STATUSES };
+  if (view === 'owing') return { ...shared, owing: true };
   if (view === 'completedToday') return { ...shared, completedFrom: istDay(now) };
   const status = BOOKING_STATUSES.find((known) => known === view);
   return { ...shared, status, order: status === 'pending' ? 'due' : undefined };

@@ -1,14 +1,17 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core/api/payments';
+import { stands } from '@ambufleet/core/duplicatePayment';
 import { formatRupees } from '@ambufleet/core/money';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { fareOf } from '../../components/bookings/wording';
+import { fareOf, whoTook } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
 import { ReceiptButton } from '../../components/ReceiptButton';
 import { POLL, useAll } from '../../data/queries/hooks';
 import { useMay } from '../../data/session/useProfile';
+import { go } from '../../navigation/go';
 import { dotted, formatWhen } from '../../text/format';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Fact } from '../../ui/Fact';
 import { IconButton } from '../../ui/IconButton';
@@ -17,7 +20,7 @@ import { Text } from '../../ui/Text';
 import { ReverseDialog } from './dialogs/moneyDialogs';
 
 export function FareCard({ booking, now }: { booking: Booking; now: number }) {
-  const { fareLines, fareFinal, writtenOff, balance, status } = booking;
+  const { fareLines, fareFinal, paid, billed, writtenOff, balance, status } = booking;
   return (
     <>
       {status !== 'cancelled' && (
@@ -30,6 +33,8 @@ export function FareCard({ booking, now }: { booking: Booking; now: number }) {
           <Fact strong label={fareFinal === null ? 'Quoted' : 'Final fare'}>
             {fareOf(booking)}
           </Fact>
+          {paid > billed && <Fact label="Collected">{formatRupees(paid - billed)}</Fact>}
+          {billed > 0 && <Fact label="Billed">{formatRupees(billed)}</Fact>}
           {writtenOff > 0 && <Fact label="Written off">{formatRupees(writtenOff)}</Fact>}
           {!!balance && (
             <Fact strong label="Left to pay">
@@ -43,9 +48,22 @@ export function FareCard({ booking, now }: { booking: Booking; now: number }) {
   );
 }
 
-function standingOf({ state, reversed, reversesId, receiptNumber }: Payment): string | null {
-  if (state !== 'applied') return state === 'review' ? 'Held for review' : 'Handed back';
-  return reversesId ? 'Reversal' : dotted(receiptNumber, reversed && 'reversed');
+const NOT_APPLIED = {
+  review: 'Held for review',
+  returned: 'Handed back',
+  duplicate: 'Duplicate, not counted',
+};
+
+function standingOf({
+  state,
+  reversed,
+  reversesId,
+  receiptNumber,
+  creditNoteNumber,
+}: Payment): string | null {
+  if (state !== 'applied') return NOT_APPLIED[state];
+  if (reversesId) return dotted('Reversal', creditNoteNumber && `credit note ${creditNoteNumber}`);
+  return dotted(receiptNumber, reversed && 'reversed');
 }
 
 function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
@@ -59,17 +77,19 @@ function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
         {(items) =>
           items.map((payment) => {
             const name = `${formatRupees(payment.amount)} · ${PAYMENT_METHOD_NAMES[payment.method]}`;
-            const reversible = payment.state === 'applied' && !payment.reversed && !payment.reversesId;
             return (
               <Row key={payment.id}>
                 <Column grow gap="none">
                   <Text variant="strong">{name}</Text>
                   <Text variant="caption">{dotted(standingOf(payment), payment.reference)}</Text>
                   <Text variant="caption">
-                    {dotted(payment.recordedByName, formatWhen(payment.recordedAt, now))}
+                    {dotted(whoTook(payment), formatWhen(payment.recordedAt, now))}
                   </Text>
                 </Column>
-                {mayReverse && reversible && (
+                {mayReverse && payment.state === 'review' && (
+                  <Button kind="secondary" size="small" label="Review" onPress={() => go('PaymentReview')} />
+                )}
+                {mayReverse && stands(payment) && (
                   <IconButton icon={Undo} label={`Reverse ${name}`} onPress={() => setReversing(payment)} />
                 )}
               </Row>

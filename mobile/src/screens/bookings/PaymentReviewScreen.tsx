@@ -1,8 +1,15 @@
-import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core/api/payments';
+import {
+  PAYMENT_METHOD_NAMES,
+  paymentsApi,
+  REVIEW_OUTCOMES,
+  type Payment,
+  type ReviewOutcome,
+} from '@ambufleet/core/api/payments';
 import { formatRupees } from '@ambufleet/core/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { openBooking } from '../../components/bookings/newBooking';
+import { whoTook } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
 import { POLL, useAll } from '../../data/queries/hooks';
 import { useNow } from '../../platform/clock';
@@ -13,26 +20,12 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
-import { EndpointDialog } from './dialogs/EndpointDialog';
-
-const OUTCOMES = {
-  applied: {
-    label: 'Apply to the trip',
-    description: 'It counts towards the fare and gets a receipt.',
-    done: 'Payment applied',
-  },
-  returned: {
-    label: 'Mark handed back',
-    description: 'The money went back to whoever paid it.',
-    done: 'Marked as handed back',
-  },
-};
+import { OUTCOMES, ReviewDialog } from './dialogs/ReviewDialog';
 
 export function PaymentReviewScreen() {
   const payments = useAll(paymentsApi.list, { query: { state: 'review' } }, { poll: POLL });
   const now = useNow();
-  const [deciding, setDeciding] = useState<{ payment: Payment; outcome: keyof typeof OUTCOMES } | null>(null);
+  const [deciding, setDeciding] = useState<{ payment: Payment; outcome: ReviewOutcome } | null>(null);
   return (
     <Screen
       title="Payments to review"
@@ -64,14 +57,10 @@ export function PaymentReviewScreen() {
               >
                 <Text>{payment.reviewReason}</Text>
                 <Text variant="caption">
-                  {dotted(
-                    `Taken by ${payment.recordedByName}`,
-                    formatWhen(payment.recordedAt, now),
-                    payment.reference,
-                  )}
+                  {dotted(whoTook(payment), formatWhen(payment.recordedAt, now), payment.reference)}
                 </Text>
                 <Row wrap>
-                  {(['applied', 'returned'] as const).map((outcome) => (
+                  {REVIEW_OUTCOMES.map((outcome) => (
                     <Button
                       key={outcome}
                       kind="secondary"
@@ -86,20 +75,7 @@ export function PaymentReviewScreen() {
           )
         }
       </QueryView>
-      {deciding && (
-        <EndpointDialog
-          endpoint={paymentsApi.review}
-          id={deciding.payment.id}
-          defaults={{ outcome: deciding.outcome }}
-          title={`${formatRupees(deciding.payment.amount)} for ${deciding.payment.bookingNumber}`}
-          description={OUTCOMES[deciding.outcome].description}
-          saveLabel={OUTCOMES[deciding.outcome].label}
-          done={OUTCOMES[deciding.outcome].done}
-          onClose={() => setDeciding(null)}
-        >
-          {(control) => <TextField control={control} name="reason" label="Note (optional)" />}
-        </EndpointDialog>
-      )}
+      {deciding && <ReviewDialog {...deciding} onClose={() => setDeciding(null)} />}
     </Screen>
   );
 }

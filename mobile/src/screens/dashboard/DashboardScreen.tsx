@@ -24,13 +24,13 @@ import { AlertsPreview } from './AlertsPreview';
 import { SetupChecklist } from './SetupChecklist';
 
 function Tiles({
-  figures: { openTickets, waiting, revenueToday, collectedToday, vehicles },
+  figures: { openTickets, waiting, revenueToday, collectedToday, owedByCallers, tripsOwing, vehicles },
 }: {
   figures: Dashboard;
 }) {
   const alerts = useOpenAlerts().data?.unacknowledged;
   const { isPhone, pageWidth } = useLayout();
-  const fleetTile = (state: 'available' | 'on_trip' | 'offline', detail: string) => (
+  const fleetTile = (state: keyof Dashboard['vehicles'], detail: string) => (
     <MetricTile
       {...STATUSES[state]}
       value={vehicles[state]}
@@ -39,8 +39,8 @@ function Tiles({
     />
   );
   return (
-    // Two, three or six to a line, so that no line is left short.
-    <Grid least={isPhone ? pageWidth / 3 : pageWidth < 1120 ? pageWidth / 4 : 150}>
+    // Two or four to a line, so that no line is left short.
+    <Grid least={pageWidth / (isPhone ? 3 : 5)}>
       <MetricTile
         label="Open tickets"
         tone="amber"
@@ -54,6 +54,13 @@ function Tiles({
         value={formatRupees(revenueToday)}
         detail={`${formatRupees(collectedToday)} collected`}
         onPress={() => go('Bookings', { status: 'completedToday' })}
+      />
+      <MetricTile
+        label="Owed by callers"
+        tone={owedByCallers ? 'amber' : 'grey'}
+        value={formatRupees(owedByCallers)}
+        detail={`on ${countOf(tripsOwing, 'trip')}`}
+        onPress={() => go('Bookings', { status: 'owing' })}
       />
       <MetricTile
         label="Alerts"
@@ -70,10 +77,8 @@ function Tiles({
           'vehicle',
         )}`,
       )}
-      {fleetTile(
-        'offline',
-        vehicles.maintenance ? `and ${vehicles.maintenance} in maintenance` : 'no driver on duty',
-      )}
+      {fleetTile('offline', 'no driver on duty')}
+      {fleetTile('maintenance', 'off the road')}
     </Grid>
   );
 }

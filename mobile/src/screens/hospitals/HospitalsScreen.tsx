@@ -3,7 +3,7 @@ import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
 import HospitalIcon from 'lucide-react-native/icons/hospital';
 import { useState } from 'react';
-import { BALANCE_PARTS } from '../../components/invoices/BalanceTiles';
+import { partsOf } from '../../components/invoices/BalanceTiles';
 import { QueryView } from '../../components/QueryView';
 import { useEditor } from '../../components/records/useEditor';
 import { useHospitals } from '../../data/queries/hospitals';
@@ -32,7 +32,7 @@ export function HospitalsScreen() {
       cell: ({ billingPhone }) => billingPhone && formatPhone(billingPhone),
     },
     { title: 'Credit', flex: 0.7, cell: ({ creditDays }) => countOf(creditDays, 'day') },
-    ...(balances ? BALANCE_PARTS : []).map(({ key, label }) => ({
+    ...(balances ? partsOf(balances) : []).map(({ key, label }) => ({
       title: label,
       align: 'right' as const,
       cell: (row: Hospital) => formatRupees(balanceOf(row)?.[key] ?? 0),

@@ -23,18 +23,25 @@ import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { useZodForm } from '../../ui/useZodForm';
 
+const KINDS = { payment: null, refund: 'Refund', reversal: 'Reversal', transfer: 'Credit moved' };
+
 interface DialogProps {
   invoice: InvoiceInFull;
   onClose: () => void;
 }
 
-export function PayInvoiceDialog({ invoice: { id, total, paid }, onClose }: DialogProps) {
-  const pay = useWrite(invoicesApi.pay, { onSuccess: () => toast('Payment recorded') });
-  const form = useZodForm(invoicePaymentInput, { amount: total - paid, method: 'bank' });
+/** Takes a payment, or a refund where the invoice is overpaid. */
+export function PayInvoiceDialog({ invoice: { id, due }, onClose }: DialogProps) {
+  // Held from opening, so that a change meanwhile cannot turn one into the other.
+  const [refund] = useState(due < 0);
+  const pay = useWrite(refund ? invoicesApi.refund : invoicesApi.pay, {
+    onSuccess: () => toast(refund ? 'Refund recorded' : 'Payment recorded'),
+  });
+  const form = useZodForm(invoicePaymentInput, { amount: Math.abs(due), method: 'bank' });
   const { control } = form;
   return (
     <FormDialog
-      title="Record a payment"
+      title={refund ? 'Record a refund' : 'Record a payment'}
       form={form}
       onSave={(body) => pay.mutateAsync({ params: { id }, body })}
       onClose={onClose}
@@ -56,7 +63,7 @@ function ReverseDialog({ invoice: { id }, payment, onClose }: DialogProps & { pa
   const form = useZodForm(invoicesApi.reversePayment.body, { reason: '' });
   return (
     <FormDialog
-      title={`Reverse ${formatRupees(payment.amount)}?`}
+      title={`Reverse ${formatRupees(Math.abs(payment.amount))}?`}
       saveLabel="Reverse payment"
       form={form}
       onSave={(body) => reverse.mutateAsync({ params: { id, paymentId: payment.id }, body })}
@@ -78,19 +85,17 @@ export function InvoicePayments({ invoice }: { invoice: InvoiceInFull }) {
         {invoice.payments.map((payment) => (
           <ListRow
             key={payment.id}
-            title={dotted(
-              formatRupees(payment.amount),
-              payment.amount < 0 && 'Reversal',
-              payment.reversed && 'Reversed',
-            )}
+            title={dotted(formatRupees(payment.amount), KINDS[payment.kind], payment.reversed && 'Reversed')}
             detail={dotted(
               formatDate(payment.recordedAt),
               payment.method !== 'credit' && INVOICE_PAYMENT_METHOD_NAMES[payment.method],
-              payment.reference,
+              payment.kind === 'transfer'
+                ? `${payment.amount < 0 ? 'To' : 'From'} ${payment.reference}`
+                : payment.reference,
             )}
             trailing={
               mayReverse &&
-              payment.amount > 0 &&
+              (payment.kind === 'payment' || payment.kind === 'refund') &&
               !payment.reversed && (
                 <Button kind="quiet" size="small" label="Reverse" onPress={() => setReversing(payment)} />
               )

@@ -5,7 +5,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { formatDueDate, formatPeriod, standingOf } from '../../components/invoices/wording';
 import { QueryView } from '../../components/QueryView';
-import { useRead } from '../../data/queries/hooks';
+import { POLL, useRead } from '../../data/queries/hooks';
 import { useMay, useProfile } from '../../data/session/useProfile';
 import { go, useParams } from '../../navigation/go';
 import { PRINT_VERB, printDocument } from '../../platform/print';
@@ -13,6 +13,7 @@ import { saveTextFile } from '../../platform/saveTextFile';
 import { dotted, formatDate } from '../../text/format';
 import { toFileName } from '../../text/print/document';
 import { Button } from '../../ui/Button';
+import { DialogSubject } from '../../ui/dialogSubject';
 import { Grid } from '../../ui/Grid';
 import { MetricTile } from '../../ui/MetricTile';
 import { Screen } from '../../ui/Screen';
@@ -21,6 +22,7 @@ import { Row } from '../../ui/Stack';
 import { Table, type TableColumn } from '../../ui/Table';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
+import { CreditNotes } from './CreditNotes';
 import { describeTrip, invoiceCsv, invoiceDocument } from './invoiceFiles';
 import { InvoicePayments, PayInvoiceDialog } from './InvoicePayments';
 
@@ -35,13 +37,13 @@ const LINE_COLUMNS: TableColumn<InvoiceLine>[] = [
 function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
   const { organisation } = useProfile();
   const [paying, setPaying] = useState(false);
-  const mayPay = useMay()(invoicesApi.pay) && invoice.status !== 'paid';
+  const mayPay = useMay()(invoicesApi.pay) && invoice.due !== 0;
   const { label, tone } = standingOf(invoice);
   const print = () => printDocument(invoiceDocument(invoice, organisation)).catch(toastError);
   const saveCsv = () =>
     saveTextFile(`${toFileName(`Invoice ${invoice.number}`)}.csv`, invoiceCsv(invoice)).catch(toastError);
   return (
-    <>
+    <DialogSubject value={dotted(invoice.number, invoice.hospitalName)}>
       <Grid least={150}>
         <MetricTile
           label="Total"
@@ -49,17 +51,26 @@ function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
           detail={`Issued ${formatDate(invoice.issuedAt)}`}
         />
         <MetricTile
-          label="To pay"
+          label={invoice.due < 0 ? 'In credit' : 'To pay'}
           tone={tone}
-          value={formatRupees(invoice.total - invoice.paid)}
-          detail={dotted(label, `due ${formatDueDate(invoice)}`)}
+          value={formatRupees(Math.abs(invoice.due))}
+          detail={
+            invoice.due < 0 ? 'Goes against the next invoice' : dotted(label, `due ${formatDueDate(invoice)}`)
+          }
         />
       </Grid>
       <Row wrap>
-        {mayPay && <Button size="small" label="Record payment" onPress={() => setPaying(true)} />}
+        {mayPay && (
+          <Button
+            size="small"
+            label={invoice.due < 0 ? 'Record refund' : 'Record payment'}
+            onPress={() => setPaying(true)}
+          />
+        )}
         <Button kind="secondary" size="small" icon={Printer} label={PRINT_VERB} onPress={print} />
         <Button kind="secondary" size="small" icon={Download} label="Export CSV" onPress={saveCsv} />
       </Row>
+      <CreditNotes invoice={invoice} />
       <InvoicePayments invoice={invoice} />
       <Text variant="section">Trips</Text>
       <Table
@@ -71,13 +82,13 @@ function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
       />
 
       {paying && <PayInvoiceDialog invoice={invoice} onClose={() => setPaying(false)} />}
-    </>
+    </DialogSubject>
   );
 }
 
 export function InvoiceScreen() {
   const [{ id }] = useParams('Invoice');
-  const query = useRead(invoicesApi.read, { params: { id } });
+  const query = useRead(invoicesApi.read, { params: { id } }, { poll: POLL });
   const { data } = query;
   return (
     <Screen

@@ -3,9 +3,10 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { openBooking } from '../../components/bookings/newBooking';
 import { QueryView } from '../../components/QueryView';
 import { useRead } from '../../data/queries/hooks';
-import { useParams } from '../../navigation/go';
+import { go, useParams } from '../../navigation/go';
 import { serverNow } from '../../platform/clock';
 import { saveTextFile } from '../../platform/saveTextFile';
 import { Button } from '../../ui/Button';
@@ -39,6 +40,11 @@ function columnsOf({ subject, figures }: Report): TableColumn<ReportRow>[] {
       cell: (row: ReportRow) => showFigure(row, figure),
     })),
   ];
+}
+
+function openDebt({ key }: ReportRow): void {
+  if (key === 'total') go('Bookings', { status: 'owing' });
+  else openBooking(key);
 }
 
 export function ReportsScreen() {
@@ -91,6 +97,7 @@ export function ReportsScreen() {
                   columns={columnsOf(report)}
                   rows={[totalRow(report, rows), ...rows]}
                   keyOf={({ key }) => key}
+                  onPress={name === 'owed' ? openDebt : undefined}
                 />
               </>
             )

@@ -8,6 +8,7 @@ export type ReportRow = { key: string; name: string } & Record<string, unknown>;
 
 const UNITS = {
   count: { suffix: '', show: (value: number) => value.toLocaleString('en-IN'), perUnit: 1 },
+  age: { suffix: '', show: String, perUnit: 1 },
   money: { suffix: ' (₹)', show: formatRupees, perUnit: PAISE_PER_RUPEE },
   hours: { suffix: ' (h)', show: (value: number) => `${value.toFixed(1)} h`, perUnit: 1 },
   percent: { suffix: ' (%)', show: (value: number) => `${Math.round(value)}%`, perUnit: 1 },
@@ -30,24 +31,38 @@ export const REPORTS: {
   revenue: {
     title: 'Revenue',
     subject: 'Hospital',
-    explanation: 'Final fares of the trips completed on these dates, and how they were settled.',
+    explanation: 'Final fares of the trips completed on these dates, and how they stand now.',
     figures: [
       ['revenue', 'Revenue', 'money'],
       ['trips', 'Trips', 'count'],
       ['collected', 'Collected', 'money'],
       ['billed', 'Billed', 'money'],
       ['writtenOff', 'Written off', 'money'],
+      ['owed', 'Owed', 'money'],
+    ],
+  },
+  owed: {
+    title: 'Owed by callers',
+    subject: 'Booking',
+    explanation: 'What is unpaid now on every trip dropped by the last date, however old.',
+    figures: [
+      ['owed', 'Owed', 'money'],
+      ['fare', 'Fare', 'money'],
+      ['days', 'Days since drop', 'age'],
     ],
   },
   outstanding: {
     title: 'Outstanding',
     subject: 'Hospital',
-    explanation: 'Outstanding and overdue are as of the last date, and count every earlier invoice.',
+    explanation:
+      'Outstanding, overdue and in credit are as of the last date, and count every earlier invoice.',
     figures: [
       ['outstanding', 'Outstanding', 'money'],
       ['overdue', 'Overdue', 'money'],
       ['invoiced', 'Invoiced', 'money'],
+      ['credited', 'Credited', 'money'],
       ['received', 'Received', 'money'],
+      ['inCredit', 'In credit', 'money'],
     ],
   },
   collections: {
@@ -105,10 +120,10 @@ export function showFigure(row: ReportRow, figure: Figure): string {
   return value === null ? '—' : UNITS[figure[2]].show(value);
 }
 
-/** Shares do not add up, so they have no total. */
+/** Shares and ages do not add up, so they have no total. */
 export function totalRow({ figures }: Report, rows: readonly ReportRow[]): ReportRow {
   const sums = figures
-    .filter(([, , unit]) => unit !== 'percent')
+    .filter(([, , unit]) => unit !== 'percent' && unit !== 'age')
     .map((figure) => [figure[0], rows.reduce((sum, row) => sum + (valueOf(row, figure) ?? 0), 0)] as const);
   return { ...Object.fromEntries(sums), key: 'total', name: 'Total' };
 }

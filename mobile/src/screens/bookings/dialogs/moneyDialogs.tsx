@@ -1,12 +1,10 @@
 import { paise } from '@ambufleet/core/api/fields';
-import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core/api/payments';
+import { paymentsApi, type Payment } from '@ambufleet/core/api/payments';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { formatRupees } from '@ambufleet/core/money';
 import { fareOf } from '../../../components/bookings/wording';
 import { NumberField } from '../../../ui/NumberField';
-import { optionsOf } from '../../../ui/option';
 import { RupeeField } from '../../../ui/RupeeField';
-import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
 import { EndpointDialog } from './EndpointDialog';
 import type { BookingDialogProps } from './props';
@@ -16,35 +14,6 @@ const writingOff = {
   ...tripsApi.writeOff,
   body: tripsApi.writeOff.body.extend({ amount: paise.min(1, 'must be more than zero') }),
 };
-
-export function PaymentDialog({ booking: { id, balance, hospitalId }, onClose }: BookingDialogProps) {
-  const methods = optionsOf(PAYMENT_METHOD_NAMES).filter(({ value }) => value !== 'billed' || hospitalId);
-  return (
-    <EndpointDialog
-      endpoint={paymentsApi.create}
-      id={id}
-      defaults={{ bookingId: id, amount: balance ?? undefined, method: 'cash' }}
-      title="Record a payment"
-      description={`${formatRupees(balance ?? 0)} is left to pay. It can be split.`}
-      saveLabel="Record payment"
-      done="Payment recorded"
-      onClose={onClose}
-    >
-      {(control) => (
-        <>
-          <RupeeField control={control} name="amount" label="Amount" />
-          <SelectField pills control={control} name="method" label="Method" options={methods} />
-          <TextField
-            control={control}
-            name="reference"
-            label="Reference (optional)"
-            hint="A UPI or card transaction number."
-          />
-        </>
-      )}
-    </EndpointDialog>
-  );
-}
 
 export function PriceDialog({ booking: { id, source, routeKm }, onClose }: BookingDialogProps) {
   const estimate = source === 'estimate' ? ` The straight-line estimate is ${routeKm} km.` : '';
@@ -123,7 +92,9 @@ export function ReverseDialog({ payment, onClose }: { payment: Payment; onClose:
       id={payment.id}
       defaults={{ reason: '' }}
       title={`Reverse ${formatRupees(payment.amount)}?`}
-      description="The payment stays in the books beside its reversal, and the amount is owed again."
+      description={`The payment stays in the books beside its reversal, and the amount is owed again.${
+        payment.method === 'billed' ? ' If it has been invoiced, the hospital gets a credit note.' : ''
+      }`}
       saveLabel="Reverse payment"
       done="Payment reversed"
       onClose={onClose}
