@@ -1,5 +1,7 @@
-import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import { nameStop } from '@ambufleet/core/nextStep';
+import { MINUTE } from '@ambufleet/core/time';
+import { measureWait } from '@ambufleet/core/waiting';
 import { StyleSheet } from 'react-native';
 import { dotted, formatTime } from '../../text/format';
 import { color } from '../../theme';
@@ -8,6 +10,13 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 const SOURCES = { road: 'by road', manual: 'as typed', estimate: 'estimated' };
+
+/** Says why the minutes billed are fewer than the stop's times suggest. */
+function describeTimeAway(stop: Stop, { scheduledAt }: Booking): string | null {
+  const away = Math.floor((stop.meter?.awayMs ?? 0) / MINUTE);
+  if (away === 0) return null;
+  return `elsewhere for ${away} min, so waited ${measureWait(stop, scheduledAt).recorded}`;
+}
 
 export function StopsCard({ booking }: { booking: Booking }) {
   const { stops, routeKm, source } = booking;
@@ -44,6 +53,7 @@ export function StopsCard({ booking }: { booking: Booking }) {
                 stop.approximate && 'approximate pin',
                 stop.arrivedAt && `arrived ${formatTime(stop.arrivedAt)}`,
                 stop.leftAt && `left ${formatTime(stop.leftAt)}`,
+                describeTimeAway(stop, booking),
               )}
             </Text>
             {stop.kind === 'drop' &&

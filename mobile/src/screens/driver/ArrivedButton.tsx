@@ -4,14 +4,14 @@ import { isFarFrom } from '@ambufleet/core/waiting';
 import { useRecordStep } from '../../data/queries/driver';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
-import { useWhereabouts } from './useWhereabouts';
+import { shownPosition } from './useWhereabouts';
 
 /** Arrived starts the meter, so far from the stop it asks first. */
 export function ArrivedButton({ trip, stop, disabled }: { trip: Booking; stop: Stop; disabled: boolean }) {
   const record = useRecordStep();
-  const { position } = useWhereabouts();
 
   async function arrive() {
+    const position = shownPosition();
     const question = position &&
       isFarFrom(stop, position) && {
         title: `You are ${roundKm(distanceKm(position, stop))} km from this stop`,

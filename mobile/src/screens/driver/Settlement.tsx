@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { formatRupees } from '@ambufleet/core/money';
+import { waitsToConfirm } from '@ambufleet/core/waiting';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Signature from 'lucide-react-native/icons/signature';
 import { useState } from 'react';
@@ -76,6 +77,9 @@ export function Settlement({ trip }: { trip: Booking }) {
   return (
     <>
       <FareCard trip={trip} />
+      {waitsToConfirm(trip).length > 0 && (
+        <Notice message="Some waiting is not in this fare. It is added if your dispatcher confirms it." />
+      )}
       {trip.paid > 0 && (
         <Card title="Receipt">
           {receipt?.payments.map((payment) => (

@@ -10,6 +10,13 @@ export interface Whereabouts {
 
 const WATCH = { accuracy: Accuracy.Balanced, distanceInterval: 50, timeInterval: 10 * SECOND };
 
+let watched: Point | null = null;
+
+/** The position that `useWhereabouts` has on screen, if it has one. */
+export function shownPosition(): Point | null {
+  return watched;
+}
+
 /** Where the phone is, for the distance to the next stop. It is never sent: tracking is the vehicle's GPS. */
 export function useWhereabouts(): Whereabouts {
   const [whereabouts, setWhereabouts] = useState<Whereabouts>({ position: null, refused: false });
@@ -26,6 +33,11 @@ export function useWhereabouts(): Whereabouts {
       .catch(() => setWhereabouts({ position: null, refused: true }));
     return () => void watching.then((subscription) => subscription?.remove());
   }, []);
+
+  useEffect(() => {
+    watched = whereabouts.position;
+    return () => void (watched = null);
+  }, [whereabouts]);
 
   return whereabouts;
 }

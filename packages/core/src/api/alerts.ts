@@ -18,7 +18,7 @@ const ALERT_NAMES: Record<AlertKind, string> = {
   stale_position: 'No GPS signal',
   code_locked: 'Patient code locked',
   code_missing: 'Left without the code',
-  waiting_to_confirm: 'Waiting to confirm',
+  waiting_to_confirm: 'Waiting charge to confirm',
 };
 
 export function alertName(kind: AlertKind, vehicleType: string): string {
