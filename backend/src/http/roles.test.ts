@@ -23,7 +23,7 @@ function roleTable(ids) {
     [`DELETE ${path}/{id}`]: [writers],
   });
   const each = (roles, ...routes) => Object.fromEntries(routes.map((route) => [route, [roles]]));
-  const reports = ['drivers', 'utilization', 'revenue', 'outstanding', 'referrals', 'collections'];
+  const reports = ['drivers', 'utilization', 'revenue', 'owed', 'outstanding', 'referrals', 'collections'];
 
   return {
     ...each(
@@ -145,6 +145,8 @@ function roleTable(ids) {
     'POST /payments/{id}/review': ['AD', { outcome: 'returned' }],
     ...each('AH', 'GET /invoices', 'GET /invoices/{id}', 'GET /balances'),
     'POST /invoices': ['A', { period: '2027-01', hospitalId: ids.hospitals }],
+    'GET /bookings/{id}/drivers': ['AD'],
+    'POST /invoices/{id}/refunds': ['A', { amount: 100, method: 'bank' }],
     'POST /invoices/{id}/payments': ['A', { amount: 100, method: 'bank' }],
     'POST /invoices/{id}/payments/{paymentId}/reverse': ['A', reason],
 
