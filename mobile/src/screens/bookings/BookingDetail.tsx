@@ -1,6 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { useState } from 'react';
+import { ErasureNotice } from '../../components/bookings/ErasureNotice';
 import { nameBooking, patientOf } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -52,6 +53,7 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
         </Text>
       </Column>
       <PickupNotices booking={booking} onStandIn={() => setAction('standIn')} />
+      <ErasureNotice booking={booking} />
       <ActionBar booking={booking} onOpen={setAction} />
       <Timeline booking={booking} />
       <Grid least={320}>

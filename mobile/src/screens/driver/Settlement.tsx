@@ -102,9 +102,8 @@ export function Settlement({ trip }: { trip: Booking }) {
           )}
         </Card>
       )}
-      {signature ? (
-        <Badge tone="green" icon={Signature} label="Signed" />
-      ) : (
+      {signature && <Badge tone="green" icon={Signature} label="Signed" />}
+      {!signature && !trip.erasureRequestedAt && (
         <Button
           kind="secondary"
           icon={Signature}

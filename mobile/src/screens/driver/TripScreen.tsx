@@ -1,5 +1,6 @@
 import { isIncoming, nextStep } from '@ambufleet/core/nextStep';
 import Ambulance from 'lucide-react-native/icons/ambulance';
+import { ErasureNotice } from '../../components/bookings/ErasureNotice';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
 import { selectTrips } from '../../data/offline/slices';
@@ -45,6 +46,7 @@ export function TripScreen() {
             <QueueNotices />
             <LatestMessage />
             {next && ('stop' in next ? <Journey trip={trip} stop={next.stop} /> : <Settlement trip={trip} />)}
+            {trip && <ErasureNotice booking={trip} />}
             {!trip && (
               <EmptyState
                 icon={Ambulance}

@@ -1,79 +1,152 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
-import { ANONYMISE_BATCH, privacyApi } from '@ambufleet/core/api/privacy';
+import {
+  ANONYMISE_BATCH,
+  privacyApi,
+  type PatientRequestOutcome,
+  type RemainingBooking,
+} from '@ambufleet/core/api/privacy';
+import { OPEN_STATUSES, STATUS_NAMES } from '@ambufleet/core/bookingStatus';
 import { formatPhone } from '@ambufleet/core/phone';
 import { useState } from 'react';
 import { QueryView } from '../../components/QueryView';
-import { useRead, useWrite } from '../../data/queries/hooks';
+import { usePages, useWrite } from '../../data/queries/hooks';
 import { countOf, dotted, formatDate } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
 import { SearchBox } from '../../ui/SearchBox';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { toast, toastError } from '../../ui/toast';
+import { toastError } from '../../ui/toast';
 import { Toggle } from '../../ui/Toggle';
 import { useDebounced } from '../../ui/useDebounced';
 import { confirmAnonymising } from './confirmAnonymising';
+import { ShowMore } from './ShowMore';
+
+const MOST_NAMED = 5;
+
+function nameSome(bookings: readonly Pick<RemainingBooking, 'number'>[]): string {
+  const named = bookings
+    .slice(0, MOST_NAMED)
+    .map(({ number }) => number)
+    .join(', ');
+  return bookings.length > MOST_NAMED ? `${named} and ${bookings.length - MOST_NAMED} more` : named;
+}
+
+function Outcome({ outcome: { anonymised, owed, samePhone } }: { outcome: PatientRequestOutcome }) {
+  const remaining = owed.length > 0 ? ` Still owed, and erased on ending: ${nameSome(owed)}.` : '';
+  return (
+    <>
+      <Notice
+        tone="green"
+        title="Request logged"
+        message={`${countOf(anonymised, 'booking')} anonymised.${remaining}`}
+      />
+      {samePhone.length > 0 && (
+        <Notice
+          tone="amber"
+          title="Same phone, not erased"
+          message={`${nameSome(samePhone)}. Search for the phone, and pick any that are this patient’s.`}
+        />
+      )}
+    </>
+  );
+}
 
 /** A family may share a phone, so the admin picks which bookings are this patient's. */
-function Matches({ bookings }: { bookings: readonly Booking[] }) {
-  const [picked, setPicked] = useState<readonly string[]>([]);
-  const bookingIds = bookings.map(({ id }) => id).filter((id) => picked.includes(id));
-  const request = useWrite(privacyApi.patientRequest, {
-    onSuccess: ({ anonymised }) => toast(`Request logged, and ${countOf(anonymised, 'booking')} anonymised`),
-    onError: toastError,
-  });
-  if (bookings.length === 0) return <Text tone="muted">No finished booking matches.</Text>;
+function Matches({
+  bookings,
+  onLogged,
+}: {
+  bookings: readonly Booking[];
+  onLogged: (outcome: PatientRequestOutcome) => void;
+}) {
+  const [pickedIds, setPickedIds] = useState<readonly string[]>([]);
+  const request = useWrite(privacyApi.patientRequest, { onSuccess: onLogged, onError: toastError });
+  const pickable = bookings.filter(({ erasureRequestedAt }) => !erasureRequestedAt);
+  const picked = pickable.filter(({ id }) => pickedIds.includes(id));
+  if (bookings.length === 0) return <Text tone="muted">No booking matches.</Text>;
+
+  async function askToLog() {
+    const open = picked.filter(({ status }) => OPEN_STATUSES.some((other) => other === status));
+    const later =
+      open.length > 0
+        ? `Not ended yet: ${nameSome(open)}. Each goes ahead, and is anonymised when it ends.`
+        : undefined;
+    if (await confirmAnonymising(picked.length, later))
+      request.mutate({ body: { bookingIds: picked.map(({ id }) => id) } });
+  }
 
   return (
     <>
-      {bookings.map(({ id, number, patientName, patientPhone, scheduledAt }) => (
+      {bookings.map(({ id, number, status, patientName, patientPhone, scheduledAt, erasureRequestedAt }) => (
         <Toggle
           key={id}
           label={dotted(number, patientName)}
-          hint={dotted(formatDate(scheduledAt), patientPhone && formatPhone(patientPhone))}
-          value={picked.includes(id)}
-          onChange={(on) => setPicked(on ? [...picked, id] : picked.filter((other) => other !== id))}
+          hint={dotted(
+            erasureRequestedAt && 'Erasure owed',
+            STATUS_NAMES[status],
+            formatDate(scheduledAt),
+            patientPhone && formatPhone(patientPhone),
+          )}
+          value={!!erasureRequestedAt || pickedIds.includes(id)}
+          disabled={!!erasureRequestedAt || (picked.length === ANONYMISE_BATCH && !pickedIds.includes(id))}
+          onChange={(on) => setPickedIds(on ? [...pickedIds, id] : pickedIds.filter((other) => other !== id))}
         />
       ))}
-      <Row wrap>
-        <Button
-          kind="danger"
-          size="small"
-          label="Log and anonymise"
-          disabled={bookingIds.length === 0}
-          busy={request.isPending}
-          onPress={async () =>
-            (await confirmAnonymising(bookingIds.length)) && request.mutate({ body: { bookingIds } })
-          }
-        />
-        <Button
-          kind="quiet"
-          size="small"
-          label="Pick all"
-          onPress={() => setPicked(bookings.map(({ id }) => id))}
-        />
-      </Row>
+      {pickable.length > 0 && (
+        <Row wrap>
+          <Button
+            kind="danger"
+            size="small"
+            label="Log and anonymise"
+            disabled={picked.length === 0}
+            busy={request.isPending}
+            onPress={askToLog}
+          />
+          <Button
+            kind="quiet"
+            size="small"
+            label={pickable.length > ANONYMISE_BATCH ? `Pick the first ${ANONYMISE_BATCH}` : 'Pick all'}
+            onPress={() => setPickedIds(pickable.slice(0, ANONYMISE_BATCH).map(({ id }) => id))}
+          />
+        </Row>
+      )}
     </>
   );
 }
 
 export function PatientRequest() {
   const [search, setSearch] = useState('');
+  const [outcome, setOutcome] = useState<PatientRequestOutcome | null>(null);
   const q = useDebounced(search.trim());
-  const query = { q, status: ['completed', 'cancelled'] as const, limit: ANONYMISE_BATCH };
-  const matches = useRead(bookingsApi.list, { query }, { enabled: q !== '' });
+  const matches = usePages(bookingsApi.list, { query: { q, limit: ANONYMISE_BATCH } }, { enabled: q !== '' });
   return (
     <Card title="A patient’s own request">
       <Text tone="muted">
-        Find their finished bookings, and anonymise them now. The request goes in the audit trail.
+        Pick their bookings. Finished ones are anonymised now, and the rest when they end. The request goes in
+        the audit trail.
       </Text>
-      <SearchBox label="Patient’s phone or name" value={search} onChange={setSearch} maxLength={100} />
+      <SearchBox
+        label="Patient’s phone or name"
+        value={search}
+        maxLength={100}
+        onChange={(text) => {
+          setSearch(text);
+          setOutcome(null);
+        }}
+      />
+      {outcome && <Outcome outcome={outcome} />}
       {q !== '' && (
-        <QueryView quiet query={matches}>
-          {({ items }) => <Matches bookings={items.filter(({ anonymisedAt }) => !anonymisedAt)} />}
-        </QueryView>
+        <>
+          <QueryView quiet query={matches}>
+            {(items) => (
+              <Matches bookings={items.filter(({ anonymisedAt }) => !anonymisedAt)} onLogged={setOutcome} />
+            )}
+          </QueryView>
+          <ShowMore pages={matches} />
+        </>
       )}
     </Card>
   );

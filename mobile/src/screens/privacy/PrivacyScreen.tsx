@@ -1,5 +1,7 @@
 import { Screen } from '../../ui/Screen';
+import { DeletedUsers } from './DeletedUsers';
 import { DeletionRequests } from './DeletionRequests';
+import { OwedErasures } from './OwedErasures';
 import { PatientRequest } from './PatientRequest';
 import { RetentionCard } from './RetentionCard';
 
@@ -7,8 +9,10 @@ export function PrivacyScreen() {
   return (
     <Screen title="Privacy" width="form">
       <DeletionRequests />
-      <RetentionCard />
       <PatientRequest />
+      <OwedErasures />
+      <RetentionCard />
+      <DeletedUsers />
     </Screen>
   );
 }

@@ -1,0 +1,22 @@
+import { privacyApi } from '@ambufleet/core/api/privacy';
+import { usePages } from '../../data/queries/hooks';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { ErasableUser } from './ErasableUser';
+import { ShowMore } from './ShowMore';
+
+export function DeletedUsers() {
+  const deleted = usePages(privacyApi.deletedUsers, {});
+  if (!deleted.data?.length) return null;
+  return (
+    <Card title="Deleted users">
+      <Text tone="muted">
+        Past trips still name them. They cannot sign in to ask, so erase here anyone who asks you.
+      </Text>
+      {deleted.data.map((user) => (
+        <ErasableUser key={user.id} user={user} />
+      ))}
+      <ShowMore pages={deleted} />
+    </Card>
+  );
+}
