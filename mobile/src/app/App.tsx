@@ -4,19 +4,23 @@ import { MINUTE } from '@ambufleet/core/time';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider, useSelector } from 'react-redux';
+import { device, deviceReady } from '../data/offline/device';
 import { createQueryClient } from '../data/queries/client';
 import { POLL, useRead } from '../data/queries/hooks';
 import { useServerHealth } from '../data/queries/server';
 import { currentProfile, setProfile } from '../data/session/session';
 import { isMember, MemberContext } from '../data/session/useProfile';
-import { useSignal } from '../platform/signal';
+import { startCrashReports } from '../platform/crashReports';
 import { SetupScreen } from '../screens/auth/SetupScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { ConfirmHost } from '../ui/confirm';
+import { CrashBoundary } from '../ui/CrashBoundary';
 import { ToastHost } from '../ui/toast';
 import { AppFrame } from './AppFrame';
-import { DeviceProviders } from './DeviceProviders';
 import { MemberApp } from './MemberApp';
+
+startCrashReports();
 
 /** Give it a `key` for each user, so that nobody sees what another has read. */
 function QueryCache({ children }: { children: ReactNode }) {
@@ -34,26 +38,35 @@ function SessionRefresh({ role }: { role: Role }) {
   return null;
 }
 
+function SessionScreens() {
+  const profile = useSelector(currentProfile.select);
+  if (!useSelector(deviceReady.select)) return null;
+  return (
+    <QueryCache key={profile && `${profile.user.id} ${profile.user.role} ${profile.user.hospitalId}`}>
+      {profile ? <SessionRefresh role={profile.user.role} /> : <SignInScreen />}
+      {profile &&
+        (isMember(profile) ? (
+          <MemberContext value={profile}>
+            <MemberApp />
+          </MemberContext>
+        ) : (
+          <SetupScreen />
+        ))}
+      <ConfirmHost />
+    </QueryCache>
+  );
+}
+
 export function App() {
-  const profile = useSignal(currentProfile);
   return (
     <AppFrame>
       <SafeAreaProvider>
-        <DeviceProviders>
-          <QueryCache key={profile && `${profile.user.id} ${profile.user.role} ${profile.user.hospitalId}`}>
-            {profile ? <SessionRefresh role={profile.user.role} /> : <SignInScreen />}
-            {profile &&
-              (isMember(profile) ? (
-                <MemberContext value={profile}>
-                  <MemberApp />
-                </MemberContext>
-              ) : (
-                <SetupScreen />
-              ))}
-            <ConfirmHost />
-          </QueryCache>
-          <ToastHost />
-        </DeviceProviders>
+        <CrashBoundary>
+          <Provider store={device.store}>
+            <SessionScreens />
+            <ToastHost />
+          </Provider>
+        </CrashBoundary>
       </SafeAreaProvider>
     </AppFrame>
   );

@@ -1,12 +1,13 @@
 import { SECOND } from '@ambufleet/core/time';
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { secureStorage } from './secureStorage';
-import { createSignal } from './signal';
+import { storeValue } from './store';
 
 const KEY = 'ambufleet.clockOffset';
 
 /** Kept between launches, since a driver may start the app with no network. */
-const offset = createSignal(Number(secureStorage.read(KEY)) || 0);
+const offset = storeValue('clockOffset', Number(secureStorage.read(KEY)) || 0);
 
 export function toServerTime(deviceTime: number): number {
   return deviceTime + offset.get();
@@ -28,14 +29,12 @@ export function correctClock(serverTime: number, sentAt: number, answeredAt: num
 /** The server's time, refreshed every `interval`. */
 export function useNow(interval = 10 * SECOND): number {
   const [now, setNow] = useState(serverNow);
+  const correction = useSelector(offset.select);
   useEffect(() => {
     const tick = () => setNow(serverNow());
+    tick();
     const timer = setInterval(tick, interval);
-    const unsubscribe = offset.subscribe(tick);
-    return () => {
-      clearInterval(timer);
-      unsubscribe();
-    };
-  }, [interval]);
+    return () => clearInterval(timer);
+  }, [interval, correction]);
   return now;
 }

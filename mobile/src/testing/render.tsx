@@ -3,9 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { Provider } from 'react-redux';
 import { AppFrame } from '../app/AppFrame';
 import { MemberContext } from '../data/session/useProfile';
 import { navigationRef } from '../navigation/go';
+import { store } from '../platform/store';
 import { ToastHost } from '../ui/toast';
 import { fakeServer } from './fakeServer';
 import { sampleProfile } from './samples';
@@ -18,22 +20,24 @@ export function renderScreen(element, { role = 'admin', params = {}, answers = {
   const requests = fakeServer(answers);
   const noTimers = { retry: false, gcTime: Infinity };
   render(
-    <AppFrame>
-      <QueryClientProvider
-        client={new QueryClient({ defaultOptions: { queries: noTimers, mutations: noTimers } })}
-      >
-        <MemberContext value={sampleProfile(role)}>
-          <NavigationContainer ref={navigationRef}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Tested" initialParams={params}>
-                {() => element}
-              </Stack.Screen>
-            </Stack.Navigator>
-          </NavigationContainer>
-          <ToastHost />
-        </MemberContext>
-      </QueryClientProvider>
-    </AppFrame>,
+    <Provider store={store}>
+      <AppFrame>
+        <QueryClientProvider
+          client={new QueryClient({ defaultOptions: { queries: noTimers, mutations: noTimers } })}
+        >
+          <MemberContext value={sampleProfile(role)}>
+            <NavigationContainer ref={navigationRef}>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Tested" initialParams={params}>
+                  {() => element}
+                </Stack.Screen>
+              </Stack.Navigator>
+            </NavigationContainer>
+            <ToastHost />
+          </MemberContext>
+        </QueryClientProvider>
+      </AppFrame>
+    </Provider>,
   );
   return requests;
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Alert, Platform } from 'react-native';
-import { createSignal, useSignal } from '../platform/signal';
+import { useSelector } from 'react-redux';
+import { storeValue } from '../platform/store';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
@@ -12,7 +13,7 @@ interface Question {
   cancel?: string;
 }
 
-const asked = createSignal<(Question & { resolve: (agreed: boolean) => void }) | null>(null);
+const asked = storeValue<(Question & { resolve: (agreed: boolean) => void }) | null>('question', null);
 
 /** Phones use the system's alert, which can open over a sheet. Browsers get a dialog of ours. */
 export function confirm({ cancel = 'Not now', ...question }: Question): Promise<boolean> {
@@ -30,7 +31,7 @@ export function confirm({ cancel = 'Not now', ...question }: Question): Promise<
 }
 
 export function ConfirmHost() {
-  const question = useSignal(asked);
+  const question = useSelector(asked.select);
   // A question may name a patient, so it does not outlive the session that asked it.
   useEffect(() => () => asked.set(null), []);
   if (!question) return null;

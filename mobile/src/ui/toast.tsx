@@ -4,7 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createSignal, useSignal } from '../platform/signal';
+import { useSelector } from 'react-redux';
+import { storeValue } from '../platform/store';
 import { messageOf } from '../text/format';
 import { color, corner, gap, lift, size, tones } from '../theme';
 import { Row } from './Stack';
@@ -16,9 +17,9 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-const showing = createSignal<(ToastOptions & { message: string }) | null>(null);
+const showing = storeValue<(ToastOptions & { message: string }) | null>('toast', null);
 /** Each dialog has a host of its own, and the topmost shows the toast. */
-const hosts = createSignal<string[]>([]);
+const hosts = storeValue<string[]>('toastHosts', []);
 
 export function toast(message: string, options: ToastOptions = {}): void {
   showing.set({ message, ...options });
@@ -34,8 +35,8 @@ export function dismissToast(): void {
 
 export function ToastHost() {
   const id = useId();
-  const topmost = useSignal(hosts).at(-1) === id;
-  const current = useSignal(showing);
+  const topmost = useSelector(hosts.select).at(-1) === id;
+  const current = useSelector(showing.select);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {

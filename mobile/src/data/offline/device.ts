@@ -1,21 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { erasePrintedFiles } from '../../platform/print';
-import { createSignal } from '../../platform/signal';
+import { store, storeValue } from '../../platform/store';
 import { currentProfile, onSessionEnd } from '../session/session';
 import { eraseAtSignOut } from './allowList';
 import { createDeviceStore } from './deviceStore';
 import { userChanged } from './slices';
 
-export const device = createDeviceStore(AsyncStorage);
-export const deviceReady = createSignal(false);
+export const device = createDeviceStore(AsyncStorage, store);
+export const deviceReady = storeValue('deviceReady', false);
 
 function followUser(): void {
-  device.store.dispatch(userChanged(currentProfile.get()?.user.id ?? null));
+  const userId = currentProfile.get()?.user.id ?? null;
+  if (userId !== device.store.getState().snapshot.userId) store.dispatch(userChanged(userId));
 }
 
 void device.loaded.then(() => {
   followUser();
-  currentProfile.subscribe(followUser);
+  store.subscribe(followUser);
   deviceReady.set(true);
 });
 

@@ -1,5 +1,6 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
+import type { Store } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
+import { createStore } from '../../platform/store';
 import { isOpen } from './localTrip';
 import { orderedStorage, type KeyValueStorage } from './orderedStorage';
 import { deviceReducer, savingChanged, type DeviceState, type Snapshot } from './slices';
@@ -18,11 +19,12 @@ const openTripsOnly = createTransform(
   { whitelist: ['snapshot'] },
 );
 
-export function createDeviceStore(disk: KeyValueStorage): DeviceStore {
+export function createDeviceStore(disk: KeyValueStorage, base: Store = createStore()): DeviceStore {
   const storage = orderedStorage(disk);
-  const store = configureStore({
+  const store: Store<DeviceState> = base;
+  base.replaceReducer(
     // One key, so that an action leaves the queue in the same write that brings its effect on the trip.
-    reducer: persistReducer<DeviceState>(
+    persistReducer<DeviceState>(
       {
         key: 'device',
         storage,
@@ -33,9 +35,7 @@ export function createDeviceStore(disk: KeyValueStorage): DeviceStore {
       },
       deviceReducer,
     ),
-    middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
-    devTools: false,
-  });
+  );
   const persistor = persistStore(store);
 
   return {

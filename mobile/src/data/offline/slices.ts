@@ -5,6 +5,7 @@ import { DAY, MINUTE, toMillis } from '@ambufleet/core/time';
 import { hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import { combineReducers, createAction, createReducer, createSelector, original } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { values } from '../../platform/store';
 import type { Delivery, QueuedAction } from './actions';
 import { applyAction, carriedOn } from './localTrip';
 import type { TimeCheck } from './stopwatch';
@@ -150,7 +151,7 @@ const savingFails = createReducer(false, (on) =>
   on.addCase(savingChanged, (_, { payload }) => payload.failing),
 );
 
-export const deviceReducer = combineReducers({ outbox, snapshot, savingFails });
+export const deviceReducer = combineReducers({ outbox, snapshot, savingFails, values });
 export type DeviceState = ReturnType<typeof deviceReducer>;
 
 const selectUserId = (state: DeviceState) => state.snapshot.userId;

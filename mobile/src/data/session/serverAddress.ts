@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { secureStorage } from '../../platform/secureStorage';
-import { createSignal } from '../../platform/signal';
+import { storeValue } from '../../platform/store';
 import { http } from '../api';
 
 const KEY = 'ambufleet.server';
@@ -13,7 +13,7 @@ function initialAddress(): string | null {
 }
 
 /** A browser uses the server that it came from. A phone asks at first launch, unless its build names one. */
-export const serverAddress = createSignal(initialAddress());
+export const serverAddress = storeValue('serverAddress', initialAddress());
 http.defaults.baseURL = serverAddress.get() ?? undefined;
 
 export function setServerAddress(address: string): void {

@@ -2,7 +2,7 @@ import { authApi, type Profile } from '@ambufleet/core/api/auth';
 import { SECOND } from '@ambufleet/core/time';
 import { isAxiosError } from 'axios';
 import { secureStorage } from '../../platform/secureStorage';
-import { createSignal } from '../../platform/signal';
+import { storeValue } from '../../platform/store';
 import { api, http } from '../api';
 
 const TOKEN_KEY = 'ambufleet.token';
@@ -14,10 +14,11 @@ let token = secureStorage.read(TOKEN_KEY);
 const endListeners = new Set<(reason: SessionEnd) => unknown>();
 
 /** Null while signed out. It is kept on the device, so that the app opens with no network. */
-export const currentProfile = createSignal<Profile | null>(
+export const currentProfile = storeValue<Profile | null>(
+  'currentProfile',
   token ? JSON.parse(secureStorage.read(PROFILE_KEY) ?? 'null') : null,
 );
-export const lastSessionEnd = createSignal<SessionEnd | null>(null);
+export const lastSessionEnd = storeValue<SessionEnd | null>('lastSessionEnd', null);
 
 /** For requests that do not go through `api`, such as map tiles. */
 export function authHeaders(): Record<string, string> {

@@ -4,12 +4,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { AcknowledgeDialog } from '../../components/alerts/AcknowledgeDialog';
 import { SilentFeedNotice } from '../../components/alerts/SilentFeedNotice';
 import { PagedList } from '../../components/PagedList';
 import { useAlerts, useOpenAlerts, type AlertFilter } from '../../data/queries/alerts';
 import { useNow } from '../../platform/clock';
-import { useSignal } from '../../platform/signal';
 import { countOf } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -38,7 +38,7 @@ export function AlertsScreen() {
   const [acknowledging, setAcknowledging] = useState<Alert | 'outage' | null>(null);
   const alerts = useAlerts({ ...VIEW_FILTERS[view], kind: kind === 'any' ? undefined : kind });
   const open = useOpenAlerts().data;
-  const sound = useSignal(soundOn);
+  const sound = useSelector(soundOn.select);
   const now = useNow();
 
   const lostSignals = open?.items.filter((alert) => alert.kind === 'stale_position').length ?? 0;

@@ -3,11 +3,11 @@ import type { Answer } from '@ambufleet/core/api/endpoint';
 import { formatPhone } from '@ambufleet/core/phone';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { useSelector } from 'react-redux';
 import { api } from '../../data/api';
 import { useServerHealth } from '../../data/queries/server';
 import { serverAddress } from '../../data/session/serverAddress';
 import { lastSessionEnd, startSession } from '../../data/session/session';
-import { useSignal } from '../../platform/signal';
 import { Button } from '../../ui/Button';
 import { Form } from '../../ui/Form';
 import { Notice } from '../../ui/Notice';
@@ -33,7 +33,7 @@ async function requestCode(phone: string): Promise<SentCode> {
 }
 
 export function SignInScreen() {
-  const address = useSignal(serverAddress);
+  const address = useSelector(serverAddress.select);
   const [changingServer, setChangingServer] = useState(false);
   const [sent, setSent] = useState<SentCode | null>(null);
   if (!address || changingServer) return <ServerAddressStep onDone={() => setChangingServer(false)} />;
@@ -49,7 +49,7 @@ function PhoneStep({
   onChangeServer: () => void;
 }) {
   const demo = useServerHealth().data?.demo;
-  const expired = useSignal(lastSessionEnd) === 'expired';
+  const expired = useSelector(lastSessionEnd.select) === 'expired';
   const form = useZodForm(authApi.requestCode.body, { phone: '' });
   const submit = submitWith(form, async ({ phone }) => onSent(await requestCode(phone)));
   return (
