@@ -1,4 +1,5 @@
-import { open, readdir } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { open, readdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Forces a file, or a folder's list of names, onto the disk. */
@@ -9,6 +10,14 @@ export async function syncPath(target: string): Promise<void> {
   await (isWindows && (await handle.stat()).isDirectory()
     ? handle.close()
     : handle.sync().finally(() => handle.close()));
+}
+
+/** Replaces a private file whole, and on the disk. */
+export async function writeDurably(file: string, text: string): Promise<void> {
+  const fresh = `${file}.${randomUUID()}`;
+  await writeFile(fresh, text, { mode: 0o600, flush: true });
+  await rename(fresh, file);
+  await syncPath(path.dirname(file));
 }
 
 export async function syncTree(folder: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { eq, sql } from 'drizzle-orm';
 import { serverSettings } from './db/schema/servers';
 import type { Db } from './db/types';
-import { syncPath } from './durable';
+import { writeDurably } from './durable';
 import { OperatorError } from './operatorError';
 
 const SHORTEST = 32;
@@ -16,7 +16,7 @@ function secretFile(dataDir: string): string {
 }
 
 /** The secret in AMBUFLEET_SECRET, or else in the data folder, or null. */
-async function findSecret(dataDir: string): Promise<string | null> {
+export async function findSecret(dataDir: string): Promise<string | null> {
   const file = secretFile(dataDir);
   const given = process.env.AMBUFLEET_SECRET;
   if (!given && !existsSync(file)) return null;
@@ -27,11 +27,8 @@ async function findSecret(dataDir: string): Promise<string | null> {
   );
 }
 
-export async function saveSecret(dataDir: string, secret: string): Promise<void> {
-  const file = secretFile(dataDir);
-  await writeFile(`${file}.new`, `${secret}\n`, { mode: 0o600, flush: true });
-  await rename(`${file}.new`, file);
-  await syncPath(dataDir);
+export function saveSecret(dataDir: string, secret: string): Promise<void> {
+  return writeDurably(secretFile(dataDir), `${secret}\n`);
 }
 
 function fingerprint(secret: string): string {

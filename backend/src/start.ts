@@ -1,9 +1,11 @@
 import type { AddressInfo } from 'node:net';
-import { SECOND } from '@ambufleet/core/time';
+import { MINUTE, SECOND } from '@ambufleet/core/time';
 import type { FastifyInstance } from 'fastify';
+import { removeAbandonedCopy } from './backup/leftovers';
 import { type Clock, systemClock } from './clock';
 import { makePrivateFolder, openDatabase, type Storage } from './db/open';
 import { announceMap, joinServers } from './db/runningServers';
+import { rememberDatabase } from './db/whereabouts';
 import type { Services } from './http/host';
 import { OperatorError } from './operatorError';
 import { settleSecret } from './secret';
@@ -79,6 +81,7 @@ export async function startAmbufleet(options: StartOptions): Promise<Running> {
     const { db } = database;
     const sms = options.sms ?? smsFromEnvironment();
     const secret = await settleSecret(db, dataDir, options.replaceSecret);
+    if (database.kind === 'postgres') await rememberDatabase(db, options);
     await nameOwnersOnce(db, secret, options.owners ?? [], clock.now());
     if (options.whenNoAdmin && !(await hasAdmin(db)))
       await nameOwners(db, await options.whenNoAdmin(), clock.now());
@@ -97,6 +100,10 @@ export async function startAmbufleet(options: StartOptions): Promise<Running> {
         () => void announceMap(db, mapId()).catch((err: unknown) => server.app.log.error({ err })),
       );
     }
+    const tidy = () => removeAbandonedCopy(dataDir).catch((err: unknown) => server.app.log.error({ err }));
+    const tidying = setInterval(tidy, MINUTE).unref();
+    closers.push(async () => clearInterval(tidying));
+    await tidy();
     return { url: await listen(server.app, options.host, options.port), server, close };
   } catch (error) {
     await close();

@@ -1,5 +1,5 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { readdir, rm, stat } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { copyEmbeddedDatabase } from '../db/embedded/liveCopy';
@@ -7,13 +7,20 @@ import { embeddedFolder } from '../db/embedded/open';
 import { appliedMigrations, refuseNewerData } from '../db/migrations';
 import { connectDatabase, makePrivateFolder, type Storage } from '../db/open';
 import type { Db } from '../db/types';
+import { refuseIfMoved, refuseOtherDatabase } from '../db/whereabouts';
 import { FolderInUse, lockFolder } from '../folderLock';
 import { pointerFile, readCurrentMap } from '../maps/mapFolder';
 import { OperatorError } from '../operatorError';
 import { version } from '../paths';
 import { matchingSecret } from '../secret';
+import { describeContents } from './contents';
 import { type BackupRecord, writeBackup } from './format';
+import { withScratch, workspaceOf } from './leftovers';
+import { refuseWithoutRoom, sizeOfTree } from './room';
 import { dumpTables } from './tables';
+
+/** A copy that filled the disk would stop dispatch. */
+const ROOM_FOR_THE_SERVER = 100e6;
 
 /** The map in use. Its folder never changes, and outlasts an import that replaces it meanwhile. */
 async function* mapFiles(dataDir: string): AsyncGenerator<BackupRecord> {
@@ -33,48 +40,50 @@ async function* mapFiles(dataDir: string): AsyncGenerator<BackupRecord> {
   }
 }
 
-async function* everything(tx: Db, dataDir: string): AsyncGenerator<BackupRecord> {
-  const migrations = await appliedMigrations(tx);
-  if (migrations.length === 0) throw new OperatorError('The database holds no Ambufleet data to back up.');
-  refuseNewerData('The database', migrations);
+async function* everything(tx: Db, dataDir: string, migrations: string[]): AsyncGenerator<BackupRecord> {
   const secret = await matchingSecret(tx, dataDir);
   yield { kind: 'ambufleet-backup', version, createdAt: new Date().toISOString(), migrations, secret };
   yield* dumpTables(tx);
   yield* mapFiles(dataDir);
 }
 
-async function dump(file: string, source: Storage, dataDir: string): Promise<void> {
+async function dump(file: string, source: Storage, dataDir: string): Promise<string> {
   const { db, close } = await connectDatabase(source);
   const write = async (tx: Db) => {
     await tx.execute(sql`set local idle_in_transaction_session_timeout = 0`);
-    await writeBackup(file, everything(tx, dataDir));
+    const migrations = await appliedMigrations(tx);
+    if (migrations.length === 0) throw new OperatorError('The database holds no Ambufleet data to back up.');
+    refuseNewerData('The database', migrations);
+    if (source.databaseUrl) await refuseOtherDatabase(tx, source);
+    await writeBackup(file, everything(tx, dataDir, migrations));
+    return describeContents(tx, dataDir);
   };
-  await db.transaction(write, { isolationLevel: 'repeatable read', accessMode: 'read only' }).finally(close);
+  return db.transaction(write, { isolationLevel: 'repeatable read', accessMode: 'read only' }).finally(close);
 }
 
-/** Writes the database as of one moment, with the secret and the map. A running server is not held up. */
-export async function backUp(file: string, storage: Storage): Promise<void> {
+/**
+ * Writes the database as of one moment, with the secret and the map, and says what that held. A running server
+ * is not held up.
+ */
+export async function backUp(file: string, storage: Storage): Promise<string> {
   const { dataDir } = storage;
   if (storage.databaseUrl) return dump(file, storage, dataDir);
+  await refuseIfMoved(dataDir);
   if (!existsSync(embeddedFolder(dataDir))) {
     throw new OperatorError(`There is no database in ${dataDir}. Name the data folder with --data.`);
   }
 
-  const workspace = path.join(dataDir, 'backup');
-  const copyDir = path.join(workspace, 'copy');
+  const { workspace, copyDir } = workspaceOf(dataDir);
   await makePrivateFolder(workspace);
   const unlock = await lockFolder(workspace).catch((error: unknown) => {
     throw error instanceof FolderInUse
       ? new OperatorError('Another backup of this folder is running.')
       : error;
   });
-  const removeCopy = () => rm(copyDir, { recursive: true, force: true });
-  try {
-    await removeCopy();
+  return withScratch(copyDir, async () => {
+    const size = await sizeOfTree(embeddedFolder(dataDir));
+    await refuseWithoutRoom(dataDir, size + ROOM_FOR_THE_SERVER, "the backup's copy of the database");
     await copyEmbeddedDatabase(dataDir, copyDir);
-    await dump(file, { dataDir: copyDir }, dataDir);
-  } finally {
-    await removeCopy();
-    await unlock();
-  }
+    return dump(file, { dataDir: copyDir }, dataDir);
+  }).finally(unlock);
 }

@@ -1,5 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { rename } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline as pipe } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -7,6 +7,7 @@ import { createGunzip, createGzip } from 'node:zlib';
 import { z } from 'zod';
 import { syncPath } from '../durable';
 import { OperatorError } from '../operatorError';
+import { withScratch } from './leftovers';
 
 // A backup is gzipped JSON, one record a line: the header, then tables, sequences and files, then the end.
 
@@ -46,15 +47,12 @@ export async function writeBackup(file: string, records: AsyncIterable<BackupRec
     yield `${JSON.stringify({ kind: 'end' })}\n`;
   }
   const partial = `${file}.partial`;
-  try {
-    await rm(partial, { force: true });
+  await withScratch(partial, async () => {
     const output = createWriteStream(partial, { flags: 'wx', mode: 0o600, flush: true });
     await pipeline(lines, createGzip({ level: 1, chunkSize: 1 << 18 }), output);
     await rename(partial, file);
     await syncPath(path.dirname(file));
-  } finally {
-    await rm(partial, { force: true });
-  }
+  });
 }
 
 async function* readLines(file: string): AsyncGenerator<string> {
@@ -90,9 +88,22 @@ export async function* readBackup(file: string): AsyncGenerator<BackupRecord> {
   if (last?.kind !== 'end') throw damaged;
 }
 
-/** Reads the whole file through, and gives its header. */
-export async function verifyBackup(file: string): Promise<BackupHeader> {
+export interface BackupSizes {
+  rows: number;
+  rowBytes: number;
+  fileBytes: number;
+}
+
+/** Reads the whole file through, and gives its header and how much it holds. */
+export async function verifyBackup(file: string): Promise<BackupHeader & BackupSizes> {
   let found: BackupHeader | undefined;
-  for await (const each of readBackup(file)) if (each.kind === FORMAT) found = each;
-  return found!;
+  const sizes = { rows: 0, rowBytes: 0, fileBytes: 0 };
+  for await (const each of readBackup(file)) {
+    if (each.kind === FORMAT) found = each;
+    if (each.kind === 'file') sizes.fileBytes += Buffer.byteLength(each.base64, 'base64');
+    if (each.kind !== 'rows') continue;
+    sizes.rows += each.rows.length;
+    for (const row of each.rows) sizes.rowBytes += Buffer.byteLength(row);
+  }
+  return { ...found!, ...sizes };
 }

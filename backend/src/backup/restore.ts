@@ -2,17 +2,28 @@ import { existsSync } from 'node:fs';
 import { appendFile, mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
+import { embeddedFolder } from '../db/embedded/open';
+import { checkpointIfDue } from '../db/embedded/upkeep';
 import { appliedMigrations, migrate, refuseNewerData } from '../db/migrations';
 import { connectDatabase, makePrivateFolder, type Storage } from '../db/open';
 import { isSharedNow } from '../db/runningServers';
 import { organisations } from '../db/schema/organisations';
 import type { Database, Db } from '../db/types';
+import { rememberDatabase } from '../db/whereabouts';
 import { syncTree } from '../durable';
+import { lockFolder } from '../folderLock';
 import { mapsDir } from '../maps/mapFolder';
 import { OperatorError } from '../operatorError';
-import { saveSecret } from '../secret';
-import { type BackupHeader, type BackupRecord, readBackup, verifyBackup } from './format';
+import { findSecret, saveSecret } from '../secret';
+import { describeContents } from './contents';
+import { type BackupHeader, type BackupRecord, type BackupSizes, readBackup, verifyBackup } from './format';
+import { refuseWithoutRoom } from './room';
 import { loadTables } from './tables';
+
+// The most that a restore takes on disk, with indexes, the log and the files of a sort.
+const EMPTY_DATABASE_AND_LOG = 200e6;
+const BYTES_A_ROW = 100;
+const BYTES_A_BYTE = 1.5;
 
 async function refuseUnlessEmpty({ db, kind }: Database, backup: BackupHeader): Promise<void> {
   if (kind === 'postgres' && (await isSharedNow(db))) {
@@ -28,6 +39,22 @@ async function refuseUnlessEmpty({ db, kind }: Database, backup: BackupHeader): 
   }
 }
 
+/** The folder's own database stays behind in a move to PostgreSQL, and must be the one that is moving. */
+async function refuseUnlessMoving(dataDir: string, backup: BackupHeader): Promise<void> {
+  if (!existsSync(embeddedFolder(dataDir))) return;
+  const unlock = await lockFolder(dataDir);
+  await unlock();
+  const secret = await findSecret(dataDir);
+  if (!secret || secret === backup.secret) return;
+  throw new OperatorError(
+    `${dataDir} belongs to another installation, whose secret and map would be replaced. Name a new folder with --data.`,
+  );
+}
+
+function databaseBytes({ rows, rowBytes }: BackupSizes): number {
+  return EMPTY_DATABASE_AND_LOG + rows * BYTES_A_ROW + rowBytes * BYTES_A_BYTE;
+}
+
 /** Writes the map's files under `folder`, and passes the other records on. */
 async function* unpackingFiles(records: AsyncIterable<BackupRecord>, folder: string) {
   for await (const record of records) {
@@ -41,8 +68,8 @@ async function* unpackingFiles(records: AsyncIterable<BackupRecord>, folder: str
   }
 }
 
-/** Brings a backup back into an empty database, all or nothing. Returns the number of rows. */
-export async function restore(file: string, storage: Storage): Promise<number> {
+/** Brings a backup back into an empty database, all or nothing. Says what it held. */
+export async function restore(file: string, storage: Storage): Promise<string> {
   const backup = await verifyBackup(file);
   refuseNewerData('The backup', backup.migrations);
   if (backup.secret && (process.env.AMBUFLEET_SECRET?.trim() || backup.secret) !== backup.secret) {
@@ -51,15 +78,23 @@ export async function restore(file: string, storage: Storage): Promise<number> {
     );
   }
 
+  const isEmbedded = !storage.databaseUrl;
+  const needed = backup.fileBytes + (isEmbedded ? databaseBytes(backup) : 0);
+  await refuseWithoutRoom(storage.dataDir, needed, 'the restore');
+  if (!isEmbedded) await refuseUnlessMoving(storage.dataDir, backup);
+
   const maps = mapsDir(storage.dataDir);
   const unpacked = `${maps}.restoring`;
   const removeUnpacked = () => rm(unpacked, { recursive: true, force: true });
 
-  async function load(tx: Db): Promise<number> {
+  async function load(tx: Db): Promise<void> {
     await tx.execute(sql`set local statement_timeout = 0; set local idle_in_transaction_session_timeout = 0`);
     // The rows go into the schema that they came from, which is then brought up to date.
     await migrate(tx, backup.migrations.length);
-    const rows = await loadTables(tx, unpackingFiles(readBackup(file), unpacked));
+    await loadTables(tx, unpackingFiles(readBackup(file), unpacked), async () => {
+      // Otherwise its log would hold a second copy of everything until the end.
+      if (isEmbedded) await checkpointIfDue({ query: (text) => tx.execute(sql.raw(text)) });
+    });
     await migrate(tx);
     // Before the commit, so that a restore which is cut short can simply be run again.
     if (existsSync(unpacked)) {
@@ -68,7 +103,7 @@ export async function restore(file: string, storage: Storage): Promise<number> {
       await rename(unpacked, maps);
     }
     if (backup.secret) await saveSecret(storage.dataDir, backup.secret);
-    return rows;
+    if (!isEmbedded) await rememberDatabase(tx, storage, true);
   }
 
   const database = await connectDatabase(storage);
@@ -76,9 +111,9 @@ export async function restore(file: string, storage: Storage): Promise<number> {
     await refuseUnlessEmpty(database, backup);
     await makePrivateFolder(storage.dataDir);
     await removeUnpacked();
-    const rows = await database.db.transaction(load).finally(removeUnpacked);
+    await database.db.transaction(load).finally(removeUnpacked);
     await database.db.execute(sql`analyze`);
-    return rows;
+    return await describeContents(database.db, storage.dataDir);
   } finally {
     await database.close();
   }

@@ -7,6 +7,8 @@ import type { BackupRecord } from './format';
 const ROWS_A_FETCH = 2000;
 const CHARACTERS_A_RECORD = 4_000_000;
 
+type Step = () => Promise<void>;
+
 interface Table {
   name: string;
   /** Those that can be written, which leaves out generated ones. */
@@ -68,7 +70,7 @@ export async function* dumpTables(tx: Db): AsyncGenerator<BackupRecord> {
 }
 
 /** Triggers have already had their effects, and foreign keys and indexes are quicker made once, at the end. */
-async function withBareTables(tx: Db, tables: Table[], work: () => Promise<void>): Promise<void> {
+async function withBareTables(tx: Db, tables: Table[], afterStep: Step, work: Step): Promise<void> {
   const names = sql.param(tables.map((table) => table.name));
   const ours = sql`(select quote_ident(name)::regclass from unnest(${names}::text[]) as name)`;
   const steps = await queryRows<{ undo: string; redo: string }>(
@@ -89,14 +91,20 @@ async function withBareTables(tx: Db, tables: Table[], work: () => Promise<void>
   );
   for (const { undo } of steps) await tx.execute(sql.raw(undo));
   await work();
-  for (const { redo } of steps.toReversed()) await tx.execute(sql.raw(redo));
+  for (const { redo } of steps.toReversed()) {
+    await tx.execute(sql.raw(redo));
+    await afterStep();
+  }
 }
 
-/** Replaces the contents of every table with the backup's, and returns how many rows that was. */
-export async function loadTables(tx: Db, records: AsyncIterable<BackupRecord>): Promise<number> {
+/** Replaces the contents of every table with the backup's. `afterStep` runs after each batch and each index. */
+export async function loadTables(
+  tx: Db,
+  records: AsyncIterable<BackupRecord>,
+  afterStep: Step,
+): Promise<void> {
   const tables = await listTables(tx);
-  let count = 0;
-  await withBareTables(tx, tables, async () => {
+  await withBareTables(tx, tables, afterStep, async () => {
     for (const { name } of tables) await tx.execute(sql`delete from ${sql.identifier(name)}`);
     for await (const record of records) {
       if (record.kind === 'sequence')
@@ -113,8 +121,7 @@ export async function loadTables(tx: Db, records: AsyncIterable<BackupRecord>): 
       await tx.execute(sql`
         insert into ${name} (${columns}) overriding system value
         select ${columns} from unnest(${sql.param(record.rows)}::${name}[])`);
-      count += record.rows.length;
+      await afterStep();
     }
   });
-  return count;
 }

@@ -10,10 +10,13 @@ export function addBackupCommand(program: Command): void {
     .addOption(dataOption())
     .action(async (file: string, { data }: { data: string }) => {
       const { backUp } = await import('../backup/backUp');
-      await backUp(file, { dataDir: data, databaseUrl: databaseUrl() });
-      const megabytes = (statSync(file).size / 1e6).toFixed(1);
+      const { formatSize } = await import('../backup/room');
+      const { describeStorage } = await import('../db/whereabouts');
+      const storage = { dataDir: data, databaseUrl: databaseUrl() };
+      const contents = await backUp(file, storage);
+      console.log(`Backed up ${describeStorage(storage)}: ${contents}.`);
       console.log(
-        `Wrote ${file} (${megabytes} MB). It holds patient data and the server's secret: keep it private.`,
+        `Wrote ${file} (${formatSize(statSync(file).size)}). It holds patient data and the server's secret: keep it private.`,
       );
     });
 }

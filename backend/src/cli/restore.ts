@@ -9,8 +9,11 @@ export function addRestoreCommand(program: Command): void {
     .addOption(dataOption())
     .action(async (file: string, { data }: { data: string }) => {
       const { restore } = await import('../backup/restore');
-      const rows = await restore(file, { dataDir: data, databaseUrl: databaseUrl() });
-      const target = databaseUrl() ? `PostgreSQL, with the secret and the map in ${data}` : data;
-      console.log(`Restored ${rows.toLocaleString('en-IN')} records into ${target}.`);
+      const { describeStorage } = await import('../db/whereabouts');
+      const storage = { dataDir: data, databaseUrl: databaseUrl() };
+      const contents = await restore(file, storage);
+      console.log(`Restored into ${describeStorage(storage)}: ${contents}.`);
+      if (storage.databaseUrl)
+        console.log(`The secret and the map are in ${data}, which now needs DATABASE_URL.`);
     });
 }

@@ -5,6 +5,7 @@ import { migrate } from './migrations';
 import type { Driver } from './pool';
 import { openPostgres } from './postgres';
 import type { Database } from './types';
+import { refuseIfMoved, refuseOtherDatabase } from './whereabouts';
 
 export interface Storage {
   dataDir: string;
@@ -21,7 +22,10 @@ export async function makePrivateFolder(folder: string): Promise<void> {
 
 /** Opens the database and leaves its schema as it is. */
 export async function connectDatabase({ dataDir, databaseUrl }: Storage): Promise<Database & Driver> {
-  if (!databaseUrl) await makePrivateFolder(dataDir);
+  if (!databaseUrl) {
+    await refuseIfMoved(dataDir);
+    await makePrivateFolder(dataDir);
+  }
   const driver = await (databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir));
   return {
     ...driver,
@@ -34,6 +38,7 @@ export async function connectDatabase({ dataDir, databaseUrl }: Storage): Promis
 export async function openDatabase(storage: Storage): Promise<Database> {
   const { db, kind, scrub, close, startUpkeep } = await connectDatabase(storage);
   try {
+    if (storage.databaseUrl) await refuseOtherDatabase(db, storage);
     await migrate(db);
   } catch (error) {
     await close();
