@@ -6,7 +6,7 @@ import { serverApi } from '@ambufleet/core/api/server';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
-import { SECOND, toIso, toMillis } from '@ambufleet/core/time';
+import { MINUTE, SECOND, toIso, toMillis } from '@ambufleet/core/time';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { awaitsCode, deliver, distrustingPortals, isFinalRefusal, type TripStep } from './actions';
@@ -122,7 +122,14 @@ export function createCourier({ device, userId, newKey, now, uptime, ...parts }:
 
   async function readTrips(): Promise<void> {
     if (!isSignedIn()) return;
-    const query = { status: [...ACTIVE_STATUSES, 'dropped' as const], limit: MAX_PAGE_SIZE };
+    const { updatedAt } = store.getState().snapshot;
+    const query = {
+      status: [...ACTIVE_STATUSES, 'dropped' as const, 'completed' as const],
+      unfinished: true,
+      // The desk may have settled or corrected a trip that the phone still shows.
+      changedSince: updatedAt === null ? undefined : toIso(updatedAt - MINUTE),
+      limit: MAX_PAGE_SIZE,
+    };
     const [page, duty] = await Promise.all([
       api(bookingsApi.list, { ...READ, query }),
       api(shiftsApi.readDuty, READ),

@@ -1,4 +1,5 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { balanceOf, isOwing } from '@ambufleet/core/balance';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { computeFare } from '@ambufleet/core/fare';
 import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting';
@@ -32,8 +33,10 @@ function departed(trip: Booking, seq: number, at: string, waitedMs: number | und
 }
 
 function withBalance(trip: Booking): Booking {
-  if (trip.fareFinal === null) return trip;
-  const balance = Math.max(0, trip.fareFinal - trip.paid - trip.writtenOff);
+  const owed = balanceOf(trip);
+  if (owed === null) return trip;
+  // The server holds any excess for review.
+  const balance = Math.max(0, owed);
   return { ...trip, balance, status: balance === 0 && trip.status === 'dropped' ? 'completed' : trip.status };
 }
 
@@ -63,14 +66,21 @@ export function applyAction(trip: Booking, action: QueuedAction): Booking {
       return departed(trip, step.seq, at, step.waitedMs);
     case 'drop':
       return trip.status === 'picked_up' ? dropped(trip, at) : trip;
-    case 'pay':
-      return withBalance({ ...trip, paid: trip.paid + step.amount });
+    case 'pay': {
+      const billed = step.method === 'billed' ? trip.billed + step.amount : trip.billed;
+      return withBalance({ ...trip, paid: trip.paid + step.amount, billed });
+    }
     case 'sign':
     case 'complete':
       return trip;
   }
 }
 
-export function isOpen({ status }: Booking): boolean {
-  return isActive(status) || status === 'dropped';
+/** Dropped and not yet settled, or owing again since it completed. */
+export function awaitsMoney(trip: Booking): boolean {
+  return trip.status === 'dropped' || isOwing(trip);
+}
+
+export function isOpen(trip: Booking): boolean {
+  return isActive(trip.status) || awaitsMoney(trip);
 }

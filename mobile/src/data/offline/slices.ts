@@ -7,7 +7,7 @@ import { combineReducers, createAction, createReducer, createSelector, original 
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { values } from '../../platform/store';
 import type { Delivery, QueuedAction } from './actions';
-import { applyAction, carriedOn } from './localTrip';
+import { applyAction, carriedOn, isOpen } from './localTrip';
 import type { TimeCheck } from './stopwatch';
 
 /** An action that did not take effect. `review`: the office holds the payment, and will settle it. */
@@ -35,6 +35,8 @@ export interface Snapshot {
   /** Saved in one write with the notice that it brought, so that a restart neither misses nor repeats one. */
   pushCursor: string | null;
   notice: Notification | null;
+  /** How the reviews of the driver's payments ended, until each is dismissed. */
+  reviews?: Notification[];
 }
 
 export const recorded = createAction<QueuedAction>('outbox/recorded');
@@ -51,6 +53,8 @@ export const timeChecked = createAction<TimeCheck>('snapshot/timeChecked');
 export const dutyRead = createAction<Duty>('snapshot/dutyRead');
 export const cursorMoved = createAction<string>('snapshot/cursorMoved');
 export const noticeChanged = createAction<Notification | null>('snapshot/noticeChanged');
+export const reviewEnded = createAction<Notification>('snapshot/reviewEnded');
+export const reviewDismissed = createAction<string>('snapshot/reviewDismissed');
 export const savingChanged = createAction<{ failing: boolean }>('saving/changed');
 
 const outbox = createReducer<Outbox>({ waiting: [], setbacks: [] }, (on) => {
@@ -65,6 +69,8 @@ const outbox = createReducer<Outbox>({ waiting: [], setbacks: [] }, (on) => {
     .addCase(delivered, (state, { payload: { action, payment } }) => {
       remove(state, action.key);
       if (!payment || action.step.kind !== 'pay') return;
+      // The answer was lost, and the office has dealt with it since.
+      if (payment.state === 'returned' || payment.state === 'duplicate') return;
       // The server applies what is owed, and holds the rest of a larger payment for review.
       const held = action.step.amount - (payment.state === 'applied' ? payment.amount : 0);
       if (held === 0) return;
@@ -77,6 +83,16 @@ const outbox = createReducer<Outbox>({ waiting: [], setbacks: [] }, (on) => {
     .addCase(refused, (state, { payload }) => {
       remove(state, payload.action.key);
       state.setbacks.push({ ...payload, outcome: 'refused' });
+    })
+    .addCase(reviewEnded, (state, { payload: { bookingId, money } }) => {
+      let reviewed = money?.amount ?? 0;
+      state.setbacks = state.setbacks.filter(({ outcome, action }) => {
+        if (outcome !== 'review' || action.bookingId !== bookingId || action.step.kind !== 'pay') return true;
+        const part = Math.min(reviewed, action.step.amount);
+        reviewed -= part;
+        action.step.amount -= part;
+        return action.step.amount > 0;
+      });
     })
     .addCase(setbackDismissed, (state, { payload }) => {
       state.setbacks = state.setbacks.filter(({ action }) => action.key !== payload);
@@ -97,8 +113,8 @@ const BLANK: Snapshot = {
 };
 
 /** Such a trip is no longer in the server's list of open ones, but its receipt may still be on screen. */
-function isJustCompleted({ status, droppedAt }: Booking, now: number): boolean {
-  return status === 'completed' && now - toMillis(droppedAt ?? now) < DAY;
+function isJustCompleted(trip: Booking, now: number): boolean {
+  return trip.status === 'completed' && !isOpen(trip) && now - toMillis(trip.droppedAt ?? now) < DAY;
 }
 
 function replaceTrip(state: Snapshot, trip: Booking): void {
@@ -141,6 +157,12 @@ const snapshot = createReducer(BLANK, (on) => {
     })
     .addCase(cursorMoved, (state, { payload }) => {
       state.pushCursor = payload;
+    })
+    .addCase(reviewEnded, (state, { payload }) => {
+      (state.reviews ??= []).push(payload);
+    })
+    .addCase(reviewDismissed, (state, { payload }) => {
+      state.reviews = state.reviews?.filter(({ id }) => id !== payload);
     })
     .addCase(noticeChanged, (state, { payload }) => {
       state.notice = payload;

@@ -5,7 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { Platform, Vibration } from 'react-native';
 import { device } from '../../data/offline/device';
-import { noticeChanged, selectTrips, type DeviceState } from '../../data/offline/slices';
+import { noticeChanged, reviewEnded, selectTrips, type DeviceState } from '../../data/offline/slices';
 import { isRecent, usePush } from '../../data/push/usePush';
 import { describeMessage } from '../../data/push/wording';
 import { useDevice, useSync } from '../../data/queries/driver';
@@ -33,7 +33,7 @@ export function DriverServices({ userId }: { userId: string }) {
   async function announce(message: Notification) {
     await refetch();
     if (message.kind !== 'assigned') {
-      toast(describeMessage(message), { trouble: message.kind !== 'standby' });
+      toast(describeMessage(message), { trouble: message.kind !== 'standby' && !message.money });
       if (!hasIncomingTrip(device.store.getState()) && mayVibrate()) Vibration.vibrate(RING);
     } else if (hasIncomingTrip(device.store.getState())) {
       toast(describeMessage(message));
@@ -41,7 +41,10 @@ export function DriverServices({ userId }: { userId: string }) {
   }
 
   usePush(userId, (message) => {
-    device.store.dispatch(noticeChanged(message.kind === 'assigned' ? null : message));
+    // Other news of money shows on its trip, and must not push out the dispatcher's last word.
+    if (message.kind === 'payment_reviewed') device.store.dispatch(reviewEnded(message));
+    else if (!message.money)
+      device.store.dispatch(noticeChanged(message.kind === 'assigned' ? null : message));
     if (isRecent(message)) void announce(message);
   });
 

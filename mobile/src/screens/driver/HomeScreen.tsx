@@ -7,6 +7,7 @@ import Ambulance from 'lucide-react-native/icons/ambulance';
 import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
+import { awaitsMoney, isOpen } from '../../data/offline/localTrip';
 import { selectTrips } from '../../data/offline/slices';
 import { useRecentlyCompleted, useDevice, useSync } from '../../data/queries/driver';
 import { useProfile } from '../../data/session/useProfile';
@@ -67,12 +68,16 @@ function TripList({ title, trips }: { title: string; trips: Booking[] }) {
   return (
     <Card flush title={title}>
       {trips.map((trip) => {
-        const amount = trip.status === 'dropped' ? trip.balance : trip.fareFinal;
+        const amount = awaitsMoney(trip) ? trip.balance : trip.fareFinal;
         return (
           <ListRow
             key={trip.id}
             title={dotted(trip.number, trip.patientName)}
-            detail={trip.stops.at(-1)?.address}
+            detail={
+              awaitsMoney(trip) && trip.inReview
+                ? `${formatRupees(trip.inReview)} is already paid, and in review`
+                : trip.stops.at(-1)?.address
+            }
             trailing={
               <Text variant="cardTitle">{amount === null ? 'Fare pending' : formatRupees(amount)}</Text>
             }
@@ -98,7 +103,7 @@ export function HomeScreen() {
   const earlier = (useRecentlyCompleted().data ?? []).filter(
     ({ id }) => !trips.some((trip) => trip.id === id),
   );
-  const completed = [...trips.filter(({ status }) => status === 'completed'), ...earlier];
+  const completed = [...trips.filter((trip) => trip.status === 'completed' && !isOpen(trip)), ...earlier];
 
   return (
     <Screen
@@ -125,7 +130,7 @@ export function HomeScreen() {
                 }
               />
             )}
-            <TripList title="Money to collect" trips={trips.filter(({ status }) => status === 'dropped')} />
+            <TripList title="Money to collect" trips={trips.filter(awaitsMoney)} />
             {duty && <ShiftCard duty={duty} />}
             <TripList title="Recently completed" trips={completed} />
           </>

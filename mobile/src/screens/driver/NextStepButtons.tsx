@@ -1,10 +1,12 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { nextStep } from '@ambufleet/core/nextStep';
 import { useState } from 'react';
+import { nameBooking } from '../../components/bookings/wording';
 import { useRecordStep } from '../../data/queries/driver';
 import { go } from '../../navigation/go';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
+import { DialogSubject } from '../../ui/dialogSubject';
 import { Row } from '../../ui/Stack';
 import { ArrivedButton } from './ArrivedButton';
 import { CodeDialog } from './CodeDialog';
@@ -77,9 +79,11 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
           style={{ flex: 1 }}
         />
       )}
-      {dialog === 'decline' && <DeclineDialog trip={trip} onClose={close} />}
-      {dialog === 'code' && next.kind === 'code' && <CodeDialog trip={trip} onClose={close} />}
-      {dialog === 'pay' && next.kind === 'pay' && <PaymentDialog trip={trip} onClose={close} />}
+      <DialogSubject value={nameBooking(trip)}>
+        {dialog === 'decline' && <DeclineDialog trip={trip} onClose={close} />}
+        {dialog === 'code' && next.kind === 'code' && <CodeDialog trip={trip} onClose={close} />}
+        {dialog === 'pay' && next.kind === 'pay' && <PaymentDialog trip={trip} onClose={close} />}
+      </DialogSubject>
     </Row>
   );
 }

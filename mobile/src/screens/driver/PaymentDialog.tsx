@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { PAYMENT_METHOD_NAMES, paymentInput } from '@ambufleet/core/api/payments';
+import { leftToCollect } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { useWatch } from 'react-hook-form';
 import { useRecordStep } from '../../data/queries/driver';
@@ -14,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useZodForm } from '../../ui/useZodForm';
 import { upiLink } from './handOff';
+import { AlreadyPaidNotice } from './MoneyNotices';
 import { QrCode } from './QrCode';
 
 function UpiRequest({ amount, note }: { amount: number; note: string }) {
@@ -36,18 +38,19 @@ function UpiRequest({ amount, note }: { amount: number; note: string }) {
 export function PaymentDialog({ trip, onClose }: { trip: Booking; onClose: () => void }) {
   const record = useRecordStep();
   const balance = trip.balance ?? 0;
+  const asked = leftToCollect(trip);
   const schema = paymentInput.pick({ method: true, reference: true }).extend({
     amount: paymentInput.shape.amount.max(balance, `must be at most the ${formatRupees(balance)} due`),
   });
   // No method is chosen, since Save opens under the thumb and a double tap would record it.
-  const form = useZodForm(schema, { amount: balance, reference: '' });
+  const form = useZodForm(schema, { amount: asked || undefined, reference: '' });
   const [method, amount] = useWatch({ control: form.control, name: ['method', 'amount'] });
   const payable = amount > 0 && amount <= balance;
   const hasReference = method === 'upi' || method === 'card';
 
   return (
     <FormDialog
-      title={`Collect ${formatRupees(balance)}`}
+      title={asked > 0 ? `Collect ${formatRupees(asked)}` : 'Record a payment'}
       form={form}
       saveLabel="Save payment"
       onClose={onClose}
@@ -55,6 +58,7 @@ export function PaymentDialog({ trip, onClose }: { trip: Booking; onClose: () =>
         record(trip, { kind: 'pay', ...tender, reference: hasReference ? reference : null })
       }
     >
+      <AlreadyPaidNotice trip={trip} />
       <SelectField
         pills
         control={form.control}
@@ -69,8 +73,8 @@ export function PaymentDialog({ trip, onClose }: { trip: Booking; onClose: () =>
         label="Amount"
         selectTextOnFocus
         hint={
-          payable && amount < balance
-            ? `${formatRupees(balance - amount)} will remain`
+          payable && amount < asked
+            ? `${formatRupees(asked - amount)} will remain`
             : 'Enter less to split the payment'
         }
       />

@@ -16,6 +16,7 @@ import { confirm } from '../../ui/confirm';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { MissingCodeNotices } from './MissingCodeNotices';
+import { ReviewEndings } from './MoneyNotices';
 
 /** With a good signal an action is gone within this, and a notice would only make the screen jump. */
 const SLOW_AFTER = 2000;
@@ -80,6 +81,7 @@ export function QueueNotices() {
           message={`${countOf(unsent.length, 'action')} not sent yet. Sending is automatic.`}
         />
       )}
+      <ReviewEndings />
       {setbacks.map((setback) => (
         <SetbackNotice key={setback.action.key} {...setback} />
       ))}

@@ -3,7 +3,8 @@ import { formatRupees } from '@ambufleet/core/money';
 import { waitsToConfirm } from '@ambufleet/core/waiting';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import Signature from 'lucide-react-native/icons/signature';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { nameBooking } from '../../components/bookings/wording';
 import { ReceiptButton } from '../../components/ReceiptButton';
 import { selectUnsent } from '../../data/offline/slices';
 import { useDevice, useReceipt, useRecordStep, useSync } from '../../data/queries/driver';
@@ -14,6 +15,7 @@ import { acknowledgementDocument, describeTender } from '../../text/print/receip
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DialogSubject } from '../../ui/dialogSubject';
 import { Fact } from '../../ui/Fact';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
@@ -32,6 +34,8 @@ function FareCard({ trip }: { trip: Booking }) {
       />
     );
   }
+  // A trip that the first release saved on the phone lacks it.
+  const billed = trip.billed || 0;
   return (
     <Card>
       <Text variant="eyebrow">{trip.balance > 0 ? 'To collect' : 'Nothing left to collect'}</Text>
@@ -44,7 +48,8 @@ function FareCard({ trip }: { trip: Booking }) {
       <Fact strong label="Fare">
         {formatRupees(trip.fareFinal)}
       </Fact>
-      {trip.paid > 0 && <Fact label="Paid">{formatRupees(trip.paid)}</Fact>}
+      {trip.paid > billed && <Fact label="Paid">{formatRupees(trip.paid - billed)}</Fact>}
+      {billed > 0 && <Fact label="Billed">{formatRupees(billed)}</Fact>}
       {trip.writtenOff > 0 && <Fact label="Written off">{formatRupees(trip.writtenOff)}</Fact>}
     </Card>
   );
@@ -61,7 +66,13 @@ export function Settlement({ trip }: { trip: Booking }) {
   const steps = useDevice(selectUnsent).flatMap(({ bookingId, step }) =>
     bookingId === trip.id ? [step] : [],
   );
-  const receipt = useReceipt(trip.id, steps.length === 0).data;
+  const allSent = steps.length === 0;
+  const { data: receipt, refetch } = useReceipt(trip.id, allSent);
+  // The desk has recorded or reversed a payment.
+  const outdated = allSent && !!receipt && receipt.booking.paid !== trip.paid;
+  useEffect(() => {
+    if (outdated) void refetch();
+  }, [outdated, trip.paid, refetch]);
   const unsentPayments = steps.filter((step) => step.kind === 'pay');
   const signature =
     justSigned ?? steps.find((step) => step.kind === 'sign')?.path ?? receipt?.signature ?? null;
@@ -75,7 +86,7 @@ export function Settlement({ trip }: { trip: Booking }) {
     printDocument(acknowledgementDocument(organisation, trip, unsentPayments, signature)).catch(toastError);
 
   return (
-    <>
+    <DialogSubject value={nameBooking(trip)}>
       <FareCard trip={trip} />
       {waitsToConfirm(trip).length > 0 && (
         <Notice message="Some waiting is not in this fare. It is added if your dispatcher confirms it." />
@@ -112,6 +123,6 @@ export function Settlement({ trip }: { trip: Booking }) {
         />
       )}
       {signing && <SignatureDialog onSign={sign} onClose={() => setSigning(false)} />}
-    </>
+    </DialogSubject>
   );
 }

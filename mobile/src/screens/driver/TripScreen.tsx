@@ -12,6 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Journey } from './Journey';
 import { LatestMessage } from './LatestMessage';
+import { AlreadyPaidNotice } from './MoneyNotices';
 import { NextStepButtons } from './NextStepButtons';
 import { QueueNotices } from './QueueNotices';
 import { Settlement } from './Settlement';
@@ -45,6 +46,7 @@ export function TripScreen() {
             )}
             <QueueNotices />
             <LatestMessage />
+            {trip && <AlreadyPaidNotice trip={trip} />}
             {next && ('stop' in next ? <Journey trip={trip} stop={next.stop} /> : <Settlement trip={trip} />)}
             {trip && <ErasureNotice booking={trip} />}
             {!trip && (
