@@ -91,12 +91,12 @@ export async function moveHandover(booking: LockedBooking, place: PlaceInput): P
   if (booking.record.driverId) await tellOfTrip(booking, booking.record.driverId, 'handover_moved');
 }
 
-/** The first time recorded stands. */
+/** The first time recorded stands, and a drop that the desk has recorded meanwhile implies it. */
 export async function takeOver(booking: LockedBooking, step: Milestone): Promise<void> {
   const at = booking.timeOf(step);
   const { handover } = booking.record;
   if (!handover) throw noHandover(booking.record);
-  if (handover.doneAt) return;
+  if (handover.doneAt || booking.record.droppedAt) return;
   booking.expectStatus(ACTIVE_STATUSES, 'handed over');
   await booking.change(
     { handover: { ...handover, doneAt: at }, lastMilestoneAt: at },

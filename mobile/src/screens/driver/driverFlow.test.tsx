@@ -43,6 +43,7 @@ function serveTrip() {
   const server = { offline: false, payments: [], signature: null };
   let trip = sampleBooking({
     status: 'dispatched',
+    dispatchedAt: sampleBooking().createdAt,
     driverId: ID,
     assignmentId: ID,
     rateCard: RATES,

@@ -1,7 +1,9 @@
 import { placeInput, type Booking } from '@ambufleet/core/api/bookingRecord';
+import { ApiError } from '@ambufleet/core/api/client';
 import { diversionInput, tripsApi, type DiversionInput } from '@ambufleet/core/api/trips';
 import { roundKm, type Point } from '@ambufleet/core/geo';
 import { isBoundForDrop } from '@ambufleet/core/nextStop';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { FareChange } from '../../../components/bookings/FareChange';
@@ -25,6 +27,12 @@ const changeInput = tripsApi.changeDrop.body.pick({ drop: true, manualKm: true, 
   elsewhere: placeInput.nullish(),
 });
 type Change = z.input<typeof changeInput>;
+
+const NO_TURN = {
+  code: 'invalid',
+  field: 'turn',
+  message: 'Say where the vehicle turned, or type the distance.',
+};
 
 function turnOf({ stops }: Booking, { turn, elsewhere }: Change): Point | null | undefined {
   return { asRecorded: null, pickup: stops.at(-2), drop: stops.at(-1), elsewhere }[turn];
@@ -50,8 +58,13 @@ export function ChangeDropDialog({ booking, onClose }: BookingDialogProps) {
   const { data: preview, error } = useDropPreview(id, diversion);
   const write = useWrite(tripsApi.changeDrop, { onSuccess: () => toast('Drop changed') });
 
+  const isQuoted = !!diversion && !!preview;
+  useEffect(() => {
+    if (isQuoted) form.clearErrors(['root', 'turn']);
+  }, [form, isQuoted]);
+
   async function save({ reason }: z.output<typeof changeInput>) {
-    if (!diversion) throw new Error('Say where the vehicle turned, or type the distance.');
+    if (!diversion) throw new ApiError(422, NO_TURN);
     if (!preview) throw error ?? new Error('The new fare is on its way. Check it, then save.');
     // The turn that was priced is the one stored, though the vehicle has driven on.
     const body = { ...diversion, turnedAt: preview.turnedAt, expectedFare: preview.fare, reason };
