@@ -129,9 +129,10 @@ export function finishedWork(record: BookingRecord): Pick<BookingRecord, 'stops'
   };
 }
 
-/** There is nothing to hand over to the vehicle that the patient is still in. */
-export function handoverTo(left: Handover | null, vehicleId: string, now: string): Handover | null {
-  return left && left.vehicleId !== vehicleId ? { ...left, calledAt: now } : null;
+/** There is nothing to hand over to the crew that the patient is still with. */
+export function handoverTo(left: Handover | null, crew: Held, now: string): Handover | null {
+  if (!left || (left.vehicleId === crew.vehicleId && left.driverId === crew.driverId)) return null;
+  return { ...left, calledAt: now };
 }
 
 export async function assign(booking: LockedBooking, choice: CrewChoice): Promise<void> {
@@ -142,7 +143,7 @@ export async function assign(booking: LockedBooking, choice: CrewChoice): Promis
   const { now } = booking.caller;
   await booking.move(
     'dispatched',
-    { ...held, dispatchedAt: now, handover: handoverTo(booking.record.handover, held.vehicleId, now) },
+    { ...held, dispatchedAt: now, handover: handoverTo(booking.record.handover, held, now) },
     { action: 'assigned', subjectId: held.vehicleId, note: regNumber },
   );
   await passCodeLock(booking);

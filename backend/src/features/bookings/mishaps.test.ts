@@ -10,6 +10,7 @@ import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { nextStep } from '@ambufleet/core/nextStep';
 import { decodePolyline } from '@ambufleet/core/polyline';
 import { MINUTE, toIso } from '@ambufleet/core/time';
+import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import type { TestCrew } from '../../testing/operator';
 import { createTrackedOperator, installHighStreet, type TrackedOperator } from '../../testing/tracking';
@@ -293,6 +294,20 @@ describe('a diversion', () => {
     });
     expect((await post(op.dispatcher, booking, 'price')).body.routeKm).toBe(12);
     expect(await drop(first, booking)).toMatchObject({ routeKm: 12, source: 'road', fareFinal: 104_000 });
+  });
+
+  it('bills what was driven, wherever and however often it turns', async () => {
+    // Tenths of a km east of `p`. The drop swaps between the street's ends, `g` at -20 and `d` at 30.
+    const turns = fc.array(fc.integer({ min: -19, max: 29 }), { minLength: 1, maxLength: 3 });
+    const property = fc.asyncProperty(turns, async (tenths) => {
+      const booking = await startTrip();
+      for (const [index, turn] of tenths.entries())
+        await divert(booking, index % 2 ? 'd' : 'g', { turnedAt: along(turn / 10) });
+      const path = [0, ...tenths, tenths.length % 2 ? -20 : 30];
+      const driven = path.slice(1).reduce((sum, to, from) => sum + Math.abs(to - path[from]!), 0) / 10;
+      expect((await drop(first, booking)).routeKm).toBeCloseTo(driven, 1);
+    });
+    await fc.assert(property, { seed: 11, numRuns: 12 });
   });
 
   it('has no turn while pickups remain', async () => {

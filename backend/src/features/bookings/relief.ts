@@ -39,7 +39,7 @@ async function sendRelief(
   const { tx, record: before, caller } = booking;
   const { regNumber, ...held } = await holdCrew(booking, choice);
   const left = await handoverLeftBy(tx, before, caller.now, place);
-  const handover = handoverTo(left, held.vehicleId, caller.now);
+  const handover = handoverTo(left, held, caller.now);
   await booking.change(
     { ...held, ...finishedWork(before), handover, lastMilestoneAt: caller.now },
     { action: 'crew_changed', subjectId: held.vehicleId, to: regNumber, note: choice.reason },

@@ -1,10 +1,11 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { isActive, STATUS_NAMES, type BookingStatus } from '@ambufleet/core/bookingStatus';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useBooking } from '../../data/queries/bookings';
 import { dotted } from '../../text/format';
 import { Dialog } from '../../ui/Dialog';
+import { DialogSubject } from '../../ui/dialogSubject';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../QueryView';
 import { CandidateList } from './CandidateList';
@@ -25,6 +26,7 @@ export function AssignSheet({ bookingId, ...rest }: AssignSheetProps) {
 function OpenSheet({ bookingId, onClose, onAssigned }: AssignSheetProps) {
   const query = useBooking(bookingId);
   const booking = query.data;
+  const isNamed = useContext(DialogSubject) !== undefined;
   // A tap meant to assign must never become a change of crew because a colleague was quicker.
   const [openedAt, setOpenedAt] = useState<BookingStatus>();
   if (booking && !openedAt) setOpenedAt(booking.status);
@@ -39,7 +41,8 @@ function OpenSheet({ bookingId, onClose, onAssigned }: AssignSheetProps) {
     <Dialog
       title={changing ? 'Change crew' : 'Assign a vehicle'}
       description={
-        booking && dotted(booking.number, VEHICLE_TYPE_NAMES[booking.vehicleType], booking.stops[0]?.address)
+        booking &&
+        dotted(!isNamed && booking.number, VEHICLE_TYPE_NAMES[booking.vehicleType], booking.stops[0]?.address)
       }
       onClose={onClose}
     >
