@@ -25,7 +25,9 @@ async function recordAtDesk(desk, takenBy) {
   await saveDialog(desk, 'Record payment');
 }
 
-test('a Completed trip that owes again shows one balance to driver, desk and owner, and either collects it', async ({ open }) => {
+test('a Completed trip that owes again shows one balance to driver, desk and owner, and either collects it', async ({
+  open,
+}) => {
   const { operator, crew, trip, pay } = await setUp();
   const booking = await trip('dropped', { patientName: 'Asha Verma' });
   await trip('dropped', { patientName: 'Ravi Kumar' });
@@ -46,7 +48,10 @@ test('a Completed trip that owes again shows one balance to driver, desk and own
   await saveDialog(desk, 'Reverse payment', { Reason: 'The UPI failed' });
   await expect(shown(phone, /^To collect$/)).toBeVisible();
   await expect(phone.getByText('Settled')).toHaveCount(0);
-  await operator.admin.api(tripsApi.adjustFare, { params: booking, body: { fareFinal: 180_000, reason: 'Oxygen' } });
+  await operator.admin.api(tripsApi.adjustFare, {
+    params: booking,
+    body: { fareFinal: 180_000, reason: 'Oxygen' },
+  });
   await expect(shown(desk, '₹1,800 to collect')).toBeVisible();
   await expect(shown(phone, /^₹1,800$/)).toBeVisible();
 
@@ -72,7 +77,9 @@ test('a Completed trip that owes again shows one balance to driver, desk and own
   await expect(shown(owner, 'on 1 trip')).toBeVisible();
 });
 
-test('phoned-in cash counts once; a new driver hears of cash that is held, and the first of each ending', async ({ open }) => {
+test('phoned-in cash counts once; a new driver hears of cash that is held, and the first of each ending', async ({
+  open,
+}) => {
   const { operator, crew, trip } = await setUp();
   const relief = await operator.addCrew();
   const booking = await trip('dropped');
@@ -88,13 +95,18 @@ test('phoned-in cash counts once; a new driver hears of cash that is held, and t
 
   await press(desk, 'Review');
   await press(desk, 'Mark duplicate');
-  await expect(desk.getByRole('dialog')).toContainText(/B-000001 · Test Patient.*The same money as₹1,300 · R\//);
+  await expect(desk.getByRole('dialog')).toContainText(
+    /B-000001 · Test Patient.*The same money as₹1,300 · R\//,
+  );
   await saveDialog(desk, 'Mark duplicate');
   await expect(shown(phone, '₹1,300 for B-000001 was already recorded')).toBeVisible();
   await expect(phone.getByText(/went to the office for review/)).toHaveCount(0);
 
   const second = await trip('picked_up');
-  await operator.dispatcher.api(tripsApi.changeCrew, { params: second, body: { vehicleId: relief.vehicle.id, reason: 'No signal' } });
+  await operator.dispatcher.api(tripsApi.changeCrew, {
+    params: second,
+    body: { vehicleId: relief.vehicle.id, reason: 'No signal' },
+  });
   await crew.driver.api(paymentsApi.create, {
     body: { bookingId: second.id, assignmentId: second.assignmentId, amount: 100_000, method: 'cash' },
   });
@@ -114,14 +126,19 @@ test('phoned-in cash counts once; a new driver hears of cash that is held, and t
   await expect(shown(phone, '₹1,000 for B-000002 was applied to the trip')).toBeVisible();
 });
 
-test('reversing an invoiced trip gives the hospital a credit note, and the owner a refund to make', async ({ open }) => {
+test('reversing an invoiced trip gives the hospital a credit note, and the owner a refund to make', async ({
+  open,
+}) => {
   const { operator, trip, pay } = await setUp();
   const { hospital, coordinator } = await operator.addHospital('City Hospital');
   const billed = await pay(await trip('dropped', { hospitalId: hospital.id }), 'billed');
   const period = formatIst(world().clock.now(), 'YYYY-MM');
   const [invoice] = (await operator.admin.api(invoicesApi.issue, { body: { period } })).items;
   await operator.admin.api(invoicesApi.pay, { params: invoice, body: { amount: 50_000, method: 'bank' } });
-  const reversal = await operator.dispatcher.api(paymentsApi.reverse, { params: billed, body: { reason: 'Patient pays' } });
+  const reversal = await operator.dispatcher.api(paymentsApi.reverse, {
+    params: billed,
+    body: { reason: 'Patient pays' },
+  });
   const number = String(reversal.creditNoteNumber);
 
   const theirs = await open(coordinator, `invoices/${invoice.id}`, ON_PHONE);
@@ -135,5 +152,7 @@ test('reversing an invoiced trip gives the hospital a credit note, and the owner
   await saveDialog(owner, 'Save');
   await expect(shown(theirs, /^Credited/)).toBeVisible();
   await press(owner, 'Print or save');
-  await expect(printed(owner)).toContainText(new RegExp(`Total\\s*₹1,300\\s*Credit note ${number}\\s*₹1,300\\s*To pay\\s*₹0`));
+  await expect(printed(owner)).toContainText(
+    new RegExp(`Total\\s*₹1,300\\s*Credit note ${number}\\s*₹1,300\\s*To pay\\s*₹0`),
+  );
 });

@@ -7,9 +7,9 @@ export function stands({ state, reversed, reversesId }: Entry): boolean {
   return state === 'applied' && !reversed && !reversesId;
 }
 
-/** The payments of a trip that could record the same money, each with the part that no duplicate accounts for yet. */
+/** The payments of a trip that could record the same money, each with the part that no other copy accounts for yet. */
 export function possibleOriginals<T extends Entry>(
-  { method }: Pick<Entry, 'method'>,
+  { id, method }: Pick<Entry, 'method'> & { id?: string },
   payments: readonly T[],
 ): (T & { unmatched: number })[] {
   const less = (rest: number, { amount }: Entry) => rest - amount;
@@ -18,7 +18,7 @@ export function possibleOriginals<T extends Entry>(
     .map((payment) => ({
       ...payment,
       unmatched: payments
-        .filter(({ duplicateOf }) => duplicateOf === payment.id)
+        .filter((copy) => copy.duplicateOf === payment.id && copy.id !== id)
         .reduce(less, payment.amount),
     }))
     .filter(({ unmatched }) => unmatched > 0);

@@ -20,7 +20,7 @@ export const payments = pgTable(
     state: text({ enum: PAYMENT_STATES }).notNull(),
     reviewReason: text(),
     reversesId: uuid(),
-    /** The payment that records the same money as this duplicate. */
+    /** The payment that records the same money. In review, the one that seems to. */
     duplicateOf: uuid(),
     reversed: boolean().notNull().default(false),
     /** Who holds the money. A reversal keeps the original's, so that their total nets out. */

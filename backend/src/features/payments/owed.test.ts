@@ -102,7 +102,12 @@ it("holds the driver's copy of a phoned-in part payment, although the fare has r
   const at = toIso(world.clock.now());
   later();
   await pay(desk, unnamed, 50_000);
-  for (const booking of [named, unnamed]) await review(await queued(booking, 50_000, { at }), 'duplicate');
+  for (const booking of [named, unnamed]) {
+    const copy = await queued(booking, 50_000, { at });
+    expect(leftToCollect(await read(booking))).toBe(80_000);
+    await review(copy, 'duplicate');
+    expect(await read(booking)).toMatchObject({ paid: 50_000, inReview: 0 });
+  }
   expect(await queued(named, 50_000)).toMatchObject({ state: 'applied' });
   expect([(await read(named)).balance, (await read(unnamed)).balance]).toEqual([30_000, 80_000]);
 });

@@ -20,6 +20,7 @@ import { selectDriversOf, selectPaymentsOf } from './view';
 type PaymentInput = Received<typeof paymentsApi.create>['body'];
 export type PaymentRecord = typeof payments.$inferSelect;
 
+const PHONED_IN = 'The office has already recorded the same amount';
 export const EXCESS = 'More than was owed';
 
 export function withPayment(
@@ -77,27 +78,26 @@ async function collectorOf(
 }
 
 /** A driver with no signal phones a payment in. Their own copy follows, and may still fit a part-paid fare. */
-async function wasPhonedIn(
+async function findPhonedIn(
   { tx, caller: { actor, now }, record }: LockedBooking,
   input: PaymentInput,
-): Promise<boolean> {
-  return possibleOriginals(input, await selectPaymentsOf(tx, record.id)).some(
+): Promise<string | undefined> {
+  if (actor.role !== 'driver' || input.method === 'billed' || !input.assignmentId) return;
+  return possibleOriginals(input, await selectPaymentsOf(tx, record.id)).find(
     ({ recordedBy, collectedBy, recordedAt, unmatched }) =>
       recordedBy !== actor.id &&
+      recordedBy !== record.driverId &&
       (collectedBy === actor.id || toMillis(recordedAt) > toMillis(input.at ?? now)) &&
       unmatched === input.amount,
-  );
+  )?.id;
 }
 
 /** Money that a driver already holds is never refused: what the trip cannot take goes to review. */
-async function strayPart(
-  locked: LockedBooking,
+function strayPart(
+  booking: BookingRecord,
+  { actor }: Caller,
   input: PaymentInput,
-): Promise<{ amount: number; reason: string } | null> {
-  const {
-    record: booking,
-    caller: { actor },
-  } = locked;
+): { amount: number; reason: string } | null {
   if (actor.role !== 'driver' || input.method === 'billed') return null;
   const all = (reason: string) => ({ amount: input.amount, reason });
   if (booking.status === 'cancelled') return all('The trip was cancelled');
@@ -109,7 +109,6 @@ async function strayPart(
   }
   // Without its assignment a payment was not queued, so the driver is there to hear a refusal.
   if (!input.assignmentId) return null;
-  if (await wasPhonedIn(locked, input)) return all('The same amount is already recorded for this trip');
   const owed = balanceOf(booking);
   if (owed === null) return all('The trip had no final fare');
   return input.amount > owed ? { amount: input.amount - owed, reason: EXCESS } : null;
@@ -125,7 +124,8 @@ export async function recordPayment(
   const { actor, now } = caller;
   const booking = await lockForPayment(context, tx, caller, input.bookingId);
   const { record } = booking;
-  const stray = await strayPart(booking, input);
+  const duplicateOf = await findPhonedIn(booking, input);
+  const stray = duplicateOf ? { amount: input.amount, reason: PHONED_IN } : strayPart(record, caller, input);
   const amount = input.amount - (stray?.amount ?? 0);
   const recordedAt = clampMoment(input.at ?? undefined, record.lastMilestoneAt, now);
   const { bookingId, method, reference } = input;
@@ -148,12 +148,19 @@ export async function recordPayment(
   if (stray) {
     await tx
       .insert(payments)
-      .values({ ...common, id: strayId, amount: stray.amount, state: 'review', reviewReason: stray.reason });
+      .values({
+        ...common,
+        id: strayId,
+        amount: stray.amount,
+        state: 'review',
+        reviewReason: stray.reason,
+        duplicateOf,
+      });
     await booking.change(
-      { inReview: record.inReview + stray.amount },
+      { inReview: record.inReview + (duplicateOf ? 0 : stray.amount) },
       { action: 'payment_held', subjectId: strayId, to: `${formatRupees(stray.amount)} ${method}` },
     );
-    if (record.driverId !== actor.id && record.status !== 'cancelled')
+    if (!duplicateOf && record.driverId !== actor.id && record.status !== 'cancelled')
       await tellOfMoney(booking, record.driverId, 'money_held', { amount: stray.amount });
   }
   return amount > 0 ? appliedId : strayId;

@@ -54,13 +54,13 @@ export async function reviewPayment(
     outcome === 'applied'
       ? await apply(held)
       : outcome === 'duplicate'
-        ? await matchOriginal(held, duplicateOf)
+        ? await matchOriginal(held, duplicateOf ?? payment.duplicateOf)
         : { amount: payment.amount };
   const { tx, record } = booking;
   const { amount } = settled;
   await tx
     .update(payments)
-    .set({ ...settled, state: outcome })
+    .set({ duplicateOf: null, ...settled, state: outcome })
     .where(eq(payments.id, payment.id));
   if (amount < payment.amount) {
     const rest = {
@@ -69,10 +69,11 @@ export async function reviewPayment(
       amount: payment.amount - amount,
       reviewReason: EXCESS,
     };
-    await tx.insert(payments).values({ ...payment, ...rest });
+    await tx.insert(payments).values({ ...payment, ...rest, duplicateOf: null });
   }
+  const counted = payment.duplicateOf ? 0 : payment.amount;
   await booking.change(
-    { inReview: record.inReview - amount },
+    { inReview: record.inReview - counted + (payment.amount - amount) },
     {
       action: 'payment_reviewed',
       subjectId: payment.id,

@@ -120,7 +120,7 @@ export const booking = z.object({
   /** The part of `paid` that was billed to the hospital. */
   billed: z.number(),
   writtenOff: z.number(),
-  /** Money that drivers took and the desk has yet to review. It is not in `paid`. */
+  /** Money in review, apart from what seems to duplicate a payment. It is not in `paid`. */
   inReview: z.number(),
   /** Null until there is a final fare. */
   balance: z.number().nullable(),

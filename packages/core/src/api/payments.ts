@@ -44,7 +44,7 @@ export const payment = z.object({
   reviewReason: z.string().nullable(),
   reversesId: id.nullable(),
   reversed: z.boolean(),
-  /** On a duplicate: the payment that records the same money. */
+  /** The payment that records the same money. In review, the one that seems to. */
   duplicateOf: id.nullable(),
   /** On the reversal of an invoiced amount. */
   creditNoteNumber: z.string().nullable(),
