@@ -128,10 +128,12 @@ test('the desk runs a trip for a silent driver, prices it, and settles the money
 
   await press(page, 'Record payment');
   await expect(page.getByLabel('Amount')).toBeFocused();
+  await page.getByRole('radio', { name: 'Me', exact: true }).click();
   await saveDialog(page, 'Record payment', { Amount: '900' });
   await press(page, /^Reverse ₹900/);
   await saveDialog(page, 'Reverse payment', { Reason: 'Typed the wrong amount' });
   await press(page, 'Record payment');
+  await page.getByRole('radio', { name: 'Me', exact: true }).click();
   await saveDialog(page, 'Record payment', { Amount: '1,000' });
   await fromMore(page, 'Adjust fare');
   await saveDialog(page, 'Adjust fare', { 'New fare': '1200', Reason: 'Agreed with the family' });

@@ -20,6 +20,8 @@ test('the dashboard shows the figures and what is left to set up', async () => {
         waiting: 1,
         revenueToday: 123_456_700,
         collectedToday: 0,
+        owedByCallers: 0,
+        tripsOwing: 0,
         paymentsInReview: 0,
         vehicles,
         setup,
