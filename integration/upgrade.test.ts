@@ -64,7 +64,9 @@ describe.each(['data folder', 'backup'])("the first release's %s", (source) => {
       ...{ total: 260_000, paid: 60_000, credited: 130_000 },
       creditNotes: [{ number: 'C/26-27/000001', amount: 130_000 }],
     });
-    expect((await get('/balances', site.coordinator)).items).toMatchObject([{ outstanding: 70_000, drafts: [] }]);
+    expect((await get('/balances', site.coordinator)).items).toMatchObject([
+      { outstanding: 70_000, drafts: [] },
+    ]);
   });
 
   test("takes an admin's sign-in code, the tracker's key and the next booking, on the same map", async () => {

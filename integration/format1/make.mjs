@@ -56,18 +56,35 @@ const [home, other] = town.localities;
 const stop = (kind, { name, lat, lon }, rest) => ({ kind, address: name, lat, lon, ...rest });
 const stops = [stop('pickup', home, { directions: 'Blue gate' }), stop('drop', town.hospitals[1])];
 const trips = {};
-const book = async (name, fields) => (trips[name] = await operator.book({ patientName: name, stops, ...fields }));
+const book = async (name, fields) =>
+  (trips[name] = await operator.book({ patientName: name, stops, ...fields }));
 const act = (member, name, action, body) => post(member, `/bookings/${trips[name].id}/${action}`, body);
 const pay = (member, name, amount, method, rest) =>
   post(member, '/payments', { bookingId: trips[name].id, amount, method, ...rest });
-const dropped = async (name, fields) => operator.drive(await book(name, { manualKm: 25, ...fields }), first, 'dropped');
+const dropped = async (name, fields) =>
+  operator.drive(await book(name, { manualKm: 25, ...fields }), first, 'dropped');
 
 // December: the office's records, and every way that a trip's money can end.
 await call(admin, 'PATCH', '/organisation', { city: town.name, address: '1 Lake Road', upiId: 'trial@upi' });
-await post(admin, '/rate-cards', { vehicleType: 'ALS', hospitalId: hospital.id, baseFare: 250_000, includedKm: 5, perKm: 4000, waitingPerMin: 0 });
-await post(dispatcher, '/saved-places', { ...town.landmarks[0], name: 'East gate', directions: 'Use the ramp' });
+await post(admin, '/rate-cards', {
+  vehicleType: 'ALS',
+  hospitalId: hospital.id,
+  baseFare: 250_000,
+  includedKm: 5,
+  perKm: 4000,
+  waitingPerMin: 0,
+});
+await post(dispatcher, '/saved-places', {
+  ...town.landmarks[0],
+  name: 'East gate',
+  directions: 'Use the ramp',
+});
 const nurse = await post(coordinator, '/staff', { name: 'Meera Nair', position: 'Nurse' });
-await post(coordinator, '/staff-duties', { staffId: nurse.id, start: toIso(now), end: toIso(now + 8 * HOUR) });
+await post(coordinator, '/staff-duties', {
+  staffId: nurse.id,
+  start: toIso(now),
+  end: toIso(now + 8 * HOUR),
+});
 await call(admin, 'PUT', `/vehicles/${third.vehicle.id}/ac-source`, { acSource: 'in2', acInverted: true });
 
 await dropped('Paid', { condition: 'सीता "S", (a\\b) {NULL}\n🚑', patientAge: 0, referralSource: 'Dr Rao' });
@@ -88,7 +105,11 @@ await dropped('Reversed', { hospitalId: hospital.id });
 const billing = await pay(first.driver, 'Reversed', 130_000, 'billed');
 await book('Cancelled');
 await act(dispatcher, 'Cancelled', 'transition', { to: 'cancelled', reason: 'duplicate' });
-const { assignmentId } = await operator.drive(await book('Crew changed', { manualKm: 25 }), first, 'picked_up');
+const { assignmentId } = await operator.drive(
+  await book('Crew changed', { manualKm: 25 }),
+  first,
+  'picked_up',
+);
 await act(dispatcher, 'Crew changed', 'change-crew', { vehicleId: second.vehicle.id, reason: 'Puncture' });
 await act(second.driver, 'Crew changed', 'transition', { to: 'dropped' });
 await pay(first.driver, 'Crew changed', 130_000, 'cash', { assignmentId });
@@ -112,11 +133,27 @@ const spots = town.localities.slice(-3).map((place) => ({ ...place, pickups: 200
 await importCsv(admin, historyAround(spots, now));
 await call(admin, 'PATCH', '/organisation', { targetMinutes: 4 });
 for (const crew of crews) await operator.visit(crew, [home], { acOn: true });
-await expect.poll(async () => (await get(dispatcher, '/demand/coverage')).moves, { timeout: 60_000 }).not.toEqual([]);
+await expect
+  .poll(async () => (await get(dispatcher, '/demand/coverage')).moves, { timeout: 60_000 })
+  .not.toEqual([]);
 
-await post(coordinator, '/booking-series', { patientName: 'Dialysis', vehicleType: 'ALS', stops, scheduledAt: toIso(now + DAY), weekdays: [1, 3], until: '2027-01-12' });
+await post(coordinator, '/booking-series', {
+  patientName: 'Dialysis',
+  vehicleType: 'ALS',
+  stops,
+  scheduledAt: toIso(now + DAY),
+  weekdays: [1, 3],
+  until: '2027-01-12',
+});
 await book('Fare pending', { vehicleType: 'PTS' });
-await operator.drive(await book('Under way', { manualKm: 25, stops: [stop('pickup', other), { ...stops[0], boards: true }, stops[1]] }), second, 'dispatched');
+await operator.drive(
+  await book('Under way', {
+    manualKm: 25,
+    stops: [stop('pickup', other), { ...stops[0], boards: true }, stops[1]],
+  }),
+  second,
+  'dispatched',
+);
 await act(second.driver, 'Under way', 'accept');
 await operator.visit(second, [other]);
 await act(second.driver, 'Under way', 'stops/1/arrive');
@@ -131,7 +168,10 @@ await announceMap(db, server.context.maps.current().id);
 // What the app itself keeps, on a driver's phone without signal and at a desk with half a form.
 const browser = await chromium.launch(launchOptions);
 async function storedAfter(member, address, steps, words) {
-  const context = await browser.newContext({ viewport: PHONE, storageState: await signedInState(url, member) });
+  const context = await browser.newContext({
+    viewport: PHONE,
+    storageState: await signedInState(url, member),
+  });
   await context.clock.setSystemTime(now);
   const page = await context.newPage();
   await page.goto(`${url}/app/${address}`);
@@ -140,30 +180,71 @@ async function storedAfter(member, address, steps, words) {
   await expect.poll(read).toContain(words);
   return JSON.parse(await read().finally(() => context.close()));
 }
-const phone = await storedAfter(third.driver, '', async (page, context) => {
-  await press(page, 'Continue trip');
-  await page.getByRole('button', { name: 'Dropped' }).waitFor();
-  await context.route('**', (route) => route.abort());
-  await dropPatient(page);
-  await recordPayment(page);
-}, 'cash');
-const desk = await storedAfter(dispatcher, 'bookings/new', async (page) => {
-  await chooseStops(page, [home.name, town.hospitals[0].name]);
-  await fill(page, { Phone: '9829012345', 'Directions for Pickup': 'Behind the temple', 'Patient name': 'Kamla Devi' });
-}, 'Kamla Devi');
-const deskWithLostAnswer = await storedAfter(admin, 'bookings/new', async (page, context) => {
-  await chooseStops(page, [other.name, town.hospitals[0].name]);
-  await fill(page, { 'Patient name': 'Mohan Lal' });
-  await context.route(`${url}/bookings`, (route) => route.fetch().then(() => route.abort()));
-  await Promise.all([page.waitForEvent('requestfailed', (request) => request.url() === `${url}/bookings`), press(page, 'Save booking')]);
-}, 'unanswered');
+const phone = await storedAfter(
+  third.driver,
+  '',
+  async (page, context) => {
+    await press(page, 'Continue trip');
+    await page.getByRole('button', { name: 'Dropped' }).waitFor();
+    await context.route('**', (route) => route.abort());
+    await dropPatient(page);
+    await recordPayment(page);
+  },
+  'cash',
+);
+const desk = await storedAfter(
+  dispatcher,
+  'bookings/new',
+  async (page) => {
+    await chooseStops(page, [home.name, town.hospitals[0].name]);
+    await fill(page, {
+      Phone: '9829012345',
+      'Directions for Pickup': 'Behind the temple',
+      'Patient name': 'Kamla Devi',
+    });
+  },
+  'Kamla Devi',
+);
+const deskWithLostAnswer = await storedAfter(
+  admin,
+  'bookings/new',
+  async (page, context) => {
+    await chooseStops(page, [other.name, town.hospitals[0].name]);
+    await fill(page, { 'Patient name': 'Mohan Lal' });
+    await context.route(`${url}/bookings`, (route) => route.fetch().then(() => route.abort()));
+    await Promise.all([
+      page.waitForEvent('requestfailed', (request) => request.url() === `${url}/bookings`),
+      press(page, 'Save booking'),
+    ]);
+  },
+  'unanswered',
+);
 await browser.close();
 assert.equal((await get(admin, `/bookings/${trips.Queued.id}`)).status, 'picked_up');
 
 const bookings = (await get(admin, '/bookings')).items;
 const addresses = [
-  ...['/organisation', '/users', '/vehicles', '/hospitals', '/rate-cards', '/saved-places', '/staff', '/payments', '/invoices', '/alerts', '/gps/keys', '/gps/unknown-devices', '/gps/devices', '/demand/imports', '/privacy/requests', '/map'],
-  ...['/shifts', '/staff-duties', '/demand/areas'].map((address) => `${address}?from=2026-12-01&to=2027-01-31`),
+  ...[
+    '/organisation',
+    '/users',
+    '/vehicles',
+    '/hospitals',
+    '/rate-cards',
+    '/saved-places',
+    '/staff',
+    '/payments',
+    '/invoices',
+    '/alerts',
+    '/gps/keys',
+    '/gps/unknown-devices',
+    '/gps/devices',
+    '/demand/imports',
+    '/privacy/requests',
+    '/map',
+  ],
+  ...['/shifts', '/staff-duties', '/demand/areas'].map(
+    (address) => `${address}?from=2026-12-01&to=2027-01-31`,
+  ),
   `/vehicles/${third.vehicle.id}/history`,
   `/bookings/${trips.Paid.id}/receipt`,
   `/bookings/${trips.Queued.id}/track`,
@@ -172,14 +253,18 @@ const addresses = [
 const answers = {};
 for (const address of addresses) answers[address] = await get(admin, address);
 const rows = {};
-for (const { name } of (await db.execute("select tablename as name from pg_tables where schemaname = 'public'")).rows) {
+for (const { name } of (
+  await db.execute("select tablename as name from pg_tables where schemaname = 'public'")
+).rows) {
   rows[name] = (await db.execute(`select count(*)::int from ${name}`)).rows[0].count;
   assert(rows[name] > 0, `${name} is empty`);
 }
 const members = { admin, dispatcher, coordinator, underWay: second.driver, queued: third.driver };
 const facts = {
   now: toIso(now),
-  members: Object.fromEntries(Object.entries(members).map(([name, { user, token }]) => [name, { user, token }])),
+  members: Object.fromEntries(
+    Object.entries(members).map(([name, { user, token }]) => [name, { user, token }]),
+  ),
   trips: Object.fromEntries(Object.entries(trips).map(([name, { id, code }]) => [name, { id, code }])),
   signIn: { phone: crews[3].driver.user.phone, code: signInCode },
   ...{ gpsKey: operator.key, phone, desk, deskWithLostAnswer, answers, rows },
@@ -188,7 +273,9 @@ writeFileSync(path.join(root, 'facts.json'), JSON.stringify(facts));
 await close();
 await backUp(path.join(root, 'all.backup'), { dataDir });
 
-const tar = execFileSync('tar', ['-c', '--owner=0', '--group=0', '--numeric-owner', '-C', root, '.'], { maxBuffer: 2 ** 28 });
+const tar = execFileSync('tar', ['-c', '--owner=0', '--group=0', '--numeric-owner', '-C', root, '.'], {
+  maxBuffer: 2 ** 28,
+});
 for (const folder of [path.dirname(root) + '/ambufleet', process.cwd()]) assert(!tar.includes(folder));
 const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
 writeFileSync(new URL('stored.tar.br', import.meta.url), brotliCompressSync(tar, { params }));
