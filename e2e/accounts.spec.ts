@@ -84,7 +84,9 @@ test('an admin adds a hospital, invoices it, takes a part payment and reads the 
   await press(page, 'Save');
   await expect(shown(page, '₹799.50')).toBeVisible();
   await expectAccessible(page);
-  expect(await exported(page)).toContain("I/26-27/000001,2027-01-06,B-000001,'+आशा <i>Devi</i>,BLS,25,1300");
+  expect(await exported(page)).toContain(
+    `I/26-27/000001,2027-01-06,B-000001,"'+आशा <i>Devi</i>",BLS,25,1300`,
+  );
   await press(page, 'Print or save');
   for (const text of ['=City & <b>Sons</b>', '+आशा <i>Devi</i>', '₹799.50'])
     await expect(printed(page)).toContainText(text);
@@ -93,7 +95,7 @@ test('an admin adds a hospital, invoices it, takes a part payment and reads the 
   await expect(page.getByRole('row', { name: /City.*₹1,300 1 ₹0 ₹1,300/ })).toBeVisible();
   await page.getByRole('radio', { name: 'Outstanding' }).click();
   await expect(page.getByRole('row', { name: /City.*₹799.50/ })).toBeVisible();
-  expect(await exported(page)).toContain("'=City & <b>Sons</b>,799.5,0,1300,500.5");
+  expect(await exported(page)).toContain(`"'=City & <b>Sons</b>",799.5,0,1300,500.5`);
   await fill(page, { Dates: 'Last month' });
   await expect(shown(page, 'Nothing on these dates')).toBeVisible();
 });
