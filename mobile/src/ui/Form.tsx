@@ -8,21 +8,36 @@ interface FormProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   /** From `submitWith`. Enter in a text box calls it. */
   submit: () => unknown;
+  /** A form that scrolls shows its `Refusal` beside its button instead, where it cannot be missed. */
+  scrolls?: boolean;
   children?: ReactNode;
+}
+
+export function Refusal<Values extends FieldValues, Output>({
+  form,
+}: Pick<FormProps<Values, Output>, 'form'>) {
+  const message = useFormState({ control: form.control }).errors.root?.message;
+  if (message === undefined) return null;
+  return (
+    <Column style={{ width: '100%' }}>
+      <Notice tone="red" message={message} />
+    </Column>
+  );
 }
 
 /** Stacks fields, and shows a refusal that belongs to none of them. */
 export function Form<Values extends FieldValues, Output>({
   form,
   submit,
+  scrolls,
   children,
 }: FormProps<Values, Output>) {
-  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting } = useFormState({ control: form.control });
   return (
     <SubmitContext value={isSubmitting ? undefined : submit}>
       <Column gap="lg">
         {children}
-        {errors.root?.message !== undefined && <Notice tone="red" message={errors.root.message} />}
+        {!scrolls && <Refusal form={form} />}
       </Column>
     </SubmitContext>
   );

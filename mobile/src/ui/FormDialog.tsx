@@ -4,7 +4,7 @@ import { useLayout } from '../theme/useLayout';
 import { Button } from './Button';
 import { confirm } from './confirm';
 import { Dialog } from './Dialog';
-import { Form } from './Form';
+import { Form, Refusal } from './Form';
 import { submitWith } from './useZodForm';
 
 interface FormDialogProps<Values extends FieldValues, Output> {
@@ -54,12 +54,13 @@ export function FormDialog<Values extends FieldValues, Output>({
       onClose={leave}
       footer={
         <>
+          <Refusal form={form} />
           {extraAction}
           <Button label={saveLabel} onPress={submit} busy={isSubmitting} style={{ flexGrow: 1 }} />
         </>
       }
     >
-      <Form form={form} submit={submit}>
+      <Form scrolls form={form} submit={submit}>
         {children}
       </Form>
     </Dialog>

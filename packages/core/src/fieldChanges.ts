@@ -55,7 +55,7 @@ const FIELDS: Record<string, Wording> = {
   upiId: ['UPI ID'],
   citySpeedKmh: ['Usual speed'],
   targetMinutes: ['Response target'],
-  retentionYears: ['Years that patient data is kept'],
+  retentionYears: ['Retention in years'],
 };
 
 export const EDITABLE_FIELDS = Object.keys(FIELDS);

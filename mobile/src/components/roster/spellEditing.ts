@@ -40,9 +40,9 @@ export function deletionsOf(noun: Noun, spell: Spell, day: number, now: number):
 
   const thatDay = isLong(spell) && within(spell, hoursOf(day));
   if (!thatDay) return [deletion(spell, 'Delete', `this ${noun}`)];
-  const oneDay = deletion(thatDay, 'Delete this day', 'this day');
+  const oneDay = deletion(thatDay, 'Delete day', 'this day');
   if (spell.end <= toIso(now)) return [oneDay];
-  return [oneDay, deletion(spell, 'Delete all days', `all of this ${noun} that is still to come`)];
+  return [oneDay, deletion(spell, 'Delete all', `all of this ${noun} that is still to come`)];
 }
 
 /** What an edit reaches, where that is not plain from the cell that was chosen. */

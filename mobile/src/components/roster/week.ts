@@ -28,7 +28,7 @@ export function weekStartOf(moment: Moment): number {
   return startOfIst(moment, 'day') - ((istWeekday(moment) + 6) % 7) * DAY;
 }
 
-export function isLong({ start, end }: Spell): boolean {
+export function isLong({ start, end }: Pick<Spell, 'start' | 'end'>): boolean {
   return toMillis(end) - toMillis(start) > DAY;
 }
 
@@ -48,6 +48,7 @@ export function spellsOn<S extends Spell>(spells: readonly S[], day: number, isF
 export function hoursOn({ start, end }: Spell, day: number): string {
   if (toMillis(start) < day) return toMillis(end) >= day + DAY ? 'All day' : `Until ${formatTime(end)}`;
   if (toMillis(start) === day && toMillis(end) >= day + DAY) return 'All day';
+  if (isLong({ start, end })) return `From ${formatTime(start)}`;
   const daysLater = Math.floor((toMillis(end) - 1 - day) / DAY);
   return `${formatTime(start)}–${formatTime(end)}${daysLater > 0 ? ` +${daysLater}` : ''}`;
 }

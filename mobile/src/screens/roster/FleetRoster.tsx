@@ -99,8 +99,8 @@ export function FleetRoster() {
       {gaps.length > 0 && (
         <Notice
           tone="amber"
-          title={`No driver for ${countOf(gaps.length, 'shift')} this week`}
-          message="Their drivers are switched off. Choose an amber shift to give its hours to a relief."
+          title={`${countOf(gaps.length, 'gap')} this week`}
+          message="A driver who is switched off had these hours. Choose “Needs a relief” to give them to someone else."
         />
       )}
       <QueryView query={shifts}>

@@ -6,7 +6,7 @@ import { useWrite } from '../../data/queries/hooks';
 import { useProfile } from '../../data/session/useProfile';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Form } from '../../ui/Form';
+import { Form, Refusal } from '../../ui/Form';
 import { NumberField } from '../../ui/NumberField';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -46,16 +46,17 @@ export function SettingsScreen() {
       width="form"
       footer={
         <>
-          {formState.isDirty && (
-            <Text variant="caption" align="center" tone={formState.errors.root && 'red'}>
-              {formState.errors.root?.message ?? 'Your changes are not saved yet.'}
+          <Refusal form={form} />
+          {formState.isDirty && !formState.errors.root && (
+            <Text variant="caption" align="center">
+              Your changes are not saved yet.
             </Text>
           )}
           <Button label="Save settings" busy={formState.isSubmitting} onPress={submit} />
         </>
       }
     >
-      <Form form={form} submit={submit}>
+      <Form scrolls form={form} submit={submit}>
         <Card title="Organisation">
           <TextField control={control} name="name" label="Name" />
           <TextField control={control} name="city" label="City" hint="Maps and address search start here." />
