@@ -95,6 +95,7 @@ test("a coordinator's repeat is booked once, and takes the change on every trip 
   const page = await open(coordinator, `bookings/new?copyOf=${earlier.id}`, { viewport: PHONE });
   const inDays = (days) => istDay(Date.now() + days * DAY);
   await page.getByRole('radio', { name: 'Repeat' }).click();
+  await page.getByRole('checkbox', { name: 'Mon' }).click();
   await fill(page, { Starting: `${inDays(1)}T07:30`, 'Last day': inDays(21) });
   await loseAnswer(page, 'Save bookings');
   const first = (await booked(coordinator)).at(-1);

@@ -1,5 +1,10 @@
 import { MAX_REPEATS } from './api/bookings';
-import { DAY, istWeekday, toIso, toMillis } from './time';
+import { DAY, istWeekday, MINUTE, toIso, toMillis } from './time';
+
+/** A time typed as "now" is a little behind by the end of the call. */
+export function hasPassed(time: string, now: number): boolean {
+  return toMillis(time) < now - 5 * MINUTE;
+}
 
 /** The same time of day on each chosen weekday, from `first` until before `until`. It stops one past the limit. */
 export function repeatTimes(first: string, weekdays: readonly number[], until: string): string[] {

@@ -3,7 +3,7 @@ import type { BookingInput } from '@ambufleet/core/api/bookingRecord';
 import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
 import { bookingNumber } from '@ambufleet/core/bookingNumber';
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
-import { repeatTimes } from '@ambufleet/core/repeats';
+import { hasPassed, repeatTimes } from '@ambufleet/core/repeats';
 import { toMillis } from '@ambufleet/core/time';
 import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
@@ -25,11 +25,17 @@ export async function expectOpenHospital(db: Db, actor: Actor, hospitalId: strin
     throw invalid('hospitalId', 'has been switched off');
 }
 
-export function seriesTimes(first: string, weekdays: readonly number[], until: string): string[] {
+export function seriesTimes(
+  first: string,
+  weekdays: readonly number[],
+  until: string,
+  now: string,
+): string[] {
   const times = repeatTimes(first, weekdays, until);
   if (times.length > MAX_REPEATS)
     throw invalid('until', `gives more than ${MAX_REPEATS} trips; choose an earlier date`);
-  if (times.length === 0) throw invalid('until', 'comes before the first of the chosen weekdays');
+  if (!times[0]) throw invalid('until', 'comes before the first of the chosen weekdays');
+  if (hasPassed(times[0], toMillis(now))) throw invalid('scheduledAt', 'puts the first trip in the past');
   return times;
 }
 

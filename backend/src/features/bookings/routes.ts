@@ -34,7 +34,7 @@ export const bookingsRoutes: Feature = (host) => {
         call,
         commit,
         input,
-        seriesTimes(input.scheduledAt ?? call.now, weekdays, until),
+        seriesTimes(input.scheduledAt ?? call.now, weekdays, until, call.now),
       );
     },
     tripsRenderer(context),

@@ -3,7 +3,7 @@ import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { hospitalsApi } from '@ambufleet/core/api/hospitals';
 import { rateCardsApi } from '@ambufleet/core/api/rateCards';
 import { savedTripsApi } from '@ambufleet/core/api/savedTrips';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createOperator, JAIPUR_STOPS, STANDARD_RATES } from '../../testing/operator';
 import { startWorld } from '../../testing/world';
 
@@ -92,6 +92,14 @@ describe('an edit of a repeat', () => {
   });
 });
 
+it('books no repeat whose first trip has passed', async () => {
+  const before = await countBookings();
+  const from = (scheduledAt) => desk.send('POST', '/booking-series', { ...REPEAT, scheduledAt });
+  expect((await from('2027-01-04T05:00')).body.field).toBe('scheduledAt');
+  expect(await countBookings()).toBe(before);
+  expect((await from('2027-01-06T05:00')).body.items).toHaveLength(3);
+});
+
 it('prices a pending fare on any edit, once it can be priced', async () => {
   const { id, fareQuoted } = await operator.book({ vehicleType: 'ALS' });
   expect(fareQuoted).toBeNull();
@@ -100,6 +108,15 @@ it('prices a pending fare on any edit, once it can be priced', async () => {
     fareQuoted: 130_000,
     source: 'manual',
   });
+});
+
+it('routes a trip that was booked with no map, on its first edit after one is imported', async () => {
+  const { id, source } = await operator.book({ stops: JAIPUR_STOPS });
+  expect(source).toBe('estimate');
+  const route = { ...(await world.context.maps.route(JAIPUR_STOPS, 20)), source: 'road', routeKm: 25 };
+  vi.spyOn(world.context.maps, 'route').mockResolvedValueOnce(route);
+  const edited = await desk.api(bookingsApi.update, { params: { id }, body: { stops: JAIPUR_STOPS } });
+  expect(edited).toMatchObject({ source: 'road', fareQuoted: 130_000 });
 });
 
 it('lets an edit keep a switched-off hospital, but not choose one', async () => {

@@ -1,5 +1,6 @@
 import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
-import { formatIst, HOUR, istWeekday, MINUTE, toMillis } from '@ambufleet/core/time';
+import { hasPassed } from '@ambufleet/core/repeats';
+import { formatIst, HOUR, MINUTE } from '@ambufleet/core/time';
 import { useController, useWatch } from 'react-hook-form';
 import { useNow } from '../../platform/clock';
 import { countOf, formatDate, formatWhen } from '../../text/format';
@@ -67,8 +68,6 @@ export function WhenFields({ form, mayRepeat }: { form: BookingFormState; mayRep
     setValue('when', timing);
     if (timing !== 'now' && !scheduledAt)
       setValue('scheduledAt', formatIst(inAboutAnHour, WALL_FORMATS.datetime));
-    if (timing === 'repeat' && weekdays.length === 0)
-      setValue('weekdays', [istWeekday(time ?? inAboutAnHour)]);
   }
 
   return (
@@ -88,7 +87,7 @@ export function WhenFields({ form, mayRepeat }: { form: BookingFormState; mayRep
           label={when === 'later' ? 'Pickup time' : 'Starting'}
         />
       )}
-      {time && toMillis(time) < now - 5 * MINUTE && <Notice tone="amber" message="That time has passed." />}
+      {time && hasPassed(time, now) && <Notice tone="amber" message="That time has passed." />}
       {when === 'repeat' && (
         <>
           <Weekdays form={form} />

@@ -8,11 +8,10 @@ import { useDebounced } from '../../ui/useDebounced';
 import type { BookingFormState } from './formSchema';
 import { isSame, positionsOf, stopsInUse, valuesOf } from './values';
 
-/** An edit that leaves the stops, distance, type and hospital alone keeps the fare that was quoted. */
+/** An edit that leaves the stops, distance, type and hospital alone keeps a fare that was quoted. */
 function asBooked(quote: Quote, { fareQuoted: fare, fareLines, rateCard, vehicleType }: Booking): Quote {
-  const pendingReason = fare === null ? (quote.pendingReason ?? 'no_rate_card') : null;
   const faresByType = { ...quote.faresByType, [vehicleType]: fare };
-  return { ...quote, fare, lines: fareLines, rateCard, pendingReason, faresByType };
+  return { ...quote, fare, lines: fareLines, rateCard, pendingReason: null, faresByType };
 }
 
 /** A coordinator may not send a distance, but the one that the desk typed still stands. */
@@ -57,7 +56,7 @@ export function usePricing({ control }: BookingFormState, booking?: Booking) {
     );
   let quote = isComplete && !query.error ? query.data : undefined;
   if (quote && manualKm && !maySetKm) quote = atDistance(quote, manualKm);
-  if (quote && booking && isAsBooked) quote = asBooked(quote, booking);
+  if (quote && booking && booking.fareQuoted !== null && isAsBooked) quote = asBooked(quote, booking);
 
   return {
     quote,
