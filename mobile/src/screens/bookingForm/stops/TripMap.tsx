@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapCanvas } from '../../../map/MapCanvas';
 import type { MapLine, MapPadding, MapStop } from '../../../map/types';
-import { color, corner, gap, lift } from '../../../theme';
+import { color, gap } from '../../../theme';
 import { Text } from '../../../ui/Text';
 import type { Pricing } from '../usePricing';
 import { positionsOf, stopLabel } from '../values';
@@ -67,26 +67,15 @@ export function TripMap({ editor, pricing: { quote, isUpdating }, padding }: Tri
         onStopPress={editor.aim}
         onStopMove={editor.pin}
       />
-      <View style={styles.capsule}>
-        <Text variant="caption" tone="onDark">
-          {hint}
-        </Text>
-      </View>
+      <Text variant="caption" align="center" style={styles.hint}>
+        {hint}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  capsule: {
-    position: 'absolute',
-    bottom: gap.xl,
-    alignSelf: 'center',
-    paddingHorizontal: gap.md,
-    paddingVertical: gap.xs,
-    backgroundColor: color.night,
-    borderRadius: corner.pill,
-    pointerEvents: 'none',
-    ...lift,
-  },
+  // Under the map, where it can hide no pin.
+  hint: { padding: gap.xs, backgroundColor: color.fill },
 });

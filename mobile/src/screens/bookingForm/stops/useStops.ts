@@ -1,6 +1,6 @@
 import type { FoundPlace } from '@ambufleet/core/api/places';
 import { MAX_STOPS } from '@ambufleet/core/api/routing';
-import type { Point } from '@ambufleet/core/geo';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { useEffect, useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
@@ -13,8 +13,20 @@ import {
 import { nameOfPosition } from '../../../data/queries/places';
 import { toast } from '../../../ui/toast';
 import type { BookingFormState } from '../formSchema';
-import { blankStop, boardingStop, isSame, positionsOf, stopsInUse, type FormStop } from '../values';
+import {
+  blankStop,
+  boardingStop,
+  isSame,
+  positionsOf,
+  stopLabel,
+  stopsInUse,
+  type FormStop,
+} from '../values';
 import { directionsAt } from './directions';
+import { useTypedDistance } from './useTypedDistance';
+
+/** About the width of a large hospital's grounds. */
+const NUDGE_KM = 0.5;
 
 /** The list of stops and every change to it, whether made in a box, by dragging a row or on the map. */
 export function useStops(form: BookingFormState) {
@@ -24,6 +36,9 @@ export function useStops(form: BookingFormState) {
   /** Where the stops were after the last change made on the map, which must not then move under the hand. */
   const [pinned, setPinned] = useState<Point[]>([]);
   const [starred, star] = useState<{ place: ChosenPlace; directions: string } | null>(null);
+  const moveTypedDistance = useTypedDistance(form);
+  /** Where each address was first found, so that many small nudges add up to a move. */
+  const namedAt = useRef(new Map<string, Point>());
   const boxes = useRef(new Map<string, TextInput>());
   const lookUps = useRef<unknown[]>([]);
   const awaitedKey = useRef<string | null>(null);
@@ -40,8 +55,7 @@ export function useStops(form: BookingFormState) {
   function change(edit: (current: FormStop[]) => FormStop[]): void {
     const before = form.getValues('stops');
     const after = edit(before);
-    // A typed distance belongs to the stops that it was typed for.
-    if (!isSame(positionsOf(before), positionsOf(after))) form.setValue('manualKm', null);
+    moveTypedDistance(positionsOf(before), positionsOf(after));
     form.setValue('stops', after, { shouldValidate: isSubmitted });
   }
 
@@ -56,11 +70,33 @@ export function useStops(form: BookingFormState) {
     );
   }
 
+  /** A pin that is only nudged, as to a hospital's gate, is still at that address. */
+  function isNudge(from: ChosenPlace, to: Point): boolean {
+    if (from.address === unnamedPin(from).address) return false;
+    const start = namedAt.current.get(from.address) ?? from;
+    namedAt.current.set(from.address, start);
+    return distanceKm(start, to) <= NUDGE_KM;
+  }
+
   function pin(key: string, point: Point): void {
+    const all = form.getValues('stops');
+    const before = all.find((stop) => stop.key === key);
+    if (!before) return;
     const place = unnamedPin(point);
-    update(key, () => boxHolding(place));
+    const address = before.place && isNudge(before.place, place) ? before.place.address : null;
+    update(key, () =>
+      address ? boxHolding({ ...place, address }) : { ...boxHolding(place), ...directionsAt(before, place) },
+    );
     setPinned(positionsOf(form.getValues('stops')));
     setFocusedKey(null);
+    if (before.text !== '') {
+      const undo = {
+        label: 'Undo',
+        onPress: () => update(key, () => ({ directionsCameWith: undefined, ...before })),
+      };
+      toast(`${stopLabel(all.indexOf(before), all.length)} moved.`, { action: undo });
+    }
+    if (address) return;
     const naming = nameOfPosition(place).then(
       (address) =>
         update(key, (stop) =>
