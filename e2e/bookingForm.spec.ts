@@ -36,7 +36,7 @@ async function dragByFinger(page, handle, by) {
   await touch('touchEnd', []);
 }
 
-test('by keyboard, a new caller takes at most 12 keys and a repeat 5, and Assign is one more', async ({
+test('by keyboard, a new caller takes at most 8 keys and a repeat 5, and Assign is one more', async ({
   open,
 }) => {
   const operator = await createOperator(world(), town.name);
@@ -44,7 +44,7 @@ test('by keyboard, a new caller takes at most 12 keys and a repeat 5, and Assign
   const page = await open(operator.dispatcher, 'bookings');
 
   const first = await bookNewCaller(page, '9829012345', town);
-  expect(first.actions).toBeLessThanOrEqual(12);
+  expect(first.actions).toBeLessThanOrEqual(8);
   const booking = await read(operator.dispatcher, first.id);
   expect(booking).toMatchObject({
     patientName: 'Kamla Devi',
@@ -169,7 +169,9 @@ test('pins, late and failed quotes, an estimate, a saved place and a save whose 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await choosePlace(page, 'Pickup', 'quoka');
   await expect(page.getByLabel('Directions for Pickup')).toHaveValue('Ramp on the left');
-  // The accepted distance was for other stops.
+  // The accepted distance stands for the same two points, and for no others.
+  await expect(fareSoFar(page)).toContainText('₹');
+  await press(page, 'Swap');
   await expect(fareSoFar(page)).toContainText('Fare pending');
 
   await page.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });

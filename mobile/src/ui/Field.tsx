@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { Column } from './Stack';
+import { View } from 'react-native';
+import { gap } from '../theme';
+import { FaultsContext } from './faults';
 import { Text } from './Text';
 
 /** What every field that is bound to a form takes. */
@@ -20,8 +22,17 @@ interface FieldProps {
 }
 
 export function Field({ label, hint, error, children }: FieldProps) {
+  const faults = useContext(FaultsContext);
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    const view = frame.current;
+    if (!error || !view) return;
+    faults?.add(view);
+    return () => void faults?.delete(view);
+  }, [faults, error]);
+
   return (
-    <Column gap="xs">
+    <View ref={frame} collapsable={!faults} style={{ gap: gap.xs }}>
       <Text variant="strong">{label}</Text>
       {children}
       {error ? (
@@ -31,6 +42,6 @@ export function Field({ label, hint, error, children }: FieldProps) {
       ) : (
         hint !== undefined && <Text variant="caption">{hint}</Text>
       )}
-    </Column>
+    </View>
   );
 }

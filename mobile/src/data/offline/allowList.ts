@@ -14,14 +14,22 @@ export interface Kept<Value> {
   erase(): Promise<void>;
 }
 
-export function keptOnDevice<Value>(name: KeptName): Kept<Value> {
+/** With `id`, one of several values under that name. */
+export function keptOnDevice<Value>(name: KeptName, id?: string): Kept<Value> {
+  const key = id === undefined ? name : `${name}/${id}`;
   return {
-    read: async () => JSON.parse((await AsyncStorage.getItem(name)) ?? 'null') as Value | null,
-    write: (value) => AsyncStorage.setItem(name, JSON.stringify(value)),
-    erase: () => AsyncStorage.removeItem(name),
+    read: async () => JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as Value | null,
+    write: (value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    erase: () => AsyncStorage.removeItem(key),
   };
 }
 
-export function eraseAtSignOut(): Promise<void> {
-  return AsyncStorage.multiRemove(KEPT_NAMES);
+export async function idsKeptOnDevice(name: KeptName): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.flatMap((key) => (key.startsWith(`${name}/`) ? key.slice(name.length + 1) : []));
+}
+
+export async function eraseAtSignOut(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => KEPT_NAMES.some((name) => name === key.split('/')[0])));
 }

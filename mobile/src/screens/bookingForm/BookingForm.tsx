@@ -1,11 +1,13 @@
-import type { EarlierPatient } from '@ambufleet/core/api/intake';
+import type { EarlierPatient, LikelyDuplicate } from '@ambufleet/core/api/intake';
 import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { color, corner, gap, lift } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
 import { focusGently } from '../../ui/browserProps';
+import { FaultsContext, useFaults } from '../../ui/faults';
 import { Screen } from '../../ui/Screen';
+import { Column } from '../../ui/Stack';
 import { useShortcut } from '../../ui/useShortcut';
 import { submitWith } from '../../ui/useZodForm';
 import { CallerField } from './CallerField';
@@ -14,6 +16,7 @@ import { FareCard } from './FareCard';
 import { AccountFields, PatientFields } from './PatientFields';
 import { SavedPlaceDialog } from './place/SavedPlaceDialog';
 import { SaveBar } from './SaveBar';
+import { labelOf } from './saving/changes';
 import { SavingNotice } from './saving/SavingNotice';
 import type { Saving } from './saving/useSaving';
 import { ShortcutHints } from './ShortcutHints';
@@ -32,6 +35,10 @@ interface BookingFormProps {
   saving: Saving;
   /** It began as a new booking, though it may have been stored since. */
   isNew: boolean;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+  /** Scrolls with the form, above its first field. */
+  above?: ReactNode;
   /** Stays in view above the form. */
   notices?: ReactNode;
   onPatient?: (patient: EarlierPatient) => void;
@@ -40,10 +47,19 @@ interface BookingFormProps {
 const FORM_WIDTH = 500;
 const FARE_WIDTH = 340;
 const FARE_HEIGHT = 250;
-const HINTS = { Enter: 'next', 'Alt+P': 'add pickup', 'Alt+1–4': 'vehicle', 'Ctrl+Enter': 'save' };
+const HINTS = { Enter: 'next', 'Alt+P': 'pickup', 'Alt+1–4': 'type', 'Ctrl+Enter': 'save' };
 
 /** One page, in the order of a call: who is calling, from where to where, in what, for whom and when. */
-export function BookingForm({ title, draft, saving, isNew, notices, onPatient }: BookingFormProps) {
+export function BookingForm({
+  title,
+  draft,
+  saving,
+  isNew,
+  actions,
+  above,
+  notices,
+  onPatient,
+}: BookingFormProps) {
   const [{ form }, { booking }] = [draft, saving];
   const isRepeat = useWatch({ control: form.control, name: 'when' }) === 'repeat';
   const { pageWidth, gutter, isPhone } = useLayout();
@@ -56,24 +72,30 @@ export function BookingForm({ title, draft, saving, isNew, notices, onPatient }:
   const nameBox = useRef<TextInput>(null);
   const ageBox = useRef<TextInput>(null);
   const isSaving = useRef(false);
+  const { faults, revealFirst } = useFaults(scroller, content, showUnseenFault);
+
+  const errorOf = (name: string) => form.getFieldState(name as keyof FormValues).error;
 
   async function save(): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
     await editor.settled();
     await submitWith(form, saving.save)().finally(() => (isSaving.current = false));
-    showFirstFault();
+    showCause();
   }
 
-  /** A wrong phone number is focused by the form itself. */
-  function showFirstFault(): void {
-    const isWrong = (name: keyof FormValues) => form.getFieldState(name).invalid;
+  /** A refused save always has its cause in view: beside its field, or else above the Save button. */
+  function showCause(): void {
     const unplaced = stopsInUse(form.getValues('stops')).find(({ place }) => !place);
-    if (isWrong('patientPhone')) return;
-    if (unplaced) editor.focus(unplaced.key);
-    else if (isWrong('patientAge')) ageBox.current?.focus();
-    else if (isWrong('scheduledAt') || isWrong('weekdays') || isWrong('until'))
-      scroller.current?.scrollToEnd();
+    // A wrong phone number is focused by the form itself.
+    if (unplaced && !errorOf('patientPhone')) editor.focus(unplaced.key);
+    else if (errorOf('patientAge') && !errorOf('patientPhone')) ageBox.current?.focus();
+    revealFirst();
+  }
+
+  function showUnseenFault(): void {
+    const unseen = Object.keys(form.getValues()).find(errorOf);
+    if (unseen) form.setError('root', { message: `${labelOf(unseen)}: ${errorOf(unseen)?.message}` });
   }
   useShortcut('mod+enter', save, !editor.starred);
 
@@ -94,12 +116,20 @@ export function BookingForm({ title, draft, saving, isNew, notices, onPatient }:
     else goToPatient();
   }
 
+  /** A tap on the map is for the stop in hand, and there is none once the user is elsewhere. */
+  const leaveStops = () => editor.aim(null);
+
+  /** While a save is unanswered, the duplicate may be this very booking. */
+  const duplicates = (reason: LikelyDuplicate['reason']) =>
+    !saving.isInDoubt && <DuplicateWarnings form={form} reason={reason} exceptId={booking?.id} />;
+
   const fareCard = <FareCard form={form} pricing={pricing} />;
   return (
     <View style={styles.page}>
       <View style={hasSideMap ? styles.besideMap : styles.fill}>
         <Screen
           title={title}
+          actions={actions}
           width="form"
           scroll={false}
           footer={
@@ -112,7 +142,7 @@ export function BookingForm({ title, draft, saving, isNew, notices, onPatient }:
                 isInDoubt={saving.isInDoubt}
                 onSave={save}
               />
-              <ShortcutHints hints={HINTS} />
+              <ShortcutHints hints={isNew ? { ...HINTS, 'Alt+H': 'hold' } : HINTS} />
             </>
           }
         >
@@ -123,22 +153,34 @@ export function BookingForm({ title, draft, saving, isNew, notices, onPatient }:
             keyboardShouldPersistTaps="handled"
             style={{ marginHorizontal: -gutter }}
           >
-            <View ref={content} collapsable={false} style={[styles.fields, { paddingHorizontal: gutter }]}>
-              <CallerField form={form} autoFocus={isNew} onPatient={onPatient} onDone={goToStops} />
-              <DuplicateWarnings form={form} reason="same_phone" exceptId={booking?.id} />
-              <StopList editor={editor} pricing={pricing} reveal={reveal} onDone={goToPatient} />
-              <DuplicateWarnings form={form} reason="nearby_pickup" exceptId={booking?.id} />
-              {!hasSideMap && (
-                <View style={styles.preview}>
-                  <TripMap editor={editor} pricing={pricing} />
+            <FaultsContext value={faults}>
+              <View ref={content} collapsable={false} style={[styles.fields, { paddingHorizontal: gutter }]}>
+                {above}
+                <View onFocus={leaveStops}>
+                  <CallerField
+                    form={form}
+                    autoFocus={isNew && !draft.isRestored}
+                    onPatient={onPatient}
+                    onDone={goToStops}
+                  />
                 </View>
-              )}
-              <VehicleTiles form={form} pricing={pricing} />
-              {!hasFareOnMap && fareCard}
-              <PatientFields form={form} nameBox={nameBox} ageBox={ageBox} />
-              <WhenFields form={form} mayRepeat={!booking} />
-              <AccountFields form={form} />
-            </View>
+                {duplicates('same_phone')}
+                <StopList editor={editor} pricing={pricing} reveal={reveal} onDone={goToPatient} />
+                {duplicates('nearby_pickup')}
+                {!hasSideMap && (
+                  <View style={styles.preview}>
+                    <TripMap editor={editor} pricing={pricing} />
+                  </View>
+                )}
+                <Column gap="lg" onFocus={leaveStops}>
+                  <VehicleTiles form={form} pricing={pricing} />
+                  {!hasFareOnMap && fareCard}
+                  <PatientFields form={form} nameBox={nameBox} ageBox={ageBox} />
+                  <WhenFields form={form} mayRepeat={!booking} />
+                  <AccountFields form={form} />
+                </Column>
+              </View>
+            </FaultsContext>
           </ScrollView>
         </Screen>
       </View>
@@ -150,7 +192,11 @@ export function BookingForm({ title, draft, saving, isNew, notices, onPatient }:
             pricing={pricing}
             padding={hasFareOnMap ? { top: FARE_HEIGHT } : undefined}
           />
-          {hasFareOnMap && <View style={styles.fareOnMap}>{fareCard}</View>}
+          {hasFareOnMap && (
+            <View style={styles.fareOnMap} onFocus={leaveStops}>
+              {fareCard}
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -162,7 +208,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   besideMap: { width: FORM_WIDTH, borderRightColor: color.line, borderRightWidth: 1 },
   fields: { gap: gap.lg, paddingBottom: gap.xl },
-  preview: { height: 280, overflow: 'hidden', borderRadius: corner.card },
+  preview: { height: 304, overflow: 'hidden', borderRadius: corner.card },
   fareOnMap: {
     position: 'absolute',
     left: gap.lg,

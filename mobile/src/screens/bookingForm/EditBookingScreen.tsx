@@ -1,13 +1,14 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { QueryView } from '../../components/QueryView';
 import { useBooking } from '../../data/queries/bookings';
-import { goBack, useParams } from '../../navigation/go';
+import { goBack, goInstead, useParams } from '../../navigation/go';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { toast } from '../../ui/toast';
 import { BookingForm } from './BookingForm';
 import { useDraftSlot, type DraftSlot } from './draft';
 import { DraftNotice } from './DraftNotice';
+import { DraftTaken } from './DraftTaken';
 import { useSaving } from './saving/useSaving';
 import { useBookingForm } from './useBookingForm';
 import { valuesOf } from './values';
@@ -34,7 +35,9 @@ function EditBooking({ booking, slot }: { booking: Booking; slot: DraftSlot }) {
 export function EditBookingScreen() {
   const [{ id }] = useParams('EditBooking');
   const query = useBooking(id);
-  const slot = useDraftSlot(`Edit ${id}`);
+  const slot = useDraftSlot({ editOf: id });
+  if (slot === 'taken')
+    return <DraftTaken title="Edit booking" onReopen={() => goInstead('EditBooking', { id })} />;
   if (query.data) return slot ? <EditBooking key={id} booking={query.data} slot={slot} /> : <Loading />;
   return (
     <Screen title="Edit booking">

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { eraseAtSignOut, idsKeptOnDevice } from '../../data/offline/allowList';
 import { Refusal } from '../../testing/fakeServer';
 import { renderScreen } from '../../testing/render';
 import { ID, pageOf, sampleBooking, sampleProfile } from '../../testing/samples';
@@ -41,9 +42,10 @@ const ANSWERS = {
   'POST /quotes': QUOTE,
 };
 
-function openForm(answers = {}) {
+function openForm(answers = {}, params = {}) {
   const requests = renderScreen(<NewBookingScreen />, {
     role: 'dispatcher',
+    params,
     answers: { ...ANSWERS, ...answers },
   });
   return (call) => requests.filter((request) => request.call === call);
@@ -148,17 +150,31 @@ test("the first release's draft opens, and its lost save takes the changes typed
     JSON.stringify({ [name]: { values, unanswered, savedAt: Date.now() } }),
   );
 
-  const sent = openForm({
-    'POST /bookings/settle': ({ body }) => ({ items: body.key === 'first' ? [booking] : [] }),
-    [`GET /bookings/${ID}`]: booking,
-    [`PATCH /bookings/${ID}`]: new Refusal(0),
-  });
+  openForm();
+  await screen.findByRole('button', { name: /^Resume Typed since · perhaps saved/ });
+  expect(valueOf('Phone')).toBe('');
+  screen.unmount();
+
+  const [draft] = await idsKeptOnDevice('bookingDraft');
+  const sent = openForm(
+    {
+      'POST /bookings/settle': ({ body }) => ({ items: body.key === 'first' ? [booking] : [] }),
+      [`GET /bookings/${ID}`]: booking,
+      [`PATCH /bookings/${ID}`]: new Refusal(0),
+    },
+    { draft },
+  );
   await screen.findByText(`Saved as ${booking.number}`);
   expect(screen.getByText('Patient name: Typed since')).toBeOnTheScreen();
   save();
   await screen.findByText('Perhaps not saved');
   expect(sent(`PATCH /bookings/${ID}`)[0].body).toMatchObject({ patientName: 'Typed since', version: 1 });
   expect(sent('POST /bookings')).toEqual([]);
+
+  await eraseAtSignOut();
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(
+    'Typed since',
+  );
 });
 
 test('the saved page shows the code and offers the share sheet', async () => {

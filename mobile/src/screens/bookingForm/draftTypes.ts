@@ -23,3 +23,14 @@ export interface Draft {
   /** A save that got no answer, and so may have gone through. */
   unanswered?: Attempt;
 }
+
+export interface KeptDraft extends Draft {
+  id: string;
+  /** The form that last opened it, and alone may write it. */
+  writer?: string;
+  userId: string;
+  /** The booking being edited; null for a new one. */
+  editOf: string | null;
+  /** By the device's clock. */
+  savedAt: number;
+}

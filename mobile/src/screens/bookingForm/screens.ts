@@ -4,8 +4,8 @@ import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    /** `copyOf` books an earlier trip again, and `returnOf` books its way back. */
-    NewBooking: { hospitalId?: string; copyOf?: string; returnOf?: string };
+    /** `copyOf` books an earlier trip again, and `returnOf` books its way back. `draft` is an unsaved call to go on with. */
+    NewBooking: { hospitalId?: string; copyOf?: string; returnOf?: string; draft?: string };
     EditBooking: { id: string };
     BookingSaved: { id: string };
     SavedPlaces: object;

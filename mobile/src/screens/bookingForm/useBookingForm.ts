@@ -20,7 +20,7 @@ export function useBookingForm(slot: DraftSlot, initial: FormValues, edited?: St
   /** A save outlasts the render that began it, so it reads these. */
   const latest = useRef({ notes, isFinished: false, isOpen: true });
 
-  function keep(): Promise<unknown> {
+  function keep(): Promise<boolean> {
     const { notes, isFinished } = latest.current;
     const values = form.getValues();
     const isWorthKeeping =
@@ -30,7 +30,8 @@ export function useBookingForm(slot: DraftSlot, initial: FormValues, edited?: St
     return slot.keep(isWorthKeeping && !isFinished ? { ...notes, values } : null);
   }
 
-  function note(change: Notes): Promise<unknown> {
+  /** False if another tab has taken the draft. */
+  function note(change: Notes): Promise<boolean> {
     latest.current.notes = { ...latest.current.notes, ...change };
     setNotes(latest.current.notes);
     return keep();
@@ -40,6 +41,8 @@ export function useBookingForm(slot: DraftSlot, initial: FormValues, edited?: St
   useEffect(() => {
     const state = latest.current;
     state.isOpen = true;
+    // Takes over the draft that it opened with.
+    onChange();
     const unsubscribe = form.subscribe({ formState: { values: true }, callback: () => onChange() });
     return () => {
       state.isOpen = false;
@@ -59,6 +62,8 @@ export function useBookingForm(slot: DraftSlot, initial: FormValues, edited?: St
       setRestored(false);
       void note({ base, unanswered: undefined });
     },
+    /** Sets the call aside as it stands. */
+    hold: () => slot.keep({ ...latest.current.notes, values: form.getValues() }),
     /** Erases the draft. False if the user has left the form meanwhile. */
     finish(): boolean {
       latest.current.isFinished = true;

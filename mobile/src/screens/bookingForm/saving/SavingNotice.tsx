@@ -55,6 +55,8 @@ function noLongerPending({ draft, saving, booking, unsaved, isNew }: Situation):
 function editedElsewhere({ draft, base, booking, mine, isNew }: Situation): Standing {
   const theirs = valuesOf(booking);
   const { lines, clashes, merge } = compareEdits(base.values, mine, theirs);
+  // A long one must not push the others out of sight.
+  lines.sort((a, b) => a.length - b.length);
   const take = (onClash: Side) => () =>
     draft.rebase({ ...base, version: booking.version, values: theirs }, merge(onClash));
   const harmless = lines.length > 0 ? 'Your own changes will be kept.' : 'Nothing in this form is affected.';
@@ -107,8 +109,8 @@ function standingOf(situation: Situation): Standing | null {
   return base.isOwnSave ? ownSave(situation) : null;
 }
 
-/** Five lines; more scroll, so that the buttons stay in reach on a phone. */
-const LINES_HEIGHT = 100;
+/** Five lines and a half, to show that more scroll, so that the buttons stay in reach on a phone. */
+const LINES_HEIGHT = 110;
 
 interface SavingNoticeProps {
   draft: BookingDraft;
@@ -136,7 +138,7 @@ export function SavingNotice({ draft, saving, isNew }: SavingNoticeProps) {
         lines.length + buttons.length > 0 && (
           <Column gap="sm" style={{ width: '100%' }}>
             {lines.length > 0 && (
-              <ScrollView tabIndex={0} style={{ maxHeight: LINES_HEIGHT }}>
+              <ScrollView persistentScrollbar tabIndex={0} style={{ maxHeight: LINES_HEIGHT }}>
                 <Text selectable>{lines.join('\n')}</Text>
               </ScrollView>
             )}

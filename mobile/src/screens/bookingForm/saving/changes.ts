@@ -58,6 +58,13 @@ function storedValue(name: PartName, values: FormValues): unknown {
   return typeof value === 'string' ? value.trim() : value;
 }
 
+export function labelOf(field: string): string {
+  const name = PART_NAMES.find(
+    (part) => part === field || PARTS[part].also?.some((other) => other === field),
+  );
+  return name ? PARTS[name].label : 'Stops';
+}
+
 export function partDiffers(name: PartName, a: FormValues, b: FormValues): boolean {
   return !isSame(storedValue(name, a), storedValue(name, b));
 }

@@ -4,10 +4,12 @@ import { savedTripsApi } from '@ambufleet/core/api/savedTrips';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { openBooking } from '../../../components/bookings/newBooking';
 import { api, isRefusal } from '../../../data/api';
 import { useBooking, useSeries } from '../../../data/queries/bookings';
 import { POLL, readKey, refreshReads } from '../../../data/queries/hooks';
 import { useProfile } from '../../../data/session/useProfile';
+import { toast } from '../../../ui/toast';
 import type { Attempt, Stored } from '../draftTypes';
 import type { Submission } from '../formSchema';
 import type { BookingDraft } from '../useBookingForm';
@@ -108,7 +110,7 @@ export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStor
 
     const tripIds = base && submission.repeat ? tripsToEdit(base, found) : undefined;
     const attempt = { key: randomUUID(), values, tripIds };
-    await draft.note({ unanswered: attempt });
+    if (!(await draft.note({ unanswered: attempt }))) return;
     try {
       const trips = await send(submission, attempt, base);
       // What was typed while the answer was on its way is still to be saved.
@@ -124,6 +126,7 @@ export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStor
   /** Closes the form. `isStored` is false when the user gives up its changes. */
   function leaveFor(saved: Booking, isStored: boolean): void {
     if (draft.finish()) onDone(saved, isStored);
+    else toast(`${saved.number} saved`, { action: { label: 'Open', onPress: () => openBooking(saved.id) } });
   }
 
   return {
