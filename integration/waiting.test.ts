@@ -183,6 +183,20 @@ describe("the phone's clock", () => {
     expect((await trip.reconnect()).waitingMinutes).toBe(5);
   });
 
+  test('put forward does not hide what the desk then does to a completed trip', async () => {
+    const trip = await setOut();
+    await trip.enterCode();
+    await trip.dropAndTakeCash();
+    for (const event of [setBy(30), online, offline]) await event(trip);
+    const { id: bookingId } = await trip.desk(tripsApi.adjustFare, {
+      fareFinal: FARE + 5000,
+      reason: 'Toll',
+    });
+    await trip.desk(paymentsApi.create, { bookingId, amount: 5000, method: 'upi' });
+    await trip.reconnect();
+    expect(trip.shown()).toMatchObject({ fareFinal: FARE + 5000, balance: 0 });
+  });
+
   test('what a sleeping phone could not time is left for the desk to confirm', async () => {
     const trip = await setOut();
     for (const event of [offline, arrive, awake(5), sleep(20), online]) await event(trip);

@@ -136,7 +136,9 @@ export function createCourier({ device, userId, newKey, now, uptime, ...parts }:
       checkTime(),
     ]);
     keep(dutyRead(duty));
-    keep(tripsRead({ trips: page.items, unsent: unsent(), at: now() }));
+    // The next read asks for changes since this one, so the phone's own clock must have no say in it.
+    const at = earliestTime(store.getState().snapshot.timeCheck, uptime());
+    keep(tripsRead({ trips: page.items, unsent: unsent(), at }));
   }
 
   return {
