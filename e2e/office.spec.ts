@@ -112,7 +112,9 @@ test('the desk runs a trip for a silent driver, prices it, and settles the money
   await fromMore(page, 'Change drop');
   await fill(page, { 'New drop': '26.85, 75.80' });
   await page.getByRole('option').first().click();
-  await saveDialog(page, 'Change drop', { Reason: 'No bed free', 'Distance (optional)': '25' });
+  await fill(page, { 'Distance (optional)': '25' });
+  await expect(page.getByRole('status', { name: 'Fare after the change' })).toContainText(/New fare\s*25 km/);
+  await saveDialog(page, 'Change drop', { Reason: 'No bed free' });
 
   for (const step of ['Arrived at pickup', 'Patient picked up', 'Patient dropped']) {
     await press(page, 'Act for the driver');

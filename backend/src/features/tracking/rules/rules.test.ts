@@ -15,7 +15,6 @@ import {
   type TrackedOperator,
 } from '../../../testing/tracking';
 import { startWorld, type World } from '../../../testing/world';
-import { readBookingRecord } from '../../bookings/lockedBooking';
 
 let world: World;
 let op: TrackedOperator;
@@ -284,14 +283,8 @@ describe("a trip's track", () => {
       travelledKm: 2.7,
     });
 
-    const { db, bookingListeners } = world.context;
-    const before = await readBookingRecord(
-      db,
-      { ...op.admin.user, tokenHash: '', orgId: op.orgId },
-      booking.id,
-    );
-    for (const listener of bookingListeners)
-      await listener({ tx: db, before, after: { ...before, anonymisedAt: now() } });
+    await crew.driver.send('POST', '/payments', { bookingId: booking.id, amount: 100_000, method: 'cash' });
+    await op.admin.send('POST', '/privacy/patient-requests', { bookingIds: [booking.id] });
     expect(await track()).toMatchObject({ points: [], otherPolylines: [] });
   });
 });
