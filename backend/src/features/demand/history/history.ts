@@ -57,28 +57,11 @@ export class History {
   }
 
   putBookings(rows: readonly BookedRow[]): void {
-    for (const {
-      bookingId,
-      at,
-      cells,
-      districts,
-      vehicleType,
-      hospitalId,
-      planned,
-      unserved,
-      secondsToArrive,
-    } of rows) {
+    for (const { bookingId, at, cells, districts, vehicleType, ...facts } of rows) {
+      const { hospitalId, planned, unserved, secondsToArrive } = facts;
       const places = cells.map((cell, stop) => this.places.add(placeKey(cell, districts?.[stop])));
-      const type = typeCode(vehicleType);
-      this.booked.set(bookingId, {
-        at: toMillis(at),
-        places,
-        type,
-        hospitalId,
-        planned,
-        unserved,
-        secondsToArrive,
-      });
+      const booked = { at: toMillis(at), places, type: typeCode(vehicleType) };
+      this.booked.set(bookingId, { ...booked, hospitalId, planned, unserved, secondsToArrive });
     }
   }
 

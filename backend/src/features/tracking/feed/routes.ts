@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Endpoint } from '@ambufleet/core/api/endpoint';
-import { gpsApi } from '@ambufleet/core/api/gps';
+import { gpsApi, type FeedReceipt } from '@ambufleet/core/api/gps';
 import { SECOND } from '@ambufleet/core/time';
 import formBody from '@fastify/formbody';
 import type { FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
@@ -71,7 +71,7 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
   async function deliver(
     { id: keyId, orgId }: FeedKey,
     { reports, malformed, problems }: Decoded,
-  ): Promise<string> {
+  ): Promise<FeedReceipt> {
     let intake = intakes.get(orgId);
     if (!intake) {
       intake = new GroupCommit((deliveries) => storeDeliveries(fleetOf(context, orgId), deliveries));
@@ -87,7 +87,7 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
     // The answer then comes after any alert that these fixes raise.
     if (awaitsRouting)
       await Promise.race([finishRouting(), sleep(LONGEST_ROUTING_WAIT, null, { ref: false })]);
-    return JSON.stringify(problems ? { ...receipt, problems } : receipt);
+    return { ...receipt, problems };
   }
 
   await host.app.register(async (app: FastifyInstance) => {
@@ -104,8 +104,7 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
         exposeHeadRoute: false,
         bodyLimit,
         onRequest: admitWith(ring),
-        handler(request, reply) {
-          void reply.type('application/json; charset=utf-8');
+        handler(request) {
           try {
             return deliver(request.feedKey!, decode(request, context.clock.now()));
           } catch (error) {

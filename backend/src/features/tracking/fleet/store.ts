@@ -1,7 +1,7 @@
 import { toIso } from '@ambufleet/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Db } from '../../../db/types';
-import { DEGREE_STEPS, inSteps, MEASURE_STEPS, packReading } from '../fix';
+import { DEGREE_STEPS, inSteps, MEASURE_STEPS, packReading, type Signals } from '../fix';
 import { unseenChanges, type Cursor } from './changes';
 import type { DiscardTally, Draft, HistoryRow, EditedVehicle } from './draft';
 import type { Memory, Tracker } from './types';
@@ -17,32 +17,22 @@ function lines(values: string[]): SQL {
 }
 
 function scaled(values: (number | null)[], steps: number): SQL {
-  const column = plain(
-    'int4',
-    values.map((value) => inSteps(value, steps)),
-  );
-  return sql`${column} / ${sql.raw(String(steps))}::float8`;
+  const whole = values.map((value) => inSteps(value, steps));
+  return sql`${plain('int4', whole)} / ${sql.raw(String(steps))}::float8`;
 }
 
 function writeTrackers(edited: EditedVehicle[]): SQL {
   const trackers = edited.map(({ tracker }) => tracker);
+  const ids = edited.map(({ unit }) => unit.vehicle.id);
+  const signal = (field: keyof Signals) => trackers.map((tracker) => tracker[field]);
   const of = (field: keyof NonNullable<Tracker['fix']>) => trackers.map(({ fix }) => fix?.[field] ?? null);
   return sql`insert into vehicle_positions
       (vehicle_id, last_lat, last_lon, last_speed_kmh, heading, last_fix_at, ignition, ac_on, memory, version)
-    select ${plain(
-      'uuid',
-      edited.map(({ unit }) => unit.vehicle.id),
-    )},
+    select ${plain('uuid', ids)},
       ${scaled(of('lat'), DEGREE_STEPS)}, ${scaled(of('lon'), DEGREE_STEPS)},
       ${scaled(of('speedKmh'), MEASURE_STEPS)}, ${scaled(of('heading'), MEASURE_STEPS)},
       to_timestamp(${plain('int8', of('at'))} / 1000::float8),
-      ${plain(
-        'bool',
-        trackers.map(({ ignition }) => ignition),
-      )}, ${plain(
-        'bool',
-        trackers.map(({ acOn }) => acOn),
-      )},
+      ${plain('bool', signal('ignition'))}, ${plain('bool', signal('acOn'))},
       ${lines(trackers.map(({ memory }) => JSON.stringify(memory)))}, version
     from claimed
     on conflict (vehicle_id) do update set last_lat = excluded.last_lat, last_lon = excluded.last_lon,
@@ -51,23 +41,14 @@ function writeTrackers(edited: EditedVehicle[]): SQL {
 }
 
 function fixColumns(rows: HistoryRow[]): SQL {
-  return sql`${plain(
-    'uuid',
-    rows.map(({ vehicleId }) => vehicleId),
-  )}, ${plain(
-    'int8',
-    rows.map(({ fix }) => fix.at),
-  )},
-    ${lines(rows.map(({ fix }) => packReading(fix)))}`;
+  const [ids, times] = [rows.map(({ vehicleId }) => vehicleId), rows.map(({ fix }) => fix.at)];
+  return sql`${plain('uuid', ids)}, ${plain('int8', times)}, ${lines(rows.map(({ fix }) => packReading(fix)))}`;
 }
 
 function writeTripFixes(rows: HistoryRow[]): SQL {
+  const bookingIds = rows.map(({ bookingId }) => bookingId);
   return sql`insert into trip_fixes (booking_id, vehicle_id, at, reading)
-    select ${plain(
-      'uuid',
-      rows.map(({ bookingId }) => bookingId),
-    )}, ${fixColumns(rows)}
-    from claimed on conflict do nothing`;
+    select ${plain('uuid', bookingIds)}, ${fixColumns(rows)} from claimed on conflict do nothing`;
 }
 
 function writeOtherFixes(rows: HistoryRow[]): SQL {
