@@ -4,7 +4,7 @@ import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { embeddedFolder } from '../db/embedded/open';
 import { checkpointIfDue } from '../db/embedded/upkeep';
-import { appliedMigrations, migrate, refuseNewerData } from '../db/migrations';
+import { appliedMigrations, knownMigrations, migrate, refuseNewerData } from '../db/migrations';
 import { connectDatabase, makePrivateFolder, type Storage } from '../db/open';
 import { isSharedNow } from '../db/runningServers';
 import { organisations } from '../db/schema/organisations';
@@ -20,10 +20,12 @@ import { type BackupHeader, type BackupRecord, type BackupSizes, readBackup, ver
 import { refuseWithoutRoom } from './room';
 import { loadTables } from './tables';
 
-// The most that a restore takes on disk, with indexes, the log and the files of a sort.
-const EMPTY_DATABASE_AND_LOG = 200e6;
-const BYTES_A_ROW = 100;
-const BYTES_A_BYTE = 1.5;
+// Measured on GPS fixes and on bookings, with their indexes.
+const EMPTY_DATABASE_AND_LOG = 350e6;
+const BYTES_A_ROW = 55;
+const BYTES_A_BYTE = 1.1;
+/** A migration may rewrite a table, which is then on the disk twice and in the log. */
+const COPIES_IN_AN_UPGRADE = 3;
 
 async function refuseUnlessEmpty({ db, kind }: Database, backup: BackupHeader): Promise<void> {
   if (kind === 'postgres' && (await isSharedNow(db))) {
@@ -51,8 +53,9 @@ async function refuseUnlessMoving(dataDir: string, backup: BackupHeader): Promis
   );
 }
 
-function databaseBytes({ rows, rowBytes }: BackupSizes): number {
-  return EMPTY_DATABASE_AND_LOG + rows * BYTES_A_ROW + rowBytes * BYTES_A_BYTE;
+function databaseBytes({ rows, rowBytes, migrations }: BackupHeader & BackupSizes): number {
+  const copies = migrations.length < knownMigrations().length ? COPIES_IN_AN_UPGRADE : 1;
+  return EMPTY_DATABASE_AND_LOG + copies * (rows * BYTES_A_ROW + rowBytes * BYTES_A_BYTE);
 }
 
 /** Writes the map's files under `folder`, and passes the other records on. */
@@ -69,7 +72,7 @@ async function* unpackingFiles(records: AsyncIterable<BackupRecord>, folder: str
 }
 
 /** Brings a backup back into an empty database, all or nothing. Says what it held. */
-export async function restore(file: string, storage: Storage): Promise<string> {
+export async function restore(file: string, storage: Storage, { roomCheck = true } = {}): Promise<string> {
   const backup = await verifyBackup(file);
   refuseNewerData('The backup', backup.migrations);
   if (backup.secret && (process.env.AMBUFLEET_SECRET?.trim() || backup.secret) !== backup.secret) {
@@ -80,7 +83,7 @@ export async function restore(file: string, storage: Storage): Promise<string> {
 
   const isEmbedded = !storage.databaseUrl;
   const needed = backup.fileBytes + (isEmbedded ? databaseBytes(backup) : 0);
-  await refuseWithoutRoom(storage.dataDir, needed, 'the restore');
+  if (roomCheck) await refuseWithoutRoom(storage.dataDir, needed, 'the restore');
   if (!isEmbedded) await refuseUnlessMoving(storage.dataDir, backup);
 
   const maps = mapsDir(storage.dataDir);
