@@ -95,7 +95,7 @@ test('an admin adds a hospital, invoices it, takes a part payment and reads the 
   await expect(page.getByRole('row', { name: /City.*₹1,300 1 ₹0 ₹1,300/ })).toBeVisible();
   await page.getByRole('radio', { name: 'Outstanding' }).click();
   await expect(page.getByRole('row', { name: /City.*₹799.50/ })).toBeVisible();
-  expect(await exported(page)).toContain(`"'=City & <b>Sons</b>",799.5,0,1300,500.5`);
+  expect(await exported(page)).toContain(`"'=City & <b>Sons</b>",799.5,0,1300,0,500.5,0`);
   await fill(page, { Dates: 'Last month' });
   await expect(shown(page, 'Nothing on these dates')).toBeVisible();
 });
