@@ -3,8 +3,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
+import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import Siren from 'lucide-react-native/icons/siren';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 
 interface AlertGuide {
@@ -43,5 +45,15 @@ export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
     icon: Hourglass,
     cause: 'Part of a wait is not billed until you confirm it. Open the booking to do so.',
     usualNotes: ['Confirmed', 'Not to be billed'],
+  },
+  unaccepted: {
+    icon: PhoneMissed,
+    cause: 'No answer for a minute. Call the driver, or send another vehicle.',
+    usualNotes: ['Called the driver', 'Sent another vehicle'],
+  },
+  sos: {
+    icon: Siren,
+    cause: 'The driver asked for help. Call them now.',
+    usualNotes: ['Driver is safe', 'Help is on its way', 'Pressed by mistake'],
   },
 };

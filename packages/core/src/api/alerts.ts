@@ -9,6 +9,8 @@ export const ALERT_KINDS = [
   'code_locked',
   'code_missing',
   'waiting_to_confirm',
+  'unaccepted',
+  'sos',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
@@ -19,6 +21,8 @@ const ALERT_NAMES: Record<AlertKind, string> = {
   code_locked: 'Patient code locked',
   code_missing: 'Left without the code',
   waiting_to_confirm: 'Waiting charge to confirm',
+  unaccepted: 'Trip not accepted',
+  sos: 'SOS',
 };
 
 export function alertName(kind: AlertKind, vehicleType: string): string {

@@ -24,6 +24,7 @@ export const notification = z.object({
   kind: z.enum(NOTIFICATION_KINDS),
   at: timestamp,
   bookingId: id.optional(),
+  bookingNumber: z.string().optional(),
   vehicleId: id.optional(),
   alertKind: z.enum(ALERT_KINDS).optional(),
   /** With `unassigned`: the plate of the vehicle that is coming for the patient on board. */
@@ -37,26 +38,24 @@ export const notification = z.object({
 });
 export type Notification = z.output<typeof notification>;
 
+export const notificationsSince = z.union(
+  [
+    z
+      .string()
+      .regex(/^\d{1,15}$/)
+      .transform(Number),
+    instant,
+  ],
+  'must be a cursor from an earlier answer, or a time',
+);
+
 export const notificationsApi = {
   list: endpoint({
     method: 'GET',
     path: '/notifications',
     summary: "What happened after `since`, a cursor or a time, oldest first; without it, the last day's",
     access: ROLES,
-    query: z.object({
-      since: z
-        .union(
-          [
-            z
-              .string()
-              .regex(/^\d{1,15}$/)
-              .transform(Number),
-            instant,
-          ],
-          'must be a cursor from an earlier answer, or a time',
-        )
-        .optional(),
-    }),
+    query: z.object({ since: notificationsSince.optional() }),
     response: z.object({ items: z.array(notification), cursor: z.string() }),
   }),
 };
