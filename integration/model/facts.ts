@@ -1,0 +1,34 @@
+/** What truly happened, noted as it is played and never read from the server. Each is by booking id. */
+export class Facts {
+  /** All the money that anyone said they had taken. Billing a hospital takes none. */
+  #tendered = new Map();
+  /** From the first Arrived that anyone recorded at a stop to the last Left. */
+  #waits = new Map();
+  codeGiven = new Set();
+  adjusted = new Set();
+
+  tender(bookingId, { amount, method }) {
+    if (method !== 'billed') this.#tendered.set(bookingId, this.tendered(bookingId) + amount);
+  }
+
+  tendered(bookingId) {
+    return this.#tendered.get(bookingId) ?? 0;
+  }
+
+  mark(booking, kind, seq, now) {
+    const key = `${booking.id} ${seq}`;
+    const wait = this.#waits.get(key);
+    if (kind === 'arrive' && !wait) this.#waits.set(key, { from: now, to: now });
+    if (kind === 'depart' && wait) wait.to = now;
+  }
+
+  giveCode(booking, now) {
+    this.codeGiven.add(booking.id);
+    this.mark(booking, 'depart', booking.stops.find(({ boards }) => boards).seq, now);
+  }
+
+  longestWait(bookingId, seq) {
+    const wait = this.#waits.get(`${bookingId} ${seq}`);
+    return wait ? wait.to - wait.from : 0;
+  }
+}

@@ -1,0 +1,172 @@
+import { dashboardApi } from '@ambufleet/core/api/dashboard';
+import { reportsApi } from '@ambufleet/core/api/reports';
+import { isOwing, leftToCollect } from '@ambufleet/core/balance';
+import { isActive, OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
+import { nextStep } from '@ambufleet/core/nextStep';
+import { DAY, istDay, MINUTE, toIso } from '@ambufleet/core/time';
+import { countWaitingMinutes, hasLeftWithoutCode, measureWait } from '@ambufleet/core/waiting';
+import { expect } from 'vitest';
+import { carriedOn } from '../../mobile/src/data/offline/localTrip';
+import { selectSetbacks, selectUnsent } from '../../mobile/src/data/offline/slices';
+import { START } from './scene';
+
+const sum = (items, field = 'amount') => items.reduce((total, item) => total + item[field], 0);
+const isApplied = ({ state }) => state === 'applied';
+const isInReview = ({ state }) => state === 'review';
+const isBilled = ({ method }) => method === 'billed';
+const isMoney = (payment) => !isBilled(payment);
+
+/** Fare = collected + billed + written off + owed, by the payments themselves. */
+function fareIsAccountedFor(scene, booking) {
+  const { number, fareFinal, writtenOff, balance, status } = booking;
+  const payments = scene.payments.filter(({ bookingId }) => bookingId === booking.id);
+  const collected = sum(payments.filter(isApplied).filter(isMoney));
+  const billed = sum(payments.filter(isApplied).filter(isBilled));
+  // A likely duplicate is not more money from the payer.
+  const inReview = sum(payments.filter(isInReview).filter(({ duplicateOf }) => !duplicateOf));
+  expect(booking, number).toMatchObject({ paid: collected + billed, billed, inReview });
+  expect(collected + billed + writtenOff + (balance ?? 0), `the parts of ${number}`).toBe(fareFinal ?? 0);
+  if (fareFinal === null) return;
+  expect(balance, `the balance of ${number}`).toBeGreaterThanOrEqual(0);
+  expect(sum(booking.fareLines), `the lines of ${number}`).toBe(fareFinal);
+  if (balance === 0) expect(status, number).toBe('completed');
+  if (!scene.facts.adjusted.has(booking.id))
+    expect(
+      booking.fareLines.map(({ kind }) => kind),
+      number,
+    ).not.toContain('adjustment');
+}
+
+/** Whatever anyone took is on the server once, or still on their phone. */
+function noMoneyIsLost(scene, { id, number }) {
+  const onPhones = (select) =>
+    scene.crews
+      .flatMap(({ phone }) => select(phone.state))
+      .flatMap(({ bookingId, step }) =>
+        bookingId === id && step.kind === 'pay' && isMoney(step) ? [step] : [],
+      );
+  const refused = (state) =>
+    selectSetbacks(state).flatMap(({ outcome, action }) => (outcome === 'refused' ? [action] : []));
+  const stored = sum(scene.payments.filter((row) => row.bookingId === id && isMoney(row) && !row.reversesId));
+  const missing = scene.facts.tendered(id) - stored;
+  expect(onPhones(refused), `money refused for ${number}`).toEqual([]);
+  expect(missing, `money stored twice for ${number}`).toBeGreaterThanOrEqual(0);
+  expect(missing, `money lost for ${number}`).toBeLessThanOrEqual(sum(onPhones(selectUnsent)));
+}
+
+function pickupIsHonest({ facts }, booking) {
+  const { id, number, stops, scheduledAt } = booking;
+  if (booking.pickedUpAt) expect(facts.codeGiven, `the code of ${number}`).toContain(id);
+  if (booking.droppedAt) expect(booking.waitingMinutes, number).toBe(countWaitingMinutes(stops, scheduledAt));
+  for (const stop of stops.filter(({ meter }) => !meter?.confirmed)) {
+    const most = Math.min(60, facts.longestWait(id, stop.seq) / MINUTE);
+    expect(
+      measureWait(stop, scheduledAt).billed,
+      `the wait at ${number}, stop ${stop.seq}`,
+    ).toBeLessThanOrEqual(most);
+  }
+}
+
+function asDriverSees(trip) {
+  const { number, status, fareFinal, balance, codeAttempts, stops } = trip;
+  const { kind, stop } = nextStep(trip);
+  const places = stops.map(({ address, arrivedAt, leftAt }) => [address, arrivedAt, leftAt]);
+  return {
+    number,
+    status,
+    fareFinal,
+    balance,
+    toCollect: leftToCollect(trip),
+    codeAttempts,
+    places,
+    next: [kind, stop?.seq],
+  };
+}
+
+/** A phone with signal has sent all that it can, and shows what the server holds. `presses` tries its step. */
+function phoneAgrees(scene, crew) {
+  const theirs = scene.bookings.filter(({ driverId }) => driverId === crew.driver.user.id);
+  const unsent = selectUnsent(crew.phone.state).map(({ bookingId }) => bookingId);
+  const lackingCode = theirs.filter(hasLeftWithoutCode).map(({ id }) => id);
+  expect(lackingCode, `what ${crew.name} has not sent`).toEqual(expect.arrayContaining(unsent));
+
+  const shown = scene.shownTo(crew);
+  const needsDriver = (trip) => isActive(trip.status) || trip.status === 'dropped' || isOwing(trip);
+  const expected = theirs.filter((trip) => needsDriver(trip) || shown.some(({ id }) => id === trip.id));
+  const seen = (trips) =>
+    trips
+      .filter(({ id }) => !unsent.includes(id))
+      .map(asDriverSees)
+      .toSorted((one, other) => one.number.localeCompare(other.number));
+  expect(seen(shown), `the phone of ${crew.name}`).toEqual(seen(expected.map(carriedOn)));
+}
+
+async function reportsAddUp(scene) {
+  const { bookings, payments, invoices, balances } = scene;
+  const { api } = scene.operator.admin;
+  const query = { from: toIso(START - DAY), to: toIso(START + 2 * DAY) };
+  const report = async (name) => (await api(reportsApi[name], { query })).items;
+  const [dashboard, revenue, owed, collections, outstanding, referrals, drivers] = await Promise.all([
+    api(dashboardApi.read),
+    ...['revenue', 'owed', 'collections', 'outstanding', 'referrals', 'drivers'].map(report),
+  ]);
+  const completed = bookings.filter(({ status }) => status === 'completed');
+  const applied = payments.filter(isApplied);
+  const owing = bookings.filter(isOwing);
+
+  for (const row of revenue) {
+    const trips = completed.filter(({ hospitalId }) => (hospitalId ?? 'direct') === row.key);
+    expect(row, 'revenue').toMatchObject({ trips: trips.length, revenue: sum(trips, 'fareFinal') });
+    expect(row.collected + row.billed + row.writtenOff + row.owed, 'the parts of revenue').toBe(row.revenue);
+  }
+  for (const rows of [revenue, referrals])
+    expect(sum(rows, 'revenue'), 'revenue').toBe(sum(completed, 'fareFinal'));
+  expect(sum(drivers, 'trips'), 'scorecards').toBe(completed.length);
+  expect(sum(owed, 'owed'), 'owed by callers').toBe(sum(owing, 'balance'));
+  expect(sum(collections, 'total'), 'collections').toBe(sum(applied.filter(isMoney)) + sum(invoices, 'paid'));
+  expect(sum(collections, 'inReview'), 'in review').toBe(sum(payments.filter(isInReview)));
+
+  for (const {
+    hospital: { id },
+  } of scene.hospitals) {
+    const {
+      outstanding: due = 0,
+      inCredit = 0,
+      notInvoiced = 0,
+    } = balances.find((row) => row.hospitalId === id) ?? {};
+    const billed = sum(
+      bookings.filter(({ hospitalId }) => hospitalId === id),
+      'billed',
+    );
+    const received = sum(
+      invoices.filter(({ hospitalId }) => hospitalId === id),
+      'paid',
+    );
+    expect(notInvoiced + due - inCredit + received, "a hospital's account").toBe(billed);
+    expect(outstanding.find(({ key }) => key === id)?.outstanding ?? 0, 'outstanding').toBe(due);
+  }
+
+  const today = completed.filter(({ completedAt }) => istDay(completedAt) === istDay(scene.now));
+  expect(dashboard, 'the dashboard').toMatchObject({
+    openTickets: bookings.filter(({ status }) => OPEN_STATUSES.includes(status)).length,
+    revenueToday: sum(today, 'fareFinal'),
+    owedByCallers: sum(owing, 'balance'),
+    paymentsInReview: payments.filter(isInReview).length,
+    vehicles: { on_trip: bookings.filter(({ status }) => isActive(status)).length },
+  });
+}
+
+/** All that the reports are made from. While it stands still, they are not read again. */
+function books({ bookings, payments, invoices, now }) {
+  const sums = bookings.map(({ status, fareFinal, balance }) => [status, fareFinal, balance]);
+  return JSON.stringify([sums, payments, invoices, istDay(now)]);
+}
+
+export async function checkInvariants(scene) {
+  await scene.catchUp();
+  for (const booking of scene.bookings)
+    for (const holds of [fareIsAccountedFor, noMoneyIsLost, pickupIsHonest]) holds(scene, booking);
+  for (const crew of scene.crews) if (!crew.phone.offline) phoneAgrees(scene, crew);
+  if (books(scene) !== scene.reportedBooks) await reportsAddUp(scene);
+  scene.reportedBooks = books(scene);
+}
