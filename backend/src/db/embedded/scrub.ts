@@ -14,20 +14,20 @@ async function scrubTable(pool: pg.Pool, table: string, columns: string[]): Prom
   await run(`vacuum ${table}`);
 
   // An index keeps deleted keys as signposts, which no vacuum removes.
-  const indexes = await run<{ name: string }>(
-    `select distinct indexrelid::regclass::text as name from pg_index, (${WORDY_COLUMNS}) as wordy
-      where indrelid = $1::regclass and attnum = any(indkey)`,
+  const indexed = await run<{ index: string; column: string }>(
+    `select indexrelid::regclass::text as index, quote_ident(attname) as column
+      from pg_index, (${WORDY_COLUMNS}) as wordy where indrelid = $1::regclass and attnum = any(indkey)`,
     [table, columns],
   );
-  for (const { name } of indexes) await run(`reindex index ${name}`);
+  for (const index of new Set(indexed.map((row) => row.index))) await run(`reindex index ${index}`);
 
-  // Statistics quote sample values, and analysing leaves them be where no value is left.
-  const sampled = await run<{ name: string }>(
-    `delete from pg_statistic using (${WORDY_COLUMNS}) as wordy
-      where starelid = $1::regclass and staattnum = attnum returning quote_ident(attname) as name`,
+  // Statistics quote sample values. Only those of columns that are searched are needed again at once.
+  await run(
+    `delete from pg_statistic using (${WORDY_COLUMNS}) as wordy where starelid = $1::regclass and staattnum = attnum`,
     [table, columns],
   );
-  if (sampled.length > 0) await run(`analyze ${table} (${sampled.map(({ name }) => name).join()})`);
+  const searched = [...new Set(indexed.map((row) => row.column))];
+  if (searched.length > 0) await run(`analyze ${table} (${searched.join()})`);
 }
 
 /** Old log files are kept under future names, to be overwritten. This uses them all up, and has them deleted. */

@@ -53,9 +53,11 @@ interface Acknowledgement {
 
 /** The first acknowledgement stands. */
 function acknowledge(tx: Db, { actor, now, body }: Acknowledgement, which: SQL) {
+  const unlessAnonymised = sql`(select ${body.note ?? null}::text where not exists (
+    select from ${bookings} where ${bookings.id} = ${alerts.bookingId} and ${bookings.anonymisedAt} is not null))`;
   return tx
     .update(alerts)
-    .set({ ackBy: actor.id, ackAt: now, ackNote: body.note ?? null })
+    .set({ ackBy: actor.id, ackAt: now, ackNote: unlessAnonymised })
     .where(and(inOrganisation(actor, alerts), isNull(alerts.ackAt), which))
     .returning({ id: alerts.id });
 }

@@ -128,12 +128,13 @@ export async function recordPayment(
   const stray = duplicateOf ? { amount: input.amount, reason: PHONED_IN } : strayPart(record, caller, input);
   const amount = input.amount - (stray?.amount ?? 0);
   const recordedAt = clampMoment(input.at ?? undefined, record.lastMilestoneAt, now);
-  const { bookingId, method, reference } = input;
+  const { bookingId, method } = input;
   const common = {
     orgId: actor.orgId,
     bookingId,
     method,
-    reference,
+    // Nothing would ever erase one written after anonymising.
+    reference: record.anonymisedAt ? null : input.reference,
     collectedBy: await collectorOf(booking, input),
     recordedBy: actor.id,
     recordedAt,

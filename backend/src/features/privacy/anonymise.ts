@@ -8,8 +8,8 @@ import { transact } from '../../http/idempotency';
 import { recordAudit } from '../audit/record';
 import { oweScrub } from './scrub';
 
-/** Few enough that a booking being saved meanwhile waits only milliseconds. */
-const SLICE = 5;
+/** Few enough that a booking being saved meanwhile waits only a moment. */
+const SLICE = 20;
 
 /** A patient's request is carried out in the name of the admin who logged it. */
 type Grounds = { why: 'retention'; actorId: string } | { why: 'patient request' };

@@ -1,3 +1,4 @@
+import { alertsApi } from '@ambufleet/core/api/alerts';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { intakeApi } from '@ambufleet/core/api/intake';
 import { privacyApi } from '@ambufleet/core/api/privacy';
@@ -7,6 +8,7 @@ import { JAIPUR_STOPS } from '../../testing/operator';
 import { tablesWith } from '../../testing/traces';
 import { createTrackedOperator, northOf } from '../../testing/tracking';
 import { startWorld } from '../../testing/world';
+import { raiseAlerts } from '../alerts/alerts';
 import { nameOwnersOnce } from '../auth/owners';
 
 let world;
@@ -118,6 +120,23 @@ it("erases a deleted driver, and their name and phone from notes, but not anothe
     ]),
   ).toEqual([]);
   expect((await admin.api(privacyApi.deletedUsers)).items).toEqual([]);
+});
+
+it('stores no payment reference or alert note that comes after anonymising', async () => {
+  const { orgId, admin, book, drive, addCrew } = await createTrackedOperator(world);
+  const crew = await addCrew();
+  const trip = await drive(await book(), crew, 'dropped');
+  await pay(crew.driver, trip);
+  const alert = { kind: 'ac_off', vehicleId: crew.vehicle.id, bookingId: trip.id, driverId: null };
+  const { vehicle } = await addCrew();
+  await raiseAlerts(world.context.db, orgId, [alert, { ...alert, vehicleId: vehicle.id, bookingId: null }], toIso(world.clock.now()));
+  await ask(admin, trip);
+
+  expect((await pay(crew.driver, trip, { method: 'upi', reference: 'Sugna@bank', at: toIso(world.clock.now()), assignmentId: trip.assignmentId })).status).toBe(201);
+  await admin.api(alertsApi.acknowledgeAll, { body: { kind: 'ac_off', note: 'Told the family' } });
+  const { items } = await admin.api(alertsApi.list, { query: { kind: 'ac_off' } });
+  expect(items.map(({ ackNote }) => ackNote)).toEqual(['Told the family', null]);
+  expect(await tablesWith(world.context.db, ['Sugna'])).toEqual([]);
 });
 
 it('does not bring an erased owner back when the server starts with --owner again', async () => {

@@ -8,6 +8,7 @@ import { invoicePayments } from '../../db/schema/invoices';
 import { payments } from '../../db/schema/payments';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
+import { eraseNotesAbout } from '../audit/record';
 
 const DELETED_USER = 'Deleted user';
 /** Latin letters, digits, and the scripts from Devanagari to Malayalam, whatever the database's locale. */
@@ -79,7 +80,7 @@ export const eraseAuditNotes: Eraser = {
   table: auditNotes,
   erases: [auditNotes.note],
   ofBookings: (tx, ids) => tx.delete(auditNotes).where(notesOf(tx, inArray(auditEntries.bookingId, ids))),
-  ofUser: (tx, { id }) => tx.delete(auditNotes).where(notesOf(tx, eq(auditEntries.subjectId, id))),
+  ofUser: (tx, { id }) => eraseNotesAbout(tx, id),
 };
 
 export const blankUserInAuditNotes = blankMentions(auditNotes.note, (tx, { id, orgId }) => ({
