@@ -147,16 +147,14 @@ export async function recordPayment(
     await tx.insert(payments).values({ ...common, id: appliedId, amount, receiptNumber, state: 'applied' });
   }
   if (stray) {
-    await tx
-      .insert(payments)
-      .values({
-        ...common,
-        id: strayId,
-        amount: stray.amount,
-        state: 'review',
-        reviewReason: stray.reason,
-        duplicateOf,
-      });
+    await tx.insert(payments).values({
+      ...common,
+      id: strayId,
+      amount: stray.amount,
+      state: 'review',
+      reviewReason: stray.reason,
+      duplicateOf,
+    });
     await booking.change(
       { inReview: record.inReview + (duplicateOf ? 0 : stray.amount) },
       { action: 'payment_held', subjectId: strayId, to: `${formatRupees(stray.amount)} ${method}` },

@@ -129,10 +129,24 @@ it('stores no payment reference or alert note that comes after anonymising', asy
   await pay(crew.driver, trip);
   const alert = { kind: 'ac_off', vehicleId: crew.vehicle.id, bookingId: trip.id, driverId: null };
   const { vehicle } = await addCrew();
-  await raiseAlerts(world.context.db, orgId, [alert, { ...alert, vehicleId: vehicle.id, bookingId: null }], toIso(world.clock.now()));
+  await raiseAlerts(
+    world.context.db,
+    orgId,
+    [alert, { ...alert, vehicleId: vehicle.id, bookingId: null }],
+    toIso(world.clock.now()),
+  );
   await ask(admin, trip);
 
-  expect((await pay(crew.driver, trip, { method: 'upi', reference: 'Sugna@bank', at: toIso(world.clock.now()), assignmentId: trip.assignmentId })).status).toBe(201);
+  expect(
+    (
+      await pay(crew.driver, trip, {
+        method: 'upi',
+        reference: 'Sugna@bank',
+        at: toIso(world.clock.now()),
+        assignmentId: trip.assignmentId,
+      })
+    ).status,
+  ).toBe(201);
   await admin.api(alertsApi.acknowledgeAll, { body: { kind: 'ac_off', note: 'Told the family' } });
   const { items } = await admin.api(alertsApi.list, { query: { kind: 'ac_off' } });
   expect(items.map(({ ackNote }) => ackNote)).toEqual(['Told the family', null]);

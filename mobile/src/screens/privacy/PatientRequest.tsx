@@ -35,7 +35,7 @@ function nameSome(bookings: readonly Pick<RemainingBooking, 'number'>[]): string
 }
 
 function Outcome({ outcome: { anonymised, owed, samePhone } }: { outcome: PatientRequestOutcome }) {
-  const remaining = owed.length > 0 ? ` Still owed, and erased on ending: ${nameSome(owed)}.` : '';
+  const remaining = owed.length > 0 ? `\nStill owed, and erased on ending: ${nameSome(owed)}.` : '';
   return (
     <>
       <Notice
@@ -64,9 +64,9 @@ function Matches({
 }) {
   const [pickedIds, setPickedIds] = useState<readonly string[]>([]);
   const request = useWrite(privacyApi.patientRequest, { onSuccess: onLogged, onError: toastError });
-  const pickable = bookings.filter(({ erasureRequestedAt }) => !erasureRequestedAt);
-  const picked = pickable.filter(({ id }) => pickedIds.includes(id));
-  if (bookings.length === 0) return <Text tone="muted">No booking matches.</Text>;
+  const picked = bookings.filter(({ id }) => pickedIds.includes(id));
+  if (bookings.length === 0)
+    return <Text tone="muted">No booking matches, apart from any already requested.</Text>;
 
   async function askToLog() {
     const open = picked.filter(({ status }) => OPEN_STATUSES.some((other) => other === status));
@@ -80,39 +80,36 @@ function Matches({
 
   return (
     <>
-      {bookings.map(({ id, number, status, patientName, patientPhone, scheduledAt, erasureRequestedAt }) => (
+      {bookings.map(({ id, number, status, patientName, patientPhone, scheduledAt }) => (
         <Toggle
           key={id}
           label={dotted(number, patientName)}
           hint={dotted(
-            erasureRequestedAt && 'Erasure owed',
             STATUS_NAMES[status],
             formatDate(scheduledAt),
             patientPhone && formatPhone(patientPhone),
           )}
-          value={!!erasureRequestedAt || pickedIds.includes(id)}
-          disabled={!!erasureRequestedAt || (picked.length === ANONYMISE_BATCH && !pickedIds.includes(id))}
+          value={pickedIds.includes(id)}
+          disabled={picked.length === ANONYMISE_BATCH && !pickedIds.includes(id)}
           onChange={(on) => setPickedIds(on ? [...pickedIds, id] : pickedIds.filter((other) => other !== id))}
         />
       ))}
-      {pickable.length > 0 && (
-        <Row wrap>
-          <Button
-            kind="danger"
-            size="small"
-            label="Log and anonymise"
-            disabled={picked.length === 0}
-            busy={request.isPending}
-            onPress={askToLog}
-          />
-          <Button
-            kind="quiet"
-            size="small"
-            label={pickable.length > ANONYMISE_BATCH ? `Pick the first ${ANONYMISE_BATCH}` : 'Pick all'}
-            onPress={() => setPickedIds(pickable.slice(0, ANONYMISE_BATCH).map(({ id }) => id))}
-          />
-        </Row>
-      )}
+      <Row wrap>
+        <Button
+          kind="danger"
+          size="small"
+          label="Log and anonymise"
+          disabled={picked.length === 0}
+          busy={request.isPending}
+          onPress={askToLog}
+        />
+        <Button
+          kind="quiet"
+          size="small"
+          label={bookings.length > ANONYMISE_BATCH ? `Pick the first ${ANONYMISE_BATCH}` : 'Pick all'}
+          onPress={() => setPickedIds(bookings.slice(0, ANONYMISE_BATCH).map(({ id }) => id))}
+        />
+      </Row>
     </>
   );
 }
@@ -142,7 +139,12 @@ export function PatientRequest() {
         <>
           <QueryView quiet query={matches}>
             {(items) => (
-              <Matches bookings={items.filter(({ anonymisedAt }) => !anonymisedAt)} onLogged={setOutcome} />
+              <Matches
+                bookings={items.filter(
+                  ({ anonymisedAt, erasureRequestedAt }) => !anonymisedAt && !erasureRequestedAt,
+                )}
+                onLogged={setOutcome}
+              />
             )}
           </QueryView>
           <ShowMore pages={matches} />
