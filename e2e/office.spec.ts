@@ -117,6 +117,8 @@ test('the desk runs a trip for a silent driver, prices it, and settles the money
   await saveDialog(page, 'Change drop', { Reason: 'No bed free' });
 
   for (const step of ['Arrived at pickup', 'Patient picked up', 'Patient dropped']) {
+    // The dialog offers the steps of the booking as it was on opening.
+    if (step === 'Patient dropped') await expect(shown(page, /^Pickup · .*left/)).toBeVisible();
     await press(page, 'Act for the driver');
     await page.getByRole('radio', { name: step }).click();
     await saveDialog(page, 'Record', { Reason: 'Phone is dead' });
