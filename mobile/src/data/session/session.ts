@@ -4,6 +4,7 @@ import { isAxiosError } from 'axios';
 import { secureStorage } from '../../platform/secureStorage';
 import { storeValue } from '../../platform/store';
 import { api, http } from '../api';
+import { speakTo } from './language';
 
 const TOKEN_KEY = 'ambufleet.token';
 const PROFILE_KEY = 'ambufleet.profile';
@@ -19,6 +20,8 @@ export const currentProfile = storeValue<Profile | null>(
   token ? JSON.parse(secureStorage.read(PROFILE_KEY) ?? 'null') : null,
 );
 export const lastSessionEnd = storeValue<SessionEnd | null>('lastSessionEnd', null);
+
+speakTo(currentProfile.get()?.user.role);
 
 /** For requests that do not go through `api`, such as map tiles. */
 export function authHeaders(): Record<string, string> {
@@ -42,6 +45,7 @@ export function setProfile(profile: Profile): void {
   const text = JSON.stringify(profile);
   if (!token || text === JSON.stringify(currentProfile.get())) return;
   secureStorage.write(PROFILE_KEY, text);
+  speakTo(profile.user.role);
   currentProfile.set(profile);
 }
 
@@ -64,6 +68,7 @@ async function endSession(reason: SessionEnd): Promise<void> {
   const clearing = [...endListeners].map((listener) => listener(reason));
   lastSessionEnd.set(reason);
   currentProfile.set(null);
+  speakTo(undefined);
   await Promise.all([secureStorage.remove(TOKEN_KEY), secureStorage.remove(PROFILE_KEY), ...clearing]);
 }
 
