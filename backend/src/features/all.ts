@@ -12,6 +12,8 @@ import { tripLines } from '../db/schema/tracking';
 import { idempotencyKeys, sessions, signInCodes } from '../db/schema/users';
 import type { BookingListener, Feature } from '../http/host';
 import { alertsRoutes } from './alerts/routes';
+import { eraseSosPlaces } from './alerts/sos';
+import { followAnswer } from './alerts/unaccepted';
 import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
 import { followPickups } from './bookings/pickupAlerts';
@@ -87,6 +89,7 @@ export const bookingListeners: BookingListener[] = [
   refreshOwnPlaces,
   followBooking,
   followPickups,
+  followAnswer,
 ];
 
 /** `erasers.test.ts` fails for a table tied to a booking or a user, or a free-form column of one, that is not here. */
@@ -95,7 +98,7 @@ export const erasers: Eraser[] = [
   eraseTrack,
   clearWithBooking(bookings, bookings.id, NO_PATIENT_DATA),
   clearWithBooking(payments, payments.bookingId, { reference: null }),
-  clearWithBooking(alerts, alerts.bookingId, { ackNote: null }),
+  clearWithBooking(alerts, alerts.bookingId, { ackNote: null, place: null }),
   deleteWithBooking(signatures.bookingId),
   deleteWithBooking(tripLines.bookingId),
   eraseDistricts,
@@ -108,6 +111,7 @@ export const erasers: Eraser[] = [
   deleteWithUser(notifications.userId),
   blankUserInAuditNotes,
   blankUserInAlertNotes,
+  eraseSosPlaces,
   blankUserInPayments,
   blankUserInInvoicePayments,
 
@@ -120,5 +124,5 @@ export const erasers: Eraser[] = [
   keep(idempotencyKeys, 'keyHash', 'recordId'),
   keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress'),
   keep(payments, 'receiptNumber', 'reviewReason'),
-  keep(shifts),
+  keep(shifts, 'switchedAt'),
 ];

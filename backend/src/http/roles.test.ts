@@ -82,6 +82,7 @@ function roleTable(ids) {
     'GET /staff/{id}/dependants': ['AH'],
     'POST /shifts/copy-week': ['AD', { weekStart: '2027-03-01' }],
     'GET /me/duty': ['R'],
+    'POST /me/sos': ['R'],
     'PUT /me/duty': ['R', { onDuty: true }],
 
     ...each('ADH', 'GET /places', 'GET /places/reverse'),

@@ -1,6 +1,7 @@
 import { ALERT_KINDS } from '@ambufleet/core/api/alerts';
+import type { Point } from '@ambufleet/core/geo';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { insertionOrder, instant, primaryId } from '../columns';
 import { bookingReference } from './bookings';
 import { owningOrganisation } from './organisations';
@@ -14,10 +15,13 @@ export const alerts = pgTable(
     position: insertionOrder(),
     orgId: owningOrganisation(),
     kind: text({ enum: ALERT_KINDS }).notNull(),
-    vehicleId: vehicleReference().notNull(),
+    /** Null only for an SOS from a driver who has no vehicle. */
+    vehicleId: vehicleReference(),
     bookingId: bookingReference(),
     /** Who was driving, for the scorecard. */
     driverId: userReference(),
+    /** Where an SOS was sent from. */
+    place: jsonb().$type<Point>(),
     raisedAt: instant().notNull(),
     clearedAt: instant(),
     ackBy: userReference(),
@@ -27,7 +31,9 @@ export const alerts = pgTable(
   (table) => [
     uniqueIndex('alerts_one_per_episode')
       .on(table.vehicleId, table.kind)
-      .where(sql`${table.clearedAt} is null and ${table.kind} not in ('code_locked', 'waiting_to_confirm')`),
+      .where(
+        sql`${table.clearedAt} is null and ${table.kind} not in ('code_locked', 'waiting_to_confirm', 'sos')`,
+      ),
     index('alerts_open')
       .on(table.vehicleId)
       .where(sql`${table.clearedAt} is null`),

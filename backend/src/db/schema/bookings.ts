@@ -151,6 +151,7 @@ export const assignments = pgTable(
   },
   (table) => [
     index('assignments_by_booking').on(table.bookingId),
+    index('assignments_by_driver').on(table.driverId, sql`coalesce(${table.endedAt}, 'infinity')`),
     index('assignments_by_end').on(table.orgId, table.endedAt),
   ],
 );

@@ -1,4 +1,4 @@
-import { boolean, index, pgTable } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 import { owningOrganisation } from './organisations';
 import { userReference } from './users';
@@ -15,6 +15,8 @@ export const shifts = pgTable(
     start: instant('starts_at').notNull(),
     end: instant('ends_at').notNull(),
     switchedOff: boolean().notNull().default(false),
+    /** Each time that `switchedOff` changed, in epoch milliseconds, so that a late fix can be judged. */
+    switchedAt: jsonb().$type<number[]>().notNull().default([]),
     /** Its driver is switched off, or no longer a driver. Others may then have the vehicle for these hours. */
     suspended: boolean().notNull().default(false),
   },

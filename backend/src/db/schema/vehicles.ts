@@ -1,6 +1,16 @@
 import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
+import type { Point } from '@ambufleet/core/geo';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, doublePrecision, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 import { owningOrganisation } from './organisations';
 
@@ -14,6 +24,7 @@ export const vehicles = pgTable(
     type: text({ enum: VEHICLE_TYPES }).notNull(),
     gpsDeviceId: text(),
     maintenance: boolean().notNull().default(false),
+    homeStand: jsonb().$type<Point & { address: string }>(),
     archivedAt: instant(),
   },
   (table) => [

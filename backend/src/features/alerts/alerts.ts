@@ -31,9 +31,9 @@ function noticesOf(raised: Omit<NewAlert, 'driverId'>[]): Notice[] {
   });
 }
 
-/** Stores alerts and tells the desk. One whose vehicle has an open alert of its kind is skipped. */
-export async function raiseAlerts(tx: Db, orgId: string, wanted: NewAlert[], now: string): Promise<void> {
-  if (wanted.length === 0) return;
+/** Stores alerts and tells the desk. One whose vehicle has an open alert of its kind is skipped, and not counted. */
+export async function raiseAlerts(tx: Db, orgId: string, wanted: NewAlert[], now: string): Promise<number> {
+  if (wanted.length === 0) return 0;
   const raised = await queryRows<Omit<NewAlert, 'driverId'>>(
     tx,
     sql`insert into alerts (org_id, raised_at, kind, vehicle_id, booking_id, driver_id, cleared_at)
@@ -43,6 +43,7 @@ export async function raiseAlerts(tx: Db, orgId: string, wanted: NewAlert[], now
       returning kind, vehicle_id as "vehicleId", booking_id as "bookingId"`,
   );
   await notify(tx, orgId, now, noticesOf(raised));
+  return raised.length;
 }
 
 const isOpenEpisode = sql`${alerts.clearedAt} is null and ${alerts.kind} <> 'code_locked'`;

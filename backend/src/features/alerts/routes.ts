@@ -1,6 +1,6 @@
 import { alertsApi, type Alert } from '@ambufleet/core/api/alerts';
 import { and, desc, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import { alerts } from '../../db/schema/alerts';
 import { bookings } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
@@ -11,6 +11,10 @@ import { pageByPosition } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
 import { inOrganisation, when } from '../../http/scope';
 import { recordAudit } from '../audit/record';
+import { attachSos } from './sos';
+import { watchUnaccepted } from './unaccepted';
+
+const drivers = alias(users, 'driver');
 
 const laterNotes = sql<Alert['laterNotes']>`(
   select coalesce(json_agg(json_build_object(
@@ -28,13 +32,17 @@ function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined) {
       ...{ id, position, kind, vehicleId, bookingId, raisedAt, clearedAt, ackBy, ackAt, ackNote },
       regNumber: vehicles.regNumber,
       vehicleType: vehicles.type,
+      driverName: drivers.name,
+      driverPhone: drivers.phone,
+      place: alerts.place,
       bookingNumber: bookings.number,
       ackByName: users.name,
       laterNotes,
       anonymisedAt: bookings.anonymisedAt,
     })
     .from(alerts)
-    .innerJoin(vehicles, eq(vehicles.id, vehicleId))
+    .leftJoin(vehicles, eq(vehicles.id, vehicleId))
+    .leftJoin(drivers, eq(drivers.id, alerts.driverId))
     .leftJoin(bookings, eq(bookings.id, bookingId))
     .leftJoin(users, eq(users.id, ackBy))
     .where(and(inOrganisation(actor, alerts), filter))
@@ -51,13 +59,14 @@ interface Acknowledgement {
   body: { note?: string | null };
 }
 
-/** The first acknowledgement stands. */
+/** The first acknowledgement stands. It ends an SOS, since nothing else can tell that one is over. */
 function acknowledge(tx: Db, { actor, now, body }: Acknowledgement, which: SQL) {
   const unlessAnonymised = sql`(select ${body.note ?? null}::text where not exists (
     select from ${bookings} where ${bookings.id} = ${alerts.bookingId} and ${bookings.anonymisedAt} is not null))`;
+  const clearedAt = sql`case when ${alerts.kind} = 'sos' then ${now} else ${alerts.clearedAt} end`;
   return tx
     .update(alerts)
-    .set({ ackBy: actor.id, ackAt: now, ackNote: unlessAnonymised })
+    .set({ ackBy: actor.id, ackAt: now, ackNote: unlessAnonymised, clearedAt })
     .where(and(inOrganisation(actor, alerts), isNull(alerts.ackAt), which))
     .returning({ id: alerts.id });
 }
@@ -69,6 +78,8 @@ export const alertsRoutes =
   (feedSilenceOf: FeedSilence): Feature =>
   (host) => {
     const { db } = host.context;
+    attachSos(host);
+    watchUnaccepted(host);
 
     host.route(alertsApi.list, async ({ actor, query }) => {
       const filter = and(

@@ -1,5 +1,6 @@
 import { shiftsApi, type Duty } from '@ambufleet/core/api/shifts';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { toMillis } from '@ambufleet/core/time';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import type { Actor, Host } from '../../http/host';
 import { conflict } from '../../http/refusals';
@@ -25,7 +26,11 @@ export function attachDuty(host: Host): void {
       commit(async (tx) => {
         const [shift] = await tx
           .update(shifts)
-          .set({ switchedOff: !onDuty })
+          .set({
+            switchedOff: !onDuty,
+            switchedAt: sql`case when ${shifts.switchedOff} = ${onDuty}
+              then ${shifts.switchedAt} || to_jsonb(${toMillis(now)}::int8) else ${shifts.switchedAt} end`,
+          })
           .where(and(eq(shifts.driverId, actor.id), lte(shifts.start, now), gt(shifts.end, now)))
           .returning({ id: shifts.id });
         if (!shift && onDuty)

@@ -42,7 +42,13 @@ export function AcknowledgeDialog({ alert, onClose }: AcknowledgeDialogProps) {
     <FormDialog
       title={outage ? 'Acknowledge all GPS alerts' : 'Acknowledge alert'}
       description={
-        outage ? undefined : dotted(alertName(kind, alert.vehicleType), alert.regNumber, alert.bookingNumber)
+        outage
+          ? undefined
+          : dotted(
+              alertName(kind, alert.vehicleType),
+              alert.regNumber ?? alert.driverName,
+              alert.bookingNumber,
+            )
       }
       form={form}
       saveLabel="Acknowledge"

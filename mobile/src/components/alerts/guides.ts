@@ -57,3 +57,8 @@ export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
     usualNotes: ['Driver is safe', 'Help is on its way', 'Pressed by mistake'],
   },
 };
+
+/** Whether the first thing to do about it is to ring the driver. */
+export function needsCall(kind: AlertKind): boolean {
+  return kind === 'sos' || kind === 'unaccepted';
+}

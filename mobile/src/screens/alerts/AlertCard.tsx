@@ -2,7 +2,9 @@ import { alertName, type Alert } from '@ambufleet/core/api/alerts';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet } from 'react-native';
-import { ALERT_GUIDES } from '../../components/alerts/guides';
+import { CallDriverButton } from '../../components/alerts/CallDriverButton';
+import { ALERT_GUIDES, needsCall } from '../../components/alerts/guides';
+import { SosPlaceButton } from '../../components/alerts/SosPlaceButton';
 import { go } from '../../navigation/go';
 import { dotted, formatAgo, formatTime, formatWhen } from '../../text/format';
 import { Badge } from '../../ui/Badge';
@@ -33,12 +35,12 @@ export function AlertCard({ alert, now, onAcknowledge }: AlertCardProps) {
   } = alert;
   const name = alertName(kind, alert.vehicleType);
   return (
-    <Card role="article" aria-label={`${name}, ${regNumber}`} style={styles.card}>
+    <Card role="article" aria-label={`${name}, ${regNumber ?? alert.driverName}`} style={styles.card}>
       <Row gap="md" align="flex-start" style={styles.words}>
         <IconDisc icon={ALERT_GUIDES[kind].icon} tone={clearedAt ? 'grey' : 'red'} />
         <Column grow gap="xs">
           <Row wrap>
-            <Text variant="cardTitle">{name}</Text>
+            <Text variant="cardTitle">{dotted(name, needsCall(kind) && alert.driverName)}</Text>
             {clearedAt ? (
               <Badge tone="green" label={`Cleared ${formatWhen(clearedAt, now).replace('Today ', '')}`} />
             ) : (
@@ -57,14 +59,18 @@ export function AlertCard({ alert, now, onAcknowledge }: AlertCardProps) {
         </Column>
       </Row>
       <Row wrap style={styles.actions}>
-        <Button
-          kind="secondary"
-          size="small"
-          icon={MapPin}
-          label={regNumber}
-          aria-label={`Show ${regNumber} on the map`}
-          onPress={() => go('LiveMap', { vehicleId })}
-        />
+        <CallDriverButton alert={alert} />
+        <SosPlaceButton alert={alert} />
+        {vehicleId && regNumber && (
+          <Button
+            kind="secondary"
+            size="small"
+            icon={MapPin}
+            label={regNumber}
+            aria-label={`Show ${regNumber} on the map`}
+            onPress={() => go('LiveMap', { vehicleId })}
+          />
+        )}
         {bookingId && bookingNumber && (
           <Button
             kind="secondary"

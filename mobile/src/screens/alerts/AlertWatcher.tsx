@@ -6,7 +6,7 @@ import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SILENT_FEED } from '../../components/alerts/SilentFeedNotice';
-import { useOpenAlerts } from '../../data/queries/alerts';
+import { useOpenAlerts, useOpenSos } from '../../data/queries/alerts';
 import { go, navigationRef } from '../../navigation/go';
 import { playChime } from '../../platform/chime';
 import { dotted } from '../../text/format';
@@ -16,6 +16,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { arrivals } from './arrivals';
+import { SosBanner } from './SosBanner';
 import { soundOn } from './sound';
 
 /** On a phone the banner covers the header, so it leaves by itself. The count on the menu stays. */
@@ -24,13 +25,15 @@ const PHONE_STAY = 15 * SECOND;
 /** Sounds each new alert, and shows it over whatever screen is open until it is dismissed or acknowledged. */
 export function AlertWatcher() {
   const open = useOpenAlerts().data;
+  const sos = useOpenSos();
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
   const previous = useRef(open);
   const [unseen, setUnseen] = useState<readonly string[]>([]);
 
   useEffect(() => {
-    const ids = previous.current && open ? arrivals(previous.current, open).map(({ id }) => id) : [];
+    const arrived = previous.current && open ? arrivals(previous.current, open) : [];
+    const ids = arrived.filter(({ kind }) => kind !== 'sos').map(({ id }) => id);
     previous.current = open;
     if (!open || ids.length === 0) return;
     if (soundOn.get()) void playChime();
@@ -46,17 +49,25 @@ export function AlertWatcher() {
   }, [isPhone, unseen]);
 
   const [newest, ...others] = open?.items.filter(({ id }) => unseen.includes(id)) ?? [];
+  const lane = [styles.lane, { top: insets.top + gap.md }];
+  if (sos[0]) {
+    return (
+      <View style={lane}>
+        <SosBanner alert={sos[0]} others={sos.length - 1} />
+      </View>
+    );
+  }
   if (!newest) return null;
   const outage = newest.kind === 'stale_position' && open?.feedSilentSince;
 
   function view() {
     setUnseen([]);
-    if (newest && !outage && others.length === 0) go('LiveMap', { vehicleId: newest.vehicleId });
+    if (newest?.vehicleId && !outage && others.length === 0) go('LiveMap', { vehicleId: newest.vehicleId });
     else go('Alerts');
   }
 
   return (
-    <View style={[styles.lane, { top: insets.top + gap.md }]}>
+    <View style={lane}>
       <Row role="alert" gap="none" style={styles.banner}>
         <Touchable activeColor={color.brandPressed} style={styles.body} onPress={view}>
           <TriangleAlert size={22} color={color.onDark} />

@@ -84,7 +84,7 @@ export function AlertsScreen() {
               icon={ShieldCheck}
               tone="green"
               title="Nothing to acknowledge"
-              message="You are told here when a vehicle leaves its route, loses AC or GPS, or a patient code locks."
+              message="You are told here when a trip is not accepted, a driver sends an SOS, a vehicle leaves its route or loses AC or GPS, or a patient code locks."
               action={{ label: 'See earlier alerts', kind: 'secondary', onPress: () => setView('all') }}
             />
           ) : (

@@ -25,7 +25,7 @@ export function AlertsPreview({ now }: { now: number }) {
                   tone={alert.clearedAt ? 'grey' : 'red'}
                   title={alertName(alert.kind, alert.vehicleType)}
                   detail={dotted(
-                    alert.regNumber,
+                    alert.regNumber ?? alert.driverName,
                     formatAgo(alert.raisedAt, now),
                     alert.clearedAt && 'cleared',
                   )}

@@ -1,12 +1,14 @@
 import { alertName, type Alert } from '@ambufleet/core/api/alerts';
 import { useState } from 'react';
 import { AcknowledgeDialog } from '../../components/alerts/AcknowledgeDialog';
+import { CallDriverButton } from '../../components/alerts/CallDriverButton';
 import { ALERT_GUIDES } from '../../components/alerts/guides';
 import { useAlerts } from '../../data/queries/alerts';
 import { useNow } from '../../platform/clock';
 import { formatAgo, formatTime } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Stack';
 
 const MOST_SHOWN = 3;
 
@@ -27,12 +29,15 @@ export function VehicleAlerts({ vehicleId }: { vehicleId: string }) {
             alert.clearedAt ? `Cleared ${formatTime(alert.clearedAt)}` : ALERT_GUIDES[alert.kind].cause
           }
           action={
-            <Button
-              kind="secondary"
-              size="small"
-              label="Acknowledge"
-              onPress={() => setAcknowledging(alert)}
-            />
+            <Row wrap>
+              <CallDriverButton alert={alert} />
+              <Button
+                kind="secondary"
+                size="small"
+                label="Acknowledge"
+                onPress={() => setAcknowledging(alert)}
+              />
+            </Row>
           }
         />
       ))}

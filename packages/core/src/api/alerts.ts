@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
-import { byId, choice, flag, id, optional, pageOf, paging, text, timestamp } from './fields';
+import { byId, choice, flag, id, optional, pageOf, paging, point, text, timestamp } from './fields';
 
 export const ALERT_KINDS = [
   'route_deviation',
@@ -25,16 +25,22 @@ const ALERT_NAMES: Record<AlertKind, string> = {
   sos: 'SOS',
 };
 
-export function alertName(kind: AlertKind, vehicleType: string): string {
+export function alertName(kind: AlertKind, vehicleType: string | null): string {
   return kind === 'ac_off' && vehicleType === 'mortuary' ? 'Cooling off' : ALERT_NAMES[kind];
 }
 
 export const alert = z.object({
   id,
   kind: z.enum(ALERT_KINDS),
-  vehicleId: id,
-  regNumber: z.string(),
-  vehicleType: z.string(),
+  /** Null, as are the next two, only for an SOS from a driver who has no vehicle. */
+  vehicleId: id.nullable(),
+  regNumber: z.string().nullable(),
+  vehicleType: z.string().nullable(),
+  /** Who was driving when it was raised. */
+  driverName: z.string().nullable(),
+  driverPhone: z.string().nullable(),
+  /** Where an SOS was sent from, if the phone knew. */
+  place: point.nullable(),
   bookingId: id.nullable(),
   bookingNumber: z.string().nullable(),
   raisedAt: timestamp,
