@@ -7,6 +7,7 @@ import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../data/session/useProfile';
 import { MENU_ROUTE, navigationRef } from '../navigation/go';
+import { useT } from '../text/i18n';
 import { color } from '../theme';
 import { useLayout } from '../theme/useLayout';
 import { DeskServices } from './DeskServices';
@@ -55,6 +56,8 @@ function usePreloadedScreens({ menu, pushed }: RoleScreens) {
 
 /** The signed-in app: the role's menu pages, and a stack of pages opened over them. */
 export function MemberApp() {
+  // The screens' titles follow the language.
+  useT();
   const { role } = useProfile().user;
   const { isWide } = useLayout();
   const screens = useMemo(() => screensFor(role), [role]);

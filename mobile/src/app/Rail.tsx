@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ROLE_NAMES, useProfile } from '../data/session/useProfile';
+import { useProfile } from '../data/session/useProfile';
+import { useT } from '../text/i18n';
 import { color, gap, size } from '../theme';
 import { Logo } from '../ui/Logo';
 import { Column, Row } from '../ui/Stack';
@@ -9,6 +10,7 @@ import { MenuList } from './MenuList';
 import type { MenuScreen } from './registry';
 
 export function Rail({ menu, current }: { menu: MenuScreen[]; current: string | undefined }) {
+  const t = useT();
   const { user, organisation } = useProfile();
   const insets = useSafeAreaInsets();
   const list = (account: boolean) => (
@@ -21,7 +23,7 @@ export function Rail({ menu, current }: { menu: MenuScreen[]; current: string | 
   return (
     <View
       role="navigation"
-      aria-label="Menu"
+      aria-label={t('common.menu')}
       style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <Row gap="md" style={styles.brand}>
@@ -31,7 +33,7 @@ export function Rail({ menu, current }: { menu: MenuScreen[]; current: string | 
             {organisation.name}
           </Text>
           <Text variant="caption" tone="mutedOnDark" numberOfLines={1}>
-            {ROLE_NAMES[user.role]}
+            {t(`role.${user.role}`)}
           </Text>
         </Column>
       </Row>

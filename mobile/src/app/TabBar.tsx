@@ -4,6 +4,7 @@ import { useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openMenuPage } from '../navigation/go';
+import { useT } from '../text/i18n';
 import { color, corner, gap } from '../theme';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
@@ -50,13 +51,14 @@ function Tab({ icon: Icon, label, current, Badge, ...rest }: TabProps) {
 }
 
 export function TabBar({ menu, current }: { menu: MenuScreen[]; current: string | undefined }) {
+  const t = useT();
   const [moreOpen, setMoreOpen] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const tabs = menu.length > MOST_TABS ? menu.slice(0, MOST_TABS - 1) : menu;
   const rest = menu.slice(tabs.length);
   const closeMore = () => setMoreOpen(false);
   return (
-    <View role="navigation" aria-label="Menu" style={[styles.bar, { paddingBottom: bottom }]}>
+    <View role="navigation" aria-label={t('common.menu')} style={[styles.bar, { paddingBottom: bottom }]}>
       {tabs.map(({ name, title, menu: { icon, label = title, Badge } }) => (
         <Tab
           key={name}

@@ -3,7 +3,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { isRefusal, isUnreachable } from '../data/api';
 import { toServerTime } from '../platform/clock';
-import { formatTime } from '../text/format';
+import { formatTime, messageOf } from '../text/format';
+import { useT } from '../text/i18n';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loading';
 import { Notice } from '../ui/Notice';
@@ -18,26 +19,28 @@ export interface Reading<Data> {
 
 /** Says that the data on screen is old. Nothing shows while reads succeed. */
 export function OfflineNotice({ query }: { query: Reading<unknown> }) {
+  const t = useT();
   if (!query.error || !query.dataUpdatedAt) return null;
-  const cause = isUnreachable(query.error) ? 'Offline' : 'Could not refresh';
+  const cause = isUnreachable(query.error) ? 'trouble.offlineSince' : 'trouble.staleSince';
   return (
     <Notice
       tone="amber"
       icon={WifiOff}
-      message={`${cause} – last updated ${formatTime(toServerTime(query.dataUpdatedAt))}`}
+      message={t(cause, { time: formatTime(toServerTime(query.dataUpdatedAt)) })}
     />
   );
 }
 
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
+  const t = useT();
   const offline = isUnreachable(error);
   return (
     <EmptyState
       icon={offline ? WifiOff : TriangleAlert}
       tone={offline ? 'amber' : 'red'}
-      title={offline ? 'You are offline' : 'This could not be loaded'}
-      message={error.message}
-      action={{ label: 'Retry', kind: 'secondary', onPress: onRetry }}
+      title={offline ? t('trouble.offline') : t('trouble.notLoaded')}
+      message={messageOf(error)}
+      action={{ label: t('trouble.retry'), kind: 'secondary', onPress: onRetry }}
     />
   );
 }

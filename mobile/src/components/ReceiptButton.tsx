@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
+import { Platform } from 'react-native';
 import { readReceipt } from '../data/queries/driver';
-import { PRINT_VERB, printDocument } from '../platform/print';
+import { printDocument } from '../platform/print';
+import { useT } from '../text/i18n';
 import { receiptDocument } from '../text/print/receipt';
 import { Button, type ButtonProps } from '../ui/Button';
 import { toastError } from '../ui/toast';
@@ -11,6 +13,7 @@ export function ReceiptButton({
   bookingId,
   ...look
 }: { bookingId: string } & Pick<ButtonProps, 'kind' | 'size'>) {
+  const t = useT();
   const print = useMutation({
     mutationFn: async () => printDocument(receiptDocument(await readReceipt(bookingId))),
     onError: toastError,
@@ -19,7 +22,7 @@ export function ReceiptButton({
     <Button
       kind="secondary"
       icon={ReceiptIndianRupee}
-      label={`${PRINT_VERB} receipt`}
+      label={t(Platform.OS === 'web' ? 'receipt.print' : 'receipt.share')}
       busy={print.isPending}
       onPress={() => print.mutate()}
       {...look}

@@ -1,4 +1,5 @@
-import { STATUS_NAMES } from '@ambufleet/core/bookingStatus';
+import { BOOKING_STATUSES, STATUS_NAMES } from '@ambufleet/core/bookingStatus';
+import { useT } from '../text/i18n';
 import type { Tone } from '../theme';
 import { Badge } from '../ui/Badge';
 
@@ -23,5 +24,8 @@ export const STATUSES = {
 } as const satisfies Record<string, { label: string; tone: Tone }>;
 
 export function StatusBadge({ status }: { status: keyof typeof STATUSES }) {
-  return <Badge {...STATUSES[status]} />;
+  const t = useT();
+  const { label, tone } = STATUSES[status];
+  const ofBooking = BOOKING_STATUSES.find((known) => known === status);
+  return <Badge tone={tone} label={ofBooking ? t(`status.${ofBooking}`) : label} />;
 }

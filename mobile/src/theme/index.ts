@@ -72,5 +72,17 @@ export const font = {
   figure: { fontSize: 28, lineHeight: 34, fontWeight: '700', fontVariant: ['tabular-nums'] },
 } as const satisfies Record<string, TextStyle>;
 
+/** Indian scripts join their letters, which spacing would part, and set marks above and below the line. */
+export const indicFont: Partial<Record<keyof typeof font, TextStyle>> = {
+  title: { lineHeight: 42, letterSpacing: 0 },
+  section: { lineHeight: 30, letterSpacing: 0 },
+  cardTitle: { lineHeight: 24 },
+  body: { lineHeight: 22 },
+  strong: { lineHeight: 22 },
+  caption: { lineHeight: 20 },
+  eyebrow: { fontSize: 13, lineHeight: 20, letterSpacing: 0, textTransform: 'none' },
+  figure: { lineHeight: 42 },
+};
+
 /** For what floats above the page. Cards have none. */
 export const lift = { boxShadow: '0 4px 16px rgba(11, 11, 15, 0.16)' } as const;

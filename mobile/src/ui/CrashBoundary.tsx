@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { goBack } from '../navigation/go';
 import { reportError } from '../platform/crashReports';
+import { t } from '../text/i18n';
 import { color } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -31,11 +32,11 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
         <EmptyState
           icon={TriangleAlert}
           tone="red"
-          title="This screen stopped working"
-          message="Everything that you had saved is safe."
-          action={{ label: 'Try again', onPress: retry }}
+          title={t('trouble.crashed')}
+          message={t('trouble.crashedNote')}
+          action={{ label: t('common.tryAgain'), onPress: retry }}
         />
-        <Button kind="secondary" label="Go back" onPress={leave} />
+        <Button kind="secondary" label={t('trouble.goBack')} onPress={leave} />
       </Column>
     );
   }

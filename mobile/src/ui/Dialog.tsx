@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../text/i18n';
 import { color, corner, gap, lift } from '../theme';
 import { useLayout } from '../theme/useLayout';
 import { DialogSubject } from './dialogSubject';
@@ -23,6 +24,7 @@ interface DialogProps {
 
 /** A sheet from the bottom on a phone, and a centred dialog elsewhere. It is open for as long as it is mounted. */
 export function Dialog({ title, description, onClose, footer, width = 480, children }: DialogProps) {
+  const t = useT();
   const { isPhone } = useLayout();
   const subject = useContext(DialogSubject);
   const insets = useSafeAreaInsets();
@@ -46,7 +48,7 @@ export function Dialog({ title, description, onClose, footer, width = 480, child
               {subject !== undefined && <Text variant="strong">{subject}</Text>}
               {description !== undefined && <Text tone="muted">{description}</Text>}
             </Column>
-            <IconButton icon={X} label="Close" onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
           {children !== undefined && (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { Control, FieldError, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { gap } from '../theme';
 import { FaultsContext } from './faults';
@@ -11,6 +11,13 @@ export interface Bound<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
   label: string;
   hint?: string;
+  /** What to enter, as a whole sentence. A translated form shows it in place of the schema's English. */
+  rule?: string;
+}
+
+/** The server's own refusal says more than the rule does. */
+export function ruleBroken(error: FieldError | undefined, rule: string | undefined): string | undefined {
+  return error && error.type !== 'server' ? rule : undefined;
 }
 
 interface FieldProps {

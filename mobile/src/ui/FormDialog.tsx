@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { t } from '../text/i18n';
 import { useLayout } from '../theme/useLayout';
 import { Button } from './Button';
 import { confirm } from './confirm';
@@ -43,7 +44,11 @@ export function FormDialog<Values extends FieldValues, Output>({
   }, [form, isPhone]);
 
   async function leave() {
-    const question = { title: 'Discard your changes?', action: 'Discard', cancel: 'Keep editing' };
+    const question = {
+      title: t('common.discardChanges'),
+      action: t('common.discard'),
+      cancel: t('common.keepEditing'),
+    };
     if (!isDirty || (await confirm(question))) onClose();
   }
 

@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../text/i18n';
 import { color, gap } from '../theme';
 import { useLayout } from '../theme/useLayout';
 import { IconButton } from './IconButton';
@@ -28,6 +29,7 @@ export function HeaderBand({
   onBack,
   maxWidth,
 }: Heading & { onBack?: () => void; maxWidth?: number }) {
+  const t = useT();
   const { gutter, isPhone } = useLayout();
   const { top } = useSafeAreaInsets();
   const quiet = dark ? 'mutedOnDark' : 'muted';
@@ -42,7 +44,12 @@ export function HeaderBand({
     >
       <Row wrap gap="md" style={{ width: '100%', maxWidth, paddingHorizontal: gutter }}>
         {onBack && (
-          <IconButton icon={ArrowLeft} label="Back" kind={dark ? 'dark' : 'filled'} onPress={onBack} />
+          <IconButton
+            icon={ArrowLeft}
+            label={t('common.back')}
+            kind={dark ? 'dark' : 'filled'}
+            onPress={onBack}
+          />
         )}
         <Column gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 140 }}>
           {eyebrow !== undefined && (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Field, type Bound } from './Field';
+import { Field, ruleBroken, type Bound } from './Field';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 
@@ -26,6 +26,7 @@ export function NumberField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  rule,
   unit,
   notation = DECIMAL,
   ...input
@@ -44,7 +45,7 @@ export function NumberField<Values extends FieldValues, Output>({
   if (error && Number.isNaN(value)) message = notation.unreadable;
 
   return (
-    <Field label={label} hint={hint} error={message}>
+    <Field label={label} hint={hint} error={ruleBroken(error, rule) ?? message}>
       <Input
         ref={ref}
         aria-label={label}

@@ -1,5 +1,5 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { Field, type Bound } from './Field';
+import { Field, ruleBroken, type Bound } from './Field';
 import type { Option } from './option';
 import { Segments } from './Segments';
 import { Select } from './Select';
@@ -17,6 +17,7 @@ export function SelectField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  rule,
   options,
   none,
   pills,
@@ -35,7 +36,10 @@ export function SelectField<Values extends FieldValues, Output>({
     <Field
       label={label}
       hint={hint}
-      error={error && !field.value && error.type !== 'server' ? 'is required' : error?.message}
+      error={
+        ruleBroken(error, rule) ??
+        (error && !field.value && error.type !== 'server' ? 'is required' : error?.message)
+      }
     >
       {pills ? <Segments {...choice} /> : <Select {...choice} invalid={!!error} />}
     </Field>

@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { color, font, tones, type Tone } from '../theme';
+import { inEnglish } from '../text/i18n';
+import { color, font, indicFont, tones, type Tone } from '../theme';
 
 const INKS = {
   plain: color.text,
@@ -27,7 +28,12 @@ export function Text({ variant = 'body', tone, align, style, ...rest }: TextProp
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[font[variant], { color: ink, textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        font[variant],
+        !inEnglish() && indicFont[variant],
+        { color: ink, textAlign: align, flexShrink: 1 },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -1,5 +1,5 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import { Field, type Bound } from './Field';
+import { Field, ruleBroken, type Bound } from './Field';
 import { Input, type InputProps } from './Input';
 
 export function TextField<Values extends FieldValues, Output>({
@@ -7,6 +7,7 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  rule,
   ...input
 }: Bound<Values, Output> & InputProps) {
   const {
@@ -14,7 +15,7 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <Field label={label} hint={hint} error={error?.message}>
+    <Field label={label} hint={hint} error={ruleBroken(error, rule) ?? error?.message}>
       <Input
         ref={ref}
         aria-label={label}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Alert, Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { storeValue } from '../platform/store';
+import { t } from '../text/i18n';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
@@ -16,7 +17,7 @@ interface Question {
 const asked = storeValue<(Question & { resolve: (agreed: boolean) => void }) | null>('question', null);
 
 /** Phones use the system's alert, which can open over a sheet. Browsers get a dialog of ours. */
-export function confirm({ cancel = 'Not now', ...question }: Question): Promise<boolean> {
+export function confirm({ cancel = t('common.notNow'), ...question }: Question): Promise<boolean> {
   return new Promise((resolve) => {
     if (Platform.OS === 'web') {
       asked.get()?.resolve(false);

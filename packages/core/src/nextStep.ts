@@ -21,8 +21,3 @@ export function nextStep(trip: Booking): NextStep {
 export function isIncoming(trip: Booking): boolean {
   return nextStep(trip).kind === 'accept';
 }
-
-export function nameStop({ stops }: Booking, { kind, seq }: Stop): string {
-  if (kind === 'drop') return 'Drop';
-  return stops.length > 2 ? `Pickup ${seq} of ${stops.length - 1}` : 'Pickup';
-}

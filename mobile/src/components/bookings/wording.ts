@@ -1,7 +1,8 @@
-import type { Booking, CancelReason } from '@ambufleet/core/api/bookingRecord';
+import type { Booking, CancelReason, Stop } from '@ambufleet/core/api/bookingRecord';
 import type { Payment } from '@ambufleet/core/api/payments';
 import { formatRupees } from '@ambufleet/core/money';
 import { dotted } from '../../text/format';
+import { t } from '../../text/i18n';
 
 export const CANCEL_REASON_NAMES: Record<CancelReason, string> = {
   caller_cancelled: 'Caller cancelled',
@@ -12,12 +13,17 @@ export const CANCEL_REASON_NAMES: Record<CancelReason, string> = {
 };
 
 export function patientOf({ patientName, anonymisedAt }: Booking): string {
-  return patientName ?? (anonymisedAt ? 'Anonymised' : 'Unknown patient');
+  return patientName ?? t(anonymisedAt ? 'patient.anonymised' : 'patient.unknown');
 }
 
 /** `B-000123 · Asha Verma` */
 export function nameBooking(booking: Booking): string {
   return dotted(booking.number, patientOf(booking));
+}
+
+export function nameStop({ stops }: Booking, { kind, seq }: Stop): string {
+  if (kind === 'drop') return t('stop.drop');
+  return stops.length > 2 ? t('stop.pickupOf', { seq, total: stops.length - 1 }) : t('stop.pickup');
 }
 
 export function fareOf({ fareFinal, fareQuoted }: Booking): string {

@@ -1,15 +1,9 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
 import { mishapsApi } from '@ambufleet/core/api/mishaps';
-import {
-  PAYMENT_METHOD_NAMES,
-  paymentsApi,
-  type Payment,
-  type PaymentMethod,
-} from '@ambufleet/core/api/payments';
+import { paymentsApi, type Payment, type PaymentMethod } from '@ambufleet/core/api/payments';
 import { receiptsApi } from '@ambufleet/core/api/receipts';
 import { tripsApi } from '@ambufleet/core/api/trips';
-import { formatRupees } from '@ambufleet/core/money';
 import { elapsedAtLeast } from './stopwatch';
 
 /** What a driver can record without signal. The patient code is not among them: only the server knows it. */
@@ -38,23 +32,6 @@ export interface QueuedAction {
 export interface Delivery {
   trip?: Booking;
   payment?: Payment;
-}
-
-const STEP_NAMES = {
-  accept: 'Accept',
-  decline: 'Decline',
-  takeOver: 'Patient on board',
-  arrive: 'Arrived',
-  depart: 'Left',
-  drop: 'Dropped',
-  sign: 'Signature',
-  complete: 'Complete',
-};
-
-export function describeStep(step: TripStep): string {
-  return step.kind === 'pay'
-    ? `${formatRupees(step.amount)} (${PAYMENT_METHOD_NAMES[step.method]})`
-    : STEP_NAMES[step.kind];
 }
 
 const NOT_OUR_SERVER = 'unexpected_answer';

@@ -91,7 +91,7 @@ export function createCourier({ device, userId, newKey, now, uptime, ...parts }:
       } catch (error) {
         if (!isFinalRefusal(error)) throw error;
         if (awaitsCode(error)) heldBack.add(action.bookingId);
-        else store.dispatch(refused({ action, message: error.message }));
+        else store.dispatch(refused({ action, problem: error.problem }));
       }
     }
   }

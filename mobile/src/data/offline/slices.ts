@@ -1,6 +1,8 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import type { Problem } from '@ambufleet/core/api/fields';
 import type { Notification } from '@ambufleet/core/api/notifications';
 import type { Duty } from '@ambufleet/core/api/shifts';
+import { REVIEW_REASONS } from '@ambufleet/core/reviewReasons';
 import { DAY, MINUTE, toMillis } from '@ambufleet/core/time';
 import { hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import { combineReducers, createAction, createReducer, createSelector, original } from '@reduxjs/toolkit';
@@ -15,6 +17,8 @@ export interface Setback {
   action: QueuedAction;
   outcome: 'refused' | 'review';
   message: string;
+  /** The refusal, to be worded in the language of the day. The first release did not store it. */
+  problem?: Problem;
 }
 
 interface Outbox {
@@ -41,7 +45,7 @@ export interface Snapshot {
 
 export const recorded = createAction<QueuedAction>('outbox/recorded');
 export const delivered = createAction<Delivery & { action: QueuedAction }>('outbox/delivered');
-export const refused = createAction<{ action: QueuedAction; message: string }>('outbox/refused');
+export const refused = createAction<{ action: QueuedAction; problem: Problem }>('outbox/refused');
 export const setbackDismissed = createAction<string>('outbox/setbackDismissed');
 export const setbackRetried = createAction<QueuedAction>('outbox/setbackRetried');
 export const userChanged = createAction<string | null>('snapshot/userChanged');
@@ -77,12 +81,12 @@ const outbox = createReducer<Outbox>({ waiting: [], setbacks: [] }, (on) => {
       state.setbacks.push({
         action: { ...action, step: { ...action.step, amount: held } },
         outcome: 'review',
-        message: `${payment.reviewReason ?? 'More than was owed'}.`,
+        message: `${payment.reviewReason ?? REVIEW_REASONS.excess}.`,
       });
     })
     .addCase(refused, (state, { payload }) => {
       remove(state, payload.action.key);
-      state.setbacks.push({ ...payload, outcome: 'refused' });
+      state.setbacks.push({ ...payload, outcome: 'refused', message: payload.problem.message });
     })
     .addCase(reviewEnded, (state, { payload: { bookingId, money } }) => {
       let reviewed = money?.amount ?? 0;

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
+import { useT } from '../../text/i18n';
 import { PAD_HEIGHT, type SignaturePadProps, type Stroke } from './strokes';
 
 const WITHOUT_CHROME = `
@@ -10,9 +11,10 @@ const WITHOUT_CHROME = `
   .m-signature-pad--footer { display: none; }`;
 
 export function SignaturePad({ onChange }: SignaturePadProps) {
+  const t = useT();
   const canvas = useRef<SignatureViewRef>(null);
   return (
-    <View style={{ height: PAD_HEIGHT }} aria-label="Signature pad">
+    <View style={{ height: PAD_HEIGHT }} aria-label={t('signature.pad')}>
       <SignatureCanvas
         ref={canvas}
         webStyle={WITHOUT_CHROME}

@@ -1,4 +1,5 @@
 import { useState, type PointerEvent } from 'react';
+import { useT } from '../../text/i18n';
 import { PAD_HEIGHT, toPathData, type SignaturePadProps, type Stroke } from './strokes';
 
 function pointOf({ currentTarget, clientX, clientY }: PointerEvent<SVGSVGElement>): Stroke[number] {
@@ -7,11 +8,12 @@ function pointOf({ currentTarget, clientX, clientY }: PointerEvent<SVGSVGElement
 }
 
 export function SignaturePad({ onChange }: SignaturePadProps) {
+  const t = useT();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   return (
     <svg
       role="img"
-      aria-label="Signature pad"
+      aria-label={t('signature.pad')}
       width="100%"
       height={PAD_HEIGHT}
       style={{ touchAction: 'none', cursor: 'crosshair' }}

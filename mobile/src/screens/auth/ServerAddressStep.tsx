@@ -4,6 +4,7 @@ import { serverApi } from '@ambufleet/core/api/server';
 import { useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { serverAddress, setServerAddress } from '../../data/session/serverAddress';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Form } from '../../ui/Form';
 import { TextField } from '../../ui/TextField';
@@ -16,39 +17,37 @@ const addressInput = z.object({
     .overwrite((typed) =>
       (/^https?:\/\//i.test(typed) ? typed : `https://${typed}`).replace(/\b(\/app(\/.*)?|\/+)$/, ''),
     )
-    .regex(/^https?:\/\/[^\s/]+(\/\S*)?$/i, 'must look like dispatch.example.in'),
+    .regex(/^https?:\/\/[^\s/]+(\/\S*)?$/i),
 });
 
 export function ServerAddressStep({ onDone }: { onDone: () => void }) {
+  const t = useT();
   const client = useQueryClient();
   const current = serverAddress.get();
   const form = useZodForm(addressInput, { address: current ?? '' });
   const submit = submitWith(form, async ({ address }) => {
     const health = await createApiClient(createHttp(address))(serverApi.health);
-    if (!serverApi.health.response.safeParse(health).success)
-      throw new Error('That address is not an Ambufleet server.');
+    if (!serverApi.health.response.safeParse(health).success) throw new Error(t('server.notOurs'));
     setServerAddress(address);
     client.clear();
     onDone();
   });
   return (
-    <WelcomeFrame
-      title="Connect to your server"
-      message="Your admin has the address. You only enter it once."
-    >
+    <WelcomeFrame title={t('server.title')} message={t('server.message')}>
       <Form form={form} submit={submit}>
         <TextField
           control={form.control}
           name="address"
-          label="Server address"
+          label={t('server.address')}
+          rule={t('server.addressRule')}
           placeholder="dispatch.example.in"
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
         />
       </Form>
-      <Button label="Connect" busy={form.formState.isSubmitting} onPress={submit} />
-      {current !== null && <Button label="Keep this server" kind="quiet" size="small" onPress={onDone} />}
+      <Button label={t('server.connect')} busy={form.formState.isSubmitting} onPress={submit} />
+      {current !== null && <Button label={t('server.keep')} kind="quiet" size="small" onPress={onDone} />}
     </WelcomeFrame>
   );
 }

@@ -15,7 +15,11 @@ export function SetupScreen() {
   const submit = submitWith(form, (body) => setUp.mutateAsync({ body }));
   const { control } = form;
   return (
-    <WelcomeFrame title="Set up your organisation" message="You can change these later in Settings.">
+    <WelcomeFrame
+      englishOnly
+      title="Set up your organisation"
+      message="You can change these later in Settings."
+    >
       <Form form={form} submit={submit}>
         <TextField
           control={control}

@@ -8,6 +8,7 @@ import { api } from '../../data/api';
 import { useServerHealth } from '../../data/queries/server';
 import { serverAddress } from '../../data/session/serverAddress';
 import { lastSessionEnd, startSession } from '../../data/session/session';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Form } from '../../ui/Form';
 import { Notice } from '../../ui/Notice';
@@ -20,13 +21,6 @@ import { ServerAddressStep } from './ServerAddressStep';
 import { WelcomeFrame } from './WelcomeFrame';
 
 type SentCode = Answer<typeof authApi.requestCode> & { phone: string };
-
-const WHERE_THE_CODE_IS: Record<SentCode['sentBy'], (phone: string) => string> = {
-  sms: (phone) => `We sent a six-digit code by SMS to ${phone}.`,
-  console: (phone) =>
-    `This server sends no SMS. The code for ${phone} is on the server’s console, or your admin can issue one.`,
-  admin: (phone) => `Use the code that your admin issued for ${phone}.`,
-};
 
 async function requestCode(phone: string): Promise<SentCode> {
   return { phone, ...(await api(authApi.requestCode, { body: { phone } })) };
@@ -48,34 +42,33 @@ function PhoneStep({
   onSent: (sent: SentCode) => void;
   onChangeServer: () => void;
 }) {
+  const t = useT();
   const demo = useServerHealth().data?.demo;
   const expired = useSelector(lastSessionEnd.select) === 'expired';
   const form = useZodForm(authApi.requestCode.body, { phone: '' });
   const submit = submitWith(form, async ({ phone }) => onSent(await requestCode(phone)));
   return (
-    <WelcomeFrame
-      title="Sign in"
-      message={demo ? 'Pick a role to look around.' : 'Use the mobile number that your admin invited.'}
-    >
-      {expired && <Notice tone="amber" message="Your session has ended. Sign in again." />}
+    <WelcomeFrame title={t('signIn.title')} message={demo ? t('demo.pickRole') : t('signIn.useInvited')}>
+      {expired && <Notice tone="amber" message={t('signIn.expired')} />}
       {demo && <DemoRoles {...demo} />}
       <Form form={form} submit={submit}>
         <TextField
           control={form.control}
           name="phone"
-          label="Mobile number"
+          label={t('signIn.phone')}
+          rule={t('signIn.phoneRule')}
           inputMode="tel"
           autoComplete="tel"
         />
       </Form>
       <Button
-        label="Send code"
+        label={t('signIn.sendCode')}
         kind={demo ? 'secondary' : 'primary'}
         busy={form.formState.isSubmitting}
         onPress={submit}
       />
       {Platform.OS !== 'web' && (
-        <Button label="Change server" kind="quiet" size="small" onPress={onChangeServer} />
+        <Button label={t('signIn.changeServer')} kind="quiet" size="small" onPress={onChangeServer} />
       )}
     </WelcomeFrame>
   );
@@ -90,6 +83,7 @@ function CodeStep({
   onResent: (sent: SentCode) => void;
   onBack: () => void;
 }) {
+  const t = useT();
   const form = useZodForm(authApi.verifyCode.body, { phone: sent.phone, code: '' });
   const submit = submitWith(form, async (body) =>
     startSession((await api(authApi.verifyCode, { body })).token),
@@ -98,27 +92,36 @@ function CodeStep({
   async function resend() {
     onResent(await requestCode(sent.phone));
     form.reset();
-    toast('Code requested again');
+    toast(t('signIn.requestedAgain'));
   }
 
   return (
-    <WelcomeFrame title="Enter your code" message={WHERE_THE_CODE_IS[sent.sentBy](formatPhone(sent.phone))}>
+    <WelcomeFrame
+      title={t('signIn.enterCode')}
+      message={t(`signIn.sentBy_${sent.sentBy}`, { phone: formatPhone(sent.phone) })}
+    >
       <Form form={form} submit={submit}>
         <TextField
           control={form.control}
           name="code"
-          label="Code"
-          hint="It works once, for five minutes."
+          label={t('signIn.code')}
+          rule={t('signIn.codeRule')}
+          hint={t('signIn.codeHint')}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
           style={{ fontSize: 22, letterSpacing: 6 }}
         />
       </Form>
-      <Button label="Sign in" busy={form.formState.isSubmitting} onPress={submit} />
+      <Button label={t('signIn.title')} busy={form.formState.isSubmitting} onPress={submit} />
       <Row wrap justify="center">
-        <Button label="Change number" kind="quiet" size="small" onPress={onBack} />
-        <Button label="Get a new code" kind="quiet" size="small" onPress={() => resend().catch(toastError)} />
+        <Button label={t('signIn.changeNumber')} kind="quiet" size="small" onPress={onBack} />
+        <Button
+          label={t('signIn.newCode')}
+          kind="quiet"
+          size="small"
+          onPress={() => resend().catch(toastError)}
+        />
       </Row>
     </WelcomeFrame>
   );

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
+import { useT } from '../../text/i18n';
 import { color, gap, tones } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
 import { Logo } from '../../ui/Logo';
@@ -35,12 +37,15 @@ function TripSketch() {
 export function WelcomeFrame({
   title,
   message,
+  englishOnly,
   children,
 }: {
   title: string;
   message: string;
+  englishOnly?: boolean;
   children: ReactNode;
 }) {
+  const t = useT();
   const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
   return (
@@ -56,7 +61,7 @@ export function WelcomeFrame({
         {isWide && <TripSketch />}
         {isWide && (
           <Text variant="figure" tone="onDark">
-            Every ambulance trip,{'\n'}from the call to the bill.
+            {t('signIn.tagline')}
           </Text>
         )}
       </View>
@@ -70,6 +75,7 @@ export function WelcomeFrame({
         ]}
       >
         <Column gap="xl" style={styles.form}>
+          {!englishOnly && <LanguageSwitch />}
           <Column gap="xs">
             <Text variant="title">{title}</Text>
             <Text tone="muted">{message}</Text>

@@ -1,8 +1,8 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import { tripsApi } from '@ambufleet/core/api/trips';
-import { nameStop } from '@ambufleet/core/nextStep';
 import { hasLeftWithoutCode, UNCONFIRMED_MINUTES, waitsToConfirm, type Wait } from '@ambufleet/core/waiting';
 import { useState } from 'react';
+import { nameStop } from '../../components/bookings/wording';
 import { useMay } from '../../data/session/useProfile';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

@@ -1,8 +1,8 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
-import { nameStop } from '@ambufleet/core/nextStep';
 import { MINUTE } from '@ambufleet/core/time';
 import { measureWait } from '@ambufleet/core/waiting';
 import { StyleSheet } from 'react-native';
+import { nameStop } from '../../components/bookings/wording';
 import { dotted, formatTime } from '../../text/format';
 import { color } from '../../theme';
 import { Card } from '../../ui/Card';

@@ -2,24 +2,28 @@ import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import { distanceKm, roundKm } from '@ambufleet/core/geo';
 import { isFarFrom } from '@ambufleet/core/waiting';
 import { useRecordStep } from '../../data/queries/driver';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { shownPosition } from './useWhereabouts';
 
 /** Arrived starts the meter, so far from the stop it asks first. */
 export function ArrivedButton({ trip, stop, disabled }: { trip: Booking; stop: Stop; disabled: boolean }) {
+  const t = useT();
   const record = useRecordStep();
 
   async function arrive() {
     const position = shownPosition();
     const question = position &&
       isFarFrom(stop, position) && {
-        title: `You are ${roundKm(distanceKm(position, stop))} km from this stop`,
-        message: 'Arrived starts the waiting charge. Have you reached it?',
-        action: 'Yes, arrived',
+        title: t('ask.farAway', { km: roundKm(distanceKm(position, stop)) }),
+        message: t('ask.farAwayNote'),
+        action: t('ask.yesArrived'),
       };
     if (!question || (await confirm(question))) await record(trip, { kind: 'arrive', seq: stop.seq });
   }
 
-  return <Button size="large" label="Arrived" disabled={disabled} onPress={arrive} style={{ flex: 1 }} />;
+  return (
+    <Button size="large" label={t('step.arrive')} disabled={disabled} onPress={arrive} style={{ flex: 1 }} />
+  );
 }

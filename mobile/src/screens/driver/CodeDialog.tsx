@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { isUnreachable } from '../../data/api';
 import { useCourier, useRecordStep, useSync } from '../../data/queries/driver';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Form } from '../../ui/Form';
@@ -15,17 +16,9 @@ import { submitWith, useZodForm } from '../../ui/useZodForm';
 import { CallOfficeButton } from './CallOfficeButton';
 
 const codeInput = tripsApi.verifyCode.body.pick({ code: true });
-const LOCKED = {
-  title: 'Code entry is locked',
-  message: `After ${CODE_TRIES} wrong tries your dispatcher was alerted, and can give the patient a new code.`,
-};
-const OFFLINE = {
-  title: 'The code needs a connection',
-  message:
-    'Only the server can check it. Find signal, or call your dispatcher to enter it and then carry on.',
-};
 
 export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => void }) {
+  const t = useT();
   const courier = useCourier();
   const { error, refetch } = useSync();
   const record = useRecordStep();
@@ -34,7 +27,11 @@ export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => vo
   const { isSubmitting } = useFormState({ control: form.control });
   const triesLeft = CODE_TRIES - trip.codeAttempts;
   const offline = unanswered || !!error;
-  const obstacle = offline ? OFFLINE : triesLeft <= 0 && LOCKED;
+  const locked = triesLeft <= 0 && {
+    title: t('code.entryLocked'),
+    message: t('code.entryLockedNote', { tries: CODE_TRIES }),
+  };
+  const obstacle = offline ? { title: t('code.offline'), message: t('code.offlineNote') } : locked;
   const boarding = trip.stops.find(({ boards, leftAt }) => boards && !leftAt);
 
   function carryOn(seq: number) {
@@ -58,21 +55,21 @@ export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => vo
 
   return (
     <Dialog
-      title="Patient code"
-      description="Ask the patient for their 4 digits."
+      title={t('code.title')}
+      description={t('code.askPatient')}
       onClose={onClose}
       footer={
         offline && boarding ? (
           <Button
             size="large"
-            label="Dispatcher entered it: carry on"
+            label={t('code.carryOn')}
             onPress={() => carryOn(boarding.seq)}
             style={{ flex: 1 }}
           />
         ) : obstacle ? undefined : (
           <Button
             size="large"
-            label="Confirm pickup"
+            label={t('code.confirm')}
             busy={isSubmitting}
             onPress={submit}
             style={{ flex: 1 }}
@@ -82,11 +79,11 @@ export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => vo
     >
       {obstacle ? (
         <>
-          <Notice tone={obstacle === LOCKED ? 'red' : 'amber'} {...obstacle} />
+          <Notice tone={offline ? 'amber' : 'red'} {...obstacle} />
           <Row wrap>
             <CallOfficeButton />
             {!error && unanswered && (
-              <Button kind="secondary" label="Try again" onPress={() => setUnanswered(false)} />
+              <Button kind="secondary" label={t('common.tryAgain')} onPress={() => setUnanswered(false)} />
             )}
           </Row>
         </>
@@ -95,8 +92,9 @@ export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => vo
           <TextField
             control={form.control}
             name="code"
-            label="Code"
-            hint={`Tries left: ${triesLeft}`}
+            label={t('code.label')}
+            rule={t('code.rule')}
+            hint={t('code.triesLeft', { tries: triesLeft })}
             inputMode="numeric"
             autoFocus
             style={{ minHeight: 64, fontSize: 28, letterSpacing: 12, textAlign: 'center' }}

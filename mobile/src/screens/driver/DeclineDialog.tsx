@@ -1,12 +1,14 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { useRecordStep } from '../../data/queries/driver';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { useSettled } from './useSettled';
 
-const REASONS = ['Vehicle problem', 'Too far away', 'Shift is ending', 'Another reason'];
+const REASONS = ['vehicle', 'far', 'shift', 'other'] as const;
 
 export function DeclineDialog({ trip, onClose }: { trip: Booking; onClose: () => void }) {
+  const t = useT();
   const record = useRecordStep();
   const settled = useSettled(trip.id);
   function decline(reason: string) {
@@ -14,18 +16,15 @@ export function DeclineDialog({ trip, onClose }: { trip: Booking; onClose: () =>
     void record(trip, { kind: 'decline', reason });
   }
   return (
-    <Dialog
-      title="Why are you declining?"
-      description="The trip goes back to the dispatcher."
-      onClose={onClose}
-    >
+    <Dialog title={t('decline.title')} description={t('decline.note')} onClose={onClose}>
       {REASONS.map((reason) => (
         <Button
           key={reason}
           kind="secondary"
-          label={reason}
+          label={t(`decline.${reason}`)}
           disabled={!settled}
-          onPress={() => decline(reason)}
+          // The desk reads it.
+          onPress={() => decline(t(`decline.${reason}`, { lng: 'en' }))}
         />
       ))}
     </Dialog>

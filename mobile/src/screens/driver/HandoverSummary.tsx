@@ -2,6 +2,7 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { formatPhone } from '@ambufleet/core/phone';
 import Phone from 'lucide-react-native/icons/phone';
 import { dotted } from '../../text/format';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { callPhone } from '../../ui/callPhone';
 import { Column } from '../../ui/Stack';
@@ -16,19 +17,20 @@ interface HandoverSummaryProps {
 
 /** Where a relief fetches the patient, and whom to ring there. */
 export function HandoverSummary({ trip, handover, note }: HandoverSummaryProps) {
+  const t = useT();
   const { place, regNumber, driverName, driverPhone } = handover;
   const isOwn = handover.driverId === trip.driverId;
   return (
     <Column gap="sm">
       <PlaceSummary
         prominent
-        heading={dotted('Handover', note)}
-        place={place ?? { address: 'Position not known', directions: null, approximate: false }}
+        heading={dotted(t('handover.title'), note)}
+        place={place ?? { address: t('handover.noPosition'), directions: null, approximate: false }}
       />
       <Text variant="strong">
         {isOwn
-          ? `Move the patient from ${regNumber} to ${trip.regNumber}.`
-          : `Fetch the patient from ${regNumber}.${place ? '' : ` Ask ${driverName} where it is.`}`}
+          ? t('handover.move', { from: regNumber, to: trip.regNumber ?? '' })
+          : t(place ? 'handover.fetch' : 'handover.fetchAndAsk', { from: regNumber, driver: driverName })}
       </Text>
       {!isOwn && driverPhone && (
         <>
@@ -36,7 +38,7 @@ export function HandoverSummary({ trip, handover, note }: HandoverSummaryProps) 
           <Button
             kind="secondary"
             icon={Phone}
-            label="Call first driver"
+            label={t('handover.call')}
             onPress={() => callPhone(driverPhone)}
           />
         </>

@@ -14,6 +14,7 @@ import { useProfile } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
 import { useNow } from '../../platform/clock';
 import { dotted, formatWhen } from '../../text/format';
+import { useT } from '../../text/i18n';
 import { color } from '../../theme';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -34,6 +35,7 @@ function open({ id }: Booking): void {
 }
 
 function ActiveTripCard({ trip }: { trip: Booking }) {
+  const t = useT();
   const now = useNow();
   const next = nextStep(trip);
   const incoming = next.kind === 'accept';
@@ -41,19 +43,19 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
   const seq = 'stop' in next ? next.stop.seq : 1;
   return (
     <Card
-      title={`${incoming ? 'New trip' : 'Current trip'} ${trip.number}`}
+      title={t(incoming ? 'home.newTrip' : 'home.currentTrip', { number: trip.number })}
       action={!incoming && <StatusBadge status={trip.status} />}
       style={incoming && { borderColor: color.brand, borderWidth: 2 }}
     >
       <Text tone="muted">
         {dotted(
-          trip.planned && `Pickup ${formatWhen(trip.scheduledAt, now)}`,
-          trip.vehicleType,
-          trip.routeKm !== null && `${trip.routeKm} km`,
+          trip.planned && t('home.pickupAt', { when: formatWhen(trip.scheduledAt, now) }),
+          t(`vehicleType.${trip.vehicleType}`),
+          trip.routeKm !== null && t('home.km', { km: trip.routeKm }),
           trip.condition,
         )}
       </Text>
-      <CodeTriesNotice booking={trip} advice="Ask your dispatcher for a new one before you arrive." />
+      <CodeTriesNotice booking={trip} advice={t('code.askNewEarly')} />
       {handover && <HandoverSummary trip={trip} handover={handover} />}
       {trip.stops.slice(seq - 1).map((stop) => (
         <StopSummary key={stop.seq} trip={trip} stop={stop} prominent={!handover && stop.seq === seq} />
@@ -64,6 +66,7 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
 }
 
 function TripList({ title, trips }: { title: string; trips: Booking[] }) {
+  const t = useT();
   if (trips.length === 0) return null;
   return (
     <Card flush title={title}>
@@ -75,11 +78,11 @@ function TripList({ title, trips }: { title: string; trips: Booking[] }) {
             title={dotted(trip.number, trip.patientName)}
             detail={
               awaitsMoney(trip) && trip.inReview
-                ? `${formatRupees(trip.inReview)} is already paid, and in review`
+                ? t('home.inReview', { amount: formatRupees(trip.inReview) })
                 : trip.stops.at(-1)?.address
             }
             trailing={
-              <Text variant="cardTitle">{amount === null ? 'Fare pending' : formatRupees(amount)}</Text>
+              <Text variant="cardTitle">{amount === null ? t('fare.pending') : formatRupees(amount)}</Text>
             }
             onPress={() => open(trip)}
           />
@@ -90,11 +93,13 @@ function TripList({ title, trips }: { title: string; trips: Booking[] }) {
 }
 
 function MainButtons({ trip }: { trip: Booking }) {
+  const t = useT();
   if (isIncoming(trip)) return <NextStepButtons trip={trip} onAccepted={() => open(trip)} />;
-  return <Button size="large" label="Continue trip" onPress={() => open(trip)} />;
+  return <Button size="large" label={t('home.continueTrip')} onPress={() => open(trip)} />;
 }
 
 export function HomeScreen() {
+  const t = useT();
   const { user, organisation } = useProfile();
   const sync = useSync();
   const trips = useDevice(selectTrips);
@@ -122,17 +127,13 @@ export function HomeScreen() {
             {!active && (
               <EmptyState
                 icon={Ambulance}
-                title="No trip assigned"
-                message={
-                  duty?.onDuty
-                    ? 'Keep this app open. It vibrates when a trip comes.'
-                    : 'Trips come only while you are on duty.'
-                }
+                title={t('home.noTrip')}
+                message={duty?.onDuty ? t('home.noTripOnDuty') : t('home.noTripOffDuty')}
               />
             )}
-            <TripList title="Money to collect" trips={trips.filter(awaitsMoney)} />
+            <TripList title={t('home.toCollect')} trips={trips.filter(awaitsMoney)} />
             {duty && <ShiftCard duty={duty} />}
-            <TripList title="Recently completed" trips={completed} />
+            <TripList title={t('home.completed')} trips={completed} />
           </>
         )}
       </QueryView>

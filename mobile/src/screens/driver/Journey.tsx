@@ -4,6 +4,7 @@ import { openHandover } from '@ambufleet/core/handover';
 import Phone from 'lucide-react-native/icons/phone';
 import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
 import { dotted, formatTime } from '../../text/format';
+import { t, useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { callPhone } from '../../ui/callPhone';
 import { Card } from '../../ui/Card';
@@ -17,8 +18,8 @@ import { StopSummary } from './StopSummary';
 import { useWhereabouts } from './useWhereabouts';
 
 function describeProgress({ arrivedAt, leftAt }: Stop): string | null {
-  if (leftAt) return `Left ${formatTime(leftAt)}`;
-  return arrivedAt && `Arrived ${formatTime(arrivedAt)}`;
+  if (leftAt) return t('stop.leftAt', { time: formatTime(leftAt) });
+  return arrivedAt && t('stop.arrivedAt', { time: formatTime(arrivedAt) });
 }
 
 function PatientCard({
@@ -26,21 +27,27 @@ function PatientCard({
 }: {
   trip: Booking;
 }) {
+  const t = useT();
   return (
     <Card>
       <Column gap="xs">
-        <Text variant="eyebrow">Patient</Text>
+        <Text variant="eyebrow">{t('patient.title')}</Text>
         <Text variant="cardTitle">
           {dotted(
-            patientName ?? 'Name unknown',
-            patientAge !== null && `age ${patientAge}`,
-            patientSex !== 'unknown' && patientSex,
+            patientName ?? t('patient.nameUnknown'),
+            patientAge !== null && t('patient.age', { age: patientAge }),
+            patientSex !== 'unknown' && t(`patient.${patientSex}`),
           )}
         </Text>
         {!!condition && <Text>{condition}</Text>}
       </Column>
       {!!patientPhone && (
-        <Button kind="secondary" icon={Phone} label="Call patient" onPress={() => callPhone(patientPhone)} />
+        <Button
+          kind="secondary"
+          icon={Phone}
+          label={t('patient.call')}
+          onPress={() => callPhone(patientPhone)}
+        />
       )}
     </Card>
   );
@@ -48,10 +55,11 @@ function PatientCard({
 
 /** Until the drop: where to go, who to fetch, and the other stops. */
 export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
+  const t = useT();
   const { position, refused } = useWhereabouts();
   const handover = openHandover(trip);
   const place = handover ? handover.place : stop;
-  const away = position && place && `${roundKm(distanceKm(position, place))} km direct`;
+  const away = position && place && t('trip.kmDirect', { km: roundKm(distanceKm(position, place)) });
   return (
     <>
       <Card>
@@ -63,13 +71,8 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
         {/* A spot by the roadside has no address that a map app could find. */}
         {place && <NavigateButton to={place} locationRefused={refused && !handover} />}
       </Card>
-      <CodeTriesNotice booking={trip} advice="Ask your dispatcher for a new one." />
-      {refused && !handover && (
-        <Notice
-          tone="amber"
-          message="Location is off. Navigate goes by address, and tracking relies on the vehicle’s GPS."
-        />
-      )}
+      <CodeTriesNotice booking={trip} advice={t('code.askNew')} />
+      {refused && !handover && <Notice tone="amber" message={t('trip.locationOff')} />}
       <PatientCard trip={trip} />
       <Card>
         {trip.stops

@@ -3,7 +3,8 @@ import { noticeChanged } from '../../data/offline/slices';
 import { describeMessage } from '../../data/push/wording';
 import { useDevice } from '../../data/queries/driver';
 import { useNow } from '../../platform/clock';
-import { formatWhen } from '../../text/format';
+import { dotted, formatWhen } from '../../text/format';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
@@ -11,6 +12,7 @@ import { NavigateButton } from './NavigateButton';
 
 /** The dispatcher's last word, which stays until it is dismissed or a new trip replaces it. */
 export function LatestMessage() {
+  const t = useT();
   const message = useDevice(({ snapshot }) => snapshot.notice);
   const dispatch = useDispatch();
   const now = useNow();
@@ -20,14 +22,14 @@ export function LatestMessage() {
     <Notice
       tone={place ? 'blue' : 'amber'}
       title={describeMessage(message)}
-      message={`From dispatch · ${formatWhen(message.at, now)}`}
+      message={dotted(t('message.from'), formatWhen(message.at, now))}
       action={
         <Row>
           {place && <NavigateButton size="small" to={{ ...place, address: place.name }} />}
           <Button
             kind="secondary"
             size="small"
-            label="Got it"
+            label={t('common.gotIt')}
             onPress={() => dispatch(noticeChanged(null))}
           />
         </Row>

@@ -2,19 +2,21 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { useState } from 'react';
 import { selectLackingCode } from '../../data/offline/slices';
 import { useDevice } from '../../data/queries/driver';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { CodeDialog } from './CodeDialog';
 
 function MissingCodeNotice({ trip }: { trip: Booking }) {
+  const t = useT();
   const [entering, setEntering] = useState(false);
   return (
     <>
       <Notice
         tone="amber"
-        title={`The code for ${trip.number} has not been entered`}
-        message="Enter it, or ask your dispatcher to. Dropped and any payment stay on this phone until then."
-        action={<Button size="small" label="Enter code" onPress={() => setEntering(true)} />}
+        title={t('code.missing', { number: trip.number })}
+        message={t('code.missingNote')}
+        action={<Button size="small" label={t('code.enter')} onPress={() => setEntering(true)} />}
       />
       {entering && <CodeDialog trip={trip} onClose={() => setEntering(false)} />}
     </>

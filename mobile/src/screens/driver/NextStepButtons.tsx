@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { nameBooking } from '../../components/bookings/wording';
 import { useRecordStep } from '../../data/queries/driver';
 import { go } from '../../navigation/go';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { DialogSubject } from '../../ui/dialogSubject';
@@ -14,18 +15,8 @@ import { DeclineDialog } from './DeclineDialog';
 import { PaymentDialog } from './PaymentDialog';
 import { useSettled } from './useSettled';
 
-const LABELS = {
-  accept: 'Accept',
-  takeOver: 'Patient on board',
-  depart: 'Left',
-  code: 'Enter patient code',
-  drop: 'Dropped',
-  awaitFare: 'Back to home',
-  pay: 'Record payment',
-  complete: 'Complete trip',
-};
-
 export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepted?: () => void }) {
+  const t = useT();
   const record = useRecordStep();
   const [dialog, setDialog] = useState<'decline' | 'code' | 'pay' | null>(null);
   const next = nextStep(trip);
@@ -38,16 +29,16 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
         void record(trip, { kind: 'accept' });
         return onAccepted?.();
       case 'takeOver': {
-        const question = { title: 'Is the patient in your vehicle?', action: 'Yes, on board' };
+        const question = { title: t('ask.onBoard'), action: t('ask.yesOnBoard') };
         return (await confirm(question)) && record(trip, { kind: 'takeOver' });
       }
       case 'depart':
         return record(trip, { kind: next.kind, seq: next.stop.seq });
       case 'drop': {
         const question = {
-          title: 'Is the patient dropped?',
+          title: t('ask.dropped'),
           message: next.stop.address,
-          action: 'Yes, dropped',
+          action: t('ask.yesDropped'),
         };
         return (await confirm(question)) && record(trip, { kind: 'drop' });
       }
@@ -66,14 +57,19 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
     <Row>
       {/* A trip with a patient aboard cannot go back to Pending, so a relief who cannot go calls the office. */}
       {next.kind === 'accept' && trip.status === 'dispatched' && (
-        <Button kind="secondary" size="large" label="Decline" onPress={() => setDialog('decline')} />
+        <Button
+          kind="secondary"
+          size="large"
+          label={t('step.decline')}
+          onPress={() => setDialog('decline')}
+        />
       )}
       {next.kind === 'arrive' ? (
         <ArrivedButton trip={trip} stop={next.stop} disabled={!settled} />
       ) : (
         <Button
           size="large"
-          label={LABELS[next.kind]}
+          label={t(`step.${next.kind}`)}
           disabled={!settled}
           onPress={advance}
           style={{ flex: 1 }}

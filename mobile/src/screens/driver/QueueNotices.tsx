@@ -1,6 +1,7 @@
+import { formatRupees } from '@ambufleet/core/money';
+import { REVIEW_REASONS, type ReviewReason } from '@ambufleet/core/reviewReasons';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useDispatch } from 'react-redux';
-import { describeStep } from '../../data/offline/actions';
 import {
   selectSetbacks,
   selectUnsent,
@@ -10,7 +11,9 @@ import {
 } from '../../data/offline/slices';
 import { useDevice, useSync } from '../../data/queries/driver';
 import { useNow } from '../../platform/clock';
-import { countOf, formatTime } from '../../text/format';
+import { formatTime } from '../../text/format';
+import { useT } from '../../text/i18n';
+import { describeRefusal } from '../../text/refusals';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { Notice } from '../../ui/Notice';
@@ -21,36 +24,52 @@ import { ReviewEndings } from './MoneyNotices';
 /** With a good signal an action is gone within this, and a notice would only make the screen jump. */
 const SLOW_AFTER = 2000;
 
-function SetbackNotice({ action, outcome, message }: Setback) {
+function reviewReasonOf(message: string): ReviewReason | 'other' {
+  const reasons = Object.keys(REVIEW_REASONS) as ReviewReason[];
+  return reasons.find((reason) => message.startsWith(REVIEW_REASONS[reason])) ?? 'other';
+}
+
+function SetbackNotice({ action, outcome, message, problem = { code: 'unknown', message } }: Setback) {
+  const t = useT();
   const dispatch = useDispatch();
-  const what = `${describeStep(action.step)} for ${action.bookingNumber} at ${formatTime(action.at)}`;
-  const onlyRecordOfMoney = outcome === 'refused' && action.step.kind === 'pay';
+  const { step } = action;
+  const entry = { number: action.bookingNumber, time: formatTime(action.at) };
+  const payment = step.kind === 'pay' && {
+    ...entry,
+    amount: formatRupees(step.amount),
+    method: t(`method.${step.method}`),
+  };
+  const onlyRecordOfMoney = outcome === 'refused' && payment;
 
   async function dismiss() {
-    const question = {
-      title: 'Has the office recorded this payment?',
-      message: `This phone holds the only record of ${what}.`,
-      action: 'Yes, remove it',
+    const question = onlyRecordOfMoney && {
+      title: t('queue.askRecorded'),
+      message: t('queue.onlyRecord', payment),
+      action: t('queue.yesRemove'),
     };
-    if (!onlyRecordOfMoney || (await confirm(question))) dispatch(setbackDismissed(action.key));
+    if (!question || (await confirm(question))) dispatch(setbackDismissed(action.key));
   }
 
   return (
     <Notice
       tone={outcome === 'review' ? 'amber' : 'red'}
-      title={`${what} ${outcome === 'review' ? 'went to the office for review' : 'was refused'}`}
-      message={outcome === 'review' ? `${message} Don't record it again.` : message}
+      title={
+        payment
+          ? t(outcome === 'review' ? 'queue.paymentInReview' : 'queue.paymentRefused', payment)
+          : t('queue.stepRefused', { ...entry, step: t(`step.${step.kind}`) })
+      }
+      message={outcome === 'review' ? t(`reviewReason.${reviewReasonOf(message)}`) : describeRefusal(problem)}
       action={
         <Row>
           {onlyRecordOfMoney && (
             <Button
               kind="secondary"
               size="small"
-              label="Send again"
+              label={t('queue.sendAgain')}
               onPress={() => dispatch(setbackRetried(action))}
             />
           )}
-          <Button kind="secondary" size="small" label="Dismiss" onPress={dismiss} />
+          <Button kind="secondary" size="small" label={t('queue.dismiss')} onPress={dismiss} />
         </Row>
       }
     />
@@ -59,6 +78,7 @@ function SetbackNotice({ action, outcome, message }: Setback) {
 
 /** What has not reached the server, and what it would not take. */
 export function QueueNotices() {
+  const t = useT();
   const unsent = useDevice(selectUnsent);
   const setbacks = useDevice(selectSetbacks);
   const savingFails = useDevice((state) => state.savingFails);
@@ -67,20 +87,9 @@ export function QueueNotices() {
   const heldUp = unsent.some(({ at }) => error || Math.abs(now - Date.parse(at)) > SLOW_AFTER);
   return (
     <>
-      {savingFails && (
-        <Notice
-          tone="red"
-          title="This phone cannot save"
-          message="Free some storage, and keep the app open until your actions are sent."
-        />
-      )}
+      {savingFails && <Notice tone="red" title={t('queue.cannotSave')} message={t('queue.cannotSaveNote')} />}
       <MissingCodeNotices />
-      {heldUp && (
-        <Notice
-          icon={CloudUpload}
-          message={`${countOf(unsent.length, 'action')} not sent yet. Sending is automatic.`}
-        />
-      )}
+      {heldUp && <Notice icon={CloudUpload} message={t('queue.unsent', { count: unsent.length })} />}
       <ReviewEndings />
       {setbacks.map((setback) => (
         <SetbackNotice key={setback.action.key} {...setback} />

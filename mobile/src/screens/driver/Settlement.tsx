@@ -11,7 +11,8 @@ import { useDevice, useReceipt, useRecordStep, useSync } from '../../data/querie
 import { useProfile } from '../../data/session/useProfile';
 import { printDocument } from '../../platform/print';
 import { dotted } from '../../text/format';
-import { acknowledgementDocument, describeTender } from '../../text/print/receipt';
+import { useT } from '../../text/i18n';
+import { acknowledgementDocument } from '../../text/print/receipt';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -21,15 +22,17 @@ import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { CallOfficeButton } from './CallOfficeButton';
+import { describeFareLine } from './fareLines';
 import { SignatureDialog } from './SignatureDialog';
 
 function FareCard({ trip }: { trip: Booking }) {
+  const t = useT();
   if (trip.fareFinal === null || trip.balance === null) {
     return (
       <Notice
         tone="amber"
-        title="Fare pending"
-        message="Your dispatcher must price this trip before it can be paid. The fare will appear here."
+        title={t('fare.pending')}
+        message={t('fare.pendingNote')}
         action={<CallOfficeButton />}
       />
     );
@@ -38,25 +41,26 @@ function FareCard({ trip }: { trip: Booking }) {
   const billed = trip.billed || 0;
   return (
     <Card>
-      <Text variant="eyebrow">{trip.balance > 0 ? 'To collect' : 'Nothing left to collect'}</Text>
-      <Text variant="figure">{trip.balance > 0 ? formatRupees(trip.balance) : 'Settled'}</Text>
-      {trip.fareLines.map(({ kind, label, amount }) => (
-        <Fact key={kind} label={label}>
-          {formatRupees(amount)}
+      <Text variant="eyebrow">{trip.balance > 0 ? t('fare.toCollect') : t('fare.nothingLeft')}</Text>
+      <Text variant="figure">{trip.balance > 0 ? formatRupees(trip.balance) : t('fare.settled')}</Text>
+      {trip.fareLines.map((line, index) => (
+        <Fact key={index} label={describeFareLine(trip, line)}>
+          {formatRupees(line.amount)}
         </Fact>
       ))}
-      <Fact strong label="Fare">
+      <Fact strong label={t('fare.total')}>
         {formatRupees(trip.fareFinal)}
       </Fact>
-      {trip.paid > billed && <Fact label="Paid">{formatRupees(trip.paid - billed)}</Fact>}
-      {billed > 0 && <Fact label="Billed">{formatRupees(billed)}</Fact>}
-      {trip.writtenOff > 0 && <Fact label="Written off">{formatRupees(trip.writtenOff)}</Fact>}
+      {trip.paid > billed && <Fact label={t('fare.paid')}>{formatRupees(trip.paid - billed)}</Fact>}
+      {billed > 0 && <Fact label={t('fare.billed')}>{formatRupees(billed)}</Fact>}
+      {trip.writtenOff > 0 && <Fact label={t('fare.writtenOff')}>{formatRupees(trip.writtenOff)}</Fact>}
     </Card>
   );
 }
 
 /** After the drop: the fare, the payments, the receipt and the signature. */
 export function Settlement({ trip }: { trip: Booking }) {
+  const t = useT();
   const { organisation } = useProfile();
   const record = useRecordStep();
   const offline = !!useSync().error;
@@ -88,37 +92,33 @@ export function Settlement({ trip }: { trip: Booking }) {
   return (
     <DialogSubject value={nameBooking(trip)}>
       <FareCard trip={trip} />
-      {waitsToConfirm(trip).length > 0 && (
-        <Notice message="Some waiting is not in this fare. It is added if your dispatcher confirms it." />
-      )}
+      {waitsToConfirm(trip).length > 0 && <Notice message={t('fare.waitingUnconfirmed')} />}
       {trip.paid > 0 && (
-        <Card title="Receipt">
+        <Card title={t('receipt.title')}>
           {receipt?.payments.map((payment) => (
-            <Fact key={payment.id} label={dotted(payment.receiptNumber, describeTender(payment))}>
+            <Fact
+              key={payment.id}
+              label={dotted(payment.receiptNumber, t(`method.${payment.method}`), payment.reference)}
+            >
               {formatRupees(payment.amount)}
             </Fact>
           ))}
           {offline || steps.some(({ kind }) => kind === 'pay' || kind === 'sign') ? (
             <>
-              <Text tone="muted">The numbered receipt needs a connection. Until then you can give this.</Text>
-              <Button
-                kind="dark"
-                icon={FileClock}
-                label="Provisional acknowledgement"
-                onPress={acknowledge}
-              />
+              <Text tone="muted">{t('receipt.needsConnection')}</Text>
+              <Button kind="dark" icon={FileClock} label={t('receipt.provisional')} onPress={acknowledge} />
             </>
           ) : (
             <ReceiptButton kind="dark" bookingId={trip.id} />
           )}
         </Card>
       )}
-      {signature && <Badge tone="green" icon={Signature} label="Signed" />}
+      {signature && <Badge tone="green" icon={Signature} label={t('signature.signed')} />}
       {!signature && !trip.erasureRequestedAt && (
         <Button
           kind="secondary"
           icon={Signature}
-          label="Take signature (optional)"
+          label={t('signature.take')}
           onPress={() => setSigning(true)}
         />
       )}

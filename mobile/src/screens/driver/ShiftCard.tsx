@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useCourier } from '../../data/queries/driver';
 import { useNow } from '../../platform/clock';
 import { dotted, formatTime, formatWhen } from '../../text/format';
+import { useT } from '../../text/i18n';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -11,28 +12,34 @@ import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 
 export function ShiftCard({ duty: { onDuty, current, next } }: { duty: Duty }) {
+  const t = useT();
   const courier = useCourier();
   const now = useNow();
   const change = useMutation({ mutationFn: (on: boolean) => courier.setDuty(on), onError: toastError });
-  const describe = ({ start, end, regNumber }: Shift) =>
+  const describe = (key: 'shift.hours' | 'shift.next', { start, end, regNumber }: Shift) =>
     dotted(
-      `${formatWhen(start, now)} to ${istDay(start) === istDay(end) ? formatTime(end) : formatWhen(end, now)}`,
+      t(key, {
+        start: formatWhen(start, now),
+        end: istDay(start) === istDay(end) ? formatTime(end) : formatWhen(end, now),
+      }),
       regNumber,
     );
 
   return (
     <Card
-      title="Your shift"
-      action={<Badge label={onDuty ? 'On duty' : 'Off duty'} tone={onDuty ? 'green' : 'grey'} />}
+      title={t('shift.title')}
+      action={
+        <Badge label={onDuty ? t('shift.onDuty') : t('shift.offDuty')} tone={onDuty ? 'green' : 'grey'} />
+      }
     >
       <Text variant={current ? 'strong' : 'body'}>
-        {current ? describe(current) : 'You have no shift now. Your dispatcher sets shifts in the roster.'}
+        {current ? describe('shift.hours', current) : t('shift.none')}
       </Text>
-      {next && <Text tone="muted">Next: {describe(next)}</Text>}
+      {next && <Text tone="muted">{describe('shift.next', next)}</Text>}
       {current && (
         <Button
           kind={onDuty ? 'secondary' : 'primary'}
-          label={onDuty ? 'Go off duty' : 'Go on duty'}
+          label={onDuty ? t('shift.goOff') : t('shift.goOn')}
           busy={change.isPending}
           onPress={() => change.mutate(!onDuty)}
         />

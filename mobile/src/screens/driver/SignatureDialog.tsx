@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { SignaturePad } from '../../platform/signature/SignaturePad';
 import { toSignature, type Stroke } from '../../platform/signature/strokes';
+import { useT } from '../../text/i18n';
 import { color } from '../../theme';
 import { Button } from '../../ui/Button';
 import { cardFrame } from '../../ui/Card';
@@ -14,6 +15,7 @@ export function SignatureDialog({
   onSign: (path: string) => void;
   onClose: () => void;
 }) {
+  const t = useT();
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [sheet, setSheet] = useState(0);
 
@@ -30,17 +32,17 @@ export function SignatureDialog({
   // The pad sits in the footer, since a scrolling body would take its strokes for swipes.
   return (
     <Dialog
-      title="Patient’s signature"
-      description="The patient or their attendant signs in the box. It is printed on the receipt."
+      title={t('signature.title')}
+      description={t('signature.note')}
       onClose={onClose}
       footer={
         <>
           <View style={[cardFrame, { width: '100%', overflow: 'hidden', borderColor: color.fieldLine }]}>
             <SignaturePad key={sheet} onChange={setStrokes} />
           </View>
-          <Button kind="secondary" label="Clear" onPress={clear} />
+          <Button kind="secondary" label={t('signature.clear')} onPress={clear} />
           <Button
-            label="Save signature"
+            label={t('signature.save')}
             disabled={strokes.length === 0}
             onPress={save}
             style={{ flexGrow: 1 }}

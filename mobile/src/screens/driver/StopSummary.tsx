@@ -1,6 +1,7 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
-import { nameStop } from '@ambufleet/core/nextStep';
+import { nameStop } from '../../components/bookings/wording';
 import { dotted } from '../../text/format';
+import { useT } from '../../text/i18n';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
@@ -13,7 +14,8 @@ interface StopSummaryProps {
 }
 
 export function StopSummary({ trip, stop, prominent, note }: StopSummaryProps) {
-  const boardsHere = stop.boards && trip.stops.length > 2 && 'Patient boards';
+  const t = useT();
+  const boardsHere = stop.boards && trip.stops.length > 2 && t('stop.boards');
   return (
     <PlaceSummary
       heading={dotted(nameStop(trip, stop), boardsHere, note)}
@@ -29,6 +31,7 @@ interface PlaceSummaryProps extends Pick<StopSummaryProps, 'prominent'> {
 }
 
 export function PlaceSummary({ heading, place, prominent }: PlaceSummaryProps) {
+  const t = useT();
   return (
     <Column gap="xs">
       <Text variant="eyebrow">{heading}</Text>
@@ -38,7 +41,7 @@ export function PlaceSummary({ heading, place, prominent }: PlaceSummaryProps) {
           “{place.directions}”
         </Text>
       )}
-      {place.approximate && <Text tone="amber">The pin is approximate. Go by the address, or call.</Text>}
+      {place.approximate && <Text tone="amber">{t('stop.approximate')}</Text>}
     </Column>
   );
 }

@@ -6,6 +6,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { selectTrips } from '../../data/offline/slices';
 import { useRecentlyCompleted, useDevice, useSync } from '../../data/queries/driver';
 import { go, useParams } from '../../navigation/go';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
@@ -18,6 +19,7 @@ import { QueueNotices } from './QueueNotices';
 import { Settlement } from './Settlement';
 
 export function TripScreen() {
+  const t = useT();
   const [{ id }] = useParams('DriverTrip');
   const sync = useSync();
   const trips = useDevice(selectTrips);
@@ -30,7 +32,7 @@ export function TripScreen() {
   return (
     <Screen
       width="form"
-      title={trip?.number ?? 'Trip'}
+      title={trip?.number ?? t('trip.title')}
       actions={trip && <StatusBadge status={trip.status} />}
       footer={held && <NextStepButtons trip={held} />}
     >
@@ -40,8 +42,8 @@ export function TripScreen() {
             {anotherWaits && (
               <Notice
                 tone="red"
-                message="A new trip is waiting for you."
-                action={<Button size="small" label="See it" onPress={() => go('DriverHome')} />}
+                message={t('trip.anotherWaits')}
+                action={<Button size="small" label={t('trip.seeIt')} onPress={() => go('DriverHome')} />}
               />
             )}
             <QueueNotices />
@@ -52,9 +54,9 @@ export function TripScreen() {
             {!trip && (
               <EmptyState
                 icon={Ambulance}
-                title="This trip is no longer with you"
-                message="It was declined, cancelled, closed by the office or given to another crew."
-                action={{ label: 'Back to home', onPress: () => go('DriverHome') }}
+                title={t('trip.gone')}
+                message={t('trip.goneNote')}
+                action={{ label: t('step.awaitFare'), onPress: () => go('DriverHome') }}
               />
             )}
           </>

@@ -1,5 +1,6 @@
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import type { ScreenEntry } from '../../navigation/routes';
+import { t } from '../../text/i18n';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -12,7 +13,9 @@ export const driverScreens: ScreenEntry[] = [
   {
     name: 'DriverHome',
     path: 'driver',
-    title: 'Trips',
+    get title() {
+      return t('home.tab');
+    },
     roles: ['driver'],
     load: async () => (await import('./HomeScreen')).HomeScreen,
     menu: { icon: Ambulance, rank: 10, group: 'Dispatch' },
@@ -20,7 +23,9 @@ export const driverScreens: ScreenEntry[] = [
   {
     name: 'DriverTrip',
     path: 'trips/:id',
-    title: 'Trip',
+    get title() {
+      return t('trip.title');
+    },
     roles: ['driver'],
     load: async () => (await import('./TripScreen')).TripScreen,
   },

@@ -4,13 +4,15 @@ import { useMutation } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { modelName, osName, osVersion } from 'expo-device';
 import LogOut from 'lucide-react-native/icons/log-out';
+import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { selectUnsent } from '../../data/offline/slices';
 import { useDevice } from '../../data/queries/driver';
 import { useWrite } from '../../data/queries/hooks';
 import { serverAddress } from '../../data/session/serverAddress';
 import { setProfile, signOut } from '../../data/session/session';
-import { ROLE_NAMES, useProfile } from '../../data/session/useProfile';
-import { countOf, dotted, formatDate } from '../../text/format';
+import { useProfile } from '../../data/session/useProfile';
+import { dotted, formatDate } from '../../text/format';
+import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { confirm } from '../../ui/confirm';
@@ -21,63 +23,71 @@ import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 
 function SignOutButton() {
+  const t = useT();
   const unsent = useDevice(selectUnsent).length;
   const leave = useMutation({ mutationFn: signOut, onError: toastError });
 
   async function ask() {
     const question = {
-      title: `${countOf(unsent, 'action')} not sent yet`,
-      message: 'The office will not see them until you sign in on this phone again.',
-      action: 'Sign out anyway',
+      title: t('profile.unsent', { count: unsent }),
+      message: t('profile.unsentNote'),
+      action: t('profile.signOutAnyway'),
     };
     if (unsent === 0 || (await confirm(question))) leave.mutate();
   }
 
-  return <Button kind="dark" icon={LogOut} label="Sign out" busy={leave.isPending} onPress={ask} />;
+  return (
+    <Button kind="dark" icon={LogOut} label={t('profile.signOut')} busy={leave.isPending} onPress={ask} />
+  );
 }
 
 function DeletionCard({ requestedAt }: { requestedAt: string | null }) {
+  const t = useT();
   const request = useWrite(authApi.requestDeletion, { onSuccess: setProfile, onError: toastError });
 
   async function ask() {
     const question = {
-      title: 'Ask for your data to be deleted?',
-      message: 'Once your admin has done it, you can no longer sign in.',
-      action: 'Send request',
+      title: t('profile.askDeletion'),
+      message: t('profile.askDeletionNote'),
+      action: t('profile.sendRequest'),
     };
     if (await confirm(question)) request.mutate({});
   }
 
   return (
-    <Card title="Your data">
-      <Text tone="muted">
-        Your admin can erase your name and phone number. Trips and audit entries stay, under “Deleted user”.
-      </Text>
+    <Card title={t('profile.data')}>
+      <Text tone="muted">{t('profile.dataNote')}</Text>
       {requestedAt ? (
-        <Notice message={`Deletion requested on ${formatDate(requestedAt)}. It is waiting for your admin.`} />
+        <Notice message={t('profile.deletionRequested', { date: formatDate(requestedAt) })} />
       ) : (
-        <Button kind="danger" label="Request data deletion" busy={request.isPending} onPress={ask} />
+        <Button kind="danger" label={t('profile.requestDeletion')} busy={request.isPending} onPress={ask} />
       )}
     </Card>
   );
 }
 
 export function ProfileScreen() {
+  const t = useT();
   const { user, organisation, hospitalName } = useProfile();
   return (
-    <Screen width="form" title="Profile">
+    <Screen width="form" title={t('profile.title')}>
       <Card title={user.name}>
-        {!!user.phone && <Fact label="Phone">{formatPhone(user.phone)}</Fact>}
-        <Fact label="Role">{ROLE_NAMES[user.role]}</Fact>
-        {!!hospitalName && <Fact label="Hospital">{hospitalName}</Fact>}
-        <Fact label="Organisation">{organisation.name}</Fact>
+        {!!user.phone && <Fact label={t('profile.phone')}>{formatPhone(user.phone)}</Fact>}
+        <Fact label={t('profile.role')}>{t(`role.${user.role}`)}</Fact>
+        {!!hospitalName && <Fact label={t('profile.hospital')}>{hospitalName}</Fact>}
+        <Fact label={t('profile.organisation')}>{organisation.name}</Fact>
       </Card>
+      {user.role === 'driver' && (
+        <Card title={t('language.label')}>
+          <LanguageSwitch />
+        </Card>
+      )}
       <SignOutButton />
       <DeletionCard requestedAt={user.deletionRequestedAt} />
-      <Card title="This device">
-        <Fact label="System">{dotted(modelName, [osName, osVersion].join(' ').trim())}</Fact>
-        <Fact label="Server">{serverAddress.get()}</Fact>
-        <Fact label="App version">{Constants.expoConfig?.version}</Fact>
+      <Card title={t('profile.device')}>
+        <Fact label={t('profile.system')}>{dotted(modelName, [osName, osVersion].join(' ').trim())}</Fact>
+        <Fact label={t('profile.server')}>{serverAddress.get()}</Fact>
+        <Fact label={t('profile.version')}>{Constants.expoConfig?.version}</Fact>
       </Card>
     </Screen>
   );
