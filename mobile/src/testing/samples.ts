@@ -44,7 +44,7 @@ export function sampleBooking(changes = {}) {
     leftAt: null,
   };
   const unset =
-    'hospitalId hospitalName referralSource seriesId vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fareFinal balance dispatchedAt acceptedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
+    'hospitalId hospitalName referralSource seriesId vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fareFinal balance dispatchedAt acceptedAt dropAskedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
   return {
     ...Object.fromEntries(unset.split(' ').map((field) => [field, null])),
     id: ID,
@@ -52,6 +52,9 @@ export function sampleBooking(changes = {}) {
     number: 'B-000123',
     version: 1,
     status: 'pending',
+    priority: 'routine',
+    needs: [],
+    lacks: [],
     patientName: 'Asha Verma',
     patientAge: 64,
     patientSex: 'female',

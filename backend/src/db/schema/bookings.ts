@@ -5,10 +5,11 @@ import {
   type Handover,
   type Stop,
 } from '@ambufleet/core/api/bookingRecord';
+import type { Need } from '@ambufleet/core/api/needs';
 import { DISTANCE_SOURCES } from '@ambufleet/core/api/quotes';
 import type { RateCard } from '@ambufleet/core/api/rateCards';
 import type { Leg } from '@ambufleet/core/api/routing';
-import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
+import { PRIORITIES, VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { BOOKING_STATUSES } from '@ambufleet/core/bookingStatus';
 import { sql } from 'drizzle-orm';
 import {
@@ -34,6 +35,9 @@ const holdsCrew = sql`status in ('dispatched', 'picked_up')`;
 export const balance = sql`(fare_final - paid - written_off)`;
 export const owing = sql`${balance} > 0`;
 
+/** `isUrgent`, for queries. */
+export const urgent = sql`(priority = 'emergency' and status in ('pending', 'dispatched', 'picked_up'))`;
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -44,11 +48,13 @@ export const bookings = pgTable(
     number: text().notNull(),
     version: integer().notNull().default(1),
     status: text({ enum: BOOKING_STATUSES }).notNull(),
+    priority: text({ enum: PRIORITIES }).notNull().default('routine'),
     patientName: text(),
     patientAge: integer(),
     patientSex: text({ enum: PATIENT_SEXES }).notNull(),
     patientPhone: text(),
     condition: text(),
+    needs: jsonb().$type<Need[]>().notNull().default([]),
     vehicleType: text({ enum: VEHICLE_TYPES }).notNull(),
     hospitalId: hospitalReference(),
     referralSource: text(),
@@ -89,6 +95,7 @@ export const bookings = pgTable(
     createdAt: instant().notNull(),
     dispatchedAt: instant(),
     acceptedAt: instant(),
+    dropAskedAt: instant(),
     /** The first arrival at a pickup, or the pickup itself where Arrived was missed. */
     firstArrivedAt: instant(),
     pickedUpAt: instant(),
@@ -113,6 +120,7 @@ export const bookings = pgTable(
     index('bookings_by_driver').on(table.driverId, table.status),
     index('bookings_by_change').on(table.driverId, table.changedAt),
     index('bookings_owing').on(table.orgId, table.serial).where(owing),
+    index('bookings_urgent').on(table.orgId, table.serial).where(urgent),
     index('bookings_by_schedule').on(table.orgId, table.scheduledAt, table.serial),
     index('bookings_by_cancellation')
       .on(table.orgId, table.cancelledAt)

@@ -1,3 +1,4 @@
+import type { Need } from '@ambufleet/core/api/needs';
 import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import { sql } from 'drizzle-orm';
@@ -22,6 +23,7 @@ export const vehicles = pgTable(
     regNumber: text().notNull(),
     plateKey: text().notNull(),
     type: text({ enum: VEHICLE_TYPES }).notNull(),
+    carries: jsonb().$type<Need[]>().notNull().default([]),
     gpsDeviceId: text(),
     maintenance: boolean().notNull().default(false),
     homeStand: jsonb().$type<Point & { address: string }>(),

@@ -1,6 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { lacking } from '@ambufleet/core/api/needs';
 import { balanceOf } from '@ambufleet/core/balance';
-import { isBeforePickup } from '@ambufleet/core/bookingStatus';
+import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
 import type { FareLine } from '@ambufleet/core/fare';
 import { openHandover } from '@ambufleet/core/handover';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
@@ -21,6 +22,7 @@ export const NO_PATIENT_DATA = {
   patientSex: 'unknown',
   patientPhone: null,
   condition: null,
+  needs: [],
   stops: [],
   routePolyline: null,
   handover: null,
@@ -43,6 +45,7 @@ export function selectBookings(db: Db) {
       hospitalName: hospitals.name,
       regNumber: vehicles.regNumber,
       assignedType: vehicles.type,
+      carries: vehicles.carries,
       relievedCrew,
       driverName: users.name,
       driverPhone: users.phone,
@@ -76,9 +79,16 @@ function isTheirs(actor: Actor, booking: BookingRecord): boolean {
 
 /** A booking as this caller may see it. One that they have just let go of comes without its patient. */
 export function presentBooking(actor: Actor, row: BookingWithNames): Booking {
-  const booking = { ...row, handover: handoverOf(row), fareLines: fareLinesOf(row), balance: balanceOf(row) };
+  const lacks = row.carries && isActive(row.status) ? lacking(row.needs, row.carries) : [];
+  const booking = {
+    ...row,
+    lacks,
+    handover: handoverOf(row),
+    fareLines: fareLinesOf(row),
+    balance: balanceOf(row),
+  };
   if (!isTheirs(actor, row))
-    return { ...booking, ...NO_PATIENT_DATA, referralSource: null, driverPhone: null };
+    return { ...booking, ...NO_PATIENT_DATA, lacks: [], referralSource: null, driverPhone: null };
   const closed = row.status === 'completed' || row.status === 'cancelled';
   return actor.role === 'driver' && closed ? { ...booking, patientPhone: null } : booking;
 }

@@ -30,6 +30,7 @@ export function selectCrews(db: Db, orgId: string, now: string, filter?: SQL) {
       orgId: vehicles.orgId,
       regNumber: vehicles.regNumber,
       type: vehicles.type,
+      carries: vehicles.carries,
       gpsDeviceId: vehicles.gpsDeviceId,
       maintenance: vehicles.maintenance,
       state: state.as('state'),
@@ -47,6 +48,7 @@ export function selectCrews(db: Db, orgId: string, now: string, filter?: SQL) {
       shiftEnd: shifts.end,
       bookingId: trip.id,
       bookingNumber: trip.number,
+      bookingPriority: trip.priority,
       /** The trip that the driver on duty is still finishing in another vehicle. */
       driverBusyWith: otherTrip.number,
     })

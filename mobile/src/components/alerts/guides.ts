@@ -1,5 +1,6 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
 import type { LucideIcon } from 'lucide-react-native';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
@@ -45,6 +46,11 @@ export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
     icon: Hourglass,
     cause: 'Part of a wait is not billed until you confirm it. Open the booking to do so.',
     usualNotes: ['Confirmed', 'Not to be billed'],
+  },
+  drop_needed: {
+    icon: Hospital,
+    cause: 'The driver has asked where to take the patient. Open the booking to set the drop.',
+    usualNotes: ['Called the driver', 'Asking the hospital'],
   },
   unaccepted: {
     icon: PhoneMissed,

@@ -11,6 +11,7 @@ export const ALERT_KINDS = [
   'waiting_to_confirm',
   'unaccepted',
   'sos',
+  'drop_needed',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
@@ -23,6 +24,7 @@ const ALERT_NAMES: Record<AlertKind, string> = {
   waiting_to_confirm: 'Waiting charge to confirm',
   unaccepted: 'Trip not accepted',
   sos: 'SOS',
+  drop_needed: 'Driver needs the drop',
 };
 
 export function alertName(kind: AlertKind, vehicleType: string | null): string {

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
 import { choice, id, instant, optional, phone, point, requiredText, text, timestamp } from './fields';
+import { needs, needsInput } from './needs';
 import { DISTANCE_SOURCES, fareLine, manualKm } from './quotes';
 import { rateCard } from './rateCards';
 import { leg, MAX_STOPS } from './routing';
-import { VEHICLE_TYPES } from './vehicles';
+import { PRIORITIES, VEHICLE_TYPES } from './vehicles';
 import { meter } from './waiting';
 
 export const PATIENT_SEXES = ['male', 'female', 'other', 'unknown'] as const;
@@ -68,17 +69,21 @@ export const booking = z.object({
   /** Counts edits. Send it back with an edit, so that it cannot overwrite another unseen. */
   version: z.number(),
   status: z.enum(BOOKING_STATUSES),
+  priority: z.enum(PRIORITIES),
   patientName: z.string().nullable(),
   patientAge: z.number().nullable(),
   patientSex: z.enum(PATIENT_SEXES),
   patientPhone: z.string().nullable(),
   condition: z.string().nullable(),
+  needs,
   vehicleType: z.enum(VEHICLE_TYPES),
   hospitalId: id.nullable(),
   hospitalName: z.string().nullable(),
   referralSource: z.string().nullable(),
-  /** Empty once anonymised. */
+  /** Empty once anonymised. An emergency may lack its drop until before Dropped. */
   stops: z.array(stop),
+  /** When the driver last asked the desk for the drop. */
+  dropAskedAt: timestamp.nullable(),
   scheduledAt: timestamp,
   /** Booked ahead, as against wanted at once. */
   planned: z.boolean(),
@@ -86,8 +91,10 @@ export const booking = z.object({
 
   vehicleId: id.nullable(),
   regNumber: z.string().nullable(),
-  /** Of the vehicle sent, which for a relief may not be the `vehicleType` that sets the fare. */
+  /** Of the vehicle sent, which may not be the `vehicleType` that sets the fare. */
   assignedType: z.enum(VEHICLE_TYPES).nullable(),
+  /** The `needs` that the vehicle of an active trip is not listed as carrying. */
+  lacks: needs,
   driverId: id.nullable(),
   driverName: z.string().nullable(),
   driverPhone: z.string().nullable(),
@@ -170,6 +177,8 @@ export const bookingInput = z.object({
   patientSex: optional(choice(PATIENT_SEXES)),
   patientPhone: optional(phone),
   condition: optional(text(1000)),
+  priority: choice(PRIORITIES).optional(),
+  needs: needsInput.optional(),
   vehicleType: choice(VEHICLE_TYPES),
   hospitalId: optional(id),
   referralSource: optional(text(100)),

@@ -43,7 +43,12 @@ export const bookingsApi = {
     summary: 'Book a trip; the answer holds the patient code',
     access: BOOKERS,
     status: 201,
-    body: bookingInput,
+    body: bookingInput.extend({
+      /** For the desk: assigns the nearest free vehicle in the same step. With none, the booking stays Pending. */
+      sendNearest: z.boolean('must be true or false').optional(),
+      /** Lets `sendNearest` take a more capable type, when none of the booked one will do. */
+      upgrade: z.boolean('must be true or false').optional(),
+    }),
     response: booking,
   }),
   createSeries: endpoint({
@@ -62,7 +67,8 @@ export const bookingsApi = {
   list: endpoint({
     method: 'GET',
     path: '/bookings',
-    summary: 'List bookings, newest first; with `from` or `to`, by `scheduledAt`, latest first',
+    summary:
+      'List bookings: open emergencies, then the newest; with `from` or `to`, the latest `scheduledAt`',
     access: ROLES,
     query: z.object({
       ...paging,

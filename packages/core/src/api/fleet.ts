@@ -4,7 +4,7 @@ import { MINUTE } from '../time';
 import { handover, stop } from './bookingRecord';
 import { DESK, endpoint } from './endpoint';
 import { byId, id, itemsOf, point, rangeEnd, rangeStart, timestamp } from './fields';
-import { fleetVehicle, VEHICLE_TYPES } from './vehicles';
+import { fleetVehicle, PRIORITIES, VEHICLE_TYPES } from './vehicles';
 
 /** How long a fix says where a vehicle is. */
 export const STALE_AFTER = 5 * MINUTE;
@@ -48,6 +48,7 @@ export type VehicleCard = z.output<typeof vehicleCard>;
 export const waitingBooking = point.extend({
   id,
   number: z.string(),
+  priority: z.enum(PRIORITIES),
   vehicleType: z.enum(VEHICLE_TYPES),
   /** Of the first pickup, as are `lat` and `lon`. */
   address: z.string(),
@@ -90,7 +91,7 @@ export const fleetApi = {
   waiting: endpoint({
     method: 'GET',
     path: '/fleet/waiting',
-    summary: 'Pending bookings that are due or soon due, longest waiting first (at most 500)',
+    summary: 'Pending bookings that are due or soon due: emergencies, then the longest waiting (at most 500)',
     access: DESK,
     response: itemsOf(waitingBooking),
   }),

@@ -40,6 +40,9 @@ export type DiversionInput = z.output<typeof diversionInput>;
 /** Sent with a change whose fare was shown first, so that no other is stored. Null is "fare pending". */
 export const expectedFare = paise.nullable().optional();
 
+/** Allows a more capable type than the booked one, at the booked fare. */
+const upgrade = z.boolean('must be true or false').optional();
+
 const onBooking = { method: 'POST', params: byId, response: booking } as const;
 const onStop = {
   ...onBooking,
@@ -58,6 +61,7 @@ export const tripsApi = {
       to: choice(BOOKING_STATUSES),
       vehicleId: optional(id),
       driverId: optional(id),
+      upgrade,
       /** With a cancellation, `reason` is one of CANCEL_REASONS and this is the free text. */
       note: optional(text(500)),
     }),
@@ -106,6 +110,7 @@ export const tripsApi = {
     body: z.object({
       vehicleId: id,
       driverId: optional(id),
+      upgrade,
       /** The assignment that is meant to end, so that a colleague's relief is not replaced unseen. */
       assignmentId: optional(id),
       /** Puts the relieved vehicle in maintenance. */
@@ -118,9 +123,9 @@ export const tripsApi = {
   changeDrop: endpoint({
     ...onBooking,
     path: '/bookings/:id/change-drop',
-    summary: 'Divert an active trip, and requote it',
+    summary: 'Divert an active trip, or give an emergency its drop, and requote it',
     access: DESK,
-    body: diversionInput.extend({ expectedFare, reason }),
+    body: diversionInput.extend({ expectedFare, reason: optional(text(500)) }),
   }),
   price: endpoint({
     ...onBooking,

@@ -3,6 +3,7 @@ import { plateKey } from '../plate';
 import { ALERT_KINDS } from './alerts';
 import { DESK, endpoint } from './endpoint';
 import { choice, flag, id, optional, requiredText, text, timestamp } from './fields';
+import { needs, needsInput } from './needs';
 import { dependantsEndpoint, recordEndpoints } from './records';
 
 export const VEHICLE_TYPES = ['BLS', 'ALS', 'PTS', 'mortuary'] as const;
@@ -14,6 +15,9 @@ export const VEHICLE_TYPE_NAMES: Record<VehicleType, string> = {
   mortuary: 'Mortuary',
 };
 
+export const PRIORITIES = ['emergency', 'routine'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
 export const VEHICLE_STATES = ['available', 'on_trip', 'offline', 'maintenance'] as const;
 export type VehicleState = (typeof VEHICLE_STATES)[number];
 
@@ -22,6 +26,7 @@ export const vehicle = z.object({
   orgId: id,
   regNumber: z.string(),
   type: z.enum(VEHICLE_TYPES),
+  carries: needs,
   gpsDeviceId: z.string().nullable(),
   state: z.enum(VEHICLE_STATES),
   /** Assignable now: available, and its driver is not finishing a trip in another vehicle. */
@@ -39,6 +44,7 @@ export const vehicle = z.object({
   driverName: z.string().nullable(),
   bookingId: id.nullable(),
   bookingNumber: z.string().nullable(),
+  bookingPriority: z.enum(PRIORITIES).nullable(),
 });
 export type Vehicle = z.output<typeof vehicle>;
 
@@ -47,6 +53,7 @@ export const vehicleInput = z.object({
     .toUpperCase()
     .refine((plate) => plate === '' || plateKey(plate) !== '', 'needs letters or digits'),
   type: choice(VEHICLE_TYPES),
+  carries: needsInput.optional(),
   gpsDeviceId: optional(
     z.preprocess((id: string) => (Number.isSafeInteger(id) ? String(id) : id), text(100)),
   ),

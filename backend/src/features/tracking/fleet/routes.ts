@@ -2,8 +2,8 @@ import { fleetApi } from '@ambufleet/core/api/fleet';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { DAY, HOUR, toIso, toMillis } from '@ambufleet/core/time';
-import { and, eq, lte } from 'drizzle-orm';
-import { bookings } from '../../../db/schema/bookings';
+import { and, desc, eq, lte } from 'drizzle-orm';
+import { bookings, urgent } from '../../../db/schema/bookings';
 import type { Actor, Host } from '../../../http/host';
 import { invalid, notFound } from '../../../http/refusals';
 import { inOrganisation } from '../../../http/scope';
@@ -51,9 +51,9 @@ export function fleetRoutes(host: Host): void {
   });
 
   host.route(fleetApi.waiting, async ({ actor, now }) => {
-    const { id, number, vehicleType, planned, scheduledAt, stops, status } = bookings;
+    const { id, number, priority, vehicleType, planned, scheduledAt, stops, status } = bookings;
     const rows = await db
-      .select({ id, number, vehicleType, planned, scheduledAt, stops })
+      .select({ id, number, priority, vehicleType, planned, scheduledAt, stops })
       .from(bookings)
       .where(
         and(
@@ -62,7 +62,7 @@ export function fleetRoutes(host: Host): void {
           lte(scheduledAt, toIso(toMillis(now) + DUE_AHEAD)),
         ),
       )
-      .orderBy(scheduledAt, bookings.serial)
+      .orderBy(desc(urgent), scheduledAt, bookings.serial)
       .limit(MOST_PINS);
     return {
       items: rows.flatMap(({ stops: [first], ...booking }) =>

@@ -73,6 +73,8 @@ export async function loadUnits(db: Db, orgId: string, now: string, ids: string[
       vehicle: {
         ...{ id, orgId, regNumber, type, gpsDeviceId, state, free, maintenance },
         ...{ driverId, driverName, bookingId, bookingNumber },
+        carries: crew.carries,
+        bookingPriority: crew.bookingPriority,
       },
       driverPhone,
       driverBusyWith,
