@@ -30,9 +30,9 @@ export async function placeInTrip(
 ): Promise<string> {
   const inTurn = booking.timeOf(step);
   if (!step.at || !step.assignmentId || !isQueued(booking, step)) return inTurn;
-  const spells = await booking.tx.select().from(assignments).where(eq(assignments.id, step.assignmentId));
+  const matching = await booking.tx.select().from(assignments).where(eq(assignments.id, step.assignmentId));
   const known = (times: (string | null)[]) => times.filter((time) => time !== null).map(toMillis);
-  const earliest = Math.max(...known([found(spells, 'assignment').startedAt, ...before]));
+  const earliest = Math.max(...known([found(matching, 'assignment').startedAt, ...before]));
   const latest = Math.min(...known([latestTimeOf(booking, step), booking.record.droppedAt, ...after]));
   return clampMoment(step.at, earliest, latest);
 }

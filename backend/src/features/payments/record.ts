@@ -59,8 +59,8 @@ async function lockForPayment(context: Context, tx: Db, caller: Caller, id: stri
     .from(bookings)
     .where(and(eq(bookings.id, id), inOrganisation(actor, bookings)))
     .for('no key update');
-  const theirSpells = and(eq(assignments.bookingId, id), eq(assignments.driverId, actor.id));
-  if (actor.role === 'driver' && (await tx.$count(assignments, theirSpells)) === 0)
+  const theirAssignments = and(eq(assignments.bookingId, id), eq(assignments.driverId, actor.id));
+  if (actor.role === 'driver' && (await tx.$count(assignments, theirAssignments)) === 0)
     throw notFound('booking', 'bookingId');
   return new LockedBooking(context, tx, caller, found(rows, 'booking', 'bookingId'));
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
-import { describeSpell } from '@ambufleet/core/spells';
+import { describeInterval } from '@ambufleet/core/intervals';
 import { and, eq } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import type { Actor, Feature } from '../../http/host';
@@ -12,8 +12,8 @@ import { audited, onlyId } from '../audit/auditedWrite';
 import { recordAudit } from '../audit/record';
 import { copyLastWeek } from './copyWeek';
 import { attachDuty } from './duty';
+import { deleteHours, following, hoursAlreadyWorked, touches } from './rosterHours';
 import { checkShift, lockShift, selectShifts } from './shifts';
-import { deleteHours, following, hoursAlreadyWorked, touches } from './spell';
 
 export const shiftsRoutes: Feature = (host) => {
   const { db } = host.context;
@@ -81,7 +81,7 @@ export const shiftsRoutes: Feature = (host) => {
       const hours = await deleteHours(tx, shifts, shift, query, now);
       return {
         subjectId: shift.vehicleId,
-        from: describeSpell(hours),
+        from: describeInterval(hours),
         changes: [{ field: 'driverId', from: shift.driverId, to: null }],
       };
     }),

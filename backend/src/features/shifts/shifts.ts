@@ -1,4 +1,4 @@
-import { describeSpell } from '@ambufleet/core/spells';
+import { describeInterval } from '@ambufleet/core/intervals';
 import { and, eq, getTableColumns, ne, not, or } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import { users } from '../../db/schema/users';
@@ -7,7 +7,7 @@ import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { conflict, found, invalid } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
-import { checkSpell, touches } from './spell';
+import { checkHours, touches } from './rosterHours';
 
 export type ShiftPlan = Pick<typeof shifts.$inferSelect, 'id' | 'driverId' | 'vehicleId' | 'start' | 'end'>;
 
@@ -21,7 +21,7 @@ export function selectShifts(db: Db) {
 
 /** Locks the vehicle and the driver, and refuses a shift that cannot be worked, naming the clash. */
 export async function checkShift(tx: Db, actor: Actor, plan: ShiftPlan): Promise<void> {
-  checkSpell(plan);
+  checkHours(plan);
   const vehicleRows = await tx
     .select()
     .from(vehicles)
@@ -49,7 +49,7 @@ export async function checkShift(tx: Db, actor: Actor, plan: ShiftPlan): Promise
     )
     .limit(1);
   if (clash) {
-    const message = `This overlaps ${clash.driverName}'s shift on ${clash.regNumber}, ${describeSpell(clash)}.`;
+    const message = `This overlaps ${clash.driverName}'s shift on ${clash.regNumber}, ${describeInterval(clash)}.`;
     throw conflict('shift_overlap', message, { shiftId: clash.id });
   }
 }

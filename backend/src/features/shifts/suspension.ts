@@ -1,8 +1,8 @@
-import { within, without } from '@ambufleet/core/spells';
+import { within, without } from '@ambufleet/core/intervals';
 import { and, eq, gt, not, type SQL } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import type { Db } from '../../db/types';
-import { reshape, touches } from './spell';
+import { reshape, touches } from './rosterHours';
 
 type Holder = 'driverId' | 'vehicleId';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { staffDutiesApi, type StaffDuty } from '@ambufleet/core/api/staff';
-import { describeSpell } from '@ambufleet/core/spells';
+import { describeInterval } from '@ambufleet/core/intervals';
 import { and, eq, getTableColumns, gt, ne, type SQL } from 'drizzle-orm';
 import { staff, staffDuties } from '../../db/schema/staff';
 import type { Db } from '../../db/types';
@@ -10,7 +10,7 @@ import { conflict, found } from '../../http/refusals';
 import { visibleRow, visibleTo, when } from '../../http/scope';
 import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
-import { checkSpell, deleteHours, following, hoursAlreadyWorked, touches } from '../shifts/spell';
+import { checkHours, deleteHours, following, hoursAlreadyWorked, touches } from '../shifts/rosterHours';
 
 type StoredDuty = typeof staffDuties.$inferSelect;
 
@@ -42,7 +42,7 @@ export function dutiesToCome(staffId: string, now: string): SQL | undefined {
 }
 
 async function saveDuty(tx: Db, actor: Actor, duty: StoredDuty): Promise<string> {
-  checkSpell(duty);
+  checkHours(duty);
   const members = await tx
     .select()
     .from(staff)
@@ -51,7 +51,7 @@ async function saveDuty(tx: Db, actor: Actor, duty: StoredDuty): Promise<string>
   const { name } = found(members, 'staff member', 'staffId');
   const others = and(eq(staffDuties.staffId, duty.staffId), ne(staffDuties.id, duty.id));
   const [clash] = await selectDuties(tx, actor, and(others, touches(staffDuties, duty.start, duty.end)));
-  if (clash) throw conflict('shift_overlap', `This overlaps ${name}'s duty, ${describeSpell(clash)}.`);
+  if (clash) throw conflict('shift_overlap', `This overlaps ${name}'s duty, ${describeInterval(clash)}.`);
   await tx.insert(staffDuties).values(duty).onConflictDoUpdate({ target: staffDuties.id, set: duty });
   return duty.id;
 }
@@ -95,7 +95,7 @@ export function attachStaffDuties(host: Host): void {
     audited('staff_duty_deleted', async ({ actor, params, query, now }, tx) => {
       const duty = await lockDuty(tx, actor, params.id);
       const hours = await deleteHours(tx, staffDuties, duty, query, now);
-      return { subjectId: duty.staffId, from: describeSpell(hours) };
+      return { subjectId: duty.staffId, from: describeInterval(hours) };
     }),
     (call) => onlyId(call, call.params.id),
   );

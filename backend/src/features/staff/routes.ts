@@ -9,7 +9,7 @@ import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
 import { eraseNotesAbout } from '../audit/record';
 import { readHospital } from '../hospitals/hospitals';
-import { deleteHours } from '../shifts/spell';
+import { deleteHours } from '../shifts/rosterHours';
 import { attachStaffDuties, dutiesToCome } from './duties';
 
 export const staffRoutes: Feature = (host) => {

@@ -18,7 +18,7 @@ import { Row } from '../../ui/Stack';
 import { useZodForm } from '../../ui/useZodForm';
 import { QueryView } from '../QueryView';
 import { RecordDialog } from '../records/RecordDialog';
-import { deletionsOf, reachOfEdit, type ChosenCell } from './spellEditing';
+import { deletionsOf, reachOfEdit, type ChosenCell } from './entryEditing';
 import { useWeek } from './useWeek';
 import { suggestedTimes } from './week';
 import { WeekGrid } from './WeekGrid';
@@ -86,13 +86,13 @@ export function StaffRoster({ hospitalId }: { hospitalId?: string }) {
               />
             </Row>
             <QueryView quiet query={duties}>
-              {(spells) => (
+              {(entries) => (
                 <WeekGrid
                   week={week}
                   heading="Staff member"
                   noun="duty"
                   rows={members}
-                  spells={spells}
+                  entries={entries}
                   rowOf={({ staffId, staffName }) => ({ id: staffId, name: staffName })}
                   onEdit={(record, day) => setEditing({ record, values: record, day, now: serverNow() })}
                   onAdd={add}

@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import type { Week } from './useWeek';
-import { hoursOn, spellsOn, type Spell } from './week';
+import { hoursOn, entriesOn, type RosterEntry } from './week';
 
 const ROWS_AT_A_TIME = 30;
 
@@ -20,20 +20,20 @@ export interface GridRow {
   former?: boolean;
 }
 
-interface WeekGridProps<S extends Spell> {
+interface WeekGridProps<S extends RosterEntry> {
   week: Week;
   /** What the rows are: "Driver". */
   heading: string;
   noun: 'shift' | 'duty';
   rows: readonly GridRow[];
-  spells: readonly S[];
-  rowOf: (spell: S) => GridRow;
-  detailOf?: (spell: S) => string;
-  onEdit: (spell: S, day: number) => void;
+  entries: readonly S[];
+  rowOf: (entry: S) => GridRow;
+  detailOf?: (entry: S) => string;
+  onEdit: (entry: S, day: number) => void;
   onAdd: (rowId: string, day: number) => void;
 }
 
-const toneOf = ({ suspended }: Spell) => (suspended ? 'amber' : 'blue');
+const toneOf = ({ suspended }: RosterEntry) => (suspended ? 'amber' : 'blue');
 
 function withFormer(rows: readonly GridRow[], named: readonly GridRow[]): GridRow[] {
   const all = new Map(rows.map((row) => [row.id, row]));
@@ -41,10 +41,10 @@ function withFormer(rows: readonly GridRow[], named: readonly GridRow[]): GridRo
   return [...all.values()];
 }
 
-function DayCell<S extends Spell>({
+function DayCell<S extends RosterEntry>({
   row,
   day,
-  spells,
+  entries,
   noun,
   detailOf,
   onEdit,
@@ -53,25 +53,25 @@ function DayCell<S extends Spell>({
   const where = `${row.name}, ${formatIst(day, 'ddd D MMM')}`;
   return (
     <>
-      {spells.map((spell) => (
+      {entries.map((entry) => (
         <Touchable
-          key={spell.id + spell.start}
-          aria-label={`${hoursOn(spell, day)} ${detailOf?.(spell) ?? ''} for ${where}`}
+          key={entry.id + entry.start}
+          aria-label={`${hoursOn(entry, day)} ${detailOf?.(entry) ?? ''} for ${where}`}
           activeColor={color.line}
-          onPress={() => onEdit(spell, day)}
-          style={[styles.spell, { backgroundColor: tones[toneOf(spell)].wash }]}
+          onPress={() => onEdit(entry, day)}
+          style={[styles.entry, { backgroundColor: tones[toneOf(entry)].wash }]}
         >
-          <Text variant="caption" tone={toneOf(spell)} style={styles.hours}>
-            {hoursOn(spell, day)}
+          <Text variant="caption" tone={toneOf(entry)} style={styles.hours}>
+            {hoursOn(entry, day)}
           </Text>
           {detailOf && (
-            <Text variant="caption" tone={toneOf(spell)} numberOfLines={1}>
-              {detailOf(spell)}
+            <Text variant="caption" tone={toneOf(entry)} numberOfLines={1}>
+              {detailOf(entry)}
             </Text>
           )}
         </Touchable>
       ))}
-      {spells.length === 0 && !row.former && (
+      {entries.length === 0 && !row.former && (
         <Touchable
           aria-label={`Add a ${noun} for ${where}`}
           onPress={() => onAdd(row.id, day)}
@@ -85,9 +85,9 @@ function DayCell<S extends Spell>({
 }
 
 /** A row for each person or vehicle, and a column for each day; a phone shows the chosen day. */
-export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
-  const { week, heading, spells, rowOf } = props;
-  const rows = withFormer(props.rows, spells.map(rowOf));
+export function WeekGrid<S extends RosterEntry>(props: WeekGridProps<S>) {
+  const { week, heading, entries, rowOf } = props;
+  const rows = withFormer(props.rows, entries.map(rowOf));
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
   const days = useLayout().isPhone ? [week.day] : week.days;
 
@@ -112,7 +112,7 @@ export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
           ))}
         </View>
         {rows.slice(0, limit).map((row) => {
-          const theirs = spells.filter((spell) => rowOf(spell).id === row.id);
+          const theirs = entries.filter((entry) => rowOf(entry).id === row.id);
           return (
             <View key={row.id} role="row" style={styles.row}>
               <Text
@@ -125,7 +125,7 @@ export function WeekGrid<S extends Spell>(props: WeekGridProps<S>) {
               </Text>
               {days.map((day, index) => (
                 <View key={day} role="cell" style={styles.day}>
-                  <DayCell {...props} row={row} day={day} spells={spellsOn(theirs, day, index === 0)} />
+                  <DayCell {...props} row={row} day={day} entries={entriesOn(theirs, day, index === 0)} />
                 </View>
               ))}
             </View>
@@ -149,7 +149,7 @@ const styles = StyleSheet.create({
   head: { backgroundColor: color.fill, borderTopWidth: 0, paddingVertical: gap.md },
   name: { flex: 1.2, alignSelf: 'center', paddingLeft: gap.md },
   day: { flex: 1, gap: gap.xs, justifyContent: 'center' },
-  spell: {
+  entry: {
     justifyContent: 'center',
     minHeight: size.target,
     paddingHorizontal: gap.sm,

@@ -1,4 +1,4 @@
-import { within } from '@ambufleet/core/spells';
+import { within, type Interval } from '@ambufleet/core/intervals';
 import {
   DAY,
   formatIst,
@@ -15,7 +15,7 @@ export const WEEK = 7 * DAY;
 const USUAL_START = 8 * HOUR;
 const USUAL_LENGTH = 12 * HOUR;
 
-export interface Spell {
+export interface RosterEntry {
   id: string;
   start: string;
   end: string;
@@ -28,24 +28,28 @@ export function weekStartOf(moment: Moment): number {
   return startOfIst(moment, 'day') - ((istWeekday(moment) + 6) % 7) * DAY;
 }
 
-export function isLong({ start, end }: Pick<Spell, 'start' | 'end'>): boolean {
+export function isLong({ start, end }: Interval): boolean {
   return toMillis(end) - toMillis(start) > DAY;
 }
 
-export function hoursOf(day: number): Pick<Spell, 'start' | 'end'> {
+export function hoursOf(day: number): Interval {
   return { start: toIso(day), end: toIso(day + DAY) };
 }
 
-/** A long spell shows on each of its days. A night's shows on the next only if it would otherwise go unseen. */
-export function spellsOn<S extends Spell>(spells: readonly S[], day: number, isFirstShown: boolean): S[] {
-  const touching = spells.filter((spell) => within(spell, hoursOf(day)));
-  const starts = ({ start }: Spell) => toMillis(start) >= day;
+/** A long entry shows on each of its days. A night's shows on the next only if it would otherwise go unseen. */
+export function entriesOn<S extends RosterEntry>(
+  entries: readonly S[],
+  day: number,
+  isFirstShown: boolean,
+): S[] {
+  const touching = entries.filter((entry) => within(entry, hoursOf(day)));
+  const starts = ({ start }: RosterEntry) => toMillis(start) >= day;
   if (isFirstShown && !touching.some(starts)) return touching;
-  return touching.filter((spell) => starts(spell) || isLong(spell));
+  return touching.filter((entry) => starts(entry) || isLong(entry));
 }
 
 /** `19:00–07:00 +1` ends on the next day. */
-export function hoursOn({ start, end }: Spell, day: number): string {
+export function hoursOn({ start, end }: RosterEntry, day: number): string {
   if (toMillis(start) < day) return toMillis(end) >= day + DAY ? 'All day' : `Until ${formatTime(end)}`;
   if (toMillis(start) === day && toMillis(end) >= day + DAY) return 'All day';
   if (isLong({ start, end })) return `From ${formatTime(start)}`;
@@ -54,7 +58,7 @@ export function hoursOn({ start, end }: Spell, day: number): string {
 }
 
 /** Today's starts this hour, so that whoever is added can work at once. */
-export function suggestedTimes(day: number, now: number): Pick<Spell, 'start' | 'end'> {
+export function suggestedTimes(day: number, now: number): Interval {
   const today = startOfIst(now, 'day');
   const start = day + (day === today ? Number(formatIst(now, 'H')) * HOUR : USUAL_START);
   return { start: toIso(start), end: toIso(start + USUAL_LENGTH) };

@@ -1,10 +1,10 @@
 import { shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
-import { within } from '@ambufleet/core/spells';
+import { within } from '@ambufleet/core/intervals';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { QueryView } from '../../components/QueryView';
-import type { ChosenCell } from '../../components/roster/spellEditing';
+import type { ChosenCell } from '../../components/roster/entryEditing';
 import { useWeek } from '../../components/roster/useWeek';
 import { suggestedTimes } from '../../components/roster/week';
 import { WeekGrid, type GridRow } from '../../components/roster/WeekGrid';
@@ -46,9 +46,9 @@ export function FleetRoster() {
   const by = params.by === 'vehicle' ? 'vehicle' : 'driver';
   const week = useWeek(params.day, (day) => setParams({ day }));
   const shifts = useAll(shiftsApi.list, { query: week.range });
-  const spells = withGaps(shifts.data ?? [], toServerTime(shifts.dataUpdatedAt));
-  const gaps = spells.filter(
-    (spell) => spell.suspended && within(spell, { start: week.range.from, end: week.range.to }),
+  const entries = withGaps(shifts.data ?? [], toServerTime(shifts.dataUpdatedAt));
+  const gaps = entries.filter(
+    (entry) => entry.suspended && within(entry, { start: week.range.from, end: week.range.to }),
   );
   const everyDriver = useDrivers().data;
   const drivers = everyDriver?.filter(({ active }) => active);
@@ -61,7 +61,7 @@ export function FleetRoster() {
     setEditing({ values: { ...suggestedTimes(day, serverNow()), ...crew }, day, now: serverNow() });
   const { heading, key, name, detail } = VIEWS[by];
 
-  if (spells.length === 0 && (everyDriver?.length === 0 || vehicles?.length === 0)) {
+  if (entries.length === 0 && (everyDriver?.length === 0 || vehicles?.length === 0)) {
     const page = vehicles?.length === 0 ? 'Vehicles' : 'Drivers';
     return (
       <Screen title="Roster">
@@ -111,7 +111,7 @@ export function FleetRoster() {
               heading={heading}
               noun="shift"
               rows={rows}
-              spells={spells}
+              entries={entries}
               rowOf={(shift) => ({ id: shift[key], name: shift[name] })}
               detailOf={(shift) => (shift.suspended ? 'Needs a relief' : shift[detail])}
               onEdit={(record, day) => setEditing({ record, values: record, day, now: serverNow() })}

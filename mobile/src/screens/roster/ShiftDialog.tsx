@@ -1,8 +1,8 @@
 import { shiftInput, shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
-import { within } from '@ambufleet/core/spells';
+import { within } from '@ambufleet/core/intervals';
 import { toIso } from '@ambufleet/core/time';
 import { RecordDialog } from '../../components/records/RecordDialog';
-import { deletionsOf, reachOfEdit, type ChosenCell } from '../../components/roster/spellEditing';
+import { deletionsOf, reachOfEdit, type ChosenCell } from '../../components/roster/entryEditing';
 import { hoursOf, isLong } from '../../components/roster/week';
 import { DateTimeField } from '../../ui/DateTimeField';
 import type { Option } from '../../ui/option';

@@ -1,5 +1,5 @@
 import type { Shift } from '@ambufleet/core/api/shifts';
-import { without } from '@ambufleet/core/spells';
+import { without } from '@ambufleet/core/intervals';
 import { toIso } from '@ambufleet/core/time';
 
 /** The shifts, with each suspended one cut down to the hours that still need a relief. */
