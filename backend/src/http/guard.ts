@@ -34,7 +34,9 @@ export function rateLimit(
     const limit = await count(request);
     if (limit.isAllowed || !limit.isExceeded) return;
     void reply.header('retry-after', limit.ttlInSeconds);
-    throw new Refusal(429, 'too_fast', `Too many requests. Try again in ${limit.ttlInSeconds} seconds.`);
+    throw new Refusal(429, 'too_fast', `Too many requests. Try again in ${limit.ttlInSeconds} seconds.`, {
+      seconds: limit.ttlInSeconds,
+    });
   };
 }
 

@@ -1,4 +1,7 @@
-/** An answer that the caller is meant to read. Its message never holds patient data. */
+/**
+ * An answer that the caller is meant to read. Its message never holds patient data. The driver's app words it from
+ * `code` and `details`, where a `reason` tells apart refusals that share a code.
+ */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
@@ -11,8 +14,8 @@ export class Refusal extends Error {
 }
 
 /** `problem` continues a sentence that starts with the field's name. */
-export function invalid(field: string, problem: string): Refusal {
-  return new Refusal(422, 'invalid', `${field} ${problem}`, { field });
+export function invalid(field: string, problem: string, details?: Record<string, unknown>): Refusal {
+  return new Refusal(422, 'invalid', `${field} ${problem}`, { ...details, field });
 }
 
 export function forbidden(message: string): Refusal {

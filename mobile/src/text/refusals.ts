@@ -7,17 +7,25 @@ import { en } from './languages/en';
 /** Which parameters a refusal has is known only once it has come. */
 const word = t as unknown as (key: string, options: { replace: object }) => string;
 
+const WORDS: Record<string, string> = en.refusal;
+
+export function parametersOf(words: string): string[] {
+  return [...words.matchAll(/\{\{(\w+)/g)].flatMap(([, name]) => name ?? []);
+}
+
 /** What the server refused, from its code and parameters. */
 export function describeRefusal({ code, message, ...details }: Problem): string {
   if (inEnglish()) return message;
-  const name = [`${code}_${details.reason}`, code].find((key) => key in en.refusal);
+  // An installed app may be older or newer than its server.
+  const name = [`${code}_${details.reason}`, code].find(
+    (key) => WORDS[key] && parametersOf(WORDS[key]).every((needed) => needed in details),
+  );
+  if (!name) return t('refusal.unknown', { message });
   const status = BOOKING_STATUSES.find((known) => known === details.status);
   const replace = {
     ...details,
     ...(status && { status: t(`status.${status}`) }),
     ...(typeof details.owed === 'number' && { owed: formatRupees(details.owed) }),
   };
-  const words = name && word(`refusal.${name}`, { replace });
-  // An installed app may be older or newer than its server.
-  return words && !words.includes('{{') ? words : t('refusal.unknown', { message });
+  return word(`refusal.${name}`, { replace });
 }

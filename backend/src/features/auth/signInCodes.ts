@@ -69,6 +69,7 @@ export async function reserveSms(request: CodeRequest): Promise<boolean> {
       429,
       'too_fast',
       `Too many codes. Try again in ${minutes} min, or ask your admin for one.`,
+      { reason: 'codes', minutes },
     );
   }
   const count = { fromAdmin: false, sentInWindow: sentInWindow + 1, windowStart };

@@ -27,7 +27,7 @@ function toPlace({ address, lat, lon, directions, approximate }: PlaceInput): Ha
 }
 
 function noHandover({ number }: BookingRecord) {
-  return conflict('no_handover', `No patient is waiting to be handed over on ${number}.`);
+  return conflict('no_handover', `No patient is waiting to be handed over on ${number}.`, { number });
 }
 
 /** With the patient aboard the status stands, and the relief's first call is at the vehicle that holds them. */

@@ -36,6 +36,7 @@ export function owedOn(booking: LockedBooking, done: string): number {
     throw conflict(
       'fare_pending',
       `${booking.record.number} has no fare yet. A dispatcher must price it first.`,
+      { number: booking.record.number },
     );
   }
   return balance;
@@ -69,7 +70,10 @@ export async function writeOff(
   reason: string,
 ): Promise<void> {
   const owed = owedOn(booking, 'written off');
-  if (owed === 0) throw conflict('nothing_owed', `Nothing is owed on ${booking.record.number}.`);
+  if (owed === 0)
+    throw conflict('nothing_owed', `Nothing is owed on ${booking.record.number}.`, {
+      number: booking.record.number,
+    });
   const forgiven = amount ?? owed;
   if (forgiven > owed) throw invalid('amount', `is more than the ${formatRupees(owed)} owed`);
   await booking.change(

@@ -4,6 +4,7 @@ import type { paymentsApi } from '@ambufleet/core/api/payments';
 import { balanceOf } from '@ambufleet/core/balance';
 import { possibleOriginals } from '@ambufleet/core/duplicatePayment';
 import { formatRupees } from '@ambufleet/core/money';
+import { REVIEW_REASONS } from '@ambufleet/core/reviewReasons';
 import { clampMoment, toMillis } from '@ambufleet/core/time';
 import { and, eq } from 'drizzle-orm';
 import { assignments, bookings } from '../../db/schema/bookings';
@@ -19,9 +20,6 @@ import { selectDriversOf, selectPaymentsOf } from './view';
 
 type PaymentInput = Received<typeof paymentsApi.create>['body'];
 export type PaymentRecord = typeof payments.$inferSelect;
-
-const PHONED_IN = 'The office has already recorded the same amount';
-export const EXCESS = 'More than was owed';
 
 export function withPayment(
   { paid, billed }: BookingRecord,
@@ -40,9 +38,14 @@ export async function applyToBooking(
   const { record } = booking;
   const owed = owedOn(booking, 'paid for');
   if (method === 'billed' && !record.hospitalId)
-    throw invalid('method', 'billed needs a booking with a hospital');
-  if (owed === 0) throw conflict('nothing_owed', `Nothing is owed on ${record.number}.`);
-  if (amount > owed) throw invalid('amount', `is more than the ${formatRupees(owed)} owed`);
+    throw invalid('method', 'billed needs a booking with a hospital', { reason: 'no_hospital' });
+  if (owed === 0)
+    throw conflict('nothing_owed', `Nothing is owed on ${record.number}.`, { number: record.number });
+  if (amount > owed)
+    throw invalid('amount', `is more than the ${formatRupees(owed)} owed`, {
+      reason: 'more_than_owed',
+      owed,
+    });
   await booking.change(
     { ...withPayment(record, method, amount), lastMilestoneAt: at },
     { action: 'payment_recorded', subjectId: id, to: `${formatRupees(amount)} ${method}`, at },
@@ -100,18 +103,18 @@ function strayPart(
 ): { amount: number; reason: string } | null {
   if (actor.role !== 'driver' || input.method === 'billed') return null;
   const all = (reason: string) => ({ amount: input.amount, reason });
-  if (booking.status === 'cancelled') return all('The trip was cancelled');
+  if (booking.status === 'cancelled') return all(REVIEW_REASONS.cancelled);
   if (
     booking.driverId !== actor.id ||
     (input.assignmentId ?? booking.assignmentId) !== booking.assignmentId
   ) {
-    return all('The trip was reassigned');
+    return all(REVIEW_REASONS.reassigned);
   }
   // Without its assignment a payment was not queued, so the driver is there to hear a refusal.
   if (!input.assignmentId) return null;
   const owed = balanceOf(booking);
-  if (owed === null) return all('The trip had no final fare');
-  return input.amount > owed ? { amount: input.amount - owed, reason: EXCESS } : null;
+  if (owed === null) return all(REVIEW_REASONS.unpriced);
+  return input.amount > owed ? { amount: input.amount - owed, reason: REVIEW_REASONS.excess } : null;
 }
 
 /** Returns the id of the applied payment, or of the one in review where nothing could be applied. */
@@ -125,7 +128,9 @@ export async function recordPayment(
   const booking = await lockForPayment(context, tx, caller, input.bookingId);
   const { record } = booking;
   const duplicateOf = await findPhonedIn(booking, input);
-  const stray = duplicateOf ? { amount: input.amount, reason: PHONED_IN } : strayPart(record, caller, input);
+  const stray = duplicateOf
+    ? { amount: input.amount, reason: REVIEW_REASONS.phonedIn }
+    : strayPart(record, caller, input);
   const amount = input.amount - (stray?.amount ?? 0);
   const recordedAt = clampMoment(input.at ?? undefined, record.lastMilestoneAt, now);
   const { bookingId, method } = input;

@@ -3,12 +3,13 @@ import type { Received } from '@ambufleet/core/api/endpoint';
 import type { paymentsApi } from '@ambufleet/core/api/payments';
 import { possibleOriginals } from '@ambufleet/core/duplicatePayment';
 import { formatRupees } from '@ambufleet/core/money';
+import { REVIEW_REASONS } from '@ambufleet/core/reviewReasons';
 import { eq } from 'drizzle-orm';
 import { payments } from '../../db/schema/payments';
 import { conflict, invalid } from '../../http/refusals';
 import { owedOn, tellOfMoney } from '../bookings/settlement';
 import type { LockedPayment } from './corrections';
-import { applyToBooking, EXCESS, type PaymentRecord } from './record';
+import { applyToBooking, type PaymentRecord } from './record';
 import { selectPaymentsOf } from './view';
 
 type Decision = Received<typeof paymentsApi.review>['body'];
@@ -67,7 +68,7 @@ export async function reviewPayment(
       id: randomUUID(),
       position: undefined,
       amount: payment.amount - amount,
-      reviewReason: EXCESS,
+      reviewReason: REVIEW_REASONS.excess,
     };
     await tx.insert(payments).values({ ...payment, ...rest, duplicateOf: null });
   }

@@ -49,7 +49,8 @@ export const receiptsRoutes: Feature = (host) => {
         .values({ bookingId, orgId, path: body.path, signedAt })
         .onConflictDoNothing()
         .returning({ bookingId: signatures.bookingId });
-      if (stored.length === 0) throw conflict('already_signed', `${number} already has a signature.`);
+      if (stored.length === 0)
+        throw conflict('already_signed', `${number} already has a signature.`, { number });
       await booking.audit({ action: 'signed', at: signedAt });
     }),
     () => Promise.resolve({ ok: true as const }),
