@@ -85,7 +85,7 @@ function roleTable(ids) {
     'POST /me/sos': ['R'],
     'PUT /me/duty': ['R', { onDuty: true }],
 
-    ...each('ADH', 'GET /places', 'GET /places/reverse'),
+    ...each('ADH', 'GET /places', 'GET /places/reverse', 'GET /places/hospitals'),
     'POST /route': ['ADH', trip],
     'POST /quotes': ['ADH', { ...trip, hospitalId: ids.hospitals }],
     'POST /quotes/shorter-order': ['ADH', { ...trip, hospitalId: ids.hospitals }],
@@ -122,6 +122,7 @@ function roleTable(ids) {
     ),
     'POST /bookings/{id}/stops/{seq}/confirm-waiting': ['AD', { minutes: 0 }],
     'POST /bookings/{id}/verify-code': ['ADR', { code: '0000' }],
+    'POST /bookings/{id}/ask-drop': ['ADR', {}],
     'POST /bookings/{id}/notes': ['ADR', { note: 'Checking roles' }],
     'PUT /bookings/{id}/signature': ['ADR', { path: 'M1 1L2 2' }],
     ...each(
@@ -271,7 +272,7 @@ async function call(client, route, role = 'admin') {
     .replace(/\{\w+\}/g, '1');
   const query =
     method === 'GET' && /reports|places/.test(path)
-      ? '?from=2027-01-01&to=2027-01-31&at=26.9,75.8&q=Emergency'
+      ? '?from=2027-01-01&to=2027-01-31&at=26.9,75.8&near=26.9,75.8&q=Emergency'
       : '';
   const named = Object.values(ids).some((id) => `${path}${JSON.stringify(body)}`.includes(id));
   return { named, ...(await client.send(method, path + query, body)) };

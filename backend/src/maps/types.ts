@@ -62,5 +62,7 @@ export interface Places {
   describe(point: Point): Promise<Place | null>;
   /** The nearest locality or town. */
   locality(point: Point): Promise<Place | null>;
+  /** The map's hospitals that may take an emergency, by straight line. */
+  hospitalsNear(point: Point, count: number): Promise<Place[]>;
   close(): Promise<void>;
 }

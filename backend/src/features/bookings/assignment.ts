@@ -3,6 +3,7 @@ import type { Handover } from '@ambufleet/core/api/bookingRecord';
 import type { Milestone } from '@ambufleet/core/api/trips';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { unansweredSince } from '@ambufleet/core/handover';
+import { mayStandIn } from '@ambufleet/core/upgrades';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { assignments, bookings } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
@@ -21,6 +22,8 @@ import { handoverLeftBy } from './whereabouts';
 export interface CrewChoice {
   vehicleId: string;
   driverId?: string | null;
+  /** Allows a more capable type than the booked one. */
+  upgrade?: boolean;
 }
 
 type Held = Pick<BookingRecord, 'assignmentId' | 'acceptedAt'> & Record<'vehicleId' | 'driverId', string>;
@@ -40,9 +43,14 @@ async function takenBy(tx: Db, trip: SQL): Promise<Refusal> {
   return conflict('taken', message, winner);
 }
 
-function whyUnfit(crew: Crew, booking: BookingRecord, driverId: string | null | undefined): string | null {
-  // After pickup any vehicle is better than a broken one, but the booked type still sets the fare.
-  if (booking.status === 'pending' && crew.type !== booking.vehicleType) {
+function whyUnfit(
+  crew: Crew,
+  booking: BookingRecord,
+  { driverId, upgrade }: Omit<CrewChoice, 'vehicleId'>,
+): string | null {
+  // With the patient aboard, a bigger vehicle needs no asking for. The booked type sets the fare either way.
+  const standsIn = (upgrade || booking.status !== 'pending') && mayStandIn(crew.type, booking);
+  if (crew.type !== booking.vehicleType && !standsIn) {
     return `is ${VEHICLE_TYPE_NAMES[crew.type]}, and this booking needs ${VEHICLE_TYPE_NAMES[booking.vehicleType]}`;
   }
   if (crew.state === 'maintenance') return 'is in maintenance';
@@ -53,7 +61,7 @@ function whyUnfit(crew: Crew, booking: BookingRecord, driverId: string | null | 
 /** The locks make rivals take turns; the unique indexes on active trips are the guarantee. */
 export async function holdCrew(
   booking: LockedBooking,
-  { vehicleId, driverId }: CrewChoice,
+  { vehicleId, driverId, upgrade }: CrewChoice,
 ): Promise<Held & { regNumber: string }> {
   const {
     tx,
@@ -78,7 +86,7 @@ export async function holdCrew(
 
   const crew = await readCrew();
   if (crew.bookingId) throw await takenBy(tx, eq(bookings.id, crew.bookingId));
-  const unfit = whyUnfit(crew, record, wanted);
+  const unfit = whyUnfit(crew, record, { driverId: wanted, upgrade });
   if (unfit || !crew.driverId) throw conflict('not_available', `${crew.regNumber} ${unfit}.`);
   // A driver may carry their own trip on in a replacement vehicle.
   if (crew.driverBusyWith && crew.driverBusyWith !== record.number) {
@@ -99,6 +107,10 @@ export async function holdCrew(
     assignedBy: actor.id,
     startedAt: now,
   });
+  if (crew.type !== record.vehicleType) {
+    const [from, to] = [record.vehicleType, crew.type].map((type) => VEHICLE_TYPE_NAMES[type]);
+    await booking.audit({ action: 'upgraded', subjectId: vehicleId, from, to });
+  }
   return { ...held, assignmentId, acceptedAt: null, regNumber: crew.regNumber };
 }
 
@@ -175,6 +187,7 @@ export async function unassign(booking: LockedBooking, at: string, note?: string
       assignmentId: null,
       dispatchedAt: null,
       acceptedAt: null,
+      dropAskedAt: null,
       ...finishedWork(record),
       handover: await handoverLeftBy(tx, record, caller.now),
     },

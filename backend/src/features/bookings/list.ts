@@ -3,8 +3,8 @@ import type { Received } from '@ambufleet/core/api/endpoint';
 import { readSerial } from '@ambufleet/core/bookingNumber';
 import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { normalisePhone } from '@ambufleet/core/phone';
-import { and, desc, eq, gte, ilike, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
-import { bookings, owing } from '../../db/schema/bookings';
+import { and, desc, eq, gte, ilike, inArray, lt, not, or, sql, type SQL } from 'drizzle-orm';
+import { bookings, owing, urgent } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { pageByOffset, pageByPosition, type Page } from '../../http/paging';
@@ -29,8 +29,9 @@ function matchesSearch(actor: Actor, text: string): SQL | undefined {
   return and(...text.split(/\s+/).map(inName));
 }
 
-export function listBookings(db: Db, actor: Actor, query: Query): Promise<Page<BookingWithNames>> {
+function pageOf(db: Db, actor: Actor, query: Query, part: SQL): Promise<Page<BookingWithNames>> {
   const matching = and(
+    part,
     visibleTo(actor, bookings),
     query.status?.length ? inArray(bookings.status, query.status) : undefined,
     when(query.hospitalId, (id) => eq(bookings.hospitalId, id)),
@@ -63,4 +64,25 @@ export function listBookings(db: Db, actor: Actor, query: Query): Promise<Page<B
       .where(and(matching, when(position, after)))
       .orderBy(...order.map(desc)),
   );
+}
+
+/** These lead a cursor that is still among the emergencies, and one at the start of the rest. */
+const [AMONG_URGENT, AFTER_URGENT] = ['e', 'r'];
+
+/** Open emergencies, then the rest. They are read apart so that each part follows an index. */
+export async function listBookings(db: Db, actor: Actor, query: Query): Promise<Page<BookingWithNames>> {
+  const { cursor = '', limit } = query;
+  const rest = (limit: number, cursor?: string) =>
+    pageOf(db, actor, { ...query, limit, cursor }, not(urgent));
+  if (cursor === AFTER_URGENT) return rest(limit);
+  if (cursor && !cursor.startsWith(AMONG_URGENT)) return rest(limit, cursor);
+
+  const first = await pageOf(db, actor, { ...query, cursor: cursor.slice(1) }, urgent);
+  if (first.nextCursor) return { ...first, nextCursor: AMONG_URGENT + first.nextCursor };
+  const room = limit - first.items.length;
+  const { items, nextCursor } = await rest(room);
+  return {
+    items: [...first.items, ...items],
+    nextCursor: nextCursor && (room > 0 ? nextCursor : AFTER_URGENT),
+  };
 }

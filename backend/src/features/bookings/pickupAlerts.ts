@@ -1,4 +1,6 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
+import { isActive } from '@ambufleet/core/bookingStatus';
+import { awaitsDrop } from '@ambufleet/core/stops';
 import { toIso } from '@ambufleet/core/time';
 import { hasLeftWithoutCode, waitsToConfirm } from '@ambufleet/core/waiting';
 import { and, eq, isNull } from 'drizzle-orm';
@@ -11,12 +13,18 @@ function hasWaitToConfirm(booking: BookingRecord): boolean {
   return waitsToConfirm(booking).some(({ vouched, billed }) => booking.droppedAt || vouched > billed);
 }
 
-const CONDITIONS: [AlertKind, (booking: BookingRecord) => boolean][] = [
+/** The time itself, so that asking again raises the alert again. */
+function unansweredAskForDrop({ status, stops, dropAskedAt }: BookingRecord): string | false {
+  return isActive(status) && awaitsDrop(stops) && (dropAskedAt ?? false);
+}
+
+const CONDITIONS: [AlertKind, (booking: BookingRecord) => boolean | string][] = [
   ['code_missing', hasLeftWithoutCode],
   ['waiting_to_confirm', hasWaitToConfirm],
+  ['drop_needed', unansweredAskForDrop],
 ];
 
-/** Keeps an alert open for what only the desk can settle: a patient who left without the code, a wait to confirm. */
+/** Keeps an alert open for what only the desk can settle: a missing code, a wait to confirm, a drop to set. */
 export async function followPickups({ context, tx, before, after }: BookingChange): Promise<void> {
   if (!before) return;
   const { orgId, id: bookingId, vehicleId, driverId } = after;

@@ -1,7 +1,9 @@
+import { emergenciesApi } from '@ambufleet/core/api/emergencies';
 import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import type { Host } from '../../http/host';
 import { changeDrop, previewDrop } from './diversion';
+import { askForDrop } from './emergency';
 import { onBooking, readBookingRecord } from './lockedBooking';
 import { accept, codeRefusal, markStop, reissueCode, tryCode } from './milestones';
 import { changeCrew, moveHandover, takeOver } from './relief';
@@ -63,6 +65,11 @@ export function attachTripRoutes(host: Host): void {
   host.write(
     mishapsApi.takeOver,
     onBooking(context, (booking, { body }) => takeOver(booking, body)),
+    render,
+  );
+  host.write(
+    emergenciesApi.askForDrop,
+    onBooking(context, (booking, { body }) => askForDrop(booking, body)),
     render,
   );
   host.route(mishapsApi.previewDrop, (call) => previewDrop(context, call));

@@ -130,6 +130,12 @@ function openOwnPlaces(db: Db) {
       return notErased((await bookOf(actor)).usualDrops.slice(0, limit));
     },
 
+    /** Saved places and usual drops: none is one patient's own. */
+    async shared(actor: Actor): Promise<OwnPlace[]> {
+      const { places, usualDrops } = await bookOf(actor);
+      return notErased(places.filter((place) => place.kind === 'saved' || usualDrops.includes(place)));
+    },
+
     async search(actor: Actor, text: string, near: Point | null, limit: number): Promise<OwnPlace[]> {
       const { places, gazetteer } = await bookOf(actor);
       const typed = spellingOf(phrasesOf(text).flat());

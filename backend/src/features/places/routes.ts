@@ -1,9 +1,11 @@
+import { emergenciesApi } from '@ambufleet/core/api/emergencies';
 import { placesApi, type FoundPlace, type Place } from '@ambufleet/core/api/places';
 import { distanceKm, roundKm, type Point } from '@ambufleet/core/geo';
 import type { Feature } from '../../http/host';
 import { namePosition } from '../../maps/places/finder';
 import { readPastedText, type Reading } from '../../maps/places/pastedText';
 import { readOrganisation } from '../organisation/organisation';
+import { nearestHospitals } from './nearestHospitals';
 import { ownPlacesOf, type OwnPlace } from './ownPlaces';
 import { attachSavedPlaces } from './savedPlaces';
 
@@ -58,6 +60,10 @@ export const placesRoutes: Feature = (host) => {
       .map((place) => present(place, near));
     return { items, notice: reading.notice ?? (items.length === 0 ? whyNothing(reading) : null) };
   });
+
+  host.route(emergenciesApi.nearestHospitals, async ({ actor, query }) => ({
+    items: await nearestHospitals(host.context, actor, query.near),
+  }));
 
   host.route(placesApi.reverse, async ({ query: { at } }) => namePosition(at, await places.describe(at)));
 };

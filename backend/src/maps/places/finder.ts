@@ -85,7 +85,8 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     return town ? toPlace(town, surroundings) : null;
   }
 
-  return { search, findCity, describe: surroundings.describe, locality: surroundings.locality };
+  const { describe, locality, hospitalsNear } = surroundings;
+  return { search, findCity, describe, locality, hospitalsNear };
 }
 
 export type Finder = ReturnType<typeof finderOver>;

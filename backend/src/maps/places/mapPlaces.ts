@@ -9,6 +9,8 @@ export interface MapPlaces {
   gazetteer: Gazetteer;
   /** What a driver would know by sight. */
   landmarks: PointTree;
+  /** Those that an ambulance might take an emergency to. */
+  hospitals: PointTree;
   shops: PointTree;
   streets: PointTree;
   localities: PointTree;
@@ -17,6 +19,22 @@ export interface MapPlaces {
 
 const NAME_TAG = /^(name|(alt|old|short|official|loc|int)_name)(:[a-z]{2,3})?$/;
 const MINOR_AMENITIES = /^(atm|bank|cafe|bar|pub|restaurant|fast_food|pharmacy|dentist|doctors|ice_cream)$/;
+
+/** In India much that is mapped as a hospital treats only teeth, eyes or animals. */
+const NO_CASUALTY =
+  /\b(dent|eye|netra|vet|animal|pashu|pets?\b|ayurv|hom(o?eo)|unani|naturop|fertility|ivf|skin|hair|physio|diagnos|labs?\b|laborator|pharma|dispensary|clinic|hostel|mortuary)/i;
+
+export function mayTakeEmergencies(name: string): boolean {
+  return !NO_CASUALTY.test(name);
+}
+
+function emergencyHospitals(features: readonly NamedFeature[]): SourceEntry[] {
+  return features
+    .filter(({ tags }) => [tags.amenity, tags.healthcare].includes('hospital') && tags.emergency !== 'no')
+    .flatMap((feature) =>
+      toEntry(feature).filter(({ name }) => feature.tags.emergency === 'yes' || mayTakeEmergencies(name)),
+    );
+}
 
 function kindOf(tags: NamedFeature['tags']): Kind | null {
   const { place, amenity = '', healthcare = '', highway, railway } = tags;
@@ -64,6 +82,7 @@ export function buildMapPlaces(features: readonly NamedFeature[]): MapPlaces {
   return {
     gazetteer: buildGazetteer(withoutRepeats(entries)),
     landmarks: treeOf('hospital', 'landmark'),
+    hospitals: buildPointTree(withoutRepeats(emergencyHospitals(features))),
     shops: treeOf('shop'),
     streets: treeOf('street'),
     localities: treeOf('locality'),

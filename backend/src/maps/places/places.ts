@@ -33,6 +33,7 @@ export async function openPlaces(maps: Maps): Promise<Places> {
     findCity: async (name) => (await finder()).findCity(name),
     describe: async (point) => (await finder()).describe(point),
     locality: async (point) => (await finder()).locality(point),
+    hospitalsNear: async (point, count) => (await finder()).hospitalsNear(point, count),
     close: async () => void (await Promise.allSettled([opening])),
   };
 }

@@ -29,14 +29,28 @@ export type Nearest = (point: Point, withinKm: number) => (NamedPoint & { km: nu
 /** The tree measures in degrees, which are not square, so its first few are measured again in km. */
 const SHORTLIST = 3;
 
-export function nearestIn({ names, positions, tree }: PointTree): Nearest {
+/** About the nearest `count` to a point, in no promised order. */
+export function neighboursIn({
+  names,
+  positions,
+  tree,
+}: PointTree): (point: Point, count: number) => NamedPoint[] {
   const index = tree && Flatbush.from(tree);
+  return ({ lat, lon }, count) =>
+    (index?.neighbors(lon, lat, count) ?? []).map((at) => ({
+      name: textAt(names, at),
+      lat: positions[2 * at]!,
+      lon: positions[2 * at + 1]!,
+    }));
+}
+
+export function nearestIn(points: PointTree): Nearest {
+  const neighbours = neighboursIn(points);
   return (point, withinKm) => {
     let nearest: ReturnType<Nearest> = null;
-    for (const at of index?.neighbors(point.lon, point.lat, SHORTLIST) ?? []) {
-      const position = { lat: positions[2 * at]!, lon: positions[2 * at + 1]! };
-      const km = distanceKm(point, position);
-      if (km <= (nearest?.km ?? withinKm)) nearest = { name: textAt(names, at), ...position, km };
+    for (const neighbour of neighbours(point, SHORTLIST)) {
+      const km = distanceKm(point, neighbour);
+      if (km <= (nearest?.km ?? withinKm)) nearest = { ...neighbour, km };
     }
     return nearest;
   };

@@ -2,7 +2,7 @@ import type { Point } from '@ambufleet/core/geo';
 import type { Place } from '../types';
 import type { BundledPlaces } from './bundledPlaces';
 import type { MapPlaces } from './mapPlaces';
-import { buildPointTree, nearestIn, type NamedPoint } from './pointTree';
+import { buildPointTree, nearestIn, neighboursIn, type NamedPoint } from './pointTree';
 
 /** Joins the parts of an address, leaving out any that is missing or has been said. */
 export function joinAddress(...parts: (string | null | undefined)[]): string {
@@ -22,6 +22,7 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
   const [city, districtSeat, anyTown] = [townsUpTo(0), townsUpTo(1), townsUpTo(2)];
   const postalArea = nearestIn(bundled.postalAreas);
   const landmark = nearestIn(map.landmarks);
+  const hospitals = neighboursIn(map.hospitals);
   const shop = nearestIn(map.shops);
   const street = nearestIn(map.streets);
   const mappedLocality = nearestIn(map.localities);
@@ -63,7 +64,14 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
     return area && found(area.name, area.kind, area.approximate);
   }
 
-  return { locality, areaOf, describe };
+  function hospitalsNear(point: Point, count: number): Place[] {
+    return hospitals(point, count).map((hospital) => ({
+      ...{ ...hospital, kind: 'hospital', approximate: false },
+      address: joinAddress(hospital.name, locality(hospital)?.name, town(hospital)?.name),
+    }));
+  }
+
+  return { locality, areaOf, describe, hospitalsNear };
 }
 
 export type Surroundings = ReturnType<typeof surroundingsIn>;

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
 import { nextPlaceOf, nextStopOf } from '@ambufleet/core/nextStop';
+import { awaitsDrop } from '@ambufleet/core/stops';
 import { toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
 import { tripLines } from '../../../db/schema/tracking';
@@ -20,8 +21,8 @@ async function positionOf(tx: Db, vehicleId: string | null): Promise<Point | nul
 async function planApproach(tx: Db, after: BookingRecord, now: string): Promise<void> {
   const start = await positionOf(tx, after.vehicleId);
   const [place, stop] = [nextPlaceOf(after), nextStopOf(after)];
-  if (!start || !place || !stop) return;
-  const waypoints = [...new Set([start, place, stop])].map(({ lat, lon }) => ({ lat, lon }));
+  if (!start || !place) return;
+  const waypoints = [...new Set([start, place, stop ?? place])].map(({ lat, lon }) => ({ lat, lon }));
   const { orgId, id: bookingId, assignmentId } = after;
   await tx.insert(tripLines).values({ orgId, bookingId, assignmentId, waypoints, createdAt: now });
 }
@@ -55,5 +56,6 @@ export async function followBooking({ context, tx, before, after }: BookingChang
   if (after.assignmentId === before.assignmentId && (isReassigned || isHandoverMoved)) {
     await tx.update(tripLines).set({ assignmentId: null }).where(eq(tripLines.bookingId, after.id));
   }
-  if (after.onRoads && (isReassigned || isRerouted || isHandoverMoved)) await planApproach(tx, after, now);
+  const hasWayToDraw = after.onRoads || awaitsDrop(after.stops);
+  if (hasWayToDraw && (isReassigned || isRerouted || isHandoverMoved)) await planApproach(tx, after, now);
 }
