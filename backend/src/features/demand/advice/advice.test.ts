@@ -101,6 +101,7 @@ describe('coverage', () => {
     expect((await driver.api(notificationsApi.list)).items).toMatchObject([
       { kind: 'standby', place: move.to },
     ]);
+    expect((await operator.admin.send('GET', '/audit?action=standby_move_sent')).body.items).toHaveLength(1);
     expect((await measured(operator)).moves).toMatchObject([{ id: move.id, sentAt: expect.any(String) }]);
   });
 });

@@ -53,13 +53,10 @@ export function attachAdvice(host: Host, histories: Histories): void {
       const move = await findMove(db, actor, params.id);
       const name = await landmarkName(places, centreOf(move.cell));
       return commit(async (tx) => {
-        await recordAudit(tx, actor, {
-          action: 'standby_move_sent',
-          subjectId: move.vehicleId,
-          to: name,
-          at: now,
-        });
-        await sendMove(tx, move, name, now);
+        if (await sendMove(tx, move, name, now)) {
+          const action = 'standby_move_sent';
+          await recordAudit(tx, actor, { action, subjectId: move.vehicleId, to: name, at: now });
+        }
         return move.id;
       });
     },

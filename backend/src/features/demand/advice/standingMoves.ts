@@ -68,13 +68,13 @@ export async function findMove(db: Db, actor: Actor, id: string): Promise<Stored
   return move;
 }
 
-/** Telling a driver twice changes nothing. */
+/** Returns false if the driver had been told already. */
 export async function sendMove(
   tx: Db,
   { id, orgId, vehicleId, cell }: StoredMove,
   name: string,
   now: string,
-): Promise<void> {
+): Promise<boolean> {
   const [crew] = await selectCrews(tx, orgId, now, eq(vehicles.id, vehicleId));
   if (!crew?.free || !crew.driverId) throw conflict('vehicle_not_free', 'That vehicle is no longer free.');
   const changed = await tx
@@ -82,8 +82,10 @@ export async function sendMove(
     .set({ state: 'sent', at: now })
     .where(and(eq(standbyMoves.id, id), inArray(standbyMoves.state, ['suggested', 'dismissed'])))
     .returning();
+  if (changed.length === 0) return false;
   const message = { kind: 'standby' as const, vehicleId, place: { ...centreOf(cell), name } };
-  if (changed.length > 0) await notify(tx, orgId, now, [{ userId: crew.driverId, message }]);
+  await notify(tx, orgId, now, [{ userId: crew.driverId, message }]);
+  return true;
 }
 
 export async function dismissMove(tx: Db, { id }: StoredMove, now: string): Promise<void> {
