@@ -43,21 +43,15 @@ const methods = {
   busiestAreas: (mirror: MirrorRef, filter: Filter, resolution: number, limit: number) =>
     busiestAreas(historyOf(mirror), filter, resolution, limit),
   outlook: (mirror: MirrorRef, request: OutlookRequest) => outlookOf(historyOf(mirror), request),
-
-  // These answers can be long, so they are turned into JSON here and not on the server's own thread.
-  heatJson: (mirror: MirrorRef, filter: Filter, resolution: number, now: number, drawnAround?: Point) =>
-    JSON.stringify(heatOf(historyOf(mirror), filter, resolution, now, drawnAround)),
-  forecastJson(mirror: MirrorRef, request: OutlookRequest, drawnAround?: Point) {
+  heat: (mirror: MirrorRef, filter: Filter, resolution: number, now: number, drawnAround?: Point) =>
+    heatOf(historyOf(mirror), filter, resolution, now, drawnAround),
+  forecast(mirror: MirrorRef, request: OutlookRequest, drawnAround?: Point) {
     const { cells: ids, expected, pickups } = outlookOf(historyOf(mirror), request);
     const cells = ids.map((id, cell) => ({
       ...describeCell(id),
       expected: Number(expected[cell]!.toPrecision(5)),
     }));
-    return JSON.stringify({
-      total: sum(expected),
-      cells: drawnAround ? drawable(cells, drawnAround) : cells,
-      pickups,
-    });
+    return { total: sum(expected), cells: drawnAround ? drawable(cells, drawnAround) : cells, pickups };
   },
 };
 
