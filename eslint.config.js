@@ -16,7 +16,7 @@ const LAYERS = {
   'backend/src/features': `privacy|reports|receipts|demand|candidates|dashboard|intake|places|routing|googleTiles|rateCards|staff
     users tracking payments invoices bookings alerts quotes vehicles shifts hospitals auth notifications organisation audit`,
   'mobile/src': 'app screens components map data ui navigation platform text theme',
-  'mobile/src/data': 'push queries offline session',
+  'mobile/src/data': 'duty push queries offline session',
   'mobile/src/screens': foldersOf('mobile/src/screens').join('|'),
 };
 

@@ -42,7 +42,8 @@ const config: ExpoConfig = {
     },
     // A cloud backup would copy the open trips, which name patients, off the phone.
     allowBackup: false,
-    permissions: ['VIBRATE'],
+    // expo-task-manager's jobs outlast a restart, which Android allows only with the second.
+    permissions: ['VIBRATE', 'RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
     blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
       (permission) => `android.permission.${permission}`,
     ),
@@ -53,7 +54,10 @@ const config: ExpoConfig = {
     googleServicesFile: firebaseFiles.ios || undefined,
     supportsTablet: true,
     userInterfaceStyle: 'light',
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
+      // Audio lets a locked iPhone ring on silent. expo-audio's plug-in would add an Android service that we never run.
+      UIBackgroundModes: ['audio'],
       NSLocalNetworkUsageDescription: "Ambufleet connects to your operator's server on this network.",
       ...(allowHttp && { NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } }),
     },
@@ -64,11 +68,17 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Ambufleet uses your location during a trip to show how far the next stop is. It stays on this phone.',
+          'While you are on duty, Ambufleet sends your location to your control room, even with the phone locked.',
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
       },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/adaptive-icon.png', color: RED, sounds: ['./assets/chime.wav'] },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapKeys.android, iosGoogleMapsApiKey: mapKeys.ios }],

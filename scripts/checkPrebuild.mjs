@@ -4,17 +4,54 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const INPUTS = ['app.config.ts', 'react-native.config.js', 'package.json', 'assets'];
+const ANDROID_PERMISSIONS = [
+  'ACCESS_FINE_LOCATION',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_LOCATION',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+];
+const IOS_MODES = ['location', 'audio'];
 const SETTINGS = {
   GOOGLE_MAPS_ANDROID_KEY: 'android-maps-key',
   GOOGLE_MAPS_IOS_KEY: 'ios-maps-key',
   GOOGLE_SERVICES_JSON: './google-services.json',
   GOOGLE_SERVICES_PLIST: './GoogleService-Info.plist',
 };
+
+/** What Android 14 and iOS need before a locked phone may report and ring. */
+function checkBackgroundWork(app, run) {
+  const read = (file) => readFileSync(resolve(app, file), 'utf8');
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const permissions = [
+    ...manifest.matchAll(/<uses-permission android:name="android.permission.(\w+)"\/>/g),
+  ].map(([, name]) => name);
+  for (const name of ANDROID_PERMISSIONS) assert(permissions.includes(name), `Android lacks ${name}`);
+  for (const name of ['ACCESS_BACKGROUND_LOCATION', 'RECORD_AUDIO'])
+    assert(!permissions.includes(name), `Android asks for ${name}, which the app does not use`);
+
+  // Gradle merges the service in from the linked module's own manifest.
+  const { modules } = JSON.parse(run('autolinking', 'resolve', '--json', '--platform', 'android'));
+  const manifestOf = (name) => {
+    const { sourceDir } = modules.find(({ packageName }) => packageName === name).projects[0];
+    return read(join(sourceDir, 'src/main/AndroidManifest.xml'));
+  };
+  assert.match(manifestOf('expo-location'), /LocationTaskService"[^>]*foregroundServiceType="location"/);
+  assert.match(manifestOf('expo-task-manager'), /TaskJobService/);
+  assert(existsSync(join(app, 'android/app/src/main/res/raw/chime.wav')), 'Android lacks the sound');
+
+  const plist = read('ios/Ambufleet/Info.plist');
+  const [modes] = /<key>UIBackgroundModes<\/key>.*?<\/array>/s.exec(plist);
+  for (const mode of IOS_MODES) assert(modes.includes(`>${mode}<`), `iOS lacks the background mode ${mode}`);
+  assert.match(plist, /NSLocationWhenInUseUsageDescription<\/key>\s*<string>While you are on duty/);
+  assert.match(read('ios/Ambufleet/Ambufleet.entitlements'), /usernotifications.time-sensitive/);
+  assert.match(read('ios/Ambufleet.xcodeproj/project.pbxproj'), /chime.wav in Resources/);
+}
 
 function check(app, configured) {
   for (const input of INPUTS) cpSync(join(root, 'mobile', input), join(app, input), { recursive: true });
@@ -37,7 +74,7 @@ function check(app, configured) {
 
   run('cli', 'prebuild', '--no-install');
 
-  assert(holds('ios/Ambufleet/Info.plist', 'how far the next stop is'), 'the location text is missing');
+  checkBackgroundWork(app, run);
   const optional = {
     'the Android map key': holds(
       'android/app/src/main/AndroidManifest.xml',
@@ -64,3 +101,5 @@ for (const configured of [false, true]) {
     rmSync(app, { recursive: true });
   }
 }
+console.log(`Android has a service of type location, and ${ANDROID_PERMISSIONS.join(', ')}.`);
+console.log(`iOS has the background modes ${IOS_MODES.join(' and ')}.`);

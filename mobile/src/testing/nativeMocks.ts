@@ -12,7 +12,12 @@ for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-linking', () => ({ createURL: () => 'ambufleet://' }));
-jest.mock('expo-audio', () => ({ createAudioPlayer: () => ({ play: jest.fn(), seekTo: jest.fn() }) }));
+jest.mock('expo-audio', () => require('./nativePhone').audio);
+jest.mock('expo-battery', () => require('./nativePhone').battery);
+jest.mock('expo-location', () => require('./nativePhone').location);
+jest.mock('expo-notifications', () => require('./nativePhone').notifications);
+jest.mock('expo-task-manager', () => require('./nativePhone').taskManager);
+require('react-native').AppState.currentState = 'active';
 
 jest.mock('expo-secure-store', () => {
   const kept = new Map();

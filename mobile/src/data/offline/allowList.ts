@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
  * All that screens may keep on the device, besides the session and the queue's own store. Any other read
  * stays in memory, since it may name a patient.
  */
-const KEPT_NAMES = ['bookingDraft'] as const;
+const KEPT_NAMES = ['bookingDraft', 'unsentFixes', 'sos'] as const;
 
 type KeptName = (typeof KEPT_NAMES)[number];
 

@@ -1,6 +1,7 @@
 import type { Notification } from '@ambufleet/core/api/notifications';
 
-export type MessageHandler = (message: Notification) => void;
+/** A promise that it returns is waited for, since a background task may be frozen once it ends. */
+export type MessageHandler = (message: Notification) => unknown;
 
 /** The seam for a push vendor. Each function returns its own undoing. */
 export interface PushGateway {

@@ -1,6 +1,6 @@
 import { authApi } from '@ambufleet/core/api/auth';
 import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
-import { notificationsApi } from '@ambufleet/core/api/notifications';
+import { notificationsApi, type Notification } from '@ambufleet/core/api/notifications';
 import { distrustingPortals } from '../offline/actions';
 import type { DeviceStore } from '../offline/deviceStore';
 import { cursorMoved } from '../offline/slices';
@@ -12,17 +12,39 @@ interface GatewayParts {
   deviceName: string;
   intervalMs: number;
   onFault: (error: unknown) => void;
+  /** While this is false it does not poll, and hears only what `carry` brings. */
+  mayPoll?: () => boolean;
 }
 
-/** Push without a vendor: it polls the server, so it works only while the app is open. */
+type Exchange = (since: string | undefined) => Promise<{ items: Notification[]; cursor: string }>;
+
+export interface LocalGateway extends PushGateway {
+  /** Delivers the notifications that come with the answer to some other call. */
+  carry(exchange: Exchange): Promise<void>;
+}
+
+/** Push without a vendor: it polls while the app is open, and behind other apps it rides on the phone's reports. */
 export function createLocalGateway({
   api,
   device,
   deviceName,
   intervalMs,
   onFault,
-}: GatewayParts): PushGateway {
+  mayPoll = () => true,
+}: GatewayParts): LocalGateway {
   const handlers = new Set<MessageHandler>();
+
+  async function carry(exchange: Exchange, isWanted = () => true): Promise<void> {
+    const before = device.store.getState().snapshot;
+    const { items, cursor } = await exchange(before.pushCursor ?? undefined);
+    const { userId, pushCursor } = device.store.getState().snapshot;
+    // If a poll and a report cross, the first to return delivers.
+    if (!isWanted() || userId !== before.userId || pushCursor !== before.pushCursor) return;
+    // In one tick, so that the cursor and whatever the handlers store reach the disk together.
+    device.store.dispatch(cursorMoved(cursor));
+    const handling = items.flatMap((message) => [...handlers].map((handler) => handler(message)));
+    if (items.length > 0) await Promise.all([device.save(), ...handling]);
+  }
 
   function register(userId: string): () => void {
     let stopped = false;
@@ -30,13 +52,10 @@ export function createLocalGateway({
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     async function collect(): Promise<void> {
-      const since = device.store.getState().snapshot.pushCursor ?? undefined;
-      const { items, cursor } = await distrustingPortals(api)(notificationsApi.list, { query: { since } });
-      if (stopped) return;
-      // In one tick, so that the cursor and whatever the handlers store reach the disk together.
-      device.store.dispatch(cursorMoved(cursor));
-      for (const message of items) for (const handler of handlers) handler(message);
-      if (items.length > 0) await device.save();
+      await carry(
+        (since) => distrustingPortals(api)(notificationsApi.list, { query: { since } }),
+        () => !stopped,
+      );
       if (tokenStored || stopped) return;
       await api(authApi.updateProfile, {
         body: { pushToken: `local:${userId}:${deviceName}`.slice(0, 200) },
@@ -46,7 +65,7 @@ export function createLocalGateway({
 
     async function poll(): Promise<void> {
       try {
-        await collect();
+        if (mayPoll()) await collect();
       } catch (error) {
         if (!(error instanceof ApiError)) onFault(error);
       }
@@ -62,6 +81,7 @@ export function createLocalGateway({
 
   return {
     register,
+    carry,
     onMessage(handler) {
       handlers.add(handler);
       return () => void handlers.delete(handler);

@@ -7,6 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { useSelector } from 'react-redux';
 import { serverNow, toServerTime, useNow } from '../../platform/clock';
 import { reportError } from '../../platform/crashReports';
+import { WORKS_WHEN_LOCKED } from '../../platform/location';
 import { api } from '../api';
 import type { TripStep } from '../offline/actions';
 import { createCourier, type Courier } from '../offline/courier';
@@ -20,7 +21,7 @@ const couriers = new Map<string, Courier>();
 export const useDevice = useSelector.withTypes<DeviceState>();
 
 /** One for each user, even across sign-ins, so that no action is ever in flight twice. */
-function courierOf(userId: string): Courier {
+export function courierOf(userId: string): Courier {
   const clocks = { now: serverNow, uptime: () => performance.now() };
   const courier =
     couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, ...clocks });
@@ -44,7 +45,8 @@ export function useSync({ poll = false } = {}) {
     initialDataUpdatedAt: 0,
     retry: false,
     refetchInterval: poll && FAST_POLL,
-    refetchIntervalInBackground: true,
+    // Behind another app, a phone's reports say when there is something to read.
+    refetchIntervalInBackground: !WORKS_WHEN_LOCKED,
   });
   if (updatedAt === null) return { data: undefined, error, refetch, dataUpdatedAt: 0 };
   return { data: true, error, refetch, dataUpdatedAt: updatedAt - toServerTime(0) };

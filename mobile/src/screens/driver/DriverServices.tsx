@@ -1,66 +1,79 @@
 import type { Notification } from '@ambufleet/core/api/notifications';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { isIncoming } from '@ambufleet/core/nextStep';
+import { toMillis } from '@ambufleet/core/time';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
-import { Platform, Vibration } from 'react-native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { isInFront } from '../../data/duty/announce';
+import { beat, settle } from '../../data/duty/service';
+import { useRingsWhenLocked } from '../../data/duty/sharing';
 import { device } from '../../data/offline/device';
-import { noticeChanged, reviewEnded, selectTrips, type DeviceState } from '../../data/offline/slices';
+import { selectTrips, type DeviceState } from '../../data/offline/slices';
 import { isRecent, usePush } from '../../data/push/usePush';
 import { describeMessage } from '../../data/push/wording';
 import { useDevice, useSync } from '../../data/queries/driver';
+import { toServerTime } from '../../platform/clock';
+import { prepareNotices, showNotice, withdrawNotice } from '../../platform/notices';
+import { BEAT } from '../../platform/position';
+import { useT } from '../../text/i18n';
 import { toast } from '../../ui/toast';
-
-const RING = [0, 700, 300, 700, 1500];
-
-/** A browser refuses, with an error in the console, until the page has been touched. */
-function mayVibrate(): boolean {
-  return Platform.OS !== 'web' || navigator.userActivation?.hasBeenActive;
-}
 
 function hasIncomingTrip(state: DeviceState): boolean {
   return selectTrips(state).some(isIncoming);
 }
 
-/** Runs behind every screen of a driver: the queue, push, the ring and the wake lock. */
+function onAppStateChange(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** A closed app cannot begin to report by itself, so the phone tells the driver to open it. */
+function useShiftReminder(): void {
+  const t = useT();
+  const start = useDevice(({ snapshot }) => snapshot.duty?.next?.start);
+  useEffect(() => {
+    const id = 'shift';
+    const words = { title: t('ring.shiftBegun'), body: t('ring.openForTrips') };
+    void prepareNotices(t('ring.channel')).then(() =>
+      start ? showNotice({ id, ...words, at: toMillis(start) - toServerTime(0) }) : withdrawNotice(id),
+    );
+  }, [start, t]);
+}
+
+/** Runs behind every screen of a driver: the queue, push, the beat and the wake lock. */
 export function DriverServices({ userId }: { userId: string }) {
   const { refetch } = useSync({ poll: true });
+  const inFront = useSyncExternalStore(onAppStateChange, isInFront);
   const incoming = useDevice(hasIncomingTrip);
-  const working = useDevice(
-    ({ snapshot }) => !!snapshot.duty?.onDuty || snapshot.trips.some(({ status }) => isActive(status)),
-  );
+  const onTrip = useDevice((state) => selectTrips(state).some(({ status }) => isActive(status)));
+  const onDuty = useDevice(({ snapshot }) => !!snapshot.duty?.onDuty);
+  const ringsWhenLocked = useRingsWhenLocked();
+  const stayAwake = inFront && (onTrip || (onDuty && !ringsWhenLocked));
 
-  async function announce(message: Notification) {
+  async function readAfter(message: Notification) {
     await refetch();
-    if (message.kind !== 'assigned') {
-      toast(describeMessage(message), { trouble: message.kind !== 'standby' && !message.money });
-      if (!hasIncomingTrip(device.store.getState()) && mayVibrate()) Vibration.vibrate(RING);
-    } else if (hasIncomingTrip(device.store.getState())) {
+    if (message.kind === 'assigned' && isRecent(message) && hasIncomingTrip(device.store.getState()))
       toast(describeMessage(message));
-    }
   }
 
-  usePush(userId, (message) => {
-    // Other news of money shows on its trip, and must not push out the dispatcher's last word.
-    if (message.kind === 'payment_reviewed') device.store.dispatch(reviewEnded(message));
-    else if (!message.money)
-      device.store.dispatch(noticeChanged(message.kind === 'assigned' ? null : message));
-    if (isRecent(message)) void announce(message);
-  });
+  usePush(userId, (message) => isInFront() && void readAfter(message));
+  useShiftReminder();
 
+  useEffect(() => void settle({ again: true }), [inFront]);
+  useEffect(() => void settle(), [incoming, onTrip, onDuty]);
   useEffect(() => {
-    if (!incoming || !mayVibrate()) return;
-    Vibration.vibrate(RING, true);
-    return () => Vibration.cancel();
-  }, [incoming]);
+    const timer = setInterval(() => void beat(), BEAT);
+    return () => clearInterval(timer);
+  }, []);
 
-  // Polled push cannot wake a locked phone. A browser may refuse the lock, and the app works without it.
+  // A browser may refuse the lock, and lets it go whenever the page is hidden.
   useEffect(() => {
-    if (!working) return;
+    if (!stayAwake) return;
     const held = activateKeepAwakeAsync();
     void Promise.allSettled([held]);
     return () => void Promise.allSettled([held.then(() => deactivateKeepAwake())]);
-  }, [working]);
+  }, [stayAwake]);
 
   return null;
 }

@@ -7,6 +7,7 @@ import Ambulance from 'lucide-react-native/icons/ambulance';
 import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
+import { useRingsWhenLocked } from '../../data/duty/sharing';
 import { awaitsMoney, isOpen } from '../../data/offline/localTrip';
 import { selectTrips } from '../../data/offline/slices';
 import { useRecentlyCompleted, useDevice, useSync } from '../../data/queries/driver';
@@ -21,13 +22,17 @@ import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CallOfficeButton } from './CallOfficeButton';
 import { HandoverSummary } from './HandoverSummary';
 import { LatestMessage } from './LatestMessage';
 import { NextStepButtons } from './NextStepButtons';
+import { PhoneCheck } from './PhoneCheck';
 import { QueueNotices } from './QueueNotices';
+import { SharingBadge, SharingRequest } from './Sharing';
 import { ShiftCard } from './ShiftCard';
+import { SosButton, SosNotice } from './Sos';
 import { StopSummary } from './StopSummary';
 
 function open({ id }: Booking): void {
@@ -60,7 +65,6 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
       {trip.stops.slice(seq - 1).map((stop) => (
         <StopSummary key={stop.seq} trip={trip} stop={stop} prominent={!handover && stop.seq === seq} />
       ))}
-      {incoming && handover && <CallOfficeButton />}
     </Card>
   );
 }
@@ -104,6 +108,7 @@ export function HomeScreen() {
   const sync = useSync();
   const trips = useDevice(selectTrips);
   const duty = useDevice(({ snapshot }) => snapshot.duty);
+  const whileOnDuty = useRingsWhenLocked() ? 'home.noTripWhenLocked' : 'home.noTripOnDuty';
   const active = trips.find(({ status }) => isActive(status));
   const earlier = (useRecentlyCompleted().data ?? []).filter(
     ({ id }) => !trips.some((trip) => trip.id === id),
@@ -116,22 +121,30 @@ export function HomeScreen() {
       width="form"
       eyebrow={organisation.name}
       title={user.name}
+      actions={<SosButton />}
       footer={active && <MainButtons key={active.assignmentId} trip={active} />}
     >
+      <SosNotice />
+      <SharingBadge />
       <QueryView query={sync}>
         {() => (
           <>
             {active && <ActiveTripCard trip={active} />}
             <QueueNotices />
             <LatestMessage />
+            {(active || duty?.onDuty) && <SharingRequest />}
             {!active && (
               <EmptyState
                 icon={Ambulance}
                 title={t('home.noTrip')}
-                message={duty?.onDuty ? t('home.noTripOnDuty') : t('home.noTripOffDuty')}
+                message={t(duty?.onDuty ? whileOnDuty : 'home.noTripOffDuty')}
               />
             )}
+            <Row>
+              <CallOfficeButton />
+            </Row>
             <TripList title={t('home.toCollect')} trips={trips.filter(awaitsMoney)} />
+            <PhoneCheck />
             {duty && <ShiftCard duty={duty} />}
             <TripList title={t('home.completed')} trips={completed} />
           </>

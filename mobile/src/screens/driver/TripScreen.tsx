@@ -11,12 +11,15 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stack';
 import { Journey } from './Journey';
 import { LatestMessage } from './LatestMessage';
 import { AlreadyPaidNotice } from './MoneyNotices';
 import { NextStepButtons } from './NextStepButtons';
 import { QueueNotices } from './QueueNotices';
 import { Settlement } from './Settlement';
+import { SharingBadge, SharingRequest } from './Sharing';
+import { SosButton, SosNotice } from './Sos';
 
 export function TripScreen() {
   const t = useT();
@@ -33,9 +36,14 @@ export function TripScreen() {
     <Screen
       width="form"
       title={trip?.number ?? t('trip.title')}
-      actions={trip && <StatusBadge status={trip.status} />}
+      actions={<SosButton />}
       footer={held && <NextStepButtons trip={held} />}
     >
+      <SosNotice />
+      <Row wrap>
+        {trip && <StatusBadge status={trip.status} />}
+        <SharingBadge />
+      </Row>
       <QueryView query={sync}>
         {() => (
           <>
@@ -50,6 +58,7 @@ export function TripScreen() {
             <LatestMessage />
             {trip && <AlreadyPaidNotice trip={trip} />}
             {next && ('stop' in next ? <Journey trip={trip} stop={next.stop} /> : <Settlement trip={trip} />)}
+            {next && 'stop' in next && <SharingRequest />}
             {trip && <ErasureNotice booking={trip} />}
             {!trip && (
               <EmptyState

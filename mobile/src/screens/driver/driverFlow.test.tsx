@@ -8,6 +8,7 @@ import { applyAction } from '../../data/offline/localTrip';
 import { setServerAddress } from '../../data/session/serverAddress';
 import { startSession } from '../../data/session/session';
 import { fakeServer, Refusal } from '../../testing/fakeServer';
+import { phone } from '../../testing/nativePhone';
 import { ID, pageOf, sampleBooking, sampleProfile } from '../../testing/samples';
 import { HomeScreen } from './HomeScreen';
 import { driverScreens } from './screens';
@@ -16,10 +17,6 @@ import { TripScreen } from './TripScreen';
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(),
-}));
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: false }),
 }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'cache/Print/1.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -56,6 +53,7 @@ function serveTrip() {
     'PATCH /me': () => profile,
     'GET /health': () => ({ now: new Date().toISOString(), demo: null }),
     'GET /me/duty': () => ({ onDuty: true, current: null, next: null }),
+    'POST /me/fixes': () => ({ notifications: [], cursor: '0', duty: 'trip' }),
     'GET /notifications': () => ({ items: [], cursor: '0' }),
     'GET /bookings': ({ query }) => (query.status.includes(trip.status) ? pageOf(trip) : pageOf()),
     [`POST ${path}/accept`]: ({ body }) => take({ kind: 'accept' }, body),
@@ -98,7 +96,18 @@ test('a driver takes a trip from Accept to a shared receipt, losing signal on th
   await startSession('token');
   render(<App />);
 
+  await waitFor(() => expect(phone.looping.size).toBe(1), SLOW);
+  phone.allows = false;
+  await press('Share my location');
+  await press(/Phone check/);
+  await screen.findByText(/Allow location for this app/, {}, SLOW);
+  await act(async () => void fireEvent.press(screen.getAllByRole('button', { name: 'Open the setting' })[0]));
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await press('Close');
+
   await press('Accept');
+  expect(phone.looping.size).toBe(0);
+  expect(phone.locating).toBeNull();
   expect(vibrate).toHaveBeenCalled();
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
 

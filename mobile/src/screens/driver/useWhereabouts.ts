@@ -1,43 +1,18 @@
 import type { Point } from '@ambufleet/core/geo';
-import { SECOND } from '@ambufleet/core/time';
-import { Accuracy, requestForegroundPermissionsAsync, watchPositionAsync } from 'expo-location';
-import { useEffect, useState } from 'react';
+import { MINUTE } from '@ambufleet/core/time';
+import { useSelector } from 'react-redux';
+import { access, lastPosition } from '../../data/duty/sharing';
+import { serverNow } from '../../platform/clock';
 
-export interface Whereabouts {
-  position: Point | null;
-  refused: boolean;
-}
-
-const WATCH = { accuracy: Accuracy.Balanced, distanceInterval: 50, timeInterval: 10 * SECOND };
-
-let watched: Point | null = null;
-
-/** The position that `useWhereabouts` has on screen, if it has one. */
+/** Where the phone is, unless that is old news. */
 export function shownPosition(): Point | null {
-  return watched;
+  const position = lastPosition.get();
+  return position && serverNow() - position.at < MINUTE ? { lat: position.lat, lon: position.lon } : null;
 }
 
-/** Where the phone is, for the distance to the next stop. It is never sent: tracking is the vehicle's GPS. */
-export function useWhereabouts(): Whereabouts {
-  const [whereabouts, setWhereabouts] = useState<Whereabouts>({ position: null, refused: false });
-
-  useEffect(() => {
-    const watching = requestForegroundPermissionsAsync()
-      .then(({ granted }) => {
-        if (!granted) throw new Error('Location permission refused');
-        return watchPositionAsync(WATCH, ({ coords }) =>
-          setWhereabouts({ position: { lat: coords.latitude, lon: coords.longitude }, refused: false }),
-        );
-      })
-      // Location switched off for the whole phone comes to the same as a refusal.
-      .catch(() => setWhereabouts({ position: null, refused: true }));
-    return () => void watching.then((subscription) => subscription?.remove());
-  }, []);
-
-  useEffect(() => {
-    watched = whereabouts.position;
-    return () => void (watched = null);
-  }, [whereabouts]);
-
-  return whereabouts;
+/** For the distance to the next stop. Location switched off for the whole phone comes to the same as a refusal. */
+export function useWhereabouts(): { position: Point | null; refused: boolean } {
+  useSelector(lastPosition.select);
+  const found = useSelector(access.select);
+  return { position: shownPosition(), refused: found === 'refused' || found === 'switchedOff' };
 }

@@ -140,7 +140,8 @@ export const en = {
     km: '{{km, number}} km',
     continueTrip: 'Continue trip',
     noTrip: 'No trip assigned',
-    noTripOnDuty: 'Keep this app open. It vibrates when a trip comes.',
+    noTripOnDuty: 'Keep this app open. It rings when a trip comes.',
+    noTripWhenLocked: 'It rings when a trip comes, even with the phone locked.',
     noTripOffDuty: 'Trips come only while you are on duty.',
     toCollect: 'Money to collect',
     inReview: '{{amount}} is already paid, and in review',
@@ -338,7 +339,69 @@ export const en = {
     sendAgain: 'Send again',
     dismiss: 'Dismiss',
   },
+  sharing: {
+    ask: 'Let the control room see you',
+    whyInApp:
+      'On duty, this phone tells the control room where you are, even when it is locked. That is also how it rings for a trip. It stops when your duty ends or you sign out.',
+    whyInBrowser:
+      'On duty, this phone tells the control room where you are while this page is open. It stops when your duty ends or you sign out.',
+    agree: 'Share my location',
+    on: 'Sharing your location with the control room',
+    until: 'It stops when your duty ends.',
+  },
+  ring: {
+    channel: 'Trips',
+    answer: 'Tap to accept or decline.',
+    shiftBegun: 'Your shift has begun',
+    openForTrips: 'Open Ambufleet once, so that it can ring for trips.',
+  },
+  sos: {
+    button: 'SOS',
+    ask: 'Send an SOS?',
+    askNote:
+      'It tells the control room that you need help now. To send it at once, hold the SOS button down.',
+    send: 'Send SOS',
+    sending: 'Sending your SOS',
+    unsent: 'No signal: your SOS has not gone yet',
+    unsentNote: 'The app keeps trying. Do not wait: call for help.',
+    sent: 'SOS sent',
+    sentNote: 'It has reached the control room. Call them too if you can.',
+    call: 'Call {{number}}',
+  },
+  check: {
+    title: 'Phone check',
+    ready: 'Ready for trips',
+    faults_one: '{{count}} thing to fix',
+    faults_other: '{{count}} things to fix',
+    fine: 'Fine',
+    toFix: 'To fix',
+    openSetting: 'Open the setting',
+    location: 'Location',
+    refused:
+      'Allow location for this app. Without it, the control room cannot see you, and a locked phone will not ring.',
+    blockedInBrowser:
+      'The browser has blocked location. Allow it in this site’s settings, beside the address bar.',
+    switchedOff:
+      'Turn on the phone’s location. Without it, the control room cannot see you, and a locked phone will not ring.',
+    approximate:
+      'Turn on precise location for this app. A rough one is no use on the map, and the ring may come late.',
+    notifications: 'Notifications',
+    notificationsOff: 'Allow notifications, so that a new trip shows on a locked phone.',
+    sound: 'Sound',
+    soundOff: 'This app’s notifications are silent. Turn their sound on.',
+    untouched: 'Tap the page once after opening it. Until then the browser keeps it silent.',
+    volume: 'Play the ring, and turn the volume up while it plays.',
+    playRing: 'Play the ring',
+    stopRing: 'Stop the ring',
+    battery: 'Battery saving',
+    batterySaver: 'Turn battery saving off while on duty. It can stop a locked phone from ringing.',
+    batteryLimited:
+      'The phone may stop this app to save battery. Find Ambufleet in the list, and choose Unrestricted or Don’t optimise.',
+    inBrowser:
+      'Keep this page open and the screen on. A browser cannot ring or share your location when locked or behind another app.',
+  },
   message: {
+    about: '{{number}}: {{news}}',
     from: 'From dispatch',
     assigned: 'New trip assigned',
     unassigned: 'A trip was taken off you',

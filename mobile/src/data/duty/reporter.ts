@@ -1,0 +1,157 @@
+import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
+import { phoneApi, type PhoneAnswer, type PhoneFix } from '@ambufleet/core/api/phone';
+import { isActive } from '@ambufleet/core/bookingStatus';
+import { isIncoming } from '@ambufleet/core/nextStep';
+import { MINUTE, SECOND, toMillis } from '@ambufleet/core/time';
+import { distrustingPortals, isFinalRefusal } from '../offline/actions';
+import type { Kept } from '../offline/allowList';
+import type { Courier } from '../offline/courier';
+import type { DeviceStore } from '../offline/deviceStore';
+import { selectTrips, selectUnsent } from '../offline/slices';
+import type { LocalGateway } from '../push/localGateway';
+import { isWorthKeeping, ONE_BEAT, withFix } from './trail';
+
+/** Sends one driver's fixes, and learns from the answers what the phone should do. It uses no timer. */
+export interface Reporter {
+  note(fix: PhoneFix): void;
+  /** Call it at least once a beat. It reports if a report is due, and reads the trips if they have changed. */
+  beat(): Promise<void>;
+  isWorking(): boolean;
+  /** The trip that waits for Accept. */
+  unanswered(): { number?: string } | null;
+  /** Drops the fixes that were never sent. */
+  forget(): Promise<void>;
+}
+
+interface ReporterParts {
+  device: DeviceStore;
+  api: ApiClient;
+  gateway: Pick<LocalGateway, 'carry'>;
+  courier: Pick<Courier, 'sync'>;
+  backlog: Kept<PhoneFix[]>;
+  now: () => number;
+  /** Called as soon as an answer is in, before the trips are read. */
+  onAnswer: () => unknown;
+}
+
+/** Fixes in one report. It stays small while the signal is in doubt, or an action waits to be sent. */
+const BATCH = { full: 100, small: 3 };
+const PATIENCE = 8 * SECOND;
+const REREAD_AFTER = 30 * SECOND;
+
+export function createReporter({
+  device,
+  gateway,
+  courier,
+  backlog,
+  now,
+  ...parts
+}: ReporterParts): Reporter {
+  const api = distrustingPortals(parts.api);
+  const state = () => device.store.getState();
+  let unsent: PhoneFix[] = [];
+  let newest: PhoneFix | undefined;
+  let reporting = false;
+  let reached = true;
+  let onDisk = false;
+  let lastWord = '';
+  let outdated = false;
+  /** A new trip that an answer has named, and that the phone has yet to read. */
+  let announced: { number?: string } | null = null;
+  const last = { report: -Infinity, read: -Infinity, save: -Infinity };
+  // The phone's clock can be set back.
+  const since = (time: number) => Math.abs(now() - time);
+
+  const restored = Promise.allSettled([
+    backlog.read().then((kept) => {
+      onDisk = kept !== null;
+      unsent = [...(kept ?? []), ...unsent].reduce(withFix, []);
+    }),
+  ]);
+
+  const onTrip = () => announced !== null || selectTrips(state()).some(({ status }) => isActive(status));
+  const incoming = () => selectTrips(state()).find(isIncoming);
+  const actionsWait = () => selectUnsent(state()).length > 0;
+
+  function isWorking(): boolean {
+    const { duty } = state().snapshot;
+    if (onTrip()) return true;
+    if (reached || !duty?.onDuty) return !!duty?.onDuty;
+    // With no signal, nobody else can say that the shift is over.
+    return [duty.current, duty.next].some(
+      (shift) => shift && toMillis(shift.start) <= now() && now() < toMillis(shift.end),
+    );
+  }
+
+  async function send(): Promise<void> {
+    // The newest go first, so that the map is right at once. The server files the rest as history.
+    const fixes = unsent.slice(-(reached && !actionsWait() ? BATCH.full : BATCH.small));
+    const sent = () => (unsent = unsent.filter((fix) => !fixes.includes(fix)));
+    const tripsBefore = state().snapshot.trips;
+    try {
+      await gateway.carry(async (cursor) => {
+        const answer = await api(phoneApi.report, { timeout: PATIENCE, body: { fixes, since: cursor } });
+        sent();
+        heed(answer, tripsBefore === state().snapshot.trips);
+        return { items: answer.notifications, cursor: answer.cursor };
+      });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (isFinalRefusal(error)) sent();
+      reached = false;
+    }
+  }
+
+  /** `current` is false if the trips changed while the report was on its way, as by a Decline. */
+  function heed({ duty, unanswered, notifications }: PhoneAnswer, current: boolean): void {
+    const word = `${duty} ${unanswered}`;
+    outdated ||= word !== lastWord || notifications.length > 0 || (!reached && actionsWait());
+    [lastWord, reached] = [word, true];
+    const unread = unanswered && current && !state().snapshot.trips.some(({ id }) => id === unanswered);
+    const number = notifications.find(({ bookingId }) => bookingId === unanswered)?.bookingNumber;
+    announced = unread ? { number: number ?? announced?.number } : null;
+  }
+
+  /** Behind another app nothing else polls, so this also sends the actions that had no signal. */
+  async function readTrips(): Promise<void> {
+    const inDoubt = actionsWait() || !!incoming();
+    if (!outdated && !(inDoubt && since(last.read) >= REREAD_AFTER)) return;
+    [outdated, last.read] = [false, now()];
+    const [read] = await Promise.allSettled([courier.sync()]);
+    if (read.status === 'rejected') outdated = true;
+    else announced = null;
+  }
+
+  /** Seldom, since the queue of actions shares the disk. */
+  async function saveBacklog(): Promise<void> {
+    if (reached ? !onDisk || unsent.length > BATCH.small : since(last.save) < MINUTE) return;
+    [onDisk, last.save] = [!reached, now()];
+    await Promise.allSettled([reached ? backlog.erase() : backlog.write(unsent)]);
+  }
+
+  return {
+    isWorking,
+    unanswered: () => incoming() ?? announced,
+
+    note(fix) {
+      if (!isWorthKeeping(fix, newest, onTrip())) return;
+      unsent = withFix(unsent, fix);
+      newest = fix;
+    },
+
+    async beat() {
+      await restored;
+      if (reporting || since(last.report) < (onTrip() ? ONE_BEAT : 2 * ONE_BEAT)) return;
+      [reporting, last.report] = [true, now()];
+      await send().finally(() => (reporting = false));
+      await Promise.all([parts.onAnswer(), saveBacklog(), reached && readTrips()]);
+    },
+
+    async forget() {
+      await restored;
+      const erasing = onDisk && backlog.erase();
+      [unsent, newest, onDisk] = [[], undefined, false];
+      await erasing;
+    },
+  };
+}
