@@ -169,6 +169,7 @@ export function refuseLateDecline({ record, caller }: LockedBooking, { at, assig
   throw conflict(
     'already_begun',
     `The office has ${record.number} as accepted, so it is still yours. Call them if you cannot go.`,
+    { number: record.number },
   );
 }
 
