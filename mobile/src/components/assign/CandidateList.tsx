@@ -6,7 +6,7 @@ import { Candidates } from './Candidates';
 
 interface CandidateListProps {
   booking: Booking;
-  onAssigned: (booking: Booking) => void;
+  onAssigned?: (booking: Booking) => void;
 }
 
 /** Assigns a Pending booking with one tap. */
@@ -14,16 +14,20 @@ export function CandidateList({ booking, onAssigned }: CandidateListProps) {
   const write = useWrite(tripsApi.transition, {
     onSuccess(assigned) {
       toast(`${assigned.regNumber} is dispatched to ${assigned.number}`);
-      onAssigned(assigned);
+      onAssigned?.(assigned);
     },
   });
   return (
     <Candidates
       booking={booking}
       write={write}
-      onChoose={({ vehicleId, driverId }) =>
-        write.mutate({ params: { id: booking.id }, body: { to: 'dispatched', vehicleId, driverId } })
-      }
+      onChoose={({ vehicleId, driverId, type }) => {
+        const upgrade = type !== booking.vehicleType;
+        write.mutate({
+          params: { id: booking.id },
+          body: { to: 'dispatched', vehicleId, driverId, upgrade },
+        });
+      }}
     />
   );
 }

@@ -69,9 +69,10 @@ export function CrewChange({
     return <Notice tone="amber" message={message} />;
   }
 
-  function choose({ vehicleId, driverId }: Candidate) {
+  function choose({ vehicleId, driverId, type }: Candidate) {
+    const upgrade = type !== booking.vehicleType;
     void handleSubmit((change) =>
-      write.mutate({ params: { id }, body: { ...change, vehicleId, driverId, assignmentId } }),
+      write.mutate({ params: { id }, body: { ...change, vehicleId, driverId, upgrade, assignmentId } }),
     )();
   }
 

@@ -1,26 +1,31 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { formatRupees } from '@ambufleet/core/money';
+import { isUrgent } from '@ambufleet/core/urgency';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Lock from 'lucide-react-native/icons/lock';
 import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../data/session/useProfile';
 import { dotted, formatWhen } from '../../text/format';
-import { color, gap } from '../../theme';
+import { color, gap, tones } from '../../theme';
 import { Badge } from '../../ui/Badge';
 import { cardFrame } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { StatusBadge } from '../StatusBadge';
-import { isCodeLocked, needsCall } from './standing';
+import { EmergencyBadge } from './EmergencyBadge';
+import { isCodeLocked, needsCall, needsDrop } from './standing';
 import { fareOf, journeyOf, patientOf } from './wording';
 
 function Trouble({ booking, now }: { booking: Booking; now: number }) {
   const desk = useProfile().user.role !== 'hospital';
   if (isCodeLocked(booking)) return <Badge tone="red" icon={Lock} label="Code locked" />;
   if (desk && needsCall(booking, now)) return <Badge tone="red" icon={Phone} label="Call driver" />;
+  if (needsDrop(booking) && (booking.dropAskedAt || booking.pickedUpAt))
+    return <Badge tone="red" icon={Hospital} label="Drop needed" />;
   return booking.balance ? (
     <Badge tone="amber" label={`${formatRupees(booking.balance)} to collect`} />
   ) : null;
@@ -34,11 +39,12 @@ interface BookingItemProps {
 }
 
 export const BookingItem = memo(function BookingItem({ booking, now, selected, onPress }: BookingItemProps) {
+  const trouble = <Trouble booking={booking} now={now} />;
   return (
     <Touchable
       aria-current={selected || undefined}
       onPress={() => onPress(booking.id)}
-      style={[styles.item, selected && styles.selected]}
+      style={[styles.item, selected && styles.selected, isUrgent(booking) && styles.urgent]}
     >
       <Row justify="space-between">
         <Text variant="cardTitle" numberOfLines={1}>
@@ -61,7 +67,14 @@ export const BookingItem = memo(function BookingItem({ booking, now, selected, o
           </Text>
         )}
       </Row>
-      <Trouble booking={booking} now={now} />
+      {booking.priority === 'emergency' ? (
+        <Row wrap>
+          <EmergencyBadge booking={booking} />
+          {trouble}
+        </Row>
+      ) : (
+        trouble
+      )}
     </Touchable>
   );
 });
@@ -69,5 +82,6 @@ export const BookingItem = memo(function BookingItem({ booking, now, selected, o
 const styles = StyleSheet.create({
   item: { ...cardFrame, gap: gap.xs, paddingHorizontal: gap.lg, paddingVertical: gap.md },
   selected: { borderColor: color.text, backgroundColor: color.fill },
+  urgent: { borderLeftColor: tones.red.solid, borderLeftWidth: 4, paddingLeft: gap.lg - 3 },
   fare: { flexShrink: 0 },
 });

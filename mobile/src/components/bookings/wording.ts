@@ -1,6 +1,8 @@
 import type { Booking, CancelReason, Stop } from '@ambufleet/core/api/bookingRecord';
 import type { Payment } from '@ambufleet/core/api/payments';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { formatRupees } from '@ambufleet/core/money';
+import { dropOf, pickupsOf } from '@ambufleet/core/stops';
 import { dotted } from '../../text/format';
 import { t } from '../../text/i18n';
 
@@ -23,7 +25,14 @@ export function nameBooking(booking: Booking): string {
 
 export function nameStop({ stops }: Booking, { kind, seq }: Stop): string {
   if (kind === 'drop') return t('stop.drop');
-  return stops.length > 2 ? t('stop.pickupOf', { seq, total: stops.length - 1 }) : t('stop.pickup');
+  const total = pickupsOf(stops).length;
+  return total > 1 ? t('stop.pickupOf', { seq, total }) : t('stop.pickup');
+}
+
+/** `ALS at the BLS fare`, where another type than the booked one was sent. */
+export function upgradeOf({ assignedType, vehicleType }: Booking): string | null {
+  if (!assignedType || assignedType === vehicleType) return null;
+  return `${VEHICLE_TYPE_NAMES[assignedType]} at the ${VEHICLE_TYPE_NAMES[vehicleType]} fare`;
 }
 
 export function fareOf({ fareFinal, fareQuoted }: Booking): string {
@@ -44,6 +53,7 @@ function leadingWords(address: string): string {
 
 /** The first words of each end: `Vaishali Nagar +1 → City Hospital`. */
 export function journeyOf({ stops }: Booking): string {
-  const [from, to] = [stops[0], stops.at(-1)].map((stop) => stop && leadingWords(stop.address));
-  return from ? `${from}${stops.length > 2 ? ` +${stops.length - 2}` : ''} → ${to}` : '';
+  const [from, to] = [stops[0], dropOf(stops)].map((stop) => stop && leadingWords(stop.address));
+  const more = pickupsOf(stops).length - 1;
+  return from ? `${from}${more > 0 ? ` +${more}` : ''} → ${to ?? 'drop to come'}` : '';
 }

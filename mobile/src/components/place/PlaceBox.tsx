@@ -2,7 +2,7 @@ import { MAX_SEARCH_LENGTH, type FoundPlace } from '@ambufleet/core/api/places';
 import type { Point } from '@ambufleet/core/geo';
 import Hospital from 'lucide-react-native/icons/hospital';
 import { useEffect, useRef } from 'react';
-import { usePlaceSearch, useUsualDrops } from '../../data/queries/places';
+import { useNearestHospitals, usePlaceSearch, useUsualDrops } from '../../data/queries/places';
 import { inBrowser, KEEPS_KEYBOARD, type KeyPress } from '../../ui/browserProps';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -24,6 +24,8 @@ interface PlaceBoxProps extends Omit<InputProps, 'value' | 'onChange' | 'onKeyPr
   near?: Point | null;
   /** While it is empty, offers the places that patients are most often taken to. */
   offersUsualDrops?: boolean;
+  /** While it is empty, offers the hospitals nearest to here instead, if any is known. */
+  hospitalsNear?: Point | null;
   /** The user has finished with this box, though its `search` may still be under way. */
   onDone?: (search?: Promise<unknown>) => void;
   /** Sees each key first. */
@@ -37,14 +39,17 @@ export function PlaceBox({
   onChange,
   near = null,
   offersUsualDrops = false,
+  hospitalsNear,
   onDone,
   onKeyPress,
   ...input
 }: PlaceBoxProps) {
   const isBlank = text.trim() === '';
   const search = usePlaceSearch(place ? '' : text, near);
-  const usual = useUsualDrops(offersUsualDrops && isBlank);
-  const choices = isBlank ? usual : search.items;
+  const hospitals = useNearestHospitals(isBlank ? hospitalsNear : null);
+  const usual = useUsualDrops(offersUsualDrops && isBlank && hospitals.length === 0);
+  const listed = isBlank ? hospitals : search.items;
+  const choices = usual.length > 0 ? usual : listed;
   const list = useChoiceList(`Places for ${label}`, choices.length, text, isBlank ? -1 : 0);
 
   const latest = useRef({ text, onChange, lastPlace: place as ChosenPlace | null });
@@ -103,9 +108,10 @@ export function PlaceBox({
           action={<Button size="small" kind="secondary" label="Retry" onPress={search.retry} />}
         />
       )}
-      {!isBlank && choices.length > 0 && (
+      {hospitals.length > 0 && <Text variant="caption">Nearest hospitals</Text>}
+      {listed.length > 0 && (
         <Card flush {...list.listProps}>
-          {choices.map((found, index) => (
+          {listed.map((found, index) => (
             <PlaceChoice
               key={`${found.address} ${found.lat} ${found.lon} ${found.kind}`}
               place={found}

@@ -1,3 +1,4 @@
+import type { NearHospital } from '@ambufleet/core/api/emergencies';
 import type { FoundPlace } from '@ambufleet/core/api/places';
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
@@ -9,7 +10,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Star from 'lucide-react-native/icons/star';
 import { dotted } from '../../text/format';
-import { formatKm } from '../../text/travel';
+import { formatEta, formatKm } from '../../text/travel';
 import type { Tone } from '../../theme';
 import { ChoiceRow } from '../../ui/ChoiceRow';
 import { Column } from '../../ui/Stack';
@@ -28,13 +29,13 @@ const KINDS: Record<string, { word?: string; icon: LucideIcon; tone?: Tone }> = 
 };
 
 interface PlaceChoiceProps {
-  place: FoundPlace;
+  place: FoundPlace & Partial<NearHospital>;
   highlighted: boolean;
   onPress: () => void;
 }
 
 export function PlaceChoice({ place, ...rest }: PlaceChoiceProps) {
-  const { name, address, kind, approximate, distanceKm } = place;
+  const { name, address, kind, approximate, distanceKm, roadKm, minutes } = place;
   const { word, icon, tone } = KINDS[kind] ?? { icon: MapPin };
   const area = address
     .split(', ')
@@ -49,7 +50,12 @@ export function PlaceChoice({ place, ...rest }: PlaceChoiceProps) {
       detail={dotted(word, area)}
       trailing={
         <Column gap="none" align="flex-end">
-          {!!distanceKm && <Text variant="caption">{formatKm(distanceKm)}</Text>}
+          {!!minutes && <Text variant="strong">{formatEta(minutes)}</Text>}
+          {roadKm ? (
+            <Text variant="caption">{`${formatKm(roadKm)} by road`}</Text>
+          ) : (
+            !!distanceKm && <Text variant="caption">{formatKm(distanceKm)}</Text>
+          )}
           {approximate && (
             <Text variant="caption" tone="amber">
               Approximate

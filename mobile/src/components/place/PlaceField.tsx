@@ -8,6 +8,7 @@ import { PlaceBox } from './PlaceBox';
 type PlaceFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> & {
   near?: Point | null;
   offersUsualDrops?: boolean;
+  hospitalsNear?: Point | null;
   autoFocus?: boolean;
 };
 

@@ -1,3 +1,4 @@
+import { emergenciesApi, type NearHospital } from '@ambufleet/core/api/emergencies';
 import { formatPosition, placesApi, savedPlacesApi, type FoundPlace } from '@ambufleet/core/api/places';
 import type { Point } from '@ambufleet/core/geo';
 import { SECOND } from '@ambufleet/core/time';
@@ -53,6 +54,12 @@ export function usePlaceSearch(typed: string, near: Point | null) {
 export function useUsualDrops(enabled: boolean): FoundPlace[] {
   const { data } = useRead(placesApi.search, { query: { limit: USUAL_DROPS } }, { enabled });
   return (enabled && data?.items) || [];
+}
+
+export function useNearestHospitals(from: Point | null | undefined): NearHospital[] {
+  const query = { near: from ? formatPosition(from) : '' };
+  const { data } = useRead(emergenciesApi.nearestHospitals, { query }, { enabled: !!from });
+  return (from && data?.items) || [];
 }
 
 export async function nameOfPosition(point: Point): Promise<string> {

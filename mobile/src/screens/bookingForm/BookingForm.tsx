@@ -1,7 +1,10 @@
+import { candidatesApi } from '@ambufleet/core/api/candidates';
 import type { EarlierPatient, LikelyDuplicate } from '@ambufleet/core/api/intake';
 import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { NeedsField } from '../../components/bookings/NeedsField';
+import { useMay } from '../../data/session/useProfile';
 import { color, corner, gap, lift } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
 import { focusGently } from '../../ui/browserProps';
@@ -12,6 +15,7 @@ import { useShortcut } from '../../ui/useShortcut';
 import { submitWith } from '../../ui/useZodForm';
 import { CallerField } from './CallerField';
 import { DuplicateWarnings } from './DuplicateWarnings';
+import { EmergencySwitch } from './EmergencySwitch';
 import { FareCard } from './FareCard';
 import { AccountFields, PatientFields } from './PatientFields';
 import { SavedPlaceDialog } from './place/SavedPlaceDialog';
@@ -25,7 +29,7 @@ import { TripMap } from './stops/TripMap';
 import { useStops } from './stops/useStops';
 import type { BookingDraft } from './useBookingForm';
 import { usePricing } from './usePricing';
-import { stopsInUse, type FormValues } from './values';
+import { stopsToSave, type FormValues } from './values';
 import { VehicleTiles } from './VehicleTiles';
 import { WhenFields } from './WhenFields';
 
@@ -47,7 +51,13 @@ interface BookingFormProps {
 const FORM_WIDTH = 500;
 const FARE_WIDTH = 340;
 const FARE_HEIGHT = 250;
-const HINTS = { Enter: 'next', 'Alt+P': 'pickup', 'Alt+1–4': 'type', 'Ctrl+Enter': 'save' };
+const HINTS = {
+  Enter: 'next',
+  'Alt+E': 'emergency',
+  'Alt+P': 'pickup',
+  'Alt+1–4': 'type',
+  'Ctrl+Enter': 'save',
+};
 
 /** One page, in the order of a call: who is calling, from where to where, in what, for whom and when. */
 export function BookingForm({
@@ -61,7 +71,9 @@ export function BookingForm({
   onPatient,
 }: BookingFormProps) {
   const [{ form }, { booking }] = [draft, saving];
-  const isRepeat = useWatch({ control: form.control, name: 'when' }) === 'repeat';
+  const [when, priority] = useWatch({ control: form.control, name: ['when', 'priority'] });
+  const [isRepeat, isEmergency] = [when === 'repeat', priority === 'emergency'];
+  const maySend = useMay()(candidatesApi.list) && isEmergency && when === 'now' && !draft.notes.base;
   const { pageWidth, gutter, isPhone } = useLayout();
   const hasSideMap = pageWidth >= FORM_WIDTH + 280;
   const hasFareOnMap = pageWidth >= FORM_WIDTH + FARE_WIDTH + 180;
@@ -76,17 +88,19 @@ export function BookingForm({
 
   const errorOf = (name: string) => form.getFieldState(name as keyof FormValues).error;
 
-  async function save(): Promise<void> {
+  async function save(sendNearest: boolean): Promise<void> {
     if (isSaving.current) return;
     isSaving.current = true;
     await editor.settled();
-    await submitWith(form, saving.save)().finally(() => (isSaving.current = false));
+    await submitWith(form, (submission) => saving.save({ ...submission, sendNearest }))().finally(
+      () => (isSaving.current = false),
+    );
     showCause();
   }
 
   /** A refused save always has its cause in view: beside its field, or else above the Save button. */
   function showCause(): void {
-    const unplaced = stopsInUse(form.getValues('stops')).find(({ place }) => !place);
+    const unplaced = stopsToSave(form.getValues()).find(({ place }) => !place);
     // A wrong phone number is focused by the form itself.
     if (unplaced && !errorOf('patientPhone')) editor.focus(unplaced.key);
     else if (errorOf('patientAge') && !errorOf('patientPhone')) ageBox.current?.focus();
@@ -97,7 +111,7 @@ export function BookingForm({
     const unseen = Object.keys(form.getValues()).find(errorOf);
     if (unseen) form.setError('root', { message: `${labelOf(unseen)}: ${errorOf(unseen)?.message}` });
   }
-  useShortcut('mod+enter', save, !editor.starred);
+  useShortcut('mod+enter', () => save(maySend), !editor.starred);
 
   function reveal(row: View): void {
     if (!isPhone || !content.current) return;
@@ -140,9 +154,16 @@ export function BookingForm({
                 fareBefore={booking?.fareQuoted}
                 label={isNew ? `Save ${isRepeat ? 'bookings' : 'booking'}` : 'Save changes'}
                 isInDoubt={saving.isInDoubt}
-                onSave={save}
+                onSave={() => save(false)}
+                onSend={maySend ? () => save(true) : undefined}
               />
-              <ShortcutHints hints={isNew ? { ...HINTS, 'Alt+H': 'hold' } : HINTS} />
+              <ShortcutHints
+                hints={{
+                  ...HINTS,
+                  ...(maySend && { 'Ctrl+Enter': 'save and send' }),
+                  ...(isNew && { 'Alt+H': 'hold' }),
+                }}
+              />
             </>
           }
         >
@@ -156,16 +177,23 @@ export function BookingForm({
             <FaultsContext value={faults}>
               <View ref={content} collapsable={false} style={[styles.fields, { paddingHorizontal: gutter }]}>
                 {above}
-                <View onFocus={leaveStops}>
+                <Column gap="md" onFocus={leaveStops}>
+                  <EmergencySwitch form={form} />
                   <CallerField
                     form={form}
                     autoFocus={isNew && !draft.isRestored}
                     onPatient={onPatient}
                     onDone={goToStops}
                   />
-                </View>
+                </Column>
                 {duplicates('same_phone')}
-                <StopList editor={editor} pricing={pricing} reveal={reveal} onDone={goToPatient} />
+                <StopList
+                  isEmergency={isEmergency}
+                  editor={editor}
+                  pricing={pricing}
+                  reveal={reveal}
+                  onDone={goToPatient}
+                />
                 {duplicates('nearby_pickup')}
                 {!hasSideMap && (
                   <View style={styles.preview}>
@@ -176,7 +204,15 @@ export function BookingForm({
                   <VehicleTiles form={form} pricing={pricing} />
                   {!hasFareOnMap && fareCard}
                   <PatientFields form={form} nameBox={nameBox} ageBox={ageBox} />
-                  <WhenFields form={form} mayRepeat={!booking} />
+                  <NeedsField
+                    control={form.control}
+                    name="needs"
+                    label="Needs"
+                    foldedAs="Add needs: oxygen, ventilator…"
+                  />
+                  {!(isEmergency && when === 'now') && (
+                    <WhenFields form={form} mayRepeat={!booking && !isEmergency} />
+                  )}
                   <AccountFields form={form} />
                 </Column>
               </View>

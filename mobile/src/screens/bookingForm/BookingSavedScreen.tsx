@@ -2,6 +2,8 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { candidatesApi } from '@ambufleet/core/api/candidates';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { formatRupees } from '@ambufleet/core/money';
+import { awaitsDrop } from '@ambufleet/core/stops';
+import { isUrgent } from '@ambufleet/core/urgency';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +12,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { AssignSheet } from '../../components/assign/AssignSheet';
+import { CandidateList } from '../../components/assign/CandidateList';
+import { EmergencyBadge } from '../../components/bookings/EmergencyBadge';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useBooking, useSeries } from '../../data/queries/bookings';
@@ -27,6 +31,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useShortcut } from '../../ui/useShortcut';
 import { ShortcutHints } from './ShortcutHints';
+import { WhoWent } from './WhoWent';
 
 const SHARE =
   Platform.OS === 'web' ? { label: 'Copy message', icon: Copy } : { label: 'Share message', icon: Share2 };
@@ -56,6 +61,7 @@ function CodePanel({ booking }: { booking: Booking }) {
         <Text variant="cardTitle" tone="onDark">
           {dotted(number, fareQuoted === null ? 'Fare pending' : formatRupees(fareQuoted))}
         </Text>
+        <EmergencyBadge booking={booking} />
         <StatusBadge status={booking.status} />
       </Row>
       <Text tone="mutedOnDark" align="center">
@@ -67,16 +73,18 @@ function CodePanel({ booking }: { booking: Booking }) {
         )}
         {'\n'}
         {stops.map(({ address }) => address.split(', ')[0]).join(' → ')}
+        {awaitsDrop(stops) && ' → drop to come'}
       </Text>
     </Column>
   );
 }
 
 function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
-  const { id, status, regNumber, driverName } = booking;
+  const { id, status, regNumber } = booking;
   const { organisation } = useProfile();
   const [isAssigning, setAssigning] = useState(false);
   const canAssign = useMay()(candidatesApi.list) && status === 'pending';
+  const isStranded = canAssign && isUrgent(booking);
   const message = shareMessage(organisation, trips);
 
   const assign = () => setAssigning(true);
@@ -90,11 +98,19 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
 
   return (
     <>
-      <CodePanel booking={booking} />
-      {regNumber !== null && status !== 'cancelled' && (
-        <Notice tone="green" icon={Ambulance} message={`Assigned to ${dotted(regNumber, driverName)}`} />
+      {regNumber !== null && status !== 'cancelled' && <WhoWent booking={booking} onChangeCrew={assign} />}
+      {isStranded && (
+        <>
+          <Notice
+            tone="red"
+            title="No vehicle has been sent"
+            message="The emergency is saved, and is first in every list."
+          />
+          <CandidateList booking={booking} />
+        </>
       )}
-      {canAssign && <Button size="large" icon={Ambulance} label="Assign" onPress={assign} />}
+      <CodePanel booking={booking} />
+      {canAssign && !isStranded && <Button size="large" icon={Ambulance} label="Assign" onPress={assign} />}
       <Card title="Message for the caller">
         <Text selectable>{message}</Text>
         <Button kind={canAssign ? 'secondary' : 'dark'} {...SHARE} onPress={share} />

@@ -1,5 +1,6 @@
 import { formatRupees } from '@ambufleet/core/money';
-import { useFormState } from 'react-hook-form';
+import Siren from 'lucide-react-native/icons/siren';
+import { useFormState, useWatch } from 'react-hook-form';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
@@ -7,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { describeDistance } from './FareCard';
 import type { BookingFormState } from './formSchema';
 import type { Pricing } from './usePricing';
+import { leavesDropOpen } from './values';
 
 interface SaveBarProps {
   form: BookingFormState;
@@ -17,6 +19,8 @@ interface SaveBarProps {
   /** The last save got no answer. */
   isInDoubt: boolean;
   onSave: () => unknown;
+  /** Given, it is the main action: saves, and sends the nearest free vehicle. */
+  onSend?: () => unknown;
 }
 
 function summarise(
@@ -35,9 +39,20 @@ function summarise(
   return [now, `Was ${formatRupees(before)}${change}`];
 }
 
-export function SaveBar({ form: { control }, pricing, fareBefore, label, isInDoubt, onSave }: SaveBarProps) {
+export function SaveBar({
+  form: { control },
+  pricing,
+  fareBefore,
+  label,
+  isInDoubt,
+  onSave,
+  onSend,
+}: SaveBarProps) {
   const { errors, isSubmitting } = useFormState({ control });
-  const [fare, detail] = summarise(pricing, fareBefore);
+  const [priority, stops] = useWatch({ control, name: ['priority', 'stops'] });
+  const [fare, detail] = leavesDropOpen({ priority, stops })
+    ? ['Fare pending', 'Priced once the drop is set']
+    : summarise(pricing, fareBefore);
   return (
     <>
       {isInDoubt ? (
@@ -58,8 +73,13 @@ export function SaveBar({ form: { control }, pricing, fareBefore, label, isInDou
           </Text>
           <Text variant="caption">{detail}</Text>
         </Column>
-        <Button label={label} busy={isSubmitting} onPress={onSave} />
+        {onSend ? (
+          <Button size="small" kind="secondary" label="Save only" onPress={onSave} />
+        ) : (
+          <Button label={label} busy={isSubmitting} onPress={onSave} />
+        )}
       </Row>
+      {onSend && <Button icon={Siren} label="Save and send nearest" busy={isSubmitting} onPress={onSend} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { instant, rangeEnd } from '@ambufleet/core/api/fields';
 import { repeatTimes } from '@ambufleet/core/repeats';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { boardingStop, stopsInUse, type FormValues } from './values';
+import { boardingStop, leavesDropOpen, stopsToSave, type FormValues } from './values';
 
 export interface Submission {
   booking: BookingInput;
@@ -28,10 +28,10 @@ export function plannedTrips(values: Pick<FormValues, 'when' | 'scheduledAt' | '
 
 type Fault = [path: PropertyKey[], message: string];
 
-function faultsOfStops({ stops }: FormValues): Fault[] {
-  return stopsInUse(stops).flatMap((stop): Fault[] => {
+function faultsOfStops(values: FormValues): Fault[] {
+  return stopsToSave(values).flatMap((stop): Fault[] => {
     const message = stop.text.trim() ? 'Choose a place from the list, or tap the map.' : 'is required';
-    return stop.place ? [] : [[['stops', stops.indexOf(stop)], message]];
+    return stop.place ? [] : [[['stops', values.stops.indexOf(stop)], message]];
   });
 }
 
@@ -49,14 +49,15 @@ function faultsOfTime(values: FormValues): Fault[] {
 
 /** The server's own rules, with the few that only a half-filled form needs. */
 export const formSchema = z.custom<FormValues>().transform((values, context): Submission => {
-  const inUse = stopsInUse(values.stops);
+  const inUse = stopsToSave(values);
   const checked = bookingInput.safeParse({
     ...values,
+    ...(leavesDropOpen(values) && { manualKm: null }),
     scheduledAt: scheduledTime(values),
     stops: inUse.map((stop) => ({
       ...stop.place,
       address: stop.place?.address.slice(0, 300),
-      kind: stop === inUse.at(-1) ? 'drop' : 'pickup',
+      kind: stop === values.stops.at(-1) ? 'drop' : 'pickup',
       directions: stop.directions,
       boards: stop === boardingStop(values.stops),
     })),

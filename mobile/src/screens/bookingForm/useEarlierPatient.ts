@@ -1,7 +1,7 @@
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import { useRef } from 'react';
 import type { BookingFormState } from './formSchema';
-import { bookingAgain, isSame, type FormValues } from './values';
+import { blankStop, boardingStop, bookingAgain, emergencyType, isSame, type FormValues } from './values';
 
 /** Fills the form from an earlier patient. What this call has already given wins over what the last one gave. */
 export function useEarlierPatient(form: BookingFormState, blank: FormValues) {
@@ -9,6 +9,11 @@ export function useEarlierPatient(form: BookingFormState, blank: FormValues) {
   const unchanged = useRef(blank);
   return (patient: EarlierPatient): void => {
     const [current, earlier] = [form.getValues(), bookingAgain(patient)];
+    // Where they went last time, and in what, says nothing of where an emergency goes.
+    if (current.priority === 'emergency') {
+      earlier.vehicleType = emergencyType(earlier.vehicleType);
+      earlier.stops = [boardingStop(earlier.stops) ?? blankStop(), blankStop()];
+    }
     const isGiven = (name: keyof FormValues): boolean => {
       if (name === 'hospitalId' && blank.hospitalId) return true;
       // BLS is there from the start, so only the touch shows that it was chosen.

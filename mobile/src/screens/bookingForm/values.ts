@@ -1,7 +1,9 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
-import type { VehicleType } from '@ambufleet/core/api/vehicles';
+import type { Need } from '@ambufleet/core/api/needs';
+import type { Priority, VehicleType } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
+import { awaitsDrop, dropOf } from '@ambufleet/core/stops';
 import { boxHolding, type BoxValue } from '../../components/place/chosenPlace';
 
 /** Whether a stop is a pickup or the drop is only a matter of its place in the list. */
@@ -14,11 +16,13 @@ export interface FormStop extends BoxValue {
 }
 
 export interface FormValues {
+  priority: Priority;
   patientPhone: string;
   patientName: string;
   patientAge: number | null;
   patientSex: Booking['patientSex'];
   condition: string;
+  needs: Need[];
   vehicleType: VehicleType;
   hospitalId: string | null;
   referralSource: string;
@@ -45,6 +49,7 @@ export function blankValues(hospitalId: string | null): FormValues {
       stops: [blankStop(), blankStop()],
       manualKm: null,
     },
+    ...{ priority: 'routine', needs: [] },
     ...{ when: 'now', scheduledAt: '', weekdays: [], until: '' },
   };
 }
@@ -62,11 +67,13 @@ function toFormStop(stop: Stop): FormStop {
   });
 }
 
-type Trip = Omit<EarlierPatient, 'bookingId' | 'trips'>;
+type Trip = Omit<EarlierPatient, 'bookingId' | 'trips'> & { needs?: Need[] };
 
 /** The same patient and stops, wanted now. */
 export function bookingAgain(trip: Trip): FormValues {
   const blank = blankValues(trip.hospitalId);
+  const stops = trip.stops.map(toFormStop);
+  if (awaitsDrop(trip.stops)) stops.push({ ...blankStop(), key: 'no-drop' });
   return {
     ...blank,
     patientPhone: trip.patientPhone?.replace(/^\+91/, '') ?? '',
@@ -76,20 +83,28 @@ export function bookingAgain(trip: Trip): FormValues {
     condition: trip.condition ?? '',
     vehicleType: trip.vehicleType,
     referralSource: trip.referralSource ?? '',
-    stops: trip.stops.length > 0 ? trip.stops.map(toFormStop) : blank.stops,
+    needs: trip.needs ?? [],
+    stops: stops.length > 0 ? stops : blank.stops,
   };
 }
 
 /** From the drop back to where the patient boarded. */
 export function returnTrip(trip: Trip): FormValues {
-  const [drop, home] = [trip.stops.at(-1), trip.stops.find(({ boards }) => boards)];
-  const stops = drop && home ? [drop, home].map((stop) => ({ ...stop, boards: stop === drop })) : [];
+  const [drop, home] = [dropOf(trip.stops), trip.stops.find(({ boards }) => boards)];
+  const stops: Stop[] =
+    drop && home
+      ? [
+          { ...drop, kind: 'pickup', boards: true },
+          { ...home, kind: 'drop', boards: false },
+        ]
+      : [];
   return bookingAgain({ ...trip, stops });
 }
 
 export function valuesOf(booking: Booking): FormValues {
   return {
     ...bookingAgain(booking),
+    priority: booking.priority,
     manualKm: booking.source === 'manual' ? booking.routeKm : null,
     ...(booking.scheduledAt !== booking.createdAt && {
       when: 'later',
@@ -107,6 +122,20 @@ export function stopLabel(index: number, count: number): string {
 export function stopsInUse(stops: readonly FormStop[]): FormStop[] {
   const pickups = stops.slice(0, -1).filter(({ text }) => text.trim() !== '');
   return [...(pickups.length > 0 ? pickups : stops.slice(0, 1)), ...stops.slice(-1)];
+}
+
+/** An emergency's drop may be left empty, to be set later. */
+export function leavesDropOpen({ priority, stops }: Pick<FormValues, 'priority' | 'stops'>): boolean {
+  return priority === 'emergency' && stops.at(-1)?.text.trim() === '';
+}
+
+export function stopsToSave(values: Pick<FormValues, 'priority' | 'stops'>): FormStop[] {
+  return stopsInUse(values.stops).slice(0, leavesDropOpen(values) ? -1 : undefined);
+}
+
+/** An emergency starts from life support, whatever the form held. */
+export function emergencyType(type: VehicleType): VehicleType {
+  return type === 'ALS' ? type : 'BLS';
 }
 
 export function positionsOf(stops: readonly FormStop[]): Point[] {

@@ -4,7 +4,8 @@ import { SECOND } from '@ambufleet/core/time';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
-import { isCodeLocked, isFarePending, needsCall } from '../../components/bookings/standing';
+import { LacksNotice } from '../../components/bookings/LacksNotice';
+import { isCodeLocked, isFarePending, needsCall, needsDrop } from '../../components/bookings/standing';
 import { useProfile } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
 import { useNow } from '../../platform/clock';
@@ -18,6 +19,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { ACTIONS, actionsFor, type Action } from './actions';
+import { DropNotice } from './DropNotice';
 import { HandoverNotice } from './HandoverNotice';
 
 const PAGES: Partial<Record<Action, (booking: Booking) => void>> = {
@@ -51,7 +53,8 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
   const [moreOpen, setMoreOpen] = useState(false);
   const actions = actionsFor(booking, role);
   const locked = isCodeLocked(booking);
-  const inNotices: Action[] = locked ? ['price', 'moveHandover', 'reissue'] : ['price', 'moveHandover'];
+  const inNotices: Action[] = ['price', 'setDrop', 'moveHandover'];
+  if (locked) inNotices.push('reissue');
   const listed = actions.filter((action) => !inNotices.includes(action));
   const buttons = listed.slice(0, isPhone ? 2 : 3);
   const rest = listed.slice(buttons.length);
@@ -87,7 +90,9 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
           action={button('reissue')}
         />
       )}
-      {isFarePending(booking) && (
+      <LacksNotice booking={booking} />
+      {needsDrop(booking) && <DropNotice booking={booking} setDrop={button('setDrop')} />}
+      {isFarePending(booking) && !needsDrop(booking) && (
         <Notice
           tone="amber"
           title="Fare pending"

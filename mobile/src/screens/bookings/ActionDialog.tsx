@@ -7,6 +7,7 @@ import { AdjustFareDialog, PriceDialog, WriteOffDialog } from './dialogs/moneyDi
 import { MoveHandoverDialog } from './dialogs/MoveHandoverDialog';
 import { PaymentDialog } from './dialogs/PaymentDialog';
 import type { BookingDialogProps } from './dialogs/props';
+import { SetDropDialog } from './dialogs/SetDropDialog';
 import { StandInDialog } from './dialogs/StandInDialog';
 import { CancelDialog, ReissueDialog, UnassignDialog } from './dialogs/tripDialogs';
 import { TripReplay } from './replay/TripReplay';
@@ -26,6 +27,7 @@ function ReplayDialog({ booking, onClose }: BookingDialogProps) {
 const DIALOGS: Partial<Record<Action, ComponentType<BookingDialogProps>>> = {
   assign: CrewDialog,
   changeCrew: CrewDialog,
+  setDrop: SetDropDialog,
   changeDrop: ChangeDropDialog,
   moveHandover: MoveHandoverDialog,
   replay: ReplayDialog,

@@ -1,6 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { useState } from 'react';
+import { EmergencyBadge } from '../../components/bookings/EmergencyBadge';
 import { ErasureNotice } from '../../components/bookings/ErasureNotice';
 import { nameBooking, patientOf } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
@@ -41,7 +42,10 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
           <Column grow>
             <Text variant="section">{patientOf(booking)}</Text>
           </Column>
-          <StatusBadge status={booking.status} />
+          <Column gap="xs" align="flex-end">
+            <StatusBadge status={booking.status} />
+            <EmergencyBadge booking={booking} />
+          </Column>
         </Row>
         <Text tone="muted">
           {dotted(

@@ -1,10 +1,12 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { nameNeeds } from '@ambufleet/core/api/needs';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { openHandover } from '@ambufleet/core/handover';
 import { formatPhone } from '@ambufleet/core/phone';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Phone from 'lucide-react-native/icons/phone';
 import Share from 'lucide-react-native/icons/share-2';
+import { upgradeOf } from '../../components/bookings/wording';
 import { useProfile } from '../../data/session/useProfile';
 import { dotted, formatTime } from '../../text/format';
 import { shareMessage } from '../../text/shareMessage';
@@ -65,6 +67,7 @@ export function PatientCard({ booking }: { booking: Booking }) {
         {dotted(patientAge !== null && `${patientAge} years`, SEX_NAMES[patientSex]) || 'Not known'}
       </Fact>
       <Fact label="Contact">{patientPhone ? formatPhone(patientPhone) : 'None'}</Fact>
+      {booking.needs.length > 0 && <Fact label="Needs">{nameNeeds(booking.needs)}</Fact>}
       {referralSource !== null && <Fact label="Referred by">{referralSource}</Fact>}
       {condition !== null && (
         <Column gap="none">
@@ -79,6 +82,7 @@ export function PatientCard({ booking }: { booking: Booking }) {
 export function CrewCard({ booking }: { booking: Booking }) {
   const { status, regNumber, driverName, driverPhone, acceptedAt, handover } = booking;
   if (!regNumber) return null;
+  const upgrade = upgradeOf(booking);
   return (
     <Card>
       <Row gap="md">
@@ -86,6 +90,7 @@ export function CrewCard({ booking }: { booking: Booking }) {
         <Column grow gap="none">
           <Text variant="cardTitle">{regNumber}</Text>
           <Text selectable>{dotted(driverName, driverPhone && formatPhone(driverPhone))}</Text>
+          {upgrade && <Text variant="caption">{upgrade}</Text>}
           {(status === 'dispatched' || openHandover(booking)) && (
             <Text variant="caption">
               {acceptedAt ? `Accepted at ${formatTime(acceptedAt)}` : 'Not accepted yet'}

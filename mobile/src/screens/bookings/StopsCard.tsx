@@ -1,4 +1,5 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { pickupsOf } from '@ambufleet/core/stops';
 import { MINUTE } from '@ambufleet/core/time';
 import { measureWait } from '@ambufleet/core/waiting';
 import { StyleSheet } from 'react-native';
@@ -49,7 +50,7 @@ export function StopsCard({ booking }: { booking: Booking }) {
             <Text variant="caption">
               {dotted(
                 nameStop(booking, stop),
-                stop.boards && stops.length > 2 && 'patient boards',
+                stop.boards && pickupsOf(stops).length > 1 && 'patient boards',
                 stop.approximate && 'approximate pin',
                 stop.arrivedAt && `arrived ${formatTime(stop.arrivedAt)}`,
                 stop.leftAt && `left ${formatTime(stop.leftAt)}`,

@@ -18,7 +18,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Scale from 'lucide-react-native/icons/scale';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { isFarePending } from '../../components/bookings/standing';
+import { isFarePending, needsDrop } from '../../components/bookings/standing';
 
 /** In the order that they are offered. */
 export const ACTIONS = {
@@ -30,6 +30,7 @@ export const ACTIONS = {
   standIn: { label: 'Act for the driver', icon: Hand },
   unassign: { label: 'Unassign', icon: Undo },
   changeCrew: { label: 'Change crew', icon: Repeat },
+  setDrop: { label: 'Set drop', icon: MapPin },
   changeDrop: { label: 'Change drop', icon: MapPin },
   moveHandover: { label: 'Set handover place', icon: MapPin },
   reissue: { label: 'Re-issue code', icon: KeyRound },
@@ -54,16 +55,17 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
     pay: desk && owed,
     track: steering,
     edit: pending,
-    price: desk && isFarePending(booking),
+    price: desk && isFarePending(booking) && !needsDrop(booking),
     standIn: steering,
     unassign: desk && status === 'dispatched',
     changeCrew: steering,
-    changeDrop: steering,
+    setDrop: desk && needsDrop(booking),
+    changeDrop: steering && !needsDrop(booking),
     moveHandover: desk && openHandover(booking) !== null,
     reissue: desk && isBeforePickup(status),
     replay: desk && booking.droppedAt !== null && stops.length > 0,
     bookAgain: stops.length > 0,
-    returnTrip: stops.length > 0 && status !== 'cancelled',
+    returnTrip: stops.length > 0 && status !== 'cancelled' && !needsDrop(booking),
     adjust: desk && fareFinal !== null,
     writeOff: role === 'admin' && owed,
     cancel: desk ? isBeforePickup(status) : pending,

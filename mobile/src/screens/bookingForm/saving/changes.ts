@@ -1,3 +1,4 @@
+import { nameNeeds } from '@ambufleet/core/api/needs';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { roundKm } from '@ambufleet/core/geo';
 import { normalisePhone } from '@ambufleet/core/phone';
@@ -20,6 +21,8 @@ const WITH_WHEN = ['scheduledAt', 'weekdays', 'until'] as const;
 
 /** A field added to the form does not compile until it is here. */
 const PARTS: Record<Exclude<keyof FormValues, 'stops' | (typeof WITH_WHEN)[number]>, Part> = {
+  priority: { label: 'Priority' },
+  needs: { label: 'Needs', describe: ({ needs }) => nameNeeds(needs) || 'none' },
   patientPhone: {
     label: 'Phone',
     stored: ({ patientPhone }) => normalisePhone(patientPhone) ?? patientPhone,

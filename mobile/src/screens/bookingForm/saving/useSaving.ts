@@ -16,6 +16,9 @@ import type { BookingDraft } from '../useBookingForm';
 import type { FormValues } from '../values';
 import { changesBetween, partDiffers } from './changes';
 
+/** A vehicle is sent in the save's own step, so a lost answer can send no second one. */
+type Order = Submission & { sendNearest?: boolean };
+
 /** The days of a repeat, and whether it is one, are fixed once it is booked. */
 export function reshapesRepeat(stored: FormValues, values: FormValues): boolean {
   return [stored.when, values.when].includes('repeat') && partDiffers('when', stored, values);
@@ -75,10 +78,11 @@ export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStor
     return () => clearInterval(timer);
   }, [isInDoubt]);
 
-  async function send({ booking: fields, repeat }: Submission, attempt: Attempt, base?: Stored) {
+  async function send({ booking: fields, repeat, sendNearest }: Order, attempt: Attempt, base?: Stored) {
     const keyed = { idempotencyKey: attempt.key };
     if (!base) {
-      if (!repeat) return [await api(bookingsApi.create, { ...keyed, body: fields })];
+      const dispatch = sendNearest && { sendNearest, upgrade: true };
+      if (!repeat) return [await api(bookingsApi.create, { ...keyed, body: { ...fields, ...dispatch } })];
       return (await api(bookingsApi.createSeries, { ...keyed, body: { ...fields, ...repeat } })).items;
     }
     const { id, version, values } = base;
@@ -100,7 +104,7 @@ export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStor
     return trips.map(({ id }) => id);
   }
 
-  async function store(submission: Submission, values: FormValues): Promise<Booking | undefined> {
+  async function store(submission: Order, values: FormValues): Promise<Booking | undefined> {
     const found = await settle();
     const { base } = draft.latestNotes();
     if (base?.isOwnSave && changesBetween(base.values, values).length === 0)
@@ -138,7 +142,7 @@ export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStor
     /** A save got no answer, so it may or may not be stored. */
     isInDoubt,
     leaveFor,
-    async save(submission: Submission): Promise<void> {
+    async save(submission: Order): Promise<void> {
       setSending(true);
       try {
         const saved = await store(submission, form.getValues());

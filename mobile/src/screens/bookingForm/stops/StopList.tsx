@@ -21,6 +21,7 @@ import type { Stops } from './useStops';
 interface StopListProps {
   editor: Stops;
   pricing: Pricing;
+  isEmergency: boolean;
   /** Brings a row to the top of the screen, so that its results show above a phone's keyboard. */
   reveal: (row: View) => void;
   /** Enter was pressed in the last box. */
@@ -45,7 +46,7 @@ function ShorterOrderOffer({ editor, pricing: { shorterOrder } }: Pick<StopListP
   );
 }
 
-export function StopList({ editor, pricing, reveal, onDone }: StopListProps) {
+export function StopList({ editor, pricing, isEmergency, reveal, onDone }: StopListProps) {
   const { stops } = editor;
   const inUse = stopsInUse(stops);
   const legs = pricing.isUpdating ? undefined : pricing.quote?.legs;
@@ -81,6 +82,7 @@ export function StopList({ editor, pricing, reveal, onDone }: StopListProps) {
               editor={editor}
               stop={stop}
               index={index}
+              isEmergency={isEmergency}
               leg={legs?.[inUse.indexOf(stop)]}
               isEstimate={!!pricing.quote?.estimateReason}
               dragProps={drag.handleProps(index)}

@@ -3,7 +3,8 @@ import type { Leg } from '@ambufleet/core/api/routing';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type TextInput, type ViewProps } from 'react-native';
 import { PlaceBox } from '../../../components/place/PlaceBox';
 import { useMay } from '../../../data/session/useProfile';
 import { dotted } from '../../../text/format';
@@ -15,7 +16,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { Input } from '../../../ui/Input';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { stopLabel, type FormStop } from '../values';
+import { boardingStop, stopLabel, type FormStop } from '../values';
 import { StopHandle } from './StopHandle';
 import type { Stops } from './useStops';
 
@@ -23,6 +24,7 @@ interface StopRowProps {
   editor: Stops;
   stop: FormStop;
   index: number;
+  isEmergency: boolean;
   /** To the next stop. */
   leg?: Leg;
   isEstimate: boolean;
@@ -31,13 +33,32 @@ interface StopRowProps {
   onDone: (search?: Promise<unknown>) => void;
 }
 
-export function StopRow({ editor, stop, index, leg, isEstimate, dragProps, onTyping, onDone }: StopRowProps) {
+export function StopRow({
+  editor,
+  stop,
+  index,
+  isEmergency,
+  leg,
+  isEstimate,
+  dragProps,
+  onTyping,
+  onDone,
+}: StopRowProps) {
   const { key, place, directions } = stop;
   const count = editor.stops.length;
   const label = stopLabel(index, count);
   const isDrop = index === count - 1;
   const error = editor.errorOf(index);
   const maySave = useMay()(savedPlacesApi.create);
+  // An emergency's pin is rough, so the caller's own words come straight after it.
+  const wantsWords = isEmergency && !isDrop;
+  const wordsBox = useRef<TextInput>(null);
+
+  function goOn(search?: Promise<unknown>): void {
+    if (!wantsWords) return onDone(search);
+    editor.leave(search);
+    wordsBox.current?.focus();
+  }
 
   function moveWithAlt(event: KeyPress): void {
     if (!event.nativeEvent.altKey || arrowStep(event) === 0) return;
@@ -57,13 +78,14 @@ export function StopRow({ editor, stop, index, leg, isEstimate, dragProps, onTyp
         />
       </Column>
       <Column grow gap="xs">
-        <Field label={label} error={error}>
+        <Field label={isEmergency && isDrop ? 'Drop (can come later)' : label} error={error}>
           <PlaceBox
             ref={(box) => editor.attach(key, box)}
             label={label}
             value={stop}
             near={editor.stops.find((other) => other !== stop && other.place)?.place}
             offersUsualDrops={isDrop}
+            hospitalsNear={isEmergency && isDrop ? boardingStop(editor.stops)?.place : null}
             invalid={!!error}
             onChange={(value, found) => {
               if (!value.place && (place || stop.text === '')) onTyping();
@@ -71,7 +93,7 @@ export function StopRow({ editor, stop, index, leg, isEstimate, dragProps, onTyp
             }}
             onFocus={() => editor.aim(key)}
             onKeyPress={moveWithAlt}
-            onDone={onDone}
+            onDone={goOn}
             after={
               count > 2 &&
               !isDrop && (
@@ -86,10 +108,13 @@ export function StopRow({ editor, stop, index, leg, isEstimate, dragProps, onTyp
             }
           />
         </Field>
-        {(place || directions !== '') && (
+        {(place || directions !== '' || wantsWords) && (
           <Input
+            ref={wordsBox}
             aria-label={`Directions for ${label}`}
-            placeholder="Directions: house, floor, lift"
+            placeholder={
+              wantsWords ? 'Where exactly, in the caller’s words' : 'Directions: house, floor, lift'
+            }
             value={directions}
             maxLength={500}
             onChangeText={(text) => editor.setDirections(key, text)}

@@ -1,5 +1,6 @@
 import { placeInput, type Booking } from '@ambufleet/core/api/bookingRecord';
 import { ApiError } from '@ambufleet/core/api/client';
+import { requiredText } from '@ambufleet/core/api/fields';
 import { diversionInput, tripsApi, type DiversionInput } from '@ambufleet/core/api/trips';
 import { roundKm, type Point } from '@ambufleet/core/geo';
 import { isBoundForDrop } from '@ambufleet/core/nextStop';
@@ -21,7 +22,8 @@ import { toast } from '../../../ui/toast';
 import { useZodForm } from '../../../ui/useZodForm';
 import type { BookingDialogProps } from './props';
 
-const changeInput = tripsApi.changeDrop.body.pick({ drop: true, manualKm: true, reason: true }).extend({
+const changeInput = tripsApi.changeDrop.body.pick({ drop: true, manualKm: true }).extend({
+  reason: requiredText(500),
   /** `asRecorded` leaves it to the tracker and the stops. */
   turn: z.enum(['asRecorded', 'pickup', 'drop', 'elsewhere']),
   elsewhere: placeInput.nullish(),
