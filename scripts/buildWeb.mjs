@@ -20,8 +20,9 @@ function* sourceFiles(folder) {
 
 function hashOfSources() {
   const hash = createHash('sha256');
+  const recipe = ['package-lock.json', 'scripts/serviceWorker.mjs'].map((name) => path.join(root, name));
   const folders = ['mobile', 'packages'].map((name) => [...sourceFiles(path.join(root, name))]);
-  for (const file of [path.join(root, 'package-lock.json'), ...folders.flat().sort()]) {
+  for (const file of [...recipe, ...folders.flat().sort()]) {
     hash.update(path.relative(root, file)).update(fs.readFileSync(file));
   }
   return hash.digest('hex');
@@ -52,6 +53,9 @@ export async function buildWeb() {
   fs.rmSync(output, { recursive: true, force: true });
   fs.mkdirSync(path.dirname(output), { recursive: true });
   fs.renameSync(path.join(mobile, 'dist', 'web'), output);
+  // Imported here, since it takes longer to load than an up-to-date build takes to check.
+  const { writeServiceWorker } = await import('./serviceWorker.mjs');
+  await writeServiceWorker(output);
   await compressAhead(output);
   fs.writeFileSync(stamp, sources);
 }

@@ -1,4 +1,4 @@
-// Draws the app's icon, splash and favicon into mobile/assets.
+// Draws the app's icon, splash and favicon into mobile/assets, and the web app's icons into mobile/public.
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 
@@ -17,11 +17,14 @@ function mark(fill, scale) {
 const tile = (corner) => `<rect width="100" height="100" rx="${corner}" fill="${RED}"/>`;
 
 const PICTURES = [
-  { name: 'icon', side: 1024, drawing: tile(0) + mark('white', 0.78) },
+  { name: 'assets/icon', side: 1024, drawing: tile(0) + mark('white', 0.78) },
   // Android may crop all but the middle 61%.
-  { name: 'adaptive-icon', side: 1024, drawing: mark('white', 0.56) },
-  { name: 'splash', side: 512, drawing: mark('white', 1) },
-  { name: 'favicon', side: 96, drawing: tile(22) + mark('white', 0.9) },
+  { name: 'assets/adaptive-icon', side: 1024, drawing: mark('white', 0.56) },
+  { name: 'assets/splash', side: 512, drawing: mark('white', 1) },
+  { name: 'assets/favicon', side: 96, drawing: tile(22) + mark('white', 0.9) },
+  { name: 'public/icons/192', side: 192, drawing: tile(22) + mark('white', 0.78) },
+  { name: 'public/icons/512', side: 512, drawing: tile(22) + mark('white', 0.78) },
+  { name: 'public/icons/maskable', side: 512, drawing: tile(0) + mark('white', 0.7) },
 ];
 
 const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
@@ -30,7 +33,7 @@ for (const { name, side, drawing } of PICTURES) {
   await page.setContent(
     `<body style="margin:0"><svg style="display:block" viewBox="0 0 100 100">${drawing}</svg>`,
   );
-  const path = fileURLToPath(new URL(`../mobile/assets/${name}.png`, import.meta.url));
+  const path = fileURLToPath(new URL(`../mobile/${name}.png`, import.meta.url));
   await page.screenshot({ path, omitBackground: true });
 }
 await browser.close();

@@ -54,6 +54,8 @@ export const test = base.extend<{ open: Open }>({
         // Far from India, so that a screen which uses the device's zone shows it.
         timezoneId: 'America/Los_Angeles',
         locale: 'en-IN',
+        // A worker would answer in place of a test's own routes. installedApp.spec.ts allows it.
+        serviceWorkers: 'block',
         storageState: visitor ? await signedInState(url.origin, visitor) : undefined,
         ...options,
       });

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { onSessionEnd, type SessionEnd } from '../data/session/session';
+import { i18n, useT } from '../text/i18n';
 import { color, corner, gap, size } from '../theme';
 
 const CHEVRON = encodeURIComponent(
@@ -36,9 +37,15 @@ function forgetPage(reason: SessionEnd): void {
 
 /** Gestures need no root in a browser, which keeps their libraries out of the first load. */
 export function AppFrame({ children }: { children: ReactNode }) {
+  const t = useT();
   useEffect(() => onSessionEnd(forgetPage), []);
+  // Screen readers choose their voice by it.
+  useEffect(() => void (document.documentElement.lang = i18n.language), [t]);
   return (
     <>
+      {/* React moves these into the page's head. */}
+      <link rel="manifest" href="/app/manifest.json" />
+      <link rel="apple-touch-icon" href="/app/icons/maskable.png" />
       <style>{PAGE_STYLE}</style>
       {children}
     </>

@@ -4,6 +4,7 @@ import { describeMessage } from '../data/push/wording';
 import { refreshReads } from '../data/queries/hooks';
 import { useProfile } from '../data/session/useProfile';
 import { go } from '../navigation/go';
+import { useOfflineStart } from '../platform/installedApp';
 import { DriverServices } from '../screens/driver/DriverServices';
 import { toast } from '../ui/toast';
 
@@ -25,6 +26,7 @@ function DeclineWatcher({ userId }: { userId: string }) {
 /** What runs beside the screens for as long as anyone is signed in. */
 export function MemberServices() {
   const { id, role } = useProfile().user;
+  useOfflineStart(role === 'driver');
   if (role === 'hospital') return null;
   return role === 'driver' ? <DriverServices userId={id} /> : <DeclineWatcher userId={id} />;
 }

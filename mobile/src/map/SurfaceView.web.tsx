@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { reloadIfReplaced } from '../platform/installedApp';
 import { color } from '../theme';
 import type { SurfaceProps } from './surface';
 import type { MapViewport } from './types';
@@ -51,7 +52,10 @@ export function SurfaceView({ ref, ...props }: SurfaceProps): ReactNode {
         if (unmounted || !container.current) return;
         started = startEngine(container.current, () => latest.current, setEngine);
       })
-      .catch(() => fail());
+      .catch((error: unknown) => {
+        fail();
+        return reloadIfReplaced(error);
+      });
     return () => {
       unmounted = true;
       started?.stop();

@@ -1,6 +1,6 @@
 import type { Point } from '@ambufleet/core/geo';
 import type { Feature } from 'geojson';
-import { getVersion, Map as MapLibre, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import { getVersion, Map as MapLibre, prewarm, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { authHeaders } from '../../data/session/session';
 import {
@@ -22,6 +22,10 @@ import type { BaseMap } from './useBaseMap';
 /** MapLibre's world is 512 points wide at zoom 0; ours is 256. */
 const ZOOM_SHIFT = 1;
 
+setWorkerUrl(`${__DEV__ ? '' : process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs?v=${getVersion()}`);
+// Started now and kept, since after an upgrade the server would hand this code another version's worker.
+prewarm();
+
 export interface Engine extends SurfaceHandle {
   drawBase: (base: BaseMap) => void;
   drawAreas: (areas: readonly MapArea[]) => void;
@@ -41,7 +45,6 @@ export function startEngine(
   props: () => Omit<SurfaceProps, 'ref'>,
   onReady: (engine: Engine) => void,
 ): Engine {
-  setWorkerUrl(`${__DEV__ ? '' : process.env.EXPO_BASE_URL}/maplibre-gl-worker.mjs?v=${getVersion()}`);
   const { start, label } = props();
   const map = new MapLibre({
     container,

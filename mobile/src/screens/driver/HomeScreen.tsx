@@ -34,6 +34,7 @@ import { SharingBadge, SharingRequest } from './Sharing';
 import { ShiftCard } from './ShiftCard';
 import { SosButton, SosNotice } from './Sos';
 import { StopSummary } from './StopSummary';
+import { UpdateNotice } from './UpdateNotice';
 
 function open({ id }: Booking): void {
   go('DriverTrip', { id });
@@ -132,6 +133,7 @@ export function HomeScreen() {
             {active && <ActiveTripCard trip={active} />}
             <QueueNotices />
             <LatestMessage />
+            {!active && <UpdateNotice />}
             {(active || duty?.onDuty) && <SharingRequest />}
             {!active && (
               <EmptyState

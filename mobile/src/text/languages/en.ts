@@ -147,6 +147,10 @@ export const en = {
     inReview: '{{amount}} is already paid, and in review',
     completed: 'Recently completed',
   },
+  update: {
+    ready: 'A new version of the app is ready.',
+    take: 'Update now',
+  },
   shift: {
     title: 'Your shift',
     onDuty: 'On duty',

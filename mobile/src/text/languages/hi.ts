@@ -145,6 +145,10 @@ export const hi: Catalogue = {
     inReview: '{{amount}} मिल चुके हैं, ऑफ़िस जाँच रहा है',
     completed: 'हाल में पूरी हुईं',
   },
+  update: {
+    ready: 'ऐप का नया वर्ज़न आ गया है।',
+    take: 'अभी अपडेट करें',
+  },
   shift: {
     title: 'आपकी शिफ़्ट',
     onDuty: 'ड्यूटी पर',
