@@ -23,6 +23,8 @@ import { candidatesRoutes } from './candidates/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { eraseDistricts, recordBooking } from './demand/history/recordBookings';
 import { demandRoutes } from './demand/routes';
+import { extrasRoutes } from './extras/routes';
+import { fixedPricesRoutes } from './fixedPrices/routes';
 import { googleTilesRoutes } from './googleTiles/routes';
 import { hospitalsRoutes } from './hospitals/routes';
 import { intakeRoutes } from './intake/routes';
@@ -63,6 +65,8 @@ export const features: Feature[] = [
   candidatesRoutes,
   dashboardRoutes,
   demandRoutes,
+  extrasRoutes,
+  fixedPricesRoutes,
   googleTilesRoutes,
   hospitalsRoutes,
   intakeRoutes,
@@ -119,7 +123,18 @@ export const erasers: Eraser[] = [
   keep(assignments),
   keep(auditEntries, 'action', 'from', 'to', 'changes'),
   keep(bookedPickups, 'cells'),
-  keep(bookings, 'number', 'referralSource', 'codeNonce', 'codeHash', 'routeKm', 'legs', 'rateCard'),
+  keep(
+    bookings,
+    'number',
+    'referralSource',
+    'codeNonce',
+    'codeHash',
+    'routeKm',
+    'legs',
+    'rateCard',
+    'fixedPrice',
+    'extras',
+  ),
   keep(creditNotes, 'number'),
   keep(idempotencyKeys, 'keyHash', 'recordId'),
   keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress'),

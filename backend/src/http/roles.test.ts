@@ -5,6 +5,8 @@ import { createTrackedOperator } from '../testing/tracking';
 import { startWorld } from '../testing/world';
 
 const ROLE_LETTERS = { admin: 'A', dispatcher: 'D', driver: 'R', hospital: 'H' };
+const ROUTE_END = { name: 'Pune', lat: 18.5, lon: 73.8, radiusKm: 10 };
+const FIXED_PRICE = { vehicleType: 'ALS', origin: ROUTE_END, destination: ROUTE_END, price: 100 };
 const PATIENT = 'Zubeida Quereshi';
 
 /**
@@ -74,6 +76,8 @@ function roleTable(ids) {
       vehicleType: 'ALS',
       hospitalId: ids.hospitals,
     }),
+    ...resource('/extras', 'ADH', 'A', { name: 'Freezer box', price: 100, unit: 'trip' }),
+    ...resource('/fixed-prices', 'AD', 'A', FIXED_PRICE),
     ...resource('/shifts', 'ADR', 'AD', { ...spell, driverId: ids.users, vehicleId: ids.vehicles }),
     ...resource('/staff', 'AH', 'AH', { name: 'New', hospitalId: ids.hospitals }),
     ...resource('/staff-duties', 'AH', 'AH', { ...spell, staffId: ids.staff }),
@@ -234,6 +238,7 @@ beforeAll(async () => {
     staff: staff.id,
     keys: operator.keyId,
     'rate-cards': booking.rateCard.id,
+    'fixed-prices': (await add('/fixed-prices', FIXED_PRICE)).id,
     alerts: await firstOf('/alerts'),
     imports: await firstOf('/demand/imports'),
     payments: (await add('/payments', { bookingId: booking.id, amount: 100, method: 'cash' })).id,

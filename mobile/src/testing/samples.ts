@@ -27,6 +27,7 @@ export function sampleProfile(role = 'admin') {
       citySpeedKmh: 22,
       targetMinutes: 15,
       retentionYears: 3,
+      maxDiscountPercent: null,
       createdAt: CREATED,
     },
     hospitalName: role === 'hospital' ? 'City Hospital' : null,
@@ -44,7 +45,7 @@ export function sampleBooking(changes = {}) {
     leftAt: null,
   };
   const unset =
-    'hospitalId hospitalName referralSource seriesId vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fareFinal balance dispatchedAt acceptedAt dropAskedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
+    'hospitalId hospitalName referralSource seriesId vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fixedPrice agreedFare fareFinal balance dispatchedAt acceptedAt dropAskedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
   return {
     ...Object.fromEntries(unset.split(' ').map((field) => [field, null])),
     id: ID,
@@ -72,6 +73,7 @@ export function sampleBooking(changes = {}) {
     routeKm: 25,
     source: 'road',
     legs: [],
+    extras: [],
     fareQuoted: 130000,
     fareLines: [{ kind: 'base', label: 'Base fare', amount: 130000 }],
     waitingMinutes: 0,

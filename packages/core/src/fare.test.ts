@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { computeFare } from './fare';
+import { computeFare as priceTrip } from './fare';
+
+const computeFare = (rateCard, routeKm, waitingMinutes = 0) =>
+  priceTrip({ rateCard, routeKm, source: 'road', scheduledAt: '2027-01-06T18:00:00Z' }, { waitingMinutes });
 
 const rates = { baseFare: 100_000, includedKm: 10, perKm: 2000, waitingPerMin: 500 };
 const anyTrip = fc.record({

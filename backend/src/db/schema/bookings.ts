@@ -5,6 +5,8 @@ import {
   type Handover,
   type Stop,
 } from '@ambufleet/core/api/bookingRecord';
+import type { BookedExtra } from '@ambufleet/core/api/extras';
+import type { FixedPrice } from '@ambufleet/core/api/fixedPrices';
 import type { Need } from '@ambufleet/core/api/needs';
 import { DISTANCE_SOURCES } from '@ambufleet/core/api/quotes';
 import type { RateCard } from '@ambufleet/core/api/rateCards';
@@ -82,6 +84,9 @@ export const bookings = pgTable(
     source: text({ enum: DISTANCE_SOURCES }),
     legs: jsonb().$type<Leg[]>().notNull(),
     rateCard: jsonb().$type<RateCard>(),
+    fixedPrice: jsonb().$type<FixedPrice>(),
+    extras: jsonb().$type<BookedExtra[]>().notNull().default([]),
+    agreedFare: paise(),
     fareQuoted: paise(),
     fareFinal: paise(),
     waitingMinutes: integer().notNull().default(0),

@@ -1,5 +1,17 @@
+import type { NightCharge } from '@ambufleet/core/api/rateCards';
 import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
-import { boolean, doublePrecision, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, paise, primaryId } from '../columns';
 import { owningOrganisation } from './organisations';
 
@@ -34,8 +46,25 @@ export const rateCards = pgTable(
     includedKm: doublePrecision().notNull(),
     perKm: paise().notNull(),
     waitingPerMin: paise().notNull(),
+    name: text(),
+    isDefault: boolean().notNull().default(true),
+    returnPercent: integer(),
+    night: jsonb().$type<NightCharge>(),
+    freeWaitingMinutes: integer(),
   },
-  (table) => [
-    unique('rate_cards_one_each').on(table.orgId, table.vehicleType, table.hospitalId).nullsNotDistinct(),
-  ],
+  (table) => {
+    // A unique index never finds two nulls equal.
+    const customer = sql`coalesce(${table.hospitalId}, ${table.orgId})`;
+    return [
+      uniqueIndex('rate_cards_one_name').on(
+        table.orgId,
+        table.vehicleType,
+        customer,
+        sql`lower(coalesce(${table.name}, 'Standard'))`,
+      ),
+      uniqueIndex('rate_cards_one_default')
+        .on(table.orgId, table.vehicleType, customer)
+        .where(sql`${table.isDefault}`),
+    ];
+  },
 );

@@ -14,6 +14,7 @@ export const organisations = pgTable('organisations', {
   citySpeedKmh: integer().notNull().default(22),
   targetMinutes: integer().notNull().default(10),
   retentionYears: integer().notNull().default(3),
+  maxDiscountPercent: integer(),
   createdAt: instant().notNull(),
 });
 

@@ -5,8 +5,8 @@ import {
   fieldLabel,
   fieldText,
   type FieldChange,
-  type FieldValue,
 } from '@ambufleet/core/fieldChanges';
+import { flatten } from '@ambufleet/core/fieldParts';
 import type { Db } from '../../db/types';
 import type { Actor, Commit } from '../../http/host';
 import { conflict } from '../../http/refusals';
@@ -29,16 +29,25 @@ interface Edit<C extends Editing, Row> {
 
 /** The editable fields that both have, with different values. */
 export function changesBetween(before: object, after: object): FieldChange[] {
-  const [was, is] = [before, after] as Record<string, FieldValue | undefined>[];
-  return EDITABLE_FIELDS.map((field) => ({ field, from: was?.[field], to: is?.[field] })).filter(
-    ({ from, to }) => from !== undefined && to !== undefined && from !== to,
-  );
+  const [was, is] = [before, after] as Record<string, unknown>[];
+  return EDITABLE_FIELDS.map((field) => ({
+    field,
+    from: flatten(was?.[field]),
+    to: flatten(is?.[field]),
+  })).filter(({ from, to }) => from !== undefined && to !== undefined && from !== to);
+}
+
+/** What a deletion takes away, for the trail. */
+export function changesOnDeleting(record: object): FieldChange[] {
+  return changesBetween(record, Object.fromEntries(Object.keys(record).map((field) => [field, null])));
 }
 
 /** A field that already holds the wanted value is no clash, so a repeat after a lost answer succeeds. */
 async function refuseUnseenChanges(tx: Db, stored: object, body: Editing['body']): Promise<void> {
   const wanted: Record<string, unknown> = body;
-  const unseen = changesBetween(body.expected ?? {}, stored).filter(({ field, to }) => wanted[field] !== to);
+  const unseen = changesBetween(body.expected ?? {}, stored).filter(
+    ({ field, to }) => flatten(wanted[field]) !== to,
+  );
   if (unseen.length === 0) return;
   // Only the stored values are named: the expected ones are the caller's, and may be anyone's ids.
   const now = unseen.map(({ field, to }) => ({ field, to }));
@@ -46,7 +55,7 @@ async function refuseUnseenChanges(tx: Db, stored: object, body: Editing['body']
     .map(await changeNamer(tx, now))
     .map(({ field, to }) => `${fieldLabel(field)} is now ${fieldText(field, to)}.`);
   throw conflict('edited_elsewhere', `Not saved: this has changed since you read it. ${news.join(' ')}`, {
-    current: Object.fromEntries(unseen.map(({ field, to }) => [field, to])),
+    current: Object.fromEntries(unseen.map(({ field }) => [field, stored[field as keyof object]])),
   });
 }
 

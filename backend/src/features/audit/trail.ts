@@ -11,7 +11,9 @@ const subject = sql<string | null>`coalesce(
   (select name from staff where id = audit_entries.subject_id),
   (select name from saved_places where id = audit_entries.subject_id),
   (select staff.name from staff_duties join staff on staff.id = staff_id where staff_duties.id = audit_entries.subject_id),
-  (select vehicle_type from rate_cards where id = audit_entries.subject_id),
+  (select concat_ws(', ', vehicle_type, name) from rate_cards where id = audit_entries.subject_id),
+  (select name from extras where id = audit_entries.subject_id),
+  (select concat(origin ->> 'name', ' to ', destination ->> 'name') from fixed_prices where id = audit_entries.subject_id),
   (select number from invoices where id = audit_entries.subject_id),
   (select reg_number from shifts join vehicles on vehicles.id = vehicle_id where shifts.id = audit_entries.subject_id))`;
 

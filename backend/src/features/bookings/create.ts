@@ -3,6 +3,7 @@ import type { BookingInput } from '@ambufleet/core/api/bookingRecord';
 import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
 import { bookingNumber } from '@ambufleet/core/bookingNumber';
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
+import { chooseTerms } from '@ambufleet/core/priceTerms';
 import { hasPassed, repeatTimes } from '@ambufleet/core/repeats';
 import { toMillis } from '@ambufleet/core/time';
 import { bookings } from '../../db/schema/bookings';
@@ -11,7 +12,9 @@ import type { Actor, Commit, Context } from '../../http/host';
 import { found, invalid } from '../../http/refusals';
 import { readHospital } from '../hospitals/hospitals';
 import { takeNumber } from '../organisation/counters';
-import { customerOf, readTariff } from '../quotes/pricing';
+import { customerOf } from '../quotes/pricing';
+import { readTariff } from '../quotes/tariff';
+import { expectAgreeable, expectChosen } from '../quotes/terms';
 import { LockedBooking, type Caller } from './lockedBooking';
 import { newCode } from './patientCode';
 import { quoteTrip, routeTrip, toStops } from './tripQuote';
@@ -51,12 +54,16 @@ export async function createBookings(
   const { actor, now } = caller;
   const hospitalId = await customerOf(db, actor, input);
   await expectOpenHospital(db, actor, hospitalId);
-  const tariff = await readTariff(db, actor.orgId, hospitalId);
+  const tariff = await readTariff(db, actor, hospitalId, input);
+  const terms = chooseTerms(tariff, input, input);
+  expectChosen(terms, input);
   const route = await routeTrip(maps, input.stops, tariff.citySpeedKmh, input.manualKm);
+  const times = repeatsAt ?? [input.scheduledAt ?? now];
+  const quotes = times.map((scheduledAt) => quoteTrip(route, { ...terms, scheduledAt }));
+  for (const quote of quotes) expectAgreeable(actor, tariff, quote);
   const seriesId = repeatsAt && randomUUID();
   const trip = {
     ...input,
-    ...quoteTrip(route, tariff.cardFor(input.vehicleType)),
     orgId: actor.orgId,
     status: 'pending' as const,
     patientSex: input.patientSex ?? 'unknown',
@@ -69,15 +76,14 @@ export async function createBookings(
   };
 
   return commit(async (tx) => {
-    const times = repeatsAt ?? [input.scheduledAt ?? now];
     const firstSerial = (await takeNumber(tx, actor.orgId, 'bookings', times.length)) - times.length + 1;
-    const rows = times.map((scheduledAt, index) => ({
+    const rows = quotes.map((quote, index) => ({
       ...trip,
+      ...quote,
       ...newCode(secret),
       serial: firstSerial + index,
       number: bookingNumber(firstSerial + index),
-      scheduledAt,
-      planned: seriesId !== undefined || isPlanned(scheduledAt, now),
+      planned: seriesId !== undefined || isPlanned(quote.scheduledAt, now),
     }));
     const created = await tx.insert(bookings).values(rows).returning();
     for (const record of created)

@@ -39,7 +39,7 @@ async function carryTypedKm(
   const drivenKm = roundKm(booking.routeKm * (1 - unturned.lastLegKm / unturned.quote.routeKm));
   const source = routed.quote.source === 'road' ? 'manual' : 'estimate';
   const route = { ...routed.quote, routeKm: roundKm(drivenKm + routed.lastLegKm), source } as const;
-  return { quote: quoteTrip(route, routed.quote.rateCard), drivenKm };
+  return { quote: quoteTrip(route, routed.quote), drivenKm };
 }
 
 async function planDiversion(

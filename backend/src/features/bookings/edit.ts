@@ -1,9 +1,12 @@
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
+import { editTerms } from '@ambufleet/core/priceTerms';
 import type { Db } from '../../db/types';
 import type { BookingRecord, Call, Commit, Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
-import { customerOf, readTariff } from '../quotes/pricing';
+import { customerOf } from '../quotes/pricing';
+import { readTariff } from '../quotes/tariff';
+import { expectAgreeable, expectChosen } from '../quotes/terms';
 import { expectOpenHospital, isPlanned } from './create';
 import { lockBooking, readBookingRecord, wrongStatus, type Caller } from './lockedBooking';
 import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
@@ -22,28 +25,33 @@ export function expectVersion(booking: BookingRecord, version: number): void {
   );
 }
 
-/** Null while a priced trip's stops, distance, type and hospital stand, so that its frozen rate card does too. */
 async function requote(
   { db, maps }: Context,
-  { actor }: Caller,
+  { actor, now }: Caller,
   before: BookingRecord,
   body: Changes,
   hospitalId: string | null,
-): Promise<TripQuote | null> {
+): Promise<TripQuote> {
   const moved = body.stops !== undefined && !samePositions(body.stops, before.stops);
   const manualBefore = before.source === 'manual' ? before.routeKm : null;
   const typed = actor.role === 'hospital' ? undefined : body.manualKm;
   const manualKm = typed === undefined && !moved ? manualBefore : (typed ?? null);
+  const rerouted = moved || manualKm !== manualBefore;
+  const stops = body.stops ?? before.stops;
   const vehicleType = body.vehicleType ?? before.vehicleType;
-  // A map or a rate card may have come since the fare was left pending.
-  const sameDistance = !moved && manualKm === manualBefore && before.fareQuoted !== null;
-  if (sameDistance && vehicleType === before.vehicleType && hospitalId === before.hospitalId) return null;
+  const tariff = await readTariff(db, actor, hospitalId, body);
+  const byCoordinator = actor.role === 'hospital';
+  const terms = editTerms(tariff, before, { stops, vehicleType, hospitalId, rerouted, byCoordinator }, body);
+  expectChosen(terms, body);
 
-  const tariff = await readTariff(db, actor.orgId, hospitalId);
-  const route = sameDistance
-    ? before
-    : await routeTrip(maps, body.stops ?? before.stops, tariff.citySpeedKmh, manualKm);
-  return quoteTrip(route, tariff.cardFor(vehicleType));
+  // A map may have come since the fare was left pending, or was agreed without a distance.
+  const isMeasured = before.fareQuoted !== null && before.routeKm !== null && before.source !== 'estimate';
+  const route =
+    isMeasured && !rerouted ? before : await routeTrip(maps, stops, tariff.citySpeedKmh, manualKm);
+  const scheduledAt = body.scheduledAt === undefined ? before.scheduledAt : (body.scheduledAt ?? now);
+  const quote = quoteTrip(route, { ...terms, scheduledAt });
+  if (!byCoordinator) expectAgreeable(actor, tariff, quote, before);
+  return quote;
 }
 
 /** A trip that was unassigned may have finished pickups, whose times and waiting stand wherever they move in the list. */
@@ -66,10 +74,10 @@ export async function planEdit(
   body: Changes,
 ): Promise<(tx: Db) => Promise<string>> {
   const { actor } = call;
-  const { stops, scheduledAt, patientSex, version, manualKm, ...details } = body;
+  const { stops, patientSex, version, ...details } = body;
   if (before.status !== 'pending') throw wrongStatus(before, 'edited');
   const wanted = body.hospitalId === undefined ? before.hospitalId : body.hospitalId;
-  const hospitalId = await customerOf(context.db, actor, { hospitalId: wanted, manualKm });
+  const hospitalId = await customerOf(context.db, actor, { ...body, hospitalId: wanted });
   if (hospitalId !== before.hospitalId) await expectOpenHospital(context.db, actor, hospitalId);
   const quote = await requote(context, call, before, body, hospitalId);
 
@@ -77,7 +85,7 @@ export async function planEdit(
     const booking = await lockBooking(context, tx, call, before.id);
     booking.expectStatus(['pending'], 'edited');
     expectVersion(booking.record, version ?? before.version);
-    const time = scheduledAt === undefined ? before.scheduledAt : (scheduledAt ?? call.now);
+    const time = quote.scheduledAt;
     await booking.change(
       {
         ...details,
@@ -85,13 +93,15 @@ export async function planEdit(
         ...(stops && { stops: keepingVisits(toStops(stops), booking.record.stops) }),
         ...(patientSex !== undefined && { patientSex: patientSex ?? 'unknown' }),
         hospitalId,
-        scheduledAt: time,
         planned: time === before.scheduledAt ? before.planned : isPlanned(time, call.now),
         version: before.version + 1,
       },
       {
         action: 'edited',
-        ...(quote && { from: fareText(before.fareQuoted), to: fareText(quote.fareQuoted) }),
+        ...(quote.fareQuoted !== before.fareQuoted && {
+          from: fareText(before.fareQuoted),
+          to: fareText(quote.fareQuoted),
+        }),
       },
     );
     return before.id;

@@ -1,5 +1,7 @@
 import type { Milestone } from '@ambufleet/core/api/trips';
 import { canMove, STATUS_NAMES, type BookingStatus } from '@ambufleet/core/bookingStatus';
+import { computeFare } from '@ambufleet/core/fare';
+import { formatRupees } from '@ambufleet/core/money';
 import { clampMoment } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
@@ -15,6 +17,17 @@ export interface Caller {
 }
 
 type Event = Omit<AuditEvent, 'at' | 'bookingId'> & { at?: string };
+
+/** From the fare that the rates give, where they give one. */
+function agreementOf(booking: BookingRecord): Event {
+  if (booking.agreedFare === null) return { action: 'agreed_fare_removed' };
+  const computed = computeFare({ ...booking, agreedFare: null });
+  return {
+    action: 'fare_agreed',
+    from: computed && formatRupees(computed.fare),
+    to: formatRupees(booking.agreedFare),
+  };
+}
 
 /** A booking held for one transaction. Every change goes through it, so none lacks its audit entry. */
 export class LockedBooking {
@@ -40,12 +53,13 @@ export class LockedBooking {
     await this.announce(before, event);
   }
 
-  /** Audits what was just stored, a typed distance included, and tells the listeners. `before` is null for a new booking. */
+  /** Audits what was just stored, a typed distance and an agreed fare included, and tells the listeners. `before` is null for a new booking. */
   async announce(before: BookingRecord | null, event: Event): Promise<void> {
     const { context, tx, record: after } = this;
     await this.audit(event);
     if (after.source === 'manual' && (before?.source !== 'manual' || before.routeKm !== after.routeKm))
       await this.audit({ action: 'distance_set', to: `${after.routeKm} km` });
+    if (after.agreedFare !== (before?.agreedFare ?? null)) await this.audit(agreementOf(after));
     for (const listener of context.bookingListeners) await listener({ context, tx, before, after });
   }
 

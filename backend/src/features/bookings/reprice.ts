@@ -1,8 +1,8 @@
 import type { tripsApi } from '@ambufleet/core/api/trips';
 import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
+import { computeFare } from '@ambufleet/core/fare';
 import type { Call, Commit, Context } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
-import { priceDistance } from '../quotes/pricing';
 import { expectVersion } from './edit';
 import { lockBooking, readBookingRecord, wrongStatus } from './lockedBooking';
 import { requote } from './requote';
@@ -31,9 +31,9 @@ export async function priceBooking(
     expectVersion(record, before.version);
     if (record.fareFinal !== null)
       throw conflict('already_priced', `${record.number} has its final fare. Adjust it instead.`);
-    if (!quote.rateCard)
+    const priced = computeFare(quote, record);
+    if (!priced && !quote.rateCard && !quote.fixedPrice)
       throw conflict('no_rate_card', `There is no ${record.vehicleType} rate card. An admin must add one.`);
-    const priced = priceDistance(quote.rateCard, quote, record.waitingMinutes);
     if (!priced) throw invalid('manualKm', 'is required, since the map gives no road distance for this trip');
     await booking.change(
       { ...quote, fareFinal: record.status === 'dropped' ? priced.fare : null, version: record.version + 1 },

@@ -1,9 +1,11 @@
 import type { FarePreview } from '@ambufleet/core/api/mishaps';
 import type { Leg } from '@ambufleet/core/api/routing';
+import { computeFare } from '@ambufleet/core/fare';
 import { roundKm } from '@ambufleet/core/geo';
+import { chooseTerms } from '@ambufleet/core/priceTerms';
 import type { BookingRecord, Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
-import { priceDistance, readTariff } from '../quotes/pricing';
+import { readTariff } from '../quotes/tariff';
 import { fareText, quoteTrip, routeTrip, type TripQuote } from './tripQuote';
 
 /** What a trip's road runs through: its pickups, each place where it turned, and its drop. */
@@ -14,8 +16,8 @@ function joinLegs(first: Leg, second: Leg): Leg {
 }
 
 /**
- * Routes and prices a stored booking on a course. The rate card frozen on it stays; only a booking without one
- * takes today's. `lastLegKm` runs to the drop from the last turn, or else from the last pickup.
+ * Routes and prices a stored booking on a course. The terms frozen on it stay, but for a fixed price whose route it has
+ * left; only a booking without a rate card takes today's. `lastLegKm` runs to the drop from the last turn, or else from the last pickup.
  */
 export async function requote(
   { db, maps }: Context,
@@ -23,15 +25,16 @@ export async function requote(
   { stops, diversions }: Course,
   manualKm: number | null | undefined,
 ): Promise<{ quote: TripQuote; lastLegKm: number }> {
-  const tariff = await readTariff(db, booking.orgId, booking.hospitalId);
+  const tariff = await readTariff(db, booking, booking.hospitalId);
   const turns = diversions?.flatMap(({ turnedAt }) => turnedAt ?? []) ?? [];
   const points = [...stops.slice(0, -1), ...turns, ...stops.slice(-1)];
   const route = await routeTrip(maps, points, tariff.citySpeedKmh, manualKm);
   // One leg leads to each stop, however often the last one turned.
   const toDrop = route.legs.slice(stops.length - 2);
   const legs = toDrop.length > 0 ? [...route.legs.slice(0, stops.length - 2), toDrop.reduce(joinLegs)] : [];
+  const terms = chooseTerms({ ...tariff, fixedPrices: [] }, { ...booking, stops }, {}, booking, true);
   return {
-    quote: quoteTrip({ ...route, legs }, booking.rateCard ?? tariff.cardFor(booking.vehicleType)),
+    quote: quoteTrip({ ...route, legs }, { ...booking, ...terms }),
     lastLegKm: toDrop.at(-1)?.km ?? 0,
   };
 }
@@ -41,7 +44,7 @@ export function previewFare(booking: BookingRecord, quote: TripQuote): FarePrevi
     routeKm: quote.routeKm,
     source: quote.source,
     fare: quote.fareQuoted,
-    lines: priceDistance(quote.rateCard, quote)?.lines ?? [],
+    lines: computeFare(quote)?.lines ?? [],
     before: { routeKm: booking.routeKm, fare: booking.fareQuoted },
   };
 }

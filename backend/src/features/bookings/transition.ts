@@ -2,10 +2,10 @@ import { CANCEL_REASONS } from '@ambufleet/core/api/bookingRecord';
 import type { Received, Role } from '@ambufleet/core/api/endpoint';
 import type { tripsApi } from '@ambufleet/core/api/trips';
 import { STATUS_NAMES, type BookingStatus } from '@ambufleet/core/bookingStatus';
+import { computeFare } from '@ambufleet/core/fare';
 import { formatRupees } from '@ambufleet/core/money';
 import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import { conflict, forbidden, invalid } from '../../http/refusals';
-import { priceDistance } from '../quotes/pricing';
 import { assign, endAssignment, refuseLateDecline, tellOfTrip, unassign } from './assignment';
 import { clearCodeLock } from './codeLock';
 import type { LockedBooking } from './lockedBooking';
@@ -45,7 +45,7 @@ async function drop(booking: LockedBooking, at: string, note: Request['reason'])
   // Fixes may have come in since the stops were left.
   const stops = await withTimeAway(booking, record.stops);
   const waitingMinutes = countWaitingMinutes(stops, record.scheduledAt);
-  const fareFinal = priceDistance(record.rateCard, record, waitingMinutes)?.fare ?? null;
+  const fareFinal = computeFare(record, { ...record, waitingMinutes })?.fare ?? null;
   await booking.move(
     'dropped',
     { stops, droppedAt: at, waitingMinutes, fareFinal },

@@ -1,13 +1,14 @@
 import type { Stop, StopInput } from '@ambufleet/core/api/bookingRecord';
-import type { RateCard } from '@ambufleet/core/api/rateCards';
+import { computeFare } from '@ambufleet/core/fare';
 import type { Point } from '@ambufleet/core/geo';
 import { formatRupees } from '@ambufleet/core/money';
+import type { PriceTerms } from '@ambufleet/core/priceTerms';
 import type { BookingRecord } from '../../http/host';
 import { RoutingUnavailable, type Maps } from '../../maps/types';
-import { chooseDistance, priceDistance } from '../quotes/pricing';
+import { chooseDistance } from '../quotes/pricing';
 
 export type TripRoute = Pick<BookingRecord, 'routeKm' | 'source' | 'routePolyline' | 'onRoads' | 'legs'>;
-export type TripQuote = TripRoute & Pick<BookingRecord, 'rateCard' | 'fareQuoted'>;
+export type TripQuote = TripRoute & PriceTerms & Pick<BookingRecord, 'scheduledAt' | 'fareQuoted'>;
 
 export function toStops(inputs: readonly StopInput[]): Stop[] {
   const boarding = Math.max(
@@ -56,10 +57,10 @@ export async function routeTrip(
 
 export function quoteTrip(
   { routeKm, source, routePolyline, onRoads, legs }: TripRoute,
-  rateCard: RateCard | null,
+  { rateCard, extras, fixedPrice, agreedFare, scheduledAt }: PriceTerms & { scheduledAt: string },
 ): TripQuote {
-  const fareQuoted = priceDistance(rateCard, { routeKm, source })?.fare ?? null;
-  return { routeKm, source, routePolyline, onRoads, legs, rateCard, fareQuoted };
+  const terms = { routeKm, source, rateCard, extras, fixedPrice, agreedFare, scheduledAt };
+  return { ...terms, routePolyline, onRoads, legs, fareQuoted: computeFare(terms)?.fare ?? null };
 }
 
 /** How the audit trail writes a fare, which may be pending. */

@@ -2,7 +2,8 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { lacking } from '@ambufleet/core/api/needs';
 import { balanceOf } from '@ambufleet/core/balance';
 import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
-import type { FareLine } from '@ambufleet/core/fare';
+import { computeFare } from '@ambufleet/core/fare';
+import { toLine, type FareLine } from '@ambufleet/core/fareLines';
 import { openHandover } from '@ambufleet/core/handover';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
@@ -13,7 +14,6 @@ import type { Db } from '../../db/types';
 import type { Actor, BookingRecord, Context } from '../../http/host';
 import { found } from '../../http/refusals';
 import { inOrganisation } from '../../http/scope';
-import { priceDistance } from '../quotes/pricing';
 import { showCode } from './patientCode';
 
 export const NO_PATIENT_DATA = {
@@ -59,12 +59,10 @@ export function selectBookings(db: Db) {
 export type BookingWithNames = Awaited<ReturnType<typeof selectBookings>>[number];
 
 function fareLinesOf(booking: BookingRecord): FareLine[] {
-  const priced = priceDistance(booking.rateCard, booking, booking.waitingMinutes);
+  const priced = computeFare(booking, booking);
   if (!priced) return [];
   const adjustment = (booking.fareFinal ?? priced.fare) - priced.fare;
-  return adjustment
-    ? [...priced.lines, { kind: 'adjustment', label: 'Adjustment', amount: adjustment }]
-    : priced.lines;
+  return adjustment ? [...priced.lines, toLine({ kind: 'adjustment' }, adjustment)] : priced.lines;
 }
 
 function handoverOf(row: BookingWithNames): Booking['handover'] {

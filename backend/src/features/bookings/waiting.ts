@@ -1,10 +1,10 @@
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
+import { computeFare } from '@ambufleet/core/fare';
 import { distanceKm } from '@ambufleet/core/geo';
 import { HOUR, MINUTE, toMillis } from '@ambufleet/core/time';
 import { isFarFrom, measureWait } from '@ambufleet/core/waiting';
 import type { Sighting } from '../../http/host';
 import { conflict, found, invalid } from '../../http/refusals';
-import { priceDistance } from '../quotes/pricing';
 import type { LockedBooking } from './lockedBooking';
 import { adjustFare } from './settlement';
 
@@ -69,7 +69,7 @@ export async function confirmWaiting(
     { stops: withStop(record.stops, { ...stop, meter }), waitingMinutes },
     { action: 'waiting_confirmed', to: `${minutes} of ${recorded} min at stop ${seq}`, note: reason },
   );
-  const fareWith = (waited: number) => priceDistance(record.rateCard, record, waited)?.fare ?? 0;
+  const fareWith = (waited: number) => computeFare(record, { ...record, waitingMinutes: waited })?.fare ?? 0;
   const difference = fareWith(waitingMinutes) - fareWith(record.waitingMinutes);
   if (record.fareFinal !== null && difference !== 0)
     await adjustFare(booking, Math.max(0, record.fareFinal + difference), 'Waiting confirmed');

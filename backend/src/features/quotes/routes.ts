@@ -1,32 +1,45 @@
 import { quotesApi, type Quote } from '@ambufleet/core/api/quotes';
 import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
+import { computeFare } from '@ambufleet/core/fare';
+import { estimateFare } from '@ambufleet/core/fareLimits';
+import { chooseTerms, runsAlong } from '@ambufleet/core/priceTerms';
 import type { Feature } from '../../http/host';
-import { chooseDistance, customerOf, priceDistance, readTariff } from './pricing';
+import { chooseDistance, customerOf } from './pricing';
+import { readTariff } from './tariff';
+import { expectAgreeable, expectChosen } from './terms';
 
 export const quotesRoutes: Feature = (host) => {
   const { db, maps } = host.context;
 
   host.route(
     quotesApi.quote,
-    async ({ actor, body }): Promise<Quote> => {
-      const tariff = await readTariff(db, actor.orgId, await customerOf(db, actor, body));
+    async ({ actor, body, now }): Promise<Quote> => {
+      const tariff = await readTariff(db, actor, await customerOf(db, actor, body), body);
+      const chosen = chooseTerms(tariff, body, body);
+      expectChosen(chosen, body);
       const route = await maps.route(body.stops, tariff.citySpeedKmh);
       const distance = chooseDistance(route, body.manualKm);
-      const rateCard = tariff.cardFor(body.vehicleType);
-      const priced = priceDistance(rateCard, distance);
-      const fares = VEHICLE_TYPES.map((type) => [
-        type,
-        priceDistance(tariff.cardFor(type), distance)?.fare ?? null,
-      ]);
+      const terms = { ...chosen, ...distance, scheduledAt: body.scheduledAt ?? now };
+      expectAgreeable(actor, tariff, terms);
+
+      const priced = computeFare(terms);
+      const fares = VEHICLE_TYPES.map((vehicleType) => {
+        const ofType = chooseTerms(tariff, { ...body, vehicleType }, body);
+        return [vehicleType, computeFare({ ...terms, ...ofType })?.fare ?? null];
+      });
       const whyPending = distance.source === 'estimate' ? 'estimate' : 'no_rate_card';
       return {
         ...route,
         ...distance,
-        rateCard,
+        rateCard: chosen.rateCard,
         fare: priced?.fare ?? null,
         lines: priced?.lines ?? [],
         pendingReason: priced ? null : whyPending,
+        estimate: estimateFare(terms),
+        computedFare: computeFare({ ...terms, agreedFare: null })?.fare ?? null,
         faresByType: Object.fromEntries(fares) as Quote['faresByType'],
+        rateCards: [...tariff.rateCards],
+        fixedPrices: tariff.fixedPrices.filter((fixed) => runsAlong(fixed, body.stops)),
       };
     },
     // An answer of a few kilobytes takes longer to compress than to send.

@@ -1,19 +1,25 @@
 import { rateCardsApi } from '@ambufleet/core/api/rateCards';
-import { eq, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import { rateCards } from '../../db/schema/hospitals';
 import { explainViolation } from '../../http/databaseFaults';
 import type { Actor, Feature } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
-import { conflict, found } from '../../http/refusals';
+import { conflict, found, invalid } from '../../http/refusals';
 import { visibleRow, visibleTo } from '../../http/scope';
-import { changesBetween, edited } from '../audit/auditedEdit';
+import { changesOnDeleting, edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
 import { readHospital } from '../hospitals/hospitals';
+import { lockOrganisation } from '../organisation/organisation';
+import { claimDefault, passOnDefault } from './defaults';
 
 const explainDuplicate = explainViolation({
-  rate_cards_one_each: conflict('duplicate', 'vehicleType already has this rate card. Edit that one.', {
-    field: 'vehicleType',
-  }),
+  rate_cards_one_name: conflict(
+    'duplicate',
+    'name must differ from those of the other rate cards for this type and customer',
+    {
+      field: 'name',
+    },
+  ),
 });
 
 export const rateCardsRoutes: Feature = (host) => {
@@ -36,17 +42,25 @@ export const rateCardsRoutes: Feature = (host) => {
         .select()
         .from(rateCards)
         .where(visibleTo(actor, rateCards))
-        .orderBy(sql`${rateCards.hospitalId} nulls first`, rateCards.vehicleType),
+        .orderBy(
+          sql`${rateCards.hospitalId} nulls first`,
+          rateCards.vehicleType,
+          desc(rateCards.isDefault),
+          rateCards.name,
+        ),
     ),
   );
 
   host.write(
     rateCardsApi.create,
-    audited('rate_card_added', async ({ actor, body }, tx) => {
+    audited('rate_card_added', async ({ actor, body, now }, tx) => {
       if (body.hospitalId) await readHospital(tx, actor, body.hospitalId, 'hospitalId');
+      await lockOrganisation(tx, actor.orgId);
+      const card = { hospitalId: null, ...body, orgId: actor.orgId };
+      const isDefault = await claimDefault(tx, { actor, now }, card, body.isDefault);
       const rows = await tx
         .insert(rateCards)
-        .values({ ...body, orgId: actor.orgId })
+        .values({ ...card, isDefault })
         .returning()
         .catch(explainDuplicate);
       return found(rows, 'rate card').id;
@@ -57,22 +71,30 @@ export const rateCardsRoutes: Feature = (host) => {
   host.write(
     rateCardsApi.update,
     edited('rate_card_changed', {
-      lock: async ({ actor, params }, tx) =>
-        found(
+      async lock({ actor, params }, tx) {
+        await lockOrganisation(tx, actor.orgId);
+        return found(
           await tx
             .select()
             .from(rateCards)
-            .where(visibleRow(actor, rateCards, params.id))
-            .for('no key update'),
+            .where(visibleRow(actor, rateCards, params.id)),
           'rate card',
-        ),
-      async save({ actor, body }, tx, { id }) {
+        );
+      },
+      async save(call, tx, before) {
+        const { actor, body } = call;
         if (body.hospitalId) await readHospital(tx, actor, body.hospitalId, 'hospitalId');
+        const card = { ...before, ...body };
+        const moved = card.vehicleType !== before.vehicleType || card.hospitalId !== before.hospitalId;
+        if (before.isDefault && body.isDefault === false && !moved)
+          throw invalid('isDefault', 'stays on until another card is made the default');
+        const isDefault = await claimDefault(tx, call, card, moved ? body.isDefault : card.isDefault);
         await tx
           .update(rateCards)
-          .set({ ...body, id })
-          .where(eq(rateCards.id, id))
+          .set({ ...body, isDefault })
+          .where(eq(rateCards.id, before.id))
           .catch(explainDuplicate);
+        if (moved) await passOnDefault(tx, call, before);
       },
     }),
     render,
@@ -80,7 +102,8 @@ export const rateCardsRoutes: Feature = (host) => {
 
   host.write(
     rateCardsApi.remove,
-    audited('rate_card_deleted', async ({ actor, params: { id } }, tx) => {
+    audited('rate_card_deleted', async ({ actor, params: { id }, now }, tx) => {
+      await lockOrganisation(tx, actor.orgId);
       const card = found(
         await tx
           .delete(rateCards)
@@ -88,8 +111,8 @@ export const rateCardsRoutes: Feature = (host) => {
           .returning(),
         'rate card',
       );
-      const nothing = Object.fromEntries(Object.keys(card).map((field) => [field, null]));
-      return { subjectId: id, changes: changesBetween(card, nothing) };
+      await passOnDefault(tx, { actor, now }, card);
+      return { subjectId: id, changes: changesOnDeleting(card) };
     }),
     onlyId,
   );

@@ -1,9 +1,12 @@
 import { mapsApi } from '@ambufleet/core/api/maps';
 import { pickupOrderApi } from '@ambufleet/core/api/pickupOrder';
 import { routingApi } from '@ambufleet/core/api/routing';
+import { computeFare } from '@ambufleet/core/fare';
+import { chooseTerms } from '@ambufleet/core/priceTerms';
 import type { Feature } from '../../http/host';
 import { readOrganisation } from '../organisation/organisation';
-import { customerOf, priceDistance, readTariff } from '../quotes/pricing';
+import { customerOf } from '../quotes/pricing';
+import { readTariff } from '../quotes/tariff';
 import { findShorterOrder } from './shorterOrder';
 import { addTileRoute } from './tileRoute';
 import { addUploadRoute } from './uploadRoute';
@@ -18,12 +21,13 @@ export const routingRoutes: Feature = async (host) => {
     { compress: false },
   );
 
-  host.route(pickupOrderApi.suggest, async ({ actor, body }) => {
-    const tariff = await readTariff(db, actor.orgId, await customerOf(db, actor, body));
+  host.route(pickupOrderApi.suggest, async ({ actor, body, now }) => {
+    const tariff = await readTariff(db, actor, await customerOf(db, actor, body), body);
     const shorter = await findShorterOrder(maps, body.stops, tariff.citySpeedKmh);
     if (!shorter) return { suggestion: null };
+    const terms = { ...chooseTerms(tariff, body, body), scheduledAt: body.scheduledAt ?? now };
     const [before, after] = [shorter.routeKm + shorter.kmSaved, shorter.routeKm].map((routeKm) =>
-      priceDistance(tariff.cardFor(body.vehicleType), { routeKm, source: 'road' }),
+      computeFare({ ...terms, routeKm, source: 'road' }),
     );
     return { suggestion: { ...shorter, fareSaved: before && after ? before.fare - after.fare : null } };
   });

@@ -43,9 +43,8 @@ function withBalance(trip: Booking): Booking {
 function dropped(trip: Booking, at: string): Booking {
   const waitingMinutes = countWaitingMinutes(trip.stops, trip.scheduledAt);
   const atDrop: Booking = { ...trip, status: 'dropped', droppedAt: at, waitingMinutes };
-  if (trip.fareQuoted === null || trip.rateCard === null || trip.routeKm === null) return atDrop;
-  const { fare, lines } = computeFare(trip.rateCard, trip.routeKm, waitingMinutes);
-  return withBalance({ ...atDrop, fareFinal: fare, fareLines: lines });
+  const priced = computeFare(atDrop, atDrop);
+  return priced ? withBalance({ ...atDrop, fareFinal: priced.fare, fareLines: priced.lines }) : atDrop;
 }
 
 /** The trip as the server will have it once it takes the action. */

@@ -16,7 +16,7 @@ function asBooked(quote: Quote, { fareQuoted: fare, fareLines, rateCard, vehicle
 
 /** A coordinator may not send a distance, but the one that the desk typed still stands. */
 function atDistance(quote: Quote, routeKm: number): Quote {
-  const priced = quote.rateCard && computeFare(quote.rateCard, routeKm);
+  const priced = computeFare({ ...quote, routeKm, source: 'manual', scheduledAt: new Date().toISOString() });
   const fares = { ...quote.faresByType };
   for (const type of Object.keys(fares) as (keyof typeof fares)[]) fares[type] = null;
   return {

@@ -15,7 +15,10 @@ export function describeFareLine({ rateCard }: Booking, { kind, label, amount }:
       return t('fareLine.distance', { km: roundKm(amount / perKm), rate: formatRupees(perKm) });
     case 'waiting':
       return t('fareLine.waiting', { minutes: amount / waitingPerMin, rate: formatRupees(waitingPerMin) });
-    default:
+    case 'rounding':
+    case 'adjustment':
       return t(`fareLine.${kind}`);
+    default:
+      return label;
   }
 }

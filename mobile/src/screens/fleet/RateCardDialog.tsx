@@ -57,7 +57,7 @@ export function RateCardDialog({ record, onClose }: EditorProps<RateCard>) {
       {rates && (
         <Notice
           tone="grey"
-          message={`A ${EXAMPLE_KM} km trip costs ${formatRupees(computeFare(rates, EXAMPLE_KM).fare)}.`}
+          message={`A ${EXAMPLE_KM} km trip costs ${formatRupees(computeFare({ rateCard: { ...rates, night: null }, routeKm: EXAMPLE_KM, source: 'road', scheduledAt: '' })?.fare ?? 0)}.`}
         />
       )}
     </RecordDialog>

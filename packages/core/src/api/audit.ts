@@ -3,7 +3,17 @@ import { auditEntry } from './bookings';
 import { ADMIN, endpoint } from './endpoint';
 import { id, pageOf, paging, rangeEnd, rangeStart, text } from './fields';
 
-const AUDITED_RECORDS = ['user', 'vehicle', 'hospital', 'rate_card', 'shift', 'staff', 'staff_duty'] as const;
+const AUDITED_RECORDS = [
+  'user',
+  'vehicle',
+  'hospital',
+  'rate_card',
+  'extra',
+  'fixed_price',
+  'shift',
+  'staff',
+  'staff_duty',
+] as const;
 const RECORD_CHANGES = ['added', 'changed', 'deleted'] as const;
 
 export const AUDIT_ACTIONS = [
@@ -12,6 +22,9 @@ export const AUDIT_ACTIONS = [
   'note',
   'distance_set',
   'priced',
+  'fare_agreed',
+  'agreed_fare_removed',
+  'extras_set',
   'assigned',
   'upgraded',
   'unassigned',

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
+import { bookedExtra } from './extras';
 import { choice, id, instant, optional, phone, point, requiredText, text, timestamp } from './fields';
+import { fixedPrice } from './fixedPrices';
 import { needs, needsInput } from './needs';
-import { DISTANCE_SOURCES, fareLine, manualKm } from './quotes';
+import { DISTANCE_SOURCES, fareLine, manualKm, priceChoices } from './quotes';
 import { rateCard } from './rateCards';
 import { leg, MAX_STOPS } from './routing';
 import { PRIORITIES, VEHICLE_TYPES } from './vehicles';
@@ -115,8 +117,11 @@ export const booking = z.object({
   routePolyline: z.string().nullable(),
   source: z.enum(DISTANCE_SOURCES).nullable(),
   legs: z.array(leg),
-  /** As it stood when the booking was priced. */
+  /** These three are as they stood when the booking was priced. The card's `isDefault` says that nobody chose it. */
   rateCard: rateCard.nullable(),
+  fixedPrice: fixedPrice.nullable(),
+  extras: z.array(bookedExtra),
+  agreedFare: z.number().nullable(),
   /** Null is "fare pending". */
   fareQuoted: z.number().nullable(),
   fareFinal: z.number().nullable(),
@@ -185,5 +190,6 @@ export const bookingInput = z.object({
   stops: stopsInput,
   scheduledAt: optional(instant),
   manualKm: optional(manualKm),
+  ...priceChoices.shape,
 });
 export type BookingInput = z.output<typeof bookingInput>;

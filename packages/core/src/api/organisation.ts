@@ -17,6 +17,8 @@ export const organisation = z.object({
   citySpeedKmh: z.number(),
   targetMinutes: z.number(),
   retentionYears: z.number(),
+  /** The most that a dispatcher may take off a fare; null is no limit. Only the desk is told. */
+  maxDiscountPercent: z.number().nullable(),
   createdAt: timestamp,
 });
 export type Organisation = z.output<typeof organisation>;
@@ -46,6 +48,7 @@ export const settingsInput = setupInput
     citySpeedKmh: wholeNumber(5, 80),
     targetMinutes: wholeNumber(1, 120),
     retentionYears: wholeNumber(1, 30),
+    maxDiscountPercent: optional(wholeNumber(0, 100)),
   })
   .partial();
 

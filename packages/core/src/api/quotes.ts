@@ -1,19 +1,31 @@
 import { z } from 'zod';
+import { fareLine } from '../fareLines';
 import { BOOKERS, endpoint } from './endpoint';
-import { choice, id, optional } from './fields';
+import { wantedExtras } from './extras';
+import { choice, id, instant, optional, paise } from './fields';
+import { fixedPrice } from './fixedPrices';
 import { kilometres, rateCard } from './rateCards';
 import { route, routeStops } from './routing';
 import { VEHICLE_TYPES } from './vehicles';
 
 export const DISTANCE_SOURCES = ['road', 'manual', 'estimate'] as const;
 
-export const fareLine = z.object({
-  kind: z.enum(['base', 'distance', 'waiting', 'rounding', 'adjustment']),
-  label: z.string(),
-  amount: z.number(),
-});
+export { fareLine };
 
 export const manualKm = kilometres.min(0.1, 'must be at least 0.1 km');
+
+export const wholeRupees = paise.multipleOf(100, 'must be whole rupees');
+
+/** In an edit, a choice that is left out stands, and null takes it back. */
+export const priceChoices = z.object({
+  rateCardId: optional(id),
+  /** One of the quote's `fixedPrices`. It replaces the base fare, distance and night charge. */
+  fixedPriceId: optional(id),
+  extras: optional(wantedExtras),
+  /** Replaces the computed fare, booked extras included. Waiting still comes on top. */
+  agreedFare: optional(wholeRupees),
+});
+export type PriceChoices = z.output<typeof priceChoices>;
 
 export const quote = route.extend({
   source: z.enum(DISTANCE_SOURCES),
@@ -21,7 +33,15 @@ export const quote = route.extend({
   fare: z.number().nullable(),
   lines: z.array(fareLine),
   pendingReason: z.enum(['estimate', 'no_rate_card']).nullable(),
+  /** What a trip with only an estimated distance is likely to cost. It is no quote. */
+  estimate: z.object({ low: z.number(), high: z.number() }).nullable(),
+  /** What `fare` would be with no agreed fare. */
+  computedFare: z.number().nullable(),
   rateCard: rateCard.nullable(),
+  /** Those that the caller may choose. Of each type's, the first applies otherwise. */
+  rateCards: z.array(rateCard),
+  /** Those of any type whose route the stops match. */
+  fixedPrices: z.array(fixedPrice),
   faresByType: z.record(z.enum(VEHICLE_TYPES), z.number().nullable()),
 });
 export type Quote = z.output<typeof quote>;
@@ -31,6 +51,9 @@ export const quoteInput = z.object({
   vehicleType: choice(VEHICLE_TYPES),
   hospitalId: optional(id),
   manualKm: optional(manualKm),
+  /** Decides the night charge; now by default. */
+  scheduledAt: optional(instant),
+  ...priceChoices.shape,
 });
 
 export const quotesApi = {

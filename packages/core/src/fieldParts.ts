@@ -1,0 +1,17 @@
+import type { RouteEnd } from './api/fixedPrices';
+import type { NightCharge } from './api/rateCards';
+import type { FieldValue } from './fieldChanges';
+
+export function describeNight({ percent, from, to }: NightCharge): string {
+  return `${percent}% from ${from} to ${to}`;
+}
+
+/** A field that has parts is compared, and kept in the audit trail, as words. */
+export function flatten(value: unknown): FieldValue | undefined {
+  if (Array.isArray(value)) return value.join(', ') || null;
+  if (typeof value !== 'object' || value === null) return value as FieldValue | undefined;
+  const parts = value as NightCharge | RouteEnd;
+  return 'percent' in parts
+    ? describeNight(parts)
+    : `within ${parts.radiusKm} km of ${parts.name} (${parts.lat}, ${parts.lon})`;
+}
