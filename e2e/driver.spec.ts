@@ -132,6 +132,7 @@ test('check 9: with the network cut, Dropped and a split payment arrive once, an
   });
   const network = phone.context();
 
+  await press(phone, 'Share my location');
   await acceptAndArrive(phone);
   await press(phone, 'Enter patient code');
   await network.setOffline(true);
