@@ -50,7 +50,7 @@ async function driveThroughFaults(seed) {
   let fareShown;
 
   async function record(trip, step) {
-    const saving = phone.courier.record(trip, step);
+    const saving = phone.syncEngine.record(trip, step);
     recorded.push(selectUnsent(phone.state).at(-1));
     // A driver who is told that the phone cannot save keeps the app open until it can.
     const insist = () => phone.device.save().catch(insist);
@@ -59,7 +59,7 @@ async function driveThroughFaults(seed) {
 
   async function pressNext(trip) {
     const { kind, stop } = nextStep(trip);
-    if (kind === 'code') return phone.attempt(phone.courier.verifyCode(trip, booking.code));
+    if (kind === 'code') return phone.attempt(phone.syncEngine.verifyCode(trip, booking.code));
     if (kind !== 'pay') return record(trip, { kind, seq: stop.seq });
     fareShown ??= trip.fareFinal;
     if (!recorded.some(({ step }) => step.kind === 'sign'))
@@ -74,7 +74,7 @@ async function driveThroughFaults(seed) {
     async 'another driver'() {
       phone.signIn(relief.driver);
       expect(selectUnsent(phone.state)).toEqual([]);
-      await phone.attempt(phone.courier.sync());
+      await phone.attempt(phone.syncEngine.sync());
       await signInAgain();
     },
   };
@@ -105,7 +105,7 @@ async function driveThroughFaults(seed) {
       await mishaps[mishap]();
     }
     if (random() < (reassigned ? 0.1 : 0.35)) phone.offline = !phone.offline;
-    await phone.attempt(phone.courier.sync());
+    await phone.attempt(phone.syncEngine.sync());
     const over = reassigned ? selectTrips(phone.state).length === 0 : onServer.status === 'completed';
     if (over && phone.state.outbox.waiting.length === 0 && phone.member) break;
   }
@@ -165,13 +165,13 @@ async function phoneWithMoneyToCollect() {
   const phone = new FaultyPhone(seededRandom(1), world.clock.now);
   phone.member = crew.driver;
   await phone.launch();
-  await phone.courier.sync();
+  await phone.syncEngine.sync();
   const trip = () => selectTrips(phone.state)[0];
   return {
     phone,
     trip,
     payPart: () =>
-      phone.courier.record(trip(), { kind: 'pay', amount: 50_000, method: 'cash', reference: null }),
+      phone.syncEngine.record(trip(), { kind: 'pay', amount: 50_000, method: 'cash', reference: null }),
     paidOnServer: async () => total((await operator.dispatcher.api(paymentsApi.list)).items),
   };
 }
@@ -180,11 +180,11 @@ test('a payment that the phone cannot save is flagged, and goes only once it is 
   const { phone, payPart, paidOnServer } = await phoneWithMoneyToCollect();
   phone.constantFault = 'failed write';
   await expect(payPart()).rejects.toThrow('full');
-  await phone.courier.sync();
+  await phone.syncEngine.sync();
   expect([phone.state.savingFails, await paidOnServer()]).toEqual([true, 0]);
 
   phone.constantFault = null;
-  await phone.courier.sync();
+  await phone.syncEngine.sync();
   expect([phone.state.savingFails, await paidOnServer()]).toEqual([false, 50_000]);
 });
 
@@ -193,7 +193,7 @@ test('a payment whose answer is lost is counted once on screen, before and after
   await payPart();
   for (const fault of ['lost reply', 'lost reply', null]) {
     phone.constantFault = fault;
-    await phone.courier.sync();
+    await phone.syncEngine.sync();
     expect([trip().balance, await paidOnServer()]).toEqual([80_000, 50_000]);
   }
 });

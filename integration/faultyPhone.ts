@@ -3,14 +3,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError } from '@ambufleet/core/api/client';
 import { HOUR } from '@ambufleet/core/time';
 import { seededRandom } from '../backend/src/random';
-import { createCourier } from '../mobile/src/data/offline/courier';
 import { createDeviceStore } from '../mobile/src/data/offline/deviceStore';
 import { userChanged } from '../mobile/src/data/offline/slices';
+import { createSyncEngine } from '../mobile/src/data/offline/syncEngine';
 
 const NO_ANSWER = new ApiError(0, { code: 'offline', message: 'Cannot reach the server.' });
 const forever = () => new Promise(() => {});
 
-/** The app's real store and courier, on a disk and a network that misbehave as `random` says. */
+/** The app's real store and sync engine, on a disk and a network that misbehave as `random` says. */
 export class FaultyPhone {
   disk = new Map();
   offline = false;
@@ -74,7 +74,7 @@ export class FaultyPhone {
     this.member = member;
     const userId = member?.user.id ?? null;
     this.device.store.dispatch(userChanged(userId));
-    this.courier = createCourier({
+    this.syncEngine = createSyncEngine({
       device: this.device,
       api: this.api,
       userId,

@@ -102,7 +102,7 @@ describe.each(['data folder', 'backup'])("the first release's %s", (source) => {
     expect(selectTrips(phone.state)).toMatchObject([{ status: 'completed', balance: 0 }]);
 
     site.clock.advance(10 * MINUTE);
-    await phone.courier.sync();
+    await phone.syncEngine.sync();
     expect([selectUnsent(phone.state), selectSetbacks(phone.state)]).toEqual([[], []]);
     expect(await get(booking('Queued'))).toMatchObject({ status: 'completed', droppedAt: queued[0].at });
     expect((await get(`/payments?bookingId=${facts.trips.Queued.id}`)).items).toMatchObject([

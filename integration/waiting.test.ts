@@ -43,20 +43,20 @@ async function setOut(fields?) {
   await phone.launch();
   const params = { id: booking.id };
   const shown = () => selectTrips(phone.state)[0];
-  const sync = () => phone.attempt(phone.courier.sync());
+  const sync = () => phone.attempt(phone.syncEngine.sync());
   const desk = (endpoint, body?, seq?) =>
     operator.dispatcher.api(endpoint, { params: { ...params, seq }, body });
   const trip = {
     ...{ crew, phone, shown, sync, desk, code: booking.code },
     read: () => desk(bookingsApi.read),
     deskEntersCode: () => desk(tripsApi.verifyCode, { code: booking.code, reason: 'No signal' }),
-    enterCode: () => phone.courier.verifyCode(shown(), booking.code),
+    enterCode: () => phone.syncEngine.verifyCode(shown(), booking.code),
     alerts: async () =>
       (await operator.dispatcher.api(alertsApi.list, { query: { bookingId: booking.id } })).items,
     payments: async () =>
       (await operator.dispatcher.api(paymentsApi.list, { query: { bookingId: booking.id } })).items,
     async press(kind, step = {}) {
-      await phone.courier.record(shown(), { kind, ...step });
+      await phone.syncEngine.record(shown(), { kind, ...step });
       await sync();
     },
     async dropAndTakeCash() {

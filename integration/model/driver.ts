@@ -19,7 +19,7 @@ export function tender(scene, booking, owed) {
 async function enterCode(scene, { crew, trip }) {
   const code = await scene.codeOf(trip);
   scene.facts.giveCode(trip, scene.now);
-  await crew.phone.courier.verifyCode(trip, code);
+  await crew.phone.syncEngine.verifyCode(trip, code);
 }
 
 /** The trip's one large button. */
@@ -31,7 +31,7 @@ async function pressNext(scene, { crew, trip }) {
   const step = { kind: kind === 'code' ? 'depart' : kind, seq: stop?.seq };
   scene.facts.mark(trip, step.kind, step.seq, scene.now);
   const payment = kind === 'pay' ? tender(scene, trip, leftToCollect(trip)) : {};
-  await crew.phone.courier.record(trip, { ...step, ...payment });
+  await crew.phone.syncEngine.record(trip, { ...step, ...payment });
 }
 
 const isLocked = ({ codeAttempts }) => codeAttempts >= CODE_TRIES;
@@ -51,7 +51,7 @@ const atStep = (scene, kind) => onScreens(scene).filter(({ trip }) => nextStep(t
 const record =
   (step) =>
   (_scene, { crew, trip }) =>
-    crew.phone.courier.record(trip, step);
+    crew.phone.syncEngine.record(trip, step);
 
 export const driverCommands = {
   presses: {
@@ -63,7 +63,7 @@ export const driverCommands = {
       const setbacks = selectSetbacks(phone.state);
       await pressNext(scene, target);
       if (!mustWork) return;
-      await phone.courier.sync();
+      await phone.syncEngine.sync();
       const added = selectSetbacks(phone.state).filter((setback) => !setbacks.includes(setback));
       // Money that the desk has put down to this driver already is rightly looked at twice.
       const failed = added.filter(({ message }) => !message.includes('already recorded'));
@@ -83,7 +83,7 @@ export const driverCommands = {
       await pressNext(scene, target);
       phone.constantFault = scene.pick(['lost reply', 'lost reply', 'restart mid-send', 'repeat', 'portal']);
       scene.tell(phone.constantFault);
-      await phone.attempt(phone.courier.sync());
+      await phone.attempt(phone.syncEngine.sync());
       Object.assign(phone, { constantFault: null, offline: true });
     },
   },
@@ -98,7 +98,7 @@ export const driverCommands = {
     async play(scene, { crew, trip }) {
       const wrong = (await scene.codeOf(trip)) === '0000' ? '1111' : '0000';
       for (let tries = scene.pick([1, CODE_TRIES]); tries > 0; tries--)
-        await expect(crew.phone.courier.verifyCode(trip, wrong)).rejects.toThrow(/Wrong code|locked/);
+        await expect(crew.phone.syncEngine.verifyCode(trip, wrong)).rejects.toThrow(/Wrong code|locked/);
     },
   },
   'enters the code after carrying on': {
@@ -122,7 +122,7 @@ export const driverCommands = {
       scene.freeCrews.concat(scene.crews.filter(({ onDuty }) => !onDuty)).filter((crew) => inTouch({ crew })),
     async play(_scene, crew) {
       crew.onDuty = !crew.onDuty;
-      await crew.phone.courier.setDuty(crew.onDuty);
+      await crew.phone.syncEngine.setDuty(crew.onDuty);
     },
   },
   'loses signal': {

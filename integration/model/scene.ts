@@ -94,7 +94,7 @@ export class Scene {
 
   /** Every phone with signal polls, and the office reads its lists. */
   async catchUp() {
-    for (const { phone } of this.crews) if (!phone.offline) await phone.courier.sync();
+    for (const { phone } of this.crews) if (!phone.offline) await phone.syncEngine.sync();
     const { api } = this.operator.admin;
     const lists = [bookingsApi.list, paymentsApi.list, invoicesApi.list, invoicesApi.balances];
     const pages = await Promise.all(lists.map((list) => api(list, ALL)));

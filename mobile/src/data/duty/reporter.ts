@@ -5,9 +5,9 @@ import { isIncoming } from '@ambufleet/core/nextStep';
 import { MINUTE, SECOND, toMillis } from '@ambufleet/core/time';
 import { distrustingPortals, isFinalRefusal } from '../offline/actions';
 import type { Kept } from '../offline/allowList';
-import type { Courier } from '../offline/courier';
 import type { DeviceStore } from '../offline/deviceStore';
 import { selectTrips, selectUnsent } from '../offline/slices';
+import type { SyncEngine } from '../offline/syncEngine';
 import type { LocalGateway } from '../push/localGateway';
 import { isWorthKeeping, ONE_BEAT, withFix } from './trail';
 
@@ -27,7 +27,7 @@ interface ReporterParts {
   device: DeviceStore;
   api: ApiClient;
   gateway: Pick<LocalGateway, 'carry'>;
-  courier: Pick<Courier, 'sync'>;
+  syncEngine: Pick<SyncEngine, 'sync'>;
   backlog: Kept<PhoneFix[]>;
   now: () => number;
   /** Called as soon as an answer is in, before the trips are read. */
@@ -42,7 +42,7 @@ const REREAD_AFTER = 30 * SECOND;
 export function createReporter({
   device,
   gateway,
-  courier,
+  syncEngine,
   backlog,
   now,
   ...parts
@@ -117,7 +117,7 @@ export function createReporter({
     const inDoubt = actionsWait() || !!incoming();
     if (!outdated && !(inDoubt && since(last.read) >= REREAD_AFTER)) return;
     [outdated, last.read] = [false, now()];
-    const [read] = await Promise.allSettled([courier.sync()]);
+    const [read] = await Promise.allSettled([syncEngine.sync()]);
     if (read.status === 'rejected') outdated = true;
     else announced = null;
   }

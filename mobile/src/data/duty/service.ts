@@ -11,7 +11,7 @@ import { api } from '../api';
 import { keptOnDevice } from '../offline/allowList';
 import { device } from '../offline/device';
 import { gateway } from '../push/usePush';
-import { courierOf } from '../queries/driver';
+import { syncEngineOf } from '../queries/driver';
 import { currentProfile, onSessionEnd } from '../session/session';
 import { announce, ringFor } from './announce';
 import { createReporter, type Reporter } from './reporter';
@@ -31,7 +31,7 @@ function driverAtWork() {
     device,
     api,
     gateway,
-    courier: courierOf(user.id),
+    syncEngine: syncEngineOf(user.id),
     backlog: keptOnDevice('unsentFixes', user.id),
     now: serverNow,
     onAnswer: ring,

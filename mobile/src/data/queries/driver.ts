@@ -10,36 +10,36 @@ import { reportError } from '../../platform/crashReports';
 import { WORKS_WHEN_LOCKED } from '../../platform/location';
 import { api } from '../api';
 import type { TripStep } from '../offline/actions';
-import { createCourier, type Courier } from '../offline/courier';
 import { device } from '../offline/device';
 import type { DeviceState } from '../offline/slices';
+import { createSyncEngine, type SyncEngine } from '../offline/syncEngine';
 import { useProfile } from '../session/useProfile';
 import { FAST_POLL, READS, useAll, useRead } from './hooks';
 
-const couriers = new Map<string, Courier>();
+const syncEngines = new Map<string, SyncEngine>();
 
 export const useDevice = useSelector.withTypes<DeviceState>();
 
 /** One for each user, even across sign-ins, so that no action is ever in flight twice. */
-export function courierOf(userId: string): Courier {
+export function syncEngineOf(userId: string): SyncEngine {
   const clocks = { now: serverNow, uptime: () => performance.now() };
-  const courier =
-    couriers.get(userId) ?? createCourier({ device, api, userId, newKey: randomUUID, ...clocks });
-  couriers.set(userId, courier);
-  return courier;
+  const syncEngine =
+    syncEngines.get(userId) ?? createSyncEngine({ device, api, userId, newKey: randomUUID, ...clocks });
+  syncEngines.set(userId, syncEngine);
+  return syncEngine;
 }
 
-export function useCourier(): Courier {
-  return courierOf(useProfile().user.id);
+export function useSyncEngine(): SyncEngine {
+  return syncEngineOf(useProfile().user.id);
 }
 
 /** The state of the exchange with the server. What it reads lands in the device's store. One caller polls. */
 export function useSync({ poll = false } = {}) {
-  const courier = useCourier();
+  const syncEngine = useSyncEngine();
   const updatedAt = useDevice(({ snapshot }) => snapshot.updatedAt);
   const { error, refetch } = useQuery({
     queryKey: [READS, 'driver'],
-    queryFn: () => courier.sync().then(() => null),
+    queryFn: () => syncEngine.sync().then(() => null),
     // Without data, react-query would clear the error at each try, and the offline notice would blink.
     initialData: null,
     initialDataUpdatedAt: 0,
@@ -54,11 +54,11 @@ export function useSync({ poll = false } = {}) {
 
 /** Never rejects: a step that could not be saved is still queued, and a second try would record it twice. */
 export function useRecordStep(): (trip: Booking, step: TripStep) => Promise<void> {
-  const courier = useCourier();
+  const syncEngine = useSyncEngine();
   return async (trip, step) => {
-    await courier.record(trip, step).catch((error: unknown) => reportError(error, 'queue'));
+    await syncEngine.record(trip, step).catch((error: unknown) => reportError(error, 'queue'));
     // If this fails, the poll tries again and shows why.
-    void Promise.allSettled([courier.sync()]);
+    void Promise.allSettled([syncEngine.sync()]);
   };
 }
 

@@ -4,7 +4,7 @@ import { CODE_TRIES } from '@ambufleet/core/bookingStatus';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { isUnreachable } from '../../data/api';
-import { useCourier, useRecordStep, useSync } from '../../data/queries/driver';
+import { useSyncEngine, useRecordStep, useSync } from '../../data/queries/driver';
 import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
@@ -19,7 +19,7 @@ const codeInput = tripsApi.verifyCode.body.pick({ code: true });
 
 export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => void }) {
   const t = useT();
-  const courier = useCourier();
+  const syncEngine = useSyncEngine();
   const { error, refetch } = useSync();
   const record = useRecordStep();
   const [unanswered, setUnanswered] = useState(false);
@@ -41,7 +41,7 @@ export function CodeDialog({ trip, onClose }: { trip: Booking; onClose: () => vo
 
   const submit = submitWith(form, async ({ code }) => {
     try {
-      await courier.verifyCode(trip, code);
+      await syncEngine.verifyCode(trip, code);
       onClose();
     } catch (failure) {
       if (!isUnreachable(failure)) throw failure;

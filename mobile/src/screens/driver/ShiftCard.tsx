@@ -1,7 +1,7 @@
 import type { Duty, Shift } from '@ambufleet/core/api/shifts';
 import { istDay } from '@ambufleet/core/time';
 import { useMutation } from '@tanstack/react-query';
-import { useCourier } from '../../data/queries/driver';
+import { useSyncEngine } from '../../data/queries/driver';
 import { useNow } from '../../platform/clock';
 import { dotted, formatTime, formatWhen } from '../../text/format';
 import { useT } from '../../text/i18n';
@@ -13,9 +13,9 @@ import { toastError } from '../../ui/toast';
 
 export function ShiftCard({ duty: { onDuty, current, next } }: { duty: Duty }) {
   const t = useT();
-  const courier = useCourier();
+  const syncEngine = useSyncEngine();
   const now = useNow();
-  const change = useMutation({ mutationFn: (on: boolean) => courier.setDuty(on), onError: toastError });
+  const change = useMutation({ mutationFn: (on: boolean) => syncEngine.setDuty(on), onError: toastError });
   const describe = (key: 'shift.hours' | 'shift.next', { start, end, regNumber }: Shift) =>
     dotted(
       t(key, {

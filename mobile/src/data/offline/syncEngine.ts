@@ -24,7 +24,7 @@ import {
 import { earliestTime, needsTimeCheck, waitedAtLeast } from './stopwatch';
 
 /** Carries one driver's actions to the server, and their trips back. */
-export interface Courier {
+export interface SyncEngine {
   /** Queues a step, which shows at once. Resolves when it is on disk; `sync` sends it. */
   record(trip: Booking, step: TripStep): Promise<void>;
   /** Sends what is queued, then reads the trips. Rejects if the server could not be reached. */
@@ -34,7 +34,7 @@ export interface Courier {
   setDuty(onDuty: boolean): Promise<void>;
 }
 
-interface CourierParts {
+interface SyncEngineParts {
   device: DeviceStore;
   api: ApiClient;
   userId: string;
@@ -62,7 +62,14 @@ function within(patience: number, work: (signal: AbortSignal) => Promise<void>):
   });
 }
 
-export function createCourier({ device, userId, newKey, now, uptime, ...parts }: CourierParts): Courier {
+export function createSyncEngine({
+  device,
+  userId,
+  newKey,
+  now,
+  uptime,
+  ...parts
+}: SyncEngineParts): SyncEngine {
   const api = distrustingPortals(parts.api);
   const { store } = device;
   const isSignedIn = () => store.getState().snapshot.userId === userId;
