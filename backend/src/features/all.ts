@@ -135,6 +135,7 @@ export const erasers: Eraser[] = [
     'fixedPrice',
     'extras',
   ),
+  keep(bookings, 'costs'),
   keep(creditNotes, 'number'),
   keep(idempotencyKeys, 'keyHash', 'recordId'),
   keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress'),

@@ -77,6 +77,7 @@ export function sampleBooking(changes = {}) {
     fareQuoted: 130000,
     fareLines: [{ kind: 'base', label: 'Base fare', amount: 130000 }],
     waitingMinutes: 0,
+    costs: [],
     paid: 0,
     billed: 0,
     inReview: 0,

@@ -10,6 +10,8 @@ const ACTION_NAMES: Record<string, string> = {
   wrong_code: 'Wrong code entered',
   code_locked: 'Code entry locked',
   code_reissued: 'New patient code issued',
+  cost_added: 'Added at cost',
+  cost_removed: 'Taken off the fare',
   payment_held: 'Payment held for review',
 };
 

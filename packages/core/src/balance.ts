@@ -2,7 +2,10 @@ import type { Booking } from './api/bookingRecord';
 
 type Sums = Pick<Booking, 'fareFinal' | 'paid' | 'writtenOff'>;
 
-/** Fare = collected + billed + written off + balance, where `paid` is the first two. Null without a final fare. */
+/**
+ * Fare = collected + billed + written off + balance, where `paid` is the first two. Null without a final fare, and
+ * negative while a refund is owed. The fare of a cancelled booking is the charge that it keeps.
+ */
 export function balanceOf({ fareFinal, paid, writtenOff }: Sums): number | null {
   return fareFinal === null ? null : fareFinal - paid - writtenOff;
 }
@@ -15,4 +18,20 @@ export function isOwing(booking: Sums): boolean {
 /** What to ask the payer for. Money in review has not reduced the balance, but has left their hands. */
 export function leftToCollect(booking: Sums & Partial<Pick<Booking, 'inReview'>>): number {
   return Math.max(0, (balanceOf(booking) ?? 0) - (booking.inReview ?? 0));
+}
+
+export function refundOwed(booking: Sums): number {
+  return Math.max(0, -(balanceOf(booking) ?? 0));
+}
+
+/** What is held for a trip that has no final fare yet. */
+export function advanceOn({ fareFinal, paid }: Pick<Booking, 'fareFinal' | 'paid'>): number {
+  return fareFinal === null ? paid : 0;
+}
+
+/** The balance if the trip ended on its quote, with the tolls and parking so far. Null while the fare is pending. */
+export function expectedBalance(booking: Sums & Pick<Booking, 'fareQuoted' | 'costs'>): number | null {
+  const { fareFinal, fareQuoted, costs } = booking;
+  const expected = fareQuoted === null ? null : costs.reduce((sum, { amount }) => sum + amount, fareQuoted);
+  return balanceOf({ ...booking, fareFinal: fareFinal ?? expected });
 }

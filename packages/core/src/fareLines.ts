@@ -18,6 +18,7 @@ export const fareLine = z.object({
     'parking',
     'rounding',
     'adjustment',
+    'cancellation',
   ]),
   label: z.string(),
   amount: z.number(),
@@ -72,6 +73,8 @@ function labelOf(line: LineFacts): string {
       return 'Rounded to the rupee';
     case 'adjustment':
       return 'Adjustment';
+    case 'cancellation':
+      return 'Cancellation charge';
   }
 }
 

@@ -5,6 +5,7 @@ import {
   type Handover,
   type Stop,
 } from '@ambufleet/core/api/bookingRecord';
+import type { Cost } from '@ambufleet/core/api/costs';
 import type { BookedExtra } from '@ambufleet/core/api/extras';
 import type { FixedPrice } from '@ambufleet/core/api/fixedPrices';
 import type { Need } from '@ambufleet/core/api/needs';
@@ -33,9 +34,11 @@ import { vehicleReference } from './vehicles';
 
 const holdsCrew = sql`status in ('dispatched', 'picked_up')`;
 
-/** `balanceOf` and `isOwing`, for queries. */
+/** `balanceOf`, `isOwing`, `refundOwed` and `advanceOn`, for queries. */
 export const balance = sql`(fare_final - paid - written_off)`;
 export const owing = sql`${balance} > 0`;
+export const owingRefund = sql`${balance} < 0`;
+export const holdingAdvance = sql`(fare_final is null and paid > 0)`;
 
 /** `isUrgent`, for queries. */
 export const urgent = sql`(priority = 'emergency' and status in ('pending', 'dispatched', 'picked_up'))`;
@@ -90,6 +93,7 @@ export const bookings = pgTable(
     fareQuoted: paise(),
     fareFinal: paise(),
     waitingMinutes: integer().notNull().default(0),
+    costs: jsonb().$type<Cost[]>().notNull().default([]),
     paid: paise().notNull().default(0),
     /** The part of `paid` that was billed to the hospital. */
     billed: paise().notNull().default(0),
@@ -125,6 +129,8 @@ export const bookings = pgTable(
     index('bookings_by_driver').on(table.driverId, table.status),
     index('bookings_by_change').on(table.driverId, table.changedAt),
     index('bookings_owing').on(table.orgId, table.serial).where(owing),
+    index('bookings_owing_refund').on(table.orgId, table.serial).where(owingRefund),
+    index('bookings_holding_advance').on(table.orgId).where(holdingAdvance),
     index('bookings_urgent').on(table.orgId, table.serial).where(urgent),
     index('bookings_by_schedule').on(table.orgId, table.scheduledAt, table.serial),
     index('bookings_by_cancellation')

@@ -1,4 +1,4 @@
-import { PAYMENT_METHODS, PAYMENT_STATES } from '@ambufleet/core/api/payments';
+import { PAYMENT_KINDS, PAYMENT_METHODS, PAYMENT_STATES } from '@ambufleet/core/api/payments';
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { insertionOrder, instant, paise, primaryId } from '../columns';
@@ -13,6 +13,7 @@ export const payments = pgTable(
     position: insertionOrder(),
     orgId: owningOrganisation(),
     bookingId: bookingReference().notNull(),
+    kind: text({ enum: PAYMENT_KINDS }).notNull().default('fare'),
     amount: paise().notNull(),
     method: text({ enum: PAYMENT_METHODS }).notNull(),
     reference: text(),

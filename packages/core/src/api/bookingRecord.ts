@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
+import { cost } from './costs';
 import { bookedExtra } from './extras';
 import { choice, id, instant, optional, phone, point, requiredText, text, timestamp } from './fields';
 import { fixedPrice } from './fixedPrices';
@@ -124,17 +125,20 @@ export const booking = z.object({
   agreedFare: z.number().nullable(),
   /** Null is "fare pending". */
   fareQuoted: z.number().nullable(),
+  /** Fixed at Dropped. On a cancelled booking that had an advance, the charge that is kept. */
   fareFinal: z.number().nullable(),
   fareLines: z.array(fareLine),
   waitingMinutes: z.number(),
-  /** Payments of every method, billed included. */
+  /** Tolls and parking. They are in `fareFinal`, and not in `fareQuoted`. */
+  costs: z.array(cost),
+  /** Payments of every method, advances and billed included, less refunds. */
   paid: z.number(),
   /** The part of `paid` that was billed to the hospital. */
   billed: z.number(),
   writtenOff: z.number(),
   /** Money in review, apart from what seems to duplicate a payment. It is not in `paid`. */
   inReview: z.number(),
-  /** Null until there is a final fare. */
+  /** Null until there is a final fare. Negative while a refund is owed. */
   balance: z.number().nullable(),
 
   createdBy: id,

@@ -79,6 +79,8 @@ export const bookingsApi = {
       completedFrom: rangeStart.optional(),
       /** Only trips whose final fare is not all settled, Dropped or Completed. */
       owing: flag.optional(),
+      /** Only bookings on which more was paid than is charged. */
+      refundOwed: flag.optional(),
       /** Only trips that are open or owing, and with `changedSince` any other that has changed since then. */
       unfinished: flag.optional(),
       changedSince: rangeStart.optional(),

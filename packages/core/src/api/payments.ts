@@ -24,6 +24,9 @@ export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, string> = {
   billed: 'Billed to hospital',
 };
 
+/** `advance`: taken before there was a final fare. `refund`: paid back. A reversal has its original's kind. */
+export const PAYMENT_KINDS = ['fare', 'advance', 'refund'] as const;
+
 /** `returned`: it was handed back. `duplicate`: another payment already records the same money. */
 export const REVIEW_OUTCOMES = ['applied', 'returned', 'duplicate'] as const;
 export type ReviewOutcome = (typeof REVIEW_OUTCOMES)[number];
@@ -34,7 +37,8 @@ export const payment = z.object({
   id,
   bookingId: id,
   bookingNumber: z.string(),
-  /** Negative for a reversal. */
+  kind: z.enum(PAYMENT_KINDS),
+  /** Negative for a refund. A reversal is the opposite of its original. */
   amount: z.number(),
   method: z.enum(PAYMENT_METHODS),
   reference: z.string().nullable(),
@@ -66,13 +70,17 @@ export const paymentInput = milestone.omit({ reason: true }).extend({
   collectedBy: optional(id),
 });
 
+export const refundInput = paymentInput.pick({ amount: true, reference: true, collectedBy: true }).extend({
+  method: choice(['cash', 'upi', 'card']),
+});
+
 const one = { params: byId, response: payment };
 
 export const paymentsApi = {
   create: endpoint({
     method: 'POST',
     path: '/payments',
-    summary: 'Record a payment for a dropped trip',
+    summary: 'Record a payment; before there is a final fare, the desk takes it as an advance',
     access: CREW,
     status: 201,
     body: paymentInput,

@@ -8,6 +8,7 @@ import { MAX_STOPS } from './routing';
 import { stopwatchMs } from './waiting';
 
 const reason = requiredText(500);
+const wholeRupees = paise.multipleOf(100, 'must be whole rupees');
 
 /** What every step of a trip may carry. */
 export const milestone = z.object({
@@ -64,6 +65,8 @@ export const tripsApi = {
       upgrade,
       /** With a cancellation, `reason` is one of CANCEL_REASONS and this is the free text. */
       note: optional(text(500)),
+      /** With a cancellation by the desk: how much of the advance is kept. The rest is owed back. */
+      charge: optional(wholeRupees),
     }),
   }),
   accept: endpoint({
@@ -137,9 +140,9 @@ export const tripsApi = {
   adjustFare: endpoint({
     ...onBooking,
     path: '/bookings/:id/adjust-fare',
-    summary: 'Change a final fare',
+    summary: 'Change a final fare, or the charge that a cancellation keeps of its advance',
     access: DESK,
-    body: z.object({ fareFinal: paise.multipleOf(100, 'must be whole rupees'), reason }),
+    body: z.object({ fareFinal: wholeRupees, reason }),
   }),
   writeOff: endpoint({
     ...onBooking,
