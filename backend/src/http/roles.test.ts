@@ -87,6 +87,7 @@ function roleTable(ids) {
     'POST /shifts/copy-week': ['AD', { weekStart: '2027-03-01' }],
     'GET /me/duty': ['R'],
     'POST /me/sos': ['R'],
+    'POST /me/fixes': ['R', { fixes: [] }],
     'PUT /me/duty': ['R', { onDuty: true }],
 
     ...each('ADH', 'GET /places', 'GET /places/reverse', 'GET /places/hospitals'),

@@ -27,6 +27,7 @@ const FIELDS: Record<string, Wording> = {
   regNumber: ['Registration'],
   type: ['Type'],
   gpsDeviceId: ['GPS device ID'],
+  standAddress: ['Home stand'],
   maintenance: ['In maintenance'],
   acSource: ['AC source'],
   acInverted: ['Inverted'],

@@ -129,7 +129,7 @@ export function tellOfTrip(
   kind: 'assigned' | 'unassigned' | 'cancelled' | 'drop_changed' | 'handover_moved' | 'declined',
 ): Promise<void> {
   return notify(tx, record.orgId, caller.now, [
-    { userId: driverId, message: { kind, bookingId: record.id } },
+    { userId: driverId, message: { kind, bookingId: record.id, bookingNumber: record.number } },
   ]);
 }
 

@@ -51,7 +51,10 @@ async function sendRelief(
     .filter((userId) => userId !== null && userId !== held.driverId)
     .map((userId) => {
       const relief = userId === handover?.driverId ? regNumber : undefined;
-      return { userId, message: { kind: 'unassigned' as const, bookingId: before.id, relief } };
+      return {
+        userId,
+        message: { kind: 'unassigned' as const, bookingId: before.id, bookingNumber: before.number, relief },
+      };
     });
   await notify(tx, before.orgId, caller.now, notices);
   await tellOfTrip(booking, held.driverId, 'assigned');

@@ -4,15 +4,19 @@ import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
 import type { BookingRecord } from '../../http/host';
 import { DETOUR_FACTOR, drivingMinutes } from '../../maps/routing/estimate';
+import { standingOf, type Standing } from '../tracking/fleet/assumed';
 import type { Unit, Tracked } from '../tracking/fleet/types';
 import { isStale } from '../tracking/rules/silence';
+import { phoneApartKm, phoneOf } from '../tracking/rules/source';
 
 const MOST_PASSED_OVER = 5;
+const PHONE_SILENT_AFTER = 2 * MINUTE;
 /** Boarding the patient, and handing them over. */
 const MINUTES_AT_STOPS = 20;
 
 export interface Ranked {
   tracked: Tracked;
+  standing: Standing | null;
   km: number | null;
 }
 
@@ -39,9 +43,10 @@ function nearestFirst(a: Ranked, b: Ranked): number {
   return a.tracked.unit.vehicle.regNumber < b.tracked.unit.vehicle.regNumber ? -1 : 1;
 }
 
-function describe({ tracked, km }: Ranked) {
+function describe({ tracked, standing, km }: Ranked) {
   const { id: vehicleId, regNumber, type } = tracked.unit.vehicle;
-  return { vehicleId, regNumber, type, distanceKm: km === null ? null : Math.round(km * 100) / 100 };
+  const distanceKm = km === null ? null : Math.round(km * 100) / 100;
+  return { vehicleId, regNumber, type, distanceKm, assumed: standing?.assumed ?? null };
 }
 
 /** The vehicles that can take the booking, nearest first, and the nearer ones that cannot. */
@@ -49,15 +54,17 @@ export function rankVehicles(
   vehicles: Iterable<Tracked>,
   booking: BookingRecord,
   target: Point | null,
+  now: number,
 ): { offered: Ranked[]; notOffered: PassedOver[] } {
   const offered: Ranked[] = [];
   const blocked: (Ranked & { obstacle: Obstacle })[] = [];
   for (const tracked of vehicles) {
     if (tracked.unit.vehicle.bookingId === booking.id) continue;
-    const km = target && tracked.tracker.fix && distanceKm(tracked.tracker.fix, target);
+    const standing = standingOf(tracked, now);
+    const km = target && standing && distanceKm(standing.at, target);
     const obstacle = obstacleOf(tracked.unit, booking);
-    if (obstacle) blocked.push({ tracked, km, obstacle });
-    else offered.push({ tracked, km });
+    if (obstacle) blocked.push({ tracked, standing, km, obstacle });
+    else offered.push({ tracked, standing, km });
   }
   offered.sort(nearestFirst);
   // With nothing to offer, a vehicle of the right type is worth explaining wherever it is.
@@ -85,9 +92,11 @@ export function toCandidate(
   const approach = road?.minutes ?? drivingMinutes((ranked.km ?? 0) * DETOUR_FACTOR, citySpeedKmh);
   const start = Math.max(now + approach * MINUTE, toMillis(booking.scheduledAt));
   const tripMinutes = booking.legs.reduce((sum, { minutes }) => sum + minutes, MINUTES_AT_STOPS);
+  const phone = phoneOf(ranked.tracked);
   const warnings: CandidateWarning[] = [];
   if (!tracker.fix) warnings.push('no_fix');
   if (isStale(tracker, now)) warnings.push('stale_fix');
+  if (phone && now - phone.heardAt > PHONE_SILENT_AFTER) warnings.push('silent_phone');
   if (toMillis(shiftEnd) < start + tripMinutes * MINUTE) warnings.push('shift_ending');
   return {
     ...describe(ranked),
@@ -96,6 +105,8 @@ export function toCandidate(
     roadKm: road?.km ?? null,
     etaMinutes: road?.minutes ?? null,
     lastFixAt: tracker.fix && toIso(tracker.fix.at),
+    phoneHeardAt: phone && toIso(phone.heardAt),
+    phoneApartKm: phoneApartKm(ranked.tracked, now),
     shiftEnd,
     warnings,
   };

@@ -25,8 +25,8 @@ export const candidatesRoutes: Feature = (host) => {
       query.near ?? aboard.place ?? boarding ?? nextStopOf({ ...booking, ...finishedWork(booking) });
     const target = place ? { lat: place.lat, lon: place.lon } : null;
 
-    const { offered, notOffered } = rankVehicles(fleet.vehicles.values(), booking, target);
-    const sources = offered.slice(0, TIMED_BY_ROAD).flatMap(({ tracked }) => tracked.tracker.fix ?? []);
+    const { offered, notOffered } = rankVehicles(fleet.vehicles.values(), booking, target, fleet.cursor.at);
+    const sources = offered.slice(0, TIMED_BY_ROAD).flatMap(({ standing }) => standing?.at ?? []);
     const roads = target && query.eta !== false ? await roadTimes(maps, sources, target, citySpeedKmh) : [];
     const outlook = { booking, citySpeedKmh, now: fleet.cursor.at };
     const items = offered.map((ranked, index) => toCandidate(ranked, roads[index] ?? null, outlook));

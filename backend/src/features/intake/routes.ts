@@ -2,7 +2,7 @@ import { intakeApi } from '@ambufleet/core/api/intake';
 import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { distanceKm } from '@ambufleet/core/geo';
 import type { Feature } from '../../http/host';
-import { isFree, selectCrews } from '../vehicles/crew';
+import { freeVehiclesOf } from '../tracking/fleet/freeVehicles';
 import { findDuplicates } from './duplicates';
 import { findEarlierPatients } from './earlierPatients';
 
@@ -15,14 +15,14 @@ export const intakeRoutes: Feature = (host) => {
 
   host.route(intakeApi.duplicates, async (call) => ({ items: await findDuplicates(db, call) }));
 
-  host.route(intakeApi.vehicles, async ({ actor, body: { pickup }, now }) => {
-    const free = await selectCrews(db, actor.orgId, now, isFree);
+  host.route(intakeApi.vehicles, async ({ actor, body: { pickup } }) => {
+    const free = await freeVehiclesOf(host.context, actor.orgId);
     const items = VEHICLE_TYPES.map((type) => {
       const ofType = free.filter((vehicle) => vehicle.type === type);
       const [nearest = null] = ofType
-        .flatMap(({ regNumber, lastLat: lat, lastLon: lon }) =>
-          pickup && lat !== null && lon !== null
-            ? { regNumber, distanceKm: distanceKm(pickup, { lat, lon }) }
+        .flatMap(({ regNumber, standing }) =>
+          pickup && standing
+            ? { regNumber, distanceKm: distanceKm(pickup, standing.at), assumed: standing.assumed }
             : [],
         )
         .sort((a, b) => a.distanceKm - b.distanceKm);

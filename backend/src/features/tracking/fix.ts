@@ -21,11 +21,14 @@ export interface TimedPoint extends Point {
 export interface Fix extends TimedPoint, Signals {
   speedKmh: number | null;
   heading: number | null;
+  /** From the driver's phone, and not the vehicle's own tracker. */
+  byPhone?: true;
 }
 
 /** What every protocol decodes to. */
 export interface Report extends Fix {
-  deviceId: string;
+  /** Null for a phone, which is known by its driver. */
+  deviceId: string | null;
   /** False for 0,0, `valid: false` or no coordinates. */
   located: boolean;
   /** When ignition and AC were read, which can be later than the position. */
@@ -35,21 +38,30 @@ export interface Report extends Fix {
 }
 
 type Whole = number | null;
-type Reading = [lat: number, lon: number, speed: Whole, heading: Whole, ignition: Whole, acOn: Whole];
+type Reading = [
+  lat: number,
+  lon: number,
+  speed: Whole,
+  heading: Whole,
+  ignition: Whole,
+  acOn: Whole,
+  byPhone?: 1,
+];
 
 export function inSteps(value: number | null, steps: number): Whole {
   return value === null ? null : Math.round(value * steps);
 }
 
 /** Whole numbers only: the embedded database parses decimals several times slower. */
-export function packReading({ lat, lon, speedKmh, heading, ignition, acOn }: Fix): string {
+export function packReading({ lat, lon, speedKmh, heading, ignition, acOn, byPhone }: Fix): string {
   const place = `${inSteps(lat, DEGREE_STEPS)},${inSteps(lon, DEGREE_STEPS)}`;
   const motion = `${inSteps(speedKmh, MEASURE_STEPS)},${inSteps(heading, MEASURE_STEPS)}`;
-  return `[${place},${motion},${ignition === null ? null : +ignition},${acOn === null ? null : +acOn}]`;
+  const signals = `${ignition === null ? null : +ignition},${acOn === null ? null : +acOn}`;
+  return `[${place},${motion},${signals}${byPhone ? ',1' : ''}]`;
 }
 
 export function unpackFix({ at, reading }: { at: number; reading: string }): Fix {
-  const [lat, lon, speed, heading, ignition, acOn] = JSON.parse(reading) as Reading;
+  const [lat, lon, speed, heading, ignition, acOn, byPhone] = JSON.parse(reading) as Reading;
   return {
     at,
     lat: lat / DEGREE_STEPS,
@@ -58,5 +70,6 @@ export function unpackFix({ at, reading }: { at: number; reading: string }): Fix
     heading: heading === null ? null : heading / MEASURE_STEPS,
     ignition: ignition === null ? null : ignition === 1,
     acOn: acOn === null ? null : acOn === 1,
+    ...(byPhone && { byPhone: true }),
   };
 }

@@ -3,6 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { queryRows, type Db } from '../../db/types';
 import { CLOCK_TOLERANCE, unpackFix, type Fix } from './fix';
 import { CHANGES_REACH } from './fleet/changes';
+import { preferTracker } from './rules/source';
 
 const KEEP_EVERY_FIX = HOUR;
 const KEEP_THINNED = 7 * DAY;
@@ -35,7 +36,7 @@ export async function readHistory(db: Db, vehicleId: string, from: number, to: n
         and started_at <= ${toIso(to + CLOCK_TOLERANCE)}
       order by 1`,
   );
-  return rows.map(unpackFix);
+  return preferTracker(rows.map(unpackFix));
 }
 
 /** Thins fixes outside trips after an hour, and drops them after seven days. Trips' fixes are not touched. */

@@ -8,6 +8,7 @@ import { feedRoutes } from './feed/routes';
 import { fleetOf } from './fleet/fleet';
 import { fleetRoutes } from './fleet/routes';
 import { tidyHistory, tidyLogs } from './history';
+import { phoneRoutes } from './phones/routes';
 import { sweep } from './rules/sweep';
 import { routeApproaches } from './trips/approaches';
 
@@ -24,6 +25,7 @@ export const trackingRoutes: Feature = async (host) => {
     route().catch((error: unknown) => log.error({ err: error }, 'Routing an approach failed.'));
 
   await feedRoutes(host, finishRouting);
+  phoneRoutes(host);
   fleetRoutes(host);
   healthRoutes(host);
 

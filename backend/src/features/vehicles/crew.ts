@@ -20,7 +20,7 @@ const state = sql<VehicleState>`case
   when ${onDuty} then 'available'
   else 'offline' end`;
 
-export const isFree = sql<boolean>`(${state} = 'available' and ${otherTrip.id} is null)`;
+const isFree = sql<boolean>`(${state} = 'available' and ${otherTrip.id} is null)`;
 
 /** An organisation's vehicles with their derived state, driver, shift, trip and position. */
 export function selectCrews(db: Db, orgId: string, now: string, filter?: SQL) {
@@ -32,6 +32,7 @@ export function selectCrews(db: Db, orgId: string, now: string, filter?: SQL) {
       type: vehicles.type,
       carries: vehicles.carries,
       gpsDeviceId: vehicles.gpsDeviceId,
+      homeStand: vehicles.homeStand,
       maintenance: vehicles.maintenance,
       state: state.as('state'),
       free: isFree.as('free'),

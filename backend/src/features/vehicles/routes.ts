@@ -66,7 +66,10 @@ export const vehiclesRoutes: Feature = (host) => {
   host.write(
     vehiclesApi.update,
     edited('vehicle_changed', {
-      lock: ({ actor, params }, tx) => lockVehicle(tx, actor, params.id),
+      async lock({ actor, params }, tx) {
+        const vehicle = await lockVehicle(tx, actor, params.id);
+        return { ...vehicle, standAddress: vehicle.homeStand?.address ?? null };
+      },
       async save({ params: { id }, body }, tx, before) {
         if (body.type && body.type !== before.type) await refuseIfOnTrip(tx, 'vehicle', id);
         await tx

@@ -2,17 +2,19 @@ import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
 import { byId, flag, id, point, timestamp } from './fields';
 import { position } from './places';
-import { VEHICLE_TYPES } from './vehicles';
+import { assumedBasis, VEHICLE_TYPES } from './vehicles';
 
-export const CANDIDATE_WARNINGS = ['stale_fix', 'no_fix', 'shift_ending'] as const;
+export const CANDIDATE_WARNINGS = ['stale_fix', 'no_fix', 'silent_phone', 'shift_ending'] as const;
 export type CandidateWarning = (typeof CANDIDATE_WARNINGS)[number];
 
 const nearbyVehicle = z.object({
   vehicleId: id,
   regNumber: z.string(),
   type: z.enum(VEHICLE_TYPES),
-  /** Straight line to `target`; null for a vehicle that has never reported. */
+  /** Straight line to `target`; null for a vehicle of which nothing is known. */
   distanceKm: z.number().nullable(),
+  /** Set when distances and times are from an assumed place, and not from a fix. */
+  assumed: assumedBasis.nullable(),
 });
 
 export const candidate = nearbyVehicle.extend({
@@ -22,8 +24,15 @@ export const candidate = nearbyVehicle.extend({
   roadKm: z.number().nullable(),
   etaMinutes: z.number().nullable(),
   lastFixAt: timestamp.nullable(),
+  /** Null if this driver's phone has not reported in this vehicle. */
+  phoneHeardAt: timestamp.nullable(),
+  /** Set while the phone is far from the vehicle's tracker. */
+  phoneApartKm: z.number().nullable(),
   shiftEnd: timestamp,
-  /** `shift_ending`: the shift is likely to end before the trip does. */
+  /**
+   * `silent_phone`: heard before, but not for two minutes.
+   * `shift_ending`: the shift is likely to end before the trip does.
+   */
   warnings: z.array(z.enum(CANDIDATE_WARNINGS)),
 });
 export type Candidate = z.output<typeof candidate>;

@@ -143,8 +143,10 @@ const coverage = z.object({
   coverage: z.number(),
   targetMinutes: z.number(),
   freeVehicles: z.number(),
-  /** Free, but never heard from, so they cover nothing. */
+  /** Free, but with no fix, drop or home stand, so they cover nothing. */
   withoutPosition: z.number(),
+  /** Free, and counted from their last drop or home stand. */
+  assumed: z.number(),
   byType: z.array(
     z.object({ vehicleType: z.enum(VEHICLE_TYPES), coverage: z.number(), freeVehicles: z.number() }),
   ),

@@ -40,6 +40,10 @@ export const vehicleCard = z.object({
   vehicle: fleetVehicle,
   locality: z.string().nullable(),
   driverPhone: z.string().nullable(),
+  /** When the driver's phone last reported in this vehicle, with a position or without. */
+  phoneHeardAt: timestamp.nullable(),
+  /** Set while that phone is far from the vehicle's tracker. */
+  phoneApartKm: z.number().nullable(),
   shiftEnd: timestamp.nullable(),
   trip: currentTrip.nullable(),
 });
@@ -64,6 +68,8 @@ export const trackPoint = point.extend({
   heading: z.number().nullable(),
   ignition: z.boolean().nullable(),
   acOn: z.boolean().nullable(),
+  /** Set on a fix from the driver's phone. */
+  byPhone: z.literal(true).optional(),
   /** Over 500 m from the planned lines while the geofence was armed. */
   offRoute: z.boolean(),
 });

@@ -4,7 +4,7 @@ import { booking } from './bookingRecord';
 import { BOOKERS, DESK, endpoint } from './endpoint';
 import { id, instant, itemsOf, optional, phone, point, timestamp } from './fields';
 import { MAX_STOPS } from './routing';
-import { VEHICLE_TYPES } from './vehicles';
+import { assumedBasis, VEHICLE_TYPES } from './vehicles';
 
 /** A patient as on their latest booking. */
 export const earlierPatient = booking
@@ -37,8 +37,10 @@ export type LikelyDuplicate = z.output<typeof likelyDuplicate>;
 export const freeVehicles = z.object({
   type: z.enum(VEHICLE_TYPES),
   count: z.number(),
-  /** Straight line. Null without a pickup, or when no free vehicle has reported a position. */
-  nearest: z.object({ regNumber: z.string(), distanceKm: z.number() }).nullable(),
+  /** Straight line. Null without a pickup, or when nothing is known of where any free vehicle is. */
+  nearest: z
+    .object({ regNumber: z.string(), distanceKm: z.number(), assumed: assumedBasis.nullable() })
+    .nullable(),
 });
 export type FreeVehicles = z.output<typeof freeVehicles>;
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { plateKey } from '../plate';
 import { ALERT_KINDS } from './alerts';
 import { DESK, endpoint } from './endpoint';
-import { choice, flag, id, optional, requiredText, text, timestamp } from './fields';
+import { choice, flag, id, optional, point, requiredText, text, timestamp } from './fields';
 import { needs, needsInput } from './needs';
 import { dependantsEndpoint, recordEndpoints } from './records';
 
@@ -21,6 +21,14 @@ export type Priority = (typeof PRIORITIES)[number];
 export const VEHICLE_STATES = ['available', 'on_trip', 'offline', 'maintenance'] as const;
 export type VehicleState = (typeof VEHICLE_STATES)[number];
 
+/** Where a vehicle with no fresh position is taken to be. */
+export const assumedBasis = z.enum(['last_drop', 'home_stand']);
+export type AssumedBasis = z.output<typeof assumedBasis>;
+const assumed = point.extend({ basis: assumedBasis });
+export type Assumed = z.output<typeof assumed>;
+
+const homeStand = point.extend({ address: requiredText(300) });
+
 export const vehicle = z.object({
   id,
   orgId: id,
@@ -28,6 +36,7 @@ export const vehicle = z.object({
   type: z.enum(VEHICLE_TYPES),
   carries: needs,
   gpsDeviceId: z.string().nullable(),
+  homeStand: homeStand.nullable(),
   state: z.enum(VEHICLE_STATES),
   /** Assignable now: available, and its driver is not finishing a trip in another vehicle. */
   free: z.boolean(),
@@ -57,6 +66,7 @@ export const vehicleInput = z.object({
   gpsDeviceId: optional(
     z.preprocess((id: string) => (Number.isSafeInteger(id) ? String(id) : id), text(100)),
   ),
+  homeStand: homeStand.nullish(),
   maintenance: z.boolean().optional(),
   /** Another way to set `maintenance`. The other states are derived, so they only clear it. */
   state: choice(VEHICLE_STATES).optional(),
@@ -64,6 +74,10 @@ export const vehicleInput = z.object({
 
 /** A vehicle as the fleet's list gives it, with what the server's rules say of it. */
 export const fleetVehicle = vehicle.extend({
+  /** What gave the last fix: its own tracker, or its driver's phone. */
+  source: z.enum(['tracker', 'phone']).nullable(),
+  /** Set when this is a better guess than the last fix, if there is one. */
+  assumed: assumed.nullable(),
   /** It has reported before, but not for over five minutes. */
   stale: z.boolean(),
   /** The kinds of alert whose condition still holds. An acknowledged silence is left to `stale`. */
@@ -85,17 +99,35 @@ const movement = z.tuple([
   shape.lastFixAt,
   shape.stale,
   shape.alerts,
+  shape.source,
+  shape.assumed,
 ]);
 export type Movement = z.output<typeof movement>;
 
 export function toMovement(vehicle: FleetVehicle): Movement {
-  const { lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, stale, alerts } = vehicle;
-  return [vehicle.id, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, stale, alerts];
+  const { id, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt } = vehicle;
+  const { stale, alerts, source, assumed } = vehicle;
+  return [
+    id,
+    lastLat,
+    lastLon,
+    lastSpeedKmh,
+    heading,
+    ignition,
+    acOn,
+    lastFixAt,
+    stale,
+    alerts,
+    source,
+    assumed,
+  ];
 }
 
 export function afterMovement(vehicle: FleetVehicle, moved: Movement): FleetVehicle {
-  const [, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, stale, alerts] = moved;
-  return { ...vehicle, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, stale, alerts };
+  const [, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, ...verdicts] = moved;
+  const [stale, alerts, source, assumed] = verdicts;
+  const readings = { lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt };
+  return { ...vehicle, ...readings, stale, alerts, source, assumed };
 }
 
 export const vehiclesApi = {

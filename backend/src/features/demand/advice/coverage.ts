@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import type { Context } from '../../../http/host';
 import { DETOUR_FACTOR, drivingMinutes } from '../../../maps/routing/estimate';
 import { readOrganisation } from '../../organisation/organisation';
-import { selectCrews } from '../../vehicles/crew';
+import { freeVehiclesOf } from '../../tracking/fleet/freeVehicles';
 import { cellAt, centreOf } from '../cells';
 import type { Histories } from '../history/histories';
 import { landmarkName, localityName } from '../names';
@@ -47,12 +47,10 @@ export function coverageReader(context: Context, histories: Histories, adviser: 
     const period = { from, to: from + LOOKS_AHEAD, knownUntil: toMillis(now) + 1 };
     const outlook = await histories.ask(orgId, 'outlook', { ...period, resolution, timing: 'immediate' });
 
-    const free = (await selectCrews(db, orgId, now)).filter((crew) => crew.free);
+    const free = await freeVehiclesOf(context, orgId);
     const fleet = free
-      .flatMap(({ id, type, regNumber, lastLat: lat, lastLon: lon }) =>
-        lat === null || lon === null
-          ? []
-          : [{ id, type, regNumber, at: { lat, lon }, cell: cellAt({ lat, lon }, resolution) }],
+      .flatMap(({ standing, ...vehicle }) =>
+        standing ? { ...vehicle, at: standing.at, cell: cellAt(standing.at, resolution) } : [],
       )
       .sort((one, other) => one.regNumber.localeCompare(other.regNumber));
     const ofType = ({ type }: { type: VehicleType }): boolean => !vehicleType || type === vehicleType;
@@ -61,6 +59,7 @@ export function coverageReader(context: Context, histories: Histories, adviser: 
       targetMinutes,
       freeVehicles,
       withoutPosition: freeVehicles - fleet.filter(ofType).length,
+      assumed: free.filter((vehicle) => ofType(vehicle) && vehicle.standing?.assumed).length,
       pickups: outlook.pickups,
     };
     if (outlook.pickups < FEWEST_PICKUPS_FOR_ADVICE) {

@@ -9,18 +9,18 @@ const MOST_PROBLEMS = 10;
 export type Decoded = Omit<Delivery, 'keyId'> & Pick<FeedReceipt, 'problems'>;
 
 /** A fix that cannot be read is reported, and the rest of its batch goes on. */
-export function decodeBatch(body: unknown): Decoded {
+export function decodeBatch(body: unknown, decodeFix = decodeBatchFix, most = MAX_BATCH_FIXES): Decoded {
   const fixes = isRecord(body) ? body.fixes : undefined;
   if (!Array.isArray(fixes)) throw new Malformed('fixes must be a list');
-  if (fixes.length > MAX_BATCH_FIXES) {
-    throw new Refusal(413, 'too_large', `fixes can be at most ${MAX_BATCH_FIXES} in one request`, {
+  if (fixes.length > most) {
+    throw new Refusal(413, 'too_large', `fixes can be at most ${most} in one request`, {
       field: 'fixes',
     });
   }
   const decoded: Decoded = { reports: [], malformed: [] };
   fixes.forEach((fix: unknown, index) => {
     try {
-      decoded.reports.push(decodeBatchFix(fix));
+      decoded.reports.push(decodeFix(fix));
     } catch (error) {
       if (!(error instanceof Malformed)) throw error;
       decoded.malformed.push(isRecord(fix) ? asDeviceId(fix.deviceId) : null);
@@ -29,4 +29,12 @@ export function decodeBatch(body: unknown): Decoded {
     }
   });
   return decoded;
+}
+
+export function refuseMalformed<Result>(decode: () => Result): Result {
+  try {
+    return decode();
+  } catch (error) {
+    throw error instanceof Malformed ? new Refusal(400, 'invalid', error.message) : error;
+  }
 }

@@ -23,10 +23,8 @@ function readTrackerTime(value: unknown, field: string, now: number): number | n
   return readTime(value, field, (wall) => (wall > now + CLOCK_TOLERANCE ? indianTime(wall) : wall));
 }
 
-/** One element of our own batch format. */
-export function decodeBatchFix(sent: unknown): Report {
-  const fix = readRecord(sent, 'a fix');
-  const deviceId = readDeviceId(fix.deviceId, 'deviceId');
+/** What a fix of our batch format has in common with a phone's. */
+export function decodePlacedFix(fix: Record<string, unknown>, deviceId: string | null): Report {
   const at = readTime(fix.at, 'at', indianTime);
   const lat = readDegrees(fix.lat, 'lat', 90);
   const lon = readDegrees(fix.lon, 'lon', 180);
@@ -38,11 +36,20 @@ export function decodeBatchFix(sent: unknown): Report {
     located: (lat !== 0 || lon !== 0) && asSwitch(fix.valid) !== false,
     speedKmh: readSpeed(fix.speedKmh, 'speedKmh', KMH_PER.kmh),
     heading: readHeading(fix.heading, 'heading'),
-    ignition: readSwitch(fix.ignition, 'ignition'),
-    acOn: readSwitch(fix.acOn, 'acOn'),
+    ignition: null,
+    acOn: null,
     signalsAt: at,
     attributes: null,
   };
+}
+
+/** One element of our own batch format. */
+export function decodeBatchFix(sent: unknown): Report {
+  const fix = readRecord(sent, 'a fix');
+  const report = decodePlacedFix(fix, readDeviceId(fix.deviceId, 'deviceId'));
+  report.ignition = readSwitch(fix.ignition, 'ignition');
+  report.acOn = readSwitch(fix.acOn, 'acOn');
+  return report;
 }
 
 interface TrackerMessage {

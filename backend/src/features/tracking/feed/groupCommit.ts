@@ -1,14 +1,13 @@
-import type { Delivery, Outcome } from './intake';
+import { Refusal } from '../../../http/refusals';
 
 /** The embedded database does one thing at a time, so one write should not keep a dispatcher waiting. */
 const MOST_GROUP_FIXES = 5000;
 /** A group with this many requests or fixes is worth a write without waiting for more. */
 const FULL_REQUESTS = 96;
 const FULL_FIXES = 500;
-const LONGEST_REST = 50;
 const MOST_WAITING_FIXES = 200_000;
 
-interface Waiting {
+interface Waiting<Delivery, Outcome> {
   delivery: Delivery;
   resolve(outcome: Outcome): void;
   reject(error: unknown): void;
@@ -19,22 +18,23 @@ interface Waiting {
  *
  * Written back to back, a steady trickle of single fixes would keep the database busy all the time. So after a
  * write it rests until as many requests wait as were in flight: that is at once when senders wait for their
- * answers, and grows to LONGEST_REST when they do not.
+ * answers, and grows to `longestRest` milliseconds when they do not.
  */
-export class GroupCommit {
-  private readonly waiting: Waiting[] = [];
+export class GroupCommit<Delivery extends { reports: unknown[] }, Outcome> {
+  private readonly waiting: Waiting<Delivery, Outcome>[] = [];
   private waitingFixes = 0;
   private writing = false;
   private inFlightBefore = 0;
   private rest: NodeJS.Timeout | undefined;
 
-  constructor(private readonly write: (deliveries: Delivery[]) => Promise<Outcome[]>) {}
-
-  get isOverloaded(): boolean {
-    return this.waitingFixes > MOST_WAITING_FIXES;
-  }
+  constructor(
+    private readonly write: (deliveries: Delivery[]) => Promise<Outcome[]>,
+    private readonly longestRest: number,
+  ) {}
 
   take(delivery: Delivery): Promise<Outcome> {
+    if (this.waitingFixes > MOST_WAITING_FIXES)
+      throw new Refusal(429, 'too_fast', 'Fixes are arriving faster than they can be stored.');
     return new Promise((resolve, reject) => {
       this.waiting.push({ delivery, resolve, reject });
       this.waitingFixes += delivery.reports.length;
@@ -65,11 +65,11 @@ export class GroupCommit {
     this.rest = setTimeout(() => {
       this.rest = undefined;
       this.writeIfDue();
-    }, LONGEST_REST);
+    }, this.longestRest);
     this.writeIfDue();
   }
 
-  private nextGroup(): Waiting[] {
+  private nextGroup(): Waiting<Delivery, Outcome>[] {
     let fixes = 0;
     let count = 0;
     while (count < this.waiting.length && fixes < MOST_GROUP_FIXES)

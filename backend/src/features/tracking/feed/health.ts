@@ -1,5 +1,7 @@
+import { STALE_AFTER } from '@ambufleet/core/api/fleet';
 import { gpsApi, type DeviceHealth } from '@ambufleet/core/api/gps';
 import { plateKey } from '@ambufleet/core/plate';
+import { toIso } from '@ambufleet/core/time';
 import { and, desc, eq, inArray, ne, notExists } from 'drizzle-orm';
 import { acSettings, feedDiscards } from '../../../db/schema/tracking';
 import { vehicles } from '../../../db/schema/vehicles';
@@ -12,15 +14,16 @@ import { edited } from '../../audit/auditedEdit';
 import { currentFleet } from '../fleet/fleet';
 import { toFleetVehicle } from '../fleet/listing';
 import type { Tracked } from '../fleet/types';
-import { isStale } from '../rules/silence';
+import { trackerFixAt } from '../rules/source';
 
 const UNKNOWN_DEVICES_SHOWN = 200;
 const WORST_FIRST: DeviceHealth['status'][] = ['stale', 'no_device', 'never', 'live'];
 
 function statusOf({ unit, tracker }: Tracked, now: number): DeviceHealth['status'] {
   if (!unit.vehicle.gpsDeviceId) return 'no_device';
-  if (!tracker.fix) return 'never';
-  return isStale(tracker, now) ? 'stale' : 'live';
+  const fixAt = trackerFixAt(tracker);
+  if (fixAt === null) return 'never';
+  return now - fixAt > STALE_AFTER ? 'stale' : 'live';
 }
 
 function matches({ unit: { vehicle } }: Tracked, typed: string): boolean {
@@ -43,7 +46,9 @@ async function describe(db: Db, orgId: string, page: Tracked[], now: number): Pr
     )
     .orderBy(desc(feedDiscards.lastAt), feedDiscards.reason);
   return page.map((tracked) => {
-    const { id: vehicleId, regNumber, gpsDeviceId, lastFixAt, acOn } = toFleetVehicle(tracked, now);
+    const { id: vehicleId, regNumber, gpsDeviceId, acOn } = toFleetVehicle(tracked, now);
+    const fixAt = trackerFixAt(tracked.tracker);
+    const lastFixAt = fixAt === null ? null : toIso(fixAt);
     const { acSource, acInverted } = tracked.unit;
     return {
       ...{ vehicleId, regNumber, gpsDeviceId, lastFixAt, acOn, acSource, acInverted },

@@ -3,6 +3,7 @@ import type { Db } from '../../../db/types';
 import type { Report } from '../fix';
 import type { Draft } from '../fleet/draft';
 import type { Fleet } from '../fleet/fleet';
+import type { Tracked } from '../fleet/types';
 import { lookUpPast } from './past';
 import { takeReport } from './steps';
 
@@ -34,24 +35,20 @@ async function takeDeliveries(
   draft: Draft,
   db: Db,
 ): Promise<Outcome[]> {
-  const arrivals: { report: Report; outcome: Outcome }[] = [];
+  const arrivals: { report: Report; tracked: Tracked | undefined; outcome: Outcome }[] = [];
   const outcomes = deliveries.map(({ keyId, reports, malformed }) => {
     const receipt = { accepted: 0, discarded: 0 };
     const outcome = { receipt, keyRevoked: !fleet.keyIds.has(keyId), awaitsRouting: false };
     if (outcome.keyRevoked) return outcome;
     for (const deviceId of malformed) discard(draft, outcome, deviceId, 'malformed');
-    for (const report of reports) arrivals.push({ report, outcome });
+    for (const report of reports)
+      arrivals.push({ report, tracked: fleet.withDevice(report.deviceId ?? ''), outcome });
     return outcome;
   });
   arrivals.sort((a, b) => a.report.at - b.report.at);
-  const past = await lookUpPast(
-    db,
-    fleet,
-    arrivals.map(({ report }) => report),
-  );
+  const past = await lookUpPast(db, arrivals);
 
-  for (const { report, outcome } of arrivals) {
-    const tracked = fleet.withDevice(report.deviceId);
+  for (const { report, tracked, outcome } of arrivals) {
     const edited = tracked && draft.edit(tracked);
     const verdict = edited ? takeReport(draft, past, edited, report) : 'unknown_device';
     if (verdict === 'stored') outcome.receipt.accepted += 1;

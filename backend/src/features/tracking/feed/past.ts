@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { queryRows, type Db } from '../../../db/types';
 import { CLOCK_TOLERANCE, type Report } from '../fix';
-import type { Fleet } from '../fleet/fleet';
+import type { Tracked } from '../fleet/types';
 import { THINNED_SLOT } from '../history';
 
 export interface PastMoment {
@@ -21,12 +21,21 @@ export function momentKey(vehicleId: string, at: number): string {
 }
 
 /** Asks the database about the fixes that are older than the fleet's copy can judge: usually none. */
-export async function lookUpPast(db: Db, fleet: Fleet, reports: readonly Report[]): Promise<Past> {
+export async function lookUpPast(
+  db: Db,
+  arrivals: readonly { report: Report; tracked: Tracked | undefined }[],
+): Promise<Past> {
   const vehicleIds: string[] = [];
   const times: number[] = [];
-  for (const { deviceId, at, located } of reports) {
-    const tracked = located ? fleet.withDevice(deviceId) : undefined;
-    if (tracked && (at < (tracked.tracker.fix?.at ?? 0) || at <= (tracked.unit.lastTripEnd ?? 0))) {
+  for (const {
+    report: { at, located },
+    tracked,
+  } of arrivals) {
+    if (
+      tracked &&
+      located &&
+      (at < (tracked.tracker.fix?.at ?? 0) || at <= (tracked.unit.lastTripEnd ?? 0))
+    ) {
       vehicleIds.push(tracked.unit.vehicle.id);
       times.push(at);
     }

@@ -10,12 +10,12 @@ import type { Host } from '../../../http/host';
 import { Refusal } from '../../../http/refusals';
 import type { Report } from '../fix';
 import { fleetOf } from '../fleet/fleet';
-import { decodeBatch, type Decoded } from './batch';
+import { decodeBatch, refuseMalformed, type Decoded } from './batch';
 import { decodeOsmAndFields, decodeOsmAndJson, decodeTraccar } from './decoders';
 import { GroupCommit } from './groupCommit';
-import { storeDeliveries } from './intake';
+import { storeDeliveries, type Delivery, type Outcome } from './intake';
 import { KeyRing, keyRoutes, type FeedKey } from './keys';
-import { isRecord, Malformed } from './values';
+import { isRecord } from './values';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -25,6 +25,7 @@ declare module 'fastify' {
 
 const BATCH_BYTES = 4 * 1024 * 1024;
 const LONGEST_ROUTING_WAIT = 2 * SECOND;
+const LONGEST_REST = 50;
 
 type Decoder = (request: FastifyRequest, now: number) => Decoded;
 
@@ -65,7 +66,7 @@ function admitWith(ring: KeyRing): onRequestHookHandler {
 export async function feedRoutes(host: Host, finishRouting: () => Promise<void>): Promise<void> {
   const { context } = host;
   const ring = new KeyRing(context);
-  const intakes = new Map<string, GroupCommit>();
+  const intakes = new Map<string, GroupCommit<Delivery, Outcome>>();
   keyRoutes(host, ring);
 
   async function deliver(
@@ -74,11 +75,12 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
   ): Promise<FeedReceipt> {
     let intake = intakes.get(orgId);
     if (!intake) {
-      intake = new GroupCommit((deliveries) => storeDeliveries(fleetOf(context, orgId), deliveries));
+      intake = new GroupCommit(
+        (deliveries) => storeDeliveries(fleetOf(context, orgId), deliveries),
+        LONGEST_REST,
+      );
       intakes.set(orgId, intake);
     }
-    if (intake.isOverloaded)
-      throw new Refusal(429, 'too_fast', 'Fixes are arriving faster than they can be stored.');
     const { receipt, keyRevoked, awaitsRouting } = await intake.take({ keyId, reports, malformed });
     if (keyRevoked) {
       ring.forget(keyId);
@@ -104,13 +106,11 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
         exposeHeadRoute: false,
         bodyLimit,
         onRequest: admitWith(ring),
-        handler(request) {
-          try {
-            return deliver(request.feedKey!, decode(request, context.clock.now()));
-          } catch (error) {
-            throw error instanceof Malformed ? new Refusal(400, 'invalid', error.message) : error;
-          }
-        },
+        handler: (request) =>
+          deliver(
+            request.feedKey!,
+            refuseMalformed(() => decode(request, context.clock.now())),
+          ),
       });
     }
   });

@@ -1,4 +1,3 @@
-import type { DiscardReason } from '@ambufleet/core/api/gps';
 import { CLOCK_TOLERANCE, type Fix, type Report } from '../fix';
 import type { Draft, EditedVehicle } from '../fleet/draft';
 import type { FiledFix } from '../fleet/types';
@@ -6,20 +5,11 @@ import { checkCooling } from '../rules/cooling';
 import { checkGeofence } from '../rules/geofence';
 import { confirmsJump, isJump } from '../rules/jump';
 import { endSilence } from '../rules/silence';
+import { trackerFixAt } from '../rules/source';
 import { readAc } from './acSource';
+import type { Step, Verdict } from './arrival';
 import { momentKey, type Past } from './past';
-
-export interface Arrival {
-  draft: Draft;
-  past: Past;
-  edited: EditedVehicle;
-  report: Report;
-  fix: FiledFix;
-}
-
-/** `stored` ends the steps with the fix kept; a reason ends them with it discarded. */
-export type Verdict = DiscardReason | 'stored';
-type Step = (arrival: Arrival) => Verdict | void;
+import { changeSource, excusePhone, lapseSignals, yieldToTracker } from './sourceSteps';
 
 const refuseFuture: Step = ({ draft, fix }) => (fix.at > draft.now + CLOCK_TOLERANCE ? 'future' : undefined);
 
@@ -27,9 +17,9 @@ const refuseFuture: Step = ({ draft, fix }) => (fix.at > draft.now + CLOCK_TOLER
 const takeSignals: Step = ({ draft, edited, report, fix }) => {
   const { tracker } = edited;
   const { memory } = tracker;
-  if (report.signalsAt < (memory.signalsAt ?? 0)) return;
+  if (fix.byPhone || report.signalsAt < (memory.signalsAt ?? 0)) return;
   const isRepeat = report.signalsAt === memory.signalsAt;
-  const isNewFix = report.located && !isRepeat && fix.at > (tracker.fix?.at ?? 0);
+  const isNewFix = report.located && !isRepeat && fix.at > (trackerFixAt(tracker) ?? 0);
   if (!isNewFix && fix.ignition === null && fix.acOn === null) return;
   memory.signalsAt = report.signalsAt;
   tracker.ignition = fix.ignition ?? (isNewFix ? null : tracker.ignition);
@@ -47,7 +37,10 @@ const dropErased: Step = ({ past, edited, fix }) =>
   past.size > 0 && past.get(momentKey(edited.unit.vehicle.id, fix.at))?.erased ? 'erased' : undefined;
 
 const dropRepeat: Step = ({ edited: { tracker }, fix }) =>
-  fix.at === tracker.fix?.at || fix.at === tracker.memory.suspect?.at ? 'duplicate' : undefined;
+  fix.byPhone === tracker.memory.byPhone &&
+  (fix.at === tracker.fix?.at || fix.at === tracker.memory.suspect?.at)
+    ? 'duplicate'
+    : undefined;
 
 /** A fix older than the marker is history, and sets off no rule. */
 const fileBacklog: Step = ({ draft, past, edited, fix }) => {
@@ -71,7 +64,7 @@ const settleSuspect: Step = ({ draft, edited, report, fix }) => {
   }
   if (fix.at < suspect.at) return isJump(last, fix) ? 'jump' : undefined;
   memory.suspect = undefined;
-  draft.noteDiscard(report.deviceId, 'jump');
+  if (report.deviceId) draft.noteDiscard(report.deviceId, 'jump');
 };
 
 const holdJump: Step = ({ edited: { tracker }, fix }) => {
@@ -88,6 +81,10 @@ const STEPS = [
   requirePosition,
   dropRepeat,
   dropErased,
+  yieldToTracker,
+  lapseSignals,
+  excusePhone,
+  changeSource,
   fileBacklog,
   settleSuspect,
   holdJump,
@@ -108,16 +105,26 @@ function advance(draft: Draft, edited: EditedVehicle, fix: FiledFix): void {
 
 function tripOf({ unit, tracker }: EditedVehicle, past: Past, { at }: Pick<Fix, 'at'>): string | null {
   const recorded = past.size > 0 ? past.get(momentKey(unit.vehicle.id, at))?.bookingId : null;
-  const isLive = at > (tracker.fix?.at ?? 0);
+  const isLive = at >= (tracker.fix?.at ?? 0);
   const { trip } = unit;
   return recorded ?? (isLive && trip && at >= trip.startedAt - CLOCK_TOLERANCE ? trip.bookingId : null);
 }
 
 /** Takes one report of a known vehicle through the filters and rules. */
 export function takeReport(draft: Draft, past: Past, edited: EditedVehicle, report: Report): Verdict {
-  const { at, lat, lon, speedKmh, heading, ignition } = report;
+  const { at, lat, lon, speedKmh, heading, ignition, byPhone } = report;
   const acOn = readAc(report, edited.unit);
-  const fix = { at, lat, lon, speedKmh, heading, ignition, acOn, bookingId: tripOf(edited, past, report) };
+  const fix = {
+    at,
+    lat,
+    lon,
+    speedKmh,
+    heading,
+    ignition,
+    acOn,
+    byPhone,
+    bookingId: tripOf(edited, past, report),
+  };
   const arrival = { draft, past, edited, report, fix };
   for (const step of STEPS) {
     const verdict = step(arrival);

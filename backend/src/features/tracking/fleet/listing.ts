@@ -3,11 +3,13 @@ import { toIso } from '@ambufleet/core/time';
 import type { z } from 'zod';
 import type { Db } from '../../../db/types';
 import { feedSilentSince, isStale } from '../rules/silence';
+import { assumedPlace } from './assumed';
 import { CHANGES_REACH, readChanges, type Cursor } from './changes';
 import type { Fleet } from './fleet';
 import type { Tracked } from './types';
 
-export function toFleetVehicle({ unit, tracker }: Tracked, now: number): FleetVehicle {
+export function toFleetVehicle(tracked: Tracked, now: number): FleetVehicle {
+  const { unit, tracker } = tracked;
   const { fix } = tracker;
   const showing = unit.openAlerts.filter(
     ({ kind, acknowledged }) => kind !== 'stale_position' || !acknowledged,
@@ -21,9 +23,20 @@ export function toFleetVehicle({ unit, tracker }: Tracked, now: number): FleetVe
     ignition: tracker.ignition,
     acOn: unit.acSource === 'none' ? null : tracker.acOn,
     lastFixAt: fix && toIso(fix.at),
+    source: fix && (tracker.memory.byPhone ? 'phone' : 'tracker'),
+    assumed: assumedPlace(tracked, now),
     stale: isStale(tracker, now),
     alerts: [...new Set(showing.map(({ kind }) => kind))],
   };
+}
+
+/** Whether time alone has changed what the list says of it. */
+function hasAged(tracked: Tracked, from: number, to: number): boolean {
+  const { tracker } = tracked;
+  return (
+    isStale(tracker, from) !== isStale(tracker, to) ||
+    assumedPlace(tracked, from)?.basis !== assumedPlace(tracked, to)?.basis
+  );
 }
 
 interface ListCursor extends Cursor {
@@ -61,7 +74,7 @@ export async function listFleet(
   for (const [id, tracked] of fleet.vehicles) {
     const { tracker } = tracked;
     if (!seen || changedIds.has(id)) items.push(toFleetVehicle(tracked, now));
-    else if (tracker.version > seen.feedVersion || isStale(tracker, seen.at) !== isStale(tracker, now))
+    else if (tracker.version > seen.feedVersion || hasAged(tracked, seen.at, now))
       (brief ? moved : items).push(toFleetVehicle(tracked, now));
   }
   return {

@@ -12,7 +12,7 @@ const NEED_NO_TRIGGER = {
   'never changes': ['users.id', 'bookings.id', 'bookings.number'],
   'changes only with a booking’s status, assignment or route': [
     ...['vehicle_id', 'driver_id', 'picked_up_at', 'on_roads'].map((name) => `bookings.${name}`),
-    ...['id', 'vehicle_id', 'started_at', 'ended_at'].map((name) => `assignments.${name}`),
+    ...['id', 'booking_id', 'vehicle_id', 'started_at', 'ended_at'].map((name) => `assignments.${name}`),
   ],
   'changes only while the booking holds no vehicle': ['bookings.priority'],
   'is mirrored by feed version': [

@@ -2,7 +2,7 @@ import type { AlertKind } from '@ambufleet/core/api/alerts';
 import type { Vehicle } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import type { AcSetting } from '../feed/acSource';
-import type { Fix, Signals } from '../fix';
+import type { Fix, Signals, TimedPoint } from '../fix';
 import type { Corridor } from '../rules/corridor';
 
 export interface ActiveTrip {
@@ -34,6 +34,7 @@ export interface Unit extends AcSetting {
   driverBusyWith: string | null;
   trip: ActiveTrip | null;
   lastTripEnd: number | null;
+  lastDrop: TimedPoint | null;
   openAlerts: readonly OpenAlert[];
 }
 
@@ -44,10 +45,21 @@ export interface FenceMemory {
   offRoute: number;
   /** Fixes that came while the approach was being routed. */
   unjudged?: Point[];
+  /** The phone took over somewhere else, and is judged only once it has reached the route. */
+  adrift?: true;
 }
 
 export interface FiledFix extends Fix {
   bookingId: string | null;
+}
+
+/** The last driver's phone that was heard in this vehicle. */
+export interface PhoneMemory {
+  driverId: string;
+  heardAt: number;
+  fixAt?: number;
+  /** Set while it is far from the vehicle's tracker. */
+  apartKm?: number;
 }
 
 /** What the filters and rules remember between fixes. */
@@ -58,11 +70,15 @@ export interface Memory {
   suspect?: FiledFix;
   silenceAlerted?: true;
   fence?: FenceMemory;
+  phone?: PhoneMemory;
+  /** The marker is the phone's, and `trackerAt` the time of the tracker's last fix. */
+  byPhone?: true;
+  trackerAt?: number;
 }
 
 /** One row of `vehicle_positions`. */
 export interface Tracker extends Signals {
-  fix: Omit<Fix, keyof Signals> | null;
+  fix: Omit<Fix, keyof Signals | 'byPhone'> | null;
   memory: Memory;
   version: number;
 }

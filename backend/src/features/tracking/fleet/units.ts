@@ -16,11 +16,12 @@ interface Particulars {
   acSource: AcSource | null;
   acInverted: boolean | null;
   lastTripEnd: number | null;
+  lastDrop: Unit['lastDrop'];
   openAlerts: OpenAlert[] | null;
   trip: TripRow | null;
 }
 
-function millis(time: string): SQL {
+export function epochMillis(time: string): SQL {
   return sql.raw(`round(date_part('epoch', ${time}) * 1000)`);
 }
 
@@ -28,15 +29,20 @@ function readParticulars(db: Db, ids: string[]): Promise<Particulars[]> {
   return queryRows(
     db,
     sql`select vehicle.id, ac_source as "acSource", ac_inverted as "acInverted",
-      (select ${millis('ended_at')} from assignments
+      (select ${epochMillis('ended_at')} from assignments
         where vehicle_id = vehicle.id and coalesce(ended_at, 'infinity') < 'infinity'
         order by coalesce(ended_at, 'infinity') desc limit 1) as "lastTripEnd",
+      (select case when stops -> -1 is not null then json_build_object(
+          'lat', stops -> -1 -> 'lat', 'lon', stops -> -1 -> 'lon', 'at', ${epochMillis('dropped_at')}) end
+        from assignments join bookings on bookings.id = booking_id and assignment_id = assignments.id
+        where assignments.vehicle_id = vehicle.id and dropped_at is not null
+        order by coalesce(ended_at, 'infinity') desc limit 1) as "lastDrop",
       (select json_agg(json_build_object('kind', kind, 'acknowledged', ack_at is not null) order by position)
         from alerts where vehicle_id = vehicle.id and cleared_at is null and kind <> 'waiting_to_confirm') as "openAlerts",
       (select json_build_object(
-          'bookingId', trip.id, 'assignmentId', trip.assignment_id, 'startedAt', ${millis('started_at')},
+          'bookingId', trip.id, 'assignmentId', trip.assignment_id, 'startedAt', ${epochMillis('started_at')},
           'boardedAt', case when status = 'picked_up' and (handover is null or handover ->> 'doneAt' is not null)
-            then ${millis("greatest(picked_up_at, started_at, (handover ->> 'doneAt')::timestamptz)")} end,
+            then ${epochMillis("greatest(picked_up_at, started_at, (handover ->> 'doneAt')::timestamptz)")} end,
           'route', case when on_roads then route_polyline end,
           'lines', (select json_agg(json_build_object('routing', waypoints is not null, 'polyline', polyline))
             from trip_lines line where line.booking_id = trip.id and line.assignment_id = trip.assignment_id))
@@ -66,12 +72,12 @@ export async function loadUnits(db: Db, orgId: string, now: string, ids: string[
   );
   const particulars = new Map(rows.map((row) => [row.id, row]));
   return crews.map((crew) => {
-    const { id, regNumber, type, gpsDeviceId, state, free, maintenance } = crew;
+    const { id, regNumber, type, gpsDeviceId, homeStand, state, free, maintenance } = crew;
     const { driverId, driverName, bookingId, bookingNumber, driverPhone, shiftEnd, driverBusyWith } = crew;
-    const { acSource, acInverted, lastTripEnd, openAlerts, trip } = particulars.get(id)!;
+    const { acSource, acInverted, lastTripEnd, lastDrop, openAlerts, trip } = particulars.get(id)!;
     return {
       vehicle: {
-        ...{ id, orgId, regNumber, type, gpsDeviceId, state, free, maintenance },
+        ...{ id, orgId, regNumber, type, gpsDeviceId, homeStand, state, free, maintenance },
         ...{ driverId, driverName, bookingId, bookingNumber },
         carries: crew.carries,
         bookingPriority: crew.bookingPriority,
@@ -82,6 +88,7 @@ export async function loadUnits(db: Db, orgId: string, now: string, ids: string[
       acSource: acSource ?? 'ac',
       acInverted: acInverted ?? false,
       lastTripEnd,
+      lastDrop,
       openAlerts: openAlerts ?? [],
       trip: trip && toTrip(trip),
     };

@@ -12,7 +12,13 @@ function fenceOf({ fence }: Memory, { assignmentId }: ActiveTrip): FenceMemory {
 
 export function geofenceState(trip: ActiveTrip, memory: Memory): GeofenceState {
   if (!trip.corridor) return 'off';
-  return trip.approach !== 'none' || fenceOf(memory, trip).reachedRoute ? 'armed' : 'waiting';
+  const { reachedRoute, adrift } = fenceOf(memory, trip);
+  return (trip.approach !== 'none' || reachedRoute) && !(adrift && memory.byPhone) ? 'armed' : 'waiting';
+}
+
+/** Has the geofence pass over the phone's fixes until one is on the route. */
+export function waitForRoute({ unit: { trip }, tracker: { memory } }: EditedVehicle): void {
+  if (trip) memory.fence = { ...fenceOf(memory, trip), adrift: true };
 }
 
 /** Route deviation: over 500 m from the trip's lines for three fixes in a row. `fix` is the newest, if any. */
@@ -33,15 +39,17 @@ export function checkGeofence(draft: Draft, edited: EditedVehicle, fix?: Point):
     return;
   }
   let { reachedRoute, offRoute } = fence;
+  let adrift = memory.byPhone && fence.adrift;
   for (const point of points) {
     if (trip.corridor.contains(point)) {
       reachedRoute = true;
       offRoute = 0;
+      adrift = undefined;
       draft.clear(edited, 'route_deviation');
-    } else if (reachedRoute || trip.approach === 'found') {
+    } else if (!adrift && (reachedRoute || trip.approach === 'found')) {
       offRoute += 1;
       if (offRoute >= FIXES_FOR_DEVIATION) draft.raise(edited, 'route_deviation');
     }
   }
-  memory.fence = { assignmentId, reachedRoute, offRoute };
+  memory.fence = { assignmentId, reachedRoute, offRoute, adrift };
 }

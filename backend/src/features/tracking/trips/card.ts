@@ -3,13 +3,16 @@ import type { Point } from '@ambufleet/core/geo';
 import { openHandover, unansweredSince } from '@ambufleet/core/handover';
 import { nextPlaceOf, nextStopOf } from '@ambufleet/core/nextStop';
 import { encodePolyline } from '@ambufleet/core/polyline';
+import { toIso } from '@ambufleet/core/time';
 import type { Actor, Context } from '../../../http/host';
 import { estimateRoute } from '../../../maps/routing/estimate';
 import { readBookingRecord } from '../../bookings/lockedBooking';
 import { readOrganisation } from '../../organisation/organisation';
+import { standingOf } from '../fleet/assumed';
 import { toFleetVehicle } from '../fleet/listing';
 import type { ActiveTrip, Tracked } from '../fleet/types';
 import { geofenceState } from '../rules/geofence';
+import { phoneApartKm, phoneOf } from '../rules/source';
 import { roadTimes } from './roadTimes';
 import { readTripFixes, readTripLines } from './track';
 
@@ -53,11 +56,14 @@ async function describeTrip(
 
 export async function readCard(context: Context, actor: Actor, tracked: Tracked): Promise<VehicleCard> {
   const { trip, driverPhone, shiftEnd } = tracked.unit;
-  const { fix } = tracked.tracker;
+  const now = context.clock.now();
+  const standing = standingOf(tracked, now);
   const [locality, currentTrip] = await Promise.all([
-    fix && context.places.locality({ lat: fix.lat, lon: fix.lon }),
+    standing && context.places.locality(standing.at),
     trip && describeTrip(context, actor, tracked, trip),
   ]);
-  const vehicle = toFleetVehicle(tracked, context.clock.now());
-  return { vehicle, locality: locality?.name ?? null, driverPhone, shiftEnd, trip: currentTrip };
+  const vehicle = toFleetVehicle(tracked, now);
+  const heardAt = phoneOf(tracked)?.heardAt;
+  const phone = { phoneHeardAt: heardAt ? toIso(heardAt) : null, phoneApartKm: phoneApartKm(tracked, now) };
+  return { vehicle, locality: locality?.name ?? null, driverPhone, ...phone, shiftEnd, trip: currentTrip };
 }

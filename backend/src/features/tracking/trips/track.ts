@@ -8,6 +8,7 @@ import type { BookingRecord } from '../../../http/host';
 import { unpackFix, type Fix } from '../fix';
 import { Corridor } from '../rules/corridor';
 import { isJump } from '../rules/jump';
+import { preferTracker } from '../rules/source';
 
 interface VehicleFix extends Fix {
   vehicleId: string;
@@ -27,7 +28,7 @@ export async function readTripFixes(db: Db, bookingId: string): Promise<VehicleF
     .from(tripFixes)
     .where(eq(tripFixes.bookingId, bookingId))
     .orderBy(tripFixes.at);
-  return withoutSpikes(rows.map((row) => ({ ...unpackFix(row), vehicleId: row.vehicleId })));
+  return withoutSpikes(preferTracker(rows.map((row) => ({ ...unpackFix(row), vehicleId: row.vehicleId }))));
 }
 
 export function readTripLines(db: Db, bookingId: string): Promise<(typeof tripLines.$inferSelect)[]> {

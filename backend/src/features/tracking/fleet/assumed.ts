@@ -1,0 +1,37 @@
+import type { Assumed } from '@ambufleet/core/api/vehicles';
+import type { Point } from '@ambufleet/core/geo';
+import { HOUR } from '@ambufleet/core/time';
+import { isStale } from '../rules/silence';
+import type { Tracked } from './types';
+
+const BACK_AT_STAND_AFTER = 2 * HOUR;
+
+/**
+ * Where a vehicle probably is, when that is not its last fix. A tracker goes wherever its vehicle does, so its
+ * last word stands until a later drop; a phone's is only good for a while.
+ */
+export function assumedPlace({ unit, tracker }: Tracked, now: number): Assumed | null {
+  const { fix, memory } = tracker;
+  if (fix && !isStale(tracker, now)) return null;
+  const { homeStand } = unit.vehicle;
+  const drop = unit.lastDrop && unit.lastDrop.at > (fix?.at ?? 0) ? unit.lastDrop : null;
+  if (fix && !drop && !memory.byPhone) return null;
+  const seenAt = (drop ?? fix)?.at ?? -Infinity;
+  // It is neither place once it has set off, but nothing says where else.
+  const until = unit.trip?.startedAt ?? now;
+  if (homeStand && until - seenAt > BACK_AT_STAND_AFTER)
+    return { basis: 'home_stand', lat: homeStand.lat, lon: homeStand.lon };
+  return drop && { basis: 'last_drop', lat: drop.lat, lon: drop.lon };
+}
+
+export interface Standing {
+  at: Point;
+  assumed: Assumed['basis'] | null;
+}
+
+/** The place from which a vehicle is ranked. */
+export function standingOf(tracked: Tracked, now: number): Standing | null {
+  const assumed = assumedPlace(tracked, now);
+  const place = assumed ?? tracked.tracker.fix;
+  return place && { at: { lat: place.lat, lon: place.lon }, assumed: assumed?.basis ?? null };
+}

@@ -1,0 +1,108 @@
+import type { PhoneAnswer } from '@ambufleet/core/api/phone';
+import { unansweredSince } from '@ambufleet/core/handover';
+import { DAY, toIso } from '@ambufleet/core/time';
+import type { Db } from '../../../db/types';
+import type { Context } from '../../../http/host';
+import { lookUpPast, momentKey } from '../feed/past';
+import { takeReport } from '../feed/steps';
+import type { Report } from '../fix';
+import type { Draft } from '../fleet/draft';
+import type { Fleet } from '../fleet/fleet';
+import type { Tracked } from '../fleet/types';
+import { dutyAt, readDrivers, type Driver, type Duty, type Question } from './drivers';
+
+/** One request. */
+export interface PhoneReport extends Pick<Question, 'driverId' | 'tokenHash'> {
+  reports: Report[];
+  since: number | string | null;
+}
+
+interface Caller extends PhoneReport {
+  driver: Driver;
+  duty: Duty | null;
+}
+
+function toQuestion({ driverId, tokenHash, reports, since }: PhoneReport, now: number): Question {
+  const from = toIso(Math.min(now, ...reports.map(({ at }) => at)));
+  if (typeof since === 'number') return { driverId, tokenHash, from, after: since, since: null };
+  return { driverId, tokenHash, from, after: null, since: since ?? toIso(now - DAY) };
+}
+
+/** The next shift's driver is not aboard while the last one finishes a trip. */
+function isAwayWithAnother({ unit }: Tracked, driverId: string, moment: number): boolean {
+  return unit.trip !== null && unit.vehicle.driverId !== driverId && moment >= unit.trip.startedAt;
+}
+
+function noteHeard(fleet: Fleet, draft: Draft, { driverId, duty }: Caller): void {
+  const tracked = duty && fleet.vehicles.get(duty.vehicleId);
+  if (!tracked || isAwayWithAnother(tracked, driverId, Infinity)) return;
+  const { memory } = draft.edit(tracked).tracker;
+  memory.phone = { ...(memory.phone?.driverId === driverId && memory.phone), driverId, heardAt: draft.now };
+}
+
+/** Gives each fix to the vehicle that its driver had at its own time, and counts those that were accepted. */
+async function takeFixes(
+  fleet: Fleet,
+  callers: Caller[],
+  draft: Draft,
+  db: Db,
+): Promise<Map<Caller, number>> {
+  const arrivals = callers.flatMap((caller) =>
+    caller.reports.flatMap((report) => {
+      const moment = Math.min(report.at, draft.now);
+      const duty = dutyAt(caller.driver, moment);
+      const tracked = duty && fleet.vehicles.get(duty.vehicleId);
+      if (!tracked || isAwayWithAnother(tracked, caller.driverId, moment)) return [];
+      return { caller, report, tracked, onTrip: duty.onTrip };
+    }),
+  );
+  arrivals.sort((a, b) => a.report.at - b.report.at);
+  const past = await lookUpPast(db, arrivals);
+  for (const caller of callers) noteHeard(fleet, draft, caller);
+
+  const accepted = new Map<Caller, number>();
+  for (const { caller, report, tracked, onTrip } of arrivals) {
+    const wasAwayWithAnother = !onTrip && past.get(momentKey(tracked.unit.vehicle.id, report.at))?.bookingId;
+    if (!wasAwayWithAnother && takeReport(draft, past, draft.edit(tracked), report) === 'stored')
+      accepted.set(caller, (accepted.get(caller) ?? 0) + 1);
+  }
+  return accepted;
+}
+
+function toAnswer({ driver, duty }: Caller, accepted: number): PhoneAnswer {
+  const { unaccepted, after } = driver;
+  const notifications = driver.notifications ?? [];
+  return {
+    accepted,
+    notifications,
+    cursor: String(notifications.at(-1)?.serial ?? after),
+    duty: duty ? (duty.onTrip ? 'trip' : 'on') : 'off',
+    unanswered: unaccepted && unansweredSince(unaccepted) ? unaccepted.id : undefined,
+  };
+}
+
+/** Answers a group of reports with one read and one write. Null is for a session that has ended. */
+export async function storePhoneReports(
+  { db, clock }: Context,
+  fleet: Fleet,
+  group: PhoneReport[],
+): Promise<(PhoneAnswer | null)[]> {
+  const asked = clock.now();
+  const drivers = await readDrivers(
+    db,
+    group.map((report) => toQuestion(report, asked)),
+    toIso(asked),
+  );
+  // A trip may have been assigned while the question waited for its turn.
+  const now = clock.now();
+  const callers = group.map((report, index): Caller | null => {
+    const driver = drivers[index]!;
+    return driver.signedIn ? { ...report, driver, duty: dutyAt(driver, now) } : null;
+  });
+  const working = callers.filter((caller): caller is Caller =>
+    Boolean(caller?.duty ?? caller?.reports.length),
+  );
+  const accepted =
+    working.length > 0 ? await fleet.write((draft, tx) => takeFixes(fleet, working, draft, tx)) : null;
+  return callers.map((caller) => caller && toAnswer(caller, accepted?.get(caller) ?? 0));
+}

@@ -1,0 +1,43 @@
+import { phoneApi, type PhoneAnswer } from '@ambufleet/core/api/phone';
+import { signedOut } from '../../../http/guard';
+import type { Host } from '../../../http/host';
+import { refuseMalformed } from '../feed/batch';
+import { GroupCommit } from '../feed/groupCommit';
+import { fleetOf } from '../fleet/fleet';
+import { decodePhoneReport } from './decode';
+import { storePhoneReports, type PhoneReport } from './intake';
+
+const REPORT_BYTES = 256 * 1024;
+/** Nobody watches a phone's report, so a busy server lets more of them share a write than a feed's. */
+const LONGEST_REST = 250;
+
+export function phoneRoutes(host: Host): void {
+  const { context } = host;
+  const intakes = new Map<string, GroupCommit<PhoneReport, PhoneAnswer | null>>();
+
+  host.route(
+    phoneApi.report,
+    async ({ actor: { id: driverId, orgId, tokenHash }, request }) => {
+      const { reports, since, problems } = refuseMalformed(() => decodePhoneReport(request.body));
+      let intake = intakes.get(orgId);
+      if (!intake) {
+        intake = new GroupCommit(
+          (group) => storePhoneReports(context, fleetOf(context, orgId), group),
+          LONGEST_REST,
+        );
+        intakes.set(orgId, intake);
+      }
+      const answer = await intake.take({ driverId, tokenHash, reports, since });
+      if (!answer) throw signedOut();
+      return { ...answer, problems };
+    },
+    {
+      config: { checksSessionItself: true },
+      bodyLimit: REPORT_BYTES,
+      // The schema only documents the call: the decoder does the checking.
+      validatorCompiler: () => () => true,
+      // A driver pays for every byte, thousands of times a shift.
+      helmet: false,
+    },
+  );
+}
