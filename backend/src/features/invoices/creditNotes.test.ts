@@ -106,15 +106,21 @@ it('shows a deleted hospital again once it is owed money back', async () => {
   expect((await balances())[0]).toMatchObject({ hospitalName: 'City', inCredit: 130_000 });
 });
 
-it('upgrades waiting reversals to credit notes, and credits none that a later invoice already took', async () => {
-  const { db } = world.context;
   /** As the first release did it. */
   const reverseWithoutNote = ({ id, bookingId }) =>
-    db.execute(sql`with original as (update payments set reversed = true where id = ${id} returning *),
+    world.context.db.execute(sql`with original as (update payments set reversed = true where id = ${id} returning *),
       booking as (update bookings set paid = 0, billed = 0 where id = ${bookingId})
       insert into payments (org_id, booking_id, amount, method, state, reverses_id, collected_by, recorded_by, recorded_at)
       select org_id, booking_id, -amount, method, state, id, collected_by, recorded_by, ${new Date(world.clock.now()).toISOString()}
       from original`);
+
+async function upgrade() {
+  const steps = knownMigrations().flatMap((migration) => migration.sql);
+  for (const step of steps.filter((text) => text.includes('INSERT INTO invoice_payments')))
+    await world.context.db.execute(sql.raw(step));
+}
+
+it('upgrades waiting reversals to credit notes, and moves back the credit that a later invoice took', async () => {
   const [taken, waiting, prepaid] = [await billedTrip(city), await billedTrip(city), await billedTrip(lake)];
   const [cityJanuary, lakeJanuary] = [await issue(city, '2027-01'), await issue(lake, '2027-01')];
   await receive(lakeJanuary, 130_000);
@@ -130,15 +136,16 @@ it('upgrades waiting reversals to credit notes, and credits none that a later in
   on('03-10');
   await reverseWithoutNote(prepaid);
 
-  const [upgrade] = knownMigrations().flatMap((migration) =>
-    migration.sql.filter((step) => step.includes('INSERT INTO credit_notes')),
-  );
-  await db.execute(sql.raw(upgrade));
+  await upgrade();
 
-  expect(await read(cityFebruary)).toEqual(cityFebruary);
+  expect(await read(cityFebruary)).toMatchObject({
+    ...{ total: cityFebruary.total, lines: cityFebruary.lines, due: 260_000, creditNotes: [] },
+    payments: [{ kind: 'transfer', amount: -130_000, reference: cityJanuary.number }],
+  });
   expect(await read(cityJanuary)).toMatchObject({
     total: 260_000,
-    due: 130_000,
+    due: 0,
+    overdue: false,
     creditNotes: [{ number: 'C/26-27/000001', bookingId: waiting.bookingId }],
   });
   expect(await read(lakeFebruary)).toMatchObject({ due: 0, payments: [{ reference: lakeJanuary.number }] });
@@ -147,4 +154,24 @@ it('upgrades waiting reversals to credit notes, and credits none that a later in
     { outstanding: 0, notInvoiced: 0, inCredit: 0 },
   ]);
   expect(await reverse(kept)).toMatchObject({ creditNoteNumber: 'C/26-27/000003' });
+});
+
+it.each([
+  ['not at all', 0, [0, 260_000]],
+  ['in part', 30_000, [0, 230_000]],
+  ['in full', 130_000, [0, 130_000]],
+])('leaves the same sum owed where the invoice of a netted trip was paid %s', async (_, paid, dues) => {
+  const netted = await billedTrip(city);
+  const january = await issue(city, '2027-01');
+  if (paid) await receive(january, paid);
+  on('02-10');
+  await reverseWithoutNote(netted);
+  await billedTrip(city);
+  await billedTrip(city);
+  const february = await issue(city, '2027-02');
+  const books = async () => [await report('outstanding', '2027-01-31'), await report('collections')];
+  const [before, [{ outstanding }]] = [await books(), await balances()];
+  await upgrade();
+  expect([(await read(january)).due, (await read(february)).due]).toEqual(dues);
+  expect([await books(), (await balances())[0].outstanding]).toEqual([before, outstanding]);
 });
