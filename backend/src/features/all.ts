@@ -38,6 +38,8 @@ import { privacyRoutes } from './privacy/routes';
 import {
   blankUserInAlertNotes,
   blankUserInAuditNotes,
+  blankUserInBookings,
+  blankUserInSavedPlaces,
   blankUserInInvoicePayments,
   blankUserInPayments,
   eraseAuditNotes,
@@ -114,6 +116,8 @@ export const erasers: Eraser[] = [
   deleteWithUser(signInCodes.userId),
   deleteWithUser(notifications.userId),
   blankUserInAuditNotes,
+  blankUserInBookings,
+  blankUserInSavedPlaces,
   blankUserInAlertNotes,
   eraseSosPlaces,
   blankUserInPayments,

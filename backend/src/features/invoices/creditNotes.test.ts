@@ -106,9 +106,10 @@ it('shows a deleted hospital again once it is owed money back', async () => {
   expect((await balances())[0]).toMatchObject({ hospitalName: 'City', inCredit: 130_000 });
 });
 
-  /** As the first release did it. */
-  const reverseWithoutNote = ({ id, bookingId }) =>
-    world.context.db.execute(sql`with original as (update payments set reversed = true where id = ${id} returning *),
+/** As the first release did it. */
+const reverseWithoutNote = ({ id, bookingId }) =>
+  world.context.db
+    .execute(sql`with original as (update payments set reversed = true where id = ${id} returning *),
       booking as (update bookings set paid = 0, billed = 0 where id = ${bookingId})
       insert into payments (org_id, booking_id, amount, method, state, reverses_id, collected_by, recorded_by, recorded_at)
       select org_id, booking_id, -amount, method, state, id, collected_by, recorded_by, ${new Date(world.clock.now()).toISOString()}

@@ -29,8 +29,8 @@ export async function anonymiseOwed(context: Context, among?: SQL): Promise<numb
   return anonymise(context, ended, due, { why: 'patient request' });
 }
 
-/** Stores the request before anything is erased, so that a crash cannot lose it. Returns the phones on it. */
-async function logRequest(tx: Db, { actor, now }: Caller, bookingIds: string[]): Promise<string[]> {
+/** Stores the request before anything is erased, so that a crash cannot lose it. */
+async function logRequest(tx: Db, { actor, now }: Caller, bookingIds: string[]) {
   const named = and(visibleTo(actor, bookings), inArray(bookings.id, bookingIds));
   const records = await tx
     .select({ phone: bookings.patientPhone })
@@ -47,7 +47,7 @@ async function logRequest(tx: Db, { actor, now }: Caller, bookingIds: string[]):
     .returning({ bookingId: bookings.id });
   for (const { bookingId } of logged)
     await recordAudit(tx, actor, { action: 'erasure_requested', bookingId, at: now });
-  return records.flatMap(({ phone }) => phone ?? []);
+  return { logged: logged.length, phones: records.flatMap(({ phone }) => phone ?? []) };
 }
 
 export async function takePatientRequest(
@@ -59,11 +59,12 @@ export async function takePatientRequest(
   const named = inArray(bookings.id, bookingIds);
   const countDone = () => db.$count(bookings, and(named, isNotNull(bookings.anonymisedAt)));
   const doneBefore = await countDone();
-  const phones = await transact(db, (tx) => logRequest(tx, caller, bookingIds));
+  const { logged, phones } = await transact(db, (tx) => logRequest(tx, caller, bookingIds));
   await anonymiseOwed(context, named);
 
   const leftOut = and(inArray(bookings.patientPhone, phones), isNull(bookings.erasureRequestedAt));
   return {
+    logged,
     // The periodic job may have done some of them.
     anonymised: (await countDone()) - doneBefore,
     owed: await selectRemaining(db, caller.actor, and(named, isOwed)).orderBy(bookings.serial),

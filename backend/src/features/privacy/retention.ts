@@ -5,7 +5,7 @@ import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Context } from '../../http/host';
 import { found } from '../../http/refusals';
-import { inOrganisation } from '../../http/scope';
+import { inOrganisation, when } from '../../http/scope';
 import type { Caller } from '../bookings/lockedBooking';
 import { readOrganisation } from '../organisation/organisation';
 import { anonymise } from './anonymise';
@@ -32,9 +32,16 @@ export async function previewRetention(db: Db, caller: Caller): Promise<Retentio
   return { ...period, ...found(rows, 'organisation') };
 }
 
-export async function anonymisePastRetention(context: Context, caller: Caller): Promise<number> {
+export async function anonymisePastRetention(
+  context: Context,
+  caller: Caller,
+  endedBefore?: string,
+): Promise<number> {
   const { db } = context;
-  const { due } = await pastRetention(db, caller);
+  const due = and(
+    (await pastRetention(db, caller)).due,
+    when(endedBefore, (time) => lt(endedAt, time)),
+  );
   const oldest = await db
     .select({ id: bookings.id })
     .from(bookings)

@@ -5,7 +5,7 @@ import { bookings } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
 import type { Actor, Feature } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
-import { found } from '../../http/refusals';
+import { conflict, found } from '../../http/refusals';
 import { audited, onlyId } from '../audit/auditedWrite';
 import { archiveUser } from '../users/membership';
 import { anonymiseOwed, isOwed, selectRemaining, takePatientRequest } from './patientRequests';
@@ -39,8 +39,7 @@ export const privacyRoutes: Feature = (host) => {
     audited('user_erased', async ({ actor, params: { id }, now }, tx) => {
       const theUser = and(eq(users.id, id), eq(users.orgId, actor.orgId));
       const user = found(await tx.select().from(users).where(theUser).for('no key update'), 'user');
-      // Erased already, and "Deleted user" is not a name to look for in notes.
-      if (user.phone === null) return id;
+      if (user.phone === null) throw conflict('already_erased', 'This user has already been erased.');
       if (!user.archivedAt) await archiveUser(tx, actor, user, now);
       for (const eraser of context.erasers) await eraser.ofUser?.(tx, { ...user, orgId: actor.orgId });
       await oweScrub(context, tx, now);
@@ -51,7 +50,7 @@ export const privacyRoutes: Feature = (host) => {
 
   host.route(privacyApi.preview, (call) => previewRetention(db, call));
   host.route(privacyApi.anonymise, async (call) => ({
-    anonymised: await anonymisePastRetention(context, call),
+    anonymised: await anonymisePastRetention(context, call, call.body.endedBefore),
   }));
 
   host.route(privacyApi.patientRequest, (call) => takePatientRequest(context, call, call.body.bookingIds));

@@ -3,9 +3,10 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ErasedUser, Eraser } from '../../db/erasers';
 import { alerts } from '../../db/schema/alerts';
 import { auditEntries, auditNotes } from '../../db/schema/audit';
-import { assignments } from '../../db/schema/bookings';
+import { assignments, bookings } from '../../db/schema/bookings';
 import { invoicePayments } from '../../db/schema/invoices';
 import { payments } from '../../db/schema/payments';
+import { savedPlaces } from '../../db/schema/places';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
 import { eraseNotesAbout } from '../audit/record';
@@ -35,7 +36,11 @@ function mentionsOf({ name, phone }: ErasedUser): { anywhere: string[]; inTheirO
   };
 }
 
-type Rows = (tx: Db, user: ErasedUser) => { ofOrganisation: SQL; theirOwn: SQL | undefined };
+function blanked(text: PgColumn | SQL, pattern: string): SQL {
+  return sql`regexp_replace(${text}, ${pattern}, ${`[${DELETED_USER}]`}, 'gi')`;
+}
+
+type Rows = (tx: Db, user: ErasedUser) => { ofOrganisation: SQL; theirOwn?: SQL };
 
 /** Rewrites an erased user's name and phone in a column of free text. */
 function blankMentions(text: PgColumn, rows: Rows): Eraser {
@@ -44,7 +49,7 @@ function blankMentions(text: PgColumn, rows: Rows): Eraser {
     const pattern = patterns.join('|');
     await tx
       .update(text.table)
-      .set({ [text.name]: sql`regexp_replace(${text}, ${pattern}, ${`[${DELETED_USER}]`}, 'gi')` })
+      .set({ [text.name]: blanked(text, pattern) })
       .where(and(sql`${text} ~* ${pattern}`, among));
   }
   return {
@@ -54,7 +59,7 @@ function blankMentions(text: PgColumn, rows: Rows): Eraser {
       const { anywhere, inTheirOwn } = mentionsOf(user);
       const { ofOrganisation, theirOwn } = rows(tx, user);
       await blank(tx, anywhere, ofOrganisation);
-      await blank(tx, inTheirOwn, and(ofOrganisation, theirOwn));
+      if (theirOwn) await blank(tx, inTheirOwn, and(ofOrganisation, theirOwn));
     },
   };
 }
@@ -102,3 +107,34 @@ export const blankUserInInvoicePayments = blankMentions(invoicePayments.referenc
   ofOrganisation: eq(invoicePayments.orgId, orgId),
   theirOwn: eq(invoicePayments.recordedBy, id),
 }));
+
+export const blankUserInSavedPlaces = blankMentions(savedPlaces.directions, (_tx, { orgId }) => ({
+  ofOrganisation: eq(savedPlaces.orgId, orgId),
+}));
+
+/** A first name alone is left, even on their own trips: a driver called Ram must not cost a crew "Ram Mandir". */
+export const blankUserInBookings: Eraser = {
+  table: bookings,
+  erases: [bookings.condition, bookings.referralSource, bookings.stops, bookings.handover],
+  async ofUser(tx, user) {
+    const pattern = mentionsOf(user).anywhere.join('|');
+    if (!pattern) return;
+    const { orgId, version, condition, referralSource, stops, handover } = bookings;
+    const blankedAt = (json: PgColumn | SQL, path: string) =>
+      sql`jsonb_set_lax(${json}, ${path}, to_jsonb(${blanked(sql`${json} #>> ${path}`, pattern)}), false, 'return_target')`;
+    const directions = sql`(select string_agg(stop ->> 'directions', '|') from jsonb_array_elements(${stops}) as stop)`;
+    const words = sql`concat_ws('|', ${condition}, ${referralSource}, ${directions}, ${handover} #>> '{place,directions}')`;
+    await tx
+      .update(bookings)
+      .set({
+        // So that a form opened earlier cannot save the words back.
+        version: sql`${version} + 1`,
+        condition: blanked(condition, pattern),
+        referralSource: blanked(referralSource, pattern),
+        handover: blankedAt(handover, '{place,directions}'),
+        stops: sql`(select coalesce(jsonb_agg(${blankedAt(sql`stop`, '{directions}')} order by place), '[]')
+          from jsonb_array_elements(${stops}) with ordinality as each(stop, place))`,
+      })
+      .where(and(eq(orgId, user.orgId), sql`${words} ~* ${pattern}`));
+  },
+};

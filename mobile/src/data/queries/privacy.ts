@@ -9,11 +9,11 @@ export function useAnonymiseAll() {
   const client = useQueryClient();
   const [doneSoFar, setDoneSoFar] = useState(0);
   const mutation = useMutation({
-    async mutationFn() {
+    async mutationFn(endedBefore: string) {
       let total = 0;
       for (;;) {
         setDoneSoFar(total);
-        const { anonymised } = await api(privacyApi.anonymise);
+        const { anonymised } = await api(privacyApi.anonymise, { body: { endedBefore } });
         if (anonymised === 0) return total;
         total += anonymised;
       }

@@ -1,12 +1,12 @@
 import { privacyApi } from '@ambufleet/core/api/privacy';
-import { usePages } from '../../data/queries/hooks';
+import { POLL, usePages } from '../../data/queries/hooks';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { ErasableUser } from './ErasableUser';
 import { ShowMore } from './ShowMore';
 
 export function DeletedUsers() {
-  const deleted = usePages(privacyApi.deletedUsers, {});
+  const deleted = usePages(privacyApi.deletedUsers, {}, { poll: POLL });
   if (!deleted.data?.length) return null;
   return (
     <Card title="Deleted users">

@@ -34,14 +34,14 @@ function nameSome(bookings: readonly Pick<RemainingBooking, 'number'>[]): string
   return bookings.length > MOST_NAMED ? `${named} and ${bookings.length - MOST_NAMED} more` : named;
 }
 
-function Outcome({ outcome: { anonymised, owed, samePhone } }: { outcome: PatientRequestOutcome }) {
+function Outcome({ outcome: { logged, anonymised, owed, samePhone } }: { outcome: PatientRequestOutcome }) {
   const remaining = owed.length > 0 ? `\nStill owed, and erased on ending: ${nameSome(owed)}.` : '';
   return (
     <>
       <Notice
-        tone="green"
-        title="Request logged"
-        message={`${countOf(anonymised, 'booking')} anonymised.${remaining}`}
+        tone={logged > 0 ? 'green' : 'amber'}
+        title={logged > 0 ? 'Request logged' : 'Already requested or anonymised'}
+        message={`${countOf(anonymised, 'booking')} anonymised${logged > 0 ? '' : ' now'}.${remaining}`}
       />
       {samePhone.length > 0 && (
         <Notice

@@ -12,14 +12,20 @@ import { Text } from '../../ui/Text';
 import { toast, toastError } from '../../ui/toast';
 import { confirmAnonymising, WHAT_GOES } from './confirmAnonymising';
 
+const NONE_LEFT = 'Nothing is left to anonymise';
+
 export function RetentionCard() {
   const preview = useRead(privacyApi.preview, {});
   const { mutate, isPending, doneSoFar } = useAnonymiseAll();
 
-  async function askToAnonymise(due: number) {
+  async function askToAnonymise() {
+    // The page may have been open for days, and the period or another admin may have changed the count.
+    const { data } = await preview.refetch({ throwOnError: true });
+    const due = data ? data.completed + data.cancelled : 0;
+    if (!data || due === 0) return toast(NONE_LEFT);
     if (!(await confirmAnonymising(due))) return;
-    mutate(undefined, {
-      onSuccess: (total) => toast(`Anonymised ${countOf(total, 'booking')}`),
+    mutate(data.cutoff, {
+      onSuccess: (total) => toast(total === 0 ? NONE_LEFT : `Anonymised ${countOf(total, 'booking')}`),
       onError: toastError,
     });
   }
@@ -45,7 +51,7 @@ export function RetentionCard() {
                   label={isPending ? `${doneSoFar} of ${due} done` : `Anonymise ${countOf(due, 'booking')}`}
                   busy={isPending}
                   disabled={due === 0}
-                  onPress={() => askToAnonymise(due)}
+                  onPress={() => askToAnonymise().catch(toastError)}
                 />
                 <Button kind="quiet" size="small" label="Change the period" onPress={() => go('Settings')} />
               </Row>

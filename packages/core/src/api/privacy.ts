@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { booking } from './bookingRecord';
 import { ADMIN, endpoint } from './endpoint';
-import { byId, id, itemsOf, pageOf, paging, timestamp } from './fields';
+import { byId, id, instant, itemsOf, pageOf, paging, timestamp } from './fields';
 import { user } from './users';
 
 export const ANONYMISE_BATCH = 100;
@@ -30,6 +30,8 @@ const remainingBooking = booking.pick({
 export type RemainingBooking = z.output<typeof remainingBooking>;
 
 const patientRequestOutcome = anonymised.extend({
+  /** Those named that had been neither requested nor anonymised before. */
+  logged: z.number(),
   /** Those named that have not ended. Each is anonymised when it does. */
   owed: z.array(remainingBooking),
   /** The latest bookings with the same phone that no request has named. They may be a relative's. */
@@ -73,6 +75,8 @@ export const privacyApi = {
     path: '/privacy/anonymise',
     summary: `Anonymise up to ${ANONYMISE_BATCH} bookings past retention; repeat until it answers 0`,
     access: ADMIN,
+    /** The preview's `cutoff`, so that a period shortened since then takes no more than was shown. */
+    body: z.object({ endedBefore: instant.optional() }),
     response: anonymised,
   }),
   patientRequest: endpoint({
