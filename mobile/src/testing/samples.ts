@@ -45,7 +45,7 @@ export function sampleBooking(changes = {}) {
     leftAt: null,
   };
   const unset =
-    'hospitalId hospitalName referralSource seriesId vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fixedPrice agreedFare fareFinal balance dispatchedAt acceptedAt dropAskedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
+    'hospitalId hospitalName referralSource seriesId returnOf vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fixedPrice agreedFare fareFinal balance dispatchedAt acceptedAt dropAskedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
   return {
     ...Object.fromEntries(unset.split(' ').map((field) => [field, null])),
     id: ID,
@@ -67,6 +67,8 @@ export function sampleBooking(changes = {}) {
       { ...stop, seq: 2, kind: 'drop', address: 'City Hospital', boards: false, lon: 75.81 },
     ],
     scheduledAt: CREATED,
+    whenReady: false,
+    paused: false,
     planned: false,
     code: '4821',
     codeAttempts: 0,

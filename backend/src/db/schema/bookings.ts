@@ -43,6 +43,10 @@ export const holdingAdvance = sql`(fare_final is null and paid > 0)`;
 /** `isUrgent`, for queries. */
 export const urgent = sql`(priority = 'emergency' and status in ('pending', 'dispatched', 'picked_up'))`;
 
+export const onPause = sql`(paused and status = 'pending')`;
+/** Neither paused nor waiting for the patient's word, so its time means what it says. */
+export const wanted = sql`not (paused or when_ready)`;
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -67,6 +71,9 @@ export const bookings = pgTable(
     scheduledAt: instant().notNull(),
     planned: boolean().notNull(),
     seriesId: uuid(),
+    returnOf: uuid(),
+    whenReady: boolean().notNull().default(false),
+    paused: boolean().notNull().default(false),
 
     vehicleId: vehicleReference(),
     driverId: userReference(),
@@ -147,6 +154,7 @@ export const bookings = pgTable(
     index('bookings_by_series')
       .on(table.seriesId)
       .where(sql`${table.seriesId} is not null`),
+    index('bookings_on_pause').on(table.scheduledAt).where(onPause),
     index('bookings_by_name').using('gin', table.patientName.op('gin_trgm_ops')),
   ],
 );

@@ -19,6 +19,13 @@ const RECORD_CHANGES = ['added', 'changed', 'deleted'] as const;
 export const AUDIT_ACTIONS = [
   'created',
   'edited',
+  'details_corrected',
+  'hospital_changed',
+  'stops_corrected',
+  'requoted',
+  'paused',
+  'resumed',
+  'patient_ready',
   'note',
   'distance_set',
   'priced',

@@ -30,6 +30,8 @@ export const stop = z.object({
   arrivedAt: timestamp.nullable(),
   leftAt: timestamp.nullable(),
   meter: meter.optional(),
+  /** `pinOf` each place that a correction moved it from, and whether that was another place altogether. */
+  formerPins: z.array(z.object({ pin: z.number(), far: z.boolean() })).optional(),
 });
 export type Stop = z.output<typeof stop>;
 
@@ -91,6 +93,12 @@ export const booking = z.object({
   /** Booked ahead, as against wanted at once. */
   planned: z.boolean(),
   seriesId: id.nullable(),
+  /** In a series, the outward trip that this one brings the patient home from. */
+  returnOf: id.nullable(),
+  /** It is not due until someone says that the patient is ready. Till then `scheduledAt` is the outward trip's. */
+  whenReady: z.boolean(),
+  /** It is not due, and cannot be assigned, until it is resumed. */
+  paused: z.boolean(),
 
   vehicleId: id.nullable(),
   regNumber: z.string().nullable(),

@@ -9,6 +9,7 @@ import {
   id,
   itemsOf,
   listOf,
+  optional,
   pageOf,
   paging,
   rangeEnd,
@@ -19,6 +20,15 @@ import {
 } from './fields';
 
 export const MAX_REPEATS = 60;
+/** Each may have a return. */
+export const MAX_SERIES_TRIPS = 2 * MAX_REPEATS;
+export const WHEN_READY = 'when_ready';
+
+const RETURN_MESSAGE = `must be a time of day, such as 13:30, or ${WHEN_READY}`;
+const returnAt = z.union(
+  [z.iso.time({ precision: -1, error: RETURN_MESSAGE }), z.literal(WHEN_READY)],
+  RETURN_MESSAGE,
+);
 
 export const auditEntry = z.object({
   id,
@@ -61,6 +71,8 @@ export const bookingsApi = {
       /** 0 is Sunday. */
       weekdays: z.array(z.int().min(0).max(6)).min(1, 'needs at least one day').max(7),
       until: rangeEnd,
+      /** Books a return for each trip, at the next such Indian time. */
+      returnAt: optional(returnAt),
     }),
     response: itemsOf(booking),
   }),
@@ -84,6 +96,8 @@ export const bookingsApi = {
       /** Only trips that are open or owing, and with `changedSince` any other that has changed since then. */
       unfinished: flag.optional(),
       changedSince: rangeStart.optional(),
+      /** Leaves out trips that are paused, or wait for word that the patient is ready. */
+      wanted: flag.optional(),
       q: text(100).optional(),
       /** `due` is by `scheduledAt`, earliest first. */
       order: z.enum(['newest', 'due']).default('newest'),
