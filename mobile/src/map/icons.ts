@@ -139,6 +139,7 @@ export function stopIcon({ kind, number, selected }: MapStop): MarkerIcon {
 const PIN_PAINTS = {
   waiting: { fill: '#FBBF24', ink: color.text },
   overdue: { fill: tones.red.solid, ink: WHITE },
+  emergency: { fill: tones.red.solid, ink: WHITE },
   post: { fill: color.text, ink: WHITE },
 } as const;
 
@@ -149,8 +150,11 @@ export function pinIcon({ kind, text, selected }: MapPin): MarkerIcon {
   const side = half - 8;
   const path = `M0-1l-7-8H${-side}q-8 0-8-8v-10q0-8 8-8H${side}q8 0 8 8v10q0 8-8 8H7z`;
   const body =
+    (kind === 'emergency'
+      ? `<path d="${path}" fill="none" stroke="${fill}" stroke-opacity="0.4" stroke-width="10" stroke-linejoin="round"/>`
+      : '') +
     `<path d="${path}" transform="translate(0 2.5)" ${SHADOW}/>` +
     `<path d="${path}" fill="${fill}" stroke="${selected ? color.focus : WHITE}" stroke-width="${selected ? 3.5 : 2}" stroke-linejoin="round"/>` +
     lettering(text, -22, 12.5, ink);
-  return picture(Math.max(44, 2 * half + 6), 44, 40, body);
+  return picture(Math.max(44, 2 * half + (kind === 'emergency' ? 12 : 6)), 44, 40, body);
 }

@@ -63,8 +63,8 @@ export interface MapArea {
 
 export interface MapPin extends Point {
   id: string;
-  /** A booking that is `waiting`, one that is `overdue`, or a standby `post`. */
-  kind: 'waiting' | 'overdue' | 'post';
+  /** A booking that is `waiting`, `overdue` or an `emergency`, or a standby `post`. */
+  kind: 'waiting' | 'overdue' | 'emergency' | 'post';
   /** A few characters written on the pin, such as "12 min" or "3". */
   text: string;
   /** Read out, and shown on hover. */

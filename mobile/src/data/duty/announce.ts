@@ -1,4 +1,5 @@
 import type { Notification } from '@ambufleet/core/api/notifications';
+import type { Priority } from '@ambufleet/core/api/vehicles';
 import { AppState } from 'react-native';
 import { playChime, setRinging } from '../../platform/chime';
 import { showNotice, withdrawNotice } from '../../platform/notices';
@@ -19,10 +20,11 @@ export function isInFront(): boolean {
 }
 
 /** Each beat renews the ring while `trip` waits, so it needs no timer and outlasts a swipe. */
-export async function ringFor(trip: { number?: string } | null): Promise<void> {
+export async function ringFor(trip: { number?: string; priority?: Priority } | null): Promise<void> {
   if (trip ? rangAt !== null && Math.abs(Date.now() - rangAt) < ONE_BEAT : rangAt === null) return;
   rangAt = trip && Date.now();
-  const title = trip?.number ? t('home.newTrip', { number: trip.number }) : t('message.assigned');
+  const news = trip?.priority === 'emergency' ? 'emergency.newTrip' : 'home.newTrip';
+  const title = trip?.number ? t(news, { number: trip.number }) : t('message.assigned');
   await Promise.all([
     setRinging(trip !== null),
     trip && !isInFront() ? showNotice({ id: RING, title, body: t('ring.answer') }) : withdrawNotice(RING),

@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
+import { emergenciesApi } from '@ambufleet/core/api/emergencies';
 import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { paymentsApi, type Payment, type PaymentMethod } from '@ambufleet/core/api/payments';
 import { receiptsApi } from '@ambufleet/core/api/receipts';
@@ -8,7 +9,7 @@ import { elapsedAtLeast } from './stopwatch';
 
 /** What a driver can record without signal. The patient code is not among them: only the server knows it. */
 export type TripStep =
-  | { kind: 'accept' | 'takeOver' | 'drop' | 'complete' }
+  | { kind: 'accept' | 'takeOver' | 'askDrop' | 'drop' | 'complete' }
   | { kind: 'decline'; reason: string }
   | { kind: 'arrive'; seq: number }
   | { kind: 'depart'; seq: number; waitedMs?: number }
@@ -68,6 +69,8 @@ export async function deliver(api: ApiClient, action: QueuedAction, uptime: numb
       return { trip: await api(tripsApi.accept, call) };
     case 'takeOver':
       return { trip: await api(mishapsApi.takeOver, call) };
+    case 'askDrop':
+      return { trip: await api(emergenciesApi.askForDrop, call) };
     case 'arrive':
     case 'depart': {
       const { kind, seq, ...timing } = step;

@@ -59,6 +59,8 @@ export function applyAction(trip: Booking, action: QueuedAction): Booking {
       return trip.status === 'dispatched' ? { ...trip, status: 'pending', driverId: null } : trip;
     case 'takeOver':
       return { ...trip, handover: trip.handover && { ...trip.handover, doneAt: trip.handover.doneAt ?? at } };
+    case 'askDrop':
+      return { ...trip, dropAskedAt: at };
     case 'arrive':
       return stamped(trip, step.seq, 'arrivedAt', at);
     case 'depart':

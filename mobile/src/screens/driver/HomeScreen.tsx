@@ -3,6 +3,7 @@ import { isActive } from '@ambufleet/core/bookingStatus';
 import { openHandover } from '@ambufleet/core/handover';
 import { formatRupees } from '@ambufleet/core/money';
 import { isIncoming, nextStep } from '@ambufleet/core/nextStep';
+import { awaitsDrop } from '@ambufleet/core/stops';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
 import { QueryView } from '../../components/QueryView';
@@ -28,6 +29,7 @@ import { CallOfficeButton } from './CallOfficeButton';
 import { HandoverSummary } from './HandoverSummary';
 import { LatestMessage } from './LatestMessage';
 import { NextStepButtons } from './NextStepButtons';
+import { OpenDrop } from './OpenDrop';
 import { PhoneCheck } from './PhoneCheck';
 import { QueueNotices } from './QueueNotices';
 import { SharingBadge, SharingRequest } from './Sharing';
@@ -35,6 +37,7 @@ import { ShiftCard } from './ShiftCard';
 import { SosButton, SosNotice } from './Sos';
 import { StopSummary } from './StopSummary';
 import { UpdateNotice } from './UpdateNotice';
+import { EmergencyBanner, PatientNeeds } from './Urgency';
 
 function open({ id }: Booking): void {
   go('DriverTrip', { id });
@@ -46,13 +49,14 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
   const next = nextStep(trip);
   const incoming = next.kind === 'accept';
   const handover = openHandover(trip);
-  const seq = 'stop' in next ? next.stop.seq : 1;
+  const seq = 'stop' in next ? (next.stop?.seq ?? trip.stops.length + 1) : 1;
   return (
     <Card
       title={t(incoming ? 'home.newTrip' : 'home.currentTrip', { number: trip.number })}
       action={!incoming && <StatusBadge status={trip.status} />}
       style={incoming && { borderColor: color.brand, borderWidth: 2 }}
     >
+      <EmergencyBanner trip={trip} />
       <Text tone="muted">
         {dotted(
           trip.planned && t('home.pickupAt', { when: formatWhen(trip.scheduledAt, now) }),
@@ -66,6 +70,8 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
       {trip.stops.slice(seq - 1).map((stop) => (
         <StopSummary key={stop.seq} trip={trip} stop={stop} prominent={!handover && stop.seq === seq} />
       ))}
+      {awaitsDrop(trip.stops) && <OpenDrop trip={trip} />}
+      <PatientNeeds trip={trip} />
     </Card>
   );
 }

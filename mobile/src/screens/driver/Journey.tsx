@@ -1,6 +1,7 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import { distanceKm, roundKm } from '@ambufleet/core/geo';
 import { openHandover } from '@ambufleet/core/handover';
+import { awaitsDrop } from '@ambufleet/core/stops';
 import Phone from 'lucide-react-native/icons/phone';
 import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
 import { dotted, formatTime } from '../../text/format';
@@ -14,7 +15,9 @@ import { Text } from '../../ui/Text';
 import { CallOfficeButton } from './CallOfficeButton';
 import { HandoverSummary } from './HandoverSummary';
 import { NavigateButton } from './NavigateButton';
+import { AskDropButton, OpenDrop } from './OpenDrop';
 import { StopSummary } from './StopSummary';
+import { PatientNeeds } from './Urgency';
 import { useWhereabouts } from './useWhereabouts';
 
 function describeProgress({ arrivedAt, leftAt }: Stop): string | null {
@@ -22,11 +25,8 @@ function describeProgress({ arrivedAt, leftAt }: Stop): string | null {
   return arrivedAt && t('stop.arrivedAt', { time: formatTime(arrivedAt) });
 }
 
-function PatientCard({
-  trip: { patientName, patientAge, patientSex, patientPhone, condition },
-}: {
-  trip: Booking;
-}) {
+function PatientCard({ trip }: { trip: Booking }) {
+  const { patientName, patientAge, patientSex, patientPhone, condition } = trip;
   const t = useT();
   return (
     <Card>
@@ -41,6 +41,7 @@ function PatientCard({
         </Text>
         {!!condition && <Text>{condition}</Text>}
       </Column>
+      <PatientNeeds trip={trip} />
       {!!patientPhone && (
         <Button
           kind="secondary"
@@ -54,7 +55,7 @@ function PatientCard({
 }
 
 /** Until the drop: where to go, who to fetch, and the other stops. */
-export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
+export function Journey({ trip, stop }: { trip: Booking; stop: Stop | null }) {
   const t = useT();
   const { position, refused } = useWhereabouts();
   const handover = openHandover(trip);
@@ -65,8 +66,10 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
       <Card>
         {handover ? (
           <HandoverSummary trip={trip} handover={handover} note={away} />
-        ) : (
+        ) : stop ? (
           <StopSummary prominent trip={trip} stop={stop} note={describeProgress(stop) ?? away} />
+        ) : (
+          <OpenDrop prominent trip={trip} />
         )}
         {/* A spot by the roadside has no address that a map app could find. */}
         {place && <NavigateButton to={place} locationRefused={refused && !handover} />}
@@ -76,10 +79,16 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop }) {
       <PatientCard trip={trip} />
       <Card>
         {trip.stops
-          .filter(({ seq }) => handover || seq !== stop.seq)
+          .filter(({ seq }) => handover || seq !== stop?.seq)
           .map((other) => (
             <StopSummary key={other.seq} trip={trip} stop={other} note={describeProgress(other)} />
           ))}
+        {awaitsDrop(trip.stops) && (handover || stop) && (
+          <>
+            <OpenDrop trip={trip} />
+            <AskDropButton trip={trip} kind="secondary" />
+          </>
+        )}
       </Card>
       <Row>
         <CallOfficeButton />

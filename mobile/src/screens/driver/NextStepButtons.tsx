@@ -12,6 +12,7 @@ import { Row } from '../../ui/Stack';
 import { ArrivedButton } from './ArrivedButton';
 import { CodeDialog } from './CodeDialog';
 import { DeclineDialog } from './DeclineDialog';
+import { AskDropButton } from './OpenDrop';
 import { PaymentDialog } from './PaymentDialog';
 import { useSettled } from './useSettled';
 
@@ -20,7 +21,7 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
   const record = useRecordStep();
   const [dialog, setDialog] = useState<'decline' | 'code' | 'pay' | null>(null);
   const next = nextStep(trip);
-  const settled = useSettled('stop' in next ? `${next.kind} ${next.stop.seq}` : next.kind);
+  const settled = useSettled('stop' in next ? `${next.kind} ${next.stop?.seq}` : next.kind);
   const close = () => setDialog(null);
 
   async function advance() {
@@ -66,6 +67,8 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
       )}
       {next.kind === 'arrive' ? (
         <ArrivedButton trip={trip} stop={next.stop} disabled={!settled} />
+      ) : next.kind === 'askDrop' ? (
+        <AskDropButton trip={trip} size="large" disabled={!settled} style={{ flex: 1 }} />
       ) : (
         <Button
           size="large"

@@ -1,4 +1,5 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { pickupsOf } from '@ambufleet/core/stops';
 import { nameStop } from '../../components/bookings/wording';
 import { dotted } from '../../text/format';
 import { useT } from '../../text/i18n';
@@ -15,7 +16,7 @@ interface StopSummaryProps {
 
 export function StopSummary({ trip, stop, prominent, note }: StopSummaryProps) {
   const t = useT();
-  const boardsHere = stop.boards && trip.stops.length > 2 && t('stop.boards');
+  const boardsHere = stop.boards && pickupsOf(trip.stops).length > 1 && t('stop.boards');
   return (
     <PlaceSummary
       heading={dotted(nameStop(trip, stop), boardsHere, note)}

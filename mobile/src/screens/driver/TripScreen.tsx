@@ -20,6 +20,7 @@ import { QueueNotices } from './QueueNotices';
 import { Settlement } from './Settlement';
 import { SharingBadge, SharingRequest } from './Sharing';
 import { SosButton, SosNotice } from './Sos';
+import { EmergencyBanner } from './Urgency';
 
 export function TripScreen() {
   const t = useT();
@@ -40,6 +41,7 @@ export function TripScreen() {
       footer={held && <NextStepButtons trip={held} />}
     >
       <SosNotice />
+      {trip && <EmergencyBanner trip={trip} />}
       <Row wrap>
         {trip && <StatusBadge status={trip.status} />}
         <SharingBadge />

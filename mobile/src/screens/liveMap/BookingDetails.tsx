@@ -1,7 +1,9 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { isActive } from '@ambufleet/core/bookingStatus';
+import { dropOf } from '@ambufleet/core/stops';
 import Clock from 'lucide-react-native/icons/clock';
+import Siren from 'lucide-react-native/icons/siren';
 import { AlreadyMoved } from '../../components/assign/AssignSheet';
 import { CandidateList } from '../../components/assign/CandidateList';
 import { QueryView, type Reading } from '../../components/QueryView';
@@ -25,12 +27,15 @@ interface BookingDetailsProps {
 export function BookingDetails({ query, now, onVehicle, onClose }: BookingDetailsProps) {
   const held = query.data;
   const wait = held?.status === 'pending' ? waitOf(held.scheduledAt, now) : undefined;
+  const isEmergency = held?.priority === 'emergency';
   const showVehicle = ({ vehicleId }: Booking) => vehicleId && onVehicle(vehicleId);
   return (
     <DetailPage
       title={held?.number ?? 'Booking'}
-      subtitle={held && dotted(VEHICLE_TYPE_NAMES[held.vehicleType], wait?.long)}
-      symbol={<IconDisc icon={Clock} tone={wait?.overdue ? 'red' : 'amber'} />}
+      subtitle={held && dotted(isEmergency && 'Emergency', VEHICLE_TYPE_NAMES[held.vehicleType], wait?.long)}
+      symbol={
+        <IconDisc icon={isEmergency ? Siren : Clock} tone={wait?.overdue || isEmergency ? 'red' : 'amber'} />
+      }
       closeLabel="Close the booking"
       onClose={onClose}
     >
@@ -40,7 +45,11 @@ export function BookingDetails({ query, now, onVehicle, onClose }: BookingDetail
             <Column gap="none">
               <Text variant="strong">{booking.stops[0]?.address}</Text>
               <Text variant="caption" numberOfLines={2}>
-                {dotted(booking.stops.length > 1 && `To ${booking.stops.at(-1)?.address}`, booking.condition)}
+                {dotted(
+                  booking.stops.length > 0 &&
+                    `To ${dropOf(booking.stops)?.address ?? 'a drop still to be set'}`,
+                  booking.condition,
+                )}
               </Text>
             </Column>
             {wait ? (

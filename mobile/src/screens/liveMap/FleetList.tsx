@@ -23,12 +23,20 @@ function section(title: string, entries: readonly Entry[]): readonly Entry[] {
   return entries.length === 0 ? entries : [`${title} · ${entries.length}`, ...entries];
 }
 
+function isEmergency(entry: FleetVehicle | WaitingBooking): boolean {
+  return ('regNumber' in entry ? entry.bookingPriority : entry.priority) === 'emergency';
+}
+
 export function entriesOf(vehicles: readonly FleetVehicle[], waiting: readonly WaitingBooking[]): Entry[] {
-  const ordered = exceptionsFirst(vehicles);
+  const ordered = exceptionsFirst(vehicles.filter((vehicle) => !isEmergency(vehicle)));
   const troubled = ordered.findLastIndex(needsAttention) + 1;
   return [
+    ...section('Emergencies', [...waiting, ...vehicles].filter(isEmergency)),
     ...section('Needs attention', ordered.slice(0, troubled)),
-    ...section('Waiting for a vehicle', waiting),
+    ...section(
+      'Waiting for a vehicle',
+      waiting.filter((booking) => !isEmergency(booking)),
+    ),
     ...section('Vehicles', ordered.slice(troubled)),
   ];
 }

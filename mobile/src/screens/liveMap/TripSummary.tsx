@@ -1,4 +1,5 @@
 import type { CurrentTrip, GeofenceState } from '@ambufleet/core/api/fleet';
+import { awaitsDrop } from '@ambufleet/core/stops';
 import { MINUTE } from '@ambufleet/core/time';
 import { useState } from 'react';
 import { AssignSheet } from '../../components/assign/AssignSheet';
@@ -30,17 +31,26 @@ export function TripSummary({ trip }: { trip: CurrentTrip }) {
   return (
     <Card title={number} action={<StatusBadge status={status} />}>
       {unanswered && <Notice tone="amber" title="Call driver" message="The trip has not been accepted." />}
-      {nextStop && (
+      {awaitsDrop(stops) && (
+        <Notice
+          tone={nextStop ? 'amber' : 'red'}
+          title="No drop yet"
+          message="Open the booking to set it. Route alerts start then."
+        />
+      )}
+      {(handover || nextStop) && (
         <Column gap="xs">
           <Text variant="eyebrow">
-            {handover ? 'Next: handover' : `Next: ${nextStop.kind}, stop ${nextStop.seq} of ${stops.length}`}
+            {handover
+              ? 'Next: handover'
+              : `Next: ${nextStop?.kind}, stop ${nextStop?.seq} of ${stops.length}`}
           </Text>
           <Text variant="strong">
             {handover
               ? (handover.place?.address ?? 'Position not known. Set it on the booking.')
-              : nextStop.address}
+              : nextStop?.address}
           </Text>
-          {nextStop.arrivedAt && !handover ? (
+          {nextStop?.arrivedAt && !handover ? (
             <Text tone="green">{`Arrived ${formatTime(nextStop.arrivedAt)}`}</Text>
           ) : (
             eta && (
@@ -65,7 +75,9 @@ export function TripSummary({ trip }: { trip: CurrentTrip }) {
           'trail',
         ]}
       />
-      {GEOFENCE_NOTES[geofence] && <Text variant="caption">{GEOFENCE_NOTES[geofence]}</Text>}
+      {GEOFENCE_NOTES[geofence] && !awaitsDrop(stops) && (
+        <Text variant="caption">{GEOFENCE_NOTES[geofence]}</Text>
+      )}
       <Row wrap>
         <Button
           kind="secondary"

@@ -2,6 +2,7 @@ import { alertName } from '@ambufleet/core/api/alerts';
 import type { WaitingBooking } from '@ambufleet/core/api/fleet';
 import { VEHICLE_TYPE_NAMES, type FleetVehicle } from '@ambufleet/core/api/vehicles';
 import Clock from 'lucide-react-native/icons/clock';
+import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { STATUSES } from '../../components/StatusBadge';
@@ -17,7 +18,8 @@ import { Touchable } from '../../ui/Touchable';
 import { lookOf } from './fleetView';
 import { waitOf } from './waiting';
 
-export function statusOf({ state, free }: FleetVehicle): { label: string; tone: Tone } {
+export function statusOf({ state, free, bookingPriority }: FleetVehicle): { label: string; tone: Tone } {
+  if (bookingPriority === 'emergency') return { label: 'Emergency', tone: 'red' };
   if (state !== 'available') return STATUSES[state];
   return free ? { label: 'Free', tone: 'green' } : { label: 'Driver busy', tone: 'blue' };
 }
@@ -89,12 +91,13 @@ export function WaitingRow({
   onPress: () => void;
 }) {
   const { short, overdue } = waitOf(booking.scheduledAt, now);
-  const tone = overdue ? 'red' : 'amber';
+  const isEmergency = booking.priority === 'emergency';
+  const tone = overdue || isEmergency ? 'red' : 'amber';
   return (
     <FleetRow
-      symbol={<IconDisc icon={Clock} tone={tone} />}
+      symbol={<IconDisc icon={isEmergency ? Siren : Clock} tone={tone} />}
       title={dotted(booking.number, VEHICLE_TYPE_NAMES[booking.vehicleType])}
-      detail={booking.address}
+      detail={dotted(isEmergency && 'Emergency', booking.address)}
       badge={{ label: short, tone }}
       onPress={onPress}
     />

@@ -25,5 +25,15 @@ export function waitingPin(booking: WaitingBooking, now: number, selected: boole
   const { id, lat, lon, number, vehicleType } = booking;
   const { short, long, overdue } = waitOf(booking.scheduledAt, now);
   const name = `Booking ${number}, ${VEHICLE_TYPE_NAMES[vehicleType]}, ${long}`;
+  if (booking.priority === 'emergency')
+    return {
+      id,
+      lat,
+      lon,
+      kind: 'emergency',
+      text: `Emergency · ${short}`,
+      name: `Emergency. ${name}`,
+      selected,
+    };
   return { id, lat, lon, kind: overdue ? 'overdue' : 'waiting', text: short, name, selected };
 }

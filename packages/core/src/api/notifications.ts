@@ -8,6 +8,7 @@ export const NOTIFICATION_KINDS = [
   'assigned',
   'unassigned',
   'cancelled',
+  'drop_set',
   'drop_changed',
   'handover_moved',
   'standby',
