@@ -14,6 +14,7 @@ export interface FieldChange {
 type Wording = [label: string, write?: (value: FieldValue) => string];
 
 const rupees = (value: FieldValue) => formatRupees(Number(value));
+const percent = (value: FieldValue) => `${String(value)}%`;
 const phone = (value: FieldValue) => formatPhone(String(value));
 const time = (value: FieldValue) => formatIst(String(value), 'D MMM YYYY HH:mm');
 
@@ -40,6 +41,16 @@ const FIELDS: Record<string, Wording> = {
   includedKm: ['Included km'],
   perKm: ['Each further km', rupees],
   waitingPerMin: ['Each minute’s wait', rupees],
+  isDefault: ['Default'],
+  returnPercent: ['Return km', percent],
+  night: ['Night charge'],
+  freeWaitingMinutes: ['Free waiting minutes'],
+  price: ['Price', rupees],
+  unit: ['Charged by'],
+  origin: ['From'],
+  destination: ['To'],
+  bothWays: ['Both ways'],
+  maxDiscountPercent: ['Dispatcher’s discount limit', percent],
   driverId: ['Driver'],
   vehicleId: ['Vehicle'],
   staffId: ['Staff member'],

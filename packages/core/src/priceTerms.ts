@@ -107,6 +107,11 @@ export function chooseTerms(
   };
 }
 
+/** Its distance stands until its stops change. Any other is measured again by an edit, since a map may have come. */
+export function isMeasured({ fareQuoted, source }: Pick<Booking, 'fareQuoted' | 'source'>): boolean {
+  return fareQuoted !== null && (source === 'road' || source === 'manual');
+}
+
 export interface TripEdit extends PricedTrip {
   hospitalId: string | null;
   /** Whether the stops or a typed distance have changed. */

@@ -19,6 +19,7 @@ import { EmergencySwitch } from './EmergencySwitch';
 import { FareCard } from './FareCard';
 import { AccountFields, PatientFields } from './PatientFields';
 import { SavedPlaceDialog } from './place/SavedPlaceDialog';
+import { PriceOptions } from './price/PriceOptions';
 import { SaveBar } from './SaveBar';
 import { labelOf } from './saving/changes';
 import { SavingNotice } from './saving/SavingNotice';
@@ -78,7 +79,7 @@ export function BookingForm({
   const hasSideMap = pageWidth >= FORM_WIDTH + 280;
   const hasFareOnMap = pageWidth >= FORM_WIDTH + FARE_WIDTH + 180;
   const editor = useStops(form);
-  const pricing = usePricing(form, booking);
+  const pricing = usePricing(form, booking, !!draft.notes.base);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const nameBox = useRef<TextInput>(null);
@@ -203,6 +204,7 @@ export function BookingForm({
                 <Column gap="lg" onFocus={leaveStops}>
                   <VehicleTiles form={form} pricing={pricing} />
                   {!hasFareOnMap && fareCard}
+                  <PriceOptions form={form} pricing={pricing} />
                   <PatientFields form={form} nameBox={nameBox} ageBox={ageBox} />
                   <NeedsField
                     control={form.control}

@@ -2,6 +2,7 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { candidatesApi } from '@ambufleet/core/api/candidates';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { formatRupees } from '@ambufleet/core/money';
+import { isMeasured } from '@ambufleet/core/priceTerms';
 import { awaitsDrop } from '@ambufleet/core/stops';
 import { isUrgent } from '@ambufleet/core/urgency';
 import Ambulance from 'lucide-react-native/icons/ambulance';
@@ -68,7 +69,7 @@ function CodePanel({ booking }: { booking: Booking }) {
         {dotted(
           patientName,
           VEHICLE_TYPE_NAMES[vehicleType],
-          fareQuoted !== null && `${routeKm} km`,
+          isMeasured(booking) && `${routeKm} km`,
           scheduledAt > createdAt && formatTripTime(scheduledAt),
         )}
         {'\n'}

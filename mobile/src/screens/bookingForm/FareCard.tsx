@@ -1,22 +1,26 @@
 import type { Quote } from '@ambufleet/core/api/quotes';
+import { cardName } from '@ambufleet/core/api/rateCards';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { computeFare } from '@ambufleet/core/fare';
 import { formatRupees } from '@ambufleet/core/money';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { FareLines } from '../../components/bookings/FareLines';
 import { useHospitals } from '../../data/queries/hospitals';
+import { describeDifference, describeWaitingRate, formatRange } from '../../text/fare';
 import { dotted } from '../../text/format';
 import { formatEta } from '../../text/travel';
 import { color, gap } from '../../theme';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Fact } from '../../ui/Fact';
 import { Notice } from '../../ui/Notice';
 import { NumberField } from '../../ui/NumberField';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import type { BookingFormState } from './formSchema';
+import { FixedPriceOffer } from './price/FixedPriceOffer';
 import type { Pricing } from './usePricing';
 
 const SOURCES = {
@@ -25,7 +29,11 @@ const SOURCES = {
   estimate: { label: 'Estimate', tone: 'amber' },
 } as const;
 
-export function describeDistance({ routeKm, legs, source }: Quote): string {
+export function describeDistance({
+  routeKm,
+  legs,
+  source,
+}: Pick<Quote, 'routeKm' | 'legs' | 'source'>): string {
   const minutes = legs.reduce((sum, leg) => sum + leg.minutes, 0);
   return dotted(
     `${source === 'estimate' ? 'About ' : ''}${routeKm} km`,
@@ -33,26 +41,29 @@ export function describeDistance({ routeKm, legs, source }: Quote): string {
   );
 }
 
-function FareLines({ quote: { lines, fare, rateCard } }: { quote: Quote }) {
+function Itemised({ pricing: { priced, terms } }: { pricing: Pricing }) {
+  const { rateCard, agreedFare, fixedPrice } = terms;
   const hospital = useHospitals().data?.find(({ id }) => id === rateCard?.hospitalId);
-  if (fare === null || !rateCard) return null;
-  const owner = rateCard.hospitalId ? (hospital?.name ?? 'Hospital') : 'Standard';
+  if (!priced) return null;
+  const computed = agreedFare === null ? null : computeFare({ ...terms, agreedFare: null });
+  const owner = rateCard?.hospitalId && (hospital?.name ?? 'Hospital');
+  const card = rateCard && [
+    owner,
+    owner ? rateCard.name : cardName(rateCard),
+    VEHICLE_TYPE_NAMES[rateCard.vehicleType],
+  ];
+  const waiting = describeWaitingRate(rateCard);
   return (
     <Column gap="xs">
-      {lines.map(({ kind, label, amount }) => (
-        <Fact key={kind} label={label}>
-          {formatRupees(amount)}
-        </Fact>
-      ))}
+      <FareLines lines={priced.lines} />
       <Row justify="space-between" style={styles.total}>
         <Text variant="cardTitle">Total</Text>
-        <Text variant="cardTitle">{formatRupees(fare)}</Text>
+        <Text variant="cardTitle">{formatRupees(priced.fare)}</Text>
       </Row>
       <Text variant="caption">
-        {`${owner} ${VEHICLE_TYPE_NAMES[rateCard.vehicleType]} rate card. `}
-        {rateCard.waitingPerMin > 0
-          ? `Waiting adds ${formatRupees(rateCard.waitingPerMin)} a minute.`
-          : 'Waiting is free.'}
+        {computed && agreedFare !== null && `${describeDifference(agreedFare, computed.fare)} `}
+        {card && agreedFare === null && !fixedPrice && `${card.filter(Boolean).join(' ')} rate card. `}
+        {waiting ? `Waiting adds ${waiting}.` : 'Waiting is free.'}
       </Text>
     </Column>
   );
@@ -60,12 +71,13 @@ function FareLines({ quote: { lines, fare, rateCard } }: { quote: Quote }) {
 
 /** The fare, itemised, or why there is none and what to do about it. */
 export function FareCard({ form, pricing }: { form: BookingFormState; pricing: Pricing }) {
-  const { quote, error, maySetKm, isUpdating } = pricing;
+  const { quote, priced, range, terms, error, isDesk: maySetKm, isUpdating } = pricing;
   const { control } = form;
   const [manualKm, vehicleType] = useWatch({ control, name: ['manualKm', 'vehicleType'] });
   const [isTypingKm, setTypingKm] = useState(false);
   if (!quote && !error && manualKm === null) return null;
-  const needsKm = !!error || !!quote?.estimateReason;
+  const needsKm = (!!error || !!quote?.estimateReason) && (!priced || manualKm !== null);
+  const lacksRate = !terms.rateCard && !terms.fixedPrice;
   const showsKm = isTypingKm || needsKm || manualKm !== null;
 
   return (
@@ -79,16 +91,17 @@ export function FareCard({ form, pricing }: { form: BookingFormState; pricing: P
       {error && (
         <Notice
           tone="red"
-          title="No fare: the route could not be found"
+          title={priced ? 'The route could not be found' : 'No fare: the route could not be found'}
           message={`${error.message} The booking can still be saved.`}
           action={<Button size="small" kind="secondary" label="Retry" onPress={pricing.retry} />}
         />
       )}
-      {quote && <FareLines quote={quote} />}
-      {quote?.pendingReason === 'estimate' && (
+      <Itemised pricing={pricing} />
+      <FixedPriceOffer form={form} pricing={pricing} />
+      {quote && range && (
         <Notice
           tone="amber"
-          title="Fare pending"
+          title={`Not a quote: ${formatRange(range)}`}
           message={`${quote.estimateReason ?? ''} ${maySetKm ? 'Accept the estimate or type the distance to price it.' : 'The dispatcher will price it.'}`}
           action={
             maySetKm &&
@@ -103,7 +116,7 @@ export function FareCard({ form, pricing }: { form: BookingFormState; pricing: P
           }
         />
       )}
-      {quote?.pendingReason === 'no_rate_card' && (
+      {quote && !priced && lacksRate && (
         <Notice
           tone="amber"
           title="Fare pending"
@@ -116,7 +129,13 @@ export function FareCard({ form, pricing }: { form: BookingFormState; pricing: P
           name="manualKm"
           label="Distance (km)"
           unit="km"
-          placeholder={needsKm ? 'From the first pickup to the drop' : 'Blank for the road distance'}
+          placeholder={
+            needsKm
+              ? 'From the first pickup to the drop'
+              : quote?.estimateReason
+                ? 'Optional'
+                : 'Blank for the road distance'
+          }
           autoFocus={isTypingKm}
           onFocus={() => setTypingKm(true)}
         />

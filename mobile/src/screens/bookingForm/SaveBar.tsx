@@ -1,6 +1,7 @@
 import { formatRupees } from '@ambufleet/core/money';
 import Siren from 'lucide-react-native/icons/siren';
 import { useFormState, useWatch } from 'react-hook-form';
+import { formatRange } from '../../text/fare';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
@@ -24,15 +25,17 @@ interface SaveBarProps {
 }
 
 function summarise(
-  { quote, error, isUpdating }: Pricing,
+  { quote, priced, range, terms, error, isUpdating }: Pricing,
   before?: number | null,
 ): [fare: string, detail: string] {
-  if (error) return ['No fare', 'The route failed'];
-  if (isUpdating) return ['Pricing…', 'Finding the route'];
-  if (!quote) return ['No fare yet', 'Add a pickup and a drop'];
-  const { fare } = quote;
+  const isAgreed = terms.agreedFare !== null;
+  if (error && !isAgreed) return ['No fare', 'The route failed'];
+  if (isUpdating && !isAgreed) return ['Pricing…', 'Finding the route'];
+  if (!quote && !isAgreed) return ['No fare yet', 'Add a pickup and a drop'];
+  const fare = priced?.fare ?? null;
+  const basis = range ? `Likely ${formatRange(range)}` : quote && describeDistance(quote);
   const now = fare === null ? 'Fare pending' : formatRupees(fare);
-  if (before === undefined || before === fare) return [now, describeDistance(quote)];
+  if (before === undefined || before === fare) return [now, (isAgreed ? 'Agreed fare' : basis) ?? ''];
   if (before === null) return [now, 'Was pending'];
   const change =
     fare === null ? '' : `, ${formatRupees(Math.abs(fare - before))} ${fare > before ? 'more' : 'less'}`;
@@ -50,9 +53,10 @@ export function SaveBar({
 }: SaveBarProps) {
   const { errors, isSubmitting } = useFormState({ control });
   const [priority, stops] = useWatch({ control, name: ['priority', 'stops'] });
-  const [fare, detail] = leavesDropOpen({ priority, stops })
-    ? ['Fare pending', 'Priced once the drop is set']
-    : summarise(pricing, fareBefore);
+  const [fare, detail] =
+    leavesDropOpen({ priority, stops }) && pricing.terms.agreedFare === null
+      ? ['Fare pending', 'Priced once the drop is set']
+      : summarise(pricing, fareBefore);
   return (
     <>
       {isInDoubt ? (

@@ -8,6 +8,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useFreeVehicles } from '../../data/queries/intake';
+import { formatRange } from '../../text/fare';
 import { dotted } from '../../text/format';
 import { formatKm } from '../../text/travel';
 import { color, corner, gap } from '../../theme';
@@ -35,9 +36,9 @@ interface TileProps {
   onChoose: () => void;
 }
 
-function Tile({ type, chosen, pricing: { quote, isUpdating }, free, onChoose }: TileProps) {
+function Tile({ type, chosen, pricing: { quote, fareFor, isUpdating }, free, onChoose }: TileProps) {
   const { icon: Icon, purpose } = LOOKS[type];
-  const fare = quote?.faresByType[type];
+  const fare = fareFor(type);
   useShortcut(`alt+${VEHICLE_TYPES.indexOf(type) + 1}`, onChoose);
   return (
     <Touchable
@@ -59,7 +60,7 @@ function Tile({ type, chosen, pricing: { quote, isUpdating }, free, onChoose }: 
         </Text>
       ) : (
         <Text variant="caption" style={styles.purpose}>
-          {quote && quote.source !== 'estimate' ? 'No fare' : purpose}
+          {fare ? formatRange(fare) : quote ? 'No fare' : purpose}
         </Text>
       )}
       {free && (

@@ -18,12 +18,16 @@ const QUOTE = {
     legs: [{ km: 25, minutes: 68 }],
     estimateReason: null,
   },
-  ...{ fare: 130_000, lines: [], pendingReason: null, rateCard: null, faresByType: { BLS: 130_000 } },
+  rateCards: [
+    { id: ID, vehicleType: 'BLS', baseFare: 100_000, includedKm: 10, perKm: 2000, waitingPerMin: 0 },
+  ],
+  fixedPrices: [],
 };
 
 const GATES = { Fortis: 'Gate 2', Shalby: 'East ramp' };
 const ANSWERS = {
   'GET /hospitals': pageOf(),
+  'GET /extras': pageOf(),
   'GET /places': ({ query: { q } }) => ({
     notice: null,
     items: q

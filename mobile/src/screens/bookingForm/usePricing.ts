@@ -1,72 +1,104 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
-import { manualKm as manualKmRule, type Quote } from '@ambufleet/core/api/quotes';
+import type { Quote } from '@ambufleet/core/api/quotes';
+import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import { computeFare } from '@ambufleet/core/fare';
+import { estimateFare } from '@ambufleet/core/fareLimits';
+import { runsAlong } from '@ambufleet/core/priceTerms';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useQuote, useShorterOrder } from '../../data/queries/intake';
+import { useExtras } from '../../data/queries/prices';
 import { useProfile } from '../../data/session/useProfile';
-import { useDebounced } from '../../ui/useDebounced';
+import { useNow } from '../../platform/clock';
 import type { BookingFormState } from './formSchema';
-import { isSame, positionsOf, stopsInUse, valuesOf } from './values';
+import { PRICED_FIELDS, termsOfForm, type PricedValues } from './price/priceForm';
+import { positionsOf, stopsInUse } from './values';
 
-/** An edit that leaves the stops, distance, type and hospital alone keeps a fare that was quoted. */
-function asBooked(quote: Quote, { fareQuoted: fare, fareLines, rateCard, vehicleType }: Booking): Quote {
-  const faresByType = { ...quote.faresByType, [vehicleType]: fare };
-  return { ...quote, fare, lines: fareLines, rateCard, pendingReason: null, faresByType };
+type Route = Pick<Quote, 'routeKm' | 'source' | 'legs' | 'routePolyline' | 'estimateReason'>;
+
+/** Today's, and after them any that only the booking still has. Where both have one, `frozen` wins. */
+function withFrozen<Item extends { id: string }>(today: readonly Item[], frozen: readonly Item[]): Item[] {
+  return [...new Map([...today, ...frozen].map((item) => [item.id, item])).values()];
 }
 
-/** A coordinator may not send a distance, but the one that the desk typed still stands. */
-function atDistance(quote: Quote, routeKm: number): Quote {
-  const priced = computeFare({ ...quote, routeKm, source: 'manual', scheduledAt: new Date().toISOString() });
-  const fares = { ...quote.faresByType };
-  for (const type of Object.keys(fares) as (keyof typeof fares)[]) fares[type] = null;
-  return {
-    ...quote,
-    ...priced,
-    ...(priced && { pendingReason: null }),
-    routeKm,
-    source: 'manual',
-    faresByType: fares,
-  };
-}
-
-/** The route and fare of the form as it stands. `booking` is the one being edited. */
-export function usePricing({ control }: BookingFormState, booking?: Booking) {
-  const maySetKm = useProfile().user.role !== 'hospital';
-  const [allStops, vehicleType, hospitalId, typedKm] = useWatch({
-    control,
-    name: ['stops', 'vehicleType', 'hospitalId', 'manualKm'],
-  });
-  const inUse = stopsInUse(allStops);
+/**
+ * The route and fare of the form as it stands. `booking` is the one being edited. The server gives the route and the
+ * rates; every choice is then priced here, at once.
+ */
+export function usePricing(form: BookingFormState, booking: Booking | undefined, isEditing: boolean) {
+  const isDesk = useProfile().user.role !== 'hospital';
+  const watched = useWatch({ control: form.control, name: PRICED_FIELDS });
+  const values = Object.fromEntries(PRICED_FIELDS.map((name, at) => [name, watched[at]])) as PricedValues;
+  const { vehicleType, hospitalId } = values;
+  const inUse = stopsInUse(values.stops);
   const stops = positionsOf(inUse);
   const isComplete = stops.length === inUse.length;
-  const validKm = manualKmRule.safeParse(typedKm).data ?? null;
-  const settledKm = useDebounced(validKm);
-  const manualKm = validKm && settledKm;
 
-  const input = { stops, vehicleType, hospitalId, manualKm: maySetKm ? manualKm : null };
+  const input = { stops, vehicleType, hospitalId };
   const query = useQuote(input, isComplete);
+  const route = isComplete && !query.error ? query.data : undefined;
+  const extras = useExtras().data;
+  const list = {
+    rateCards: route?.rateCards ?? [],
+    fixedPrices: route?.fixedPrices ?? [],
+    extras: extras ?? [],
+  };
+  const situation = { list, route, booking, byCoordinator: !isDesk, now: useNow() };
+  const termsFor = termsOfForm(values, situation);
+  const terms = termsFor(vehicleType);
   const shorterOrder = useShorterOrder(input, isComplete && stops.length > 2);
 
-  const booked = booking && valuesOf(booking);
-  const isAsBooked =
-    booked &&
-    isSame(
-      [stops, vehicleType, hospitalId, manualKm],
-      [positionsOf(booked.stops), booked.vehicleType, booked.hospitalId, booked.manualKm],
-    );
-  let quote = isComplete && !query.error ? query.data : undefined;
-  if (quote && manualKm && !maySetKm) quote = atDistance(quote, manualKm);
-  if (quote && booking && booking.fareQuoted !== null && isAsBooked) quote = asBooked(quote, booking);
+  // A choice that no longer fits the trip would be refused, so it leaves the form as it has left the fare.
+  const lostCard = !!route && values.rateCardId !== null && values.rateCardId !== terms.rateCard?.id;
+  const lostFixedPrice = !!route && values.fixedPriceId !== null && !terms.fixedPrice;
+  const lostExtra = values.extras.find(
+    ({ extraId }) => extras && !terms.extras.some((extra) => extra.extraId === extraId),
+  )?.extraId;
+  // Until the booking is read, a choice may be one that only it still has.
+  const isKnown = !!booking || !isEditing;
+  useEffect(() => {
+    if (!isKnown) return;
+    if (lostCard) form.setValue('rateCardId', null);
+    if (lostFixedPrice) form.setValue('fixedPriceId', null);
+    if (lostExtra)
+      form.setValue(
+        'extras',
+        form.getValues('extras').filter(({ extraId }) => extraId !== lostExtra),
+      );
+  }, [form, isKnown, lostCard, lostFixedPrice, lostExtra]);
 
+  const ofType = (rate: { vehicleType: VehicleType }) => rate.vehicleType === vehicleType;
+  const quote: Route | undefined = route && {
+    ...route,
+    routeKm: terms.routeKm ?? route.routeKm,
+    source: terms.source ?? route.source,
+  };
   return {
     quote,
+    terms,
+    /** Without a route, only an agreed fare is sure. */
+    priced: route || terms.agreedFare !== null ? computeFare(terms) : null,
+    range: estimateFare(terms),
+    /** What the rates give for a type, whatever has been agreed. */
+    fareFor(type: VehicleType) {
+      const unagreed = { ...termsFor(type), agreedFare: null };
+      return route && (computeFare(unagreed)?.fare ?? estimateFare(unagreed));
+    },
+    cards: withFrozen(list.rateCards, terms.rateCard ? [terms.rateCard] : []).filter(ofType),
+    /** The card that applies while none is chosen. */
+    defaultCardId: termsOfForm({ ...values, rateCardId: null }, situation)(vehicleType).rateCard?.id,
+    offers: list.fixedPrices.filter((fixed) => ofType(fixed) && runsAlong(fixed, stops)),
+    extras: withFrozen(
+      list.extras.map(({ id, name, price, unit }) => ({ id, name, price, unit })),
+      booking?.extras.map(({ extraId: id, name, price, unit }) => ({ id, name, price, unit })) ?? [],
+    ),
     /** The quote, if there is one, is for the form as it stood a moment ago. */
-    isUpdating:
-      isComplete && !query.error && (query.isPending || query.isPlaceholderData || manualKm !== validKm),
+    isUpdating: isComplete && !query.error && (query.isPending || query.isPlaceholderData),
     error: isComplete ? query.error : null,
     retry: query.refetch,
     shorterOrder,
-    maySetKm,
+    /** May set a distance and agree a fare. */
+    isDesk,
   };
 }
 

@@ -3,6 +3,7 @@ import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import type { Need } from '@ambufleet/core/api/needs';
 import type { Priority, VehicleType } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
+import { chosenCardId } from '@ambufleet/core/priceTerms';
 import { awaitsDrop, dropOf } from '@ambufleet/core/stops';
 import { boxHolding, type BoxValue } from '../../components/place/chosenPlace';
 
@@ -28,6 +29,11 @@ export interface FormValues {
   referralSource: string;
   stops: FormStop[];
   manualKm: number | null;
+  /** Null is the default card. */
+  rateCardId: string | null;
+  fixedPriceId: string | null;
+  extras: { extraId: string; quantity: number | null }[];
+  agreedFare: number | null;
   when: 'now' | 'later' | 'repeat';
   /** Indian wall time as typed, or an ISO time as loaded. */
   scheduledAt: string;
@@ -50,6 +56,7 @@ export function blankValues(hospitalId: string | null): FormValues {
       manualKm: null,
     },
     ...{ priority: 'routine', needs: [] },
+    ...{ rateCardId: null, fixedPriceId: null, extras: [], agreedFare: null },
     ...{ when: 'now', scheduledAt: '', weekdays: [], until: '' },
   };
 }
@@ -106,6 +113,13 @@ export function valuesOf(booking: Booking): FormValues {
     ...bookingAgain(booking),
     priority: booking.priority,
     manualKm: booking.source === 'manual' ? booking.routeKm : null,
+    rateCardId: chosenCardId(booking),
+    fixedPriceId: booking.fixedPrice?.id ?? null,
+    extras: booking.extras.map(({ extraId, quantity, used }) => ({
+      extraId,
+      quantity: quantity === 0 ? used || null : quantity,
+    })),
+    agreedFare: booking.agreedFare,
     ...(booking.scheduledAt !== booking.createdAt && {
       when: 'later',
       scheduledAt: booking.scheduledAt,

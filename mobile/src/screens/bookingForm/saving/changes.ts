@@ -1,6 +1,7 @@
 import { nameNeeds } from '@ambufleet/core/api/needs';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { roundKm } from '@ambufleet/core/geo';
+import { formatRupees } from '@ambufleet/core/money';
 import { normalisePhone } from '@ambufleet/core/phone';
 import { formatDate, formatTime } from '../../../text/format';
 import { scheduledTime } from '../formSchema';
@@ -38,6 +39,13 @@ const PARTS: Record<Exclude<keyof FormValues, 'stops' | (typeof WITH_WHEN)[numbe
     label: 'Distance',
     stored: ({ manualKm }) => manualKm && roundKm(manualKm),
     describe: ({ manualKm }) => (manualKm ? `${manualKm} km` : 'from the map'),
+  },
+  rateCardId: { label: 'Rate card', describe: ({ rateCardId }) => (rateCardId ? 'changed' : 'the default') },
+  fixedPriceId: { label: 'Fixed price', describe: ({ fixedPriceId }) => (fixedPriceId ? 'used' : 'none') },
+  extras: { label: 'Extras', describe: ({ extras }) => (extras.length > 0 ? 'changed' : 'none') },
+  agreedFare: {
+    label: 'Agreed fare',
+    describe: ({ agreedFare }) => (agreedFare === null ? 'none' : formatRupees(agreedFare)),
   },
   when: {
     label: 'Time',

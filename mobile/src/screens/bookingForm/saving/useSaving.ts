@@ -86,7 +86,10 @@ export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStor
       return (await api(bookingsApi.createSeries, { ...keyed, body: { ...fields, ...repeat } })).items;
     }
     const { id, version, values } = base;
-    const { scheduledAt, ...details } = { ...fields, ...(isCoordinator && { manualKm: undefined }) };
+    const { scheduledAt, ...details } = {
+      ...fields,
+      ...(isCoordinator && { manualKm: undefined, agreedFare: undefined }),
+    };
     if (attempt.tripIds) {
       const body = { ...details, trips: attempt.tripIds.map((id) => ({ id, version })) };
       return (await api(savedTripsApi.update, { ...keyed, params: { id }, body })).items;
