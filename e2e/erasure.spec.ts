@@ -71,3 +71,31 @@ test('an admin erases a driver who was deleted without asking', async ({ open })
   await expect(page.getByText('Deleted users')).toHaveCount(0);
   expect((await admin.api(privacyApi.deletedUsers)).items).toEqual([]);
 });
+
+test('an admin on a stale page is asked about today’s count, and told what was done already', async ({
+  open,
+}) => {
+  const { admin, book } = await createOperator(world());
+  const cancelled = async (patientName) => {
+    const { id } = await book({ patientName });
+    await admin.send('POST', `/bookings/${id}/transition`, { to: 'cancelled', reason: 'test' });
+    return id;
+  };
+  const [bookingId] = [await cancelled('Asks Twice'), await cancelled('Older'), await cancelled('Old')];
+  world().clock.advance(2 * 366 * DAY);
+  const colleague = await world().signIn(admin.user.phone);
+  await colleague.send('PATCH', '/organisation', { retentionYears: 1 });
+
+  const page = await open(colleague, 'privacy', { viewport: PHONE });
+  await fill(page, { 'Patient’s phone or name': 'twice' });
+  await press(page, 'Pick all');
+  await colleague.api(privacyApi.patientRequest, { body: { bookingIds: [bookingId] } });
+  await press(page, 'Log and anonymise');
+  await press(page, 'Anonymise for good');
+  await expect(shown(page, 'Already requested or anonymised')).toBeVisible();
+
+  await expect(page.getByRole('button', { name: 'Anonymise 2 bookings' })).toBeVisible();
+  await colleague.api(privacyApi.anonymise);
+  await press(page, 'Anonymise 2 bookings');
+  await expect(shown(page, 'Nothing is left to anonymise')).toBeVisible();
+});
