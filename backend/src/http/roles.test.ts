@@ -25,7 +25,17 @@ function roleTable(ids) {
     [`DELETE ${path}/{id}`]: [writers],
   });
   const each = (roles, ...routes) => Object.fromEntries(routes.map((route) => [route, [roles]]));
-  const reports = ['drivers', 'utilization', 'revenue', 'owed', 'outstanding', 'referrals', 'collections'];
+  const reports = [
+    'drivers',
+    'utilization',
+    'revenue',
+    'owed',
+    'refunds',
+    'advances',
+    'outstanding',
+    'referrals',
+    'collections',
+  ];
 
   return {
     ...each(
@@ -148,6 +158,9 @@ function roleTable(ids) {
 
     ...each('ADRH', 'GET /payments', 'GET /payments/{id}'),
     'POST /payments': ['ADR', { bookingId: ids.bookings, amount: 100, method: 'cash' }],
+    'POST /bookings/{id}/refunds': ['AD', { amount: 100, method: 'cash' }],
+    'POST /bookings/{id}/costs': ['ADR', { kind: 'toll', amount: 100 }],
+    'POST /bookings/{id}/costs/{costId}/remove': ['ADR'],
     'POST /payments/{id}/reverse': ['AD', reason],
     'POST /payments/{id}/review': ['AD', { outcome: 'returned' }],
     ...each('AH', 'GET /invoices', 'GET /invoices/{id}', 'GET /balances'),
@@ -274,6 +287,7 @@ async function call(client, route, role = 'admin') {
   const path = template
     .replace(/([\w-]+)\/\{id\}/, (_, kind) => `${kind}/${ids[kind] ?? crypto.randomUUID()}`)
     .replace('{paymentId}', ids.paymentId)
+    .replace('{costId}', crypto.randomUUID())
     .replace('{cell}', '873da218dffffff')
     .replace(/\{\w+\}/g, '1');
   const query =

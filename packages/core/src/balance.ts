@@ -29,9 +29,19 @@ export function advanceOn({ fareFinal, paid }: Pick<Booking, 'fareFinal' | 'paid
   return fareFinal === null ? paid : 0;
 }
 
+const totalOf = (costs: Booking['costs']) => costs.reduce((sum, { amount }) => sum + amount, 0);
+
+/** A toll added or taken off after Dropped moves the final fare by itself alone, so any adjustment stands. */
+export function finalFareWith(
+  { fareFinal, costs: before }: Pick<Booking, 'fareFinal' | 'costs'>,
+  costs: Booking['costs'],
+): number | null {
+  return fareFinal === null ? null : Math.max(0, fareFinal + totalOf(costs) - totalOf(before));
+}
+
 /** The balance if the trip ended on its quote, with the tolls and parking so far. Null while the fare is pending. */
 export function expectedBalance(booking: Sums & Pick<Booking, 'fareQuoted' | 'costs'>): number | null {
   const { fareFinal, fareQuoted, costs } = booking;
-  const expected = fareQuoted === null ? null : costs.reduce((sum, { amount }) => sum + amount, fareQuoted);
+  const expected = fareQuoted === null ? null : fareQuoted + totalOf(costs);
   return balanceOf({ ...booking, fareFinal: fareFinal ?? expected });
 }

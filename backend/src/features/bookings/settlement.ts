@@ -1,13 +1,15 @@
 import type { ReviewOutcome } from '@ambufleet/core/api/payments';
-import { balanceOf, leftToCollect } from '@ambufleet/core/balance';
+import { balanceOf, isOwing, leftToCollect } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
+import type { BookingRecord } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
 import { notify } from '../notifications/notify';
 import type { LockedBooking } from './lockedBooking';
 
-/** A Dropped booking completes by itself once nothing is owed. */
+/** A Dropped booking completes by itself once its payer owes nothing. A refund does not hold it open. */
 export async function completeIfSettled(booking: LockedBooking, at: string): Promise<void> {
-  if (booking.record.status !== 'dropped' || balanceOf(booking.record) !== 0) return;
+  const { record } = booking;
+  if (record.status !== 'dropped' || record.fareFinal === null || isOwing(record)) return;
   await booking.move('completed', { completedAt: at }, { action: 'completed', at });
 }
 
@@ -39,29 +41,61 @@ export function owedOn(booking: LockedBooking, done: string): number {
       { number: booking.record.number },
     );
   }
-  return balance;
+  return Math.max(0, balance);
+}
+
+/** Settles a cancelled booking: of its advance this much is kept, and the rest is owed back. It never owes more. */
+export async function keepCharge(
+  booking: LockedBooking,
+  charge: number,
+  field: string,
+  note?: string,
+): Promise<void> {
+  const { paid, fareFinal } = booking.record;
+  if (charge > paid) throw invalid(field, `is more than the ${formatRupees(paid)} held as an advance`);
+  await booking.change(
+    { fareFinal: charge },
+    {
+      action: 'cancellation_charge_set',
+      from: fareFinal === null ? null : formatRupees(fareFinal),
+      to: formatRupees(charge),
+      note,
+    },
+  );
+}
+
+/**
+ * The fields for a new final fare. One below what is settled first shrinks any write-off, and then leaves a refund
+ * owed. Where a hospital was billed, the desk must say whose money that is, by reversing.
+ */
+export function withFinalFare(
+  { number, paid, billed, writtenOff }: BookingRecord,
+  fareFinal: number,
+): Pick<BookingRecord, 'fareFinal' | 'writtenOff'> {
+  if (billed > 0 && fareFinal < paid) {
+    throw conflict(
+      'already_billed',
+      `${number} has been billed to its hospital. The desk must reverse a payment before the fare can fall below ${formatRupees(paid)}.`,
+      { number },
+    );
+  }
+  return { fareFinal, writtenOff: Math.min(writtenOff, Math.max(0, fareFinal - paid)) };
 }
 
 export async function adjustFare(booking: LockedBooking, fareFinal: number, reason: string): Promise<void> {
-  const owed = owedOn(booking, 'adjusted');
-  const settled = booking.record.paid + booking.record.writtenOff;
-  if (fareFinal < settled) {
-    throw invalid(
-      'fareFinal',
-      `is below the ${formatRupees(settled)} already settled; reverse a payment first`,
-    );
-  }
-  await booking.change(
-    { fareFinal },
-    {
-      action: 'fare_adjusted',
-      from: formatRupees(owed + settled),
-      to: formatRupees(fareFinal),
-      note: reason,
-    },
-  );
+  const { record } = booking;
+  if (record.status === 'cancelled' && record.fareFinal !== null)
+    return keepCharge(booking, fareFinal, 'fareFinal', reason);
+  owedOn(booking, 'adjusted');
+  const before = record.fareFinal ?? 0;
+  await booking.change(withFinalFare(record, fareFinal), {
+    action: 'fare_adjusted',
+    from: formatRupees(before),
+    to: formatRupees(fareFinal),
+    note: reason,
+  });
   await completeIfSettled(booking, booking.caller.now);
-  if (fareFinal > owed + settled) await tellOfDebt(booking);
+  if (fareFinal > before) await tellOfDebt(booking);
 }
 
 export async function writeOff(

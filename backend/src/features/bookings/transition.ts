@@ -9,7 +9,7 @@ import { conflict, forbidden, invalid } from '../../http/refusals';
 import { assign, endAssignment, refuseLateDecline, tellOfTrip, unassign } from './assignment';
 import { clearCodeLock } from './codeLock';
 import type { LockedBooking } from './lockedBooking';
-import { completeIfSettled, owedOn } from './settlement';
+import { completeIfSettled, keepCharge, owedOn } from './settlement';
 import { withTimeAway } from './waiting';
 
 type Request = Received<typeof tripsApi.transition>['body'];
@@ -20,12 +20,13 @@ const MOVES_ALLOWED: Partial<Record<Role, BookingStatus[]>> = {
   hospital: ['cancelled'],
 };
 
-async function cancel(booking: LockedBooking, { reason, note }: Request): Promise<void> {
+async function cancel(booking: LockedBooking, { reason, note, charge }: Request): Promise<void> {
   const { actor, now } = booking.caller;
   booking.expectMove('cancelled');
   if (actor.role === 'hospital' && booking.record.status !== 'pending') {
     throw forbidden('A vehicle is on its way. Call the dispatcher to cancel.');
   }
+  if (actor.role === 'hospital' && charge) throw forbidden('Only a dispatcher may set charge.');
   const known = CANCEL_REASONS.find((name) => name === reason?.toLowerCase().replace(/[\s-]+/g, '_'));
   const words = [known ? known.replace('_', ' ') : reason, note].filter(Boolean).join(': ');
   await endAssignment(booking, now);
@@ -34,6 +35,7 @@ async function cancel(booking: LockedBooking, { reason, note }: Request): Promis
     { cancelledAt: now, cancelReason: known ?? 'other' },
     { action: 'cancelled', note: words },
   );
+  if (charge || booking.record.paid > 0) await keepCharge(booking, charge ?? 0, 'charge');
   await clearCodeLock(booking);
   if (booking.record.driverId) await tellOfTrip(booking, booking.record.driverId, 'cancelled');
 }

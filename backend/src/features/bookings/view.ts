@@ -59,6 +59,8 @@ export function selectBookings(db: Db) {
 export type BookingWithNames = Awaited<ReturnType<typeof selectBookings>>[number];
 
 function fareLinesOf(booking: BookingRecord): FareLine[] {
+  if (booking.status === 'cancelled' && booking.fareFinal !== null)
+    return [toLine({ kind: 'cancellation' }, booking.fareFinal)];
   const priced = computeFare(booking, booking);
   if (!priced) return [];
   const adjustment = (booking.fareFinal ?? priced.fare) - priced.fare;

@@ -2,7 +2,7 @@ import { dashboardApi, type Dashboard } from '@ambufleet/core/api/dashboard';
 import { DUE_AHEAD, OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { DAY, startOfIst, toIso, toMillis } from '@ambufleet/core/time';
 import { count, inArray, sql } from 'drizzle-orm';
-import { balance, bookings, owing } from '../../db/schema/bookings';
+import { balance, bookings, owing, owingRefund } from '../../db/schema/bookings';
 import { queryRows } from '../../db/types';
 import type { Feature } from '../../http/host';
 import { found } from '../../http/refusals';
@@ -23,7 +23,9 @@ export const dashboardRoutes: Feature = (host) => {
         (select count(*)::int from bookings where org_id = ${orgId} and status = 'pending'
           and scheduled_at <= ${toIso(toMillis(now) + DUE_AHEAD)}) as "waiting",
         (select coalesce(sum(fare_final), 0)::float8 from bookings where org_id = ${orgId}
-          and completed_at >= ${dayStart} and completed_at < ${dayEnd}) as "revenueToday",
+          and completed_at >= ${dayStart} and completed_at < ${dayEnd})
+          + (select coalesce(sum(fare_final), 0)::float8 from bookings where org_id = ${orgId}
+          and cancelled_at >= ${dayStart} and cancelled_at < ${dayEnd}) as "revenueToday",
         (select coalesce(sum(amount), 0)::float8 from payments where org_id = ${orgId} and state = 'applied'
           and method <> 'billed' and recorded_at >= ${dayStart} and recorded_at < ${dayEnd})
           + (select coalesce(sum(amount), 0)::float8 from invoice_payments where org_id = ${orgId}
@@ -31,6 +33,9 @@ export const dashboardRoutes: Feature = (host) => {
         (select coalesce(sum(${balance}), 0)::float8 from bookings where org_id = ${orgId} and ${owing})
           as "owedByCallers",
         (select count(*)::int from bookings where org_id = ${orgId} and ${owing}) as "tripsOwing",
+        (select coalesce(-sum(${balance}), 0)::float8 from bookings where org_id = ${orgId} and ${owingRefund})
+          as "refundsOwed",
+        (select count(*)::int from bookings where org_id = ${orgId} and ${owingRefund}) as "tripsOwedRefund",
         (select count(*)::int from payments where org_id = ${orgId} and state = 'review') as "paymentsInReview",
         exists (select from rate_cards where org_id = ${orgId}) as "rateCard",
         exists (select from vehicles where org_id = ${orgId} and archived_at is null) as "vehicle",

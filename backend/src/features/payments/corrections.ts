@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isOwing } from '@ambufleet/core/balance';
 import { stands } from '@ambufleet/core/duplicatePayment';
 import { formatRupees } from '@ambufleet/core/money';
 import { and, eq } from 'drizzle-orm';
@@ -8,7 +9,7 @@ import type { Context } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { lockBooking, type Caller, type LockedBooking } from '../bookings/lockedBooking';
-import { tellOfDebt } from '../bookings/settlement';
+import { keepCharge, tellOfDebt } from '../bookings/settlement';
 import { issueCreditNote } from '../invoices/creditNote';
 import { lockOrganisation } from '../organisation/organisation';
 import { withPayment, type PaymentRecord } from './record';
@@ -44,7 +45,9 @@ export async function reversePayment({ booking, payment }: LockedPayment, reason
     throw conflict('not_reversible', 'Only an applied payment can be reversed, and only once.');
   }
   const { tx, caller, record } = booking;
-  const { orgId, bookingId, method, amount, collectedBy, invoiceId } = payment;
+  const { orgId, bookingId, kind, method, amount, collectedBy, invoiceId } = payment;
+  if (method !== 'billed' && amount > record.paid - record.billed)
+    throw conflict('refunded', 'Some of this money has been refunded. Reverse the refund first.');
   const id = randomUUID();
   await tx.update(payments).set({ reversed: true }).where(eq(payments.id, payment.id));
   // A driver's own record of this money no longer duplicates anything.
@@ -59,9 +62,9 @@ export async function reversePayment({ booking, payment }: LockedPayment, reason
       inReview: reopened.reduce((sum, held) => sum + held.amount, record.inReview),
     },
     {
-      action: 'payment_reversed',
+      action: kind === 'refund' ? 'refund_reversed' : 'payment_reversed',
       subjectId: payment.id,
-      from: `${formatRupees(amount)} ${method}`,
+      from: `${formatRupees(Math.abs(amount))} ${method}`,
       note: reason,
     },
   );
@@ -69,6 +72,7 @@ export async function reversePayment({ booking, payment }: LockedPayment, reason
     id,
     orgId,
     bookingId,
+    kind,
     method,
     collectedBy,
     amount: -amount,
@@ -78,6 +82,8 @@ export async function reversePayment({ booking, payment }: LockedPayment, reason
     recordedBy: caller.actor.id,
     recordedAt: caller.now,
   });
+  if (record.status === 'cancelled' && isOwing(booking.record))
+    await keepCharge(booking, booking.record.paid, 'charge');
   await tellOfDebt(booking);
   return id;
 }

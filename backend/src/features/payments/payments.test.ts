@@ -56,7 +56,7 @@ it('completes a trip whose rest is adjusted away or written off', async () => {
   for (const booking of [adjusted, forgiven]) await pay(booking, 100_000);
   const adjust = (fareFinal) =>
     operator.admin.send('POST', `/bookings/${adjusted.id}/adjust-fare`, { fareFinal, reason: 'Agreed' });
-  expect((await adjust(90_000)).body.field).toBe('fareFinal');
+  expect((await adjust(90_000)).body).toMatchObject({ status: 'completed', balance: -10_000 });
   const { body } = await adjust(100_000);
   expect([body.status, body.fareLines.at(-1)]).toEqual([
     'completed',

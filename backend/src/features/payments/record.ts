@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Received } from '@ambufleet/core/api/endpoint';
+import { MAX_PAISE } from '@ambufleet/core/api/fields';
 import type { paymentsApi } from '@ambufleet/core/api/payments';
 import { balanceOf } from '@ambufleet/core/balance';
 import { possibleOriginals } from '@ambufleet/core/duplicatePayment';
@@ -54,8 +55,37 @@ export async function applyToBooking(
   return takeBillNumber(booking.tx, record.orgId, 'R', at);
 }
 
+/** Money that reaches the desk before there is a final fare. A driver collects only balances. */
+function isAdvance({ record, caller }: LockedBooking, { method }: PaymentInput): boolean {
+  const awaitsFare = record.fareFinal === null && record.status !== 'cancelled';
+  return awaitsFare && method !== 'billed' && caller.actor.role !== 'driver';
+}
+
+/** It is no step of the trip, so it leaves `lastMilestoneAt`, which would hold back the times of a driver with no signal. */
+async function takeAdvance(
+  booking: LockedBooking,
+  { id, amount, method }: Pick<PaymentRecord, 'id' | 'amount' | 'method'>,
+  at: string,
+): Promise<string> {
+  const { record } = booking;
+  if (record.paid + amount > MAX_PAISE)
+    throw invalid('amount', `would bring the advance above ${formatRupees(MAX_PAISE)}`);
+  await booking.change(withPayment(record, method, amount), {
+    action: 'advance_taken',
+    subjectId: id,
+    to: `${formatRupees(amount)} ${method}`,
+    at,
+  });
+  return takeBillNumber(booking.tx, record.orgId, 'R', at);
+}
+
 /** Unlike other writes, this reaches a trip that the driver held once and holds no longer. */
-async function lockForPayment(context: Context, tx: Db, caller: Caller, id: string): Promise<LockedBooking> {
+export async function lockForPayment(
+  context: Context,
+  tx: Db,
+  caller: Caller,
+  id: string,
+): Promise<LockedBooking> {
   const { actor } = caller;
   const rows = await tx
     .select()
@@ -68,9 +98,9 @@ async function lockForPayment(context: Context, tx: Db, caller: Caller, id: stri
   return new LockedBooking(context, tx, caller, found(rows, 'booking', 'bookingId'));
 }
 
-async function collectorOf(
+export async function collectorOf(
   { tx, caller: { actor }, record }: LockedBooking,
-  input: PaymentInput,
+  input: Pick<PaymentInput, 'collectedBy' | 'method'>,
 ): Promise<string> {
   const { collectedBy, method } = input;
   if (!collectedBy || collectedBy === actor.id || method === 'billed') return actor.id;
@@ -87,10 +117,12 @@ async function findPhonedIn(
 ): Promise<string | undefined> {
   if (actor.role !== 'driver' || input.method === 'billed' || !input.assignmentId) return;
   return possibleOriginals(input, await selectPaymentsOf(tx, record.id)).find(
-    ({ recordedBy, collectedBy, recordedAt, unmatched }) =>
+    ({ kind, recordedBy, collectedBy, recordedAt, unmatched }) =>
       recordedBy !== actor.id &&
       recordedBy !== record.driverId &&
-      (collectedBy === actor.id || toMillis(recordedAt) > toMillis(input.at ?? now)) &&
+      // An earlier advance that they took may well equal the balance.
+      ((collectedBy === actor.id && kind !== 'advance') ||
+        toMillis(recordedAt) > toMillis(input.at ?? now)) &&
       unmatched === input.amount,
   )?.id;
 }
@@ -112,8 +144,9 @@ function strayPart(
   }
   // Without its assignment a payment was not queued, so the driver is there to hear a refusal.
   if (!input.assignmentId) return null;
-  const owed = balanceOf(booking);
-  if (owed === null) return all(REVIEW_REASONS.unpriced);
+  const balance = balanceOf(booking);
+  if (balance === null) return all(REVIEW_REASONS.unpriced);
+  const owed = Math.max(0, balance);
   return input.amount > owed ? { amount: input.amount - owed, reason: REVIEW_REASONS.excess } : null;
 }
 
@@ -148,8 +181,10 @@ export async function recordPayment(
 
   if (amount > 0) {
     if (actor.role === 'driver' && record.driverId !== actor.id) throw notFound('booking', 'bookingId');
-    const receiptNumber = await applyToBooking(booking, { id: appliedId, amount, method }, recordedAt);
-    await tx.insert(payments).values({ ...common, id: appliedId, amount, receiptNumber, state: 'applied' });
+    const kind = isAdvance(booking, input) ? 'advance' : 'fare';
+    const applied = { ...common, id: appliedId, kind, amount, state: 'applied' } as const;
+    const take = kind === 'advance' ? takeAdvance : applyToBooking;
+    await tx.insert(payments).values({ ...applied, receiptNumber: await take(booking, applied, recordedAt) });
   }
   if (stray) {
     await tx.insert(payments).values({

@@ -1,13 +1,17 @@
 import { paymentsApi } from '@ambufleet/core/api/payments';
+import { costsApi } from '@ambufleet/core/api/tripCosts';
 import { and, eq, gt } from 'drizzle-orm';
 import { payments } from '../../db/schema/payments';
 import type { Actor, Feature } from '../../http/host';
 import { pageByPosition } from '../../http/paging';
 import { found } from '../../http/refusals';
 import { when } from '../../http/scope';
-import { readBookingRecord } from '../bookings/lockedBooking';
+import { lockBooking, readBookingRecord } from '../bookings/lockedBooking';
+import { bookingRenderer } from '../bookings/view';
 import { lockPayment, reversePayment } from './corrections';
-import { recordPayment } from './record';
+import { addCost, removeCost } from './costs';
+import { lockForPayment, recordPayment } from './record';
+import { recordRefund } from './refund';
 import { reviewPayment } from './review';
 import { selectDriversOf, selectPayments } from './view';
 
@@ -41,6 +45,33 @@ export const paymentsRoutes: Feature = (host) => {
     paymentsApi.create,
     (call, commit) => commit((tx) => recordPayment(context, tx, call, call.body)),
     render,
+  );
+
+  host.write(
+    paymentsApi.refund,
+    (call, commit) =>
+      commit(async (tx) => recordRefund(await lockBooking(context, tx, call, call.params.id), call.body)),
+    render,
+  );
+
+  host.write(
+    costsApi.add,
+    (call, commit) =>
+      commit(async (tx) => {
+        await addCost(await lockForPayment(context, tx, call, call.params.id), call.body);
+        return call.params.id;
+      }),
+    bookingRenderer(context),
+  );
+
+  host.write(
+    costsApi.remove,
+    (call, commit) =>
+      commit(async (tx) => {
+        await removeCost(await lockForPayment(context, tx, call, call.params.id), call.params.costId);
+        return call.params.id;
+      }),
+    bookingRenderer(context),
   );
 
   host.write(

@@ -1,7 +1,7 @@
 import { toIso } from '@ambufleet/core/time';
-import { and, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { asBulkWork } from '../../db/bulkWork';
-import { bookings } from '../../db/schema/bookings';
+import { bookings, owingRefund } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Context } from '../../http/host';
 import { transact } from '../../http/idempotency';
@@ -10,6 +10,9 @@ import { oweScrub } from './scrub';
 
 /** Few enough that a booking being saved meanwhile waits only a moment. */
 const SLICE = 20;
+
+/** A refund cannot be paid to someone whose name and phone are gone, so erasure waits for it. */
+export const owesNoRefund = sql`(${owingRefund}) is not true`;
 
 /** A patient's request is carried out in the name of the admin who logged it. */
 type Grounds = { why: 'retention'; actorId: string } | { why: 'patient request' };

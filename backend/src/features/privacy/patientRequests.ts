@@ -9,7 +9,7 @@ import { notFound } from '../../http/refusals';
 import { visibleTo } from '../../http/scope';
 import { recordAudit } from '../audit/record';
 import type { Caller } from '../bookings/lockedBooking';
-import { anonymise } from './anonymise';
+import { anonymise, owesNoRefund } from './anonymise';
 
 export const isOwed = and(isNotNull(bookings.erasureRequestedAt), isNull(bookings.anonymisedAt));
 const isOpen = inArray(bookings.status, OPEN_STATUSES);
@@ -22,9 +22,9 @@ export function selectRemaining(db: Db, actor: Actor, which: SQL | undefined) {
     .where(and(visibleTo(actor, bookings), which));
 }
 
-/** Anonymises the bookings that a patient asked about and that have ended. */
+/** Anonymises the bookings that a patient asked about, once they have ended and any refund is paid. */
 export async function anonymiseOwed(context: Context, among?: SQL): Promise<number> {
-  const due = and(isOwed, not(isOpen), among);
+  const due = and(isOwed, not(isOpen), owesNoRefund, among);
   const ended = await context.db.select({ id: bookings.id }).from(bookings).where(due).limit(ANONYMISE_BATCH);
   return anonymise(context, ended, due, { why: 'patient request' });
 }

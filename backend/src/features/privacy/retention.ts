@@ -8,14 +8,19 @@ import { found } from '../../http/refusals';
 import { inOrganisation, when } from '../../http/scope';
 import type { Caller } from '../bookings/lockedBooking';
 import { readOrganisation } from '../organisation/organisation';
-import { anonymise } from './anonymise';
+import { anonymise, owesNoRefund } from './anonymise';
 
 const endedAt = sql`coalesce(${bookings.completedAt}, ${bookings.cancelledAt})`;
 
 async function pastRetention(db: Db, { actor, now }: Caller) {
   const { retentionYears } = await readOrganisation(db, actor.orgId);
   const cutoff = toIso(addIst(now, -retentionYears, 'year'));
-  const due = and(inOrganisation(actor, bookings), isNull(bookings.anonymisedAt), lt(endedAt, cutoff));
+  const due = and(
+    inOrganisation(actor, bookings),
+    isNull(bookings.anonymisedAt),
+    lt(endedAt, cutoff),
+    owesNoRefund,
+  );
   return { retentionYears, cutoff, due };
 }
 

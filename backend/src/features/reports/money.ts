@@ -1,17 +1,24 @@
 import { istDay, toMillis } from '@ambufleet/core/time';
 import { sql, type SQL } from 'drizzle-orm';
-import { balance, owing } from '../../db/schema/bookings';
+import { balance, holdingAdvance, owing, owingRefund } from '../../db/schema/bookings';
 import { total, within, type ReportScope } from './scope';
+
+/** Trips that completed in the range, and cancellations in it whose advance has not all gone back. */
+function earning(scope: ReportScope): SQL {
+  return sql`((${within(scope, 'bookings', 'completed_at')})
+    or (${within(scope, 'bookings', 'cancelled_at')} and paid > 0))`;
+}
 
 export function revenueByHospital(scope: ReportScope): SQL {
   return sql`with sums as (
-    select hospital_id as id, count(*)::int as trips, ${total(sql`fare_final`)} as revenue,
+    select hospital_id as id, count(completed_at)::int as trips, ${total(sql`fare_final`)} as revenue,
+      ${total(sql`fare_final`, sql`status = 'cancelled'`)} as "cancellationCharges",
       ${total(sql`paid - billed`)} as collected, ${total(sql`billed`)} as billed, ${total(sql`written_off`)} as "writtenOff",
-      ${total(balance)} as owed
-    from bookings where ${within(scope, 'bookings', 'completed_at')} group by 1
+      ${total(balance, owing)} as owed, ${total(sql`-${balance}`, owingRefund)} as "refundsOwed"
+    from bookings where ${earning(scope)} group by 1
   )
   select coalesce(id::text, 'direct') as key, coalesce(name, 'Direct callers') as name,
-    trips, revenue, collected, billed, "writtenOff", owed
+    trips, revenue, "cancellationCharges", collected, billed, "writtenOff", owed, "refundsOwed"
   from sums left join hospitals using (id) order by revenue desc, name`;
 }
 
@@ -21,6 +28,19 @@ export function owedByCallers({ orgId, to, now }: ReportScope): SQL {
     ${balance}::float8 as owed, fare_final::float8 as fare,
     ${istDay(now)}::date - (dropped_at at time zone 'Asia/Kolkata')::date as days
   from bookings where org_id = ${orgId} and ${owing} and dropped_at < ${to} order by owed desc, serial`;
+}
+
+export function refundsOwed({ orgId, now }: ReportScope): SQL {
+  return sql`select id as key, concat_ws(' · ', number, patient_name) as name,
+    -${balance}::float8 as "refundOwed", paid::float8, fare_final::float8 as charged,
+    ${istDay(now)}::date - (coalesce(dropped_at, cancelled_at) at time zone 'Asia/Kolkata')::date as days
+  from bookings where org_id = ${orgId} and ${owingRefund} order by days desc, serial`;
+}
+
+export function advancesHeld({ orgId }: ReportScope): SQL {
+  return sql`select id as key, concat_ws(' · ', number, patient_name) as name,
+    paid::float8 as advance, fare_quoted::float8 as quoted
+  from bookings where org_id = ${orgId} and ${holdingAdvance} order by scheduled_at, serial`;
 }
 
 /** As things stood at the end of the range, or now if that is sooner. An overpaid invoice lowers no other's debt. */
@@ -48,8 +68,8 @@ export function outstandingByHospital({ orgId, from, to, now }: ReportScope): SQ
 /** Sources that differ only in letter case, spaces or full stops are one. */
 export function referrals(scope: ReportScope): SQL {
   return sql`with spellings as (
-    select referral_source, count(*) as trips, sum(fare_final) as revenue
-    from bookings where ${within(scope, 'bookings', 'completed_at')} group by 1
+    select referral_source, count(completed_at) as trips, sum(fare_final) as revenue
+    from bookings where ${earning(scope)} group by 1
   )
   select coalesce(translate(lower(referral_source), ' .', ''), '') as key,
     coalesce((array_agg(referral_source order by trips desc, referral_source))[1], 'No referral') as name,
@@ -60,16 +80,16 @@ export function referrals(scope: ReportScope): SQL {
 export function collections(scope: ReportScope): SQL {
   const taken = (condition: SQL): SQL => total(sql`amount`, sql`state = 'applied' and ${condition}`);
   return sql`with takings as (
-    select collected_by as id, method, state, sum(amount) as amount from payments
+    select collected_by as id, method, state, kind, sum(amount) as amount from payments
     where ${within(scope, 'payments', 'recorded_at')} and method <> 'billed' and state in ('applied', 'review')
-    group by 1, 2, 3
+    group by 1, 2, 3, 4
     union all
-    select null, method, 'applied', sum(amount) from invoice_payments
-    where ${within(scope, 'invoice_payments', 'recorded_at')} and method <> 'credit' group by method
+    select null, method, 'applied', kind, sum(amount) from invoice_payments
+    where ${within(scope, 'invoice_payments', 'recorded_at')} and method <> 'credit' group by method, kind
   )
   select coalesce(id::text, 'invoices') as key, coalesce(name, 'Hospital invoices') as name,
     ${taken(sql`method = 'cash'`)} as cash, ${taken(sql`method = 'upi'`)} as upi, ${taken(sql`method = 'card'`)} as card,
     ${taken(sql`method in ('bank', 'cheque')`)} as bank, ${taken(sql`true`)} as total,
-    ${total(sql`amount`, sql`state = 'review'`)} as "inReview"
+    ${total(sql`-amount`, sql`kind = 'refund'`)} as refunded, ${total(sql`amount`, sql`state = 'review'`)} as "inReview"
   from takings left join users using (id) group by 1, 2 order by total desc, name`;
 }

@@ -4,7 +4,15 @@ import type { SQL } from 'drizzle-orm';
 import { queryRows } from '../../db/types';
 import type { Feature } from '../../http/host';
 import { driverScorecards, vehicleUtilization } from './fleet';
-import { collections, outstandingByHospital, owedByCallers, referrals, revenueByHospital } from './money';
+import {
+  advancesHeld,
+  collections,
+  outstandingByHospital,
+  owedByCallers,
+  referrals,
+  refundsOwed,
+  revenueByHospital,
+} from './money';
 import type { ReportScope } from './scope';
 
 type Report = (typeof reportsApi)[keyof typeof reportsApi];
@@ -14,6 +22,8 @@ const QUERIES: [Report, (scope: ReportScope) => SQL][] = [
   [reportsApi.utilization, vehicleUtilization],
   [reportsApi.revenue, revenueByHospital],
   [reportsApi.owed, owedByCallers],
+  [reportsApi.refunds, refundsOwed],
+  [reportsApi.advances, advancesHeld],
   [reportsApi.outstanding, outstandingByHospital],
   [reportsApi.referrals, referrals],
   [reportsApi.collections, collections],

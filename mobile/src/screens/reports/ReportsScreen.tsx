@@ -97,7 +97,7 @@ export function ReportsScreen() {
                   columns={columnsOf(report)}
                   rows={[totalRow(report, rows), ...rows]}
                   keyOf={({ key }) => key}
-                  onPress={name === 'owed' ? openDebt : undefined}
+                  onPress={REPORTS[name].subject === 'Booking' ? openDebt : undefined}
                 />
               </>
             )

@@ -31,7 +31,8 @@ export const REPORTS: {
   revenue: {
     title: 'Revenue',
     subject: 'Hospital',
-    explanation: 'Final fares of the trips completed on these dates, and how they stand now.',
+    explanation:
+      'Final fares of the trips completed on these dates, with cancellation charges, and how they stand now.',
     figures: [
       ['revenue', 'Revenue', 'money'],
       ['trips', 'Trips', 'count'],
@@ -39,6 +40,8 @@ export const REPORTS: {
       ['billed', 'Billed', 'money'],
       ['writtenOff', 'Written off', 'money'],
       ['owed', 'Owed', 'money'],
+      ['refundsOwed', 'To refund', 'money'],
+      ['cancellationCharges', 'From cancellations', 'money'],
     ],
   },
   owed: {
@@ -49,6 +52,26 @@ export const REPORTS: {
       ['owed', 'Owed', 'money'],
       ['fare', 'Fare', 'money'],
       ['days', 'Days since drop', 'age'],
+    ],
+  },
+  refunds: {
+    title: 'Refunds owed',
+    subject: 'Booking',
+    explanation: 'What is owed back to callers now, whatever the dates. Open a booking to record its refund.',
+    figures: [
+      ['refundOwed', 'To refund', 'money'],
+      ['paid', 'Paid', 'money'],
+      ['charged', 'Charged', 'money'],
+      ['days', 'Days since it ended', 'age'],
+    ],
+  },
+  advances: {
+    title: 'Advances held',
+    subject: 'Booking',
+    explanation: 'Money held now for trips with no final fare, whatever the dates. It is not revenue yet.',
+    figures: [
+      ['advance', 'Advance', 'money'],
+      ['quoted', 'Quoted', 'money'],
     ],
   },
   outstanding: {
@@ -68,13 +91,15 @@ export const REPORTS: {
   collections: {
     title: 'Collections',
     subject: 'Taken by',
-    explanation: 'Money taken on these dates, less reversals. Money in review is not in the total.',
+    explanation:
+      'Money taken on these dates, advances included, less reversals and refunds. Money in review is not in the total.',
     figures: [
       ['total', 'Total', 'money'],
       ['cash', 'Cash', 'money'],
       ['upi', 'UPI', 'money'],
       ['card', 'Card', 'money'],
       ['bank', 'Bank', 'money'],
+      ['refunded', 'Refunded', 'money'],
       ['inReview', 'In review', 'money'],
     ],
   },

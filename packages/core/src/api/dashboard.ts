@@ -4,12 +4,15 @@ import { VEHICLE_STATES } from './vehicles';
 
 const dashboard = z.object({
   openTickets: z.number(),
-  /** Final fares of the trips completed today. */
+  /** Final fares of the trips completed today, and the charges kept of those cancelled. */
   revenueToday: z.number(),
+  /** Advances included, and less refunds. */
   collectedToday: z.number(),
   /** The balances of Dropped and Completed trips, of any day. */
   owedByCallers: z.number(),
   tripsOwing: z.number(),
+  refundsOwed: z.number(),
+  tripsOwedRefund: z.number(),
   vehicles: z.record(z.enum(VEHICLE_STATES), z.number()),
   /** Pending, and due within 45 minutes. */
   waiting: z.number(),

@@ -117,6 +117,15 @@ export const paymentsApi = {
       reason: optional(text(500)),
     }),
   }),
+  refund: endpoint({
+    ...one,
+    method: 'POST',
+    path: '/bookings/:id/refunds',
+    summary: 'Record that money owed back on a booking was paid; the answer is a negative payment',
+    access: DESK,
+    status: 201,
+    body: refundInput,
+  }),
   collectors: endpoint({
     method: 'GET',
     path: '/bookings/:id/drivers',

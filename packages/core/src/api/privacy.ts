@@ -32,7 +32,7 @@ export type RemainingBooking = z.output<typeof remainingBooking>;
 const patientRequestOutcome = anonymised.extend({
   /** Those named that had been neither requested nor anonymised before. */
   logged: z.number(),
-  /** Those named that have not ended. Each is anonymised when it does. */
+  /** Those named that have not ended, or owe a refund. Each is anonymised once that is so no longer. */
   owed: z.array(remainingBooking),
   /** The latest bookings with the same phone that no request has named. They may be a relative's. */
   samePhone: z.array(remainingBooking),
@@ -90,7 +90,7 @@ export const privacyApi = {
   owed: endpoint({
     method: 'GET',
     path: '/privacy/patient-requests',
-    summary: 'Bookings that a patient has asked to have erased, and that have not ended',
+    summary: 'Bookings that a patient has asked to have erased, and that have not ended or owe a refund',
     access: ADMIN,
     query: z.object(paging),
     response: pageOf(remainingBooking),

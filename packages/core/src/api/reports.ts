@@ -35,18 +35,35 @@ export const reportsApi = {
     shiftHours: figure,
     utilizationPercent: share,
   }),
-  revenue: report('revenue', 'Final fares by hospital, for trips completed in the range', {
-    trips: figure,
-    revenue: figure,
-    collected: figure,
-    billed: figure,
-    writtenOff: figure,
-    owed: figure,
-  }),
+  revenue: report(
+    'revenue',
+    'By hospital: the fares of trips completed in the range, and the charges of those cancelled',
+    {
+      trips: figure,
+      revenue: figure,
+      /** Part of `revenue`. */
+      cancellationCharges: figure,
+      collected: figure,
+      billed: figure,
+      writtenOff: figure,
+      owed: figure,
+      refundsOwed: figure,
+    },
+  ),
   owed: report('owed', 'What callers owe now, by booking, on trips dropped by the end of the range', {
     owed: figure,
     fare: figure,
     days: figure,
+  }),
+  refunds: report('refunds', 'What is owed back now, by booking, whatever the range', {
+    refundOwed: figure,
+    paid: figure,
+    charged: figure,
+    days: figure,
+  }),
+  advances: report('advances', 'Advances held now for trips with no final fare, whatever the range', {
+    advance: figure,
+    quoted: figure.nullable(),
   }),
   outstanding: report('outstanding', 'Invoiced and received in the range, and what was owed at its end', {
     invoiced: figure,
@@ -60,12 +77,14 @@ export const reportsApi = {
     trips: figure,
     revenue: figure,
   }),
-  collections: report('collections', 'Money taken in the range, by who took it and how', {
+  collections: report('collections', 'Money taken in the range, less refunds, by who took it and how', {
     cash: figure,
     upi: figure,
     card: figure,
     bank: figure,
     total: figure,
+    /** Already taken off the rest. */
+    refunded: figure,
     inReview: figure,
   }),
 };

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { COST_NAMES, MAX_COSTS, type Cost } from '@ambufleet/core/api/costs';
+import type { Received } from '@ambufleet/core/api/endpoint';
+import type { costsApi } from '@ambufleet/core/api/tripCosts';
+import { finalFareWith } from '@ambufleet/core/balance';
+import { formatRupees } from '@ambufleet/core/money';
+import { clampMoment } from '@ambufleet/core/time';
+import { conflict, forbidden } from '../../http/refusals';
+import type { LockedBooking } from '../bookings/lockedBooking';
+import { completeIfSettled, tellOfDebt, withFinalFare } from '../bookings/settlement';
+
+async function storeCosts(
+  booking: LockedBooking,
+  costs: Cost[],
+  { kind, amount }: Cost,
+  event: { action: 'cost_added' | 'cost_removed'; at?: string },
+): Promise<void> {
+  const { record } = booking;
+  const fareFinal = finalFareWith(record, costs);
+  await booking.change(
+    { costs, ...(fareFinal !== null && withFinalFare(record, fareFinal)) },
+    { ...event, to: `${COST_NAMES[kind]} ${formatRupees(amount)}` },
+  );
+}
+
+/** A crew that has since been relieved may still send what it paid. */
+export async function addCost(
+  booking: LockedBooking,
+  { id, kind, amount, at }: Received<typeof costsApi.add>['body'],
+): Promise<void> {
+  const { record, caller } = booking;
+  if (record.costs.some((cost) => cost.id === id)) return;
+  booking.expectStatus(['dispatched', 'picked_up', 'dropped', 'completed'], 'charged a toll or parking');
+  if (record.costs.length >= MAX_COSTS)
+    throw conflict('too_many_costs', `A trip takes at most ${MAX_COSTS} tolls and parking charges.`, {
+      most: MAX_COSTS,
+    });
+  const paidAt = clampMoment(at ?? undefined, record.createdAt, caller.now);
+  const cost = { id: id ?? randomUUID(), kind, amount, addedBy: caller.actor.id, at: paidAt };
+  await storeCosts(booking, [...record.costs, cost], cost, { action: 'cost_added', at: paidAt });
+  if (caller.actor.id !== record.driverId) await tellOfDebt(booking);
+}
+
+/** One that is already off stays off: the desk and a driver with no signal may both have seen the mistake. */
+export async function removeCost(booking: LockedBooking, costId: string): Promise<void> {
+  const { record, caller } = booking;
+  const cost = record.costs.find(({ id }) => id === costId);
+  if (!cost) return;
+  booking.expectStatus(['pending', 'dispatched', 'picked_up', 'dropped', 'completed'], 'changed');
+  if (caller.actor.role === 'driver' && cost.addedBy !== caller.actor.id)
+    throw forbidden('Someone else added this. Ask the office to take it off.');
+  const rest = record.costs.filter((other) => other !== cost);
+  await storeCosts(booking, rest, cost, { action: 'cost_removed' });
+  await completeIfSettled(booking, caller.now);
+}
