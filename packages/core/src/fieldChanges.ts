@@ -27,6 +27,7 @@ const FIELDS: Record<string, Wording> = {
   active: ['Active'],
   regNumber: ['Registration'],
   type: ['Type'],
+  carries: ['Carries'],
   gpsDeviceId: ['GPS device ID'],
   standAddress: ['Home stand'],
   maintenance: ['In maintenance'],

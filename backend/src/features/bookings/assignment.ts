@@ -126,7 +126,7 @@ export async function endAssignment({ tx, record }: LockedBooking, at: string): 
 export function tellOfTrip(
   { tx, record, caller }: LockedBooking,
   driverId: string | null,
-  kind: 'assigned' | 'unassigned' | 'cancelled' | 'drop_changed' | 'handover_moved' | 'declined',
+  kind: 'assigned' | 'unassigned' | 'cancelled' | 'drop_set' | 'drop_changed' | 'handover_moved' | 'declined',
 ): Promise<void> {
   return notify(tx, record.orgId, caller.now, [
     { userId: driverId, message: { kind, bookingId: record.id, bookingNumber: record.number } },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { BookingInput } from '@ambufleet/core/api/bookingRecord';
-import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
+import { MAX_REPEATS, type bookingsApi } from '@ambufleet/core/api/bookings';
 import { bookingNumber } from '@ambufleet/core/bookingNumber';
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { chooseTerms } from '@ambufleet/core/priceTerms';
@@ -8,16 +8,20 @@ import { hasPassed, repeatTimes } from '@ambufleet/core/repeats';
 import { toMillis } from '@ambufleet/core/time';
 import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
-import type { Actor, Commit, Context } from '../../http/host';
+import type { Actor, Call, Commit, Context } from '../../http/host';
 import { found, invalid } from '../../http/refusals';
 import { readHospital } from '../hospitals/hospitals';
 import { takeNumber } from '../organisation/counters';
 import { customerOf } from '../quotes/pricing';
 import { readTariff } from '../quotes/tariff';
 import { expectAgreeable, expectChosen } from '../quotes/terms';
+import { expectTrip } from './emergency';
 import { LockedBooking, type Caller } from './lockedBooking';
 import { newCode } from './patientCode';
 import { quoteTrip, routeTrip, toStops } from './tripQuote';
+
+/** Makes the commit of a new booking send a vehicle too. */
+export type Dispatching = (context: Context, call: Call<typeof bookingsApi.create>, commit: Commit) => Commit;
 
 export function isPlanned(scheduledAt: string, bookedAt: string): boolean {
   return toMillis(scheduledAt) - toMillis(bookedAt) > DUE_AHEAD;
@@ -52,6 +56,9 @@ export async function createBookings(
 ): Promise<string> {
   const { db, maps, secret } = context;
   const { actor, now } = caller;
+  expectTrip(input);
+  if (repeatsAt && input.priority === 'emergency')
+    throw invalid('priority', 'cannot be emergency for a repeat');
   const hospitalId = await customerOf(db, actor, input);
   await expectOpenHospital(db, actor, hospitalId);
   const tariff = await readTariff(db, actor, hospitalId, input);

@@ -2,9 +2,10 @@ import type { Diversion } from '@ambufleet/core/api/bookingRecord';
 import type { Answer } from '@ambufleet/core/api/endpoint';
 import type { mishapsApi } from '@ambufleet/core/api/mishaps';
 import type { DiversionInput, tripsApi } from '@ambufleet/core/api/trips';
-import { ACTIVE_STATUSES, isActive } from '@ambufleet/core/bookingStatus';
+import { ACTIVE_STATUSES, type BookingStatus } from '@ambufleet/core/bookingStatus';
 import { roundKm, type Point } from '@ambufleet/core/geo';
 import { isBoundForDrop } from '@ambufleet/core/nextStop';
+import { awaitsDrop, dropOf, pickupsOf } from '@ambufleet/core/stops';
 import type { BookingRecord, Call, Commit, Context } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
 import { tellOfTrip } from './assignment';
@@ -42,18 +43,22 @@ async function carryTypedKm(
   return { quote: quoteTrip(route, routed.quote), drivenKm };
 }
 
+/** A Pending booking is edited instead, but an emergency takes its first drop here whatever its status. */
+function statusesToTakeDrop({ stops }: BookingRecord): readonly BookingStatus[] {
+  return awaitsDrop(stops) ? ['pending', ...ACTIVE_STATUSES] : ACTIVE_STATUSES;
+}
+
 async function planDiversion(
   context: Context,
   booking: BookingRecord,
   { drop, manualKm, turnedAt: told }: DiversionInput,
   now: string,
 ): Promise<Plan> {
-  const givenUp = booking.stops.at(-1);
-  if (!givenUp || !isActive(booking.status)) throw wrongStatus(booking, 'diverted');
-  const pickups = booking.stops.slice(0, -1);
+  if (!statusesToTakeDrop(booking).includes(booking.status)) throw wrongStatus(booking, 'diverted');
+  const [pickups, givenUp] = [pickupsOf(booking.stops), dropOf(booking.stops)];
   const stops = [...pickups, ...toStops([...pickups, { ...drop, kind: 'drop' }]).slice(-1)];
   // The desk may know of a turn that the stops do not show, where the driver marked none of the later pickups.
-  if (!isBoundForDrop(booking) && !(told && booking.pickedUpAt)) {
+  if (!givenUp || !(isBoundForDrop(booking) || (told && booking.pickedUpAt))) {
     const course = { stops, diversions: booking.diversions };
     const { quote } = await requote(context, booking, course, manualKm);
     return { ...course, quote, turnedAt: null, drivenKm: null };
@@ -90,13 +95,17 @@ export async function changeDrop(
   commit: Commit,
 ): Promise<string> {
   const before = await readBookingRecord(context.db, call.actor, call.params.id);
+  const isFirst = awaitsDrop(before.stops);
+  if (!isFirst && !call.body.reason)
+    throw invalid('reason', `is required, since ${before.number} already has a drop`);
+  const news = isFirst ? 'drop_set' : 'drop_changed';
   const { quote, stops, diversions } = await planDiversion(context, before, call.body, call.now);
   expectFare(quote, call.body.expectedFare);
 
   return commit(async (tx) => {
     const booking = await lockBooking(context, tx, call, before.id);
     const { record } = booking;
-    booking.expectStatus(ACTIVE_STATUSES, 'diverted');
+    booking.expectStatus(statusesToTakeDrop(before), 'diverted');
     expectVersion(record, before.version);
     if (isBoundForDrop(record) !== isBoundForDrop(before))
       throw conflict('moved_on', `${record.number} has just moved on. Look at the fare again.`);
@@ -104,17 +113,17 @@ export async function changeDrop(
       {
         ...quote,
         diversions,
-        stops: [...record.stops.slice(0, -1), ...stops.slice(-1)],
+        stops: [...pickupsOf(record.stops), ...stops.slice(-1)],
         version: record.version + 1,
       },
       {
-        action: 'drop_changed',
+        action: news,
         from: fareText(record.fareQuoted),
         to: fareText(quote.fareQuoted),
         note: call.body.reason,
       },
     );
-    await tellOfTrip(booking, record.driverId, 'drop_changed');
+    if (record.driverId) await tellOfTrip(booking, record.driverId, news);
     return record.id;
   });
 }

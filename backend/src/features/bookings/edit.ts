@@ -8,6 +8,7 @@ import { customerOf } from '../quotes/pricing';
 import { readTariff } from '../quotes/tariff';
 import { expectAgreeable, expectChosen } from '../quotes/terms';
 import { expectOpenHospital, isPlanned } from './create';
+import { expectTrip } from './emergency';
 import { lockBooking, readBookingRecord, wrongStatus, type Caller } from './lockedBooking';
 import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
 
@@ -76,6 +77,7 @@ export async function planEdit(
   const { actor } = call;
   const { stops, patientSex, version, ...details } = body;
   if (before.status !== 'pending') throw wrongStatus(before, 'edited');
+  expectTrip({ ...body, priority: body.priority ?? before.priority, stops: stops ?? before.stops });
   const wanted = body.hospitalId === undefined ? before.hospitalId : body.hospitalId;
   const hospitalId = await customerOf(context.db, actor, { ...body, hospitalId: wanted });
   if (hospitalId !== before.hospitalId) await expectOpenHospital(context.db, actor, hospitalId);

@@ -4,6 +4,7 @@ import { computeFare } from '@ambufleet/core/fare';
 import type { Call, Commit, Context } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
 import { expectVersion } from './edit';
+import { expectDrop } from './emergency';
 import { lockBooking, readBookingRecord, wrongStatus } from './lockedBooking';
 import { requote } from './requote';
 import { completeIfSettled } from './settlement';
@@ -17,6 +18,7 @@ export async function priceBooking(
   const { manualKm } = call.body;
   const before = await readBookingRecord(context.db, call.actor, call.params.id);
   if (before.stops.length === 0) throw wrongStatus(before, 'priced');
+  expectDrop(before);
   const { quote } = await requote(
     context,
     before,

@@ -3,6 +3,7 @@ import { computeFare } from '@ambufleet/core/fare';
 import type { Point } from '@ambufleet/core/geo';
 import { formatRupees } from '@ambufleet/core/money';
 import type { PriceTerms } from '@ambufleet/core/priceTerms';
+import { awaitsDrop } from '@ambufleet/core/stops';
 import type { BookingRecord } from '../../http/host';
 import { RoutingUnavailable, type Maps } from '../../maps/types';
 import { chooseDistance } from '../quotes/pricing';
@@ -36,13 +37,15 @@ export function samePositions(left: readonly Point[], right: readonly Point[]): 
   );
 }
 
-/** A failed route never stops a booking: the trip then has no distance, unless one was typed. */
+/** A failed route never stops a booking: the trip then has no distance, unless one was typed. Nor has one without a drop. */
 export async function routeTrip(
   maps: Maps,
-  stops: readonly Point[],
+  stops: readonly (Point & Partial<Pick<Stop, 'kind'>>)[],
   citySpeedKmh: number,
   manualKm: number | null | undefined,
 ): Promise<TripRoute> {
+  if (awaitsDrop(stops))
+    return { routeKm: null, source: null, routePolyline: null, onRoads: false, legs: [] };
   const route = await maps.route(stops, citySpeedKmh).catch((error: unknown) => {
     if (error instanceof RoutingUnavailable) return null;
     throw error;

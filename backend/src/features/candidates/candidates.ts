@@ -1,7 +1,9 @@
 import type { Candidate, CandidateWarning, PassedOver } from '@ambufleet/core/api/candidates';
+import { lacking } from '@ambufleet/core/api/needs';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
+import { mayStandIn } from '@ambufleet/core/upgrades';
 import type { BookingRecord } from '../../http/host';
 import { DETOUR_FACTOR, drivingMinutes } from '../../maps/routing/estimate';
 import { standingOf, type Standing } from '../tracking/fleet/assumed';
@@ -10,6 +12,7 @@ import { isStale } from '../tracking/rules/silence';
 import { phoneApartKm, phoneOf } from '../tracking/rules/source';
 
 const MOST_PASSED_OVER = 5;
+const MOST_BIGGER = 2;
 const PHONE_SILENT_AFTER = 2 * MINUTE;
 /** Boarding the patient, and handing them over. */
 const MINUTES_AT_STOPS = 20;
@@ -22,9 +25,9 @@ export interface Ranked {
 
 type Obstacle = Pick<PassedOver, 'reason' | 'explanation'>;
 
-/** Why a vehicle cannot take the booking. After pickup any type will do, as when changing crew. */
+/** Why a vehicle cannot take the booking. */
 function obstacleOf({ vehicle, driverBusyWith }: Unit, booking: BookingRecord): Obstacle | null {
-  if (booking.status !== 'picked_up' && vehicle.type !== booking.vehicleType) {
+  if (vehicle.type !== booking.vehicleType && !mayStandIn(vehicle.type, booking)) {
     const [has, needs] = [vehicle.type, booking.vehicleType].map((type) => VEHICLE_TYPE_NAMES[type]);
     return { reason: 'other_type', explanation: `${has}, not ${needs}` };
   }
@@ -49,14 +52,15 @@ function describe({ tracked, standing, km }: Ranked) {
   return { vehicleId, regNumber, type, distanceKm, assumed: standing?.assumed ?? null };
 }
 
-/** The vehicles that can take the booking, nearest first, and the nearer ones that cannot. */
+/** The vehicles that can take the booking, nearest first, and the nearer ones that cannot. With the patient aboard, a bigger one is offered like any other. */
 export function rankVehicles(
   vehicles: Iterable<Tracked>,
   booking: BookingRecord,
   target: Point | null,
   now: number,
-): { offered: Ranked[]; notOffered: PassedOver[] } {
+): { offered: Ranked[]; bigger: Ranked[]; notOffered: PassedOver[] } {
   const offered: Ranked[] = [];
+  const bigger: Ranked[] = [];
   const blocked: (Ranked & { obstacle: Obstacle })[] = [];
   for (const tracked of vehicles) {
     if (tracked.unit.vehicle.bookingId === booking.id) continue;
@@ -64,16 +68,29 @@ export function rankVehicles(
     const km = target && standing && distanceKm(standing.at, target);
     const obstacle = obstacleOf(tracked.unit, booking);
     if (obstacle) blocked.push({ tracked, standing, km, obstacle });
-    else offered.push({ tracked, standing, km });
+    else if (booking.status === 'picked_up' || tracked.unit.vehicle.type === booking.vehicleType)
+      offered.push({ tracked, standing, km });
+    else bigger.push({ tracked, standing, km });
   }
   offered.sort(nearestFirst);
+  bigger.sort(nearestFirst);
   // With nothing to offer, a vehicle of the right type is worth explaining wherever it is.
   const isWorthExplaining = ({ km, obstacle }: (typeof blocked)[number]) =>
     km === null
       ? offered.length === 0 && obstacle.reason !== 'other_type'
       : km < (offered[0]?.km ?? Infinity);
   const nearer = blocked.filter(isWorthExplaining).sort(nearestFirst).slice(0, MOST_PASSED_OVER);
-  return { offered, notOffered: nearer.map((ranked) => ({ ...describe(ranked), ...ranked.obstacle })) };
+  return {
+    offered,
+    bigger,
+    notOffered: nearer.map((ranked) => ({ ...describe(ranked), ...ranked.obstacle })),
+  };
+}
+
+/** The nearest few, and the nearest that carries all that is needed. */
+export function fewBigger(bigger: Ranked[], { needs }: BookingRecord): Ranked[] {
+  const equipped = bigger.find(({ tracked }) => lacking(needs, tracked.unit.vehicle.carries).length === 0);
+  return bigger.filter((ranked, index) => index < MOST_BIGGER || ranked === equipped);
 }
 
 export interface Outlook {
@@ -108,6 +125,7 @@ export function toCandidate(
     phoneHeardAt: phone && toIso(phone.heardAt),
     phoneApartKm: phoneApartKm(ranked.tracked, now),
     shiftEnd,
+    lacks: lacking(booking.needs, unit.vehicle.carries),
     warnings,
   };
 }

@@ -2,13 +2,13 @@ import { candidatesApi } from '@ambufleet/core/api/candidates';
 import { boardedAt } from '@ambufleet/core/handover';
 import { nextStopOf } from '@ambufleet/core/nextStop';
 import type { Feature } from '../../http/host';
+import { timeDrives } from '../../maps/routing/roadTimes';
 import { finishedWork } from '../bookings/assignment';
 import { readBookingRecord } from '../bookings/lockedBooking';
 import { readWhereabouts } from '../bookings/whereabouts';
 import { readOrganisation } from '../organisation/organisation';
 import { currentFleet } from '../tracking/fleet/fleet';
-import { roadTimes } from '../tracking/trips/roadTimes';
-import { rankVehicles, toCandidate } from './candidates';
+import { fewBigger, rankVehicles, toCandidate, type Ranked } from './candidates';
 
 const TIMED_BY_ROAD = 5;
 
@@ -25,11 +25,19 @@ export const candidatesRoutes: Feature = (host) => {
       query.near ?? aboard.place ?? boarding ?? nextStopOf({ ...booking, ...finishedWork(booking) });
     const target = place ? { lat: place.lat, lon: place.lon } : null;
 
-    const { offered, notOffered } = rankVehicles(fleet.vehicles.values(), booking, target, fleet.cursor.at);
-    const sources = offered.slice(0, TIMED_BY_ROAD).flatMap(({ standing }) => standing?.at ?? []);
-    const roads = target && query.eta !== false ? await roadTimes(maps, sources, target, citySpeedKmh) : [];
+    const ranking = rankVehicles(fleet.vehicles.values(), booking, target, fleet.cursor.at);
+    const bigger = fewBigger(ranking.bigger, booking);
+    const timed = [...ranking.offered.slice(0, TIMED_BY_ROAD), ...bigger].filter(({ standing }) => standing);
+    const sources = timed.map(({ standing }) => standing!.at);
+    const roads =
+      target && query.eta !== false ? await timeDrives(maps, sources, [target], citySpeedKmh) : [];
     const outlook = { booking, citySpeedKmh, now: fleet.cursor.at };
-    const items = offered.map((ranked, index) => toCandidate(ranked, roads[index] ?? null, outlook));
-    return { items, notOffered, target };
+    const present = (ranked: Ranked) => toCandidate(ranked, roads[timed.indexOf(ranked)] ?? null, outlook);
+    return {
+      items: ranking.offered.map(present),
+      bigger: bigger.map(present),
+      notOffered: ranking.notOffered,
+      target,
+    };
   });
 };

@@ -1,3 +1,4 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Store } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import { createStore } from '../../platform/store';
@@ -13,9 +14,17 @@ export interface DeviceStore {
   save(): Promise<void>;
 }
 
+/** What a trip that an earlier release saved does not say. */
+const SINCE_ADDED = {
+  priority: 'routine',
+  needs: [],
+  lacks: [],
+  dropAskedAt: null,
+} satisfies Partial<Booking>;
+
 const openTripsOnly = createTransform(
   (snapshot: Snapshot) => ({ ...snapshot, trips: snapshot.trips.filter(isOpen) }),
-  null,
+  (saved: Snapshot) => ({ ...saved, trips: saved.trips.map((trip) => ({ ...SINCE_ADDED, ...trip })) }),
   { whitelist: ['snapshot'] },
 );
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
+import { dropOf } from '../stops';
 import { cost } from './costs';
 import { bookedExtra } from './extras';
 import { choice, id, instant, optional, phone, point, requiredText, text, timestamp } from './fields';
@@ -173,16 +174,20 @@ export const placeInput = point.extend({
 export const stopInput = placeInput.extend({ kind: choice(STOP_KINDS), boards: z.boolean().optional() });
 export type StopInput = z.output<typeof stopInput>;
 
+/** Whether the drop may be missing depends on `priority`, which an edit need not send, so the server checks that. */
 const stopsInput = z
   .array(stopInput, 'must be a list')
-  .min(2, { error: 'needs a pickup and a drop', abort: true })
+  .min(1, { error: 'needs a pickup and a drop', abort: true })
   .max(MAX_STOPS, `can be at most ${MAX_STOPS}: four pickups and a drop`)
   .refine(
-    (stops) => stops.every(({ kind }, index) => (kind === 'drop') === (index === stops.length - 1)),
+    (stops) =>
+      stops.every(({ kind }, index) =>
+        kind === 'pickup' ? index < MAX_STOPS - 1 : index > 0 && index === stops.length - 1,
+      ),
     'must be one to four pickups, then one drop',
   )
   .refine(
-    (stops) => stops.filter(({ boards }) => boards).length <= 1 && !stops.at(-1)?.boards,
+    (stops) => stops.filter(({ boards }) => boards).length <= 1 && !dropOf(stops)?.boards,
     'must have the patient board at one pickup',
   );
 

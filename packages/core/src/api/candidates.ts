@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
 import { byId, flag, id, point, timestamp } from './fields';
+import { needs } from './needs';
 import { position } from './places';
 import { assumedBasis, VEHICLE_TYPES } from './vehicles';
 
@@ -29,6 +30,8 @@ export const candidate = nearbyVehicle.extend({
   /** Set while the phone is far from the vehicle's tracker. */
   phoneApartKm: z.number().nullable(),
   shiftEnd: timestamp,
+  /** The booking's `needs` that it is not listed as carrying. */
+  lacks: needs,
   /**
    * `silent_phone`: heard before, but not for two minutes.
    * `shift_ending`: the shift is likely to end before the trip does.
@@ -55,6 +58,8 @@ export const candidatesApi = {
     query: z.object({ eta: flag.optional(), near: position.optional() }),
     response: z.object({
       items: z.array(candidate),
+      /** The nearest few of a more capable type, to send with `upgrade`. After pickup they are among `items`. */
+      bigger: z.array(candidate),
       /** The few vehicles nearer than the first of `items` that are not offered. */
       notOffered: z.array(passedOver),
       /** The next pickup or, once the patient is on board, where they are, failing which where they boarded. */
