@@ -20,12 +20,12 @@ export const organisationRoutes: Feature = (host) => {
 
   host.write(
     organisationApi.setUp,
-    async ({ actor, body: { name, city, ownerName }, now }, commit) => {
+    async ({ actor, body: { name, city, phone, ownerName }, now }, commit) => {
       if (actor.role !== 'admin') throw forbidden('Only an owner sets up an organisation.');
       const centre = await centreOf(city);
       return commit(async (tx) => {
         const orgId = randomUUID();
-        await tx.insert(organisations).values({ id: orgId, name, city, centre, createdAt: now });
+        await tx.insert(organisations).values({ id: orgId, name, city, phone, centre, createdAt: now });
         const [owner] = await tx
           .update(users)
           .set({ orgId, name: ownerName ?? undefined })

@@ -1,8 +1,8 @@
-import type { Candidate, CandidateWarning } from '@ambufleet/core/api/candidates';
+import type { Candidate } from '@ambufleet/core/api/candidates';
 import { VEHICLE_TYPE_NAMES, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { VehicleSymbol } from '../../map/VehicleSymbol';
-import { dotted, formatAgo, formatTime } from '../../text/format';
+import { dotted } from '../../text/format';
 import { formatEta, formatKm } from '../../text/travel';
 import { color, corner, gap } from '../../theme';
 import { Badge } from '../../ui/Badge';
@@ -10,6 +10,7 @@ import { cardFrame } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { cautionsOf, lastHeard } from './cautions';
 
 interface CandidateRowProps {
   candidate: Candidate;
@@ -20,16 +21,11 @@ interface CandidateRowProps {
   onPress: () => void;
 }
 
-function warningText(warning: CandidateWarning, { lastFixAt, shiftEnd }: Candidate, now: number): string {
-  if (warning === 'shift_ending') return `Shift ends ${formatTime(shiftEnd)}`;
-  return lastFixAt ? `Last fix ${formatAgo(lastFixAt, now)}` : 'No GPS position';
-}
-
 export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPress }: CandidateRowProps) {
   const { regNumber, type, driverName, distanceKm, roadKm, etaMinutes, warnings } = candidate;
   const away = distanceKm !== null && `${formatKm(distanceKm)} away`;
   const eta = etaMinutes !== null && formatEta(etaMinutes);
-  const cautions = warnings.map((warning) => warningText(warning, candidate, now));
+  const cautions = cautionsOf(candidate, now);
   if (type !== bookedType)
     cautions.unshift(`${VEHICLE_TYPE_NAMES[type]}, not ${VEHICLE_TYPE_NAMES[bookedType]}`);
   return (
@@ -42,13 +38,17 @@ export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPres
       style={styles.row}
     >
       <Row>
-        <VehicleSymbol type={type} look="free" stale={warnings.includes('stale_fix')} />
+        <VehicleSymbol
+          type={type}
+          look="free"
+          stale={warnings.includes('stale_fix') || candidate.assumed !== null}
+        />
         <Column grow gap="none">
           <Text variant="strong" numberOfLines={1}>
             {regNumber}
           </Text>
           <Text variant="caption" numberOfLines={1}>
-            {driverName}
+            {dotted(driverName, lastHeard(candidate, now))}
           </Text>
         </Column>
         <View style={[styles.action, nearest && styles.nearest]}>

@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text';
 import { CodeTriesNotice } from '../bookings/CodeTriesNotice';
 import { QueryView } from '../QueryView';
 import { CandidateRow } from './CandidateRow';
+import { agreeToSend } from './cautions';
 
 const FIRST_SHOWN = 6;
 const MORE_SHOWN = 20;
@@ -35,6 +36,10 @@ export function Candidates({ booking, near, write, onChoose }: CandidatesProps) 
   const now = useNow();
   const [shown, setShown] = useState(FIRST_SHOWN);
   const wanted = booking.status === 'picked_up' ? '' : `${VEHICLE_TYPE_NAMES[booking.vehicleType]} `;
+
+  async function choose(candidate: Candidate) {
+    if (!write.isPending && (await agreeToSend(candidate, now))) onChoose(candidate);
+  }
 
   return (
     <Column>
@@ -63,7 +68,7 @@ export function Candidates({ booking, near, write, onChoose }: CandidatesProps) 
                   bookedType={booking.vehicleType}
                   nearest={index === 0}
                   busy={write.isPending && write.variables?.body.vehicleId === candidate.vehicleId}
-                  onPress={() => write.isPending || onChoose(candidate)}
+                  onPress={() => void choose(candidate)}
                 />
               ))}
             </Column>
@@ -92,9 +97,9 @@ function NotOffered({ vehicles, title }: { vehicles: PassedOver[]; title: string
   return (
     <Column gap="sm">
       <Text variant="eyebrow">{title}</Text>
-      {vehicles.map(({ vehicleId, regNumber, distanceKm, explanation }) => (
+      {vehicles.map(({ vehicleId, regNumber, distanceKm, assumed, explanation }) => (
         <Column key={vehicleId} gap="none">
-          <Text>{dotted(regNumber, distanceKm !== null && formatKm(distanceKm))}</Text>
+          <Text>{dotted(regNumber, distanceKm !== null && formatKm(distanceKm), assumed && 'assumed')}</Text>
           <Text variant="caption">{explanation}</Text>
         </Column>
       ))}

@@ -10,6 +10,8 @@ type PlaceFieldProps<Values extends FieldValues, Output> = Bound<Values, Output>
   offersUsualDrops?: boolean;
   hospitalsNear?: Point | null;
   autoFocus?: boolean;
+  /** Blank is then allowed, so words that name no place yet are held in the form, for its rules to refuse. */
+  optional?: boolean;
 };
 
 /** The place box as a form's field. The form holds `{address, lat, lon, approximate}`, or null until one is chosen. */
@@ -18,13 +20,14 @@ export function PlaceField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  optional,
   ...box
 }: PlaceFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const place = (value ?? null) as ChosenPlace | null;
+  const place = (typeof value === 'object' ? value : null) as ChosenPlace | null;
   const [typed, setTyped] = useState('');
   return (
     <Field label={label} hint={hint} error={error && 'Search for the place and choose it from the list.'}>
@@ -35,7 +38,7 @@ export function PlaceField<Values extends FieldValues, Output>({
         value={{ place, text: place?.address ?? typed }}
         onChange={(next) => {
           setTyped(next.text);
-          onChange(next.place);
+          onChange(next.place ?? ((optional && next.text.trim()) || null));
         }}
         {...box}
       />

@@ -19,7 +19,7 @@ function startEdit(record: object | undefined) {
     send: (body: Partial<Values> & { expected: Partial<Values> }) => Promise<Answer>,
   ): Promise<Answer> {
     for (const [field, value] of Object.entries(values))
-      if (value !== undefined && value !== seen[field]) unsettled.add(field);
+      if (value !== undefined && JSON.stringify(value) !== JSON.stringify(seen[field])) unsettled.add(field);
     const pick = (from: Fields) =>
       Object.fromEntries([...unsettled].map((field) => [field, from[field]])) as Partial<Values>;
     try {

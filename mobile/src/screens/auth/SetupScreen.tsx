@@ -11,7 +11,7 @@ import { WelcomeFrame } from './WelcomeFrame';
 /** The write refreshes the profile, which then has an organisation and opens the dashboard. */
 export function SetupScreen() {
   const setUp = useWrite(organisationApi.setUp);
-  const form = useZodForm(setupInput, { name: '', city: '', ownerName: '' });
+  const form = useZodForm(setupInput, { name: '', city: '', phone: '', ownerName: '' });
   const submit = submitWith(form, (body) => setUp.mutateAsync({ body }));
   const { control } = form;
   return (
@@ -34,6 +34,13 @@ export function SetupScreen() {
           label="City"
           hint="Maps and address search start here."
           autoCapitalize="words"
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label="Desk’s phone number"
+          hint="Drivers call it with one tap. It can be added later."
+          inputMode="tel"
         />
         <TextField
           control={control}

@@ -8,6 +8,7 @@ import { useProfile } from '../../data/session/useProfile';
 import { useT } from '../../text/i18n';
 import { FormDialog } from '../../ui/FormDialog';
 import { Notice } from '../../ui/Notice';
+import { QrCode } from '../../ui/QrCode';
 import { RupeeField } from '../../ui/RupeeField';
 import { SelectField } from '../../ui/SelectField';
 import { Column } from '../../ui/Stack';
@@ -16,7 +17,6 @@ import { TextField } from '../../ui/TextField';
 import { useZodForm } from '../../ui/useZodForm';
 import { upiLink } from './handOff';
 import { AlreadyPaidNotice } from './MoneyNotices';
-import { QrCode } from './QrCode';
 
 function UpiRequest({ amount, note }: { amount: number; note: string }) {
   const t = useT();

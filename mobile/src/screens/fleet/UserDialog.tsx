@@ -18,6 +18,7 @@ import { SwitchField } from '../../ui/SwitchField';
 import { TextField } from '../../ui/TextField';
 import { toastError } from '../../ui/toast';
 import { useZodForm } from '../../ui/useZodForm';
+import { Invitation } from './Invitation';
 
 const ROLE_HINTS = {
   admin: 'Can do everything, including rates, users and billing.',
@@ -69,6 +70,7 @@ export function UserDialog({ record, noun, onClose }: EditorProps<User> & { noun
   });
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
+  const phone = useWatch({ control, name: 'phone' });
   const hospitals = useHospitalOptions(record?.hospitalId);
   return (
     <RecordDialog
@@ -115,6 +117,7 @@ export function UserDialog({ record, noun, onClose }: EditorProps<User> & { noun
           }
         />
       )}
+      {record?.active !== false && <Invitation phone={phone} />}
       {record?.active && <SignInCode user={record} />}
     </RecordDialog>
   );

@@ -1,6 +1,7 @@
 import { VEHICLE_TYPE_NAMES, vehicleInput, vehiclesApi, type Vehicle } from '@ambufleet/core/api/vehicles';
 import { isUsualPlate, plateKey } from '@ambufleet/core/plate';
 import { useWatch } from 'react-hook-form';
+import { PlaceField } from '../../components/place/PlaceField';
 import { RecordDialog } from '../../components/records/RecordDialog';
 import type { EditorProps } from '../../components/records/useEditor';
 import { optionsOf } from '../../ui/option';
@@ -11,8 +12,14 @@ import { useDebounced } from '../../ui/useDebounced';
 import { useZodForm } from '../../ui/useZodForm';
 
 export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
-  const { regNumber = '', type = 'BLS', gpsDeviceId, maintenance = false } = record ?? {};
-  const form = useZodForm(vehicleInput, { regNumber, type, gpsDeviceId: gpsDeviceId ?? '', maintenance });
+  const { regNumber = '', type = 'BLS', gpsDeviceId, homeStand = null, maintenance = false } = record ?? {};
+  const form = useZodForm(vehicleInput, {
+    regNumber,
+    type,
+    gpsDeviceId: gpsDeviceId ?? '',
+    homeStand,
+    maintenance,
+  });
   const { control } = form;
   const plate = useDebounced(useWatch({ control, name: 'regNumber' }), 800);
   const unusual = plateKey(plate) !== '' && !isUsualPlate(plate);
@@ -42,9 +49,16 @@ export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
         control={control}
         name="gpsDeviceId"
         label="GPS device ID (optional)"
-        hint="The ID that its tracker sends, often the IMEI."
+        hint="The ID that its tracker sends, often the IMEI. Without one, the driver’s phone is used."
         autoCapitalize="none"
         autoCorrect={false}
+      />
+      <PlaceField
+        optional
+        control={control}
+        name="homeStand"
+        label="Home stand (optional)"
+        hint="Where it is assumed to wait when no tracker or phone is reporting."
       />
       {record && (
         <SwitchField

@@ -11,6 +11,7 @@ import { useMemo, useState } from 'react';
 import { QueryView } from '../../components/QueryView';
 import { useEditor } from '../../components/records/useEditor';
 import { StatusBadge, STATUSES } from '../../components/StatusBadge';
+import { ASSUMED_AT } from '../../components/tracking/assumed';
 import { useFleet } from '../../data/queries/fleet';
 import { go, useParams } from '../../navigation/go';
 import { useNow } from '../../platform/clock';
@@ -34,8 +35,10 @@ function columnsAt(now: number): TableColumn<FleetVehicle>[] {
     },
     {
       title: 'Last position',
-      cell: ({ lastFixAt, gpsDeviceId }) =>
-        lastFixAt ? formatAgo(lastFixAt, now) : gpsDeviceId ? 'None yet' : 'No tracker',
+      cell: ({ lastFixAt, source, assumed }) => {
+        if (assumed) return ASSUMED_AT[assumed.basis];
+        return lastFixAt ? dotted(formatAgo(lastFixAt, now), source) : 'None yet';
+      },
     },
   ];
 }

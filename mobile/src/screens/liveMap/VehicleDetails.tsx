@@ -19,6 +19,7 @@ import { Text } from '../../ui/Text';
 import { lookOf } from './fleetView';
 import { MaintenanceButton } from './MaintenanceButton';
 import { DetailPage } from './Panel';
+import { PositionSource } from './PositionSource';
 import { statusOf } from './rows';
 import { TripSummary } from './TripSummary';
 import { VehicleAlerts } from './VehicleAlerts';
@@ -39,7 +40,15 @@ export function VehicleDetails({ vehicle, card, following, onFollow, onClose }: 
     <DetailPage
       title={vehicle?.regNumber ?? 'Vehicle'}
       subtitle={vehicle && dotted(VEHICLE_TYPE_NAMES[vehicle.type], locality && `Near ${locality}`)}
-      symbol={vehicle && <VehicleSymbol type={vehicle.type} look={lookOf(vehicle)} stale={vehicle.stale} />}
+      symbol={
+        vehicle && (
+          <VehicleSymbol
+            type={vehicle.type}
+            look={lookOf(vehicle)}
+            stale={vehicle.stale || Boolean(vehicle.assumed)}
+          />
+        )
+      }
       closeLabel="Close the vehicle"
       onClose={onClose}
     >
@@ -62,6 +71,7 @@ export function VehicleDetails({ vehicle, card, following, onFollow, onClose }: 
             )}
           </Row>
           <Instruments vehicle={vehicle} />
+          <PositionSource vehicle={vehicle} card={card.data} />
         </Column>
       )}
       <QueryView quiet query={card}>
@@ -101,7 +111,7 @@ function Instruments({ vehicle }: { vehicle: FleetVehicle }) {
   );
 }
 
-function Driver({ card: { vehicle, driverPhone, shiftEnd } }: { card: VehicleCard }) {
+function Driver({ card: { vehicle, driverPhone, phoneHeardAt, shiftEnd } }: { card: VehicleCard }) {
   const now = useNow();
   if (vehicle.driverName === null) return <Text tone="muted">No driver is on duty.</Text>;
   const shift =
@@ -113,6 +123,9 @@ function Driver({ card: { vehicle, driverPhone, shiftEnd } }: { card: VehicleCar
       <Column grow gap="none">
         <Text variant="cardTitle">{vehicle.driverName}</Text>
         <Text variant="caption">{shift}</Text>
+        <Text variant="caption">
+          {phoneHeardAt ? `Phone heard ${formatAgo(phoneHeardAt, now)}` : 'Phone not heard yet'}
+        </Text>
       </Column>
       {driverPhone && (
         <Button

@@ -4,8 +4,6 @@ import { plateKey } from '@ambufleet/core/plate';
 import { headingWhileMoving } from '../../components/tracking/heading';
 import type { MapVehicle, VehicleLook } from '../../map/types';
 
-/** Below this a tracker's heading is noise. */
-
 const STATUS_TESTS = {
   /** Waiting bookings are shown with the vehicles that could take them. */
   waiting: (vehicle) => vehicle.free,
@@ -70,8 +68,9 @@ export function lookOf({ state, free }: Pick<FleetVehicle, 'state' | 'free'>): V
 
 const LOOK_URGENCY: Record<VehicleLook, number> = { busy: 3, free: 4, offline: 5, maintenance: 6 };
 
-export function needsAttention({ alerts, stale, state }: FleetVehicle): boolean {
-  return alerts.length > 0 || (stale && state !== 'maintenance');
+export function needsAttention({ alerts, stale, state, source }: FleetVehicle): boolean {
+  const isExpected = state === 'maintenance' || (state === 'offline' && source === 'phone');
+  return alerts.length > 0 || (stale && !isExpected);
 }
 
 function urgency(vehicle: FleetVehicle): number {
@@ -86,11 +85,13 @@ export function exceptionsFirst(vehicles: readonly FleetVehicle[]): FleetVehicle
   return groups.flat();
 }
 
-/** Those that have a position. */
+/** Those that have a position. An assumed one is drawn like a stale one. */
 export function toMapVehicles(vehicles: readonly FleetVehicle[]): MapVehicle[] {
   const placed: MapVehicle[] = [];
   for (const vehicle of vehicles) {
-    const { id, regNumber, type, stale, lastLat: lat, lastLon: lon } = vehicle;
+    const { id, regNumber, type, assumed } = vehicle;
+    const { lat, lon } = assumed ?? { lat: vehicle.lastLat, lon: vehicle.lastLon };
+    const stale = vehicle.stale || Boolean(assumed);
     if (lat === null || lon === null) continue;
     const heading = stale ? null : headingWhileMoving(vehicle.heading, vehicle.lastSpeedKmh);
     placed.push({

@@ -6,6 +6,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { STATUSES } from '../../components/StatusBadge';
+import { ASSUMED_AT } from '../../components/tracking/assumed';
 import { VehicleSymbol } from '../../map/VehicleSymbol';
 import { dotted, formatAgo } from '../../text/format';
 import { formatSpeed } from '../../text/travel';
@@ -24,7 +25,8 @@ export function statusOf({ state, free, bookingPriority }: FleetVehicle): { labe
   return free ? { label: 'Free', tone: 'green' } : { label: 'Driver busy', tone: 'blue' };
 }
 
-function motionOf({ lastFixAt, stale, lastSpeedKmh }: FleetVehicle, now: number): string | null {
+function motionOf({ lastFixAt, stale, lastSpeedKmh, assumed }: FleetVehicle, now: number): string | null {
+  if (assumed) return ASSUMED_AT[assumed.basis];
   if (lastFixAt === null) return 'No GPS yet';
   if (stale) return `Seen ${formatAgo(lastFixAt, now)}`;
   return lastSpeedKmh === null ? null : formatSpeed(lastSpeedKmh);
@@ -68,7 +70,7 @@ export function VehicleRow({
   const [alert, ...more] = alerts;
   return (
     <FleetRow
-      symbol={<VehicleSymbol type={type} look={lookOf(vehicle)} stale={stale} />}
+      symbol={<VehicleSymbol type={type} look={lookOf(vehicle)} stale={stale || Boolean(vehicle.assumed)} />}
       title={regNumber}
       detail={dotted(bookingNumber, motionOf(vehicle, now), driverName ?? 'No driver')}
       badge={

@@ -63,7 +63,13 @@ export function SettingsScreen() {
         </Card>
         <Card title="Receipts and invoices">
           <TextField control={control} name="address" label="Address (optional)" multiline />
-          <TextField control={control} name="phone" label="Phone (optional)" inputMode="tel" />
+          <TextField
+            control={control}
+            name="phone"
+            label="Phone (optional)"
+            hint="The desk’s number, which drivers call with one tap."
+            inputMode="tel"
+          />
           <TextField
             control={control}
             name="gstin"

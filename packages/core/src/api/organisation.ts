@@ -31,6 +31,8 @@ function wholeNumber(least: number, most: number): z.ZodInt {
 export const setupInput = z.object({
   name: requiredText(100),
   city: requiredText(100),
+  /** The desk's number. */
+  phone: optional(phone),
   ownerName: optional(text(100)),
 });
 
@@ -38,7 +40,6 @@ export const settingsInput = setupInput
   .omit({ ownerName: true })
   .extend({
     address: optional(text(300)),
-    phone: optional(phone),
     gstin: optional(
       text(15)
         .toUpperCase()

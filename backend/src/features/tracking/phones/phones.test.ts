@@ -170,7 +170,7 @@ describe('duty', () => {
     await carry([at('g')]);
     await pass(6 * MINUTE);
     expect(await alertsShown()).toEqual(['stale_position']);
-    const { id } = await operator.book();
+    const { id } = await operator.bookTrip(at('p'), at('d'));
     expect((await desk(candidatesApi.list, id)).items[0].warnings).toEqual(['stale_fix', 'silent_phone']);
     await report();
     expect((await desk(candidatesApi.list, id)).items[0]).toMatchObject({

@@ -8,7 +8,7 @@ import type { Actor, Context } from '../../../http/host';
 import { estimateRoute } from '../../../maps/routing/estimate';
 import { readBookingRecord } from '../../bookings/lockedBooking';
 import { readOrganisation } from '../../organisation/organisation';
-import { standingOf } from '../fleet/assumed';
+import { assumedPlace, standingOf } from '../fleet/assumed';
 import { toFleetVehicle } from '../fleet/listing';
 import type { ActiveTrip, Tracked } from '../fleet/types';
 import { geofenceState } from '../rules/geofence';
@@ -40,13 +40,15 @@ async function describeTrip(
   const { id: bookingId, number, status, dispatchedAt, acceptedAt, stops, routePolyline } = booking;
   const nextStop = nextStopOf(booking);
   const nextPlace = nextPlaceOf(booking);
+  // Under way, a vehicle is no longer where it was assumed to be.
+  const from = assumedPlace({ unit, tracker }, context.clock.now()) ? null : tracker.fix;
   const lines = await readTripLines(db, bookingId);
   const fixes = await readTripFixes(db, bookingId);
   return {
     ...{ bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, routePolyline },
     unansweredSince: unansweredSince(booking),
     handover: openHandover(booking),
-    eta: tracker.fix && nextPlace && (await etaOf(context, actor.orgId, tracker.fix, nextPlace)),
+    eta: from && nextPlace && (await etaOf(context, actor.orgId, from, nextPlace)),
     approachPolyline:
       lines.findLast((line) => line.assignmentId === trip.assignmentId && line.polyline)?.polyline ?? null,
     trailPolyline: encodePolyline(fixes.filter(({ vehicleId }) => vehicleId === unit.vehicle.id)),

@@ -36,6 +36,12 @@ function CoveragePanel({ answer, ...controls }: Controls & { answer: Coverage })
           message={`${countOf(withoutPosition, 'free vehicle')} with no GPS position cannot be counted.`}
         />
       )}
+      {answer.assumed > 0 && (
+        <Notice
+          tone="amber"
+          message={`Includes ${countOf(answer.assumed, 'free vehicle')} assumed to be at the last drop or home stand.`}
+        />
+      )}
       {moves.map((move) => (
         <MoveCard key={move.id} move={move} onShow={() => controls.change({ focus: move.id })} />
       ))}

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-const SIZE = 232;
 /** Scanners need four blank modules all round. */
 const QUIET_ZONE = 4;
 
@@ -20,11 +19,11 @@ function draw(text: string): { side: number; path: string } {
   return { side: indexes.length + 2 * QUIET_ZONE, path: squares.join('') };
 }
 
-export function QrCode({ text, label }: { text: string; label: string }) {
+export function QrCode({ text, label, size = 232 }: { text: string; label: string; size?: number }) {
   const { side, path } = useMemo(() => draw(text), [text]);
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${side} ${side}`}>
+      <Svg width={size} height={size} viewBox={`0 0 ${side} ${side}`}>
         <Rect width={side} height={side} fill="white" />
         <Path d={path} fill="black" />
       </Svg>
