@@ -17,7 +17,7 @@ export interface Question {
 }
 
 /** In epoch milliseconds; a trip that is under way has no end. */
-interface Spell {
+interface Interval {
   vehicleId: string;
   start: number;
   end: number | null;
@@ -25,8 +25,8 @@ interface Spell {
 
 export interface Driver {
   signedIn: boolean;
-  trips: Spell[] | null;
-  shifts: (Spell & { switchedOff: boolean; switchedAt: number[] })[] | null;
+  trips: Interval[] | null;
+  shifts: (Interval & { switchedOff: boolean; switchedAt: number[] })[] | null;
   unaccepted: (Parameters<typeof unansweredSince>[0] & { id: string }) | null;
   after: number;
   notifications: (Notification & { serial: number })[] | null;
@@ -77,7 +77,7 @@ export interface Duty {
 
 /** Where a driver was working at a moment. A trip outlives its shift, and may be in another vehicle. */
 export function dutyAt({ trips, shifts }: Driver, moment: number): Duty | null {
-  const covers = ({ start, end }: Spell) => start <= moment && moment < (end ?? Infinity);
+  const covers = ({ start, end }: Interval) => start <= moment && moment < (end ?? Infinity);
   const trip = trips?.find(covers);
   if (trip) return { vehicleId: trip.vehicleId, onTrip: true };
   const shift = shifts?.find(covers);
