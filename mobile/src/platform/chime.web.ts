@@ -6,6 +6,9 @@ const NOTES = [
 const CHIME_SECONDS = 0.6;
 const BUZZ = [700, 300, 700, 1500, 700];
 
+/** Only Safari has it. */
+const { audioSession } = navigator as { audioSession?: { type: string } };
+
 let audio: AudioContext | undefined;
 let ring: OscillatorNode[] | undefined;
 
@@ -16,14 +19,13 @@ export function maySound(): boolean {
 
 function speaker(): AudioContext {
   if (audio) return audio;
-  // Safari's default kind of session obeys the iPhone's silent switch.
-  const { audioSession } = navigator as { audioSession?: { type: string } };
+  // The default kind of session obeys the iPhone's silent switch.
   if (audioSession) audioSession.type = 'playback';
   return (audio = new AudioContext());
 }
 
 // Safari starts audio only within a touch.
-addEventListener('click', (touch) => touch.isTrusted && void speaker().resume(), { capture: true });
+if (audioSession) addEventListener('click', () => void speaker().resume(), { capture: true });
 
 export async function playChime(): Promise<void> {
   // The browser would save these up until the first touch.

@@ -124,6 +124,8 @@ export function createReporter({
 
   /** Seldom, since the queue of actions shares the disk. */
   async function saveBacklog(): Promise<void> {
+    // The report may have outlasted a sign-out, which erased it.
+    if (!isWorking()) return;
     if (reached ? !onDisk || unsent.length > BATCH.small : since(last.save) < MINUTE) return;
     [onDisk, last.save] = [!reached, now()];
     await Promise.allSettled([reached ? backlog.erase() : backlog.write(unsent)]);

@@ -12,6 +12,8 @@ import { keptOnDevice } from '../offline/allowList';
 import { device } from '../offline/device';
 import { gateway } from '../push/usePush';
 import { syncEngineOf } from '../queries/driver';
+// Points the calls at the server.
+import '../session/serverAddress';
 import { currentProfile, onSessionEnd } from '../session/session';
 import { announce, ringFor } from './announce';
 import { createReporter, type Reporter } from './reporter';
