@@ -28,6 +28,10 @@ it('opens on a living operator for every role, and leaves nothing behind', { tim
     expect((await admin.send('GET', '/demand')).body.total).toBeGreaterThan(1500);
     expect((await admin.api(alertsApi.list)).items.map(({ kind }) => kind)).toContain('stale_position');
 
+    const { items: fleet } = await dispatcher.api(vehiclesApi.list);
+    expect(fleet.filter(({ source }) => source === 'phone').length).toBeGreaterThan(fleet.length / 2);
+    expect(fleet.filter(({ source }) => source === null)).toMatchObject([{ assumed: expect.any(Object) }]);
+
     const positions = async () =>
       (await dispatcher.api(vehiclesApi.list)).items.map(({ lastLat }) => lastLat);
     const before = await positions();

@@ -18,7 +18,7 @@ interface Waiting<Delivery, Outcome> {
  *
  * Written back to back, a steady trickle of single fixes would keep the database busy all the time. So after a
  * write it rests until as many requests wait as were in flight: that is at once when senders wait for their
- * answers, and grows to `longestRest` milliseconds when they do not.
+ * answers, and grows to `longestRest` when they do not.
  */
 export class GroupCommit<Delivery extends { reports: unknown[] }, Outcome> {
   private readonly waiting: Waiting<Delivery, Outcome>[] = [];
@@ -29,7 +29,7 @@ export class GroupCommit<Delivery extends { reports: unknown[] }, Outcome> {
 
   constructor(
     private readonly write: (deliveries: Delivery[]) => Promise<Outcome[]>,
-    private readonly longestRest: number,
+    private readonly longestRest: (writeMs: number) => number,
   ) {}
 
   take(delivery: Delivery): Promise<Outcome> {
@@ -53,6 +53,7 @@ export class GroupCommit<Delivery extends { reports: unknown[] }, Outcome> {
     this.writing = true;
     clearTimeout(this.rest);
     const group = this.nextGroup();
+    const start = performance.now();
     try {
       const outcomes = await this.write(group.map(({ delivery }) => delivery));
       // Answering takes a while, so the next write sets off first.
@@ -62,10 +63,13 @@ export class GroupCommit<Delivery extends { reports: unknown[] }, Outcome> {
     }
     this.writing = false;
     this.inFlightBefore = group.length + this.waiting.length;
-    this.rest = setTimeout(() => {
-      this.rest = undefined;
-      this.writeIfDue();
-    }, this.longestRest);
+    this.rest = setTimeout(
+      () => {
+        this.rest = undefined;
+        this.writeIfDue();
+      },
+      this.longestRest(performance.now() - start),
+    );
     this.writeIfDue();
   }
 

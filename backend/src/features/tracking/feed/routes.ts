@@ -77,7 +77,7 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
     if (!intake) {
       intake = new GroupCommit(
         (deliveries) => storeDeliveries(fleetOf(context, orgId), deliveries),
-        LONGEST_REST,
+        () => LONGEST_REST,
       );
       intakes.set(orgId, intake);
     }

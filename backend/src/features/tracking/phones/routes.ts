@@ -8,8 +8,12 @@ import { decodePhoneReport } from './decode';
 import { storePhoneReports, type PhoneReport } from './intake';
 
 const REPORT_BYTES = 256 * 1024;
-/** Nobody watches a phone's report, so a busy server lets more of them share a write than a feed's. */
-const LONGEST_REST = 250;
+const LONGEST_REST = 500;
+
+/** Nobody watches a phone's report, so phones get about a tenth of the database's time, and wait if they must. */
+function restAfter(writeMs: number): number {
+  return Math.min(LONGEST_REST, 9 * writeMs);
+}
 
 export function phoneRoutes(host: Host): void {
   const { context } = host;
@@ -23,7 +27,7 @@ export function phoneRoutes(host: Host): void {
       if (!intake) {
         intake = new GroupCommit(
           (group) => storePhoneReports(context, fleetOf(context, orgId), group),
-          LONGEST_REST,
+          restAfter,
         );
         intakes.set(orgId, intake);
       }
