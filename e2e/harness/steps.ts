@@ -32,6 +32,14 @@ export function shown(within: Page | Locator, text: string | RegExp): Locator {
   return within.getByText(text).filter({ visible: true }).first();
 }
 
+/** Chooses one of an open booking's actions, which may be under More. */
+export async function actOnBooking(page: Page, action: string): Promise<void> {
+  await page.getByRole('button', { name: 'More actions' }).waitFor();
+  if ((await page.getByRole('button', { name: action, exact: true }).count()) === 0)
+    await press(page, 'More actions');
+  await press(page, action);
+}
+
 /** Opens a page from the rail, the tabs or the More sheet. */
 export async function openFromMenu(page: Page, label: string): Promise<void> {
   const menu = page.getByRole('navigation', { name: 'Menu' });

@@ -123,6 +123,11 @@ function roleTable(ids) {
     'PATCH /bookings/{id}': ['ADH', {}],
     'GET /bookings/{id}/series': ['ADH'],
     'PATCH /bookings/{id}/series': ['ADH', { trips: [{ id: ids.bookings, version: 1 }] }],
+    'POST /bookings/{id}/series/cancel': ['ADH', { tripIds: [ids.bookings], reason: 'test' }],
+    'POST /bookings/{id}/series/pause': ['ADH', { tripIds: [ids.bookings] }],
+    'POST /bookings/{id}/series/resume': ['ADH', { tripIds: [ids.bookings] }],
+    'POST /bookings/{id}/ready': ['ADH'],
+    ...each('AD', 'POST /bookings/{id}/correct', 'POST /bookings/{id}/correct/preview'),
     'POST /bookings/settle': ['ADH', { key: 'never sent' }],
     'POST /bookings/{id}/transition': [
       'ADRH',

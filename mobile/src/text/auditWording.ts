@@ -7,6 +7,7 @@ const ACTION_NAMES: Record<string, string> = {
   declined: 'Declined by the driver',
   picked_up: 'Patient picked up',
   dropped: 'Patient dropped',
+  patient_ready: 'Patient is ready',
   wrong_code: 'Wrong code entered',
   code_locked: 'Code entry locked',
   code_reissued: 'New patient code issued',

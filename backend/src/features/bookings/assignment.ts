@@ -17,6 +17,7 @@ import { holdsCrew } from '../vehicles/activeTrips';
 import { selectCrews, type Crew } from '../vehicles/crew';
 import { clearCodeLock, passCodeLock } from './codeLock';
 import type { LockedBooking } from './lockedBooking';
+import { markReady } from './whenReady';
 import { handoverLeftBy } from './whereabouts';
 
 export interface CrewChoice {
@@ -126,7 +127,16 @@ export async function endAssignment({ tx, record }: LockedBooking, at: string): 
 export function tellOfTrip(
   { tx, record, caller }: LockedBooking,
   driverId: string | null,
-  kind: 'assigned' | 'unassigned' | 'cancelled' | 'drop_set' | 'drop_changed' | 'handover_moved' | 'declined',
+  kind:
+    | 'assigned'
+    | 'unassigned'
+    | 'cancelled'
+    | 'drop_set'
+    | 'drop_changed'
+    | 'stops_changed'
+    | 'details_changed'
+    | 'handover_moved'
+    | 'declined',
 ): Promise<void> {
   return notify(tx, record.orgId, caller.now, [
     { userId: driverId, message: { kind, bookingId: record.id, bookingNumber: record.number } },
@@ -151,6 +161,10 @@ export async function assign(booking: LockedBooking, choice: CrewChoice): Promis
   if (booking.record.status === 'dispatched')
     throw await takenBy(booking.tx, eq(bookings.id, booking.record.id));
   booking.expectMove('dispatched');
+  if (booking.record.paused)
+    throw conflict('paused', `${booking.record.number} is paused. Resume its series first.`);
+  // Whoever sends a vehicle knows that the patient is ready.
+  if (booking.record.whenReady) await markReady(booking);
   const { regNumber, ...held } = await holdCrew(booking, choice);
   const { now } = booking.caller;
   await booking.move(

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { BookingInput } from '@ambufleet/core/api/bookingRecord';
-import { MAX_REPEATS, type bookingsApi } from '@ambufleet/core/api/bookings';
+import { MAX_REPEATS, WHEN_READY, type bookingsApi } from '@ambufleet/core/api/bookings';
 import { bookingNumber } from '@ambufleet/core/bookingNumber';
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { chooseTerms } from '@ambufleet/core/priceTerms';
 import { hasPassed, repeatTimes } from '@ambufleet/core/repeats';
+import { returnTime, wayBack } from '@ambufleet/core/series';
 import { toMillis } from '@ambufleet/core/time';
 import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
@@ -46,35 +47,65 @@ export function seriesTimes(
   return times;
 }
 
-/** Books one trip and returns its id, or one at each of `repeatsAt` and returns the series' id. */
+/** A typed distance holds for the way back only where that is the same road. */
+function returnLeg(outward: BookingInput): BookingInput {
+  const stops = wayBack(outward.stops);
+  if (stops.length === 0) throw invalid('returnAt', 'needs a drop to return from');
+  return { ...outward, stops, manualKm: outward.stops.length === 2 ? outward.manualKm : null };
+}
+
+interface Series {
+  times: readonly string[];
+  returnAt?: string | null;
+}
+
+/** Books one trip and returns its id, or a series and returns the series' id. */
 export async function createBookings(
   context: Context,
   caller: Caller,
   commit: Commit,
   input: BookingInput,
-  repeatsAt?: readonly string[],
+  series?: Series,
 ): Promise<string> {
   const { db, maps, secret } = context;
   const { actor, now } = caller;
   expectTrip(input);
-  if (repeatsAt && input.priority === 'emergency')
-    throw invalid('priority', 'cannot be emergency for a repeat');
+  if (series && input.priority === 'emergency') throw invalid('priority', 'cannot be emergency for a repeat');
   const hospitalId = await customerOf(db, actor, input);
   await expectOpenHospital(db, actor, hospitalId);
   const tariff = await readTariff(db, actor, hospitalId, input);
-  const terms = chooseTerms(tariff, input, input);
-  expectChosen(terms, input);
-  const route = await routeTrip(maps, input.stops, tariff.citySpeedKmh, input.manualKm);
-  const times = repeatsAt ?? [input.scheduledAt ?? now];
-  const quotes = times.map((scheduledAt) => quoteTrip(route, { ...terms, scheduledAt }));
+  expectChosen(chooseTerms(tariff, input, input), input);
+
+  /** Routes once, and gives the trip for any time. */
+  async function plan(leg: BookingInput) {
+    const terms = chooseTerms(tariff, leg, leg);
+    const route = await routeTrip(maps, leg.stops, tariff.citySpeedKmh, leg.manualKm);
+    return (scheduledAt: string) => ({
+      ...quoteTrip(route, { ...terms, scheduledAt }),
+      id: randomUUID(),
+      stops: toStops(leg.stops),
+    });
+  }
+  const returnAt = series?.returnAt;
+  const outwardAt = await plan(input);
+  const backAt = returnAt && (await plan(returnLeg(input)));
+  const quotes = (series?.times ?? [input.scheduledAt ?? now]).flatMap((time) => {
+    const outward = outwardAt(time);
+    if (!backAt) return [outward];
+    const back = {
+      ...backAt(returnTime(time, returnAt)),
+      returnOf: outward.id,
+      whenReady: returnAt === WHEN_READY,
+    };
+    return [outward, back];
+  });
   for (const quote of quotes) expectAgreeable(actor, tariff, quote);
-  const seriesId = repeatsAt && randomUUID();
+  const seriesId = series && randomUUID();
   const trip = {
     ...input,
     orgId: actor.orgId,
     status: 'pending' as const,
     patientSex: input.patientSex ?? 'unknown',
-    stops: toStops(input.stops),
     hospitalId,
     seriesId,
     createdBy: actor.id,
@@ -83,7 +114,7 @@ export async function createBookings(
   };
 
   return commit(async (tx) => {
-    const firstSerial = (await takeNumber(tx, actor.orgId, 'bookings', times.length)) - times.length + 1;
+    const firstSerial = (await takeNumber(tx, actor.orgId, 'bookings', quotes.length)) - quotes.length + 1;
     const rows = quotes.map((quote, index) => ({
       ...trip,
       ...quote,

@@ -13,7 +13,7 @@ import { lockBooking, readBookingRecord, wrongStatus, type Caller } from './lock
 import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
 
 type EditCall = Call<typeof bookingsApi.update>;
-type Changes = EditCall['body'];
+type Changes = EditCall['body'] & { whenReady?: boolean };
 
 export function expectVersion(booking: BookingRecord, version: number): void {
   if (booking.version === version) return;
@@ -90,6 +90,8 @@ export async function planEdit(
     const time = quote.scheduledAt;
     await booking.change(
       {
+        // A return that is given a time no longer waits for the patient's word.
+        whenReady: before.whenReady && time === before.scheduledAt,
         ...details,
         ...quote,
         ...(stops && { stops: keepingVisits(toStops(stops), booking.record.stops) }),

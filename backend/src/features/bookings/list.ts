@@ -4,7 +4,7 @@ import { readSerial } from '@ambufleet/core/bookingNumber';
 import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { normalisePhone } from '@ambufleet/core/phone';
 import { and, desc, eq, gte, ilike, inArray, lt, not, or, sql, type SQL } from 'drizzle-orm';
-import { bookings, owing, owingRefund, urgent } from '../../db/schema/bookings';
+import { bookings, owing, owingRefund, urgent, wanted } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { pageByOffset, pageByPosition, type Page } from '../../http/paging';
@@ -39,6 +39,7 @@ function pageOf(db: Db, actor: Actor, query: Query, part: SQL): Promise<Page<Boo
     when(query.to, (to) => lt(bookings.scheduledAt, to)),
     when(query.completedFrom, (from) => gte(bookings.completedAt, from)),
     query.owing ? owing : undefined,
+    query.wanted ? wanted : undefined,
     query.refundOwed ? owingRefund : undefined,
     query.unfinished
       ? or(

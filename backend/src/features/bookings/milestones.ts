@@ -1,7 +1,8 @@
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
-import type { Milestone, TimedMilestone } from '@ambufleet/core/api/trips';
+import type { Milestone, StopMilestone, TimedMilestone } from '@ambufleet/core/api/trips';
 import type { Meter } from '@ambufleet/core/api/waiting';
 import { ACTIVE_STATUSES, CODE_TRIES } from '@ambufleet/core/bookingStatus';
+import { findStop } from '@ambufleet/core/stopIdentity';
 import { measureWait } from '@ambufleet/core/waiting';
 import { conflict, found, Refusal } from '../../http/refusals';
 import { clearCodeLock, raiseCodeLock } from './codeLock';
@@ -50,13 +51,24 @@ function meterAfter(booking: LockedBooking, stop: Stop, mark: Mark, step: TimedM
   return { ...meter, arrivedBy: isTimed ? arrivedBy : undefined };
 }
 
+/** The number that the stop now has, which the sender knew as `seq`. */
+function presentSeq({ record }: LockedBooking, seq: number, mark: Mark, { pin }: StopMilestone): number {
+  const stop = findStop(record.stops, { seq, pin }, mark);
+  if (stop || typeof pin !== 'number') return stop?.seq ?? seq;
+  const { number } = record;
+  throw conflict('stop_changed', `The office has changed that stop of ${number}. Look at the trip again.`, {
+    number,
+  });
+}
+
 /** Arrived or Left. */
 export async function markStop(
   booking: LockedBooking,
-  seq: number,
+  knownAs: number,
   mark: Mark,
-  step: TimedMilestone,
+  step: StopMilestone,
 ): Promise<void> {
+  const seq = presentSeq(booking, knownAs, mark, step);
   const { stops, acceptedAt, firstArrivedAt, pickedUpAt, lastMilestoneAt } = booking.record;
   const times = [acceptedAt, ...stopTimes(stops)];
   const place = 2 * seq - (mark === 'arrivedAt' ? 1 : 0);

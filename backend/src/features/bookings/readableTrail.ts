@@ -11,5 +11,6 @@ export function readableTrail<Entry extends AuditEntry>(actor: Actor, entries: E
   if (actor.role !== 'hospital') return entries;
   return entries
     .filter(({ action }) => !NOTES.includes(action))
-    .map((entry) => unless(entry.actorId === actor.id, entry));
+    .map((entry) => unless(entry.actorId === actor.id, entry))
+    .map((entry) => (entry.action === 'hospital_changed' ? { ...entry, from: null, to: null } : entry));
 }

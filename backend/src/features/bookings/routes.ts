@@ -6,12 +6,14 @@ import type { Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { selectAuditEntries } from '../audit/trail';
+import { attachCorrectionRoutes } from './correction';
 import { createBookings, seriesTimes } from './create';
 import { editBooking } from './edit';
 import { listBookings } from './list';
 import { onBooking, readBookingRecord } from './lockedBooking';
 import { readableTrail } from './readableTrail';
 import { attachSavedTripRoutes, tripsRenderer } from './savedTrips';
+import { attachSeriesRoutes } from './series';
 import { attachTripRoutes } from './tripRoutes';
 import { bookingRenderer, presentBooking, presentWithCode, selectBookings } from './view';
 
@@ -22,20 +24,17 @@ export const bookingsRoutes: Feature = (host) => {
 
   attachTripRoutes(host);
   attachSavedTripRoutes(host);
+  attachSeriesRoutes(host);
+  attachCorrectionRoutes(host);
   host.write(bookingsApi.create, (call, commit) => createBookings(context, call, commit, call.body), render);
   host.write(bookingsApi.update, (call, commit) => editBooking(context, call, commit), render);
 
   host.write(
     bookingsApi.createSeries,
     (call, commit) => {
-      const { weekdays, until, ...input } = call.body;
-      return createBookings(
-        context,
-        call,
-        commit,
-        input,
-        seriesTimes(input.scheduledAt ?? call.now, weekdays, until, call.now),
-      );
+      const { weekdays, until, returnAt, ...input } = call.body;
+      const times = seriesTimes(input.scheduledAt ?? call.now, weekdays, until, call.now);
+      return createBookings(context, call, commit, input, { times, returnAt });
     },
     tripsRenderer(context),
   );

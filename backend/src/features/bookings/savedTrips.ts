@@ -8,6 +8,7 @@ import { forbidden, invalid } from '../../http/refusals';
 import { visibleTo } from '../../http/scope';
 import { planEdit } from './edit';
 import { readBookingRecord } from './lockedBooking';
+import { changesFor } from './seriesEdit';
 import { presentWithCode, selectBookings } from './view';
 
 /** Every trip of one repeat shares this id, and a single booking has its own. */
@@ -35,14 +36,16 @@ async function editTrips(
   commit: Commit,
 ): Promise<string> {
   const { trips, ...changes } = call.body;
-  const savedId = savedAs(await readBookingRecord(context.db, call.actor, call.params.id));
+  const first = await readBookingRecord(context.db, call.actor, call.params.id);
+  const savedId = savedAs(first);
   const versions = new Map(trips.map(({ id, version }) => [id, version]));
   const named = (await selectTrips(context, call.actor, savedId)).filter(({ id }) => versions.has(id));
   if (named.length < versions.size) throw invalid('trips', 'must all belong to this repeat');
 
+  const changesOf = changesFor(first, named, changes, call.now);
   const edits: Awaited<ReturnType<typeof planEdit>>[] = [];
   for (const trip of named)
-    edits.push(await planEdit(context, call, trip, { ...changes, version: versions.get(trip.id) }));
+    edits.push(await planEdit(context, call, trip, { ...changesOf(trip), version: versions.get(trip.id) }));
   return commit(async (tx) => {
     for (const edit of edits) await edit(tx);
     return savedId;

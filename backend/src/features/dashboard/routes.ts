@@ -2,7 +2,7 @@ import { dashboardApi, type Dashboard } from '@ambufleet/core/api/dashboard';
 import { DUE_AHEAD, OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { DAY, startOfIst, toIso, toMillis } from '@ambufleet/core/time';
 import { count, inArray, sql } from 'drizzle-orm';
-import { balance, bookings, owing, owingRefund } from '../../db/schema/bookings';
+import { balance, bookings, owing, owingRefund, wanted } from '../../db/schema/bookings';
 import { queryRows } from '../../db/types';
 import type { Feature } from '../../http/host';
 import { found } from '../../http/refusals';
@@ -20,7 +20,7 @@ export const dashboardRoutes: Feature = (host) => {
       sql`select
         (select count(*)::int from bookings where org_id = ${orgId} and ${inArray(bookings.status, OPEN_STATUSES)})
           as "openTickets",
-        (select count(*)::int from bookings where org_id = ${orgId} and status = 'pending'
+        (select count(*)::int from bookings where org_id = ${orgId} and status = 'pending' and ${wanted}
           and scheduled_at <= ${toIso(toMillis(now) + DUE_AHEAD)}) as "waiting",
         (select coalesce(sum(fare_final), 0)::float8 from bookings where org_id = ${orgId}
           and completed_at >= ${dayStart} and completed_at < ${dayEnd})

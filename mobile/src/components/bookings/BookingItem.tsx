@@ -8,7 +8,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../data/session/useProfile';
-import { dotted, formatWhen } from '../../text/format';
+import { dotted } from '../../text/format';
 import { color, gap, tones } from '../../theme';
 import { Badge } from '../../ui/Badge';
 import { cardFrame } from '../../ui/Card';
@@ -17,6 +17,8 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { StatusBadge } from '../StatusBadge';
 import { EmergencyBadge } from './EmergencyBadge';
+import { SeriesBadge } from './SeriesBadge';
+import { tripTimeOf } from './seriesWording';
 import { isCodeLocked, needsCall, needsDrop } from './standing';
 import { fareOf, journeyOf, patientOf } from './wording';
 
@@ -55,11 +57,7 @@ export const BookingItem = memo(function BookingItem({ booking, now, selected, o
       <Text numberOfLines={1}>{journeyOf(booking)}</Text>
       <Row justify="space-between">
         <Text variant="caption" numberOfLines={1}>
-          {dotted(
-            booking.number,
-            formatWhen(booking.scheduledAt, now),
-            VEHICLE_TYPE_NAMES[booking.vehicleType],
-          )}
+          {dotted(booking.number, tripTimeOf(booking, now), VEHICLE_TYPE_NAMES[booking.vehicleType])}
         </Text>
         {booking.status !== 'cancelled' && (
           <Text variant="strong" style={styles.fare}>
@@ -67,9 +65,10 @@ export const BookingItem = memo(function BookingItem({ booking, now, selected, o
           </Text>
         )}
       </Row>
-      {booking.priority === 'emergency' ? (
+      {booking.priority === 'emergency' || booking.seriesId ? (
         <Row wrap>
           <EmergencyBadge booking={booking} />
+          <SeriesBadge booking={booking} />
           {trouble}
         </Row>
       ) : (

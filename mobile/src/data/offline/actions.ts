@@ -5,14 +5,15 @@ import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { paymentsApi, type Payment, type PaymentMethod } from '@ambufleet/core/api/payments';
 import { receiptsApi } from '@ambufleet/core/api/receipts';
 import { tripsApi } from '@ambufleet/core/api/trips';
+import type { StopMark } from '@ambufleet/core/stopIdentity';
 import { elapsedAtLeast } from './stopwatch';
 
 /** What a driver can record without signal. The patient code is not among them: only the server knows it. */
 export type TripStep =
   | { kind: 'accept' | 'takeOver' | 'askDrop' | 'drop' | 'complete' }
   | { kind: 'decline'; reason: string }
-  | { kind: 'arrive'; seq: number }
-  | { kind: 'depart'; seq: number; waitedMs?: number }
+  | ({ kind: 'arrive' } & StopMark)
+  | ({ kind: 'depart'; waitedMs?: number } & StopMark)
   | { kind: 'sign'; path: string }
   | { kind: 'pay'; amount: number; method: PaymentMethod; reference: string | null };
 

@@ -2,6 +2,7 @@ import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import { balanceOf, isOwing } from '@ambufleet/core/balance';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { computeFare } from '@ambufleet/core/fare';
+import { findStop } from '@ambufleet/core/stopIdentity';
 import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import type { QueuedAction } from './actions';
 
@@ -61,10 +62,14 @@ export function applyAction(trip: Booking, action: QueuedAction): Booking {
       return { ...trip, handover: trip.handover && { ...trip.handover, doneAt: trip.handover.doneAt ?? at } };
     case 'askDrop':
       return { ...trip, dropAskedAt: at };
-    case 'arrive':
-      return stamped(trip, step.seq, 'arrivedAt', at);
-    case 'depart':
-      return departed(trip, step.seq, at, step.waitedMs);
+    case 'arrive': {
+      const stop = findStop(trip.stops, step, 'arrivedAt');
+      return stop ? stamped(trip, stop.seq, 'arrivedAt', at) : trip;
+    }
+    case 'depart': {
+      const stop = findStop(trip.stops, step, 'leftAt');
+      return stop ? departed(trip, stop.seq, at, step.waitedMs) : trip;
+    }
     case 'drop':
       return trip.status === 'picked_up' ? dropped(trip, at) : trip;
     case 'pay': {

@@ -6,6 +6,7 @@ import { serverApi } from '@ambufleet/core/api/server';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
+import { findStop, pinOf } from '@ambufleet/core/stopIdentity';
 import { MINUTE, SECOND, toIso, toMillis } from '@ambufleet/core/time';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
@@ -47,6 +48,13 @@ interface SyncEngineParts {
 
 const READ = { timeout: 8 * SECOND };
 const CODE_PATIENCE = 10 * SECOND;
+
+/** Names the stop as the driver saw it, since the desk may correct the list before the step is sent. */
+function pinned({ stops }: Booking, step: TripStep): TripStep {
+  if (step.kind !== 'arrive' && step.kind !== 'depart') return step;
+  const stop = stops[step.seq - 1];
+  return { ...step, pin: stop && pinOf(stop) };
+}
 
 /** Rejects once the time is up, whatever `work` is waiting for, and aborts its signal. */
 function within(patience: number, work: (signal: AbortSignal) => Promise<void>): Promise<void> {
@@ -114,17 +122,18 @@ export function createSyncEngine({
     const { outbox, snapshot } = store.getState();
     const onServer = snapshot.trips.find((trip) => trip.id === id);
     if (step.kind !== 'depart' || !onServer) return step;
+    const stop = findStop(onServer.stops, step, 'leftAt');
     const arrival = outbox.lastArrival;
     const isHere =
       arrival?.assignmentId === assignmentId &&
       arrival.step.kind === 'arrive' &&
-      arrival.step.seq === step.seq;
+      findStop(onServer.stops, arrival.step, 'leftAt') === stop;
     const readings = {
       uptime: uptime(),
       uptimeAtArrival: isHere ? arrival.uptime : undefined,
       check: snapshot.timeCheck,
     };
-    return { ...step, waitedMs: waitedAtLeast(onServer, step.seq, readings) };
+    return { ...step, waitedMs: waitedAtLeast(onServer, stop?.seq ?? step.seq, readings) };
   }
 
   async function readTrips(): Promise<void> {
@@ -153,7 +162,7 @@ export function createSyncEngine({
       const { id: bookingId, number: bookingNumber, assignmentId } = trip;
       const at = toIso(Math.max(now(), earliestTime(store.getState().snapshot.timeCheck, uptime())));
       const action = { key: newKey(), userId, bookingId, bookingNumber, assignmentId, at, uptime: uptime() };
-      store.dispatch(recorded({ ...action, step: timed(trip, step) }));
+      store.dispatch(recorded({ ...action, step: timed(trip, pinned(trip, step)) }));
       return device.save();
     },
 

@@ -1,6 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { reachOf, type Reach } from '@ambufleet/core/series';
 import { QueryView } from '../../components/QueryView';
-import { useBooking } from '../../data/queries/bookings';
+import { useBooking, useSeries } from '../../data/queries/bookings';
 import { goBack, goInstead, useParams } from '../../navigation/go';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
@@ -10,16 +11,25 @@ import { useDraftSlot, type DraftSlot } from './draft';
 import { DraftNotice } from './DraftNotice';
 import { DraftTaken } from './DraftTaken';
 import { useSaving } from './saving/useSaving';
+import { SeriesNotice } from './SeriesNotice';
 import { useBookingForm } from './useBookingForm';
 import { valuesOf } from './values';
 
-function EditBooking({ booking, slot }: { booking: Booking; slot: DraftSlot }) {
+interface EditProps {
+  booking: Booking;
+  slot: DraftSlot;
+  reach: Reach<Booking>;
+}
+
+function EditBooking({ booking, slot, reach }: EditProps) {
   const latest = { id: booking.id, version: booking.version, values: valuesOf(booking) };
   const draft = useBookingForm(slot, latest.values, latest);
-  const saving = useSaving(draft, ({ number }, isStored) => {
-    if (isStored) toast(`${number} updated`);
+  const otherTrips = reach.trips.slice(1);
+  function onDone({ number }: Booking, isStored: boolean): void {
+    if (isStored) toast(`${otherTrips.length > 0 ? `${reach.trips.length} trips` : number} updated`);
     goBack();
-  });
+  }
+  const saving = useSaving(draft, onDone, otherTrips);
   const isUnsaved = draft.isRestored && !draft.notes.base?.isOwnSave;
   return (
     <BookingForm
@@ -27,21 +37,30 @@ function EditBooking({ booking, slot }: { booking: Booking; slot: DraftSlot }) {
       draft={draft}
       saving={saving}
       isNew={false}
+      above={booking.seriesId !== null && <SeriesNotice booking={booking} reach={reach} />}
       notices={isUnsaved && <DraftNotice onDiscard={() => draft.rebase(latest, latest.values)} />}
     />
   );
 }
 
 export function EditBookingScreen() {
-  const [{ id }] = useParams('EditBooking');
+  const [{ id, scope = 'this' }] = useParams('EditBooking');
   const query = useBooking(id);
+  const series = useSeries(scope === 'this' ? null : id);
   const slot = useDraftSlot({ editOf: id });
   if (slot === 'taken')
-    return <DraftTaken title="Edit booking" onReopen={() => goInstead('EditBooking', { id })} />;
-  if (query.data) return slot ? <EditBooking key={id} booking={query.data} slot={slot} /> : <Loading />;
+    return <DraftTaken title="Edit booking" onReopen={() => goInstead('EditBooking', { id, scope })} />;
+  if (query.data && (scope === 'this' || series.data)) {
+    const reach = reachOf(series.data?.items ?? [], query.data, scope);
+    return slot ? <EditBooking key={id} booking={query.data} slot={slot} reach={reach} /> : <Loading />;
+  }
   return (
     <Screen title="Edit booking">
-      <QueryView query={query}>{() => null}</QueryView>
+      {query.data ? (
+        <QueryView query={series}>{() => null}</QueryView>
+      ) : (
+        <QueryView query={query}>{() => null}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useRef, type Ref, type RefObject } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
+import { SEXES } from '../../components/bookings/sexes';
 import { useHospitalOptions } from '../../data/queries/hospitals';
 import { useProfile } from '../../data/session/useProfile';
 import { focusGently, KEEPS_KEYBOARD } from '../../ui/browserProps';
@@ -11,13 +12,6 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import type { BookingFormState } from './formSchema';
-
-const SEXES = [
-  { value: 'male', label: 'Male' },
-  { value: 'female', label: 'Female' },
-  { value: 'other', label: 'Other' },
-  { value: 'unknown', label: 'Unknown' },
-];
 
 interface PatientFieldsProps {
   form: BookingFormState;

@@ -12,6 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { Segments } from '../../ui/Segments';
 import { Row } from '../../ui/Stack';
 import { plannedTrips, scheduledTime, type BookingFormState } from './formSchema';
+import { ReturnFields } from './ReturnFields';
 import type { FormValues } from './values';
 
 const TIMINGS = [
@@ -98,6 +99,7 @@ export function WhenFields({ form, mayRepeat }: { form: BookingFormState; mayRep
             label="Last day"
             hint={describeTrips(plannedTrips({ when, scheduledAt, weekdays, until }), now)}
           />
+          <ReturnFields form={form} outward={time} />
         </>
       )}
     </>

@@ -8,7 +8,7 @@ import { boardingStop, leavesDropOpen, stopsToSave, type FormValues } from './va
 
 export interface Submission {
   booking: BookingInput;
-  repeat: { weekdays: number[]; until: string } | null;
+  repeat: { weekdays: number[]; until: string; returnAt?: string | null } | null;
 }
 
 export type BookingFormState = UseFormReturn<FormValues, unknown, Submission>;
@@ -26,6 +26,10 @@ export function plannedTrips(values: Pick<FormValues, 'when' | 'scheduledAt' | '
   return first && until ? repeatTimes(first, values.weekdays, until) : null;
 }
 
+export function returnAtOf({ returnLeg, returnTime }: FormValues): string | null {
+  return returnLeg === 'timed' ? returnTime : returnLeg;
+}
+
 type Fault = [path: PropertyKey[], message: string];
 
 function faultsOfStops(values: FormValues): Fault[] {
@@ -41,6 +45,7 @@ function faultsOfTime(values: FormValues): Fault[] {
   if (values.when === 'later') return [];
   const weekdays = bookingsApi.createSeries.body.shape.weekdays.safeParse(values.weekdays).error?.issues[0];
   if (weekdays) return [[['weekdays'], 'Choose at least one day.']];
+  if (returnAtOf(values) === '') return [[['returnTime'], 'is required']];
   const count = plannedTrips(values)?.length ?? 0;
   if (count > MAX_REPEATS)
     return [[['until'], `That is more than ${MAX_REPEATS} trips. Choose an earlier date.`]];
@@ -72,5 +77,8 @@ export const formSchema = z.custom<FormValues>().transform((values, context): Su
   for (const [path, message] of faults) context.addIssue({ code: 'custom', path, message });
   if (!checked.success) return z.NEVER;
   const { when, weekdays, until } = values;
-  return { booking: checked.data, repeat: when === 'repeat' ? { weekdays, until } : null };
+  return {
+    booking: checked.data,
+    repeat: when === 'repeat' ? { weekdays, until, returnAt: returnAtOf(values) } : null,
+  };
 });

@@ -1,4 +1,5 @@
 import { BOOKERS, DESK } from '@ambufleet/core/api/endpoint';
+import type { Scope } from '@ambufleet/core/series';
 import Star from 'lucide-react-native/icons/star';
 import type { ScreenEntry } from '../../navigation/routes';
 
@@ -6,7 +7,8 @@ declare module '../../navigation/routes' {
   interface Routes {
     /** `copyOf` books an earlier trip again, and `returnOf` books its way back. `draft` is an unsaved call to go on with. */
     NewBooking: { hospitalId?: string; copyOf?: string; returnOf?: string; draft?: string };
-    EditBooking: { id: string };
+    /** `scope` takes the edit on to other trips of its series. */
+    EditBooking: { id: string; scope?: Scope };
     BookingSaved: { id: string };
     SavedPlaces: object;
   }

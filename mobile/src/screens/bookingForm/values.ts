@@ -1,4 +1,5 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import type { WHEN_READY } from '@ambufleet/core/api/bookings';
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import type { Need } from '@ambufleet/core/api/needs';
 import type { Priority, VehicleType } from '@ambufleet/core/api/vehicles';
@@ -39,6 +40,8 @@ export interface FormValues {
   scheduledAt: string;
   weekdays: number[];
   until: string;
+  returnLeg: 'timed' | typeof WHEN_READY | null;
+  returnTime: string;
 }
 
 export function blankStop(): FormStop {
@@ -57,7 +60,7 @@ export function blankValues(hospitalId: string | null): FormValues {
     },
     ...{ priority: 'routine', needs: [] },
     ...{ rateCardId: null, fixedPriceId: null, extras: [], agreedFare: null },
-    ...{ when: 'now', scheduledAt: '', weekdays: [], until: '' },
+    ...{ when: 'now', scheduledAt: '', weekdays: [], until: '', returnLeg: null, returnTime: '' },
   };
 }
 

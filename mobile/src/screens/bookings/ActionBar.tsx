@@ -116,7 +116,7 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
                 key={action}
                 title={ACTIONS[action].label}
                 icon={ACTIONS[action].icon}
-                tone={action === 'cancel' ? 'red' : 'grey'}
+                tone={action === 'cancel' || action === 'cancelSeries' ? 'red' : 'grey'}
                 onPress={() => run(action)}
               />
             ))}

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AssignSheet } from '../../components/assign/AssignSheet';
+import { CorrectionDialog } from '../../components/correction/CorrectionDialog';
 import { Dialog } from '../../ui/Dialog';
 import type { Action } from './actions';
 import { ChangeDropDialog } from './dialogs/ChangeDropDialog';
@@ -11,6 +12,7 @@ import { SetDropDialog } from './dialogs/SetDropDialog';
 import { StandInDialog } from './dialogs/StandInDialog';
 import { CancelDialog, ReissueDialog, UnassignDialog } from './dialogs/tripDialogs';
 import { TripReplay } from './replay/TripReplay';
+import { CancelInSeriesDialog, EditInSeriesDialog } from './series/scopedDialogs';
 
 function CrewDialog({ booking, onClose }: BookingDialogProps) {
   return <AssignSheet bookingId={booking.id} onClose={onClose} />;
@@ -39,6 +41,9 @@ const DIALOGS: Partial<Record<Action, ComponentType<BookingDialogProps>>> = {
   adjust: AdjustFareDialog,
   writeOff: WriteOffDialog,
   cancel: CancelDialog,
+  cancelSeries: CancelInSeriesDialog,
+  editSeries: EditInSeriesDialog,
+  correct: CorrectionDialog,
 };
 
 export function ActionDialog({ action, ...props }: BookingDialogProps & { action: Action }) {

@@ -3,12 +3,13 @@ import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { useState } from 'react';
 import { EmergencyBadge } from '../../components/bookings/EmergencyBadge';
 import { ErasureNotice } from '../../components/bookings/ErasureNotice';
+import { tripTimeOf } from '../../components/bookings/seriesWording';
 import { nameBooking, patientOf } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useBooking } from '../../data/queries/bookings';
 import { useNow } from '../../platform/clock';
-import { dotted, formatWhen } from '../../text/format';
+import { dotted } from '../../text/format';
 import { DialogSubject } from '../../ui/dialogSubject';
 import { Grid } from '../../ui/Grid';
 import { Column, Row } from '../../ui/Stack';
@@ -20,6 +21,7 @@ import { AuditCard } from './AuditCard';
 import { FareCard } from './FareCard';
 import { CodeCard, CrewCard, PatientCard } from './PeopleCards';
 import { PickupNotices } from './PickupNotices';
+import { SeriesCard } from './series/SeriesCard';
 import { StopsCard } from './StopsCard';
 import { Timeline } from './Timeline';
 
@@ -51,7 +53,7 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
           {dotted(
             numbered && booking.number,
             VEHICLE_TYPE_NAMES[booking.vehicleType],
-            formatWhen(booking.scheduledAt, now),
+            tripTimeOf(booking, now),
             booking.hospitalName,
           )}
         </Text>
@@ -59,6 +61,7 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
       <PickupNotices booking={booking} onStandIn={() => setAction('standIn')} />
       <ErasureNotice booking={booking} />
       <ActionBar booking={booking} onOpen={setAction} />
+      {booking.seriesId !== null && <SeriesCard booking={booking} now={now} />}
       <Timeline booking={booking} />
       <Grid least={320}>
         <Column>

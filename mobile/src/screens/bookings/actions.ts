@@ -7,6 +7,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import FilePen from 'lucide-react-native/icons/file-pen-line';
 import Hand from 'lucide-react-native/icons/hand';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -26,8 +27,10 @@ export const ACTIONS = {
   pay: { label: 'Record payment', icon: Wallet },
   track: { label: 'Show on map', icon: MapIcon },
   edit: { label: 'Edit', icon: Pencil },
+  editSeries: { label: 'Edit', icon: Pencil },
   price: { label: 'Price trip', icon: IndianRupee },
   standIn: { label: 'Act for the driver', icon: Hand },
+  correct: { label: 'Correct details', icon: FilePen },
   unassign: { label: 'Unassign', icon: Undo },
   changeCrew: { label: 'Change crew', icon: Repeat },
   setDrop: { label: 'Set drop', icon: MapPin },
@@ -40,6 +43,7 @@ export const ACTIONS = {
   adjust: { label: 'Adjust fare', icon: Scale },
   writeOff: { label: 'Write off', icon: CircleOff },
   cancel: { label: 'Cancel booking', icon: Ban },
+  cancelSeries: { label: 'Cancel booking', icon: Ban },
 };
 export type Action = keyof typeof ACTIONS;
 
@@ -50,11 +54,14 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
   const pending = status === 'pending';
   const steering = desk && isActive(status);
   const owed = (balance ?? 0) > 0;
+  const mayCancel = desk ? isBeforePickup(status) : pending;
   const offered: Record<Action, boolean> = {
-    assign: desk && pending,
+    assign: desk && pending && !booking.paused,
     pay: desk && owed,
     track: steering,
-    edit: pending,
+    edit: pending && !booking.seriesId,
+    editSeries: pending && !!booking.seriesId,
+    correct: desk && !pending && !booking.anonymisedAt,
     price: desk && isFarePending(booking) && !needsDrop(booking),
     standIn: steering,
     unassign: desk && status === 'dispatched',
@@ -68,7 +75,8 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
     returnTrip: stops.length > 0 && status !== 'cancelled' && !needsDrop(booking),
     adjust: desk && fareFinal !== null,
     writeOff: role === 'admin' && owed,
-    cancel: desk ? isBeforePickup(status) : pending,
+    cancel: mayCancel && !booking.seriesId,
+    cancelSeries: mayCancel && !!booking.seriesId,
   };
   return (Object.keys(ACTIONS) as Action[]).filter((action) => offered[action]);
 }

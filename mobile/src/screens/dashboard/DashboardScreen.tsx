@@ -119,6 +119,7 @@ export function DashboardScreen() {
                     filter={{
                       status: 'pending',
                       order: 'due',
+                      wanted: true,
                       to: formatIst(now + DUE_AHEAD, 'YYYY-MM-DDTHH:mm'),
                     }}
                     none="Nobody is waiting for a vehicle."

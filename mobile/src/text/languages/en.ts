@@ -436,6 +436,8 @@ export const en = {
     cancelled: 'Your trip was cancelled',
     drop_set: 'The drop is set',
     drop_changed: 'The drop has changed',
+    stops_changed: 'The stops have changed',
+    details_changed: 'The office has corrected this trip’s details',
     handover_moved: 'The handover place has changed',
     standby: 'Move to standby: {{place}}',
     declined: 'A driver declined a trip',
@@ -448,6 +450,7 @@ export const en = {
   refusal: {
     unknown: 'The server refused this: {{message}}',
     offline: 'Cannot reach the server.',
+    stop_changed: 'The office has changed that stop of {{number}}. Look at the trip again.',
     unexpected_answer: 'The server gave an answer that the app cannot read.',
     internal: 'Something went wrong on the server.',
     disk_full: "The server's disk is full, so nothing was saved.",

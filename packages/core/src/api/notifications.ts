@@ -10,6 +10,8 @@ export const NOTIFICATION_KINDS = [
   'cancelled',
   'drop_set',
   'drop_changed',
+  'stops_changed',
+  'details_changed',
   'handover_moved',
   'standby',
   'declined',

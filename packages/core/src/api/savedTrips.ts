@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { booking, bookingInput } from './bookingRecord';
-import { MAX_REPEATS } from './bookings';
+import { MAX_SERIES_TRIPS } from './bookings';
 import { BOOKERS, endpoint } from './endpoint';
 import { byId, id, itemsOf, requiredText } from './fields';
 
@@ -17,15 +17,12 @@ export const savedTripsApi = {
     ...series,
     method: 'PATCH',
     summary: 'Make one edit to several Pending trips of a repeat: to all that are named, or to none',
-    body: bookingInput
-      .omit({ scheduledAt: true })
-      .partial()
-      .extend({
-        trips: z
-          .array(z.object({ id, version: z.int() }), 'must be a list')
-          .min(1, 'needs at least one trip')
-          .max(MAX_REPEATS, `can be at most ${MAX_REPEATS}`),
-      }),
+    body: bookingInput.partial().extend({
+      trips: z
+        .array(z.object({ id, version: z.int() }), 'must be a list')
+        .min(1, 'needs at least one trip')
+        .max(MAX_SERIES_TRIPS, `can be at most ${MAX_SERIES_TRIPS}`),
+    }),
   }),
   settle: endpoint({
     method: 'POST',

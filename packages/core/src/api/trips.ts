@@ -29,6 +29,12 @@ const timedMilestone = milestone.extend({
 });
 export type TimedMilestone = z.output<typeof timedMilestone>;
 
+const stopMilestone = timedMilestone.extend({
+  /** `pinOf` the stop. With it, the step finds its stop though a correction has renumbered them. */
+  pin: optional(z.int('must be a whole number')),
+});
+export type StopMilestone = z.output<typeof stopMilestone>;
+
 export const diversionInput = z.object({
   drop: placeInput,
   /** Where the vehicle turned; by default, where its tracker has it now. */
@@ -49,7 +55,7 @@ const onStop = {
   ...onBooking,
   params: byId.extend({ seq: z.coerce.number<number>().int().min(1).max(MAX_STOPS) }),
   access: CREW,
-  body: timedMilestone,
+  body: stopMilestone,
 };
 
 export const tripsApi = {

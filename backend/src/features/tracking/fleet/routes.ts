@@ -3,7 +3,7 @@ import { vehiclesApi } from '@ambufleet/core/api/vehicles';
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { DAY, HOUR, toIso, toMillis } from '@ambufleet/core/time';
 import { and, desc, eq, lte } from 'drizzle-orm';
-import { bookings, urgent } from '../../../db/schema/bookings';
+import { bookings, urgent, wanted } from '../../../db/schema/bookings';
 import type { Actor, Host } from '../../../http/host';
 import { invalid, notFound } from '../../../http/refusals';
 import { inOrganisation } from '../../../http/scope';
@@ -59,6 +59,7 @@ export function fleetRoutes(host: Host): void {
         and(
           inOrganisation(actor, bookings),
           eq(status, 'pending'),
+          wanted,
           lte(scheduledAt, toIso(toMillis(now) + DUE_AHEAD)),
         ),
       )

@@ -17,6 +17,11 @@ async function positionOf(tx: Db, vehicleId: string | null): Promise<Point | nul
   return row && row.lastLat !== null && row.lastLon !== null ? { lat: row.lastLat, lon: row.lastLon } : null;
 }
 
+function positionOfNext(trip: BookingRecord): Point | null {
+  const stop = nextStopOf(trip);
+  return stop && { lat: stop.lat, lon: stop.lon };
+}
+
 /** From the vehicle to its next stop, by way of an open handover. Routing has to wait for the commit. */
 async function planApproach(tx: Db, after: BookingRecord, now: string): Promise<void> {
   const start = await positionOf(tx, after.vehicleId);
@@ -52,8 +57,9 @@ export async function followBooking({ context, tx, before, after }: BookingChang
     await tx.insert(tripLines).values({ orgId, bookingId, polyline, createdAt: now });
   }
   const isHandoverMoved = !isDeepStrictEqual(before.handover?.place, after.handover?.place);
+  const isStopMoved = isRerouted && !isDeepStrictEqual(positionOfNext(before), positionOfNext(after));
   // The roads of another vehicle, or to the wrong place, no longer guide the assignment.
-  if (after.assignmentId === before.assignmentId && (isReassigned || isHandoverMoved)) {
+  if (after.assignmentId === before.assignmentId && (isReassigned || isHandoverMoved || isStopMoved)) {
     await tx.update(tripLines).set({ assignmentId: null }).where(eq(tripLines.bookingId, after.id));
   }
   const hasWayToDraw = after.onRoads || awaitsDrop(after.stops);

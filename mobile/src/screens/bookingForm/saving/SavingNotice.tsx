@@ -1,7 +1,11 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { correction, correctionsApi, type Correction } from '@ambufleet/core/api/corrections';
 import { STATUS_NAMES } from '@ambufleet/core/bookingStatus';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
+import { CorrectionDialog } from '../../../components/correction/CorrectionDialog';
+import { useMay } from '../../../data/session/useProfile';
 import { countOf } from '../../../text/format';
 import type { Tone } from '../../../theme';
 import { Button } from '../../../ui/Button';
@@ -11,6 +15,7 @@ import { Text } from '../../../ui/Text';
 import type { Stored } from '../draftTypes';
 import type { BookingDraft } from '../useBookingForm';
 import { valuesOf, type FormValues } from '../values';
+import { changedFields } from './changedFields';
 import { changesBetween, compareEdits, partOf } from './changes';
 import type { Side } from './threeWay';
 import { isAsStored, reshapesRepeat, type Saving } from './useSaving';
@@ -33,9 +38,11 @@ interface Situation {
   /** What the form holds that is not stored. */
   unsaved: string[];
   isNew: boolean;
+  /** Given where some of the unsaved changes could be stored as a correction. */
+  correct?: () => void;
 }
 
-function noLongerPending({ draft, saving, booking, unsaved, isNew }: Situation): Standing {
+function noLongerPending({ draft, saving, booking, unsaved, isNew, correct }: Situation): Standing {
   const lost = unsaved.length > 0;
   return {
     tone: 'amber',
@@ -43,6 +50,7 @@ function noLongerPending({ draft, saving, booking, unsaved, isNew }: Situation):
     message: `Only a Pending booking can be edited${lost ? ', so these changes are not stored:' : '.'}`,
     lines: unsaved,
     choices: {
+      ...(correct && { 'Store as a correction': correct }),
       [lost ? 'Go on without them' : 'Go on']: () => saving.leaveFor(booking, false),
       ...(isNew &&
         booking.status === 'cancelled' && {
@@ -122,11 +130,27 @@ interface SavingNoticeProps {
 export function SavingNotice({ draft, saving, isNew }: SavingNoticeProps) {
   const mine = useWatch({ control: draft.form.control }) as FormValues;
   const [{ base, unanswered }, { booking }] = [draft.notes, saving];
+  const mayCorrect = useMay()(correctionsApi.correct);
+  const [proposed, propose] = useState<Correction | null>(null);
   if (!base || !booking || unanswered || saving.isSending) return null;
   const unsaved = changesBetween(base.values, mine);
-  const standing = standingOf({ draft, saving, base, booking, mine, unsaved, isNew });
+  const isCorrectable =
+    mayCorrect && booking.status !== 'pending' && booking.status !== 'cancelled' && !booking.anonymisedAt;
+  const correctable = (isCorrectable && correction.safeParse(changedFields(base.values, mine)).data) || {};
+  const correct = Object.keys(correctable).length > 0 ? () => propose(correctable) : undefined;
+  const standing = standingOf({ draft, saving, base, booking, mine, unsaved, isNew, correct });
   if (!standing) return null;
 
+  /** What a correction cannot carry, such as the vehicle type, stays listed as not stored. */
+  const storedAsCorrection = (stored: Booking) => {
+    const rest = Object.keys(changedFields(base.values, mine)).filter(
+      (field) => !(field in correction.shape),
+    );
+    if (rest.length === 0) return saving.leaveFor(stored, true);
+    const values = valuesOf(stored);
+    const kept = Object.entries(mine).filter(([field]) => !(field in correction.shape));
+    draft.rebase({ ...base, version: stored.version, values }, { ...values, ...Object.fromEntries(kept) });
+  };
   const { lines = [], choices = {}, ...heading } = standing;
   const buttons = Object.entries(choices).map(([label, onPress]) => (
     <Button key={label} size="small" kind="secondary" label={label} onPress={onPress} />
@@ -143,6 +167,14 @@ export function SavingNotice({ draft, saving, isNew }: SavingNoticeProps) {
               </ScrollView>
             )}
             {buttons.length > 0 && <Row wrap>{buttons}</Row>}
+            {proposed && (
+              <CorrectionDialog
+                booking={booking}
+                proposed={proposed}
+                onStored={storedAsCorrection}
+                onClose={() => propose(null)}
+              />
+            )}
           </Column>
         )
       }

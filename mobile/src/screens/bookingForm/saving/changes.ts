@@ -4,7 +4,7 @@ import { roundKm } from '@ambufleet/core/geo';
 import { formatRupees } from '@ambufleet/core/money';
 import { normalisePhone } from '@ambufleet/core/phone';
 import { formatDate, formatTime } from '../../../text/format';
-import { scheduledTime } from '../formSchema';
+import { returnAtOf, scheduledTime } from '../formSchema';
 import { isSame, positionsOf, type FormValues } from '../values';
 import { compareStops } from './stopChanges';
 import { weigh, type Comparison, type Side } from './threeWay';
@@ -18,7 +18,7 @@ interface Part {
   also?: readonly (keyof FormValues)[];
 }
 
-const WITH_WHEN = ['scheduledAt', 'weekdays', 'until'] as const;
+const WITH_WHEN = ['scheduledAt', 'weekdays', 'until', 'returnLeg', 'returnTime'] as const;
 
 /** A field added to the form does not compile until it is here. */
 const PARTS: Record<Exclude<keyof FormValues, 'stops' | (typeof WITH_WHEN)[number]>, Part> = {
@@ -52,7 +52,7 @@ const PARTS: Record<Exclude<keyof FormValues, 'stops' | (typeof WITH_WHEN)[numbe
     also: WITH_WHEN,
     stored: (values) => [
       scheduledTime(values),
-      values.when === 'repeat' && [[...values.weekdays].sort(), values.until],
+      values.when === 'repeat' && [[...values.weekdays].sort(), values.until, returnAtOf(values)],
     ],
     describe(values) {
       const at = scheduledTime(values);

@@ -14,6 +14,7 @@ import type { Attempt, Stored } from '../draftTypes';
 import type { Submission } from '../formSchema';
 import type { BookingDraft } from '../useBookingForm';
 import type { FormValues } from '../values';
+import { changedFields } from './changedFields';
 import { changesBetween, partDiffers } from './changes';
 
 /** A vehicle is sent in the save's own step, so a lost answer can send no second one. */
@@ -32,8 +33,13 @@ export function isAsStored({ version, tripIds }: Stored, trip: Booking): boolean
 /**
  * One form is one booking. Each save is noted in the draft before it is sent, and while one is unanswered
  * nothing else is sent until the server has said what it stored. Once anything is stored, a save is an edit.
+ * What an edit changes goes to `otherTrips` of its series as well.
  */
-export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStored: boolean) => void) {
+export function useSaving(
+  draft: BookingDraft,
+  onDone: (booking: Booking, isStored: boolean) => void,
+  otherTrips: readonly Booking[] = [],
+) {
   const { form, notes } = draft;
   const client = useQueryClient();
   const isCoordinator = useProfile().user.role === 'hospital';
@@ -94,6 +100,16 @@ export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStor
       const body = { ...details, trips: attempt.tripIds.map((id) => ({ id, version })) };
       return (await api(savedTripsApi.update, { ...keyed, params: { id }, body })).items;
     }
+    if (otherTrips.length > 0) {
+      const trips = [{ id, version }, ...otherTrips].map((trip) => ({ id: trip.id, version: trip.version }));
+      const body = {
+        ...changedFields(values, attempt.values),
+        ...(isCoordinator && { manualKm: undefined }),
+        trips,
+      };
+      const { items } = await api(savedTripsApi.update, { ...keyed, params: { id }, body });
+      return items.filter((trip) => trip.id === id);
+    }
     // "Now" for a booking that was always for now is the time that it was made, not the time of this edit.
     const keepsTime = scheduledAt === null && values.when === 'now';
     const body = { ...details, ...(!keepsTime && { scheduledAt }), version };
@@ -111,7 +127,11 @@ export function useSaving(draft: BookingDraft, onDone: (booking: Booking, isStor
     const found = await settle();
     const { base } = draft.latestNotes();
     if (base?.isOwnSave && changesBetween(base.values, values).length === 0)
-      return found[0] ?? booking ?? api(bookingsApi.read, { params: { id: base.id } });
+      return (
+        found.find(({ id }) => id === base.id) ??
+        booking ??
+        api(bookingsApi.read, { params: { id: base.id } })
+      );
     if (base && reshapesRepeat(base.values, values))
       throw new Error('It is already booked for the earlier days and times.');
 
