@@ -159,6 +159,8 @@ function roleTable(ids) {
     'PUT /bookings/{id}/handover': ['AD', { place: JAIPUR_STOPS[1] }],
     'PUT /vehicles/{id}/maintenance': ['AD', { maintenance: false }],
     'POST /bookings/{id}/adjust-fare': ['AD', { ...reason, fareFinal: 140_000 }],
+    'POST /bookings/{id}/agreed-fare': ['AD', { agreedFare: null }],
+    'POST /bookings/{id}/extras': ['AD', { extras: [{ extraId: ids.extras, quantity: 1 }] }],
     'POST /bookings/{id}/write-off': ['A', { ...reason, amount: 100 }],
 
     ...each('ADRH', 'GET /payments', 'GET /payments/{id}'),

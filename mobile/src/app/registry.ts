@@ -13,6 +13,7 @@ import { hospitalsScreens } from '../screens/hospitals/screens';
 import { invoicesScreens } from '../screens/invoices/screens';
 import { liveMapScreens } from '../screens/liveMap/screens';
 import { mapsScreens } from '../screens/maps/screens';
+import { pricesScreens } from '../screens/prices/screens';
 import { privacyScreens } from '../screens/privacy/screens';
 import { profileScreens } from '../screens/profile/screens';
 import { reportsScreens } from '../screens/reports/screens';
@@ -28,6 +29,7 @@ const SCREENS = [
   demandHistoryScreens,
   driverScreens,
   fleetScreens,
+  pricesScreens,
   gpsScreens,
   hospitalsScreens,
   invoicesScreens,

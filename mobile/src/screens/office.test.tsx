@@ -6,7 +6,7 @@ import { BookingScreen } from './bookings/BookingScreen';
 import { BookingsScreen } from './bookings/BookingsScreen';
 import { CoordinatorHomeScreen } from './coordinator/CoordinatorHomeScreen';
 import { DashboardScreen } from './dashboard/DashboardScreen';
-import { RateCardsScreen } from './fleet/RateCardsScreen';
+import { RateCardsScreen } from './prices/RateCardsScreen';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -71,6 +71,8 @@ test('a save that got no answer is sent again under the same key, unless it was 
   const requests = renderScreen(<RateCardsScreen />, {
     answers: {
       'GET /rate-cards': pageOf(),
+      'GET /extras': pageOf(),
+      'GET /fixed-prices': pageOf(),
       'GET /hospitals': pageOf({ id: ID, name: 'City Hospital', active: true }),
       'POST /rate-cards': new Refusal(0),
     },

@@ -24,7 +24,7 @@ export function describeWaitingRate(card: Rates | null): string | null {
 
 /** `₹1,200 (8%) below the ₹15,000 that the rates give` */
 export function describeDifference(agreed: number, computed: number): string {
-  if (agreed === computed) return 'The same as the rates give.';
+  if (agreed === computed) return 'Just what the rates give.';
   const by = Math.abs(agreed - computed);
   const share = computed > 0 ? ` (${Math.round((100 * by) / computed)}%)` : '';
   return `${formatRupees(by)}${share} ${agreed < computed ? 'below' : 'above'} the ${formatRupees(computed)} that the rates give.`;

@@ -4,6 +4,7 @@ import { isBeforePickup } from '@ambufleet/core/bookingStatus';
 import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
 import { formatIst } from '@ambufleet/core/time';
+import { tellFare } from './fareMessage';
 
 export function formatTripTime(scheduledAt: string): string {
   return formatIst(scheduledAt, 'ddd D MMM, h:mm a');
@@ -22,18 +23,25 @@ export function shareMessage({ name, phone }: Organisation, booked: readonly Boo
   }
   const { number, fareQuoted, code, scheduledAt, createdAt } = first;
   const isSeries = trips.length > 1;
-  const fare = fareQuoted === null ? 'Fare to be confirmed.' : `Fare ${formatRupees(fareQuoted)}`;
-  const waiting = first.rateCard?.waitingPerMin ? ', plus any waiting time.' : '.';
+  // A return leg, or a trip moved into the night, has a fare of its own.
+  const ownFare = (trip: Booking) =>
+    trip.fareQuoted === fareQuoted
+      ? ''
+      : `, ${trip.fareQuoted === null ? 'fare to be confirmed' : formatRupees(trip.fareQuoted)}`;
+  const each = trips.some(ownFare) ? ' a trip unless shown below' : ' a trip';
   const time = scheduledAt > createdAt ? ` for ${formatTripTime(scheduledAt)}` : '';
   return [
     isSeries
       ? `${name}: ${trips.length} trips are booked.`
       : `${name}: booking ${number} is confirmed${time}.`,
-    fareQuoted === null ? fare : `${fare}${isSeries ? ' a trip' : ''}${waiting}`,
+    tellFare(first, isSeries ? each : ''),
     ...(isSeries
       ? [
           "Give the driver that day's code at pickup:",
-          ...trips.map((trip) => `${formatTripTime(trip.scheduledAt)}: ${trip.number}, code ${trip.code}`),
+          ...trips.map(
+            (trip) =>
+              `${formatTripTime(trip.scheduledAt)}: ${trip.number}, code ${trip.code}${ownFare(trip)}`,
+          ),
         ]
       : [code && `Give the driver code ${code} at pickup.`]),
     questions,

@@ -74,6 +74,20 @@ export function chooseExtras(
   });
 }
 
+/** With real quantities. An extra that was not booked is added, at today's price. */
+export function withUsedExtras(
+  offered: readonly Extra[],
+  used: readonly { extraId: string; quantity: number }[],
+  booked: readonly BookedExtra[],
+): BookedExtra[] {
+  const unbooked = used.filter(({ extraId }) => !booked.some((extra) => extra.extraId === extraId));
+  const added = chooseExtras(offered, unbooked, []).map((extra) => ({ ...extra, quantity: 0 }));
+  return [...booked, ...added].map((extra) => ({
+    ...extra,
+    used: used.find(({ extraId }) => extraId === extra.extraId)?.quantity ?? extra.used,
+  }));
+}
+
 /**
  * The terms of a new trip, or of a booking that had `before`. A choice that is left out stands while it still fits the
  * trip, and one that does not fit is passed over. `keepsCard` is for a change that leaves the frozen rates in force.

@@ -4,7 +4,7 @@ import { hospitals } from '../../db/schema/hospitals';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
 import { found } from '../../http/refusals';
-import { readOrganisation } from '../organisation/organisation';
+import { readOrganisationAs } from '../organisation/organisation';
 import { managesMap } from './owners';
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
@@ -17,7 +17,7 @@ export async function readProfile(db: Db, userId: string): Promise<Profile> {
   return {
     user,
     hospitalName,
-    organisation: user.orgId ? await readOrganisation(db, user.orgId) : null,
+    organisation: user.orgId ? await readOrganisationAs(db, user.orgId, user.role) : null,
     managesMap: await managesMap(db, userId),
   };
 }

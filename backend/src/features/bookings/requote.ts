@@ -17,7 +17,8 @@ function joinLegs(first: Leg, second: Leg): Leg {
 
 /**
  * Routes and prices a stored booking on a course. The terms frozen on it stay, but for a fixed price whose route it has
- * left; only a booking without a rate card takes today's. `lastLegKm` runs to the drop from the last turn, or else from the last pickup.
+ * left; only a booking without a rate card takes today's. `lastLegKm` runs to the drop from the last turn, or else
+ * from the last pickup.
  */
 export async function requote(
   { db, maps }: Context,
@@ -45,6 +46,8 @@ export function previewFare(booking: BookingRecord, quote: TripQuote): FarePrevi
     source: quote.source,
     fare: quote.fareQuoted,
     lines: computeFare(quote)?.lines ?? [],
+    computedFare: computeFare({ ...quote, agreedFare: null })?.fare ?? null,
+    endsFixedPrice: booking.fixedPrice !== null && quote.fixedPrice === null,
     before: { routeKm: booking.routeKm, fare: booking.fareQuoted },
   };
 }

@@ -1,9 +1,11 @@
 import { emergenciesApi } from '@ambufleet/core/api/emergencies';
+import { fareTermsApi } from '@ambufleet/core/api/fareTerms';
 import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import type { Host } from '../../http/host';
 import { changeDrop, previewDrop } from './diversion';
 import { askForDrop } from './emergency';
+import { agreeFare, expectAdjustable, setExtras } from './fareTerms';
 import { onBooking, readBookingRecord } from './lockedBooking';
 import { accept, codeRefusal, markStop, reissueCode, tryCode } from './milestones';
 import { changeCrew, moveHandover, takeOver } from './relief';
@@ -76,8 +78,21 @@ export function attachTripRoutes(host: Host): void {
   host.write(tripsApi.changeDrop, (call, commit) => changeDrop(context, call, commit), render);
   host.write(tripsApi.price, (call, commit) => priceBooking(context, call, commit), render);
   host.write(
+    fareTermsApi.agree,
+    onBooking(context, (booking, { body }) => agreeFare(booking, body)),
+    render,
+  );
+  host.write(
+    fareTermsApi.setExtras,
+    onBooking(context, (booking, { body }) => setExtras(booking, body)),
+    render,
+  );
+  host.write(
     tripsApi.adjustFare,
-    onBooking(context, (booking, { body }) => adjustFare(booking, body.fareFinal, body.reason)),
+    onBooking(context, async (booking, { body }) => {
+      await expectAdjustable(booking, body.fareFinal);
+      await adjustFare(booking, body.fareFinal, body.reason);
+    }),
     render,
   );
   host.write(

@@ -8,7 +8,7 @@ import type { Call, Feature } from '../../http/host';
 import { conflict, forbidden } from '../../http/refusals';
 import { edited } from '../audit/auditedEdit';
 import { recordAudit } from '../audit/record';
-import { lockOrganisation, readOrganisation } from './organisation';
+import { lockOrganisation, readOrganisation, readOrganisationAs } from './organisation';
 
 export const organisationRoutes: Feature = (host) => {
   const { db, places } = host.context;
@@ -39,7 +39,7 @@ export const organisationRoutes: Feature = (host) => {
     (_call, id) => readOrganisation(db, id),
   );
 
-  host.route(organisationApi.read, ({ actor }) => readOrganisation(db, actor.orgId));
+  host.route(organisationApi.read, ({ actor }) => readOrganisationAs(db, actor.orgId, actor.role));
 
   host.write(
     organisationApi.update,

@@ -8,7 +8,7 @@ import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { onBooking } from '../bookings/lockedBooking';
 import { presentBooking, selectBookings } from '../bookings/view';
-import { readOrganisation } from '../organisation/organisation';
+import { readOrganisationAs } from '../organisation/organisation';
 import { selectPayments } from '../payments/view';
 
 export const receiptsRoutes: Feature = (host) => {
@@ -27,7 +27,7 @@ export const receiptsRoutes: Feature = (host) => {
         );
         const [signature] = await tx.select().from(signatures).where(eq(signatures.bookingId, id));
         return {
-          organisation: await readOrganisation(tx, actor.orgId),
+          organisation: await readOrganisationAs(tx, actor.orgId, actor.role),
           booking: presentBooking(actor, row),
           payments: await selectPayments(tx, actor, numbered),
           signature: signature?.path ?? null,

@@ -9,6 +9,13 @@ function describe({ routeKm, fare }: FarePreview['before']): string {
   return dotted(routeKm !== null && `${routeKm} km`, fare === null ? 'Fare pending' : formatRupees(fare));
 }
 
+function explainTerms({ lines, computedFare, endsFixedPrice }: FarePreview): string | null {
+  if (!lines.some(({ kind }) => kind === 'agreed'))
+    return endsFixedPrice ? 'The fixed price no longer applies.' : null;
+  const byRates = computedFare === null ? '' : ` The rates would give ${formatRupees(computedFare)}.`;
+  return `The agreed fare stands until you change it.${byRates}`;
+}
+
 /** What a change of route does to the fare, before it is saved. `note` says how the distance is made up. */
 export function FareChange({ preview, note }: { preview: FarePreview; note?: string | null }) {
   return (
@@ -19,7 +26,7 @@ export function FareChange({ preview, note }: { preview: FarePreview; note?: str
       </Fact>
       <Text variant="caption">
         {preview.fare !== null
-          ? [note, 'Any waiting is added at the drop.'].filter(Boolean).join(' ')
+          ? [note, explainTerms(preview), 'Any waiting is added at the drop.'].filter(Boolean).join(' ')
           : preview.source === 'road' || preview.source === 'manual'
             ? 'There is no rate card for this vehicle type.'
             : 'The map has no road for this. Type the distance, or price the trip later.'}

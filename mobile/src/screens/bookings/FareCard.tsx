@@ -1,15 +1,19 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core/api/payments';
 import { stands } from '@ambufleet/core/duplicatePayment';
+import { computeFare } from '@ambufleet/core/fare';
+import { estimateFare } from '@ambufleet/core/fareLimits';
 import { formatRupees } from '@ambufleet/core/money';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import { FareLines } from '../../components/bookings/FareLines';
 import { fareOf, whoTook } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
 import { ReceiptButton } from '../../components/ReceiptButton';
 import { POLL, useAll } from '../../data/queries/hooks';
 import { useMay } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
+import { describeDifference, formatRange } from '../../text/fare';
 import { dotted, formatWhen } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -18,18 +22,27 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ReverseDialog } from './dialogs/moneyDialogs';
+import { FareActions } from './FareActions';
+
+/** What the lines leave unsaid: a likely range, how far an agreed fare is from the rates, or a named card. */
+function describeBasis(booking: Booking): string | null {
+  const { agreedFare, fixedPrice, rateCard } = booking;
+  const range = estimateFare(booking);
+  if (range) return `Likely ${formatRange(range)}. This is not a quote: the distance is only an estimate.`;
+  if (agreedFare === null) return rateCard?.name && !fixedPrice ? `${rateCard.name} rate card.` : null;
+  const extras = booking.extras.map((extra) => ({ ...extra, used: null }));
+  const computed = computeFare({ ...booking, extras, agreedFare: null });
+  return computed && describeDifference(agreedFare, computed.fare);
+}
 
 export function FareCard({ booking, now }: { booking: Booking; now: number }) {
   const { fareLines, fareFinal, paid, billed, writtenOff, balance, status } = booking;
+  const basis = describeBasis(booking);
   return (
     <>
       {status !== 'cancelled' && (
         <Card title="Fare">
-          {fareLines.map(({ kind, label, amount }) => (
-            <Fact key={kind} label={label}>
-              {formatRupees(amount)}
-            </Fact>
-          ))}
+          <FareLines lines={fareLines} />
           <Fact strong label={fareFinal === null ? 'Quoted' : 'Final fare'}>
             {fareOf(booking)}
           </Fact>
@@ -41,6 +54,8 @@ export function FareCard({ booking, now }: { booking: Booking; now: number }) {
               {formatRupees(balance)}
             </Fact>
           )}
+          {basis && <Text variant="caption">{basis}</Text>}
+          <FareActions booking={booking} />
         </Card>
       )}
       <PaymentsCard booking={booking} now={now} />

@@ -1,13 +1,11 @@
 import { ADMIN, DESK } from '@ambufleet/core/api/endpoint';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import IdCard from 'lucide-react-native/icons/id-card';
-import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Users from 'lucide-react-native/icons/users';
 import type { ScreenEntry } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    RateCards: object;
     Vehicles: { state?: string };
     Drivers: object;
     Users: object;
@@ -15,14 +13,6 @@ declare module '../../navigation/routes' {
 }
 
 export const fleetScreens: ScreenEntry[] = [
-  {
-    name: 'RateCards',
-    path: 'rate-cards',
-    title: 'Rate cards',
-    roles: DESK,
-    load: async () => (await import('./RateCardsScreen')).RateCardsScreen,
-    menu: { icon: IndianRupee, rank: 150, group: 'Business' },
-  },
   {
     name: 'Vehicles',
     path: 'vehicles',

@@ -103,6 +103,16 @@ export function SettingsScreen() {
             hint="The demand map shows where no vehicle can arrive this soon."
           />
         </Card>
+        <Card title="Fares">
+          <NumberField
+            control={control}
+            name="maxDiscountPercent"
+            label="A dispatcher’s discount limit"
+            unit="%"
+            placeholder="No limit"
+            hint="The most that they may take off a fare, by agreeing or adjusting it. Admins have no limit."
+          />
+        </Card>
         <Card title="Privacy">
           <NumberField
             control={control}

@@ -3,6 +3,7 @@ import type { Organisation } from '@ambufleet/core/api/organisation';
 import { PAYMENT_METHOD_NAMES, type Payment } from '@ambufleet/core/api/payments';
 import { SIGNATURE_BOX, type Receipt } from '@ambufleet/core/api/receipts';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { isMeasured } from '@ambufleet/core/priceTerms';
 import { formatIst } from '@ambufleet/core/time';
 import { amountRow, GST_EXEMPTION, letterhead, type PrintedDocument } from './document';
 import { html, type Html } from './html';
@@ -41,7 +42,7 @@ function tripAndMoney(trip: Booking, paymentRows: Html[]): Html {
         trip.stops.map(({ kind, address }) => factRow(kind === 'drop' ? 'Drop' : 'Pickup', address)),
         trip.diversions?.map(({ from }) => factRow('Diverted from', from)) ?? [],
         factRow('Dropped', trip.droppedAt && dated(trip.droppedAt)),
-        factRow('Distance', trip.routeKm === null ? null : `${trip.routeKm} km`),
+        factRow('Distance', isMeasured(trip) ? `${trip.routeKm} km` : null),
         factRow('Ambulance', describeVehicle(trip)),
         factRow('In relief of', trip.handover?.regNumber ?? null),
         factRow('Driver', trip.driverName),

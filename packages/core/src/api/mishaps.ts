@@ -13,6 +13,10 @@ export const farePreview = z.object({
   /** Null is "fare pending". */
   fare: z.number().nullable(),
   lines: z.array(fareLine),
+  /** An agreed fare stands through any change of route. This is what the rates would give in its place. */
+  computedFare: z.number().nullable(),
+  /** The new stops are off the route of the booking's fixed price. */
+  endsFixedPrice: z.boolean(),
   before: z.object({ routeKm: z.number().nullable(), fare: z.number().nullable() }),
 });
 export type FarePreview = z.output<typeof farePreview>;

@@ -1,16 +1,28 @@
-import { rateCardsApi, type RateCard } from '@ambufleet/core/api/rateCards';
+import { cardName, rateCardsApi, type RateCard } from '@ambufleet/core/api/rateCards';
 import { VEHICLE_TYPE_NAMES, VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
+import { describeNight } from '@ambufleet/core/fieldParts';
 import { formatRupees } from '@ambufleet/core/money';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { QueryView } from '../../components/QueryView';
 import { useEditor } from '../../components/records/useEditor';
 import { useHospitals } from '../../data/queries/hospitals';
 import { useRateCards } from '../../data/queries/rateCards';
+import { dotted } from '../../text/format';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Table, type TableColumn } from '../../ui/Table';
 import { Text } from '../../ui/Text';
+import { Extras, FixedPrices } from './OtherPrices';
 import { RateCardDialog } from './RateCardDialog';
+
+function rulesOf({ returnPercent, night, freeWaitingMinutes }: RateCard): string | null {
+  const rules = dotted(
+    !!returnPercent && `Return ${returnPercent}%`,
+    night && `Night ${describeNight(night)}`,
+    !!freeWaitingMinutes && `${freeWaitingMinutes} min free`,
+  );
+  return rules || null;
+}
 
 export function RateCardsScreen() {
   const cards = useRateCards();
@@ -21,20 +33,31 @@ export function RateCardsScreen() {
   const inOrder = (a: RateCard, b: RateCard) =>
     hospitalOf(a).localeCompare(hospitalOf(b)) ||
     VEHICLE_TYPES.indexOf(a.vehicleType) - VEHICLE_TYPES.indexOf(b.vehicleType);
+  const rivalsOf = (card: Pick<Partial<RateCard>, 'id' | 'vehicleType' | 'hospitalId'>) =>
+    cards.data?.filter(
+      ({ id, vehicleType, hospitalId }) =>
+        id !== card.id && vehicleType === card.vehicleType && hospitalId === (card.hospitalId ?? null),
+    ) ?? [];
 
   const columns: TableColumn<RateCard>[] = [
     { title: 'Vehicle type', flex: 1.3, cell: (card) => VEHICLE_TYPE_NAMES[card.vehicleType] },
-    { title: 'Applies to', flex: 2, cell: (card) => hospitalOf(card) || 'Everyone' },
+    {
+      title: 'Name',
+      flex: 1.8,
+      cell: (card) => `${cardName(card)}${card.isDefault && rivalsOf(card).length > 0 ? ' (default)' : ''}`,
+    },
+    { title: 'Applies to', flex: 1.6, cell: (card) => hospitalOf(card) || 'Everyone' },
     { title: 'Base fare', align: 'right', cell: (card) => formatRupees(card.baseFare) },
     { title: 'Includes', align: 'right', cell: (card) => `${card.includedKm} km` },
     { title: 'Per km', align: 'right', cell: (card) => formatRupees(card.perKm) },
     { title: 'Waiting', align: 'right', cell: (card) => `${formatRupees(card.waitingPerMin)} / min` },
+    { title: 'Also', flex: 2.6, cell: rulesOf },
   ];
 
   return (
     <Screen
       title="Rate cards"
-      subtitle="A hospital’s own card wins over the one for everyone."
+      subtitle="A hospital’s own default wins over the one for everyone."
       mainAction={editor.add}
     >
       <QueryView query={cards}>
@@ -69,7 +92,9 @@ export function RateCardsScreen() {
           );
         }}
       </QueryView>
-      {editor.dialog && <RateCardDialog {...editor.dialog} />}
+      <Extras />
+      <FixedPrices />
+      {editor.dialog && <RateCardDialog {...editor.dialog} rivalsOf={rivalsOf} />}
     </Screen>
   );
 }
