@@ -6,8 +6,11 @@ import { placeBox, savedBooking, type SavedBooking } from './bookingForm';
 async function counted(
   page: Page,
   journey: () => Promise<void>,
+  isFormOpen = false,
 ): Promise<SavedBooking & { actions: number }> {
-  await page.getByRole('button', { name: 'New booking' }).first().waitFor();
+  await (
+    isFormOpen ? placeBox(page, 'Phone') : page.getByRole('button', { name: 'New booking' }).first()
+  ).waitFor();
   const tally = await page.evaluateHandle(() => {
     const counts = { actions: 0 };
     for (const type of ['keydown', 'pointerdown']) {
@@ -22,7 +25,7 @@ async function counted(
     }
     return counts;
   });
-  await page.keyboard.press('n');
+  if (!isFormOpen) await page.keyboard.press('n');
   await expect(placeBox(page, 'Phone')).toBeFocused();
   await journey();
   await page.keyboard.press('Control+Enter');
@@ -47,4 +50,17 @@ export function bookRepeatCaller(page: Page, phone: string) {
     await page.keyboard.press('ArrowDown');
     await page.keyboard.press('Enter');
   });
+}
+
+/** From an empty form to a dispatched vehicle, with only a locality and the caller's words. */
+export function sendToEmergency(page: Page, phone: string, { localities }: Town) {
+  async function journey() {
+    await page.keyboard.press('F2');
+    for (const text of [phone, localities[0]!.name]) {
+      await page.keyboard.type(text);
+      await page.keyboard.press('Enter');
+    }
+    await page.keyboard.type('Highway, just past the toll plaza');
+  }
+  return counted(page, journey, true);
 }

@@ -20,6 +20,7 @@ import { followPickups } from './bookings/pickupAlerts';
 import { bookingsRoutes } from './bookings/routes';
 import { NO_PATIENT_DATA } from './bookings/view';
 import { candidatesRoutes } from './candidates/routes';
+import { sendingNearest } from './candidates/sendNearest';
 import { dashboardRoutes } from './dashboard/routes';
 import { eraseDistricts, recordBooking } from './demand/history/recordBookings';
 import { demandRoutes } from './demand/routes';
@@ -63,7 +64,7 @@ export const features: Feature[] = [
   alertsRoutes(feedSilenceOf),
   auditRoutes,
   authRoutes,
-  bookingsRoutes,
+  bookingsRoutes(sendingNearest),
   candidatesRoutes,
   dashboardRoutes,
   demandRoutes,

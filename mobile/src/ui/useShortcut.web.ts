@@ -18,7 +18,7 @@ export function useShortcut(keys: string, action: () => unknown, enabled = true)
   useEffect(() => {
     if (!enabled || !focused) return;
     function onKeyDown(event: KeyboardEvent) {
-      if (keysOf(event) !== keys || (!/^(mod|alt)\+/.test(keys) && isBusyElsewhere(event))) return;
+      if (keysOf(event) !== keys || (!/^(mod\+|alt\+|f\d)/.test(keys) && isBusyElsewhere(event))) return;
       event.preventDefault();
       event.stopPropagation();
       run();

@@ -8,6 +8,7 @@ import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting
 import { conflict, forbidden, invalid } from '../../http/refusals';
 import { assign, endAssignment, refuseLateDecline, tellOfTrip, unassign } from './assignment';
 import { clearCodeLock } from './codeLock';
+import { expectDrop } from './emergency';
 import type { LockedBooking } from './lockedBooking';
 import { completeIfSettled, keepCharge, owedOn } from './settlement';
 import { withTimeAway } from './waiting';
@@ -44,6 +45,8 @@ async function drop(booking: LockedBooking, at: string, note: Request['reason'])
   const { record } = booking;
   if (hasLeftWithoutCode(record))
     throw conflict('code_needed', `The patient code for ${record.number} must be entered first.`);
+  booking.expectMove('dropped');
+  expectDrop(record);
   // Fixes may have come in since the stops were left.
   const stops = await withTimeAway(booking, record.stops);
   const waitingMinutes = countWaitingMinutes(stops, record.scheduledAt);

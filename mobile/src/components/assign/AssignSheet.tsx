@@ -42,7 +42,12 @@ function OpenSheet({ bookingId, onClose, onAssigned }: AssignSheetProps) {
       title={changing ? 'Change crew' : 'Assign a vehicle'}
       description={
         booking &&
-        dotted(!isNamed && booking.number, VEHICLE_TYPE_NAMES[booking.vehicleType], booking.stops[0]?.address)
+        dotted(
+          !isNamed && booking.number,
+          booking.priority === 'emergency' && 'Emergency',
+          VEHICLE_TYPE_NAMES[booking.vehicleType],
+          booking.stops[0]?.address,
+        )
       }
       onClose={onClose}
     >

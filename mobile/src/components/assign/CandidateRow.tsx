@@ -1,4 +1,5 @@
 import type { Candidate } from '@ambufleet/core/api/candidates';
+import { nameNeeds } from '@ambufleet/core/api/needs';
 import { VEHICLE_TYPE_NAMES, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { VehicleSymbol } from '../../map/VehicleSymbol';
@@ -26,6 +27,7 @@ export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPres
   const away = distanceKm !== null && `${formatKm(distanceKm)} away`;
   const eta = etaMinutes !== null && formatEta(etaMinutes);
   const cautions = cautionsOf(candidate, now);
+  if (candidate.lacks.length > 0) cautions.unshift(`Lacks: ${nameNeeds(candidate.lacks)}`);
   if (type !== bookedType)
     cautions.unshift(`${VEHICLE_TYPE_NAMES[type]}, not ${VEHICLE_TYPE_NAMES[bookedType]}`);
   return (

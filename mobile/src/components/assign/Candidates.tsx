@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Candidate, PassedOver } from '@ambufleet/core/api/candidates';
+import { nameNeeds } from '@ambufleet/core/api/needs';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import Ambulance from 'lucide-react-native/icons/ambulance';
@@ -30,16 +31,32 @@ interface CandidatesProps {
   onChoose: (candidate: Candidate) => void;
 }
 
-/** Free vehicles in straight-line order. */
+function offerOf({ type }: Candidate, { vehicleType }: Booking): string {
+  return `Send ${type === 'ALS' ? 'an' : 'a'} ${VEHICLE_TYPE_NAMES[type]} at the ${VEHICLE_TYPE_NAMES[vehicleType]} fare`;
+}
+
+/** Free vehicles in straight-line order, then those of a bigger type. */
 export function Candidates({ booking, near, write, onChoose }: CandidatesProps) {
   const candidates = useCandidates(booking.id, near);
   const now = useNow();
   const [shown, setShown] = useState(FIRST_SHOWN);
-  const wanted = booking.status === 'picked_up' ? '' : `${VEHICLE_TYPE_NAMES[booking.vehicleType]} `;
+  const wanted = booking.status === 'picked_up' ? 'suitable ' : `${VEHICLE_TYPE_NAMES[booking.vehicleType]} `;
 
   async function choose(candidate: Candidate) {
     if (!write.isPending && (await agreeToSend(candidate, now))) onChoose(candidate);
   }
+
+  const rowOf = (candidate: Candidate, isFirstChoice: boolean) => (
+    <CandidateRow
+      key={candidate.vehicleId}
+      candidate={candidate}
+      now={now}
+      bookedType={booking.vehicleType}
+      nearest={isFirstChoice}
+      busy={write.isPending && write.variables?.body.vehicleId === candidate.vehicleId}
+      onPress={() => void choose(candidate)}
+    />
+  );
 
   return (
     <Column>
@@ -47,11 +64,15 @@ export function Candidates({ booking, near, write, onChoose }: CandidatesProps) 
         booking={booking}
         advice="It stays locked for the next driver. Re-issue it on the booking."
       />
+      {booking.needs.length > 0 && <Text tone="muted">{`Needs: ${nameNeeds(booking.needs)}`}</Text>}
       {write.error && <Notice tone="red" title="Not assigned" message={write.error.message} />}
       <QueryView query={candidates}>
-        {({ items, notOffered }) => (
+        {({ items, bigger, notOffered }) => (
           <>
-            {items.length === 0 && (
+            {items.length === 0 && bigger.length > 0 && (
+              <Notice tone="amber" message={`No ${wanted}vehicle is free.`} />
+            )}
+            {items.length + bigger.length === 0 && (
               <EmptyState
                 icon={Ambulance}
                 tone="amber"
@@ -60,17 +81,7 @@ export function Candidates({ booking, near, write, onChoose }: CandidatesProps) 
               />
             )}
             <Column gap="sm">
-              {items.slice(0, shown).map((candidate, index) => (
-                <CandidateRow
-                  key={candidate.vehicleId}
-                  candidate={candidate}
-                  now={now}
-                  bookedType={booking.vehicleType}
-                  nearest={index === 0}
-                  busy={write.isPending && write.variables?.body.vehicleId === candidate.vehicleId}
-                  onPress={() => void choose(candidate)}
-                />
-              ))}
+              {items.slice(0, shown).map((candidate, index) => rowOf(candidate, index === 0))}
             </Column>
             {items.length > shown && (
               <Button
@@ -80,6 +91,14 @@ export function Candidates({ booking, near, write, onChoose }: CandidatesProps) 
                 onPress={() => setShown(shown + MORE_SHOWN)}
               />
             )}
+            {bigger.map((candidate, index) => (
+              <Column key={candidate.vehicleId} gap="sm">
+                {candidate.type !== bigger[index - 1]?.type && (
+                  <Text variant="strong">{offerOf(candidate, booking)}</Text>
+                )}
+                {rowOf(candidate, items.length === 0 && index === 0)}
+              </Column>
+            ))}
             {notOffered.length > 0 && (
               <NotOffered
                 vehicles={notOffered}

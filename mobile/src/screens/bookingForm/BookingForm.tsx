@@ -54,7 +54,7 @@ const FARE_WIDTH = 340;
 const FARE_HEIGHT = 250;
 const HINTS = {
   Enter: 'next',
-  'Alt+E': 'emergency',
+  F2: 'emergency',
   'Alt+P': 'pickup',
   'Alt+1–4': 'type',
   'Ctrl+Enter': 'save',

@@ -19,7 +19,7 @@ export function EmergencySwitch({ form }: { form: BookingFormState }) {
     form.setValue('vehicleType', emergencyType(form.getValues('vehicleType')));
     form.clearErrors();
   }
-  useShortcut('alt+e', toggle);
+  useShortcut('f2', toggle);
 
   return (
     <Row gap="md">

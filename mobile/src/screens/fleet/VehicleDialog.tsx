@@ -1,6 +1,7 @@
 import { VEHICLE_TYPE_NAMES, vehicleInput, vehiclesApi, type Vehicle } from '@ambufleet/core/api/vehicles';
 import { isUsualPlate, plateKey } from '@ambufleet/core/plate';
 import { useWatch } from 'react-hook-form';
+import { NeedsField } from '../../components/bookings/NeedsField';
 import { PlaceField } from '../../components/place/PlaceField';
 import { RecordDialog } from '../../components/records/RecordDialog';
 import type { EditorProps } from '../../components/records/useEditor';
@@ -16,6 +17,7 @@ export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
   const form = useZodForm(vehicleInput, {
     regNumber,
     type,
+    carries: record?.carries ?? [],
     gpsDeviceId: gpsDeviceId ?? '',
     homeStand,
     maintenance,
@@ -59,6 +61,13 @@ export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
         name="homeStand"
         label="Home stand (optional)"
         hint="Where it is assumed to wait when no tracker or phone is reporting."
+      />
+      <NeedsField
+        control={control}
+        name="carries"
+        label="Carries"
+        hint="It is flagged for a patient who needs anything else."
+        foldedAs="List what it carries"
       />
       {record && (
         <SwitchField

@@ -1,3 +1,4 @@
+import { nameNeeds } from '@ambufleet/core/api/needs';
 import {
   VEHICLE_STATES,
   VEHICLE_TYPE_NAMES,
@@ -27,6 +28,7 @@ function columnsAt(now: number): TableColumn<FleetVehicle>[] {
   return [
     { title: 'Registration', cell: (vehicle) => vehicle.regNumber },
     { title: 'Type', cell: (vehicle) => VEHICLE_TYPE_NAMES[vehicle.type] },
+    { title: 'Carries', flex: 1.4, cell: (vehicle) => nameNeeds(vehicle.carries) || null },
     { title: 'State', corner: true, cell: (vehicle) => <StatusBadge status={vehicle.state} /> },
     {
       title: 'Driver',

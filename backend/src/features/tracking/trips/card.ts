@@ -6,6 +6,7 @@ import { encodePolyline } from '@ambufleet/core/polyline';
 import { toIso } from '@ambufleet/core/time';
 import type { Actor, Context } from '../../../http/host';
 import { estimateRoute } from '../../../maps/routing/estimate';
+import { timeDrives } from '../../../maps/routing/roadTimes';
 import { readBookingRecord } from '../../bookings/lockedBooking';
 import { readOrganisation } from '../../organisation/organisation';
 import { assumedPlace, standingOf } from '../fleet/assumed';
@@ -13,7 +14,6 @@ import { toFleetVehicle } from '../fleet/listing';
 import type { ActiveTrip, Tracked } from '../fleet/types';
 import { geofenceState } from '../rules/geofence';
 import { phoneApartKm, phoneOf } from '../rules/source';
-import { roadTimes } from './roadTimes';
 import { readTripFixes, readTripLines } from './track';
 
 async function etaOf(
@@ -23,7 +23,7 @@ async function etaOf(
   to: Point,
 ): Promise<CurrentTrip['eta']> {
   const { citySpeedKmh } = await readOrganisation(db, orgId);
-  const [road] = await roadTimes(maps, [from], to, citySpeedKmh);
+  const [road] = await timeDrives(maps, [from], [to], citySpeedKmh);
   if (road) return { ...road, source: 'road' };
   const [estimate] = estimateRoute([from, to], citySpeedKmh, '').legs;
   return estimate ? { ...estimate, source: 'estimate' } : null;
