@@ -29,7 +29,8 @@ export function advanceOn({ fareFinal, paid }: Pick<Booking, 'fareFinal' | 'paid
   return fareFinal === null ? paid : 0;
 }
 
-const totalOf = (costs: Booking['costs']) => costs.reduce((sum, { amount }) => sum + amount, 0);
+/** A phone may hold a trip from before there were costs. */
+const totalOf = (costs: Booking['costs'] = []) => costs.reduce((sum, { amount }) => sum + amount, 0);
 
 /** A toll added or taken off after Dropped moves the final fare by itself alone, so any adjustment stands. */
 export function finalFareWith(

@@ -1,9 +1,8 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { lacking } from '@ambufleet/core/api/needs';
 import { balanceOf } from '@ambufleet/core/balance';
+import { fareLinesOf } from '@ambufleet/core/bookingLines';
 import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
-import { computeFare } from '@ambufleet/core/fare';
-import { toLine, type FareLine } from '@ambufleet/core/fareLines';
 import { openHandover } from '@ambufleet/core/handover';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
@@ -57,15 +56,6 @@ export function selectBookings(db: Db) {
 }
 
 export type BookingWithNames = Awaited<ReturnType<typeof selectBookings>>[number];
-
-function fareLinesOf(booking: BookingRecord): FareLine[] {
-  if (booking.status === 'cancelled' && booking.fareFinal !== null)
-    return [toLine({ kind: 'cancellation' }, booking.fareFinal)];
-  const priced = computeFare(booking, booking);
-  if (!priced) return [];
-  const adjustment = (booking.fareFinal ?? priced.fare) - priced.fare;
-  return adjustment ? [...priced.lines, toLine({ kind: 'adjustment' }, adjustment)] : priced.lines;
-}
 
 function handoverOf(row: BookingWithNames): Booking['handover'] {
   const { handover, relievedCrew: crew } = row;

@@ -1,9 +1,11 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
+import type { CostKind } from '@ambufleet/core/api/costs';
 import { emergenciesApi } from '@ambufleet/core/api/emergencies';
 import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { paymentsApi, type Payment, type PaymentMethod } from '@ambufleet/core/api/payments';
 import { receiptsApi } from '@ambufleet/core/api/receipts';
+import { costsApi } from '@ambufleet/core/api/tripCosts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import type { StopMark } from '@ambufleet/core/stopIdentity';
 import { elapsedAtLeast } from './stopwatch';
@@ -14,6 +16,8 @@ export type TripStep =
   | { kind: 'decline'; reason: string }
   | ({ kind: 'arrive' } & StopMark)
   | ({ kind: 'depart'; waitedMs?: number } & StopMark)
+  | { kind: 'addCost'; cost: { id: string; kind: CostKind; amount: number } }
+  | { kind: 'removeCost'; costId: string }
   | { kind: 'sign'; path: string }
   | { kind: 'pay'; amount: number; method: PaymentMethod; reference: string | null };
 
@@ -91,6 +95,10 @@ export async function deliver(api: ApiClient, action: QueuedAction, uptime: numb
       const to = step.kind === 'drop' ? 'dropped' : 'completed';
       return { trip: await api(tripsApi.transition, { ...call, body: { ...body, to } }) };
     }
+    case 'addCost':
+      return { trip: await api(costsApi.add, { ...call, body: { ...step.cost, at } }) };
+    case 'removeCost':
+      return { trip: await api(costsApi.remove, { idempotencyKey, params: { id, costId: step.costId } }) };
     case 'sign':
       await api(receiptsApi.sign, { ...call, body: { ...body, path: step.path } });
       return {};

@@ -1,5 +1,7 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
-import { balanceOf, isOwing } from '@ambufleet/core/balance';
+import type { Cost } from '@ambufleet/core/api/costs';
+import { balanceOf, finalFareWith, isOwing } from '@ambufleet/core/balance';
+import { fareLinesOf } from '@ambufleet/core/bookingLines';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { computeFare } from '@ambufleet/core/fare';
 import { findStop } from '@ambufleet/core/stopIdentity';
@@ -33,12 +35,25 @@ function departed(trip: Booking, seq: number, at: string, waitedMs: number | und
   return carriedOn(stamped({ ...trip, stops }, seq, 'leftAt', at));
 }
 
-function withBalance(trip: Booking): Booking {
+function withBalance(trip: Booking, least = -Infinity): Booking {
   const owed = balanceOf(trip);
   if (owed === null) return trip;
-  // The server holds any excess for review.
-  const balance = Math.max(0, owed);
-  return { ...trip, balance, status: balance === 0 && trip.status === 'dropped' ? 'completed' : trip.status };
+  const balance = Math.max(least, owed);
+  return { ...trip, balance, status: balance <= 0 && trip.status === 'dropped' ? 'completed' : trip.status };
+}
+
+/** A trip that the first release saved on the phone lacks them. */
+export function costsOf({ costs = [] }: Partial<Booking>): Cost[] {
+  return costs;
+}
+
+/** `cost` takes the place of any with that id, which the server's copy has if only its answer was lost. */
+function withCost(trip: Booking, id: string, cost?: Cost): Booking {
+  const costs = costsOf(trip)
+    .filter((other) => other.id !== id)
+    .concat(cost ?? []);
+  const changed = { ...trip, costs, fareFinal: finalFareWith(trip, costs) };
+  return withBalance({ ...changed, fareLines: fareLinesOf(changed) });
 }
 
 function dropped(trip: Booking, at: string): Booking {
@@ -74,8 +89,13 @@ export function applyAction(trip: Booking, action: QueuedAction): Booking {
       return trip.status === 'picked_up' ? dropped(trip, at) : trip;
     case 'pay': {
       const billed = step.method === 'billed' ? trip.billed + step.amount : trip.billed;
-      return withBalance({ ...trip, paid: trip.paid + step.amount, billed });
+      // The server holds any excess for review, so it is not owed back.
+      return withBalance({ ...trip, paid: trip.paid + step.amount, billed }, Math.min(0, trip.balance ?? 0));
     }
+    case 'addCost':
+      return withCost(trip, step.cost.id, { ...step.cost, addedBy: action.userId, at: action.at });
+    case 'removeCost':
+      return withCost(trip, step.costId);
     case 'sign':
     case 'complete':
       return trip;

@@ -1,5 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
-import { leftToCollect } from '@ambufleet/core/balance';
+import { advanceOn, expectedBalance, leftToCollect } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { useDispatch } from 'react-redux';
 import { reviewDismissed } from '../../data/offline/slices';
@@ -39,7 +39,7 @@ export function ReviewEndings() {
 /** So that nobody is asked twice for money which the office has yet to count. */
 export function AlreadyPaidNotice({ trip }: { trip: Booking }) {
   const t = useT();
-  if (!trip.inReview || trip.balance === 0) return null;
+  if (!trip.inReview || (trip.balance ?? 1) <= 0) return null;
   const rest = leftToCollect(trip);
   return (
     <Notice
@@ -47,6 +47,25 @@ export function AlreadyPaidNotice({ trip }: { trip: Booking }) {
       title={t('payment.alreadyPaid', { amount: formatRupees(trip.inReview) })}
       message={
         rest > 0 ? t('payment.collectOnly', { amount: formatRupees(rest) }) : t('payment.collectNothing')
+      }
+    />
+  );
+}
+
+/** Before there is a final fare, so that nobody is asked for the whole of it. */
+export function AdvanceNotice({ trip }: { trip: Booking }) {
+  const t = useT();
+  if (advanceOn(trip) === 0) return null;
+  const rest = expectedBalance(trip);
+  return (
+    <Notice
+      title={t('fare.advancePaid')}
+      message={
+        rest === null
+          ? t('fare.balanceLater')
+          : rest > 0
+            ? t('fare.balanceSoFar', { amount: formatRupees(rest) })
+            : t('fare.noBalanceSoFar')
       }
     />
   );

@@ -2,6 +2,7 @@ import { formatRupees } from '@ambufleet/core/money';
 import { REVIEW_REASONS, type ReviewReason } from '@ambufleet/core/reviewReasons';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useDispatch } from 'react-redux';
+import { nameCost } from '../../components/bookings/CostRow';
 import {
   selectSetbacks,
   selectUnsent,
@@ -56,7 +57,10 @@ function SetbackNotice({ action, outcome, message, problem = { code: 'unknown', 
       title={
         payment
           ? t(outcome === 'review' ? 'queue.paymentInReview' : 'queue.paymentRefused', payment)
-          : t('queue.stepRefused', { ...entry, step: t(`step.${step.kind}`) })
+          : t('queue.stepRefused', {
+              ...entry,
+              step: step.kind === 'addCost' ? nameCost(step.cost) : t(`step.${step.kind}`),
+            })
       }
       message={outcome === 'review' ? t(`reviewReason.${reviewReasonOf(message)}`) : describeRefusal(problem)}
       action={

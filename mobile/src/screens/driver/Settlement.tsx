@@ -1,4 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { isOwing } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { waitsToConfirm } from '@ambufleet/core/waiting';
 import FileClock from 'lucide-react-native/icons/file-clock';
@@ -27,6 +28,8 @@ import { SignatureDialog } from './SignatureDialog';
 
 function FareCard({ trip }: { trip: Booking }) {
   const t = useT();
+  // With money already paid, the whole fare beside the balance would be asked for by mistake.
+  const [folded, setFolded] = useState(trip.paid > 0 && isOwing(trip));
   if (trip.fareFinal === null || trip.balance === null) {
     return (
       <Notice
@@ -43,17 +46,24 @@ function FareCard({ trip }: { trip: Booking }) {
     <Card>
       <Text variant="eyebrow">{trip.balance > 0 ? t('fare.toCollect') : t('fare.nothingLeft')}</Text>
       <Text variant="figure">{trip.balance > 0 ? formatRupees(trip.balance) : t('fare.settled')}</Text>
-      {trip.fareLines.map((line, index) => (
-        <Fact key={index} label={describeFareLine(trip, line)}>
-          {formatRupees(line.amount)}
-        </Fact>
-      ))}
-      <Fact strong label={t('fare.total')}>
-        {formatRupees(trip.fareFinal)}
-      </Fact>
-      {trip.paid > billed && <Fact label={t('fare.paid')}>{formatRupees(trip.paid - billed)}</Fact>}
-      {billed > 0 && <Fact label={t('fare.billed')}>{formatRupees(billed)}</Fact>}
-      {trip.writtenOff > 0 && <Fact label={t('fare.writtenOff')}>{formatRupees(trip.writtenOff)}</Fact>}
+      {trip.balance < 0 && <Text>{t('fare.officeRefunds', { amount: formatRupees(-trip.balance) })}</Text>}
+      {folded ? (
+        <Button kind="secondary" size="small" label={t('fare.showLines')} onPress={() => setFolded(false)} />
+      ) : (
+        <>
+          {trip.fareLines.map((line, index) => (
+            <Fact key={index} label={describeFareLine(trip, line)}>
+              {formatRupees(line.amount)}
+            </Fact>
+          ))}
+          <Fact strong label={t('fare.total')}>
+            {formatRupees(trip.fareFinal)}
+          </Fact>
+          {trip.paid > billed && <Fact label={t('fare.paid')}>{formatRupees(trip.paid - billed)}</Fact>}
+          {billed > 0 && <Fact label={t('fare.billed')}>{formatRupees(billed)}</Fact>}
+          {trip.writtenOff > 0 && <Fact label={t('fare.writtenOff')}>{formatRupees(trip.writtenOff)}</Fact>}
+        </>
+      )}
     </Card>
   );
 }
@@ -98,7 +108,12 @@ export function Settlement({ trip }: { trip: Booking }) {
           {receipt?.payments.map((payment) => (
             <Fact
               key={payment.id}
-              label={dotted(payment.receiptNumber, t(`method.${payment.method}`), payment.reference)}
+              label={dotted(
+                payment.receiptNumber,
+                payment.kind !== 'fare' && t(`fare.${payment.kind}`),
+                t(`method.${payment.method}`),
+                payment.reference,
+              )}
             >
               {formatRupees(payment.amount)}
             </Fact>

@@ -12,9 +12,10 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
+import { Costs } from './Costs';
 import { Journey } from './Journey';
 import { LatestMessage } from './LatestMessage';
-import { AlreadyPaidNotice } from './MoneyNotices';
+import { AdvanceNotice, AlreadyPaidNotice } from './MoneyNotices';
 import { NextStepButtons } from './NextStepButtons';
 import { QueueNotices } from './QueueNotices';
 import { Settlement } from './Settlement';
@@ -60,6 +61,8 @@ export function TripScreen() {
             <LatestMessage />
             {trip && <AlreadyPaidNotice trip={trip} />}
             {next && ('stop' in next ? <Journey trip={trip} stop={next.stop} /> : <Settlement trip={trip} />)}
+            {trip && <AdvanceNotice trip={trip} />}
+            {held && !isIncoming(held) && <Costs trip={held} />}
             {next && 'stop' in next && <SharingRequest />}
             {trip && <ErasureNotice booking={trip} />}
             {!trip && (

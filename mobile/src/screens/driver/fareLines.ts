@@ -6,6 +6,7 @@ import { inEnglish, t } from '../../text/i18n';
 
 /** In English it is the line's own label, as the receipt prints it. */
 export function describeFareLine({ rateCard }: Booking, { kind, label, amount }: FareLine): string {
+  if (!inEnglish() && (kind === 'toll' || kind === 'parking')) return t(`cost.${kind}`);
   if (inEnglish() || !rateCard) return label;
   const { includedKm, perKm, waitingPerMin } = rateCard;
   switch (kind) {
