@@ -12,7 +12,7 @@ import { toastError } from '../ui/toast';
 export function ReceiptButton({
   bookingId,
   ...look
-}: { bookingId: string } & Pick<ButtonProps, 'kind' | 'size'>) {
+}: { bookingId: string } & Pick<ButtonProps, 'kind' | 'size' | 'style'>) {
   const t = useT();
   const print = useMutation({
     mutationFn: async () => printDocument(receiptDocument(await readReceipt(bookingId))),

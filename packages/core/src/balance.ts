@@ -24,6 +24,10 @@ export function refundOwed(booking: Sums): number {
   return Math.max(0, -(balanceOf(booking) ?? 0));
 }
 
+export function takesAdvance({ status, fareFinal }: Pick<Booking, 'status' | 'fareFinal'>): boolean {
+  return fareFinal === null && status !== 'cancelled';
+}
+
 /** What is held for a trip that has no final fare yet. */
 export function advanceOn({ fareFinal, paid }: Pick<Booking, 'fareFinal' | 'paid'>): number {
   return fareFinal === null ? paid : 0;

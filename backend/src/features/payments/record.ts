@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Received } from '@ambufleet/core/api/endpoint';
 import { MAX_PAISE } from '@ambufleet/core/api/fields';
 import type { paymentsApi } from '@ambufleet/core/api/payments';
-import { balanceOf } from '@ambufleet/core/balance';
+import { balanceOf, takesAdvance } from '@ambufleet/core/balance';
 import { possibleOriginals } from '@ambufleet/core/duplicatePayment';
 import { formatRupees } from '@ambufleet/core/money';
 import { REVIEW_REASONS } from '@ambufleet/core/reviewReasons';
@@ -57,8 +57,7 @@ export async function applyToBooking(
 
 /** Money that reaches the desk before there is a final fare. A driver collects only balances. */
 function isAdvance({ record, caller }: LockedBooking, { method }: PaymentInput): boolean {
-  const awaitsFare = record.fareFinal === null && record.status !== 'cancelled';
-  return awaitsFare && method !== 'billed' && caller.actor.role !== 'driver';
+  return takesAdvance(record) && method !== 'billed' && caller.actor.role !== 'driver';
 }
 
 /** It is no step of the trip, so it leaves `lastMilestoneAt`, which would hold back the times of a driver with no signal. */

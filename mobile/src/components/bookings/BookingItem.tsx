@@ -29,7 +29,10 @@ function Trouble({ booking, now }: { booking: Booking; now: number }) {
   if (needsDrop(booking) && (booking.dropAskedAt || booking.pickedUpAt))
     return <Badge tone="red" icon={Hospital} label="Drop needed" />;
   return booking.balance ? (
-    <Badge tone="amber" label={`${formatRupees(booking.balance)} to collect`} />
+    <Badge
+      tone="amber"
+      label={`${formatRupees(Math.abs(booking.balance))} to ${booking.balance > 0 ? 'collect' : 'refund'}`}
+    />
   ) : null;
 }
 

@@ -43,7 +43,7 @@ export function fareOf({ fareFinal, fareQuoted }: Booking): string {
 export function whoTook(payment: Payment): string {
   const { collectedBy, collectedByName, recordedBy, recordedByName, reversesId, method } = payment;
   if (reversesId || method === 'billed') return recordedByName;
-  return `Taken by ${collectedByName}${recordedBy === collectedBy ? '' : `, recorded by ${recordedByName}`}`;
+  return `${payment.kind === 'refund' ? 'Paid' : 'Taken'} by ${collectedByName}${recordedBy === collectedBy ? '' : `, recorded by ${recordedByName}`}`;
 }
 
 /** Up to the first comma that follows a word, so that a house number keeps its street. */

@@ -1,6 +1,8 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { candidatesApi } from '@ambufleet/core/api/candidates';
+import { paymentsApi } from '@ambufleet/core/api/payments';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { takesAdvance } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { isMeasured } from '@ambufleet/core/priceTerms';
 import { awaitsDrop } from '@ambufleet/core/stops';
@@ -10,12 +12,16 @@ import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { AssignSheet } from '../../components/assign/AssignSheet';
 import { CandidateList } from '../../components/assign/CandidateList';
 import { EmergencyBadge } from '../../components/bookings/EmergencyBadge';
+import { AdvanceDialog } from '../../components/bookings/paymentDialogs';
+import { nameBooking } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
+import { ReceiptButton } from '../../components/ReceiptButton';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useBooking, useSeries } from '../../data/queries/bookings';
 import { useMay, useProfile } from '../../data/session/useProfile';
@@ -25,6 +31,7 @@ import { formatTripTime, shareMessage } from '../../text/shareMessage';
 import { color, corner, gap } from '../../theme';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { DialogSubject } from '../../ui/dialogSubject';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { shareText } from '../../ui/shareText';
@@ -85,14 +92,18 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
   const { organisation } = useProfile();
   const [isAssigning, setAssigning] = useState(false);
   const canAssign = useMay()(candidatesApi.list) && status === 'pending';
+  const [isTakingAdvance, setTakingAdvance] = useState(false);
+  const canTakeAdvance = useMay()(paymentsApi.create) && takesAdvance(booking);
   const isStranded = canAssign && isUrgent(booking);
   const message = shareMessage(organisation, trips);
 
   const assign = () => setAssigning(true);
+  const takeAdvance = () => setTakingAdvance(true);
   const share = () => shareText(message);
   const bookReturn = () => goInstead('NewBooking', { returnOf: id });
   const bookAnother = () => goInstead('NewBooking');
   useShortcut('a', assign, canAssign);
+  useShortcut('p', takeAdvance, canTakeAdvance);
   useShortcut('c', share);
   useShortcut('r', bookReturn);
   useShortcut('n', bookAnother);
@@ -112,6 +123,20 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
       )}
       <CodePanel booking={booking} />
       {canAssign && !isStranded && <Button size="large" icon={Ambulance} label="Assign" onPress={assign} />}
+      {(canTakeAdvance || booking.paid > 0) && (
+        <Row wrap>
+          {canTakeAdvance && (
+            <Button
+              kind="secondary"
+              style={styles.grow}
+              icon={Wallet}
+              label="Take advance"
+              onPress={takeAdvance}
+            />
+          )}
+          {booking.paid > 0 && <ReceiptButton bookingId={id} style={styles.grow} />}
+        </Row>
+      )}
       <Card title="Message for the caller">
         <Text selectable>{message}</Text>
         <Button kind={canAssign ? 'secondary' : 'dark'} {...SHARE} onPress={share} />
@@ -142,8 +167,19 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
         />
       </Row>
       <ShortcutHints
-        hints={{ ...(canAssign && { A: 'assign' }), C: 'copy message', R: 'return trip', N: 'new booking' }}
+        hints={{
+          ...(canAssign && { A: 'assign' }),
+          ...(canTakeAdvance && { P: 'advance' }),
+          C: 'copy message',
+          R: 'return trip',
+          N: 'new booking',
+        }}
       />
+      {isTakingAdvance && (
+        <DialogSubject value={nameBooking(booking)}>
+          <AdvanceDialog booking={booking} onClose={() => setTakingAdvance(false)} />
+        </DialogSubject>
+      )}
       <AssignSheet bookingId={isAssigning ? id : null} onClose={() => setAssigning(false)} />
     </>
   );

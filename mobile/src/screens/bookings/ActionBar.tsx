@@ -1,5 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { refundOwed } from '@ambufleet/core/balance';
 import { CODE_TRIES } from '@ambufleet/core/bookingStatus';
+import { formatRupees } from '@ambufleet/core/money';
 import { SECOND } from '@ambufleet/core/time';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Phone from 'lucide-react-native/icons/phone';
@@ -53,7 +55,7 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
   const [moreOpen, setMoreOpen] = useState(false);
   const actions = actionsFor(booking, role);
   const locked = isCodeLocked(booking);
-  const inNotices: Action[] = ['price', 'setDrop', 'moveHandover'];
+  const inNotices: Action[] = ['price', 'refund', 'setDrop', 'moveHandover'];
   if (locked) inNotices.push('reissue');
   const listed = actions.filter((action) => !inNotices.includes(action));
   const buttons = listed.slice(0, isPhone ? 2 : 3);
@@ -88,6 +90,14 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
           title="Code entry is locked"
           message={`${CODE_TRIES} wrong codes were entered. A dispatcher can issue a new one.`}
           action={button('reissue')}
+        />
+      )}
+      {refundOwed(booking) > 0 && (
+        <Notice
+          tone="amber"
+          title={`${formatRupees(refundOwed(booking))} to refund`}
+          message={`${formatRupees(booking.paid)} has been paid, and ${booking.fareFinal ? formatRupees(booking.fareFinal) : 'nothing'} is charged.`}
+          action={button('refund')}
         />
       )}
       <LacksNotice booking={booking} />

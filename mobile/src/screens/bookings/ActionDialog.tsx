@@ -1,12 +1,12 @@
 import type { ComponentType } from 'react';
 import { AssignSheet } from '../../components/assign/AssignSheet';
+import { AdvanceDialog, PaymentDialog, RefundDialog } from '../../components/bookings/paymentDialogs';
 import { CorrectionDialog } from '../../components/correction/CorrectionDialog';
 import { Dialog } from '../../ui/Dialog';
 import type { Action } from './actions';
 import { ChangeDropDialog } from './dialogs/ChangeDropDialog';
-import { AdjustFareDialog, PriceDialog, WriteOffDialog } from './dialogs/moneyDialogs';
+import { AdjustFareDialog, CostDialog, PriceDialog, WriteOffDialog } from './dialogs/moneyDialogs';
 import { MoveHandoverDialog } from './dialogs/MoveHandoverDialog';
-import { PaymentDialog } from './dialogs/PaymentDialog';
 import type { BookingDialogProps } from './dialogs/props';
 import { SetDropDialog } from './dialogs/SetDropDialog';
 import { StandInDialog } from './dialogs/StandInDialog';
@@ -34,6 +34,10 @@ const DIALOGS: Partial<Record<Action, ComponentType<BookingDialogProps>>> = {
   moveHandover: MoveHandoverDialog,
   replay: ReplayDialog,
   pay: PaymentDialog,
+  advance: AdvanceDialog,
+  refund: RefundDialog,
+  addCost: CostDialog,
+  keepCharge: AdjustFareDialog,
   price: PriceDialog,
   standIn: StandInDialog,
   unassign: UnassignDialog,

@@ -22,6 +22,7 @@ const VIEWS = [
   { value: '', label: 'All' },
   { value: 'open', label: 'Open' },
   { value: 'owing', label: 'Money owed' },
+  { value: 'refundOwed', label: 'To refund' },
   ...BOOKING_STATUSES.map((value) => ({ value, label: STATUS_NAMES[value] })),
   { value: 'completedToday', label: 'Completed today' },
 ];
@@ -34,6 +35,7 @@ export function filterOf(
   const shared = { hospitalId, from, to, q: search || undefined };
   if (view === 'open') return { ...shared, status: OPEN_STATUSES };
   if (view === 'owing') return { ...shared, owing: true };
+  if (view === 'refundOwed') return { ...shared, refundOwed: true };
   if (view === 'completedToday') return { ...shared, completedFrom: istDay(now) };
   const status = BOOKING_STATUSES.find((known) => known === view);
   return { ...shared, status, order: status === 'pending' ? 'due' : undefined };

@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Role } from '@ambufleet/core/api/endpoint';
+import { refundOwed, takesAdvance } from '@ambufleet/core/balance';
 import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
 import { openHandover } from '@ambufleet/core/handover';
 import Ambulance from 'lucide-react-native/icons/ambulance';
@@ -9,6 +10,7 @@ import CircleOff from 'lucide-react-native/icons/circle-off';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FilePen from 'lucide-react-native/icons/file-pen-line';
 import Hand from 'lucide-react-native/icons/hand';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -17,6 +19,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Scale from 'lucide-react-native/icons/scale';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { isFarePending, needsDrop } from '../../components/bookings/standing';
@@ -25,12 +28,16 @@ import { isFarePending, needsDrop } from '../../components/bookings/standing';
 export const ACTIONS = {
   assign: { label: 'Assign', icon: Ambulance },
   pay: { label: 'Record payment', icon: Wallet },
+  refund: { label: 'Record refund', icon: HandCoins },
+  keepCharge: { label: 'Adjust charge', icon: Scale },
   track: { label: 'Show on map', icon: MapIcon },
   edit: { label: 'Edit', icon: Pencil },
   editSeries: { label: 'Edit', icon: Pencil },
   price: { label: 'Price trip', icon: IndianRupee },
   standIn: { label: 'Act for the driver', icon: Hand },
   correct: { label: 'Correct details', icon: FilePen },
+  advance: { label: 'Take advance', icon: Wallet },
+  addCost: { label: 'Add toll or parking', icon: Ticket },
   unassign: { label: 'Unassign', icon: Undo },
   changeCrew: { label: 'Change crew', icon: Repeat },
   setDrop: { label: 'Set drop', icon: MapPin },
@@ -52,12 +59,17 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
   const { status, fareFinal, balance, stops } = booking;
   const desk = role === 'admin' || role === 'dispatcher';
   const pending = status === 'pending';
+  const cancelled = status === 'cancelled';
   const steering = desk && isActive(status);
   const owed = (balance ?? 0) > 0;
   const mayCancel = desk ? isBeforePickup(status) : pending;
   const offered: Record<Action, boolean> = {
     assign: desk && pending && !booking.paused,
     pay: desk && owed,
+    refund: desk && refundOwed(booking) > 0,
+    keepCharge: desk && cancelled && booking.paid > 0,
+    advance: desk && takesAdvance(booking),
+    addCost: desk && !pending && !cancelled,
     track: steering,
     edit: pending && !booking.seriesId,
     editSeries: pending && !!booking.seriesId,
@@ -73,7 +85,7 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
     replay: desk && booking.droppedAt !== null && stops.length > 0,
     bookAgain: stops.length > 0,
     returnTrip: stops.length > 0 && status !== 'cancelled' && !needsDrop(booking),
-    adjust: desk && fareFinal !== null,
+    adjust: desk && !cancelled && fareFinal !== null,
     writeOff: role === 'admin' && owed,
     cancel: mayCancel && !booking.seriesId,
     cancelSeries: mayCancel && !!booking.seriesId,

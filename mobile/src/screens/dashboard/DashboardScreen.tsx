@@ -109,6 +109,21 @@ export function DashboardScreen() {
                 }
               />
             )}
+            {figures.refundsOwed > 0 && (
+              <Notice
+                tone="amber"
+                title={`${formatRupees(figures.refundsOwed)} to refund`}
+                message={`More was paid than is charged on ${countOf(figures.tripsOwedRefund, 'booking')}.`}
+                action={
+                  <Button
+                    kind="secondary"
+                    size="small"
+                    label="See refunds"
+                    onPress={() => go('Bookings', { status: 'refundOwed' })}
+                  />
+                }
+              />
+            )}
             {figures.setup.booking ? (
               <>
                 {checklist(figures)}

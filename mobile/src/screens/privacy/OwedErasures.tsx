@@ -9,6 +9,7 @@ import { ShowMore } from './ShowMore';
 
 function waitsFor({ status, scheduledAt }: RemainingBooking): string {
   if (status === 'dropped') return 'Erased once paid, billed or written off';
+  if (status === 'completed' || status === 'cancelled') return 'Erased once any refund is recorded';
   return status === 'pending'
     ? `Erased after the trip on ${formatDate(scheduledAt)}, or if cancelled`
     : 'Erased when the trip ends';

@@ -35,7 +35,10 @@ function nameSome(bookings: readonly Pick<RemainingBooking, 'number'>[]): string
 }
 
 function Outcome({ outcome: { logged, anonymised, owed, samePhone } }: { outcome: PatientRequestOutcome }) {
-  const remaining = owed.length > 0 ? `\nStill owed, and erased on ending: ${nameSome(owed)}.` : '';
+  const remaining =
+    owed.length > 0
+      ? `\nStill owed, and erased once ended and any refund is recorded: ${nameSome(owed)}.`
+      : '';
   return (
     <>
       <Notice

@@ -42,8 +42,15 @@ function columnsOf({ subject, figures }: Report): TableColumn<ReportRow>[] {
   ];
 }
 
-function openDebt({ key }: ReportRow): void {
-  if (key === 'total') go('Bookings', { status: 'owing' });
+/** For a report with a row to each booking, the view of Bookings that its total opens. */
+const BOOKING_VIEWS: Partial<Record<ReportName, string>> = {
+  owed: 'owing',
+  refunds: 'refundOwed',
+  advances: 'open',
+};
+
+function openRow(name: ReportName, { key }: ReportRow): void {
+  if (key === 'total') go('Bookings', { status: BOOKING_VIEWS[name] });
   else openBooking(key);
 }
 
@@ -97,7 +104,7 @@ export function ReportsScreen() {
                   columns={columnsOf(report)}
                   rows={[totalRow(report, rows), ...rows]}
                   keyOf={({ key }) => key}
-                  onPress={REPORTS[name].subject === 'Booking' ? openDebt : undefined}
+                  onPress={BOOKING_VIEWS[name] ? (row) => openRow(name, row) : undefined}
                 />
               </>
             )

@@ -1,10 +1,14 @@
+import { COST_NAMES, costInput } from '@ambufleet/core/api/costs';
 import { paise } from '@ambufleet/core/api/fields';
 import { paymentsApi, type Payment } from '@ambufleet/core/api/payments';
+import { costsApi } from '@ambufleet/core/api/tripCosts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { formatRupees } from '@ambufleet/core/money';
 import { fareOf } from '../../../components/bookings/wording';
 import { NumberField } from '../../../ui/NumberField';
+import { optionsOf } from '../../../ui/option';
 import { RupeeField } from '../../../ui/RupeeField';
+import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
 import { EndpointDialog } from './EndpointDialog';
 import type { BookingDialogProps } from './props';
@@ -41,21 +45,47 @@ export function PriceDialog({ booking: { id, source, routeKm }, onClose }: Booki
   );
 }
 
+export function CostDialog({ booking, onClose }: BookingDialogProps) {
+  return (
+    <EndpointDialog
+      endpoint={{ ...costsApi.add, body: costInput }}
+      id={booking.id}
+      defaults={{ kind: 'toll' }}
+      title="Add a toll or parking"
+      description="It comes on top of the fare, at cost. One that the driver has entered with no signal will arrive by itself."
+      saveLabel="Add to fare"
+      done="Added to the fare"
+      onClose={onClose}
+    >
+      {(control) => (
+        <>
+          <SelectField pills control={control} name="kind" label="Paid for" options={optionsOf(COST_NAMES)} />
+          <RupeeField control={control} name="amount" label="Amount" />
+        </>
+      )}
+    </EndpointDialog>
+  );
+}
+
 export function AdjustFareDialog({ booking, onClose }: BookingDialogProps) {
+  const what = booking.status === 'cancelled' ? 'charge' : 'fare';
+  const held = booking.paid - booking.billed;
+  const paid =
+    held > 0 ? ` Of the ${formatRupees(held)} paid, anything above the new ${what} is owed back.` : '';
   return (
     <EndpointDialog
       endpoint={tripsApi.adjustFare}
       id={booking.id}
       defaults={{ fareFinal: booking.fareFinal ?? undefined, reason: '' }}
-      title="Adjust the fare"
-      description={`It is ${fareOf(booking)} now.`}
-      saveLabel="Adjust fare"
-      done="Fare adjusted"
+      title={`Adjust the ${what}`}
+      description={`It is ${fareOf(booking)} now.${paid}`}
+      saveLabel={`Adjust ${what}`}
+      done={what === 'fare' ? 'Fare adjusted' : 'Charge adjusted'}
       onClose={onClose}
     >
       {(control) => (
         <>
-          <RupeeField control={control} name="fareFinal" label="New fare" />
+          <RupeeField control={control} name="fareFinal" label={`New ${what}`} />
           <TextField control={control} name="reason" label="Reason" />
         </>
       )}
@@ -86,17 +116,18 @@ export function WriteOffDialog({ booking: { id, balance }, onClose }: BookingDia
 }
 
 export function ReverseDialog({ payment, onClose }: { payment: Payment; onClose: () => void }) {
+  const what = payment.kind === 'refund' ? 'refund' : 'payment';
   return (
     <EndpointDialog
       endpoint={paymentsApi.reverse}
       id={payment.id}
       defaults={{ reason: '' }}
-      title={`Reverse ${formatRupees(payment.amount)}?`}
-      description={`The payment stays in the books beside its reversal, and the amount is owed again.${
+      title={`Reverse ${formatRupees(Math.abs(payment.amount))}?`}
+      description={`The ${what} stays in the books beside its reversal, and no longer counts.${
         payment.method === 'billed' ? ' If it has been invoiced, the hospital gets a credit note.' : ''
       }`}
-      saveLabel="Reverse payment"
-      done="Payment reversed"
+      saveLabel={`Reverse ${what}`}
+      done={what === 'refund' ? 'Refund reversed' : 'Payment reversed'}
       onClose={onClose}
     >
       {(control) => <TextField control={control} name="reason" label="Reason" />}

@@ -1,9 +1,14 @@
 import { CANCEL_REASONS } from '@ambufleet/core/api/bookingRecord';
 import { choice } from '@ambufleet/core/api/fields';
 import { tripsApi } from '@ambufleet/core/api/trips';
+import { formatRupees } from '@ambufleet/core/money';
+import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { CANCEL_REASON_NAMES } from '../../../components/bookings/wording';
+import { useMay } from '../../../data/session/useProfile';
+import { Notice } from '../../../ui/Notice';
 import { optionsOf } from '../../../ui/option';
+import { RupeeField } from '../../../ui/RupeeField';
 import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
 import { EndpointDialog } from './EndpointDialog';
@@ -15,7 +20,28 @@ const cancelling = {
 };
 const reissuing = { ...tripsApi.reissueCode, body: z.object({}) };
 
-export function CancelDialog({ booking: { id, number, driverName }, onClose }: BookingDialogProps) {
+type Cancelling = typeof cancelling.body;
+
+function ChargeField({
+  control,
+  paid,
+}: {
+  control: Control<z.input<Cancelling>, unknown, z.output<Cancelling>>;
+  paid: number;
+}) {
+  const rest = Math.max(0, paid - (useWatch({ control, name: 'charge' }) || 0));
+  return (
+    <RupeeField
+      control={control}
+      name="charge"
+      label="Charge to keep (optional)"
+      hint={`Of the ${formatRupees(paid)} advance, ${formatRupees(rest)} will be owed back.`}
+    />
+  );
+}
+
+export function CancelDialog({ booking: { id, number, driverName, paid }, onClose }: BookingDialogProps) {
+  const mayCharge = useMay()(tripsApi.adjustFare);
   return (
     <EndpointDialog
       endpoint={cancelling}
@@ -36,6 +62,14 @@ export function CancelDialog({ booking: { id, number, driverName }, onClose }: B
             label="Reason"
             options={optionsOf(CANCEL_REASON_NAMES)}
           />
+          {paid > 0 &&
+            (mayCharge ? (
+              <ChargeField control={control} paid={paid} />
+            ) : (
+              <Notice
+                message={`The advance of ${formatRupees(paid)} will be owed back, less any charge that the operator keeps.`}
+              />
+            ))}
           <TextField control={control} name="note" label="Note (optional)" />
         </>
       )}

@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { seriesApi } from '@ambufleet/core/api/series';
+import { formatRupees } from '@ambufleet/core/money';
 import type { Reach } from '@ambufleet/core/series';
 import { useState } from 'react';
 import { describeLeftAlone, describeTrips } from '../../../components/bookings/seriesWording';
@@ -25,6 +26,7 @@ function CancelTripsDialog({ booking, reach, onClose }: BookingDialogProps & { r
     onSuccess: ({ items }) =>
       tellOutcome(items, tripIds, 'cancelled', ({ status }) => status === 'cancelled'),
   });
+  const advances = reach.trips.reduce((sum, { paid }) => sum + paid, 0);
   const count = countOf(tripIds.length, 'trip');
   return (
     <FormDialog
@@ -36,6 +38,12 @@ function CancelTripsDialog({ booking, reach, onClose }: BookingDialogProps & { r
       onClose={onClose}
     >
       {reach.leftAlone.length > 0 && <Notice message={describeLeftAlone(reach.leftAlone)} />}
+      {advances > 0 && (
+        <Notice
+          tone="amber"
+          message={`${formatRupees(advances)} paid in advance will be owed back. To keep a charge, adjust it on that trip afterwards.`}
+        />
+      )}
       <SelectField
         pills
         control={form.control}
