@@ -3,18 +3,23 @@ import type { Organisation } from '@ambufleet/core/api/organisation';
 import { isBeforePickup } from '@ambufleet/core/bookingStatus';
 import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
+import { isPaused } from '@ambufleet/core/series';
 import { formatIst } from '@ambufleet/core/time';
 import { tellFare } from './fareMessage';
 
-export function formatTripTime(scheduledAt: string): string {
-  return formatIst(scheduledAt, 'ddd D MMM, h:mm a');
+export function formatTripTime({ scheduledAt, whenReady }: Booking): string {
+  return formatIst(scheduledAt, whenReady ? 'ddd D MMM, [when ready]' : 'ddd D MMM, h:mm a');
 }
 
 /** For the caller. It may be forwarded or read on a locked screen, so it names no patient and no condition. */
 export function shareMessage({ name, phone }: Organisation, booked: readonly Booking[]): string {
   const questions = phone && `Questions? Call ${formatPhone(phone)}.`;
   const standing = booked.filter(({ status }) => status !== 'cancelled');
-  const toCome = standing.filter(({ status }) => isBeforePickup(status));
+  const toCome = standing.filter(({ status, paused }) => isBeforePickup(status) && !paused);
+  if (toCome.length === 0 && standing.some(isPaused))
+    return [`${name}: your trips are paused. Tell us when they should start again.`, questions]
+      .filter(Boolean)
+      .join('\n');
   const trips = toCome.length > 0 ? toCome : standing.slice(-1);
   const [first] = trips;
   if (!first) {
@@ -29,7 +34,7 @@ export function shareMessage({ name, phone }: Organisation, booked: readonly Boo
       ? ''
       : `, ${trip.fareQuoted === null ? 'fare to be confirmed' : formatRupees(trip.fareQuoted)}`;
   const each = trips.some(ownFare) ? ' a trip unless shown below' : ' a trip';
-  const time = scheduledAt > createdAt ? ` for ${formatTripTime(scheduledAt)}` : '';
+  const time = scheduledAt > createdAt ? ` for ${formatTripTime(first)}` : '';
   return [
     isSeries
       ? `${name}: ${trips.length} trips are booked.`
@@ -37,10 +42,10 @@ export function shareMessage({ name, phone }: Organisation, booked: readonly Boo
     tellFare(first, isSeries ? each : ''),
     ...(isSeries
       ? [
-          "Give the driver that day's code at pickup:",
+          "Give the driver that trip's code at pickup:",
           ...trips.map(
             (trip) =>
-              `${formatTripTime(trip.scheduledAt)}: ${trip.number}, code ${trip.code}${ownFare(trip)}`,
+              `${formatTripTime(trip)}${trip.returnOf ? ' (return)' : ''}: ${trip.number}, code ${trip.code}${ownFare(trip)}`,
           ),
         ]
       : [code && `Give the driver code ${code} at pickup.`]),

@@ -77,7 +77,7 @@ function CodePanel({ booking }: { booking: Booking }) {
           patientName,
           VEHICLE_TYPE_NAMES[vehicleType],
           isMeasured(booking) && `${routeKm} km`,
-          scheduledAt > createdAt && formatTripTime(scheduledAt),
+          scheduledAt > createdAt && formatTripTime(booking),
         )}
         {'\n'}
         {stops.map(({ address }) => address.split(', ')[0]).join(' → ')}
@@ -91,7 +91,7 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
   const { id, status, regNumber } = booking;
   const { organisation } = useProfile();
   const [isAssigning, setAssigning] = useState(false);
-  const canAssign = useMay()(candidatesApi.list) && status === 'pending';
+  const canAssign = useMay()(candidatesApi.list) && status === 'pending' && !booking.paused;
   const [isTakingAdvance, setTakingAdvance] = useState(false);
   const canTakeAdvance = useMay()(paymentsApi.create) && takesAdvance(booking);
   const isStranded = canAssign && isUrgent(booking);

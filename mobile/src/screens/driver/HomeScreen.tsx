@@ -60,6 +60,7 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
       <Text tone="muted">
         {dotted(
           trip.planned && t('home.pickupAt', { when: formatWhen(trip.scheduledAt, now) }),
+          trip.seriesId && t(trip.returnOf ? 'home.seriesReturn' : 'home.series'),
           t(`vehicleType.${trip.vehicleType}`),
           trip.routeKm !== null && t('home.km', { km: trip.routeKm }),
           trip.condition,

@@ -48,6 +48,7 @@ export function BookingDetails({ query, now, onVehicle, onClose }: BookingDetail
                 {dotted(
                   booking.stops.length > 0 &&
                     `To ${dropOf(booking.stops)?.address ?? 'a drop still to be set'}`,
+                  booking.seriesId && (booking.returnOf ? 'Return in a series' : 'Part of a series'),
                   booking.condition,
                 )}
               </Text>

@@ -136,6 +136,8 @@ export const en = {
     tab: 'Trips',
     newTrip: 'New trip {{number}}',
     currentTrip: 'Current trip {{number}}',
+    series: 'Regular trip',
+    seriesReturn: 'Regular trip, return',
     pickupAt: 'Pickup {{when}}',
     km: '{{km, number}} km',
     continueTrip: 'Continue trip',

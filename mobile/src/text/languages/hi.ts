@@ -134,6 +134,8 @@ export const hi: Catalogue = {
     tab: 'ट्रिप',
     newTrip: 'नई ट्रिप {{number}}',
     currentTrip: 'चालू ट्रिप {{number}}',
+    series: 'नियमित ट्रिप',
+    seriesReturn: 'नियमित ट्रिप, वापसी',
     pickupAt: 'पिकअप {{when}}',
     km: '{{km, number}} किमी',
     continueTrip: 'ट्रिप जारी रखें',
