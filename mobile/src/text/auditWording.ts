@@ -5,6 +5,7 @@ import { BOOKING_STATUSES } from '@ambufleet/core/bookingStatus';
 const ACTION_NAMES: Record<string, string> = {
   accepted: 'Trip accepted',
   declined: 'Declined by the driver',
+  drop_restored: 'Change of drop undone: the driver ended at the earlier one',
   picked_up: 'Patient picked up',
   dropped: 'Patient dropped',
   patient_ready: 'Patient is ready',

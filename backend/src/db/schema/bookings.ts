@@ -47,6 +47,20 @@ export const onPause = sql`(paused and status = 'pending')`;
 /** Neither paused nor waiting for the patient's word, so its time means what it says. */
 export const wanted = sql`not (paused or when_ready)`;
 
+/** A drop that the desk changed on the way, with what priced it. A phone with no signal may have ended the trip there. */
+export interface FormerDrop {
+  stop: Stop;
+  changedAt: string;
+  diversions: Diversion[] | null;
+  routeKm: number | null;
+  source: (typeof DISTANCE_SOURCES)[number] | null;
+  routePolyline: string | null;
+  onRoads: boolean;
+  legs: Leg[];
+  fixedPrice: FixedPrice | null;
+  agreedFare: number | null;
+}
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -82,6 +96,8 @@ export const bookings = pgTable(
     pickupDriverId: userReference(),
     handover: jsonb().$type<Handover>(),
     diversions: jsonb().$type<Diversion[]>(),
+    /** Oldest first, and only until Dropped. */
+    formerDrops: jsonb().$type<FormerDrop[]>(),
 
     codeNonce: text().notNull(),
     codeHash: text().notNull(),

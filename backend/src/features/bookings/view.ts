@@ -26,6 +26,7 @@ export const NO_PATIENT_DATA = {
   routePolyline: null,
   handover: null,
   diversions: null,
+  formerDrops: null,
 } satisfies Partial<BookingRecord>;
 
 type RelievedCrew = Pick<NonNullable<Booking['handover']>, 'regNumber' | 'driverName' | 'driverPhone'>;

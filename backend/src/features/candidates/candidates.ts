@@ -1,6 +1,7 @@
-import type { Candidate, CandidateWarning, PassedOver } from '@ambufleet/core/api/candidates';
+import type { Candidate, CandidateWarning, PassedOver, Spare } from '@ambufleet/core/api/candidates';
 import { lacking } from '@ambufleet/core/api/needs';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { isActive } from '@ambufleet/core/bookingStatus';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
 import { mayStandIn } from '@ambufleet/core/upgrades';
@@ -13,6 +14,7 @@ import { phoneApartKm, phoneOf } from '../tracking/rules/source';
 
 const MOST_PASSED_OVER = 5;
 const MOST_BIGGER = 2;
+const MOST_SPARES = 3;
 const PHONE_SILENT_AFTER = 2 * MINUTE;
 /** Boarding the patient, and handing them over. */
 const MINUTES_AT_STOPS = 20;
@@ -58,7 +60,7 @@ export function rankVehicles(
   booking: BookingRecord,
   target: Point | null,
   now: number,
-): { offered: Ranked[]; bigger: Ranked[]; notOffered: PassedOver[] } {
+): { offered: Ranked[]; bigger: Ranked[]; spares: Spare[]; notOffered: PassedOver[] } {
   const offered: Ranked[] = [];
   const bigger: Ranked[] = [];
   const blocked: (Ranked & { obstacle: Obstacle })[] = [];
@@ -74,15 +76,23 @@ export function rankVehicles(
   }
   offered.sort(nearestFirst);
   bigger.sort(nearestFirst);
+  const spares = blocked
+    .filter(({ obstacle }) => isActive(booking.status) && obstacle.reason === 'no_driver')
+    .sort(nearestFirst)
+    .slice(0, MOST_SPARES);
   // With nothing to offer, a vehicle of the right type is worth explaining wherever it is.
   const isWorthExplaining = ({ km, obstacle }: (typeof blocked)[number]) =>
     km === null
       ? offered.length === 0 && obstacle.reason !== 'other_type'
       : km < (offered[0]?.km ?? Infinity);
-  const nearer = blocked.filter(isWorthExplaining).sort(nearestFirst).slice(0, MOST_PASSED_OVER);
+  const nearer = blocked
+    .filter((ranked) => !spares.includes(ranked) && isWorthExplaining(ranked))
+    .sort(nearestFirst)
+    .slice(0, MOST_PASSED_OVER);
   return {
     offered,
     bigger,
+    spares: spares.map(describe),
     notOffered: nearer.map((ranked) => ({ ...describe(ranked), ...ranked.obstacle })),
   };
 }

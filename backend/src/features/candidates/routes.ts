@@ -36,6 +36,7 @@ export const candidatesRoutes: Feature = (host) => {
     return {
       items: ranking.offered.map(present),
       bigger: bigger.map(present),
+      spares: ranking.spares,
       notOffered: ranking.notOffered,
       target,
     };

@@ -52,6 +52,16 @@ export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
     cause: 'The driver has asked where to take the patient. Open the booking to set the drop.',
     usualNotes: ['Called the driver', 'Asking the hospital'],
   },
+  relief_declined: {
+    icon: PhoneMissed,
+    cause: 'The patient is still waiting. Open the booking and change the crew.',
+    usualNotes: ['Sent another vehicle', 'Called the driver'],
+  },
+  earlier_drop: {
+    icon: Hospital,
+    cause: 'The driver had not seen the change of drop. The trip is billed to where it ended.',
+    usualNotes: ['Told the hospital', 'Booked a transfer'],
+  },
   unaccepted: {
     icon: PhoneMissed,
     cause: 'No answer for a minute. Call the driver, or send another vehicle.',

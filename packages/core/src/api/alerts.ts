@@ -12,6 +12,8 @@ export const ALERT_KINDS = [
   'unaccepted',
   'sos',
   'drop_needed',
+  'relief_declined',
+  'earlier_drop',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
@@ -25,6 +27,8 @@ const ALERT_NAMES: Record<AlertKind, string> = {
   unaccepted: 'Trip not accepted',
   sos: 'SOS',
   drop_needed: 'Driver needs the drop',
+  relief_declined: 'Relief declined',
+  earlier_drop: 'Dropped at the earlier drop',
 };
 
 export function alertName(kind: AlertKind, vehicleType: string | null): string {

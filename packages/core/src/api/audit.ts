@@ -52,6 +52,7 @@ export const AUDIT_ACTIONS = [
   'drop_asked',
   'drop_set',
   'drop_changed',
+  'drop_restored',
   'dropped',
   'signed',
   'completed',

@@ -54,6 +54,8 @@ export const handover = z.object({
   driverId: id,
   /** When the present relief was sent. */
   calledAt: timestamp,
+  /** When they said that they cannot go. They hold the trip until the desk sends another. */
+  declinedAt: timestamp.optional(),
   doneAt: timestamp.nullable(),
 });
 export type Handover = z.output<typeof handover>;

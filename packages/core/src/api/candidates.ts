@@ -40,6 +40,8 @@ export const candidate = nearbyVehicle.extend({
 });
 export type Candidate = z.output<typeof candidate>;
 
+export type Spare = z.output<typeof nearbyVehicle>;
+
 export const passedOver = nearbyVehicle.extend({
   reason: z.enum(['on_trip', 'maintenance', 'no_driver', 'driver_busy', 'other_type']),
   /** The reason in words for the dispatcher, such as "On trip B-000123". */
@@ -60,6 +62,8 @@ export const candidatesApi = {
       items: z.array(candidate),
       /** The nearest few of a more capable type, to send with `upgrade`. After pickup they are among `items`. */
       bigger: z.array(candidate),
+      /** For a trip under way: the nearest few with no driver on duty, in which its own could carry on. */
+      spares: z.array(nearbyVehicle),
       /** The few vehicles nearer than the first of `items` that are not offered. */
       notOffered: z.array(passedOver),
       /** The next pickup or, once the patient is on board, where they are, failing which where they boarded. */

@@ -29,9 +29,13 @@ const timedMilestone = milestone.extend({
 });
 export type TimedMilestone = z.output<typeof timedMilestone>;
 
+const pin = optional(z.int('must be a whole number'));
+
 const stopMilestone = timedMilestone.extend({
   /** `pinOf` the stop. With it, the step finds its stop though a correction has renumbered them. */
-  pin: optional(z.int('must be a whole number')),
+  pin,
+  /** With an Arrived pressed far from the stop: how far. The drive from there is not waiting. */
+  farKm: optional(z.number().min(0).max(25_000)),
 });
 export type StopMilestone = z.output<typeof stopMilestone>;
 
@@ -69,6 +73,8 @@ export const tripsApi = {
       vehicleId: optional(id),
       driverId: optional(id),
       upgrade,
+      /** With Dropped: `pinOf` the drop that the driver saw. */
+      pin,
       /** With a cancellation, `reason` is one of CANCEL_REASONS and this is the free text. */
       note: optional(text(500)),
       /** With a cancellation by the desk: how much of the advance is kept. The rest is owed back. */
@@ -118,6 +124,7 @@ export const tripsApi = {
     access: DESK,
     body: z.object({
       vehicleId: id,
+      /** The trip's own driver may be named with a vehicle that has none, and carries on in it. */
       driverId: optional(id),
       upgrade,
       /** The assignment that is meant to end, so that a colleague's relief is not replaced unseen. */

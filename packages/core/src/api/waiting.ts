@@ -9,7 +9,9 @@ export const meter = z
     arrivedBy: timestamp,
     /** How much of the wait the phone timed on its stopwatch. */
     waitedMs: z.number(),
-    /** How much of it the vehicle was known to be elsewhere. */
+    /** How far from the stop the phone was at Arrived, where that was far. */
+    farKm: z.number(),
+    /** How much of the wait the vehicle was known to be elsewhere. */
     awayMs: z.number(),
     /** Set once the desk has confirmed them, or a step has come in after the fare was fixed. */
     billedMinutes: z.number(),
