@@ -5,7 +5,7 @@ import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
 import { isPaused } from '@ambufleet/core/series';
 import { formatIst } from '@ambufleet/core/time';
-import { tellFare } from './fareMessage';
+import { tellAdvances, tellFare, tellRefund } from './fareMessage';
 
 export function formatTripTime({ scheduledAt, whenReady }: Booking): string {
   return formatIst(scheduledAt, whenReady ? 'ddd D MMM, [when ready]' : 'ddd D MMM, h:mm a');
@@ -24,7 +24,7 @@ export function shareMessage({ name, phone }: Organisation, booked: readonly Boo
   const [first] = trips;
   if (!first) {
     const what = booked.length > 1 ? `all ${booked.length} trips are` : `booking ${booked[0]?.number} is`;
-    return [`${name}: ${what} cancelled.`, questions].filter(Boolean).join('\n');
+    return [`${name}: ${what} cancelled.`, tellRefund(booked), questions].filter(Boolean).join('\n');
   }
   const { number, fareQuoted, code, scheduledAt, createdAt } = first;
   const isSeries = trips.length > 1;
@@ -40,6 +40,8 @@ export function shareMessage({ name, phone }: Organisation, booked: readonly Boo
       ? `${name}: ${trips.length} trips are booked.`
       : `${name}: booking ${number} is confirmed${time}.`,
     tellFare(first, isSeries ? each : ''),
+    ...tellAdvances(trips),
+    tellRefund(booked),
     ...(isSeries
       ? [
           "Give the driver that trip's code at pickup:",

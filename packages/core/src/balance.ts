@@ -44,9 +44,13 @@ export function finalFareWith(
   return fareFinal === null ? null : Math.max(0, fareFinal + totalOf(costs) - totalOf(before));
 }
 
-/** The balance if the trip ended on its quote, with the tolls and parking so far. Null while the fare is pending. */
-export function expectedBalance(booking: Sums & Pick<Booking, 'fareQuoted' | 'costs'>): number | null {
-  const { fareFinal, fareQuoted, costs } = booking;
-  const expected = fareQuoted === null ? null : fareQuoted + totalOf(costs);
-  return balanceOf({ ...booking, fareFinal: fareFinal ?? expected });
+type Fares = Pick<Booking, 'fareFinal' | 'fareQuoted' | 'costs'>;
+
+/** The final fare, or until then the quote with the tolls and parking so far. Null while the fare is pending. */
+export function fareSoFar({ fareFinal, fareQuoted, costs }: Fares): number | null {
+  return fareFinal ?? (fareQuoted === null ? null : fareQuoted + totalOf(costs));
+}
+
+export function expectedBalance(booking: Sums & Fares): number | null {
+  return balanceOf({ ...booking, fareFinal: fareSoFar(booking) });
 }

@@ -12,7 +12,11 @@ import { fareText, quoteTrip, routeTrip, type TripQuote } from './tripQuote';
 export type Course = Pick<BookingRecord, 'stops' | 'diversions'>;
 
 function joinLegs(first: Leg, second: Leg): Leg {
-  return { km: roundKm(first.km + second.km), minutes: first.minutes + second.minutes };
+  return {
+    km: roundKm(first.km + second.km),
+    minutes: first.minutes + second.minutes,
+    hasToll: first.hasToll ?? second.hasToll,
+  };
 }
 
 /**

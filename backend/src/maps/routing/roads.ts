@@ -84,17 +84,19 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
           `${stopName(outside, stops.length)} is outside the imported map.`,
         );
       const results = await Promise.all(consecutivePairs(stops).map(findLeg)).catch(unavailable);
-      const driven = [];
+      const driven: Exclude<LegResult, { failure: LegFailure }>[] = [];
       for (const [index, leg] of results.entries()) {
         if ('failure' in leg)
           return estimateRoute(stops, citySpeedKmh, explain(leg.failure, index, stops.length));
         driven.push(leg);
       }
+      const measured = measureLegs(
+        driven.map((leg) => leg.km),
+        citySpeedKmh,
+      );
       return {
-        ...measureLegs(
-          driven.map((leg) => leg.km),
-          citySpeedKmh,
-        ),
+        routeKm: measured.routeKm,
+        legs: measured.legs.map((leg, index) => (driven[index]?.hasToll ? { ...leg, hasToll: true } : leg)),
         routePolyline: encodePolyline(driven.flatMap((leg) => decodePolyline(leg.polyline))),
         source: 'road',
         estimateReason: null,

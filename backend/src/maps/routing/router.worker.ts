@@ -10,10 +10,10 @@ import { createSnapper } from './snap';
 import { valhallaConfig } from './valhalla';
 
 export type LegFailure = 'start_off_road' | 'end_off_road' | 'no_road';
-export type LegResult = { km: number; polyline: string } | { failure: LegFailure };
+export type LegResult = { km: number; polyline: string; hasToll: boolean } | { failure: LegFailure };
 
 interface ValhallaAnswer {
-  trip: { legs: [{ shape: string; summary: { length: number } }] };
+  trip: { legs: [{ shape: string; summary: { length: number; has_toll: boolean } }] };
 }
 
 /** Valhalla's codes for too far, not connected, no road near, and no path. */
@@ -33,10 +33,15 @@ async function drive(ends: Point[]): Promise<LegResult | null> {
       costing: 'auto',
       // With its usual ten minutes, Valhalla can settle for a long way round to a private road.
       costing_options: { auto: { destination_only_penalty: 60 } },
-      directions_type: 'none',
+      // The summary's `has_toll` is gathered from the maneuvers, so with none it is always false.
+      directions_type: 'maneuvers',
     })) as ValhallaAnswer;
     const [{ shape, summary }] = trip.legs;
-    return { km: summary.length, polyline: encodePolyline(decodePolyline(shape, 6)) };
+    return {
+      km: summary.length,
+      polyline: encodePolyline(decodePolyline(shape, 6)),
+      hasToll: summary.has_toll,
+    };
   } catch (error) {
     if (NO_ROUTE_CODES.includes((error as { code: number }).code)) return null;
     throw error;

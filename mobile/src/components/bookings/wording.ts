@@ -1,6 +1,7 @@
 import type { Booking, CancelReason, Stop } from '@ambufleet/core/api/bookingRecord';
 import type { Payment } from '@ambufleet/core/api/payments';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { fareSoFar } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { dropOf, pickupsOf } from '@ambufleet/core/stops';
 import { dotted } from '../../text/format';
@@ -35,8 +36,8 @@ export function upgradeOf({ assignedType, vehicleType }: Booking): string | null
   return `${VEHICLE_TYPE_NAMES[assignedType]} at the ${VEHICLE_TYPE_NAMES[vehicleType]} fare`;
 }
 
-export function fareOf({ fareFinal, fareQuoted }: Booking): string {
-  const fare = fareFinal ?? fareQuoted;
+export function fareOf(booking: Booking): string {
+  const fare = fareSoFar(booking);
   return fare === null ? 'Fare pending' : formatRupees(fare);
 }
 

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FareLines } from '../../components/bookings/FareLines';
+import { TollRoadNote } from '../../components/bookings/TollRoadNote';
 import { useHospitals } from '../../data/queries/hospitals';
 import { describeDifference, describeWaitingRate, formatRange } from '../../text/fare';
 import { dotted } from '../../text/format';
@@ -97,6 +98,7 @@ export function FareCard({ form, pricing }: { form: BookingFormState; pricing: P
         />
       )}
       <Itemised pricing={pricing} />
+      {quote && <TollRoadNote route={quote} />}
       <FixedPriceOffer form={form} pricing={pricing} />
       {quote && range && (
         <Notice

@@ -1,16 +1,20 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { PAYMENT_METHOD_NAMES, paymentsApi, type Payment } from '@ambufleet/core/api/payments';
+import { costsApi } from '@ambufleet/core/api/tripCosts';
+import { expectedBalance } from '@ambufleet/core/balance';
 import { stands } from '@ambufleet/core/duplicatePayment';
 import { computeFare } from '@ambufleet/core/fare';
 import { estimateFare } from '@ambufleet/core/fareLimits';
 import { formatRupees } from '@ambufleet/core/money';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import { CostRow } from '../../components/bookings/CostRow';
 import { FareLines } from '../../components/bookings/FareLines';
+import { TollRoadNote } from '../../components/bookings/TollRoadNote';
 import { fareOf, whoTook } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
 import { ReceiptButton } from '../../components/ReceiptButton';
-import { POLL, useAll } from '../../data/queries/hooks';
+import { POLL, useAll, useWrite } from '../../data/queries/hooks';
 import { useMay } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
 import { describeDifference, formatRange } from '../../text/fare';
@@ -21,6 +25,7 @@ import { Fact } from '../../ui/Fact';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { toast, toastError } from '../../ui/toast';
 import { ReverseDialog } from './dialogs/moneyDialogs';
 import { FareActions } from './FareActions';
 
@@ -36,30 +41,60 @@ function describeBasis(booking: Booking): string | null {
 }
 
 export function FareCard({ booking, now }: { booking: Booking; now: number }) {
-  const { fareLines, fareFinal, paid, billed, writtenOff, balance, status } = booking;
+  const { fareLines, fareFinal, costs, paid, billed, writtenOff, status } = booking;
+  const [isFinal, balance] = [fareFinal !== null, expectedBalance(booking)];
   const basis = describeBasis(booking);
   return (
     <>
       {status !== 'cancelled' && (
         <Card title="Fare">
           <FareLines lines={fareLines} />
-          <Fact strong label={fareFinal === null ? 'Quoted' : 'Final fare'}>
+          <Fact strong label={isFinal ? 'Final fare' : costs.length > 0 ? 'Fare so far' : 'Quoted'}>
             {fareOf(booking)}
           </Fact>
-          {paid > billed && <Fact label="Collected">{formatRupees(paid - billed)}</Fact>}
+          {paid > billed && (
+            <Fact label={isFinal ? 'Collected' : 'Advance'}>{formatRupees(paid - billed)}</Fact>
+          )}
           {billed > 0 && <Fact label="Billed">{formatRupees(billed)}</Fact>}
           {writtenOff > 0 && <Fact label="Written off">{formatRupees(writtenOff)}</Fact>}
-          {!!balance && (
-            <Fact strong label="Left to pay">
-              {formatRupees(balance)}
+          {!!balance && (isFinal || paid > 0) && (
+            <Fact strong label={balance > 0 ? 'Left to pay' : isFinal ? 'To refund' : 'In credit'}>
+              {formatRupees(Math.abs(balance))}
             </Fact>
           )}
+          {!isFinal && costs.length === 0 && <TollRoadNote route={booking} />}
           {basis && <Text variant="caption">{basis}</Text>}
           <FareActions booking={booking} />
         </Card>
       )}
+      {status === 'cancelled' && !!fareFinal && (
+        <Card title="Fare">
+          <FareLines lines={fareLines} />
+        </Card>
+      )}
+      <CostsCard booking={booking} />
       <PaymentsCard booking={booking} now={now} />
     </>
+  );
+}
+
+function CostsCard({ booking: { id, costs, status } }: { booking: Booking }) {
+  const mayRemove = useMay()(costsApi.remove);
+  const remove = useWrite(costsApi.remove, {
+    onSuccess: () => toast('Taken off the fare'),
+    onError: toastError,
+  });
+  if (costs.length === 0 || status === 'cancelled') return null;
+  return (
+    <Card title="Tolls and parking">
+      {costs.map((cost) => (
+        <CostRow
+          key={cost.id}
+          cost={cost}
+          onRemove={mayRemove && (() => remove.mutate({ params: { id, costId: cost.id } }))}
+        />
+      ))}
+    </Card>
   );
 }
 
@@ -70,6 +105,7 @@ const NOT_APPLIED = {
 };
 
 function standingOf({
+  kind,
   state,
   reversed,
   reversesId,
@@ -78,7 +114,12 @@ function standingOf({
 }: Payment): string | null {
   if (state !== 'applied') return NOT_APPLIED[state];
   if (reversesId) return dotted('Reversal', creditNoteNumber && `credit note ${creditNoteNumber}`);
-  return dotted(receiptNumber, reversed && 'reversed');
+  return dotted(
+    kind === 'advance' && 'Advance',
+    kind === 'refund' && 'Refund',
+    receiptNumber,
+    reversed && 'reversed',
+  );
 }
 
 function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
@@ -112,7 +153,9 @@ function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
           })
         }
       </QueryView>
-      {booking.paid > 0 && <ReceiptButton bookingId={booking.id} kind="secondary" size="small" />}
+      {(booking.paid > 0 || payments.data?.some(stands)) && (
+        <ReceiptButton bookingId={booking.id} kind="secondary" size="small" />
+      )}
       {reversing && <ReverseDialog payment={reversing} onClose={() => setReversing(null)} />}
     </Card>
   );

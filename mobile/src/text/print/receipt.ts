@@ -3,6 +3,7 @@ import type { Organisation } from '@ambufleet/core/api/organisation';
 import { PAYMENT_METHOD_NAMES, type Payment } from '@ambufleet/core/api/payments';
 import { SIGNATURE_BOX, type Receipt } from '@ambufleet/core/api/receipts';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { expectedBalance, fareSoFar } from '@ambufleet/core/balance';
 import { isMeasured } from '@ambufleet/core/priceTerms';
 import { formatIst } from '@ambufleet/core/time';
 import { amountRow, GST_EXEMPTION, letterhead, type PrintedDocument } from './document';
@@ -33,7 +34,13 @@ function describeVehicle({ regNumber, assignedType, vehicleType }: Booking): str
   return regNumber && `${regNumber} (${sent}${sent === booked ? '' : `, charged as ${booked}`})`;
 }
 
+function nameBalance(balance: number, isFinal: boolean): string {
+  if (isFinal) return balance < 0 ? 'Refund due' : 'Balance due';
+  return balance < 0 ? 'In credit so far' : 'Balance so far';
+}
+
 function tripAndMoney(trip: Booking, paymentRows: Html[]): Html {
+  const [fare, balance, isFinal] = [fareSoFar(trip), expectedBalance(trip), trip.fareFinal !== null];
   return html`<h2>Trip ${trip.number}</h2>
     <table>
       ${[
@@ -41,6 +48,8 @@ function tripAndMoney(trip: Booking, paymentRows: Html[]): Html {
         factRow('Hospital', trip.hospitalName),
         trip.stops.map(({ kind, address }) => factRow(kind === 'drop' ? 'Drop' : 'Pickup', address)),
         trip.diversions?.map(({ from }) => factRow('Diverted from', from)) ?? [],
+        factRow('Booked for', trip.droppedAt ? null : dated(trip.scheduledAt)),
+        factRow('Cancelled', trip.cancelledAt && dated(trip.cancelledAt)),
         factRow('Dropped', trip.droppedAt && dated(trip.droppedAt)),
         factRow('Distance', isMeasured(trip) ? `${trip.routeKm} km` : null),
         factRow('Ambulance', describeVehicle(trip)),
@@ -51,12 +60,13 @@ function tripAndMoney(trip: Booking, paymentRows: Html[]): Html {
     <h2>Fare</h2>
     <table>
       ${trip.fareLines.map(({ label, amount }) => amountRow(label, amount))}
-      ${trip.fareFinal !== null && amountRow('Total', trip.fareFinal, 'total')}
+      ${fare !== null && amountRow(isFinal ? 'Total' : 'Total so far', fare, 'total')}
     </table>
+    ${!isFinal && html`<p>${fare === null ? 'The fare is still to be confirmed.' : 'Any waiting, tolls and parking still to come are added at the drop.'}</p>`}
     <h2>Payments</h2>
     <table>
       ${paymentRows} ${trip.writtenOff > 0 && amountRow('Written off', trip.writtenOff)}
-      ${trip.balance !== null && amountRow('Balance due', trip.balance, 'total')}
+      ${balance !== null && amountRow(nameBalance(balance, isFinal), Math.abs(balance), 'total')}
     </table>`;
 }
 
@@ -78,17 +88,26 @@ function signatureBlock(path: string | null): Html {
   }`;
 }
 
-/** A trip's bill of supply. Each payment has its own number; the latest one heads the page. */
+const KIND_NAMES = { fare: '', advance: 'Advance · ', refund: 'Refund · ' };
+
+/** A trip's bill of supply, or before there is a final fare the receipt for its advance. Each payment has its own number; the latest one heads the page. */
 export function receiptDocument({ organisation, booking, payments, signature }: Receipt): PrintedDocument {
   const latest = payments.at(-1);
-  const title = `Receipt ${latest?.receiptNumber ?? booking.number}`;
+  const title = `${latest?.kind === 'refund' ? 'Refund' : 'Receipt'} ${latest?.receiptNumber ?? booking.number}`;
   const rows = payments.map((payment) =>
-    amountRow(`${payment.receiptNumber} · ${describeTender(payment)}`, payment.amount),
+    amountRow(
+      `${payment.receiptNumber} · ${KIND_NAMES[payment.kind]}${describeTender(payment)}`,
+      payment.amount,
+    ),
   );
   return {
     title,
     body: html`${[
-      letterhead(organisation, 'Bill of supply', latest ? [title, dated(latest.recordedAt)] : [title]),
+      letterhead(
+        organisation,
+        booking.fareFinal === null ? 'Advance receipt' : 'Bill of supply',
+        latest ? [title, dated(latest.recordedAt)] : [title],
+      ),
       tripAndMoney(booking, rows),
       signatureBlock(signature),
       GST_EXEMPTION,

@@ -4,8 +4,17 @@ import { point } from './fields';
 
 export const MAX_STOPS = 5;
 
-export const leg = z.object({ km: z.number(), minutes: z.number() });
+export const leg = z.object({
+  km: z.number(),
+  minutes: z.number(),
+  /** Given only where the map has a toll road on it. */
+  hasToll: z.literal(true).optional(),
+});
 export type Leg = z.output<typeof leg>;
+
+export function hasToll({ legs }: { legs: readonly Leg[] }): boolean {
+  return legs.some((part) => part.hasToll);
+}
 
 export const route = z.object({
   routeKm: z.number(),
