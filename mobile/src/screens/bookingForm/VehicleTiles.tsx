@@ -67,7 +67,11 @@ function Tile({ type, chosen, pricing: { quote, fareFor, isUpdating }, free, onC
         <Text variant="caption" tone={free.count > 0 ? 'green' : 'amber'}>
           {free.count === 0
             ? 'None free now'
-            : dotted(`${free.count} free`, free.nearest && `${formatKm(free.nearest.distanceKm)} away`)}
+            : dotted(
+                `${free.count} free`,
+                free.nearest &&
+                  `${formatKm(free.nearest.distanceKm)} away${free.nearest.assumed ? ' (assumed)' : ''}`,
+              )}
         </Text>
       )}
     </Touchable>
