@@ -83,7 +83,9 @@ export class LockedBooking {
   /** When a step happened. Refuses one that was queued for an assignment which has since ended. */
   timeOf({ at, assignmentId }: Milestone): string {
     if (assignmentId && assignmentId !== this.record.assignmentId) {
-      throw conflict('reassigned', `${this.record.number} has been reassigned since this was recorded.`);
+      throw conflict('reassigned', `${this.record.number} has been reassigned since this was recorded.`, {
+        number: this.record.number,
+      });
     }
     return clampMoment(at ?? undefined, this.record.lastMilestoneAt, this.caller.now);
   }
@@ -91,6 +93,7 @@ export class LockedBooking {
 
 export function wrongStatus({ number, status }: BookingRecord, done: string): Refusal {
   return conflict('wrong_status', `${number} is ${STATUS_NAMES[status]}, so it cannot be ${done}.`, {
+    number,
     status,
   });
 }
@@ -117,7 +120,9 @@ export async function lockBooking(
     .where(visibleRow(caller.actor, bookings, id))
     .for('no key update');
   if (rows.length === 0 && caller.actor.role === 'driver') {
-    throw new Refusal(404, 'not_found', 'This trip is not assigned to you any more.');
+    throw new Refusal(404, 'not_found', 'This trip is not assigned to you any more.', {
+      reason: 'not_yours',
+    });
   }
   return new LockedBooking(context, tx, caller, found(rows, 'booking'));
 }

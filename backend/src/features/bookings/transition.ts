@@ -64,7 +64,10 @@ async function drop(booking: LockedBooking, at: string, note: Request['reason'])
 function complete(booking: LockedBooking): void {
   if (booking.record.status === 'completed') return;
   const owed = owedOn(booking, 'completed');
-  throw conflict('unpaid', `${formatRupees(owed)} is still to be paid on ${booking.record.number}.`);
+  throw conflict('unpaid', `${formatRupees(owed)} is still to be paid on ${booking.record.number}.`, {
+    number: booking.record.number,
+    owed,
+  });
 }
 
 export async function transition(booking: LockedBooking, request: Request): Promise<void> {
