@@ -98,7 +98,9 @@ test('a vehicle with no tracker appears, is ranked, rings, gets an ETA and leave
   await expect(phone.getByText(SHARING)).toHaveCount(0);
 });
 
-test('a held SOS with no signal says so, offers a call, outlasts a reload and is raised once', async ({ open }) => {
+test('a held SOS with no signal says so, offers a call, outlasts a reload and is raised once', async ({
+  open,
+}) => {
   const operator = await createTrackedOperator(world());
   await operator.admin.api(organisationApi.update, { body: { phone: '01412345678' } });
   const crew = await operator.addCrew();
@@ -115,7 +117,10 @@ test('a held SOS with no signal says so, offers a call, outlasts a reload and is
   await phone.route('**/me/sos', (route) => route.abort());
   await phone.getByRole('button', { name: 'SOS' }).hover();
   await phone.mouse.down();
-  const unsent = phone.getByRole('alert').filter({ hasText: 'has not gone yet' }).filter({ hasText: 'Call 112' });
+  const unsent = phone
+    .getByRole('alert')
+    .filter({ hasText: 'has not gone yet' })
+    .filter({ hasText: 'Call 112' });
   await expect(unsent.getByRole('button', { name: 'Call dispatcher' })).toBeVisible();
   await phone.mouse.up();
   await expectAccessible(phone);
