@@ -114,4 +114,17 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/src/screens/{driver,profile}/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'JSXText[value=/[a-z]{2}/i]',
+          ':matches(JSXAttribute[name.name=/(label|title|message|description|hint|placeholder)$/i], Property[key.name=/^(label|title|message|action)$/]) > Literal[value=/[a-z]{2}/i]',
+        ].map((selector) => ({ selector, message: 'A driver reads this: take it from text/languages.' })),
+      ],
+    },
+  },
 );

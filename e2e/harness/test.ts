@@ -11,9 +11,9 @@ import { DESKTOP, signedInState, type Visitor } from './browser';
 export { expect };
 export { DESKTOP, PHONE, TABLET } from './browser';
 
-/** The browser logs a refused call or a lost network by itself, and tests cause both on purpose. */
+/** The browser logs a refused call, a missing script or a lost network by itself, and tests cause each on purpose. */
 const EXPECTED_NOISE =
-  /^Failed to load resource: (net::ERR_|the server responded with a status of (4\d\d|503))/;
+  /^Failed to load resource: (net::ERR_|the server responded with a status of (4\d\d|503))|^Refused to execute script .*'application\/json'/;
 
 let current: World | undefined;
 

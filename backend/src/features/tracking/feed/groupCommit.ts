@@ -34,7 +34,9 @@ export class GroupCommit<Delivery extends { reports: unknown[] }, Outcome> {
 
   take(delivery: Delivery): Promise<Outcome> {
     if (this.waitingFixes > MOST_WAITING_FIXES)
-      throw new Refusal(429, 'too_fast', 'Fixes are arriving faster than they can be stored.');
+      throw new Refusal(429, 'too_fast', 'Fixes are arriving faster than they can be stored.', {
+        seconds: 1,
+      });
     return new Promise((resolve, reject) => {
       this.waiting.push({ delivery, resolve, reject });
       this.waitingFixes += delivery.reports.length;
