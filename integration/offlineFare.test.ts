@@ -41,7 +41,10 @@ const anyTrip = fc.record({
     ...{ returnPercent: maybe(fc.nat(100)), freeWaitingMinutes: maybe(fc.nat(20)) },
     night: maybe(fc.nat(50).map((percent) => ({ from: '22:00', to: '06:00', percent }))),
   }),
-  extra: fc.record({ price: fc.integer({ min: 1, max: 99_999 }), unit: fc.constantFrom('trip', 'hour', 'km') }),
+  extra: fc.record({
+    price: fc.integer({ min: 1, max: 99_999 }),
+    unit: fc.constantFrom('trip', 'hour', 'km'),
+  }),
   quantity: fc.constantFrom(null, 2, 1.25),
   manualKm: fc.integer({ min: 1, max: 3000 }).map((tenths) => tenths / 10),
   agreedFare: fc.constantFrom(null, null, 1_800_000),
@@ -52,13 +55,20 @@ test('a phone with no signal bills just what the server will', async () => {
   let count = 0;
   const agrees = async ({ card, extra, quantity, waitingMinutes, ...trip }) => {
     const name = `Number ${++count}`;
-    const { id: rateCardId } = await operator.admin.api(rateCardsApi.create, { body: { ...card, name, vehicleType: 'BLS' } });
+    const { id: rateCardId } = await operator.admin.api(rateCardsApi.create, {
+      body: { ...card, name, vehicleType: 'BLS' },
+    });
     const { id: extraId } = await operator.admin.api(extrasApi.create, { body: { ...extra, name } });
     const booking = await operator.book({ ...trip, rateCardId, extras: [{ extraId, quantity }] });
     const [held, ended] = await runTrip(booking, waitingMinutes);
     expect(billOf(droppedOffline(held))).toEqual(billOf(ended));
   };
-  await fc.assert(fc.asyncProperty(anyTrip, agrees), { seed: 1, numRuns: 25, unbiased: true, endOnFailure: true });
+  await fc.assert(fc.asyncProperty(anyTrip, agrees), {
+    seed: 1,
+    numRuns: 25,
+    unbiased: true,
+    endOnFailure: true,
+  });
 }, 120_000);
 
 test('so does one that holds a trip from before there were such terms', async () => {

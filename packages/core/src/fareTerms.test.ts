@@ -33,7 +33,9 @@ describe('worked examples', () => {
 
   it('takes a night that does not cross midnight', () => {
     const rateCard = { ...STATE_CAP, night: { from: '00:00', to: '05:00', percent: 20 } };
-    const fares = ['23:59', '00:00', '05:00'].map((time) => computeFare({ ...TRIP, rateCard, scheduledAt: at(time) }).fare);
+    const fares = ['23:59', '00:00', '05:00'].map(
+      (time) => computeFare({ ...TRIP, rateCard, scheduledAt: at(time) }).fare,
+    );
     expect(fares).toEqual([150_000, 180_000, 150_000]);
   });
 
@@ -54,7 +56,9 @@ describe('worked examples', () => {
 
   it('covers booked extras by an agreed fare, and charges what was used beyond them', () => {
     const agreed = { agreedFare: 1_800_000, routeKm: null, source: null };
-    expect(itemised({ ...agreed, extras: [{ ...OXYGEN, used: 3.5 }, ESCORT] }, { waitingMinutes: 16 })).toEqual([
+    expect(
+      itemised({ ...agreed, extras: [{ ...OXYGEN, used: 3.5 }, ESCORT] }, { waitingMinutes: 16 }),
+    ).toEqual([
       ['Agreed fare', 18_000],
       ['Oxygen, 2 h, included', 0],
       ['Oxygen, 1.5 h × ₹300', 450],
@@ -88,7 +92,9 @@ describe('worked examples', () => {
   });
 
   it('never lets rounding deepen a discount', () => {
-    expect([leastFare(130_100, 10), leastFare(130_000, 0), leastFare(130_000, null)]).toEqual([117_100, 130_000, 0]);
+    expect([leastFare(130_100, 10), leastFare(130_000, 0), leastFare(130_000, null)]).toEqual([
+      117_100, 130_000, 0,
+    ]);
   });
 });
 
@@ -99,7 +105,11 @@ const timeOfDay = fc.nat(1439).map((minute) => new Date(minute * 60_000).toISOSt
 const anyTerms = fc.record({
   rateCard: fc.record({
     ...{ baseFare: fc.nat(1_000_000_000), includedKm: tenths(100), perKm: fc.nat(1_000_000) },
-    ...{ waitingPerMin: fc.nat(1_000_000), returnPercent: maybe(fc.nat(100)), freeWaitingMinutes: maybe(fc.nat(60)) },
+    ...{
+      waitingPerMin: fc.nat(1_000_000),
+      returnPercent: maybe(fc.nat(100)),
+      freeWaitingMinutes: maybe(fc.nat(60)),
+    },
     night: maybe(fc.record({ from: timeOfDay, to: timeOfDay, percent: fc.nat(200) })),
   }),
   routeKm: tenths(10_000),
@@ -107,13 +117,27 @@ const anyTerms = fc.record({
   scheduledAt: timeOfDay.map(at),
   extras: fc.array(
     fc.oneof(
-      fc.record({ unit: fc.constant('km'), price: fc.nat(10_000_000), quantity: maybe(hundredths), used: maybe(hundredths) }),
-      fc.record({ unit: fc.constantFrom('hour', 'trip'), price: fc.nat(10_000_000), quantity: hundredths, used: maybe(hundredths) }),
+      fc.record({
+        unit: fc.constant('km'),
+        price: fc.nat(10_000_000),
+        quantity: maybe(hundredths),
+        used: maybe(hundredths),
+      }),
+      fc.record({
+        unit: fc.constantFrom('hour', 'trip'),
+        price: fc.nat(10_000_000),
+        quantity: hundredths,
+        used: maybe(hundredths),
+      }),
     ),
     { maxLength: 3 },
   ),
   fixedPrice: fc.oneof(fc.constant(null), fc.constant(null), fc.constant(FIXED)),
-  agreedFare: fc.oneof(fc.constant(null), fc.constant(null), fc.nat(10_000_000).map((rupees) => rupees * 100)),
+  agreedFare: fc.oneof(
+    fc.constant(null),
+    fc.constant(null),
+    fc.nat(10_000_000).map((rupees) => rupees * 100),
+  ),
 });
 const always = (check) => fc.assert(fc.property(anyTerms, fc.nat(1440), check), { seed: 1, numRuns: 500 });
 
@@ -128,17 +152,25 @@ describe('on any terms', () => {
   });
 
   it('rules that are unset, zero or missing leave the plain formula', () => {
-    always(({ rateCard: { baseFare, includedKm, perKm, waitingPerMin }, routeKm, scheduledAt }, waitingMinutes) => {
-      const further = BigInt(Math.max(0, Math.round(routeKm * 10) - Math.round(includedKm * 10)));
-      const exact = BigInt(baseFare + waitingMinutes * waitingPerMin) * 10n + further * BigInt(perKm);
-      const unset = { returnPercent: null, night: null, freeWaitingMinutes: null };
-      const zero = { returnPercent: 0, night: { ...STATE_CAP.night, percent: 0 }, freeWaitingMinutes: 0 };
-      for (const rules of [{}, unset, zero]) {
-        const rateCard = { baseFare, includedKm, perKm, waitingPerMin, ...rules };
-        const { fare } = computeFare({ rateCard, routeKm, source: 'road', scheduledAt }, { waitingMinutes });
-        expect(fare).toBe(Number(((exact + 500n) / 1000n) * 100n));
-      }
-    });
+    always(
+      (
+        { rateCard: { baseFare, includedKm, perKm, waitingPerMin }, routeKm, scheduledAt },
+        waitingMinutes,
+      ) => {
+        const further = BigInt(Math.max(0, Math.round(routeKm * 10) - Math.round(includedKm * 10)));
+        const exact = BigInt(baseFare + waitingMinutes * waitingPerMin) * 10n + further * BigInt(perKm);
+        const unset = { returnPercent: null, night: null, freeWaitingMinutes: null };
+        const zero = { returnPercent: 0, night: { ...STATE_CAP.night, percent: 0 }, freeWaitingMinutes: 0 };
+        for (const rules of [{}, unset, zero]) {
+          const rateCard = { baseFare, includedKm, perKm, waitingPerMin, ...rules };
+          const { fare } = computeFare(
+            { rateCard, routeKm, source: 'road', scheduledAt },
+            { waitingMinutes },
+          );
+          expect(fare).toBe(Number(((exact + 500n) / 1000n) * 100n));
+        }
+      },
+    );
   });
 
   it('a longer trip or wait never costs less', () => {

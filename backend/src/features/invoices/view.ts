@@ -30,7 +30,8 @@ const TRIP = {
   completedAt: sql`${bookings.completedAt}`.mapWith(bookings.createdAt),
   patientName: bookings.patientName,
   vehicleType: bookings.vehicleType,
-  routeKm: bookings.routeKm,
+  // An agreed fare or a fixed price may have been billed with no real distance.
+  routeKm: sql<number | null>`case when ${bookings.source} <> 'estimate' then ${bookings.routeKm} end`,
 };
 
 export async function readInvoice(db: Db, { actor, now }: Caller, id: string): Promise<InvoiceInFull> {

@@ -47,7 +47,9 @@ describe('rate cards', () => {
   it('always leave a type and customer exactly one default', async () => {
     const { admin, stateCap } = await open();
     const defaults = async () =>
-      (await admin.get('/rate-cards')).items.filter((card) => card.isDefault).map((card) => `${card.vehicleType} ${card.name}`);
+      (await admin.get('/rate-cards')).items
+        .filter((card) => card.isDefault)
+        .map((card) => `${card.vehicleType} ${card.name}`);
     expect(await defaults()).toEqual(['BLS null']);
     await admin.patch(`/rate-cards/${stateCap.id}`, { isDefault: true });
     expect(await defaults()).toEqual(['BLS State cap']);
@@ -66,11 +68,15 @@ describe('rate cards', () => {
 
   it('audit a night window, and guard it against an unseen change', async () => {
     const { admin, stateCap } = await open();
-    const change = (percent) => admin.patch(`/rate-cards/${stateCap.id}`, { night: { ...NIGHT, percent }, expected: { night: NIGHT } });
+    const change = (percent) =>
+      admin.patch(`/rate-cards/${stateCap.id}`, { night: { ...NIGHT, percent }, expected: { night: NIGHT } });
     await change(25);
     expect(await change(30)).toEqual([409, undefined]);
     expect((await admin.get('/audit?action=rate_card_changed')).items).toMatchObject([
-      { subject: 'BLS, State cap', changes: [{ field: 'night', from: '20% from 22:00 to 06:00', to: '25% from 22:00 to 06:00' }] },
+      {
+        subject: 'BLS, State cap',
+        changes: [{ field: 'night', from: '20% from 22:00 to 06:00', to: '25% from 22:00 to 06:00' }],
+      },
     ]);
   });
 });
@@ -100,7 +106,8 @@ it('names the field of bad input, and stores nothing', async () => {
     [{ agreedFare: 150 }, 'agreedFare'],
   ];
   for (const [fault, field] of trips)
-    for (const path of ['/quotes', '/bookings']) expect((await desk.post(path, { ...TRIP, ...fault }))[1]).toBe(field);
+    for (const path of ['/quotes', '/bookings'])
+      expect((await desk.post(path, { ...TRIP, ...fault }))[1]).toBe(field);
   expect((await admin.get('/rate-cards')).items).toHaveLength(2);
   expect((await desk.get('/bookings')).items).toEqual([]);
 });
@@ -108,14 +115,22 @@ it('names the field of bad input, and stores nothing', async () => {
 describe('a booking', () => {
   it('keeps the lines of its quote, whatever becomes of the prices', async () => {
     const { admin, desk, stateCap, oxygen } = await open();
-    const trip = { ...TRIP, rateCardId: stateCap.id, scheduledAt: TONIGHT, extras: [{ extraId: oxygen.id, quantity: 2 }] };
+    const trip = {
+      ...TRIP,
+      rateCardId: stateCap.id,
+      scheduledAt: TONIGHT,
+      extras: [{ extraId: oxygen.id, quantity: 2 }],
+    };
     const [quote, { id }] = [await desk.post('/quotes', trip), await desk.post('/bookings', trip)];
     expect(quote.fare).toBe(240_000);
     await admin.remove(`/rate-cards/${stateCap.id}`);
     await admin.remove(`/extras/${oxygen.id}`);
 
     const edit = (changes) => desk.patch(`/bookings/${id}`, changes);
-    expect(await edit({ ...trip, patientName: 'Asha' })).toMatchObject({ fareQuoted: 240_000, fareLines: quote.lines });
+    expect(await edit({ ...trip, patientName: 'Asha' })).toMatchObject({
+      fareQuoted: 240_000,
+      fareLines: quote.lines,
+    });
     expect((await edit({ scheduledAt: '2027-01-07T09:00' })).fareQuoted).toBe(210_000);
     expect((await edit({ extras: [{ extraId: oxygen.id, quantity: 0.5 }] })).fareQuoted).toBe(165_000);
     expect((await edit({ extras: null, rateCardId: null })).fareQuoted).toBe(180_000);
@@ -125,7 +140,10 @@ describe('a booking', () => {
     const { desk, stateCap } = await open();
     const { id } = await desk.post('/bookings', { ...TRIP, rateCardId: stateCap.id });
     expect((await desk.patch(`/bookings/${id}`, { manualKm: 30 })).fareQuoted).toBe(100_000);
-    expect(await desk.patch(`/bookings/${id}`, { vehicleType: 'ALS' })).toMatchObject({ rateCard: null, fareQuoted: null });
+    expect(await desk.patch(`/bookings/${id}`, { vehicleType: 'ALS' })).toMatchObject({
+      rateCard: null,
+      fareQuoted: null,
+    });
   });
 
   it('in a series is priced for its own time', async () => {
@@ -142,12 +160,18 @@ describe('a booking', () => {
   it('is charged for the hours really used, before and after the drop', async () => {
     const { operator, desk, oxygen, trailOf } = await open();
     const booking = await operator.book({ extras: [{ extraId: oxygen.id, quantity: 2 }] });
-    const use = (quantity) => desk.post(`/bookings/${booking.id}/extras`, { extras: [{ extraId: oxygen.id, quantity }] });
+    const use = (quantity) =>
+      desk.post(`/bookings/${booking.id}/extras`, { extras: [{ extraId: oxygen.id, quantity }] });
     await operator.drive(booking, await operator.addCrew(), 'picked_up');
     expect((await use(3.5)).fareQuoted).toBe(235_000);
-    expect((await desk.post(`/bookings/${booking.id}/transition`, { to: 'dropped', reason: 'Phoned' })).fareFinal).toBe(235_000);
+    expect(
+      (await desk.post(`/bookings/${booking.id}/transition`, { to: 'dropped', reason: 'Phoned' })).fareFinal,
+    ).toBe(235_000);
     const after = await use(1);
-    expect([after.fareFinal, after.fareLines.map(({ kind }) => kind)]).toEqual([160_000, ['base', 'distance', 'extra']]);
+    expect([after.fareFinal, after.fareLines.map(({ kind }) => kind)]).toEqual([
+      160_000,
+      ['base', 'distance', 'extra'],
+    ]);
     expect(await trailOf(booking)).toContainEqual(['extras_set', null, 'Oxygen, 3.5 h']);
   });
 });
@@ -165,7 +189,8 @@ describe('with no map', () => {
     const booking = await desk.post('/bookings', { ...trip, fixedPriceId: fixed.id });
     await admin.patch(`/fixed-prices/${fixed.id}`, { price: 1_000_000 });
     await operator.drive(booking, await operator.addCrew(), 'dispatched');
-    const divert = (drop, manualKm?) => desk.post(`/bookings/${booking.id}/change-drop`, { drop, manualKm, reason: 'No bed' });
+    const divert = (drop, manualKm?) =>
+      desk.post(`/bookings/${booking.id}/change-drop`, { drop, manualKm, reason: 'No bed' });
     expect((await divert({ ...DELHI, lat: 28.64 })).fareQuoted).toBe(900_000);
     expect(await divert(ALWAR, 150)).toMatchObject({ fixedPrice: null, fareQuoted: 380_000 });
   });
@@ -176,10 +201,15 @@ describe('with no map', () => {
     const path = `/bookings/${booking.id}`;
     await operator.drive(booking, await operator.addCrew(), 'picked_up');
     const diversion = { drop: ALWAR, manualKm: 150, reason: 'No bed' };
-    expect(await desk.post(`${path}/change-drop/preview`, diversion)).toMatchObject({ fare: 1_800_000, computedFare: 380_000 });
+    expect(await desk.post(`${path}/change-drop/preview`, diversion)).toMatchObject({
+      fare: 1_800_000,
+      computedFare: 380_000,
+    });
     await desk.post(`${path}/change-drop`, diversion);
     await desk.post(`${path}/agreed-fare`, { agreedFare: 900_000 });
-    expect((await desk.post(`${path}/transition`, { to: 'dropped', reason: 'Phoned' })).fareFinal).toBe(900_000);
+    expect((await desk.post(`${path}/transition`, { to: 'dropped', reason: 'Phoned' })).fareFinal).toBe(
+      900_000,
+    );
     expect(await desk.post(`${path}/agreed-fare`, { agreedFare: 100 })).toEqual([409, undefined]);
     expect((await trailOf(booking)).filter(([action]) => action === 'fare_agreed')).toEqual([
       ['fare_agreed', null, '₹18,000'],
@@ -189,8 +219,15 @@ describe('with no map', () => {
 
   it('agreeing a fare settles a trip that was dropped with none', async () => {
     const { operator, desk } = await open();
-    const { id } = await operator.drive(await operator.book({ stops: JAIPUR_STOPS }), await operator.addCrew(), 'dropped');
-    expect(await desk.post(`/bookings/${id}/agreed-fare`, { agreedFare: 0 })).toMatchObject({ fareFinal: 0, status: 'completed' });
+    const { id } = await operator.drive(
+      await operator.book({ stops: JAIPUR_STOPS }),
+      await operator.addCrew(),
+      'dropped',
+    );
+    expect(await desk.post(`/bookings/${id}/agreed-fare`, { agreedFare: 0 })).toMatchObject({
+      fareFinal: 0,
+      status: 'completed',
+    });
   });
 });
 
@@ -199,7 +236,9 @@ it("holds a dispatcher to the admin's discount limit, by every way in", async ()
   await admin.patch('/organisation', { maxDiscountPercent: 10 });
   const refused = [422, 'agreedFare'];
   expect(await desk.post('/bookings', { ...TRIP, agreedFare: 161_900 })).toEqual(refused);
-  expect(await desk.post('/bookings', { vehicleType: 'BLS', stops: [JAIPUR, DELHI], agreedFare: 200_000 })).toEqual(refused);
+  expect(
+    await desk.post('/bookings', { vehicleType: 'BLS', stops: [JAIPUR, DELHI], agreedFare: 200_000 }),
+  ).toEqual(refused);
   const own = await desk.post('/bookings', { ...TRIP, agreedFare: 162_000 });
   expect(await desk.patch(`/bookings/${own.id}`, { manualKm: 200 })).toEqual(refused);
   expect(await desk.post(`/bookings/${own.id}/agreed-fare`, { agreedFare: 100_000 })).toEqual(refused);
@@ -209,7 +248,9 @@ it("holds a dispatcher to the admin's discount limit, by every way in", async ()
   expect((await admin.post(`/bookings/${own.id}/adjust-fare`, lower)).fareFinal).toBe(150_000);
 
   const { id } = await admin.post('/bookings', { ...TRIP, agreedFare: 50_000 });
-  expect((await desk.patch(`/bookings/${id}`, { patientName: 'Asha', agreedFare: 50_000 })).fareQuoted).toBe(50_000);
+  expect((await desk.patch(`/bookings/${id}`, { patientName: 'Asha', agreedFare: 50_000 })).fareQuoted).toBe(
+    50_000,
+  );
 });
 
 it("gives a coordinator no say over the fare but their hospital's own cards", async () => {
@@ -227,5 +268,8 @@ it("gives a coordinator no say over the fare but their hospital's own cards", as
   const { id } = await desk.post('/bookings', { ...TRIP, hospitalId: hospital.id, agreedFare: 120_000 });
   const edit = (changes) => ward.patch(`/bookings/${id}`, changes);
   expect((await edit({ scheduledAt: TONIGHT, agreedFare: null })).fareQuoted).toBe(120_000);
-  expect(await edit({ extras: [{ extraId: oxygen.id }] })).toMatchObject({ agreedFare: null, fareQuoted: 210_000 });
+  expect(await edit({ extras: [{ extraId: oxygen.id }] })).toMatchObject({
+    agreedFare: null,
+    fareQuoted: 210_000,
+  });
 });

@@ -46,7 +46,13 @@ export function usePricing(form: BookingFormState, booking: Booking | undefined,
   const situation = { list, route, booking, byCoordinator: !isDesk, now: useNow() };
   const termsFor = termsOfForm(values, situation);
   const terms = termsFor(vehicleType);
-  const shorterOrder = useShorterOrder(input, isComplete && stops.length > 2);
+  const shorter = useShorterOrder(input, isComplete && stops.length > 2);
+  // What it saves depends on the choices here: under an agreed fare, nothing.
+  const fareOver = (routeKm: number) => computeFare({ ...terms, routeKm, source: 'road' })?.fare ?? 0;
+  const shorterOrder = shorter && {
+    ...shorter,
+    fareSaved: fareOver(shorter.routeKm + shorter.kmSaved) - fareOver(shorter.routeKm),
+  };
 
   // A choice that no longer fits the trip would be refused, so it leaves the form as it has left the fare.
   const lostCard = !!route && values.rateCardId !== null && values.rateCardId !== terms.rateCard?.id;

@@ -52,7 +52,7 @@ function FareCard({ trip }: { trip: Booking }) {
       ) : (
         <>
           {trip.fareLines.map((line, index) => (
-            <Fact key={index} label={describeFareLine(trip, line)}>
+            <Fact key={index} label={describeFareLine(line)}>
               {formatRupees(line.amount)}
             </Fact>
           ))}

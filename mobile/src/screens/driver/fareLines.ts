@@ -1,25 +1,25 @@
-import type { Booking } from '@ambufleet/core/api/bookingRecord';
-import type { FareLine } from '@ambufleet/core/fare';
-import { roundKm } from '@ambufleet/core/geo';
+import type { FareLine } from '@ambufleet/core/fareLines';
 import { formatRupees } from '@ambufleet/core/money';
 import { inEnglish, t } from '../../text/i18n';
 
 /** In English it is the line's own label, as the receipt prints it. */
-export function describeFareLine({ rateCard }: Booking, { kind, label, amount }: FareLine): string {
-  if (!inEnglish() && (kind === 'toll' || kind === 'parking')) return t(`cost.${kind}`);
-  if (inEnglish() || !rateCard) return label;
-  const { includedKm, perKm, waitingPerMin } = rateCard;
+export function describeFareLine(line: FareLine): string {
+  const { kind, label, name = '', quantity, unit = 'trip', percent = 0 } = line;
+  if (inEnglish()) return label;
+  const rate = formatRupees(line.rate ?? 0);
   switch (kind) {
     case 'base':
-      return t('fareLine.base', { km: includedKm });
     case 'distance':
-      return t('fareLine.distance', { km: roundKm(amount / perKm), rate: formatRupees(perKm) });
+    case 'return':
     case 'waiting':
-      return t('fareLine.waiting', { minutes: amount / waitingPerMin, rate: formatRupees(waitingPerMin) });
-    case 'rounding':
-    case 'adjustment':
-      return t(`fareLine.${kind}`);
+      // A line that the phone stored before lines had figures has only its label.
+      return quantity === undefined ? label : t(`fareLine.${kind}`, { quantity, rate, percent });
+    case 'extra':
+      return t(`fareLine.${unit}`, { name, quantity, rate });
+    case 'toll':
+    case 'parking':
+      return t(`cost.${kind}`);
     default:
-      return label;
+      return t(`fareLine.${kind}`, { name, percent });
   }
 }
