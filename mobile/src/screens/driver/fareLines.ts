@@ -15,11 +15,16 @@ export function describeFareLine(line: FareLine): string {
       // A line that the phone stored before lines had figures has only its label.
       return quantity === undefined ? label : t(`fareLine.${kind}`, { quantity, rate, percent });
     case 'extra':
-      return t(`fareLine.${unit}`, { name, quantity, rate });
+      return t(`fareLine.${unit}`, { name, quantity: quantity ?? 1, rate });
     case 'toll':
     case 'parking':
       return t(`cost.${kind}`);
+    case 'night':
+      return t('fareLine.night', { percent });
+    case 'fixed':
+    case 'included':
+      return t(`fareLine.${kind}`, { name });
     default:
-      return t(`fareLine.${kind}`, { name, percent });
+      return t(`fareLine.${kind}`);
   }
 }

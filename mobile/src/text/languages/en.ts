@@ -320,10 +320,11 @@ export const en = {
   fareLine: {
     base: 'Base fare, {{quantity, number}} km included',
     distance: '{{quantity, number}} extra km × {{rate}}',
-    return: 'Return, {{percent}}% of {{quantity, number}} km × {{rate}}',
-    night: 'Night charge, {{percent}}%',
+    return: 'Return, {{percent, number}}% of {{quantity, number}} km × {{rate}}',
+    night: 'Night charge, {{percent, number}}%',
     fixed: 'Fixed price, {{name}}',
     agreed: 'Agreed fare',
+    cancellation: 'Cancellation charge',
     included: '{{name}}, included',
     trip: '{{name}}, {{quantity, number}} × {{rate}}',
     hour: '{{name}}, {{quantity, number}} h × {{rate}}',

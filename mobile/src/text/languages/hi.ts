@@ -315,10 +315,11 @@ export const hi: Catalogue = {
   fareLine: {
     base: 'बेस किराया, {{quantity, number}} किमी तक',
     distance: 'ऊपर के {{quantity, number}} किमी × {{rate}}',
-    return: 'वापसी, {{quantity, number}} किमी × {{rate}} का {{percent}}%',
-    night: 'नाइट चार्ज, {{percent}}%',
+    return: 'वापसी, {{quantity, number}} किमी × {{rate}} का {{percent, number}}%',
+    night: 'नाइट चार्ज, {{percent, number}}%',
     fixed: 'फ़िक्स किराया, {{name}}',
     agreed: 'तय किराया',
+    cancellation: 'कैंसिल करने का चार्ज',
     included: '{{name}}, किराए में शामिल',
     trip: '{{name}}, {{quantity, number}} × {{rate}}',
     hour: '{{name}}, {{quantity, number}} घंटे × {{rate}}',

@@ -1,5 +1,5 @@
 import type { ExtraUnit } from '@ambufleet/core/api/extras';
-import { useController } from 'react-hook-form';
+import { useFieldArray, useFormState } from 'react-hook-form';
 import { formatExtraPrice } from '../../../text/fare';
 import { Chip } from '../../../ui/Chip';
 import { Field } from '../../../ui/Field';
@@ -22,17 +22,15 @@ export function ExtrasField({
   form: BookingFormState;
   offered: Pricing['extras'];
 }) {
-  const { field, fieldState } = useController({ control, name: 'extras' });
-  const isTicked = (id: string) => field.value.some(({ extraId }) => extraId === id);
+  const { fields, append, remove } = useFieldArray({ control, name: 'extras' });
+  const { errors } = useFormState({ control, name: 'extras' });
+  const placeOf = (id: string) => fields.findIndex(({ extraId }) => extraId === id);
+  const isTicked = (id: string) => placeOf(id) >= 0;
   const toggle = (id: string) =>
-    field.onChange(
-      isTicked(id)
-        ? field.value.filter(({ extraId }) => extraId !== id)
-        : [...field.value, { extraId: id, quantity: null }],
-    );
+    isTicked(id) ? remove(placeOf(id)) : append({ extraId: id, quantity: null }, { shouldFocus: false });
   return (
     <>
-      <Field label="Extras" error={fieldState.error?.message}>
+      <Field label="Extras" error={(errors.extras?.root ?? errors.extras)?.message}>
         <Row wrap gap="xs" role="group" aria-label="Extras">
           {offered.map((extra) => (
             <Chip
@@ -44,14 +42,14 @@ export function ExtrasField({
           ))}
         </Row>
       </Field>
-      {field.value.length > 0 && (
+      {fields.length > 0 && (
         <Grid least={150}>
-          {field.value.map(({ extraId }, index) => {
+          {fields.map(({ id: key, extraId }, index) => {
             const extra = offered.find(({ id }) => id === extraId);
             return (
               extra && (
                 <NumberField
-                  key={`${extraId} ${index}`}
+                  key={key}
                   control={control}
                   name={`extras.${index}.quantity`}
                   label={`${extra.name}: ${QUANTITIES[extra.unit].label}`}
