@@ -26,6 +26,7 @@ export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPres
   const { regNumber, type, driverName, distanceKm, roadKm, etaMinutes, warnings } = candidate;
   const away = distanceKm !== null && `${formatKm(distanceKm)} away`;
   const eta = etaMinutes !== null && formatEta(etaMinutes);
+  const heard = lastHeard(candidate, now);
   const cautions = cautionsOf(candidate, now);
   if (candidate.lacks.length > 0) cautions.unshift(`Lacks: ${nameNeeds(candidate.lacks)}`);
   if (type !== bookedType)
@@ -50,7 +51,7 @@ export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPres
             {regNumber}
           </Text>
           <Text variant="caption" numberOfLines={1}>
-            {dotted(driverName, lastHeard(candidate, now))}
+            {driverName}
           </Text>
         </Column>
         <View style={[styles.action, nearest && styles.nearest]}>
@@ -68,6 +69,7 @@ export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPres
         {away && (
           <Text variant="caption">{dotted(away, roadKm !== null && `${formatKm(roadKm)} by road`)}</Text>
         )}
+        {heard && <Text variant="caption">{heard}</Text>}
         {cautions.map((caution) => (
           <Badge key={caution} tone="amber" label={caution} />
         ))}

@@ -25,7 +25,7 @@ export function cautionsOf(candidate: Candidate, now: number): string[] {
 /** Null where a caution says it. */
 export function lastHeard({ warnings, phoneHeardAt }: Candidate, now: number): string | null {
   return phoneHeardAt && !warnings.includes('silent_phone')
-    ? `phone heard ${formatAgo(phoneHeardAt, now)}`
+    ? `Phone heard ${formatAgo(phoneHeardAt, now)}`
     : null;
 }
 

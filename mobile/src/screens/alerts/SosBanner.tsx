@@ -69,7 +69,7 @@ export function SosBanner({ alert, others }: { alert: Alert; others: number }) {
 
 const styles = StyleSheet.create({
   banner: {
-    width: 540,
+    width: 580,
     maxWidth: '100%',
     padding: gap.lg,
     borderRadius: corner.card,

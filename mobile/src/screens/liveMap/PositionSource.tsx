@@ -27,7 +27,7 @@ export function PositionSource({ vehicle, card }: { vehicle: FleetVehicle; card:
         tone="amber"
         icon={MapPinOff}
         title={ASSUMED_AT[assumed.basis]}
-        message={`${stand}No tracker or phone is reporting.`}
+        message={`${stand}No tracker or phone gives its position.`}
       />
     );
   }
