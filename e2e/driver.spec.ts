@@ -145,7 +145,11 @@ test('check 9: with the network cut, Dropped and a split payment arrive once, an
   await network.setOffline(true);
   await press(phone, 'Arrived');
   await expect(shown(phone, 'You are 5.1 km from this stop')).toBeVisible();
-  await press(phone, 'Yes, arrived');
+  await press(phone, 'Not now');
+  await network.setGeolocation({ latitude: second.lat, longitude: second.lon });
+  await expect(shown(phone, '· 0 km direct')).toBeVisible();
+  await passTime(world(), phone, 6 * MINUTE);
+  await press(phone, 'Arrived');
   await passTime(world(), phone, 7.5 * MINUTE);
   // Half an hour on the phone's clock adds nothing.
   await phone.evaluate((now) => (Date.now = () => now), world().clock.now() + 30 * MINUTE);

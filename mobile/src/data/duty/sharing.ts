@@ -22,6 +22,10 @@ export const sharing = storeValue('sharingLocation', false);
 /** Null while the phone is not sharing. */
 export const lastPosition = storeValue<(Point & { at: number }) | null>('lastPosition', null);
 
+export function isUsable(found: LocationAccess | 'unasked'): boolean {
+  return found === 'allowed' || found === 'approximate';
+}
+
 export function useRingsWhenLocked(): boolean {
   return useSelector(sharing.select) && WORKS_WHEN_LOCKED;
 }
@@ -47,9 +51,8 @@ export async function stopSharing(): Promise<void> {
 export async function followDuty(userId: string, working: boolean, again: boolean): Promise<void> {
   if (isInFront()) {
     const found = hasAgreed(userId) ? await locationAccess() : 'unasked';
-    const usable = found === 'allowed' || found === 'approximate';
     if (found !== access.get()) access.set(found);
-    if (working && usable) {
+    if (working && isUsable(found)) {
       if ((sharing.get() && !again) || !isInFront()) return;
       await startLocating({ title: t('sharing.on'), body: t('sharing.until') });
       return sharing.set(true);

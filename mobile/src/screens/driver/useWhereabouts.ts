@@ -1,7 +1,7 @@
 import type { Point } from '@ambufleet/core/geo';
 import { MINUTE } from '@ambufleet/core/time';
 import { useSelector } from 'react-redux';
-import { access, lastPosition } from '../../data/duty/sharing';
+import { access, isUsable, lastPosition } from '../../data/duty/sharing';
 import { serverNow } from '../../platform/clock';
 
 /** Where the phone is, unless that is old news. */
@@ -10,9 +10,9 @@ export function shownPosition(): Point | null {
   return position && serverNow() - position.at < MINUTE ? { lat: position.lat, lon: position.lon } : null;
 }
 
-/** For the distance to the next stop. Location switched off for the whole phone comes to the same as a refusal. */
+/** For the distance to the next stop. Location that is switched off, or not agreed to, comes to the same as a refusal. */
 export function useWhereabouts(): { position: Point | null; refused: boolean } {
   useSelector(lastPosition.select);
   const found = useSelector(access.select);
-  return { position: shownPosition(), refused: found === 'refused' || found === 'switchedOff' };
+  return { position: shownPosition(), refused: found !== null && !isUsable(found) };
 }
