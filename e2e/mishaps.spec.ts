@@ -7,19 +7,13 @@ import { MINUTE } from '@ambufleet/core/time';
 import type { Page } from '@playwright/test';
 import { createTrackedOperator, installHighStreet } from '../backend/src/testing/tracking';
 import { dropPatient, printed, recordPayment } from './harness/driver';
-import { expectAccessible, fill, press, shown } from './harness/steps';
+import { actOnBooking, expectAccessible, fill, press, shown } from './harness/steps';
 import { expect, PHONE, test, useWorld } from './harness/test';
 
 let at: (name: string) => Point;
 const world = useWorld({ prepareDataDir: async (dataDir) => (at = await installHighStreet(dataDir)) });
 
 const isServerCall = ({ pathname }: URL) => !pathname.startsWith('/app');
-
-async function act(desk: Page, action: string) {
-  await desk.getByRole('button', { name: 'More actions' }).waitFor();
-  if ((await desk.getByRole('button', { name: action }).count()) === 0) await press(desk, 'More actions');
-  await press(desk, action);
-}
 
 async function choosePlace(desk: Page, label: string, name: string) {
   await fill(desk, { [label]: name });
@@ -49,7 +43,7 @@ test('a breakdown: the relief is led to the patient, and the desk and both drive
   const phone = await open(relief.driver, '', { viewport: PHONE });
   const desk = await open(operator.dispatcher, `bookings/${booking.id}`);
 
-  await act(desk, 'Change crew');
+  await actOnBooking(desk, 'Change crew');
   await expect(shown(desk, `The patient is in ${broken}`)).toBeVisible();
   await expect(desk.getByRole('switch', { name: `Take ${broken} off the road` })).toBeChecked();
   await fill(desk, { 'Reason for the change': 'Clutch failed' });
@@ -111,7 +105,7 @@ test('a diversion shows its fare first, and the driver and the receipt agree wit
   const desk = await open(operator.dispatcher, `bookings/${booking.id}`);
   const fare = desk.getByRole('status', { name: 'Fare after the change' });
 
-  await act(desk, 'Change drop');
+  await actOnBooking(desk, 'Change drop');
   await choosePlace(desk, 'New drop', 'Shalby');
   await fill(desk, { Reason: 'No bed' });
   await expect(shown(desk, 'has no recent GPS position')).toBeVisible();
@@ -125,7 +119,7 @@ test('a diversion shows its fare first, and the driver and the receipt agree wit
   await expect(shown(phone, /Shalby/)).toBeVisible();
 
   await operator.visit(crew, [at('s')]);
-  await act(desk, 'Change drop');
+  await actOnBooking(desk, 'Change drop');
   await fill(desk, { 'New drop': `${at('g').lat}, ${at('g').lon}`, Reason: 'No bed here either' });
   await desk.getByLabel('New drop', { exact: true }).press('Enter');
   await expect(fare).toContainText(/8 km · ₹1,000.*12 km · ₹1,040/);
@@ -151,7 +145,7 @@ test('a locked code passes to the next driver in the open', async ({ open }) => 
     await crew.driver.send('POST', `/bookings/${booking.id}/verify-code`, { code });
 
   const desk = await open(operator.dispatcher, `bookings/${booking.id}`);
-  await act(desk, 'Change crew');
+  await actOnBooking(desk, 'Change crew');
   await expect(shown(desk, 'It stays locked for the next driver')).toBeVisible();
   await fill(desk, { 'Reason for the change': 'Flat tyre' });
   await press(desk, new RegExp(`^Assign ${next.vehicle.regNumber}`));
