@@ -25,8 +25,8 @@ export function northOf({ lat, lon }: Point, metres: number): Point {
 }
 
 /** An organisation with a GPS key, and short ways to feed it and to look at the result. */
-export async function createTrackedOperator(world: World) {
-  const operator = await createOperator(world);
+export async function createTrackedOperator(world: World, city?: string) {
+  const operator = await createOperator(world, city);
   const { id: keyId, key } = await operator.admin.api(gpsApi.createKey, { body: { name: 'Test feed' } });
   const feed = connect(world.url, key);
   const { api } = operator.dispatcher;

@@ -208,12 +208,14 @@ describe('dispatching', () => {
       await op.addCrew(),
     ];
     const otherType = await op.addCrew('ALS');
+    const lesser = await op.addCrew('PTS');
     await op.visit(stale, [at('d')]);
     world.clock.advance(6 * MINUTE);
     await op.send(
       op.fixOf(ending, at('g')),
       op.fixOf(busy, at('p')),
       op.fixOf(otherType, northOf(at('p'), 200)),
+      op.fixOf(lesser, northOf(at('p'), 300)),
     );
     await op.admin.api(shiftsApi.update, { params: ending.shift, body: { end: inAWhile(15 * MINUTE) } });
     const underWay = await op.drive(await op.bookTrip(at('p'), at('s')), busy, 'picked_up');
@@ -235,7 +237,11 @@ describe('dispatching', () => {
         },
         { vehicleId: unseen.vehicle.id, distanceKm: null, etaMinutes: null, warnings: ['no_fix'] },
       ],
-      notOffered: [{ explanation: `On trip ${underWay.number}` }, { explanation: 'ALS, not BLS' }],
+      bigger: [{ vehicleId: otherType.vehicle.id, distanceKm: 0.2 }],
+      notOffered: [
+        { explanation: `On trip ${underWay.number}` },
+        { explanation: 'Patient transport, not BLS' },
+      ],
     });
 
     await op.visit(busy, [northOf(at('p'), 300)]);

@@ -1,6 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { correction, correctionsApi, type Correction } from '@ambufleet/core/api/corrections';
-import { STATUS_NAMES } from '@ambufleet/core/bookingStatus';
+import { isActive, STATUS_NAMES } from '@ambufleet/core/bookingStatus';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
@@ -44,10 +44,11 @@ interface Situation {
 
 function noLongerPending({ draft, saving, booking, unsaved, isNew, correct }: Situation): Standing {
   const lost = unsaved.length > 0;
+  const crew = isActive(booking.status) ? `${booking.regNumber} with ${booking.driverName} has it. ` : '';
   return {
     tone: 'amber',
     title: `${booking.number} ${isNew ? 'was saved, and ' : ''}is now ${STATUS_NAMES[booking.status]}`,
-    message: `Only a Pending booking can be edited${lost ? ', so these changes are not stored:' : '.'}`,
+    message: `${crew}Only a Pending booking can be edited${lost ? ', so these changes are not stored:' : '.'}`,
     lines: unsaved,
     choices: {
       ...(correct && { 'Store as a correction': correct }),
