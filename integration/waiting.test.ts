@@ -91,9 +91,9 @@ describe('over an hour', () => {
     return trip;
   }
 
-  test('three days bill one hour, the trip completes, and the desk is asked', async () => {
+  test('three days bill nothing, the trip completes, and the desk is asked', async () => {
     const trip = await waitAndDrop((3 * DAY) / MINUTE);
-    expect(await trip.read()).toMatchObject({ status: 'completed', fareFinal: FARE + 60 * PER_MINUTE });
+    expect(await trip.read()).toMatchObject({ status: 'completed', fareFinal: FARE });
     expect(await trip.alerts()).toMatchObject([{ kind: 'waiting_to_confirm', ackAt: null }]);
   });
 
@@ -148,6 +148,41 @@ test.each([
   await operator.send(...fixes);
   await trip.press('drop');
   expect((await trip.read()).waitingMinutes).toBe(billed);
+});
+
+test('Arrived pressed 8 km off with no signal and no fixes bills only what follows the drive', async () => {
+  const trip = await setOut();
+  trip.phone.offline = true;
+  await trip.press('arrive', { seq: 1, farKm: 8 });
+  wait(30);
+  await trip.deskEntersCode();
+  await trip.press('depart', { seq: 1 });
+  expect(await trip.dropAndTakeCash()).toBe(FARE + 6 * PER_MINUTE);
+  expect(await trip.reconnect()).toMatchObject({ status: 'completed', waitingMinutes: 6, balance: 0 });
+});
+
+test("Arrived pressed 8 km off bills nothing while the phone's own fixes are far", async () => {
+  const trip = await setOut();
+  await trip.press('arrive', { seq: 1 });
+  for (const metres of [8000, 6000, 4000, 2000, 0]) {
+    const fixes = [{ at: toIso(world.clock.now()), ...northOf(PICKUP_POINT, metres) }];
+    await trip.crew.driver.send('POST', '/me/fixes', { fixes });
+    wait(5);
+  }
+  await trip.enterCode();
+  await trip.press('drop');
+  expect((await trip.read()).waitingMinutes).toBe(5);
+});
+
+test('an offline drop and its cash settle the trip, though the desk has diverted it since', async () => {
+  const trip = await setOut();
+  await trip.enterCode();
+  trip.phone.offline = true;
+  await trip.dropAndTakeCash();
+  wait(5);
+  const drop = { address: 'Another hospital', ...northOf(DROP, 3000) };
+  await trip.desk(tripsApi.changeDrop, { drop, manualKm: 40, reason: 'No bed' });
+  expect(await trip.reconnect()).toMatchObject({ status: 'completed', fareFinal: FARE, stops: [{}, DROP] });
 });
 
 describe("the phone's clock", () => {

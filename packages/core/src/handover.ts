@@ -4,7 +4,7 @@ import { isActive } from './bookingStatus';
 interface Relayed<H> extends Pick<Booking, 'stops' | 'status'> {
   handover: H | null;
 }
-type Times = Pick<Handover, 'calledAt' | 'doneAt'>;
+type Times = Pick<Handover, 'calledAt' | 'declinedAt' | 'doneAt'>;
 
 /** A change of crew clears every unfinished Arrived, so one that stands is the present crew's. */
 function isMarkedSince(stops: readonly Stop[], moment: string): boolean {
@@ -22,12 +22,17 @@ export function openHandover<H extends Times>({ status, stops, handover }: Relay
   return isMarkedSince(stops, handover.calledAt) ? null : handover;
 }
 
+/** The relief has said no, and has not accepted after all. */
+export function hasDeclinedHandover(trip: Relayed<Times> & Pick<Booking, 'acceptedAt'>): boolean {
+  return !trip.acceptedAt && !!openHandover(trip)?.declinedAt;
+}
+
 /** Since when the crew that holds the trip has been asked to take it, while they have given no sign. */
 export function unansweredSince(
   trip: Relayed<Times> & Pick<Booking, 'acceptedAt' | 'dispatchedAt'>,
 ): string | null {
   const { status, acceptedAt, dispatchedAt, stops } = trip;
-  if (acceptedAt || !isActive(status)) return null;
+  if (acceptedAt || !isActive(status) || hasDeclinedHandover(trip)) return null;
   if (trip.handover || status === 'picked_up') return openHandover(trip)?.calledAt ?? null;
   return dispatchedAt && !isMarkedSince(stops, dispatchedAt) ? dispatchedAt : null;
 }

@@ -1,6 +1,6 @@
 import type { Booking, Stop } from './api/bookingRecord';
 import { isOwing } from './balance';
-import { openHandover, unansweredSince } from './handover';
+import { hasDeclinedHandover, openHandover, unansweredSince } from './handover';
 import { nextStopOf } from './nextStop';
 import { awaitsDrop } from './stops';
 
@@ -15,7 +15,7 @@ export function nextStep(trip: Booking): NextStep {
   if (trip.status === 'dropped') return { kind: trip.balance === null ? 'awaitFare' : 'pay' };
   if (trip.status === 'completed' || !(stop || awaitsDrop(trip.stops)))
     return { kind: isOwing(trip) ? 'pay' : 'complete' };
-  if (unansweredSince(trip)) return { kind: 'accept', stop };
+  if (unansweredSince(trip) || hasDeclinedHandover(trip)) return { kind: 'accept', stop };
   if (openHandover(trip)) return { kind: 'takeOver', stop };
   if (!stop) return { kind: 'askDrop', stop };
   if (stop.kind === 'drop') return { kind: 'drop', stop };
@@ -24,5 +24,5 @@ export function nextStep(trip: Booking): NextStep {
 }
 
 export function isIncoming(trip: Booking): boolean {
-  return nextStep(trip).kind === 'accept';
+  return nextStep(trip).kind === 'accept' && !hasDeclinedHandover(trip);
 }

@@ -20,6 +20,8 @@ describe('waiting', () => {
     ['needs both times', [stop(null, '10:30:00'), stop('10:40:00', null)], 0],
     ['is not billed at the drop', [stop('10:00:00', '10:30:00', {}, 'drop')], 0],
     ['stops at an hour a stop', [stop('10:00:00', '11:30:00'), stop('12:00:00', '12:45:00')], 105],
+    ['is nothing for a stop of over three hours', [stop('10:00:00', '13:01:00')], 0],
+    ['leaves out the drive from a far Arrived', [stop('09:50:00', '10:30:00', { farKm: 8 })], 16],
     ['is what the desk confirmed', [stop('10:00:00', '11:30:00', { billedMinutes: 80 })], 80],
     ['leaves out time spent elsewhere', [stop('10:00:00', '10:30:00', { awayMs: 22 * MINUTE })], 8],
     ['is no more than the stopwatch', [stop('10:00:00', '10:35:00', { waitedMs: 5 * MINUTE })], 5],

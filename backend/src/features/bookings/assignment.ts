@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Handover } from '@ambufleet/core/api/bookingRecord';
-import type { Milestone } from '@ambufleet/core/api/trips';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
-import { unansweredSince } from '@ambufleet/core/handover';
 import { mayStandIn } from '@ambufleet/core/upgrades';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { assignments, bookings } from '../../db/schema/bookings';
@@ -13,6 +11,7 @@ import type { BookingRecord } from '../../http/host';
 import { conflict, found, type Refusal } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { notify } from '../notifications/notify';
+import { moveShiftToSpare } from '../shifts/spareVehicle';
 import { holdsCrew } from '../vehicles/activeTrips';
 import { selectCrews, type Crew } from '../vehicles/crew';
 import { clearCodeLock, passCodeLock } from './codeLock';
@@ -85,7 +84,9 @@ export async function holdCrew(
       .where(visibleRow(actor, users, wanted))
       .for('no key update');
 
-  const crew = await readCrew();
+  const listed = await readCrew();
+  const isSpare = listed.state === 'offline' && !!driverId && driverId === record.driverId;
+  const crew: Crew = isSpare ? { ...listed, state: 'available', driverId, driverBusyWith: null } : listed;
   if (crew.bookingId) throw await takenBy(tx, eq(bookings.id, crew.bookingId));
   const unfit = whyUnfit(crew, record, { driverId: wanted, upgrade });
   if (unfit || !crew.driverId) throw conflict('not_available', `${crew.regNumber} ${unfit}.`);
@@ -95,6 +96,7 @@ export async function holdCrew(
   }
 
   const held = { vehicleId, driverId: crew.driverId };
+  if (isSpare) await moveShiftToSpare(tx, booking.caller, held);
   await endAssignment(booking, now);
   // A driver who stays on keeps the assignment's id, so that the steps and cash queued on their phone still count.
   const keptId = crew.driverId === record.driverId ? record.assignmentId : null;
@@ -112,7 +114,7 @@ export async function holdCrew(
     const [from, to] = [record.vehicleType, crew.type].map((type) => VEHICLE_TYPE_NAMES[type]);
     await booking.audit({ action: 'upgraded', subjectId: vehicleId, from, to });
   }
-  return { ...held, assignmentId, acceptedAt: null, regNumber: crew.regNumber };
+  return { ...held, assignmentId, acceptedAt: keptId && record.acceptedAt, regNumber: crew.regNumber };
 }
 
 export async function endAssignment({ tx, record }: LockedBooking, at: string): Promise<void> {
@@ -154,7 +156,7 @@ export function finishedWork(record: BookingRecord): Pick<BookingRecord, 'stops'
 /** There is nothing to hand over to the crew that the patient is still with. */
 export function handoverTo(left: Handover | null, crew: Held, now: string): Handover | null {
   if (!left || (left.vehicleId === crew.vehicleId && left.driverId === crew.driverId)) return null;
-  return { ...left, calledAt: now };
+  return { ...left, calledAt: now, declinedAt: undefined };
 }
 
 export async function assign(booking: LockedBooking, choice: CrewChoice): Promise<void> {
@@ -174,17 +176,6 @@ export async function assign(booking: LockedBooking, choice: CrewChoice): Promis
   );
   await passCodeLock(booking);
   await tellOfTrip(booking, held.driverId, 'assigned');
-}
-
-/** The app offers Decline only on a trip that has not begun, so one that it sends for a begun trip is out of date. */
-export function refuseLateDecline({ record, caller }: LockedBooking, { at, assignmentId }: Milestone): void {
-  const isQueued = caller.actor.role === 'driver' && (at ?? assignmentId);
-  if (!isQueued || record.status !== 'dispatched' || unansweredSince(record)) return;
-  throw conflict(
-    'already_begun',
-    `The office has ${record.number} as accepted, so it is still yours. Call them if you cannot go.`,
-    { number: record.number },
-  );
 }
 
 /** The driver declines, or a dispatcher takes the trip back. */

@@ -10,6 +10,7 @@ import type { BookingRecord, Call, Commit, Context } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
 import { tellOfTrip } from './assignment';
 import { expectVersion } from './edit';
+import { withDropGivenUp } from './formerDrops';
 import { lockBooking, readBookingRecord, wrongStatus } from './lockedBooking';
 import { expectFare, previewFare, requote, type Course } from './requote';
 import { fareText, quoteTrip, toStops, type TripQuote } from './tripQuote';
@@ -113,6 +114,7 @@ export async function changeDrop(
       {
         ...quote,
         diversions,
+        formerDrops: withDropGivenUp(record, call.now),
         stops: [...pickupsOf(record.stops), ...stops.slice(-1)],
         version: record.version + 1,
       },

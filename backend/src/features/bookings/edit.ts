@@ -1,4 +1,3 @@
-import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
 import { editTerms } from '@ambufleet/core/priceTerms';
 import type { Db } from '../../db/types';
@@ -9,6 +8,7 @@ import { readTariff } from '../quotes/tariff';
 import { expectAgreeable, expectChosen } from '../quotes/terms';
 import { expectOpenHospital, isPlanned } from './create';
 import { expectTrip } from './emergency';
+import { keepingVisits } from './keptVisits';
 import { lockBooking, readBookingRecord, wrongStatus, type Caller } from './lockedBooking';
 import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
 
@@ -55,18 +55,6 @@ async function requote(
   return quote;
 }
 
-/** A trip that was unassigned may have finished pickups, whose times and waiting stand wherever they move in the list. */
-function keepingVisits(stops: Stop[], before: readonly Stop[]): Stop[] {
-  const finished = before.filter(({ leftAt }) => leftAt !== null);
-  return stops.map((stop) => {
-    const at = finished.findIndex(
-      (old) => stop.kind === 'pickup' && !stop.boards && samePositions([old], [stop]),
-    );
-    const [visit] = at < 0 ? [] : finished.splice(at, 1);
-    return visit ? { ...visit, ...stop, arrivedAt: visit.arrivedAt, leftAt: visit.leftAt } : stop;
-  });
-}
-
 /** Does an edit's slow work, and returns what stores it. */
 export async function planEdit(
   context: Context,
@@ -94,7 +82,7 @@ export async function planEdit(
         whenReady: before.whenReady && time === before.scheduledAt,
         ...details,
         ...quote,
-        ...(stops && { stops: keepingVisits(toStops(stops), booking.record.stops) }),
+        ...(stops && keepingVisits(booking.record, toStops(stops))),
         ...(patientSex !== undefined && { patientSex: patientSex ?? 'unknown' }),
         hospitalId,
         planned: time === before.scheduledAt ? before.planned : isPlanned(time, call.now),

@@ -40,7 +40,7 @@ export async function accept(booking: LockedBooking, step: TimedMilestone): Prom
   );
 }
 
-function meterAfter(booking: LockedBooking, stop: Stop, mark: Mark, step: TimedMilestone): Meter {
+function meterAfter(booking: LockedBooking, stop: Stop, mark: Mark, step: StopMilestone): Meter {
   const { droppedAt, scheduledAt } = booking.record;
   // A stop that was left unfinished by another crew starts afresh.
   const meter = stop.arrivedAt || stop.leftAt ? { ...stop.meter } : {};
@@ -48,7 +48,7 @@ function meterAfter(booking: LockedBooking, stop: Stop, mark: Mark, step: TimedM
   if (mark === 'leftAt') return { ...meter, waitedMs: meter.waitedMs ?? step.waitedMs ?? undefined };
   const isTimed = typeof step.ageMs === 'number';
   const arrivedBy = earlierOf(meter.arrivedBy ?? stop.arrivedAt, latestTimeOf(booking, step));
-  return { ...meter, arrivedBy: isTimed ? arrivedBy : undefined };
+  return { ...meter, arrivedBy: isTimed ? arrivedBy : undefined, farKm: step.farKm ?? undefined };
 }
 
 /** The number that the stop now has, which the sender knew as `seq`. */

@@ -1,5 +1,6 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
 import { isActive } from '@ambufleet/core/bookingStatus';
+import { hasDeclinedHandover } from '@ambufleet/core/handover';
 import { awaitsDrop } from '@ambufleet/core/stops';
 import { toIso } from '@ambufleet/core/time';
 import { hasLeftWithoutCode, waitsToConfirm } from '@ambufleet/core/waiting';
@@ -22,9 +23,10 @@ const CONDITIONS: [AlertKind, (booking: BookingRecord) => boolean | string][] = 
   ['code_missing', hasLeftWithoutCode],
   ['waiting_to_confirm', hasWaitToConfirm],
   ['drop_needed', unansweredAskForDrop],
+  ['relief_declined', hasDeclinedHandover],
 ];
 
-/** Keeps an alert open for what only the desk can settle: a missing code, a wait to confirm, a drop to set. */
+/** Keeps an alert open for what only the desk can settle: a missing code, a wait to confirm, a drop to set, a relief to replace. */
 export async function followPickups({ context, tx, before, after }: BookingChange): Promise<void> {
   if (!before) return;
   const { orgId, id: bookingId, vehicleId, driverId } = after;

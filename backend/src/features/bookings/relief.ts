@@ -30,7 +30,7 @@ function noHandover({ number }: BookingRecord) {
   return conflict('no_handover', `No patient is waiting to be handed over on ${number}.`, { number });
 }
 
-/** With the patient aboard the status stands, and the relief's first call is at the vehicle that holds them. */
+/** The status stands for a patient aboard, or a driver who stays on. A relief's first call is at the vehicle that holds the patient. */
 async function sendRelief(
   booking: LockedBooking,
   choice: CrewChoice & { reason: string },
@@ -77,7 +77,7 @@ export async function changeCrew(
     if (current !== (assignmentId ?? before.assignmentId) || vehicleId !== before.vehicleId)
       throw conflict('reassigned', `Someone else has just changed the crew of ${number}.`);
     if (offRoad && vehicleId) await setMaintenance(tx, call, vehicleId, true);
-    if (boardedAt(booking.record)) {
+    if (boardedAt(booking.record) || choice.driverId === booking.record.driverId) {
       await sendRelief(booking, choice, place);
     } else {
       await unassign(booking, call.now, choice.reason);

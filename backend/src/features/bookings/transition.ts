@@ -6,9 +6,11 @@ import { computeFare } from '@ambufleet/core/fare';
 import { formatRupees } from '@ambufleet/core/money';
 import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import { conflict, forbidden, invalid } from '../../http/refusals';
-import { assign, endAssignment, refuseLateDecline, tellOfTrip, unassign } from './assignment';
+import { assign, endAssignment, tellOfTrip, unassign } from './assignment';
 import { clearCodeLock } from './codeLock';
+import { decline } from './decline';
 import { expectDrop } from './emergency';
+import { undoUnseenDrops } from './formerDrops';
 import type { LockedBooking } from './lockedBooking';
 import { completeIfSettled, keepCharge, owedOn } from './settlement';
 import { withTimeAway } from './waiting';
@@ -41,19 +43,21 @@ async function cancel(booking: LockedBooking, { reason, note, charge }: Request)
   if (booking.record.driverId) await tellOfTrip(booking, booking.record.driverId, 'cancelled');
 }
 
-async function drop(booking: LockedBooking, at: string, note: Request['reason']): Promise<void> {
+async function drop(booking: LockedBooking, at: string, { reason: note, pin }: Request): Promise<void> {
   const { record } = booking;
   if (hasLeftWithoutCode(record))
     throw conflict('code_needed', `The patient code for ${record.number} must be entered first.`);
   booking.expectMove('dropped');
   expectDrop(record);
+  const undone = await undoUnseenDrops(booking, at, pin);
+  const trip = { ...record, ...undone };
   // Fixes may have come in since the stops were left.
-  const stops = await withTimeAway(booking, record.stops);
+  const stops = await withTimeAway(booking, trip.stops);
   const waitingMinutes = countWaitingMinutes(stops, record.scheduledAt);
-  const fareFinal = computeFare(record, { ...record, waitingMinutes })?.fare ?? null;
+  const fareFinal = computeFare(trip, { ...trip, waitingMinutes })?.fare ?? null;
   await booking.move(
     'dropped',
-    { stops, droppedAt: at, waitingMinutes, fareFinal },
+    { ...undone, stops, formerDrops: null, droppedAt: at, waitingMinutes, fareFinal },
     { action: 'dropped', at, note },
   );
   await endAssignment(booking, at);
@@ -79,14 +83,15 @@ export async function transition(booking: LockedBooking, request: Request): Prom
   switch (to) {
     case 'dispatched':
       if (!vehicleId) throw invalid('vehicleId', 'is required to assign');
-      return assign(booking, { vehicleId, driverId });
+      return assign(booking, { vehicleId, driverId, upgrade: request.upgrade });
     case 'pending':
-      refuseLateDecline(booking, request);
-      return unassign(booking, at, reason);
+      return booking.caller.actor.role === 'driver'
+        ? decline(booking, request)
+        : unassign(booking, at, reason);
     case 'picked_up':
       throw conflict('code_needed', 'A patient is picked up only by entering their code.');
     case 'dropped':
-      return drop(booking, at, reason);
+      return drop(booking, at, request);
     case 'completed':
       return complete(booking);
     case 'cancelled':

@@ -1,15 +1,14 @@
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import { computeFare } from '@ambufleet/core/fare';
 import { distanceKm } from '@ambufleet/core/geo';
-import { HOUR, MINUTE, toMillis } from '@ambufleet/core/time';
-import { isFarFrom, measureWait } from '@ambufleet/core/waiting';
+import { MINUTE, toMillis } from '@ambufleet/core/time';
+import { isFarFrom, measureWait, timeToDrive } from '@ambufleet/core/waiting';
 import type { Sighting } from '../../http/host';
 import { conflict, found, invalid } from '../../http/refusals';
 import type { LockedBooking } from './lockedBooking';
 import { adjustFare } from './settlement';
 
 const FIX_IS_FRESH_FOR = 5 * MINUTE;
-const CITY_KMH = 20;
 
 export function withStop(stops: readonly Stop[], changed: Stop): Stop[] {
   return stops.map((stop) => (stop.seq === changed.seq ? changed : stop));
@@ -23,10 +22,17 @@ function timeAway(stop: Stop, from: number, to: number, fixes: readonly Sighting
   return fixes.reduce((away, fix, index) => {
     const next = fixes[index + 1];
     if (!isFarFrom(stop, fix) || fix.at < from - FIX_IS_FRESH_FOR) return away;
-    const drive = (distanceKm(fix, stop) / CITY_KMH) * HOUR;
+    const drive = timeToDrive(distanceKm(fix, stop));
     const known = next && isFarFrom(stop, next) ? Infinity : fix.at + Math.max(FIX_IS_FRESH_FOR, drive);
     return away + Math.max(0, Math.min(known, next?.at ?? to, to) - Math.max(fix.at, from));
   }, 0);
+}
+
+/** The same by the phone's own word at Arrived: for as long as the drive would take, or until a fix at the stop. */
+function timeDrivingIn(stop: Stop, from: number, to: number, fixes: readonly Sighting[]): number {
+  const arrived = toMillis(stop.arrivedAt ?? from);
+  const seenThere = fixes.find((fix) => fix.at >= arrived - MINUTE && !isFarFrom(stop, fix))?.at ?? to;
+  return Math.min(arrived + timeToDrive(stop.meter?.farKm ?? 0), seenThere, to) - from;
 }
 
 /** The stops, each finished wait checked against where the vehicle was. */
@@ -40,7 +46,9 @@ export async function withTimeAway({ context, tx, record }: LockedBooking, stops
   if (!waits[0]) return stops;
   const fixes = await context.readSightings(tx, record, waits[0].from - FIX_IS_FRESH_FOR);
   return waits.reduce((checked, { stop, from, to }) => {
-    const awayMs = Math.round(timeAway(stop, from, to, fixes));
+    const awayMs = Math.round(
+      Math.max(timeAway(stop, from, to, fixes), timeDrivingIn(stop, from, to, fixes)),
+    );
     return withStop(checked, { ...stop, meter: { ...stop.meter, awayMs } });
   }, stops);
 }

@@ -1,5 +1,5 @@
 import { placeInput, type Booking } from '@ambufleet/core/api/bookingRecord';
-import type { Candidate } from '@ambufleet/core/api/candidates';
+import type { Spare } from '@ambufleet/core/api/candidates';
 import type { Whereabouts } from '@ambufleet/core/api/mishaps';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { boardedAt, openHandover } from '@ambufleet/core/handover';
@@ -17,6 +17,7 @@ import { toast } from '../../ui/toast';
 import { useZodForm } from '../../ui/useZodForm';
 import { PlaceField } from '../place/PlaceField';
 import { Candidates } from './Candidates';
+import { Spares } from './Spares';
 
 const changeInput = tripsApi.changeCrew.body
   .pick({ reason: true, offRoad: true })
@@ -69,7 +70,7 @@ export function CrewChange({
     return <Notice tone="amber" message={message} />;
   }
 
-  function choose({ vehicleId, driverId, type }: Candidate) {
+  function choose({ vehicleId, type }: Spare, driverId: string | null) {
     const upgrade = type !== booking.vehicleType;
     void handleSubmit((change) =>
       write.mutate({ params: { id }, body: { ...change, vehicleId, driverId, upgrade, assignmentId } }),
@@ -100,7 +101,18 @@ export function CrewChange({
           near={whereabouts?.place ?? booking.stops[0]}
         />
       )}
-      <Candidates booking={booking} near={handoverAt} write={write} onChoose={choose} />
+      <Candidates
+        booking={booking}
+        near={handoverAt}
+        write={write}
+        onChoose={(candidate) => choose(candidate, candidate.driverId)}
+      />
+      <Spares
+        booking={booking}
+        near={handoverAt}
+        disabled={write.isPending}
+        onChoose={(spare) => choose(spare, booking.driverId)}
+      />
     </Column>
   );
 }

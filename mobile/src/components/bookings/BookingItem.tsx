@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { hasDeclinedHandover } from '@ambufleet/core/handover';
 import { formatRupees } from '@ambufleet/core/money';
 import { isUrgent } from '@ambufleet/core/urgency';
 import Hospital from 'lucide-react-native/icons/hospital';
@@ -26,6 +27,7 @@ function Trouble({ booking, now }: { booking: Booking; now: number }) {
   const desk = useProfile().user.role !== 'hospital';
   if (isCodeLocked(booking)) return <Badge tone="red" icon={Lock} label="Code locked" />;
   if (desk && needsCall(booking, now)) return <Badge tone="red" icon={Phone} label="Call driver" />;
+  if (desk && hasDeclinedHandover(booking)) return <Badge tone="red" icon={Phone} label="Relief declined" />;
   if (needsDrop(booking) && (booking.dropAskedAt || booking.pickedUpAt))
     return <Badge tone="red" icon={Hospital} label="Drop needed" />;
   return booking.balance ? (

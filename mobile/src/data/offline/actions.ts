@@ -12,9 +12,10 @@ import { elapsedAtLeast } from './stopwatch';
 
 /** What a driver can record without signal. The patient code is not among them: only the server knows it. */
 export type TripStep =
-  | { kind: 'accept' | 'takeOver' | 'askDrop' | 'drop' | 'complete' }
+  | { kind: 'accept' | 'takeOver' | 'askDrop' | 'complete' }
+  | { kind: 'drop'; pin?: number }
   | { kind: 'decline'; reason: string }
-  | ({ kind: 'arrive' } & StopMark)
+  | ({ kind: 'arrive'; farKm?: number } & StopMark)
   | ({ kind: 'depart'; waitedMs?: number } & StopMark)
   | { kind: 'addCost'; cost: { id: string; kind: CostKind; amount: number } }
   | { kind: 'removeCost'; costId: string }
@@ -92,8 +93,9 @@ export async function deliver(api: ApiClient, action: QueuedAction, uptime: numb
       };
     case 'drop':
     case 'complete': {
-      const to = step.kind === 'drop' ? 'dropped' : 'completed';
-      return { trip: await api(tripsApi.transition, { ...call, body: { ...body, to } }) };
+      const { kind, ...seen } = step;
+      const to = kind === 'drop' ? 'dropped' : 'completed';
+      return { trip: await api(tripsApi.transition, { ...call, body: { ...body, ...seen, to } }) };
     }
     case 'addCost':
       return { trip: await api(costsApi.add, { ...call, body: { ...step.cost, at } }) };

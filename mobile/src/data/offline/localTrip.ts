@@ -4,6 +4,7 @@ import { balanceOf, finalFareWith, isOwing } from '@ambufleet/core/balance';
 import { fareLinesOf } from '@ambufleet/core/bookingLines';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { computeFare } from '@ambufleet/core/fare';
+import { openHandover } from '@ambufleet/core/handover';
 import { findStop } from '@ambufleet/core/stopIdentity';
 import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting';
 import type { QueuedAction } from './actions';
@@ -26,6 +27,20 @@ function stamped(trip: Booking, seq: number, field: keyof Stop & `${string}At`, 
 /** A driver who has left with the patient goes on as if picked up, while the server still waits for the code. */
 export function carriedOn(trip: Booking): Booking {
   return hasLeftWithoutCode(trip) ? { ...trip, status: 'picked_up' } : trip;
+}
+
+function declined(trip: Booking, at: string): Booking {
+  const handover = openHandover(trip);
+  if (trip.pickedUpAt) return handover ? { ...trip, handover: { ...handover, declinedAt: at } } : trip;
+  return isActive(trip.status) ? { ...trip, status: 'pending', driverId: null } : trip;
+}
+
+function arrived(trip: Booking, seq: number, at: string, farKm: number | undefined): Booking {
+  // What the meter holds may be of an earlier crew's unfinished wait.
+  const stops = trip.stops.map((stop) =>
+    stop.seq === seq ? { ...stop, meter: { ...(stop.leftAt && stop.meter), farKm } } : stop,
+  );
+  return stamped({ ...trip, stops }, seq, 'arrivedAt', at);
 }
 
 function departed(trip: Booking, seq: number, at: string, waitedMs: number | undefined): Booking {
@@ -72,14 +87,14 @@ export function applyAction(trip: Booking, action: QueuedAction): Booking {
     case 'accept':
       return { ...trip, acceptedAt: trip.acceptedAt ?? at };
     case 'decline':
-      return trip.status === 'dispatched' ? { ...trip, status: 'pending', driverId: null } : trip;
+      return declined(trip, at);
     case 'takeOver':
       return { ...trip, handover: trip.handover && { ...trip.handover, doneAt: trip.handover.doneAt ?? at } };
     case 'askDrop':
       return { ...trip, dropAskedAt: at };
     case 'arrive': {
       const stop = findStop(trip.stops, step, 'arrivedAt');
-      return stop ? stamped(trip, stop.seq, 'arrivedAt', at) : trip;
+      return stop && !stop.arrivedAt ? arrived(trip, stop.seq, at, step.farKm) : trip;
     }
     case 'depart': {
       const stop = findStop(trip.stops, step, 'leftAt');

@@ -51,8 +51,8 @@ const CODE_PATIENCE = 10 * SECOND;
 
 /** Names the stop as the driver saw it, since the desk may correct the list before the step is sent. */
 function pinned({ stops }: Booking, step: TripStep): TripStep {
-  if (step.kind !== 'arrive' && step.kind !== 'depart') return step;
-  const stop = stops[step.seq - 1];
+  if (step.kind !== 'arrive' && step.kind !== 'depart' && step.kind !== 'drop') return step;
+  const stop = step.kind === 'drop' ? stops.at(-1) : stops[step.seq - 1];
   return { ...step, pin: stop && pinOf(stop) };
 }
 

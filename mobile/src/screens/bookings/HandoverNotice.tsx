@@ -1,5 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
-import { openHandover } from '@ambufleet/core/handover';
+import { hasDeclinedHandover, openHandover } from '@ambufleet/core/handover';
 import { formatPhone } from '@ambufleet/core/phone';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
@@ -14,10 +14,11 @@ export function HandoverNotice({ booking, correct }: { booking: Booking; correct
   const handover = openHandover(booking);
   if (!handover) return null;
   const { place, regNumber, driverName, driverPhone } = handover;
+  const declined = hasDeclinedHandover(booking);
   return (
     <Notice
-      tone={place ? 'amber' : 'red'}
-      title={`The patient is waiting in ${regNumber}`}
+      tone={place && !declined ? 'amber' : 'red'}
+      title={`The patient is waiting in ${regNumber}${declined ? ', and the relief has declined' : ''}`}
       message={dotted(
         place?.address ?? 'Position not known',
         place?.directions,

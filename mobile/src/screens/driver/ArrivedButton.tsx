@@ -14,13 +14,13 @@ export function ArrivedButton({ trip, stop, disabled }: { trip: Booking; stop: S
 
   async function arrive() {
     const position = shownPosition();
-    const question = position &&
-      isFarFrom(stop, position) && {
-        title: t('ask.farAway', { km: roundKm(distanceKm(position, stop)) }),
-        message: t('ask.farAwayNote'),
-        action: t('ask.yesArrived'),
-      };
-    if (!question || (await confirm(question))) await record(trip, { kind: 'arrive', seq: stop.seq });
+    const farKm = position && isFarFrom(stop, position) ? roundKm(distanceKm(position, stop)) : undefined;
+    const question = farKm && {
+      title: t('ask.farAway', { km: farKm }),
+      message: t('ask.farAwayNote'),
+      action: t('ask.yesArrived'),
+    };
+    if (!question || (await confirm(question))) await record(trip, { kind: 'arrive', seq: stop.seq, farKm });
   }
 
   return (

@@ -1,10 +1,12 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import { hasDeclinedHandover } from '@ambufleet/core/handover';
 import { formatPhone } from '@ambufleet/core/phone';
 import Phone from 'lucide-react-native/icons/phone';
 import { dotted } from '../../text/format';
 import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { callPhone } from '../../ui/callPhone';
+import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { PlaceSummary } from './StopSummary';
@@ -22,6 +24,7 @@ export function HandoverSummary({ trip, handover, note }: HandoverSummaryProps) 
   const isOwn = handover.driverId === trip.driverId;
   return (
     <Column gap="sm">
+      {hasDeclinedHandover(trip) && <Notice tone="amber" message={t('handover.declined')} />}
       <PlaceSummary
         prominent
         heading={dotted(t('handover.title'), note)}

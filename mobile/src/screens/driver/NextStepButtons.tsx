@@ -1,5 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
-import { nextStep } from '@ambufleet/core/nextStep';
+import { isIncoming, nextStep } from '@ambufleet/core/nextStep';
 import { useState } from 'react';
 import { nameBooking } from '../../components/bookings/wording';
 import { useRecordStep } from '../../data/queries/driver';
@@ -56,8 +56,7 @@ export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepte
 
   return (
     <Row>
-      {/* A trip with a patient aboard cannot go back to Pending, so a relief who cannot go calls the office. */}
-      {next.kind === 'accept' && trip.status === 'dispatched' && (
+      {isIncoming(trip) && (
         <Button
           kind="secondary"
           size="large"

@@ -227,6 +227,7 @@ export const en = {
     fetch: 'Fetch the patient from {{from}}.',
     fetchAndAsk: 'Fetch the patient from {{from}}. Ask {{driver}} where it is.',
     call: 'Call first driver',
+    declined: 'You declined. The dispatcher will send another crew. Accept if you can go after all.',
   },
   step: {
     removeCost: 'Taking off a toll or parking',
