@@ -43,7 +43,7 @@ function hasStep({ crew, trip }) {
   return kind === 'pay' ? leftToCollect(trip) > 0 : kind !== 'awaitFare' && kind !== 'complete';
 }
 
-const onScreens = (scene) =>
+export const onScreens = (scene) =>
   scene.crews.flatMap((crew) =>
     scene.shownTo(crew).map((trip) => ({ crew, trip, name: `${crew.name}, ${trip.number}` })),
   );

@@ -1,11 +1,13 @@
 /** What truly happened, noted as it is played and never read from the server. Each is by booking id. */
 export class Facts {
-  /** All the money that anyone said they had taken. Billing a hospital takes none. */
+  /** All the money that anyone said they had taken, less refunds. Billing a hospital takes none. */
   #tendered = new Map();
   /** From the first Arrived that anyone recorded at a stop to the last Left. */
   #waits = new Map();
   codeGiven = new Set();
   adjusted = new Set();
+  /** The booking of each toll or parking that was added and not taken off, by its own id. */
+  costs = new Map();
 
   tender(bookingId, { amount, method }) {
     if (method !== 'billed') this.#tendered.set(bookingId, this.tendered(bookingId) + amount);

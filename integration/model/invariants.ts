@@ -1,6 +1,6 @@
 import { dashboardApi } from '@ambufleet/core/api/dashboard';
 import { reportsApi } from '@ambufleet/core/api/reports';
-import { isOwing, leftToCollect } from '@ambufleet/core/balance';
+import { advanceOn, isOwing, leftToCollect, refundOwed } from '@ambufleet/core/balance';
 import { isActive, OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { nextStep } from '@ambufleet/core/nextStep';
 import { DAY, istDay, MINUTE, toIso } from '@ambufleet/core/time';
@@ -16,7 +16,7 @@ const isInReview = ({ state }) => state === 'review';
 const isBilled = ({ method }) => method === 'billed';
 const isMoney = (payment) => !isBilled(payment);
 
-/** Fare = collected + billed + written off + owed, by the payments themselves. */
+/** Fare = collected + billed + written off + owed − owed back, by the payments themselves. */
 function fareIsAccountedFor(scene, booking) {
   const { number, fareFinal, writtenOff, balance, status } = booking;
   const payments = scene.payments.filter(({ bookingId }) => bookingId === booking.id);
@@ -25,11 +25,17 @@ function fareIsAccountedFor(scene, booking) {
   // A likely duplicate is not more money from the payer.
   const inReview = sum(payments.filter(isInReview).filter(({ duplicateOf }) => !duplicateOf));
   expect(booking, number).toMatchObject({ paid: collected + billed, billed, inReview });
-  expect(collected + billed + writtenOff + (balance ?? 0), `the parts of ${number}`).toBe(fareFinal ?? 0);
-  if (fareFinal === null) return;
-  expect(balance, `the balance of ${number}`).toBeGreaterThanOrEqual(0);
+  expect(collected, `more refunded than taken on ${number}`).toBeGreaterThanOrEqual(0);
+  if (fareFinal === null) {
+    expect([billed, writtenOff, balance], `${number} with no final fare`).toEqual([0, 0, null]);
+    if (status === 'cancelled') expect(collected, `an advance forgotten on ${number}`).toBe(0);
+    return;
+  }
+  expect(collected + billed + writtenOff + balance, `the parts of ${number}`).toBe(fareFinal);
+  expect(-balance, `what is owed back on ${number}`).toBeLessThanOrEqual(collected);
   expect(sum(booking.fareLines), `the lines of ${number}`).toBe(fareFinal);
-  if (balance === 0) expect(status, number).toBe('completed');
+  if (status === 'cancelled') expect(balance, `a debt on cancelled ${number}`).toBeLessThanOrEqual(0);
+  else if (balance <= 0) expect(status, number).toBe('completed');
   if (!scene.facts.adjusted.has(booking.id))
     expect(
       booking.fareLines.map(({ kind }) => kind),
@@ -54,6 +60,22 @@ function noMoneyIsLost(scene, { id, number }) {
   expect(missing, `money lost for ${number}`).toBeLessThanOrEqual(sum(onPhones(selectUnsent)));
 }
 
+/** A toll that was added is charged once, or its driver still has it or has been told. One taken off is not charged. */
+function costsAreCharged(scene, { id, number, costs, fareLines, status }) {
+  const onPhones = scene.crews
+    .flatMap(({ phone: { state } }) => [
+      ...selectUnsent(state),
+      ...selectSetbacks(state).map(({ action }) => action),
+    ])
+    .map(({ step }) => step.cost?.id ?? step.costId);
+  const settled = (ids) => ids.filter((costId) => !onPhones.includes(costId)).sort();
+  const added = [...scene.facts.costs].flatMap(([costId, bookingId]) => (bookingId === id ? [costId] : []));
+  expect(settled(costs.map((cost) => cost.id)), `the costs of ${number}`).toEqual(settled(added));
+  if (fareLines.length === 0 || status === 'cancelled') return;
+  const lines = fareLines.filter(({ kind }) => kind === 'toll' || kind === 'parking');
+  expect(sum(lines), `the cost lines of ${number}`).toBe(sum(costs));
+}
+
 function pickupIsHonest({ facts }, booking) {
   const { id, number, stops, scheduledAt } = booking;
   if (booking.pickedUpAt) expect(facts.codeGiven, `the code of ${number}`).toContain(id);
@@ -76,6 +98,7 @@ function asDriverSees(trip) {
     status,
     fareFinal,
     balance,
+    costs: sum(trip.costs),
     toCollect: leftToCollect(trip),
     codeAttempts,
     places,
@@ -106,21 +129,41 @@ async function reportsAddUp(scene) {
   const { api } = scene.operator.admin;
   const query = { from: toIso(START - DAY), to: toIso(START + 2 * DAY) };
   const report = async (name) => (await api(reportsApi[name], { query })).items;
-  const [dashboard, revenue, owed, collections, outstanding, referrals, drivers] = await Promise.all([
-    api(dashboardApi.read),
-    ...['revenue', 'owed', 'collections', 'outstanding', 'referrals', 'drivers'].map(report),
-  ]);
+  const [dashboard, revenue, owed, collections, outstanding, referrals, drivers, refunds, advances] =
+    await Promise.all([
+      api(dashboardApi.read),
+      ...['revenue', 'owed', 'collections', 'outstanding', 'referrals', 'drivers', 'refunds', 'advances'].map(
+        report,
+      ),
+    ]);
   const completed = bookings.filter(({ status }) => status === 'completed');
+  const ended = bookings.filter(({ status }) => !OPEN_STATUSES.includes(status));
   const applied = payments.filter(isApplied);
   const owing = bookings.filter(isOwing);
 
   for (const row of revenue) {
-    const trips = completed.filter(({ hospitalId }) => (hospitalId ?? 'direct') === row.key);
-    expect(row, 'revenue').toMatchObject({ trips: trips.length, revenue: sum(trips, 'fareFinal') });
-    expect(row.collected + row.billed + row.writtenOff + row.owed, 'the parts of revenue').toBe(row.revenue);
+    const isOfRow = ({ hospitalId }) => (hospitalId ?? 'direct') === row.key;
+    expect(row, 'revenue').toMatchObject({
+      trips: completed.filter(isOfRow).length,
+      revenue: sum(ended.filter(isOfRow), 'fareFinal'),
+    });
+    expect(
+      row.collected + row.billed + row.writtenOff + row.owed - row.refundsOwed,
+      'the parts of revenue',
+    ).toBe(row.revenue);
   }
   for (const rows of [revenue, referrals])
-    expect(sum(rows, 'revenue'), 'revenue').toBe(sum(completed, 'fareFinal'));
+    expect(sum(rows, 'revenue'), 'revenue').toBe(sum(ended, 'fareFinal'));
+  const owedBack = bookings.reduce((total, booking) => total + refundOwed(booking), 0);
+  expect([sum(refunds, 'refundOwed'), sum(revenue, 'refundsOwed')], 'refunds owed').toEqual([
+    owedBack,
+    owedBack,
+  ]);
+  const partPaid = bookings.filter((booking) => booking.status === 'dropped' && !advanceOn(booking));
+  expect(
+    sum(revenue, 'collected') + sum(advances, 'advance') + sum(partPaid, 'paid') - sum(partPaid, 'billed'),
+    "where callers' money stands",
+  ).toBe(sum(applied.filter(isMoney)));
   expect(sum(drivers, 'trips'), 'scorecards').toBe(completed.length);
   expect(sum(owed, 'owed'), 'owed by callers').toBe(sum(owing, 'balance'));
   expect(sum(collections, 'total'), 'collections').toBe(sum(applied.filter(isMoney)) + sum(invoices, 'paid'));
@@ -146,11 +189,14 @@ async function reportsAddUp(scene) {
     expect(outstanding.find(({ key }) => key === id)?.outstanding ?? 0, 'outstanding').toBe(due);
   }
 
-  const today = completed.filter(({ completedAt }) => istDay(completedAt) === istDay(scene.now));
+  const today = ended.filter(
+    ({ completedAt, cancelledAt }) => istDay(completedAt ?? cancelledAt) === istDay(scene.now),
+  );
   expect(dashboard, 'the dashboard').toMatchObject({
     openTickets: bookings.filter(({ status }) => OPEN_STATUSES.includes(status)).length,
     revenueToday: sum(today, 'fareFinal'),
     owedByCallers: sum(owing, 'balance'),
+    refundsOwed: owedBack,
     paymentsInReview: payments.filter(isInReview).length,
     vehicles: { on_trip: bookings.filter(({ status }) => isActive(status)).length },
   });
@@ -165,7 +211,8 @@ function books({ bookings, payments, invoices, now }) {
 export async function checkInvariants(scene) {
   await scene.catchUp();
   for (const booking of scene.bookings)
-    for (const holds of [fareIsAccountedFor, noMoneyIsLost, pickupIsHonest]) holds(scene, booking);
+    for (const holds of [fareIsAccountedFor, noMoneyIsLost, costsAreCharged, pickupIsHonest])
+      holds(scene, booking);
   for (const crew of scene.crews) if (!crew.phone.offline) phoneAgrees(scene, crew);
   if (books(scene) !== scene.reportedBooks) await reportsAddUp(scene);
   scene.reportedBooks = books(scene);
