@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Handover } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { openHandover } from '@ambufleet/core/handover';
 import { mayStandIn } from '@ambufleet/core/upgrades';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { assignments, bookings } from '../../db/schema/bookings';
@@ -58,6 +59,16 @@ function whyUnfit(
   return driverId && driverId !== crew.driverId ? 'has another driver on duty' : null;
 }
 
+/** A vehicle with no driver on duty, as it would be with this one. */
+async function asSpare(tx: Db, vehicle: Crew, driverId: string): Promise<Crew> {
+  const [driver] = await tx
+    .select({ busyWith: bookings.number })
+    .from(users)
+    .leftJoin(bookings, and(eq(bookings.driverId, users.id), holdsCrew()))
+    .where(and(eq(users.id, driverId), eq(users.role, 'driver'), users.active));
+  return driver ? { ...vehicle, state: 'available', driverId, driverBusyWith: driver.busyWith } : vehicle;
+}
+
 /** The locks make rivals take turns; the unique indexes on active trips are the guarantee. */
 export async function holdCrew(
   booking: LockedBooking,
@@ -85,8 +96,9 @@ export async function holdCrew(
       .for('no key update');
 
   const listed = await readCrew();
-  const isSpare = listed.state === 'offline' && !!driverId && driverId === record.driverId;
-  const crew: Crew = isSpare ? { ...listed, state: 'available', driverId, driverBusyWith: null } : listed;
+  const ownDrivers = [record.driverId, openHandover(record)?.driverId];
+  const isSpare = listed.state === 'offline' && !!driverId && ownDrivers.includes(driverId);
+  const crew = isSpare ? await asSpare(tx, listed, driverId) : listed;
   if (crew.bookingId) throw await takenBy(tx, eq(bookings.id, crew.bookingId));
   const unfit = whyUnfit(crew, record, { driverId: wanted, upgrade });
   if (unfit || !crew.driverId) throw conflict('not_available', `${crew.regNumber} ${unfit}.`);

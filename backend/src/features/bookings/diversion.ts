@@ -66,18 +66,15 @@ async function planDiversion(
   }
 
   const turnedAt = told ?? (await findTurn(context, booking, now));
-  if (!turnedAt && !manualKm)
-    throw invalid('turnedAt', 'or manualKm is required, since the vehicle has no recent GPS position');
   const diversion: Diversion = { from: givenUp.address, turnedAt, at: now };
   const course = { stops, diversions: [...(booking.diversions ?? []), diversion] };
-  const routed = await requote(context, booking, course, manualKm);
+  const typedKm = turnedAt && booking.source === 'manual' ? booking.routeKm : null;
+  // A typed distance already covers the earlier turns that nobody could place.
+  const known = typedKm ? { stops, diversions: course.diversions.filter((turn) => turn.turnedAt) } : course;
+  const routed = await requote(context, booking, known, manualKm);
   const { quote, lastLegKm } = routed;
   if (manualKm || quote.routeKm === null) return { ...course, quote, turnedAt, drivenKm: null };
-  const { source, routeKm } = booking;
-  const carried =
-    source === 'manual' &&
-    routeKm !== null &&
-    (await carryTypedKm(context, { ...booking, routeKm }, course, routed));
+  const carried = typedKm && (await carryTypedKm(context, { ...booking, routeKm: typedKm }, known, routed));
   return { ...course, turnedAt, ...(carried || { quote, drivenKm: roundKm(quote.routeKm - lastLegKm) }) };
 }
 
@@ -86,7 +83,9 @@ export async function previewDrop(
   { actor, params, body, now }: Call<typeof mishapsApi.previewDrop>,
 ): Promise<Answer<typeof mishapsApi.previewDrop>> {
   const booking = await readBookingRecord(context.db, actor, params.id);
-  const { quote, turnedAt, drivenKm } = await planDiversion(context, booking, body, now);
+  const { quote, turnedAt, drivenKm, diversions } = await planDiversion(context, booking, body, now);
+  if (diversions !== booking.diversions && !turnedAt && !body.manualKm)
+    throw invalid('turnedAt', 'or manualKm is required, since the vehicle has no recent GPS position');
   return { ...previewFare(booking, quote), turnedAt, drivenKm };
 }
 

@@ -416,9 +416,21 @@ describe('a diversion', () => {
     const booking = await startTrip();
     await driveTo(first, along(1));
     world.clock.advance(6 * MINUTE);
-    const refusal = await post(op.dispatcher, booking, 'change-drop', { drop: place('s'), reason: 'No bed' });
+    const refusal = await post(op.dispatcher, booking, 'change-drop/preview', { drop: place('s') });
     expect([refusal.status, refusal.body.field]).toEqual([422, 'turnedAt']);
     expect((await divert(booking, 's', { turnedAt: at('d') })).routeKm).toBe(8);
+  });
+
+  it('goes ahead where nobody says, and is then priced only by a typed distance', async () => {
+    const booking = await startTrip();
+    expect(await divert(booking, 's')).toMatchObject({
+      routeKm: null,
+      fareQuoted: null,
+      stops: [{}, place('s')],
+    });
+    expect((await divert(booking, 'g', { turnedAt: at('s') })).fareQuoted).toBeNull();
+    expect((await post(op.dispatcher, booking, 'price')).body.field).toBe('manualKm');
+    expect((await post(op.dispatcher, booking, 'price', { manualKm: 12 })).body.fareQuoted).toBe(104_000);
   });
 
   it('keeps a typed distance for the part already driven', async () => {
@@ -470,4 +482,16 @@ describe('a Dropped from a phone that has not seen the diversion', () => {
     });
     expect(await op.alertsOf(first, 'earlier_drop')).toHaveLength(ending === 'd' ? 1 : 0);
   });
+});
+
+it('adjusts no fare that has changed since it was read', async () => {
+  const booking = await drop(first, await startTrip());
+  const adjust = (fareFinal: number) =>
+    post(op.dispatcher, booking, 'adjust-fare', {
+      fareFinal,
+      expectedFare: booking.fareFinal,
+      reason: 'Agreed',
+    });
+  expect([(await adjust(120_000)).status, (await adjust(120_000)).status]).toEqual([200, 200]);
+  expect((await adjust(110_000)).body.message).toContain('has just changed to ₹1,200');
 });

@@ -33,7 +33,10 @@ export async function requote(
   const tariff = await readTariff(db, booking, booking.hospitalId);
   const turns = diversions?.flatMap(({ turnedAt }) => turnedAt ?? []) ?? [];
   const points = [...stops.slice(0, -1), ...turns, ...stops.slice(-1)];
-  const route = await routeTrip(maps, points, tariff.citySpeedKmh, manualKm);
+  const routed = await routeTrip(maps, points, tariff.citySpeedKmh, manualKm);
+  // Without every turn, the map's road is not the one that was driven.
+  const isUnknown = !manualKm && turns.length < (diversions?.length ?? 0);
+  const route = isUnknown ? { ...routed, routeKm: null, source: null } : routed;
   // One leg leads to each stop, however often the last one turned.
   const toDrop = route.legs.slice(stops.length - 2);
   const legs = toDrop.length > 0 ? [...route.legs.slice(0, stops.length - 2), toDrop.reduce(joinLegs)] : [];
@@ -63,4 +66,14 @@ export function expectFare({ fareQuoted }: TripQuote, expected: number | null | 
     'fare_changed',
     `The fare is now ${fareText(fareQuoted) ?? 'pending'}. Check it and save again.`,
   );
+}
+
+/** Refuses an adjustment of a final fare that has changed since it was read. */
+export function expectFinalFare(
+  { number, fareFinal }: BookingRecord,
+  wanted: { fareFinal: number; expectedFare?: number | null },
+): void {
+  if ([undefined, fareFinal].includes(wanted.expectedFare) || wanted.fareFinal === fareFinal) return;
+  const message = `The fare of ${number} has just changed to ${fareText(fareFinal)}. Look at it again first.`;
+  throw conflict('edited_elsewhere', message);
 }

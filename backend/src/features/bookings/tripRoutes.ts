@@ -10,6 +10,7 @@ import { onBooking, readBookingRecord } from './lockedBooking';
 import { accept, codeRefusal, markStop, reissueCode, tryCode } from './milestones';
 import { changeCrew, moveHandover, takeOver } from './relief';
 import { priceBooking } from './reprice';
+import { expectFinalFare } from './requote';
 import { adjustFare, writeOff } from './settlement';
 import { transition } from './transition';
 import { bookingRenderer } from './view';
@@ -90,6 +91,7 @@ export function attachTripRoutes(host: Host): void {
   host.write(
     tripsApi.adjustFare,
     onBooking(context, async (booking, { body }) => {
+      expectFinalFare(booking.record, body);
       await expectAdjustable(booking, body.fareFinal);
       await adjustFare(booking, body.fareFinal, body.reason);
     }),

@@ -107,12 +107,7 @@ export function CrewChange({
         write={write}
         onChoose={(candidate) => choose(candidate, candidate.driverId)}
       />
-      <Spares
-        booking={booking}
-        near={handoverAt}
-        disabled={write.isPending}
-        onChoose={(spare) => choose(spare, booking.driverId)}
-      />
+      <Spares booking={booking} near={handoverAt} disabled={write.isPending} onChoose={choose} />
     </Column>
   );
 }

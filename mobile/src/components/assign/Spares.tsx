@@ -2,7 +2,7 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Spare } from '@ambufleet/core/api/candidates';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
-import { hasDeclinedHandover } from '@ambufleet/core/handover';
+import { openHandover } from '@ambufleet/core/handover';
 import { useCandidates } from '../../data/queries/fleet';
 import { dotted } from '../../text/format';
 import { formatKm } from '../../text/travel';
@@ -14,16 +14,17 @@ interface SparesProps {
   booking: Booking;
   near?: Point | null;
   disabled: boolean;
-  onChoose: (spare: Spare) => void;
+  onChoose: (spare: Spare, driverId: string | null) => void;
 }
 
-/** Vehicles with no driver on duty, in which the trip's own driver can carry on. */
+/** Vehicles with no driver on duty, in which the driver who is with the patient, or on the way, can carry on. */
 export function Spares({ booking, near, disabled, onChoose }: SparesProps) {
   const spares = useCandidates(booking.id, near).data?.spares ?? [];
-  if (spares.length === 0 || hasDeclinedHandover(booking)) return null;
+  if (spares.length === 0) return null;
+  const { driverId, driverName } = openHandover(booking) ?? booking;
   return (
     <Column gap="sm">
-      <Text variant="strong">{`Or ${booking.driverName} carries on in a spare`}</Text>
+      <Text variant="strong">{`Or ${driverName} carries on in a spare`}</Text>
       <Text variant="caption">The rest of their shift moves to it.</Text>
       {spares.map((spare) => (
         <Row key={spare.vehicleId}>
@@ -42,7 +43,7 @@ export function Spares({ booking, near, disabled, onChoose }: SparesProps) {
             label="Use spare"
             aria-label={`Use spare ${spare.regNumber}`}
             disabled={disabled}
-            onPress={() => onChoose(spare)}
+            onPress={() => onChoose(spare, driverId)}
           />
         </Row>
       ))}

@@ -2,7 +2,7 @@ import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { openHandover } from '@ambufleet/core/handover';
 import { formatRupees } from '@ambufleet/core/money';
-import { isIncoming, nextStep } from '@ambufleet/core/nextStep';
+import { nextStep } from '@ambufleet/core/nextStep';
 import { awaitsDrop } from '@ambufleet/core/stops';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
@@ -106,7 +106,7 @@ function TripList({ title, trips }: { title: string; trips: Booking[] }) {
 
 function MainButtons({ trip }: { trip: Booking }) {
   const t = useT();
-  if (isIncoming(trip)) return <NextStepButtons trip={trip} onAccepted={() => open(trip)} />;
+  if (nextStep(trip).kind === 'accept') return <NextStepButtons trip={trip} onAccepted={() => open(trip)} />;
   return <Button size="large" label={t('home.continueTrip')} onPress={() => open(trip)} />;
 }
 

@@ -124,7 +124,7 @@ export const tripsApi = {
     access: DESK,
     body: z.object({
       vehicleId: id,
-      /** The trip's own driver may be named with a vehicle that has none, and carries on in it. */
+      /** The trip's driver, or the one awaiting a relief, may be named with a vehicle that has none. */
       driverId: optional(id),
       upgrade,
       /** The assignment that is meant to end, so that a colleague's relief is not replaced unseen. */
@@ -155,7 +155,12 @@ export const tripsApi = {
     path: '/bookings/:id/adjust-fare',
     summary: 'Change a final fare, or the charge that a cancellation keeps of its advance',
     access: DESK,
-    body: z.object({ fareFinal: wholeRupees, reason }),
+    body: z.object({
+      fareFinal: wholeRupees,
+      /** The final fare that was read, so that a colleague's change or a late toll is not overwritten unseen. */
+      expectedFare,
+      reason,
+    }),
   }),
   writeOff: endpoint({
     ...onBooking,

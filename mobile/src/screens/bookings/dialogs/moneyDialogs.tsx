@@ -76,7 +76,7 @@ export function AdjustFareDialog({ booking, onClose }: BookingDialogProps) {
     <EndpointDialog
       endpoint={tripsApi.adjustFare}
       id={booking.id}
-      defaults={{ fareFinal: booking.fareFinal ?? undefined, reason: '' }}
+      defaults={{ fareFinal: booking.fareFinal ?? undefined, expectedFare: booking.fareFinal, reason: '' }}
       title={`Adjust the ${what}`}
       description={`It is ${fareOf(booking)} now.${paid}`}
       saveLabel={`Adjust ${what}`}
