@@ -41,7 +41,7 @@ export const REPORTS: {
       ['writtenOff', 'Written off', 'money'],
       ['owed', 'Owed', 'money'],
       ['refundsOwed', 'To refund', 'money'],
-      ['cancellationCharges', 'From cancellations', 'money'],
+      ['cancellationCharges', 'Cancel fees', 'money'],
     ],
   },
   owed: {
