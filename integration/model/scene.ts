@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { extrasApi } from '@ambufleet/core/api/extras';
 import { MAX_PAGE_SIZE } from '@ambufleet/core/api/fields';
 import { invoicesApi } from '@ambufleet/core/api/invoices';
 import { paymentsApi } from '@ambufleet/core/api/payments';
@@ -14,7 +15,16 @@ import { Facts } from './facts';
 
 /** Hours before a day, a month and a financial year all end. */
 export const START = fromIst('2027-03-31T21:00');
-const HOSPITAL_RATES = { baseFare: 50_000, includedKm: 1, perKm: 1750, waitingPerMin: 333 };
+const HOSPITAL_RATES = {
+  baseFare: 50_000,
+  includedKm: 1,
+  perKm: 1750,
+  waitingPerMin: 333,
+  returnPercent: 50,
+  night: { from: '22:00', to: '06:00', percent: 15 },
+  freeWaitingMinutes: 2,
+};
+const OXYGEN = { name: 'Oxygen', price: 30_000, unit: 'hour' };
 const ALL = { query: { limit: MAX_PAGE_SIZE } };
 
 /** One organisation, for one run: its people and their phones, what the server last held, and what truly happened. */
@@ -35,6 +45,7 @@ export class Scene {
     const hospitals = [await operator.addHospital(), await operator.addHospital()];
     const body = { vehicleType: 'BLS', hospitalId: hospitals[0].hospital.id, ...HOSPITAL_RATES };
     await operator.admin.api(rateCardsApi.create, { body });
+    const oxygen = await operator.admin.api(extrasApi.create, { body: OXYGEN });
     const crews = [];
     for (const [index, type] of ['BLS', 'BLS', 'ALS'].entries()) {
       const crew = await operator.addCrew(type);
@@ -43,7 +54,7 @@ export class Scene {
       await phone.launch();
       crews.push({ ...crew, phone, name: `driver ${index + 1}`, offRoad: false, onDuty: true });
     }
-    return Object.assign(new Scene(), { world, place, operator, hospitals, crews });
+    return Object.assign(new Scene(), { world, place, operator, hospitals, oxygen, crews });
   }
 
   pick(choices) {

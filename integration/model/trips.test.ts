@@ -7,6 +7,7 @@ import { adminCommands } from './admin';
 import { deskCommands } from './desk';
 import { driverCommands } from './driver';
 import { checkInvariants } from './invariants';
+import { priceCommands } from './prices';
 import { Scene, START } from './scene';
 import { surroundingCommands } from './surroundings';
 
@@ -26,6 +27,7 @@ const COMMANDS = Object.fromEntries([
   ...named('driver', driverCommands),
   ...named('desk', deskCommands),
   ...named('admin', adminCommands),
+  ...Object.entries(priceCommands),
   ...Object.entries(surroundingCommands),
 ]);
 
