@@ -63,10 +63,19 @@ test('on a small phone set to Hindi, a driver signs in and does a whole trip', a
   await press(phone, hi.signIn.title);
   await shown(phone, hi.home.noTrip).waitFor();
   await expectWholeHindi(phone, '03-home');
+  await press(phone, hi.sharing.agree);
+  await shown(phone, hi.check.title).click();
+  await expectWholeHindi(phone, '03-phone-check');
+  await press(phone, hi.common.close);
+  await press(phone, hi.sos.button);
+  await expectWholeHindi(phone, '03-sos');
+  await press(phone, hi.common.notNow);
 
   const booking = await operator.book({
     patientName: 'सुशीला देवी',
     patientAge: 71,
+    priority: 'emergency',
+    needs: ['oxygen'],
     patientSex: 'female',
     manualKm: 25,
     stops: [
@@ -94,6 +103,9 @@ test('on a small phone set to Hindi, a driver signs in and does a whole trip', a
   await expectWholeHindi(phone, '07-wrong-code');
   await fill(phone, { [hi.code.label]: booking.code });
   await press(phone, hi.code.confirm);
+  await press(phone, hi.cost.add);
+  await expectWholeHindi(phone, '08-cost');
+  await press(phone, hi.common.close);
   await press(phone, hi.step.drop);
   await expectWholeHindi(phone, '08-dropped');
   await press(phone, hi.ask.yesDropped);
