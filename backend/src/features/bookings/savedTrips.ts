@@ -42,6 +42,9 @@ async function editTrips(
   const named = (await selectTrips(context, call.actor, savedId)).filter(({ id }) => versions.has(id));
   if (named.length < versions.size) throw invalid('trips', 'must all belong to this repeat');
 
+  if (named.length > 1 && changes.priority === 'emergency')
+    throw invalid('priority', 'cannot be emergency for several trips at once');
+
   const changesOf = changesFor(first, named, changes, call.now);
   const edits: Awaited<ReturnType<typeof planEdit>>[] = [];
   for (const trip of named)

@@ -38,8 +38,12 @@ export const PARTS = {
 } satisfies Record<string, [string, (booking: Booking) => string | number | null]>;
 export type Part = keyof typeof PARTS;
 
+/** Any longer, and a notice of it would push its own buttons off a phone. */
+const LONGEST_TEXT = 160;
+
 export function textOf(part: Part, booking: Booking): string {
-  return String(PARTS[part][1](booking) ?? 'blank');
+  const text = String(PARTS[part][1](booking) ?? 'blank');
+  return text.length > LONGEST_TEXT ? `${text.slice(0, LONGEST_TEXT)}…` : text;
 }
 
 /** The form for a booking, with `proposed` already typed in. */

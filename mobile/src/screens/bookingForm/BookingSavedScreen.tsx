@@ -91,7 +91,8 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
   const { id, status, regNumber } = booking;
   const { organisation } = useProfile();
   const [isAssigning, setAssigning] = useState(false);
-  const canAssign = useMay()(candidatesApi.list) && status === 'pending' && !booking.paused;
+  const canAssign =
+    useMay()(candidatesApi.list) && status === 'pending' && !booking.paused && !booking.whenReady;
   const [isTakingAdvance, setTakingAdvance] = useState(false);
   const canTakeAdvance = useMay()(paymentsApi.create) && takesAdvance(booking);
   const isStranded = canAssign && isUrgent(booking);

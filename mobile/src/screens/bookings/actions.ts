@@ -64,7 +64,7 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
   const owed = (balance ?? 0) > 0;
   const mayCancel = desk ? isBeforePickup(status) : pending;
   const offered: Record<Action, boolean> = {
-    assign: desk && pending && !booking.paused,
+    assign: desk && pending && !booking.paused && !booking.whenReady,
     pay: desk && owed,
     refund: desk && refundOwed(booking) > 0,
     keepCharge: desk && cancelled && booking.paid > 0,

@@ -3,12 +3,12 @@ import { seriesApi } from '@ambufleet/core/api/series';
 import { canBeReady, isPaused } from '@ambufleet/core/series';
 import { useState } from 'react';
 import { openBooking } from '../../../components/bookings/newBooking';
-import { tripTimeOf } from '../../../components/bookings/seriesWording';
+import { formatDay } from '../../../components/bookings/seriesWording';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { useSeries } from '../../../data/queries/bookings';
 import { useWrite } from '../../../data/queries/hooks';
 import { go } from '../../../navigation/go';
-import { dotted } from '../../../text/format';
+import { dotted, formatTime } from '../../../text/format';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -26,12 +26,7 @@ interface TripProps {
   now: number;
 }
 
-function AllTripsDialog({
-  booking,
-  series,
-  now,
-  onClose,
-}: BookingDialogProps & TripProps & { series: Booking[] }) {
+function AllTripsDialog({ booking, series, onClose }: BookingDialogProps & { series: Booking[] }) {
   function leaveFor(open: () => void) {
     onClose();
     open();
@@ -52,7 +47,7 @@ function AllTripsDialog({
         {series.map((trip) => (
           <ListRow
             key={trip.id}
-            title={tripTimeOf(trip, now)}
+            title={`${formatDay(trip.scheduledAt)}, ${trip.whenReady ? 'when ready' : formatTime(trip.scheduledAt)}`}
             detail={dotted(trip.number, trip.returnOf && 'return', trip.id === booking.id && 'this trip')}
             trailing={
               isPaused(trip) ? <Badge tone="amber" label="Paused" /> : <StatusBadge status={trip.status} />
@@ -151,7 +146,7 @@ export function SeriesCard({ booking, now }: TripProps) {
           </Row>
         </Row>
       </Card>
-      {Open && <Open booking={booking} series={series} now={now} onClose={() => setOpen(null)} />}
+      {Open && <Open booking={booking} series={series} onClose={() => setOpen(null)} />}
     </>
   );
 }
