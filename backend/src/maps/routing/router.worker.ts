@@ -33,8 +33,7 @@ async function drive(ends: Point[]): Promise<LegResult | null> {
       costing: 'auto',
       // With its usual ten minutes, Valhalla can settle for a long way round to a private road.
       costing_options: { auto: { destination_only_penalty: 60 } },
-      // The summary's `has_toll` is gathered from the maneuvers, so with none it is always false.
-      directions_type: 'maneuvers',
+      directions_type: 'none',
     })) as ValhallaAnswer;
     const [{ shape, summary }] = trip.legs;
     return {
