@@ -27,6 +27,11 @@ export function estimateFare(terms: FareTerms): FareRange | null {
   return { low: Math.floor(low / RANGE_STEP) * RANGE_STEP, high: Math.ceil(high / RANGE_STEP) * RANGE_STEP };
 }
 
+/** What an agreed fare stands in for: the trip by the rates, with its extras as they were booked. */
+export function withoutAgreement(terms: FareTerms): FareTerms {
+  return { ...terms, agreedFare: null, extras: terms.extras?.map((extra) => ({ ...extra, used: null })) };
+}
+
 /** What a discount is measured from: the fare had none been agreed, or the least that it is likely to be. */
 export function undiscountedFare(terms: FareTerms, incurred?: Incurred): number | null {
   const routeKm = (terms.routeKm ?? 0) * (terms.source === 'estimate' ? SHORTER : 1);

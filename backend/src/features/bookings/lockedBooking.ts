@@ -1,6 +1,7 @@
 import type { Milestone } from '@ambufleet/core/api/trips';
 import { canMove, STATUS_NAMES, type BookingStatus } from '@ambufleet/core/bookingStatus';
 import { computeFare } from '@ambufleet/core/fare';
+import { withoutAgreement } from '@ambufleet/core/fareLimits';
 import { formatRupees } from '@ambufleet/core/money';
 import { clampMoment } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
@@ -21,7 +22,7 @@ type Event = Omit<AuditEvent, 'at' | 'bookingId'> & { at?: string };
 /** From the fare that the rates give, where they give one. */
 function agreementOf(booking: BookingRecord): Event {
   if (booking.agreedFare === null) return { action: 'agreed_fare_removed' };
-  const computed = computeFare({ ...booking, agreedFare: null });
+  const computed = computeFare(withoutAgreement(booking));
   return {
     action: 'fare_agreed',
     from: computed && formatRupees(computed.fare),

@@ -1,6 +1,6 @@
 import type { PriceChoices } from '@ambufleet/core/api/quotes';
 import type { FareTerms, Incurred } from '@ambufleet/core/fare';
-import { leastFare, undiscountedFare } from '@ambufleet/core/fareLimits';
+import { leastFare, undiscountedFare, withoutAgreement } from '@ambufleet/core/fareLimits';
 import { formatRupees } from '@ambufleet/core/money';
 import type { PriceTerms } from '@ambufleet/core/priceTerms';
 import type { Actor } from '../../http/host';
@@ -38,7 +38,7 @@ export function expectWithinLimit(
 }
 
 function discountPercent(terms: FareTerms): number {
-  const full = undiscountedFare(terms);
+  const full = undiscountedFare(withoutAgreement(terms));
   return full ? Math.round(100 * (1 - (terms.agreedFare ?? full) / full)) : 0;
 }
 
@@ -47,5 +47,5 @@ export function expectAgreeable(actor: Actor, limit: Limit, terms: FareTerms, be
   const { agreedFare: fare = null } = terms;
   if (fare === null) return;
   if (before?.agreedFare === fare && discountPercent(terms) <= discountPercent(before)) return;
-  expectWithinLimit(actor, limit, { field: 'agreedFare', fare }, terms);
+  expectWithinLimit(actor, limit, { field: 'agreedFare', fare }, withoutAgreement(terms));
 }

@@ -1,5 +1,5 @@
 import { computeFare, type FareTerms } from '@ambufleet/core/fare';
-import { estimateFare, leastFare, undiscountedFare } from '@ambufleet/core/fareLimits';
+import { estimateFare, leastFare, undiscountedFare, withoutAgreement } from '@ambufleet/core/fareLimits';
 import { formatRupees } from '@ambufleet/core/money';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useProfile } from '../../data/session/useProfile';
@@ -12,8 +12,7 @@ type AgreedFareFieldProps<Values extends FieldValues, Output> = Omit<Bound<Value
   terms: FareTerms;
 };
 
-function compare(agreed: unknown, terms: FareTerms): string {
-  const unagreed = { ...terms, agreedFare: null };
+function compare(agreed: unknown, unagreed: FareTerms): string {
   const [computed, range] = [computeFare(unagreed), estimateFare(unagreed)];
   if (!Number.isInteger(agreed)) return 'Replaces the computed fare, and needs no distance.';
   if (computed) return describeDifference(Number(agreed), computed.fare);
@@ -30,8 +29,9 @@ export function AgreedFareField<Values extends FieldValues, Output>({
 }: AgreedFareFieldProps<Values, Output>) {
   const { user, organisation } = useProfile();
   const agreed = useWatch({ control, name });
+  const unagreed = withoutAgreement(terms);
   const least =
-    user.role === 'admin' ? 0 : leastFare(undiscountedFare(terms), organisation.maxDiscountPercent);
+    user.role === 'admin' ? 0 : leastFare(undiscountedFare(unagreed), organisation.maxDiscountPercent);
   const limit = least > 0 ? ` Only an admin can go below ${formatRupees(least)}.` : '';
   return (
     <RupeeField
@@ -39,7 +39,7 @@ export function AgreedFareField<Values extends FieldValues, Output>({
       name={name}
       label="Agreed fare"
       placeholder="None"
-      hint={compare(agreed, terms) + limit}
+      hint={compare(agreed, unagreed) + limit}
     />
   );
 }

@@ -86,7 +86,8 @@ export function FareCard({ form, pricing }: { form: BookingFormState; pricing: P
       {quote && (
         <Row wrap justify="space-between">
           <Text variant="cardTitle">{describeDistance(quote)}</Text>
-          <Badge {...SOURCES[quote.source]} />
+          {/* Beside a fixed or agreed total, "Estimate" would seem to be said of the money. */}
+          {!(priced && quote.source === 'estimate') && <Badge {...SOURCES[quote.source]} />}
         </Row>
       )}
       {error && (

@@ -4,7 +4,7 @@ import { costsApi } from '@ambufleet/core/api/tripCosts';
 import { expectedBalance } from '@ambufleet/core/balance';
 import { stands } from '@ambufleet/core/duplicatePayment';
 import { computeFare } from '@ambufleet/core/fare';
-import { estimateFare } from '@ambufleet/core/fareLimits';
+import { estimateFare, withoutAgreement } from '@ambufleet/core/fareLimits';
 import { formatRupees } from '@ambufleet/core/money';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
@@ -35,9 +35,8 @@ function describeBasis(booking: Booking): string | null {
   const range = estimateFare(booking);
   if (range) return `Likely ${formatRange(range)}. This is not a quote: the distance is only an estimate.`;
   if (agreedFare === null) return rateCard?.name && !fixedPrice ? `${rateCard.name} rate card.` : null;
-  const extras = booking.extras.map((extra) => ({ ...extra, used: null }));
-  const computed = computeFare({ ...booking, extras, agreedFare: null });
-  return computed && describeDifference(agreedFare, computed.fare);
+  const computed = computeFare(withoutAgreement(booking));
+  return computed && `Agreed fare: ${describeDifference(agreedFare, computed.fare)}`;
 }
 
 export function FareCard({ booking, now }: { booking: Booking; now: number }) {

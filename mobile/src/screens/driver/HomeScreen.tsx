@@ -25,6 +25,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { BookedExtras } from './BookedExtras';
 import { CallOfficeButton } from './CallOfficeButton';
 import { HandoverSummary } from './HandoverSummary';
 import { LatestMessage } from './LatestMessage';
@@ -73,6 +74,7 @@ function ActiveTripCard({ trip }: { trip: Booking }) {
       ))}
       {awaitsDrop(trip.stops) && <OpenDrop trip={trip} />}
       <PatientNeeds trip={trip} />
+      <BookedExtras trip={trip} />
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { BookedExtras } from './BookedExtras';
 import { CallOfficeButton } from './CallOfficeButton';
 import { HandoverSummary } from './HandoverSummary';
 import { NavigateButton } from './NavigateButton';
@@ -42,6 +43,7 @@ function PatientCard({ trip }: { trip: Booking }) {
         {!!condition && <Text>{condition}</Text>}
       </Column>
       <PatientNeeds trip={trip} />
+      <BookedExtras trip={trip} />
       {!!patientPhone && (
         <Button
           kind="secondary"

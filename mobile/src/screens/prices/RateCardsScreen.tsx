@@ -47,11 +47,11 @@ export function RateCardsScreen() {
       cell: (card) => `${cardName(card)}${card.isDefault && rivalsOf(card).length > 0 ? ' (default)' : ''}`,
     },
     { title: 'Applies to', flex: 1.6, cell: (card) => hospitalOf(card) || 'Everyone' },
+    { title: 'Rules', flex: 2.6, cell: rulesOf },
     { title: 'Base fare', align: 'right', cell: (card) => formatRupees(card.baseFare) },
     { title: 'Includes', align: 'right', cell: (card) => `${card.includedKm} km` },
     { title: 'Per km', align: 'right', cell: (card) => formatRupees(card.perKm) },
     { title: 'Waiting', align: 'right', cell: (card) => `${formatRupees(card.waitingPerMin)} / min` },
-    { title: 'Also', flex: 2.6, cell: rulesOf },
   ];
 
   return (

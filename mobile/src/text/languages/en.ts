@@ -325,6 +325,7 @@ export const en = {
     night: 'Night charge, {{percent, number}}%',
     fixed: 'Fixed price, {{name}}',
     agreed: 'Agreed fare',
+    extrasBooked: 'Booked with this trip',
     cancellation: 'Cancellation charge',
     included: '{{name}}, included',
     trip: '{{name}}, {{quantity, number}} × {{rate}}',

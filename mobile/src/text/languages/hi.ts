@@ -320,6 +320,7 @@ export const hi: Catalogue = {
     night: 'नाइट चार्ज, {{percent, number}}%',
     fixed: 'फ़िक्स किराया, {{name}}',
     agreed: 'तय किराया',
+    extrasBooked: 'इस ट्रिप के साथ बुक है',
     cancellation: 'कैंसिल करने का चार्ज',
     included: '{{name}}, किराए में शामिल',
     trip: '{{name}}, {{quantity, number}} × {{rate}}',
