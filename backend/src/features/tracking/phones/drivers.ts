@@ -50,8 +50,8 @@ export function readDrivers(db: Db, questions: Question[], now: string): Promise
       (select json_agg(json_build_object(
           'vehicleId', vehicle_id, 'start', ${epochMillis('starts_at')}, 'end', ${epochMillis('ends_at')},
           'switchedOff', switched_off, 'switchedAt', switched_at))
-        from shifts where driver_id = asked."driverId" and ends_at > asked."from" and starts_at <= ${now}
-          and not suspended) as shifts,
+        from shifts where driver_id = asked."driverId" and ends_at > asked."from" and not suspended
+          and tstzrange(starts_at, ends_at) && tstzrange(asked."from", ${now}, '[]')) as shifts,
       (select json_build_object('id', id, 'status', status, 'stops', stops, 'handover', handover,
           'acceptedAt', null, 'dispatchedAt', ${iso('dispatched_at')})
         from bookings where driver_id = asked."driverId" and status in ('dispatched', 'picked_up')
