@@ -18,7 +18,8 @@ export class Facts {
   }
 
   mark(booking, kind, seq, now) {
-    const key = `${booking.id} ${seq}`;
+    // A correction may renumber the stops.
+    const key = `${booking.id} ${booking.stops[seq - 1]?.address}`;
     const wait = this.#waits.get(key);
     if (kind === 'arrive' && !wait) this.#waits.set(key, { from: now, to: now });
     if (kind === 'depart' && wait) wait.to = now;
@@ -29,8 +30,8 @@ export class Facts {
     this.mark(booking, 'depart', booking.stops.find(({ boards }) => boards).seq, now);
   }
 
-  longestWait(bookingId, seq) {
-    const wait = this.#waits.get(`${bookingId} ${seq}`);
+  longestWait(bookingId, { address }) {
+    const wait = this.#waits.get(`${bookingId} ${address}`);
     return wait ? wait.to - wait.from : 0;
   }
 }

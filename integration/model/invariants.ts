@@ -81,7 +81,7 @@ function pickupIsHonest({ facts }, booking) {
   if (booking.pickedUpAt) expect(facts.codeGiven, `the code of ${number}`).toContain(id);
   if (booking.droppedAt) expect(booking.waitingMinutes, number).toBe(countWaitingMinutes(stops, scheduledAt));
   for (const stop of stops.filter(({ meter }) => !meter?.confirmed)) {
-    const most = Math.min(60, facts.longestWait(id, stop.seq) / MINUTE);
+    const most = Math.min(60, facts.longestWait(id, stop) / MINUTE);
     expect(
       measureWait(stop, scheduledAt).billed,
       `the wait at ${number}, stop ${stop.seq}`,

@@ -4,6 +4,7 @@ import { seededRandom } from '../../backend/src/random';
 import { installHighStreet } from '../../backend/src/testing/tracking';
 import { startWorld } from '../../backend/src/testing/world';
 import { adminCommands } from './admin';
+import { correctionCommands } from './corrections';
 import { deskCommands } from './desk';
 import { driverCommands } from './driver';
 import { checkInvariants } from './invariants';
@@ -26,6 +27,7 @@ const named = (who, commands) =>
 const COMMANDS = Object.fromEntries([
   ...named('driver', driverCommands),
   ...named('desk', deskCommands),
+  ...named('desk', correctionCommands),
   ...named('admin', adminCommands),
   ...Object.entries(priceCommands),
   ...Object.entries(surroundingCommands),
