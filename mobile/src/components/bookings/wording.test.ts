@@ -9,7 +9,9 @@ test.each([
   ['11, वैशाली नगर, जयपुर', '11, वैशाली नगर'],
   ['26.91, 75.79', '26.91, 75.79'],
 ])('a list shortens "%s" to "%s"', (address, short) => {
-  expect(journeyOf(sampleBooking({ stops: [{ address }, { address }] }))).toBe(`${short} → ${short}`);
+  const stops = ['pickup', 'drop'].map((kind) => ({ kind, address }));
+  expect(journeyOf(sampleBooking({ stops }))).toBe(`${short} → ${short}`);
+  expect(journeyOf(sampleBooking({ stops: stops.slice(0, 1) }))).toBe(`${short} → drop to come`);
 });
 
 test.each([

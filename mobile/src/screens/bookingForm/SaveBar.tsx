@@ -1,7 +1,9 @@
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { formatRupees } from '@ambufleet/core/money';
 import Siren from 'lucide-react-native/icons/siren';
 import { useFormState, useWatch } from 'react-hook-form';
 import { formatRange } from '../../text/fare';
+import { dotted } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stack';
@@ -52,10 +54,10 @@ export function SaveBar({
   onSend,
 }: SaveBarProps) {
   const { errors, isSubmitting } = useFormState({ control });
-  const [priority, stops] = useWatch({ control, name: ['priority', 'stops'] });
+  const [priority, stops, type] = useWatch({ control, name: ['priority', 'stops', 'vehicleType'] });
   const [fare, detail] =
     leavesDropOpen({ priority, stops }) && pricing.terms.agreedFare === null
-      ? ['Fare pending', 'Priced once the drop is set']
+      ? ['Fare pending', 'Until the drop is set']
       : summarise(pricing, fareBefore);
   return (
     <>
@@ -75,7 +77,8 @@ export function SaveBar({
           <Text variant="cardTitle" style={{ fontSize: 20, lineHeight: 26 }}>
             {fare}
           </Text>
-          <Text variant="caption">{detail}</Text>
+          {/* The tiles may be out of sight, and the type decides who is sent. */}
+          <Text variant="caption">{dotted(onSend && VEHICLE_TYPE_NAMES[type], detail)}</Text>
         </Column>
         {onSend ? (
           <Button size="small" kind="secondary" label="Save only" onPress={onSave} />

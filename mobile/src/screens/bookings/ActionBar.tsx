@@ -100,8 +100,8 @@ export function ActionBar({ booking, onOpen }: { booking: Booking; onOpen: (acti
           action={button('refund')}
         />
       )}
-      <LacksNotice booking={booking} />
       {needsDrop(booking) && <DropNotice booking={booking} setDrop={button('setDrop')} />}
+      <LacksNotice booking={booking} />
       {isFarePending(booking) && !needsDrop(booking) && (
         <Notice
           tone="amber"

@@ -1,4 +1,5 @@
 import { diversionInput, tripsApi, type DiversionInput } from '@ambufleet/core/api/trips';
+import { dropOf } from '@ambufleet/core/stops';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FareChange } from '../../../components/bookings/FareChange';
@@ -39,6 +40,8 @@ export function SetDropDialog({ booking, onClose }: BookingDialogProps) {
   }, [form, isQuoted]);
 
   async function save(drop: DiversionInput) {
+    const theirs = dropOf(stops);
+    if (theirs) throw new Error(`It has just been set to ${theirs.address}. To alter that, use Change drop.`);
     if (!preview) throw error ?? new Error('The fare is on its way. Check it, then save.');
     await write.mutateAsync({ params: { id }, body: { ...drop, expectedFare: preview.fare } });
   }
