@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BOOKERS, endpoint } from './endpoint';
+import { BOOKERS, DESK, endpoint } from './endpoint';
 import { choice, id, optional, pageOf, paging, paise, requiredText } from './fields';
 import { recordEndpoints } from './records';
 
@@ -58,7 +58,7 @@ export const extrasApi = {
     noun: 'chargeable extra',
     input: extraInput,
     response: extra,
-    readers: BOOKERS,
+    readers: DESK,
   }),
   list: endpoint({
     method: 'GET',
