@@ -1,5 +1,6 @@
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { savedPlacesApi } from '@ambufleet/core/api/places';
+import { vehiclesApi } from '@ambufleet/core/api/vehicles';
 import { CODE_TRIES } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
 import { formatPhone } from '@ambufleet/core/phone';
@@ -53,7 +54,6 @@ test('a breakdown: the relief is led to the patient, and the desk and both drive
   await expect(shown(stranded, `${sent} is coming for the patient`)).toBeVisible();
   await expect(shown(phone, `New trip ${booking.number}`)).toBeVisible();
   await expect(shown(phone, formatPhone(crew.driver.user.phone))).toBeVisible();
-  await expect(phone.getByRole('button', { name: 'Decline' })).toHaveCount(0);
 
   world().clock.advance(2 * MINUTE);
   await world().runJobs();
@@ -97,6 +97,33 @@ test('a breakdown: the relief is led to the patient, and the desk and both drive
   await map.goto(`map?vehicleId=${crew.vehicle.id}`);
   await press(map, 'Put back on the road');
   await expect(shown(map, `${broken} is back on the road`)).toBeVisible();
+});
+
+test('a relief declines, and the first driver carries on in a spare', async ({ open }) => {
+  const { operator, crew, booking } = await startTrip();
+  const relief = await operator.addCrew();
+  const spare = await operator.admin.api(vehiclesApi.create, {
+    body: { regNumber: 'RJ 14 SP 0001', type: 'BLS' },
+  });
+  const body = { vehicleId: relief.vehicle.id, reason: 'Clutch failed' };
+  await operator.dispatcher.send('POST', `/bookings/${booking.id}/change-crew`, body);
+  const phone = await open(relief.driver, '', { viewport: PHONE });
+  const stranded = await open(crew.driver, '', { viewport: PHONE });
+  const desk = await open(operator.dispatcher, `bookings/${booking.id}`);
+
+  await press(phone, 'Decline');
+  await press(phone, 'Too far away');
+  await expect(shown(phone, 'You declined')).toBeVisible();
+  await expect(shown(desk, 'the relief has declined')).toBeVisible();
+
+  await actOnBooking(desk, 'Change crew');
+  await fill(desk, { 'Reason for the change': 'Relief declined' });
+  await expect(shown(desk, `${crew.driver.user.name} carries on in a spare`)).toBeVisible();
+  await press(desk, `Use spare ${spare.regNumber}`);
+  await expect(shown(phone, 'No trip assigned')).toBeVisible();
+  await expect(
+    shown(stranded, `Move the patient from ${crew.vehicle.regNumber} to ${spare.regNumber}`),
+  ).toBeVisible();
 });
 
 test('a diversion shows its fare first, and the driver and the receipt agree with it', async ({ open }) => {

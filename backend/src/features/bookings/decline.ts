@@ -3,7 +3,7 @@ import { isActive } from '@ambufleet/core/bookingStatus';
 import { hasDeclinedHandover, openHandover, unansweredSince } from '@ambufleet/core/handover';
 import { toMillis } from '@ambufleet/core/time';
 import { conflict } from '../../http/refusals';
-import { tellOfTrip, unassign } from './assignment';
+import { unassign } from './assignment';
 import type { LockedBooking } from './lockedBooking';
 
 /** A Decline is out of date once the trip has been taken up since it was pressed. */
@@ -24,10 +24,9 @@ export async function decline(booking: LockedBooking, step: Milestone): Promise<
   const handover = openHandover(record);
   if (!handover || record.status !== 'picked_up') return unassign(booking, at, step.reason);
 
-  // A trip whose patient has been picked up cannot return to Pending, so the desk must send another relief.
+  // A trip whose patient has been picked up cannot return to Pending, so an alert asks the desk for another relief.
   await booking.change(
     { handover: { ...handover, declinedAt: at }, acceptedAt: null },
     { action: 'declined', at, note: step.reason },
   );
-  await tellOfTrip(booking, null, 'declined');
 }

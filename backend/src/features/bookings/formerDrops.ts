@@ -40,7 +40,9 @@ async function findEnding(
   const { formerDrops, stops } = booking.record;
   const present = dropOf(stops);
   if (!formerDrops || !present) return;
-  const seen = formerDrops.filter(({ stop }) => pin === pinOf(stop));
+  const seen = formerDrops.filter(
+    ({ stop }) => pin === pinOf(stop) || stop.formerPins?.some((former) => former.pin === pin),
+  );
   const inForce = (typeof pin === 'number' ? seen : formerDrops).find(
     ({ changedAt }) => toMillis(at) < toMillis(changedAt),
   );
