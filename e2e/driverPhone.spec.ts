@@ -86,6 +86,8 @@ test('a vehicle with no tracker appears, is ranked, rings, gets an ETA and leave
   await dropPatient(phone);
 
   await desk.goto(`bookings/${booking.id}`);
+  await expect(shown(desk, 'Record payment')).toBeVisible();
+  await press(desk, 'More actions');
   await desk.getByRole('button', { name: /replay/i }).click();
   await expect(desk.getByRole('slider', { name: 'Position in the trip' })).toBeVisible();
   const { points } = await operator.dispatcher.api(fleetApi.track, { params: { id: booking.id } });

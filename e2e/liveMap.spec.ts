@@ -57,6 +57,7 @@ test('check 8: 800 m off the route for three fixes raises an alert that is seen,
   await expectAccessible(page);
 
   await press(alert, `Open ${booking.number}`);
+  await press(page, 'More actions');
   await page.getByRole('button', { name: /replay/i }).click();
   await page.getByRole('button', { name: 'Left the route' }).click();
   const scrubber = page.getByRole('slider', { name: 'Position in the trip' });
