@@ -183,8 +183,8 @@ export const deskCommands = {
     on: bookingsThat((booking) => waitsToConfirm(booking).length > 0),
     play(scene, booking) {
       const { stop, recorded, billed } = scene.pick(waitsToConfirm(booking));
-      // A fare cannot go below what has been settled.
-      const mayFall = booking.paid + booking.writtenOff === 0;
+      // A fare cannot go below what has been settled with a hospital.
+      const mayFall = booking.billed === 0;
       const minutes = scene.pick([billed, Math.max(recorded, billed), mayFall ? 0 : billed]);
       return scene.desk(tripsApi.confirmWaiting, { id: booking.id, seq: stop.seq }, { minutes });
     },
@@ -213,7 +213,15 @@ export const deskCommands = {
       return scene.desk(paymentsApi.create, {}, { bookingId, amount, method, collectedBy: userId });
     },
   },
-  'reverses a payment': { weight: 3, on: (scene) => scene.payments.filter(stands), play: reverse },
+  'reverses a payment or a refund': {
+    weight: 3,
+    on: (scene) =>
+      scene.payments.filter(stands).filter(({ bookingId, method, amount }) => {
+        const { paid, billed } = scene.bookings.find(({ id }) => id === bookingId);
+        return method === 'billed' || amount <= paid - billed;
+      }),
+    play: reverse,
+  },
   'reverses a billing whose invoice has been paid': {
     weight: 12,
     on: (scene) => {
@@ -241,11 +249,11 @@ export const deskCommands = {
   },
   'adjusts the fare': {
     weight: 2,
-    on: bookingsThat(({ fareFinal }) => fareFinal !== null),
+    on: bookingsThat(({ status, fareFinal }) => status !== 'cancelled' && fareFinal !== null),
     play(scene, booking) {
       const least = Math.ceil((booking.paid + booking.writtenOff) / 100) * 100;
       scene.facts.adjusted.add(booking.id);
-      const fareFinal = scene.pick([least, booking.fareFinal + 25_000]);
+      const fareFinal = scene.pick([booking.billed ? least : 30_000, least, booking.fareFinal + 25_000]);
       scene.tell(fareFinal);
       return scene.desk(tripsApi.adjustFare, booking, { fareFinal, reason });
     },

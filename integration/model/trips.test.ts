@@ -8,6 +8,7 @@ import { correctionCommands } from './corrections';
 import { deskCommands } from './desk';
 import { driverCommands } from './driver';
 import { checkInvariants } from './invariants';
+import { moneyCommands } from './money';
 import { priceCommands } from './prices';
 import { Scene, START } from './scene';
 import { surroundingCommands } from './surroundings';
@@ -30,6 +31,7 @@ const COMMANDS = Object.fromEntries([
   ...named('desk', correctionCommands),
   ...named('admin', adminCommands),
   ...Object.entries(priceCommands),
+  ...Object.entries(moneyCommands),
   ...Object.entries(surroundingCommands),
 ]);
 
@@ -43,6 +45,7 @@ const WAY_OUT = [
   'desk reviews a payment',
   'driver presses',
   'desk cancels',
+  'desk records a refund',
 ];
 
 let world, place;
@@ -83,7 +86,9 @@ async function finish(scene) {
     expect(turn, 'steps taken to finish').toBeLessThan(200);
     await play(scene, name);
   }
-  const open = scene.bookings.filter(({ status, balance }) => status !== 'cancelled' && balance !== 0);
+  const open = scene.bookings.filter(({ status, balance }) =>
+    status === 'cancelled' ? !!balance : balance !== 0,
+  );
   expect(open, 'trips that nobody could finish').toEqual([]);
 }
 
