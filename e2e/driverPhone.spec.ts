@@ -7,7 +7,7 @@ import { MINUTE } from '@ambufleet/core/time';
 import type { Page } from '@playwright/test';
 import { createTrackedOperator, installHighStreet } from '../backend/src/testing/tracking';
 import { acceptAndArrive, dropPatient, enterCode, passTime } from './harness/driver';
-import { expectAccessible, press, shown } from './harness/steps';
+import { actOnBooking, expectAccessible, press, shown } from './harness/steps';
 import { expect, PHONE, test, useWorld } from './harness/test';
 
 let at: (name: string) => Point;
@@ -87,8 +87,7 @@ test('a vehicle with no tracker appears, is ranked, rings, gets an ETA and leave
 
   await desk.goto(`bookings/${booking.id}`);
   await expect(shown(desk, 'Record payment')).toBeVisible();
-  await press(desk, 'More actions');
-  await desk.getByRole('button', { name: /replay/i }).click();
+  await actOnBooking(desk, 'Replay trip');
   await expect(desk.getByRole('slider', { name: 'Position in the trip' })).toBeVisible();
   const { points } = await operator.dispatcher.api(fleetApi.track, { params: { id: booking.id } });
   const passed = ['p', 'd'].filter((name) => points.some(({ lon }) => Math.abs(lon - at(name).lon) < 1e-4));

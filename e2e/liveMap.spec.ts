@@ -3,7 +3,7 @@ import type { Point } from '@ambufleet/core/geo';
 import { MINUTE } from '@ambufleet/core/time';
 import type { Page } from '@playwright/test';
 import { createTrackedOperator, installHighStreet, northOf } from '../backend/src/testing/tracking';
-import { expectAccessible, fill, openFromMenu, press, shown } from './harness/steps';
+import { actOnBooking, expectAccessible, fill, openFromMenu, press, shown } from './harness/steps';
 import { DESKTOP, expect, PHONE, test, useWorld } from './harness/test';
 
 let at: (name: string) => Point;
@@ -57,8 +57,7 @@ test('check 8: 800 m off the route for three fixes raises an alert that is seen,
   await expectAccessible(page);
 
   await press(alert, `Open ${booking.number}`);
-  await press(page, 'More actions');
-  await page.getByRole('button', { name: /replay/i }).click();
+  await actOnBooking(page, 'Replay trip');
   await page.getByRole('button', { name: 'Left the route' }).click();
   const scrubber = page.getByRole('slider', { name: 'Position in the trip' });
   await expect(scrubber).toHaveAttribute('aria-valuetext', /Speed 42 km\/h, AC Off, Route Off route/);
