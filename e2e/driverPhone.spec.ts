@@ -54,8 +54,9 @@ test('a vehicle with no tracker appears, is ranked, rings, gets an ETA and leave
     geolocation: emulated(at('g')),
   });
   async function driveTo(name: string) {
-    await passTime(world(), phone, 3 * MINUTE);
+    // In the other order, the old place could be reported at the new time, and the move taken for a jump.
     await phone.context().setGeolocation(emulated(at(name)));
+    await passTime(world(), phone, 3 * MINUTE);
     await isAt(name);
   }
   await expect(shown(phone, '2 things to fix').or(shown(phone, '1 thing to fix'))).toBeVisible();
