@@ -195,7 +195,7 @@ test('the list pages, searches and filters; a booking is unassigned and cancelle
   expect(page.url()).not.toContain('verma');
   await row(oldest.number).click();
 
-  await press(page, 'Unassign');
+  await fromMore(page, 'Unassign');
   await saveDialog(page, 'Unassign');
   await expect(row(oldest.number)).toContainText('Pending');
   await fromMore(page, 'Cancel booking');
