@@ -33,7 +33,8 @@ export async function callGateway(
   kind: SmsKind,
   message: Record<string, string> & { to: string },
 ): Promise<SmsResult> {
-  const { url, body, isJson, headers, template, success } = call;
+  const { url, body, isJson, headers, template, success, unfit } = call;
+  if (unfit) return { sent: false, detail: unfit };
   const values = {
     ...message,
     ...{ to91: message.to.slice(-12), to10: message.to.slice(-10) },

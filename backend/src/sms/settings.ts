@@ -13,6 +13,8 @@ export interface GatewayCall {
   /** The provider's id for the registered wording. */
   template?: string;
   success?: RegExp;
+  /** Why this call cannot carry this kind of message. */
+  unfit?: string;
 }
 
 const KNOWN_PLACEHOLDERS = [
@@ -62,6 +64,20 @@ function readPattern(variable: string, pattern: string): RegExp {
   }
 }
 
+/** A field that holds one registered wording's id, or that takes the message for a code. */
+const SIGN_IN_FIELD = /\b(\w*(?:template|temp_?id|te_id)\w*(?="?\s*[=:]\s*"?\w)|otp(?="?\s*[=:]))/i;
+
+/** Most gateways were set up for sign-in codes, and would send any other message as a garbled code. */
+function whyUnfit(kind: SmsKind, recipe: string, isShared: boolean): string | undefined {
+  if (kind === 'sign_in') return;
+  const own = `Set ${variableOf(kind, 'URL')} or ${variableOf(kind, 'BODY')}.`;
+  const carriers = ['text', 'template', ...Object.keys(MESSAGES[kind].sample)];
+  const field = isShared && SIGN_IN_FIELD.exec(recipe)?.[1];
+  if (field) return `The gateway's ${field} field is set for sign-in codes. ${own}`;
+  if (isShared && !placeholdersIn(recipe).some((name) => carriers.includes(name)))
+    return `The gateway's settings have no {text} for this message. ${own}`;
+}
+
 /** Null without a gateway. A kind's own variable wins over the one for all kinds. */
 export function readGatewayCall(env: NodeJS.ProcessEnv, kind: SmsKind): GatewayCall | null {
   const setting = (name: string): [variable: string, value: string] => {
@@ -84,9 +100,11 @@ export function readGatewayCall(env: NodeJS.ProcessEnv, kind: SmsKind): GatewayC
   }
   if (credentials)
     headers.set('authorization', `Basic ${Buffer.from(unescape(credentials)).toString('base64')}`);
+  const isShared = !env[variableOf(kind, 'URL')] && !env[variableOf(kind, 'BODY')];
   return {
     ...{ url: scheme + rest, body: body || undefined, isJson, headers },
     template: env[variableOf(kind, 'TEMPLATE')] || undefined,
     success: setting('SUCCESS')[1] ? readPattern(...setting('SUCCESS')) : undefined,
+    unfit: whyUnfit(kind, `${rest.replace(/^[^/?]*/, '')} ${body}`, isShared),
   };
 }

@@ -109,6 +109,25 @@ describe('the gateway', () => {
   });
 
   it.each([
+    [false, '/otp/{to10}/{code}', {}],
+    [false, '/?to={to}&DLT_TE_ID=1107160000000012345&text={text}', {}],
+    [false, '/', { BODY: '{"template_id": "1107", "to": "{to}", "message": "{text}"}' }],
+    [false, '/?to={to}&otp={text}', {}],
+    [false, '/?to={to}', { SIGN_IN_BODY: 'otp={code}' }],
+    [true, '/?to={to}&text={text}', {}],
+    [true, '/?template_id={template}&text={text}', { SIGN_IN_TEMPLATE: '1', UNACCEPTED_TEMPLATE: '2' }],
+    [true, '/', { BODY: 'template=1&text={text}', UNACCEPTED_BODY: 'template=2&text={text}' }],
+  ])('chases a trip (%s) through %s %j, and signs in all the same', async (sent, path, rest) => {
+    const env = settingsOf(path, rest);
+    seen = undefined;
+    const parts = { sms: smsFromEnvironment(env), log: { error() {} } };
+    const result = await sendSms(parts, PHONE, 'unaccepted', { booking: 'B-000007' });
+    expect([result.sent, seen !== undefined]).toEqual([sent, sent]);
+    if (!sent) expect(result.detail).toContain('Set AMBUFLEET_SMS_UNACCEPTED_URL');
+    expect(await send(env)).toMatchObject({ sent: true });
+  });
+
+  it.each([
     ['URL', 'gateway.local', 'must be an http'],
     ['BODY', 'otp={otp}', 'has {otp}, which is not one of'],
     ['HEADERS', 'Basic abc', 'must be a JSON object'],
