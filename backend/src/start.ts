@@ -32,8 +32,11 @@ export interface Running {
   close(): Promise<void>;
 }
 
+/** After a restart every phone connects at once. Past Node's own queue of 511, the system drops or resets them. */
+const WAITING_CONNECTIONS = 8192;
+
 async function listen(app: FastifyInstance, host: string, port: number): Promise<string> {
-  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+  await app.listen({ host, port, backlog: WAITING_CONNECTIONS }).catch((error: NodeJS.ErrnoException) => {
     if (!error.syscall) throw error;
     const reasons: Record<string, string> = {
       EADDRINUSE: `Port ${port} is in use. Stop what is using it, or choose another with --port.`,

@@ -5,6 +5,9 @@ const MOST_STATEMENTS = 1000;
 const QUICK_MS = 10;
 /** A slow statement is planned afresh for this many times its duration, which bounds what a bad plan can cost. */
 const PENALTY = 1000;
+/** Each quick run saves about this much planning, which pays for one that a pause elsewhere made slow. */
+const SAVED_MS = 1;
+const MOST_SAVED_MS = 100;
 
 type Callback = (error: Error | undefined, result?: pg.QueryResult) => void;
 type Query = (
@@ -15,7 +18,7 @@ type Query = (
 
 /** Prepares quick statements once. Without it, the polls of the fleet and of alerts take over 1.5 times as long. */
 export function cachePlans(client: pg.PoolClient): void {
-  const statements = new Map<string, { name: string; planAfreshUntil: number }>();
+  const statements = new Map<string, { name: string; planAfreshUntil: number; savedMs: number }>();
   const send = client.query.bind(client) as Query;
 
   const query: Query = (config, values, callback) => {
@@ -23,7 +26,7 @@ export function cachePlans(client: pg.PoolClient): void {
     const statement = statements.get(config.text);
     if (!statement) {
       if (statements.size < MOST_STATEMENTS)
-        statements.set(config.text, { name: `cached_${statements.size}`, planAfreshUntil: 0 });
+        statements.set(config.text, { name: `cached_${statements.size}`, planAfreshUntil: 0, savedMs: 0 });
       return send(config, values, callback);
     }
     const start = performance.now();
@@ -32,7 +35,9 @@ export function cachePlans(client: pg.PoolClient): void {
     const result = send({ ...config, name: statement.name }, values) as Promise<pg.QueryResult>;
     const timedResult = result.finally(() => {
       const elapsed = performance.now() - start;
-      if (elapsed > QUICK_MS) statement.planAfreshUntil = start + PENALTY * elapsed;
+      const saved = statement.savedMs + (elapsed > QUICK_MS ? QUICK_MS - elapsed : SAVED_MS);
+      statement.savedMs = Math.max(0, Math.min(MOST_SAVED_MS, saved));
+      if (saved < 0) statement.planAfreshUntil = start + PENALTY * elapsed;
     });
     if (!callback) return timedResult;
     timedResult.then((rows) => callback(undefined, rows), callback);

@@ -19,6 +19,7 @@ export async function checkpointIfDue(connection: Connection): Promise<void> {
 export async function vacuumWhatIsDue(pool: pg.Pool): Promise<void> {
   await pool.query('select pg_stat_force_next_flush()');
   // Counts of changes are lost in a crash, so a table's growth on disk also calls for new statistics.
+  // Changes alone do so once a minute, as in PostgreSQL: positions change all the time, and analysing drops plans.
   const { rows } = await pool.query<{ name: string; vacuum: boolean; analyse: boolean }>(`
     select * from (
       select oid::regclass::text as name,
@@ -27,6 +28,7 @@ export async function vacuumWhatIsDue(pool: pg.Pool): Promise<void> {
           or age(relfrozenxid) > 200000000 as vacuum,
         relkind <> 't' and relnamespace <> 'pg_catalog'::regnamespace and (
           pg_stat_get_mod_since_analyze(oid) > 500 + 0.1 * reltuples
+            and coalesce(pg_stat_get_last_analyze_time(oid) < now() - interval '1 minute', true)
           or pg_relation_size(oid) / 8192 > 10 + 2 * relpages) as analyse
       from pg_class where relkind in ('r', 'm', 't')
     ) as tables where tables.vacuum or tables.analyse`);

@@ -58,6 +58,8 @@ export interface PhoneMemory {
   driverId: string;
   heardAt: number;
   fixAt?: number;
+  /** Which of the driver's sessions gave that fix. */
+  device?: string;
   /** Set while it is far from the vehicle's tracker. */
   apartKm?: number;
 }

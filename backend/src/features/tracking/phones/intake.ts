@@ -1,15 +1,21 @@
 import type { PhoneAnswer } from '@ambufleet/core/api/phone';
 import { unansweredSince } from '@ambufleet/core/handover';
-import { DAY, toIso } from '@ambufleet/core/time';
+import { DAY, SECOND, toIso } from '@ambufleet/core/time';
+import type { Clock } from '../../../clock';
 import type { Db } from '../../../db/types';
-import type { Context } from '../../../http/host';
 import { lookUpPast, momentKey } from '../feed/past';
 import { takeReport } from '../feed/steps';
 import type { Report } from '../fix';
 import type { Draft } from '../fleet/draft';
 import type { Fleet } from '../fleet/fleet';
 import type { Tracked } from '../fleet/types';
-import { dutyAt, readDrivers, type Driver, type Duty, type Question } from './drivers';
+import { isSparePhone } from '../rules/source';
+import { dutyAt, type Driver, type Duty, type Question, type ReadDrivers } from './drivers';
+
+/** Most reports of a parked phone have no fix, and storing each would send its vehicle to every map again. */
+const NOTE_HEARD_EVERY = 20 * SECOND;
+/** Enough of a session's hash to tell one driver's phones apart. */
+const DEVICE_LETTERS = 6;
 
 /** One request. */
 export interface PhoneReport extends Pick<Question, 'driverId' | 'tokenHash'> {
@@ -31,6 +37,12 @@ function toQuestion({ driverId, tokenHash, reports, since }: PhoneReport, now: n
 /** The next shift's driver is not aboard while the last one finishes a trip. */
 function isAwayWithAnother({ unit }: Tracked, driverId: string, moment: number): boolean {
   return unit.trip !== null && unit.vehicle.driverId !== driverId && moment >= unit.trip.startedAt;
+}
+
+function hasNews(fleet: Fleet, { driverId, duty, reports }: Caller, now: number): boolean {
+  if (reports.length > 0 || !duty) return reports.length > 0;
+  const phone = fleet.vehicles.get(duty.vehicleId)?.tracker.memory.phone;
+  return phone?.driverId !== driverId || Math.abs(now - phone.heardAt) >= NOTE_HEARD_EVERY;
 }
 
 function noteHeard(fleet: Fleet, draft: Draft, { driverId, duty }: Caller): void {
@@ -63,8 +75,14 @@ async function takeFixes(
   const accepted = new Map<Caller, number>();
   for (const { caller, report, tracked, onTrip } of arrivals) {
     const wasAwayWithAnother = !onTrip && past.get(momentKey(tracked.unit.vehicle.id, report.at))?.bookingId;
-    if (!wasAwayWithAnother && takeReport(draft, past, draft.edit(tracked), report) === 'stored')
-      accepted.set(caller, (accepted.get(caller) ?? 0) + 1);
+    if (wasAwayWithAnother) continue;
+    const edited = draft.edit(tracked);
+    const { memory } = edited.tracker;
+    const device = caller.tokenHash.slice(0, DEVICE_LETTERS);
+    if (isSparePhone(edited, device, report) || takeReport(draft, past, edited, report) !== 'stored')
+      continue;
+    if (memory.phone?.fixAt === report.at) memory.phone = { ...memory.phone, device };
+    accepted.set(caller, (accepted.get(caller) ?? 0) + 1);
   }
   return accepted;
 }
@@ -83,13 +101,12 @@ function toAnswer({ driver, duty }: Caller, accepted: number): PhoneAnswer {
 
 /** Answers a group of reports with one read and one write. Null is for a session that has ended. */
 export async function storePhoneReports(
-  { db, clock }: Context,
+  { clock, readDrivers }: { clock: Clock; readDrivers: ReadDrivers },
   fleet: Fleet,
   group: PhoneReport[],
 ): Promise<(PhoneAnswer | null)[]> {
   const asked = clock.now();
   const drivers = await readDrivers(
-    db,
     group.map((report) => toQuestion(report, asked)),
     toIso(asked),
   );
@@ -99,8 +116,8 @@ export async function storePhoneReports(
     const driver = drivers[index]!;
     return driver.signedIn ? { ...report, driver, duty: dutyAt(driver, now) } : null;
   });
-  const working = callers.filter((caller): caller is Caller =>
-    Boolean(caller?.duty ?? caller?.reports.length),
+  const working = callers.filter(
+    (caller): caller is Caller => caller !== null && hasNews(fleet, caller, now),
   );
   const accepted =
     working.length > 0 ? await fleet.write((draft, tx) => takeFixes(fleet, working, draft, tx)) : null;

@@ -107,6 +107,31 @@ describe('a phone’s report', () => {
     ]);
   });
 
+  it('with no fix is stored only often enough to show that the phone is there', async () => {
+    const heard = [];
+    const start = world.clock.now();
+    for (let turn = 0; turn < 4; turn++) {
+      await report();
+      heard.push(Date.parse((await desk(fleetApi.card, crew.vehicle.id)).phoneHeardAt) - start);
+      await pass(9 * SECOND);
+    }
+    expect(heard).toEqual([0, 0, 0, 27 * SECOND]);
+  });
+
+  it('from a second phone counts only if that one is moving, or the first falls silent', async () => {
+    const second = { driver: await world.signIn(crew.driver.user.phone) };
+    const home = northOf(at('p'), 900);
+    async function markerAfter(wait, point, phone = crew) {
+      await pass(wait);
+      await report([fixAt(point)], undefined, phone);
+      return (await operator.listed(crew)).lastLat;
+    }
+    await markerAfter(0, home, second);
+    expect(await markerAfter(MINUTE, { ...at('p'), speedKmh: 30 })).toEqual(near(at('p')));
+    expect(await markerAfter(MINUTE, home, second)).toEqual(near(at('p')));
+    expect(await markerAfter(4 * MINUTE, home, second)).toEqual(near(home));
+  });
+
   it('drops a bad or vague fix alone, refuses a bad body, and ends with the session', async () => {
     const fixes = [
       { at: 'noon', lat: 1, lon: 1 },

@@ -5,18 +5,20 @@ import { refuseMalformed } from '../feed/batch';
 import { GroupCommit } from '../feed/groupCommit';
 import { fleetOf } from '../fleet/fleet';
 import { decodePhoneReport } from './decode';
+import { driverReader } from './drivers';
 import { storePhoneReports, type PhoneReport } from './intake';
 
 const REPORT_BYTES = 256 * 1024;
-const LONGEST_REST = 500;
+const REST = { shortest: 50, longest: 500, perWrite: 4 };
 
-/** Nobody watches a phone's report, so phones get about a tenth of the database's time, and wait if they must. */
+/** A booking waits behind one statement at a time, so groups are small. They grow where writing is slow. */
 function restAfter(writeMs: number): number {
-  return Math.min(LONGEST_REST, 9 * writeMs);
+  return Math.max(REST.shortest, Math.min(REST.longest, REST.perWrite * writeMs));
 }
 
 export function phoneRoutes(host: Host): void {
   const { context } = host;
+  const parts = { clock: context.clock, readDrivers: driverReader(context.db) };
   const intakes = new Map<string, GroupCommit<PhoneReport, PhoneAnswer | null>>();
 
   host.route(
@@ -26,7 +28,7 @@ export function phoneRoutes(host: Host): void {
       let intake = intakes.get(orgId);
       if (!intake) {
         intake = new GroupCommit(
-          (group) => storePhoneReports(context, fleetOf(context, orgId), group),
+          (group) => storePhoneReports(parts, fleetOf(context, orgId), group),
           restAfter,
         );
         intakes.set(orgId, intake);

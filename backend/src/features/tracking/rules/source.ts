@@ -13,6 +13,8 @@ const APART_KM = 0.5;
 const DRIVING_KMH = 100;
 /** A tracker that has been silent for this long no longer says where the phone should be. */
 const APART_COUNTS_FOR = HOUR;
+/** Faster than walking. */
+const MOVING_KMH = 10;
 
 /** When the vehicle's own tracker last gave a position. */
 export function trackerFixAt({ fix, memory }: Readonly<Tracker>): number | null {
@@ -29,6 +31,14 @@ export function phoneOf({ unit, tracker }: Tracked): PhoneMemory | null {
 export function trackerLeads({ unit, tracker }: Tracked, fixAt: number, moment: number): boolean {
   const isTogether = tracker.memory.phone?.apartKm === undefined;
   return moment - fixAt <= (unit.trip && isTogether ? TRACKER_LEADS_ON_TRIP : TRACKER_LEADS);
+}
+
+/** A driver's other phone, lying somewhere else, must not pull the marker from the one that is reporting. */
+export function isSparePhone(tracked: Tracked, device: string, fix: Fix): boolean {
+  const { fix: marker } = tracked.tracker;
+  const { device: reporting = device, fixAt = 0 } = phoneOf(tracked) ?? {};
+  if (!marker || reporting === device || fix.at - fixAt > TRACKER_LEADS) return false;
+  return (fix.speedKmh ?? 0) < MOVING_KMH && distanceKm(marker, fix) > APART_KM;
 }
 
 /** Once apart, they stay so until they meet, however old the tracker's fix grows. */
