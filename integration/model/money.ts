@@ -8,10 +8,11 @@ import { isIncoming } from '@ambufleet/core/nextStep';
 import { bookingsThat } from './desk';
 import { onScreens } from './driver';
 
-const anyCost = (scene) => ({
+/** The desk's amounts are not the drivers', or a queued one might be taken for the same toll. */
+const anyCost = (scene, amounts = [5000, 33_500]) => ({
   id: randomUUID(),
   kind: scene.pick(['toll', 'parking']),
-  amount: scene.pick([5000, 33_500]),
+  amount: scene.pick(amounts),
 });
 const chargeOutOf = (scene, { paid }) => scene.pick([0, Math.min(20_000, Math.floor(paid / 100) * 100)]);
 const hasSetOut = ({ status }) => status !== 'pending' && status !== 'cancelled';
@@ -57,7 +58,7 @@ export const moneyCommands = {
     weight: 2,
     on: bookingsThat(hasSetOut),
     play(scene, booking) {
-      const cost = anyCost(scene);
+      const cost = anyCost(scene, [4000, 21_500]);
       scene.facts.costs.set(cost.id, booking.id);
       return scene.desk(costsApi.add, booking, cost);
     },

@@ -8,6 +8,7 @@ import { conflict } from '../../http/refusals';
 import { lockOrganisation } from '../organisation/organisation';
 import { customerOf } from '../quotes/pricing';
 import { readTariff } from '../quotes/tariff';
+import { expectAgreeable, expectTypedDistance } from '../quotes/terms';
 import { tellOfTrip } from './assignment';
 import { correctedStops } from './correctedStops';
 import { expectOpenHospital } from './create';
@@ -91,6 +92,9 @@ async function planCorrection(
   const trip = { ...before, hospitalId, rateCard };
   if (!isRerouted) return { hospitalId, rateCard, quote: isRebilled ? quoteTrip(trip, trip) : null };
   const { quote } = await requote(context, trip, { stops, diversions: before.diversions }, body.manualKm);
+  // Until a vehicle is sent, this is an edit by another name.
+  if (before.status === 'pending') expectAgreeable(actor, await readTariff(db, actor, null), quote, before);
+  else await expectTypedDistance(db, actor, body.manualKm, quote, before);
   return { hospitalId, rateCard, quote };
 }
 

@@ -8,6 +8,7 @@ import { isBoundForDrop } from '@ambufleet/core/nextStop';
 import { awaitsDrop, dropOf, pickupsOf } from '@ambufleet/core/stops';
 import type { BookingRecord, Call, Commit, Context } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
+import { expectTypedDistance } from '../quotes/terms';
 import { tellOfTrip } from './assignment';
 import { expectVersion } from './edit';
 import { withDropGivenUp } from './formerDrops';
@@ -86,6 +87,7 @@ export async function previewDrop(
   const { quote, turnedAt, drivenKm, diversions } = await planDiversion(context, booking, body, now);
   if (diversions !== booking.diversions && !turnedAt && !body.manualKm)
     throw invalid('turnedAt', 'or manualKm is required, since the vehicle has no recent GPS position');
+  await expectTypedDistance(context.db, actor, body.manualKm, quote, booking);
   return { ...previewFare(booking, quote), turnedAt, drivenKm };
 }
 
@@ -100,6 +102,7 @@ export async function changeDrop(
     throw invalid('reason', `is required, since ${before.number} already has a drop`);
   const news = isFirst ? 'drop_set' : 'drop_changed';
   const { quote, stops, diversions } = await planDiversion(context, before, call.body, call.now);
+  await expectTypedDistance(context.db, call.actor, call.body.manualKm, quote, before);
   expectFare(quote, call.body.expectedFare);
 
   return commit(async (tx) => {

@@ -3,6 +3,7 @@ import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { computeFare } from '@ambufleet/core/fare';
 import type { Call, Commit, Context } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
+import { expectTypedDistance } from '../quotes/terms';
 import { expectVersion } from './edit';
 import { expectDrop } from './emergency';
 import { lockBooking, readBookingRecord, wrongStatus } from './lockedBooking';
@@ -25,6 +26,7 @@ export async function priceBooking(
     before,
     manualKm ?? (before.source === 'manual' ? before.routeKm : null),
   );
+  await expectTypedDistance(context.db, call.actor, manualKm, quote, before);
 
   return commit(async (tx) => {
     const booking = await lockBooking(context, tx, call, before.id);

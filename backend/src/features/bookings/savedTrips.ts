@@ -6,6 +6,7 @@ import type { Actor, BookingRecord, Call, Commit, Context, Host } from '../../ht
 import { settleKey } from '../../http/idempotency';
 import { forbidden, invalid } from '../../http/refusals';
 import { visibleTo } from '../../http/scope';
+import { readTariff } from '../quotes/tariff';
 import { planEdit } from './edit';
 import { readBookingRecord } from './lockedBooking';
 import { changesFor } from './seriesEdit';
@@ -45,7 +46,9 @@ async function editTrips(
   if (named.length > 1 && changes.priority === 'emergency')
     throw invalid('priority', 'cannot be emergency for several trips at once');
 
-  const changesOf = changesFor(first, named, changes, call.now);
+  const offered = changes.fixedPriceId ? (await readTariff(context.db, call.actor, null)).fixedPrices : [];
+  const fixedPrice = offered.find(({ id }) => id === changes.fixedPriceId);
+  const changesOf = changesFor(first, named, changes, call.now, fixedPrice);
   const edits: Awaited<ReturnType<typeof planEdit>>[] = [];
   for (const trip of named)
     edits.push(await planEdit(context, call, trip, { ...changesOf(trip), version: versions.get(trip.id) }));

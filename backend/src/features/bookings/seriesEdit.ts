@@ -1,6 +1,8 @@
 import type { StopInput } from '@ambufleet/core/api/bookingRecord';
 import type { Received } from '@ambufleet/core/api/endpoint';
+import type { FixedPrice } from '@ambufleet/core/api/fixedPrices';
 import type { savedTripsApi } from '@ambufleet/core/api/savedTrips';
+import { runsAlong } from '@ambufleet/core/priceTerms';
 import { wayBack } from '@ambufleet/core/series';
 import { startOfIst, toIso, toMillis } from '@ambufleet/core/time';
 import type { BookingRecord } from '../../http/host';
@@ -16,13 +18,14 @@ function turnedRound(stops: readonly StopInput[], trip: BookingRecord): StopInpu
 
 /**
  * What one edit, made on `first`, means for each of the named trips. A new time gives those that run the same way its
- * time of day, and each return keeps its distance in time from its outward trip.
+ * time of day, and each return keeps its distance in time from its outward trip. `fixedPrice` is one that the edit takes.
  */
 export function changesFor(
   first: BookingRecord,
   named: readonly BookingRecord[],
   { scheduledAt: given, ...changes }: Changes,
   now: string,
+  fixedPrice?: FixedPrice,
 ): (trip: BookingRecord) => Changes & { whenReady?: boolean } {
   const scheduledAt = given === null ? now : given;
   const runsTheSameWay = (trip: BookingRecord) => !trip.returnOf === !first.returnOf;
@@ -43,12 +46,16 @@ export function changesFor(
     if (runsTheSameWay(trip)) return timed;
     const { stops, manualKm } = changes;
     const isSameRoad = trip.stops.length === 2 && (stops ?? first.stops).length === 2;
+    const ownStops = stops && turnedRound(stops, trip);
+    // A fixed price may be for one way only.
+    const fits =
+      fixedPrice?.vehicleType === (changes.vehicleType ?? trip.vehicleType) &&
+      runsAlong(fixedPrice, ownStops ?? trip.stops);
     return {
       ...timed,
-      stops: stops && turnedRound(stops, trip),
+      stops: ownStops,
       manualKm: isSameRoad ? manualKm : undefined,
-      // A fixed price may be for one way only.
-      fixedPriceId: changes.fixedPriceId === null ? null : undefined,
+      fixedPriceId: fits || changes.fixedPriceId === null ? changes.fixedPriceId : undefined,
       whenReady: trip.whenReady,
     };
   };

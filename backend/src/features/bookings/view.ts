@@ -68,6 +68,12 @@ function isTheirs(actor: Actor, booking: BookingRecord): boolean {
   return actor.role !== 'hospital' || booking.hospitalId === actor.hospitalId;
 }
 
+/** A trip that was billed afresh after its drop still has the first hospital's card, which is not the second's to read. */
+function cardShownTo(actor: Actor, { rateCard }: BookingRecord): Booking['rateCard'] {
+  const owner = rateCard?.hospitalId;
+  return actor.role === 'hospital' && owner && owner !== actor.hospitalId ? null : rateCard;
+}
+
 /** A booking as this caller may see it. One that they have just let go of comes without its patient. */
 export function presentBooking(actor: Actor, row: BookingWithNames): Booking {
   const lacks = row.carries && isActive(row.status) ? lacking(row.needs, row.carries) : [];
@@ -75,6 +81,7 @@ export function presentBooking(actor: Actor, row: BookingWithNames): Booking {
     ...row,
     lacks,
     handover: handoverOf(row),
+    rateCard: cardShownTo(actor, row),
     fareLines: fareLinesOf(row),
     balance: balanceOf(row),
   };

@@ -4,6 +4,7 @@ import { notificationsApi } from '@ambufleet/core/api/notifications';
 import { paymentsApi } from '@ambufleet/core/api/payments';
 import { costsApi } from '@ambufleet/core/api/tripCosts';
 import { tripsApi } from '@ambufleet/core/api/trips';
+import { MINUTE, toIso } from '@ambufleet/core/time';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createOperator, JAIPUR_STOPS } from '../../testing/operator';
 import { startWorld } from '../../testing/world';
@@ -45,6 +46,20 @@ it('comes on top of an agreed fare, once each, and leaves the quote alone', asyn
     ['parking', 5000],
   ]);
   await expect(remove(crew.driver, dropped)).rejects.toThrow('Someone else added this');
+});
+
+it('is charged once when the desk has added it by phone before the queued copy arrives', async () => {
+  const booking = await trip('picked_up');
+  const at = toIso(world.clock.now() + MINUTE);
+  world.clock.set(toIso(world.clock.now() + 5 * MINUTE));
+  await add(desk, booking, 9000);
+  const id = crypto.randomUUID();
+  expect((await add(crew.driver, booking, 9000, { id, at })).costs).toMatchObject([{ id, amount: 9000 }]);
+  // Further booths that charge the same are tolls of their own.
+  await add(crew.driver, booking, 9000, { at });
+  await add(desk, booking, 9000);
+  await add(crew.driver, booking, 9000);
+  expect((await drop(booking)).fareFinal).toBe(130_000 + 4 * 9000);
 });
 
 it.each([0, 150, -100, 1_000_100])('refuses %i paise, naming the field', async (amount) => {

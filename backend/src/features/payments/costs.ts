@@ -4,22 +4,38 @@ import type { Received } from '@ambufleet/core/api/endpoint';
 import type { costsApi } from '@ambufleet/core/api/tripCosts';
 import { finalFareWith } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
-import { clampMoment } from '@ambufleet/core/time';
+import { clampMoment, toMillis } from '@ambufleet/core/time';
 import { conflict, forbidden } from '../../http/refusals';
 import type { LockedBooking } from '../bookings/lockedBooking';
 import { completeIfSettled, tellOfDebt, withFinalFare } from '../bookings/settlement';
+import { selectDriversOf } from './view';
+
+const describeCost = ({ kind, amount }: Cost) => `${COST_NAMES[kind]} ${formatRupees(amount)}`;
 
 async function storeCosts(
   booking: LockedBooking,
   costs: Cost[],
-  { kind, amount }: Cost,
+  cost: Cost,
   event: { action: 'cost_added' | 'cost_removed'; at?: string },
 ): Promise<void> {
   const { record } = booking;
   const fareFinal = finalFareWith(record, costs);
   await booking.change(
     { costs, ...(fareFinal !== null && withFinalFare(record, fareFinal)) },
-    { ...event, to: `${COST_NAMES[kind]} ${formatRupees(amount)}` },
+    { ...event, to: describeCost(cost) },
+  );
+}
+
+/** The desk's entry for a cost that a driver with no signal had already recorded, and then phoned in. */
+async function findPhonedIn({ tx, record, caller }: LockedBooking, cost: Cost): Promise<Cost | undefined> {
+  if (caller.actor.role !== 'driver') return;
+  const drivers = await selectDriversOf(tx, record.id);
+  return record.costs.find(
+    ({ kind, amount, addedBy, at }) =>
+      kind === cost.kind &&
+      amount === cost.amount &&
+      toMillis(at) > toMillis(cost.at) &&
+      !drivers.some(({ id }) => id === addedBy),
   );
 }
 
@@ -31,12 +47,19 @@ export async function addCost(
   const { record, caller } = booking;
   if (record.costs.some((cost) => cost.id === id)) return;
   booking.expectStatus(['dispatched', 'picked_up', 'dropped', 'completed'], 'charged a toll or parking');
+  const paidAt = clampMoment(at ?? undefined, record.createdAt, caller.now);
+  const cost = { id: id ?? randomUUID(), kind, amount, addedBy: caller.actor.id, at: paidAt };
+  const phonedIn = await findPhonedIn(booking, cost);
+  if (phonedIn) {
+    // The driver's takes its place, so that it cannot stand for a second one too.
+    const costs = record.costs.map((other) => (other === phonedIn ? cost : other));
+    const to = `${describeCost(cost)}, in place of the desk's entry`;
+    return booking.change({ costs }, { action: 'cost_added', to, at: paidAt });
+  }
   if (record.costs.length >= MAX_COSTS)
     throw conflict('too_many_costs', `A trip takes at most ${MAX_COSTS} tolls and parking charges.`, {
       most: MAX_COSTS,
     });
-  const paidAt = clampMoment(at ?? undefined, record.createdAt, caller.now);
-  const cost = { id: id ?? randomUUID(), kind, amount, addedBy: caller.actor.id, at: paidAt };
   await storeCosts(booking, [...record.costs, cost], cost, { action: 'cost_added', at: paidAt });
   if (caller.actor.id !== record.driverId) await tellOfDebt(booking);
 }

@@ -20,7 +20,7 @@ export const quotesRoutes: Feature = (host) => {
       const route = await maps.route(body.stops, tariff.citySpeedKmh);
       const distance = chooseDistance(route, body.manualKm);
       const terms = { ...chosen, ...distance, scheduledAt: body.scheduledAt ?? now };
-      expectAgreeable(actor, tariff, terms);
+      expectAgreeable(actor, tariff, { ...terms, legs: route.legs, onRoads: route.source === 'road' });
 
       const priced = computeFare(terms);
       const fares = VEHICLE_TYPES.map((vehicleType) => {

@@ -1,11 +1,14 @@
 import type { PriceChoices } from '@ambufleet/core/api/quotes';
-import type { FareTerms, Incurred } from '@ambufleet/core/fare';
+import { computeFare, type FareTerms, type Incurred } from '@ambufleet/core/fare';
 import { leastFare, undiscountedFare, withoutAgreement } from '@ambufleet/core/fareLimits';
+import { roundKm } from '@ambufleet/core/geo';
 import { formatRupees } from '@ambufleet/core/money';
 import type { PriceTerms } from '@ambufleet/core/priceTerms';
-import type { Actor } from '../../http/host';
+import type { Db } from '../../db/types';
+import type { Actor, BookingRecord } from '../../http/host';
 import { invalid, notFound } from '../../http/refusals';
-import type { Tariff } from './tariff';
+import { DETOUR_FACTOR } from '../../maps/routing/estimate';
+import { readTariff, type Tariff } from './tariff';
 
 /** `chooseTerms` passes over a choice that does not fit the trip. A request that makes one is refused. */
 export function expectChosen(terms: PriceTerms, { rateCardId, fixedPriceId, extras }: PriceChoices): void {
@@ -20,32 +23,72 @@ export function expectChosen(terms: PriceTerms, { rateCardId, fixedPriceId, extr
 }
 
 type Limit = Pick<Tariff, 'maxDiscountPercent'>;
+type RoutedTerms = FareTerms & Pick<BookingRecord, 'legs' | 'onRoads'>;
 
-/** Holds a dispatcher to the admin's limit. `field` names where the request gave `fare`. */
+/** A fare that a request sets, and the field that sets it. */
+interface Offer {
+  field: string;
+  fare: number;
+}
+
+/** A typed distance counts as no less than the map's road, or without one the straight line. */
+function unshortened(terms: RoutedTerms): FareTerms {
+  const { source, routeKm, legs, onRoads } = terms;
+  const leastKm = roundKm(legs.reduce((sum, { km }) => sum + km, 0) / (onRoads ? 1 : DETOUR_FACTOR));
+  return source === 'manual' && leastKm > (routeKm ?? 0) ? { ...terms, routeKm: leastKm } : terms;
+}
+
+/** Holds a dispatcher to the admin's limit. */
 export function expectWithinLimit(
   actor: Actor,
   { maxDiscountPercent }: Limit,
-  { field, fare }: { field: string; fare: number },
-  terms: FareTerms,
+  { field, fare }: Offer,
+  terms: RoutedTerms,
   incurred?: Incurred,
 ): void {
-  const least = leastFare(undiscountedFare(terms, incurred), maxDiscountPercent);
+  const measured = unshortened(terms);
+  const least = leastFare(undiscountedFare(measured, incurred), maxDiscountPercent);
   if (actor.role === 'admin' || fare >= least) return;
-  throw invalid(
-    field,
-    `must be at least ${formatRupees(least)}: only an admin can give more than ${maxDiscountPercent}% off`,
-  );
+  const rule = `must ${field === 'manualKm' ? 'give a fare of' : 'be'} at least ${formatRupees(least)}`;
+  const basis = measured === terms ? '' : ` the fare for the map's ${measured.routeKm} km`;
+  throw invalid(field, `${rule}: only an admin can give more than ${maxDiscountPercent}% off${basis}`);
 }
 
-function discountPercent(terms: FareTerms): number {
-  const full = undiscountedFare(withoutAgreement(terms));
-  return full ? Math.round(100 * (1 - (terms.agreedFare ?? full) / full)) : 0;
+function asBooked(terms: RoutedTerms): RoutedTerms {
+  return { ...terms, ...withoutAgreement(terms) };
 }
 
-/** A deeper discount that an admin gave outlives a dispatcher's edit, unless the edit deepens it. */
-export function expectAgreeable(actor: Actor, limit: Limit, terms: FareTerms, before?: FareTerms): void {
-  const { agreedFare: fare = null } = terms;
-  if (fare === null) return;
-  if (before?.agreedFare === fare && discountPercent(terms) <= discountPercent(before)) return;
-  expectWithinLimit(actor, limit, { field: 'agreedFare', fare }, withoutAgreement(terms));
+function offerOf(terms: RoutedTerms): Offer | null {
+  if (typeof terms.agreedFare === 'number') return { field: 'agreedFare', fare: terms.agreedFare };
+  const typed = terms.source === 'manual' ? computeFare(asBooked(terms)) : null;
+  return typed && { field: 'manualKm', fare: typed.fare };
+}
+
+function discountPercent(terms: RoutedTerms): number {
+  const full = undiscountedFare(unshortened(asBooked(terms)));
+  return full ? Math.round(100 * (1 - (offerOf(terms)?.fare ?? full) / full)) : 0;
+}
+
+/**
+ * Checks an agreed fare, or else a typed distance. A deeper discount that an admin gave outlives a dispatcher's edit,
+ * unless the edit deepens it.
+ */
+export function expectAgreeable(actor: Actor, limit: Limit, terms: RoutedTerms, before?: RoutedTerms): void {
+  const offer = offerOf(terms);
+  if (!offer || actor.role === 'hospital') return;
+  if (before && before.agreedFare === terms.agreedFare && discountPercent(terms) <= discountPercent(before))
+    return;
+  expectWithinLimit(actor, limit, offer, asBooked(terms));
+}
+
+/** For a trip that is under way: the change itself is never held up, only a distance typed with it. */
+export async function expectTypedDistance(
+  db: Db,
+  actor: Actor,
+  manualKm: number | null | undefined,
+  terms: RoutedTerms,
+  before: RoutedTerms,
+): Promise<void> {
+  if (manualKm && terms.agreedFare === null)
+    expectAgreeable(actor, await readTariff(db, actor, null), terms, before);
 }

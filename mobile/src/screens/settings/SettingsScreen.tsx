@@ -110,7 +110,7 @@ export function SettingsScreen() {
             label="A dispatcher’s discount limit"
             unit="%"
             placeholder="No limit"
-            hint="The most that they may take off a fare, by agreeing or adjusting it. Admins have no limit."
+            hint="The most that they may take off a fare, by agreeing it, adjusting it or typing a shorter distance. Admins have no limit."
           />
         </Card>
         <Card title="Privacy">

@@ -12,7 +12,7 @@ export function AgreeFareDialog({ booking, onClose }: BookingDialogProps) {
       id={id}
       defaults={{ agreedFare, reason: '' }}
       title="Agree a fare"
-      description={`Waiting, tolls and parking come on top.${agreedFare === null ? '' : ' Leave it blank to go back to the rates.'}`}
+      description={`Waiting, tolls and parking come on top${booking.extras.length > 0 ? ', and so do extras beyond what was booked' : ''}.${agreedFare === null ? '' : ' Leave it blank to go back to the rates.'}`}
       saveLabel="Save fare"
       done="Fare saved"
       onClose={onClose}

@@ -1,0 +1,108 @@
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { installSketch } from '../../testing/maps';
+import { createOperator, JAIPUR_STOPS } from '../../testing/operator';
+import { startWorld } from '../../testing/world';
+
+const [JAIPUR] = JAIPUR_STOPS;
+const DELHI = { kind: 'drop', address: 'Ansari Nagar', lat: 28.567, lon: 77.21 };
+const TRANSFER = { vehicleType: 'BLS', stops: [JAIPUR, DELHI] };
+const ROAD = { drawing: `p${' '.repeat(40)}d`, ways: { pd: {} } };
+
+let world, at, operator, admin, desk;
+beforeAll(async () => {
+  world = await startWorld({
+    frozenAt: '2027-01-06T04:30:00Z',
+    prepareDataDir: async (dir) => (at = await installSketch(dir, ROAD)),
+  });
+});
+beforeEach(async () => {
+  operator = await createOperator(world);
+  ({ admin, dispatcher: desk } = operator);
+});
+afterAll(() => world.close());
+
+/** The answer, or the field that a refusal names. */
+async function send(member, path, sent?, method = 'POST') {
+  const { status, body } = await member.send(method, path, sent);
+  return status < 300 ? body : (body.field ?? status);
+}
+
+describe('under a discount limit, a dispatcher', () => {
+  beforeEach(() => send(admin, '/organisation', { maxDiscountPercent: 10 }, 'PATCH'));
+
+  it("cannot type much less than the map's road", async () => {
+    const card = { name: 'By km', vehicleType: 'BLS', baseFare: 0, includedKm: 0, perKm: 100_000 };
+    await send(admin, '/rate-cards', { ...card, waitingPerMin: 0, isDefault: true });
+    const stops = JAIPUR_STOPS.map((stop, index) => ({ ...stop, ...at('pd'[index]) }));
+    const trip = { vehicleType: 'BLS', stops };
+    const { routeKm, source } = await send(desk, '/quotes', trip);
+    expect(source).toBe('road');
+    for (const path of ['/quotes', '/bookings'])
+      expect(await send(desk, path, { ...trip, manualKm: routeKm * 0.8 })).toBe('manualKm');
+    expect(await send(desk, '/bookings', { ...trip, manualKm: routeKm * 0.95 })).toHaveProperty('id');
+  });
+
+  it('cannot type much less than the straight line, at any stage of a trip', async () => {
+    const { id } = await send(desk, '/bookings', TRANSFER);
+    const post = (path, sent) => send(desk, `/bookings/${id}/${path}`, sent);
+    const short = { manualKm: 20 };
+    expect(await send(desk, `/bookings/${id}`, short, 'PATCH')).toBe('manualKm');
+    await operator.drive(await post('correct', {}), await operator.addCrew(), 'picked_up');
+    expect(await post('correct', short)).toBe('manualKm');
+    for (const path of ['change-drop/preview', 'change-drop'])
+      expect(await post(path, { ...short, drop: { ...DELHI, lat: 28.6 }, reason: 'No bed' })).toBe(
+        'manualKm',
+      );
+    await post('transition', { to: 'dropped', reason: 'Phoned' });
+    expect(await post('price', short)).toBe('manualKm');
+    // The straight line is 234 km, which is ₹5,480, and two discounts do not add up.
+    expect(await post('price', { manualKm: 210 })).toMatchObject({ fareFinal: 500_000 });
+    expect(await post('adjust-fare', { fareFinal: 460_000, reason: 'Goodwill' })).toBe('fareFinal');
+  });
+
+  it('cannot measure an agreed fare against a short distance or a nearer drop', async () => {
+    expect(await send(desk, '/bookings', { ...TRANSFER, manualKm: 20, agreedFare: 120_000 })).toBe(
+      'agreedFare',
+    );
+    const { id } = await send(desk, '/bookings', { ...TRANSFER, stops: JAIPUR_STOPS, agreedFare: 100_000 });
+    expect(await send(desk, `/bookings/${id}/correct`, { stops: TRANSFER.stops })).toBe('agreedFare');
+  });
+
+  it("can still edit a booking that has an admin's short distance", async () => {
+    const { id } = await send(admin, '/bookings', { ...TRANSFER, manualKm: 20 });
+    expect(await send(desk, `/bookings/${id}`, { patientName: 'Asha' }, 'PATCH')).toMatchObject({
+      fareQuoted: 120_000,
+    });
+  });
+});
+
+it.each([
+  [true, 900_000],
+  [false, null],
+])('a fixed price taken for a series, with bothWays %s, prices its return at %s', async (bothWays, fare) => {
+  const end = ({ address: name, lat, lon }) => ({ name, lat, lon, radiusKm: 25 });
+  const route = { vehicleType: 'BLS', origin: end(JAIPUR), destination: end(DELHI), bothWays };
+  const fixed = await send(admin, '/fixed-prices', { ...route, price: 900_000 });
+  const repeat = { weekdays: [4], scheduledAt: '2027-01-07T06:00', until: '2027-01-07', returnAt: '16:00' };
+  const { items } = await send(desk, '/booking-series', { ...TRANSFER, ...repeat });
+  const trips = items.map(({ id, version }) => ({ id, version }));
+  const edited = await send(
+    desk,
+    `/bookings/${items[0].id}/series`,
+    { trips, fixedPriceId: fixed.id },
+    'PATCH',
+  );
+  expect(edited.items.map(({ fareQuoted }) => fareQuoted)).toEqual([900_000, fare]);
+});
+
+it("keeps one hospital's card from the hospital that a finished trip is moved to", async () => {
+  const [first, second] = [await operator.addHospital('First'), await operator.addHospital('Second')];
+  const rates = { vehicleType: 'BLS', baseFare: 70_000, includedKm: 30, perKm: 900, waitingPerMin: 100 };
+  await send(admin, '/rate-cards', { ...rates, name: 'First contract', hospitalId: first.hospital.id });
+  const booking = await operator.book({ hospitalId: first.hospital.id });
+  const read = ({ coordinator }) => send(coordinator, `/bookings/${booking.id}`, undefined, 'GET');
+  await operator.drive(booking, await operator.addCrew(), 'dropped');
+  expect((await read(first)).rateCard.name).toBe('First contract');
+  await send(desk, `/bookings/${booking.id}/correct`, { hospitalId: second.hospital.id });
+  expect(await read(second)).toMatchObject({ rateCard: null, fareFinal: 70_000 });
+});
