@@ -1,3 +1,4 @@
+import { USUALLY_CARRIED } from '@ambufleet/core/equipment';
 import { MINUTE, toIso } from '@ambufleet/core/time';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -56,6 +57,11 @@ describe.each(['data folder', 'backup'])("the first release's %s", (source) => {
   test('gives every answer that the first release gave', async () => {
     for (const [address, { cursor: _changesOnEveryStart, ...answer }] of Object.entries(facts.answers))
       expect.soft(await get(address), address).toMatchObject(answer);
+  });
+
+  test('lists each vehicle with what its type usually carries', async () => {
+    const { items } = await get('/vehicles');
+    expect(items.map(({ carries }) => carries)).toEqual(items.map(({ type }) => USUALLY_CARRIED[type]));
   });
 
   test('credits the invoice of a billing that was reversed', async () => {

@@ -1,5 +1,6 @@
 import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { vehiclesApi, type VehicleState } from '@ambufleet/core/api/vehicles';
+import { USUALLY_CARRIED } from '@ambufleet/core/equipment';
 import { plateKey } from '@ambufleet/core/plate';
 import { eq } from 'drizzle-orm';
 import { vehicles } from '../../db/schema/vehicles';
@@ -55,7 +56,7 @@ export const vehiclesRoutes: Feature = (host) => {
     audited('vehicle_added', async ({ actor, body }, tx) => {
       const rows = await tx
         .insert(vehicles)
-        .values({ ...body, ...maintenanceOf(body), orgId: actor.orgId, plateKey: plateKey(body.regNumber) })
+        .values({ ...body, ...maintenanceOf(body), carries: body.carries ?? USUALLY_CARRIED[body.type], orgId: actor.orgId, plateKey: plateKey(body.regNumber) })
         .returning({ id: vehicles.id })
         .catch(explainDuplicate);
       return found(rows, 'vehicle').id;

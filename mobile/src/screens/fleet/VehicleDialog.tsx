@@ -1,5 +1,7 @@
-import { VEHICLE_TYPE_NAMES, vehicleInput, vehiclesApi, type Vehicle } from '@ambufleet/core/api/vehicles';
+import { VEHICLE_TYPE_NAMES, vehicleInput, vehiclesApi, type Vehicle, type VehicleType } from '@ambufleet/core/api/vehicles';
+import { USUALLY_CARRIED } from '@ambufleet/core/equipment';
 import { isUsualPlate, plateKey } from '@ambufleet/core/plate';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { NeedsField } from '../../components/bookings/NeedsField';
 import { PlaceField } from '../../components/place/PlaceField';
@@ -17,7 +19,7 @@ export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
   const form = useZodForm(vehicleInput, {
     regNumber,
     type,
-    carries: record?.carries ?? [],
+    carries: record?.carries ?? USUALLY_CARRIED[type],
     gpsDeviceId: gpsDeviceId ?? '',
     homeStand,
     maintenance,
@@ -25,6 +27,17 @@ export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
   const { control } = form;
   const plate = useDebounced(useWatch({ control, name: 'regNumber' }), 800);
   const unusual = plateKey(plate) !== '' && !isUsualPlate(plate);
+
+  // A list that nobody has changed follows the type.
+  const chosenType = useWatch({ control, name: 'type' }) as VehicleType;
+  const listedType = useRef(type);
+  useEffect(() => {
+    if (chosenType === listedType.current) return;
+    if (String(form.getValues('carries')) === String(USUALLY_CARRIED[listedType.current]))
+      form.setValue('carries', USUALLY_CARRIED[chosenType], { shouldDirty: true });
+    listedType.current = chosenType;
+  }, [chosenType, form]);
+
   return (
     <RecordDialog
       noun="vehicle"
@@ -66,7 +79,7 @@ export function VehicleDialog({ record, onClose }: EditorProps<Vehicle>) {
         control={control}
         name="carries"
         label="Carries"
-        hint="It is flagged for a patient who needs anything else."
+        hint="It starts as what is usual for the type. It is flagged for a patient who needs anything else."
         foldedAs="List what it carries"
       />
       {record && (
