@@ -4,16 +4,19 @@ import { describeMessage } from '../data/push/wording';
 import { refreshReads } from '../data/queries/hooks';
 import { useProfile } from '../data/session/useProfile';
 import { go } from '../navigation/go';
+import { playChime } from '../platform/chime';
 import { useOfflineStart } from '../platform/installedApp';
+import { soundOn } from '../screens/alerts/sound';
 import { DriverServices } from '../screens/driver/DriverServices';
 import { toast } from '../ui/toast';
 
 /** Alerts are announced from the alert list, which knows which of them are still open. */
-function DeclineWatcher({ userId }: { userId: string }) {
+function DeskWatcher({ userId }: { userId: string }) {
   const client = useQueryClient();
   usePush(userId, (message) => {
     const { kind, bookingId: id } = message;
-    if (kind !== 'declined' || !id || !isRecent(message)) return;
+    if ((kind !== 'declined' && kind !== 'emergency') || !id || !isRecent(message)) return;
+    if (kind === 'emergency' && soundOn.get()) void playChime();
     void refreshReads(client);
     toast(describeMessage(message), {
       trouble: true,
@@ -28,5 +31,5 @@ export function MemberServices() {
   const { id, role } = useProfile().user;
   useOfflineStart(role === 'driver');
   if (role === 'hospital') return null;
-  return role === 'driver' ? <DriverServices userId={id} /> : <DeclineWatcher userId={id} />;
+  return role === 'driver' ? <DriverServices userId={id} /> : <DeskWatcher userId={id} />;
 }

@@ -8,6 +8,7 @@ const ACTION_NAMES: Record<string, string> = {
   drop_restored: 'Change of drop undone: the driver ended at the earlier one',
   picked_up: 'Patient picked up',
   dropped: 'Patient dropped',
+  missed_while_paused: 'Its day passed while paused, so it is cancelled automatically',
   patient_ready: 'Patient is ready',
   wrong_code: 'Wrong code entered',
   code_locked: 'Code entry locked',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Handover } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { openHandover } from '@ambufleet/core/handover';
-import { mayStandIn } from '@ambufleet/core/upgrades';
+import { isLesser, mayStandIn } from '@ambufleet/core/upgrades';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { assignments, bookings } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
@@ -49,7 +49,7 @@ function whyUnfit(
   booking: BookingRecord,
   { driverId, upgrade }: Omit<CrewChoice, 'vehicleId'>,
 ): string | null {
-  // With the patient aboard, a bigger vehicle needs no asking for. The booked type sets the fare either way.
+  // With the patient aboard, another type needs no asking for. The booked type sets the fare either way.
   const standsIn = (upgrade || booking.status !== 'pending') && mayStandIn(crew.type, booking);
   if (crew.type !== booking.vehicleType && !standsIn) {
     return `is ${VEHICLE_TYPE_NAMES[crew.type]}, and this booking needs ${VEHICLE_TYPE_NAMES[booking.vehicleType]}`;
@@ -124,7 +124,8 @@ export async function holdCrew(
   });
   if (crew.type !== record.vehicleType) {
     const [from, to] = [record.vehicleType, crew.type].map((type) => VEHICLE_TYPE_NAMES[type]);
-    await booking.audit({ action: 'upgraded', subjectId: vehicleId, from, to });
+    const action = isLesser(crew.type, record.vehicleType) ? 'lesser_type_sent' : 'upgraded';
+    await booking.audit({ action, subjectId: vehicleId, from, to });
   }
   return { ...held, assignmentId, acceptedAt: keptId && record.acceptedAt, regNumber: crew.regNumber };
 }
@@ -150,7 +151,8 @@ export function tellOfTrip(
     | 'stops_changed'
     | 'details_changed'
     | 'handover_moved'
-    | 'declined',
+    | 'declined'
+    | 'emergency',
 ): Promise<void> {
   return notify(tx, record.orgId, caller.now, [
     { userId: driverId, message: { kind, bookingId: record.id, bookingNumber: record.number } },

@@ -3,6 +3,8 @@ import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import { correctionsApi, PATIENT_FIELDS, type Correction } from '@ambufleet/core/api/corrections';
 import { ACTIVE_STATUSES, isActive } from '@ambufleet/core/bookingStatus';
 import { chooseCard, chosenCardId } from '@ambufleet/core/priceTerms';
+import { dropOf, pickupsOf } from '@ambufleet/core/stops';
+import { isFarFrom } from '@ambufleet/core/waiting';
 import type { Actor, BookingRecord, Call, Commit, Context, Host } from '../../http/host';
 import { conflict } from '../../http/refusals';
 import { lockOrganisation } from '../organisation/organisation';
@@ -14,6 +16,7 @@ import { correctedStops } from './correctedStops';
 import { expectOpenHospital } from './create';
 import { expectVersion } from './edit';
 import { expectTrip } from './emergency';
+import { withDropGivenUp } from './formerDrops';
 import { expectMovableBill, nameHospitals } from './hospitalChange';
 import { lockBooking, readBookingRecord, wrongStatus, type LockedBooking } from './lockedBooking';
 import { expectFare, previewFare, requote } from './requote';
@@ -56,6 +59,13 @@ function sameStops(left: readonly Stop[], right: readonly Stop[]): boolean {
     boards,
   ];
   return isDeepStrictEqual(left.map(told), right.map(told));
+}
+
+/** Only the drop has moved, and far: a driver with no signal may yet end the trip at the old one. */
+function isSentElsewhere({ status, stops: before }: BookingRecord, stops: readonly Stop[]): boolean {
+  const [old, drop] = [dropOf(before), dropOf(stops)];
+  const isMoved = !!old && !!drop && isFarFrom(old, drop);
+  return isActive(status) && isMoved && samePositions(pickupsOf(before), pickupsOf(stops));
 }
 
 async function planCorrection(
@@ -144,6 +154,7 @@ async function store(
       ...(before.fareFinal === null && { rateCard }),
       ...quote,
       stops,
+      ...(isSentElsewhere(before, stops) && { formerDrops: withDropGivenUp(before, booking.caller.now) }),
       version: before.version + 1,
     },
     { ...first, note: body.reason },

@@ -16,7 +16,7 @@ import { takeNumber } from '../organisation/counters';
 import { customerOf } from '../quotes/pricing';
 import { readTariff } from '../quotes/tariff';
 import { expectAgreeable, expectChosen } from '../quotes/terms';
-import { expectTrip } from './emergency';
+import { expectTrip, tellDeskOfEmergency } from './emergency';
 import { LockedBooking, type Caller } from './lockedBooking';
 import { newCode } from './patientCode';
 import { quoteTrip, routeTrip, toStops } from './tripQuote';
@@ -124,11 +124,11 @@ export async function createBookings(
       planned: seriesId !== undefined || isPlanned(quote.scheduledAt, now),
     }));
     const created = await tx.insert(bookings).values(rows).returning();
-    for (const record of created)
-      await new LockedBooking(context, tx, caller, record).announce(null, {
-        action: 'created',
-        to: 'pending',
-      });
+    for (const record of created) {
+      const booking = new LockedBooking(context, tx, caller, record);
+      await booking.announce(null, { action: 'created', to: 'pending' });
+      await tellDeskOfEmergency(booking);
+    }
     return seriesId ?? found(created, 'booking').id;
   });
 }

@@ -7,7 +7,7 @@ import { customerOf } from '../quotes/pricing';
 import { readTariff } from '../quotes/tariff';
 import { expectAgreeable, expectChosen } from '../quotes/terms';
 import { expectOpenHospital, isPlanned } from './create';
-import { expectTrip } from './emergency';
+import { expectTrip, tellDeskOfEmergency } from './emergency';
 import { keepingVisits } from './keptVisits';
 import { lockBooking, readBookingRecord, wrongStatus, type Caller } from './lockedBooking';
 import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
@@ -76,10 +76,12 @@ export async function planEdit(
     booking.expectStatus(['pending'], 'edited');
     expectVersion(booking.record, version ?? before.version);
     const time = quote.scheduledAt;
+    const becomesEmergency = body.priority === 'emergency' && before.priority !== 'emergency';
+    if (becomesEmergency && booking.record.paused) await booking.change({ paused: false }, { action: 'resumed' });
     await booking.change(
       {
         // A return that is given a time no longer waits for the patient's word.
-        whenReady: before.whenReady && time === before.scheduledAt,
+        whenReady: before.whenReady && time === before.scheduledAt && !becomesEmergency,
         ...details,
         ...quote,
         ...(stops && keepingVisits(booking.record, toStops(stops))),
@@ -96,6 +98,7 @@ export async function planEdit(
         }),
       },
     );
+    if (becomesEmergency) await tellDeskOfEmergency(booking);
     return before.id;
   };
 }

@@ -4,6 +4,7 @@ import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { awaitsDrop } from '@ambufleet/core/stops';
 import type { BookingRecord } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
+import { tellOfTrip } from './assignment';
 import type { LockedBooking } from './lockedBooking';
 
 interface Trip {
@@ -22,6 +23,12 @@ export function expectTrip({ priority, stops, manualKm }: Trip): void {
 export function expectDrop({ number, stops }: BookingRecord): void {
   if (awaitsDrop(stops))
     throw conflict('drop_needed', `${number} has no drop yet. The desk must set it first.`, { number });
+}
+
+/** A coordinator cannot send a vehicle, and the desk may be looking at any screen. */
+export async function tellDeskOfEmergency(booking: LockedBooking): Promise<void> {
+  if (booking.record.priority === 'emergency' && booking.caller.actor.role === 'hospital')
+    await tellOfTrip(booking, null, 'emergency');
 }
 
 /** One that was queued offline may arrive after the desk has set the drop, and then has its answer already. */

@@ -1,6 +1,7 @@
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { dashboardApi } from '@ambufleet/core/api/dashboard';
 import { fleetApi } from '@ambufleet/core/api/fleet';
+import { paymentsApi } from '@ambufleet/core/api/payments';
 import { savedTripsApi } from '@ambufleet/core/api/savedTrips';
 import { seriesApi } from '@ambufleet/core/api/series';
 import { tripsApi } from '@ambufleet/core/api/trips';
@@ -141,8 +142,22 @@ it('takes sending a vehicle as word that the patient is ready', async () => {
   });
 });
 
+it('never holds an emergency back with a pause or a wait for the patient’s word', async () => {
+  const trips = await bookSeries({ returnAt: 'when_ready' });
+  await act(seriesApi.pause, trips[0], trips);
+  const body = { priority: 'emergency' };
+  expect(await desk.api(bookingsApi.update, { params: { id: trips[1].id }, body })).toMatchObject({
+    paused: false,
+    whenReady: false,
+  });
+  expect((await act(seriesApi.pause, trips[0], trips))[1].paused).toBe(false);
+  expect(await dueNow()).toEqual([trips[1].id]);
+});
+
 it('pauses trips so that none is due or assigned, cancels those missed, and resumes the rest', async () => {
-  const trips = await bookSeries();
+  const { coordinator } = await operator.addHospital();
+  const trips = await bookSeries({}, coordinator);
+  await desk.api(paymentsApi.create, { body: { bookingId: trips[0].id, amount: 20_000, method: 'cash' } });
   expect(idsOf(reachOfPause(trips, trips[0], istDay(trips[2].scheduledAt)).trips)).toEqual(
     idsOf(trips.slice(0, 2)),
   );
@@ -157,6 +172,9 @@ it('pauses trips so that none is due or assigned, cancels those missed, and resu
   await world.runJobs();
   const paused = await read(trips[0]);
   expect(each(paused, 'status')).toEqual(['cancelled', 'pending', 'pending']);
+  expect([paused[0].balance, (await desk.api(dashboardApi.read)).refundsOwed]).toEqual([-20_000, 20_000]);
+  const trail = await coordinator.api(bookingsApi.audit, { params: { id: trips[0].id } });
+  expect(each(trail.items, 'action')).toContain('missed_while_paused');
   const now = world.clock.now();
   const resumed = await act(seriesApi.resume, trips[0], tripsToResume(paused, istDay(now), now));
   expect(each(resumed.slice(1), 'code')).toEqual(each(trips.slice(1), 'code'));

@@ -1,6 +1,6 @@
 import { seriesApi } from '@ambufleet/core/api/series';
 import { isPaused, isWayHome } from '@ambufleet/core/series';
-import { HOUR, startOfIst, toIso } from '@ambufleet/core/time';
+import { HOUR, startOfIst, toIso, toMillis } from '@ambufleet/core/time';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { auditEntries } from '../../db/schema/audit';
 import { bookings, onPause } from '../../db/schema/bookings';
@@ -49,8 +49,10 @@ function onNamedTrips<C extends NamedTrips>(
     });
 }
 
+/** An emergency is never put off along with the rest of its series. */
 async function setPaused(trip: LockedBooking, paused: boolean, note?: string | null): Promise<void> {
   trip.expectStatus(['pending'], paused ? 'paused' : 'resumed');
+  if (paused && trip.record.priority === 'emergency') return;
   if (trip.record.paused !== paused)
     await trip.change({ paused }, { action: paused ? 'paused' : 'resumed', note });
 }
@@ -58,6 +60,7 @@ async function setPaused(trip: LockedBooking, paused: boolean, note?: string | n
 /** A trip whose day passed during a pause would otherwise stay an open ticket for ever. Whoever paused it cancels it. */
 async function cancelMissedTrips(context: Context): Promise<void> {
   const now = toIso(context.clock.now());
+  const today = startOfIst(now, 'day');
   const missed = await context.db
     .selectDistinctOn([bookings.id], {
       id: bookings.id,
@@ -66,18 +69,16 @@ async function cancelMissedTrips(context: Context): Promise<void> {
     })
     .from(bookings)
     .innerJoin(auditEntries, and(eq(auditEntries.bookingId, bookings.id), eq(auditEntries.action, 'paused')))
-    .where(and(onPause, lt(bookings.scheduledAt, toIso(startOfIst(now, 'day')))))
+    .where(and(onPause, lt(bookings.scheduledAt, toIso(today))))
     .orderBy(bookings.id, desc(auditEntries.position));
   for (const { id, orgId, pausedBy } of missed) {
     const actor = { id: pausedBy, orgId, role: 'dispatcher', hospitalId: null, tokenHash: '' } as const;
     await transact(context.db, async (tx) => {
       const trip = await lockBooking(context, tx, { actor, now }, id);
-      if (!isPaused(trip.record)) return;
-      await transition(trip, {
-        to: 'cancelled',
-        reason: 'caller_cancelled',
-        note: 'Its day passed while paused',
-      });
+      if (!isPaused(trip.record) || toMillis(trip.record.scheduledAt) >= today) return;
+      // An action and not a note, which a coordinator would not be shown.
+      await trip.audit({ action: 'missed_while_paused' });
+      await transition(trip, { to: 'cancelled', reason: 'caller_cancelled' });
     });
   }
 }

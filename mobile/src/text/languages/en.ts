@@ -476,6 +476,7 @@ export const en = {
     handover_moved: 'The handover place has changed',
     standby: 'Move to standby: {{place}}',
     declined: 'A driver declined a trip',
+    emergency: 'A hospital has booked an emergency',
     alert: 'New alert',
     money_owed: 'Money to collect: {{amount}} for {{number}}',
     money_held: 'Already paid to another driver: {{amount}} for {{number}}',

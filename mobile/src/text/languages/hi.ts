@@ -466,6 +466,7 @@ export const hi: Catalogue = {
     handover_moved: 'गाड़ी बदलने की जगह बदल गई है',
     standby: 'यहाँ जाकर खड़े रहें: {{place}}',
     declined: 'एक ड्राइवर ने ट्रिप से मना किया',
+    emergency: 'एक अस्पताल ने इमरजेंसी बुक की है',
     alert: 'नया अलर्ट',
     money_owed: '{{number}} के {{amount}} लेने हैं',
     money_held: '{{number}} के {{amount}} दूसरे ड्राइवर को मिल चुके हैं',

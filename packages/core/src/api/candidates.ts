@@ -62,6 +62,8 @@ export const candidatesApi = {
       items: z.array(candidate),
       /** The nearest few of a more capable type, to send with `upgrade`. After pickup they are among `items`. */
       bigger: z.array(candidate),
+      /** With the patient aboard: the nearest few of a less capable type, which beat waiting in a broken vehicle. */
+      lesser: z.array(candidate),
       /** For a trip under way: the nearest few with no driver on duty, in which its own could carry on. */
       spares: z.array(nearbyVehicle),
       /** The few vehicles nearer than the first of `items` that are not offered. */

@@ -15,6 +15,7 @@ export const NOTIFICATION_KINDS = [
   'handover_moved',
   'standby',
   'declined',
+  'emergency',
   'alert',
   'money_owed',
   'money_held',

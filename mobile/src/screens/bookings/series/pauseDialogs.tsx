@@ -1,6 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { optional } from '@ambufleet/core/api/fields';
 import { seriesApi } from '@ambufleet/core/api/series';
+import { formatRupees } from '@ambufleet/core/money';
 import { isPaused, reachOfPause, tripsToResume } from '@ambufleet/core/series';
 import { istDay } from '@ambufleet/core/time';
 import { useWatch } from 'react-hook-form';
@@ -39,6 +40,7 @@ export function PauseDialog({ booking, series, onClose }: SeriesDialogProps) {
     tellOutcome(items, tripIds, 'paused', isPaused);
   }
 
+  const advances = trips.reduce((sum, { paid }) => sum + paid, 0);
   const summary = trips.length > 0 ? `Pauses ${describeTrips(trips)}.` : 'No trip falls before that day.';
   return (
     <FormDialog
@@ -57,6 +59,12 @@ export function PauseDialog({ booking, series, onClose }: SeriesDialogProps) {
         hint="Leave it blank until the patient is home, then resume."
       />
       <Notice message={`${summary} ${describeLeftAlone(leftAlone)}`.trim()} />
+      {advances > 0 && (
+        <Notice
+          tone="amber"
+          message={`${formatRupees(advances)} has been paid in advance. A trip that is missed owes its advance back.`}
+        />
+      )}
       <TextField control={form.control} name="note" label="Note (optional)" />
     </FormDialog>
   );
