@@ -77,7 +77,8 @@ export async function planEdit(
     expectVersion(booking.record, version ?? before.version);
     const time = quote.scheduledAt;
     const becomesEmergency = body.priority === 'emergency' && before.priority !== 'emergency';
-    if (becomesEmergency && booking.record.paused) await booking.change({ paused: false }, { action: 'resumed' });
+    if (becomesEmergency && booking.record.paused)
+      await booking.change({ paused: false }, { action: 'resumed' });
     await booking.change(
       {
         // A return that is given a time no longer waits for the patient's word.

@@ -10,6 +10,7 @@ import { tripsApi } from '@ambufleet/core/api/trips';
 import { VEHICLE_TYPES, vehiclesApi } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import { nextStep } from '@ambufleet/core/nextStep';
+import { pinOf } from '@ambufleet/core/stopIdentity';
 import { MINUTE } from '@ambufleet/core/time';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { installSketch } from '../../testing/maps';
@@ -128,6 +129,26 @@ describe('a trip without its drop', () => {
     expect(steps.map((answer) => nextStep(answer.body).kind)).toEqual(['accept', 'takeOver', 'askDrop']);
   });
 
+  it('takes its drop from a correction, and is billed to it though it is corrected again behind an offline driver', async () => {
+    const crew = await op.addCrew();
+    const booking = await op.drive(await op.book(emergency()), crew, 'picked_up');
+    await post(crew.driver, booking, 'ask-drop');
+    const correct = async (drop) =>
+      (await post(op.dispatcher, booking, 'correct', { stops: [pickup(), { ...drop, kind: 'drop' }] })).body;
+    expect(await correct(hospital())).toMatchObject({ routeKm: 3 });
+    expect(await op.alertsOf(crew, 'drop_needed')).toMatchObject([{ clearedAt: expect.any(String) }]);
+
+    world.clock.advance(MINUTE);
+    const step = { to: 'dropped', at: new Date(world.clock.now()).toISOString(), pin: pinOf(at('d')) };
+    world.clock.advance(MINUTE);
+    expect(await correct({ address: 'Riverside Hospital', ...at('r') })).toMatchObject({ routeKm: 6.5 });
+    expect((await post(crew.driver, booking, 'transition', step)).body).toMatchObject({
+      routeKm: 3,
+      stops: [{}, hospital()],
+    });
+    expect(await op.alertsOf(crew, 'earlier_drop')).toHaveLength(1);
+  });
+
   it('keeps every pickup when its drop is set while Pending', async () => {
     const booking = await op.book(emergency({ stops: [pickup('g'), { ...pickup(), boards: true }] }));
     expect(booking).toMatchObject({ routeKm: null, fareQuoted: null });
@@ -193,10 +214,35 @@ describe('sending the nearest', () => {
     expect(await whoGoes({})).toBe(advanced.vehicle.id);
   });
 
-  it('is not for a coordinator', async () => {
+  it('goes some way further for equipment, but not any distance', async () => {
+    const [near, equipped] = [await crewAt(1), await crewAt(40, 'BLS', ['oxygen'])];
+    expect((await sendNearest({ needs: ['oxygen'] })).vehicleId).toBe(near.vehicle.id);
+    const [bare, stocked] = [await crewAt(1), await crewAt(9, 'BLS', ['oxygen'])];
+    const sent = [];
+    for (let calls = 0; calls < 3; calls++) sent.push((await sendNearest({ needs: ['oxygen'] })).vehicleId);
+    expect(sent).toEqual([stocked, bare, equipped].map(({ vehicle }) => vehicle.id));
+  });
+
+  it('takes an ALS that nobody has listed to carry what an ALS does', async () => {
+    const [, advanced] = [await op.addCrew(), await op.addCrew('ALS')];
+    expect(await sendNearest({ needs: ['oxygen', 'ventilator'] })).toMatchObject({
+      vehicleId: advanced.vehicle.id,
+      lacks: [],
+    });
+  });
+
+  it('is not for a coordinator, whose emergency is announced to the desk', async () => {
     const { coordinator } = await op.addHospital();
     expect((await coordinator.send('POST', '/bookings', emergency({ sendNearest: true }))).status).toBe(403);
-    expect((await coordinator.send('POST', '/bookings', emergency())).status).toBe(201);
+    const book = async (body) => (await coordinator.send('POST', '/bookings', body)).body;
+    const urgent = await book(emergency());
+    const worsened = await book({ vehicleType: 'BLS', stops: [pickup(), { ...hospital(), kind: 'drop' }] });
+    for (const patientAge of [60, 61])
+      await coordinator.send('PATCH', `/bookings/${worsened.id}`, { priority: 'emergency', patientAge });
+    await op.book(emergency());
+    expect((await op.dispatcher.api(notificationsApi.list)).items).toMatchObject(
+      [urgent, worsened].map(({ id }) => ({ kind: 'emergency', bookingId: id })),
+    );
   });
 });
 
@@ -223,9 +269,9 @@ describe('a bigger vehicle', () => {
     expect(offered).toEqual(allowed);
   });
 
-  it('keeps the booked fare through a change of crew, and a patient aboard gets nothing less', async () => {
+  it('keeps the booked fare through a change of crew, and offers a lesser type only to a patient aboard', async () => {
     const [first, advanced] = [await op.addCrew(), await op.addCrew('ALS')];
-    const lesser = [await op.addCrew('PTS'), await op.addCrew('mortuary')];
+    const [lesser, van] = [await op.addCrew('PTS'), await op.addCrew('mortuary')];
     const booking = await op.drive(await op.book(), first, 'dispatched');
     const change = ({ vehicle }, upgrade) =>
       post(op.dispatcher, booking, 'change-crew', { vehicleId: vehicle.id, upgrade, reason: 'No answer' });
@@ -234,13 +280,20 @@ describe('a bigger vehicle', () => {
     const { items } = await op.dispatcher.api(bookingsApi.audit, { params: booking });
     expect(items.filter(({ action }) => action === 'upgraded')).toMatchObject([{ from: 'BLS', to: 'ALS' }]);
 
+    const candidates = () => op.dispatcher.api(candidatesApi.list, { params: booking });
+    expect([(await change(lesser, true)).status, (await candidates()).lesser]).toEqual([409, []]);
+
     await post(advanced.driver, booking, 'verify-code', { code: booking.code });
-    for (const crew of lesser) expect((await change(crew, true)).status).toBe(409);
-    expect(await op.dispatcher.api(candidatesApi.list, { params: booking })).toMatchObject({
+    expect((await change(van, true)).status).toBe(409);
+    expect(await candidates()).toMatchObject({
       items: [{ vehicleId: first.vehicle.id }],
       bigger: [],
+      lesser: [{ vehicleId: lesser.vehicle.id }],
     });
-    expect((await post(advanced.driver, booking, 'transition', { to: 'dropped' })).body.fareFinal).toBe(
+    expect((await change(lesser, undefined)).body).toMatchObject({ assignedType: 'PTS' });
+    const trail = (await op.dispatcher.api(bookingsApi.audit, { params: booking })).items;
+    expect(trail.at(-2)).toMatchObject({ action: 'lesser_type_sent', from: 'BLS', to: 'Patient transport' });
+    expect((await post(lesser.driver, booking, 'transition', { to: 'dropped' })).body.fareFinal).toBe(
       130_000,
     );
   });

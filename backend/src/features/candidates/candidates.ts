@@ -4,7 +4,7 @@ import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
-import { mayStandIn } from '@ambufleet/core/upgrades';
+import { isLesser, mayStandIn } from '@ambufleet/core/upgrades';
 import type { BookingRecord } from '../../http/host';
 import { DETOUR_FACTOR, drivingMinutes } from '../../maps/routing/estimate';
 import { standingOf, type Standing } from '../tracking/fleet/assumed';
@@ -13,7 +13,7 @@ import { isStale } from '../tracking/rules/silence';
 import { phoneApartKm, phoneOf } from '../tracking/rules/source';
 
 const MOST_PASSED_OVER = 5;
-const MOST_BIGGER = 2;
+const MOST_OF_OTHER_TYPES = 2;
 const MOST_SPARES = 3;
 const PHONE_SILENT_AFTER = 2 * MINUTE;
 /** Boarding the patient, and handing them over. */
@@ -60,9 +60,12 @@ export function rankVehicles(
   booking: BookingRecord,
   target: Point | null,
   now: number,
-): { offered: Ranked[]; bigger: Ranked[]; spares: Spare[]; notOffered: PassedOver[] } {
+): { offered: Ranked[]; bigger: Ranked[]; lesser: Ranked[]; spares: Spare[]; notOffered: PassedOver[] } {
+  const isStepDown = ({ tracked }: Pick<Ranked, 'tracked'>) =>
+    isLesser(tracked.unit.vehicle.type, booking.vehicleType);
   const offered: Ranked[] = [];
   const bigger: Ranked[] = [];
+  const lesser: Ranked[] = [];
   const blocked: (Ranked & { obstacle: Obstacle })[] = [];
   for (const tracked of vehicles) {
     if (tracked.unit.vehicle.bookingId === booking.id) continue;
@@ -70,15 +73,17 @@ export function rankVehicles(
     const km = target && standing && distanceKm(standing.at, target);
     const obstacle = obstacleOf(tracked.unit, booking);
     if (obstacle) blocked.push({ tracked, standing, km, obstacle });
+    else if (isStepDown({ tracked })) lesser.push({ tracked, standing, km });
     else if (booking.status === 'picked_up' || tracked.unit.vehicle.type === booking.vehicleType)
       offered.push({ tracked, standing, km });
     else bigger.push({ tracked, standing, km });
   }
   offered.sort(nearestFirst);
   bigger.sort(nearestFirst);
+  lesser.sort(nearestFirst);
   const spares = blocked
     .filter(({ obstacle }) => isActive(booking.status) && obstacle.reason === 'no_driver')
-    .sort(nearestFirst)
+    .sort((a, b) => Number(isStepDown(a)) - Number(isStepDown(b)) || nearestFirst(a, b))
     .slice(0, MOST_SPARES);
   // With nothing to offer, a vehicle of the right type is worth explaining wherever it is.
   const isWorthExplaining = ({ km, obstacle }: (typeof blocked)[number]) =>
@@ -92,15 +97,16 @@ export function rankVehicles(
   return {
     offered,
     bigger,
+    lesser,
     spares: spares.map(describe),
     notOffered: nearer.map((ranked) => ({ ...describe(ranked), ...ranked.obstacle })),
   };
 }
 
 /** The nearest few, and the nearest that carries all that is needed. */
-export function fewBigger(bigger: Ranked[], { needs }: BookingRecord): Ranked[] {
-  const equipped = bigger.find(({ tracked }) => lacking(needs, tracked.unit.vehicle.carries).length === 0);
-  return bigger.filter((ranked, index) => index < MOST_BIGGER || ranked === equipped);
+export function nearestFew(vehicles: Ranked[], { needs }: BookingRecord): Ranked[] {
+  const equipped = vehicles.find(({ tracked }) => lacking(needs, tracked.unit.vehicle.carries).length === 0);
+  return vehicles.filter((ranked, index) => index < MOST_OF_OTHER_TYPES || ranked === equipped);
 }
 
 export interface Outlook {

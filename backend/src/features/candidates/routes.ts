@@ -8,7 +8,7 @@ import { readBookingRecord } from '../bookings/lockedBooking';
 import { readWhereabouts } from '../bookings/whereabouts';
 import { readOrganisation } from '../organisation/organisation';
 import { currentFleet } from '../tracking/fleet/fleet';
-import { fewBigger, rankVehicles, toCandidate, type Ranked } from './candidates';
+import { nearestFew, rankVehicles, toCandidate, type Ranked } from './candidates';
 
 const TIMED_BY_ROAD = 5;
 
@@ -26,8 +26,11 @@ export const candidatesRoutes: Feature = (host) => {
     const target = place ? { lat: place.lat, lon: place.lon } : null;
 
     const ranking = rankVehicles(fleet.vehicles.values(), booking, target, fleet.cursor.at);
-    const bigger = fewBigger(ranking.bigger, booking);
-    const timed = [...ranking.offered.slice(0, TIMED_BY_ROAD), ...bigger].filter(({ standing }) => standing);
+    const bigger = nearestFew(ranking.bigger, booking);
+    const lesser = nearestFew(ranking.lesser, booking);
+    const timed = [...ranking.offered.slice(0, TIMED_BY_ROAD), ...bigger, ...lesser].filter(
+      ({ standing }) => standing,
+    );
     const sources = timed.map(({ standing }) => standing!.at);
     const roads =
       target && query.eta !== false ? await timeDrives(maps, sources, [target], citySpeedKmh) : [];
@@ -36,6 +39,7 @@ export const candidatesRoutes: Feature = (host) => {
     return {
       items: ranking.offered.map(present),
       bigger: bigger.map(present),
+      lesser: lesser.map(present),
       spares: ranking.spares,
       notOffered: ranking.notOffered,
       target,

@@ -10,17 +10,18 @@ import { rankVehicles, toCandidate } from './candidates';
 
 /** A bigger vehicle is kept for the calls that need it, and a silent phone may not ring: each must be this much nearer. */
 const HANDICAP_KM = 5;
+/** Equipment is worth some minutes, but not any wait. Each further thing lacking counts 1 km more. */
+const LACKING_KM = 10;
 /** Further than any vehicle whose place is known. */
 const UNKNOWN_KM = 100_000;
 
-type Choice = Pick<Candidate, 'type' | 'distanceKm' | 'lacks' | 'warnings'>;
-
-/** Those that lack least of what the patient needs, and among them the nearest. */
-export function inOrderToSend<C extends Choice>(candidates: readonly C[], booked: VehicleType): C[] {
-  const reach = ({ type, distanceKm, warnings }: C) =>
+/** Nearest first, once each drawback is counted as distance. */
+function inOrderToSend(candidates: readonly Candidate[], booked: VehicleType): Candidate[] {
+  const reach = ({ type, distanceKm, lacks, warnings }: Candidate) =>
     (distanceKm ?? UNKNOWN_KM) +
+    (lacks.length > 0 ? LACKING_KM + lacks.length - 1 : 0) +
     HANDICAP_KM * (Number(type !== booked) + Number(warnings.includes('silent_phone')));
-  return candidates.toSorted((a, b) => a.lacks.length - b.lacks.length || reach(a) - reach(b));
+  return candidates.toSorted((a, b) => reach(a) - reach(b));
 }
 
 /** `assign` refuses before it stores anything, so a vehicle that a colleague has just taken is passed over. */

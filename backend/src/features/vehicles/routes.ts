@@ -56,7 +56,13 @@ export const vehiclesRoutes: Feature = (host) => {
     audited('vehicle_added', async ({ actor, body }, tx) => {
       const rows = await tx
         .insert(vehicles)
-        .values({ ...body, ...maintenanceOf(body), carries: body.carries ?? USUALLY_CARRIED[body.type], orgId: actor.orgId, plateKey: plateKey(body.regNumber) })
+        .values({
+          ...body,
+          ...maintenanceOf(body),
+          carries: body.carries ?? USUALLY_CARRIED[body.type],
+          orgId: actor.orgId,
+          plateKey: plateKey(body.regNumber),
+        })
         .returning({ id: vehicles.id })
         .catch(explainDuplicate);
       return found(rows, 'vehicle').id;

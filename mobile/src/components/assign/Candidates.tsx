@@ -35,7 +35,7 @@ function offerOf({ type }: Candidate, { vehicleType }: Booking): string {
   return `Send ${type === 'ALS' ? 'an' : 'a'} ${VEHICLE_TYPE_NAMES[type]} at the ${VEHICLE_TYPE_NAMES[vehicleType]} fare`;
 }
 
-/** Free vehicles in straight-line order, then those of a bigger type. */
+/** Free vehicles in straight-line order, then those of a bigger type, and for a patient aboard those of a lesser one. */
 export function Candidates({ booking, near, write, onChoose }: CandidatesProps) {
   const candidates = useCandidates(booking.id, near);
   const now = useNow();
@@ -67,12 +67,12 @@ export function Candidates({ booking, near, write, onChoose }: CandidatesProps) 
       {booking.needs.length > 0 && <Text tone="muted">{`Needs: ${nameNeeds(booking.needs)}`}</Text>}
       {write.error && <Notice tone="red" title="Not assigned" message={write.error.message} />}
       <QueryView query={candidates}>
-        {({ items, bigger, notOffered }) => (
+        {({ items, bigger, lesser, notOffered }) => (
           <>
-            {items.length === 0 && bigger.length > 0 && (
+            {items.length === 0 && bigger.length + lesser.length > 0 && (
               <Notice tone="amber" message={`No ${wanted}vehicle is free.`} />
             )}
-            {items.length + bigger.length === 0 && (
+            {items.length + bigger.length + lesser.length === 0 && (
               <EmptyState
                 icon={Ambulance}
                 tone="amber"
@@ -99,6 +99,13 @@ export function Candidates({ booking, near, write, onChoose }: CandidatesProps) 
                 {rowOf(candidate, items.length === 0 && index === 0)}
               </Column>
             ))}
+            {lesser.length > 0 && (
+              <Column gap="sm">
+                <Text variant="strong">A lesser type, if the patient cannot wait</Text>
+                <Text variant="caption">{`Ask the crew first. The fare stays that of the ${VEHICLE_TYPE_NAMES[booking.vehicleType]} unless you adjust it.`}</Text>
+                {lesser.map((candidate) => rowOf(candidate, false))}
+              </Column>
+            )}
             {notOffered.length > 0 && (
               <NotOffered
                 vehicles={notOffered}

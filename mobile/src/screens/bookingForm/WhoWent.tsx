@@ -13,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { callPhone } from '../../ui/callPhone';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
+import { NearerNotice } from './NearerNotice';
 
 /** The crew that has the trip, with what the caller will ask: how long. */
 export function WhoWent({ booking, onChangeCrew }: { booking: Booking; onChangeCrew: () => void }) {
@@ -49,6 +50,7 @@ export function WhoWent({ booking, onChangeCrew }: { booking: Booking; onChangeC
         }
       />
       <LacksNotice booking={booking} />
+      {isOnItsWay && booking.priority === 'emergency' && <NearerNotice booking={booking} />}
     </>
   );
 }

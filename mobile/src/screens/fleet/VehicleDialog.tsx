@@ -1,4 +1,10 @@
-import { VEHICLE_TYPE_NAMES, vehicleInput, vehiclesApi, type Vehicle, type VehicleType } from '@ambufleet/core/api/vehicles';
+import {
+  VEHICLE_TYPE_NAMES,
+  vehicleInput,
+  vehiclesApi,
+  type Vehicle,
+  type VehicleType,
+} from '@ambufleet/core/api/vehicles';
 import { USUALLY_CARRIED } from '@ambufleet/core/equipment';
 import { isUsualPlate, plateKey } from '@ambufleet/core/plate';
 import { useEffect, useRef } from 'react';
