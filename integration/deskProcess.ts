@@ -15,6 +15,7 @@ const commands = {
   signIn: () => ({ url: world.url, token: crew.driver.token }),
   setTime: (time) => world.clock.set(time),
   setDuty: (onDuty) => crew.driver.api(shiftsApi.setDuty, { body: { onDuty } }),
+  endShiftAt: (end) => api(shiftsApi.update, { params: { id: crew.shift.id }, body: { end } }),
   assign: async (fields) => operator.drive(await operator.book(fields), crew, 'dispatched'),
   cancel: (id) =>
     api(tripsApi.transition, { params: { id }, body: { to: 'cancelled', reason: 'Not needed' } }),

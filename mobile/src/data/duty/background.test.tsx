@@ -1,4 +1,4 @@
-import { SECOND } from '@ambufleet/core/time';
+import { HOUR, SECOND } from '@ambufleet/core/time';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../app/App';
@@ -158,15 +158,33 @@ async function goOnDuty() {
   expect(phone.locating).not.toBeNull();
 }
 
-test('with no signal it stops when the shift ends', async () => {
+test('with no signal it stops when the shift ends, and sends the rest of its track on the next', async () => {
   await goOnDuty();
-  const now = Date.now();
+  const before = (await desk('history')).length;
   network.offline = true;
+  await beats(10, { speed: 12 });
+  const now = Date.now();
   jest.setSystemTime(Date.parse(app.device.store.getState().snapshot.duty.current.end));
   await deliverPosition(place);
   expect(phone.locating).toBeNull();
   network.offline = false;
   jest.setSystemTime(now);
+  await goOnDuty();
+  await beats(6);
+  expect((await desk('history')).length - before).toBeGreaterThanOrEqual(10);
+});
+
+test('a shift that the desk has lengthened outlasts a lost report', async () => {
+  await goOnDuty();
+  await beats(2);
+  const end = Date.parse(app.device.store.getState().snapshot.duty.current.end);
+  await desk('endShiftAt', new Date(end + HOUR).toISOString());
+  jest.setSystemTime(end);
+  await beats(2);
+  network.offline = true;
+  await beats(2);
+  network.offline = false;
+  expect(phone.locating).not.toBeNull();
 });
 
 test('signing out stops the ring and the sharing, and clears the tray', async () => {

@@ -19,8 +19,8 @@ export interface Reporter {
   isWorking(): boolean;
   /** The trip that waits for Accept. */
   unanswered(): { number?: string } | null;
-  /** Drops the fixes that were never sent. */
-  forget(): Promise<void>;
+  /** At the end of duty. A backlog waits for the next one, since it may be the end of a trip's track. */
+  rest(): Promise<void>;
 }
 
 interface ReporterParts {
@@ -73,14 +73,18 @@ export function createReporter({
   const incoming = () => selectTrips(state()).find(isIncoming);
   const actionsWait = () => selectUnsent(state()).length > 0;
 
-  function isWorking(): boolean {
+  /** On duty when last read, but past the shifts that the phone then learned of. */
+  function isPastShifts(): boolean {
     const { duty } = state().snapshot;
-    if (onTrip()) return true;
-    if (reached || !duty?.onDuty) return !!duty?.onDuty;
-    // With no signal, nobody else can say that the shift is over.
-    return [duty.current, duty.next].some(
+    if (!duty?.onDuty) return false;
+    return ![duty.current, duty.next].some(
       (shift) => shift && toMillis(shift.start) <= now() && now() < toMillis(shift.end),
     );
+  }
+
+  function isWorking(): boolean {
+    // With no signal, nobody else can say that the shift is over.
+    return onTrip() || (!!state().snapshot.duty?.onDuty && (reached || !isPastShifts()));
   }
 
   async function send(): Promise<void> {
@@ -114,7 +118,8 @@ export function createReporter({
 
   /** Behind another app nothing else polls, so this also sends the actions that had no signal. */
   async function readTrips(): Promise<void> {
-    const inDoubt = actionsWait() || !!incoming();
+    // The desk may have lengthened the shift, and one lost report must not then end it.
+    const inDoubt = actionsWait() || !!incoming() || isPastShifts();
     if (!outdated && !(inDoubt && since(last.read) >= REREAD_AFTER)) return;
     [outdated, last.read] = [false, now()];
     const [read] = await Promise.allSettled([syncEngine.sync()]);
@@ -149,11 +154,13 @@ export function createReporter({
       await Promise.all([parts.onAnswer(), saveBacklog(), reached && readTrips()]);
     },
 
-    async forget() {
+    async rest() {
       await restored;
-      const erasing = onDisk && backlog.erase();
-      [unsent, newest, onDisk] = [[], undefined, false];
-      await erasing;
+      if (!newest) return;
+      const isBacklog = unsent.length > BATCH.small;
+      const saving = isBacklog ? backlog.write(unsent) : onDisk && backlog.erase();
+      [unsent, newest, onDisk] = [isBacklog ? unsent : [], undefined, isBacklog];
+      await saving;
     },
   };
 }

@@ -57,7 +57,7 @@ export async function settle({ again = false } = {}): Promise<void> {
     if (!driver) return stopSharing();
     const working = driver.reporter.isWorking();
     await followDuty(driver.userId, working, again);
-    if (!working) await driver.reporter.forget();
+    if (!working && driver === driverAtWork()) await driver.reporter.rest();
   });
   await Promise.all([ring(), switched.catch(noteFault)]);
 }
