@@ -2,6 +2,7 @@ import { Refusal } from '../../../http/refusals';
 
 /** The embedded database does one thing at a time, so one write should not keep a dispatcher waiting. */
 const MOST_GROUP_FIXES = 5000;
+const MOST_GROUP_REQUESTS = 256;
 /** A group with this many requests or fixes is worth a write without waiting for more. */
 const FULL_REQUESTS = 96;
 const FULL_FIXES = 500;
@@ -78,7 +79,7 @@ export class GroupCommit<Delivery extends { reports: unknown[] }, Outcome> {
   private nextGroup(): Waiting<Delivery, Outcome>[] {
     let fixes = 0;
     let count = 0;
-    while (count < this.waiting.length && fixes < MOST_GROUP_FIXES)
+    while (count < Math.min(this.waiting.length, MOST_GROUP_REQUESTS) && fixes < MOST_GROUP_FIXES)
       fixes += this.waiting[count++]!.delivery.reports.length;
     this.waitingFixes -= fixes;
     return this.waiting.splice(0, count);
