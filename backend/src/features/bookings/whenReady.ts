@@ -1,7 +1,7 @@
 import { canBeReady } from '@ambufleet/core/series';
 import { conflict } from '../../http/refusals';
 import type { LockedBooking } from './lockedBooking';
-import { quoteTrip } from './tripQuote';
+import { fareText, quoteTrip } from './tripQuote';
 
 /** Makes a "when ready" return due. Its waiting and its night rate then go by this moment. */
 export async function markReady(trip: LockedBooking): Promise<void> {
@@ -18,5 +18,9 @@ export async function markReady(trip: LockedBooking): Promise<void> {
     throw conflict('not_awaited', `${record.number} ${why}, so its patient cannot be ready.`);
   }
   const quote = quoteTrip(record, { ...record, scheduledAt: caller.now });
-  await trip.change({ ...quote, whenReady: false, version: record.version + 1 }, { action: 'patient_ready' });
+  const [from, to] = [record.fareQuoted, quote.fareQuoted].map(fareText);
+  await trip.change(
+    { ...quote, whenReady: false, version: record.version + 1 },
+    { action: 'patient_ready', ...(from !== to && { from, to }) },
+  );
 }

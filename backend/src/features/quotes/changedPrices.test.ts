@@ -95,6 +95,30 @@ it.each([
   expect(edited.items.map(({ fareQuoted }) => fareQuoted)).toEqual([900_000, fare]);
 });
 
+it('audits the night charge that a return gains by being ready late', async () => {
+  const rates = { vehicleType: 'BLS', baseFare: 50_000, includedKm: 10, perKm: 1250, waitingPerMin: 0 };
+  const night = { from: '22:00', to: '06:00', percent: 20 };
+  await send(admin, '/rate-cards', {
+    ...rates,
+    name: 'State cap',
+    isDefault: true,
+    returnPercent: 100,
+    night,
+  });
+  const repeat = {
+    weekdays: [3],
+    scheduledAt: '2027-01-06T18:00',
+    until: '2027-01-06',
+    returnAt: 'when_ready',
+  };
+  const trip = { vehicleType: 'BLS', stops: JAIPUR_STOPS, manualKm: 50 };
+  const [, back] = (await send(desk, '/booking-series', { ...trip, ...repeat })).items;
+  world.clock.set('2027-01-06T22:00:00+05:30');
+  await send(desk, `/bookings/${back.id}/ready`, {});
+  const { items } = await send(desk, `/bookings/${back.id}/audit`, undefined, 'GET');
+  expect(items.at(-1)).toMatchObject({ action: 'patient_ready', from: '₹1,500', to: '₹1,800' });
+});
+
 it("keeps one hospital's card from the hospital that a finished trip is moved to", async () => {
   const [first, second] = [await operator.addHospital('First'), await operator.addHospital('Second')];
   const rates = { vehicleType: 'BLS', baseFare: 70_000, includedKm: 30, perKm: 900, waitingPerMin: 100 };

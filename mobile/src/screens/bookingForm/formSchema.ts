@@ -57,7 +57,7 @@ export const formSchema = z.custom<FormValues>().transform((values, context): Su
   const inUse = stopsToSave(values);
   const checked = bookingInput.safeParse({
     ...values,
-    ...(leavesDropOpen(values) && { manualKm: null }),
+    ...(leavesDropOpen(values) && { manualKm: null, fixedPriceId: null }),
     scheduledAt: scheduledTime(values),
     stops: inUse.map((stop) => ({
       ...stop.place,

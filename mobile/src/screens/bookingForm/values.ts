@@ -118,10 +118,10 @@ export function valuesOf(booking: Booking): FormValues {
     manualKm: booking.source === 'manual' ? booking.routeKm : null,
     rateCardId: chosenCardId(booking),
     fixedPriceId: booking.fixedPrice?.id ?? null,
-    extras: booking.extras.map(({ extraId, quantity, used }) => ({
-      extraId,
-      quantity: quantity === 0 ? used || null : quantity,
-    })),
+    extras: booking.extras
+      .map(({ extraId, quantity, used }) => ({ extraId, quantity: quantity === 0 ? (used ?? 0) : quantity }))
+      // Added on the way, and then taken back.
+      .filter(({ quantity }) => quantity !== 0),
     agreedFare: booking.agreedFare,
     ...(booking.scheduledAt !== booking.createdAt && {
       when: 'later',
