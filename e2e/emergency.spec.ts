@@ -2,7 +2,7 @@ import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
 import type { Town } from '../backend/src/demo/town/town';
 import { installTown } from '../backend/src/testing/maps';
-import { createTrackedOperator } from '../backend/src/testing/tracking';
+import { createTrackedOperator, northOf } from '../backend/src/testing/tracking';
 import { choosePlace, savedBooking } from './harness/bookingForm';
 import { acceptAndArrive, dropPatient, enterCode } from './harness/driver';
 import { sendToEmergency } from './harness/keyCounts';
@@ -89,6 +89,29 @@ test('with nothing free the emergency waits first in line, and a bigger vehicle 
   await expect(shown(desk, `${vehicle.regNumber} lacks: Ventilator`)).toBeVisible();
   const phone = await open(driver, '', { viewport: PHONE });
   await expect(shown(phone, 'Not on your vehicle’s list: Ventilator')).toBeVisible();
+});
+
+test('a nearer vehicle that was passed over is named, and a hospital’s emergency is announced', async ({
+  open,
+}) => {
+  const operator = await createTrackedOperator(world(), town.name);
+  const [near, equipped] = [await operator.addCrew(), await operator.addCrew('ALS')];
+  const scene = town.localities[0]!;
+  await operator.visit(near, [northOf(scene, 200)]);
+  await operator.visit(equipped, [northOf(scene, 4000)]);
+  const desk = await open(operator.dispatcher, 'bookings/new');
+  await desk.getByRole('checkbox', { name: 'Emergency' }).click();
+  await choosePlace(desk, 'Pickup', scene.name);
+  await press(desk, /^Add needs/);
+  await desk.getByRole('checkbox', { name: 'Ventilator' }).click();
+  await press(desk, 'Save and send nearest');
+  await expect(shown(desk, `Assigned to ${equipped.vehicle.regNumber}`)).toBeVisible();
+  await expect(shown(desk, `${near.vehicle.regNumber} is free, and 3.8 km nearer`)).toBeVisible();
+
+  const { coordinator } = await operator.addHospital();
+  const stops = [{ kind: 'pickup' as const, address: 'Ward 3', lat: scene.lat, lon: scene.lon }];
+  await coordinator.api(bookingsApi.create, { body: { priority: 'emergency', vehicleType: 'BLS', stops } });
+  await expect(shown(desk, 'A hospital has booked an emergency')).toBeVisible();
 });
 
 test('a send whose answer is lost sends one vehicle, and shows which', async ({ open }) => {

@@ -3,6 +3,7 @@ import { MAX_STOPS } from '@ambufleet/core/api/routing';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { stands } from '@ambufleet/core/duplicatePayment';
 import { countReached } from '@ambufleet/core/stopIdentity';
+import { awaitsDrop, pickupsOf } from '@ambufleet/core/stops';
 import { expect } from 'vitest';
 import { northOf } from '../../backend/src/testing/tracking';
 import { bookingsThat } from './desk';
@@ -48,14 +49,19 @@ export const correctionCommands = {
     weight: 6,
     on: bookingsThat((booking) => isActive(booking.status) && countReached(booking) < booking.stops.length),
     play(scene, booking) {
-      const how = scene.pick(Object.keys(REARRANGE).slice(booking.stops.length < MAX_STOPS ? 0 : 1));
+      const how = scene.pick(
+        Object.keys(REARRANGE).slice(pickupsOf(booking.stops).length < MAX_STOPS - 1 ? 0 : 1),
+      );
       scene.tell(how);
       const reached = countReached(booking);
       const stops = [
         ...booking.stops.slice(0, reached),
         ...REARRANGE[how](scene, booking.stops.slice(reached)),
       ];
-      return correctAtShownFare(scene, booking, { stops, manualKm: scene.pick([undefined, 27]) });
+      return correctAtShownFare(scene, booking, {
+        stops,
+        manualKm: awaitsDrop(stops) ? undefined : scene.pick([undefined, 27]),
+      });
     },
   },
   'corrects the hospital': {

@@ -7,6 +7,7 @@ import { CODE_TRIES, isActive, isBeforePickup } from '@ambufleet/core/bookingSta
 import { possibleOriginals, stands } from '@ambufleet/core/duplicatePayment';
 import { openHandover } from '@ambufleet/core/handover';
 import { nextStep } from '@ambufleet/core/nextStep';
+import { awaitsDrop } from '@ambufleet/core/stops';
 import { MINUTE, toIso } from '@ambufleet/core/time';
 import { waitsToConfirm } from '@ambufleet/core/waiting';
 import { expect } from 'vitest';
@@ -18,7 +19,7 @@ const MOST_OPEN = 2;
 const OFF_THE_MAP = { address: 'A village', lat: 27.9, lon: 76.9 };
 
 export const bookingsThat = (holds) => (scene) => scene.bookings.filter((booking) => holds(booking, scene));
-const active = bookingsThat(({ status }) => isActive(status));
+const hasDrop = ({ stops }) => !awaitsDrop(stops);
 const at = (scene, names) => {
   const name = scene.pick([...names]);
   return { address: `Corner ${name}`, ...scene.place(name) };
@@ -29,7 +30,7 @@ function newBooking(scene) {
   const pickups = scene.pick([1, 1, 2, 3]);
   const boarding = Math.floor(scene.random() * pickups);
   const drop = scene.random() < 0.25 ? OFF_THE_MAP : at(scene, 'ds');
-  return {
+  const booking = {
     patientName: 'Test Patient',
     vehicleType: 'BLS',
     manualKm: scene.pick([null, 25]),
@@ -43,6 +44,10 @@ function newBooking(scene) {
       { ...drop, kind: 'drop' },
     ],
   };
+  if (scene.random() < 0.7) return booking;
+  scene.tell('an emergency with no drop');
+  const stops = booking.stops.slice(0, -1);
+  return { ...booking, priority: 'emergency', manualKm: null, scheduledAt: null, stops };
 }
 
 async function recordPickup(scene, booking) {
@@ -79,7 +84,10 @@ export const deskCommands = {
   },
   edits: {
     weight: 4,
-    on: bookingsThat(({ status, stops }) => status === 'pending' && !stops.some(({ leftAt }) => leftAt)),
+    on: bookingsThat(
+      ({ status, stops }) =>
+        status === 'pending' && !awaitsDrop(stops) && !stops.some(({ leftAt }) => leftAt),
+    ),
     play: (scene, booking) =>
       scene.desk(bookingsApi.update, booking, {
         manualKm: scene.pick([3.3, 41.7]),
@@ -106,7 +114,7 @@ export const deskCommands = {
   },
   'records the next step': {
     weight: 5,
-    on: active,
+    on: bookingsThat((booking) => isActive(booking.status) && nextStep(booking).stop),
     play(scene, booking) {
       const { kind, stop } = nextStep(booking);
       const body = { reason, assignmentId: booking.assignmentId };
@@ -124,7 +132,7 @@ export const deskCommands = {
   },
   'records the drop': {
     weight: 3,
-    on: bookingsThat(({ status }) => status === 'picked_up'),
+    on: bookingsThat((booking) => booking.status === 'picked_up' && hasDrop(booking)),
     play: (scene, booking) => scene.desk(tripsApi.transition, booking, { to: 'dropped', reason }),
   },
   're-issues the code': {
@@ -155,9 +163,18 @@ export const deskCommands = {
       return scene.desk(mishapsApi.setMaintenance, crew.vehicle, { maintenance: false });
     },
   },
+  'sets the drop': {
+    weight: 4,
+    on: bookingsThat((booking) => booking.status !== 'cancelled' && !hasDrop(booking)),
+    async play(scene, booking) {
+      const body = { drop: at(scene, 'ds') };
+      const { fare } = await scene.desk(mishapsApi.previewDrop, booking, body);
+      await scene.desk(tripsApi.changeDrop, booking, { ...body, expectedFare: fare });
+    },
+  },
   diverts: {
     weight: 3,
-    on: active,
+    on: bookingsThat((booking) => isActive(booking.status) && hasDrop(booking)),
     async play(scene, booking) {
       const body = {
         drop: at(scene, 'ds'),
@@ -175,7 +192,9 @@ export const deskCommands = {
   },
   prices: {
     weight: 8,
-    on: bookingsThat(({ status, fareQuoted }) => status !== 'cancelled' && fareQuoted === null),
+    on: bookingsThat(
+      (booking) => booking.status !== 'cancelled' && booking.fareQuoted === null && hasDrop(booking),
+    ),
     play: (scene, booking) => scene.desk(tripsApi.price, booking, { manualKm: 18.4 }),
   },
   'confirms waiting': {

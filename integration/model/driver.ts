@@ -39,6 +39,7 @@ const inTouch = ({ crew }) => !crew.phone.offline;
 
 function hasStep({ crew, trip }) {
   const { kind } = nextStep(trip);
+  if (kind === 'askDrop') return !trip.dropAskedAt;
   if (kind === 'code') return crew.phone.offline || !isLocked(trip);
   return kind === 'pay' ? leftToCollect(trip) > 0 : kind !== 'awaitFare' && kind !== 'complete';
 }
@@ -162,5 +163,5 @@ export const driverCommands = {
 
 function standing(trip) {
   const { kind, stop } = nextStep(trip);
-  return [kind, stop?.seq, leftToCollect(trip)];
+  return [kind, stop?.seq, leftToCollect(trip), trip.dropAskedAt];
 }

@@ -40,6 +40,7 @@ const WAY_OUT = [
   'driver finds signal',
   'desk puts a vehicle back on the road',
   'desk re-issues the code',
+  'desk sets the drop',
   'desk prices',
   'driver enters the code after carrying on',
   'desk reviews a payment',

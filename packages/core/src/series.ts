@@ -2,6 +2,7 @@ import type { Booking, Stop } from './api/bookingRecord';
 import { WHEN_READY } from './api/bookings';
 import { isActive } from './bookingStatus';
 import { DAY, fromIst, istDay, toIso, toMillis, type Moment } from './time';
+import { isUrgent } from './urgency';
 
 type Trip = Pick<Booking, 'id' | 'status' | 'scheduledAt' | 'returnOf' | 'paused'>;
 
@@ -59,7 +60,7 @@ export function isWayHome<T extends Trip>(series: readonly T[], trip: T, exceptI
 }
 
 /** The trips from `first` on that a stay in hospital covers. Without `backOn`, a day, it has no end yet. */
-export function reachOfPause<T extends Trip>(
+export function reachOfPause<T extends Trip & Pick<Booking, 'priority'>>(
   series: readonly T[],
   first: T,
   backOn?: string | null,
@@ -67,7 +68,9 @@ export function reachOfPause<T extends Trip>(
   const isDuring = (trip: T) => !backOn || istDay(outwardOf(series, trip).scheduledAt) < backOn;
   const { trips, leftAlone } = reachOf(series, first, 'rest');
   return {
-    trips: trips.filter((trip) => trip.status === 'pending' && !trip.paused && isDuring(trip)),
+    trips: trips.filter(
+      (trip) => trip.status === 'pending' && !trip.paused && !isUrgent(trip) && isDuring(trip),
+    ),
     leftAlone: leftAlone.filter(isDuring),
   };
 }
