@@ -57,7 +57,8 @@ test('checks 12, 4 and 5: a driver with no trip is assigned one, hears of it, an
 
   const desk = await open(operator.dispatcher, `bookings/${booking.id}`);
   await press(desk, 'Assign');
-  const offered = desk.getByRole('button', { name: /^Assign RJ/ });
+  await expect(shown(desk, 'Send an ALS at the BLS fare')).toBeVisible();
+  const offered = desk.getByRole('button', { name: /^Assign RJ(?!.*ALS, not BLS)/ });
   await expect(offered).toHaveCount(1);
   await expect(offered).toHaveAccessibleName(new RegExp(crew.vehicle.regNumber));
   await offered.click();

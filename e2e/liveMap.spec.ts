@@ -95,8 +95,8 @@ for (const viewport of [DESKTOP, PHONE]) {
     await expect(candidates.first()).toHaveAccessibleName(
       new RegExp(`${near.vehicle.regNumber}.* min by road`),
     );
-    await expect(candidates).toHaveCount(2);
-    await expect(shown(page, 'ALS, not BLS')).toBeAttached();
+    await expect(candidates).toHaveCount(3);
+    await expect(candidates.last()).toHaveAccessibleName(/ALS, not BLS/);
     await candidates.first().click();
     await expect(page.getByRole('heading', { name: near.vehicle.regNumber })).toBeVisible();
 

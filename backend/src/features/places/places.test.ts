@@ -174,7 +174,7 @@ describe('intake', () => {
       {
         type: 'BLS',
         count: 2,
-        nearest: { regNumber: crews[1].vehicle.regNumber, distanceKm: expect.closeTo(2, 1) },
+        nearest: { regNumber: crews[1].vehicle.regNumber, distanceKm: expect.closeTo(2, 1), assumed: null },
       },
       { type: 'ALS', count: 1, nearest: null },
       { type: 'PTS', count: 0, nearest: null },
