@@ -9,7 +9,7 @@ import { isActive } from '@ambufleet/core/bookingStatus';
 import { fromIst } from '@ambufleet/core/time';
 import { seededRandom } from '../../backend/src/random';
 import { createTrackedOperator } from '../../backend/src/testing/tracking';
-import { selectTrips } from '../../mobile/src/data/offline/slices';
+import { selectTrips, selectUnsent } from '../../mobile/src/data/offline/slices';
 import { FaultyPhone } from '../faultyPhone';
 import { Facts } from './facts';
 
@@ -105,7 +105,10 @@ export class Scene {
 
   /** Every phone with signal polls, and the office reads its lists. */
   async catchUp() {
-    for (const { phone } of this.crews) if (!phone.offline) await phone.syncEngine.sync();
+    // Senders go first, since a relieved driver's toll changes the trip on the relief's phone.
+    const unsent = ({ phone }) => selectUnsent(phone.state).length;
+    for (const { phone } of this.crews.toSorted((one, other) => unsent(other) - unsent(one)))
+      if (!phone.offline) await phone.syncEngine.sync();
     const { api } = this.operator.admin;
     const lists = [bookingsApi.list, paymentsApi.list, invoicesApi.list, invoicesApi.balances];
     const pages = await Promise.all(lists.map((list) => api(list, ALL)));
