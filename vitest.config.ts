@@ -8,5 +8,8 @@ export default defineConfig({
     // These only catch a hang. A busy machine takes ten times as long as an idle one to start a database.
     testTimeout: 300_000,
     hookTimeout: 300_000,
+    expect: { poll: { timeout: 60_000 } },
+    // A test mostly waits for its own database, so no core need be kept free.
+    maxWorkers: '100%',
   },
 });

@@ -165,6 +165,7 @@ test('the desk runs a trip for a silent driver, prices it, and settles the money
   await openFromMenu(page, 'Dashboard');
   await press(page, /Today’s revenue ₹1,200/i);
   await expect(page.getByRole('radio', { name: 'Completed today' })).toBeChecked();
+  await expect(page.getByRole('button', { name: 'New alert: Trip not accepted' })).toHaveCount(0);
   await expect(page.getByRole('button', { name: booking.number })).toBeVisible();
 });
 

@@ -32,4 +32,8 @@ function onPlatform(platform) {
   };
 }
 
-module.exports = { projects: [onPlatform('android'), onPlatform('ios')], testTimeout: 120_000 };
+module.exports = {
+  projects: [onPlatform('android'), onPlatform('ios')],
+  testTimeout: 300_000,
+  maxWorkers: '100%',
+};

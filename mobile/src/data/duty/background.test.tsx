@@ -22,7 +22,6 @@ jest.mock('../../platform/crashReports', () => ({
 // Jest cannot run a dynamic import.
 for (const entry of driverScreens) entry.load = async () => HomeScreen;
 
-const SLOW = { timeout: 60_000 };
 const PATIENT = { patientName: 'Asha Verma', condition: 'Chest pain' };
 const mockFaults = [];
 let server, desk, network, app;
@@ -74,11 +73,11 @@ afterAll(() => server?.stop());
 test('nothing is shared until the driver agrees, and then the screen says so', async () => {
   phone.granted.location = true;
   const { unmount } = render(<App />);
-  const agree = await screen.findByRole('button', { name: 'Share my location' }, SLOW);
+  const agree = await screen.findByRole('button', { name: 'Share my location' });
   expect(phone.locating).toBeNull();
   await act(async () => void fireEvent.press(agree));
-  await screen.findByText('Sharing your location with the control room', {}, SLOW);
-  await waitFor(() => expect(network.calls).toContain('PATCH /me'), SLOW);
+  await screen.findByText('Sharing your location with the control room');
+  await waitFor(() => expect(network.calls).toContain('PATCH /me'));
   await unmount();
   await require('../offline/device').device.save();
   app = relaunchInBackground();

@@ -48,7 +48,11 @@ export function AlertWatcher() {
     return () => clearTimeout(timer);
   }, [isPhone, unseen]);
 
-  const [newest, ...others] = open?.items.filter(({ id }) => unseen.includes(id)) ?? [];
+  // Once the driver has answered there is nobody left to call.
+  const [newest, ...others] =
+    open?.items.filter(
+      ({ id, kind, clearedAt }) => unseen.includes(id) && !(kind === 'unaccepted' && clearedAt),
+    ) ?? [];
   const lane = [styles.lane, { top: insets.top + gap.md }];
   if (sos[0]) {
     return (

@@ -31,7 +31,6 @@ jest.mock('react-native-signature-canvas', () => 'SignatureCanvas');
 // Jest cannot run a dynamic import.
 for (const entry of driverScreens) entry.load = async () => (entry.menu ? HomeScreen : TripScreen);
 
-const SLOW = { timeout: 30_000 };
 const RATES = { baseFare: 100_000, includedKm: 10, perKm: 2000, waitingPerMin: 500 };
 const profile = sampleProfile('driver');
 
@@ -82,7 +81,7 @@ function serveTrip() {
 }
 
 async function press(name) {
-  const button = await screen.findByRole('button', { name, disabled: false }, SLOW);
+  const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => void fireEvent.press(button));
 }
 
@@ -96,11 +95,11 @@ test('a driver takes a trip from Accept to a shared receipt, losing signal on th
   await startSession('token');
   render(<App />);
 
-  await waitFor(() => expect(phone.looping.size).toBe(1), SLOW);
+  await waitFor(() => expect(phone.looping.size).toBe(1));
   phone.allows = false;
   await press('Share my location');
   await press(/Phone check/);
-  await screen.findByText(/Allow location for this app/, {}, SLOW);
+  await screen.findByText(/Allow location for this app/);
   await act(async () => void fireEvent.press(screen.getAllByRole('button', { name: 'Open the setting' })[0]));
   expect(Linking.openSettings).toHaveBeenCalled();
   await press('Close');
@@ -111,7 +110,7 @@ test('a driver takes a trip from Accept to a shared receipt, losing signal on th
   expect(vibrate).toHaveBeenCalled();
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
 
-  await screen.findByText(/tracking relies on the vehicle’s GPS/, {}, SLOW);
+  await screen.findByText(/tracking relies on the vehicle’s GPS/);
   await press('Navigate');
   expect(openUrl).toHaveBeenCalledWith(
     Platform.select({
@@ -123,7 +122,7 @@ test('a driver takes a trip from Accept to a shared receipt, losing signal on th
   await press('Enter patient code');
   fireEvent.changeText(screen.getByLabelText('Code'), '4821');
   await press('Confirm pickup');
-  await screen.findByText('Picked Up', {}, SLOW);
+  await screen.findByText('Picked Up');
 
   server.offline = true;
   await press('Dropped');
@@ -141,16 +140,16 @@ test('a driver takes a trip from Accept to a shared receipt, losing signal on th
   await press('Record payment');
   fireEvent.press(screen.getByRole('radio', { name: 'Cash' }));
   await press('Save payment');
-  await screen.findByText(/3 actions not sent yet/, {}, SLOW);
+  await screen.findByText(/3 actions not sent yet/);
   await press('Provisional acknowledgement');
   expect(printToFileAsync.mock.lastCall[0].html).toMatch(/Not a receipt.*₹1,300/s);
 
   server.offline = false;
   await press('Share receipt');
-  await waitFor(() => expect(shareAsync.mock.lastCall[0]).toBe('cache/Receipt-R-26-27-000001.pdf'), SLOW);
+  await waitFor(() => expect(shareAsync.mock.lastCall[0]).toBe('cache/Receipt-R-26-27-000001.pdf'));
   expect(printToFileAsync.mock.lastCall[0].html).toMatch(/&#60;b&#62;आशा.*M4 4L104 44/s);
   expect(server.payments).toMatchObject([{ amount: 130_000, method: 'cash' }]);
 
   await press('Complete trip');
-  expect(await screen.findByText('No trip assigned', {}, SLOW)).toBeOnTheScreen();
+  expect(await screen.findByText('No trip assigned')).toBeOnTheScreen();
 });

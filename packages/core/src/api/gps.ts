@@ -74,7 +74,6 @@ export const deviceHealth = z.object({
 export type DeviceHealth = z.output<typeof deviceHealth>;
 
 export const unknownDevice = z.object({ deviceId: z.string(), fixes: z.number(), lastSeenAt: timestamp });
-export type UnknownDevice = z.output<typeof unknownDevice>;
 
 const feed = { access: 'feed', response: feedReceipt } as const;
 const osmAnd = { ...feed, path: '/gps/osmand/:key', params: z.object({ key: z.string() }) };
