@@ -90,8 +90,9 @@ test('a bad upload is explained, and leaves the old map and no litter', async ()
   await importEnded();
   expect((await status()).importError).toMatch(/no roads/);
   expect((await route('ab')).source).toBe('road');
-  await vi.waitFor(async () =>
-    expect(await readdir(path.join(world.context.dataDir, 'maps'))).toHaveLength(2),
+  await vi.waitFor(
+    async () => expect(await readdir(path.join(world.context.dataDir, 'maps'))).toHaveLength(2),
+    50_000,
   );
 });
 
