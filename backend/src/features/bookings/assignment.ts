@@ -17,7 +17,7 @@ import { holdsCrew } from '../vehicles/activeTrips';
 import { selectCrews, type Crew } from '../vehicles/crew';
 import { clearCodeLock, passCodeLock } from './codeLock';
 import type { LockedBooking } from './lockedBooking';
-import { markReady } from './whenReady';
+import { markReady } from './series/whenReady';
 import { handoverLeftBy } from './whereabouts';
 
 export interface CrewChoice {

@@ -8,8 +8,8 @@ import { readTariff } from '../quotes/tariff';
 import { expectAgreeable, expectChosen } from '../quotes/terms';
 import { expectOpenHospital, isPlanned } from './create';
 import { expectTrip, tellDeskOfEmergency } from './emergency';
-import { keepingVisits } from './keptVisits';
 import { lockBooking, readBookingRecord, wrongStatus, type Caller } from './lockedBooking';
+import { keepingVisits } from './mishaps/keptVisits';
 import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
 
 type EditCall = Call<typeof bookingsApi.update>;

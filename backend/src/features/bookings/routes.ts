@@ -6,14 +6,14 @@ import type { Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { selectAuditEntries } from '../audit/trail';
-import { attachCorrectionRoutes } from './correction';
+import { attachCorrectionRoutes } from './corrections/correction';
 import { createBookings, seriesTimes, type Dispatching } from './create';
 import { editBooking } from './edit';
 import { listBookings } from './list';
 import { onBooking, readBookingRecord } from './lockedBooking';
 import { readableTrail } from './readableTrail';
 import { attachSavedTripRoutes, tripsRenderer } from './savedTrips';
-import { attachSeriesRoutes } from './series';
+import { attachSeriesRoutes } from './series/series';
 import { attachTripRoutes } from './tripRoutes';
 import { bookingRenderer, presentBooking, presentWithCode, selectBookings } from './view';
 

@@ -9,7 +9,7 @@ import { visibleTo } from '../../http/scope';
 import { readTariff } from '../quotes/tariff';
 import { planEdit } from './edit';
 import { readBookingRecord } from './lockedBooking';
-import { changesFor } from './seriesEdit';
+import { changesFor } from './series/seriesEdit';
 import { presentWithCode, selectBookings } from './view';
 
 /** Every trip of one repeat shares this id, and a single booking has its own. */

@@ -8,10 +8,10 @@ import { countWaitingMinutes, hasLeftWithoutCode } from '@ambufleet/core/waiting
 import { conflict, forbidden, invalid } from '../../http/refusals';
 import { assign, endAssignment, tellOfTrip, unassign } from './assignment';
 import { clearCodeLock } from './codeLock';
-import { decline } from './decline';
 import { expectDrop } from './emergency';
-import { undoUnseenDrops } from './formerDrops';
 import type { LockedBooking } from './lockedBooking';
+import { decline } from './mishaps/decline';
+import { undoUnseenDrops } from './mishaps/formerDrops';
 import { completeIfSettled, keepCharge, owedOn } from './settlement';
 import { withTimeAway } from './waiting';
 

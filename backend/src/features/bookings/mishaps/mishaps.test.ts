@@ -14,9 +14,9 @@ import { pinOf } from '@ambufleet/core/stopIdentity';
 import { HOUR, MINUTE, toIso } from '@ambufleet/core/time';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import type { TestCrew } from '../../testing/operator';
-import { createTrackedOperator, installHighStreet, type TrackedOperator } from '../../testing/tracking';
-import { startWorld, type World } from '../../testing/world';
+import type { TestCrew } from '../../../testing/operator';
+import { createTrackedOperator, installHighStreet, type TrackedOperator } from '../../../testing/tracking';
+import { startWorld, type World } from '../../../testing/world';
 
 let world: World;
 let op: TrackedOperator;

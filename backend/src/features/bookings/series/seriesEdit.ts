@@ -5,7 +5,7 @@ import type { savedTripsApi } from '@ambufleet/core/api/savedTrips';
 import { runsAlong } from '@ambufleet/core/priceTerms';
 import { wayBack } from '@ambufleet/core/series';
 import { startOfIst, toIso, toMillis } from '@ambufleet/core/time';
-import type { BookingRecord } from '../../http/host';
+import type { BookingRecord } from '../../../http/host';
 
 type Changes = Omit<Received<typeof savedTripsApi.update>['body'], 'trips'>;
 

@@ -10,9 +10,9 @@ import { tripsApi } from '@ambufleet/core/api/trips';
 import { pinOf } from '@ambufleet/core/stopIdentity';
 import { MINUTE, toIso } from '@ambufleet/core/time';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { STANDARD_RATES } from '../../testing/operator';
-import { createTrackedOperator, installHighStreet, northOf } from '../../testing/tracking';
-import { startWorld } from '../../testing/world';
+import { STANDARD_RATES } from '../../../testing/operator';
+import { createTrackedOperator, installHighStreet, northOf } from '../../../testing/tracking';
+import { startWorld } from '../../../testing/world';
 
 let world, op, crew, at;
 beforeAll(async () => {

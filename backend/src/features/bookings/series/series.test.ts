@@ -8,8 +8,8 @@ import { tripsApi } from '@ambufleet/core/api/trips';
 import { reachOf, reachOfPause, tripsToResume } from '@ambufleet/core/series';
 import { DAY, formatIst, HOUR, istDay, toIso } from '@ambufleet/core/time';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
-import { createOperator, JAIPUR_STOPS } from '../../testing/operator';
-import { startWorld } from '../../testing/world';
+import { createOperator, JAIPUR_STOPS } from '../../../testing/operator';
+import { startWorld } from '../../../testing/world';
 
 let world, operator, desk;
 beforeAll(async () => {

@@ -2,16 +2,16 @@ import { seriesApi } from '@ambufleet/core/api/series';
 import { isPaused, isWayHome } from '@ambufleet/core/series';
 import { HOUR, startOfIst, toIso, toMillis } from '@ambufleet/core/time';
 import { and, desc, eq, lt } from 'drizzle-orm';
-import { auditEntries } from '../../db/schema/audit';
-import { bookings, onPause } from '../../db/schema/bookings';
-import type { Commit, Context, Host } from '../../http/host';
-import { transact } from '../../http/idempotency';
-import { conflict, invalid } from '../../http/refusals';
-import { visibleTo } from '../../http/scope';
-import { lockBooking, LockedBooking, onBooking, readBookingRecord, type Caller } from './lockedBooking';
-import { tripsRenderer } from './savedTrips';
-import { transition } from './transition';
-import { bookingRenderer } from './view';
+import { auditEntries } from '../../../db/schema/audit';
+import { bookings, onPause } from '../../../db/schema/bookings';
+import type { Commit, Context, Host } from '../../../http/host';
+import { transact } from '../../../http/idempotency';
+import { conflict, invalid } from '../../../http/refusals';
+import { visibleTo } from '../../../http/scope';
+import { lockBooking, LockedBooking, onBooking, readBookingRecord, type Caller } from '../lockedBooking';
+import { tripsRenderer } from '../savedTrips';
+import { transition } from '../transition';
+import { bookingRenderer } from '../view';
 import { markReady } from './whenReady';
 
 interface NamedTrips extends Caller {

@@ -2,9 +2,9 @@ import type { Milestone } from '@ambufleet/core/api/trips';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { hasDeclinedHandover, openHandover, unansweredSince } from '@ambufleet/core/handover';
 import { toMillis } from '@ambufleet/core/time';
-import { conflict } from '../../http/refusals';
-import { unassign } from './assignment';
-import type { LockedBooking } from './lockedBooking';
+import { conflict } from '../../../http/refusals';
+import { unassign } from '../assignment';
+import type { LockedBooking } from '../lockedBooking';
 
 /** A Decline is out of date once the trip has been taken up since it was pressed. */
 function isOvertaken({ record }: LockedBooking, { at }: Milestone): boolean {

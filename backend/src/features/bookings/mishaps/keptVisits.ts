@@ -1,8 +1,8 @@
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import { openHandover } from '@ambufleet/core/handover';
-import type { BookingRecord } from '../../http/host';
-import { invalid } from '../../http/refusals';
-import { samePositions } from './tripQuote';
+import type { BookingRecord } from '../../../http/host';
+import { invalid } from '../../../http/refusals';
+import { samePositions } from '../tripQuote';
 
 /**
  * The fields for an edit of the stops of a trip that was unassigned. Its finished pickups keep their times and waiting,

@@ -1,10 +1,10 @@
 import { formatRupees } from '@ambufleet/core/money';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-import { hospitals } from '../../db/schema/hospitals';
-import { invoices } from '../../db/schema/invoices';
-import { payments } from '../../db/schema/payments';
-import { conflict } from '../../http/refusals';
-import type { LockedBooking } from './lockedBooking';
+import { hospitals } from '../../../db/schema/hospitals';
+import { invoices } from '../../../db/schema/invoices';
+import { payments } from '../../../db/schema/payments';
+import { conflict } from '../../../http/refusals';
+import type { LockedBooking } from '../lockedBooking';
 
 /** A billed amount follows its booking to another hospital, until an invoice has taken it. */
 export async function expectMovableBill(

@@ -3,11 +3,11 @@ import { pinOf } from '@ambufleet/core/stopIdentity';
 import { dropOf, pickupsOf } from '@ambufleet/core/stops';
 import { MINUTE, toMillis } from '@ambufleet/core/time';
 import { isFarFrom } from '@ambufleet/core/waiting';
-import type { FormerDrop } from '../../db/schema/bookings';
-import type { BookingRecord, Sighting } from '../../http/host';
-import { raiseAlerts } from '../alerts/alerts';
-import type { LockedBooking } from './lockedBooking';
-import { fareText, quoteTrip } from './tripQuote';
+import type { FormerDrop } from '../../../db/schema/bookings';
+import type { BookingRecord, Sighting } from '../../../http/host';
+import { raiseAlerts } from '../../alerts/alerts';
+import type { LockedBooking } from '../lockedBooking';
+import { fareText, quoteTrip } from '../tripQuote';
 
 const FORMER_DROPS_KEPT = 10;
 /** Only a fix this close to Dropped says where the trip ended. */

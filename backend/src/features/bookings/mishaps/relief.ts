@@ -3,10 +3,10 @@ import type { Milestone, tripsApi } from '@ambufleet/core/api/trips';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { boardedAt, openHandover } from '@ambufleet/core/handover';
 import type { z } from 'zod';
-import type { BookingRecord, Call, Commit, Context } from '../../http/host';
-import { conflict } from '../../http/refusals';
-import { notify } from '../notifications/notify';
-import { setMaintenance } from '../vehicles/maintenance';
+import type { BookingRecord, Call, Commit, Context } from '../../../http/host';
+import { conflict } from '../../../http/refusals';
+import { notify } from '../../notifications/notify';
+import { setMaintenance } from '../../vehicles/maintenance';
 import {
   assign,
   finishedWork,
@@ -15,10 +15,10 @@ import {
   tellOfTrip,
   unassign,
   type CrewChoice,
-} from './assignment';
-import { passCodeLock } from './codeLock';
-import { lockBooking, readBookingRecord, type LockedBooking } from './lockedBooking';
-import { describeWhereabouts, handoverLeftBy } from './whereabouts';
+} from '../assignment';
+import { passCodeLock } from '../codeLock';
+import { lockBooking, readBookingRecord, type LockedBooking } from '../lockedBooking';
+import { describeWhereabouts, handoverLeftBy } from '../whereabouts';
 
 type PlaceInput = z.output<typeof placeInput>;
 

@@ -6,16 +6,16 @@ import { ACTIVE_STATUSES, type BookingStatus } from '@ambufleet/core/bookingStat
 import { roundKm, type Point } from '@ambufleet/core/geo';
 import { isBoundForDrop } from '@ambufleet/core/nextStop';
 import { awaitsDrop, dropOf, pickupsOf } from '@ambufleet/core/stops';
-import type { BookingRecord, Call, Commit, Context } from '../../http/host';
-import { conflict, invalid } from '../../http/refusals';
-import { expectTypedDistance } from '../quotes/terms';
-import { tellOfTrip } from './assignment';
-import { expectVersion } from './edit';
+import type { BookingRecord, Call, Commit, Context } from '../../../http/host';
+import { conflict, invalid } from '../../../http/refusals';
+import { expectTypedDistance } from '../../quotes/terms';
+import { tellOfTrip } from '../assignment';
+import { expectVersion } from '../edit';
+import { lockBooking, readBookingRecord, wrongStatus } from '../lockedBooking';
+import { expectFare, previewFare, requote, type Course } from '../requote';
+import { fareText, quoteTrip, toStops, type TripQuote } from '../tripQuote';
+import { readWhereabouts } from '../whereabouts';
 import { withDropGivenUp } from './formerDrops';
-import { lockBooking, readBookingRecord, wrongStatus } from './lockedBooking';
-import { expectFare, previewFare, requote, type Course } from './requote';
-import { fareText, quoteTrip, toStops, type TripQuote } from './tripQuote';
-import { readWhereabouts } from './whereabouts';
 
 interface Plan extends Course {
   quote: TripQuote;

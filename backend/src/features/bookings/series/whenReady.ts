@@ -1,7 +1,7 @@
 import { canBeReady } from '@ambufleet/core/series';
-import { conflict } from '../../http/refusals';
-import type { LockedBooking } from './lockedBooking';
-import { fareText, quoteTrip } from './tripQuote';
+import { conflict } from '../../../http/refusals';
+import type { LockedBooking } from '../lockedBooking';
+import { fareText, quoteTrip } from '../tripQuote';
 
 /** Makes a "when ready" return due. Its waiting and its night rate then go by this moment. */
 export async function markReady(trip: LockedBooking): Promise<void> {

@@ -2,9 +2,9 @@ import type { Stop, StopInput } from '@ambufleet/core/api/bookingRecord';
 import { countReached, hasBoarded, pinOf } from '@ambufleet/core/stopIdentity';
 import { awaitsDrop } from '@ambufleet/core/stops';
 import { isFarFrom } from '@ambufleet/core/waiting';
-import type { BookingRecord } from '../../http/host';
-import { conflict, invalid } from '../../http/refusals';
-import { samePositions, toStops } from './tripQuote';
+import type { BookingRecord } from '../../../http/host';
+import { conflict, invalid } from '../../../http/refusals';
+import { samePositions, toStops } from '../tripQuote';
 
 /** Enough for a phone that was offline through several corrections. */
 const FORMER_PINS_KEPT = 10;
