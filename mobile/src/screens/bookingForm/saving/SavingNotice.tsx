@@ -4,11 +4,13 @@ import { isActive, STATUS_NAMES } from '@ambufleet/core/bookingStatus';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
+import { nameBooking } from '../../../components/bookings/wording';
 import { CorrectionDialog } from '../../../components/correction/CorrectionDialog';
 import { useMay } from '../../../data/session/useProfile';
 import { countOf } from '../../../text/format';
 import type { Tone } from '../../../theme';
 import { Button } from '../../../ui/Button';
+import { DialogSubject } from '../../../ui/dialogSubject';
 import { Notice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -169,12 +171,14 @@ export function SavingNotice({ draft, saving, isNew }: SavingNoticeProps) {
             )}
             {buttons.length > 0 && <Row wrap>{buttons}</Row>}
             {proposed && (
-              <CorrectionDialog
-                booking={booking}
-                proposed={proposed}
-                onStored={storedAsCorrection}
-                onClose={() => propose(null)}
-              />
+              <DialogSubject value={nameBooking(booking)}>
+                <CorrectionDialog
+                  booking={booking}
+                  proposed={proposed}
+                  onStored={storedAsCorrection}
+                  onClose={() => propose(null)}
+                />
+              </DialogSubject>
             )}
           </Column>
         )
