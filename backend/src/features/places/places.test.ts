@@ -5,9 +5,9 @@ import { DAY, HOUR, toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { bookings } from '../../db/schema/bookings';
-import { vehiclePositions } from '../../db/schema/vehicles';
 import { installTown } from '../../testing/maps';
 import { createOperator } from '../../testing/operator';
+import { createTrackedOperator } from '../../testing/tracking';
 import { startWorld } from '../../testing/world';
 
 let world, town;
@@ -155,17 +155,10 @@ describe('intake', () => {
   });
 
   test('each type has its count of free vehicles and the nearest', async () => {
-    const operator = await createOperator(world);
+    const operator = await createTrackedOperator(world);
     const crews = [await operator.addCrew(), await operator.addCrew(), await operator.addCrew()];
     await operator.addCrew('ALS');
-    for (const [index, { vehicle }] of crews.entries()) {
-      const { lat: lastLat, lon: lastLon } = north(town.centre, index + 1);
-      const position = { vehicleId: vehicle.id, lastLat, lastLon };
-      await world.context.db
-        .insert(vehiclePositions)
-        .values(position)
-        .onConflictDoUpdate({ target: vehiclePositions.vehicleId, set: position });
-    }
+    await operator.send(...crews.map((crew, index) => operator.fixOf(crew, north(town.centre, index + 1))));
     await operator.drive(await operator.book(), crews[0], 'dispatched');
 
     expect(
