@@ -4,16 +4,15 @@ import { USUALLY_CARRIED } from '@ambufleet/core/equipment';
 import { plateKey } from '@ambufleet/core/plate';
 import { eq } from 'drizzle-orm';
 import { vehicles } from '../../db/schema/vehicles';
-import type { Db } from '../../db/types';
 import { explainViolation } from '../../http/databaseFaults';
 import type { Actor, Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
-import { visibleRow } from '../../http/scope';
 import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
 import { countShiftsToCome, endShiftsOf } from '../shifts/suspension';
 import { refuseIfOnTrip } from './activeTrips';
 import { selectCrews } from './crew';
+import { lockVehicle } from './lockVehicle';
 import { setMaintenance } from './maintenance';
 
 const explainDuplicate = explainViolation({
@@ -27,17 +26,6 @@ function maintenanceOf({ maintenance, state }: { maintenance?: boolean; state?: 
   maintenance?: boolean;
 } {
   return { maintenance: maintenance ?? (state && state === 'maintenance') };
-}
-
-async function lockVehicle(tx: Db, actor: Actor, id: string): Promise<typeof vehicles.$inferSelect> {
-  return found(
-    await tx
-      .select()
-      .from(vehicles)
-      .where(visibleRow(actor, vehicles, id))
-      .for('no key update'),
-    'vehicle',
-  );
 }
 
 export const vehiclesRoutes: Feature = (host) => {

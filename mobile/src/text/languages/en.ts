@@ -1,3 +1,5 @@
+import { NEED_NAMES } from '@ambufleet/core/api/needs';
+
 /** All that a driver reads. Each entry is a whole sentence or label, so that a language can order it its own way. */
 export const en = {
   language: {
@@ -209,17 +211,7 @@ export const en = {
     askUnsent: 'Your request has not gone yet. If there is no signal, call the dispatcher.',
     askAgain: 'Ask again',
   },
-  need: {
-    oxygen: 'Oxygen',
-    ventilator: 'Ventilator',
-    monitor: 'Cardiac monitor',
-    suction: 'Suction',
-    paramedic: 'Paramedic',
-    doctor: 'Doctor',
-    wheelchair: 'Wheelchair',
-    incubator: 'Incubator',
-    freezer: 'Freezer box',
-  },
+  need: NEED_NAMES,
   handover: {
     title: 'Handover',
     noPosition: 'Position not known',

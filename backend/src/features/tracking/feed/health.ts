@@ -8,9 +8,9 @@ import { vehicles } from '../../../db/schema/vehicles';
 import type { Db } from '../../../db/types';
 import type { Host } from '../../../http/host';
 import { pageByOffset } from '../../../http/paging';
-import { found } from '../../../http/refusals';
-import { inOrganisation, visibleRow } from '../../../http/scope';
+import { inOrganisation } from '../../../http/scope';
 import { edited } from '../../audit/auditedEdit';
+import { lockVehicle } from '../../vehicles/lockVehicle';
 import { currentFleet } from '../fleet/fleet';
 import { toFleetVehicle } from '../fleet/listing';
 import type { Tracked } from '../fleet/types';
@@ -101,14 +101,7 @@ export function healthRoutes(host: Host): void {
     gpsApi.setAcSource,
     edited('ac_source_changed', {
       async lock({ actor, params: { id } }, tx) {
-        found(
-          await tx
-            .select()
-            .from(vehicles)
-            .where(visibleRow(actor, vehicles, id))
-            .for('no key update'),
-          'vehicle',
-        );
+        await lockVehicle(tx, actor, id);
         const [stored] = await tx.select().from(acSettings).where(eq(acSettings.vehicleId, id));
         return { id, acSource: stored?.acSource ?? 'ac', acInverted: stored?.acInverted ?? false };
       },
