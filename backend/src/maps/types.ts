@@ -5,6 +5,8 @@ import type { Point } from '@ambufleet/core/geo';
 /** An OpenStreetMap object that has a name, with one representative position. */
 export interface NamedFeature extends Point {
   tags: Record<string, string>;
+  /** Metres from corner to corner of a way or an area. A point has none, nor has anything in an older import. */
+  span?: number;
 }
 
 export interface MapInfo extends ImportedMap {

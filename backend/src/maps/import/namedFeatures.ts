@@ -1,4 +1,4 @@
-import type { Point } from '@ambufleet/core/geo';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { boxOf, type Position } from '../lines';
 import type { NamedFeature } from '../types';
 import type { Tags } from './pbfBlocks';
@@ -20,6 +20,12 @@ function feature(tags: Tags, [lon, lat]: Position): NamedFeature {
   return { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)), tags: pickTags(tags, isSearchTag) };
 }
 
+function shapeFeature(tags: Tags, shape: Position[], middleOf: typeof middleOfArea): NamedFeature {
+  const [west, south, east, north] = boxOf(shape);
+  const spanKm = distanceKm({ lat: south, lon: west }, { lat: north, lon: east });
+  return { ...feature(tags, middleOf(shape)), span: Math.round(1000 * spanKm) };
+}
+
 export function namedFeaturesOf({ namedNodes, ways, multipolygons, positionOf }: Extract): NamedFeature[] {
   return [
     ...namedNodes.map(({ lat, lon, tags }) => feature(tags, [lon, lat])),
@@ -27,11 +33,11 @@ export function namedFeaturesOf({ namedNodes, ways, multipolygons, positionOf }:
       .filter(({ tags }) => isNamedPlace(tags))
       .map(({ tags, nodes }) => {
         const isArea = nodes[0] === nodes.at(-1) && !tags.highway;
-        return feature(tags, (isArea ? middleOfArea : middleOfLine)(nodes.map(positionOf)));
+        return shapeFeature(tags, nodes.map(positionOf), isArea ? middleOfArea : middleOfLine);
       }),
     ...multipolygons
       .filter(({ tags }) => isNamedPlace(tags))
-      .map(({ tags, outer }) => feature(tags, middleOfArea(outer.flat().map(positionOf)))),
+      .map(({ tags, outer }) => shapeFeature(tags, outer.flat().map(positionOf), middleOfArea)),
   ];
 }
 

@@ -3,7 +3,7 @@ import type { Tags } from './pbfBlocks';
 
 const NAME_KEY = /^((alt|old|short|official|loc|int)_)?name(:|$)/;
 const CLASSIFYING_KEYS = new Set(
-  'place amenity healthcare emergency highway junction railway public_transport aeroway shop tourism leisure building landuse office historic natural water waterway man_made bridge population'.split(
+  'place amenity healthcare emergency highway junction railway public_transport aeroway shop tourism leisure building landuse office historic natural water waterway man_made bridge population station beds wikidata wikipedia'.split(
     ' ',
   ),
 );
@@ -25,7 +25,7 @@ export function usefulTags(tags: Tags): Tags {
 
 /** English first, as the rest of the product is. */
 export function labelOf(tags: Tags): string | undefined {
-  return tags['name:en'] ?? tags.name;
+  return tags['name:en'] ?? tags.name ?? tags['official_name:en'] ?? tags.official_name ?? tags['name:hi'];
 }
 
 /** Bus routes, borders and the like have names, but are not somewhere to send an ambulance. */

@@ -26,6 +26,12 @@ export const foundPlace = place.extend({
   distanceKm: z.number().nullable(),
   /** A saved place's standing directions for the driver. */
   directions: z.string().nullable(),
+  /** Another result, far from this one, fits about as well: ask the caller which. Both are marked. */
+  ambiguous: z.boolean().optional(),
+  /** What was typed that this place does not account for, such as "Flat 3, Shanti Apartments". */
+  leftover: z.string().nullable().optional(),
+  /** Set for a place far outside the organisation's area. `km` is the straight line from its city. */
+  far: z.object({ state: z.string().nullable(), km: z.number() }).nullable().optional(),
 });
 export type FoundPlace = z.output<typeof foundPlace>;
 
