@@ -3,6 +3,7 @@ import { BOOKING_STATUSES } from '../bookingStatus';
 import { MINUTE } from '../time';
 import { handover, stop } from './bookingRecord';
 import { DESK, endpoint } from './endpoint';
+import { arrival, eta } from './eta';
 import { byId, id, itemsOf, point, rangeEnd, rangeStart, timestamp } from './fields';
 import { fleetVehicle, PRIORITIES, VEHICLE_TYPES } from './vehicles';
 
@@ -26,7 +27,9 @@ export const currentTrip = z.object({
   /** One still to be made, which comes before `nextStop`. */
   handover: handover.nullable(),
   /** From the vehicle to the handover, or else to `nextStop`; null without both positions. */
-  eta: z.object({ km: z.number(), minutes: z.number(), source: z.enum(['road', 'estimate']) }).nullable(),
+  eta: eta.nullable(),
+  /** As the family sees it. It differs from `eta` only where another stop comes first. */
+  arrival,
   /** Lines are encoded to 5 decimals. This one leads from where the vehicle was assigned to the route. */
   approachPolyline: z.string().nullable(),
   routePolyline: z.string().nullable(),

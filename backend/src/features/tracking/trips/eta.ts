@@ -1,0 +1,146 @@
+import type { Stop } from '@ambufleet/core/api/bookingRecord';
+import { OLD_FIX_AFTER, type Arrival, type Eta } from '@ambufleet/core/api/eta';
+import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
+import { roundKm, type Point } from '@ambufleet/core/geo';
+import { boardedAt, openHandover } from '@ambufleet/core/handover';
+import { nextStopOf } from '@ambufleet/core/nextStop';
+import { dropOf } from '@ambufleet/core/stops';
+import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { bookings } from '../../../db/schema/bookings';
+import type { BookingRecord, Context } from '../../../http/host';
+import { estimateRoute } from '../../../maps/routing/estimate';
+import { timeDrives } from '../../../maps/routing/roadTimes';
+import type { Maps } from '../../../maps/types';
+import { readOrganisation } from '../../organisation/organisation';
+import type { TimedPoint } from '../fix';
+import { assumedPlace, standingOf } from '../fleet/assumed';
+import { currentFleet } from '../fleet/fleet';
+import type { Tracked, Tracker } from '../fleet/types';
+
+/** How long a crew usually stays: to bring the patient down, to move them across, or to hand them to the ward. */
+export const STAY_MINUTES = { pickup: 5, handover: 5, drop: 10 };
+
+type Trip = Pick<BookingRecord, 'status' | 'stops' | 'handover'>;
+type Drive = Omit<Eta, 'oldFixAt'>;
+type Visit = Point & { kind: keyof typeof STAY_MINUTES; arrivedAt: string | null };
+
+export interface TripTimes {
+  /** Where it is heading or waiting, after any open handover. */
+  nextStop: Stop | null;
+  /** To the open handover, or else to `nextStop`. Zero once it has arrived there. */
+  next: Eta | null;
+  arrival: Arrival;
+  /** When and where the crew should be free. It needs no fix, but is null while the drop or a handover has no place. */
+  free: TimedPoint | null;
+}
+
+const NO_DRIVE: Drive = { km: 0, minutes: 0, source: 'road' };
+
+/** Many screens ask about the same fix, and the legs between stops never change. */
+const recentDrives = new WeakMap<Maps, LRUCache<string, Promise<Drive>>>();
+
+/** By road, or an estimate where the map has none. */
+export function timeDrive(maps: Maps, from: Point, to: Point, citySpeedKmh: number): Promise<Drive> {
+  let drives = recentDrives.get(maps);
+  if (!drives) recentDrives.set(maps, (drives = new LRUCache({ max: 10_000, ttl: MINUTE })));
+  const key = [maps.current()?.importedAt, citySpeedKmh, from.lat, from.lon, to.lat, to.lon].join();
+  let drive = drives.get(key);
+  if (!drive) {
+    drive = timeDrives(maps, [from], [to], citySpeedKmh).then(([road]) =>
+      road
+        ? { ...road, source: 'road' }
+        : { ...estimateRoute([from, to], citySpeedKmh, '').legs[0]!, source: 'estimate' },
+    );
+    drives.set(key, drive);
+  }
+  return drive;
+}
+
+/** The vehicle's last fix, unless it is known to have moved on since. */
+export function usableFix(tracked: Tracked, now: number): Tracker['fix'] {
+  return assumedPlace(tracked, now) ? null : tracked.tracker.fix;
+}
+
+/** The one ETA of an active trip. It may wait on routing, so never call it inside a transaction. */
+export async function timeTrip(
+  { maps, clock }: Pick<Context, 'maps' | 'clock'>,
+  tracked: Tracked,
+  trip: Trip,
+  citySpeedKmh: number,
+): Promise<TripTimes> {
+  const now = clock.now();
+  const { stops } = trip;
+  const hasBoarded = trip.status === 'picked_up' || boardedAt(trip) !== null;
+  const nextStop = nextStopOf({ stops, status: hasBoarded ? 'picked_up' : trip.status });
+  const awaited = hasBoarded ? dropOf(stops) : stops.find(({ boards }) => boards);
+  const arrival: Arrival = {
+    to: hasBoarded ? 'drop' : 'pickup',
+    arrivedAt: awaited?.arrivedAt ?? null,
+    eta: null,
+  };
+  const times: TripTimes = { nextStop, next: null, arrival, free: null };
+
+  const visits: Visit[] = nextStop ? stops.slice(stops.indexOf(nextStop)) : [];
+  const handover = openHandover(trip);
+  if (handover && !handover.place) return times;
+  if (handover?.place) visits.unshift({ ...handover.place, kind: 'handover', arrivedAt: null });
+
+  const drives = await Promise.all(
+    visits.map(async (visit, index) => {
+      const from = visits[index - 1] ?? standingOf(tracked, now)?.at;
+      return from && !visit.arrivedAt ? timeDrive(maps, from, visit, citySpeedKmh) : NO_DRIVE;
+    }),
+  );
+
+  // A crew that has marked Arrived is there, whatever its tracker last said.
+  const isAtStop = !!visits[0]?.arrivedAt;
+  const fix = usableFix(tracked, now);
+  const oldFixAt = fix && !isAtStop && now - fix.at > OLD_FIX_AFTER ? toIso(fix.at) : null;
+  let sum = NO_DRIVE;
+  for (const [index, visit] of visits.entries()) {
+    const { km, minutes, source } = drives[index]!;
+    sum = {
+      km: roundKm(sum.km + km),
+      minutes: sum.minutes + minutes,
+      source: source === 'road' ? sum.source : source,
+    };
+    const eta = fix || isAtStop ? { ...sum, oldFixAt } : null;
+    if (index === 0) times.next = eta;
+    if (visit === awaited) arrival.eta = eta;
+    const stayed = visit.arrivedAt ? Math.floor((now - toMillis(visit.arrivedAt)) / MINUTE) : 0;
+    sum.minutes += Math.max(0, STAY_MINUTES[visit.kind] - stayed);
+    if (visit.kind === 'drop')
+      times.free = { lat: visit.lat, lon: visit.lon, at: now + sum.minutes * MINUTE };
+  }
+  return times;
+}
+
+export interface TimedTrip extends TripTimes {
+  booking: Trip & Pick<BookingRecord, 'id' | 'scheduledAt' | 'planned'>;
+  tracked: Tracked;
+}
+
+/** `timeTrip` for each of an organisation's active trips, or for those that `filter` picks from `bookings`. */
+export async function timeActiveTrips(context: Context, orgId: string, filter?: SQL): Promise<TimedTrip[]> {
+  const { db } = context;
+  const { id, vehicleId, status, stops, handover, scheduledAt, planned } = bookings;
+  const active = await db
+    .select({ id, vehicleId, status, stops, handover, scheduledAt, planned })
+    .from(bookings)
+    .where(and(eq(bookings.orgId, orgId), inArray(status, ACTIVE_STATUSES), filter));
+  if (active.length === 0) return [];
+  const { citySpeedKmh } = await readOrganisation(db, orgId);
+  const { vehicles } = await currentFleet(context, orgId);
+  const crewed = active.flatMap((booking) => {
+    const tracked = booking.vehicleId && vehicles.get(booking.vehicleId);
+    return tracked ? { booking, tracked } : [];
+  });
+  return Promise.all(
+    crewed.map(async (trip) => ({
+      ...trip,
+      ...(await timeTrip(context, trip.tracked, trip.booking, citySpeedKmh)),
+    })),
+  );
+}
