@@ -1,4 +1,5 @@
 import type { RouteEnd } from './api/fixedPrices';
+import type { HospitalPlace } from './api/hospitals';
 import type { NightCharge } from './api/rateCards';
 import type { FieldValue } from './fieldChanges';
 
@@ -10,7 +11,8 @@ export function describeNight({ percent, from, to }: NightCharge): string {
 export function flatten(value: unknown): FieldValue | undefined {
   if (Array.isArray(value)) return value.join(', ') || null;
   if (typeof value !== 'object' || value === null) return value as FieldValue | undefined;
-  const parts = value as NightCharge | RouteEnd;
+  const parts = value as NightCharge | RouteEnd | HospitalPlace;
+  if ('address' in parts) return `${parts.address} (${parts.lat}, ${parts.lon})`;
   return 'percent' in parts
     ? describeNight(parts)
     : `within ${parts.radiusKm} km of ${parts.name} (${parts.lat}, ${parts.lon})`;

@@ -24,6 +24,7 @@ export const NO_PATIENT_DATA = {
   needs: [],
   stops: [],
   routePolyline: null,
+  road: null,
   handover: null,
   diversions: null,
   formerDrops: null,

@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { BOOKERS, endpoint } from './endpoint';
-import { id, optional, pageOf, paging, phone, requiredText, text } from './fields';
+import { id, optional, pageOf, paging, phone, point, requiredText, text } from './fields';
 import { dependantsEndpoint, recordEndpoints } from './records';
+
+export const hospitalPlace = point.extend({ address: requiredText(300), approximate: z.boolean().optional() });
+export type HospitalPlace = z.output<typeof hospitalPlace>;
+
+const MAX_OTHER_NAMES = 10;
 
 export const hospital = z.object({
   id,
   orgId: id,
   name: z.string(),
+  /** What callers call it. The place search knows them. */
+  otherNames: z.array(z.string()),
+  /** Where an ambulance stops. */
+  place: hospitalPlace.nullable(),
   billingName: z.string().nullable(),
   billingPhone: z.string().nullable(),
   billingAddress: z.string().nullable(),
@@ -19,6 +28,11 @@ const CREDIT_MESSAGE = 'must be a whole number from 0 to 365';
 
 export const hospitalInput = z.object({
   name: requiredText(150),
+  otherNames: z
+    .array(requiredText(150), 'must be a list')
+    .max(MAX_OTHER_NAMES, `can be at most ${MAX_OTHER_NAMES}`)
+    .optional(),
+  place: hospitalPlace.nullish(),
   billingName: optional(text(100)),
   billingPhone: optional(phone),
   billingAddress: optional(text(300)),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BOOKERS, endpoint } from './endpoint';
-import { point } from './fields';
+import { point, text } from './fields';
 
 export const MAX_STOPS = 5;
 
@@ -16,6 +16,17 @@ export function hasToll({ legs }: { legs: readonly Leg[] }): boolean {
   return legs.some((part) => part.hasToll);
 }
 
+/** A road other than the usual one: the leg between these two stops passes `through`. */
+export const roadChoice = z.object({
+  /** The locality or town on the way. */
+  name: text(150).nullable(),
+  from: point,
+  to: point,
+  /** `heading` is in degrees from north, and picks the side of a divided road. */
+  through: point.extend({ heading: z.int().min(0).max(359) }),
+});
+export type RoadChoice = z.output<typeof roadChoice>;
+
 export const route = z.object({
   routeKm: z.number(),
   /** Encoded to 5 decimals. Straight lines for an estimate. */
@@ -24,6 +35,8 @@ export const route = z.object({
   legs: z.array(leg),
   /** Why the distance is only an estimate, in words for the dispatcher. */
   estimateReason: z.string().nullable(),
+  /** The chosen road, if one was asked for and it applies to these stops. */
+  road: roadChoice.optional(),
 });
 export type Route = z.output<typeof route>;
 
