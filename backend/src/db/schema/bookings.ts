@@ -11,7 +11,7 @@ import type { FixedPrice } from '@ambufleet/core/api/fixedPrices';
 import type { Need } from '@ambufleet/core/api/needs';
 import { DISTANCE_SOURCES } from '@ambufleet/core/api/quotes';
 import type { RateCard } from '@ambufleet/core/api/rateCards';
-import type { Leg } from '@ambufleet/core/api/routing';
+import type { Leg, RoadChoice } from '@ambufleet/core/api/routing';
 import { PRIORITIES, VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { BOOKING_STATUSES } from '@ambufleet/core/bookingStatus';
 import { sql } from 'drizzle-orm';
@@ -57,6 +57,7 @@ export interface FormerDrop {
   routePolyline: string | null;
   onRoads: boolean;
   legs: Leg[];
+  road?: RoadChoice | null;
   fixedPrice: FixedPrice | null;
   agreedFare: number | null;
 }
@@ -109,6 +110,7 @@ export const bookings = pgTable(
     onRoads: boolean().notNull(),
     source: text({ enum: DISTANCE_SOURCES }),
     legs: jsonb().$type<Leg[]>().notNull(),
+    road: jsonb().$type<RoadChoice>(),
     rateCard: jsonb().$type<RateCard>(),
     fixedPrice: jsonb().$type<FixedPrice>(),
     extras: jsonb().$type<BookedExtra[]>().notNull().default([]),

@@ -1,3 +1,4 @@
+import type { HospitalPlace } from '@ambufleet/core/api/hospitals';
 import type { NightCharge } from '@ambufleet/core/api/rateCards';
 import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { sql } from 'drizzle-orm';
@@ -21,6 +22,8 @@ export const hospitals = pgTable(
     id: primaryId(),
     orgId: owningOrganisation(),
     name: text().notNull(),
+    otherNames: jsonb().$type<string[]>().notNull().default([]),
+    place: jsonb().$type<HospitalPlace>(),
     billingName: text(),
     billingPhone: text(),
     billingAddress: text(),

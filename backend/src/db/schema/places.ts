@@ -1,4 +1,4 @@
-import { doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { primaryId } from '../columns';
 import { owningOrganisation } from './organisations';
 
@@ -12,6 +12,7 @@ export const savedPlaces = pgTable(
     directions: text(),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
+    approximate: boolean().notNull().default(false),
   },
   (table) => [index('saved_places_by_name').on(table.orgId, table.name)],
 );

@@ -3,7 +3,10 @@ import { BOOKERS, endpoint } from './endpoint';
 import { id, optional, pageOf, paging, phone, point, requiredText, text } from './fields';
 import { dependantsEndpoint, recordEndpoints } from './records';
 
-export const hospitalPlace = point.extend({ address: requiredText(300), approximate: z.boolean().optional() });
+export const hospitalPlace = point.extend({
+  address: requiredText(300),
+  approximate: z.boolean().optional(),
+});
 export type HospitalPlace = z.output<typeof hospitalPlace>;
 
 const MAX_OTHER_NAMES = 10;
