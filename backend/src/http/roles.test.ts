@@ -155,6 +155,7 @@ function roleTable(ids) {
       'GET /bookings/{id}/track',
     ),
     'POST /bookings/{id}/change-crew': ['AD', { ...reason, vehicleId: ids.vehicles }],
+    'POST /bookings/{id}/undo-assignment': ['AD', { assignmentId: ids.bookings, vehicleId: ids.vehicles }],
     'POST /bookings/{id}/change-drop': ['AD', { ...reason, drop: JAIPUR_STOPS[1] }],
     'POST /bookings/{id}/change-drop/preview': ['AD', { drop: JAIPUR_STOPS[1] }],
     'PUT /bookings/{id}/handover': ['AD', { place: JAIPUR_STOPS[1] }],

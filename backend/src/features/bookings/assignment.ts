@@ -11,6 +11,7 @@ import type { Db } from '../../db/types';
 import type { BookingRecord } from '../../http/host';
 import { conflict, found, type Refusal } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
+import type { AuditEvent } from '../audit/record';
 import { notify } from '../notifications/notify';
 import { moveShiftToSpare } from '../shifts/spareVehicle';
 import { holdsCrew } from '../vehicles/activeTrips';
@@ -25,6 +26,8 @@ export interface CrewChoice {
   driverId?: string | null;
   /** Allows a more capable type than the booked one. */
   upgrade?: boolean;
+  /** An earlier assignment of this crew to the trip, whose id it takes up again. */
+  resumes?: string;
 }
 
 type Held = Pick<BookingRecord, 'assignmentId' | 'acceptedAt'> & Record<'vehicleId' | 'driverId', string>;
@@ -72,7 +75,7 @@ async function asSpare(tx: Db, vehicle: Crew, driverId: string): Promise<Crew> {
 /** The locks make rivals take turns; the unique indexes on active trips are the guarantee. */
 export async function holdCrew(
   booking: LockedBooking,
-  { vehicleId, driverId, upgrade }: CrewChoice,
+  { vehicleId, driverId, upgrade, resumes }: CrewChoice,
 ): Promise<Held & { regNumber: string }> {
   const {
     tx,
@@ -111,7 +114,8 @@ export async function holdCrew(
   if (isSpare) await moveShiftToSpare(tx, booking.caller, held);
   await endAssignment(booking, now);
   // A driver who stays on keeps the assignment's id, so that the steps and cash queued on their phone still count.
-  const keptId = crew.driverId === record.driverId ? record.assignmentId : null;
+  const staysOn = crew.driverId === record.driverId;
+  const keptId = staysOn ? record.assignmentId : resumes;
   if (keptId) await tx.update(assignments).set({ id: randomUUID() }).where(eq(assignments.id, keptId));
   const assignmentId = keptId ?? randomUUID();
   await tx.insert(assignments).values({
@@ -127,7 +131,7 @@ export async function holdCrew(
     const action = isLesser(crew.type, record.vehicleType) ? 'lesser_type_sent' : 'upgraded';
     await booking.audit({ action, subjectId: vehicleId, from, to });
   }
-  return { ...held, assignmentId, acceptedAt: keptId && record.acceptedAt, regNumber: crew.regNumber };
+  return { ...held, assignmentId, acceptedAt: staysOn ? record.acceptedAt : null, regNumber: crew.regNumber };
 }
 
 export async function endAssignment({ tx, record }: LockedBooking, at: string): Promise<void> {
@@ -192,13 +196,15 @@ export async function assign(booking: LockedBooking, choice: CrewChoice): Promis
   await tellOfTrip(booking, held.driverId, 'assigned');
 }
 
-/** The driver declines, or a dispatcher takes the trip back. */
-export async function unassign(booking: LockedBooking, at: string, note?: string | null): Promise<void> {
+/** Tells nobody. */
+export async function returnToPending(
+  booking: LockedBooking,
+  event: Pick<AuditEvent, 'action' | 'at' | 'note'>,
+): Promise<void> {
   booking.expectMove('pending');
   const { tx, record, caller } = booking;
-  const declined = caller.actor.role === 'driver';
   await clearCodeLock(booking);
-  await endAssignment(booking, at);
+  await endAssignment(booking, event.at);
   await booking.move(
     'pending',
     {
@@ -211,8 +217,15 @@ export async function unassign(booking: LockedBooking, at: string, note?: string
       ...finishedWork(record),
       handover: await handoverLeftBy(tx, record, caller.now),
     },
-    { action: declined ? 'declined' : 'unassigned', at, note },
+    event,
   );
+}
+
+/** The driver declines, or a dispatcher takes the trip back. */
+export async function unassign(booking: LockedBooking, at: string, note?: string | null): Promise<void> {
+  const { record, caller } = booking;
+  const declined = caller.actor.role === 'driver';
+  await returnToPending(booking, { action: declined ? 'declined' : 'unassigned', at, note });
   await (declined
     ? tellOfTrip(booking, null, 'declined')
     : tellOfTrip(booking, record.driverId, 'unassigned'));

@@ -13,6 +13,7 @@ import { priceBooking } from './reprice';
 import { expectFinalFare } from './requote';
 import { adjustFare, writeOff } from './settlement';
 import { transition } from './transition';
+import { undoAssignment } from './undoAssignment';
 import { bookingRenderer } from './view';
 import { confirmWaiting } from './waiting';
 import { describeWhereabouts } from './whereabouts';
@@ -60,6 +61,11 @@ export function attachTripRoutes(host: Host): void {
     describeWhereabouts(context, await readBookingRecord(context.db, actor, params.id), now),
   );
   host.write(tripsApi.changeCrew, (call, commit) => changeCrew(context, call, commit), render);
+  host.write(
+    tripsApi.undoAssignment,
+    onBooking(context, (booking, { body }) => undoAssignment(booking, body)),
+    render,
+  );
   host.write(
     mishapsApi.moveHandover,
     onBooking(context, (booking, { body }) => moveHandover(booking, body.place)),

@@ -1,10 +1,10 @@
 import type { Candidate, CandidateWarning, PassedOver, Spare } from '@ambufleet/core/api/candidates';
 import { lacking } from '@ambufleet/core/api/needs';
-import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { VEHICLE_TYPE_NAMES, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
-import { isLesser, mayStandIn } from '@ambufleet/core/upgrades';
+import { isBigger, isLesser, mayStandIn } from '@ambufleet/core/upgrades';
 import type { BookingRecord } from '../../http/host';
 import { DETOUR_FACTOR, drivingMinutes } from '../../maps/routing/estimate';
 import { standingOf, type Standing } from '../tracking/fleet/assumed';
@@ -48,6 +48,26 @@ function nearestFirst(a: Ranked, b: Ranked): number {
   return a.tracked.unit.vehicle.regNumber < b.tracked.unit.vehicle.regNumber ? -1 : 1;
 }
 
+function measure(tracked: Tracked, target: Point | null, now: number): Ranked {
+  const standing = standingOf(tracked, now);
+  return { tracked, standing, km: target && standing && distanceKm(standing.at, target) };
+}
+
+/** Free vehicles of a type or a bigger one, for a booking that is still to be stored. */
+export function nearestFree(
+  vehicles: Iterable<Tracked>,
+  booked: VehicleType,
+  target: Point,
+  now: number,
+): Ranked[] {
+  return [...vehicles]
+    .filter(
+      ({ unit: { vehicle } }) => vehicle.free && (vehicle.type === booked || isBigger(vehicle.type, booked)),
+    )
+    .map((tracked) => measure(tracked, target, now))
+    .sort(nearestFirst);
+}
+
 function describe({ tracked, standing, km }: Ranked) {
   const { id: vehicleId, regNumber, type } = tracked.unit.vehicle;
   const distanceKm = km === null ? null : Math.round(km * 100) / 100;
@@ -69,8 +89,7 @@ export function rankVehicles(
   const blocked: (Ranked & { obstacle: Obstacle })[] = [];
   for (const tracked of vehicles) {
     if (tracked.unit.vehicle.bookingId === booking.id) continue;
-    const standing = standingOf(tracked, now);
-    const km = target && standing && distanceKm(standing.at, target);
+    const { standing, km } = measure(tracked, target, now);
     const obstacle = obstacleOf(tracked.unit, booking);
     if (obstacle) blocked.push({ tracked, standing, km, obstacle });
     else if (isStepDown({ tracked })) lesser.push({ tracked, standing, km });

@@ -2,15 +2,13 @@ import { candidatesApi } from '@ambufleet/core/api/candidates';
 import { boardedAt } from '@ambufleet/core/handover';
 import { nextStopOf } from '@ambufleet/core/nextStop';
 import type { Feature } from '../../http/host';
-import { timeDrives } from '../../maps/routing/roadTimes';
 import { finishedWork } from '../bookings/assignment';
 import { readBookingRecord } from '../bookings/lockedBooking';
 import { readWhereabouts } from '../bookings/whereabouts';
 import { readOrganisation } from '../organisation/organisation';
 import { currentFleet } from '../tracking/fleet/fleet';
 import { nearestFew, rankVehicles, toCandidate, type Ranked } from './candidates';
-
-const TIMED_BY_ROAD = 5;
+import { quickestOf, TIMED_BY_ROAD, timeVehicles } from './roads';
 
 export const candidatesRoutes: Feature = (host) => {
   const { db, maps } = host.context;
@@ -28,17 +26,19 @@ export const candidatesRoutes: Feature = (host) => {
     const ranking = rankVehicles(fleet.vehicles.values(), booking, target, fleet.cursor.at);
     const bigger = nearestFew(ranking.bigger, booking);
     const lesser = nearestFew(ranking.lesser, booking);
-    const timed = [...ranking.offered.slice(0, TIMED_BY_ROAD), ...bigger, ...lesser].filter(
-      ({ standing }) => standing,
-    );
-    const sources = timed.map(({ standing }) => standing!.at);
-    const roads =
-      target && query.eta !== false ? await timeDrives(maps, sources, [target], citySpeedKmh) : [];
+    const timed = [...ranking.offered.slice(0, TIMED_BY_ROAD), ...bigger, ...lesser];
+    const isTimed = query.eta !== false;
+    const drives = target && isTimed ? await timeVehicles(maps, timed, target, citySpeedKmh) : null;
     const outlook = { booking, citySpeedKmh, now: fleet.cursor.at };
-    const present = (ranked: Ranked) => toCandidate(ranked, roads[timed.indexOf(ranked)] ?? null, outlook);
+    const present = (ranked: Ranked) =>
+      toCandidate(ranked, drives?.get(ranked.tracked.unit.vehicle.id) ?? null, outlook);
+    const items = ranking.offered.map(present);
+    const upgrades = bigger.map(present);
+    const quickest = quickestOf(items.length > 0 ? items.slice(0, TIMED_BY_ROAD) : upgrades, citySpeedKmh);
     return {
-      items: ranking.offered.map(present),
-      bigger: bigger.map(present),
+      items,
+      quickestId: isTimed && quickest ? quickest.vehicleId : null,
+      bigger: upgrades,
       lesser: lesser.map(present),
       spares: ranking.spares,
       notOffered: ranking.notOffered,

@@ -1,19 +1,21 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { useWrite } from '../../data/queries/hooks';
-import { toast } from '../../ui/toast';
 import { Candidates } from './Candidates';
+import { useUndoOffer } from './useUndoOffer';
 
 interface CandidateListProps {
   booking: Booking;
   onAssigned?: (booking: Booking) => void;
+  onUndone?: (booking: Booking) => void;
 }
 
 /** Assigns a Pending booking with one tap. */
-export function CandidateList({ booking, onAssigned }: CandidateListProps) {
+export function CandidateList({ booking, onAssigned, onUndone }: CandidateListProps) {
+  const offerUndo = useUndoOffer();
   const write = useWrite(tripsApi.transition, {
     onSuccess(assigned) {
-      toast(`${assigned.regNumber} is dispatched to ${assigned.number}`);
+      offerUndo(assigned, { onUndone });
       onAssigned?.(assigned);
     },
   });

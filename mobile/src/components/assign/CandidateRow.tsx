@@ -17,12 +17,12 @@ interface CandidateRowProps {
   candidate: Candidate;
   now: number;
   bookedType: VehicleType;
-  nearest: boolean;
+  quickest: boolean;
   busy: boolean;
   onPress: () => void;
 }
 
-export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPress }: CandidateRowProps) {
+export function CandidateRow({ candidate, now, bookedType, quickest, busy, onPress }: CandidateRowProps) {
   const { regNumber, type, driverName, distanceKm, roadKm, etaMinutes, warnings } = candidate;
   const away = distanceKm !== null && `${formatKm(distanceKm)} away`;
   const eta = etaMinutes !== null && formatEta(etaMinutes);
@@ -33,7 +33,14 @@ export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPres
     cautions.unshift(`${VEHICLE_TYPE_NAMES[type]}, not ${VEHICLE_TYPE_NAMES[bookedType]}`);
   return (
     <Touchable
-      aria-label={[`Assign ${regNumber}`, driverName, away, eta && `${eta} by road`, ...cautions]
+      aria-label={[
+        `Assign ${regNumber}`,
+        driverName,
+        away,
+        eta && `${eta} by road`,
+        eta && quickest && 'Quickest',
+        ...cautions,
+      ]
         .filter(Boolean)
         .join(', ')}
       aria-busy={busy}
@@ -54,11 +61,11 @@ export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPres
             {driverName}
           </Text>
         </Column>
-        <View style={[styles.action, nearest && styles.nearest]}>
+        <View style={[styles.action, quickest && styles.quickest]}>
           {busy ? (
-            <ActivityIndicator size={20} color={nearest ? color.onDark : color.text} />
+            <ActivityIndicator size={20} color={quickest ? color.onDark : color.text} />
           ) : (
-            <Text variant="strong" tone={nearest ? 'onDark' : 'plain'}>
+            <Text variant="strong" tone={quickest ? 'onDark' : 'plain'}>
               Assign
             </Text>
           )}
@@ -66,6 +73,7 @@ export function CandidateRow({ candidate, now, bookedType, nearest, busy, onPres
       </Row>
       <Row wrap style={styles.details}>
         {eta && <Text variant="strong">{eta}</Text>}
+        {eta && quickest && <Badge tone="green" label="Quickest" />}
         {away && (
           <Text variant="caption">{dotted(away, roadKm !== null && `${formatKm(roadKm)} by road`)}</Text>
         )}
@@ -90,5 +98,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: color.fieldLine,
   },
-  nearest: { backgroundColor: color.brand, borderColor: color.brand },
+  quickest: { backgroundColor: color.brand, borderColor: color.brand },
 });

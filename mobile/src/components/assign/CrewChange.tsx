@@ -13,11 +13,10 @@ import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stack';
 import { SwitchField } from '../../ui/SwitchField';
 import { TextField } from '../../ui/TextField';
-import { toast } from '../../ui/toast';
 import { useZodForm } from '../../ui/useZodForm';
 import { PlaceField } from '../place/PlaceField';
 import { Candidates } from './Candidates';
-import { Spares } from './Spares';
+import { useUndoOffer } from './useUndoOffer';
 
 const changeInput = tripsApi.changeCrew.body
   .pick({ reason: true, offRoad: true })
@@ -52,19 +51,20 @@ export function CrewChange({
   const { id, regNumber } = booking;
   const aboard = boardedAt(booking) !== null;
   // A patient is moved out of a vehicle because it has broken down. Otherwise a silent phone is as likely.
-  const { control, handleSubmit } = useZodForm(changeInput, {
+  const { control, getValues, handleSubmit } = useZodForm(changeInput, {
     reason: '',
     offRoad: aboard && !openHandover(booking),
   });
   const handoverAt = useWatch({ control, name: 'handoverAt' });
   const whereabouts = usePatientWhereabouts(id, aboard).data;
+  const [{ assignmentId, vehicleId: relieved }] = useState(booking);
+  const offerUndo = useUndoOffer();
   const write = useWrite(tripsApi.changeCrew, {
     onSuccess(changed) {
-      toast(`${changed.regNumber} is dispatched to ${changed.number}`);
+      offerUndo(changed, { former: { formerVehicleId: relieved, backOnRoad: getValues('offRoad') } });
       onChanged(changed);
     },
   });
-  const [{ assignmentId, vehicleId: relieved }] = useState(booking);
   if (assignmentId !== booking.assignmentId || relieved !== booking.vehicleId) {
     const message = `The crew has just been changed. ${regNumber} with ${booking.driverName} has the trip.`;
     return <Notice tone="amber" message={message} />;
@@ -106,8 +106,8 @@ export function CrewChange({
         near={handoverAt}
         write={write}
         onChoose={(candidate) => choose(candidate, candidate.driverId)}
+        onChooseSpare={choose}
       />
-      <Spares booking={booking} near={handoverAt} disabled={write.isPending} onChoose={choose} />
     </Column>
   );
 }

@@ -1,9 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Spare } from '@ambufleet/core/api/candidates';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
-import type { Point } from '@ambufleet/core/geo';
 import { openHandover } from '@ambufleet/core/handover';
-import { useCandidates } from '../../data/queries/fleet';
 import { dotted } from '../../text/format';
 import { formatKm } from '../../text/travel';
 import { Button } from '../../ui/Button';
@@ -12,15 +10,12 @@ import { Text } from '../../ui/Text';
 
 interface SparesProps {
   booking: Booking;
-  near?: Point | null;
-  disabled: boolean;
+  spares: Spare[];
   onChoose: (spare: Spare, driverId: string | null) => void;
 }
 
 /** Vehicles with no driver on duty, in which the driver who is with the patient, or on the way, can carry on. */
-export function Spares({ booking, near, disabled, onChoose }: SparesProps) {
-  const spares = useCandidates(booking.id, near).data?.spares ?? [];
-  if (spares.length === 0) return null;
+export function Spares({ booking, spares, onChoose }: SparesProps) {
   const { driverId, driverName } = openHandover(booking) ?? booking;
   return (
     <Column gap="sm">
@@ -42,7 +37,6 @@ export function Spares({ booking, near, disabled, onChoose }: SparesProps) {
             size="small"
             label="Use spare"
             aria-label={`Use spare ${spare.regNumber}`}
-            disabled={disabled}
             onPress={() => onChoose(spare, driverId)}
           />
         </Row>

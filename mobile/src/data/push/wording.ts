@@ -2,8 +2,9 @@ import type { Notification } from '@ambufleet/core/api/notifications';
 import { formatRupees } from '@ambufleet/core/money';
 import { t } from '../../text/i18n';
 
-function describeNews({ kind, place, relief, money }: Notification): string {
+function describeNews({ kind, place, relief, undone, money }: Notification): string {
   if (relief) return t('message.relief', { regNumber: relief });
+  if (undone) return t('message.undone');
   return t(`message.${kind}`, {
     place: place?.name ?? '',
     amount: formatRupees(money?.amount ?? 0),

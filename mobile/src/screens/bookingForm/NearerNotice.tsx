@@ -12,7 +12,7 @@ const NEARER_BY_KM = 2;
 
 /** Names a free vehicle that is well nearer than the one on its way, so that none is passed over unseen. */
 export function NearerNotice({ booking }: { booking: Booking }) {
-  const sent = useVehicleCard(booking.vehicleId ?? undefined).data?.vehicle;
+  const { vehicle: sent, trip } = useVehicleCard(booking.vehicleId ?? undefined).data ?? {};
   const { items = [], bigger = [], target } = useCandidates(booking.id).data ?? {};
   if (!sent || !target) return null;
   const { assumed, lastLat: lat, lastLon: lon } = sent;
@@ -23,6 +23,8 @@ export function NearerNotice({ booking }: { booking: Booking }) {
   const [nearer] = [...items, ...bigger]
     .flatMap(({ distanceKm: km, ...vehicle }) => (km === null ? [] : { ...vehicle, km }))
     .filter(({ km }) => km <= sentKm - NEARER_BY_KM)
+    // Nearer in a straight line may be further by road.
+    .filter(({ etaMinutes }) => (etaMinutes ?? 0) < (trip?.eta?.minutes ?? Infinity))
     .sort((one, other) => one.km - other.km);
   if (!nearer) return null;
   const { regNumber, type, km, lacks, warnings } = nearer;

@@ -3,7 +3,7 @@ import { useRecordStep } from '../../data/queries/driver';
 import { useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
-import { useSettled } from './useSettled';
+import { useSettled } from '../../ui/useSettled';
 
 const REASONS = ['vehicle', 'far', 'shift', 'other'] as const;
 

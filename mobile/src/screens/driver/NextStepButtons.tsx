@@ -9,12 +9,12 @@ import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
 import { DialogSubject } from '../../ui/dialogSubject';
 import { Row } from '../../ui/Stack';
+import { useSettled } from '../../ui/useSettled';
 import { ArrivedButton } from './ArrivedButton';
 import { CodeDialog } from './CodeDialog';
 import { DeclineDialog } from './DeclineDialog';
 import { AskDropButton } from './OpenDrop';
 import { PaymentDialog } from './PaymentDialog';
-import { useSettled } from './useSettled';
 
 export function NextStepButtons({ trip, onAccepted }: { trip: Booking; onAccepted?: () => void }) {
   const t = useT();

@@ -459,6 +459,7 @@ export const en = {
     from: 'From dispatch',
     assigned: 'New trip assigned',
     unassigned: 'A trip was taken off you',
+    undone: 'Sent to you by mistake. Do not go',
     relief: '{{regNumber}} is coming for the patient. Stay with them until it arrives',
     cancelled: 'Your trip was cancelled',
     drop_set: 'The drop is set',

@@ -60,6 +60,8 @@ export const candidatesApi = {
     query: z.object({ eta: flag.optional(), near: position.optional() }),
     response: z.object({
       items: z.array(candidate),
+      /** The quickest by road of the nearest `items`, or with none, of `bigger`. Null with `eta=false`. */
+      quickestId: id.nullable(),
       /** The nearest few of a more capable type, to send with `upgrade`. After pickup they are among `items`. */
       bigger: z.array(candidate),
       /** With the patient aboard: the nearest few of a less capable type, which beat waiting in a broken vehicle. */

@@ -33,6 +33,8 @@ export const notification = z.object({
   alertKind: z.enum(ALERT_KINDS).optional(),
   /** With `unassigned`: the plate of the vehicle that is coming for the patient on board. */
   relief: z.string().optional(),
+  /** With `unassigned`: the desk sent the trip by mistake, and has undone that. */
+  undone: z.literal(true).optional(),
   /** The money that it is about, and how its review ended. */
   money: z
     .object({ bookingNumber: z.string(), amount: z.number(), outcome: z.enum(REVIEW_OUTCOMES).optional() })

@@ -136,6 +136,21 @@ export const tripsApi = {
       reason,
     }),
   }),
+  undoAssignment: endpoint({
+    ...onBooking,
+    path: '/bookings/:id/undo-assignment',
+    summary: 'Take back an assignment or a change of crew: within a minute, and before any step of the trip',
+    access: DESK,
+    body: z.object({
+      /** These two are as the assignment answered, so that a colleague's later choice is never undone. */
+      assignmentId: id,
+      vehicleId: id,
+      /** After a change of crew: the vehicle that gets the trip back. Without it, the booking is Pending again. */
+      formerVehicleId: optional(id),
+      /** Takes that vehicle out of maintenance, where the change put it. */
+      backOnRoad: z.boolean('must be true or false').optional(),
+    }),
+  }),
   changeDrop: endpoint({
     ...onBooking,
     path: '/bookings/:id/change-drop',

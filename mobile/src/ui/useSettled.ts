@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const SETTLE_MS = 600;
 
-/** False for a moment after `showing` changes, so that a double tap on a rough road cannot press what comes next. */
+/** False for a moment after `showing` changes, so that a double tap, or one already on its way, cannot press what comes next. */
 export function useSettled(showing: string): boolean {
   const [settled, setSettled] = useState<string | null>(null);
   useEffect(() => {
