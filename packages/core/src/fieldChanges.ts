@@ -71,6 +71,9 @@ const FIELDS: Record<string, Wording> = {
   upiId: ['UPI ID'],
   citySpeedKmh: ['Usual speed'],
   targetMinutes: ['Response target'],
+  pickupMinutes: ['Minutes at each pickup'],
+  dropMinutes: ['Minutes at the drop'],
+  autoDispatch: ['Dispatch planned runs automatically'],
   retentionYears: ['Retention in years'],
 };
 

@@ -47,6 +47,9 @@ export const onPause = sql`(paused and status = 'pending')`;
 /** Neither paused nor waiting for the patient's word, so its time means what it says. */
 export const wanted = sql`not (paused or when_ready)`;
 
+/** In the day plan, on a vehicle. */
+export const pencilled = sql`(planned_vehicle_id is not null and status = 'pending' and not (paused or when_ready))`;
+
 /** A drop that the desk changed on the way, with what priced it. A phone with no signal may have ended the trip there. */
 export interface FormerDrop {
   stop: Stop;
@@ -89,6 +92,9 @@ export const bookings = pgTable(
     returnOf: uuid(),
     whenReady: boolean().notNull().default(false),
     paused: boolean().notNull().default(false),
+    /** Pencilled in the day plan, and by whom. It holds nothing, counts only while Pending, and ends at dispatch. */
+    plannedVehicleId: vehicleReference(),
+    plannedBy: userReference(),
 
     vehicleId: vehicleReference(),
     driverId: userReference(),
@@ -172,6 +178,9 @@ export const bookings = pgTable(
     index('bookings_by_series')
       .on(table.seriesId)
       .where(sql`${table.seriesId} is not null`),
+    index('bookings_pencilled')
+      .on(table.orgId, table.scheduledAt)
+      .where(pencilled),
     index('bookings_on_pause').on(table.scheduledAt).where(onPause),
     index('bookings_by_name').using('gin', table.patientName.op('gin_trgm_ops')),
   ],

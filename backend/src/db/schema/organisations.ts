@@ -1,5 +1,5 @@
 import type { Point } from '@ambufleet/core/geo';
-import { bigint, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 
 export const organisations = pgTable('organisations', {
@@ -13,6 +13,9 @@ export const organisations = pgTable('organisations', {
   upiId: text(),
   citySpeedKmh: integer().notNull().default(22),
   targetMinutes: integer().notNull().default(10),
+  pickupMinutes: integer().notNull().default(10),
+  dropMinutes: integer().notNull().default(10),
+  autoDispatch: boolean().notNull().default(false),
   retentionYears: integer().notNull().default(3),
   maxDiscountPercent: integer(),
   createdAt: instant().notNull(),

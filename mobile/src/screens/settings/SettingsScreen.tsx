@@ -1,3 +1,4 @@
+import { SwitchField } from '../../ui/SwitchField';
 import { organisationApi, settingsInput, type Organisation } from '@ambufleet/core/api/organisation';
 import { formatPhone } from '@ambufleet/core/phone';
 import { useEffect } from 'react';
@@ -102,6 +103,11 @@ export function SettingsScreen() {
             unit="minutes"
             hint="The demand map shows where no vehicle can arrive this soon."
           />
+        </Card>
+        <Card title="Day plan">
+          <NumberField control={control} name="pickupMinutes" label="Time at each pickup" unit="minutes" hint="A run takes its road time, and its time at the stops." />
+          <NumberField control={control} name="dropMinutes" label="Time at the drop" unit="minutes" />
+          <SwitchField control={control} name="autoDispatch" label="Dispatch planned runs automatically" hint="When it is time to leave, if the vehicle is free. Otherwise the run waits for the desk." />
         </Card>
         <Card title="Fares">
           <NumberField

@@ -16,6 +16,11 @@ export const organisation = z.object({
   upiId: z.string().nullable(),
   citySpeedKmh: z.number(),
   targetMinutes: z.number(),
+  /** The time that a run is expected to spend at each pickup, and at the drop. */
+  pickupMinutes: z.number(),
+  dropMinutes: z.number(),
+  /** A pencilled run is dispatched by itself when it is time to leave. */
+  autoDispatch: z.boolean(),
   retentionYears: z.number(),
   /** The most that a dispatcher may take off a fare; null is no limit. Only the desk is told. */
   maxDiscountPercent: z.number().nullable(),
@@ -48,6 +53,9 @@ export const settingsInput = setupInput
     upiId: optional(text(100).regex(/^[\w.-]{2,}@[a-z][a-z\d]+$/i, 'must look like name@bank')),
     citySpeedKmh: wholeNumber(5, 80),
     targetMinutes: wholeNumber(1, 120),
+    pickupMinutes: wholeNumber(1, 120),
+    dropMinutes: wholeNumber(1, 120),
+    autoDispatch: z.boolean('must be true or false'),
     retentionYears: wholeNumber(1, 30),
     maxDiscountPercent: optional(wholeNumber(0, 100)),
   })
