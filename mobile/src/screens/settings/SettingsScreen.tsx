@@ -1,4 +1,3 @@
-import { SwitchField } from '../../ui/SwitchField';
 import { organisationApi, settingsInput, type Organisation } from '@ambufleet/core/api/organisation';
 import { formatPhone } from '@ambufleet/core/phone';
 import { useEffect } from 'react';
@@ -10,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { Form, Refusal } from '../../ui/Form';
 import { NumberField } from '../../ui/NumberField';
 import { Screen } from '../../ui/Screen';
+import { SwitchField } from '../../ui/SwitchField';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
@@ -105,9 +105,20 @@ export function SettingsScreen() {
           />
         </Card>
         <Card title="Day plan">
-          <NumberField control={control} name="pickupMinutes" label="Time at each pickup" unit="minutes" hint="A run takes its road time, and its time at the stops." />
+          <NumberField
+            control={control}
+            name="pickupMinutes"
+            label="Time at each pickup"
+            unit="minutes"
+            hint="A run takes its road time, and its time at the stops."
+          />
           <NumberField control={control} name="dropMinutes" label="Time at the drop" unit="minutes" />
-          <SwitchField control={control} name="autoDispatch" label="Dispatch planned runs automatically" hint="When it is time to leave, if the vehicle is free. Otherwise the run waits for the desk." />
+          <SwitchField
+            control={control}
+            name="autoDispatch"
+            label="Dispatch planned runs automatically"
+            hint="When it is time to leave, if the vehicle is free. Otherwise the run waits for the desk."
+          />
         </Card>
         <Card title="Fares">
           <NumberField

@@ -8,7 +8,14 @@ import { PRIORITIES, VEHICLE_TYPES } from './vehicles';
 
 export const MOST_RUNS_SUGGESTED = 3000;
 
-export const PLAN_PROBLEMS = ['overlap', 'no_time', 'no_shift', 'wrong_type', 'equipment', 'maintenance'] as const;
+export const PLAN_PROBLEMS = [
+  'overlap',
+  'no_time',
+  'no_shift',
+  'wrong_type',
+  'equipment',
+  'maintenance',
+] as const;
 export type PlanProblem = (typeof PLAN_PROBLEMS)[number];
 
 const DATE_MESSAGE = 'must be a date such as 2027-01-31';
@@ -197,7 +204,13 @@ export const planApi = {
     access: DESK,
     params: byId,
     response: itemsOf(
-      z.object({ vehicleId: id, bookingId: id, number: z.string(), start: timestamp, lateMinutes: z.number() }),
+      z.object({
+        vehicleId: id,
+        bookingId: id,
+        number: z.string(),
+        start: timestamp,
+        lateMinutes: z.number(),
+      }),
     ),
   }),
   due: endpoint({
