@@ -19,6 +19,7 @@ interface OpenMap {
 
 const noRoads: Roads = {
   route: async (stops, citySpeedKmh) => estimateRoute(stops, citySpeedKmh, 'No map has been imported yet.'),
+  secondRoad: async () => null,
   matrix: async () => null,
   close: async () => {},
 };
@@ -85,6 +86,7 @@ export async function openMaps({ dataDir }: { dataDir: string }): Promise<Maps> 
       return info ? (JSON.parse(await readFile(info.namedFeaturesFile, 'utf8')) as NamedFeature[]) : [];
     },
     route: (...request) => latest().roads.route(...request),
+    secondRoad: (...request) => latest().roads.secondRoad(...request),
     matrix: (...request) => latest().roads.matrix(...request),
     tile: (address) => latest().tiles.tile(address),
     async close() {

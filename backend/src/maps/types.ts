@@ -1,5 +1,5 @@
 import type { ImportedMap, MapStatus } from '@ambufleet/core/api/maps';
-import type { Leg, Route } from '@ambufleet/core/api/routing';
+import type { Leg, RoadChoice, Route } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
 
 /** An OpenStreetMap object that has a name, with one representative position. */
@@ -33,7 +33,9 @@ export interface Maps {
   startImport(file: string, fileName: string): void;
   namedFeatures(): Promise<NamedFeature[]>;
   /** An `estimate` where the map cannot give a road. Throws RoutingUnavailable. */
-  route(stops: readonly Point[], citySpeedKmh: number): Promise<Route>;
+  route(stops: readonly Point[], citySpeedKmh: number, road?: RoadChoice | null): Promise<Route>;
+  /** A point on a clearly different road between two stops, if there is one. Throws RoutingUnavailable. */
+  secondRoad(from: Point, to: Point): Promise<RoadChoice['through'] | null>;
   /**
    * `[source][target]` by road: null for a pair that is unreachable or over `withinMinutes`, and null altogether
    * without a map. Unrounded, and blind to turn bans, so never for a fare. Throws RoutingUnavailable.

@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import type { Point } from '@ambufleet/core/geo';
 import { decodePolyline, encodePolyline } from '@ambufleet/core/polyline';
+import { fitRoad } from '@ambufleet/core/roadChoice';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { LRUCache } from 'lru-cache';
 import { openService } from '../../workers/service';
@@ -8,11 +9,11 @@ import type { StoredMap } from '../mapFolder';
 import { type Maps, RoutingUnavailable } from '../types';
 import { consecutivePairs, drivingKm, drivingMinutes, estimateRoute, measureLegs } from './estimate';
 import type { MatrixMethods } from './matrix.worker';
-import type { LegFailure, LegResult, RouterMethods } from './router.worker';
+import type { DrivenLeg, LegFailure, LegResult, RouterMethods } from './router.worker';
 import { MAX_SNAP_METRES } from './snap';
 import { routingProblem } from './valhalla';
 
-export type Roads = Pick<Maps, 'route' | 'matrix' | 'close'>;
+export type Roads = Pick<Maps, 'route' | 'secondRoad' | 'matrix' | 'close'>;
 
 /** One for each leg of the longest trip. */
 const ROUTING_THREADS = Math.min(4, availableParallelism());
@@ -74,7 +75,7 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
   }
 
   return {
-    async route(stops, citySpeedKmh) {
+    async route(stops, citySpeedKmh, chosen) {
       if (routingProblem) return estimateRoute(stops, citySpeedKmh, routingProblem);
       const outside = stops.findIndex(isOutside);
       if (outside >= 0)
@@ -84,12 +85,16 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
           `${stopName(outside, stops.length)} is outside the imported map.`,
         );
       const results = await Promise.all(consecutivePairs(stops).map(findLeg)).catch(unavailable);
-      const driven: Exclude<LegResult, { failure: LegFailure }>[] = [];
+      const driven: DrivenLeg[] = [];
       for (const [index, leg] of results.entries()) {
         if ('failure' in leg)
           return estimateRoute(stops, citySpeedKmh, explain(leg.failure, index, stops.length));
         driven.push(leg);
       }
+      const fit = fitRoad(chosen, stops);
+      const other =
+        fit && (await router.call('findLegThrough', driven[fit.leg]!, fit.road.through).catch(unavailable));
+      if (other) driven[fit.leg] = other;
       const measured = measureLegs(
         driven.map((leg) => leg.km),
         citySpeedKmh,
@@ -100,7 +105,14 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
         routePolyline: encodePolyline(driven.flatMap((leg) => decodePolyline(leg.polyline))),
         source: 'road',
         estimateReason: null,
+        ...(other && { road: fit.road }),
       };
+    },
+
+    async secondRoad(from, to) {
+      if (routingProblem || [from, to].some(isOutside)) return null;
+      const usual = await findLeg([from, to]).catch(unavailable);
+      return 'failure' in usual ? null : router.call('findSecondRoad', usual).catch(unavailable);
     },
 
     async matrix(sources, targets, citySpeedKmh, withinMinutes = Infinity) {

@@ -1,19 +1,22 @@
 import { readFileSync } from 'node:fs';
 import { deserialize } from 'node:v8';
-import type { Point } from '@ambufleet/core/geo';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { decodePolyline, encodePolyline } from '@ambufleet/core/polyline';
 import { Actor } from '@valhallajs/valhallajs';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
 import type { RoadGraph } from './roadGraph';
+import { isDetour, partingOf, type Through } from './secondRoad';
 import { createSnapper } from './snap';
-import { valhallaConfig } from './valhalla';
+import { COSTING, MAX_ALTERNATES, valhallaConfig } from './valhalla';
 
 export type LegFailure = 'start_off_road' | 'end_off_road' | 'no_road';
-export type LegResult = { km: number; polyline: string; hasToll: boolean } | { failure: LegFailure };
+export type DrivenLeg = { km: number; polyline: string; hasToll: boolean };
+export type LegResult = DrivenLeg | { failure: LegFailure };
 
 interface ValhallaAnswer {
   trip: { legs: [{ shape: string; summary: { length: number; has_toll: boolean } }] };
+  alternates?: ValhallaAnswer[];
 }
 
 /** Valhalla's codes for too far, not connected, no road near, and no path. */
@@ -25,26 +28,36 @@ const files = filesOf(process.argv[2]!);
 const snap = createSnapper(deserialize(readFileSync(files.roadGraph)) as RoadGraph);
 const valhalla = new Actor(valhallaConfig(files.valhalla));
 
-async function drive(ends: Point[]): Promise<LegResult | null> {
+/** The best road first, then any alternates; none where there is no way. */
+async function drive(places: Point[], alternates = 0): Promise<DrivenLeg[]> {
   try {
-    const locations = ends.map(({ lat, lon }) => ({ lat, lon, search_cutoff: 200 }));
-    const { trip } = (await valhalla.route({
-      locations,
-      costing: 'auto',
-      // With its usual ten minutes, Valhalla can settle for a long way round to a private road.
-      costing_options: { auto: { destination_only_penalty: 60 } },
+    const answer = (await valhalla.route({
+      locations: places,
+      ...COSTING,
+      alternates,
       directions_type: 'none',
     })) as ValhallaAnswer;
-    const [{ shape, summary }] = trip.legs;
-    return {
-      km: summary.length,
-      polyline: encodePolyline(decodePolyline(shape, 6)),
-      hasToll: summary.has_toll,
-    };
+    return [answer, ...(answer.alternates ?? [])].map(({ trip }) => {
+      const [{ shape, summary }] = trip.legs;
+      return {
+        km: summary.length,
+        polyline: encodePolyline(decodePolyline(shape, 6)),
+        hasToll: summary.has_toll,
+      };
+    });
   } catch (error) {
-    if (NO_ROUTE_CODES.includes((error as { code: number }).code)) return null;
+    if (NO_ROUTE_CODES.includes((error as { code: number }).code)) return [];
     throw error;
   }
+}
+
+function stopAt({ lat, lon }: Point) {
+  return { lat, lon, search_cutoff: 200 };
+}
+
+/** The radius takes in both sides of a divided road, and the heading chooses between them. */
+function passing(through: Through) {
+  return { ...stopAt(through), type: 'through', heading: through.heading, radius: 50 };
 }
 
 async function findLeg(from: Point, to: Point): Promise<LegResult> {
@@ -52,11 +65,36 @@ async function findLeg(from: Point, to: Point): Promise<LegResult> {
   if (!start) return { failure: 'start_off_road' };
   if (!end) return { failure: 'end_off_road' };
   for (const minKmh of SNAP_ATTEMPTS_KMH) {
-    const leg = await drive(minKmh ? [snap(from, minKmh) ?? start, snap(to, minKmh) ?? end] : [start, end]);
+    const ends = minKmh ? [snap(from, minKmh) ?? start, snap(to, minKmh) ?? end] : [start, end];
+    const [leg] = await drive(ends.map(stopAt));
     if (leg) return leg;
   }
   return { failure: 'no_road' };
 }
 
-export type RouterMethods = { findLeg: typeof findLeg };
-serve({ findLeg });
+function endsOf({ polyline }: DrivenLeg): [Point, Point] {
+  const line = decodePolyline(polyline);
+  return [stopAt(line[0]!), stopAt(line.at(-1)!)];
+}
+
+/** The same leg by way of `through`, unless that is a detour. */
+async function findLegThrough(usual: DrivenLeg, through: Through): Promise<DrivenLeg | null> {
+  const [start, end] = endsOf(usual);
+  // Spares a search across the whole map.
+  if (isDetour({ km: distanceKm(start, through) + distanceKm(through, end) }, usual)) return null;
+  const [leg] = await drive([start, passing(through), end]);
+  return leg && !isDetour(leg, usual) ? leg : null;
+}
+
+/** A point that takes the leg along a clearly different road. */
+async function findSecondRoad(usual: DrivenLeg): Promise<Through | null> {
+  for (const other of await drive(endsOf(usual), MAX_ALTERNATES)) {
+    const through = partingOf(other, usual);
+    if (through && (await findLegThrough(usual, through))) return through;
+  }
+  return null;
+}
+
+const methods = { findLeg, findLegThrough, findSecondRoad };
+export type RouterMethods = typeof methods;
+serve(methods);

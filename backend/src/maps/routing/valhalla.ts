@@ -9,6 +9,20 @@ export const routingProblem = existsSync(tileBuilder)
   ? null
   : `Road routing needs Linux (x64 or arm64) or a Mac with Apple silicon, and this server is ${process.platform} ${process.arch}.`;
 
+export const COSTING = {
+  costing: 'auto',
+  costing_options: {
+    auto: {
+      // With its usual ten minutes, Valhalla can settle for a long way round to a private road.
+      destination_only_penalty: 60,
+      // The patient pays by the km. Valhalla counts 16 m as a second, so at a half a further km must save a minute.
+      use_distance: 0.5,
+    },
+  },
+};
+
+export const MAX_ALTERNATES = 2;
+
 const COSTINGS =
   'auto bus taxi truck pedestrian bicycle motor_scooter motorcycle multimodal transit bikeshare';
 const costingLimits = {
@@ -104,7 +118,7 @@ export function valhallaConfig(tileDir: string, logging: 'std_out' | '' = ''): o
       max_reachability: 100,
       max_radius: 200,
       max_timedep_distance: 500_000,
-      max_alternates: 0,
+      max_alternates: MAX_ALTERNATES,
     },
   };
 }
