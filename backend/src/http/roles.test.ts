@@ -103,9 +103,11 @@ function roleTable(ids) {
 
     ...each('ADH', 'GET /places', 'GET /places/reverse', 'GET /places/hospitals'),
     'POST /route': ['ADH', trip],
+    'POST /route/choices': ['AD', trip],
     'POST /quotes': ['ADH', { ...trip, hospitalId: ids.hospitals }],
     'POST /quotes/shorter-order': ['ADH', { ...trip, hospitalId: ids.hospitals }],
     'POST /intake/patients': ['ADH', { phone: '9800000001' }],
+    'POST /intake/boarded-spots': ['ADH', { phone: '9800000001' }],
     'POST /intake/duplicates': ['ADH', { phone: '9800000001', pickups: JAIPUR_STOPS }],
     'POST /intake/vehicles': ['AD', { pickup: JAIPUR_STOPS[0] }],
 

@@ -14,6 +14,12 @@ export function distanceKm(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(northward ** 2 + narrowing * eastward ** 2)));
 }
 
+/** Whole degrees clockwise from north, for points that are not far apart. */
+export function headingOf(from: Point, to: Point): number {
+  const eastward = (to.lon - from.lon) * Math.cos(from.lat * RADIANS_PER_DEGREE);
+  return Math.round(Math.atan2(eastward, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
+}
+
 export function roundKm(km: number): number {
   return Math.round(km * 10) / 10;
 }

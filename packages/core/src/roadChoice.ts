@@ -26,6 +26,16 @@ export function fitRoad(
   return fits.filter(({ movedKm }) => movedKm <= reachKm).sort((a, b) => a.movedKm - b.movedKm)[0] ?? null;
 }
 
+/** Whether saving `chosen` for these stops would put a booking on another road than it has. */
+export function changesRoad(
+  booked: RoadChoice | null | undefined,
+  chosen: RoadChoice | null | undefined,
+  stops: readonly Point[],
+): boolean {
+  const [before, after] = [booked?.through, fitRoad(chosen, stops)?.road.through];
+  return before?.lat !== after?.lat || before?.lon !== after?.lon;
+}
+
 function nearestOn(line: readonly Point[], point: Point): number {
   const gaps = line.map((vertex) => distanceKm(vertex, point));
   return gaps.indexOf(gaps.reduce((least, gap) => Math.min(least, gap), Infinity));

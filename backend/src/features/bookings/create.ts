@@ -10,7 +10,7 @@ import { toMillis } from '@ambufleet/core/time';
 import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Actor, Call, Commit, Context } from '../../http/host';
-import { found, invalid } from '../../http/refusals';
+import { forbidden, found, invalid } from '../../http/refusals';
 import { readHospital } from '../hospitals/hospitals';
 import { takeNumber } from '../organisation/counters';
 import { customerOf } from '../quotes/pricing';
@@ -71,6 +71,7 @@ export async function createBookings(
   const { actor, now } = caller;
   expectTrip(input);
   if (series && input.priority === 'emergency') throw invalid('priority', 'cannot be emergency for a repeat');
+  if (input.road && actor.role === 'hospital') throw forbidden('Only a dispatcher may choose the road.');
   const hospitalId = await customerOf(db, actor, input);
   await expectOpenHospital(db, actor, hospitalId);
   const tariff = await readTariff(db, actor, hospitalId, input);
@@ -79,7 +80,7 @@ export async function createBookings(
   /** Routes once, and gives the trip for any time. */
   async function plan(leg: BookingInput) {
     const terms = chooseTerms(tariff, leg, leg);
-    const route = await routeTrip(maps, leg.stops, tariff.citySpeedKmh, leg.manualKm);
+    const route = await routeTrip(maps, leg.stops, tariff.citySpeedKmh, leg.manualKm, leg.road);
     return (scheduledAt: string) => ({
       ...quoteTrip(route, { ...terms, scheduledAt }),
       id: randomUUID(),

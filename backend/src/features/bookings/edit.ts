@@ -1,5 +1,6 @@
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
 import { editTerms } from '@ambufleet/core/priceTerms';
+import { changesRoad } from '@ambufleet/core/roadChoice';
 import type { Db } from '../../db/types';
 import type { BookingRecord, Call, Commit, Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
@@ -37,8 +38,9 @@ async function requote(
   const manualBefore = before.source === 'manual' ? before.routeKm : null;
   const typed = actor.role === 'hospital' ? undefined : body.manualKm;
   const manualKm = typed === undefined && !moved ? manualBefore : (typed ?? null);
-  const rerouted = moved || manualKm !== manualBefore;
   const stops = body.stops ?? before.stops;
+  const road = actor.role === 'hospital' || body.road === undefined ? before.road : body.road;
+  const rerouted = moved || manualKm !== manualBefore || changesRoad(before.road, road, stops);
   const vehicleType = body.vehicleType ?? before.vehicleType;
   const tariff = await readTariff(db, actor, hospitalId, body);
   const byCoordinator = actor.role === 'hospital';
@@ -48,7 +50,7 @@ async function requote(
   // A map may have come since the fare was left pending, or was agreed without a distance.
   const isMeasured = before.fareQuoted !== null && before.routeKm !== null && before.source !== 'estimate';
   const route =
-    isMeasured && !rerouted ? before : await routeTrip(maps, stops, tariff.citySpeedKmh, manualKm);
+    isMeasured && !rerouted ? before : await routeTrip(maps, stops, tariff.citySpeedKmh, manualKm, road);
   const scheduledAt = body.scheduledAt === undefined ? before.scheduledAt : (body.scheduledAt ?? now);
   const quote = quoteTrip(route, { ...terms, scheduledAt });
   if (!byCoordinator) expectAgreeable(actor, tariff, quote, before);

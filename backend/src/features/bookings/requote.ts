@@ -1,8 +1,9 @@
 import type { FarePreview } from '@ambufleet/core/api/mishaps';
-import type { Leg } from '@ambufleet/core/api/routing';
+import type { Leg, RoadChoice } from '@ambufleet/core/api/routing';
 import { computeFare } from '@ambufleet/core/fare';
-import { roundKm } from '@ambufleet/core/geo';
+import { roundKm, type Point } from '@ambufleet/core/geo';
 import { chooseTerms } from '@ambufleet/core/priceTerms';
+import { fitRoad, isPastThrough } from '@ambufleet/core/roadChoice';
 import type { BookingRecord, Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
 import { readTariff } from '../quotes/tariff';
@@ -19,6 +20,16 @@ function joinLegs(first: Leg, second: Leg): Leg {
   };
 }
 
+/** A chosen road to the drop now ends where the vehicle first turned, and counts only if it was driven that far. */
+function roadDriven(
+  { road, routePolyline, stops, diversions }: BookingRecord,
+  turn: Point | undefined,
+): RoadChoice | null {
+  const isCutShort = turn && !diversions && fitRoad(road, stops)?.leg === stops.length - 2;
+  if (!road || !routePolyline || !isCutShort) return road;
+  return isPastThrough(road, routePolyline, turn) ? { ...road, to: turn } : null;
+}
+
 /**
  * Routes and prices a stored booking on a course. The terms frozen on it stay, but for a fixed price whose route it has
  * left; only a booking without a rate card takes today's. `lastLegKm` runs to the drop from the last turn, or else
@@ -33,7 +44,7 @@ export async function requote(
   const tariff = await readTariff(db, booking, booking.hospitalId);
   const turns = diversions?.flatMap(({ turnedAt }) => turnedAt ?? []) ?? [];
   const points = [...stops.slice(0, -1), ...turns, ...stops.slice(-1)];
-  const routed = await routeTrip(maps, points, tariff.citySpeedKmh, manualKm);
+  const routed = await routeTrip(maps, points, tariff.citySpeedKmh, manualKm, roadDriven(booking, turns[0]));
   // Without every turn, the map's road is not the one that was driven.
   const isUnknown = !manualKm && turns.length < (diversions?.length ?? 0);
   const route = isUnknown ? { ...routed, routeKm: null, source: null } : routed;

@@ -1,14 +1,16 @@
 import type { Stop, StopInput } from '@ambufleet/core/api/bookingRecord';
+import type { RoadChoice } from '@ambufleet/core/api/routing';
 import { computeFare } from '@ambufleet/core/fare';
 import type { Point } from '@ambufleet/core/geo';
 import { formatRupees } from '@ambufleet/core/money';
 import type { PriceTerms } from '@ambufleet/core/priceTerms';
+import { fitRoad } from '@ambufleet/core/roadChoice';
 import { awaitsDrop } from '@ambufleet/core/stops';
 import type { BookingRecord } from '../../http/host';
 import { RoutingUnavailable, type Maps } from '../../maps/types';
 import { chooseDistance } from '../quotes/pricing';
 
-export type TripRoute = Pick<BookingRecord, 'routeKm' | 'source' | 'routePolyline' | 'onRoads' | 'legs'>;
+export type TripRoute = Pick<BookingRecord, 'routeKm' | 'source' | 'routePolyline' | 'onRoads' | 'legs' | 'road'>;
 export type TripQuote = TripRoute & PriceTerms & Pick<BookingRecord, 'scheduledAt' | 'fareQuoted'>;
 
 export function toStops(inputs: readonly StopInput[]): Stop[] {
@@ -43,10 +45,11 @@ export async function routeTrip(
   stops: readonly (Point & Partial<Pick<Stop, 'kind'>>)[],
   citySpeedKmh: number,
   manualKm: number | null | undefined,
+  road: RoadChoice | null | undefined,
 ): Promise<TripRoute> {
   if (awaitsDrop(stops))
-    return { routeKm: null, source: null, routePolyline: null, onRoads: false, legs: [] };
-  const route = await maps.route(stops, citySpeedKmh).catch((error: unknown) => {
+    return { routeKm: null, source: null, routePolyline: null, onRoads: false, legs: [], road: null };
+  const route = await maps.route(stops, citySpeedKmh, road).catch((error: unknown) => {
     if (error instanceof RoutingUnavailable) return null;
     throw error;
   });
@@ -55,15 +58,17 @@ export async function routeTrip(
     routePolyline: route?.routePolyline ?? null,
     onRoads: route?.source === 'road',
     legs: route?.legs ?? [],
+    // The choice outlives a failure, for when the trip is priced.
+    road: (route ?? fitRoad(road, stops))?.road ?? null,
   };
 }
 
 export function quoteTrip(
-  { routeKm, source, routePolyline, onRoads, legs }: TripRoute,
+  { routeKm, source, routePolyline, onRoads, legs, road }: TripRoute,
   { rateCard, extras, fixedPrice, agreedFare, scheduledAt }: PriceTerms & { scheduledAt: string },
 ): TripQuote {
   const terms = { routeKm, source, rateCard, extras, fixedPrice, agreedFare, scheduledAt };
-  return { ...terms, routePolyline, onRoads, legs, fareQuoted: computeFare(terms)?.fare ?? null };
+  return { ...terms, routePolyline, onRoads, legs, road, fareQuoted: computeFare(terms)?.fare ?? null };
 }
 
 /** How the audit trail writes a fare, which may be pending. */

@@ -3,6 +3,7 @@ import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { distanceKm } from '@ambufleet/core/geo';
 import type { Feature } from '../../http/host';
 import { freeVehiclesOf } from '../tracking/fleet/freeVehicles';
+import { findBoardedSpots } from './boardedSpots';
 import { findDuplicates } from './duplicates';
 import { findEarlierPatients } from './earlierPatients';
 
@@ -11,6 +12,10 @@ export const intakeRoutes: Feature = (host) => {
 
   host.route(intakeApi.patients, async ({ actor, body }) => ({
     items: await findEarlierPatients(db, actor, body.phone),
+  }));
+
+  host.route(intakeApi.boardedSpots, async ({ actor, body }) => ({
+    items: await findBoardedSpots(db, actor, body.phone),
   }));
 
   host.route(intakeApi.duplicates, async (call) => ({ items: await findDuplicates(db, call) }));

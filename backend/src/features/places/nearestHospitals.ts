@@ -1,9 +1,13 @@
 import type { NearHospital } from '@ambufleet/core/api/emergencies';
 import type { Place } from '@ambufleet/core/api/places';
 import { distanceKm, roundKm, type Point } from '@ambufleet/core/geo';
+import { hospitalStop } from '@ambufleet/core/hospitalStop';
+import { hospitals } from '../../db/schema/hospitals';
 import type { Actor, Context } from '../../http/host';
+import { visibleTo } from '../../http/scope';
 import { mayTakeEmergencies } from '../../maps/places/mapPlaces';
 import { timeDrives } from '../../maps/routing/roadTimes';
+import { hospitalTies } from '../hospitals/hospitals';
 import { readOrganisation } from '../organisation/organisation';
 import { ownPlacesOf } from './ownPlaces';
 
@@ -17,6 +21,9 @@ const HOSPITAL_WORDS =
   /hospital|medical college|trauma|chikitsalay|aspatal|अस्पताल|चिकित्सालय|\b(aiims|chc)\b/i;
 
 type Known = Place & { directions?: string | null };
+
+/** A saved gate has directions, so it stands even for a hospital with a pin. */
+const isSaved = ({ kind }: Place) => kind === 'saved';
 
 /** Where the organisation has its own pin for a hospital, that one stands for it. */
 function onePerGrounds(places: Known[]): Known[] {
@@ -33,8 +40,15 @@ export async function nearestHospitals(
   const ours = (await ownPlacesOf(db).shared(actor)).filter(
     ({ name }) => HOSPITAL_WORDS.test(name) && !/^near /i.test(name) && mayTakeEmergencies(name),
   );
+  const partners = await db
+    .select()
+    .from(hospitals)
+    .where(visibleTo(actor, hospitals, hospitalTies));
+  const pinned = partners
+    .flatMap((hospital) => hospitalStop(hospital) ?? [])
+    .filter(({ name }) => mayTakeEmergencies(name));
   const mapped = await places.hospitalsNear(from, 2 * MOST_TIMED);
-  const nearest = onePerGrounds([...ours, ...mapped])
+  const nearest = onePerGrounds([...ours.filter(isSaved), ...pinned, ...ours, ...mapped])
     .map((place) => ({ ...place, directions: place.directions ?? null, distanceKm: distanceKm(from, place) }))
     .filter((place) => place.distanceKm <= FURTHEST_KM)
     .sort((a, b) => a.distanceKm - b.distanceKm)

@@ -17,7 +17,7 @@ export const quotesRoutes: Feature = (host) => {
       const tariff = await readTariff(db, actor, await customerOf(db, actor, body), body);
       const chosen = chooseTerms(tariff, body, body);
       expectChosen(chosen, body);
-      const route = await maps.route(body.stops, tariff.citySpeedKmh);
+      const route = await maps.route(body.stops, tariff.citySpeedKmh, body.road);
       const distance = chooseDistance(route, body.manualKm);
       const terms = { ...chosen, ...distance, scheduledAt: body.scheduledAt ?? now };
       expectAgreeable(actor, tariff, { ...terms, legs: route.legs, onRoads: route.source === 'road' });

@@ -7,6 +7,7 @@ import type { Feature } from '../../http/host';
 import { readOrganisation } from '../organisation/organisation';
 import { customerOf } from '../quotes/pricing';
 import { readTariff } from '../quotes/tariff';
+import { findRoadChoices } from './roadChoices';
 import { findShorterOrder } from './shorterOrder';
 import { addTileRoute } from './tileRoute';
 import { addUploadRoute } from './uploadRoute';
@@ -20,6 +21,11 @@ export const routingRoutes: Feature = async (host) => {
     async ({ actor, body }) => maps.route(body.stops, (await readOrganisation(db, actor.orgId)).citySpeedKmh),
     { compress: false },
   );
+
+  host.route(routingApi.choices, async ({ actor, body }) => {
+    const { citySpeedKmh } = await readOrganisation(db, actor.orgId);
+    return { items: await findRoadChoices(host.context, body.stops, citySpeedKmh) };
+  });
 
   host.route(pickupOrderApi.suggest, async ({ actor, body, now }) => {
     const tariff = await readTariff(db, actor, await customerOf(db, actor, body), body);

@@ -1,5 +1,5 @@
 import type { RoadChoice } from '@ambufleet/core/api/routing';
-import { distanceKm, type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
+import { distanceKm, headingOf, type Point } from '@ambufleet/core/geo';
 import { decodePolyline } from '@ambufleet/core/polyline';
 import { consecutivePairs } from './estimate';
 
@@ -24,8 +24,7 @@ function sample({ km, polyline }: Driven): Through[] {
   let aheadKm = stepKm;
   for (const [from, to] of consecutivePairs(decodePolyline(polyline))) {
     const [length, north, east] = [distanceKm(from, to), to.lat - from.lat, to.lon - from.lon];
-    const angle = Math.atan2(east * Math.cos(from.lat * RADIANS_PER_DEGREE), north) / RADIANS_PER_DEGREE;
-    const heading = Math.round(angle + 360) % 360;
+    const heading = headingOf(from, to);
     for (; aheadKm < length; aheadKm += stepKm) {
       const share = aheadKm / length;
       samples.push({ lat: from.lat + share * north, lon: from.lon + share * east, heading });

@@ -8,7 +8,7 @@ import { fixedPrice } from './fixedPrices';
 import { needs, needsInput } from './needs';
 import { DISTANCE_SOURCES, fareLine, manualKm, priceChoices } from './quotes';
 import { rateCard } from './rateCards';
-import { leg, MAX_STOPS } from './routing';
+import { leg, MAX_STOPS, roadChoice } from './routing';
 import { PRIORITIES, VEHICLE_TYPES } from './vehicles';
 import { meter } from './waiting';
 
@@ -129,6 +129,8 @@ export const booking = z.object({
   routePolyline: z.string().nullable(),
   source: z.enum(DISTANCE_SOURCES).nullable(),
   legs: z.array(leg),
+  /** Set where the desk chose another road than the usual one. */
+  road: roadChoice.nullish(),
   /** These three are as they stood when the booking was priced. The card's `isDefault` says that nobody chose it. */
   rateCard: rateCard.nullable(),
   fixedPrice: fixedPrice.nullable(),
@@ -209,6 +211,7 @@ export const bookingInput = z.object({
   stops: stopsInput,
   scheduledAt: optional(instant),
   manualKm: optional(manualKm),
+  road: roadChoice.nullish(),
   ...priceChoices.shape,
 });
 export type BookingInput = z.output<typeof bookingInput>;

@@ -23,6 +23,16 @@ export const earlierPatient = booking
   .extend({ bookingId: id, trips: z.number() });
 export type EarlierPatient = z.output<typeof earlierPatient>;
 
+/** Where the vehicle stood as a patient boarded, with the address and directions of that pickup. */
+export const boardedSpot = point.extend({
+  address: z.string(),
+  directions: z.string().nullable(),
+  /** Where the booking had put it. */
+  bookedPin: point,
+  boardedAt: timestamp,
+});
+export type BoardedSpot = z.output<typeof boardedSpot>;
+
 export const likelyDuplicate = z.object({
   bookingId: id,
   number: z.string(),
@@ -53,6 +63,14 @@ export const intakeApi = {
     access: BOOKERS,
     body: z.object({ phone }),
     response: itemsOf(earlierPatient),
+  }),
+  boardedSpots: endpoint({
+    method: 'POST',
+    path: '/intake/boarded-spots',
+    summary: "Where a phone number's patients really boarded, if not at the booked pin; latest first",
+    access: BOOKERS,
+    body: z.object({ phone }),
+    response: itemsOf(boardedSpot),
   }),
   duplicates: endpoint({
     method: 'POST',

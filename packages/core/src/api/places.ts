@@ -80,6 +80,7 @@ export const savedPlace = point.extend({
   name: z.string(),
   /** The locality or street. */
   area: z.string().nullable(),
+  approximate: z.boolean(),
   directions: z.string().nullable(),
 });
 export type SavedPlace = z.output<typeof savedPlace>;
@@ -87,6 +88,7 @@ export type SavedPlace = z.output<typeof savedPlace>;
 export const savedPlaceInput = point.extend({
   name: requiredText(120),
   area: optional(text(170)),
+  approximate: z.boolean().optional(),
   directions: optional(text(500)),
 });
 

@@ -5,7 +5,7 @@ import { wantedExtras } from './extras';
 import { choice, id, instant, optional, paise } from './fields';
 import { fixedPrice } from './fixedPrices';
 import { kilometres, rateCard } from './rateCards';
-import { route, routeStops } from './routing';
+import { roadChoice, route, routeStops } from './routing';
 import { VEHICLE_TYPES } from './vehicles';
 
 export const DISTANCE_SOURCES = ['road', 'manual', 'estimate'] as const;
@@ -51,6 +51,8 @@ export const quoteInput = z.object({
   vehicleType: choice(VEHICLE_TYPES),
   hospitalId: optional(id),
   manualKm: optional(manualKm),
+  /** From `POST /route/choices`. It is passed over where it does not fit the stops. */
+  road: roadChoice.nullish(),
   /** Decides the night charge; now by default. */
   scheduledAt: optional(instant),
   ...priceChoices.shape,

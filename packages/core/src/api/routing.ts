@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { BOOKERS, endpoint } from './endpoint';
-import { point, text } from './fields';
+import { BOOKERS, DESK, endpoint } from './endpoint';
+import { itemsOf, point, text } from './fields';
 
 export const MAX_STOPS = 5;
 
@@ -53,5 +53,13 @@ export const routingApi = {
     access: BOOKERS,
     body: z.object({ stops: routeStops }),
     response: route,
+  }),
+  choices: endpoint({
+    method: 'POST',
+    path: '/route/choices',
+    summary: 'The usual road, then a clearly different one if there is any; quote or book with its `road`',
+    access: DESK,
+    body: z.object({ stops: routeStops }),
+    response: itemsOf(route),
   }),
 };

@@ -15,10 +15,10 @@ const FIX_WITHIN = 2 * MINUTE;
 
 /** The trip's former drops, once it gives up its present one. */
 export function withDropGivenUp(booking: BookingRecord, changedAt: string): FormerDrop[] | null {
-  const { diversions, routeKm, source, routePolyline, onRoads, legs, fixedPrice, agreedFare } = booking;
+  const { diversions, routeKm, source, routePolyline, onRoads, legs, road, fixedPrice, agreedFare } = booking;
   const stop = dropOf(booking.stops);
   if (!stop) return booking.formerDrops;
-  const priced = { diversions, routeKm, source, routePolyline, onRoads, legs, fixedPrice, agreedFare };
+  const priced = { diversions, routeKm, source, routePolyline, onRoads, legs, road, fixedPrice, agreedFare };
   return [...(booking.formerDrops ?? []), { stop, changedAt, ...priced }].slice(-FORMER_DROPS_KEPT);
 }
 
@@ -64,7 +64,7 @@ export async function undoUnseenDrops(
   if (!former) return {};
   const { tx, record, caller } = booking;
   const { orgId, id: bookingId, vehicleId, driverId } = record;
-  const quote = quoteTrip(former, { ...record, ...former });
+  const quote = quoteTrip({ road: null, ...former }, { ...record, ...former });
   const [from, to] = [record.fareQuoted, quote.fareQuoted].map(fareText);
   await booking.audit({ action: 'drop_restored', from, to });
   if (vehicleId) {

@@ -1,0 +1,31 @@
+import type { Point } from '@ambufleet/core/geo';
+import { installSketch } from './maps';
+
+const gap = (columns: number) => ' '.repeat(columns);
+const rows = (count: number) => Array<string>(count).fill('');
+
+/**
+ * From `p` to `d`: 22 km straight by `m`, or 22.9 km by `n` on a bypass that is a little quicker. `x` and `y` are two
+ * localities of one name, and `q` is 300 m along from `p`.
+ */
+export function installTwoRoads(dataDir: string): Promise<(name: string) => Point> {
+  const namesake = { name: 'Shastri Nagar', place: 'suburb' };
+  return installSketch(dataDir, {
+    drawing: [
+      `${gap(110)}n`,
+      ...rows(29),
+      `p${gap(2)}q${gap(6)}a${gap(29)}x${gap(69)}m${gap(19)}y${gap(79)}b${gap(9)}d`,
+    ].join('\n'),
+    ways: {
+      pqaxmybd: { highway: 'primary', maxspeed: '60' },
+      anb: { highway: 'primary', maxspeed: '64' },
+    },
+    nodes: {
+      p: { name: 'West Gate', place: 'suburb' },
+      n: { name: 'Uttarpur', place: 'suburb' },
+      d: { name: 'East End Hospital', amenity: 'hospital' },
+      x: namesake,
+      y: namesake,
+    },
+  });
+}
