@@ -7,8 +7,9 @@ import { arrowStep, inBrowser, type KeyPress } from './browserProps';
  */
 export function useChoiceList(label: string, count: number, subject: string, restingAt: number) {
   const id = useId();
-  const [moved, setMoved] = useState({ subject, to: restingAt });
-  const active = Math.min(moved.subject === subject ? moved.to : restingAt, count - 1);
+  const [moved, setMoved] = useState<{ subject: string; to: number } | null>(null);
+  if (moved && moved.subject !== subject) setMoved(null);
+  const active = Math.min(moved?.to ?? restingAt, count - 1);
 
   return {
     active,

@@ -96,6 +96,7 @@ export function CrewChange({
         <PlaceField
           control={control}
           name="handoverAt"
+          withDirections
           label={whereabouts?.place ? 'Another handover place (optional)' : 'Handover place'}
           hint={handoverAt ? undefined : 'It counts once you choose it from the list.'}
           near={whereabouts?.place ?? booking.stops[0]}

@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { directionsWith } from '../place/chosenPlace';
 import { PlaceField } from '../place/PlaceField';
 import type { CorrectionForm, Values } from './values';
 
@@ -50,6 +51,7 @@ export function StopRows({ form, booking }: { form: CorrectionForm; booking: Boo
                   name={`stops.${index}.place`}
                   label={label}
                   near={booking.stops[0]}
+ onFound={(found) => form.setValue(`stops.${index}.directions`, directionsWith(stops[index]?.directions, found))}
                 />
                 <TextField
                   control={control}

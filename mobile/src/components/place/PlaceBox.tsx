@@ -1,8 +1,9 @@
 import { MAX_SEARCH_LENGTH, type FoundPlace } from '@ambufleet/core/api/places';
 import type { Point } from '@ambufleet/core/geo';
 import Hospital from 'lucide-react-native/icons/hospital';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useNearestHospitals, usePlaceSearch, useUsualDrops } from '../../data/queries/places';
+import { useProfile } from '../../data/session/useProfile';
 import { inBrowser, KEEPS_KEYBOARD, type KeyPress } from '../../ui/browserProps';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -14,6 +15,8 @@ import { Text } from '../../ui/Text';
 import { useChoiceList } from '../../ui/useChoiceList';
 import { boxHolding, type BoxValue, type ChosenPlace } from './chosenPlace';
 import { PlaceChoice } from './PlaceChoice';
+import { PlaceQuestion } from './PlaceQuestion';
+import { describeFar } from './whereItLies';
 
 interface PlaceBoxProps extends Omit<InputProps, 'value' | 'onChange' | 'onKeyPress'> {
   label: string;
@@ -26,6 +29,8 @@ interface PlaceBoxProps extends Omit<InputProps, 'value' | 'onChange' | 'onKeyPr
   offersUsualDrops?: boolean;
   /** While it is empty, offers the hospitals nearest to here instead, if any is known. */
   hospitalsNear?: Point | null;
+  /** While it is empty, comes before the usual drops. */
+  offer?: FoundPlace | null;
   /** The user has finished with this box, though its `search` may still be under way. */
   onDone?: (search?: Promise<unknown>) => void;
   /** Sees each key first. */
@@ -40,6 +45,7 @@ export function PlaceBox({
   near = null,
   offersUsualDrops = false,
   hospitalsNear,
+  offer,
   onDone,
   onKeyPress,
   ...input
@@ -47,31 +53,49 @@ export function PlaceBox({
   const isBlank = text.trim() === '';
   const search = usePlaceSearch(place ? '' : text, near);
   const hospitals = useNearestHospitals(isBlank ? hospitalsNear : null);
-  const usual = useUsualDrops(offersUsualDrops && isBlank && hospitals.length === 0);
+  const usualDrops = useUsualDrops(offersUsualDrops && isBlank && hospitals.length === 0);
+  const usual =
+    offer && isBlank && hospitals.length === 0
+      ? [offer, ...usualDrops.filter(({ name }) => name !== offer.name)]
+      : usualDrops;
   const listed = isBlank ? hospitals : search.items;
   const choices = usual.length > 0 ? usual : listed;
-  const list = useChoiceList(`Places for ${label}`, choices.length, text, isBlank ? -1 : 0);
+  const restingAt = isBlank || listed[0]?.ambiguous ? -1 : 0;
+  const list = useChoiceList(`Places for ${label}`, choices.length, text, restingAt);
+  const { centre } = useProfile().organisation;
+  const [question, setQuestion] = useState<{ text: string; about?: FoundPlace } | null>(null);
+  if (question && (place || question.text !== text)) setQuestion(null);
 
   const latest = useRef({ text, onChange, lastPlace: place as ChosenPlace | null });
   useEffect(() => {
     latest.current = { text, onChange, lastPlace: place ?? latest.current.lastPlace };
   });
 
-  function choose(found: FoundPlace): void {
+  function take(found: FoundPlace): void {
     onChange(boxHolding(found), found);
     onDone?.();
+  }
+
+  function choose(found: FoundPlace | undefined): void {
+    if (found && !found.far) take(found);
+    else setQuestion({ text, about: found });
+  }
+
+  function fillBehind(best: FoundPlace | undefined): void {
+    if (!best || latest.current.text !== text) return;
+    if (best.ambiguous) setQuestion({ text });
+    else if (best.far) setQuestion({ text, about: best });
+    else latest.current.onChange(boxHolding(best), best);
   }
 
   function submit(): void {
     const highlighted = choices[list.active];
     if (place || (isBlank && !highlighted)) return onDone?.();
-    if (isBlank || search.isCurrent || list.active > 0) return highlighted && choose(highlighted);
-    // The typist is ahead of the list. Let them go on, and fill the box behind them.
-    const filled = search.fetchBest().then(
-      (best) => best && latest.current.text === text && latest.current.onChange(boxHolding(best), best),
-      // The same failure shows under the box, with Retry.
-      () => {},
-    );
+    if (isBlank || search.isCurrent) return choices.length > 0 ? choose(highlighted) : undefined;
+    // The arrows were moved in the list for earlier text, so neither that row nor the new first one is meant.
+    if (list.active !== restingAt) return setQuestion({ text });
+    // The typist is ahead of the list. Let them go on, and fill the box behind them. A failure shows under it.
+    const filled = search.fetchBest().then(fillBehind, () => {});
     onDone?.(filled);
   }
 
@@ -100,6 +124,12 @@ export function PlaceBox({
         {...list.boxProps}
         {...input}
       />
+      {question && <PlaceQuestion about={question.about} onConfirm={take} />}
+      {place?.far && (
+        <Text variant="caption" tone="amber">
+          {describeFar(place.far)}
+        </Text>
+      )}
       {search.notice && <Notice tone="amber" message={search.notice} />}
       {search.error && (
         <Notice
@@ -113,7 +143,9 @@ export function PlaceBox({
         <Card flush {...list.listProps}>
           {listed.map((found, index) => (
             <PlaceChoice
-              key={`${found.address} ${found.lat} ${found.lon} ${found.kind}`}
+              // Two results can be alike in every field, and a repeated key leaves its row behind.
+              key={index}
+              origin={near ?? centre}
               place={found}
               highlighted={index === list.active}
               onPress={() => choose(found)}
@@ -126,7 +158,7 @@ export function PlaceBox({
         <Row wrap gap="xs" {...list.listProps}>
           {usual.map((found, index) => (
             <Chip
-              key={`${found.address} ${found.lat}`}
+              key={index}
               icon={Hospital}
               label={found.name}
               {...(index === list.active && { selected: true, 'aria-checked': undefined })}

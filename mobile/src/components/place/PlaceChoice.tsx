@@ -1,5 +1,6 @@
 import type { NearHospital } from '@ambufleet/core/api/emergencies';
 import type { FoundPlace } from '@ambufleet/core/api/places';
+import type { Point } from '@ambufleet/core/geo';
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -15,6 +16,7 @@ import type { Tone } from '../../theme';
 import { ChoiceRow } from '../../ui/ChoiceRow';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { compassWord } from './whereItLies';
 
 const KINDS: Record<string, { word?: string; icon: LucideIcon; tone?: Tone }> = {
   hospital: { icon: Hospital, tone: 'red' },
@@ -30,12 +32,14 @@ const KINDS: Record<string, { word?: string; icon: LucideIcon; tone?: Tone }> = 
 
 interface PlaceChoiceProps {
   place: FoundPlace & Partial<NearHospital>;
+  /** What its distance is measured from. */
+  origin: Point | null;
   highlighted: boolean;
   onPress: () => void;
 }
 
-export function PlaceChoice({ place, ...rest }: PlaceChoiceProps) {
-  const { name, address, kind, approximate, distanceKm, roadKm, minutes } = place;
+export function PlaceChoice({ place, origin, ...rest }: PlaceChoiceProps) {
+  const { name, address, kind, approximate, ambiguous, far, distanceKm, roadKm, minutes } = place;
   const { word, icon, tone } = KINDS[kind] ?? { icon: MapPin };
   const area = address
     .split(', ')
@@ -47,7 +51,7 @@ export function PlaceChoice({ place, ...rest }: PlaceChoiceProps) {
       icon={icon}
       tone={tone}
       title={name}
-      detail={dotted(word, area)}
+      detail={dotted(word, area, !!far?.state && !area.includes(far.state) && far.state)}
       trailing={
         <Column gap="none" align="flex-end">
           {!!minutes && <Text variant="strong">{formatEta(minutes)}</Text>}
@@ -56,9 +60,10 @@ export function PlaceChoice({ place, ...rest }: PlaceChoiceProps) {
           ) : (
             !!distanceKm && <Text variant="caption">{formatKm(distanceKm)}</Text>
           )}
-          {approximate && (
+          {ambiguous && origin && <Text variant="strong">{compassWord(origin, place)}</Text>}
+          {(far || approximate) && (
             <Text variant="caption" tone="amber">
-              Approximate
+              {far ? 'Far away' : 'Approximate'}
             </Text>
           )}
         </Column>

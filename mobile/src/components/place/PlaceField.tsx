@@ -1,8 +1,11 @@
+import type { FoundPlace } from '@ambufleet/core/api/places';
 import type { Point } from '@ambufleet/core/geo';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type Bound } from '../../ui/Field';
-import type { ChosenPlace } from './chosenPlace';
+import { Input } from '../../ui/Input';
+import { Text } from '../../ui/Text';
+import { directionsWith, MAX_DIRECTIONS_LENGTH, type ChosenPlace } from './chosenPlace';
 import { PlaceBox } from './PlaceBox';
 
 type PlaceFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> & {
@@ -12,6 +15,10 @@ type PlaceFieldProps<Values extends FieldValues, Output> = Bound<Values, Output>
   autoFocus?: boolean;
   /** Blank is then allowed, so words that name no place yet are held in the form, for its rules to refuse. */
   optional?: boolean;
+  /** Adds a box for the driver's directions, which the form holds in the place. */
+  withDirections?: boolean;
+  /** For a form that holds the directions in a field of their own. */
+  onFound?: (found: FoundPlace) => void;
 };
 
 /** The place box as a form's field. The form holds `{address, lat, lon, approximate}`, or null until one is chosen. */
@@ -21,13 +28,15 @@ export function PlaceField<Values extends FieldValues, Output>({
   label,
   hint,
   optional,
+  withDirections,
+  onFound,
   ...box
 }: PlaceFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const place = (typeof value === 'object' ? value : null) as ChosenPlace | null;
+  const place = (typeof value === 'object' ? value : null) as (ChosenPlace & { directions?: string }) | null;
   const [typed, setTyped] = useState('');
   return (
     <Field label={label} hint={hint} error={error && 'Search for the place and choose it from the list.'}>
@@ -36,12 +45,28 @@ export function PlaceField<Values extends FieldValues, Output>({
         label={label}
         invalid={!!error}
         value={{ place, text: place?.address ?? typed }}
-        onChange={(next) => {
+        onChange={(next, found) => {
           setTyped(next.text);
-          onChange(next.place ?? ((optional && next.text.trim()) || null));
+          if (found && withDirections) onChange({ ...next.place, directions: directionsWith(null, found) });
+          else onChange(next.place ?? ((optional && next.text.trim()) || null));
+          if (found) onFound?.(found);
         }}
         {...box}
       />
+      {withDirections && place && (
+        <Input
+          aria-label={`Directions for ${label}`}
+          placeholder="Directions: gate, ward, floor"
+          value={place.directions ?? ''}
+          maxLength={MAX_DIRECTIONS_LENGTH}
+          onChangeText={(directions) => onChange({ ...place, directions })}
+        />
+      )}
+      {place?.approximate && (
+        <Text variant="caption" tone="amber">
+          Approximate: the middle of the area.
+        </Text>
+      )}
     </Field>
   );
 }

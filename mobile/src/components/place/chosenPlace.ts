@@ -1,8 +1,10 @@
+import type { FoundPlace } from '@ambufleet/core/api/places';
 import type { Point } from '@ambufleet/core/geo';
 
 export interface ChosenPlace extends Point {
   address: string;
   approximate: boolean;
+  far?: FoundPlace['far'];
 }
 
 /** A place box holds words until they are resolved to a place, and then that place's address. */
@@ -16,8 +18,23 @@ export function boxHolding({
   lat,
   lon,
   approximate = false,
-}: Point & { address: string; approximate?: boolean }): BoxValue {
-  return { text: address, place: { address, lat, lon, approximate } };
+  far,
+}: Point & { address: string } & Partial<ChosenPlace>): BoxValue {
+  return { text: address, place: { address, lat, lon, approximate, ...(far && { far }) } };
+}
+
+export const MAX_DIRECTIONS_LENGTH = 500;
+
+/** Puts `words` in front of the directions, unless those already say them. */
+export function withWords(directions: string | null | undefined, words: string | null | undefined): string {
+  const held = directions ?? '';
+  if (!words || `, ${held.trim().toLowerCase()},`.includes(`, ${words.toLowerCase()},`)) return held;
+  return (held.trim() ? `${words}, ${held}` : words).slice(0, MAX_DIRECTIONS_LENGTH);
+}
+
+/** The directions with what a result adds: the typed words that it does not account for, and a saved place's own. */
+export function directionsWith(directions: string | null | undefined, found: FoundPlace): string {
+  return withWords(withWords(directions, found.directions), found.leftover);
 }
 
 /** What a pin is called until its name arrives, and for good if none does. */

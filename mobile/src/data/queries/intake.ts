@@ -2,7 +2,9 @@ import type { Sent } from '@ambufleet/core/api/endpoint';
 import { intakeApi } from '@ambufleet/core/api/intake';
 import { pickupOrderApi } from '@ambufleet/core/api/pickupOrder';
 import { quotesApi } from '@ambufleet/core/api/quotes';
+import { routingApi } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
+import { MINUTE } from '@ambufleet/core/time';
 import { useMay } from '../session/useProfile';
 import { POLL, useRead } from './hooks';
 
@@ -11,6 +13,11 @@ type DuplicateInput = Sent<typeof intakeApi.duplicates>['body'];
 
 export function useEarlierPatients(phone: string | null) {
   const { data } = useRead(intakeApi.patients, { body: { phone: phone ?? '' } }, { enabled: !!phone });
+  return data?.items ?? [];
+}
+
+export function useBoardedSpots(phone: string | null) {
+  const { data } = useRead(intakeApi.boardedSpots, { body: { phone: phone ?? '' } }, { enabled: !!phone });
   return data?.items ?? [];
 }
 
@@ -31,6 +38,10 @@ export function useFreeVehicles(pickup: Point | null) {
 /** Each input has an answer of its own, so a late one can never stand in for a newer. */
 export function useQuote(body: QuoteInput, enabled: boolean) {
   return useRead(quotesApi.quote, { body }, { enabled, keepPrevious: enabled });
+}
+
+export function useRoadChoices(stops: Point[], enabled: boolean) {
+  return useRead(routingApi.choices, { body: { stops } }, { enabled, staleTime: MINUTE }).data?.items ?? [];
 }
 
 export function useShorterOrder({ stops, vehicleType, hospitalId }: QuoteInput, enabled: boolean) {

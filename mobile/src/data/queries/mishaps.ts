@@ -8,6 +8,8 @@ export function usePatientWhereabouts(id: string, enabled: boolean) {
 
 /** Polled, since the vehicle drives on while the dispatcher talks. */
 export function useDropPreview(id: string, body: DiversionInput | null) {
-  const input = { params: { id }, body: body as DiversionInput };
+  // Typing the directions asks for no new fare.
+  const priced = { ...body, drop: { ...body?.drop, directions: undefined } };
+  const input = { params: { id }, body: priced as DiversionInput };
   return useRead(mishapsApi.previewDrop, input, { enabled: body !== null, poll: POLL });
 }

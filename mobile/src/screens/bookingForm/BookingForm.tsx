@@ -20,6 +20,7 @@ import { FareCard } from './FareCard';
 import { AccountFields, PatientFields } from './PatientFields';
 import { SavedPlaceDialog } from './place/SavedPlaceDialog';
 import { PriceOptions } from './price/PriceOptions';
+import { RoadChoices } from './price/RoadChoices';
 import { SaveBar } from './SaveBar';
 import { labelOf } from './saving/changes';
 import { SavingNotice } from './saving/SavingNotice';
@@ -202,6 +203,7 @@ export function BookingForm({
                   </View>
                 )}
                 <Column gap="lg" onFocus={leaveStops}>
+                  <RoadChoices form={form} pricing={pricing} />
                   <VehicleTiles form={form} pricing={pricing} />
                   {!hasFareOnMap && fareCard}
                   <PriceOptions form={form} pricing={pricing} />

@@ -4,9 +4,10 @@ import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import { computeFare } from '@ambufleet/core/fare';
 import { estimateFare } from '@ambufleet/core/fareLimits';
 import { runsAlong } from '@ambufleet/core/priceTerms';
+import { fitRoad } from '@ambufleet/core/roadChoice';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useQuote, useShorterOrder } from '../../data/queries/intake';
+import { useQuote, useRoadChoices, useShorterOrder } from '../../data/queries/intake';
 import { useExtras } from '../../data/queries/prices';
 import { useProfile } from '../../data/session/useProfile';
 import { useNow } from '../../platform/clock';
@@ -35,8 +36,11 @@ export function usePricing(form: BookingFormState, booking: Booking | undefined,
   const isComplete = stops.length === inUse.length;
 
   const input = { stops, vehicleType, hospitalId };
-  const query = useQuote(input, isComplete);
+  const query = useQuote({ ...input, road: fitRoad(values.road, stops)?.road }, isComplete);
   const route = isComplete && !query.error ? query.data : undefined;
+  // Asked for after the quote, which it must not hold up.
+  const [usualRoad, secondRoad] = useRoadChoices(stops, isDesk && route?.source === 'road' && !query.isPlaceholderData);
+  const otherRoad = route?.road ? route : secondRoad;
   const extras = useExtras().data;
   const list = {
     rateCards: route?.rateCards ?? [],
@@ -103,6 +107,8 @@ export function usePricing(form: BookingFormState, booking: Booking | undefined,
     error: isComplete ? query.error : null,
     retry: query.refetch,
     shorterOrder,
+    /** The usual road and the other, where there is a choice. */
+    roads: route && usualRoad && otherRoad ? [usualRoad, otherRoad].map((each) => ({ ...each, isTaken: !each.road === !route.road, fare: terms.source === 'road' ? fareOver(each.routeKm) : 0 })) : [],
     /** May set a distance and agree a fare. */
     isDesk,
   };

@@ -2,6 +2,7 @@ import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import type { WHEN_READY } from '@ambufleet/core/api/bookings';
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import type { Need } from '@ambufleet/core/api/needs';
+import type { RoadChoice } from '@ambufleet/core/api/routing';
 import type { Priority, VehicleType } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import { chosenCardId } from '@ambufleet/core/priceTerms';
@@ -30,6 +31,8 @@ export interface FormValues {
   referralSource: string;
   stops: FormStop[];
   manualKm: number | null;
+  /** Null is the usual road. It counts only while it fits the stops. */
+  road: RoadChoice | null;
   /** Null is the default card. */
   rateCardId: string | null;
   fixedPriceId: string | null;
@@ -57,6 +60,7 @@ export function blankValues(hospitalId: string | null): FormValues {
       referralSource: '',
       stops: [blankStop(), blankStop()],
       manualKm: null,
+      road: null,
     },
     ...{ priority: 'routine', needs: [] },
     ...{ rateCardId: null, fixedPriceId: null, extras: [], agreedFare: null },
@@ -116,6 +120,7 @@ export function valuesOf(booking: Booking): FormValues {
     ...bookingAgain(booking),
     priority: booking.priority,
     manualKm: booking.source === 'manual' ? booking.routeKm : null,
+    road: booking.road ?? null,
     rateCardId: chosenCardId(booking),
     fixedPriceId: booking.fixedPrice?.id ?? null,
     extras: booking.extras

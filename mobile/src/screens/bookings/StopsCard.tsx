@@ -1,10 +1,12 @@
 import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
+import { fitRoad } from '@ambufleet/core/roadChoice';
 import { pickupsOf } from '@ambufleet/core/stops';
 import { MINUTE } from '@ambufleet/core/time';
 import { measureWait } from '@ambufleet/core/waiting';
 import { StyleSheet } from 'react-native';
 import { nameStop } from '../../components/bookings/wording';
 import { dotted, formatTime } from '../../text/format';
+import { nameRoad } from '../../text/road';
 import { color } from '../../theme';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stack';
@@ -21,6 +23,7 @@ function describeTimeAway(stop: Stop, { scheduledAt }: Booking): string | null {
 
 export function StopsCard({ booking }: { booking: Booking }) {
   const { stops, routeKm, source } = booking;
+  const chosen = fitRoad(booking.road, stops);
   return (
     <Card
       title="Stops"
@@ -52,6 +55,7 @@ export function StopsCard({ booking }: { booking: Booking }) {
                 nameStop(booking, stop),
                 stop.boards && pickupsOf(stops).length > 1 && 'patient boards',
                 stop.approximate && 'approximate pin',
+                chosen && stops[chosen.leg + 1] === stop && nameRoad(chosen.road),
                 stop.arrivedAt && `arrived ${formatTime(stop.arrivedAt)}`,
                 stop.leftAt && `left ${formatTime(stop.leftAt)}`,
                 describeTimeAway(stop, booking),

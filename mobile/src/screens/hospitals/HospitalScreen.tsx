@@ -10,7 +10,7 @@ import { StaffRoster } from '../../components/roster/StaffRoster';
 import { useHospitals } from '../../data/queries/hospitals';
 import { useMay } from '../../data/session/useProfile';
 import { go, useParams } from '../../navigation/go';
-import { countOf } from '../../text/format';
+import { countOf, dotted } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -25,12 +25,16 @@ import { StaffList } from './StaffList';
 const TAB_NAMES = { invoices: 'Invoices', staff: 'Staff', roster: 'Roster' };
 const TABS = { invoices: Account, staff: StaffList, roster: StaffRoster };
 
-function Billing({ hospital, onEdit }: { hospital: Hospital; onEdit?: (hospital: Hospital) => void }) {
+function Details({ hospital, onEdit }: { hospital: Hospital; onEdit?: (hospital: Hospital) => void }) {
   return (
-    <Card title="Billing">
-      <Fact label="Contact">{hospital.billingName ?? '—'}</Fact>
-      <Fact label="Phone">{formatPhone(hospital.billingPhone ?? '—')}</Fact>
-      <Fact label="Address">{hospital.billingAddress ?? '—'}</Fact>
+    <Card title="Details">
+      <Fact label="Also called">{hospital.otherNames.join(', ') || '—'}</Fact>
+      <Fact label="Pin">
+        {dotted(hospital.place?.address ?? 'None yet', hospital.place?.approximate && 'approximate')}
+      </Fact>
+      <Fact label="Billing contact">{hospital.billingName ?? '—'}</Fact>
+      <Fact label="Billing phone">{formatPhone(hospital.billingPhone ?? '—')}</Fact>
+      <Fact label="Billing address">{hospital.billingAddress ?? '—'}</Fact>
       <Fact label="Credit">{countOf(hospital.creditDays, 'day')}</Fact>
       <Row wrap>
         {onEdit && (
@@ -65,7 +69,7 @@ export function HospitalScreen() {
         {() =>
           hospital ? (
             <>
-              <Billing hospital={hospital} onEdit={editor.edit} />
+              <Details hospital={hospital} onEdit={editor.edit} />
               {keepsAccounts && (
                 <>
                   <Row>

@@ -1,14 +1,11 @@
 import { placeInput } from '@ambufleet/core/api/bookingRecord';
 import { savedPlaceInput, savedPlacesApi, type SavedPlace } from '@ambufleet/core/api/places';
-import type { Point } from '@ambufleet/core/geo';
-import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { unnamedPin, type ChosenPlace } from '../../../components/place/chosenPlace';
+import { directionsWith, unnamedPin, type ChosenPlace } from '../../../components/place/chosenPlace';
+import { PinMap } from '../../../components/place/PinMap';
 import { PlaceField } from '../../../components/place/PlaceField';
 import { useEdit } from '../../../components/records/useEdit';
 import { useWrite } from '../../../data/queries/hooks';
-import { MapCanvas } from '../../../map/MapCanvas';
-import { corner } from '../../../theme';
 import { Button } from '../../../ui/Button';
 import { confirm } from '../../../ui/confirm';
 import { FormDialog } from '../../../ui/FormDialog';
@@ -31,26 +28,14 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
   const form = useZodForm(schema, {
     name: saved?.name ?? start?.place.address.split(', ')[0] ?? '',
     directions: saved?.directions ?? start?.directions ?? '',
-    place: saved ? { ...unnamedPin(saved), ...(saved.area && { address: saved.area }) } : start?.place,
+    place: saved ? { ...unnamedPin(saved), approximate: saved.approximate, ...(saved.area && { address: saved.area }) } : start?.place,
   });
   const { control } = form;
-  const place: (Point & { address: string }) | null | undefined = useWatch({ control, name: 'place' });
-  const [pinnedAddress, setPinnedAddress] = useState<string>();
+  const place = useWatch({ control, name: 'place' });
   const create = useWrite(savedPlacesApi.create);
   const update = useWrite(savedPlacesApi.update);
   const edit = useEdit(saved);
   const remove = useWrite(savedPlacesApi.remove, { onSuccess: onClose, onError: toastError });
-  const stops = useMemo(
-    () => (place ? [{ ...place, id: 'place', kind: 'pickup' as const, number: 1, name: place.address }] : []),
-    [place],
-  );
-
-  /** Moving the pin to the very gate keeps the address that was searched for. */
-  function pin(point: Point): void {
-    const moved = { ...unnamedPin(point), ...(place && { address: place.address }) };
-    setPinnedAddress(moved.address);
-    form.setValue('place', moved, { shouldDirty: true, shouldValidate: true });
-  }
 
   async function askToDelete({ id, name }: SavedPlace): Promise<void> {
     const message = 'Bookings that used it keep their address.';
@@ -65,9 +50,9 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
       form={form}
       onClose={onClose}
       extraAction={saved && <Button kind="danger" label="Delete" onPress={() => askToDelete(saved)} />}
-      onSave={async ({ name, directions, place: { address, lat, lon } }) => {
+      onSave={async ({ name, directions, place: { address, lat, lon, approximate = false } }) => {
         const area = address.split(', ').filter((part) => !name.includes(part));
-        const values = { name, directions, lat, lon, area: area.join(', ').slice(0, MAX_AREA_LENGTH) };
+        const values = { name, directions, lat, lon, approximate, area: area.join(', ').slice(0, MAX_AREA_LENGTH) };
         await (saved
           ? edit.save(values, (body) => update.mutateAsync({ params: { id: saved.id }, body }))
           : create.mutateAsync({ body: values }));
@@ -75,19 +60,8 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
       }}
     >
       <TextField control={control} name="name" label="Name" placeholder="City Hospital, emergency gate" />
-      <PlaceField control={control} name="place" label="Where" hint="Then drag the pin to the very gate." />
-      <MapCanvas
-        label="Position of the place"
-        style={{ flex: 0, flexBasis: 200, borderRadius: corner.card }}
-        stops={stops}
-        camera={{
-          key: place?.address ?? '',
-          points: place?.address === pinnedAddress ? [] : stops,
-          maxZoom: 16,
-        }}
-        onPress={pin}
-        onStopMove={(_, point) => pin(point)}
-      />
+      <PlaceField control={control} name="place" label="Where" hint="Then drag the pin to the very gate." onFound={(found) => form.setValue('directions', directionsWith(form.getValues('directions'), found))} />
+      <PinMap place={place} onMove={(moved) => form.setValue('place', moved, { shouldDirty: true, shouldValidate: true })} />
       <TextField control={control} name="directions" label="Directions for the driver" />
     </FormDialog>
   );

@@ -36,7 +36,7 @@ export function SavedPlacesScreen() {
                   icon={Star}
                   tone="amber"
                   title={saved.name}
-                  detail={dotted(saved.area, saved.directions)}
+                  detail={dotted(saved.approximate && 'Approximate', saved.area, saved.directions)}
                   onPress={() => setOpen({ saved })}
                 />
               ))}

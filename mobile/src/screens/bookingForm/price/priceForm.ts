@@ -11,6 +11,7 @@ import {
   type PriceList,
   type PriceTerms,
 } from '@ambufleet/core/priceTerms';
+import { changesRoad } from '@ambufleet/core/roadChoice';
 import { toIso } from '@ambufleet/core/time';
 import { scheduledTime } from '../formSchema';
 import { isSame, positionsOf, stopsInUse, valuesOf, type FormValues } from '../values';
@@ -20,6 +21,7 @@ export const PRICED_FIELDS = [
   'vehicleType',
   'hospitalId',
   'manualKm',
+  'road',
   'when',
   'scheduledAt',
   'rateCardId',
@@ -51,7 +53,7 @@ export function termsOfForm(values: PricedValues, { list, route, booking, byCoor
     })),
   };
   const booked = booking && valuesOf(booking);
-  const rerouted = !booked || !isSame([stops, typedKm], [positionsOf(booked.stops), booked.manualKm]);
+  const rerouted = !booked || !isSame([stops, typedKm], [positionsOf(booked.stops), booked.manualKm]) || changesRoad(booked.road, values.road, stops);
 
   let distance: Pick<FareTerms, 'routeKm' | 'source'> = route ?? { routeKm: null, source: null };
   if (typedKm) distance = { routeKm: typedKm, source: 'manual' };

@@ -3,7 +3,9 @@ import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { roundKm } from '@ambufleet/core/geo';
 import { formatRupees } from '@ambufleet/core/money';
 import { normalisePhone } from '@ambufleet/core/phone';
+import { fitRoad } from '@ambufleet/core/roadChoice';
 import { formatDate, formatTime } from '../../../text/format';
+import { nameRoad } from '../../../text/road';
 import { returnAtOf, scheduledTime } from '../formSchema';
 import { isSame, positionsOf, type FormValues } from '../values';
 import { compareStops } from './stopChanges';
@@ -39,6 +41,14 @@ const PARTS: Record<Exclude<keyof FormValues, 'stops' | (typeof WITH_WHEN)[numbe
     label: 'Distance',
     stored: ({ manualKm }) => manualKm && roundKm(manualKm),
     describe: ({ manualKm }) => (manualKm ? `${manualKm} km` : 'from the map'),
+  },
+  road: {
+    label: 'Road',
+    stored({ road, stops }) {
+      const through = fitRoad(road, positionsOf(stops))?.road.through;
+      return [through?.lat, through?.lon];
+    },
+    describe: ({ road }) => nameRoad(road),
   },
   rateCardId: { label: 'Rate card', describe: ({ rateCardId }) => (rateCardId ? 'changed' : 'the default') },
   fixedPriceId: { label: 'Fixed price', describe: ({ fixedPriceId }) => (fixedPriceId ? 'used' : 'none') },

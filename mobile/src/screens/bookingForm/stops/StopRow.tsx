@@ -5,6 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { StyleSheet, type TextInput, type ViewProps } from 'react-native';
+import { MAX_DIRECTIONS_LENGTH } from '../../../components/place/chosenPlace';
 import { PlaceBox } from '../../../components/place/PlaceBox';
 import { useMay } from '../../../data/session/useProfile';
 import { dotted } from '../../../text/format';
@@ -17,6 +18,7 @@ import { Input } from '../../../ui/Input';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { boardingStop, stopLabel, type FormStop } from '../values';
+import { BoardedSpotOffer } from './BoardedSpotOffer';
 import { StopHandle } from './StopHandle';
 import type { Stops } from './useStops';
 
@@ -84,6 +86,7 @@ export function StopRow({
             label={label}
             value={stop}
             near={editor.stops.find((other) => other !== stop && other.place)?.place}
+            offer={editor.hospitalOffer}
             offersUsualDrops={isDrop}
             hospitalsNear={isEmergency && isDrop ? boardingStop(editor.stops)?.place : null}
             invalid={!!error}
@@ -116,7 +119,7 @@ export function StopRow({
               wantsWords ? 'Where exactly, in the caller’s words' : 'Directions: house, floor, lift'
             }
             value={directions}
-            maxLength={500}
+            maxLength={MAX_DIRECTIONS_LENGTH}
             onChangeText={(text) => editor.setDirections(key, text)}
             onSubmitEditing={() => onDone()}
             frameStyle={styles.directions}
@@ -140,6 +143,7 @@ export function StopRow({
             Approximate: the middle of the area. Drag the pin if you can.
           </Text>
         )}
+        {stop === boardingStop(editor.stops) && <BoardedSpotOffer editor={editor} stop={stop} />}
         {leg && (
           <Row gap="xs">
             <ArrowDown size={14} color={color.muted} />

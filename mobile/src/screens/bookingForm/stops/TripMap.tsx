@@ -16,7 +16,7 @@ interface TripMapProps {
 }
 
 /** The route with its numbered pins. A tap sets the stop in hand, and any pin can be dragged. */
-export function TripMap({ editor, pricing: { quote, isUpdating }, padding }: TripMapProps) {
+export function TripMap({ editor, pricing: { quote, isUpdating, roads }, padding }: TripMapProps) {
   const { stops, target } = editor;
   const targetKey = target?.key;
   const pins = useMemo(
@@ -40,12 +40,13 @@ export function TripMap({ editor, pricing: { quote, isUpdating }, padding }: Tri
     [stops, targetKey],
   );
   const [polyline, isEstimate] = [quote?.routePolyline, !!quote?.estimateReason];
+  const otherLine = roads.find(({ isTaken }) => !isTaken)?.routePolyline;
   const lines = useMemo(
     (): MapLine[] =>
       polyline
-        ? [{ id: 'route', kind: isEstimate ? 'estimate' : 'route', points: decodePolyline(polyline) }]
+        ? [{ id: 'route', kind: isEstimate ? 'estimate' : 'route', points: decodePolyline(polyline) }, ...(otherLine ? [{ id: 'other', kind: 'approach' as const, points: decodePolyline(otherLine) }] : [])]
         : [],
-    [polyline, isEstimate],
+    [polyline, isEstimate, otherLine],
   );
   const holdsStill = isUpdating || editor.wasPinned || (target && !target.place && target.text !== '');
   const hint = target

@@ -7,6 +7,7 @@ import type { TextInput } from 'react-native';
 import {
   boxHolding,
   unnamedPin,
+  withWords,
   type BoxValue,
   type ChosenPlace,
 } from '../../../components/place/chosenPlace';
@@ -23,6 +24,7 @@ import {
   type FormStop,
 } from '../values';
 import { directionsAt } from './directions';
+import { useKnownPlaces } from './useKnownPlaces';
 import { useTypedDistance } from './useTypedDistance';
 
 /** About the width of a large hospital's grounds. */
@@ -36,6 +38,7 @@ export function useStops(form: BookingFormState) {
   /** Where the stops were after the last change made on the map, which must not then move under the hand. */
   const [pinned, setPinned] = useState<Point[]>([]);
   const [starred, star] = useState<{ place: ChosenPlace; directions: string } | null>(null);
+  const known = useKnownPlaces(form);
   const moveTypedDistance = useTypedDistance(form);
   /** Where each address was first found, so that many small nudges add up to a move. */
   const namedAt = useRef(new Map<string, Point>());
@@ -110,6 +113,7 @@ export function useStops(form: BookingFormState) {
 
   const canAdd = stops.length < MAX_STOPS;
   return {
+    ...known,
     stops,
     canAdd,
     /** The stop that a tap on the map would set. */
@@ -137,10 +141,12 @@ export function useStops(form: BookingFormState) {
       const before = form.getValues('stops').find((stop) => stop.key === key);
       if (!before) return;
       const after = directionsAt(before, found, found.directions);
-      update(key, () => ({ ...value, ...after }));
+      // In an emergency the typing goes straight on in the directions.
+      const gap = found.leftover && !after.directions && form.getValues('priority') === 'emergency' ? ' ' : '';
+      update(key, () => ({ ...value, ...after, directions: withWords(after.directions, found.leftover) + gap }));
       if (!before.directions || before.directions === after.directions) return;
       const putBack = () =>
-        update(key, () => ({ directions: before.directions, directionsCameWith: undefined }));
+        update(key, () => ({ directions: withWords(before.directions, found.leftover), directionsCameWith: undefined }));
       toast('The directions for the earlier place were removed.', {
         action: { label: 'Put back', onPress: putBack },
       });

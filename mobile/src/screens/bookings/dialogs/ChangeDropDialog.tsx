@@ -89,7 +89,7 @@ export function ChangeDropDialog({ booking, onClose }: BookingDialogProps) {
       onSave={save}
       onClose={onClose}
     >
-      <PlaceField control={control} name="drop" label="New drop" near={stops.at(-1)} />
+      <PlaceField control={control} name="drop" label="New drop" withDirections near={stops.at(-1)} />
       {(turns || status === 'picked_up') && (
         <SelectField
           pills

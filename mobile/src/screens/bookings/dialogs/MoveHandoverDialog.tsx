@@ -1,6 +1,7 @@
 import { placeInput } from '@ambufleet/core/api/bookingRecord';
 import { mishapsApi } from '@ambufleet/core/api/mishaps';
 import { z } from 'zod';
+import { directionsWith } from '../../../components/place/chosenPlace';
 import { PlaceField } from '../../../components/place/PlaceField';
 import { useWrite } from '../../../data/queries/hooks';
 import { FormDialog } from '../../../ui/FormDialog';
@@ -25,7 +26,7 @@ export function MoveHandoverDialog({ booking: { id, handover, stops }, onClose }
       }
       onClose={onClose}
     >
-      <PlaceField control={form.control} name="place" label="Handover place" near={at ?? stops[0]} />
+      <PlaceField control={form.control} name="place" label="Handover place" near={at ?? stops[0]} onFound={(found) => form.setValue('directions', directionsWith(form.getValues('directions'), found))} />
       <TextField
         control={form.control}
         name="directions"

@@ -62,6 +62,7 @@ export function SetDropDialog({ booking, onClose }: BookingDialogProps) {
         near={from}
         hospitalsNear={from}
         offersUsualDrops
+        withDirections
       />
       {wanted && preview && <FareChange preview={preview} />}
       {wanted && !preview && !error && <Text tone="muted">Working out the fare…</Text>}
