@@ -1,5 +1,5 @@
 import type { RoadChoice } from '@ambufleet/core/api/routing';
-import { distanceKm, headingOf, type Point } from '@ambufleet/core/geo';
+import { distanceKm, headingOf } from '@ambufleet/core/geo';
 import { decodePolyline } from '@ambufleet/core/polyline';
 import { consecutivePairs } from './estimate';
 
