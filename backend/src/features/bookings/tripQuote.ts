@@ -10,7 +10,10 @@ import type { BookingRecord } from '../../http/host';
 import { RoutingUnavailable, type Maps } from '../../maps/types';
 import { chooseDistance } from '../quotes/pricing';
 
-export type TripRoute = Pick<BookingRecord, 'routeKm' | 'source' | 'routePolyline' | 'onRoads' | 'legs' | 'road'>;
+export type TripRoute = Pick<
+  BookingRecord,
+  'routeKm' | 'source' | 'routePolyline' | 'onRoads' | 'legs' | 'road'
+>;
 export type TripQuote = TripRoute & PriceTerms & Pick<BookingRecord, 'scheduledAt' | 'fareQuoted'>;
 
 export function toStops(inputs: readonly StopInput[]): Stop[] {

@@ -20,11 +20,26 @@ afterAll(() => world.close());
 
 // Each fix is seconds before boarding, metres from the pin, and speed. The drop is at 2 km.
 test.each([
-  ['a halt away from the pin', [[50, 410, 0], [5, 400, 0], [-20, 600, 30]], 400],
+  [
+    'a halt away from the pin',
+    [
+      [50, 410, 0],
+      [5, 400, 0],
+      [-20, 600, 30],
+    ],
+    400,
+  ],
   ['a tracker that slept once parked', [[200, 400, 0]], 400],
   ['a halt at the pin', [[5, 20, 0]], null],
   ['a code entered on the move', [[5, 400, 30]], null],
-  ['a code entered at a traffic light', [[40, 200, 30], [5, 400, 0]], null],
+  [
+    'a code entered at a traffic light',
+    [
+      [40, 200, 30],
+      [5, 400, 0],
+    ],
+    null,
+  ],
   ['a code entered at the drop', [[5, 1900, 0]], null],
   ['an old fix', [[600, 400, 0]], null],
   ['a fix that may have been made while driving', [[90, 400, null]], null],
@@ -32,12 +47,20 @@ test.each([
 ])('the boarded spot after %s', (_, seen, metres) => {
   const boarded = Date.UTC(2027, 0, 1);
   const stops = [{ ...HOME, boards: true, leftAt: toIso(boarded) }, northOf(HOME, 2000)];
-  const fixes = seen.map(([before, off, speedKmh]) => ({ ...northOf(HOME, off), at: boarded - before * SECOND, speedKmh }));
+  const fixes = seen.map(([before, off, speedKmh]) => ({
+    ...northOf(HOME, off),
+    at: boarded - before * SECOND,
+    speedKmh,
+  }));
   expect(spotOf(stops, fixes)?.lat ?? null).toBe(metres && northOf(HOME, metres).lat);
 });
 
 test('a boarded spot is offered to those who may see its booking, until that is anonymised', async () => {
-  const [ours, theirs, crew] = [await operator.addHospital(), await operator.addHospital(), await operator.addCrew()];
+  const [ours, theirs, crew] = [
+    await operator.addHospital(),
+    await operator.addHospital(),
+    await operator.addCrew(),
+  ];
   const booking = await operator.book({ hospitalId: ours.hospital.id });
   const post = async (member, step, body) =>
     expect((await member.send('POST', `/bookings/${booking.id}/${step}`, body)).status).toBeLessThan(300);

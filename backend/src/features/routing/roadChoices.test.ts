@@ -55,7 +55,11 @@ test.each([
 
 test('a series takes the road there and back', async () => {
   const first = world.clock.now() + HOUR;
-  const times = { scheduledAt: toIso(first), until: toIso(first + DAY + HOUR), weekdays: [0, 1, 2, 3, 4, 5, 6] };
+  const times = {
+    scheduledAt: toIso(first),
+    until: toIso(first + DAY + HOUR),
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+  };
   const body = { ...times, stops: stopsAt('pd'), vehicleType: 'BLS', road, returnAt: 'when_ready' };
   const { items } = await api(bookingsApi.createSeries, { body });
   expect(items.map(({ routeKm }) => routeKm)).toEqual([22.9, 22.9, 22.9, 22.9]);
@@ -66,7 +70,9 @@ test('a coordinator neither chooses a road nor undoes the choice', async () => {
   const trip = { stops: stopsAt('pd'), vehicleType: 'BLS', hospitalId: hospital.id, road };
   expect((await coordinator.send('POST', '/bookings', trip)).status).toBe(403);
   const { id } = await operator.book(trip);
-  expect((await coordinator.api(bookingsApi.update, { params: { id }, body: { road: null } })).road).toEqual(road);
+  expect((await coordinator.api(bookingsApi.update, { params: { id }, body: { road: null } })).road).toEqual(
+    road,
+  );
 });
 
 test('the geofence, a new price and a diversion all go by the chosen road', async () => {
@@ -75,13 +81,22 @@ test('the geofence, a new price and a diversion all go by the chosen road', asyn
   const params = { id };
   expect((await api(tripsApi.price, { params, body: {} })).routeKm).toBe(22.9);
 
-  for (const [name, alerts] of [['p', 0], ['n', 0], ['m', 1]]) {
+  for (const [name, alerts] of [
+    ['p', 0],
+    ['n', 0],
+    ['m', 1],
+  ]) {
     world.clock.advance(HOUR / 4);
-    await operator.visit(crew, [0, 30, 60, 90].map((metres) => northOf(at(name), metres)), { speedKmh: 20 });
+    await operator.visit(
+      crew,
+      [0, 30, 60, 90].map((metres) => northOf(at(name), metres)),
+      { speedKmh: 20 },
+    );
     expect(await operator.alertsOf(crew, 'route_deviation')).toHaveLength(alerts);
   }
 
   const drivenTo = async (name) =>
-    (await api(mishapsApi.previewDrop, { params, body: { drop: stopsAt('m')[0], turnedAt: at(name) } })).drivenKm;
+    (await api(mishapsApi.previewDrop, { params, body: { drop: stopsAt('m')[0], turnedAt: at(name) } }))
+      .drivenKm;
   expect([await drivenTo('a'), await drivenTo('b')]).toEqual([1, 21.9]);
 });

@@ -51,7 +51,12 @@ export function StopRows({ form, booking }: { form: CorrectionForm; booking: Boo
                   name={`stops.${index}.place`}
                   label={label}
                   near={booking.stops[0]}
- onFound={(found) => form.setValue(`stops.${index}.directions`, directionsWith(stops[index]?.directions, found))}
+                  onFound={(found) =>
+                    form.setValue(
+                      `stops.${index}.directions`,
+                      directionsWith(stops[index]?.directions, found),
+                    )
+                  }
                 />
                 <TextField
                   control={control}

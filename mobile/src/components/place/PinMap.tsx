@@ -28,7 +28,11 @@ export function PinMap({ place, onMove }: PinMapProps) {
       label="Position of the place"
       style={{ flex: 0, flexBasis: 200, borderRadius: corner.card }}
       stops={stops}
-      camera={{ key: place?.address ?? '', points: place?.address === pinnedAddress ? [] : stops, maxZoom: 16 }}
+      camera={{
+        key: place?.address ?? '',
+        points: place?.address === pinnedAddress ? [] : stops,
+        maxZoom: 16,
+      }}
       onPress={pin}
       onStopMove={(_, point) => pin(point)}
     />

@@ -39,7 +39,10 @@ export function usePricing(form: BookingFormState, booking: Booking | undefined,
   const query = useQuote({ ...input, road: fitRoad(values.road, stops)?.road }, isComplete);
   const route = isComplete && !query.error ? query.data : undefined;
   // Asked for after the quote, which it must not hold up.
-  const [usualRoad, secondRoad] = useRoadChoices(stops, isDesk && route?.source === 'road' && !query.isPlaceholderData);
+  const [usualRoad, secondRoad] = useRoadChoices(
+    stops,
+    isDesk && route?.source === 'road' && !query.isPlaceholderData,
+  );
   const otherRoad = route?.road ? route : secondRoad;
   const extras = useExtras().data;
   const list = {
@@ -108,7 +111,14 @@ export function usePricing(form: BookingFormState, booking: Booking | undefined,
     retry: query.refetch,
     shorterOrder,
     /** The usual road and the other, where there is a choice. */
-    roads: route && usualRoad && otherRoad ? [usualRoad, otherRoad].map((each) => ({ ...each, isTaken: !each.road === !route.road, fare: terms.source === 'road' ? fareOver(each.routeKm) : 0 })) : [],
+    roads:
+      route && usualRoad && otherRoad
+        ? [usualRoad, otherRoad].map((each) => ({
+            ...each,
+            isTaken: !each.road === !route.road,
+            fare: terms.source === 'road' ? fareOver(each.routeKm) : 0,
+          }))
+        : [],
     /** May set a distance and agree a fare. */
     isDesk,
   };

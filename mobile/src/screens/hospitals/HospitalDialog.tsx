@@ -42,9 +42,22 @@ export function HospitalDialog({ record, onClose }: EditorProps<Hospital>) {
       ifDeleted="Its past bookings and invoices stay."
     >
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
-      <TextField control={control} name="otherNames" label="Also called" hint="What callers say, with commas between: SMS, Bada Aspatal." />
-      <PlaceField optional control={control} name="place" label="Where" hint="With a pin, it comes first in a booking's search." />
-      {place && <PinMap place={place} onMove={(moved) => form.setValue('place', moved, { shouldDirty: true })} />}
+      <TextField
+        control={control}
+        name="otherNames"
+        label="Also called"
+        hint="What callers say, with commas between: SMS, Bada Aspatal."
+      />
+      <PlaceField
+        optional
+        control={control}
+        name="place"
+        label="Where"
+        hint="With a pin, it comes first in a booking's search."
+      />
+      {place && (
+        <PinMap place={place} onMove={(moved) => form.setValue('place', moved, { shouldDirty: true })} />
+      )}
       <TextField control={control} name="billingName" label="Billing contact" autoCapitalize="words" />
       <TextField control={control} name="billingPhone" label="Billing phone" inputMode="tel" />
       <TextField control={control} name="billingAddress" label="Billing address" />

@@ -28,7 +28,9 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
   const form = useZodForm(schema, {
     name: saved?.name ?? start?.place.address.split(', ')[0] ?? '',
     directions: saved?.directions ?? start?.directions ?? '',
-    place: saved ? { ...unnamedPin(saved), approximate: saved.approximate, ...(saved.area && { address: saved.area }) } : start?.place,
+    place: saved
+      ? { ...unnamedPin(saved), approximate: saved.approximate, ...(saved.area && { address: saved.area }) }
+      : start?.place,
   });
   const { control } = form;
   const place = useWatch({ control, name: 'place' });
@@ -52,7 +54,14 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
       extraAction={saved && <Button kind="danger" label="Delete" onPress={() => askToDelete(saved)} />}
       onSave={async ({ name, directions, place: { address, lat, lon, approximate = false } }) => {
         const area = address.split(', ').filter((part) => !name.includes(part));
-        const values = { name, directions, lat, lon, approximate, area: area.join(', ').slice(0, MAX_AREA_LENGTH) };
+        const values = {
+          name,
+          directions,
+          lat,
+          lon,
+          approximate,
+          area: area.join(', ').slice(0, MAX_AREA_LENGTH),
+        };
         await (saved
           ? edit.save(values, (body) => update.mutateAsync({ params: { id: saved.id }, body }))
           : create.mutateAsync({ body: values }));
@@ -60,8 +69,17 @@ export function SavedPlaceDialog({ saved, start, onClose }: SavedPlaceDialogProp
       }}
     >
       <TextField control={control} name="name" label="Name" placeholder="City Hospital, emergency gate" />
-      <PlaceField control={control} name="place" label="Where" hint="Then drag the pin to the very gate." onFound={(found) => form.setValue('directions', directionsWith(form.getValues('directions'), found))} />
-      <PinMap place={place} onMove={(moved) => form.setValue('place', moved, { shouldDirty: true, shouldValidate: true })} />
+      <PlaceField
+        control={control}
+        name="place"
+        label="Where"
+        hint="Then drag the pin to the very gate."
+        onFound={(found) => form.setValue('directions', directionsWith(form.getValues('directions'), found))}
+      />
+      <PinMap
+        place={place}
+        onMove={(moved) => form.setValue('place', moved, { shouldDirty: true, shouldValidate: true })}
+      />
       <TextField control={control} name="directions" label="Directions for the driver" />
     </FormDialog>
   );

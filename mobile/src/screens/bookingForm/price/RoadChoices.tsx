@@ -26,7 +26,11 @@ export function RoadChoices({ form, pricing: { roads } }: { form: BookingFormSta
             {nameRoad(route.road)}
           </Text>
           <Text variant="caption">
-            {dotted(`${route.routeKm} km`, route.fare > 0 && formatRupees(route.fare), hasToll(route) && 'toll')}
+            {dotted(
+              `${route.routeKm} km`,
+              route.fare > 0 && formatRupees(route.fare),
+              hasToll(route) && 'toll',
+            )}
           </Text>
         </Touchable>
       ))}

@@ -53,7 +53,10 @@ export function termsOfForm(values: PricedValues, { list, route, booking, byCoor
     })),
   };
   const booked = booking && valuesOf(booking);
-  const rerouted = !booked || !isSame([stops, typedKm], [positionsOf(booked.stops), booked.manualKm]) || changesRoad(booked.road, values.road, stops);
+  const rerouted =
+    !booked ||
+    !isSame([stops, typedKm], [positionsOf(booked.stops), booked.manualKm]) ||
+    changesRoad(booked.road, values.road, stops);
 
   let distance: Pick<FareTerms, 'routeKm' | 'source'> = route ?? { routeKm: null, source: null };
   if (typedKm) distance = { routeKm: typedKm, source: 'manual' };

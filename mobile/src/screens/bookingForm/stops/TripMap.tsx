@@ -44,7 +44,12 @@ export function TripMap({ editor, pricing: { quote, isUpdating, roads }, padding
   const lines = useMemo(
     (): MapLine[] =>
       polyline
-        ? [{ id: 'route', kind: isEstimate ? 'estimate' : 'route', points: decodePolyline(polyline) }, ...(otherLine ? [{ id: 'other', kind: 'approach' as const, points: decodePolyline(otherLine) }] : [])]
+        ? [
+            { id: 'route', kind: isEstimate ? 'estimate' : 'route', points: decodePolyline(polyline) },
+            ...(otherLine
+              ? [{ id: 'other', kind: 'approach' as const, points: decodePolyline(otherLine) }]
+              : []),
+          ]
         : [],
     [polyline, isEstimate, otherLine],
   );

@@ -142,11 +142,19 @@ export function useStops(form: BookingFormState) {
       if (!before) return;
       const after = directionsAt(before, found, found.directions);
       // In an emergency the typing goes straight on in the directions.
-      const gap = found.leftover && !after.directions && form.getValues('priority') === 'emergency' ? ' ' : '';
-      update(key, () => ({ ...value, ...after, directions: withWords(after.directions, found.leftover) + gap }));
+      const gap =
+        found.leftover && !after.directions && form.getValues('priority') === 'emergency' ? ' ' : '';
+      update(key, () => ({
+        ...value,
+        ...after,
+        directions: withWords(after.directions, found.leftover) + gap,
+      }));
       if (!before.directions || before.directions === after.directions) return;
       const putBack = () =>
-        update(key, () => ({ directions: withWords(before.directions, found.leftover), directionsCameWith: undefined }));
+        update(key, () => ({
+          directions: withWords(before.directions, found.leftover),
+          directionsCameWith: undefined,
+        }));
       toast('The directions for the earlier place were removed.', {
         action: { label: 'Put back', onPress: putBack },
       });

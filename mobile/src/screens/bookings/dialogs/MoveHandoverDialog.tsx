@@ -26,7 +26,13 @@ export function MoveHandoverDialog({ booking: { id, handover, stops }, onClose }
       }
       onClose={onClose}
     >
-      <PlaceField control={form.control} name="place" label="Handover place" near={at ?? stops[0]} onFound={(found) => form.setValue('directions', directionsWith(form.getValues('directions'), found))} />
+      <PlaceField
+        control={form.control}
+        name="place"
+        label="Handover place"
+        near={at ?? stops[0]}
+        onFound={(found) => form.setValue('directions', directionsWith(form.getValues('directions'), found))}
+      />
       <TextField
         control={form.control}
         name="directions"
