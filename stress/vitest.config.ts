@@ -1,11 +1,13 @@
 import { defineConfig } from 'vitest/config';
-import base from '../vitest.config.ts';
+import { globalSetup, settings } from '../vitest.config.ts';
 
 export default defineConfig(({ mode }) => ({
   test: {
-    ...base.test,
+    ...settings,
+    globalSetup,
+    execArgv: mode === 'short' ? settings.execArgv : [],
     include: ['stress/*.stress.ts'],
-    env: { ...base.test?.env, STRESS_SHORT: mode === 'short' ? 'yes' : '' },
+    env: { ...settings.env, STRESS_SHORT: mode === 'short' ? 'yes' : '' },
     reporters: ['verbose'],
     fileParallelism: false,
     testTimeout: (mode === 'short' ? 10 : 40) * 60_000,

@@ -1,3 +1,4 @@
+import { setFlagsFromString } from 'node:v8';
 import {
   test as base,
   expect,
@@ -5,6 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { SPARE_THE_OPTIMISER } from '../../backend/src/testing/nodeFlags';
 import { startWorld, type World, type WorldOptions } from '../../backend/src/testing/world';
 import { DESKTOP, signedInState, type Visitor } from './browser';
 
@@ -14,6 +16,8 @@ export { DESKTOP, PHONE, TABLET } from './browser';
 /** The browser logs a refused call, a missing script or a lost network by itself, and tests cause each on purpose. */
 const EXPECTED_NOISE =
   /^Failed to load resource: (net::ERR_|the server responded with a status of (4\d\d|503))|^Refused to execute script .*'application\/json'/;
+
+setFlagsFromString(SPARE_THE_OPTIMISER);
 
 let current: World | undefined;
 

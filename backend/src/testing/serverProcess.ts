@@ -6,6 +6,7 @@ import { organisationApi } from '@ambufleet/core/api/organisation';
 import { packageRoot } from '../paths';
 import { connect, type Member } from './client';
 import { makeTempDir, removeDir, seedEmbeddedDatabase } from './database';
+import { inheritedFlags } from './nodeFlags';
 
 export const OWNER_PHONE = '+919800000001';
 
@@ -31,7 +32,7 @@ export function runCommand(
   return new Promise((resolve) => {
     const child = execFile(
       process.execPath,
-      [command, ...args],
+      [...inheritedFlags, command, ...args],
       { env: environment(env) },
       (_, stdout, stderr) => resolve({ status: child.exitCode ?? 1, stdout, stderr }),
     );
@@ -53,7 +54,7 @@ export function startCommand(
   args: string[],
   { env, command = builtCommand }: CommandOptions = {},
 ): RunningCommand {
-  const child = spawn(process.execPath, [command, ...args], {
+  const child = spawn(process.execPath, [...inheritedFlags, command, ...args], {
     env: environment(env),
     stdio: ['ignore', 'pipe', 'pipe'],
   });
