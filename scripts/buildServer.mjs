@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { bundleFamilyPage } from './buildFamilyPage.mjs';
 import { root } from './shell.mjs';
 
 const source = path.join(root, 'backend', 'src');
@@ -15,7 +16,18 @@ function writeIfChanged({ path: file, contents }) {
   fs.renameSync(`${file}.${process.pid}`, file);
 }
 
-/** Bundles the command and every `*.worker.ts` into dist/. Core is bundled in; other packages stay outside. */
+/** Writes a build, removes what is left of earlier ones among the names that match `ours`, and gives the new names. */
+function replaceBuild(folder, files, ours) {
+  fs.mkdirSync(folder, { recursive: true });
+  files.forEach(writeIfChanged);
+  const built = new Set(files.map((file) => path.basename(file.path)));
+  for (const name of fs.readdirSync(folder)) {
+    if (ours.test(name) && !built.has(name)) fs.rmSync(path.join(folder, name), { force: true });
+  }
+  return built;
+}
+
+/** Bundles the command, the family's page and every `*.worker.ts` into dist/. Core is bundled in; other packages stay outside. */
 export default async function buildServer() {
   const entries = fs
     .readdirSync(source, { recursive: true })
@@ -34,12 +46,9 @@ export default async function buildServer() {
     packages: 'external',
     alias: { '@ambufleet/core': path.join(root, 'packages', 'core', 'src') },
   });
-  fs.mkdirSync(outdir, { recursive: true });
-  outputFiles.forEach(writeIfChanged);
-  const built = new Set(outputFiles.map((file) => path.basename(file.path)));
-  for (const name of fs.readdirSync(outdir)) {
-    if (name.endsWith('.js') && !built.has(name)) fs.rmSync(path.join(outdir, name), { force: true });
-  }
+  const built = replaceBuild(outdir, outputFiles, /\.js$/);
+  const pageDir = path.join(outdir, 'family');
+  replaceBuild(pageDir, await bundleFamilyPage(pageDir), /\.(js|css|gz)$/);
   // Indexing the bundled places takes seconds, which no start should wait for.
   if (built.has('placeIndex.worker.js'))
     execFileSync(process.execPath, [path.join(outdir, 'placeIndex.worker.js')]);

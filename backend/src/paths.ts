@@ -7,6 +7,7 @@ const requireHere = createRequire(import.meta.url);
 export const packageRoot = path.dirname(requireHere.resolve('ambufleet/package.json'));
 export const { version } = requireHere('ambufleet/package.json') as { version: string };
 export const webBuildDir = path.join(packageRoot, 'dist', 'web');
+export const familyPageDir = path.join(packageRoot, 'dist', 'family');
 
 /** The build bundles every `NAME.worker.ts` to this file, for a worker thread or a child process. */
 export function workerFile(name: string): string {

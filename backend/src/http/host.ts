@@ -33,6 +33,8 @@ export interface BookingChange {
   /** Null when the booking is new. */
   before: BookingRecord | null;
   after: BookingRecord;
+  /** The family's link that a new booking's form had already made. */
+  linkId?: string | null;
 }
 
 /** Runs in the transaction of every write to a booking. */

@@ -10,6 +10,10 @@ export const MESSAGES = {
     wording: 'Ambufleet trip {booking} is waiting for you. Accept it in the app, or call the desk.',
     sample: { booking: 'B-000000' },
   },
+  family_link: {
+    wording: '{operator}: follow your ambulance, or send us your location: {link}',
+    sample: { operator: 'Ambufleet', link: 'https://example.org/t?k=0' },
+  },
 } satisfies Record<SmsKind, { wording: string; sample: Record<string, string> }>;
 
 export type ValuesOf<Kind extends SmsKind> = (typeof MESSAGES)[Kind]['sample'];

@@ -18,6 +18,8 @@ export const organisations = pgTable('organisations', {
   autoDispatch: boolean().notNull().default(false),
   retentionYears: integer().notNull().default(3),
   maxDiscountPercent: integer(),
+  publicAddress: text(),
+  textsLinks: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });
 

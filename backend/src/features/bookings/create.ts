@@ -64,7 +64,7 @@ export async function createBookings(
   context: Context,
   caller: Caller,
   commit: Commit,
-  input: BookingInput,
+  input: BookingInput & { linkId?: string | null },
   series?: Series,
 ): Promise<string> {
   const { db, maps, secret } = context;
@@ -127,7 +127,7 @@ export async function createBookings(
     const created = await tx.insert(bookings).values(rows).returning();
     for (const record of created) {
       const booking = new LockedBooking(context, tx, caller, record);
-      await booking.announce(null, { action: 'created', to: 'pending' });
+      await booking.announce(null, { action: 'created', to: 'pending' }, input.linkId);
       await tellDeskOfEmergency(booking);
     }
     return seriesId ?? found(created, 'booking').id;

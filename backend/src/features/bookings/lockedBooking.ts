@@ -55,13 +55,13 @@ export class LockedBooking {
   }
 
   /** Audits what was just stored, a typed distance and an agreed fare included, and tells the listeners. `before` is null for a new booking. */
-  async announce(before: BookingRecord | null, event: Event): Promise<void> {
+  async announce(before: BookingRecord | null, event: Event, linkId?: string | null): Promise<void> {
     const { context, tx, record: after } = this;
     await this.audit(event);
     if (after.source === 'manual' && (before?.source !== 'manual' || before.routeKm !== after.routeKm))
       await this.audit({ action: 'distance_set', to: `${after.routeKm} km` });
     if (after.agreedFare !== (before?.agreedFare ?? null)) await this.audit(agreementOf(after));
-    for (const listener of context.bookingListeners) await listener({ context, tx, before, after });
+    for (const listener of context.bookingListeners) await listener({ context, tx, before, after, linkId });
   }
 
   async move(to: BookingStatus, fields: Partial<BookingRecord>, event: Event): Promise<void> {

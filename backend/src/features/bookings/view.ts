@@ -6,6 +6,7 @@ import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
 import { openHandover } from '@ambufleet/core/handover';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
+import { familyLinks } from '../../db/schema/familyLinks';
 import { hospitals } from '../../db/schema/hospitals';
 import { users } from '../../db/schema/users';
 import { vehicles } from '../../db/schema/vehicles';
@@ -30,6 +31,8 @@ export const NO_PATIENT_DATA = {
   formerDrops: null,
 } satisfies Partial<BookingRecord>;
 
+const NO_LINK = { trackingToken: null, callerLocation: null, linkSms: null };
+
 type RelievedCrew = Pick<NonNullable<Booking['handover']>, 'regNumber' | 'driverName' | 'driverPhone'>;
 
 const relievedCrew = sql<RelievedCrew | null>`case when ${bookings.handover} is not null then (
@@ -50,8 +53,12 @@ export function selectBookings(db: Db) {
       relievedCrew,
       driverName: users.name,
       driverPhone: users.phone,
+      trackingToken: familyLinks.trackingToken,
+      callerLocation: familyLinks.callerLocation,
+      linkSms: familyLinks.linkSms,
     })
     .from(bookings)
+    .leftJoin(familyLinks, eq(familyLinks.bookingId, bookings.id))
     .leftJoin(hospitals, eq(hospitals.id, bookings.hospitalId))
     .leftJoin(vehicles, eq(vehicles.id, bookings.vehicleId))
     .leftJoin(users, eq(users.id, bookings.driverId));
@@ -80,6 +87,7 @@ export function presentBooking(actor: Actor, row: BookingWithNames): Booking {
   const lacks = row.carries && isActive(row.status) ? lacking(row.needs, row.carries) : [];
   const booking = {
     ...row,
+    ...((actor.role === 'driver' || !isTheirs(actor, row)) && NO_LINK),
     lacks,
     handover: handoverOf(row),
     rateCard: cardShownTo(actor, row),

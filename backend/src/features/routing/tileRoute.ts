@@ -1,16 +1,33 @@
 import { BASE_MAP } from '@ambufleet/core/api/maps';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Host } from '../../http/host';
-import type { TileAddress } from '../../maps/types';
+import type { Maps, TileAddress } from '../../maps/types';
 
 const position = z.coerce.number().int().min(0);
-const tileAddress = z
+export const tileAddress = z
   .object({ z: position.max(BASE_MAP.maxZoom), x: position, y: position })
   .refine(({ z, x, y }) => Math.max(x, y) < 2 ** z);
 
+export const TILE_PATH = BASE_MAP.path.replace(/\{(\w)\}/g, ':$1');
+
+export interface TileQuery {
+  v?: string;
+}
+
+export async function sendTile(maps: Maps, request: { params: TileAddress; query: TileQuery }, reply: FastifyReply) {
+  const { z, x, y } = request.params;
+      // A tile is kept only under the name of the map that it was cut from.
+      const isOfNamedMap = request.query.v === (maps.current()?.id ?? 'none');
+      const tile = await maps.tile({ z, x, y });
+      if (isOfNamedMap) void reply.header('cache-control', 'private, max-age=604800');
+      if (!tile) return reply.code(204).send();
+      return reply.type('application/vnd.mapbox-vector-tile').header('content-encoding', 'gzip').send(tile);
+}
+
 export function addTileRoute({ app, context: { maps } }: Host): void {
-  app.get<{ Params: TileAddress; Querystring: { v?: string } }>(
-    BASE_MAP.path.replace(/\{(\w)\}/g, ':$1'),
+  app.get<{ Params: TileAddress; Querystring: TileQuery }>(
+    TILE_PATH,
     {
       config: { access: 'session' },
       schema: {
@@ -21,13 +38,6 @@ export function addTileRoute({ app, context: { maps } }: Host): void {
         params: tileAddress,
       },
     },
-    async (request, reply) => {
-      // A tile is kept only under the name of the map that it was cut from.
-      const isOfNamedMap = request.query.v === (maps.current()?.id ?? 'none');
-      const tile = await maps.tile(request.params);
-      if (isOfNamedMap) void reply.header('cache-control', 'private, max-age=604800');
-      if (!tile) return reply.code(204).send();
-      return reply.type('application/vnd.mapbox-vector-tile').header('content-encoding', 'gzip').send(tile);
-    },
+    (request, reply) => sendTile(maps, request, reply),
   );
 }

@@ -181,6 +181,8 @@ export const en = {
       'Their name, phone and addresses go, from the receipt too, once this trip is completed or cancelled and any refund is paid.',
   },
   stop: {
+    via: 'Go via {{name}}',
+    otherRoad: 'The office chose another road. Follow Navigate.',
     pickup: 'Pickup',
     pickupOf: 'Pickup {{seq, number}} of {{total, number}}',
     drop: 'Drop',
@@ -470,6 +472,7 @@ export const en = {
     standby: 'Move to standby: {{place}}',
     declined: 'A driver declined a trip',
     emergency: 'A hospital has booked an emergency',
+    caller_location: 'The caller has sent a location',
     alert: 'New alert',
     money_owed: 'Money to collect: {{amount}} for {{number}}',
     money_held: 'Already paid to another driver: {{amount}} for {{number}}',

@@ -176,6 +176,8 @@ export const hi: Catalogue = {
     erasureNote: 'ट्रिप पूरी या रद्द होते ही उनका नाम, फ़ोन और पते मिट जाएँगे, रसीद से भी। पैसे लौटाने हों तो उसके बाद।',
   },
   stop: {
+    via: '{{name}} होकर जाएँ',
+    otherRoad: 'ऑफ़िस ने दूसरा रास्ता चुना है। मैप के रास्ते से जाएँ।',
     pickup: 'पिकअप',
     pickupOf: 'पिकअप {{seq, number}} (कुल {{total, number}})',
     drop: 'ड्रॉप',
@@ -468,6 +470,7 @@ export const hi: Catalogue = {
     standby: 'यहाँ जाकर खड़े रहें: {{place}}',
     declined: 'एक ड्राइवर ने ट्रिप से मना किया',
     emergency: 'एक अस्पताल ने इमरजेंसी बुक की है',
+    caller_location: 'कॉल करने वाले ने लोकेशन भेजी है',
     alert: 'नया अलर्ट',
     money_owed: '{{number}} के {{amount}} लेने हैं',
     money_held: '{{number}} के {{amount}} दूसरे ड्राइवर को मिल चुके हैं',

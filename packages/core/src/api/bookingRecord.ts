@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
 import { dropOf } from '../stops';
+import { linkFields } from './callerLocation';
 import { cost } from './costs';
 import { bookedExtra } from './extras';
 import { choice, id, instant, optional, phone, point, requiredText, text, timestamp } from './fields';
@@ -124,6 +125,7 @@ export const booking = z.object({
   /** On a single booking, until pickup, and never for a driver. */
   code: z.string().optional(),
   codeAttempts: z.number(),
+  ...linkFields.partial().shape,
 
   routeKm: z.number().nullable(),
   routePolyline: z.string().nullable(),

@@ -44,6 +44,11 @@ export const auditEntry = z.object({
 });
 export type AuditEntry = z.output<typeof auditEntry>;
 
+const newBooking = bookingInput.extend({
+  /** A family's link that was made before the booking, and goes on to follow it. */
+  linkId: optional(id),
+});
+
 const one = { path: '/bookings/:id', params: byId, response: booking };
 
 export const bookingsApi = {
@@ -53,7 +58,7 @@ export const bookingsApi = {
     summary: 'Book a trip; the answer holds the patient code',
     access: BOOKERS,
     status: 201,
-    body: bookingInput.extend({
+    body: newBooking.extend({
       /** For the desk: assigns the nearest free vehicle in the same step. With none, the booking stays Pending. */
       sendNearest: z.boolean('must be true or false').optional(),
       /** Lets `sendNearest` take a more capable type, when none of the booked one will do. */
@@ -67,7 +72,7 @@ export const bookingsApi = {
     summary: `Book the same trip on chosen weekdays until a date, at most ${MAX_REPEATS} times`,
     access: BOOKERS,
     status: 201,
-    body: bookingInput.extend({
+    body: newBooking.extend({
       /** 0 is Sunday. */
       weekdays: z.array(z.int().min(0).max(6)).min(1, 'needs at least one day').max(7),
       until: rangeEnd,

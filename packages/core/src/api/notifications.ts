@@ -16,6 +16,7 @@ export const NOTIFICATION_KINDS = [
   'standby',
   'declined',
   'emergency',
+  'caller_location',
   'alert',
   'money_owed',
   'money_held',

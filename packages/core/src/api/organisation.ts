@@ -24,6 +24,10 @@ export const organisation = z.object({
   retentionYears: z.number(),
   /** The most that a dispatcher may take off a fare; null is no limit. Only the desk is told. */
   maxDiscountPercent: z.number().nullable(),
+  /** Where phones reach this server. Without it, links use the address that the desk has open. */
+  publicAddress: z.string().nullable(),
+  /** Whether callers are sent the family's link by SMS. */
+  textsLinks: z.boolean(),
   createdAt: timestamp,
 });
 export type Organisation = z.output<typeof organisation>;
@@ -40,6 +44,8 @@ export const setupInput = z.object({
   phone: optional(phone),
   ownerName: optional(text(100)),
 });
+
+const ADDRESS_MESSAGE = 'must look like https://dispatch.example.org';
 
 export const settingsInput = setupInput
   .omit({ ownerName: true })
@@ -58,6 +64,13 @@ export const settingsInput = setupInput
     autoDispatch: z.boolean('must be true or false'),
     retentionYears: wholeNumber(1, 30),
     maxDiscountPercent: optional(wholeNumber(0, 100)),
+    publicAddress: optional(
+      text(200)
+        .regex(/^https?:\/\/[^\s/?#@]+(\/(app\/?)?)?$/i, ADDRESS_MESSAGE)
+        .pipe(z.url(ADDRESS_MESSAGE))
+        .transform((address) => new URL(address).origin),
+    ),
+    textsLinks: z.boolean('must be true or false'),
   })
   .partial();
 

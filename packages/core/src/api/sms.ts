@@ -2,12 +2,13 @@ import { z } from 'zod';
 import { ADMIN, endpoint } from './endpoint';
 
 /** Each kind of message has its own wording, since Indian providers deliver only what is registered with them. */
-export const SMS_KINDS = ['sign_in', 'unaccepted'] as const;
+export const SMS_KINDS = ['sign_in', 'unaccepted', 'family_link'] as const;
 export type SmsKind = (typeof SMS_KINDS)[number];
 
 export const SMS_KIND_NAMES: Record<SmsKind, string> = {
   sign_in: 'Sign-in code',
   unaccepted: 'Trip not accepted',
+  family_link: 'Family’s link',
 };
 
 const kind = z.enum(SMS_KINDS);

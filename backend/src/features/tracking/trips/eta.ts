@@ -1,5 +1,6 @@
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import { OLD_FIX_AFTER, type Arrival, type Eta } from '@ambufleet/core/api/eta';
+import type { Organisation } from '@ambufleet/core/api/organisation';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { roundKm, type Point } from '@ambufleet/core/geo';
 import { boardedAt, openHandover } from '@ambufleet/core/handover';
@@ -19,12 +20,10 @@ import { assumedPlace, standingOf } from '../fleet/assumed';
 import { currentFleet } from '../fleet/fleet';
 import type { Tracked, Tracker } from '../fleet/types';
 
-/** How long a crew usually stays: to bring the patient down, to move them across, or to hand them to the ward. */
-export const STAY_MINUTES = { pickup: 5, handover: 5, drop: 10 };
-
+type Pace = Pick<Organisation, 'citySpeedKmh' | 'pickupMinutes' | 'dropMinutes'>;
 type Trip = Pick<BookingRecord, 'status' | 'stops' | 'handover'>;
 type Drive = Omit<Eta, 'oldFixAt'>;
-type Visit = Point & { kind: keyof typeof STAY_MINUTES; arrivedAt: string | null };
+type Visit = Point & { kind: Stop['kind']; arrivedAt: string | null };
 
 export interface TripTimes {
   /** Where it is heading or waiting, after any open handover. */
@@ -32,6 +31,8 @@ export interface TripTimes {
   /** To the open handover, or else to `nextStop`. Zero once it has arrived there. */
   next: Eta | null;
   arrival: Arrival;
+  /** The places that it has still to drive to, up to that arrival. */
+  way: Point[];
   /** When and where the crew should be free. It needs no fix, but is null while the drop or a handover has no place. */
   free: TimedPoint | null;
 }
@@ -69,6 +70,7 @@ export async function timeTrip(
   tracked: Tracked,
   trip: Trip,
   citySpeedKmh: number,
+  { pickupMinutes, dropMinutes }: Omit<Pace, 'citySpeedKmh'> = { pickupMinutes: 10, dropMinutes: 10 },
 ): Promise<TripTimes> {
   const now = clock.now();
   const { stops } = trip;
@@ -80,12 +82,12 @@ export async function timeTrip(
     arrivedAt: awaited?.arrivedAt ?? null,
     eta: null,
   };
-  const times: TripTimes = { nextStop, next: null, arrival, free: null };
+  const times: TripTimes = { nextStop, next: null, arrival, way: [], free: null };
 
   const visits: Visit[] = nextStop ? stops.slice(stops.indexOf(nextStop)) : [];
   const handover = openHandover(trip);
   if (handover && !handover.place) return times;
-  if (handover?.place) visits.unshift({ ...handover.place, kind: 'handover', arrivedAt: null });
+  if (handover?.place) visits.unshift({ ...handover.place, kind: 'pickup', arrivedAt: null });
 
   const drives = await Promise.all(
     visits.map(async (visit, index) => {
@@ -108,9 +110,12 @@ export async function timeTrip(
     };
     const eta = fix || isAtStop ? { ...sum, oldFixAt } : null;
     if (index === 0) times.next = eta;
-    if (visit === awaited) arrival.eta = eta;
+    if (visit === awaited) {
+      arrival.eta = eta;
+      times.way = visits.slice(0, index + 1);
+    }
     const stayed = visit.arrivedAt ? Math.floor((now - toMillis(visit.arrivedAt)) / MINUTE) : 0;
-    sum.minutes += Math.max(0, STAY_MINUTES[visit.kind] - stayed);
+    sum.minutes += Math.max(0, (visit.kind === 'drop' ? dropMinutes : pickupMinutes) - stayed);
     if (visit.kind === 'drop')
       times.free = { lat: visit.lat, lon: visit.lon, at: now + sum.minutes * MINUTE };
   }
@@ -131,7 +136,7 @@ export async function timeActiveTrips(context: Context, orgId: string, filter?: 
     .from(bookings)
     .where(and(eq(bookings.orgId, orgId), inArray(status, ACTIVE_STATUSES), filter));
   if (active.length === 0) return [];
-  const { citySpeedKmh } = await readOrganisation(db, orgId);
+  const pace = await readOrganisation(db, orgId);
   const { vehicles } = await currentFleet(context, orgId);
   const crewed = active.flatMap((booking) => {
     const tracked = booking.vehicleId && vehicles.get(booking.vehicleId);
@@ -140,7 +145,7 @@ export async function timeActiveTrips(context: Context, orgId: string, filter?: 
   return Promise.all(
     crewed.map(async (trip) => ({
       ...trip,
-      ...(await timeTrip(context, trip.tracked, trip.booking, citySpeedKmh)),
+      ...(await timeTrip(context, trip.tracked, trip.booking, pace.citySpeedKmh, pace)),
     })),
   );
 }
