@@ -28,8 +28,7 @@ export async function bundleFamilyPage(outdir) {
     .replace('<link rel="stylesheet" href="page.css" />', () => `<style>${named('page-').text}</style>`)
     .replace('chunk.js', path.basename(named('chunk-').path))
     .replace('main.ts', path.basename(named('main-').path));
-  return [...outputFiles, { path: path.join(outdir, 'index.html'), contents: Buffer.from(html) }].flatMap((file) => [
-    file,
-    { path: `${file.path}.gz`, contents: gzipSync(file.contents) },
-  ]);
+  return [...outputFiles, { path: path.join(outdir, 'index.html'), contents: Buffer.from(html) }].flatMap(
+    (file) => [file, { path: `${file.path}.gz`, contents: gzipSync(file.contents) }],
+  );
 }

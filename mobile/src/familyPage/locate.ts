@@ -35,5 +35,8 @@ export function sendLocation(report: (state: LocationState) => void): void {
   }
 
   report('searching');
-  const watch = navigator.geolocation.watchPosition(take, fail, { enableHighAccuracy: true, timeout: SEARCH_FOR });
+  const watch = navigator.geolocation.watchPosition(take, fail, {
+    enableHighAccuracy: true,
+    timeout: SEARCH_FOR,
+  });
 }

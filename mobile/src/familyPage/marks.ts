@@ -8,7 +8,13 @@ const HALO = 8;
 
 function disc(shape: IconNode, radius: number, fill: string): Mark['icon'] {
   const [reach, side] = [radius + HALO, radius * 1.15];
-  const glyph = createElement(shape, { x: -side / 2, y: -side / 2, width: side, height: side, stroke: color.onDark });
+  const glyph = createElement(shape, {
+    x: -side / 2,
+    y: -side / 2,
+    width: side,
+    height: side,
+    stroke: color.onDark,
+  });
   const svg =
     `<svg width="${2 * reach}" height="${2 * reach}" viewBox="${-reach} ${-reach} ${2 * reach} ${2 * reach}">` +
     `<circle r="${reach}" fill="${fill}" fill-opacity="0.18"/>` +

@@ -1,5 +1,16 @@
 import type { FamilyView } from '@ambufleet/core/api/familyLink';
-import { Ambulance, Check, createElement, LocateFixed, MapPin, Phone, Scan, Unlink, X, type IconNode } from 'lucide';
+import {
+  Ambulance,
+  Check,
+  createElement,
+  LocateFixed,
+  MapPin,
+  Phone,
+  Scan,
+  Unlink,
+  X,
+  type IconNode,
+} from 'lucide';
 import type { LocationState } from './locate';
 import { storyOf } from './story';
 import { WORDS, type Language, type Words } from './words';

@@ -24,7 +24,9 @@ function clockTime(moment: Moment): string {
 
 function spanOf(minutes: number, words: Words): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  return [hours > 0 && `${hours} ${words.hours}`, rest > 0 && `${rest} ${words.minutes}`].filter(Boolean).join(' ');
+  return [hours > 0 && `${hours} ${words.hours}`, rest > 0 && `${rest} ${words.minutes}`]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** What the page says of a trip. `figure` is the one thing that it says large. */

@@ -55,7 +55,8 @@ export async function startTripMap(): Promise<(state: PageState) => void> {
   function frame(animate: boolean): void {
     if (framed.length === 0 || !part('recentre').hidden) return;
     const bounds = framed.reduce((box, point) => box.extend(toPosition(point)), new LngLatBounds());
-    const card = innerWidth >= size.tablet ? document.querySelector('main')!.getBoundingClientRect().right : 0;
+    const card =
+      innerWidth >= size.tablet ? document.querySelector('main')!.getBoundingClientRect().right : 0;
     const padding = { ...MARGINS, left: MARGINS.left + card };
     map.fitBounds(bounds, { padding, maxZoom: CLOSEST_ZOOM, linear: true, animate });
   }
@@ -68,7 +69,11 @@ export async function startTripMap(): Promise<(state: PageState) => void> {
   }
 
   function addGround(mapId: string | null | undefined): void {
-    const { source, ground, names } = baseStyle({ kind: 'own', serverUrl: linkUrl, version: mapId ?? 'none' });
+    const { source, ground, names } = baseStyle({
+      kind: 'own',
+      serverUrl: linkUrl,
+      version: mapId ?? 'none',
+    });
     map.addSource('base', source);
     for (const layer of ground) map.addLayer(layer, AREA_LAYER);
     for (const layer of names) map.addLayer(layer);

@@ -62,7 +62,9 @@ export async function keepLink({ context, tx, before, after, linkId }: BookingCh
     const [taken] = await tx
       .update(familyLinks)
       .set({ bookingId })
-      .where(and(isEarlyLink(linkId, createdBy, context.clock.now()), or(isNull(textedTo), eq(textedTo, phone))))
+      .where(
+        and(isEarlyLink(linkId, createdBy, context.clock.now()), or(isNull(textedTo), eq(textedTo, phone))),
+      )
       .returning({ id: familyLinks.id });
     if (taken) return;
   }

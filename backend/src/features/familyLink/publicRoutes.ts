@@ -24,7 +24,11 @@ const SAME_SENDING_WITHIN = MINUTE;
 const tokenOf = ({ params }: FastifyRequest) => (params as { token: string }).token;
 
 async function keepPrivate(_request: FastifyRequest, reply: FastifyReply): Promise<void> {
-  void reply.headers({ 'cache-control': 'no-store', 'referrer-policy': 'no-referrer', 'x-robots-tag': 'noindex' });
+  void reply.headers({
+    'cache-control': 'no-store',
+    'referrer-policy': 'no-referrer',
+    'x-robots-tag': 'noindex',
+  });
 }
 
 function servePage({ app }: Host): void {
@@ -44,7 +48,13 @@ export function publicRoutes(host: Host): void {
   const countMiss = rateLimit(app, LIMITS.missesByAddress, MINUTE);
   const limited = (calls: number) => ({ onRequest: [keepPrivate, rateLimit(app, calls, MINUTE, tokenOf)] });
 
-  async function open({ request, reply }: { request: FastifyRequest; reply: FastifyReply }): Promise<OpenLink> {
+  async function open({
+    request,
+    reply,
+  }: {
+    request: FastifyRequest;
+    reply: FastifyReply;
+  }): Promise<OpenLink> {
     const link = await findLink(tokenOf(request));
     if (link) return link;
     await countMiss(request, reply);
@@ -56,7 +66,8 @@ export function publicRoutes(host: Host): void {
     ...limited(LIMITS.reads),
     // A person who was given this address wants the page.
     async preHandler(request, reply) {
-      if (request.headers.accept?.startsWith('text/html')) await reply.redirect(familyLinkOf('', tokenOf(request)));
+      if (request.headers.accept?.startsWith('text/html'))
+        await reply.redirect(familyLinkOf('', tokenOf(request)));
     },
   });
   host.route(
@@ -73,7 +84,10 @@ export function publicRoutes(host: Host): void {
       if (!takesLocation(link)) throw conflict('wrong_status', 'A location can be sent only before pickup.');
       await transact(context.db, async (tx) => {
         const isThisLink = eq(familyLinks.trackingToken, params.token);
-        const before = found(await tx.select().from(familyLinks).where(isThisLink).for('no key update'), 'link');
+        const before = found(
+          await tx.select().from(familyLinks).where(isThisLink).for('no key update'),
+          'link',
+        );
         const callerLocation = { ...body, accuracy: body.accuracy ?? null, at: now };
         await tx.update(familyLinks).set({ callerLocation }).where(isThisLink);
         const sinceLast = toMillis(now) - toMillis(before.callerLocation?.at ?? 0);

@@ -26,7 +26,9 @@ export const familyLinkRoutes: Feature = (host) => {
   const { app, context } = host;
   const { db, clock } = context;
   const renderBooking = bookingRenderer(context);
-  const fewTexts = { onRequest: rateLimit(app, TEXTS_PER_USER_PER_MINUTE, MINUTE, ({ session }) => session?.id ?? '') };
+  const fewTexts = {
+    onRequest: rateLimit(app, TEXTS_PER_USER_PER_MINUTE, MINUTE, ({ session }) => session?.id ?? ''),
+  };
 
   async function readEarlyLink({ actor }: { actor: Actor }, id: string): Promise<FamilyLink> {
     const isTheirs = isEarlyLink(id, actor.id, clock.now());

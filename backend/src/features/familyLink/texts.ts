@@ -33,7 +33,8 @@ export async function textLink(context: Context, link: FamilyLink, phone: string
   const { db, sms } = context;
   if (!(await readOrganisation(db, link.orgId)).textsLinks)
     throw conflict('sms_off', 'Texting links is turned off. An admin can turn it on in Settings.');
-  if (sms.kind !== 'sms') throw conflict('sms_off', 'The server has no SMS gateway. Share the link another way.');
+  if (sms.kind !== 'sms')
+    throw conflict('sms_off', 'The server has no SMS gateway. Share the link another way.');
   if (!link.trackingToken) throw conflict('link_revoked', 'The link was revoked. Make a new one first.');
   const wentElsewhere = link.textedTo !== null && link.textedTo !== phone;
   const [addressed] = await db

@@ -12,6 +12,8 @@ function spans(edges: number[], tile: number): boolean {
 export function isAround(places: readonly Point[], { z, x, y }: TileAddress): boolean {
   const tileOf = (share: number) => Math.floor(share * 2 ** z);
   const columns = places.map(({ lon }) => tileOf(lon / 360 + 0.5));
-  const rows = places.map(({ lat }) => tileOf(0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI)));
+  const rows = places.map(({ lat }) =>
+    tileOf(0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI)),
+  );
   return spans(columns, x) && spans(rows, y);
 }

@@ -15,14 +15,18 @@ export interface TileQuery {
   v?: string;
 }
 
-export async function sendTile(maps: Maps, request: { params: TileAddress; query: TileQuery }, reply: FastifyReply) {
+export async function sendTile(
+  maps: Maps,
+  request: { params: TileAddress; query: TileQuery },
+  reply: FastifyReply,
+) {
   const { z, x, y } = request.params;
-      // A tile is kept only under the name of the map that it was cut from.
-      const isOfNamedMap = request.query.v === (maps.current()?.id ?? 'none');
-      const tile = await maps.tile({ z, x, y });
-      if (isOfNamedMap) void reply.header('cache-control', 'private, max-age=604800');
-      if (!tile) return reply.code(204).send();
-      return reply.type('application/vnd.mapbox-vector-tile').header('content-encoding', 'gzip').send(tile);
+  // A tile is kept only under the name of the map that it was cut from.
+  const isOfNamedMap = request.query.v === (maps.current()?.id ?? 'none');
+  const tile = await maps.tile({ z, x, y });
+  if (isOfNamedMap) void reply.header('cache-control', 'private, max-age=604800');
+  if (!tile) return reply.code(204).send();
+  return reply.type('application/vnd.mapbox-vector-tile').header('content-encoding', 'gzip').send(tile);
 }
 
 export function addTileRoute({ app, context: { maps } }: Host): void {

@@ -21,7 +21,9 @@ export function EtaLine({ eta, to }: { eta: Eta | null; to?: Arrival['to'] }) {
           {dotted(formatTime(now + minutes * MINUTE), formatKm(km), source === 'estimate' && 'estimated')}
         </Text>
       </Row>
-      {oldFixAt && <Text variant="caption" tone="amber">{`From an old fix, ${formatAgo(oldFixAt, now)}`}</Text>}
+      {oldFixAt && (
+        <Text variant="caption" tone="amber">{`From an old fix, ${formatAgo(oldFixAt, now)}`}</Text>
+      )}
     </Column>
   );
 }

@@ -17,7 +17,9 @@ export const familyView = z.object({
   /** Given with `its_time`. */
   scheduledAt: timestamp.nullable(),
   /** From dispatch to the drop, as are the next three. Its position is null until it has a fix since its last trip. */
-  vehicle: z.object({ regNumber: z.string(), lat: z.number().nullable(), lon: z.number().nullable() }).nullable(),
+  vehicle: z
+    .object({ regNumber: z.string(), lat: z.number().nullable(), lon: z.number().nullable() })
+    .nullable(),
   driver: z.object({ firstName: z.string(), phone: z.string().nullable() }).nullable(),
   etaMinutes: z.number().nullable(),
   arrival: arrival.nullable(),
