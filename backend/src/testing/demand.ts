@@ -1,4 +1,4 @@
-import { demandApi } from '@ambufleet/core/api/demand';
+import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Sent } from '@ambufleet/core/api/endpoint';
 import type { Point } from '@ambufleet/core/geo';
 import { DAY, formatIst } from '@ambufleet/core/time';
@@ -8,9 +8,9 @@ import type { Client } from './client';
 export function importCsv(
   client: Pick<Client, 'api'>,
   data: string | Buffer,
-  query?: Sent<typeof demandApi.importHistory>['query'],
+  query?: Sent<typeof historyImportsApi.create>['query'],
 ) {
-  return client.api(demandApi.importHistory, { query, upload: { contentType: 'text/csv', data } });
+  return client.api(historyImportsApi.create, { query, upload: { contentType: 'text/csv', data } });
 }
 
 export interface HotSpot extends Point {

@@ -1,4 +1,5 @@
 import { demandApi } from '@ambufleet/core/api/demand';
+import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
 import { DAY, formatIst, istWeekday, MINUTE, toIso, toMillis } from '@ambufleet/core/time';
 import fc from 'fast-check';
@@ -36,7 +37,7 @@ beforeAll(async () => {
     'time,lat,lon,vehicle type',
     ...imported.map(({ at, lat, lon, type }) => [toIso(at), lat, lon, type]),
   ].join('\n');
-  await operator.admin.api(demandApi.importHistory, { upload: { contentType: 'text/csv', data } });
+  await operator.admin.api(historyImportsApi.create, { upload: { contentType: 'text/csv', data } });
   pickups.push(...imported);
 
   for (let count = 0; count < 60; count++) {

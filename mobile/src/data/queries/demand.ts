@@ -1,4 +1,5 @@
 import { demandApi } from '@ambufleet/core/api/demand';
+import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Sent } from '@ambufleet/core/api/endpoint';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { POLL, useRead } from './hooks';
@@ -43,5 +44,5 @@ export function usePosts(query: Query<'posts'>, enabled: boolean) {
 }
 
 export function useImportProgress(enabled: boolean) {
-  return useRead(demandApi.importProgress, {}, { enabled, poll: SECOND / 2 });
+  return useRead(historyImportsApi.progress, {}, { enabled, poll: SECOND / 2 });
 }

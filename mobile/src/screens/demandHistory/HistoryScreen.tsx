@@ -1,4 +1,4 @@
-import { demandApi, MAX_IMPORT_BYTES } from '@ambufleet/core/api/demand';
+import { MAX_IMPORT_BYTES, historyImportsApi } from '@ambufleet/core/api/historyImports';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { useImportProgress } from '../../data/queries/demand';
@@ -26,8 +26,8 @@ interface Chosen extends PickedFile {
 export function HistoryScreen() {
   const [file, setFile] = useState<Chosen | null>(null);
   const [uploaded, setUploaded] = useState(0);
-  const preview = useWrite(demandApi.importHistory);
-  const store = useWrite(demandApi.importHistory, { onSuccess: () => setFile(null) });
+  const preview = useWrite(historyImportsApi.create);
+  const store = useWrite(historyImportsApi.create, { onSuccess: () => setFile(null) });
   const busy = preview.isPending || store.isPending;
   const progress = useImportProgress(busy).data;
 

@@ -1,4 +1,5 @@
-import type { DATE_ORDERS, ImportReport } from '@ambufleet/core/api/demand';
+import type { ImportReport } from '@ambufleet/core/api/historyImports';
+import type { DATE_ORDERS } from '@ambufleet/core/api/tables';
 import { formatIst } from '@ambufleet/core/time';
 import { countOf, dotted, formatDate } from '../../text/format';
 import { Button } from '../../ui/Button';

@@ -1,4 +1,4 @@
-import { demandApi, type HistoryImport } from '@ambufleet/core/api/demand';
+import { type HistoryImport, historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { QueryView } from '../../components/QueryView';
 import { useRead, useWrite } from '../../data/queries/hooks';
 import { countOf, dotted, formatDate } from '../../text/format';
@@ -10,8 +10,8 @@ import { Text } from '../../ui/Text';
 import { toast, toastError } from '../../ui/toast';
 
 export function PastImports() {
-  const imports = useRead(demandApi.imports, {});
-  const undo = useWrite(demandApi.undoImport, {
+  const imports = useRead(historyImportsApi.list, {});
+  const undo = useWrite(historyImportsApi.undo, {
     onSuccess: () => toast('Import undone'),
     onError: toastError,
   });

@@ -4,14 +4,12 @@ import {
   byId,
   choice,
   done,
-  flag,
   id,
   itemsOf,
   listOf,
   point,
   rangeEnd,
   rangeStart,
-  text,
   timestamp,
 } from './fields';
 import { position } from './places';
@@ -22,11 +20,8 @@ export const FINEST_RESOLUTION = 8;
 export const DEFAULT_PERIOD_DAYS = 30;
 export const FEWEST_PICKUPS_FOR_ADVICE = 30;
 export const MAX_POSTS = 200;
-export const MAX_IMPORT_ROWS = 1_000_000;
-export const MAX_IMPORT_BYTES = 100 * 1024 * 1024;
 export const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
 export const TIMINGS = ['immediate', 'scheduled'] as const;
-export const DATE_ORDERS = ['day_first', 'month_first'] as const;
 
 function whole(least: number, most: number) {
   const message = `must be a whole number from ${least} to ${most}`;
@@ -158,42 +153,6 @@ const coverage = z.object({
 });
 export type Coverage = z.output<typeof coverage>;
 
-const importReport = z.object({
-  /** Null for a preview, and when the file adds nothing. */
-  id: id.nullable(),
-  imported: z.number(),
-  /** Rows that an earlier import already holds. */
-  duplicates: z.number(),
-  /** The first thousand. The file's first line is row 1. */
-  rejected: z.array(z.object({ row: z.number(), reason: z.string() })),
-  rejectedCount: z.number(),
-  columns: z.array(z.object({ meaning: z.string(), heading: z.string() })),
-  sample: z.array(
-    z.object({
-      row: z.number(),
-      at: timestamp,
-      area: z.string(),
-      vehicleType: z.enum(VEHICLE_TYPES).nullable(),
-    }),
-  ),
-  from: timestamp.nullable(),
-  to: timestamp.nullable(),
-  /** Set when every date could be read either way, such as 01/02/2026. */
-  assumedDateOrder: z.enum(DATE_ORDERS).nullable(),
-  notes: z.array(z.string()),
-});
-export type ImportReport = z.output<typeof importReport>;
-
-const historyImport = z.object({
-  id,
-  name: z.string(),
-  rows: z.number(),
-  from: timestamp,
-  to: timestamp,
-  createdAt: timestamp,
-});
-export type HistoryImport = z.output<typeof historyImport>;
-
 const read = { method: 'GET', access: DESK } as const;
 const post = { method: 'POST', access: DESK } as const;
 
@@ -278,38 +237,6 @@ export const demandApi = {
     ...post,
     path: '/demand/moves/:id/dismiss',
     summary: 'Leave the vehicle where it is for half an hour',
-    params: byId,
-    response: done,
-  }),
-  importHistory: endpoint({
-    ...post,
-    path: '/demand/imports',
-    summary: 'Import past pickups from a text/csv body; with `preview`, store nothing',
-    status: 201,
-    query: z.object({
-      preview: flag.optional(),
-      name: text(200).optional(),
-      dateOrder: choice(DATE_ORDERS).optional(),
-    }),
-    response: importReport,
-  }),
-  importProgress: endpoint({
-    ...read,
-    path: '/demand/imports/progress',
-    summary: "How far this server is with the caller's file",
-    response: z.object({ stage: z.enum(['reading', 'placing', 'storing']).nullable(), share: z.number() }),
-  }),
-  imports: endpoint({
-    ...read,
-    path: '/demand/imports',
-    summary: 'The imported files, newest first',
-    response: z.object({ items: z.array(historyImport), nextCursor: z.null() }),
-  }),
-  undoImport: endpoint({
-    method: 'DELETE',
-    access: DESK,
-    path: '/demand/imports/:id',
-    summary: 'Take an imported file out again',
     params: byId,
     response: done,
   }),

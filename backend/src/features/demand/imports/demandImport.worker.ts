@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROWS } from '@ambufleet/core/api/demand';
+import { MAX_IMPORT_ROWS } from '@ambufleet/core/api/historyImports';
 import type { Point } from '@ambufleet/core/geo';
 import { UnreadableTable } from '../../../csv/table';
 import type { DateOrder } from '../../../csv/times';

@@ -1,4 +1,4 @@
-import type { demandApi, ImportReport } from '@ambufleet/core/api/demand';
+import type { ImportReport, historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Received } from '@ambufleet/core/api/endpoint';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { HOUR, toIso } from '@ambufleet/core/time';
@@ -22,7 +22,7 @@ export interface Upload {
   orgId: string;
   userId: string;
   bytes: Uint8Array;
-  query: Received<typeof demandApi.importHistory>['query'];
+  query: Received<typeof historyImportsApi.create>['query'];
   report: ReportProgress;
   /** Stores once for the request's Idempotency-Key, and gives the import's id. */
   once: (act: (commit: Commit) => Promise<string>) => Promise<string>;

@@ -1,5 +1,6 @@
 import { request } from 'node:http';
-import { demandApi, MAX_IMPORT_BYTES } from '@ambufleet/core/api/demand';
+import { demandApi } from '@ambufleet/core/api/demand';
+import { MAX_IMPORT_BYTES, historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { distanceKm } from '@ambufleet/core/geo';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { importCsv } from '../../../testing/demand';
@@ -74,7 +75,7 @@ it('counts equal rows of one file apart and overlapping files once, and undoes o
   expect([first.imported, (await importCsv(admin, fileOf(a, a, b))).imported]).toEqual([3, 0]);
   expect(await importCsv(admin, fileOf(b, c))).toMatchObject({ imported: 1, duplicates: 1 });
   expect(await total(admin)).toBe(4);
-  await admin.api(demandApi.undoImport, { params: first });
+  await admin.api(historyImportsApi.undo, { params: first });
   expect(await total(admin)).toBe(2);
 });
 
@@ -99,7 +100,7 @@ it('places rows by PIN code or locality, and keeps a far-flung row out of the vi
 it('answers a repeated Idempotency-Key with the same import, and names a file that is not UTF-8', async () => {
   const { admin } = await createOperator(world);
   const send = () =>
-    admin.api(demandApi.importHistory, {
+    admin.api(historyImportsApi.create, {
       idempotencyKey: 'once',
       upload: { contentType: 'text/csv', data: CLEAN },
     });

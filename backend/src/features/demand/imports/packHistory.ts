@@ -1,4 +1,4 @@
-import type { ImportReport } from '@ambufleet/core/api/demand';
+import type { ImportReport } from '@ambufleet/core/api/historyImports';
 import type { Point } from '@ambufleet/core/geo';
 import { SECOND, toIso } from '@ambufleet/core/time';
 import { cellAt, DISTRICT_RESOLUTION } from '../cells';

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROWS, type ImportReport } from '@ambufleet/core/api/demand';
+import { MAX_IMPORT_ROWS, type ImportReport } from '@ambufleet/core/api/historyImports';
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import { DAY } from '@ambufleet/core/time';

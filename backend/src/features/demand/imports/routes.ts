@@ -1,4 +1,4 @@
-import { demandApi } from '@ambufleet/core/api/demand';
+import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Answer } from '@ambufleet/core/api/endpoint';
 import { HOUR, toIso } from '@ambufleet/core/time';
 import { and, desc } from 'drizzle-orm';
@@ -16,7 +16,7 @@ import { UploadRoom } from './uploadRoom';
 
 export async function attachImports(host: Host, histories: Histories): Promise<void> {
   const { context } = host;
-  const progressOf = new Map<string, Answer<typeof demandApi.importProgress>>();
+  const progressOf = new Map<string, Answer<typeof historyImportsApi.progress>>();
   const inTurn = takingTurns();
   const room = new UploadRoom();
 
@@ -24,8 +24,8 @@ export async function attachImports(host: Host, histories: Histories): Promise<v
     // Browsers call a CSV anything from text/plain to application/vnd.ms-excel. The handler reads the stream.
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', (_request, _body, done) => done(null));
-    const { path, access, response } = demandApi.importHistory;
-    const schema = schemaOf(demandApi.importHistory);
+    const { path, access, response } = historyImportsApi.create;
+    const schema = schemaOf(historyImportsApi.create);
     const options = {
       config: { access },
       schema: { ...schema, response: { ...(schema.response as object), 200: response } },
@@ -46,11 +46,11 @@ export async function attachImports(host: Host, histories: Histories): Promise<v
   });
 
   host.route(
-    demandApi.importProgress,
+    historyImportsApi.progress,
     async ({ actor }) => progressOf.get(actor.id) ?? { stage: null, share: 0 },
   );
 
-  host.route(demandApi.imports, async ({ actor }) => ({
+  host.route(historyImportsApi.list, async ({ actor }) => ({
     items: await context.db
       .select()
       .from(historyImports)
@@ -60,7 +60,7 @@ export async function attachImports(host: Host, histories: Histories): Promise<v
   }));
 
   host.write(
-    demandApi.undoImport,
+    historyImportsApi.undo,
     audited('history_import_undone', async ({ actor, params }, tx) => {
       const mine = visibleRow(actor, historyImports, params.id);
       return found(await tx.delete(historyImports).where(mine).returning(), 'import').id;

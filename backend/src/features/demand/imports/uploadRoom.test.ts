@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { MAX_IMPORT_BYTES } from '@ambufleet/core/api/demand';
+import { MAX_IMPORT_BYTES } from '@ambufleet/core/api/historyImports';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { unlessStalled } from '../../../http/uploads';
 import { importCsv } from '../../../testing/demand';

@@ -1,5 +1,5 @@
 import type { IncomingMessage } from 'node:http';
-import { MAX_IMPORT_BYTES } from '@ambufleet/core/api/demand';
+import { MAX_IMPORT_BYTES } from '@ambufleet/core/api/historyImports';
 import { Refusal } from '../../../http/refusals';
 import { unlessStalled } from '../../../http/uploads';
 
