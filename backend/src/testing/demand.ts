@@ -1,5 +1,5 @@
-import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Sent } from '@ambufleet/core/api/endpoint';
+import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Point } from '@ambufleet/core/geo';
 import { DAY, formatIst } from '@ambufleet/core/time';
 import { seededRandom } from '../random';

@@ -43,6 +43,8 @@ export const historyImports = pgTable(
     from: instant('first_at').notNull(),
     to: instant('last_at').notNull(),
     createdAt: instant().notNull(),
+    /** A keyed hash of the file, by which a second reading of it replaces the first. */
+    fingerprint: text(),
     /** An import counts only once all its blocks are stored. */
     complete: boolean().notNull().default(false),
   },
@@ -61,6 +63,13 @@ export const historyBlocks = pgTable(
     packed: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.importId, table.position] })],
+);
+
+/** Where the owner said that a name in their files is. It may be an address, so only its keyed hash is kept. */
+export const historyPins = pgTable(
+  'history_pins',
+  { orgId: owningOrganisation(), nameHash: text().notNull(), cell: text().notNull() },
+  (table) => [primaryKey({ columns: [table.orgId, table.nameHash] })],
 );
 
 /** Advice that has been given, kept so that it stays the same from poll to poll and server to server. */

@@ -1,6 +1,6 @@
 import { demandApi } from '@ambufleet/core/api/demand';
-import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Sent } from '@ambufleet/core/api/endpoint';
+import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { POLL, useRead } from './hooks';
 

@@ -1,17 +1,6 @@
 import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
-import {
-  byId,
-  choice,
-  done,
-  id,
-  itemsOf,
-  listOf,
-  point,
-  rangeEnd,
-  rangeStart,
-  timestamp,
-} from './fields';
+import { byId, choice, done, id, itemsOf, listOf, point, rangeEnd, rangeStart, timestamp } from './fields';
 import { position } from './places';
 import { VEHICLE_TYPES } from './vehicles';
 

@@ -1,5 +1,5 @@
-import type { ImportReport, historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Received } from '@ambufleet/core/api/endpoint';
+import type { ImportReport, historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { HOUR, toIso } from '@ambufleet/core/time';
 import { and, eq, lt, not, sum } from 'drizzle-orm';

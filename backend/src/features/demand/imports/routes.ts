@@ -1,5 +1,5 @@
-import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import type { Answer } from '@ambufleet/core/api/endpoint';
+import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { HOUR, toIso } from '@ambufleet/core/time';
 import { and, desc } from 'drizzle-orm';
 import { historyImports } from '../../../db/schema/demand';
