@@ -15,11 +15,11 @@ function DeskWatcher({ userId }: { userId: string }) {
   const client = useQueryClient();
   usePush(userId, (message) => {
     const { kind, bookingId: id } = message;
-    if ((kind !== 'declined' && kind !== 'emergency') || !id || !isRecent(message)) return;
-    if (kind === 'emergency' && soundOn.get()) void playChime();
+    if (!['declined', 'emergency', 'caller_location'].includes(kind) || !id || !isRecent(message)) return;
+    if (kind !== 'declined' && soundOn.get()) void playChime();
     void refreshReads(client);
     toast(describeMessage(message), {
-      trouble: true,
+      trouble: kind !== 'caller_location',
       action: { label: 'Open', onPress: () => go('Booking', { id }) },
     });
   });

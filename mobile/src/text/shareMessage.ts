@@ -1,6 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Organisation } from '@ambufleet/core/api/organisation';
 import { isBeforePickup } from '@ambufleet/core/bookingStatus';
+import { familyLinkOf } from '@ambufleet/core/familyLink';
 import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
 import { isPaused } from '@ambufleet/core/series';
@@ -11,8 +12,16 @@ export function formatTripTime({ scheduledAt, whenReady }: Booking): string {
   return formatIst(scheduledAt, whenReady ? 'ddd D MMM, [when ready]' : 'ddd D MMM, h:mm a');
 }
 
+export function tellLink(link: string): string {
+  return `Follow the ambulance, or send us your location: ${link}`;
+}
+
 /** For the caller. It may be forwarded or read on a locked screen, so it names no patient and no condition. */
-export function shareMessage({ name, phone }: Organisation, booked: readonly Booking[]): string {
+export function shareMessage(
+  { name, phone }: Organisation,
+  booked: readonly Booking[],
+  address: string,
+): string {
   const questions = phone && `Questions? Call ${formatPhone(phone)}.`;
   const standing = booked.filter(({ status }) => status !== 'cancelled');
   const toCome = standing.filter(({ status, paused }) => isBeforePickup(status) && !paused);
@@ -26,7 +35,7 @@ export function shareMessage({ name, phone }: Organisation, booked: readonly Boo
     const what = booked.length > 1 ? `all ${booked.length} trips are` : `booking ${booked[0]?.number} is`;
     return [`${name}: ${what} cancelled.`, tellRefund(booked), questions].filter(Boolean).join('\n');
   }
-  const { number, fareQuoted, code, scheduledAt, createdAt } = first;
+  const { number, fareQuoted, code, trackingToken, scheduledAt, createdAt } = first;
   const isSeries = trips.length > 1;
   // A return leg, or a trip moved into the night, has a fare of its own.
   const ownFare = (trip: Booking) =>
@@ -51,6 +60,7 @@ export function shareMessage({ name, phone }: Organisation, booked: readonly Boo
           ),
         ]
       : [code && `Give the driver code ${code} at pickup.`]),
+    trackingToken && `${isSeries ? `${number}: ` : ''}${tellLink(familyLinkOf(address, trackingToken))}`,
     questions,
   ]
     .filter(Boolean)

@@ -4,6 +4,7 @@ import { hasDeclinedHandover } from '@ambufleet/core/handover';
 import { formatRupees } from '@ambufleet/core/money';
 import { isUrgent } from '@ambufleet/core/urgency';
 import Hospital from 'lucide-react-native/icons/hospital';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Lock from 'lucide-react-native/icons/lock';
 import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
@@ -16,7 +17,9 @@ import { cardFrame } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { isAt, pickupToLocate } from '../familyLink/pickup';
 import { StatusBadge } from '../StatusBadge';
+import { ArrivalLine } from './ArrivalLine';
 import { EmergencyBadge } from './EmergencyBadge';
 import { SeriesBadge } from './SeriesBadge';
 import { tripTimeOf } from './seriesWording';
@@ -30,6 +33,10 @@ function Trouble({ booking, now }: { booking: Booking; now: number }) {
   if (desk && hasDeclinedHandover(booking)) return <Badge tone="red" icon={Phone} label="Relief declined" />;
   if (needsDrop(booking) && (booking.dropAskedAt || booking.pickedUpAt))
     return <Badge tone="red" icon={Hospital} label="Drop needed" />;
+  const { callerLocation } = booking;
+  const pickup = pickupToLocate(booking);
+  if (desk && callerLocation && pickup && !isAt(callerLocation, pickup))
+    return <Badge tone="amber" icon={LocateFixed} label="Location sent" />;
   return booking.balance ? (
     <Badge
       tone="amber"
@@ -70,6 +77,7 @@ export const BookingItem = memo(function BookingItem({ booking, now, selected, o
           </Text>
         )}
       </Row>
+      <ArrivalLine booking={booking} />
       {booking.priority === 'emergency' || booking.seriesId ? (
         <Row wrap>
           <EmergencyBadge booking={booking} />

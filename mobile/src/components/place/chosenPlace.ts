@@ -37,6 +37,9 @@ export function directionsWith(directions: string | null | undefined, found: Fou
   return withWords(withWords(directions, found.directions), found.leftover);
 }
 
+/** A pin moved by less keeps its address: about the width of a large hospital's grounds. */
+export const NUDGE_KM = 0.5;
+
 /** What a pin is called until its name arrives, and for good if none does. */
 export function unnamedPin({ lat, lon }: Point): ChosenPlace {
   const rounded = { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) };

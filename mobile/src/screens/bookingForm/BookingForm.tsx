@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 import { useShortcut } from '../../ui/useShortcut';
 import { submitWith } from '../../ui/useZodForm';
+import { AskForLocation } from './AskForLocation';
 import { CallerField } from './CallerField';
 import { DuplicateWarnings } from './DuplicateWarnings';
 import { EmergencySwitch } from './EmergencySwitch';
@@ -196,6 +197,7 @@ export function BookingForm({
                   reveal={reveal}
                   onDone={goToPatient}
                 />
+                {!saving.isInDoubt && <AskForLocation form={form} editor={editor} booking={booking} />}
                 {duplicates('nearby_pickup')}
                 {!hasSideMap && (
                   <View style={styles.preview}>

@@ -20,6 +20,9 @@ import { CandidateList } from '../../components/assign/CandidateList';
 import { EmergencyBadge } from '../../components/bookings/EmergencyBadge';
 import { AdvanceDialog } from '../../components/bookings/paymentDialogs';
 import { nameBooking } from '../../components/bookings/wording';
+import { publicAddressOf } from '../../components/familyLink/address';
+import { CallerLocationNotice } from '../../components/familyLink/CallerLocationNotice';
+import { ReachNotice } from '../../components/familyLink/ReachNotice';
 import { QueryView } from '../../components/QueryView';
 import { ReceiptButton } from '../../components/ReceiptButton';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -96,7 +99,7 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
   const [isTakingAdvance, setTakingAdvance] = useState(false);
   const canTakeAdvance = useMay()(paymentsApi.create) && takesAdvance(booking);
   const isStranded = canAssign && isUrgent(booking);
-  const message = shareMessage(organisation, trips);
+  const message = shareMessage(organisation, trips, publicAddressOf(organisation));
 
   const assign = () => setAssigning(true);
   const takeAdvance = () => setTakingAdvance(true);
@@ -122,6 +125,7 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
           <CandidateList booking={booking} />
         </>
       )}
+      <CallerLocationNotice booking={booking} />
       <CodePanel booking={booking} />
       {canAssign && !isStranded && <Button size="large" icon={Ambulance} label="Assign" onPress={assign} />}
       {(canTakeAdvance || booking.paid > 0) && (
@@ -141,6 +145,7 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
       <Card title="Message for the caller">
         <Text selectable>{message}</Text>
         <Button kind={canAssign ? 'secondary' : 'dark'} {...SHARE} onPress={share} />
+        {status !== 'cancelled' && <ReachNotice />}
       </Card>
       <Row wrap>
         <Button

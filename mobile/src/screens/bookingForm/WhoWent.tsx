@@ -3,12 +3,11 @@ import { fleetApi } from '@ambufleet/core/api/fleet';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Phone from 'lucide-react-native/icons/phone';
+import { ArrivalLine } from '../../components/bookings/ArrivalLine';
 import { LacksNotice } from '../../components/bookings/LacksNotice';
 import { upgradeOf } from '../../components/bookings/wording';
-import { useVehicleCard } from '../../data/queries/fleet';
 import { useMay } from '../../data/session/useProfile';
 import { dotted } from '../../text/format';
-import { formatEta, formatKm } from '../../text/travel';
 import { Button } from '../../ui/Button';
 import { callPhone } from '../../ui/callPhone';
 import { Notice } from '../../ui/Notice';
@@ -17,10 +16,8 @@ import { NearerNotice } from './NearerNotice';
 
 /** The crew that has the trip, with what the caller will ask: how long. */
 export function WhoWent({ booking, onChangeCrew }: { booking: Booking; onChangeCrew: () => void }) {
-  const { id, status, vehicleId, vehicleType, regNumber, driverName, driverPhone, acceptedAt } = booking;
+  const { status, vehicleType, regNumber, driverName, driverPhone, acceptedAt } = booking;
   const isOnItsWay = useMay()(fleetApi.card) && status === 'dispatched';
-  const trip = useVehicleCard((isOnItsWay && vehicleId) || undefined).data?.trip;
-  const eta = isOnItsWay && trip?.bookingId === id && trip.eta;
   return (
     <>
       <Notice
@@ -29,7 +26,6 @@ export function WhoWent({ booking, onChangeCrew }: { booking: Booking; onChangeC
         title={`Assigned to ${dotted(regNumber, driverName)}`}
         message={dotted(
           upgradeOf(booking) ?? VEHICLE_TYPE_NAMES[vehicleType],
-          eta && `${formatKm(eta.km)} away, about ${formatEta(eta.minutes)}`,
           status === 'dispatched' && (acceptedAt ? 'Accepted' : 'Not accepted yet'),
         )}
         action={
@@ -49,6 +45,7 @@ export function WhoWent({ booking, onChangeCrew }: { booking: Booking; onChangeC
           )
         }
       />
+      <ArrivalLine booking={booking} />
       <LacksNotice booking={booking} />
       {isOnItsWay && booking.priority === 'emergency' && <NearerNotice booking={booking} />}
     </>

@@ -25,6 +25,7 @@ export function useBookingForm(slot: DraftSlot, initial: FormValues, edited?: St
     const values = form.getValues();
     const isWorthKeeping =
       notes.unanswered ||
+      values.linkId ||
       notes.base?.isOwnSave ||
       changesBetween(notes.base?.values ?? initial, values).length > 0;
     return slot.keep(isWorthKeeping && !isFinished ? { ...notes, values } : null);

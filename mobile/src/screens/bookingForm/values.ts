@@ -30,6 +30,8 @@ export interface FormValues {
   hospitalId: string | null;
   referralSource: string;
   stops: FormStop[];
+  /** The family's link, if one was made before the booking. */
+  linkId: string | null;
   manualKm: number | null;
   /** Null is the usual road. It counts only while it fits the stops. */
   road: RoadChoice | null;
@@ -60,6 +62,7 @@ export function blankValues(hospitalId: string | null): FormValues {
       referralSource: '',
       stops: [blankStop(), blankStop()],
       manualKm: null,
+      linkId: null,
       road: null,
     },
     ...{ priority: 'routine', needs: [] },

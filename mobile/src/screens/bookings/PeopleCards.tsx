@@ -7,6 +7,7 @@ import Ambulance from 'lucide-react-native/icons/ambulance';
 import Phone from 'lucide-react-native/icons/phone';
 import Share from 'lucide-react-native/icons/share-2';
 import { upgradeOf } from '../../components/bookings/wording';
+import { publicAddressOf } from '../../components/familyLink/address';
 import { useProfile } from '../../data/session/useProfile';
 import { dotted, formatTime } from '../../text/format';
 import { shareMessage } from '../../text/shareMessage';
@@ -26,7 +27,7 @@ export function CodeCard({ booking }: { booking: Booking }) {
   const { organisation } = useProfile();
   const { code } = booking;
   if (!code) return null;
-  const message = shareMessage(organisation, [booking]);
+  const message = shareMessage(organisation, [booking], publicAddressOf(organisation));
   return (
     <Card>
       <Row>

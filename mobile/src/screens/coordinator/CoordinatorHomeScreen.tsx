@@ -18,6 +18,7 @@ import { Grid } from '../../ui/Grid';
 import { ListRow } from '../../ui/ListRow';
 import { MetricTile } from '../../ui/MetricTile';
 import { Screen } from '../../ui/Screen';
+import { Arrivals } from './Arrivals';
 
 function BalanceTiles() {
   const balances = useRead(invoicesApi.balances, {}, { poll: MINUTE });
@@ -61,6 +62,7 @@ export function CoordinatorHomeScreen() {
       eyebrow={organisation.name}
       mainAction={useNewBooking()}
     >
+      <Arrivals />
       <BalanceTiles />
       <QueryView query={latest}>
         {({ items }) =>

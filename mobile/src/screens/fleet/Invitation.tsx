@@ -1,6 +1,8 @@
+import { reachOf } from '@ambufleet/core/familyLink';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { Platform } from 'react-native';
-import { serverAddress } from '../../data/session/serverAddress';
+import { publicAddressOf } from '../../components/familyLink/address';
+import { useProfile } from '../../data/session/useProfile';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { QrCode } from '../../ui/QrCode';
@@ -9,11 +11,9 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 
-const THIS_COMPUTER = /^\w+:\/\/(localhost|127\.|\[::1\])/;
-
 /** The way to the app. The link is the same for everyone and lets nobody in: the sign-in code does that. */
 export function Invitation({ phone }: { phone: string }) {
-  const link = `${serverAddress.get()}/app/`;
+  const link = `${publicAddressOf(useProfile().organisation)}/app/`;
   const message = `Open ${link} on your phone, and sign in to Ambufleet with ${phone.trim() || 'your mobile number'}.`;
   return (
     <Column gap="sm">
@@ -35,7 +35,7 @@ export function Invitation({ phone }: { phone: string }) {
           </Row>
         </Column>
       </Row>
-      {THIS_COMPUTER.test(link) && (
+      {reachOf(link) === 'this_computer' && (
         <Notice
           tone="amber"
           message="This address works only on this computer. Open the dashboard at the server’s https address to get a link for phones."

@@ -1,6 +1,7 @@
 import { organisationApi, settingsInput, type Organisation } from '@ambufleet/core/api/organisation';
 import { formatPhone } from '@ambufleet/core/phone';
 import { useEffect } from 'react';
+import { ReachNotice } from '../../components/familyLink/ReachNotice';
 import { useEdit } from '../../components/records/useEdit';
 import { useWrite } from '../../data/queries/hooks';
 import { useProfile } from '../../data/session/useProfile';
@@ -68,7 +69,7 @@ export function SettingsScreen() {
             control={control}
             name="phone"
             label="Phone (optional)"
-            hint="The desk’s number, which drivers call with one tap."
+            hint="The desk’s number, which drivers and families call with one tap."
             inputMode="tel"
           />
           <TextField
@@ -118,6 +119,25 @@ export function SettingsScreen() {
             name="autoDispatch"
             label="Dispatch planned runs automatically"
             hint="When it is time to leave, if the vehicle is free. Otherwise the run waits for the desk."
+          />
+        </Card>
+        <Card title="Family’s link">
+          <TextField
+            control={control}
+            name="publicAddress"
+            label="Public address (optional)"
+            placeholder="https://dispatch.example.org"
+            hint="Where any phone reaches this server. Left blank, links use the address that the desk has open."
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <ReachNotice />
+          <SwitchField
+            control={control}
+            name="textsLinks"
+            label="Text the link to callers"
+            hint="One SMS a trip, once it is due. It needs an SMS gateway."
           />
         </Card>
         <Card title="Fares">

@@ -50,6 +50,8 @@ const PARTS: Record<Exclude<keyof FormValues, 'stops' | (typeof WITH_WHEN)[numbe
     },
     describe: ({ road }) => nameRoad(road),
   },
+  // It goes with the first save alone, so it is never a change.
+  linkId: { label: 'Family’s link', stored: () => '' },
   rateCardId: { label: 'Rate card', describe: ({ rateCardId }) => (rateCardId ? 'changed' : 'the default') },
   fixedPriceId: { label: 'Fixed price', describe: ({ fixedPriceId }) => (fixedPriceId ? 'used' : 'none') },
   extras: { label: 'Extras', describe: ({ extras }) => (extras.length > 0 ? 'changed' : 'none') },

@@ -87,9 +87,10 @@ export function useSaving(
   async function send({ booking: fields, repeat, sendNearest }: Order, attempt: Attempt, base?: Stored) {
     const keyed = { idempotencyKey: attempt.key };
     if (!base) {
+      const booking = { ...fields, linkId: attempt.values.linkId ?? undefined };
       const dispatch = sendNearest && { sendNearest, upgrade: true };
-      if (!repeat) return [await api(bookingsApi.create, { ...keyed, body: { ...fields, ...dispatch } })];
-      return (await api(bookingsApi.createSeries, { ...keyed, body: { ...fields, ...repeat } })).items;
+      if (!repeat) return [await api(bookingsApi.create, { ...keyed, body: { ...booking, ...dispatch } })];
+      return (await api(bookingsApi.createSeries, { ...keyed, body: { ...booking, ...repeat } })).items;
     }
     const { id, version, values } = base;
     const { scheduledAt, ...details } = {

@@ -6,6 +6,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import {
   boxHolding,
+  NUDGE_KM,
   unnamedPin,
   withWords,
   type BoxValue,
@@ -26,9 +27,6 @@ import {
 import { directionsAt } from './directions';
 import { useKnownPlaces } from './useKnownPlaces';
 import { useTypedDistance } from './useTypedDistance';
-
-/** About the width of a large hospital's grounds. */
-const NUDGE_KM = 0.5;
 
 /** The list of stops and every change to it, whether made in a box, by dragging a row or on the map. */
 export function useStops(form: BookingFormState) {
@@ -125,6 +123,11 @@ export function useStops(form: BookingFormState) {
     star,
     focus,
     pin,
+    /** As `pin`, for a point that may be off the map as it stands. */
+    pinFromAfar(key: string, point: Point): void {
+      pin(key, point);
+      setPinned([]);
+    },
     aim: setFocusedKey,
     leave(search?: Promise<unknown>): void {
       setFocusedKey(null);
