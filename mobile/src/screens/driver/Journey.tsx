@@ -4,6 +4,7 @@ import { openHandover } from '@ambufleet/core/handover';
 import { awaitsDrop } from '@ambufleet/core/stops';
 import Phone from 'lucide-react-native/icons/phone';
 import { CodeTriesNotice } from '../../components/bookings/CodeTriesNotice';
+import { useNow } from '../../platform/clock';
 import { dotted, formatTime } from '../../text/format';
 import { t, useT } from '../../text/i18n';
 import { Button } from '../../ui/Button';
@@ -17,6 +18,7 @@ import { CallOfficeButton } from './CallOfficeButton';
 import { HandoverSummary } from './HandoverSummary';
 import { NavigateButton } from './NavigateButton';
 import { AskDropButton, OpenDrop } from './OpenDrop';
+import { roadAhead } from './roadAhead';
 import { StopSummary } from './StopSummary';
 import { PatientNeeds } from './Urgency';
 import { useWhereabouts } from './useWhereabouts';
@@ -62,6 +64,8 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop | null }) {
   const { position, refused } = useWhereabouts();
   const handover = openHandover(trip);
   const place = handover ? handover.place : stop;
+  const now = useNow();
+  const road = stop && !handover ? roadAhead(trip, stop, position, now) : null;
   const away = position && place && t('trip.kmDirect', { km: roundKm(distanceKm(position, place)) });
   return (
     <>
@@ -73,8 +77,13 @@ export function Journey({ trip, stop }: { trip: Booking; stop: Stop | null }) {
         ) : (
           <OpenDrop prominent trip={trip} />
         )}
+        {road && (
+          <Text variant="strong">{road.name ? t('stop.via', { name: road.name }) : t('stop.otherRoad')}</Text>
+        )}
         {/* A spot by the roadside has no address that a map app could find. */}
-        {place && <NavigateButton to={place} locationRefused={refused && !handover} />}
+        {place && (
+          <NavigateButton to={{ ...place, through: road?.through }} locationRefused={refused && !handover} />
+        )}
       </Card>
       <CodeTriesNotice booking={trip} advice={t('code.askNew')} />
       {refused && !handover && <Notice tone="amber" message={t('trip.locationOff')} />}

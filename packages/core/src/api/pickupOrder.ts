@@ -19,7 +19,7 @@ export const pickupOrderApi = {
     path: '/quotes/shorter-order',
     summary: 'Another order of the pickups, if one is clearly shorter by road',
     access: BOOKERS,
-    body: quoteInput.omit({ manualKm: true }),
+    body: quoteInput.omit({ manualKm: true, road: true }),
     response: z.object({ suggestion: shorterOrder.nullable() }),
   }),
 };
