@@ -47,7 +47,7 @@ async function listening(port, output) {
   await expect.poll(dial, PATIENCE).toBe('listening');
 }
 
-test.skipIf(!existsSync(NGINX))('nginx passes calls on, and logs no GPS key even on a 502', async () => {
+test.skipIf(!existsSync(NGINX))('nginx passes calls on, and logs no key or link even on a 502', async () => {
   const server = await startServer({ env: { AMBUFLEET_TRUST_PROXY: '127.0.0.1' } });
   onTestFinished(() => server.stop());
   const owner = await setUpOwner(server);
@@ -83,6 +83,8 @@ test.skipIf(!existsSync(NGINX))('nginx passes calls on, and logs no GPS key even
   }
   const fix = `/gps/osmand/${key}?id=1&lat=26.9&lon=75.8`;
   expect((await call('GET', fix)).status).toBe(200);
+  const token = 'f'.repeat(32);
+  expect((await call('GET', `/t?k=${token}`)).status).toBe(200);
   const history = `time,lat,lon\n${'2026-01-01 10:00,26.9,75.8\n'.repeat(50_000)}`;
   expect(await call('POST', '/demand/imports?preview=true', history)).toMatchObject({ status: 200 });
 
@@ -98,7 +100,8 @@ test.skipIf(!existsSync(NGINX))('nginx passes calls on, and logs no GPS key even
   await server.end();
   expect((await call('GET', fix)).status).toBe(502);
   expect((await call('GET', '/bookings?q=Kamla')).status).toBe(502);
-  expect((await logs('error.log', 'access.log')) + output()).not.toMatch(new RegExp(`${key}|Kamla`));
+  expect((await call('GET', `/track/${token}`)).status).toBe(502);
+  expect((await logs('error.log', 'access.log')) + output()).not.toMatch(new RegExp(`${key}|${token}|Kamla`));
 });
 
 test.skipIf(!existsSync(FAKE_SMS_CENTRE))(
