@@ -10,6 +10,7 @@ import { MENU_ROUTE, navigationRef } from '../navigation/go';
 import { useT } from '../text/i18n';
 import { color } from '../theme';
 import { useLayout } from '../theme/useLayout';
+import { cardHistory } from './cardHistory';
 import { DeskServices } from './DeskServices';
 import { linkingFor } from './linking';
 import { MemberServices } from './MemberServices';
@@ -31,6 +32,7 @@ function MenuPages({ menu }: { menu: MenuScreen[] }) {
   return (
     <Tabs.Navigator
       backBehavior="fullHistory"
+      UNSTABLE_router={cardHistory(menu)}
       screenOptions={{ headerShown: false }}
       tabBar={({ state }) => !isWide && <TabBar menu={menu} current={state.routes[state.index]?.name} />}
     >

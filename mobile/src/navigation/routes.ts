@@ -31,6 +31,8 @@ export interface ScreenEntry {
   title: string;
   roles: readonly Role[];
   load: () => Promise<ComponentType>;
+  /** The params that open a card on a menu page. Back closes the card before it leaves the page. */
+  cardParams?: readonly string[];
   /** Without it, the screen opens over the current page, with Back. */
   menu?: MenuEntry;
 }

@@ -1,5 +1,6 @@
 import type { Candidate, CandidateWarning, PassedOver, Spare } from '@ambufleet/core/api/candidates';
 import { lacking } from '@ambufleet/core/api/needs';
+import type { Organisation } from '@ambufleet/core/api/organisation';
 import { VEHICLE_TYPE_NAMES, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
@@ -8,6 +9,7 @@ import { isBigger, isLesser, mayStandIn } from '@ambufleet/core/upgrades';
 import type { BookingRecord } from '../../http/host';
 import { DETOUR_FACTOR, drivingMinutes } from '../../maps/routing/estimate';
 import { standingOf, type Standing } from '../tracking/fleet/assumed';
+import { timeBack } from '../tracking/fleet/returning';
 import type { Unit, Tracked } from '../tracking/fleet/types';
 import { isStale } from '../tracking/rules/silence';
 import { phoneApartKm, phoneOf } from '../tracking/rules/source';
@@ -43,12 +45,12 @@ function obstacleOf({ vehicle, driverBusyWith }: Unit, booking: BookingRecord): 
   return null;
 }
 
-function nearestFirst(a: Ranked, b: Ranked): number {
+export function nearestFirst(a: Ranked, b: Ranked): number {
   if (a.km !== b.km) return (a.km ?? Infinity) - (b.km ?? Infinity);
   return a.tracked.unit.vehicle.regNumber < b.tracked.unit.vehicle.regNumber ? -1 : 1;
 }
 
-function measure(tracked: Tracked, target: Point | null, now: number): Ranked {
+export function measure(tracked: Tracked, target: Point | null, now: number): Ranked {
   const standing = standingOf(tracked, now);
   return { tracked, standing, km: target && standing && distanceKm(standing.at, target) };
 }
@@ -68,7 +70,7 @@ export function nearestFree(
     .sort(nearestFirst);
 }
 
-function describe({ tracked, standing, km }: Ranked) {
+export function describe({ tracked, standing, km }: Ranked) {
   const { id: vehicleId, regNumber, type } = tracked.unit.vehicle;
   const distanceKm = km === null ? null : Math.round(km * 100) / 100;
   return { vehicleId, regNumber, type, distanceKm, assumed: standing?.assumed ?? null };
@@ -130,18 +132,18 @@ export function nearestFew(vehicles: Ranked[], { needs }: BookingRecord): Ranked
 
 export interface Outlook {
   booking: BookingRecord;
-  citySpeedKmh: number;
+  organisation: Organisation;
   now: number;
 }
 
 export function toCandidate(
   ranked: Ranked,
   road: { km: number; minutes: number } | null,
-  { booking, citySpeedKmh, now }: Outlook,
+  { booking, organisation, now }: Outlook,
 ): Candidate {
   const { unit, tracker } = ranked.tracked;
   const shiftEnd = unit.shiftEnd!;
-  const approach = road?.minutes ?? drivingMinutes((ranked.km ?? 0) * DETOUR_FACTOR, citySpeedKmh);
+  const approach = road?.minutes ?? drivingMinutes((ranked.km ?? 0) * DETOUR_FACTOR, organisation.citySpeedKmh);
   const start = Math.max(now + approach * MINUTE, toMillis(booking.scheduledAt));
   const tripMinutes = booking.legs.reduce((sum, { minutes }) => sum + minutes, MINUTES_AT_STOPS);
   const phone = phoneOf(ranked.tracked);
@@ -160,6 +162,7 @@ export function toCandidate(
     phoneHeardAt: phone && toIso(phone.heardAt),
     phoneApartKm: phoneApartKm(ranked.tracked, now),
     shiftEnd,
+    backAt: timeBack(ranked.tracked, organisation, now),
     lacks: lacking(booking.needs, unit.vehicle.carries),
     warnings,
   };

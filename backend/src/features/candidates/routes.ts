@@ -8,14 +8,16 @@ import { readWhereabouts } from '../bookings/whereabouts';
 import { readOrganisation } from '../organisation/organisation';
 import { currentFleet } from '../tracking/fleet/fleet';
 import { nearestFew, rankVehicles, toCandidate, type Ranked } from './candidates';
-import { quickestOf, TIMED_BY_ROAD, timeVehicles } from './roads';
+import { findComingFree } from './comingFree';
+import { driveMinutes, quickestOf, TIMED_BY_ROAD, timeVehicles } from './roads';
 
 export const candidatesRoutes: Feature = (host) => {
   const { db, maps } = host.context;
 
   host.route(candidatesApi.list, async ({ actor, params, query, now }) => {
     const booking = await readBookingRecord(db, actor, params.id);
-    const { citySpeedKmh } = await readOrganisation(db, actor.orgId);
+    const organisation = await readOrganisation(db, actor.orgId);
+    const { citySpeedKmh } = organisation;
     const fleet = await currentFleet(host.context, actor.orgId);
     const aboard = await readWhereabouts(db, booking, now);
     const boarding = boardedAt(booking) ? booking.stops.find(({ boards }) => boards) : null;
@@ -29,15 +31,18 @@ export const candidatesRoutes: Feature = (host) => {
     const timed = [...ranking.offered.slice(0, TIMED_BY_ROAD), ...bigger, ...lesser];
     const isTimed = query.eta !== false;
     const drives = target && isTimed ? await timeVehicles(maps, timed, target, citySpeedKmh) : null;
-    const outlook = { booking, citySpeedKmh, now: fleet.cursor.at };
+    const outlook = { booking, organisation, now: fleet.cursor.at };
     const present = (ranked: Ranked) =>
       toCandidate(ranked, drives?.get(ranked.tracked.unit.vehicle.id) ?? null, outlook);
     const items = ranking.offered.map(present);
     const upgrades = bigger.map(present);
     const quickest = quickestOf(items.length > 0 ? items.slice(0, TIMED_BY_ROAD) : upgrades, citySpeedKmh);
+    const toBeat = items.length > 0 && quickest ? driveMinutes(quickest, citySpeedKmh) : Infinity;
+    const comingFree = target && isTimed ? await findComingFree(host.context, fleet.vehicles.values(), target, toBeat, outlook) : [];
     return {
       items,
       quickestId: isTimed && quickest ? quickest.vehicleId : null,
+      comingFree,
       bigger: upgrades,
       lesser: lesser.map(present),
       spares: ranking.spares,

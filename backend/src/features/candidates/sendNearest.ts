@@ -61,12 +61,12 @@ export const sendingNearest: Dispatching = (context, call, commit) => {
   const { actor, body } = call;
   if (actor.role === 'hospital') throw forbidden('Only a dispatcher may set sendNearest.');
   return async (store) => {
-    const { citySpeedKmh } = await readOrganisation(context.db, actor.orgId);
+    const organisation = await readOrganisation(context.db, actor.orgId);
     const fleet = await currentFleet(context, actor.orgId);
     const now = fleet.cursor.at;
     const pickup = body.stops[0]!;
     const rivals = nearestFree(fleet.vehicles.values(), body.vehicleType, pickup, now);
-    const drives = await timeRivals(context.maps, rivals, pickup, citySpeedKmh);
+    const drives = await timeRivals(context.maps, rivals, pickup, organisation.citySpeedKmh);
     return commit(async (tx) => {
       const booking = await lockBooking(context, tx, call, await store(tx));
       const { record } = booking;
@@ -74,7 +74,7 @@ export const sendingNearest: Dispatching = (context, call, commit) => {
       const candidates = [...offered, ...(body.upgrade ? bigger : [])].map((ranked) =>
         toCandidate(ranked, drives?.get(ranked.tracked.unit.vehicle.id) ?? null, {
           booking: record,
-          citySpeedKmh,
+          organisation,
           now,
         }),
       );

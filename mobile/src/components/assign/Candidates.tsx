@@ -18,6 +18,7 @@ import { CodeTriesNotice } from '../bookings/CodeTriesNotice';
 import { QueryView } from '../QueryView';
 import { CandidateRow } from './CandidateRow';
 import { agreeToSend } from './cautions';
+import { ComingFreeNotice } from './ComingFreeNotice';
 import { NotOffered } from './NotOffered';
 import { Spares } from './Spares';
 import { TapGuard } from './TapGuard';
@@ -96,7 +97,7 @@ interface OffersProps extends CandidatesProps {
 
 /** Free vehicles in straight-line order, then those of a bigger type, and for a patient aboard those of a lesser one. */
 function Offers({ booking, offers, write, takesTaps, shown, onMore, onChoose, onChooseSpare }: OffersProps) {
-  const { items, quickestId, bigger, lesser, spares } = offers;
+  const { items, quickestId, comingFree, bigger, lesser, spares } = offers;
   const now = useNow();
   const wanted = booking.status === 'picked_up' ? 'suitable ' : `${VEHICLE_TYPE_NAMES[booking.vehicleType]} `;
   const listed = items.filter(({ vehicleId }, index) => index < shown || vehicleId === quickestId);
@@ -121,6 +122,7 @@ function Offers({ booking, offers, write, takesTaps, shown, onMore, onChoose, on
 
   return (
     <>
+      {comingFree.map((vehicle) => <ComingFreeNotice key={vehicle.vehicleId} vehicle={vehicle} />)}
       {items.length === 0 && bigger.length + lesser.length > 0 && (
         <Notice tone="amber" message={`No ${wanted}vehicle is free.`} />
       )}

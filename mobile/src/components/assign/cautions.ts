@@ -1,8 +1,9 @@
 import type { Candidate, CandidateWarning } from '@ambufleet/core/api/candidates';
-import { formatAgo, formatTime } from '../../text/format';
+import { dotted, formatAgo, formatTime } from '../../text/format';
 import { formatKm } from '../../text/travel';
 import { confirm } from '../../ui/confirm';
 import { ASSUMED_AT } from '../tracking/assumed';
+import { formatBack } from '../tracking/returning';
 
 function warningText(warning: CandidateWarning, candidate: Candidate, now: number): string {
   const { lastFixAt, shiftEnd, assumed, phoneHeardAt } = candidate;
@@ -14,8 +15,9 @@ function warningText(warning: CandidateWarning, candidate: Candidate, now: numbe
 
 /** What a dispatcher should know before sending this vehicle. */
 export function cautionsOf(candidate: Candidate, now: number): string[] {
-  const { warnings, phoneHeardAt, phoneApartKm } = candidate;
+  const { warnings, phoneHeardAt, phoneApartKm, backAt } = candidate;
   return [
+    ...(backAt ? [dotted('Returning', formatBack(backAt, now))] : []),
     ...warnings.map((warning) => warningText(warning, candidate, now)),
     ...(phoneHeardAt ? [] : ['Phone not heard yet']),
     ...(phoneApartKm === null ? [] : [`Phone ${formatKm(phoneApartKm)} from vehicle`]),

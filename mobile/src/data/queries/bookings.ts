@@ -1,20 +1,31 @@
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { Sent } from '@ambufleet/core/api/endpoint';
 import { savedTripsApi } from '@ambufleet/core/api/savedTrips';
-import { isActive } from '@ambufleet/core/bookingStatus';
+import { ACTIVE_STATUSES, isActive } from '@ambufleet/core/bookingStatus';
+import { normalisePhone } from '@ambufleet/core/phone';
 import { FAST_POLL, POLL, usePages, useRead } from './hooks';
 
 export type BookingFilter = NonNullable<Sent<typeof bookingsApi.list>['query']>;
 
 export function useBookings(query: BookingFilter) {
-  return usePages(bookingsApi.list, { query }, { poll: POLL });
+  return usePages(bookingsApi.list, { query }, { poll: FAST_POLL });
 }
 
 export function useBooking(id: string | null | undefined) {
   return useRead(
     bookingsApi.read,
     { params: { id: id ?? '' } },
-    { enabled: !!id, poll: (booking) => (booking && isActive(booking.status) ? FAST_POLL : POLL) },
+    { enabled: !!id, poll: (booking) => (booking && (booking.status === 'pending' || isActive(booking.status)) ? FAST_POLL : POLL) },
+  );
+}
+
+/** The waiting and running bookings of a caller, once `typed` is a whole phone number. */
+export function useCallersBookings(typed: string) {
+  const q = normalisePhone(typed) ?? undefined;
+  return useRead(
+    bookingsApi.list,
+    { query: { q, status: ['pending', ...ACTIVE_STATUSES], order: 'due' } },
+    { enabled: q !== undefined, poll: FAST_POLL },
   );
 }
 

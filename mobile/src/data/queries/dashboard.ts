@@ -1,6 +1,6 @@
 import { dashboardApi } from '@ambufleet/core/api/dashboard';
-import { POLL, useRead } from './hooks';
+import { FAST_POLL, useRead } from './hooks';
 
 export function useDashboard() {
-  return useRead(dashboardApi.read, {}, { poll: POLL });
+  return useRead(dashboardApi.read, {}, { poll: FAST_POLL });
 }

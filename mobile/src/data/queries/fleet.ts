@@ -8,7 +8,7 @@ import { useContext } from 'react';
 import { PageContext } from '../../navigation/pageContext';
 import { api } from '../api';
 import { applyChanges, type Fleet } from './fleetSnapshot';
-import { POLL, readKey, useRead } from './hooks';
+import { FAST_POLL, readKey, useRead } from './hooks';
 
 const FLEET_KEY = readKey(vehiclesApi.list, {});
 
@@ -24,7 +24,7 @@ export function useFleet(): UseQueryResult<Fleet> {
       await new Promise((resolve) => setTimeout(resolve));
       return applyChanges(held, changes);
     },
-    refetchInterval: POLL,
+    refetchInterval: FAST_POLL,
     subscribed: useContext(PageContext).focused,
     // applyChanges already keeps what is unchanged, without comparing thousands of records field by field.
     structuralSharing: false,
@@ -32,11 +32,11 @@ export function useFleet(): UseQueryResult<Fleet> {
 }
 
 export function useVehicleCard(id: string | undefined) {
-  return useRead(fleetApi.card, { params: { id: id ?? '' } }, { enabled: id !== undefined, poll: POLL });
+  return useRead(fleetApi.card, { params: { id: id ?? '' } }, { enabled: id !== undefined, poll: FAST_POLL });
 }
 
 export function useWaitingBookings() {
-  return useRead(fleetApi.waiting, {}, { poll: POLL });
+  return useRead(fleetApi.waiting, {}, { poll: FAST_POLL });
 }
 
 export function useTripTrack(bookingId: string) {
@@ -48,7 +48,7 @@ export function useCandidates(bookingId: string | undefined, near?: Point | null
   const query = { near: near ? formatPosition(near) : undefined };
   const params = { id: bookingId ?? '' };
   const enabled = bookingId !== undefined;
-  const timed = useRead(candidatesApi.list, { params, query }, { enabled, poll: POLL });
+  const timed = useRead(candidatesApi.list, { params, query }, { enabled, poll: FAST_POLL });
   const fresh = timed.isFetchedAfterMount && timed.data !== undefined;
   const quick = useRead(
     candidatesApi.list,

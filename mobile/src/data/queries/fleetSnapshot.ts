@@ -8,12 +8,14 @@ export interface Fleet {
   cursor: string;
   /** When the whole GPS feed is silent: the last fix of any vehicle. */
   feedSilentSince: string | null;
+  /** By id, when each vehicle that is returning from an outstation drop should be home. */
+  backAt: Record<string, string>;
 }
 
 export function applyChanges(held: Fleet | undefined, answer: Answer<typeof vehiclesApi.list>): Fleet {
-  const { items, moved, removedIds, full, cursor, feedSilentSince } = answer;
-  if (full || !held) return { vehicles: items, cursor, feedSilentSince };
-  if (items.length + moved.length + removedIds.length === 0) return { ...held, cursor, feedSilentSince };
+  const { items, moved, removedIds, full, cursor, feedSilentSince, backAt } = answer;
+  if (full || !held) return { vehicles: items, cursor, feedSilentSince, backAt };
+  if (items.length + moved.length + removedIds.length === 0) return { ...held, cursor, feedSilentSince, backAt };
 
   const byId = new Map<string, FleetVehicle>();
   for (const vehicle of held.vehicles) byId.set(vehicle.id, vehicle);
@@ -23,5 +25,5 @@ export function applyChanges(held: Fleet | undefined, answer: Answer<typeof vehi
     if (known) byId.set(known.id, afterMovement(known, movement));
   }
   for (const id of removedIds) byId.delete(id);
-  return { vehicles: [...byId.values()], cursor, feedSilentSince };
+  return { vehicles: [...byId.values()], cursor, feedSilentSince, backAt };
 }

@@ -19,7 +19,7 @@ import { PageContext } from '../../navigation/pageContext';
 import { api } from '../api';
 
 export const POLL = 5 * SECOND;
-/** For a trip under way: a 5 s poll plus latency would miss a 5 s promise. */
+/** For the fleet and open bookings: a 5 s poll plus latency would miss a 5 s promise. */
 export const FAST_POLL = 2 * SECOND;
 
 /** Every successful write refreshes the reads whose key starts with this. */

@@ -17,6 +17,7 @@ import { baseStyle } from './baseStyle';
 import './marks.css';
 import { MarkerLayer } from './MarkerLayer';
 import { AREA_LAYER, overlayStyle } from './overlayStyle';
+import { onSingleClick } from './singleClick';
 import type { BaseMap } from './useBaseMap';
 
 /** MapLibre's world is 512 points wide at zoom 0; ours is 256. */
@@ -121,7 +122,7 @@ export function startEngine(
     onReady(engine);
   });
   map.on('dragstart', () => props().onPan?.());
-  map.on('click', ({ point, lngLat }) => {
+  onSingleClick(map, ({ point, lngLat }) => {
     const { onAreaPress, onPress } = props();
     const [area] = onAreaPress ? map.queryRenderedFeatures(point, { layers: [AREA_LAYER] }) : [];
     if (area) onAreaPress?.(String(area.properties.id));

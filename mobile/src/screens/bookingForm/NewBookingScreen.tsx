@@ -1,5 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
+import { useUndoOffer } from '../../components/assign/useUndoOffer';
 import { QueryView } from '../../components/QueryView';
 import { useBooking } from '../../data/queries/bookings';
 import { useProfile } from '../../data/session/useProfile';
@@ -31,7 +32,11 @@ interface NewBookingProps {
 function NewBooking({ title, start, slot, isCopy }: NewBookingProps) {
   const [initial] = useState(start);
   const draft = useBookingForm(slot, initial);
-  const saving = useSaving(draft, ({ id }) => goInstead('BookingSaved', { id }));
+  const offerUndo = useUndoOffer();
+  const saving = useSaving(draft, (saved, isStored) => {
+    goInstead('BookingSaved', { id: saved.id });
+    if (isStored && saved.status === 'dispatched') offerUndo(saved);
+  });
   const fillFrom = useEarlierPatient(draft.form, initial);
 
   function discard(): void {

@@ -1,6 +1,7 @@
 import { gpsApi, gpsKeyInput } from '@ambufleet/core/api/gps';
 import { useWrite } from '../../data/queries/hooks';
 import { Button } from '../../ui/Button';
+import { confirm } from '../../ui/confirm';
 import { Dialog } from '../../ui/Dialog';
 import { FormDialog } from '../../ui/FormDialog';
 import { TextField } from '../../ui/TextField';
@@ -32,12 +33,22 @@ export function NameKeyDialog({ onMade, onClose }: { onMade: (key: string) => vo
 }
 
 export function NewKeyDialog({ feedKey, onClose }: { feedKey: string; onClose: () => void }) {
+  async function askToClose() {
+    const isCopied = await confirm({
+      title: 'Have you copied the key?',
+      message: 'It cannot be shown again once this is closed.',
+      action: 'Yes, close',
+      cancel: 'Back to the key',
+    });
+    if (isCopied) onClose();
+  }
+
   return (
     <Dialog
       title="Your new key"
       description="Copy it now. It is not shown again."
       width={720}
-      onClose={onClose}
+      onClose={askToClose}
       footer={<Button label="Done" onPress={onClose} style={{ flexGrow: 1 }} />}
     >
       <Snippet label="the key" text={feedKey} />

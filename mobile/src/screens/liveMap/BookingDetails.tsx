@@ -20,11 +20,13 @@ interface BookingDetailsProps {
   query: Reading<Booking>;
   now: number;
   onVehicle: (vehicleId: string) => void;
+  /** Its assignment was undone, so it needs its candidates again. */
+  onReopen: () => void;
   onClose: () => void;
 }
 
 /** A waiting booking with its candidates, to assign on the spot. */
-export function BookingDetails({ query, now, onVehicle, onClose }: BookingDetailsProps) {
+export function BookingDetails({ query, now, onVehicle, onReopen, onClose }: BookingDetailsProps) {
   const held = query.data;
   const wait = held?.status === 'pending' ? waitOf(held.scheduledAt, now) : undefined;
   const isEmergency = held?.priority === 'emergency';
@@ -54,7 +56,7 @@ export function BookingDetails({ query, now, onVehicle, onClose }: BookingDetail
               </Text>
             </Column>
             {wait ? (
-              <CandidateList key={booking.id} booking={booking} onAssigned={showVehicle} />
+              <CandidateList key={booking.id} booking={booking} onAssigned={showVehicle} onUndone={onReopen} />
             ) : (
               <AlreadyMoved booking={booking} />
             )}

@@ -3,7 +3,7 @@ import { vehiclesApi, type FleetVehicle } from '@ambufleet/core/api/vehicles';
 import { FlashList } from '@shopify/flash-list';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useContext, useMemo } from 'react';
+import { memo, useContext, useMemo, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMay } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { exceptionsFirst, needsAttention } from './fleetView';
 import { PanelScroller } from './Panel';
 import { VehicleRow, WaitingRow } from './rows';
+import { useListPlace, type ListPlace } from './useListPlace';
 
 export type Selection = { vehicleId: string } | { bookingId: string };
 
@@ -54,7 +55,10 @@ const FROM_THE_TOP = { disabled: true };
 interface FleetListProps {
   vehicles: readonly FleetVehicle[];
   waiting: readonly WaitingBooking[];
+  backAt: Record<string, string>;
   now: number;
+  /** Outlives the list, which a card replaces. */
+  placeRef: RefObject<ListPlace>;
   /** Given while a filter or a search is on. */
   onShowAll: (() => void) | undefined;
   onSelect: (selection: Selection) => void;
@@ -63,11 +67,14 @@ interface FleetListProps {
 export const FleetList = memo(function FleetList({
   vehicles,
   waiting,
+  backAt,
   now,
+  placeRef,
   onShowAll,
   onSelect,
 }: FleetListProps) {
   const entries = useMemo(() => entriesOf(vehicles, waiting), [vehicles, waiting]);
+  const keepingPlace = useListPlace(placeRef, entries, keyOf);
   const Scroller = useContext(PanelScroller);
   const mayAdd = useMay()(vehiclesApi.create);
 
@@ -76,6 +83,7 @@ export const FleetList = memo(function FleetList({
       <EmptyState
         icon={SearchX}
         title="Nothing matches"
+        message="A caller is found by their whole phone number."
         action={{ label: 'Show everything', kind: 'secondary', onPress: onShowAll }}
       />
     ) : (
@@ -93,6 +101,7 @@ export const FleetList = memo(function FleetList({
   }
   return (
     <FlashList
+      {...keepingPlace}
       data={entries}
       extraData={now}
       keyExtractor={keyOf}
@@ -112,7 +121,7 @@ export const FleetList = memo(function FleetList({
         }
         const onPress = () => onSelect(selectionOf(item));
         return 'regNumber' in item ? (
-          <VehicleRow vehicle={item} now={now} onPress={onPress} />
+          <VehicleRow vehicle={item} backAt={backAt[item.id]} now={now} onPress={onPress} />
         ) : (
           <WaitingRow booking={item} now={now} onPress={onPress} />
         );

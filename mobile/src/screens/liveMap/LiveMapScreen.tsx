@@ -21,6 +21,7 @@ import { DetailPage, PANEL_REACH, SidePanel } from './Panel';
 import { CLIPPED, Sheet, SHEET_STOP, sheetHeights } from './Sheet';
 import { useCameraTarget, type CameraTarget } from './useCameraTarget';
 import { useFleetScene, type FleetScene } from './useFleetScene';
+import type { ListPlace } from './useListPlace';
 import { VehicleDetails } from './VehicleDetails';
 
 const NO_SELECTION = { vehicleId: undefined, bookingId: undefined };
@@ -55,13 +56,16 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [mapFailed, setMapFailed] = useState(false);
   const [tappedId, setTappedId] = useState<string>();
-  const scene = useFleetScene({ filter, search, vehicleId, bookingId });
+  const listPlace = useRef<ListPlace>(null);
+  const page = selectedId ?? (demandShown ? 'demand' : 'overview');
+  // A search or a filter narrows the map only while its control is there to say so.
+  const narrowing = page === 'overview' ? { filter, search } : { filter: undefined, search: '' };
+  const scene = useFleetScene({ ...narrowing, vehicleId, bookingId });
   const demand = useDemandLayer({ active: demandShown, viewport });
   const overlay = demandShown ? demand.map : undefined;
 
   const [height, setHeight] = useState(0);
   const heights = useMemo(() => sheetHeights(height, insets.top), [height, insets.top]);
-  const page = selectedId ?? (demandShown ? 'demand' : 'overview');
   const restingStop = mapFailed
     ? SHEET_STOP.full
     : page === 'overview' && !search
@@ -69,8 +73,9 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
       : SHEET_STOP.half;
   const [sheet, setSheet] = useState<{ page: string; stop: number | null }>({ page, stop: null });
   if (sheet.page !== page) setSheet({ page, stop: null });
-  const stop = sheet.stop ?? restingStop;
-  const moveSheet = (to: number) => setSheet((before) => ({ ...before, stop: to }));
+  const [listStop, setListStop] = useState<number | null>(null);
+  const stop = (page === 'overview' ? listStop : sheet.stop) ?? restingStop;
+  const moveSheet = (to: number) => page === 'overview' ? setListStop(to) : setSheet((before) => ({ ...before, stop: to }));
   const clear = {
     top: insets.top,
     left: isPhone ? 0 : PANEL_REACH,
@@ -102,6 +107,11 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
   const close = () => select(null);
   const toggleDemand = () => setParams({ ...NO_SELECTION, layer: demandShown ? 'fleet' : 'demand' });
 
+  function pressGround() {
+    setListStop(null);
+    close();
+  }
+
   function pressPin(id: string) {
     if (scene.pins.some((pin) => pin.id === id)) return select({ bookingId: id }, id);
     close();
@@ -118,6 +128,7 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
       key={vehicleId}
       vehicle={scene.selected}
       card={scene.card}
+      backAt={scene.fleet.data?.backAt[vehicleId]}
       following={target === 'follow'}
       onFollow={scene.marker && !mapFailed ? (on) => aimAt(on ? 'follow' : 'nothing') : undefined}
       onClose={close}
@@ -128,6 +139,7 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
       query={scene.booking}
       now={scene.now}
       onVehicle={(id) => select({ vehicleId: id })}
+      onReopen={() => select({ bookingId })}
       onClose={close}
     />
   ) : demandShown ? (
@@ -139,6 +151,7 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
       scene={scene}
       filter={filter}
       search={search}
+      placeRef={listPlace}
       onFilter={setFilter}
       onSearch={setSearch}
       onSearchFocus={() => moveSheet(SHEET_STOP.full)}
@@ -167,7 +180,7 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
         onVehiclePress={(id) => select({ vehicleId: id }, id)}
         onPinPress={pressPin}
         onAreaPress={overlay && pressArea}
-        onPress={close}
+        onPress={pressGround}
         onPan={() => target !== 'nothing' && aimAt('nothing')}
         onViewportChange={setViewport}
         onFailure={() => setMapFailed(true)}

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, type RefObject } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { QueryView } from '../../components/QueryView';
 import { gap } from '../../theme';
@@ -10,6 +10,7 @@ import { CountFilters } from './CountFilters';
 import { entriesOf, FleetList, selectionOf, type Selection } from './FleetList';
 import type { FleetFilter } from './fleetView';
 import type { FleetScene } from './useFleetScene';
+import type { ListPlace } from './useListPlace';
 
 const NONE = [] as const;
 
@@ -17,6 +18,7 @@ interface OverviewProps {
   scene: FleetScene;
   filter: FleetFilter | undefined;
   search: string;
+  placeRef: RefObject<ListPlace>;
   onFilter: (filter: FleetFilter | undefined) => void;
   onSearch: (text: string) => void;
   onSearchFocus: () => void;
@@ -28,6 +30,7 @@ export function Overview({
   scene,
   filter,
   search,
+  placeRef,
   onFilter,
   onSearch,
   onSearchFocus,
@@ -51,26 +54,28 @@ export function Overview({
 
   return (
     <QueryView quiet query={scene.fleet}>
-      {() => (
+      {({ backAt }) => (
         <>
           <Column style={styles.top}>
             <CountFilters counts={scene.counts} filter={filter} onChange={onFilter} />
             <SearchBox
               ref={box}
-              label="Search plate, driver or booking"
+              label="Search plate, driver, booking or phone"
               value={search}
               onChange={onSearch}
               onFocus={onSearchFocus}
               onSubmitEditing={openFirstMatch}
             />
           </Column>
-          <FleetList
+          {scene.called.isEnabled && !scene.called.data ? <QueryView query={scene.called}>{() => null}</QueryView> : <FleetList
             vehicles={vehicles}
             waiting={waiting}
+            backAt={backAt}
             now={scene.now}
+            placeRef={placeRef}
             onShowAll={filter || search ? showAll : undefined}
             onSelect={onSelect}
-          />
+          />}
         </>
       )}
     </QueryView>

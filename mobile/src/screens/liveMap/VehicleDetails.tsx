@@ -6,6 +6,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Phone from 'lucide-react-native/icons/phone';
 import { QueryView, type Reading } from '../../components/QueryView';
 import { coolingName, Readings, switchReading } from '../../components/tracking/Readings';
+import { formatBack } from '../../components/tracking/returning';
+import { isRefusal } from '../../data/api';
 import { VehicleSymbol } from '../../map/VehicleSymbol';
 import { useNow } from '../../platform/clock';
 import { dotted, formatAgo, formatWhen } from '../../text/format';
@@ -28,13 +30,16 @@ interface VehicleDetailsProps {
   /** From the fleet, so that the card opens at once, and offline too. */
   vehicle: FleetVehicle | undefined;
   card: Reading<VehicleCard>;
+  /** Set while it is returning from an outstation drop. */
+  backAt: string | undefined;
   following: boolean;
   /** Left out where there is nothing to follow on. */
   onFollow: ((following: boolean) => void) | undefined;
   onClose: () => void;
 }
 
-export function VehicleDetails({ vehicle, card, following, onFollow, onClose }: VehicleDetailsProps) {
+export function VehicleDetails({ vehicle, card, backAt, following, onFollow, onClose }: VehicleDetailsProps) {
+  const now = useNow();
   const locality = card.data?.locality;
   return (
     <DetailPage
@@ -56,7 +61,7 @@ export function VehicleDetails({ vehicle, card, following, onFollow, onClose }: 
         <Column gap="sm">
           <Row>
             <Row grow wrap gap="xs">
-              <Badge {...statusOf(vehicle)} />
+              <Badge {...statusOf(vehicle, backAt)} />
               {vehicle.alerts.map((kind) => (
                 <Badge key={kind} tone="red" label={alertName(kind, vehicle.type)} />
               ))}
@@ -70,11 +75,12 @@ export function VehicleDetails({ vehicle, card, following, onFollow, onClose }: 
               />
             )}
           </Row>
+          {backAt && <Text>{`Returning from an outstation drop. ${formatBack(backAt, now)}.`}</Text>}
           <Instruments vehicle={vehicle} />
           <PositionSource vehicle={vehicle} card={card.data} />
         </Column>
       )}
-      <QueryView quiet query={card}>
+      {!vehicle && isRefusal(card.error) ? <Text tone="muted">This vehicle is no longer in the fleet.</Text> : <QueryView quiet query={card}>
         {(loaded) => (
           <>
             <Driver card={loaded} />
@@ -86,7 +92,7 @@ export function VehicleDetails({ vehicle, card, following, onFollow, onClose }: 
             )}
           </>
         )}
-      </QueryView>
+      </QueryView>}
     </DetailPage>
   );
 }

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { STATUSES } from '../../components/StatusBadge';
 import { ASSUMED_AT } from '../../components/tracking/assumed';
+import { formatBack } from '../../components/tracking/returning';
 import { VehicleSymbol } from '../../map/VehicleSymbol';
 import { dotted, formatAgo } from '../../text/format';
 import { formatSpeed } from '../../text/travel';
@@ -19,8 +20,9 @@ import { Touchable } from '../../ui/Touchable';
 import { lookOf } from './fleetView';
 import { waitOf } from './waiting';
 
-export function statusOf({ state, free, bookingPriority }: FleetVehicle): { label: string; tone: Tone } {
+export function statusOf({ state, free, bookingPriority }: FleetVehicle, backAt: string | undefined): { label: string; tone: Tone } {
   if (bookingPriority === 'emergency') return { label: 'Emergency', tone: 'red' };
+  if (backAt) return { label: 'Returning', tone: 'amber' };
   if (state !== 'available') return STATUSES[state];
   return free ? { label: 'Free', tone: 'green' } : { label: 'Driver busy', tone: 'blue' };
 }
@@ -59,10 +61,12 @@ function FleetRow({ symbol, title, detail, badge, onPress }: RowProps) {
 
 export function VehicleRow({
   vehicle,
+  backAt,
   now,
   onPress,
 }: {
   vehicle: FleetVehicle;
+  backAt: string | undefined;
   now: number;
   onPress: () => void;
 }) {
@@ -72,11 +76,11 @@ export function VehicleRow({
     <FleetRow
       symbol={<VehicleSymbol type={type} look={lookOf(vehicle)} stale={stale || Boolean(vehicle.assumed)} />}
       title={regNumber}
-      detail={dotted(bookingNumber, motionOf(vehicle, now), driverName ?? 'No driver')}
+      detail={dotted(bookingNumber, backAt && formatBack(backAt, now), motionOf(vehicle, now), driverName ?? 'No driver')}
       badge={
         alert
           ? { label: alertName(alert, type) + (more.length > 0 ? ` +${more.length}` : ''), tone: 'red' }
-          : statusOf(vehicle)
+          : statusOf(vehicle, backAt)
       }
       onPress={onPress}
     />

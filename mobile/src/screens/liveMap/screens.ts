@@ -17,6 +17,7 @@ export const liveMapScreens: ScreenEntry[] = [
     title: 'Live map',
     roles: DESK,
     load: async () => (await import('./LiveMapScreen')).LiveMapScreen,
+    cardParams: ['vehicleId', 'bookingId'],
     menu: { icon: MapIcon, rank: 30, group: 'Dispatch' },
   },
   {
@@ -25,6 +26,7 @@ export const liveMapScreens: ScreenEntry[] = [
     title: 'Demand',
     roles: DESK,
     load: async () => (await import('./LiveMapScreen')).DemandMapScreen,
+    cardParams: ['vehicleId', 'bookingId'],
     menu: { icon: Flame, rank: 50, group: 'Dispatch' },
   },
 ];

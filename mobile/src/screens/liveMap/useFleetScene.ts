@@ -1,13 +1,14 @@
 import type { Point } from '@ambufleet/core/geo';
 import { useMemo } from 'react';
 import { approachOf, handoverOnMap, lineOnMap, stopsOnMap } from '../../components/tracking/tripDrawing';
-import { useBooking } from '../../data/queries/bookings';
+import { isRefusal } from '../../data/api';
+import { useBooking, useCallersBookings } from '../../data/queries/bookings';
 import { useFleet, useVehicleCard, useWaitingBookings } from '../../data/queries/fleet';
 import type { MapLine, MapStop } from '../../map/types';
 import { useNow } from '../../platform/clock';
 import { countFleet, narrowFleet, searchFor, toMapVehicles, type FleetFilter } from './fleetView';
 import { nearest } from './framing';
-import { waitingPin } from './waiting';
+import { asWaiting, waitingPin } from './waiting';
 
 const NONE = [] as const;
 const CANDIDATES_IN_FRAME = 3;
@@ -27,18 +28,23 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
   const allWaiting = useWaitingBookings().data?.items;
   const card = useVehicleCard(vehicleId);
   const booking = useBooking(bookingId);
+  const called = useCallersBookings(search);
+  const callers = called.data?.items;
   const now = useNow();
 
   const all = fleet.data?.vehicles ?? NONE;
   const counts = useMemo(() => ({ ...countFleet(all), waiting: allWaiting?.length ?? 0 }), [all, allWaiting]);
-  const shown = useMemo(() => narrowFleet(all, filter, search), [all, filter, search]);
+  const shown = useMemo(() => narrowFleet(all, filter, search, callers), [all, filter, search, callers]);
   const waiting = useMemo(() => {
+    if (callers) return callers.flatMap((booking) => allWaiting?.find(({ id }) => id === booking.id) ?? asWaiting(booking));
     const matches = searchFor(search);
     return (allWaiting ?? NONE).filter(({ number, address }) => matches(number, address));
-  }, [allWaiting, search]);
+  }, [allWaiting, search, callers]);
 
+  // A refused read keeps its last answer, which would leave a deleted vehicle on the map.
+  const isGone = isRefusal(card.error);
   // The card and the fleet are polled apart, and the marker must agree with the card's trail.
-  const carded = card.data?.vehicle;
+  const carded = isGone ? undefined : card.data?.vehicle;
   const selected = useMemo(() => {
     const listed = all.find(({ id }) => id === vehicleId);
     return listed && (listed.lastFixAt ?? '') > (carded?.lastFixAt ?? '') ? listed : (carded ?? listed);
@@ -46,12 +52,13 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
   const others = useMemo(() => toMapVehicles(shown).filter(({ id }) => id !== vehicleId), [shown, vehicleId]);
   const [marker] = useMemo(() => toMapVehicles(selected ? [selected] : NONE), [selected]);
   const vehicles = useMemo(() => (marker ? [...others, marker] : others), [others, marker]);
+  // No search or filter hides a pin, so a new call always shows.
   const pins = useMemo(
-    () => waiting.map((one) => waitingPin(one, now, one.id === bookingId)),
-    [waiting, now, bookingId],
+    () => (allWaiting ?? NONE).map((one) => waitingPin(one, now, one.id === bookingId)),
+    [allWaiting, now, bookingId],
   );
 
-  const trip = card.data?.trip;
+  const trip = isGone ? undefined : card.data?.trip;
   const chosen = booking.data;
   const pinned = pins.some(({ selected }) => selected);
   const drawing = useMemo((): { lines: MapLine[]; stops: MapStop[] } => {
@@ -86,6 +93,7 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
     counts,
     shown,
     waiting,
+    called,
     selected,
     marker,
     vehicles,

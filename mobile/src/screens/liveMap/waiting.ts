@@ -1,3 +1,4 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { WaitingBooking } from '@ambufleet/core/api/fleet';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { MINUTE, toMillis } from '@ambufleet/core/time';
@@ -19,6 +20,13 @@ export function waitOf(scheduledAt: string, now: number): Wait {
     return { short: `in ${formatSpan(-age)}`, long: `Due in ${formatSpan(-age)}`, overdue: false };
   if (age < MINUTE) return { short: 'New', long: 'New', overdue: false };
   return { short: formatSpan(age), long: `Waiting ${formatSpan(age)}`, overdue: age >= OVERDUE_AFTER };
+}
+
+/** A row for a Pending booking that a search found, though it is not due yet. */
+export function asWaiting({ stops: [first], status, id, number, priority, vehicleType, planned, scheduledAt }: Booking): WaitingBooking[] {
+  if (status !== 'pending' || !first) return [];
+  const { lat, lon, address } = first;
+  return [{ id, number, priority, vehicleType, planned, scheduledAt, lat, lon, address }];
 }
 
 export function waitingPin(booking: WaitingBooking, now: number, selected: boolean): MapPin {

@@ -30,6 +30,8 @@ export const candidate = nearbyVehicle.extend({
   /** Set while the phone is far from the vehicle's tracker. */
   phoneApartKm: z.number().nullable(),
   shiftEnd: timestamp,
+  /** Set while it is returning from an outstation drop: about when it will be home. */
+  backAt: timestamp.nullable(),
   /** The booking's `needs` that it is not listed as carrying. */
   lacks: needs,
   /**
@@ -41,6 +43,15 @@ export const candidate = nearbyVehicle.extend({
 export type Candidate = z.output<typeof candidate>;
 
 export type Spare = z.output<typeof nearbyVehicle>;
+
+const comingFree = nearbyVehicle.extend({
+  /** The trip that it is finishing. */
+  bookingNumber: z.string(),
+  freeInMinutes: z.number(),
+  /** Until it could be at `target`, by way of its drop. */
+  etaMinutes: z.number(),
+});
+export type ComingFree = z.output<typeof comingFree>;
 
 export const passedOver = nearbyVehicle.extend({
   reason: z.enum(['on_trip', 'maintenance', 'no_driver', 'driver_busy', 'other_type']),
@@ -62,6 +73,8 @@ export const candidatesApi = {
       items: z.array(candidate),
       /** The quickest by road of the nearest `items`, or with none, of `bigger`. Null with `eta=false`. */
       quickestId: id.nullable(),
+      /** Not assignable yet, but about to be, and then there sooner than any of `items`. Empty with `eta=false`. */
+      comingFree: z.array(comingFree),
       /** The nearest few of a more capable type, to send with `upgrade`. After pickup they are among `items`. */
       bigger: z.array(candidate),
       /** With the patient aboard: the nearest few of a less capable type, which beat waiting in a broken vehicle. */

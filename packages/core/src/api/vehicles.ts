@@ -154,6 +154,8 @@ export const vehiclesApi = {
       removedIds: z.array(id),
       /** With `since` and `brief`: vehicles of which only the tracker has news, in place of their `items`. */
       moved: z.array(movement),
+      /** By id, every vehicle that is returning from an outstation drop, changed or not: about when it will be home. */
+      backAt: z.record(z.string(), timestamp),
       /** The server's clock, for ages that a wrong clock on the device cannot skew. */
       now: timestamp,
       /** When every vehicle that has ever reported is stale, and there are several: the last fix of any. */

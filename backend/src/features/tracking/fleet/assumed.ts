@@ -1,10 +1,16 @@
 import type { Assumed } from '@ambufleet/core/api/vehicles';
-import type { Point } from '@ambufleet/core/geo';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { HOUR } from '@ambufleet/core/time';
 import { isStale } from '../rules/silence';
 import type { Tracked } from './types';
 
 const BACK_AT_STAND_AFTER = 2 * HOUR;
+/** In a straight line, with a halt for food. */
+const HOMEWARD_KMH = 30;
+
+function timeToStand(from: Point, stand: Point): number {
+  return Math.max(BACK_AT_STAND_AFTER, (distanceKm(from, stand) / HOMEWARD_KMH) * HOUR);
+}
 
 /**
  * Where a vehicle probably is, when that is not its last fix. A tracker goes wherever its vehicle does, so its
@@ -16,10 +22,10 @@ export function assumedPlace({ unit, tracker }: Tracked, now: number): Assumed |
   const { homeStand } = unit.vehicle;
   const drop = unit.lastDrop && unit.lastDrop.at > (fix?.at ?? 0) ? unit.lastDrop : null;
   if (fix && !drop && !memory.byPhone) return null;
-  const seenAt = (drop ?? fix)?.at ?? -Infinity;
+  const seen = drop ?? fix;
   // It is neither place once it has set off, but nothing says where else.
   const until = unit.trip?.startedAt ?? now;
-  if (homeStand && until - seenAt > BACK_AT_STAND_AFTER)
+  if (homeStand && (!seen || until - seen.at > timeToStand(seen, homeStand)))
     return { basis: 'home_stand', lat: homeStand.lat, lon: homeStand.lon };
   return drop && { basis: 'last_drop', lat: drop.lat, lon: drop.lon };
 }

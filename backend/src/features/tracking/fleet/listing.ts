@@ -6,6 +6,7 @@ import { feedSilentSince, isStale } from '../rules/silence';
 import { assumedPlace } from './assumed';
 import { CHANGES_REACH, readChanges, type Cursor } from './changes';
 import type { Fleet } from './fleet';
+import { timesBack } from './returning';
 import type { Tracked } from './types';
 
 export function toFleetVehicle(tracked: Tracked, now: number): FleetVehicle {
@@ -84,6 +85,7 @@ export async function listFleet(
     full: !seen,
     removedIds: [...changedIds].filter((id) => !fleet.vehicles.has(id)),
     moved: moved.map(toMovement),
+    backAt: await timesBack(db, fleet),
     now: toIso(now),
     feedSilentSince: feedSilentSince(fleet.vehicles.values(), now),
   };

@@ -34,7 +34,7 @@ export interface Unit extends AcSetting {
   driverBusyWith: string | null;
   trip: ActiveTrip | null;
   lastTripEnd: number | null;
-  lastDrop: TimedPoint | null;
+  lastDrop: (TimedPoint & { pickup: Point }) | null;
   openAlerts: readonly OpenAlert[];
 }
 

@@ -33,7 +33,8 @@ function readParticulars(db: Db, ids: string[]): Promise<Particulars[]> {
         where vehicle_id = vehicle.id and coalesce(ended_at, 'infinity') < 'infinity'
         order by coalesce(ended_at, 'infinity') desc limit 1) as "lastTripEnd",
       (select case when stops -> -1 is not null then json_build_object(
-          'lat', stops -> -1 -> 'lat', 'lon', stops -> -1 -> 'lon', 'at', ${epochMillis('dropped_at')}) end
+          'lat', stops -> -1 -> 'lat', 'lon', stops -> -1 -> 'lon', 'at', ${epochMillis('dropped_at')},
+          'pickup', json_build_object('lat', stops -> 0 -> 'lat', 'lon', stops -> 0 -> 'lon')) end
         from assignments join bookings on bookings.id = booking_id and assignment_id = assignments.id
         where assignments.vehicle_id = vehicle.id and dropped_at is not null
         order by coalesce(ended_at, 'infinity') desc limit 1) as "lastDrop",
