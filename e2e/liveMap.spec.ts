@@ -1,16 +1,13 @@
 import { tripsApi } from '@ambufleet/core/api/trips';
 import type { Point } from '@ambufleet/core/geo';
 import { MINUTE } from '@ambufleet/core/time';
-import type { Page } from '@playwright/test';
 import { createTrackedOperator, installHighStreet, northOf } from '../backend/src/testing/tracking';
+import { marker, row } from './harness/liveMap';
 import { actOnBooking, expectAccessible, fill, openFromMenu, press, shown } from './harness/steps';
 import { DESKTOP, expect, PHONE, test, useWorld } from './harness/test';
 
 let at: (name: string) => Point;
 const world = useWorld({ prepareDataDir: async (dataDir) => (at = await installHighStreet(dataDir)) });
-
-const marker = (page: Page, name: string) => page.locator('.maplibregl-map').getByRole('button', { name });
-const row = (page: Page, title: string) => page.getByRole('button', { name: `${title} · ` });
 
 test('check 8: 800 m off the route for three fixes raises an alert that is seen, heard, acknowledged and replayed', async ({
   open,

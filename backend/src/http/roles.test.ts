@@ -155,6 +155,7 @@ function roleTable(ids) {
       'GET /bookings/{id}/candidates',
       'GET /bookings/{id}/whereabouts',
       'GET /bookings/{id}/track',
+      'POST /bookings/{id}/track/export',
     ),
     'POST /bookings/{id}/change-crew': ['AD', { ...reason, vehicleId: ids.vehicles }],
     'POST /bookings/{id}/undo-assignment': ['AD', { assignmentId: ids.bookings, vehicleId: ids.vehicles }],

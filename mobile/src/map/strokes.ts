@@ -12,6 +12,7 @@ export const STROKE_STYLES: Record<Stroke['kind'], StrokeStyle> = {
   approach: { color: tones.grey.text, width: 3, dashed: true },
   estimate: { color: color.route, width: 3, dashed: true },
   route: { color: color.route, width: 4 },
+  gap: { color: color.text, width: 2, dashed: true },
   trail: { color: tones.blue.solid, width: 4 },
   offRoute: { color: color.accent, width: 6 },
   move: { color: color.text, width: 3 },

@@ -45,8 +45,8 @@ export interface MapStop extends Point {
 
 export interface MapLine {
   id: string;
-  /** `estimate` and `approach` are dashed, `trail` is where a vehicle has been, and `move` ends in an arrow. */
-  kind: 'route' | 'estimate' | 'approach' | 'trail' | 'offRoute' | 'move';
+  /** `estimate`, `approach` and `gap` are dashed, `trail` is where a vehicle has been, and `move` ends in an arrow. */
+  kind: 'route' | 'estimate' | 'approach' | 'trail' | 'gap' | 'offRoute' | 'move';
   points: readonly Point[];
 }
 

@@ -143,7 +143,8 @@ export function toCandidate(
 ): Candidate {
   const { unit, tracker } = ranked.tracked;
   const shiftEnd = unit.shiftEnd!;
-  const approach = road?.minutes ?? drivingMinutes((ranked.km ?? 0) * DETOUR_FACTOR, organisation.citySpeedKmh);
+  const approach =
+    road?.minutes ?? drivingMinutes((ranked.km ?? 0) * DETOUR_FACTOR, organisation.citySpeedKmh);
   const start = Math.max(now + approach * MINUTE, toMillis(booking.scheduledAt));
   const tripMinutes = booking.legs.reduce((sum, { minutes }) => sum + minutes, MINUTES_AT_STOPS);
   const phone = phoneOf(ranked.tracked);

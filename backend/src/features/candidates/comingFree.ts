@@ -16,9 +16,18 @@ const MOST_SHOWN = 2;
 const FREE_WITHIN_MINUTES = 30;
 
 /** Without a fresh fix, nothing says how far it has got. */
-function isFinishing({ unit: { vehicle, trip }, tracker }: Tracked, booking: BookingRecord, now: number): boolean {
-  if (!trip?.boardedAt || trip.bookingId === booking.id || !tracker.fix || isStale(tracker, now)) return false;
-  return !vehicle.maintenance && vehicle.type === booking.vehicleType && lacking(booking.needs, vehicle.carries).length === 0;
+function isFinishing(
+  { unit: { vehicle, trip }, tracker }: Tracked,
+  booking: BookingRecord,
+  now: number,
+): boolean {
+  if (!trip?.boardedAt || trip.bookingId === booking.id || !tracker.fix || isStale(tracker, now))
+    return false;
+  return (
+    !vehicle.maintenance &&
+    vehicle.type === booking.vehicleType &&
+    lacking(booking.needs, vehicle.carries).length === 0
+  );
 }
 
 /** Vehicles that could drop their patient and still be at the target in under `toBeat` minutes, soonest first. */
@@ -41,7 +50,10 @@ export async function findComingFree(
   const trips = await timeActiveTrips(context, booking.orgId, inArray(bookings.vehicleId, ids));
   const timed = await Promise.all(
     trips.map(async ({ tracked, free }): Promise<ComingFree[]> => {
-      const { vehicle: { bookingNumber }, shiftEnd } = tracked.unit;
+      const {
+        vehicle: { bookingNumber },
+        shiftEnd,
+      } = tracked.unit;
       if (!free || !bookingNumber || !shiftEnd || toMillis(shiftEnd) <= free.at) return [];
       const freeInMinutes = Math.round((free.at - now) / MINUTE);
       if (freeInMinutes > FREE_WITHIN_MINUTES) return [];

@@ -38,7 +38,10 @@ export const candidatesRoutes: Feature = (host) => {
     const upgrades = bigger.map(present);
     const quickest = quickestOf(items.length > 0 ? items.slice(0, TIMED_BY_ROAD) : upgrades, citySpeedKmh);
     const toBeat = items.length > 0 && quickest ? driveMinutes(quickest, citySpeedKmh) : Infinity;
-    const comingFree = target && isTimed ? await findComingFree(host.context, fleet.vehicles.values(), target, toBeat, outlook) : [];
+    const comingFree =
+      target && isTimed
+        ? await findComingFree(host.context, fleet.vehicles.values(), target, toBeat, outlook)
+        : [];
     return {
       items,
       quickestId: isTimed && quickest ? quickest.vehicleId : null,

@@ -122,7 +122,9 @@ function Offers({ booking, offers, write, takesTaps, shown, onMore, onChoose, on
 
   return (
     <>
-      {comingFree.map((vehicle) => <ComingFreeNotice key={vehicle.vehicleId} vehicle={vehicle} />)}
+      {comingFree.map((vehicle) => (
+        <ComingFreeNotice key={vehicle.vehicleId} vehicle={vehicle} />
+      ))}
       {items.length === 0 && bigger.length + lesser.length > 0 && (
         <Notice tone="amber" message={`No ${wanted}vehicle is free.`} />
       )}

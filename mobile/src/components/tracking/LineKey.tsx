@@ -4,7 +4,13 @@ import type { MapLine } from '../../map/types';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
-const NAMES = { route: 'Planned', approach: 'To pickup', trail: 'Travelled', offRoute: 'Off route' };
+const NAMES = {
+  route: 'Planned',
+  approach: 'To pickup',
+  trail: 'Travelled',
+  gap: 'No GPS',
+  offRoute: 'Off route',
+};
 
 export function LineKey({ kinds }: { kinds: readonly (keyof typeof NAMES & MapLine['kind'])[] }) {
   return (

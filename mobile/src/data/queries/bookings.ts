@@ -15,7 +15,11 @@ export function useBooking(id: string | null | undefined) {
   return useRead(
     bookingsApi.read,
     { params: { id: id ?? '' } },
-    { enabled: !!id, poll: (booking) => (booking && (booking.status === 'pending' || isActive(booking.status)) ? FAST_POLL : POLL) },
+    {
+      enabled: !!id,
+      poll: (booking) =>
+        booking && (booking.status === 'pending' || isActive(booking.status)) ? FAST_POLL : POLL,
+    },
   );
 }
 

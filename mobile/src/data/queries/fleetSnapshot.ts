@@ -15,7 +15,8 @@ export interface Fleet {
 export function applyChanges(held: Fleet | undefined, answer: Answer<typeof vehiclesApi.list>): Fleet {
   const { items, moved, removedIds, full, cursor, feedSilentSince, backAt } = answer;
   if (full || !held) return { vehicles: items, cursor, feedSilentSince, backAt };
-  if (items.length + moved.length + removedIds.length === 0) return { ...held, cursor, feedSilentSince, backAt };
+  if (items.length + moved.length + removedIds.length === 0)
+    return { ...held, cursor, feedSilentSince, backAt };
 
   const byId = new Map<string, FleetVehicle>();
   for (const vehicle of held.vehicles) byId.set(vehicle.id, vehicle);

@@ -21,7 +21,7 @@ function CrewDialog({ booking, onClose }: BookingDialogProps) {
 function ReplayDialog({ booking, onClose }: BookingDialogProps) {
   return (
     <Dialog title="Trip replay" width={760} onClose={onClose}>
-      <TripReplay bookingId={booking.id} />
+      <TripReplay booking={booking} />
     </Dialog>
   );
 }

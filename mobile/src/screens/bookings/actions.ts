@@ -82,7 +82,7 @@ export function actionsFor(booking: Booking, role: Role): Action[] {
     changeDrop: steering && !needsDrop(booking),
     moveHandover: desk && openHandover(booking) !== null,
     reissue: desk && isBeforePickup(status),
-    replay: desk && booking.droppedAt !== null && stops.length > 0,
+    replay: desk && (cancelled ? booking.dispatchedAt : booking.droppedAt) !== null && stops.length > 0,
     bookAgain: stops.length > 0,
     returnTrip: stops.length > 0 && status !== 'cancelled' && !needsDrop(booking),
     adjust: desk && !cancelled && fareFinal !== null,

@@ -56,7 +56,12 @@ export function BookingDetails({ query, now, onVehicle, onReopen, onClose }: Boo
               </Text>
             </Column>
             {wait ? (
-              <CandidateList key={booking.id} booking={booking} onAssigned={showVehicle} onUndone={onReopen} />
+              <CandidateList
+                key={booking.id}
+                booking={booking}
+                onAssigned={showVehicle}
+                onUndone={onReopen}
+              />
             ) : (
               <AlreadyMoved booking={booking} />
             )}

@@ -75,7 +75,8 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
   if (sheet.page !== page) setSheet({ page, stop: null });
   const [listStop, setListStop] = useState<number | null>(null);
   const stop = (page === 'overview' ? listStop : sheet.stop) ?? restingStop;
-  const moveSheet = (to: number) => page === 'overview' ? setListStop(to) : setSheet((before) => ({ ...before, stop: to }));
+  const moveSheet = (to: number) =>
+    page === 'overview' ? setListStop(to) : setSheet((before) => ({ ...before, stop: to }));
   const clear = {
     top: insets.top,
     left: isPhone ? 0 : PANEL_REACH,

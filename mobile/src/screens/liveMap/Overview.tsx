@@ -67,15 +67,19 @@ export function Overview({
               onSubmitEditing={openFirstMatch}
             />
           </Column>
-          {scene.called.isEnabled && !scene.called.data ? <QueryView query={scene.called}>{() => null}</QueryView> : <FleetList
-            vehicles={vehicles}
-            waiting={waiting}
-            backAt={backAt}
-            now={scene.now}
-            placeRef={placeRef}
-            onShowAll={filter || search ? showAll : undefined}
-            onSelect={onSelect}
-          />}
+          {scene.called.isEnabled && !scene.called.data ? (
+            <QueryView query={scene.called}>{() => null}</QueryView>
+          ) : (
+            <FleetList
+              vehicles={vehicles}
+              waiting={waiting}
+              backAt={backAt}
+              now={scene.now}
+              placeRef={placeRef}
+              onShowAll={filter || search ? showAll : undefined}
+              onSelect={onSelect}
+            />
+          )}
         </>
       )}
     </QueryView>

@@ -80,19 +80,23 @@ export function VehicleDetails({ vehicle, card, backAt, following, onFollow, onC
           <PositionSource vehicle={vehicle} card={card.data} />
         </Column>
       )}
-      {!vehicle && isRefusal(card.error) ? <Text tone="muted">This vehicle is no longer in the fleet.</Text> : <QueryView quiet query={card}>
-        {(loaded) => (
-          <>
-            <Driver card={loaded} />
-            <VehicleAlerts vehicleId={loaded.vehicle.id} />
-            {loaded.trip ? (
-              <TripSummary trip={loaded.trip} />
-            ) : (
-              <MaintenanceButton vehicle={loaded.vehicle} />
-            )}
-          </>
-        )}
-      </QueryView>}
+      {!vehicle && isRefusal(card.error) ? (
+        <Text tone="muted">This vehicle is no longer in the fleet.</Text>
+      ) : (
+        <QueryView quiet query={card}>
+          {(loaded) => (
+            <>
+              <Driver card={loaded} />
+              <VehicleAlerts vehicleId={loaded.vehicle.id} />
+              {loaded.trip ? (
+                <TripSummary trip={loaded.trip} />
+              ) : (
+                <MaintenanceButton vehicle={loaded.vehicle} />
+              )}
+            </>
+          )}
+        </QueryView>
+      )}
     </DetailPage>
   );
 }

@@ -57,8 +57,9 @@ export function narrowFleet(
   const passing = test ? vehicles.filter(test) : vehicles;
   if (typed.trim() === '') return passing;
   const matches = searchFor(typed);
-  return passing.filter(({ regNumber, driverName, bookingId, bookingNumber }) =>
-    matches(regNumber, driverName, bookingNumber) || callersBookings.some(({ id }) => id === bookingId),
+  return passing.filter(
+    ({ regNumber, driverName, bookingId, bookingNumber }) =>
+      matches(regNumber, driverName, bookingNumber) || callersBookings.some(({ id }) => id === bookingId),
   );
 }
 

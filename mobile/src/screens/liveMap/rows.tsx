@@ -20,7 +20,10 @@ import { Touchable } from '../../ui/Touchable';
 import { lookOf } from './fleetView';
 import { waitOf } from './waiting';
 
-export function statusOf({ state, free, bookingPriority }: FleetVehicle, backAt: string | undefined): { label: string; tone: Tone } {
+export function statusOf(
+  { state, free, bookingPriority }: FleetVehicle,
+  backAt: string | undefined,
+): { label: string; tone: Tone } {
   if (bookingPriority === 'emergency') return { label: 'Emergency', tone: 'red' };
   if (backAt) return { label: 'Returning', tone: 'amber' };
   if (state !== 'available') return STATUSES[state];
@@ -76,7 +79,12 @@ export function VehicleRow({
     <FleetRow
       symbol={<VehicleSymbol type={type} look={lookOf(vehicle)} stale={stale || Boolean(vehicle.assumed)} />}
       title={regNumber}
-      detail={dotted(bookingNumber, backAt && formatBack(backAt, now), motionOf(vehicle, now), driverName ?? 'No driver')}
+      detail={dotted(
+        bookingNumber,
+        backAt && formatBack(backAt, now),
+        motionOf(vehicle, now),
+        driverName ?? 'No driver',
+      )}
       badge={
         alert
           ? { label: alertName(alert, type) + (more.length > 0 ? ` +${more.length}` : ''), tone: 'red' }

@@ -36,7 +36,10 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
   const counts = useMemo(() => ({ ...countFleet(all), waiting: allWaiting?.length ?? 0 }), [all, allWaiting]);
   const shown = useMemo(() => narrowFleet(all, filter, search, callers), [all, filter, search, callers]);
   const waiting = useMemo(() => {
-    if (callers) return callers.flatMap((booking) => allWaiting?.find(({ id }) => id === booking.id) ?? asWaiting(booking));
+    if (callers)
+      return callers.flatMap(
+        (booking) => allWaiting?.find(({ id }) => id === booking.id) ?? asWaiting(booking),
+      );
     const matches = searchFor(search);
     return (allWaiting ?? NONE).filter(({ number, address }) => matches(number, address));
   }, [allWaiting, search, callers]);

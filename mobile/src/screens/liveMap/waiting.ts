@@ -23,7 +23,16 @@ export function waitOf(scheduledAt: string, now: number): Wait {
 }
 
 /** A row for a Pending booking that a search found, though it is not due yet. */
-export function asWaiting({ stops: [first], status, id, number, priority, vehicleType, planned, scheduledAt }: Booking): WaitingBooking[] {
+export function asWaiting({
+  stops: [first],
+  status,
+  id,
+  number,
+  priority,
+  vehicleType,
+  planned,
+  scheduledAt,
+}: Booking): WaitingBooking[] {
   if (status !== 'pending' || !first) return [];
   const { lat, lon, address } = first;
   return [{ id, number, priority, vehicleType, planned, scheduledAt, lat, lon, address }];

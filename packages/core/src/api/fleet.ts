@@ -65,7 +65,7 @@ export const waitingBooking = point.extend({
 });
 export type WaitingBooking = z.output<typeof waitingBooking>;
 
-export const trackPoint = point.extend({
+const storedFix = point.extend({
   at: timestamp,
   speedKmh: z.number().nullable(),
   heading: z.number().nullable(),
@@ -73,14 +73,38 @@ export const trackPoint = point.extend({
   acOn: z.boolean().nullable(),
   /** Set on a fix from the driver's phone. */
   byPhone: z.literal(true).optional(),
+});
+
+export const trackPoint = storedFix.extend({
+  /** Its index in `parts`. */
+  part: z.number(),
   /** Over 500 m from the planned lines while the geofence was armed. */
   offRoute: z.boolean(),
 });
 export type TrackPoint = z.output<typeof trackPoint>;
 
+/** One crew's spell on a trip. */
+const trackPart = z.object({
+  vehicleId: id,
+  regNumber: z.string(),
+  type: z.enum(VEHICLE_TYPES),
+  driverName: z.string(),
+  from: timestamp,
+  /** The present, while the crew still holds the trip. */
+  to: timestamp,
+  /** Since when the patient is recorded as being in this vehicle. */
+  boardedAt: timestamp.nullable(),
+  /** A gap counts as the straight line across it, and drift as nothing. Null with fewer than two fixes. */
+  travelledKm: z.number().nullable(),
+  /** Each silence of over two minutes. `km` is the straight line across it, or null without a fix at both ends. */
+  gaps: z.array(z.object({ from: timestamp, to: timestamp, km: z.number().nullable() })),
+});
+export type TrackPart = z.output<typeof trackPart>;
+
 export const tripTrack = z.object({
   /** Oldest first, across every vehicle that held the trip. */
   points: z.array(trackPoint),
+  parts: z.array(trackPart),
   routePolyline: z.string().nullable(),
   /** Other roads that counted as the route: each approach, and a route since replaced. */
   otherPolylines: z.array(z.string()),
@@ -112,6 +136,14 @@ export const fleetApi = {
     params: byId,
     response: tripTrack,
   }),
+  exportTrack: endpoint({
+    method: 'POST',
+    path: '/bookings/:id/track/export',
+    summary: "A trip's track, for its exported log. The audit trail records who took it",
+    access: DESK,
+    params: byId,
+    response: tripTrack,
+  }),
   history: endpoint({
     method: 'GET',
     path: '/vehicles/:id/history',
@@ -119,6 +151,6 @@ export const fleetApi = {
     access: DESK,
     params: byId,
     query: z.object({ from: rangeStart.optional(), to: rangeEnd.optional() }),
-    response: itemsOf(trackPoint.omit({ offRoute: true })),
+    response: itemsOf(storedFix),
   }),
 };

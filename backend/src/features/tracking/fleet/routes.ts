@@ -7,11 +7,11 @@ import { bookings, urgent, wanted } from '../../../db/schema/bookings';
 import type { Actor, Host } from '../../../http/host';
 import { invalid, notFound } from '../../../http/refusals';
 import { inOrganisation } from '../../../http/scope';
-import { readBookingRecord } from '../../bookings/lockedBooking';
+import { onBooking, readBookingRecord, type Caller } from '../../bookings/lockedBooking';
 import { CLOCK_TOLERANCE } from '../fix';
 import { readHistory } from '../history';
 import { readCard } from '../trips/card';
-import { readTrack } from '../trips/track';
+import { readTrack } from '../trips/trackParts';
 import { currentFleet } from './fleet';
 import { listFleet } from './listing';
 import type { Tracked } from './types';
@@ -36,8 +36,13 @@ export function fleetRoutes(host: Host): void {
     readCard(context, actor, await findVehicle(actor, params.id)),
   );
 
-  host.route(fleetApi.track, async ({ actor, params }) =>
-    readTrack(db, await readBookingRecord(db, actor, params.id)),
+  const trackOf = async ({ actor, params, now }: Caller & { params: { id: string } }) =>
+    readTrack(db, await readBookingRecord(db, actor, params.id), now);
+  host.route(fleetApi.track, trackOf);
+  host.write(
+    fleetApi.exportTrack,
+    onBooking(context, (booking) => booking.audit({ action: 'trip_log_exported' })),
+    trackOf,
   );
 
   host.route(fleetApi.history, async ({ actor, params, query, now }) => {

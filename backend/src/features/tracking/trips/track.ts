@@ -1,12 +1,7 @@
-import type { TripTrack } from '@ambufleet/core/api/fleet';
-import { distanceKm, roundKm } from '@ambufleet/core/geo';
-import { toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
 import { tripFixes, tripLines } from '../../../db/schema/tracking';
 import type { Db } from '../../../db/types';
-import type { BookingRecord } from '../../../http/host';
 import { unpackFix, type Fix } from '../fix';
-import { Corridor } from '../rules/corridor';
 import { isJump } from '../rules/jump';
 import { preferTracker } from '../rules/source';
 
@@ -28,27 +23,12 @@ export async function readTripFixes(db: Db, bookingId: string): Promise<VehicleF
     .from(tripFixes)
     .where(eq(tripFixes.bookingId, bookingId))
     .orderBy(tripFixes.at);
-  return withoutSpikes(preferTracker(rows.map((row) => ({ ...unpackFix(row), vehicleId: row.vehicleId }))));
+  const fixes = preferTracker(rows.map((row) => ({ ...unpackFix(row), vehicleId: row.vehicleId })));
+  return [...new Set(fixes.map(({ vehicleId }) => vehicleId))]
+    .flatMap((id) => withoutSpikes(fixes.filter(({ vehicleId }) => vehicleId === id)))
+    .sort((one, other) => one.at - other.at);
 }
 
 export function readTripLines(db: Db, bookingId: string): Promise<(typeof tripLines.$inferSelect)[]> {
   return db.select().from(tripLines).where(eq(tripLines.bookingId, bookingId)).orderBy(tripLines.createdAt);
-}
-
-export async function readTrack(db: Db, { id, routePolyline, onRoads }: BookingRecord): Promise<TripTrack> {
-  const fixes = await readTripFixes(db, id);
-  const otherPolylines = (await readTripLines(db, id)).flatMap(({ polyline }) => polyline ?? []);
-  const corridor = onRoads && routePolyline ? new Corridor([...otherPolylines, routePolyline]) : null;
-  const lastOf = new Map<string, Fix>();
-  const reachedRoute = new Set<string>();
-  let travelledKm = 0;
-  const points = fixes.map(({ vehicleId, ...fix }) => {
-    travelledKm += distanceKm(lastOf.get(vehicleId) ?? fix, fix);
-    lastOf.set(vehicleId, fix);
-    const isOnRoute = corridor?.contains(fix) ?? true;
-    if (isOnRoute) reachedRoute.add(vehicleId);
-    const isArmed = reachedRoute.has(vehicleId) || otherPolylines.length > 0;
-    return { ...fix, at: toIso(fix.at), offRoute: isArmed && !isOnRoute };
-  });
-  return { points, routePolyline, otherPolylines, travelledKm: roundKm(travelledKm) };
 }

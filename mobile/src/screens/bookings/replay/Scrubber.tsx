@@ -1,8 +1,9 @@
+import { toMillis } from '@ambufleet/core/time';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Polygon, Rect } from 'react-native-svg';
+import Svg, { Line, Polygon, Rect } from 'react-native-svg';
 import { color, corner, tones } from '../../../theme';
-import type { Sample, Stretch } from './timeline';
+import type { Sample, Stretch, Timeline } from './timeline';
 
 const HEIGHT = 64;
 const BAND = 6;
@@ -20,7 +21,7 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const AC_OFF_COLOR = tones.red.text;
 
 interface ScrubberProps {
-  samples: readonly Sample[];
+  timeline: Timeline;
   offRoute: readonly Stretch[];
   acOff: readonly Stretch[];
   time: number;
@@ -29,23 +30,30 @@ interface ScrubberProps {
   onSeek: (time: number) => void;
 }
 
-/** The trip's speed as a chart, with bands under it where it was off route or the AC was off. Drag it to seek. */
-export function Scrubber({ samples, offRoute, acOff, time, description, onSeek }: ScrubberProps) {
+/**
+ * The trip's speed as a chart: grey in a gap, ruled at a change of crew, and with bands under it where it was off route
+ * or the AC was off. Drag it to seek.
+ */
+export function Scrubber({ timeline, offRoute, acOff, time, description, onSeek }: ScrubberProps) {
   const [width, setWidth] = useState(0);
   const leftEdge = useRef(0);
-  const start = samples[0]?.time ?? 0;
-  const span = Math.max(1, (samples.at(-1)?.time ?? 0) - start);
+  const { start, end, parts, runs, gaps } = timeline;
+  const span = Math.max(1, end - start);
   const xOf = (moment: number) => ((moment - start) / span) * width;
   const share = (time - start) / span;
   const seek = (to: number) => onSeek(start + Math.max(0, Math.min(1, to)) * span);
 
-  const topSpeed = samples.reduce((top, { speedKmh }) => Math.max(top, speedKmh ?? 0), 20);
-  const outline = samples.map(
-    ({ time: moment, speedKmh }) =>
-      `${xOf(moment).toFixed(1)},${(CHART_HEIGHT - ((speedKmh ?? 0) / topSpeed) * (CHART_HEIGHT - 6)).toFixed(1)}`,
-  );
-  const bands = (runs: readonly Stretch[], y: number, fill: string) =>
-    runs.map(({ from, to }) => (
+  const topSpeed = runs.flat().reduce((top, { speedKmh }) => Math.max(top, speedKmh ?? 0), 20);
+  const plot = (moment: number, speedKmh: number) =>
+    `${xOf(moment).toFixed(1)},${(CHART_HEIGHT - (speedKmh / topSpeed) * (CHART_HEIGHT - 6)).toFixed(1)}`;
+  const outline = (run: readonly Sample[]) =>
+    [
+      plot(run[0]!.time, 0),
+      ...run.map((sample) => plot(sample.time, sample.speedKmh ?? 0)),
+      plot(run.at(-1)!.time, 0),
+    ].join(' ');
+  const bands = (spans: readonly Stretch[], y: number, fill: string) =>
+    spans.map(({ from, to }) => (
       <Rect
         key={from}
         x={xOf(from)}
@@ -97,13 +105,30 @@ export function Scrubber({ samples, offRoute, acOff, time, description, onSeek }
       style={styles.track}
     >
       <Svg width={width} height={HEIGHT}>
-        <Polygon
-          points={`0,${CHART_HEIGHT} ${outline.join(' ')} ${width},${CHART_HEIGHT}`}
-          fill={tones.blue.wash}
-          stroke={tones.blue.solid}
-          strokeWidth={1.25}
-          strokeLinejoin="round"
-        />
+        {gaps.map(({ from, to }) => (
+          <Rect
+            key={from}
+            x={xOf(from)}
+            width={xOf(to) - xOf(from)}
+            height={HEIGHT}
+            fill={color.fieldLine}
+            opacity={0.45}
+          />
+        ))}
+        {runs.map((run, index) => (
+          <Polygon
+            key={index}
+            points={outline(run)}
+            fill={tones.blue.wash}
+            stroke={tones.blue.solid}
+            strokeWidth={1.25}
+            strokeLinejoin="round"
+          />
+        ))}
+        {parts.slice(1).map(({ from }, index) => {
+          const x = xOf(toMillis(from));
+          return <Line key={index} x1={x} x2={x} y2={HEIGHT} stroke={color.text} strokeDasharray="3 3" />;
+        })}
         {bands(offRoute, CHART_HEIGHT + 2, color.accent)}
         {bands(acOff, CHART_HEIGHT + BAND + 3, AC_OFF_COLOR)}
       </Svg>
