@@ -92,8 +92,9 @@ export const bookings = pgTable(
     returnOf: uuid(),
     whenReady: boolean().notNull().default(false),
     paused: boolean().notNull().default(false),
-    /** Pencilled in the day plan, and by whom. It holds nothing, counts only while Pending, and ends at dispatch. */
+    /** Pencilled in the day plan. It holds nothing, and counts only while Pending. */
     plannedVehicleId: vehicleReference(),
+    /** Cleared at dispatch, so that a trip which is taken back is not sent again by itself. */
     plannedBy: userReference(),
 
     vehicleId: vehicleReference(),

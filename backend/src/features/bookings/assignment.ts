@@ -189,7 +189,7 @@ export async function assign(booking: LockedBooking, choice: CrewChoice): Promis
   const { now } = booking.caller;
   await booking.move(
     'dispatched',
-    { ...held, dispatchedAt: now, handover: handoverTo(booking.record.handover, held, now) },
+    { ...held, dispatchedAt: now, plannedBy: null, handover: handoverTo(booking.record.handover, held, now) },
     { action: 'assigned', subjectId: held.vehicleId, note: regNumber },
   );
   await passCodeLock(booking);
@@ -214,6 +214,7 @@ export async function returnToPending(
       dispatchedAt: null,
       acceptedAt: null,
       dropAskedAt: null,
+      plannedVehicleId: declined ? null : record.plannedVehicleId,
       ...finishedWork(record),
       handover: await handoverLeftBy(tx, record, caller.now),
     },

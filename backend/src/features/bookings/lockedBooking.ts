@@ -92,7 +92,10 @@ export class LockedBooking {
   }
 }
 
-export function wrongStatus({ number, status }: BookingRecord, done: string): Refusal {
+export function wrongStatus(
+  { number, status }: Pick<BookingRecord, 'number' | 'status'>,
+  done: string,
+): Refusal {
   return conflict('wrong_status', `${number} is ${STATUS_NAMES[status]}, so it cannot be ${done}.`, {
     number,
     status,

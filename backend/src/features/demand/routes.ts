@@ -4,14 +4,14 @@ import { isValidCell } from 'h3-js';
 import type { Feature } from '../../http/host';
 import { found, notFound } from '../../http/refusals';
 import { attachAdvice } from './advice/routes';
-import { openHistories } from './history/histories';
+import { historiesOf } from './history/histories';
 import { attachImports } from './imports/routes';
 import { nameApart } from './names';
 import { comingPeriod, pastPeriod } from './periods';
 
 export const demandRoutes: Feature = async (host) => {
-  const { db, places } = host.context;
-  const histories = openHistories(db);
+  const { places } = host.context;
+  const histories = historiesOf(host.context);
   host.app.addHook('onClose', () => histories.close());
 
   host.route(demandApi.heat, ({ actor: { orgId }, query: { resolution, drawnAround, ...query }, now }) =>

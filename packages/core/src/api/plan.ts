@@ -218,7 +218,10 @@ export const planApi = {
     path: '/plan/due',
     summary: 'Pencilled runs for which it is nearly time to leave, or past it',
     access: DESK,
-    response: itemsOf(dueRun),
+    response: itemsOf(dueRun).extend({
+      /** Those of the next few hours that are not yet due, and have a problem. */
+      troubled: z.array(dueRun),
+    }),
   }),
   own: endpoint({
     method: 'GET',

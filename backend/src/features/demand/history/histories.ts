@@ -4,6 +4,7 @@ import { and, asc, eq, sql } from 'drizzle-orm';
 import { bookedPickups, historyBlocks } from '../../../db/schema/demand';
 import { currentSnapshot, parseSnapshot, writtenSince } from '../../../db/snapshot';
 import { queryRows, type Db } from '../../../db/types';
+import type { Context } from '../../../http/host';
 import { when } from '../../../http/scope';
 import { openService, type Service } from '../../../workers/service';
 import { takingTurns } from '../turns';
@@ -77,7 +78,7 @@ async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): 
   return mirror;
 }
 
-export function openHistories(db: Db): Histories {
+function openHistories(db: Db): Histories {
   const worker = openService<HistoryMethods>('demandHistory', { timeoutMs: 2 * MINUTE, idleMs: 30 * MINUTE });
   const inTurn = takingTurns();
   return {
@@ -94,4 +95,12 @@ export function openHistories(db: Db): Histories {
     },
     close: () => worker.close(),
   };
+}
+
+const opened = new WeakMap<Context, Histories>();
+
+/** The server's one mirror, which the demand routes close. */
+export function historiesOf(context: Context): Histories {
+  if (!opened.has(context)) opened.set(context, openHistories(context.db));
+  return opened.get(context)!;
 }
