@@ -3,6 +3,7 @@ import path from 'node:path';
 import { routingApi } from '@ambufleet/core/api/routing';
 import { writeOsmFile } from '../backend/src/demo/town/osmFile';
 import { writeTown } from '../backend/src/demo/town/town';
+import { MAX_WHOLE_BYTES } from '../backend/src/maps/import/needs';
 import { drawMap } from '../backend/src/testing/maps';
 import { createOperator } from '../backend/src/testing/operator';
 import { expectAccessible, press, shown } from './harness/steps';
@@ -32,10 +33,14 @@ test('the owner uploads a map, is told why a bad file fails, and replaces it wit
   await expectAccessible(page);
 
   await choose('Upload a map', 'half.osm.pbf', townBytes.subarray(0, 5000));
+  await expect(shown(page, 'Memory to import')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Import');
   await expect(shown(page, /The file is cut short/)).toBeVisible();
   expect(await source()).toBe('estimate');
 
   await choose('Upload a map', 'town.osm.pbf', townBytes);
+  await press(page, 'Import');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await expect(page.getByRole('heading', { name: town.name })).toBeVisible({ timeout: 60_000 });
   await expect(shown(page, 'This map does not cover Jaipur')).toBeVisible();
@@ -44,6 +49,15 @@ test('the owner uploads a map, is told why a bad file fails, and replaces it wit
 
   await page.setViewportSize(PHONE);
   await expectAccessible(page);
+  await choose('Replace map', 'zone.osm.pbf', Buffer.alloc(MAX_WHOLE_BYTES + 1));
+  await page.getByLabel('Another city that you serve').fill('Qqxzq');
+  await press(page, 'Replace');
+  await expect(shown(page, /No town called “Qqxzq”/)).toBeVisible();
+  await page.getByLabel('Another city that you serve').fill('ajmer');
+  await press(page, 'Add');
+  await expect(shown(page, /within 40 km of Jaipur and Ajmer/)).toBeVisible();
+  await press(page, 'Not now');
+
   await choose('Replace map', 'lane.osm.pbf', await readFile(file));
   await press(page, 'Replace');
   await expect(shown(page, /^lane.osm.pbf · imported/)).toBeVisible({ timeout: 60_000 });

@@ -1,4 +1,6 @@
+import { EARTH_RADIUS_KM, type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
 import Flatbush from 'flatbush';
+import { Column } from './column';
 
 /** Longitude, latitude. */
 export type Position = [number, number];
@@ -9,19 +11,21 @@ export interface PackedLines {
   starts: Uint32Array;
 }
 
-const MICRO = 1e6;
+export const MICRO = 1e6;
+export const METRES_PER_DEGREE = EARTH_RADIUS_KM * 1000 * RADIANS_PER_DEGREE;
 
 export class LinePacker {
-  private readonly microdegrees: number[] = [];
+  private readonly microdegrees = new Column(Int32Array);
   private readonly starts = [0];
 
   add(line: readonly Position[]): void {
-    for (const [lon, lat] of line) this.microdegrees.push(Math.round(lon * MICRO), Math.round(lat * MICRO));
+    for (const position of line)
+      for (const degrees of position) this.microdegrees.push(Math.round(degrees * MICRO));
     this.starts.push(this.microdegrees.length / 2);
   }
 
   finish(): PackedLines {
-    return { microdegrees: Int32Array.from(this.microdegrees), starts: Uint32Array.from(this.starts) };
+    return { microdegrees: this.microdegrees.view(), starts: Uint32Array.from(this.starts) };
   }
 }
 
@@ -47,8 +51,24 @@ export function boxOf(line: readonly Position[]): Box {
   return box;
 }
 
+export function extentOf(lines: PackedLines): Box {
+  let extent = boxOf(lineAt(lines, 0));
+  for (let line = 1; line < lines.starts.length - 1; line++) {
+    const [west, south, east, north] = extent;
+    extent = boxOf([[west, south], [east, north], ...lineAt(lines, line)]);
+  }
+  return extent;
+}
+
+export function boxAround({ lat, lon }: Point, metres: number): Box {
+  const tall = metres / METRES_PER_DEGREE;
+  const wide = tall / Math.cos(lat * RADIANS_PER_DEGREE);
+  return [lon - wide, lat - tall, lon + wide, lat + tall];
+}
+
+/** Boxes are exact to a metre or so. */
 export function indexLines(lines: PackedLines): Flatbush {
-  const index = new Flatbush(lines.starts.length - 1);
+  const index = new Flatbush(lines.starts.length - 1, undefined, Float32Array);
   for (let line = 0; line < index.numItems; line++) index.add(...boxOf(lineAt(lines, line)));
   index.finish();
   return index;

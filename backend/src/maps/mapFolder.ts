@@ -24,8 +24,11 @@ export function pointerFile(dataDir: string): string {
 
 export function filesOf(folder: string) {
   return {
+    /** Only during the import. */
+    extract: path.join(folder, 'kept.osm.pbf'),
     valhalla: path.join(folder, 'valhalla'),
     roadGraph: path.join(folder, 'roads.bin'),
+    roadSheets: path.join(folder, 'sheets'),
     baseMap: path.join(folder, 'basemap.bin'),
     namedFeatures: path.join(folder, 'names.json'),
   };

@@ -1,8 +1,9 @@
 import { statSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
-import type { ImportProgress, MapStatus } from '@ambufleet/core/api/maps';
+import type { ImportProgress, MapCity, MapStatus } from '@ambufleet/core/api/maps';
 import { SECOND } from '@ambufleet/core/time';
 import { importMap } from './import/importMap';
+import { clearCutShort, findCutShort } from './import/importNote';
 import { filesOf, pointerFile, readCurrentMap, type StoredMap } from './mapFolder';
 import { estimateRoute } from './routing/estimate';
 import { openRoads, type Roads } from './routing/roads';
@@ -39,6 +40,7 @@ function close({ roads, tiles }: OpenMap): Promise<unknown> {
 
 /** The map of a data folder, following it as imports replace it. */
 export async function openMaps({ dataDir }: { dataDir: string }): Promise<Maps> {
+  await clearCutShort(dataDir);
   const pointerVersion = () => statSync(pointerFile(dataDir), { throwIfNoEntry: false })?.mtimeMs;
   const listeners: (() => void)[] = [];
   const closing = new AbortController();
@@ -61,12 +63,27 @@ export async function openMaps({ dataDir }: { dataDir: string }): Promise<Maps> 
   }
   const watch = setInterval(latest, SECOND).unref();
 
-  async function runImport(file: string, fileName: string): Promise<void> {
+  function failure(): string | null {
+    const cutShort = !importing && findCutShort(dataDir);
+    return cutShort
+      ? `The import of ${cutShort.fileName} was cut short by a restart or a crash. Import the file again.`
+      : importError;
+  }
+
+  async function runImport(file: string, fileName: string, cities: readonly MapCity[]): Promise<void> {
     const onProgress = (progress: ImportProgress) => (importing = { ...progress, fileName });
     onProgress({ step: 'reading', percent: 0 });
     importError = null;
     try {
-      await importMap({ file, fileName, dataDir, onProgress, background: true, signal: closing.signal });
+      await importMap({
+        file,
+        fileName,
+        dataDir,
+        onProgress,
+        cities,
+        isUpload: true,
+        signal: closing.signal,
+      });
     } catch (error) {
       importError = (error as Error).message;
     }
@@ -76,10 +93,10 @@ export async function openMaps({ dataDir }: { dataDir: string }): Promise<Maps> 
 
   return {
     current: () => latest().info,
-    status: () => ({ map: latest().stored?.map ?? null, importing, importError, routingProblem }),
+    status: () => ({ map: latest().stored?.map ?? null, importing, importError: failure(), routingProblem }),
     onChange: (listener) => void listeners.push(listener),
-    startImport(file, fileName) {
-      importEnded = runImport(file, fileName);
+    startImport(...upload) {
+      importEnded = runImport(...upload);
     },
     async namedFeatures() {
       const { info } = latest();

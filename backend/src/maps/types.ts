@@ -1,4 +1,4 @@
-import type { ImportedMap, MapStatus } from '@ambufleet/core/api/maps';
+import type { ImportedMap, MapCity, MapStatus } from '@ambufleet/core/api/maps';
 import type { Leg, RoadChoice, Route } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
 
@@ -30,7 +30,7 @@ export interface Maps {
   /** Called after a new map is swapped in, whether by this server or by the command line. */
   onChange(listener: () => void): void;
   /** Imports in the background, then deletes the file. `status()` tells how it goes. */
-  startImport(file: string, fileName: string): void;
+  startImport(file: string, fileName: string, cities: readonly MapCity[]): void;
   namedFeatures(): Promise<NamedFeature[]>;
   /** An `estimate` where the map cannot give a road. Throws RoutingUnavailable. */
   route(stops: readonly Point[], citySpeedKmh: number, road?: RoadChoice | null): Promise<Route>;

@@ -8,10 +8,17 @@ import type { Call, Feature } from '../../http/host';
 import { conflict, forbidden } from '../../http/refusals';
 import { edited } from '../audit/auditedEdit';
 import { recordAudit } from '../audit/record';
+import { refreshServedCities } from './cities';
 import { lockOrganisation, readOrganisation, readOrganisationAs } from './organisation';
 
-export const organisationRoutes: Feature = (host) => {
+export const organisationRoutes: Feature = async (host) => {
   const { db, places } = host.context;
+  await refreshServedCities(host.context);
+
+  async function afterSave(_call: unknown, id: string): Promise<Organisation> {
+    await refreshServedCities(host.context);
+    return readOrganisation(db, id);
+  }
 
   async function centreOf(city: string): Promise<Point | null> {
     const place = await places.findCity(city);
@@ -36,7 +43,7 @@ export const organisationRoutes: Feature = (host) => {
         return orgId;
       });
     },
-    (_call, id) => readOrganisation(db, id),
+    afterSave,
   );
 
   host.route(organisationApi.read, ({ actor }) => readOrganisationAs(db, actor.orgId, actor.role));
@@ -55,6 +62,6 @@ export const organisationRoutes: Feature = (host) => {
             .where(eq(organisations.id, actor.orgId)),
       })(call, commit);
     },
-    (_call, id) => readOrganisation(db, id),
+    afterSave,
   );
 };

@@ -10,6 +10,7 @@ import { PbfReader } from 'pbf';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { writeOsmFile } from '../../demo/town/osmFile';
 import { writeTown } from '../../demo/town/town';
+import { readServedCities } from '../../maps/servedCities';
 import { drawMap, tileAt } from '../../testing/maps';
 import { createOperator } from '../../testing/operator';
 import { runCommand, setUpOwner, startServer } from '../../testing/serverProcess';
@@ -94,6 +95,27 @@ test('a bad upload is explained, and leaves the old map and no litter', async ()
     async () => expect(await readdir(path.join(world.context.dataDir, 'maps'))).toHaveLength(2),
     50_000,
   );
+});
+
+test('the owner is told first what a file keeps and takes, and one that cannot fit is refused', async () => {
+  const plan = (query) => operator.admin.api(mapsApi.plan, { query });
+  const names = (cities) => cities.map(({ name }) => name);
+  const bytes = 400 * 1024 ** 2;
+  expect(await plan({ bytes: 4e6 })).toMatchObject({ isWhole: true, minutes: 1, refusal: null });
+  await expect(plan({ bytes, city: 'Qqxzq' })).rejects.toThrow('No town called “Qqxzq”');
+
+  await createOperator(world, 'Udaipur');
+  expect(names(readServedCities(world.context.dataDir))).toContain('Udaipur');
+  const zone = await plan({ bytes, city: ['ajmer', 'Jaipur', '25.2,75.8'] });
+  expect(names(zone.cities)).toEqual(['Jaipur', 'Udaipur', 'Ajmer', '25.2,75.8']);
+  expect(zone.isWhole).toBe(false);
+
+  vi.stubEnv('AMBUFLEET_MEMORY_MB', '500');
+  expect(await upload(operator.admin, await readFile(file)).finally(vi.unstubAllEnvs)).toMatchObject({
+    status: 413,
+    body: { message: expect.stringContaining('the server has 500 MB') },
+  });
+  expect((await route('ab')).source).toBe('road');
 });
 
 test("minutes follow the organisation's city speed", async () => {

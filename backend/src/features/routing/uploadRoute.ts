@@ -1,5 +1,5 @@
 import { createWriteStream } from 'node:fs';
-import { open, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { pipeline } from 'node:stream/promises';
 import type { Received } from '@ambufleet/core/api/endpoint';
@@ -7,21 +7,21 @@ import { mapsApi, MAX_MAP_UPLOAD_BYTES, TOO_LARGE_TO_UPLOAD } from '@ambufleet/c
 import { toIso } from '@ambufleet/core/time';
 import { schemaOf } from '../../http/createHost';
 import type { Actor, Host } from '../../http/host';
-import { conflict, forbidden, Refusal } from '../../http/refusals';
+import { conflict, Refusal } from '../../http/refusals';
 import { unlessStalled } from '../../http/uploads';
-import { listBlocks } from '../../maps/import/pbfBlocks';
+import { checkFile } from '../../maps/import/pbfBlocks';
 import { scratchPath } from '../../maps/mapFolder';
 import { OperatorError } from '../../operatorError';
 import { recordAudit } from '../audit/record';
-import { managesMap } from '../auth/owners';
+import { planUpload } from './importPlan';
+
+const tooLarge = (message: string) => new Refusal(413, 'too_large', message);
 
 async function* withinLimit(body: IncomingMessage): AsyncGenerator<Buffer> {
-  const tooLarge = new Refusal(413, 'too_large', TOO_LARGE_TO_UPLOAD);
-  if (Number(body.headers['content-length']) > MAX_MAP_UPLOAD_BYTES) throw tooLarge;
   let bytes = 0;
   // Left open on a refusal, which still has to be sent.
   for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-    if ((bytes += chunk.length) > MAX_MAP_UPLOAD_BYTES) throw tooLarge;
+    if ((bytes += chunk.length) > MAX_MAP_UPLOAD_BYTES) throw tooLarge(TOO_LARGE_TO_UPLOAD);
     yield chunk;
   }
 }
@@ -30,8 +30,7 @@ async function* withinLimit(body: IncomingMessage): AsyncGenerator<Buffer> {
 async function receive(body: IncomingMessage, file: string): Promise<void> {
   try {
     await unlessStalled(body, () => pipeline(withinLimit(body), createWriteStream(file)));
-    const saved = await open(file);
-    await listBlocks(saved).finally(() => saved.close());
+    await checkFile(file);
   } catch (error) {
     await rm(file, { force: true });
     if (body.readableAborted) throw new Refusal(400, 'invalid', 'The upload was interrupted.');
@@ -39,9 +38,13 @@ async function receive(body: IncomingMessage, file: string): Promise<void> {
   }
 }
 
-export async function addUploadRoute({ app, context: { db, maps, dataDir, clock } }: Host): Promise<void> {
+export async function addUploadRoute(host: Host): Promise<void> {
+  const { app, context } = host;
+  const { db, maps, dataDir, clock } = context;
   const { upload } = mapsApi;
   let receiving = false;
+
+  host.route(mapsApi.plan, ({ actor, query }) => planUpload(context, actor, query.bytes, query.city));
 
   await app.register((scope, _options, registered) => {
     // The body is the file, whatever type the client gives it.
@@ -53,8 +56,11 @@ export async function addUploadRoute({ app, context: { db, maps, dataDir, clock 
       { config: { access: upload.access }, schema: schemaOf(upload) },
       async (request, reply) => {
         const actor = request.session as Actor;
-        if (!(await managesMap(db, actor.id)))
-          throw forbidden("Only this server's first owner may replace its map.");
+        // Without a stated length, the import itself checks the fit.
+        const statedBytes = Number(request.headers['content-length'] ?? 0);
+        const { cities, refusal } = await planUpload(context, actor, statedBytes, request.query.city);
+        if (statedBytes > MAX_MAP_UPLOAD_BYTES) throw tooLarge(TOO_LARGE_TO_UPLOAD);
+        if (refusal) throw tooLarge(refusal);
         if (receiving || maps.status().importing) {
           throw conflict('import_running', 'Another map is being imported. Wait for it to finish.');
         }
@@ -63,7 +69,7 @@ export async function addUploadRoute({ app, context: { db, maps, dataDir, clock 
           const file = await scratchPath(dataDir);
           await receive(request.raw, file);
           await recordAudit(db, actor, { action: 'map_uploaded', at: toIso(clock.now()) });
-          maps.startImport(file, request.query.fileName);
+          maps.startImport(file, request.query.fileName, cities);
         } finally {
           receiving = false;
         }

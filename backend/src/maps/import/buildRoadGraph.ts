@@ -1,16 +1,22 @@
-import { distanceKm } from '@ambufleet/core/geo';
-import { LinePacker, type Position } from '../lines';
-import { type Edges, type Exits, exitsOf, type RoadGraph } from '../routing/roadGraph';
+import { LinePacker } from '../lines';
+import {
+  type Edges,
+  type Exits,
+  exitsOf,
+  type RoadGraph,
+  type RoadShapes,
+  SETTINGS,
+} from '../routing/roadGraph';
+import { cutAtJunctions } from './junctions';
+import type { Tags } from './pbfBlocks';
 import type { Extract } from './readExtract';
 import { roadOf } from './tags';
 
-function lengthMetres(line: readonly Position[]): number {
-  let km = 0;
-  for (let at = 1; at < line.length; at++) {
-    const [from, to] = [line[at - 1]!, line[at]!];
-    km += distanceKm({ lon: from[0], lat: from[1] }, { lon: to[0], lat: to[1] });
-  }
-  return km * 1000;
+function settingOf({ highway, bridge = 'no', tunnel = 'no', layer }: Tags): number {
+  if (tunnel === 'building_passage') return SETTINGS.porch;
+  if (tunnel !== 'no') return SETTINGS.tunnel;
+  if (bridge !== 'no' || Number(layer) > 0) return SETTINGS.raised;
+  return highway?.startsWith('motorway') ? SETTINGS.motorway : SETTINGS.ground;
 }
 
 /** For each root in turn, the junctions that it reaches and no earlier root did, each after all that it leads to. */
@@ -50,52 +56,29 @@ function networkSizes(edges: Edges): Uint32Array {
   );
 }
 
-export function buildRoadGraph({ ways, nodeCount, positionOf }: Extract): RoadGraph {
+export function buildRoadGraph({ ways, nodeCount, positionOf }: Extract): RoadGraph & RoadShapes {
   const roads = ways.flatMap(({ tags, nodes }) => {
     const road = roadOf(tags);
-    return road?.kmh ? [{ road, nodes: road.direction < 0 ? nodes.toReversed() : nodes }] : [];
+    return road?.kmh
+      ? [{ road, setting: settingOf(tags), nodes: road.direction < 0 ? nodes.toReversed() : nodes }]
+      : [];
   });
-  const uses = new Uint8ClampedArray(nodeCount);
-  for (const { nodes } of roads) for (const node of nodes) uses[node]!++;
-
-  const junctionAt = new Int32Array(nodeCount).fill(-1);
-  let junctionCount = 0;
-  function junctionOf(node: number): number {
-    if (junctionAt[node]! < 0) junctionAt[node] = junctionCount++;
-    return junctionAt[node]!;
-  }
-
-  const columns = { from: [], to: [], metres: [], kmh: [], oneway: [] } as Record<
-    'from' | 'to' | 'metres' | 'kmh' | 'oneway',
-    number[]
-  >;
-  const lines = new LinePacker();
-  for (const { road, nodes } of roads) {
-    let start = 0;
-    for (let end = 1; end < nodes.length; end++) {
-      if (uses[nodes[end]!] === 1 && end < nodes.length - 1) continue;
-      const line = nodes.slice(start, end + 1).map(positionOf);
-      lines.add(line);
-      columns.from.push(junctionOf(nodes[start]!));
-      columns.to.push(junctionOf(nodes[end]!));
-      columns.metres.push(lengthMetres(line));
-      columns.kmh.push(road.kmh);
-      columns.oneway.push(Math.abs(road.direction));
-      start = end;
-    }
-  }
-
-  const edges = {
-    junctionCount,
-    from: Uint32Array.from(columns.from),
-    to: Uint32Array.from(columns.to),
-    oneway: Uint8Array.from(columns.oneway),
-  };
+  const packer = new LinePacker();
+  const { road: roadOfEdge, ...edges } = cutAtJunctions(
+    {
+      nodeCount,
+      positionOf,
+      roadCount: roads.length,
+      nodesOf: (index) => roads[index]!.nodes,
+      isOneway: (index) => roads[index]!.road.direction !== 0,
+    },
+    (line) => packer.add(line),
+  );
   return {
     ...edges,
-    metres: Float32Array.from(columns.metres),
-    kmh: Uint8Array.from(columns.kmh),
+    kmh: Uint8Array.from(roadOfEdge, (index) => roads[index]!.road.kmh),
+    setting: Uint8Array.from(roadOfEdge, (index) => roads[index]!.setting),
     networkSize: networkSizes(edges),
-    lines: lines.finish(),
+    lines: packer.finish(),
   };
 }

@@ -1,9 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { rm, symlink } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { createInterface } from 'node:readline';
 import { OperatorError } from '../../operatorError';
 import { tileBuilder, valhallaConfig } from '../routing/valhalla';
+
+/** Each takes memory of its own, so more would break the forecast of it. */
+const THREADS = Math.min(4, availableParallelism());
 
 /** Lines of the builder's log that open its stages, in order. */
 const STAGES = [
@@ -24,10 +27,7 @@ export async function buildRoutingTiles(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const config = JSON.stringify(valhallaConfig(tileDir, 'std_out'));
-  // The builder tells the format from the file's name.
-  const input = `${tileDir}.osm.pbf`;
-  await symlink(file, input);
-  const builder = spawn(tileBuilder, ['--inline-config', config, input], {
+  const builder = spawn(tileBuilder, ['--inline-config', config, '--concurrency', String(THREADS), file], {
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   process.once('exit', () => builder.kill('SIGKILL'));
@@ -38,7 +38,6 @@ export async function buildRoutingTiles(
     if (stage >= 0) onProgress(stage / STAGES.length);
   });
   const [code, signal] = (await once(builder, 'close')) as [number | null, string | null];
-  await rm(input);
   if (code !== 0) {
     throw new OperatorError(
       `The roads in this file could not be prepared for routing (${complaint || signal || code}).`,

@@ -1,19 +1,23 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { writeOsmFile } from '../../demo/town/osmFile';
 import { inventTown } from '../../demo/town/town';
 import { makeTempDir, removeDir } from '../../testing/database';
 import { drawMap, tileAt } from '../../testing/maps';
-import { mapsDir, readCurrentMap } from '../mapFolder';
+import { startCommand } from '../../testing/serverProcess';
+import { mapsDir, readCurrentMap, scratchPath } from '../mapFolder';
+import { openMaps } from '../maps';
 import { createTileCutter } from '../tiles/cutTile';
 import { buildBaseMap } from './buildBaseMap';
+import { copyExtract } from './copyExtract';
 import { importMap } from './importMap';
 import { namedFeaturesOf } from './namedFeatures';
 import { encloses, seaOutlines } from './outlines';
+import { encodeBlock, encodeHeader } from './pbfWriter';
 import { readExtract } from './readExtract';
 
 const { data, at } = drawMap({
@@ -39,6 +43,9 @@ m---l`,
     { members: { abc: '' }, tags: { type: 'route', route: 'bus', name: 'Bus 7' } },
   ],
 });
+const node = (id) => ({ type: 'node', id, lat: 21, lon: 79 + id / 100 });
+const way = (id, name = 'Lane') => ({ type: 'way', id, refs: [1, 2], tags: { highway: 'primary', name } });
+const fileOf = (...blocks) => [encodeHeader(), ...blocks.map(encodeBlock)];
 let dataDir, file, bytes;
 
 beforeAll(async () => {
@@ -56,9 +63,9 @@ test('named nodes, ways and relations are kept with their other names, but not r
       ...at('t'),
       tags: { place: 'suburb', name: 'बनी पार्क', 'name:en': 'Bani Park', 'addr:postcode': '302016' },
     },
-    { ...at('b'), tags: { highway: 'primary', name: 'Tonk Road', old_name: 'Tonk Marg' } },
-    { ...near(at('u')), tags: { amenity: 'hospital', name: 'City Hospital' } },
-    { ...near(at('i')), tags: { natural: 'water', name: 'Man Sagar' } },
+    { ...at('b'), span: 800, tags: { highway: 'primary', name: 'Tonk Road', old_name: 'Tonk Marg' } },
+    { ...near(at('u')), span: 447, tags: { amenity: 'hospital', name: 'City Hospital' } },
+    { ...near(at('i')), span: 854, tags: { natural: 'water', name: 'Man Sagar' } },
   ]);
 });
 
@@ -174,6 +181,12 @@ test('a file cut at any byte is refused, or else ends between blocks', async () 
 test.each([
   ['nothing', () => '', /empty/],
   ['a web page', () => '<!DOCTYPE html><title>404</title>', /not an OpenStreetMap/],
+  ['a history file', () => encodeHeader(['OsmSchema-V0.6', 'HistoricalInformation']), /history file/],
+  ['a later format', () => encodeHeader(['OsmSchema-V0.7']), /unusual kind/],
+  ['ways before nodes', () => fileOf([way(1)], [node(1), node(2)]), /not sorted/],
+  ['nodes out of order', () => fileOf([node(2), node(1), way(1)]), /not sorted/],
+  ['blocks out of order', () => fileOf([node(1), node(2)], [way(2)], [way(1)]), /not sorted/],
+  ["an editor's file", () => fileOf([node(-1), node(-2)]), /unpublished edits/],
   ['a gzip', () => gzipSync(bytes), /not an OpenStreetMap/],
   ['a damaged block', () => Buffer.from(bytes).fill(7, bytes.length - 30, bytes.length - 20), /damaged/],
 ])('%s is refused with its cause', async (_, content, message) => {
@@ -197,6 +210,56 @@ test('imports count up, keep only the map before, and leave nothing when stopped
   await expect(importMap({ file: dataDir, dataDir })).rejects.toThrow('There is no file');
   expect(await readdir(mapsDir(dataDir))).toHaveLength(3);
   expect(readCurrentMap(dataDir).map).toMatchObject({ fileName: 'third', localities: 1, hospitals: 1 });
+});
+
+test('of two versions of a road, the later is kept', async () => {
+  await writeFile(`${file}.merged`, fileOf([node(1), node(2), way(1, 'Old')], [way(1, 'New')]));
+  await copyExtract(
+    `${file}.merged`,
+    `${file}.copy`,
+    () => true,
+    () => {},
+  );
+  expect((await readExtract(`${file}.copy`, () => {})).ways.map(({ tags }) => tags.name)).toEqual(['New']);
+});
+
+test('an import cut short is told of after the restart, cleared away, and forgotten after the next', async () => {
+  const own = { dataDir: path.join(dataDir, 'restarted') };
+  const note = path.join(mapsDir(own.dataDir), '.importing.json');
+  async function errorAfterRestart() {
+    const maps = await openMaps(own);
+    await maps.close();
+    return maps.status().importError;
+  }
+
+  const maps = await openMaps(own);
+  const upload = await scratchPath(own.dataDir);
+  await writeFile(upload, bytes);
+  maps.startImport(upload, 'zone.osm.pbf', []);
+  await maps.close();
+  expect(await errorAfterRestart()).toMatch(/zone.osm.pbf was cut short by a restart/);
+
+  const command = startCommand(['map', 'import', file, '--data', own.dataDir]);
+  await command.waitFor(/Memory to import/);
+  await command.end('SIGKILL');
+  // Until it has been silent for a while, the command may still be at work.
+  expect(await errorAfterRestart()).toBeNull();
+  await utimes(note, 0, 0);
+  expect(await errorAfterRestart()).toMatch(/drawn.osm.pbf was cut short/);
+  expect(await readdir(mapsDir(own.dataDir))).toEqual([path.basename(note)]);
+
+  await importMap({ file, ...own });
+  expect(await errorAfterRestart()).toBeNull();
+});
+
+test('a map that cannot fit is refused before any work', async () => {
+  const [before, onProgress] = [readCurrentMap(dataDir), vi.fn()];
+  vi.stubEnv('AMBUFLEET_MEMORY_MB', '500');
+  await expect(importMap({ file, dataDir, onProgress }).finally(vi.unstubAllEnvs)).rejects.toThrow(
+    /needs about \d+ MB of memory in all, and the server has 500 MB/,
+  );
+  expect(onProgress).not.toHaveBeenCalled();
+  expect(readCurrentMap(dataDir)).toEqual(before);
 });
 
 test('a seed always gives the same town, and another seed another', () => {

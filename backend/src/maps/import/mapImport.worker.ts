@@ -3,59 +3,75 @@ import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { serialize } from 'node:v8';
-import type { ImportedMap, ImportProgress } from '@ambufleet/core/api/maps';
+import type { ImportedMap, MapCity } from '@ambufleet/core/api/maps';
 import { OperatorError } from '../../operatorError';
 import { serve } from '../../workers/serve';
-import { indexLines } from '../lines';
+import { extentOf } from '../lines';
 import { filesOf } from '../mapFolder';
-import { routingProblem } from '../routing/valhalla';
+import { writeSheets } from '../routing/roadSheets';
 import { buildBaseMap } from './buildBaseMap';
 import { buildRoadGraph } from './buildRoadGraph';
 import { buildRoutingTiles } from './buildRoutingTiles';
+import { copyExtract } from './copyExtract';
 import { localitiesOf, namedFeaturesOf } from './namedFeatures';
+import type { Report } from './progress';
 import { readExtract } from './readExtract';
 import { isHospital } from './tags';
+import { chooseParts } from './trim/choose';
 
 export type MapContents = Omit<ImportedMap, 'fileName' | 'importedAt'>;
-export type ImportMethods = { build: typeof build };
+type Source = Pick<MapContents, 'id' | 'detailedCities'>;
+export type Outcome<Value> = { value: Value } | { refusal: string };
 
 const [file, folder] = process.argv.slice(2) as [string, string];
 const files = filesOf(folder);
 const TOWNS_NAMED = 5;
-const caller = serve<{ onProgress(progress: ImportProgress): void }>({ build });
 
-let reported = -1;
-function report(step: ImportProgress['step'], exactPercent: number): void {
-  const percent = Math.round(exactPercent);
-  if (percent <= reported) return;
-  reported = percent;
-  void caller.onProgress.asEvent({ step, percent });
-}
+const methods = {
+  /** Null keeps the whole file. */
+  prepare: (cities: readonly MapCity[] | null) => outcomeOf(prepare(cities)),
+  build: () => outcomeOf(buildOwnFiles()),
+  buildRouting: () =>
+    outcomeOf(buildRoutingTiles(files.extract, files.valhalla, (fraction) => report('routing', fraction))),
+};
+export type ImportMethods = typeof methods;
 
-async function hashOfFile(): Promise<string> {
+const caller = serve<{ report: Report }>(methods);
+const report: Report = (stage, fraction) => void caller.report.asEvent(stage, fraction);
+
+/** The same file with other cities in detail is another map. */
+async function idOf(cities: readonly MapCity[] = []): Promise<string> {
   const hash = createHash('sha256');
+  for (const position of cities.map(({ lat, lon }) => `${lat},${lon};`).sort()) hash.update(position);
   await pipeline(createReadStream(file), hash);
   return hash.digest('hex').slice(0, 16);
 }
 
-async function buildOwnFiles(): Promise<MapContents> {
-  const extract = await readExtract(file, (fraction) => report('reading', 25 * fraction));
-  report('drawing', 26);
-  const graph = buildRoadGraph(extract);
+async function prepare(served: readonly MapCity[] | null): Promise<Source> {
+  const choice = served && (await chooseParts(file, served, (fraction) => report('surveying', fraction)));
+  await copyExtract(file, files.extract, choice?.keeps ?? (() => true), (fraction) =>
+    report('copying', fraction),
+  );
+  return { id: await idOf(choice?.cities), detailedCities: choice?.cities };
+}
+
+async function buildOwnFiles(): Promise<Omit<MapContents, keyof Source>> {
+  const extract = await readExtract(files.extract, (fraction) => report('collecting', fraction));
+  const { lines, networkSize, setting, ...graph } = buildRoadGraph(extract);
   if (graph.metres.length === 0) {
     throw new OperatorError(
       'The file has no roads. It may be cut short, or be an extract of something else.',
     );
   }
   await writeFile(files.roadGraph, serialize(graph));
-  report('drawing', 33);
-  const { minX: west, minY: south, maxX: east, maxY: north } = indexLines(graph.lines);
+  await writeSheets(folder, { lines, networkSize, setting, kmh: graph.kmh });
+  report('drawing', 1 / 2);
+  const [west, south, east, north] = extentOf(lines);
   const features = namedFeaturesOf(extract);
   const localities = localitiesOf(features);
   await writeFile(files.namedFeatures, JSON.stringify(features));
   await writeFile(files.baseMap, serialize(buildBaseMap(extract, features, [west, south, east, north])));
   return {
-    id: await hashOfFile(),
     bounds: { south, west, north, east },
     towns: localities
       .filter(({ kind }) => kind === 'city' || kind === 'town')
@@ -67,12 +83,9 @@ async function buildOwnFiles(): Promise<MapContents> {
   };
 }
 
-async function build(): Promise<MapContents | { refusal: string }> {
+async function outcomeOf<Value>(work: Promise<Value>): Promise<Outcome<Value>> {
   try {
-    const contents = await buildOwnFiles();
-    if (!routingProblem)
-      await buildRoutingTiles(file, files.valhalla, (fraction) => report('routing', 40 + 58 * fraction));
-    return contents;
+    return { value: await work };
   } catch (error) {
     if (error instanceof OperatorError) return { refusal: error.message };
     if ((error as NodeJS.ErrnoException).code === 'ENOSPC') return { refusal: 'The disk is full.' };

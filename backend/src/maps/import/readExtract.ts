@@ -1,8 +1,6 @@
-import { open } from 'node:fs/promises';
-import { OperatorError } from '../../operatorError';
 import type { Position } from '../lines';
 import type { NamedFeature } from '../types';
-import { listBlocks, type Member, type OsmElement, readElements, type Tags } from './pbfBlocks';
+import { type Member, readBlocks, type Tags } from './pbfBlocks';
 import { areaKindOf, isNamedPlace, lineKindOf, roadOf, usefulTags } from './tags';
 
 export interface Way {
@@ -26,8 +24,16 @@ export interface Extract {
   positionOf(node: number): Position;
 }
 
-const FILE_ORDER = { node: 0, way: 1, relation: 2 };
 const AREA_RELATIONS = ['multipolygon', 'boundary', 'site'];
+
+export function isUsefulWay(tags: Tags): boolean {
+  return !!(roadOf(tags) || isNamedPlace(tags) || areaKindOf(tags) || lineKindOf(tags));
+}
+
+/** Whether a relation is one that is searched for or drawn. */
+export function isUsefulArea(tags: Tags): boolean {
+  return AREA_RELATIONS.includes(tags.type ?? '') && (isNamedPlace(tags) || !!areaKindOf(tags));
+}
 
 /** The positions of only the nodes that the kept ways use. */
 class NodeTable {
@@ -61,30 +67,6 @@ class NodeTable {
  * A file holds nodes, then ways, then relations. Read backwards, it tells which ways and nodes are needed before
  * they come, so one pass is enough and the rest never takes memory.
  */
-async function* elementsBackwards(
-  path: string,
-  onProgress: (fraction: number) => void,
-): AsyncGenerator<OsmElement[]> {
-  const file = await open(path);
-  try {
-    const blocks = (await listBlocks(file)).reverse();
-    let section = FILE_ORDER.relation;
-    for (const [done, block] of blocks.entries()) {
-      const elements = (await readElements(file, block)).reverse();
-      for (const { type } of elements) {
-        if (FILE_ORDER[type] > section) {
-          throw new OperatorError('The file is not sorted. Sort it with: osmium sort FILE -o sorted.osm.pbf');
-        }
-        section = FILE_ORDER[type];
-      }
-      yield elements;
-      onProgress((done + 1) / blocks.length);
-    }
-  } finally {
-    await file.close();
-  }
-}
-
 export async function readExtract(path: string, onProgress: (fraction: number) => void): Promise<Extract> {
   const namedNodes: NamedFeature[] = [];
   const ways: Way[] = [];
@@ -92,7 +74,7 @@ export async function readExtract(path: string, onProgress: (fraction: number) =
   const memberWays = new Map<number, Way | null>();
   let table: NodeTable | undefined;
 
-  for await (const elements of elementsBackwards(path, onProgress)) {
+  for await (const { elements } of readBlocks(path, 'backward', onProgress)) {
     for (const element of elements) {
       const { id, tags } = element;
       if (element.type === 'node') {
@@ -101,16 +83,12 @@ export async function readExtract(path: string, onProgress: (fraction: number) =
         if (index >= 0) table.positions.set([element.lon, element.lat], 2 * index);
         if (tags && isNamedPlace(tags)) namedNodes.push({ lat: element.lat, lon: element.lon, tags });
       } else if (element.type === 'way') {
-        const wanted = tags && (roadOf(tags) || isNamedPlace(tags) || areaKindOf(tags) || lineKindOf(tags));
+        const wanted = tags && isUsefulWay(tags);
         if (!wanted && !memberWays.has(id)) continue;
         const way = { tags: wanted ? usefulTags(tags) : {}, nodes: element.refs };
         ways.push(way);
         if (memberWays.has(id)) memberWays.set(id, way);
-      } else if (
-        tags &&
-        AREA_RELATIONS.includes(tags.type ?? '') &&
-        (isNamedPlace(tags) || areaKindOf(tags))
-      ) {
+      } else if (tags && isUsefulArea(tags)) {
         const members = element.members.filter((member) => member.type === 'way');
         relations.push({ tags: usefulTags(tags), members });
         for (const { ref } of members) memberWays.set(ref, null);

@@ -7,7 +7,9 @@ const CLASSIFYING_KEYS = new Set(
     ' ',
   ),
 );
-const ROAD_KEYS = new Set('oneway access vehicle motor_vehicle motorcar service area tunnel ref'.split(' '));
+const ROAD_KEYS = new Set(
+  'oneway access vehicle motor_vehicle motorcar service area tunnel layer ref'.split(' '),
+);
 
 export function isSearchTag(key: string): boolean {
   return CLASSIFYING_KEYS.has(key) || key.startsWith('addr:') || NAME_KEY.test(key);

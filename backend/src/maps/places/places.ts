@@ -3,16 +3,18 @@ import { finderOver, type Finder } from './finder';
 import { buildMapPlaces } from './mapPlaces';
 import { indexMap, loadBundledPlaces } from './placeIndex';
 
+type MapSource = Pick<Maps, 'current' | 'onChange'>;
+
 const DEFAULT_LIMIT = 8;
 
-async function openFinder(maps: Maps): Promise<Finder> {
+async function openFinder(maps: MapSource): Promise<Finder> {
   const current = maps.current();
   const map = current ? indexMap(current) : buildMapPlaces([]);
   return finderOver(...(await Promise.all([loadBundledPlaces(), map])));
 }
 
 /** Returns at once and indexes in the background. A look-up waits for the index of the current map. */
-export async function openPlaces(maps: Maps): Promise<Places> {
+export async function openPlaces(maps: MapSource): Promise<Places> {
   let opening: Promise<Finder> | null = null;
 
   function reopen(): Promise<Finder> {

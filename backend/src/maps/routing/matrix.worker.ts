@@ -8,8 +8,9 @@ import type { RoadGraph } from './roadGraph';
 import { createOneToMany } from './shortestPaths';
 import { createSnapper } from './snap';
 
-const graph = deserialize(readFileSync(filesOf(process.argv[2]!).roadGraph)) as RoadGraph;
-const snap = createSnapper(graph);
+const folder = process.argv[2]!;
+const graph = deserialize(readFileSync(filesOf(folder).roadGraph)) as RoadGraph;
+const snap = createSnapper(folder);
 const [outward, inward] = [createOneToMany(graph, false), createOneToMany(graph, true)];
 
 /** Answers with metres, a row a source, NaN where there is no way. */

@@ -1,6 +1,9 @@
 import type { PackedLines } from '../lines';
 
-/** The drivable roads, cut at junctions. Every array but `lines` has one entry an edge. */
+/** How a road lies, which decides whether a stop beside it is on it. The numbers are stored. */
+export const SETTINGS = { ground: 0, porch: 1, motorway: 2, raised: 3, tunnel: 4 };
+
+/** The drivable roads, cut at junctions. Every array has one entry an edge. */
 export interface RoadGraph {
   junctionCount: number;
   from: Uint32Array;
@@ -9,9 +12,15 @@ export interface RoadGraph {
   kmh: Uint8Array;
   /** 1 where the edge runs only from `from` to `to`. */
   oneway: Uint8Array;
+}
+
+/** What placing a stop needs to know of each edge. */
+export interface RoadShapes extends Pick<RoadGraph, 'kmh'> {
   /** The junctions that can be driven to from the edge and back. 0 for a road with no way in or no way out. */
   networkSize: Uint32Array;
   lines: PackedLines;
+  /** One of SETTINGS. */
+  setting: Uint8Array;
 }
 
 export type Edges = Pick<RoadGraph, 'junctionCount' | 'from' | 'to' | 'oneway'>;

@@ -1,13 +1,18 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { serialize } from 'node:v8';
 import { distanceKm } from '@ambufleet/core/geo';
 import { decodePolyline } from '@ambufleet/core/polyline';
 import { Actor } from '@valhallajs/valhallajs';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { offsetPoint, writeOsmFile } from '../../demo/town/osmFile';
 import { makeTempDir, removeDir } from '../../testing/database';
-import { installMapFile, installSketch, installTown } from '../../testing/maps';
+import { drawMap, installMapFile, installSketch, installTown } from '../../testing/maps';
 import { processTree } from '../../testing/processTree';
+import { buildRoadGraph } from '../import/buildRoadGraph';
+import { readExtract } from '../import/readExtract';
 import { filesOf, readCurrentMap } from '../mapFolder';
 import { openMaps } from '../maps';
 import { drivingKm, drivingMinutes, measureLegs } from './estimate';
@@ -44,6 +49,77 @@ describe('with a toll road', () => {
   ])('flags %s', async (_, names, flags) => {
     const { legs } = await fixture.maps.route([...names].map(fixture.installed), SPEED);
     expect(legs.map(({ hasToll }) => hasToll)).toEqual(flags);
+  });
+});
+
+describe('with flyovers and emergency roads', () => {
+  const motorway = { highway: 'motorway', oneway: 'no' };
+  const fixture = useMap((dataDir) =>
+    installSketch(dataDir, {
+      drawing: `
+          m         n
+a----b----1----c--d-2-e----3----4-----f
+          |         |      o----p     |
+g---------h---------i-----------j-----k
+|         |         |           |     |
+|         |         |           G     |
+q         r         s           t     u`,
+      ways: {
+        ab: motorway,
+        bc: { ...motorway, bridge: 'yes', layer: '1' },
+        cd: motorway,
+        de: { ...motorway, tunnel: 'yes' },
+        ef: motorway,
+        fkjihg: {},
+        hm: {},
+        in: {},
+        jpo: {},
+        gq: { highway: 'service', access: 'no', emergency: 'yes' },
+        hr: { highway: 'service', access: 'private', service: 'emergency_access' },
+        is: { highway: 'pedestrian', emergency: 'designated' },
+        jGt: { highway: 'service' },
+        ku: { highway: 'service', access: 'no' },
+      },
+      nodes: { G: { barrier: 'gate', access: 'no', emergency: 'yes' } },
+    }),
+  );
+
+  test.each([
+    ['right under a flyover is on the street', '1', [0, 0], 3],
+    ['under a flyover, 6 m from the street, is on the street', '1', [6, 0], 3],
+    ['on a flyover with no street near is on it', '1', [100, 0], 2.9],
+    ['above a tunnel is on the street', '2', [-100, 0], 2],
+    ['on a motorway stays there', '3', [0, -8], 1.3],
+    ['beside a motorway is on the street behind', '3', [0, -40], 1.2],
+    ['on a road closed to all but ambulances is reached', 'q', [0, 0], 4.1],
+    ['on an emergency drive is reached', 'r', [0, 0], 3.1],
+    ['on a pedestrian street open to ambulances is reached', 's', [0, 0], 2.1],
+    ['behind an emergency gate is reached', 't', [0, 0], 0.9],
+    ['on a road closed to all is not', 'u', [0, 0], 0],
+  ])('a stop %s', async (_, name, offset, km) => {
+    const [from, to] = [offsetPoint(fixture.installed(name), ...offset), fixture.installed('k')];
+    const { legs } = await fixture.maps.route([from, to, from], SPEED);
+    expect(legs.map((leg) => leg.km)).toEqual([km, km]);
+    expect((await fixture.maps.matrix([from], [to], SPEED))[0][0].km).toBeCloseTo(km, 1);
+  });
+});
+
+describe('on a map imported before it had sheets', () => {
+  const fixture = useMap(async (dataDir) => {
+    const sketch = { drawing: 'a----b----c\n     d', ways: { abc: {}, bd: {} } };
+    const at = await installSketch(dataDir, sketch);
+    const files = filesOf(readCurrentMap(dataDir).folder);
+    await writeOsmFile(files.extract, drawMap(sketch).data);
+    const graph = buildRoadGraph(await readExtract(files.extract, () => {}));
+    await writeFile(files.roadGraph, serialize({ ...graph, setting: undefined }));
+    await removeDir(files.roadSheets);
+    return at;
+  });
+
+  test('quotes and road times still come', async () => {
+    const [from, to] = [...'cd'].map(fixture.installed);
+    expect(await fixture.maps.route([from, to], SPEED)).toMatchObject({ source: 'road', routeKm: 0.6 });
+    expect((await fixture.maps.matrix([from], [to], SPEED))[0][0].km).toBeCloseTo(0.6, 2);
   });
 });
 

@@ -9,8 +9,8 @@ import type { StoredMap } from '../mapFolder';
 import { type Maps, RoutingUnavailable } from '../types';
 import { consecutivePairs, drivingKm, drivingMinutes, estimateRoute, measureLegs } from './estimate';
 import type { MatrixMethods } from './matrix.worker';
+import { MAX_SNAP_METRES } from './roadSheets';
 import type { DrivenLeg, LegFailure, LegResult, RouterMethods } from './router.worker';
-import { MAX_SNAP_METRES } from './snap';
 import { routingProblem } from './valhalla';
 
 export type Roads = Pick<Maps, 'route' | 'secondRoad' | 'matrix' | 'close'>;
@@ -47,7 +47,6 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
     args: [folder],
     timeoutMs: 5 * MINUTE,
     background: true,
-    idleMs: 30 * MINUTE,
   });
   const legs = new LRUCache<string, Promise<LegResult>>({ max: CACHED_LEGS });
 
@@ -68,11 +67,10 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
     );
   }
 
-  if (!routingProblem) {
-    // Started now, so that the first caller does not wait for it.
-    const centre = { lat: (bounds.south + bounds.north) / 2, lon: (bounds.west + bounds.east) / 2 };
-    void findLeg([centre, centre]);
-  }
+  // Both processes start now and stay, so that no caller waits for a map to load. A failure meets the first caller.
+  const centre = { lat: (bounds.south + bounds.north) / 2, lon: (bounds.west + bounds.east) / 2 };
+  if (!routingProblem) void findLeg([centre, centre]);
+  matrices.call('distances', [], [], 0).catch(() => {});
 
   return {
     async route(stops, citySpeedKmh, chosen) {

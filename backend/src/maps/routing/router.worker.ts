@@ -1,11 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { deserialize } from 'node:v8';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { decodePolyline, encodePolyline } from '@ambufleet/core/polyline';
 import { Actor } from '@valhallajs/valhallajs';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
-import type { RoadGraph } from './roadGraph';
 import { isDetour, partingOf, type Through } from './secondRoad';
 import { createSnapper } from './snap';
 import { COSTING, MAX_ALTERNATES, valhallaConfig } from './valhalla';
@@ -23,10 +20,12 @@ interface ValhallaAnswer {
 const NO_ROUTE_CODES = [154, 170, 171, 441, 442, 443];
 /** Any road; then public streets; then main roads. A locked gate or a banned turn can cut off the nearest one. */
 const SNAP_ATTEMPTS_KMH = [0, 30, 40];
+/** A polyline's rounding moves a point less than this. */
+const ROUNDING_METRES = 2;
 
-const files = filesOf(process.argv[2]!);
-const snap = createSnapper(deserialize(readFileSync(files.roadGraph)) as RoadGraph);
-const valhalla = new Actor(valhallaConfig(files.valhalla));
+const folder = process.argv[2]!;
+const snap = createSnapper(folder);
+const valhalla = new Actor(valhallaConfig(filesOf(folder).valhalla));
 
 /** The best road first, then any alternates; none where there is no way. */
 async function drive(places: Point[], alternates = 0): Promise<DrivenLeg[]> {
@@ -55,6 +54,13 @@ function stopAt({ lat, lon }: Point) {
   return { lat, lon, search_cutoff: 200 };
 }
 
+/** A leg's end, given on its road. Where a flyover crosses a street, the position alone would be on both. */
+function endAt(point: Point) {
+  const road = snap(point);
+  const isOnGround = !!road?.isOnGround && road.gapMetres < ROUNDING_METRES;
+  return { ...stopAt(point), search_filter: { exclude_bridge: isOnGround, exclude_tunnel: isOnGround } };
+}
+
 /** The radius takes in both sides of a divided road, and the heading chooses between them. */
 function passing(through: Through) {
   return { ...stopAt(through), type: 'through', heading: through.heading, radius: 50 };
@@ -66,7 +72,7 @@ async function findLeg(from: Point, to: Point): Promise<LegResult> {
   if (!end) return { failure: 'end_off_road' };
   for (const minKmh of SNAP_ATTEMPTS_KMH) {
     const ends = minKmh ? [snap(from, minKmh) ?? start, snap(to, minKmh) ?? end] : [start, end];
-    const [leg] = await drive(ends.map(stopAt));
+    const [leg] = await drive(ends.map(endAt));
     if (leg) return leg;
   }
   return { failure: 'no_road' };
@@ -74,7 +80,7 @@ async function findLeg(from: Point, to: Point): Promise<LegResult> {
 
 function endsOf({ polyline }: DrivenLeg): [Point, Point] {
   const line = decodePolyline(polyline);
-  return [stopAt(line[0]!), stopAt(line.at(-1)!)];
+  return [endAt(line[0]!), endAt(line.at(-1)!)];
 }
 
 /** The same leg by way of `through`, unless that is a detour. */

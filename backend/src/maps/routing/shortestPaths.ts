@@ -13,9 +13,15 @@ const AT_JUNCTION_METRES = 5;
 export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany {
   const exits = exitsOf(graph, backward);
   const [tails, heads] = backward ? [graph.to, graph.from] : [graph.from, graph.to];
-  const exitMetres = Float32Array.from(exits.edge, (edge) => graph.metres[edge]!);
-  const exitCosts = Float32Array.from(exits.edge, (edge) => graph.metres[edge]! / graph.kmh[edge]!);
-  const costs = new Float64Array(graph.junctionCount);
+  const [exitMetres, exitCosts] = [new Float32Array(exits.edge.length), new Float32Array(exits.edge.length)];
+  exits.edge.forEach((edge, exit) => {
+    exitMetres[exit] = graph.metres[edge]!;
+    exitCosts[exit] = graph.metres[edge]! / graph.kmh[edge]!;
+  });
+  const costs = new Float64Array(graph.junctionCount).fill(Infinity);
+  // Only these are wiped after a search, which then costs no more on a state's map than on a city's.
+  const reached = new Uint32Array(graph.junctionCount);
+  let reachedCount = 0;
   const metres = new Float32Array(graph.junctionCount);
   const queue = new FlatQueue<number>();
 
@@ -31,13 +37,14 @@ export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany 
 
   function reach(junction: number, cost: number, distance: number): void {
     if (cost >= costs[junction]!) return;
+    if (costs[junction] === Infinity) reached[reachedCount++] = junction;
     costs[junction] = cost;
     metres[junction] = distance;
     queue.push(junction, cost);
   }
 
   function search(origin: Snap, wanted: Set<number>, maxMetres: number): void {
-    costs.fill(Infinity);
+    while (reachedCount > 0) costs[reached[--reachedCount]!] = Infinity;
     queue.clear();
     for (const [junction, distance] of ends(origin, true))
       reach(junction, distance / graph.kmh[origin.edge]!, distance);

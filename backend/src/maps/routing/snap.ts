@@ -1,21 +1,33 @@
-import { EARTH_RADIUS_KM, type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
-import { indexLines, lineAt, type Position } from '../lines';
-import type { RoadGraph } from './roadGraph';
+import { type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
+import { boxAround, lineAt, METRES_PER_DEGREE, type Position } from '../lines';
+import { SETTINGS } from './roadGraph';
+import { MAX_SNAP_METRES, openSheets, type Sheet } from './roadSheets';
 
-/** Further than this from a road, a distance would leave out too much of the trip to bill on. */
-export const MAX_SNAP_METRES = 1000;
+const NEARBY_METRES = 100;
+/** A pin this near a road's middle line is on the road, or right under it. */
+const CARRIAGEWAY_METRES = 12;
+/** The street under a flyover, or along its foot, is drawn no further from it than this. */
+const UNDER_FLYOVER_METRES = 30;
+/** How much further a street may be than a road that nobody can step onto. */
+const WALK_METRES = 150;
 
-const METRES_PER_DEGREE = EARTH_RADIUS_KM * 1000 * RADIANS_PER_DEGREE;
-
-export interface Snap extends Point {
-  edge: number;
-  /** How far along the edge, from 0 to 1. */
+interface Projection extends Point {
+  /** How far along the line, from 0 to 1. */
   fraction: number;
   gapMetres: number;
 }
 
-function project({ lat, lon }: Point, line: Position[], edge: number, narrowing: number): Snap {
-  const best = { lat, lon, edge, fraction: 0, gapMetres: Infinity };
+export interface Snap extends Projection {
+  edge: number;
+  /** Known to be neither on a bridge nor in a tunnel. */
+  isOnGround: boolean;
+  /** The gap, plus the road's handicap. */
+  remoteness: number;
+}
+
+export function project({ lat, lon }: Point, line: Position[]): Projection {
+  const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
+  const best = { lat, lon, fraction: 0, gapMetres: Infinity };
   let travelled = 0;
   for (let at = 1; at < line.length; at++) {
     const [from, to] = [line[at - 1]!, line[at]!];
@@ -36,31 +48,50 @@ function project({ lat, lon }: Point, line: Position[], edge: number, narrowing:
   return best;
 }
 
+/** The metres by which a road that is no place to stop must be nearer than a street, to be chosen. */
+function handicap(setting: number | undefined, gapMetres: number): number {
+  const isOnIt = gapMetres <= CARRIAGEWAY_METRES;
+  if (setting === SETTINGS.motorway) return isOnIt ? 0 : WALK_METRES;
+  if (setting === SETTINGS.raised) return isOnIt ? UNDER_FLYOVER_METRES : WALK_METRES;
+  return setting === SETTINGS.tunnel ? WALK_METRES : 0;
+}
+
+function snapWithin(
+  sheet: Sheet,
+  point: Point,
+  metres: number,
+  minNetworkSize: number,
+  minKmh: number,
+): Snap | null {
+  let best: Snap | null = null;
+  let bestSize = minNetworkSize;
+  for (const line of sheet.index.search(...boxAround(point, metres))) {
+    const size = sheet.networkSize[line]!;
+    if (size < bestSize || sheet.kmh[line]! < minKmh) continue;
+    const { lat, lon, fraction, gapMetres } = project(point, lineAt(sheet.lines, line));
+    const setting = sheet.setting?.[line];
+    const remoteness = gapMetres + handicap(setting, gapMetres);
+    if (gapMetres > metres || (best && size === bestSize && remoteness >= best.remoteness)) continue;
+    const isOnGround = setting === SETTINGS.ground || setting === SETTINGS.motorway;
+    best = { lat, lon, fraction, gapMetres, edge: sheet.edge?.[line] ?? line, isOnGround, remoteness };
+    bestSize = size;
+  }
+  return best;
+}
+
 /**
- * Finds the nearest point on the largest road network in reach, which passes over a campus road that joins
+ * Finds the nearest place to stop on the largest road network in reach, which passes over a campus road that joins
  * nothing and a one-way street with no way out.
  */
-export function createSnapper(graph: RoadGraph): (point: Point, minKmh?: number) => Snap | null {
-  const index = indexLines(graph.lines);
-  const largest = graph.networkSize.reduce((most, size) => Math.max(most, size), 0);
-
-  function snapWithin(point: Point, metres: number, minNetworkSize: number, minKmh: number): Snap | null {
-    const narrowing = Math.cos(point.lat * RADIANS_PER_DEGREE);
-    const [tall, wide] = [metres / METRES_PER_DEGREE, metres / METRES_PER_DEGREE / narrowing];
-    let best: Snap | null = null;
-    let bestSize = minNetworkSize;
-    for (const edge of index.search(point.lon - wide, point.lat - tall, point.lon + wide, point.lat + tall)) {
-      const size = graph.networkSize[edge]!;
-      if (size < bestSize || graph.kmh[edge]! < minKmh) continue;
-      const snap = project(point, lineAt(graph.lines, edge), edge, narrowing);
-      if (snap.gapMetres > metres || (best && size === bestSize && snap.gapMetres >= best.gapMetres))
-        continue;
-      [best, bestSize] = [snap, size];
-    }
-    return best;
-  }
-
-  // Most stops are beside a road, and the small search is much the quicker.
-  return (point, minKmh = 0) =>
-    snapWithin(point, MAX_SNAP_METRES / 10, largest, minKmh) ?? snapWithin(point, MAX_SNAP_METRES, 1, minKmh);
+export function createSnapper(folder: string): (point: Point, minKmh?: number) => Snap | null {
+  const sheetOf = openSheets(folder);
+  return (point, minKmh = 0) => {
+    const sheet = sheetOf(point);
+    if (!sheet) return null;
+    // Most stops are beside a road, and the small search is much the quicker.
+    const nearby = snapWithin(sheet, point, NEARBY_METRES, sheet.largestNetwork, minKmh);
+    return nearby && nearby.remoteness <= NEARBY_METRES
+      ? nearby
+      : snapWithin(sheet, point, MAX_SNAP_METRES, 1, minKmh);
+  };
 }

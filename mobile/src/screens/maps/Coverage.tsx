@@ -1,5 +1,6 @@
-import type { ImportedMap } from '@ambufleet/core/api/maps';
+import { DETAIL_RADIUS_KM, type ImportedMap } from '@ambufleet/core/api/maps';
 import { distanceKm } from '@ambufleet/core/geo';
+import { describeDetail } from '@ambufleet/core/importPlan';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../../data/session/useProfile';
@@ -14,6 +15,9 @@ import { MetricTile } from '../../ui/MetricTile';
 import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+
+/** A city's own streets spread about this far from its centre. */
+const CITY_RADIUS_KM = 10;
 
 /** What the map in use holds, and where it reaches. */
 export function Coverage({ map }: { map: ImportedMap }) {
@@ -36,6 +40,9 @@ export function Coverage({ map }: { map: ImportedMap }) {
   const kmTo = (lat: number, lon: number) => Math.ceil(distanceKm({ lat: south, lon: west }, { lat, lon }));
   const missesCity =
     centre && (centre.lat < south || centre.lat > north || centre.lon < west || centre.lon > east);
+  const lacksStreets =
+    centre &&
+    map.detailedCities?.every((other) => distanceKm(other, centre) > DETAIL_RADIUS_KM - CITY_RADIUS_KM);
 
   return (
     <Column gap="lg">
@@ -44,6 +51,13 @@ export function Coverage({ map }: { map: ImportedMap }) {
           tone="amber"
           title={`This map does not cover ${city}`}
           message="Trips there get only an estimated distance. Import an extract that includes your city."
+        />
+      )}
+      {!missesCity && lacksStreets && (
+        <Notice
+          tone="amber"
+          title={`This map lacks most streets of ${city}`}
+          message="It was imported for other cities, so search misses addresses in yours, and distances there are rough. Import the same file again to add them."
         />
       )}
       <Grid least={150}>
@@ -57,6 +71,7 @@ export function Coverage({ map }: { map: ImportedMap }) {
           <MapCanvas label="The area that the map covers" camera={camera} areas={areas} />
         </View>
       </Card>
+      {map.detailedCities && <Text tone="muted">{describeDetail(map.detailedCities)}</Text>}
       <Text variant="caption">{dotted(map.fileName, `imported ${formatDate(map.importedAt)}`)}</Text>
     </Column>
   );

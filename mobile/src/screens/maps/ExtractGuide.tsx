@@ -7,14 +7,14 @@ import { Text } from '../../ui/Text';
 
 const SOURCES = [
   {
-    title: 'Your city and its surroundings (best)',
+    title: 'Your city and its surroundings',
     how: 'Draw a box round everywhere you drive, choose the format “Protocolbuffer (PBF)”, and a link comes by email in a few minutes.',
     site: 'BBBike',
     url: 'https://extract.bbbike.org/',
   },
   {
-    title: 'Several states, for long transfers',
-    how: 'Download the .osm.pbf file of your zone of India. It is much larger, and needs more time and memory to import.',
+    title: 'Several states, for outstation trips',
+    how: 'Download the .osm.pbf file of your zone of India, and upload it as it is. Every street is kept around your cities, and the through roads elsewhere.',
     site: 'Geofabrik',
     url: 'https://download.geofabrik.de/asia/india.html',
   },

@@ -10,14 +10,18 @@ import { Screen } from '../../ui/Screen';
 import { Column, Row } from '../../ui/Stack';
 import { Coverage } from './Coverage';
 import { ExtractGuide } from './ExtractGuide';
+import { ImportDialog } from './ImportDialog';
 import { ImportProgressCard } from './ImportProgressCard';
 import { useMapImport } from './useMapImport';
 
 const TWO_COLUMNS_FROM = 1000;
 
 export function MapDataScreen() {
-  const { managesMap } = useProfile();
-  const { status, activity, failure, chooseFile } = useMapImport();
+  const { managesMap, organisation } = useProfile();
+  const { status, activity, failure, chooseFile, offer } = useMapImport();
+  const earlierCities = (status.data?.map?.detailedCities ?? [])
+    .map(({ name }) => name)
+    .filter((name) => name !== organisation.city);
   const sideBySide = useLayout().pageWidth >= TWO_COLUMNS_FROM;
   const Columns = sideBySide ? Row : Column;
   const upload = (label: string) =>
@@ -65,6 +69,7 @@ export function MapDataScreen() {
           </Columns>
         )}
       </QueryView>
+      {offer && <ImportDialog {...offer} replaces={!!status.data?.map} earlierCities={earlierCities} />}
     </Screen>
   );
 }

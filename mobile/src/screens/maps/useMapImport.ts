@@ -10,9 +10,8 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { api } from '../../data/api';
 import { POLL, readKey, refreshReads, useRead } from '../../data/queries/hooks';
-import { pickFile } from '../../platform/pickFile';
+import { type PickedFile, pickFile } from '../../platform/pickFile';
 import { messageOf } from '../../text/format';
-import { confirm } from '../../ui/confirm';
 import { toast } from '../../ui/toast';
 
 export interface ImportActivity {
@@ -28,6 +27,8 @@ interface MapImport {
   activity: ImportActivity | null;
   failure: string | null;
   chooseFile: () => Promise<void>;
+  /** A chosen file that waits for the owner's yes. */
+  offer: { file: PickedFile; onImport: (otherCities: string[]) => Promise<void>; onClose: () => void } | null;
 }
 
 /** Sending a file, and then following the server's import of it. */
@@ -35,6 +36,7 @@ export function useMapImport(): MapImport {
   const client = useQueryClient();
   const status = useRead(mapsApi.status, {}, { poll: (data) => (data?.importing ? SECOND / 2 : POLL) });
   const [sending, setSending] = useState<ImportActivity | null>(null);
+  const [chosen, setChosen] = useState<PickedFile | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
   const { map, importing, importError } = status.data ?? {};
 
@@ -49,23 +51,21 @@ export function useMapImport(): MapImport {
   }, [client, importedAt]);
 
   async function chooseFile(): Promise<void> {
+    await pickFile(MAX_MAP_UPLOAD_BYTES, TOO_LARGE_TO_UPLOAD).then(setChosen, (error: unknown) =>
+      setRefusal(messageOf(error)),
+    );
+  }
+
+  async function send(file: PickedFile, otherCities: string[]): Promise<void> {
     const stop = new AbortController();
+    setChosen(null);
     try {
-      const file = await pickFile(MAX_MAP_UPLOAD_BYTES, TOO_LARGE_TO_UPLOAD);
-      if (!file) return;
-      const question = {
-        title: `Replace the map with ${file.name}?`,
-        message:
-          'The new file must cover your whole area, since the two are not merged. Existing bookings keep their fares.',
-        action: 'Replace',
-      };
-      if (map && !(await confirm(question))) return;
       const show = (percent: number) =>
         setSending({ fileName: file.name, label: 'Sending the file', percent, cancel: () => stop.abort() });
       setRefusal(null);
       show(0);
       const started = await api(mapsApi.upload, {
-        query: { fileName: file.name },
+        query: { fileName: file.name, city: otherCities },
         upload: { contentType: 'application/octet-stream', data: file.blob },
         timeout: 0,
         signal: stop.signal,
@@ -80,5 +80,10 @@ export function useMapImport(): MapImport {
 
   const activity =
     sending ?? (importing ? { ...importing, label: IMPORT_STEP_LABELS[importing.step] } : null);
-  return { status, activity, failure: activity ? null : (refusal ?? importError ?? null), chooseFile };
+  const offer = chosen && {
+    file: chosen,
+    onImport: (otherCities: string[]) => send(chosen, otherCities),
+    onClose: () => setChosen(null),
+  };
+  return { offer, status, activity, failure: activity ? null : (refusal ?? importError ?? null), chooseFile };
 }

@@ -1,0 +1,149 @@
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import Flatbush from 'flatbush';
+import FlatQueue from 'flatqueue';
+import { boxAround, boxOf } from '../../lines';
+import { exitsOf } from '../../routing/roadGraph';
+import { MAX_SNAP_METRES } from '../../routing/roadSheets';
+import { project } from '../../routing/snap';
+import { cutAtJunctions, type CutRoads, type RoadList } from '../junctions';
+import { ROAD_RANKS, type Survey } from './survey';
+
+/** The main roads this near a city's centre stand for the city. */
+const CENTRE_KM = 3;
+/** A side street counts as this many times slower, for its turns and crossings, as the router also finds it. */
+const SIDE_STREET_DELAY = 1.5;
+/** Any two points of a cell this wide are within a stop's reach of each other. */
+const CELL_DEGREES = 0.006;
+const CELLS_ROUND_THE_WORLD = 360 / CELL_DEGREES;
+const [UNREACHED, ROOT] = [-1, -2];
+
+function cellOf({ lat, lon }: Point): number {
+  return Math.floor(lat / CELL_DEGREES) * CELLS_ROUND_THE_WORLD + Math.floor(lon / CELL_DEGREES);
+}
+
+function listRoads({ nodes, roads }: Survey): RoadList {
+  return {
+    nodeCount: nodes.count,
+    roadCount: roads.id.length,
+    nodesOf: (road) => roads.nodes.view(road === 0 ? 0 : roads.ends.at(road - 1), roads.ends.at(road)),
+    isOneway: (road) => roads.oneway.at(road) === 1,
+    positionOf: (node) => nodes.positionOf(node),
+  };
+}
+
+/**
+ * For each junction, the last edge of the quickest way to it from the first group of roots that reaches it. With
+ * `backward`, the first edge of the way back.
+ */
+function quickestWays(
+  edges: CutRoads,
+  edgeCosts: Float32Array,
+  roots: number[][],
+  backward: boolean,
+): Int32Array {
+  const exits = exitsOf(edges, backward);
+  const costs = new Float32Array(edges.junctionCount).fill(Infinity);
+  const isSettled = new Uint8Array(edges.junctionCount);
+  const lastEdge = new Int32Array(edges.junctionCount).fill(UNREACHED);
+  const queue = new FlatQueue<number>();
+  function reach(junction: number, cost: number, edge: number): void {
+    if (isSettled[junction] || cost >= costs[junction]!) return;
+    costs[junction] = cost;
+    lastEdge[junction] = edge;
+    queue.push(junction, cost);
+  }
+  for (const group of roots) {
+    for (const root of group) reach(root, 0, ROOT);
+    for (let junction = queue.pop(); junction !== undefined; junction = queue.pop()) {
+      if (isSettled[junction]) continue;
+      isSettled[junction] = 1;
+      for (let exit = exits.starts[junction]!; exit < exits.starts[junction + 1]!; exit++) {
+        const edge = exits.edge[exit]!;
+        reach(exits.junction[exit]!, costs[junction]! + edgeCosts[edge]!, edge);
+      }
+    }
+  }
+  return lastEdge;
+}
+
+/** For each destination, the nearest of those roads in a stop's reach. */
+function nearestRoads(destinations: readonly Point[], roads: Uint32Array, list: RoadList): number[] {
+  if (destinations.length === 0) return [];
+  const index = new Flatbush(destinations.length);
+  for (const point of destinations) index.add(...boxAround(point, MAX_SNAP_METRES));
+  index.finish();
+  const nearest = destinations.map(() => ({ road: -1, gapMetres: MAX_SNAP_METRES }));
+  for (const road of roads) {
+    const line = [...list.nodesOf(road)].map(list.positionOf);
+    const [west, south, east, north] = boxOf(line);
+    for (const found of index.search(west, south, east, north)) {
+      const nearer = boxAround(destinations[found]!, nearest[found]!.gapMetres);
+      if (nearer[0] > east || nearer[1] > north || nearer[2] < west || nearer[3] < south) continue;
+      const { gapMetres } = project(destinations[found]!, line);
+      if (gapMetres < nearest[found]!.gapMetres) nearest[found] = { road, gapMetres };
+    }
+  }
+  return nearest.map(({ road }) => road).filter((road) => road >= 0);
+}
+
+/**
+ * Through roads alone would strand a village on a lane, and break where one crosses a bazaar as a residential
+ * street. So this also keeps the quickest way, from the cities and back, to each through road, to each destination,
+ * and to within a stop's reach of every street.
+ */
+export function linkRoads(survey: Survey): void {
+  const { nodes, roads, kept, detail } = survey;
+  const list = listRoads(survey);
+  const edges = cutAtJunctions(list);
+  const [firstJunction, lastJunction] = [new Uint32Array(list.roadCount), new Uint32Array(list.roadCount)];
+  edges.road.forEach((road, edge) => {
+    if (edge === 0 || edges.road[edge - 1] !== road) firstJunction[road] = edges.from[edge]!;
+    lastJunction[road] = edges.to[edge]!;
+  });
+  const isThrough = (road: number) => roads.rank.at(road) >= ROAD_RANKS.country;
+  const edgeCosts = edges.metres.map((metres, edge) => {
+    const road = edges.road[edge]!;
+    return (metres / roads.kmh.at(road)) * (isThrough(road) ? 1 : SIDE_STREET_DELAY);
+  });
+
+  const all = firstJunction.map((_, road) => road);
+  const mainRoads = [...all.filter((road) => roads.rank.at(road) === ROAD_RANKS.main)];
+  const isCentral = (road: number) =>
+    detail.cities.some((city) => distanceKm(city, nodes.pointOf(list.nodesOf(road)[0]!)) < CENTRE_KM);
+  // Where no road leads from a city, as on an island, any main road will do.
+  const roots = [mainRoads.filter(isCentral), ...mainRoads.map((road) => [road])].map((group) =>
+    group.map((road) => firstJunction[road]!),
+  );
+  const trees = [false, true].map((backward) => quickestWays(edges, edgeCosts, roots, backward));
+  const reachable = all.filter((road) => trees.every((tree) => tree[firstJunction[road]!] !== UNREACHED));
+
+  const servedCells = new Set<number>();
+  const isKept = new Uint8Array(list.roadCount);
+  const cellsOf = (road: number) => [...list.nodesOf(road)].map((node) => cellOf(nodes.pointOf(node)));
+  function keep(road: number): void {
+    if (isKept[road]) return;
+    isKept[road] = 1;
+    kept.way.add(roads.id.at(road));
+    for (const cell of cellsOf(road)) servedCells.add(cell);
+  }
+  function link(road: number): void {
+    keep(road);
+    for (const tree of trees) {
+      for (let junction of [firstJunction[road]!, lastJunction[road]!]) {
+        for (let edge = tree[junction]!; edge >= 0; edge = tree[junction]!) {
+          keep(edges.road[edge]!);
+          // The next link that comes this way can stop here.
+          tree[junction] = ROOT;
+          junction = edges.from[edge] === junction ? edges.to[edge]! : edges.from[edge]!;
+        }
+      }
+    }
+  }
+
+  reachable.filter(isThrough).forEach(link);
+  nearestRoads(survey.destinations, reachable, list).forEach(link);
+  for (const road of reachable) {
+    const isStreet = roads.rank.at(road) === ROAD_RANKS.street;
+    if (isStreet && cellsOf(road).some((cell) => !servedCells.has(cell))) link(road);
+  }
+}
