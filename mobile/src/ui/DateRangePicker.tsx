@@ -37,6 +37,8 @@ const CUSTOM = 'Choose dates';
 
 export function DateRangePicker({ value, onChange, optional }: DateRangePickerProps) {
   const [choosing, setChoosing] = useState(false);
+  // Kept here until it is mended, so that no screen asks the server for it.
+  const [backwards, setBackwards] = useState<DateRange | null>(null);
   const [openedAt] = useState(serverNow);
   const ranges: Record<string, DateRange> = {
     ...(optional && { 'Any date': { from: undefined, to: undefined } }),
@@ -46,15 +48,22 @@ export function DateRangePicker({ value, onChange, optional }: DateRangePickerPr
     (name) => ranges[name]?.from === value.from && ranges[name]?.to === value.to,
   );
   const shown = choosing || !named ? CUSTOM : named;
-  const backwards = value.from && value.to && value.from > value.to;
+  const typed = backwards ?? value;
+
+  function type(range: DateRange): void {
+    const isBackwards = !!range.from && !!range.to && range.from > range.to;
+    setChoosing(true);
+    setBackwards(isBackwards ? range : null);
+    if (!isBackwards) onChange(range);
+  }
 
   const end = (key: keyof DateRange, label: string, error?: string) => (
     <Field label={label} error={error}>
       <DateTimeInput
         label={label}
         mode="date"
-        value={value[key] ?? ''}
-        onChange={(day) => (day || optional) && onChange({ ...value, [key]: day || undefined })}
+        value={typed[key] ?? ''}
+        onChange={(day) => (day || optional) && type({ ...typed, [key]: day || undefined })}
       />
     </Field>
   );
@@ -67,6 +76,7 @@ export function DateRangePicker({ value, onChange, optional }: DateRangePickerPr
         options={[...Object.keys(ranges), CUSTOM].map((name) => ({ value: name, label: name }))}
         onChange={(name) => {
           setChoosing(name === CUSTOM);
+          setBackwards(null);
           if (ranges[name]) onChange(ranges[name]);
         }}
       />

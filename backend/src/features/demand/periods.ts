@@ -19,10 +19,13 @@ function checked(period: Period): Period {
   return period;
 }
 
+/** It ends no later than now, since a trip booked for tonight has not happened yet. */
 export function pastPeriod({ from, to }: Asked, now: string): Period {
   const start = from ? toMillis(from) : toMillis(to ?? now) - DEFAULT_PERIOD_DAYS * DAY;
   // The end is left out of a period, and a booking made this instant belongs in it.
-  return checked({ from: start, to: to ? toMillis(to) : Math.max(start, toMillis(now)) + 1 });
+  const present = toMillis(now) + 1;
+  const asked = checked({ from: start, to: to ? toMillis(to) : Infinity });
+  return { from: start, to: Math.max(start, Math.min(asked.to, present)) };
 }
 
 export function comingPeriod({ from, to }: Asked, now: string, usualLength: number): Period {

@@ -6,7 +6,8 @@ import type { ScreenEntry } from '../../navigation/routes';
 declare module '../../navigation/routes' {
   interface Routes {
     LiveMap: { vehicleId?: string; bookingId?: string; layer?: string; show?: string };
-    Demand: Routes['LiveMap'];
+    /** `from` and `to` are days whose pickups to open on. */
+    Demand: Routes['LiveMap'] & { from?: string; to?: string };
   }
 }
 

@@ -1,8 +1,9 @@
 import { FINEST_RESOLUTION } from '@ambufleet/core/api/demand';
 import type { Point } from '@ambufleet/core/geo';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useProfile } from '../../../data/session/useProfile';
 import type { MapViewport } from '../../../map/types';
+import { useParams } from '../../../navigation/go';
 import { serverNow } from '../../../platform/clock';
 import { namedRanges } from '../../../ui/DateRangePicker';
 import { optionsOf } from '../../../ui/option';
@@ -52,6 +53,15 @@ export function useDemandLayer({
   const change = (changed: Partial<DemandSettings>) => setSettings((before) => ({ ...before, ...changed }));
   const { centre } = useProfile().organisation;
   const isPlaying = active && settings.playing && settings.view === 'past';
+
+  const [{ from, to }, setParams] = useParams('Demand');
+  const showDates = useEffectEvent(() => {
+    setSettings({ ...firstSettings(), range: { from, to } });
+    setParams({ from: undefined, to: undefined });
+  });
+  useEffect(() => {
+    if (from && to) showDates();
+  }, [from, to]);
 
   useEffect(() => {
     if (!isPlaying) return;

@@ -53,8 +53,7 @@ function PastPanel({ heat, ...controls }: Controls & { heat: Heat }) {
 
 export function usePastView({ shown, drawing, ...controls }: ViewInput): DemandLayer {
   const { settings, change } = controls;
-  const { from = '', to = '' } = settings.range;
-  const heat = useHeat({ ...pastFilter(settings), ...drawing }, shown && from <= to);
+  const heat = useHeat({ ...pastFilter(settings), ...drawing }, shown);
   const { data } = useArea(shown ? settings.cell : undefined, pastFilter(settings));
   const area = data?.id === settings.cell ? data : undefined;
   const cells = heat.data?.cells;
