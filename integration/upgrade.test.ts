@@ -64,6 +64,11 @@ describe.each(['data folder', 'backup'])("the first release's %s", (source) => {
     expect(items.map(({ carries }) => carries)).toEqual(items.map(({ type }) => USUALLY_CARRIED[type]));
   });
 
+  test("gives its bookings a family's link", async () => {
+    const { trackingToken, number } = await get(booking('Fare pending'));
+    expect(await get(`/track/${trackingToken}`, connect(site.url))).toMatchObject({ number });
+  });
+
   test('credits the invoice of a billing that was reversed', async () => {
     const [{ id }] = (await get('/invoices', site.coordinator)).items;
     expect(await get(`/invoices/${id}`, site.coordinator)).toMatchObject({

@@ -3,6 +3,7 @@ import { alerts } from '../db/schema/alerts';
 import { auditEntries } from '../db/schema/audit';
 import { assignments, bookings } from '../db/schema/bookings';
 import { bookedPickups } from '../db/schema/demand';
+import { familyLinks } from '../db/schema/familyLinks';
 import { creditNotes, invoices } from '../db/schema/invoices';
 import { notifications } from '../db/schema/notifications';
 import { payments } from '../db/schema/payments';
@@ -25,6 +26,8 @@ import { dashboardRoutes } from './dashboard/routes';
 import { eraseDistricts, recordBooking } from './demand/history/recordBookings';
 import { demandRoutes } from './demand/routes';
 import { extrasRoutes } from './extras/routes';
+import { keepLink } from './familyLink/links';
+import { familyLinkRoutes } from './familyLink/routes';
 import { fixedPricesRoutes } from './fixedPrices/routes';
 import { googleTilesRoutes } from './googleTiles/routes';
 import { hospitalsRoutes } from './hospitals/routes';
@@ -69,6 +72,7 @@ export const features: Feature[] = [
   dashboardRoutes,
   demandRoutes,
   extrasRoutes,
+  familyLinkRoutes,
   fixedPricesRoutes,
   googleTilesRoutes,
   hospitalsRoutes,
@@ -97,6 +101,7 @@ export const bookingListeners: BookingListener[] = [
   followBooking,
   followPickups,
   followAnswer,
+  keepLink,
 ];
 
 /** `erasers.test.ts` fails for a table tied to a booking or a user, or a free-form column of one, that is not here. */
@@ -106,6 +111,7 @@ export const erasers: Eraser[] = [
   clearWithBooking(bookings, bookings.id, NO_PATIENT_DATA),
   clearWithBooking(payments, payments.bookingId, { reference: null }),
   clearWithBooking(alerts, alerts.bookingId, { ackNote: null, place: null }),
+  deleteWithBooking(familyLinks.bookingId),
   deleteWithBooking(signatures.bookingId),
   deleteWithBooking(tripLines.bookingId),
   eraseDistricts,

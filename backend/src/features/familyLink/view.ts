@@ -59,7 +59,7 @@ export async function viewOf(context: Context, link: OpenLink): Promise<FamilyVi
   if (!booking || !tracked)
     return { ...view, vehicle: null, driver: null, etaMinutes: null, arrival: null, isRelief: false };
 
-  const { arrival } = await timeTrip(context, tracked, booking, pace.citySpeedKmh, pace);
+  const { arrival } = await timeTrip(context, tracked, booking, pace);
   const { vehicle, driverPhone } = tracked.unit;
   return {
     ...view,
@@ -76,7 +76,7 @@ export async function roadAhead(context: Context, link: OpenLink): Promise<strin
   const { booking, tracked, pace } = link;
   const { vehicle } = placesOf(link, context.clock.now());
   if (!booking || !tracked || !vehicle) return null;
-  const { way } = await timeTrip(context, tracked, booking, pace.citySpeedKmh, pace);
+  const { way } = await timeTrip(context, tracked, booking, pace);
   if (way.length === 0) return null;
   const { source, routePolyline } = await context.maps.route([vehicle, ...way], pace.citySpeedKmh);
   return source === 'road' ? routePolyline : null;

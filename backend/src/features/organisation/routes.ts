@@ -5,7 +5,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { organisations } from '../../db/schema/organisations';
 import { users } from '../../db/schema/users';
 import type { Call, Feature } from '../../http/host';
-import { conflict, forbidden } from '../../http/refusals';
+import { conflict, forbidden, invalid } from '../../http/refusals';
 import { edited } from '../audit/auditedEdit';
 import { recordAudit } from '../audit/record';
 import { refreshServedCities } from './cities';
@@ -52,6 +52,8 @@ export const organisationRoutes: Feature = async (host) => {
     organisationApi.update,
     async (call, commit) => {
       const { actor, body } = call;
+      const { textsLinks, publicAddress } = { ...(await readOrganisation(db, actor.orgId)), ...body };
+      if (textsLinks && !publicAddress) throw invalid('publicAddress', 'is needed to text links');
       const centre = body.city ? await centreOf(body.city) : null;
       return edited<Call<typeof organisationApi.update>, Organisation>('settings_changed', {
         lock: (_call, tx) => lockOrganisation(tx, actor.orgId).then(() => readOrganisation(tx, actor.orgId)),

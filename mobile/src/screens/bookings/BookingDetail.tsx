@@ -1,10 +1,12 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { useState } from 'react';
+import { ArrivalLine } from '../../components/bookings/ArrivalLine';
 import { EmergencyBadge } from '../../components/bookings/EmergencyBadge';
 import { ErasureNotice } from '../../components/bookings/ErasureNotice';
 import { tripTimeOf } from '../../components/bookings/seriesWording';
 import { nameBooking, patientOf } from '../../components/bookings/wording';
+import { CallerLocationNotice } from '../../components/familyLink/CallerLocationNotice';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useBooking } from '../../data/queries/bookings';
@@ -18,6 +20,7 @@ import { ActionBar } from './ActionBar';
 import { ActionDialog } from './ActionDialog';
 import type { Action } from './actions';
 import { AuditCard } from './AuditCard';
+import { FamilyLinkCard } from './FamilyLinkCard';
 import { FareCard } from './FareCard';
 import { CodeCard, CrewCard, PatientCard } from './PeopleCards';
 import { PickupNotices } from './PickupNotices';
@@ -58,6 +61,8 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
           )}
         </Text>
       </Column>
+      <ArrivalLine booking={booking} />
+      <CallerLocationNotice booking={booking} />
       <PickupNotices booking={booking} onStandIn={() => setAction('standIn')} />
       <ErasureNotice booking={booking} />
       <ActionBar booking={booking} onOpen={setAction} />
@@ -71,6 +76,7 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
         </Column>
         <Column>
           <CrewCard booking={booking} />
+          <FamilyLinkCard booking={booking} />
           <FareCard booking={booking} now={now} />
           <AuditCard booking={booking} now={now} />
         </Column>

@@ -23,8 +23,8 @@ async function describeTrip(
   const { unit, tracker } = tracked;
   const booking = await readBookingRecord(db, actor, trip.bookingId);
   const { id: bookingId, number, status, dispatchedAt, acceptedAt, stops, routePolyline } = booking;
-  const { citySpeedKmh } = await readOrganisation(db, actor.orgId);
-  const { nextStop, next, arrival } = await timeTrip(context, tracked, booking, citySpeedKmh);
+  const pace = await readOrganisation(db, actor.orgId);
+  const { nextStop, next, arrival } = await timeTrip(context, tracked, booking, pace);
   const lines = await readTripLines(db, bookingId);
   const fixes = await readTripFixes(db, bookingId);
   return {

@@ -69,8 +69,7 @@ export async function timeTrip(
   { maps, clock }: Pick<Context, 'maps' | 'clock'>,
   tracked: Tracked,
   trip: Trip,
-  citySpeedKmh: number,
-  { pickupMinutes, dropMinutes }: Omit<Pace, 'citySpeedKmh'> = { pickupMinutes: 10, dropMinutes: 10 },
+  { citySpeedKmh, pickupMinutes, dropMinutes }: Pace,
 ): Promise<TripTimes> {
   const now = clock.now();
   const { stops } = trip;
@@ -145,7 +144,7 @@ export async function timeActiveTrips(context: Context, orgId: string, filter?: 
   return Promise.all(
     crewed.map(async (trip) => ({
       ...trip,
-      ...(await timeTrip(context, trip.tracked, trip.booking, pace.citySpeedKmh, pace)),
+      ...(await timeTrip(context, trip.tracked, trip.booking, pace)),
     })),
   );
 }
