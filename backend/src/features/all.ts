@@ -1,3 +1,5 @@
+import { expectedPickups } from './demand/expectedPickups';
+import { planRoutes } from './plan/routes';
 import { clearWithBooking, deleteWithBooking, deleteWithUser, keep, type Eraser } from '../db/erasers';
 import { alerts } from '../db/schema/alerts';
 import { auditEntries } from '../db/schema/audit';
@@ -82,6 +84,7 @@ export const features: Feature[] = [
   organisationRoutes,
   paymentsRoutes,
   placesRoutes,
+  planRoutes(expectedPickups),
   privacyRoutes,
   quotesRoutes,
   rateCardsRoutes,

@@ -1,10 +1,11 @@
+import { alias } from 'drizzle-orm/pg-core';
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { lacking } from '@ambufleet/core/api/needs';
 import { balanceOf } from '@ambufleet/core/balance';
 import { fareLinesOf } from '@ambufleet/core/bookingLines';
 import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
 import { openHandover } from '@ambufleet/core/handover';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { familyLinks } from '../../db/schema/familyLinks';
 import { hospitals } from '../../db/schema/hospitals';
@@ -41,6 +42,8 @@ const relievedCrew = sql<RelievedCrew | null>`case when ${bookings.handover} is 
   where vehicle.id = (${bookings.handover} ->> 'vehicleId')::uuid
     and driver.id = (${bookings.handover} ->> 'driverId')::uuid) end`;
 
+const plannedVehicle = alias(vehicles, 'planned_vehicle');
+
 export function selectBookings(db: Db) {
   return db
     .select({
@@ -51,6 +54,8 @@ export function selectBookings(db: Db) {
       assignedType: vehicles.type,
       carries: vehicles.carries,
       relievedCrew,
+      plannedRegNumber: plannedVehicle.regNumber,
+      plannedOffRoad: plannedVehicle.maintenance,
       driverName: users.name,
       driverPhone: users.phone,
       trackingToken: familyLinks.trackingToken,
@@ -61,6 +66,7 @@ export function selectBookings(db: Db) {
     .leftJoin(familyLinks, eq(familyLinks.bookingId, bookings.id))
     .leftJoin(hospitals, eq(hospitals.id, bookings.hospitalId))
     .leftJoin(vehicles, eq(vehicles.id, bookings.vehicleId))
+    .leftJoin(plannedVehicle, and(eq(plannedVehicle.id, bookings.plannedVehicleId), isNull(plannedVehicle.archivedAt)))
     .leftJoin(users, eq(users.id, bookings.driverId));
 }
 
@@ -82,11 +88,22 @@ function cardShownTo(actor: Actor, { rateCard }: BookingRecord): Booking['rateCa
   return actor.role === 'hospital' && owner && owner !== actor.hospitalId ? null : rateCard;
 }
 
+function pencilShownTo({ role }: Actor, row: BookingWithNames): Pick<Booking, 'arranged' | 'plannedVehicleId' | 'plannedRegNumber'> {
+  const stands = row.plannedRegNumber !== null && row.status === 'pending' && !row.paused && !row.whenReady;
+  const shown = stands && (role === 'admin' || role === 'dispatcher');
+  return {
+    arranged: stands && !row.plannedOffRoad,
+    plannedVehicleId: shown ? row.plannedVehicleId : null,
+    plannedRegNumber: shown ? row.plannedRegNumber : null,
+  };
+}
+
 /** A booking as this caller may see it. One that they have just let go of comes without its patient. */
 export function presentBooking(actor: Actor, row: BookingWithNames): Booking {
   const lacks = row.carries && isActive(row.status) ? lacking(row.needs, row.carries) : [];
   const booking = {
     ...row,
+    ...pencilShownTo(actor, row),
     ...((actor.role === 'driver' || !isTheirs(actor, row)) && NO_LINK),
     lacks,
     handover: handoverOf(row),

@@ -103,6 +103,10 @@ export const booking = z.object({
   whenReady: z.boolean(),
   /** It is not due, and cannot be assigned, until it is resumed. */
   paused: z.boolean(),
+  /** It is Pending, and pencilled on a vehicle that is on the road. Only the desk is told which. */
+  arranged: z.boolean(),
+  plannedVehicleId: id.nullable(),
+  plannedRegNumber: z.string().nullable(),
 
   vehicleId: id.nullable(),
   regNumber: z.string().nullable(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BOOKING_STATUSES } from '../bookingStatus';
 import { booking } from './bookingRecord';
 import { DESK, endpoint } from './endpoint';
-import { byId, done, id, itemsOf, timestamp } from './fields';
+import { byId, done, id, instant, itemsOf, timestamp } from './fields';
 import { needs } from './needs';
 import { PRIORITIES, VEHICLE_TYPES } from './vehicles';
 
@@ -222,6 +222,15 @@ export const planApi = {
       /** Those of the next few hours that are not yet due, and have a problem. */
       troubled: z.array(dueRun),
     }),
+  }),
+  dispatch: endpoint({
+    method: 'POST',
+    path: '/bookings/:id/plan/dispatch',
+    summary: 'Dispatch a run, if it is still pencilled on this vehicle and booked for this time',
+    access: DESK,
+    params: byId,
+    body: z.object({ vehicleId: id, start: instant }),
+    response: booking,
   }),
   own: endpoint({
     method: 'GET',

@@ -4,7 +4,7 @@ import { HOUR } from '@ambufleet/core/time';
 import { isStale } from '../rules/silence';
 import type { Tracked } from './types';
 
-const BACK_AT_STAND_AFTER = 2 * HOUR;
+export const BACK_AT_STAND_AFTER = 2 * HOUR;
 /** In a straight line, with a halt for food. */
 const HOMEWARD_KMH = 30;
 

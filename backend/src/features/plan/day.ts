@@ -1,0 +1,173 @@
+import type { Organisation } from '@ambufleet/core/api/organisation';
+import type { PlanVehicle } from '@ambufleet/core/api/plan';
+import { DUE_AHEAD, isActive } from '@ambufleet/core/bookingStatus';
+import type { Point } from '@ambufleet/core/geo';
+import { runMinutes } from '@ambufleet/core/runLength';
+import { DAY, fromIst, HOUR, MINUTE, toIso, toMillis } from '@ambufleet/core/time';
+import { and, eq, gt, gte, inArray, lt, ne, not, or } from 'drizzle-orm';
+import { bookings, pencilled } from '../../db/schema/bookings';
+import { shifts } from '../../db/schema/shifts';
+import type { Db } from '../../db/types';
+import type { Context } from '../../http/host';
+import { readOrganisation } from '../organisation/organisation';
+import { selectShifts } from '../shifts/shifts';
+import { BACK_AT_STAND_AFTER, standingOf } from '../tracking/fleet/assumed';
+import { currentFleet } from '../tracking/fleet/fleet';
+import type { Tracked } from '../tracking/fleet/types';
+import { timeTrip } from '../tracking/trips/eta';
+import { holdsCrew } from '../vehicles/activeTrips';
+import { Roads } from './roads';
+import { overlap, type Lane, type Release, type Run, type Span } from './rules';
+
+/** A run that should have left this recently is due, and not yet a problem. */
+const GRACE = 5 * MINUTE;
+/** A run that is still Pending this long after its time is no longer expected to go. */
+export const FORGOTTEN_AFTER = 6 * HOUR;
+/** The furthest that a vehicle is expected to drive empty. */
+export const LONGEST_APPROACH = 4 * HOUR;
+
+export type Booked = Awaited<ReturnType<typeof readBookings>>[number];
+
+/** All that the rules need to know of one day, as it stands now. */
+export interface Day extends Span {
+  date: string;
+  now: number;
+  organisation: Organisation;
+  roads: Roads;
+  bookings: Map<string, Booked>;
+  vehicles: Map<string, PlanVehicle & { free: boolean }>;
+  lanes: Lane[];
+  tray: Run[];
+}
+
+function readBookings(db: Db, orgId: string, day: Span, now: number, vehicleIds?: string[]) {
+  const { id, number, status, priority, patientName, vehicleType, needs, stops, legs, scheduledAt, whenReady } = bookings;
+  const { vehicleId, plannedVehicleId, plannedBy, handover, dispatchedAt, pickedUpAt, droppedAt } = bookings;
+  const between = (from: number, to: number) => and(gte(scheduledAt, toIso(from)), lt(scheduledAt, toIso(to)));
+  const trip = { vehicleId, plannedVehicleId, plannedBy, handover, dispatchedAt, pickedUpAt, droppedAt };
+  return db
+    .select({ id, number, status, priority, patientName, vehicleType, needs, stops, legs, scheduledAt, whenReady, ...trip })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.orgId, orgId),
+        or(
+          vehicleIds ? undefined : and(between(day.start, day.end), ne(status, 'cancelled'), not(bookings.paused)),
+          and(pencilled, between(vehicleIds ? day.start : day.end, day.end + DAY)),
+          and(pencilled, between(Math.max(day.start - DAY, now - FORGOTTEN_AFTER), day.start)),
+          holdsCrew(),
+        ),
+        vehicleIds && or(inArray(plannedVehicleId, vehicleIds), inArray(vehicleId, vehicleIds)),
+      ),
+    )
+    .orderBy(scheduledAt, bookings.serial);
+}
+
+export function runOf({ roads, organisation }: Pick<Day, 'roads' | 'organisation'>, booking: Booked): Run {
+  const { id, vehicleType: type, needs, stops } = booking;
+  const start = toMillis(booking.scheduledAt);
+  const end = start + runMinutes(booking, organisation) * MINUTE;
+  return { id, type, needs, start, end, from: roads.spotOf(stops[0]!), to: roads.spotOf(stops.at(-1)!) };
+}
+
+/** A driver who has switched off cannot take what is due, but is expected back for the rest. */
+function spellsOf(roster: { start: string; end: string; switchedOff: boolean }[], now: number): Span[] {
+  const spells: Span[] = [];
+  for (const shift of roster) {
+    const [start, end] = [shift.switchedOff ? now + DUE_AHEAD : toMillis(shift.start), toMillis(shift.end)];
+    const last = spells.at(-1);
+    if (last?.end === start) last.end = end;
+    else if (start < end) spells.push({ start, end });
+  }
+  return spells;
+}
+
+/** To about 100 m, so that a parked tracker's drift asks for no new road times. */
+function roughly({ lat, lon }: Point): Point {
+  return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
+}
+
+/** When and where a vehicle can start on the day's pencilled runs. */
+async function releaseOf(context: Context, day: Day, tracked: Tracked, earlier: Run | undefined, spells: Span[]): Promise<Release> {
+  const { now, roads, organisation } = day;
+  const { bookingId, homeStand } = tracked.unit.vehicle;
+  const standing = standingOf(tracked, now);
+  const place = standing && (standing.assumed ? standing.at : roughly(standing.at));
+  let free: Release = { at: now - GRACE, spot: place && roads.spotOf(place), runId: null };
+
+  const trip = day.bookings.get(bookingId ?? '');
+  if (trip && isActive(trip.status)) {
+    const run = runOf(day, trip);
+    const timed = await timeTrip(context, tracked, trip, organisation.citySpeedKmh);
+    const at = timed.free?.at ?? now + run.end - run.start;
+    // A vehicle that was sent early still waits for the booked time.
+    free = { at: trip.status === 'dispatched' ? Math.max(at, run.end) : at, spot: run.to, runId: run.id };
+  }
+  if (earlier && earlier.end > free.at) free = { at: earlier.end, spot: earlier.to, runId: earlier.id };
+
+  const startsWork = Math.max(day.start, spells.find(({ end }) => end > day.start)?.start ?? day.start);
+  const goesHome = homeStand && now < day.start && startsWork - free.at > BACK_AT_STAND_AFTER;
+  return goesHome ? { ...free, spot: roads.spotOf(homeStand), runId: null } : free;
+}
+
+/** With `vehicleIds`, only those vehicles and what is still ahead of them. */
+export async function readDay(context: Context, orgId: string, date: string, vehicleIds?: string[]): Promise<Day> {
+  const { db, maps, clock } = context;
+  const now = clock.now();
+  const span = { start: fromIst(date), end: fromIst(date) + DAY };
+  const organisation = await readOrganisation(db, orgId);
+  const fleet = await currentFleet(context, orgId);
+  const booked = await readBookings(db, orgId, span, now, vehicleIds);
+  const roster = await selectShifts(db)
+    .where(
+      and(
+        eq(shifts.orgId, orgId),
+        not(shifts.suspended),
+        gt(shifts.end, toIso(span.start - LONGEST_APPROACH)),
+        lt(shifts.start, toIso(span.end + DAY)),
+      ),
+    )
+    .orderBy(shifts.start);
+  const day: Day = {
+    ...span,
+    date,
+    now,
+    organisation,
+    roads: new Roads(maps, organisation.citySpeedKmh),
+    bookings: new Map(booked.map((booking) => [booking.id, booking])),
+    vehicles: new Map(),
+    lanes: [],
+    tray: [],
+  };
+
+  const waiting = booked.filter(({ status, whenReady }) => status === 'pending' && !whenReady);
+  const runs = waiting.map((booking) => ({ laneId: booking.plannedVehicleId ?? '', run: runOf(day, booking) }));
+  const own = runs.filter(({ run }) => run.start >= day.start && run.start < day.end);
+  day.tray = own.filter(({ laneId }) => !fleet.vehicles.has(laneId)).map(({ run }) => run);
+  // The next day's runs matter only if one of this day's could delay them.
+  const reach = own.reduce((latest, { run }) => Math.max(latest, run.end), now) + LONGEST_APPROACH;
+
+  const listed = [...fleet.vehicles.values()]
+    .filter(({ unit }) => vehicleIds?.includes(unit.vehicle.id) ?? true)
+    .sort(({ unit: a }, { unit: b }) => (a.vehicle.type + a.vehicle.regNumber < b.vehicle.type + b.vehicle.regNumber ? -1 : 1));
+  day.lanes = await Promise.all(
+    listed.map(async (tracked) => {
+      const { id, regNumber, type, carries, maintenance, free } = tracked.unit.vehicle;
+      const itsShifts = roster.filter(({ vehicleId }) => vehicleId === id);
+      const shown = itsShifts.filter(({ start, end }) => overlap(day, { start: toMillis(start), end: toMillis(end) }));
+      day.vehicles.set(id, { id, regNumber, type, maintenance, free, shifts: shown });
+      const its = runs.filter(({ laneId }) => laneId === id).map(({ run }) => run);
+      const spells = spellsOf(itsShifts, now);
+      return {
+        id,
+        type,
+        carries,
+        maintenance,
+        spells,
+        free: await releaseOf(context, day, tracked, its.findLast(({ start }) => start < day.start), spells),
+        runs: its.filter(({ start }) => start >= day.start && start < reach),
+      };
+    }),
+  );
+  return day;
+}

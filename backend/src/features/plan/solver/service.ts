@@ -1,0 +1,53 @@
+import type { Roads, RoadTable } from '../roads';
+import type { Task } from './network';
+import { walk } from '../rules';
+import { MINUTE } from '@ambufleet/core/time';
+import { Mutex } from 'async-mutex';
+import { Refusal } from '../../../http/refusals';
+import { openService } from '../../../workers/service';
+import type { Day } from '../day';
+import type { Solve } from '../suggest';
+import type { SolverMethods } from './planSolver.worker';
+
+const MOST_AT_ONCE = 3;
+
+interface Solver {
+  use<Result>(day: Day, work: (solve: Solve) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export async function tableFor(roads: Roads, task: Task): Promise<RoadTable> {
+      const runs = [...task.runs, ...task.lanes.flatMap((lane) => lane.runs)];
+      const starts = task.lanes.flatMap(({ free }) => free.spot ?? []);
+      const [sources, targets] = [[...runs.map(({ to }) => to), ...starts], runs.map(({ from }) => from)];
+      await roads.measureAll(task.runs.map(({ to }) => to), targets);
+      await roads.measureAll(sources.slice(task.runs.length), task.runs.map(({ from }) => from));
+      // Of the drives between pencilled runs, only those from each to its next can matter.
+      await roads.reckon((drive) => task.lanes.map((lane) => walk(lane, drive)));
+      return roads.table(sources, targets);
+}
+
+/** The solver's process, which takes one task at a time. */
+export function openSolver(): Solver {
+  const service = openService<SolverMethods>('planSolver', { timeoutMs: 5 * MINUTE, idleMs: 30 * MINUTE });
+  const turn = new Mutex();
+  const underWay = new Set<Day>();
+
+  function solveFor({ roads }: Day): Solve {
+    return async (task) => {
+      if (task.runs.length === 0 || task.lanes.length === 0) return new Map();
+      const table = await tableFor(roads, task);
+      return turn.runExclusive(() => service.call('solve', task, table));
+    };
+  }
+
+  return {
+    async use(day, work) {
+      if ([...underWay].filter(({ organisation }) => organisation.id === day.organisation.id).length >= MOST_AT_ONCE)
+        throw new Refusal(429, 'too_fast', `${MOST_AT_ONCE} plans are being worked out already. Try again in a moment.`);
+      underWay.add(day);
+      return work(solveFor(day)).finally(() => underWay.delete(day));
+    },
+    close: () => service.close(),
+  };
+}
