@@ -214,7 +214,7 @@ export async function returnToPending(
       dispatchedAt: null,
       acceptedAt: null,
       dropAskedAt: null,
-      plannedVehicleId: declined ? null : record.plannedVehicleId,
+      plannedVehicleId: event.action === 'declined' ? null : record.plannedVehicleId,
       ...finishedWork(record),
       handover: await handoverLeftBy(tx, record, caller.now),
     },

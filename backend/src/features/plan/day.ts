@@ -98,7 +98,7 @@ async function releaseOf(context: Context, day: Day, tracked: Tracked, earlier: 
   const trip = day.bookings.get(bookingId ?? '');
   if (trip && isActive(trip.status)) {
     const run = runOf(day, trip);
-    const timed = await timeTrip(context, tracked, trip, organisation.citySpeedKmh);
+    const timed = await timeTrip(context, tracked, trip, organisation);
     const at = timed.free?.at ?? now + run.end - run.start;
     // A vehicle that was sent early still waits for the booked time.
     free = { at: trip.status === 'dispatched' ? Math.max(at, run.end) : at, spot: run.to, runId: run.id };
