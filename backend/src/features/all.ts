@@ -1,5 +1,3 @@
-import { expectedPickups } from './demand/expectedPickups';
-import { planRoutes } from './plan/routes';
 import { clearWithBooking, deleteWithBooking, deleteWithUser, keep, type Eraser } from '../db/erasers';
 import { alerts } from '../db/schema/alerts';
 import { auditEntries } from '../db/schema/audit';
@@ -25,6 +23,7 @@ import { NO_PATIENT_DATA } from './bookings/view';
 import { candidatesRoutes } from './candidates/routes';
 import { sendingNearest } from './candidates/sendNearest';
 import { dashboardRoutes } from './dashboard/routes';
+import { expectedPickups } from './demand/expectedPickups';
 import { eraseDistricts, recordBooking } from './demand/history/recordBookings';
 import { demandRoutes } from './demand/routes';
 import { extrasRoutes } from './extras/routes';
@@ -40,6 +39,7 @@ import { organisationRoutes } from './organisation/routes';
 import { paymentsRoutes } from './payments/routes';
 import { refreshOwnPlaces } from './places/ownPlaces';
 import { placesRoutes } from './places/routes';
+import { planRoutes } from './plan/routes';
 import { privacyRoutes } from './privacy/routes';
 import {
   blankUserInAlertNotes,

@@ -13,6 +13,7 @@ import { hospitalsScreens } from '../screens/hospitals/screens';
 import { invoicesScreens } from '../screens/invoices/screens';
 import { liveMapScreens } from '../screens/liveMap/screens';
 import { mapsScreens } from '../screens/maps/screens';
+import { planScreens } from '../screens/plan/screens';
 import { pricesScreens } from '../screens/prices/screens';
 import { privacyScreens } from '../screens/privacy/screens';
 import { profileScreens } from '../screens/profile/screens';
@@ -35,6 +36,7 @@ const SCREENS = [
   invoicesScreens,
   liveMapScreens,
   mapsScreens,
+  planScreens,
   privacyScreens,
   profileScreens,
   reportsScreens,

@@ -1,4 +1,3 @@
-import { alias } from 'drizzle-orm/pg-core';
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { lacking } from '@ambufleet/core/api/needs';
 import { balanceOf } from '@ambufleet/core/balance';
@@ -6,6 +5,7 @@ import { fareLinesOf } from '@ambufleet/core/bookingLines';
 import { isActive, isBeforePickup } from '@ambufleet/core/bookingStatus';
 import { openHandover } from '@ambufleet/core/handover';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { bookings } from '../../db/schema/bookings';
 import { familyLinks } from '../../db/schema/familyLinks';
 import { hospitals } from '../../db/schema/hospitals';
@@ -66,7 +66,10 @@ export function selectBookings(db: Db) {
     .leftJoin(familyLinks, eq(familyLinks.bookingId, bookings.id))
     .leftJoin(hospitals, eq(hospitals.id, bookings.hospitalId))
     .leftJoin(vehicles, eq(vehicles.id, bookings.vehicleId))
-    .leftJoin(plannedVehicle, and(eq(plannedVehicle.id, bookings.plannedVehicleId), isNull(plannedVehicle.archivedAt)))
+    .leftJoin(
+      plannedVehicle,
+      and(eq(plannedVehicle.id, bookings.plannedVehicleId), isNull(plannedVehicle.archivedAt)),
+    )
     .leftJoin(users, eq(users.id, bookings.driverId));
 }
 
@@ -88,7 +91,10 @@ function cardShownTo(actor: Actor, { rateCard }: BookingRecord): Booking['rateCa
   return actor.role === 'hospital' && owner && owner !== actor.hospitalId ? null : rateCard;
 }
 
-function pencilShownTo({ role }: Actor, row: BookingWithNames): Pick<Booking, 'arranged' | 'plannedVehicleId' | 'plannedRegNumber'> {
+function pencilShownTo(
+  { role }: Actor,
+  row: BookingWithNames,
+): Pick<Booking, 'arranged' | 'plannedVehicleId' | 'plannedRegNumber'> {
   const stands = row.plannedRegNumber !== null && row.status === 'pending' && !row.paused && !row.whenReady;
   const shown = stands && (role === 'admin' || role === 'dispatcher');
   return {

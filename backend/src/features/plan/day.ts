@@ -41,18 +41,46 @@ export interface Day extends Span {
 }
 
 function readBookings(db: Db, orgId: string, day: Span, now: number, vehicleIds?: string[]) {
-  const { id, number, status, priority, patientName, vehicleType, needs, stops, legs, scheduledAt, whenReady } = bookings;
+  const {
+    id,
+    number,
+    status,
+    priority,
+    patientName,
+    vehicleType,
+    needs,
+    stops,
+    legs,
+    scheduledAt,
+    whenReady,
+  } = bookings;
   const { vehicleId, plannedVehicleId, plannedBy, handover, dispatchedAt, pickedUpAt, droppedAt } = bookings;
-  const between = (from: number, to: number) => and(gte(scheduledAt, toIso(from)), lt(scheduledAt, toIso(to)));
+  const between = (from: number, to: number) =>
+    and(gte(scheduledAt, toIso(from)), lt(scheduledAt, toIso(to)));
   const trip = { vehicleId, plannedVehicleId, plannedBy, handover, dispatchedAt, pickedUpAt, droppedAt };
   return db
-    .select({ id, number, status, priority, patientName, vehicleType, needs, stops, legs, scheduledAt, whenReady, ...trip })
+    .select({
+      id,
+      number,
+      status,
+      priority,
+      patientName,
+      vehicleType,
+      needs,
+      stops,
+      legs,
+      scheduledAt,
+      whenReady,
+      ...trip,
+    })
     .from(bookings)
     .where(
       and(
         eq(bookings.orgId, orgId),
         or(
-          vehicleIds ? undefined : and(between(day.start, day.end), ne(status, 'cancelled'), not(bookings.paused)),
+          vehicleIds
+            ? undefined
+            : and(between(day.start, day.end), ne(status, 'cancelled'), not(bookings.paused)),
           and(pencilled, between(vehicleIds ? day.start : day.end, day.end + DAY)),
           and(pencilled, between(Math.max(day.start - DAY, now - FORGOTTEN_AFTER), day.start)),
           holdsCrew(),
@@ -88,7 +116,13 @@ function roughly({ lat, lon }: Point): Point {
 }
 
 /** When and where a vehicle can start on the day's pencilled runs. */
-async function releaseOf(context: Context, day: Day, tracked: Tracked, earlier: Run | undefined, spells: Span[]): Promise<Release> {
+async function releaseOf(
+  context: Context,
+  day: Day,
+  tracked: Tracked,
+  earlier: Run | undefined,
+  spells: Span[],
+): Promise<Release> {
   const { now, roads, organisation } = day;
   const { bookingId, homeStand } = tracked.unit.vehicle;
   const standing = standingOf(tracked, now);
@@ -111,7 +145,12 @@ async function releaseOf(context: Context, day: Day, tracked: Tracked, earlier: 
 }
 
 /** With `vehicleIds`, only those vehicles and what is still ahead of them. */
-export async function readDay(context: Context, orgId: string, date: string, vehicleIds?: string[]): Promise<Day> {
+export async function readDay(
+  context: Context,
+  orgId: string,
+  date: string,
+  vehicleIds?: string[],
+): Promise<Day> {
   const { db, maps, clock } = context;
   const now = clock.now();
   const span = { start: fromIst(date), end: fromIst(date) + DAY };
@@ -141,7 +180,10 @@ export async function readDay(context: Context, orgId: string, date: string, veh
   };
 
   const waiting = booked.filter(({ status, whenReady }) => status === 'pending' && !whenReady);
-  const runs = waiting.map((booking) => ({ laneId: booking.plannedVehicleId ?? '', run: runOf(day, booking) }));
+  const runs = waiting.map((booking) => ({
+    laneId: booking.plannedVehicleId ?? '',
+    run: runOf(day, booking),
+  }));
   const own = runs.filter(({ run }) => run.start >= day.start && run.start < day.end);
   day.tray = own.filter(({ laneId }) => !fleet.vehicles.has(laneId)).map(({ run }) => run);
   // The next day's runs matter only if one of this day's could delay them.
@@ -149,12 +191,16 @@ export async function readDay(context: Context, orgId: string, date: string, veh
 
   const listed = [...fleet.vehicles.values()]
     .filter(({ unit }) => vehicleIds?.includes(unit.vehicle.id) ?? true)
-    .sort(({ unit: a }, { unit: b }) => (a.vehicle.type + a.vehicle.regNumber < b.vehicle.type + b.vehicle.regNumber ? -1 : 1));
+    .sort(({ unit: a }, { unit: b }) =>
+      a.vehicle.type + a.vehicle.regNumber < b.vehicle.type + b.vehicle.regNumber ? -1 : 1,
+    );
   day.lanes = await Promise.all(
     listed.map(async (tracked) => {
       const { id, regNumber, type, carries, maintenance, free } = tracked.unit.vehicle;
       const itsShifts = roster.filter(({ vehicleId }) => vehicleId === id);
-      const shown = itsShifts.filter(({ start, end }) => overlap(day, { start: toMillis(start), end: toMillis(end) }));
+      const shown = itsShifts.filter(({ start, end }) =>
+        overlap(day, { start: toMillis(start), end: toMillis(end) }),
+      );
       day.vehicles.set(id, { id, regNumber, type, maintenance, free, shifts: shown });
       const its = runs.filter(({ laneId }) => laneId === id).map(({ run }) => run);
       const spells = spellsOf(itsShifts, now);
@@ -164,7 +210,13 @@ export async function readDay(context: Context, orgId: string, date: string, veh
         carries,
         maintenance,
         spells,
-        free: await releaseOf(context, day, tracked, its.findLast(({ start }) => start < day.start), spells),
+        free: await releaseOf(
+          context,
+          day,
+          tracked,
+          its.findLast(({ start }) => start < day.start),
+          spells,
+        ),
         runs: its.filter(({ start }) => start >= day.start && start < reach),
       };
     }),

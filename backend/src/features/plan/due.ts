@@ -19,7 +19,12 @@ const TOO_LATE_TO_SEND = 30 * MINUTE;
 type Pencilled = DueRun & { booking: Booked };
 
 /** The pencilled runs that are booked within a span, which may cross midnight, in the order that they leave. */
-export async function readPencilled(context: Context, orgId: string, span: Span, filter?: SQL): Promise<Pencilled[]> {
+export async function readPencilled(
+  context: Context,
+  orgId: string,
+  span: Span,
+  filter?: SQL,
+): Promise<Pencilled[]> {
   const [from, to] = [toIso(span.start), toIso(span.end)];
   const rows = await context.db
     .select({ vehicleId: bookings.plannedVehicleId, at: bookings.scheduledAt })
@@ -31,21 +36,34 @@ export async function readPencilled(context: Context, orgId: string, span: Span,
     const day = await readDay(context, orgId, date, vehicleIds);
     for (const run of await day.roads.reckon((drive) => pencilledRuns(day, day.lanes, drive))) {
       const { regNumber, free } = day.vehicles.get(run.vehicleId)!;
-      if (run.start >= from && run.start <= to) runs.push({ ...run, regNumber, free, booking: day.bookings.get(run.bookingId)! });
+      if (run.start >= from && run.start <= to)
+        runs.push({ ...run, regNumber, free, booking: day.bookings.get(run.bookingId)! });
     }
   }
   return runs.sort((a, b) => toMillis(a.leaveAt) - toMillis(b.leaveAt));
 }
 
-export async function readDue(context: Context, orgId: string): Promise<{ items: Pencilled[]; troubled: Pencilled[] }> {
+export async function readDue(
+  context: Context,
+  orgId: string,
+): Promise<{ items: Pencilled[]; troubled: Pencilled[] }> {
   const now = context.clock.now();
-  const runs = await readPencilled(context, orgId, { start: now - FORGOTTEN_AFTER, end: now + LONGEST_APPROACH });
+  const runs = await readPencilled(context, orgId, {
+    start: now - FORGOTTEN_AFTER,
+    end: now + LONGEST_APPROACH,
+  });
   const isDue = ({ leaveAt }: DueRun) => toMillis(leaveAt) - NOTICE <= now;
-  return { items: runs.filter(isDue), troubled: runs.filter((run) => !isDue(run) && run.problems.length > 0) };
+  return {
+    items: runs.filter(isDue),
+    troubled: runs.filter((run) => !isDue(run) && run.problems.length > 0),
+  };
 }
 
 /** Refuses if the run has been moved, to another vehicle or time, since it was seen. */
-export async function dispatchAsPlanned(booking: LockedBooking, { vehicleId, start }: Pick<DueRun, 'vehicleId' | 'start'>): Promise<void> {
+export async function dispatchAsPlanned(
+  booking: LockedBooking,
+  { vehicleId, start }: Pick<DueRun, 'vehicleId' | 'start'>,
+): Promise<void> {
   const { number, plannedVehicleId, scheduledAt } = booking.record;
   if (plannedVehicleId !== vehicleId || scheduledAt !== start)
     throw conflict('plan_changed', `The plan for ${number} has just changed, so nothing was sent.`);
@@ -53,7 +71,11 @@ export async function dispatchAsPlanned(booking: LockedBooking, { vehicleId, sta
 }
 
 /** In the name of whoever pencilled it. A run that was once dispatched and taken back has nobody, and waits for the desk. */
-async function dispatch(context: Context, orgId: string, { id, plannedBy, plannedVehicleId, scheduledAt }: Booked): Promise<void> {
+async function dispatch(
+  context: Context,
+  orgId: string,
+  { id, plannedBy, plannedVehicleId, scheduledAt }: Booked,
+): Promise<void> {
   if (!plannedBy || !plannedVehicleId) return;
   const actor = { id: plannedBy, orgId, role: 'dispatcher' as const, hospitalId: null, tokenHash: '' };
   try {
@@ -70,12 +92,18 @@ async function dispatch(context: Context, orgId: string, { id, plannedBy, planne
 }
 
 export async function dispatchDue(context: Context): Promise<void> {
-  const willing = await context.db.select({ id: organisations.id }).from(organisations).where(eq(organisations.autoDispatch, true));
+  const willing = await context.db
+    .select({ id: organisations.id })
+    .from(organisations)
+    .where(eq(organisations.autoDispatch, true));
   for (const { id: orgId } of willing) {
     const { items: due } = await readDue(context, orgId);
-    for (const { free, problems, start, booking } of due.sort((a, b) => toMillis(a.start) - toMillis(b.start))) {
+    for (const { free, problems, start, booking } of due.sort(
+      (a, b) => toMillis(a.start) - toMillis(b.start),
+    )) {
       const isTimely = context.clock.now() < toMillis(start) + TOO_LATE_TO_SEND;
-      if (free && isTimely && problems.every((problem) => problem === 'no_time')) await dispatch(context, orgId, booking);
+      if (free && isTimely && problems.every((problem) => problem === 'no_time'))
+        await dispatch(context, orgId, booking);
     }
   }
 }

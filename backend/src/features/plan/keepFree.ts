@@ -7,7 +7,11 @@ import type { Span } from './rules';
 import { hasStandbys, isIdle } from './solver/watches';
 
 /** How many pickups of each type the forecast expects. Demand gives it to the plan. */
-export type ExpectPickups = (context: Context, orgId: string, span: Span) => Promise<Partial<Record<VehicleType, number>>>;
+export type ExpectPickups = (
+  context: Context,
+  orgId: string,
+  span: Span,
+) => Promise<Partial<Record<VehicleType, number>>>;
 
 const A_CALL_TAKES = HOUR;
 /** The share of the time for which the free vehicles should be enough. */
@@ -16,15 +20,25 @@ const ENOUGH = 0.9;
 /** Calls come at random, so the number under way at once is Poisson. */
 export function vehiclesFor(meanAtOnce: number, most: number): number {
   let [count, chance] = [0, Math.exp(-meanAtOnce)];
-  for (let covered = chance; covered < ENOUGH && count < most; covered += chance) chance *= meanAtOnce / ++count;
+  for (let covered = chance; covered < ENOUGH && count < most; covered += chance)
+    chance *= meanAtOnce / ++count;
   return count;
 }
 
 /** Enough for the calls that are expected beyond those booked, but never over half of the vehicles on shift. */
-export async function usualKeepFree(context: Context, day: Day, expectPickups: ExpectPickups): Promise<KeepFree> {
-  const runs = [...day.tray, ...day.lanes.flatMap((lane) => lane.runs)].filter(({ start, end }) => end > day.now && start < day.end);
+export async function usualKeepFree(
+  context: Context,
+  day: Day,
+  expectPickups: ExpectPickups,
+): Promise<KeepFree> {
+  const runs = [...day.tray, ...day.lanes.flatMap((lane) => lane.runs)].filter(
+    ({ start, end }) => end > day.now && start < day.end,
+  );
   if (runs.length === 0) return {};
-  const span = { start: Math.min(...runs.map(({ start }) => start)), end: Math.max(...runs.map(({ end }) => end)) };
+  const span = {
+    start: Math.min(...runs.map(({ start }) => start)),
+    end: Math.max(...runs.map(({ end }) => end)),
+  };
   const expected = await expectPickups(context, day.organisation.id, span);
   const idle = day.lanes.filter((lane) => isIdle(lane, day.end));
   const keepFree: KeepFree = {};

@@ -42,7 +42,10 @@ export function upsetsBy(day: Day, run: Run): Promise<Answer<typeof planApi.upse
       const start = Math.max(run.start, day.now + drive(lane.free.spot, run.from).millis);
       const free = { at: start + run.end - run.start, spot: run.to, runId: run.id };
       const steps = walk(lane, drive);
-      const upset = lane.free.runId === run.id ? steps.filter(({ late }) => late > 0) : delayed(steps, walk({ ...lane, free }, drive));
+      const upset =
+        lane.free.runId === run.id
+          ? steps.filter(({ late }) => late > 0)
+          : delayed(steps, walk({ ...lane, free }, drive));
       return upset.map((step) => ({
         ...presentRun(day, step.run),
         vehicleId: lane.id,

@@ -12,15 +12,30 @@ import { FORGOTTEN_AFTER } from './day';
 import { readPencilled } from './due';
 
 /** A locality comes from the place list and never from the typed address, which may name the patient's house. */
-export async function readOwnRuns(context: Context, { actor, now }: Caller): Promise<Answer<typeof planApi.own>> {
+export async function readOwnRuns(
+  context: Context,
+  { actor, now }: Caller,
+): Promise<Answer<typeof planApi.own>> {
   const span = { start: toMillis(now) - FORGOTTEN_AFTER, end: startOfIst(now, 'day') + 2 * DAY };
   const roster = await context.db
     .select()
     .from(shifts)
-    .where(and(eq(shifts.driverId, actor.id), not(shifts.suspended), gt(shifts.end, now), lt(shifts.start, toIso(span.end))));
-  const onTheirVehicles = inArray(bookings.plannedVehicleId, roster.map(({ vehicleId }) => vehicleId));
+    .where(
+      and(
+        eq(shifts.driverId, actor.id),
+        not(shifts.suspended),
+        gt(shifts.end, now),
+        lt(shifts.start, toIso(span.end)),
+      ),
+    );
+  const onTheirVehicles = inArray(
+    bookings.plannedVehicleId,
+    roster.map(({ vehicleId }) => vehicleId),
+  );
   const runs = (await readPencilled(context, actor.orgId, span, onTheirVehicles)).filter((run) =>
-    roster.some(({ vehicleId, start, end }) => vehicleId === run.vehicleId && start <= run.start && run.leaveAt < end),
+    roster.some(
+      ({ vehicleId, start, end }) => vehicleId === run.vehicleId && start <= run.start && run.leaveAt < end,
+    ),
   );
   const localityOf = async (stop?: Point | null) =>
     (stop && (await context.places.locality({ lat: stop.lat, lon: stop.lon }))?.name) ?? null;

@@ -18,11 +18,22 @@ export async function pencil(tx: Db, { actor, now }: Caller, changes: readonly P
   const rows = await tx
     .select({ id, number, status, paused, whenReady, plannedVehicleId, plannedBy })
     .from(bookings)
-    .where(and(visibleTo(actor, bookings), inArray(id, changes.map(({ bookingId }) => bookingId))))
+    .where(
+      and(
+        visibleTo(actor, bookings),
+        inArray(
+          id,
+          changes.map(({ bookingId }) => bookingId),
+        ),
+      ),
+    )
     .orderBy(bookings.serial)
     .for('no key update');
   const held = new Map(rows.map((row) => [row.id, row]));
-  const fleet = await tx.select({ id: vehicles.id, plate: vehicles.regNumber }).from(vehicles).where(visibleTo(actor, vehicles));
+  const fleet = await tx
+    .select({ id: vehicles.id, plate: vehicles.regNumber })
+    .from(vehicles)
+    .where(visibleTo(actor, vehicles));
   const plates = new Map<string | null, string>(fleet.map(({ id, plate }) => [id, plate]));
 
   const moves: (PlanChange & { was: string | null })[] = [];
@@ -32,16 +43,27 @@ export async function pencil(tx: Db, { actor, now }: Caller, changes: readonly P
     if (!booking) throw notFound('booking');
     if (vehicleId && !plates.has(vehicleId)) throw notFound('vehicle');
     if (booking.status !== 'pending') throw wrongStatus(booking, 'planned');
-    if (vehicleId && booking.paused) throw conflict('paused', `${booking.number} is paused. Resume its series first.`);
+    if (vehicleId && booking.paused)
+      throw conflict('paused', `${booking.number} is paused. Resume its series first.`);
     if (vehicleId && booking.whenReady)
-      throw conflict('no_time_yet', `${booking.number} has no time until its patient is ready, so it cannot be planned.`);
+      throw conflict(
+        'no_time_yet',
+        `${booking.number} has no time until its patient is ready, so it cannot be planned.`,
+      );
     // A deleted vehicle's runs are back in the tray.
     const was = plates.has(booking.plannedVehicleId) ? booking.plannedVehicleId : null;
     if (was === vehicleId) continue;
     if (expectedVehicleId !== undefined && expectedVehicleId !== was) {
-      const [rival] = booking.plannedBy ? await tx.select({ name: users.name }).from(users).where(eq(users.id, booking.plannedBy)) : [];
-      const deed = was ? `put ${booking.number} on ${plates.get(was)}` : `taken ${booking.number} off the plan`;
-      throw conflict('plan_changed', `${rival?.name ?? 'Someone'} has ${deed} since you looked. Nothing was changed.`);
+      const [rival] = booking.plannedBy
+        ? await tx.select({ name: users.name }).from(users).where(eq(users.id, booking.plannedBy))
+        : [];
+      const deed = was
+        ? `put ${booking.number} on ${plates.get(was)}`
+        : `taken ${booking.number} off the plan`;
+      throw conflict(
+        'plan_changed',
+        `${rival?.name ?? 'Someone'} has ${deed} since you looked. Nothing was changed.`,
+      );
     }
     moves.push({ ...change, was });
   }
@@ -49,7 +71,10 @@ export async function pencil(tx: Db, { actor, now }: Caller, changes: readonly P
 
   for (const vehicleId of new Set(moves.map((move) => move.vehicleId))) {
     const ids = moves.filter((move) => move.vehicleId === vehicleId).map(({ bookingId }) => bookingId);
-    await tx.update(bookings).set({ plannedVehicleId: vehicleId, plannedBy: actor.id }).where(inArray(id, ids));
+    await tx
+      .update(bookings)
+      .set({ plannedVehicleId: vehicleId, plannedBy: actor.id })
+      .where(inArray(id, ids));
   }
   await tx.insert(auditEntries).values(
     moves.map(({ bookingId, vehicleId, was }) => ({

@@ -15,7 +15,8 @@ afterAll(() => world.close());
 const desk = async (method, path, body?) => (await operator.dispatcher.send(method, path, body)).body;
 const edit = async (path, body) => expect((await operator.admin.send('PATCH', path, body)).status).toBe(200);
 const book = (time, fields?) => operator.book({ stops: JAIPUR_STOPS, scheduledAt: at(time), ...fields });
-const pencil = ({ id }, crew, rest?) => desk('PUT', `/bookings/${id}/plan`, { vehicleId: crew?.vehicle.id ?? null, ...rest });
+const pencil = ({ id }, crew, rest?) =>
+  desk('PUT', `/bookings/${id}/plan`, { vehicleId: crew?.vehicle.id ?? null, ...rest });
 const plan = () => desk('GET', `/plan?date=${date}`);
 const problems = async () => (await plan()).items.map((run) => run.problems.join());
 const statusOf = async ({ id }) => (await desk('GET', `/bookings/${id}`)).status;
@@ -29,16 +30,37 @@ beforeEach(async () => {
 
 it('holds nothing for a pencil, and shows each role only its share', async () => {
   const { hospital, coordinator } = await operator.addHospital();
-  const booking = await book('06:00', { hospitalId: hospital.id, stops: [{ ...HOME, address: 'Sharma Niwas' }, HOSPITAL] });
-  expect(await pencil(booking, one)).toMatchObject({ status: 'pending', vehicleId: null, plannedVehicleId: one.vehicle.id });
+  const booking = await book('06:00', {
+    hospitalId: hospital.id,
+    stops: [{ ...HOME, address: 'Sharma Niwas' }, HOSPITAL],
+  });
+  expect(await pencil(booking, one)).toMatchObject({
+    status: 'pending',
+    vehicleId: null,
+    plannedVehicleId: one.vehicle.id,
+  });
   expect(await desk('GET', `/vehicles/${one.vehicle.id}`)).toMatchObject({ state: 'available' });
-  expect((await plan()).items).toMatchObject([{ bookingId: booking.id, leaveAt: at('05:32'), end: at('06:48'), emptyKm: 10, problems: [] }]);
+  expect((await plan()).items).toMatchObject([
+    { bookingId: booking.id, leaveAt: at('05:32'), end: at('06:48'), emptyKm: 10, problems: [] },
+  ]);
   await edit('/organisation', { pickupMinutes: 20 });
   expect((await plan()).items).toMatchObject([{ end: at('06:58') }]);
 
-  expect((await coordinator.send('GET', `/bookings/${booking.id}`)).body).toMatchObject({ arranged: true, plannedVehicleId: null, plannedRegNumber: null });
+  expect((await coordinator.send('GET', `/bookings/${booking.id}`)).body).toMatchObject({
+    arranged: true,
+    plannedVehicleId: null,
+    plannedRegNumber: null,
+  });
   const own = (await one.driver.send('GET', '/me/plan')).body;
-  expect(own.items).toEqual([{ leaveAt: at('05:32'), start: at('06:00'), regNumber: one.vehicle.regNumber, from: expect.any(String), to: expect.any(String) }]);
+  expect(own.items).toEqual([
+    {
+      leaveAt: at('05:32'),
+      start: at('06:00'),
+      regNumber: one.vehicle.regNumber,
+      from: expect.any(String),
+      to: expect.any(String),
+    },
+  ]);
   expect(JSON.stringify(own)).not.toMatch(/Sharma|Patient/);
   expect((await one.driver.send('GET', `/bookings/${booking.id}`)).status).toBe(404);
   expect((await two.driver.send('GET', '/me/plan')).body.items).toEqual([]);
@@ -48,12 +70,22 @@ it('names each problem, as soon as anything causes it', async () => {
   const [first, second] = [await pencil(await book('06:00'), one), await pencil(await book('06:30'), one)];
   expect(await problems()).toEqual(['overlap', 'overlap']);
   await edit(`/bookings/${second.id}`, { scheduledAt: at('07:00') });
-  expect((await plan()).items[1].explanations).toEqual([`No time to get there after ${first.number}: 16 min late`]);
+  expect((await plan()).items[1].explanations).toEqual([
+    `No time to get there after ${first.number}: 16 min late`,
+  ]);
   for (const [path, change, expected] of [
     [`/bookings/${second.id}`, { scheduledAt: at('07:16') }, ['', '']],
     [`/shifts/${one.shift.id}`, { end: at('07:30') }, ['', 'no_shift']],
-    [`/bookings/${first.id}`, { vehicleType: 'ALS', needs: ['ventilator'] }, ['wrong_type,equipment', 'no_shift']],
-    [`/vehicles/${one.vehicle.id}`, { maintenance: true }, ['wrong_type,equipment,maintenance', 'maintenance,no_shift']],
+    [
+      `/bookings/${first.id}`,
+      { vehicleType: 'ALS', needs: ['ventilator'] },
+      ['wrong_type,equipment', 'no_shift'],
+    ],
+    [
+      `/vehicles/${one.vehicle.id}`,
+      { maintenance: true },
+      ['wrong_type,equipment,maintenance', 'maintenance,no_shift'],
+    ],
   ]) {
     await edit(path, change);
     expect(await problems()).toEqual(expected);
@@ -69,7 +101,10 @@ it('sees a clash across midnight, from either side', async () => {
   await edit(`/vehicles/${two.vehicle.id}`, { maintenance: true });
   await pencil(await book('00:10'), one);
   const late = await operator.book({ stops: JAIPUR_STOPS, scheduledAt: '2027-01-06T23:40' });
-  expect(await desk('POST', '/plan/suggest', { date: '2027-01-06', keepFree: {} })).toMatchObject({ items: [], unplanned: [{ reason: 'overlap' }] });
+  expect(await desk('POST', '/plan/suggest', { date: '2027-01-06', keepFree: {} })).toMatchObject({
+    items: [],
+    unplanned: [{ reason: 'overlap' }],
+  });
   await pencil(late, one);
   expect(await problems()).toEqual(['overlap']);
 });
@@ -82,7 +117,13 @@ it('suggests without storing, says why runs are left over, and stores all or not
   await book('22:00');
   const suggest = (wish) => desk('POST', '/plan/suggest', { date, ...wish });
   const reasons = async (wish) => (await suggest(wish)).unplanned.map(({ reason }) => reason);
-  expect(await reasons({ keepFree: { BLS: 1 } })).toEqual(['kept_free', 'wrong_type', 'equipment', 'wrong_type', 'no_shift']);
+  expect(await reasons({ keepFree: { BLS: 1 } })).toEqual([
+    'kept_free',
+    'wrong_type',
+    'equipment',
+    'wrong_type',
+    'no_shift',
+  ]);
   expect(await reasons({ keepFree: {}, upgrade: true })).toEqual(['wrong_type', 'equipment', 'no_shift']);
   const { changes } = await suggest({});
   expect([changes.length, await problems()]).toEqual([3, []]);
@@ -90,7 +131,9 @@ it('suggests without storing, says why runs are left over, and stores all or not
   const colleague = await operator.addUser('dispatcher', { name: 'Meena' });
   const other = [one, two].find(({ vehicle }) => vehicle.id !== changes[2].vehicleId);
   await colleague.send('PUT', `/bookings/${runs[2].id}/plan`, { vehicleId: other.vehicle.id });
-  expect((await desk('POST', '/plan/changes', { changes })).message).toContain(`Meena has put ${runs[2].number} on ${other.vehicle.regNumber}`);
+  expect((await desk('POST', '/plan/changes', { changes })).message).toContain(
+    `Meena has put ${runs[2].number} on ${other.vehicle.regNumber}`,
+  );
   expect(await problems()).toEqual(['']);
   await pencil(runs[2], null);
   await desk('POST', '/plan/changes', { changes });
@@ -100,11 +143,21 @@ it('suggests without storing, says why runs are left over, and stores all or not
 });
 
 it('keeps vehicles free by the forecast, unless told otherwise', async () => {
-  const calls = Array.from({ length: 24 * 28 }, (_, hour) => `${toIso(world.clock.now() - (hour + 1) * 3_600_000)},26.9,75.8`);
-  await operator.admin.send('POST', '/demand/imports', `time,lat,lon\n${calls.join('\n')}`, { 'Content-Type': 'text/csv' });
+  const calls = Array.from(
+    { length: 24 * 28 },
+    (_, hour) => `${toIso(world.clock.now() - (hour + 1) * 3_600_000)},26.9,75.8`,
+  );
+  await operator.admin.send('POST', '/demand/imports', `time,lat,lon\n${calls.join('\n')}`, {
+    'Content-Type': 'text/csv',
+  });
   for (const time of ['06:00', '06:00', '15:00']) await book(time);
-  expect(await desk('POST', '/plan/suggest', { date })).toMatchObject({ keepFree: { BLS: 1 }, unplanned: [{ reason: 'kept_free' }] });
-  expect(await desk('POST', '/plan/suggest', { date, keepFree: { BLS: 0 } })).toMatchObject({ unplanned: [] });
+  expect(await desk('POST', '/plan/suggest', { date })).toMatchObject({
+    keepFree: { BLS: 1 },
+    unplanned: [{ reason: 'kept_free' }],
+  });
+  expect(await desk('POST', '/plan/suggest', { date, keepFree: { BLS: 0 } })).toMatchObject({
+    unplanned: [],
+  });
 });
 
 it('warns of the run that an emergency upsets, and mends it with one move', async () => {
@@ -112,13 +165,17 @@ it('warns of the run that an emergency upsets, and mends it with one move', asyn
   world.clock.set(at('05:10'));
   const emergency = await operator.book({ stops: JAIPUR_STOPS, priority: 'emergency' });
   const upsets = async () => (await desk('GET', `/bookings/${emergency.id}/plan/upsets`)).items;
-  expect(await upsets()).toMatchObject([{ vehicleId: one.vehicle.id, number: early.number, lateMinutes: 54 }]);
+  expect(await upsets()).toMatchObject([
+    { vehicleId: one.vehicle.id, number: early.number, lateMinutes: 54 },
+  ]);
   await operator.drive(emergency, one, 'dispatched');
   expect(await upsets()).toMatchObject([{ number: early.number }]);
   expect(await problems()).toEqual(['', 'overlap', '']);
   expect((await desk('GET', '/plan/due')).troubled).toMatchObject([{ bookingId: early.id }]);
   const repair = async () => (await desk('POST', '/plan/repair', { date })).changes;
-  expect(await repair()).toEqual([{ bookingId: early.id, vehicleId: two.vehicle.id, expectedVehicleId: one.vehicle.id }]);
+  expect(await repair()).toEqual([
+    { bookingId: early.id, vehicleId: two.vehicle.id, expectedVehicleId: one.vehicle.id },
+  ]);
   // With nobody else to go, late is better than never.
   await edit(`/vehicles/${two.vehicle.id}`, { maintenance: true });
   expect(await repair()).toEqual([]);
@@ -133,7 +190,9 @@ it('brings a run up when it is time to leave, and sends it by itself only if ask
   await world.runJobs();
   expect(await due()).toMatchObject([{ bookingId: run.id, regNumber: one.vehicle.regNumber, free: true }]);
   const stale = { vehicleId: one.vehicle.id, start: at('05:45') };
-  expect(await desk('POST', `/bookings/${run.id}/plan/dispatch`, stale)).toMatchObject({ code: 'plan_changed' });
+  expect(await desk('POST', `/bookings/${run.id}/plan/dispatch`, stale)).toMatchObject({
+    code: 'plan_changed',
+  });
 
   await edit('/organisation', { autoDispatch: true });
   await world.runJobs();

@@ -5,7 +5,11 @@ import type { Day } from './day';
 import { inTimeOrder, mismatches, overlap, tryOn, type Drive, type Lane, type Run } from './rules';
 import { presentLanes, presentRun } from './view';
 
-function whyLeftOver(lanes: readonly Lane[], run: Run, drive: Drive): Pick<LeftOver, 'reason' | 'explanation'> {
+function whyLeftOver(
+  lanes: readonly Lane[],
+  run: Run,
+  drive: Drive,
+): Pick<LeftOver, 'reason' | 'explanation'> {
   const type = VEHICLE_TYPE_NAMES[run.type];
   const fitting = lanes.filter((lane) => {
     if (mismatches(lane, run).length > 0 || lane.runs.some((other) => overlap(other, run))) return false;

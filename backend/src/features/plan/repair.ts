@@ -6,16 +6,23 @@ import { withPlaced, type Solve } from './suggest';
 const MOST_BYSTANDERS = 60;
 
 /** Mends a day, given its `walk`: the most runs served, then the fewest moved, then the fewest empty km. */
-export async function repair(day: { lanes: Lane[]; end: number }, steps: readonly Step[], solve: Solve): Promise<Lane[]> {
+export async function repair(
+  day: { lanes: Lane[]; end: number },
+  steps: readonly Step[],
+  solve: Solve,
+): Promise<Lane[]> {
   const own = steps.filter(({ run }) => run.start < day.end);
   const troubled = own.filter(({ problems }) => problems.length > 0);
   if (troubled.length === 0) return day.lanes;
   const homes = laneIdsOf(day.lanes);
-  const blamed = new Set(troubled.flatMap(({ run, problems }) => [run.id, ...problems.map(({ otherId }) => otherId)]));
+  const blamed = new Set(
+    troubled.flatMap(({ run, problems }) => [run.id, ...problems.map(({ otherId }) => otherId)]),
+  );
 
   // A run goes to a bigger type only if a dispatcher chose one for it, so it is mended among the type that it is on.
   const laneOf = (run: Run) => day.lanes.find(({ id }) => id === homes[run.id])!;
-  const typeOf = (run: Run) => (mismatches(laneOf(run), run).includes('wrong_type') ? run.type : laneOf(run).type);
+  const typeOf = (run: Run) =>
+    mismatches(laneOf(run), run).includes('wrong_type') ? run.type : laneOf(run).type;
 
   const groups = [...new Set(troubled.map(({ run }) => typeOf(run)))].map((type) => {
     const runs = own.map(({ run }) => run).filter((run) => typeOf(run) === type);
@@ -30,7 +37,13 @@ export async function repair(day: { lanes: Lane[]; end: number }, steps: readonl
   const lifted = new Set(groups.flatMap(({ runs }) => runs));
   let lanes = day.lanes.map((lane) => ({ ...lane, runs: lane.runs.filter((run) => !lifted.has(run)) }));
   for (const { type, runs } of groups) {
-    const task = { lanes: lanes.filter((lane) => lane.type === type), runs, keepFree: {}, dayEnd: day.end, homes };
+    const task = {
+      lanes: lanes.filter((lane) => lane.type === type),
+      runs,
+      keepFree: {},
+      dayEnd: day.end,
+      homes,
+    };
     lanes = withPlaced(lanes, runs, await solve(task));
   }
   return lanes;
@@ -40,11 +53,11 @@ export async function repair(day: { lanes: Lane[]; end: number }, steps: readonl
 export function keepLate(was: readonly Lane[], mended: readonly Lane[], drive: Drive): Lane[] {
   const placed = laneIdsOf(mended);
   return mended.map((lane, index) =>
-    was[index]!.runs
-      .filter(({ id }) => !placed[id])
-      .reduce((kept, run) => {
-        const clashes = mismatches(kept, run).length > 0 || kept.runs.some((other) => overlap(other, run));
-        return clashes || tryOn(kept, run, drive).delays.length > 0 ? kept : { ...kept, runs: [...kept.runs, run] };
-      }, lane),
+    was[index]!.runs.filter(({ id }) => !placed[id]).reduce((kept, run) => {
+      const clashes = mismatches(kept, run).length > 0 || kept.runs.some((other) => overlap(other, run));
+      return clashes || tryOn(kept, run, drive).delays.length > 0
+        ? kept
+        : { ...kept, runs: [...kept.runs, run] };
+    }, lane),
   );
 }

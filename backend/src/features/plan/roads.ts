@@ -123,7 +123,11 @@ export class Roads {
   async measureAll(from: Spot[], to: Spot[]): Promise<void> {
     const [sources, targets] = [[...new Set(from)], [...new Set(to)]];
     const isOutward = sources.length <= targets.length;
-    for (let first = 0; this.mapId && first < (isOutward ? sources : targets).length; first += SEARCHES_A_CALL) {
+    for (
+      let first = 0;
+      this.mapId && first < (isOutward ? sources : targets).length;
+      first += SEARCHES_A_CALL
+    ) {
       const batchOf = (spots: Spot[]) => spots.slice(first, first + SEARCHES_A_CALL);
       const [starts, ends] = isOutward ? [batchOf(sources), targets] : [sources, batchOf(targets)];
       const open = starts.filter((start) => ends.some((end) => this.known(start, end) === undefined));
@@ -136,7 +140,10 @@ export class Roads {
     const [sources, targets] = [[...new Set(from)], [...new Set(to)]];
     const metres = new Int32Array(sources.length * targets.length);
     for (const [row, source] of sources.entries()) {
-      metres.set(targets.map((target) => this.metres(source, target)), row * targets.length);
+      metres.set(
+        targets.map((target) => this.metres(source, target)),
+        row * targets.length,
+      );
       await setImmediate();
     }
     return { sources, targets, metres, citySpeedKmh: this.citySpeedKmh };

@@ -53,11 +53,17 @@ export const planRoutes =
     host.write(
       planApi.pencil,
       (call, commit) =>
-        commit((tx) => pencil(tx, call, [{ ...call.body, bookingId: call.params.id }]).then(() => call.params.id)),
+        commit((tx) =>
+          pencil(tx, call, [{ ...call.body, bookingId: call.params.id }]).then(() => call.params.id),
+        ),
       bookingRenderer(context),
     );
 
-    host.write(planApi.dispatch, onBooking(context, (booking, { body }) => dispatchAsPlanned(booking, body)), bookingRenderer(context));
+    host.write(
+      planApi.dispatch,
+      onBooking(context, (booking, { body }) => dispatchAsPlanned(booking, body)),
+      bookingRenderer(context),
+    );
 
     host.write(
       planApi.change,
@@ -70,7 +76,11 @@ export const planRoutes =
       const { date, upgrade } = call.body;
       const day = await dayOf(call, date);
       if (day.tray.length > MOST_RUNS_SUGGESTED)
-        throw new Refusal(413, 'too_large', `A plan can be suggested for at most ${MOST_RUNS_SUGGESTED} runs, and this day has ${day.tray.length} to plan.`);
+        throw new Refusal(
+          413,
+          'too_large',
+          `A plan can be suggested for at most ${MOST_RUNS_SUGGESTED} runs, and this day has ${day.tray.length} to plan.`,
+        );
       const keepFree = call.body.keepFree ?? (await usualKeepFree(context, day, expectPickups));
       const lanes = await solver.use(day, (solve) => suggest(day, { keepFree, upgrade }, solve));
       return propose(day, lanes, day.tray, keepFree);
@@ -81,6 +91,11 @@ export const planRoutes =
       const steps = await day.roads.reckon((drive) => day.lanes.flatMap((lane) => walk(lane, drive)));
       const mended = await solver.use(day, (solve) => repair(day, steps, solve));
       const lanes = await day.roads.reckon((drive) => keepLate(day.lanes, mended, drive));
-      return propose(day, lanes, steps.map(({ run }) => run), {});
+      return propose(
+        day,
+        lanes,
+        steps.map(({ run }) => run),
+        {},
+      );
     });
   };

@@ -100,7 +100,15 @@ export function walk(lane: Lane, drive: Drive): Step[] {
       (run.start < lane.free.at ? lane.free.runId : null);
     if (clashId) problems.push({ kind: 'overlap', otherId: clashId });
     else if (late > 0) problems.push({ kind: 'no_time', otherId: before.runId });
-    const step = { run, km, leaveAt, late, problems, before, after: { at: run.end + late, spot: run.to, runId: run.id } };
+    const step = {
+      run,
+      km,
+      leaveAt,
+      late,
+      problems,
+      before,
+      after: { at: run.end + late, spot: run.to, runId: run.id },
+    };
     before = step.after;
     return step;
   });

@@ -13,17 +13,35 @@ const highs = await loadHighs();
 
 /** Spots lie on a grid. Going one way is longer, as one-way streets make it. */
 function drive(from, to) {
-  const km = from === null || from === to ? 0 : 3 * Math.hypot((from % 5) - (to % 5), Math.floor(from / 5) - Math.floor(to / 5)) + Number(from < to);
+  const km =
+    from === null || from === to
+      ? 0
+      : 3 * Math.hypot((from % 5) - (to % 5), Math.floor(from / 5) - Math.floor(to / 5)) + Number(from < to);
   return { km, millis: Math.ceil(km * 3) * MINUTE };
 }
 const solveHere = async (task) => solve(highs, task, drive);
 const stepsOf = (lanes) => lanes.flatMap((lane) => walk(lane, drive));
-const kmOf = (lanes) => Number(stepsOf(lanes).reduce((sum, { km }) => sum + km, 0).toFixed(4));
+const kmOf = (lanes) =>
+  Number(
+    stepsOf(lanes)
+      .reduce((sum, { km }) => sum + km, 0)
+      .toFixed(4),
+  );
 const isSound = (lanes) => stepsOf(lanes).every(({ problems }) => problems.length === 0);
 
 const spot = fc.nat(24);
 const type = fc.constantFrom('BLS', 'BLS', 'BLS', 'ALS');
-const ROSTERS = [[[0, 24]], [[0, 24]], [[6, 11]], [[9, 16]], [[5, 8], [10, 15]], []];
+const ROSTERS = [
+  [[0, 24]],
+  [[0, 24]],
+  [[6, 11]],
+  [[9, 16]],
+  [
+    [5, 8],
+    [10, 15],
+  ],
+  [],
+];
 
 function days(runCount, laneCount, pencilledOneIn = 5) {
   const run = fc.record({
@@ -39,7 +57,9 @@ function days(runCount, laneCount, pencilledOneIn = 5) {
     type,
     carries: fc.constantFrom([], ['wheelchair']),
     maintenance: fc.nat(7).map((roll) => roll === 0),
-    spells: fc.constantFrom(...ROSTERS).map((hours) => hours.map(([from, to]) => ({ start: from * HOUR, end: to * HOUR }))),
+    spells: fc
+      .constantFrom(...ROSTERS)
+      .map((hours) => hours.map(([from, to]) => ({ start: from * HOUR, end: to * HOUR }))),
     free: fc.record({ at: fc.constantFrom(0, 0, 8 * HOUR), spot: fc.option(spot), runId: fc.constant(null) }),
   });
   const exactly = (item, length) => fc.array(item, { minLength: length, maxLength: length });
@@ -51,7 +71,11 @@ function days(runCount, laneCount, pencilledOneIn = 5) {
     return {
       start: 0,
       end: 24 * HOUR,
-      lanes: lanes.map((each, index) => ({ ...each, id: `lane ${index}`, runs: runs.filter(({ lane }) => lane === index) })),
+      lanes: lanes.map((each, index) => ({
+        ...each,
+        id: `lane ${index}`,
+        runs: runs.filter(({ lane }) => lane === index),
+      })),
       tray: runs.filter(({ lane }) => lane >= laneCount),
     };
   });
@@ -62,11 +86,20 @@ const keeping = fc.record({ BLS: fc.constantFrom(0, 0, 1, 2), ALS: fc.constantFr
 function keepsFree(day, lanes, keepFree) {
   const idle = lanes.filter(({ runs, maintenance }) => runs.length === 0 && !maintenance);
   const standing = (type, at) =>
-    idle.filter((lane) => lane.type === type && lane.free.at <= at && lane.spells.some(({ start, end }) => start <= at && at < end));
+    idle.filter(
+      (lane) =>
+        lane.type === type &&
+        lane.free.at <= at &&
+        lane.spells.some(({ start, end }) => start <= at && at < end),
+    );
   return lanes.every(({ type, runs }) =>
-    runs.filter((run) => day.tray.includes(run)).every(({ start, minutes }) =>
-      Array.from({ length: minutes }).every((_, minute) => standing(type, start + minute * MINUTE).length >= keepFree[type]),
-    ),
+    runs
+      .filter((run) => day.tray.includes(run))
+      .every(({ start, minutes }) =>
+        Array.from({ length: minutes }).every(
+          (_, minute) => standing(type, start + minute * MINUTE).length >= keepFree[type],
+        ),
+      ),
   );
 }
 
@@ -82,15 +115,25 @@ function bruteForce(lanes, [run, ...rest], allows, score) {
     .sort((a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2])[0];
 }
 
-const check = (numRuns, ...property) => fc.assert(fc.asyncProperty(...property), { seed: 17, numRuns, unbiased: true, endOnFailure: true });
+const check = (numRuns, ...property) =>
+  fc.assert(fc.asyncProperty(...property), { seed: 17, numRuns, unbiased: true, endOnFailure: true });
 
 it('equals a brute-force optimum on small days', () =>
-  check(150, days(7, 4).filter(({ lanes }) => isSound(lanes)), keeping, async (day, keepFree) => {
-    const score = (lanes) =>
-      keepsFree(day, lanes, keepFree) && [-stepsOf(lanes).length, lanes.filter(({ runs }) => runs.length).length, kmOf(lanes)];
-    const best = bruteForce(day.lanes, day.tray, (lane, run) => lane.type === run.type, score);
-    expect(score(await suggest(day, { keepFree }, solveHere))).toEqual(best);
-  }));
+  check(
+    150,
+    days(7, 4).filter(({ lanes }) => isSound(lanes)),
+    keeping,
+    async (day, keepFree) => {
+      const score = (lanes) =>
+        keepsFree(day, lanes, keepFree) && [
+          -stepsOf(lanes).length,
+          lanes.filter(({ runs }) => runs.length).length,
+          kmOf(lanes),
+        ];
+      const best = bruteForce(day.lanes, day.tray, (lane, run) => lane.type === run.type, score);
+      expect(score(await suggest(day, { keepFree }, solveHere))).toEqual(best);
+    },
+  ));
 
 // The three sizes reach the integer program, the simplex method and the first-order one.
 it.each([
@@ -114,14 +157,25 @@ it.each([
 it('repairs with the most runs kept, then the fewest moved, as brute force does', () =>
   check(60, days(5, 3, 1), async (drawn) => {
     const asBls = (each) => ({ ...each, type: 'BLS' });
-    const day = { ...drawn, lanes: drawn.lanes.map((lane) => ({ ...asBls(lane), runs: lane.runs.map(asBls) })) };
+    const day = {
+      ...drawn,
+      lanes: drawn.lanes.map((lane) => ({ ...asBls(lane), runs: lane.runs.map(asBls) })),
+    };
     const homes = laneIdsOf(day.lanes);
-    const moved = (lanes) => Object.entries(laneIdsOf(lanes)).filter(([run, lane]) => homes[run] !== lane).length;
+    const moved = (lanes) =>
+      Object.entries(laneIdsOf(lanes)).filter(([run, lane]) => homes[run] !== lane).length;
     const score = (lanes) => [-stepsOf(lanes).length, moved(lanes), kmOf(lanes)];
     const emptied = day.lanes.map((lane) => ({ ...lane, runs: [] }));
     const mended = await repair(day, stepsOf(day.lanes), solveHere);
     expect(isSound(mended)).toBe(true);
-    expect(score(mended)).toEqual(bruteForce(emptied, day.lanes.flatMap(({ runs }) => runs), () => true, score));
+    expect(score(mended)).toEqual(
+      bruteForce(
+        emptied,
+        day.lanes.flatMap(({ runs }) => runs),
+        () => true,
+        score,
+      ),
+    );
   }));
 
 it.each([

@@ -8,8 +8,15 @@ import { hasStandbys, isIdle } from './solver/watches';
 /** Gives the lane for each of a task's runs that can be served. */
 export type Solve = (task: Task) => Promise<Map<string, string>>;
 
-export function withPlaced(lanes: readonly Lane[], runs: readonly Run[], placed: Map<string, string>): Lane[] {
-  return lanes.map((lane) => ({ ...lane, runs: [...lane.runs, ...runs.filter(({ id }) => placed.get(id) === lane.id)] }));
+export function withPlaced(
+  lanes: readonly Lane[],
+  runs: readonly Run[],
+  placed: Map<string, string>,
+): Lane[] {
+  return lanes.map((lane) => ({
+    ...lane,
+    runs: [...lane.runs, ...runs.filter(({ id }) => placed.get(id) === lane.id)],
+  }));
 }
 
 /** The vehicles that can be given more without leaving too few free at any time of their shifts. */
@@ -19,7 +26,11 @@ function spareLanes(day: Span, lanes: readonly Lane[], keepFree: KeepFree): Lane
     const others = idle.filter((other) => other !== lane);
     const isSpare = lane.spells
       .filter((spell) => overlap(spell, day))
-      .map(({ start, end }) => ({ type: lane.type, start: Math.max(start, day.start, lane.free.at), end: Math.min(end, day.end) }))
+      .map(({ start, end }) => ({
+        type: lane.type,
+        start: Math.max(start, day.start, lane.free.at),
+        end: Math.min(end, day.end),
+      }))
       .every((work) => hasStandbys(others, work, keepFree));
     if (isSpare) idle = others;
     return isSpare;
@@ -46,5 +57,9 @@ export async function suggest(
   if (!upgrade) return lanes;
   const placed = laneIdsOf(lanes);
   const runs = day.tray.filter(({ id }) => !placed[id]);
-  return withPlaced(lanes, runs, await solve({ lanes: spareLanes(day, lanes, keepFree), runs, keepFree: {}, dayEnd: day.end }));
+  return withPlaced(
+    lanes,
+    runs,
+    await solve({ lanes: spareLanes(day, lanes, keepFree), runs, keepFree: {}, dayEnd: day.end }),
+  );
 }

@@ -15,7 +15,18 @@ export function minutesLate({ late }: Step): number {
 
 export function presentRun(day: Day, { id, start, end }: Pick<Run, 'id' | 'start' | 'end'>): PlanRun {
   const { number, status, priority, patientName, vehicleType, needs, stops } = day.bookings.get(id)!;
-  return { bookingId: id, number, status, priority, patientName, vehicleType, needs, stops, start: toIso(start), end: toIso(end) };
+  return {
+    bookingId: id,
+    number,
+    status,
+    priority,
+    patientName,
+    vehicleType,
+    needs,
+    stops,
+    start: toIso(start),
+    end: toIso(end),
+  };
 }
 
 function explain(day: Day, lane: Lane, step: Step, { kind, otherId }: Problem): string {
@@ -26,7 +37,9 @@ function explain(day: Day, lane: Lane, step: Step, { kind, otherId }: Problem): 
     case 'no_time':
       return `No time to get there${other ? ` after ${other}` : ''}: ${minutesLate(step)} min late`;
     case 'no_shift':
-      return lane.spells.some((spell) => overlap(spell, step.run)) ? 'The shift covers only part of it' : 'No driver on shift';
+      return lane.spells.some((spell) => overlap(spell, step.run))
+        ? 'The shift covers only part of it'
+        : 'No driver on shift';
     case 'wrong_type':
       return `Needs ${VEHICLE_TYPE_NAMES[step.run.type]}, not ${VEHICLE_TYPE_NAMES[lane.type]}`;
     case 'equipment':
@@ -65,7 +78,14 @@ function sentRuns(day: Day): PlannedRun[] {
     const end = droppedAt ? toMillis(droppedAt) : lane.free.at;
     if (!overlap(day, { start: toMillis(leaveAt), end })) return [];
     const start = toMillis(clampMoment(booking.scheduledAt, leaveAt, booking.pickedUpAt ?? end));
-    return { ...presentRun(day, { id, start, end }), vehicleId: lane.id, leaveAt, emptyKm: 0, problems: [], explanations: [] };
+    return {
+      ...presentRun(day, { id, start, end }),
+      vehicleId: lane.id,
+      leaveAt,
+      emptyKm: 0,
+      problems: [],
+      explanations: [],
+    };
   });
 }
 

@@ -7,6 +7,7 @@ import { dotted } from '../../text/format';
 import { Dialog } from '../../ui/Dialog';
 import { DialogSubject } from '../../ui/dialogSubject';
 import { Notice } from '../../ui/Notice';
+import { PencilFirst } from '../plan/PencilFirst';
 import { QueryView } from '../QueryView';
 import { CandidateList } from './CandidateList';
 import { CrewChange } from './CrewChange';
@@ -56,7 +57,11 @@ function OpenSheet({ bookingId, onClose, onAssigned }: AssignSheetProps) {
           if (changing && isActive(current.status))
             return <CrewChange booking={current} onChanged={finish} />;
           if (!changing && current.status === 'pending')
-            return <CandidateList booking={current} onAssigned={finish} />;
+            return (
+              <PencilFirst booking={current} onPencilled={onClose}>
+                <CandidateList booking={current} onAssigned={finish} />
+              </PencilFirst>
+            );
           return <AlreadyMoved booking={current} />;
         }}
       </QueryView>

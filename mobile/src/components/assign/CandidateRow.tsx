@@ -18,16 +18,29 @@ interface CandidateRowProps {
   now: number;
   bookedType: VehicleType;
   quickest: boolean;
+  pencilled: boolean;
+  /** What sending it would do to the day plan. */
+  upset: string | null;
   busy: boolean;
   onPress: () => void;
 }
 
-export function CandidateRow({ candidate, now, bookedType, quickest, busy, onPress }: CandidateRowProps) {
+export function CandidateRow({
+  candidate,
+  now,
+  bookedType,
+  quickest,
+  pencilled,
+  upset,
+  busy,
+  onPress,
+}: CandidateRowProps) {
   const { regNumber, type, driverName, distanceKm, roadKm, etaMinutes, warnings } = candidate;
   const away = distanceKm !== null && `${formatKm(distanceKm)} away`;
   const eta = etaMinutes !== null && formatEta(etaMinutes);
   const heard = lastHeard(candidate, now);
   const cautions = cautionsOf(candidate, now);
+  if (upset) cautions.unshift(upset);
   if (candidate.lacks.length > 0) cautions.unshift(`Lacks: ${nameNeeds(candidate.lacks)}`);
   if (type !== bookedType)
     cautions.unshift(`${VEHICLE_TYPE_NAMES[type]}, not ${VEHICLE_TYPE_NAMES[bookedType]}`);
@@ -39,6 +52,7 @@ export function CandidateRow({ candidate, now, bookedType, quickest, busy, onPre
         away,
         eta && `${eta} by road`,
         eta && quickest && 'Quickest',
+        pencilled && 'Pencilled',
         ...cautions,
       ]
         .filter(Boolean)
@@ -74,6 +88,7 @@ export function CandidateRow({ candidate, now, bookedType, quickest, busy, onPre
       <Row wrap style={styles.details}>
         {eta && <Text variant="strong">{eta}</Text>}
         {eta && quickest && <Badge tone="green" label="Quickest" />}
+        {pencilled && <Badge tone="blue" label="Pencilled" />}
         {away && (
           <Text variant="caption">{dotted(away, roadKm !== null && `${formatKm(roadKm)} by road`)}</Text>
         )}

@@ -7,6 +7,7 @@ import type { Point } from '@ambufleet/core/geo';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import { useState } from 'react';
 import { useCandidates } from '../../data/queries/fleet';
+import { useUpsets } from '../../data/queries/plan';
 import { useNow } from '../../platform/clock';
 import { countOf } from '../../text/format';
 import { Button } from '../../ui/Button';
@@ -15,6 +16,7 @@ import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CodeTriesNotice } from '../bookings/CodeTriesNotice';
+import { upsetOf } from '../plan/wording';
 import { QueryView } from '../QueryView';
 import { CandidateRow } from './CandidateRow';
 import { agreeToSend } from './cautions';
@@ -44,6 +46,7 @@ function offerOf({ type }: Candidate, { vehicleType }: Booking): string {
 export function Candidates({ near, ...props }: CandidatesProps) {
   const { booking, write } = props;
   const candidates = useCandidates(booking.id, near);
+  const upsets = useUpsets(booking.id);
   const [shown, setShown] = useState(FIRST_SHOWN);
   return (
     <Column>
@@ -68,6 +71,7 @@ export function Candidates({ near, ...props }: CandidatesProps) {
                   <Offers
                     {...props}
                     offers={offers}
+                    upsets={upsets}
                     takesTaps={takesTaps}
                     shown={shown}
                     onMore={() => setShown(shown + MORE_SHOWN)}
@@ -90,17 +94,30 @@ export function Candidates({ near, ...props }: CandidatesProps) {
 
 interface OffersProps extends CandidatesProps {
   offers: Answer<typeof candidatesApi.list>;
+  upsets: ReturnType<typeof useUpsets>;
   takesTaps: boolean;
   shown: number;
   onMore: () => void;
 }
 
 /** Free vehicles in straight-line order, then those of a bigger type, and for a patient aboard those of a lesser one. */
-function Offers({ booking, offers, write, takesTaps, shown, onMore, onChoose, onChooseSpare }: OffersProps) {
+function Offers({
+  booking,
+  offers,
+  upsets,
+  write,
+  takesTaps,
+  shown,
+  onMore,
+  onChoose,
+  onChooseSpare,
+}: OffersProps) {
   const { items, quickestId, comingFree, bigger, lesser, spares } = offers;
   const now = useNow();
   const wanted = booking.status === 'picked_up' ? 'suitable ' : `${VEHICLE_TYPE_NAMES[booking.vehicleType]} `;
-  const listed = items.filter(({ vehicleId }, index) => index < shown || vehicleId === quickestId);
+  const listed = items.filter(
+    ({ vehicleId }, index) => index < shown || [quickestId, booking.plannedVehicleId].includes(vehicleId),
+  );
   const furtherDown = items.slice(1).find(({ vehicleId }) => vehicleId === quickestId);
   const isReady = takesTaps && !write.isPending;
 
@@ -113,6 +130,8 @@ function Offers({ booking, offers, write, takesTaps, shown, onMore, onChoose, on
       key={candidate.vehicleId}
       candidate={candidate}
       now={now}
+      pencilled={candidate.vehicleId === booking.plannedVehicleId}
+      upset={upsetOf(upsets, candidate.vehicleId)}
       bookedType={booking.vehicleType}
       quickest={candidate.vehicleId === quickestId}
       busy={write.isPending && write.variables?.body.vehicleId === candidate.vehicleId}

@@ -18,6 +18,7 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { isAt, pickupToLocate } from '../familyLink/pickup';
+import { PencilBadge } from '../plan/PlanNotes';
 import { StatusBadge } from '../StatusBadge';
 import { ArrivalLine } from './ArrivalLine';
 import { EmergencyBadge } from './EmergencyBadge';
@@ -87,6 +88,7 @@ export const BookingItem = memo(function BookingItem({ booking, now, selected, o
       ) : (
         trouble
       )}
+      <PencilBadge booking={booking} />
     </Touchable>
   );
 });

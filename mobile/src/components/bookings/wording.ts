@@ -53,7 +53,7 @@ function leadingWords(address: string): string {
 }
 
 /** The first words of each end: `Vaishali Nagar +1 → City Hospital`. */
-export function journeyOf({ stops }: Booking): string {
+export function journeyOf({ stops }: { stops: Pick<Stop, 'kind' | 'address'>[] }): string {
   const [from, to] = [stops[0], dropOf(stops)].map((stop) => stop && leadingWords(stop.address));
   const more = pickupsOf(stops).length - 1;
   return from ? `${from}${more > 0 ? ` +${more}` : ''} → ${to ?? 'drop to come'}` : '';

@@ -23,6 +23,7 @@ import { nameBooking } from '../../components/bookings/wording';
 import { publicAddressOf } from '../../components/familyLink/address';
 import { CallerLocationNotice } from '../../components/familyLink/CallerLocationNotice';
 import { ReachNotice } from '../../components/familyLink/ReachNotice';
+import { PencilBadge, UpsetNotice } from '../../components/plan/PlanNotes';
 import { QueryView } from '../../components/QueryView';
 import { ReceiptButton } from '../../components/ReceiptButton';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -126,6 +127,8 @@ function Saved({ booking, trips }: { booking: Booking; trips: Booking[] }) {
         </>
       )}
       <CallerLocationNotice booking={booking} />
+      <PencilBadge booking={booking} />
+      <UpsetNotice booking={booking} />
       <CodePanel booking={booking} />
       {canAssign && !isStranded && <Button size="large" icon={Ambulance} label="Assign" onPress={assign} />}
       {(canTakeAdvance || booking.paid > 0) && (

@@ -7,6 +7,7 @@ import { ErasureNotice } from '../../components/bookings/ErasureNotice';
 import { tripTimeOf } from '../../components/bookings/seriesWording';
 import { nameBooking, patientOf } from '../../components/bookings/wording';
 import { CallerLocationNotice } from '../../components/familyLink/CallerLocationNotice';
+import { PencilBadge, UpsetNotice } from '../../components/plan/PlanNotes';
 import { QueryView } from '../../components/QueryView';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useBooking } from '../../data/queries/bookings';
@@ -63,6 +64,8 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
       </Column>
       <ArrivalLine booking={booking} />
       <CallerLocationNotice booking={booking} />
+      <PencilBadge booking={booking} />
+      <UpsetNotice booking={booking} />
       <PickupNotices booking={booking} onStandIn={() => setAction('standIn')} />
       <ErasureNotice booking={booking} />
       <ActionBar booking={booking} onOpen={setAction} />

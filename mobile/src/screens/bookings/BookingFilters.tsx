@@ -1,5 +1,5 @@
 import { BOOKING_STATUSES, OPEN_STATUSES, STATUS_NAMES } from '@ambufleet/core/bookingStatus';
-import { istDay } from '@ambufleet/core/time';
+import { DAY, istDay } from '@ambufleet/core/time';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
@@ -20,6 +20,8 @@ type Params = Routes['Bookings'];
 
 const VIEWS = [
   { value: '', label: 'All' },
+  { value: 'today', label: 'Today' },
+  { value: 'tomorrow', label: 'Tomorrow' },
   { value: 'open', label: 'Open' },
   { value: 'owing', label: 'Money owed' },
   { value: 'refundOwed', label: 'To refund' },
@@ -27,12 +29,27 @@ const VIEWS = [
   { value: 'completedToday', label: 'Completed today' },
 ];
 
+/** These take the place of a range of dates. */
+function isDay(view?: string): boolean {
+  return view === 'today' || view === 'tomorrow';
+}
+
 export function filterOf(
   { status: view, hospitalId, from, to }: Params,
   search: string,
   now: number,
 ): BookingFilter {
   const shared = { hospitalId, from, to, q: search || undefined };
+  if (isDay(view)) {
+    const day = istDay(view === 'today' ? now : now + DAY);
+    return {
+      ...shared,
+      from: day,
+      to: day,
+      order: 'due',
+      status: BOOKING_STATUSES.filter((status) => status !== 'cancelled'),
+    };
+  }
   if (view === 'open') return { ...shared, status: OPEN_STATUSES };
   if (view === 'owing') return { ...shared, owing: true };
   if (view === 'refundOwed') return { ...shared, refundOwed: true };
@@ -79,7 +96,11 @@ export function BookingFilters({
         </View>
       )}
       <View style={!isPhone && { minWidth: 170 }}>
-        <DateRangePicker optional value={{ from, to }} onChange={onChange} />
+        <DateRangePicker
+          optional
+          value={{ from, to }}
+          onChange={(range) => onChange(isDay(status) ? { ...range, status: undefined } : range)}
+        />
       </View>
     </>
   );
@@ -112,7 +133,9 @@ export function BookingFilters({
         label="Status"
         options={VIEWS}
         value={status}
-        onChange={(view) => onChange({ status: view || undefined })}
+        onChange={(view) =>
+          onChange({ status: view || undefined, ...(isDay(view) && { from: undefined, to: undefined }) })
+        }
       />
     </Column>
   );

@@ -5,6 +5,7 @@ import { BookingItem } from '../../components/bookings/BookingItem';
 import { openBooking, useNewBooking } from '../../components/bookings/newBooking';
 import { NoBookings } from '../../components/bookings/NoBookings';
 import { PagedList } from '../../components/PagedList';
+import { DueRuns } from '../../components/plan/DueRuns';
 import { useBookings } from '../../data/queries/bookings';
 import { useParams } from '../../navigation/go';
 import { useNow } from '../../platform/clock';
@@ -54,6 +55,7 @@ export function BookingsScreen() {
       <BookingFilters params={params} onChange={setParams} search={search} onSearch={setSearch} />
       <Row grow gap="xl" align="stretch">
         <Column style={beside || (split && bookings.data?.length) ? styles.list : styles.alone}>
+          <DueRuns />
           <PagedList
             query={bookings}
             empty={empty}

@@ -5,6 +5,7 @@ import { formatIst, MINUTE } from '@ambufleet/core/time';
 import { BookingsPreview } from '../../components/bookings/BookingsPreview';
 import { useNewBooking } from '../../components/bookings/newBooking';
 import { NoBookings } from '../../components/bookings/NoBookings';
+import { DueRuns } from '../../components/plan/DueRuns';
 import { QueryView } from '../../components/QueryView';
 import { STATUSES } from '../../components/StatusBadge';
 import { useOpenAlerts } from '../../data/queries/alerts';
@@ -98,6 +99,7 @@ export function DashboardScreen() {
       <QueryView query={dashboard}>
         {(figures) => (
           <>
+            <DueRuns />
             <Tiles figures={figures} />
             {figures.paymentsInReview > 0 && (
               <Notice

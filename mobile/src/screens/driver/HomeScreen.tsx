@@ -32,6 +32,7 @@ import { LatestMessage } from './LatestMessage';
 import { NextStepButtons } from './NextStepButtons';
 import { OpenDrop } from './OpenDrop';
 import { PhoneCheck } from './PhoneCheck';
+import { PlannedRuns } from './PlannedRuns';
 import { QueueNotices } from './QueueNotices';
 import { SharingBadge, SharingRequest } from './Sharing';
 import { ShiftCard } from './ShiftCard';
@@ -155,6 +156,7 @@ export function HomeScreen() {
               <CallOfficeButton />
             </Row>
             <TripList title={t('home.toCollect')} trips={trips.filter(awaitsMoney)} />
+            <PlannedRuns activeTripId={active?.id} />
             <PhoneCheck />
             {duty && <ShiftCard duty={duty} />}
             <TripList title={t('home.completed')} trips={completed} />

@@ -1,5 +1,6 @@
 import { useCallback, useRef, type RefObject } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
+import { DueRuns } from '../../components/plan/DueRuns';
 import { QueryView } from '../../components/QueryView';
 import { gap } from '../../theme';
 import { SearchBox } from '../../ui/SearchBox';
@@ -66,6 +67,7 @@ export function Overview({
               onFocus={onSearchFocus}
               onSubmitEditing={openFirstMatch}
             />
+            <DueRuns />
           </Column>
           {scene.called.isEnabled && !scene.called.data ? (
             <QueryView query={scene.called}>{() => null}</QueryView>

@@ -155,6 +155,11 @@ export const en = {
     ready: 'A new version of the app is ready.',
     take: 'Update now',
   },
+  planned: {
+    title: 'Planned for you',
+    leaveBy: 'Leave by {{time}}',
+    mayChange: 'The plan may change. Leave only when the trip is sent to you.',
+  },
   shift: {
     title: 'Your shift',
     onDuty: 'On duty',

@@ -77,7 +77,11 @@ export class FlowModel {
     this.watchRows = watches.map(({ laneIds, keep, runs }) => {
       const spare = laneIds.size - keep;
       const [used, leftOver] = [program.addRow(-Infinity, spare), program.addRow(0, Infinity)];
-      if (!options.holdsWatches || spare <= 0) addOther(0, [[used, -keep], [leftOver, -runs.size]]);
+      if (!options.holdsWatches || spare <= 0)
+        addOther(0, [
+          [used, -keep],
+          [leftOver, -runs.size],
+        ]);
       return { used, leftOver, spare };
     });
     blocks.forEach(({ length }, run) => {
@@ -85,7 +89,10 @@ export class FlowModel {
       const row = program.addRow(1, 1, options.guess?.runs[run]);
       this.runRows.set(run, row);
       const watched = this.watchRows.filter((_, watch) => watches[watch]!.runs.has(run));
-      addOther(length * costs.leftOver, [...ones([row, ...watched.map(({ leftOver }) => leftOver)]), [this.countRows.leftOver, length]]);
+      addOther(length * costs.leftOver, [
+        ...ones([row, ...watched.map(({ leftOver }) => leftOver)]),
+        [this.countRows.leftOver, length],
+      ]);
     });
     // Vehicles that are paid for and not used, so that a least count can always be met.
     addOther(costs.vehicle, ones([this.countRows.vehicles]), gaps.length);
@@ -102,7 +109,11 @@ export class FlowModel {
     const rows = this.nodeRows.get(pool)!;
     if (!rows.has(run)) {
       const exitKm = pool.exitKm[run]!;
-      const row = this.program.addRow(0, exitKm === 0 ? Infinity : 0, this.options.guess?.nodes.get(pool)!.get(run));
+      const row = this.program.addRow(
+        0,
+        exitKm === 0 ? Infinity : 0,
+        this.options.guess?.nodes.get(pool)!.get(run),
+      );
       if (exitKm !== 0 && exitKm < Infinity) this.program.addColumn(exitKm, [[row, -1]]);
       rows.set(run, row);
     }
@@ -118,7 +129,10 @@ export class FlowModel {
     const { links } = this.network;
     const km = isLink ? links[from]!.km[links[from]!.to.indexOf(to)]! : from.entryKm[to]!;
     const { cost, rows } = isLink ? { cost: 0, rows: [] } : this.filling(from);
-    const entries: Entries = [[leaves, isLink ? -1 : 1], ...ones([...rows, this.runRows.get(to)!, this.nodeRow(pool, to)])];
+    const entries: Entries = [
+      [leaves, isLink ? -1 : 1],
+      ...ones([...rows, this.runRows.get(to)!, this.nodeRow(pool, to)]),
+    ];
     const column = this.program.addColumn(cost + km + tollOf(this.costs, pool, to), entries, flow);
     siblings.set(to, { pool, from, to, column });
   }
@@ -140,7 +154,13 @@ export class FlowModel {
   arcs(): (Arc & { excess: number })[] {
     const { program } = this;
     return [...this.arcColumns.values()].flatMap((siblings) =>
-      Array.from(siblings.values(), ({ pool, from, to, column }) => ({ pool, from, to, flow: program.values[column]!, excess: program.reducedCost(column) })),
+      Array.from(siblings.values(), ({ pool, from, to, column }) => ({
+        pool,
+        from,
+        to,
+        flow: program.values[column]!,
+        excess: program.reducedCost(column),
+      })),
     );
   }
 
@@ -183,7 +203,11 @@ export class FlowModel {
   }
 
   guess(): Guess {
-    const dualsOf = (rows: Map<number, number>) => new Map([...rows].map(([run, row]) => [run, this.program.duals[row]!]));
-    return { runs: this.prices().runs, nodes: new Map([...this.nodeRows].map(([pool, rows]) => [pool, dualsOf(rows)])) };
+    const dualsOf = (rows: Map<number, number>) =>
+      new Map([...rows].map(([run, row]) => [run, this.program.duals[row]!]));
+    return {
+      runs: this.prices().runs,
+      nodes: new Map([...this.nodeRows].map(([pool, rows]) => [pool, dualsOf(rows)])),
+    };
   }
 }

@@ -1,5 +1,16 @@
 import type { KeepFree } from '@ambufleet/core/api/plan';
-import { approach, inTimeOrder, mismatches, spellFor, walk, type Drive, type Lane, type Release, type Run, type Step } from '../rules';
+import {
+  approach,
+  inTimeOrder,
+  mismatches,
+  spellFor,
+  walk,
+  type Drive,
+  type Lane,
+  type Release,
+  type Run,
+  type Step,
+} from '../rules';
 import { hasStandbys, isIdle, watchesOf, type Watch } from './watches';
 
 export interface Task {
@@ -125,7 +136,8 @@ export function networkOf(task: Task, drive: Drive): Network {
       // A shift's start tells vehicles apart only where it rules out some link.
       const limit = (run: number) => (dutyFrom[run]! > earliestLeave[run]! ? dutyFrom[run] : '');
       const key = members.map((run) => `${run} ${limit(run)} ${exitKm[run]} ${moves[run]}`).join();
-      if (!pools.has(key)) pools.set(key, { ...shared, moves, innerKm: new Float64Array(runs.length), gaps: [] });
+      if (!pools.has(key))
+        pools.set(key, { ...shared, moves, innerKm: new Float64Array(runs.length), gaps: [] });
       const gap = { index: gaps.length, laneId: lane.id, isIdle: !homes && idle.includes(lane), entryKm };
       gaps.push(gap);
       pools.get(key)!.gaps.push(gap);
@@ -147,7 +159,9 @@ export function networkOf(task: Task, drive: Drive): Network {
 export function join({ blocks, links, pools, watches }: Network, first: number, second: number): boolean {
   const { to, km, leaveAt } = links[first]!;
   const link = to.indexOf(second);
-  const able = pools.filter(({ dutyFrom }) => dutyFrom[first]! < Infinity && dutyFrom[second]! <= leaveAt[link]!);
+  const able = pools.filter(
+    ({ dutyFrom }) => dutyFrom[first]! < Infinity && dutyFrom[second]! <= leaveAt[link]!,
+  );
   if (able.length === 0) return false;
   for (const pool of pools) {
     const { dutyFrom, exitKm, innerKm, moves } = pool;

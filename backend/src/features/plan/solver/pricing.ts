@@ -1,6 +1,6 @@
 import { tollOf, type Costs } from './costs';
 import type { Chain, Prices } from './model';
-import type { Network, Pool } from './network';
+import type { Network } from './network';
 
 /** In km. A smaller saving is rounding. */
 const NEGLIGIBLE = 1e-4;
@@ -39,7 +39,8 @@ export function findChains(
 
     function bestFirst(entryKm: Float64Array): { first: number; cost: number } {
       let [first, cost] = [-1, Infinity];
-      for (const run of members) if (entryKm[run]! + onward[run]! < cost) [first, cost] = [run, entryKm[run]! + onward[run]!];
+      for (const run of members)
+        if (entryKm[run]! + onward[run]! < cost) [first, cost] = [run, entryKm[run]! + onward[run]!];
       return { first, cost };
     }
 
@@ -57,7 +58,7 @@ export function findChains(
       if (first < 0) continue;
       const chain: Chain = { pool, gap, runs: [] };
       let cost = prices.gaps[gap.index]! + prices.rents[gap.index]! + gap.entryKm[first]!;
-      for (let run = first; run >= 0; ) {
+      for (let run = first; run >= 0;) {
         const { next, km } = bestAfter(run);
         chain.runs.push(run);
         cost += netCost(run) + km;

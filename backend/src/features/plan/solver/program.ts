@@ -59,7 +59,12 @@ export class Program {
       cost: Float64Array.from(columns, ({ cost }) => cost),
       lower: new Float64Array(columns.length),
       upper: new Float64Array(columns.length).fill(Infinity),
-      matrix: { format: 'csc', numRows: this.rows.length, numCols: columns.length, ...packed(columns.map(({ entries }) => entries)) },
+      matrix: {
+        format: 'csc',
+        numRows: this.rows.length,
+        numCols: columns.length,
+        ...packed(columns.map(({ entries }) => entries)),
+      },
     });
   }
 
@@ -80,7 +85,12 @@ export class Program {
   solveRoughly(steps: number): void {
     this.flush();
     const { values, duals } = this;
-    this.model.setSolution({ colValue: values, rowDual: duals, colDual: values.map(() => 0), rowValue: duals.map(() => 0) });
+    this.model.setSolution({
+      colValue: values,
+      rowDual: duals,
+      colDual: values.map(() => 0),
+      rowValue: duals.map(() => 0),
+    });
     this.run({ solver: 'pdlp', presolve: 'off', kkt_tolerance: 1e-6, pdlp_iteration_limit: steps });
   }
 
@@ -91,7 +101,8 @@ export class Program {
     const whole = this.columns.map(() => variableType.integer);
     this.model.changeColsIntegrality({ kind: 'range', from: 0, to: whole.length - 1 }, whole);
     this.run({ time_limit: seconds, mip_rel_gap: 0 });
-    if (this.model.info.get('primal_solution_status') !== solutionStatus.feasible) throw new Error('HiGHS found no plan.');
+    if (this.model.info.get('primal_solution_status') !== solutionStatus.feasible)
+      throw new Error('HiGHS found no plan.');
   }
 
   close(): void {

@@ -1,12 +1,12 @@
-import type { Roads, RoadTable } from '../roads';
-import type { Task } from './network';
-import { walk } from '../rules';
 import { MINUTE } from '@ambufleet/core/time';
 import { Mutex } from 'async-mutex';
 import { Refusal } from '../../../http/refusals';
 import { openService } from '../../../workers/service';
 import type { Day } from '../day';
+import type { Roads, RoadTable } from '../roads';
+import { walk } from '../rules';
 import type { Solve } from '../suggest';
+import type { Task } from './network';
 import type { SolverMethods } from './planSolver.worker';
 
 const MOST_AT_ONCE = 3;
@@ -17,14 +17,20 @@ interface Solver {
 }
 
 export async function tableFor(roads: Roads, task: Task): Promise<RoadTable> {
-      const runs = [...task.runs, ...task.lanes.flatMap((lane) => lane.runs)];
-      const starts = task.lanes.flatMap(({ free }) => free.spot ?? []);
-      const [sources, targets] = [[...runs.map(({ to }) => to), ...starts], runs.map(({ from }) => from)];
-      await roads.measureAll(task.runs.map(({ to }) => to), targets);
-      await roads.measureAll(sources.slice(task.runs.length), task.runs.map(({ from }) => from));
-      // Of the drives between pencilled runs, only those from each to its next can matter.
-      await roads.reckon((drive) => task.lanes.map((lane) => walk(lane, drive)));
-      return roads.table(sources, targets);
+  const runs = [...task.runs, ...task.lanes.flatMap((lane) => lane.runs)];
+  const starts = task.lanes.flatMap(({ free }) => free.spot ?? []);
+  const [sources, targets] = [[...runs.map(({ to }) => to), ...starts], runs.map(({ from }) => from)];
+  await roads.measureAll(
+    task.runs.map(({ to }) => to),
+    targets,
+  );
+  await roads.measureAll(
+    sources.slice(task.runs.length),
+    task.runs.map(({ from }) => from),
+  );
+  // Of the drives between pencilled runs, only those from each to its next can matter.
+  await roads.reckon((drive) => task.lanes.map((lane) => walk(lane, drive)));
+  return roads.table(sources, targets);
 }
 
 /** The solver's process, which takes one task at a time. */
@@ -43,8 +49,15 @@ export function openSolver(): Solver {
 
   return {
     async use(day, work) {
-      if ([...underWay].filter(({ organisation }) => organisation.id === day.organisation.id).length >= MOST_AT_ONCE)
-        throw new Refusal(429, 'too_fast', `${MOST_AT_ONCE} plans are being worked out already. Try again in a moment.`);
+      if (
+        [...underWay].filter(({ organisation }) => organisation.id === day.organisation.id).length >=
+        MOST_AT_ONCE
+      )
+        throw new Refusal(
+          429,
+          'too_fast',
+          `${MOST_AT_ONCE} plans are being worked out already. Try again in a moment.`,
+        );
       underWay.add(day);
       return work(solveFor(day)).finally(() => underWay.delete(day));
     },

@@ -26,7 +26,9 @@ function allArcs({ pools, links }: Network): Arc[] | null {
   for (const pool of pools) {
     for (const from of pool.members) {
       const { to: nexts, leaveAt } = links[from]!;
-      nexts.forEach((to, link) => leaveAt[link]! >= pool.dutyFrom[to]! && arcs.push({ pool, from, to, flow: 0 }));
+      nexts.forEach(
+        (to, link) => leaveAt[link]! >= pool.dutyFrom[to]! && arcs.push({ pool, from, to, flow: 0 }),
+      );
       if (arcs.length > MOST_LINKS_WHOLE) return null;
     }
   }
@@ -35,7 +37,9 @@ function allArcs({ pools, links }: Network): Arc[] | null {
 
 function entriesOf(pools: Network['pools']): Arc[] {
   return pools.flatMap((pool) =>
-    pool.gaps.flatMap((from) => pool.members.filter((to) => from.entryKm[to]! < Infinity).map((to) => ({ pool, from, to, flow: 0 }))),
+    pool.gaps.flatMap((from) =>
+      pool.members.filter((to) => from.entryKm[to]! < Infinity).map((to) => ({ pool, from, to, flow: 0 })),
+    ),
   );
 }
 
@@ -105,13 +109,19 @@ function solveWhole(highs: Highs, network: Network, arcs: Arc[]): Arc[] {
 
 function solveSplit(highs: Highs, network: Network, arcs: Arc[], guess: Guess | undefined) {
   const isExact = network.pools.flatMap(({ members }) => members).length <= MOST_NODES_EXACT;
-  const model = new FlowModel(highs, network, (isExact ? strictCosts : gentleCosts)(network), { guess, holdsWatches: true });
+  const model = new FlowModel(highs, network, (isExact ? strictCosts : gentleCosts)(network), {
+    guess,
+    holdsWatches: true,
+  });
   const { program } = model;
   try {
     for (const arc of arcs) model.addArc(arc);
     const settle = () =>
-      isExact ? relax(model, () => program.solveExactly()) : relax(model, () => program.solveRoughly(ROUGH.lastSteps), 1);
-    if (!isExact) relax(model, () => program.solveRoughly(ROUGH.steps), guess ? ROUGH.laterRounds : ROUGH.firstRounds);
+      isExact
+        ? relax(model, () => program.solveExactly())
+        : relax(model, () => program.solveRoughly(ROUGH.lastSteps), 1);
+    if (!isExact)
+      relax(model, () => program.solveRoughly(ROUGH.steps), guess ? ROUGH.laterRounds : ROUGH.firstRounds);
     settle();
     roundCountsUp(model, settle);
     const useful = model.arcs().filter(({ flow, excess }) => flow > TRICKLE || excess < MOST_EXCESS_KM);
@@ -125,7 +135,7 @@ function solveSplit(highs: Highs, network: Network, arcs: Arc[], guess: Guess | 
 /** Relaxes and joins by turns, until what is left can be solved outright. */
 function findFlows(highs: Highs, network: Network): Arc[] {
   let arcs: Arc[] = [];
-  for (let guess: Guess | undefined; ; ) {
+  for (let guess: Guess | undefined; ;) {
     const all = allArcs(network);
     if (all) return solveWhole(highs, network, all);
     const split = solveSplit(highs, network, arcs, guess);

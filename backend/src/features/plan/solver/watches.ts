@@ -20,7 +20,9 @@ function standbysDuring(idle: readonly Lane[], run: Work): Lane[][] {
   const shiftEnds = able.flatMap(({ spells }) => spells.map(({ end }) => end));
   const moments = new Set([run.start, ...shiftEnds.filter((end) => end > run.start && end < run.end)]);
   return [...moments].map((at) =>
-    able.filter(({ spells, free }) => free.at <= at && spells.some(({ start, end }) => start <= at && at < end)),
+    able.filter(
+      ({ spells, free }) => free.at <= at && spells.some(({ start, end }) => start <= at && at < end),
+    ),
   );
 }
 
