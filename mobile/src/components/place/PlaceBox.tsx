@@ -93,7 +93,7 @@ export function PlaceBox({
     if (place || (isBlank && !highlighted)) return onDone?.();
     if (isBlank || search.isCurrent) return choices.length > 0 ? choose(highlighted) : undefined;
     // The arrows were moved in the list for earlier text, so neither that row nor the new first one is meant.
-    if (list.active !== restingAt) return setQuestion({ text });
+    if (list.active > restingAt) return setQuestion({ text });
     // The typist is ahead of the list. Let them go on, and fill the box behind them. A failure shows under it.
     const filled = search.fetchBest().then(fillBehind, () => {});
     onDone?.(filled);
