@@ -37,7 +37,7 @@ import { invoicesRoutes } from './invoices/routes';
 import { notificationsRoutes } from './notifications/routes';
 import { organisationRoutes } from './organisation/routes';
 import { paymentsRoutes } from './payments/routes';
-import { refreshOwnPlaces } from './places/ownPlaces';
+import { ownPlacesOf, refreshOwnPlaces } from './places/ownPlaces';
 import { placesRoutes } from './places/routes';
 import { planRoutes } from './plan/routes';
 import { privacyRoutes } from './privacy/routes';
@@ -77,7 +77,7 @@ export const features: Feature[] = [
   familyLinkRoutes,
   fixedPricesRoutes,
   googleTilesRoutes,
-  hospitalsRoutes,
+  (host) => hospitalsRoutes(host, ownPlacesOf(host.context.db).forget),
   intakeRoutes,
   invoicesRoutes,
   notificationsRoutes,

@@ -7,7 +7,7 @@ import { invoiceDue, invoices } from '../../db/schema/invoices';
 import { staff } from '../../db/schema/staff';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
-import type { Actor, Feature } from '../../http/host';
+import type { Actor, Host } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
 import { inOrganisation, visibleRow, visibleTo } from '../../http/scope';
@@ -46,11 +46,16 @@ async function lockHospital(tx: Db, actor: Actor, id: string): Promise<typeof ho
   );
 }
 
-export const hospitalsRoutes: Feature = (host) => {
+/** `forgetPlaces` has the place search read an organisation's hospitals again. */
+export function hospitalsRoutes(host: Host, forgetPlaces: (orgId: string) => void): void {
   const { db } = host.context;
-  const render = ({ actor }: { actor: Actor }, id: string) => readHospital(db, actor, id);
 
-  host.route(hospitalsApi.read, (call) => render(call, call.params.id));
+  function render({ actor }: { actor: Actor }, id: string) {
+    forgetPlaces(actor.orgId);
+    return readHospital(db, actor, id);
+  }
+
+  host.route(hospitalsApi.read, ({ actor, params }) => readHospital(db, actor, params.id));
 
   host.route(hospitalsApi.dependants, async ({ actor, params }) => {
     const { id } = await readHospital(db, actor, params.id);
@@ -110,6 +115,9 @@ export const hospitalsRoutes: Feature = (host) => {
       await tx.update(hospitals).set({ archivedAt: now }).where(eq(hospitals.id, id));
       return id;
     }),
-    onlyId,
+    (call, id) => {
+      forgetPlaces(call.actor.orgId);
+      return onlyId(call, id);
+    },
   );
-};
+}
