@@ -70,6 +70,7 @@ function roleTable(ids) {
       'A',
       'PATCH /organisation',
       'PUT /map',
+      'GET /map/plan',
       'GET /sms',
       'POST /sms/test',
       'GET /audit',
