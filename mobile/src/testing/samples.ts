@@ -31,6 +31,8 @@ export function sampleProfile(role = 'admin') {
       pickupMinutes: 10,
       dropMinutes: 10,
       autoDispatch: false,
+      standsOnly: false,
+      autoStandby: false,
       createdAt: CREATED,
     },
     hospitalName: role === 'hospital' ? 'City Hospital' : null,

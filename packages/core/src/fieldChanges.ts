@@ -74,6 +74,8 @@ const FIELDS: Record<string, Wording> = {
   pickupMinutes: ['Minutes at each pickup'],
   dropMinutes: ['Minutes at the drop'],
   autoDispatch: ['Dispatch planned runs automatically'],
+  standsOnly: ['Wait only at real stands'],
+  autoStandby: ['Tell a freed vehicle where to wait'],
   publicAddress: ['Public address'],
   textsLinks: ['Text the link to callers'],
   retentionYears: ['Retention in years'],

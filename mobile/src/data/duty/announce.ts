@@ -6,12 +6,14 @@ import { showNotice, withdrawNotice } from '../../platform/notices';
 import { t } from '../../text/i18n';
 import { toast } from '../../ui/toast';
 import { device } from '../offline/device';
-import { noticeChanged, reviewEnded } from '../offline/slices';
+import { noticeChanged, reviewEnded, standbyEnded } from '../offline/slices';
 import { isRecent } from '../push/usePush';
 import { describeMessage } from '../push/wording';
 import { ONE_BEAT } from './trail';
 
 const RING = 'ring';
+/** In the phone's tray, each word on a standby move takes the place of the last. */
+const STANDBY = 'standby';
 
 let rangAt: number | null = null;
 
@@ -33,7 +35,12 @@ export async function ringFor(trip: { number?: string; priority?: Priority } | n
 
 /** A new trip is left to the ring, which goes by whether it is still unanswered. */
 export async function announce(message: Notification): Promise<void> {
-  const { id, kind, money } = message;
+  const { kind, money } = message;
+  const id = kind.startsWith(STANDBY) ? STANDBY : message.id;
+  if (kind === 'standby_ended') {
+    device.store.dispatch(standbyEnded());
+    return withdrawNotice(STANDBY);
+  }
   // Other news of money shows on its trip, and must not push out the dispatcher's last word.
   if (kind === 'payment_reviewed') device.store.dispatch(reviewEnded(message));
   else if (!money) device.store.dispatch(noticeChanged(kind === 'assigned' ? null : message));

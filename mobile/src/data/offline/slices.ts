@@ -57,6 +57,7 @@ export const timeChecked = createAction<TimeCheck>('snapshot/timeChecked');
 export const dutyRead = createAction<Duty>('snapshot/dutyRead');
 export const cursorMoved = createAction<string>('snapshot/cursorMoved');
 export const noticeChanged = createAction<Notification | null>('snapshot/noticeChanged');
+export const standbyEnded = createAction('snapshot/standbyEnded');
 export const reviewEnded = createAction<Notification>('snapshot/reviewEnded');
 export const reviewDismissed = createAction<string>('snapshot/reviewDismissed');
 export const savingChanged = createAction<{ failing: boolean }>('saving/changed');
@@ -167,6 +168,9 @@ const snapshot = createReducer(BLANK, (on) => {
     })
     .addCase(reviewDismissed, (state, { payload }) => {
       state.reviews = state.reviews?.filter(({ id }) => id !== payload);
+    })
+    .addCase(standbyEnded, (state) => {
+      if (state.notice?.kind === 'standby') state.notice = null;
     })
     .addCase(noticeChanged, (state, { payload }) => {
       state.notice = payload;

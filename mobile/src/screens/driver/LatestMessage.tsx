@@ -1,3 +1,5 @@
+import { STANDBY_LASTS } from '@ambufleet/core/api/notifications';
+import { toMillis } from '@ambufleet/core/time';
 import { useDispatch } from 'react-redux';
 import { noticeChanged } from '../../data/offline/slices';
 import { describeMessage } from '../../data/push/wording';
@@ -17,6 +19,8 @@ export function LatestMessage() {
   const dispatch = useDispatch();
   const now = useNow();
   if (!message) return null;
+  // A phone with no signal is not told that the move is over.
+  if (message.kind.startsWith('standby') && now - toMillis(message.at) > STANDBY_LASTS) return null;
   const { place } = message;
   return (
     <Notice

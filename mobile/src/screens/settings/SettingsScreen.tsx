@@ -104,6 +104,18 @@ export function SettingsScreen() {
             unit="minutes"
             hint="The demand map shows where no vehicle can arrive this soon."
           />
+          <SwitchField
+            control={control}
+            name="standsOnly"
+            label="Wait only at real stands"
+            hint="Posts and moves keep to saved places, pinned hospitals and home stands. Park, under Demand, shows what that costs."
+          />
+          <SwitchField
+            control={control}
+            name="autoStandby"
+            label="Tell a freed vehicle where to wait"
+            hint="After a drop, its suggested move goes straight to the driver. The desk can recall it."
+          />
         </Card>
         <Card title="Day plan">
           <NumberField

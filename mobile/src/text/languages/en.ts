@@ -475,6 +475,8 @@ export const en = {
     details_changed: 'The office has corrected this trip’s details',
     handover_moved: 'The handover place has changed',
     standby: 'Move to standby: {{place}}',
+    standby_recalled: 'The move to standby is cancelled. Do not go there.',
+    standby_ended: 'The move to standby is over',
     declined: 'A driver declined a trip',
     emergency: 'A hospital has booked an emergency',
     caller_location: 'The caller has sent a location',

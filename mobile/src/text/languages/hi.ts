@@ -473,6 +473,8 @@ export const hi: Catalogue = {
     details_changed: 'ऑफ़िस ने इस ट्रिप की जानकारी ठीक की है',
     handover_moved: 'गाड़ी बदलने की जगह बदल गई है',
     standby: 'यहाँ जाकर खड़े रहें: {{place}}',
+    standby_recalled: 'बताई गई जगह पर अब नहीं जाना है।',
+    standby_ended: 'जगह बदलने का निर्देश अब लागू नहीं है',
     declined: 'एक ड्राइवर ने ट्रिप से मना किया',
     emergency: 'एक अस्पताल ने इमरजेंसी बुक की है',
     caller_location: 'कॉल करने वाले ने लोकेशन भेजी है',

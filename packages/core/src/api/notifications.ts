@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HOUR } from '../time';
 import { ALERT_KINDS } from './alerts';
 import { endpoint, ROLES } from './endpoint';
 import { id, instant, point, timestamp } from './fields';
@@ -14,6 +15,8 @@ export const NOTIFICATION_KINDS = [
   'details_changed',
   'handover_moved',
   'standby',
+  'standby_recalled',
+  'standby_ended',
   'declined',
   'emergency',
   'caller_location',
@@ -22,6 +25,9 @@ export const NOTIFICATION_KINDS = [
   'money_held',
   'payment_reviewed',
 ] as const;
+
+/** A standby move that nothing else has ended is over after this long. */
+export const STANDBY_LASTS = HOUR;
 
 /** Ids and public places only: never anything of a patient. */
 export const notification = z.object({

@@ -21,6 +21,8 @@ export const organisation = z.object({
   dropMinutes: z.number(),
   /** A pencilled run is dispatched by itself when it is time to leave. */
   autoDispatch: z.boolean(),
+  standsOnly: z.boolean(),
+  autoStandby: z.boolean(),
   retentionYears: z.number(),
   /** The most that a dispatcher may take off a fare; null is no limit. Only the desk is told. */
   maxDiscountPercent: z.number().nullable(),
@@ -62,6 +64,8 @@ export const settingsInput = setupInput
     pickupMinutes: wholeNumber(1, 120),
     dropMinutes: wholeNumber(1, 120),
     autoDispatch: z.boolean('must be true or false'),
+    standsOnly: z.boolean('must be true or false'),
+    autoStandby: z.boolean('must be true or false'),
     retentionYears: wholeNumber(1, 30),
     maxDiscountPercent: optional(wholeNumber(0, 100)),
     publicAddress: optional(
