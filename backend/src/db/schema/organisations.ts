@@ -16,6 +16,8 @@ export const organisations = pgTable('organisations', {
   pickupMinutes: integer().notNull().default(10),
   dropMinutes: integer().notNull().default(10),
   autoDispatch: boolean().notNull().default(false),
+  standsOnly: boolean().notNull().default(false),
+  autoStandby: boolean().notNull().default(false),
   retentionYears: integer().notNull().default(3),
   maxDiscountPercent: integer(),
   publicAddress: text(),
