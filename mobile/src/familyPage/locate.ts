@@ -1,4 +1,4 @@
-import { ROUGH_METRES } from '@ambufleet/core/familyLink';
+import { isRough } from '@ambufleet/core/familyLink';
 import { SECOND } from '@ambufleet/core/time';
 import { postLocation } from './link';
 import type { Words } from './words';
@@ -24,7 +24,7 @@ export function sendLocation(report: (state: LocationState) => void): void {
     sending = sending.then(async () => {
       const answer = await postLocation({ lat, lon, accuracy }).catch(() => null);
       if (!answer) report('failed');
-      else report(accuracy > ROUGH_METRES ? 'rough' : 'sent');
+      else report(isRough({ accuracy }) ? 'rough' : 'sent');
     });
   }
 

@@ -28,7 +28,7 @@ body {
 #scene {
   position: relative;
   flex: 1;
-  min-height: 240px;
+  min-height: 300px;
   margin-bottom: calc(-1 * var(--corner-sheet));
   overflow: hidden;
   background: var(--land);

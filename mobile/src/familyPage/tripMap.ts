@@ -1,5 +1,5 @@
 import type { FamilyView } from '@ambufleet/core/api/familyLink';
-import { MAP_CREDIT } from '@ambufleet/core/api/maps';
+import { MAP_CREDIT } from '@ambufleet/core/baseMap';
 import type { Point } from '@ambufleet/core/geo';
 import { decodePolyline } from '@ambufleet/core/polyline';
 import { SECOND } from '@ambufleet/core/time';

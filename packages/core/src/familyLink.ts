@@ -1,7 +1,11 @@
 export const FAMILY_PAGE = '/t';
 export const TOKEN_PARAMETER = 'k';
 /** A location less accurate than this came from towers, and does not tell one lane from the next. */
-export const ROUGH_METRES = 100;
+const ROUGH_METRES = 100;
+
+export function isRough({ accuracy }: { accuracy: number | null }): boolean {
+  return accuracy === null || accuracy > ROUGH_METRES;
+}
 
 /** All before the `?` is the same for every booking, so that it can be registered with an SMS provider. */
 export function familyLinkOf(serverAddress: string, token: string): string {

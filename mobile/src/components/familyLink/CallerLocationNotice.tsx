@@ -3,6 +3,7 @@ import type { CallerLocation } from '@ambufleet/core/api/callerLocation';
 import { correctionsApi } from '@ambufleet/core/api/corrections';
 import { familyLinkApi } from '@ambufleet/core/api/familyLink';
 import type { FarePreview } from '@ambufleet/core/api/mishaps';
+import { isRough } from '@ambufleet/core/familyLink';
 import { distanceKm } from '@ambufleet/core/geo';
 import { formatRupees } from '@ambufleet/core/money';
 import { countReached } from '@ambufleet/core/stopIdentity';
@@ -39,7 +40,7 @@ function Offer({ booking, pickup, location }: OfferProps) {
   const address = isNudge && !pickup.approximate ? pickup.address : named;
   const moved = {
     stops: booking.stops.map((stop) =>
-      stop === pickup ? { ...stop, address, lat, lon, approximate: false } : stop,
+      stop === pickup ? { ...stop, address, lat, lon, approximate: isRough(location) } : stop,
     ),
     manualKm: isNudge && booking.source === 'manual' ? booking.routeKm : undefined,
   };

@@ -1,6 +1,6 @@
 import type { CallerLocation } from '@ambufleet/core/api/callerLocation';
 import { formatPosition, placesApi } from '@ambufleet/core/api/places';
-import { ROUGH_METRES } from '@ambufleet/core/familyLink';
+import { isRough } from '@ambufleet/core/familyLink';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
@@ -9,9 +9,10 @@ import { useNow } from '../../platform/clock';
 import { dotted, formatAgo } from '../../text/format';
 import { formatKm } from '../../text/travel';
 import { Notice } from '../../ui/Notice';
-import { Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { unnamedPin } from '../place/chosenPlace';
+import { LocationMap } from './LocationMap';
 
 /** Its numbers, until its name arrives. */
 export function useAddressOf(point: Point): string {
@@ -25,7 +26,7 @@ export function useAddressOf(point: Point): string {
 
 function describeAccuracy(metres: number | null): string {
   if (metres === null) return 'Accuracy not known';
-  return metres > ROUGH_METRES
+  return isRough({ accuracy: metres })
     ? `Rough: only within ${formatKm(metres / 1000)}`
     : `Accurate to ${Math.ceil(metres)} m`;
 }
@@ -47,13 +48,16 @@ export function SentLocation({ location, pickup, note, children }: SentLocationP
     formatAgo(at, useNow()),
   );
   return (
-    <Notice
-      tone={(accuracy ?? Infinity) > ROUGH_METRES ? 'amber' : 'blue'}
-      icon={LocateFixed}
-      title="The caller sent a location"
-      message={[useAddressOf(location), facts, note].filter(Boolean).join('\n')}
-      action={<Row wrap>{children}</Row>}
-    />
+    <Column gap="xs">
+      <Notice
+        tone={isRough(location) ? 'amber' : 'blue'}
+        icon={LocateFixed}
+        title="The caller sent a location"
+        message={[useAddressOf(location), facts, note].filter(Boolean).join('\n')}
+        action={<Row wrap>{children}</Row>}
+      />
+      <LocationMap location={location} pickup={pickup} />
+    </Column>
   );
 }
 

@@ -1,5 +1,5 @@
-import { GOOGLE_TILES } from '@ambufleet/core/api/googleTiles';
-import { BASE_MAP, type RoadClass } from '@ambufleet/core/api/maps';
+import type { RoadClass } from '@ambufleet/core/api/maps';
+import { BASE_MAP, GOOGLE_TILES } from '@ambufleet/core/baseMap';
 import type {
   ExpressionSpecification as Expression,
   LayerSpecification,

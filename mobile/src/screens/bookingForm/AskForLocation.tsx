@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { earlyLinksApi, familyLinkApi } from '@ambufleet/core/api/familyLink';
+import { isRough } from '@ambufleet/core/familyLink';
 import { normalisePhone } from '@ambufleet/core/phone';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
@@ -53,7 +54,7 @@ export function AskForLocation({ form, editor, booking }: AskForLocationProps) {
           size="small"
           kind="dark"
           label="Use as pickup"
-          onPress={() => editor.pinFromAfar(pickup.key, location)}
+          onPress={() => editor.pinFromAfar(pickup.key, location, isRough(location))}
         />
         {forget}
       </SentLocation>

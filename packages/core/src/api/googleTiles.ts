@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
 
-/** Google's road map, relayed by the server so that the operator's key stays there. Needs the session's token. */
-export const GOOGLE_TILES = { path: '/map/google/tiles/{z}/{x}/{y}', maxZoom: 22 } as const;
+export { GOOGLE_TILES } from '../baseMap';
 
 const degrees = (limit: number): z.ZodCoercedNumber<number> =>
   z.coerce.number<number>().min(-limit).max(limit);

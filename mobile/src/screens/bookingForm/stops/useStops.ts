@@ -79,11 +79,11 @@ export function useStops(form: BookingFormState) {
     return distanceKm(start, to) <= NUDGE_KM;
   }
 
-  function pin(key: string, point: Point): void {
+  function pin(key: string, point: Point, approximate = false): void {
     const all = form.getValues('stops');
     const before = all.find((stop) => stop.key === key);
     if (!before) return;
-    const place = unnamedPin(point);
+    const place = { ...unnamedPin(point), approximate };
     const address = before.place && isNudge(before.place, place) ? before.place.address : null;
     update(key, () =>
       address ? boxHolding({ ...place, address }) : { ...boxHolding(place), ...directionsAt(before, place) },
@@ -124,8 +124,8 @@ export function useStops(form: BookingFormState) {
     focus,
     pin,
     /** As `pin`, for a point that may be off the map as it stands. */
-    pinFromAfar(key: string, point: Point): void {
-      pin(key, point);
+    pinFromAfar(key: string, point: Point, approximate: boolean): void {
+      pin(key, point, approximate);
       setPinned([]);
     },
     aim: setFocusedKey,
