@@ -1,4 +1,5 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
+import type { Point } from '@ambufleet/core/geo';
 import { and, inArray, isNull, sql } from 'drizzle-orm';
 import { alerts } from '../../db/schema/alerts';
 import { vehicles } from '../../db/schema/vehicles';
@@ -13,9 +14,12 @@ export interface AlertEnd {
   kind: AlertKind;
 }
 
-export interface NewAlert extends AlertEnd {
+export interface NewAlert {
+  kind: AlertKind;
+  vehicleId: string | null;
   bookingId: string | null;
   driverId: string | null;
+  place?: Point;
   /** For an episode that was over by the time that it was stored. */
   clearedAt?: string;
 }
@@ -26,7 +30,7 @@ function noticesOf(raised: Omit<NewAlert, 'driverId'>[]): Notice[] {
     const subjects =
       ofKind.length > MOST_NOTICES
         ? [{}]
-        : ofKind.map(({ vehicleId, bookingId }) => ({ vehicleId, bookingId: bookingId ?? undefined }));
+        : ofKind.map(({ vehicleId, bookingId }) => ({ vehicleId: vehicleId ?? undefined, bookingId: bookingId ?? undefined }));
     return subjects.map((subject) => ({ userId: null, message: { kind: 'alert', alertKind, ...subject } }));
   });
 }
@@ -36,9 +40,9 @@ export async function raiseAlerts(tx: Db, orgId: string, wanted: NewAlert[], now
   if (wanted.length === 0) return 0;
   const raised = await queryRows<Omit<NewAlert, 'driverId'>>(
     tx,
-    sql`insert into alerts (org_id, raised_at, kind, vehicle_id, booking_id, driver_id, cleared_at)
+    sql`insert into alerts (org_id, raised_at, kind, vehicle_id, booking_id, driver_id, cleared_at, place)
       select ${orgId}, ${now}, * from json_to_recordset(${JSON.stringify(wanted)}::json)
-        as wanted (kind text, "vehicleId" uuid, "bookingId" uuid, "driverId" uuid, "clearedAt" timestamptz)
+        as wanted (kind text, "vehicleId" uuid, "bookingId" uuid, "driverId" uuid, "clearedAt" timestamptz, place jsonb)
       on conflict do nothing
       returning kind, vehicle_id as "vehicleId", booking_id as "bookingId"`,
   );

@@ -1,13 +1,13 @@
-import { alertsApi, type Alert } from '@ambufleet/core/api/alerts';
+import { alertsApi, WORST_KIND_FIRST, type Alert } from '@ambufleet/core/api/alerts';
 import { and, desc, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 import { alerts } from '../../db/schema/alerts';
-import { bookings } from '../../db/schema/bookings';
+import { bookings, urgent } from '../../db/schema/bookings';
 import { users } from '../../db/schema/users';
 import { vehicles } from '../../db/schema/vehicles';
 import type { Db } from '../../db/types';
 import type { Actor, Context, Feature } from '../../http/host';
-import { pageByPosition } from '../../http/paging';
+import { pageByOffset, pageByPosition } from '../../http/paging';
 import { conflict, found } from '../../http/refusals';
 import { inOrganisation, when } from '../../http/scope';
 import { recordAudit } from '../audit/record';
@@ -25,7 +25,19 @@ const laterNotes = sql<Alert['laterNotes']>`(
   join users as author on author.id = entry.actor_id
   where entry.subject_id = alerts.id and entry.action = 'alert_note_added')`;
 
-function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined) {
+const onBoard = sql<boolean>`coalesce(${bookings.status} = 'picked_up', false)`;
+
+/** Ties go to the newest. */
+const BY_HARM = [
+  desc(sql`(${alerts.kind} = 'sos' and ${alerts.ackAt} is null)`),
+  desc(isNull(alerts.clearedAt)),
+  desc(onBoard),
+  desc(sql`coalesce(${urgent}, false)`),
+  desc(sql`coalesce(${bookings.status} = 'dispatched', false)`),
+  sql`array_position(${sql.param(WORST_KIND_FIRST)}::text[], ${alerts.kind})`,
+];
+
+function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined, order: SQL[] = []) {
   const { id, position, kind, vehicleId, bookingId, raisedAt, clearedAt, ackBy, ackAt, ackNote } = alerts;
   return db
     .select({
@@ -38,6 +50,7 @@ function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined) {
       bookingNumber: bookings.number,
       ackByName: users.name,
       laterNotes,
+      onBoard,
       anonymisedAt: bookings.anonymisedAt,
     })
     .from(alerts)
@@ -46,7 +59,7 @@ function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined) {
     .leftJoin(bookings, eq(bookings.id, bookingId))
     .leftJoin(users, eq(users.id, ackBy))
     .where(and(inOrganisation(actor, alerts), filter))
-    .orderBy(desc(position));
+    .orderBy(...order, desc(position));
 }
 
 function whenSet(wanted: boolean | undefined, column: PgColumn): SQL | undefined {
@@ -89,7 +102,7 @@ export const alertsRoutes =
         when(query.bookingId, (id) => eq(alerts.bookingId, id)),
         when(query.vehicleId, (id) => eq(alerts.vehicleId, id)),
       );
-      const page = await pageByPosition(query, (position) =>
+      const page = query.order === 'harm' ? await pageByOffset(query, selectAlerts(db, actor, filter, BY_HARM)) : await pageByPosition(query, (position) =>
         selectAlerts(
           db,
           actor,

@@ -31,6 +31,10 @@ export interface Report extends Fix {
   deviceId: string | null;
   /** False for 0,0, `valid: false` or no coordinates. */
   located: boolean;
+  /** The position comes from a mast or Wi-Fi, and could put the vehicle off its route. */
+  vague: boolean;
+  /** The panic button. An AIS-140 tracker says `latched` in every message until it is reset. */
+  sos?: 'pressed' | 'latched';
   /** When ignition and AC were read, which can be later than the position. */
   signalsAt: number;
   /** The tracker's own named values, where the AC has to be looked up in them. */

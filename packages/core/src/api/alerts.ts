@@ -14,6 +14,7 @@ export const ALERT_KINDS = [
   'drop_needed',
   'relief_declined',
   'earlier_drop',
+  'running_late',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
@@ -29,7 +30,24 @@ const ALERT_NAMES: Record<AlertKind, string> = {
   drop_needed: 'Driver needs the drop',
   relief_declined: 'Relief declined',
   earlier_drop: 'Dropped at the earlier drop',
+  running_late: 'Running late',
 };
+
+/** What can cost a life, then time, then comfort, then money. */
+export const WORST_KIND_FIRST: readonly AlertKind[] = [
+  'sos',
+  'relief_declined',
+  'drop_needed',
+  'running_late',
+  'unaccepted',
+  'code_locked',
+  'stale_position',
+  'route_deviation',
+  'ac_off',
+  'code_missing',
+  'earlier_drop',
+  'waiting_to_confirm',
+];
 
 export function alertName(kind: AlertKind, vehicleType: string | null): string {
   return kind === 'ac_off' && vehicleType === 'mortuary' ? 'Cooling off' : ALERT_NAMES[kind];
@@ -38,17 +56,19 @@ export function alertName(kind: AlertKind, vehicleType: string | null): string {
 export const alert = z.object({
   id,
   kind: z.enum(ALERT_KINDS),
-  /** Null, as are the next two, only for an SOS from a driver who has no vehicle. */
+  /** Null, as are the next two, for an emergency that awaits a vehicle, or an SOS from a driver without one. */
   vehicleId: id.nullable(),
   regNumber: z.string().nullable(),
   vehicleType: z.string().nullable(),
   /** Who was driving when it was raised. */
   driverName: z.string().nullable(),
   driverPhone: z.string().nullable(),
-  /** Where an SOS was sent from, if the phone knew. */
+  /** Where an SOS was sent from, if the sender knew. */
   place: point.nullable(),
   bookingId: id.nullable(),
   bookingNumber: z.string().nullable(),
+  /** The booking's patient is on board now. */
+  onBoard: z.boolean(),
   raisedAt: timestamp,
   clearedAt: timestamp.nullable(),
   ackBy: id.nullable(),
@@ -64,10 +84,11 @@ export const alertsApi = {
   list: endpoint({
     method: 'GET',
     path: '/alerts',
-    summary: 'List alerts, newest first',
+    summary: 'List alerts, newest first, or with `order=harm` worst first',
     access: DESK,
     query: z.object({
       ...paging,
+      order: choice(['newest', 'harm']).optional(),
       acknowledged: flag.optional(),
       cleared: flag.optional(),
       kind: choice(ALERT_KINDS).optional(),

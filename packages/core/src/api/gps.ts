@@ -14,6 +14,9 @@ export const DISCARD_REASONS = {
   duplicate: 'Sent again',
   erased: 'Part of an anonymised trip',
   jump: 'Jumped too far, unconfirmed',
+  vague: 'Vaguer than 200 m (a tower or Wi-Fi position)',
+  impossible: 'Impossibly far from the last fix (if that one is wrong, detach the tracker and attach it again)',
+  too_old: 'Dated years ago (is the tracker’s clock set?)',
 } as const;
 export type DiscardReason = keyof typeof DISCARD_REASONS;
 const discardReason = z.enum(Object.keys(DISCARD_REASONS) as DiscardReason[]);
@@ -35,6 +38,9 @@ export const sentFix = z.object({
   heading: z.number().nullish(),
   ignition: z.boolean().nullish(),
   acOn: z.boolean().nullish(),
+  /** Metres. */
+  accuracy: z.number().nullish(),
+  sos: z.boolean().nullish(),
 });
 export type SentFix = z.input<typeof sentFix>;
 
@@ -68,6 +74,11 @@ export const deviceHealth = z.object({
   acOn: z.boolean().nullable(),
   acSource: z.enum(AC_SOURCES),
   acInverted: z.boolean(),
+  /** The tracker sends values, and the chosen AC source has never been among them. */
+  acSourceMissing: z.boolean(),
+  /** The named values of its latest message that had any. */
+  attributes: z.array(z.tuple([z.string(), z.string()])),
+  sleepsWhenParked: z.boolean(),
   /** Latest first. */
   discards: z.array(z.object({ reason: discardReason, count: z.number(), lastAt: timestamp })),
 });
@@ -134,6 +145,19 @@ export const gpsApi = {
     access: ADMIN,
     params: byId,
     body: editOf(acSetting),
+    response: done,
+  }),
+  moveTracker: endpoint({
+    method: 'POST',
+    path: '/vehicles/:id/move-tracker',
+    summary: "Move this vehicle's tracker to another, in place of the one named in `replaces`",
+    access: ADMIN,
+    params: byId,
+    body: z.object({
+      deviceId: requiredText(MAX_DEVICE_ID_LENGTH),
+      vehicleId: id,
+      replaces: text(MAX_DEVICE_ID_LENGTH).nullish(),
+    }),
     response: done,
   }),
   unknownDevices: endpoint({

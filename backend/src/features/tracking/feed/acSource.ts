@@ -7,7 +7,7 @@ export interface AcSetting {
   acInverted: boolean;
 }
 
-function readSource(attributes: Record<string, unknown>, source: AcSource): boolean | null {
+export function readSource(attributes: Record<string, unknown>, source: AcSource): boolean | null {
   if (!source.startsWith('bit')) return asSwitch(attributes[source]);
   const mask = asNumber(attributes.input);
   return mask === null ? null : ((mask >> Number(source.slice('bit'.length))) & 1) === 1;

@@ -1,6 +1,7 @@
 import { IST_OFFSET } from '@ambufleet/core/time';
 import { CLOCK_TOLERANCE, type Report } from '../fix';
 import {
+  asNumber,
   asSwitch,
   isAbsent,
   isRecord,
@@ -14,6 +15,20 @@ import {
   readTime,
   type ZonelessRule,
 } from './values';
+
+const VAGUEST_METRES = 200;
+/** What an OsmAnd message says of the fix itself. The rest are the tracker's own values. */
+const OSMAND_FIELDS = new Set('id deviceid lat lon location timestamp valid speed bearing heading'.split(' '));
+
+function isVague(accuracy: unknown): boolean {
+  return (asNumber(accuracy) ?? 0) > VAGUEST_METRES;
+}
+
+function sosOf({ alarm, emergency }: Record<string, unknown>): Report['sos'] {
+  if (asSwitch(emergency)) return 'latched';
+  // Traccar joins a message's alarms with commas.
+  return typeof alarm === 'string' && /(^|,)sos(,|$)/i.test(alarm) ? 'pressed' : undefined;
+}
 
 const indianTime: ZonelessRule = (wallClock) => wallClock - IST_OFFSET;
 
@@ -34,6 +49,7 @@ export function decodePlacedFix(fix: Record<string, unknown>, deviceId: string |
     lat,
     lon,
     located: (lat !== 0 || lon !== 0) && asSwitch(fix.valid) !== false,
+    vague: isVague(fix.accuracy),
     speedKmh: readSpeed(fix.speedKmh, 'speedKmh', KMH_PER.kmh),
     heading: readHeading(fix.heading, 'heading'),
     ignition: null,
@@ -49,6 +65,7 @@ export function decodeBatchFix(sent: unknown): Report {
   const report = decodePlacedFix(fix, readDeviceId(fix.deviceId, 'deviceId'));
   report.ignition = readSwitch(fix.ignition, 'ignition');
   report.acOn = readSwitch(fix.acOn, 'acOn');
+  if (readSwitch(fix.sos, 'sos')) report.sos = 'pressed';
   return report;
 }
 
@@ -59,6 +76,7 @@ interface TrackerMessage {
   lat: unknown;
   lon: unknown;
   valid: unknown;
+  accuracy: unknown;
   speed: unknown;
   kmhPerUnit: number;
   heading: unknown;
@@ -76,6 +94,8 @@ function toReport(message: TrackerMessage): Report {
     lat,
     lon,
     located: (lat !== 0 || lon !== 0) && asSwitch(message.valid) !== false,
+    vague: isVague(message.accuracy),
+    sos: sosOf(attributes),
     speedKmh: readSpeed(message.speed, 'speed', message.kmhPerUnit),
     heading: readHeading(message.heading, 'heading'),
     ignition: asSwitch(attributes.ignition),
@@ -101,6 +121,7 @@ export function decodeTraccar(body: unknown, now: number): Report {
     lat: position.latitude,
     lon: position.longitude,
     valid: position.valid,
+    accuracy: position.accuracy,
     speed: position.speed,
     kmhPerUnit: KMH_PER.knot,
     heading: position.course,
@@ -118,10 +139,11 @@ export function decodeOsmAndFields(fields: Record<string, unknown>, now: number)
     lat,
     lon,
     valid: fields.valid,
+    accuracy: fields.accuracy,
     speed: fields.speed,
     kmhPerUnit: KMH_PER.knot,
     heading: fields.bearing ?? fields.heading,
-    attributes: fields,
+    attributes: Object.fromEntries(Object.entries(fields).filter(([name]) => !OSMAND_FIELDS.has(name))),
   });
 }
 
@@ -137,6 +159,7 @@ export function decodeOsmAndJson(body: unknown, now: number): Report {
     lat: coords.latitude,
     lon: coords.longitude,
     valid: true,
+    accuracy: coords.accuracy,
     speed: coords.speed,
     kmhPerUnit: KMH_PER.metrePerSecond,
     heading: coords.heading,

@@ -14,7 +14,9 @@ import { lockVehicle } from '../../vehicles/lockVehicle';
 import { currentFleet } from '../fleet/fleet';
 import { toFleetVehicle } from '../fleet/listing';
 import type { Tracked } from '../fleet/types';
+import { isNapping, lastHeardAt, sleepsWhenParked } from '../rules/parked';
 import { trackerFixAt } from '../rules/source';
+import { readSource } from './acSource';
 
 const UNKNOWN_DEVICES_SHOWN = 200;
 const WORST_FIRST: DeviceHealth['status'][] = ['stale', 'no_device', 'never', 'live'];
@@ -23,7 +25,13 @@ function statusOf({ unit, tracker }: Tracked, now: number): DeviceHealth['status
   if (!unit.vehicle.gpsDeviceId) return 'no_device';
   const fixAt = trackerFixAt(tracker);
   if (fixAt === null) return 'never';
-  return now - fixAt > STALE_AFTER ? 'stale' : 'live';
+  const heardAt = tracker.memory.byPhone ? fixAt : lastHeardAt(tracker);
+  return now - heardAt > STALE_AFTER && !isNapping({ unit, tracker }, now) ? 'stale' : 'live';
+}
+
+function isAcSourceMissing({ unit: { acSource }, tracker: { memory } }: Tracked): boolean {
+  if (!memory.attributes || acSource === 'none' || memory.acSeenIn === acSource) return false;
+  return readSource(Object.fromEntries(memory.attributes), acSource) === null;
 }
 
 function matches({ unit: { vehicle } }: Tracked, typed: string): boolean {
@@ -53,6 +61,9 @@ async function describe(db: Db, orgId: string, page: Tracked[], now: number): Pr
     return {
       ...{ vehicleId, regNumber, gpsDeviceId, lastFixAt, acOn, acSource, acInverted },
       status: statusOf(tracked, now),
+      acSourceMissing: isAcSourceMissing(tracked),
+      attributes: tracked.tracker.memory.attributes ?? [],
+      sleepsWhenParked: sleepsWhenParked(tracked.tracker.memory),
       discards: discards.filter(({ deviceId }) => deviceId === gpsDeviceId),
     };
   });

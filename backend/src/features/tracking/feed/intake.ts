@@ -4,6 +4,7 @@ import type { Report } from '../fix';
 import type { Draft } from '../fleet/draft';
 import type { Fleet } from '../fleet/fleet';
 import type { Tracked } from '../fleet/types';
+import { inPresentEra } from '../rules/clocks';
 import { lookUpPast } from './past';
 import { takeReport } from './steps';
 
@@ -42,7 +43,7 @@ async function takeDeliveries(
     if (outcome.keyRevoked) return outcome;
     for (const deviceId of malformed) discard(draft, outcome, deviceId, 'malformed');
     for (const report of reports)
-      arrivals.push({ report, tracked: fleet.withDevice(report.deviceId ?? ''), outcome });
+      arrivals.push({ report: inPresentEra(report, draft.now), tracked: fleet.withDevice(report.deviceId ?? ''), outcome });
     return outcome;
   });
   arrivals.sort((a, b) => a.report.at - b.report.at);

@@ -3,7 +3,7 @@ import type { Endpoint } from '@ambufleet/core/api/endpoint';
 import { gpsApi, type FeedReceipt } from '@ambufleet/core/api/gps';
 import { SECOND } from '@ambufleet/core/time';
 import formBody from '@fastify/formbody';
-import type { FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyRequest, onRequestHookHandler } from 'fastify';
 import { schemaOf } from '../../../http/createHost';
 import { bearerToken } from '../../../http/guard';
 import type { Host } from '../../../http/host';
@@ -15,7 +15,7 @@ import { decodeOsmAndFields, decodeOsmAndJson, decodeTraccar } from './decoders'
 import { GroupCommit } from './groupCommit';
 import { storeDeliveries, type Delivery, type Outcome } from './intake';
 import { KeyRing, keyRoutes, type FeedKey } from './keys';
-import { isRecord } from './values';
+import { asDeviceId, isRecord } from './values';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -33,10 +33,20 @@ function one(report: Report): Decoded {
   return { reports: [report], malformed: [] };
 }
 
+function fieldsOf({ query, body }: Pick<FastifyRequest, 'query' | 'body'>): Record<string, unknown> {
+  return { ...(isRecord(body) && body), ...(isRecord(query) && query) };
+}
+
 const decodeOsmAnd: Decoder = ({ query, body }, now) => {
   if (isRecord(body) && 'device_id' in body) return one(decodeOsmAndJson(body, now));
-  return one(decodeOsmAndFields({ ...(isRecord(body) && body), ...(isRecord(query) && query) }, now));
+  return one(decodeOsmAndFields(fieldsOf({ query, body }), now));
 };
+
+/** Traccar Client sends the head of its queue until it is answered 2xx, so a refusal would jam it for good. */
+function unreadable({ query, body }: FastifyRequest, message: string): Decoded {
+  const { id, deviceid, device_id } = fieldsOf({ query, body });
+  return { reports: [], malformed: [asDeviceId(id ?? deviceid ?? device_id)], problems: [{ index: 0, message }] };
+}
 
 const FEEDS: [Endpoint, Decoder, bodyLimit?: number][] = [
   [gpsApi.fixes, ({ body }) => decodeBatch(body), BATCH_BYTES],
@@ -92,6 +102,12 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
     return { ...receipt, problems };
   }
 
+  async function discardUnreadable(error: FastifyError | Refusal, request: FastifyRequest): Promise<FeedReceipt> {
+    const isOurs = error instanceof Refusal;
+    if (!request.feedKey || (isOurs ? error.status : error.statusCode) !== 400) throw error;
+    return deliver(request.feedKey, unreadable(request, isOurs ? error.message : 'the body cannot be read'));
+  }
+
   await host.app.register(async (app: FastifyInstance) => {
     await app.register(formBody);
     app.decorateRequest('feedKey', null);
@@ -106,6 +122,7 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
         exposeHeadRoute: false,
         bodyLimit,
         onRequest: admitWith(ring),
+        ...(decode === decodeOsmAnd && { errorHandler: discardUnreadable }),
         handler: (request) =>
           deliver(
             request.feedKey!,

@@ -1,5 +1,6 @@
+import { restartFromTracker } from '../rules/approach';
 import { waitForRoute } from '../rules/geofence';
-import { isStale } from '../rules/silence';
+import { placedAt } from '../rules/silence';
 import { measureApart, trackerFixAt, trackerLeads } from '../rules/source';
 import type { Step } from './arrival';
 
@@ -18,7 +19,8 @@ export const yieldToTracker: Step = ({ edited, fix }) => {
       apartKm: ofTracker ? measureApart(ofTracker, fix, apartKm) : apartKm,
     };
   }
-  if (ofTracker && fix.at >= ofTracker.at && trackerLeads(edited, ofTracker.at, fix.at)) return 'stored';
+  if (!ofTracker || fix.at < ofTracker.at) return;
+  if (trackerLeads(edited, edited.unit.trip ? ofTracker.at : placedAt(edited.tracker), fix.at)) return 'stored';
 };
 
 /** A phone reads neither, so what the tracker last said lapses with the tracker. */
@@ -27,6 +29,7 @@ export const lapseSignals: Step = ({ edited, fix }) => {
   if (!fix.byPhone || trackerLeads(edited, tracker.memory.signalsAt ?? 0, fix.at)) return;
   tracker.ignition = null;
   tracker.acOn = null;
+  if (!edited.openAlerts.some(({ kind }) => kind === 'ac_off')) tracker.memory.acOffSince = undefined;
 };
 
 /** The approach was drawn from the marker, and a phone that starts somewhere else has not left it. */
@@ -34,7 +37,7 @@ export const excusePhone: Step = ({ edited, fix }) => {
   const { unit, tracker } = edited;
   if (!fix.byPhone || !unit.trip || !tracker.fix || fix.at <= tracker.fix.at) return;
   const isApart = !tracker.memory.byPhone && tracker.memory.phone?.apartKm !== undefined;
-  if (isApart || isStale(tracker, unit.trip.startedAt)) waitForRoute(edited);
+  if (isApart) waitForRoute(edited);
 };
 
 /** Two sources never agree exactly, so a change of source is no jump: the marker starts afresh. */
@@ -46,6 +49,7 @@ export const changeSource: Step = ({ draft, edited, fix }) => {
   // The phone's last fix is often a few seconds newer than that of a tracker that has come back.
   const isBack = !fix.byPhone && fix.at > (lastOfTracker ?? 0) && trackerLeads(edited, fix.at, draft.now);
   if (marker && fix.at <= marker.at && !isBack) return;
+  if (!fix.byPhone) restartFromTracker(draft, edited, fix);
   memory.byPhone = fix.byPhone;
   memory.trackerAt = fix.byPhone && lastOfTracker;
   memory.suspect = undefined;

@@ -1,15 +1,28 @@
+import { DAY } from '@ambufleet/core/time';
 import { CLOCK_TOLERANCE, type Fix, type Report } from '../fix';
 import type { Draft, EditedVehicle } from '../fleet/draft';
 import type { FiledFix } from '../fleet/types';
+import { doubtApproach, settleApproach } from '../rules/approach';
+import { followClockBack } from '../rules/clocks';
 import { checkCooling } from '../rules/cooling';
 import { checkGeofence } from '../rules/geofence';
-import { confirmsJump, isJump } from '../rules/jump';
-import { endSilence } from '../rules/silence';
+import { confirmsJump, isJump, noteDriving, refusesAsImpossible } from '../rules/jump';
+import { checkPanic } from '../rules/panic';
+import { followParking } from '../rules/parked';
+import { endSilence, noteSignOfLife } from '../rules/silence';
 import { trackerFixAt } from '../rules/source';
 import { readAc } from './acSource';
 import type { Step, Verdict } from './arrival';
+import { noteAttributes } from './attributes';
 import { momentKey, type Past } from './past';
 import { changeSource, excusePhone, lapseSignals, yieldToTracker } from './sourceSteps';
+
+/** Older than any backlog or recording: the tracker's clock was never set. */
+const OLDEST_FIX = 5 * 365 * DAY;
+
+const takePanic: Step = ({ draft, edited, report }) => {
+  if (!report.byPhone) checkPanic(draft, edited, report);
+};
 
 const refuseFuture: Step = ({ draft, fix }) => (fix.at > draft.now + CLOCK_TOLERANCE ? 'future' : undefined);
 
@@ -30,7 +43,29 @@ const takeSignals: Step = ({ draft, edited, report, fix }) => {
   checkCooling(draft, edited, report.signalsAt);
 };
 
-const requirePosition: Step = ({ report }) => (report.located ? undefined : 'no_position');
+/** Traccar passes on a heartbeat as the last fix again, with a newer device time. */
+const takeHeartbeat: Step = ({ draft, edited, report }) => {
+  const { fix: marker, memory } = edited.tracker;
+  const bringsNoPosition = !report.located || report.vague || report.at === marker?.at;
+  if (bringsNoPosition && report.byPhone === memory.byPhone) noteSignOfLife(draft, edited, report);
+};
+
+const requirePosition: Step = ({ draft, report }) => {
+  if (!report.located) return 'no_position';
+  if (report.vague) return 'vague';
+  if (draft.now - report.at > OLDEST_FIX) return 'too_old';
+};
+
+/** A phone is not held against a tracker's marker, which it may be there to put right. */
+const refuseImpossible: Step = ({ edited: { tracker }, fix }) =>
+  (!fix.byPhone || tracker.memory.byPhone) && refusesAsImpossible(tracker, fix) ? 'impossible' : undefined;
+
+const noteStart: Step = ({ edited }) => doubtApproach(edited);
+
+/** The marker's true time is lost, so the first live fix is neither older than it nor a jump. */
+const dropRedatedMarker: Step = ({ draft, edited: { tracker }, fix }) => {
+  if (tracker.memory.redated && draft.now - fix.at <= CLOCK_TOLERANCE) tracker.fix = null;
+};
 
 /** A tracker that sends a trip again, or late, must not rebuild a track that was erased. */
 const dropErased: Step = ({ past, edited, fix }) =>
@@ -38,6 +73,7 @@ const dropErased: Step = ({ past, edited, fix }) =>
 
 const dropRepeat: Step = ({ edited: { tracker }, fix }) =>
   fix.byPhone === tracker.memory.byPhone &&
+  !tracker.memory.redated &&
   (fix.at === tracker.fix?.at || fix.at === tracker.memory.suspect?.at)
     ? 'duplicate'
     : undefined;
@@ -76,11 +112,17 @@ const holdJump: Step = ({ edited: { tracker }, fix }) => {
 const moveMarker: Step = ({ draft, edited, fix }) => advance(draft, edited, fix);
 
 const STEPS = [
+  takePanic,
   refuseFuture,
+  noteAttributes,
   takeSignals,
+  takeHeartbeat,
   requirePosition,
+  refuseImpossible,
   dropRepeat,
   dropErased,
+  noteStart,
+  dropRedatedMarker,
   yieldToTracker,
   lapseSignals,
   excusePhone,
@@ -96,23 +138,28 @@ function file(draft: Draft, edited: EditedVehicle, fix: FiledFix): void {
 }
 
 function advance(draft: Draft, edited: EditedVehicle, fix: FiledFix): void {
-  edited.tracker.fix = fix;
+  const { tracker } = edited;
+  followParking(tracker, fix);
+  noteDriving(tracker, fix);
+  tracker.fix = fix;
+  tracker.memory.redated &&= undefined;
   file(draft, edited, fix);
   endSilence(draft, edited);
-  if (fix.bookingId !== null && fix.bookingId === edited.unit.trip?.bookingId)
+  if (fix.bookingId === edited.unit.trip?.bookingId && settleApproach(draft, edited, fix))
     checkGeofence(draft, edited, fix);
 }
 
-function tripOf({ unit, tracker }: EditedVehicle, past: Past, { at }: Pick<Fix, 'at'>): string | null {
+function tripOf({ unit, tracker }: EditedVehicle, past: Past, { at }: Pick<Fix, 'at'>, now: number): string | null {
   const recorded = past.size > 0 ? past.get(momentKey(unit.vehicle.id, at))?.bookingId : null;
   const isLive = at >= (tracker.fix?.at ?? 0);
   const { trip } = unit;
-  return recorded ?? (isLive && trip && at >= trip.startedAt - CLOCK_TOLERANCE ? trip.bookingId : null);
+  return recorded ?? (isLive && trip && at >= Math.min(trip.startedAt, now) - CLOCK_TOLERANCE ? trip.bookingId : null);
 }
 
 /** Takes one report of a known vehicle through the filters and rules. */
 export function takeReport(draft: Draft, past: Past, edited: EditedVehicle, report: Report): Verdict {
   const { at, lat, lon, speedKmh, heading, ignition, byPhone } = report;
+  followClockBack(edited.tracker, draft.now);
   const acOn = readAc(report, edited.unit);
   const fix = {
     at,
@@ -123,7 +170,7 @@ export function takeReport(draft: Draft, past: Past, edited: EditedVehicle, repo
     ignition,
     acOn,
     byPhone,
-    bookingId: tripOf(edited, past, report),
+    bookingId: tripOf(edited, past, report, draft.now),
   };
   const arrival = { draft, past, edited, report, fix };
   for (const step of STEPS) {

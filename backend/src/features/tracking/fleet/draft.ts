@@ -1,8 +1,9 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
 import type { DiscardReason } from '@ambufleet/core/api/gps';
+import type { Point } from '@ambufleet/core/geo';
 import { toIso } from '@ambufleet/core/time';
 import type { AlertEnd, NewAlert } from '../../alerts/alerts';
-import type { Fix } from '../fix';
+import type { Fix, TimedPoint } from '../fix';
 import type { OpenAlert, Unit, Tracked, Tracker } from './types';
 
 /** A vehicle as the filters and rules work on it. */
@@ -24,6 +25,14 @@ export interface DiscardTally {
   count: number;
 }
 
+/** An approach to draw afresh. */
+export interface Redraw {
+  assignmentId: string;
+  from: TimedPoint;
+  /** The one drawn before began where the vehicle never was. */
+  replaces: boolean;
+}
+
 export function editableCopy({ unit, tracker }: Tracked): EditedVehicle {
   return { unit, tracker: { ...tracker, memory: { ...tracker.memory } }, openAlerts: unit.openAlerts };
 }
@@ -35,11 +44,14 @@ export class Draft {
   readonly discards = new Map<string, DiscardTally>();
   readonly raised: NewAlert[] = [];
   readonly cleared: AlertEnd[] = [];
+  /** By vehicle. */
+  readonly redraws = new Map<string, Redraw>();
 
   constructor(readonly now: number) {}
 
-  get touchesAlerts(): boolean {
-    return this.raised.length > 0 || this.cleared.length > 0;
+  /** Whether it holds more than one statement can store. */
+  get needsLock(): boolean {
+    return this.raised.length > 0 || this.cleared.length > 0 || this.redraws.size > 0;
   }
 
   /** The working copy of a vehicle, which will be stored. */
@@ -58,11 +70,11 @@ export class Draft {
   }
 
   /** Does nothing while an alert of that kind is open, which makes it one alert an episode. */
-  raise(edited: EditedVehicle, kind: AlertKind): void {
+  raise(edited: EditedVehicle, kind: AlertKind, place?: Point): void {
     if (edited.openAlerts.some((open) => open.kind === kind)) return;
     const { id: vehicleId, bookingId, driverId } = edited.unit.vehicle;
     edited.openAlerts = [...edited.openAlerts, { kind, acknowledged: false }];
-    this.raised.push({ kind, vehicleId, bookingId, driverId });
+    this.raised.push({ kind, vehicleId, bookingId, driverId, place });
   }
 
   clear(edited: EditedVehicle, kind: AlertKind): void {

@@ -5,6 +5,7 @@ import type { Context } from '../../../http/host';
 import { transact } from '../../../http/idempotency';
 import { endAlerts, raiseAlerts } from '../../alerts/alerts';
 import { coalesce } from '../coalesce';
+import { redrawApproaches } from '../trips/tripChanges';
 import { CHANGES_REACH, readChanges, type Cursor } from './changes';
 import { Draft } from './draft';
 import { loadTrackers, lockFeed, storeDraft } from './store';
@@ -48,9 +49,9 @@ export class Fleet {
       const { db, clock } = this.context;
       const { orgId, feedVersion, cursor } = this;
       const draft = new Draft(clock.now());
-      if (draft.now - cursor.at < CHANGES_REACH) {
+      if (Math.abs(draft.now - cursor.at) < CHANGES_REACH) {
         const result = await work(draft, db);
-        if (!draft.touchesAlerts && (await storeDraft(db, draft, { orgId, feedVersion, cursor }))) {
+        if (!draft.needsLock && (await storeDraft(db, draft, { orgId, feedVersion, cursor }))) {
           this.adopt(draft);
           return result;
         }
@@ -70,6 +71,7 @@ export class Fleet {
         throw new Error('The feed version moved while it was locked.');
       }
       await endAlerts(tx, draft.cleared, toIso(draft.now));
+      await redrawApproaches(tx, draft.redraws, toIso(draft.now));
       await raiseAlerts(tx, orgId, draft.raised, toIso(draft.now));
       return { draft, result };
     });

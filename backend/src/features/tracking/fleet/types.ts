@@ -1,4 +1,5 @@
 import type { AlertKind } from '@ambufleet/core/api/alerts';
+import type { AcSource } from '@ambufleet/core/api/gps';
 import type { Vehicle } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import type { AcSetting } from '../feed/acSource';
@@ -64,13 +65,41 @@ export interface PhoneMemory {
   apartKm?: number;
 }
 
+/** A vehicle's stay in one place. */
+export interface ParkedSpell extends Point {
+  since: number;
+  /** The end of its last silence. */
+  wokeAt?: number;
+  /** It has had its one alert. */
+  alerted?: true;
+}
+
 /** What the filters and rules remember between fixes. */
 export interface Memory {
   signalsAt?: number;
   acOffSince?: number;
   /** A jump that waits for the next fix to confirm it. */
   suspect?: FiledFix;
+  /** Where the tracker claims to be, and the vehicle cannot. */
+  impossible?: TimedPoint;
+  /** The marker has been seen to drive to where it is, so it is no stray first fix. */
+  driven?: true;
+  /** The marker's time was put back with the server's clock. */
+  redated?: true;
+  /** The last message that had no usable position, and still showed that all is well. */
+  aliveAt?: number;
   silenceAlerted?: true;
+  /** The assignment during which the present silence was alerted. */
+  lostOn?: string;
+  parked?: ParkedSpell;
+  /** The alerted silences from which the tracker woke where it had parked. */
+  naps?: { count: number; longest: number };
+  sos?: { at: number; latched?: true };
+  attributes?: [name: string, value: string][];
+  /** The AC source that last gave a value. */
+  acSeenIn?: AcSource;
+  /** `doubted` while the assignment's approach starts from a fix too old to trust. */
+  approach?: { assignmentId: string; doubted?: true };
   fence?: FenceMemory;
   phone?: PhoneMemory;
   /** The marker is the phone's, and `trackerAt` the time of the tracker's last fix. */

@@ -34,7 +34,7 @@ export function checkGeofence(draft: Draft, edited: EditedVehicle, fix?: Point):
   const { assignmentId, unjudged = [], ...fence } = fenceOf(memory, trip);
   const points = fix ? [...unjudged, { lat: fix.lat, lon: fix.lon }] : unjudged;
   if (points.length === 0) return;
-  if (trip.approach === 'routing') {
+  if (trip.approach === 'routing' || draft.redraws.has(edited.unit.vehicle.id)) {
     if (fix) memory.fence = { assignmentId, ...fence, unjudged: points.slice(-MOST_UNJUDGED) };
     return;
   }

@@ -1,15 +1,47 @@
 import { distanceKm } from '@ambufleet/core/geo';
 import { HOUR } from '@ambufleet/core/time';
 import type { TimedPoint } from '../fix';
+import type { Tracker } from '../fleet/types';
 
 const SHORTEST_JUMP_KM = 1;
 const TOP_SPEED_KMH = 170;
 const NEARLY_STRAIGHT = 0.9;
+/** No receiver is this far out, so saying it twice does not make it true. */
+const LONGEST_JUMP_KM = 100;
+/** Further than a stuck position wavers. */
+const SHORTEST_DRIVE_KM = 0.03;
+
+function reachKm(from: TimedPoint, to: TimedPoint): number {
+  return (TOP_SPEED_KMH * Math.abs(to.at - from.at)) / HOUR;
+}
 
 /** Whether no ambulance could have driven between the two fixes. */
 export function isJump(from: TimedPoint, to: TimedPoint): boolean {
-  const km = distanceKm(from, to);
-  return km > SHORTEST_JUMP_KM && km > (TOP_SPEED_KMH * Math.abs(to.at - from.at)) / HOUR;
+  return distanceKm(from, to) > Math.max(SHORTEST_JUMP_KM, reachKm(from, to));
+}
+
+export function isImpossible(from: TimedPoint, to: TimedPoint): boolean {
+  return distanceKm(from, to) > LONGEST_JUMP_KM + reachKm(from, to);
+}
+
+/**
+ * Whether to refuse a fix as a factory's default, a lost sign or the like. Time does not make such a place possible.
+ * If the marker has never driven and the new position does, it was the marker that was wrong.
+ */
+export function refusesAsImpossible({ fix: marker, memory }: Tracker, fix: TimedPoint): boolean {
+  const { impossible: claimed, driven } = memory;
+  if (!marker || distanceKm(marker, fix) <= LONGEST_JUMP_KM) return false;
+  if (claimed && distanceKm(claimed, fix) <= SHORTEST_JUMP_KM) return true;
+  if (!isImpossible(marker, fix) || (claimed && !driven && !isJump(claimed, fix))) return false;
+  memory.impossible = { lat: fix.lat, lon: fix.lon, at: fix.at };
+  return true;
+}
+
+/** Call it before the fix moves the marker. */
+export function noteDriving({ fix: marker, memory }: Tracker, fix: TimedPoint): void {
+  const km = marker ? distanceKm(marker, fix) : 0;
+  if (km > SHORTEST_DRIVE_KM) memory.driven = km <= LONGEST_JUMP_KM || undefined;
+  memory.impossible &&= undefined;
 }
 
 /** Whether `next` shows that the vehicle really went from `last` to `suspect`: it is near there, or further on. */

@@ -1,50 +1,98 @@
 import { STALE_AFTER } from '@ambufleet/core/api/fleet';
-import { toIso } from '@ambufleet/core/time';
+import { MINUTE, toIso } from '@ambufleet/core/time';
+import type { Report } from '../fix';
 import type { Draft, EditedVehicle } from '../fleet/draft';
 import type { Tracked, Tracker } from '../fleet/types';
+import { isNapping, lastHeardAt, sleepsWhenParked } from './parked';
 import { phoneOf } from './source';
 
-export function isStale({ fix }: Pick<Tracker, 'fix'>, now: number): boolean {
-  return fix !== null && now - fix.at > STALE_AFTER;
+/** For how long after its last position a vehicle that may be driving is excused by mere signs of life. */
+const BLIND_AT_MOST = 10 * MINUTE;
+
+/** When the marker was last known to be right: a parked vehicle's heartbeats vouch for it. */
+export function placedAt(tracker: Pick<Tracker, 'fix' | 'memory'>): number {
+  return tracker.memory.parked ? lastHeardAt(tracker) : (tracker.fix?.at ?? 0);
 }
 
-/** A phone stops with its driver's duty, and that is no lost signal. */
+export function isStale(tracker: Pick<Tracker, 'fix' | 'memory'>, now: number): boolean {
+  return tracker.fix !== null && now - placedAt(tracker) > STALE_AFTER;
+}
+
+/** A phone stops with its driver's duty, and a tracker when it is detached. Neither is a lost signal. */
 function hasSignedOff(tracked: Tracked): boolean {
-  return tracked.tracker.memory.byPhone === true && phoneOf(tracked) === null;
+  return tracked.tracker.memory.byPhone ? phoneOf(tracked) === null : !tracked.unit.vehicle.gpsDeviceId;
 }
 
 /** A fix ends a silence only if it is fresh itself, so that a slow backlog brings no second alert. */
 export function endSilence(draft: Draft, edited: EditedVehicle): void {
-  if (isStale(edited.tracker, draft.now)) return;
+  if (draft.now - lastHeardAt(edited.tracker) > STALE_AFTER) return;
   edited.tracker.memory.silenceAlerted = undefined;
+  edited.tracker.memory.lostOn = undefined;
   draft.clear(edited, 'stale_position');
 }
 
-/** Stale position: no fix of tracker or phone for over five minutes. One alert a silence, and none in maintenance. */
+/** Takes a tower fix, or a standing vehicle's heartbeat. Neither may hide a trip that is being driven untracked. */
+export function noteSignOfLife(draft: Draft, edited: EditedVehicle, { vague, signalsAt }: Report): void {
+  const { fix: marker, memory, ignition } = edited.tracker;
+  const { trip } = edited.unit;
+  if (!marker || memory.lostOn || signalsAt <= lastHeardAt(edited.tracker)) return;
+  if (!vague && !memory.parked) return;
+  const mayBeDriving = trip && (trip.boardedAt || !memory.parked || ignition !== false);
+  if (mayBeDriving && signalsAt - Math.max(marker.at, trip.startedAt) > BLIND_AT_MOST) return;
+  memory.aliveAt = signalsAt;
+  endSilence(draft, edited);
+}
+
+/** A source that is quiet by habit gets five minutes from the dispatch, and from the pickup, to wake. */
+function silentSince(tracked: Tracked, now: number): number {
+  const { trip } = tracked.unit;
+  const { memory } = tracked.tracker;
+  const heardAt = Math.max(lastHeardAt(tracked.tracker), phoneOf(tracked)?.fixAt ?? 0);
+  if (!trip) return heardAt;
+  const isSleeper = memory.parked && sleepsWhenParked(memory);
+  const wasOff = memory.byPhone && isStale(tracked.tracker, trip.startedAt);
+  const wakeAt = isSleeper ? (trip.boardedAt ?? trip.startedAt) : wasOff ? trip.startedAt : 0;
+  return wakeAt > now ? heardAt : Math.max(heardAt, wakeAt);
+}
+
+/**
+ * Stale position: nothing from tracker or phone for over five minutes. One alert a silence, and none in maintenance.
+ * A parked spell is one silence, and a trip that starts in a silence raises its own.
+ */
 export function checkSilence(draft: Draft, edited: EditedVehicle): void {
-  const { memory } = edited.tracker;
-  if (!isStale(edited.tracker, draft.now)) endSilence(draft, edited);
-  else if (edited.unit.vehicle.maintenance) draft.clear(edited, 'stale_position');
-  else if (hasSignedOff(edited)) {
+  const { fix, memory } = edited.tracker;
+  const { trip, vehicle } = edited.unit;
+  if (!fix) return draft.clear(edited, 'stale_position');
+  endSilence(draft, edited);
+  if (vehicle.maintenance) return draft.clear(edited, 'stale_position');
+  if (draft.now - silentSince(edited, draft.now) <= STALE_AFTER || isNapping(edited, draft.now)) return;
+
+  if (trip) {
+    if (memory.lostOn === trip.assignmentId) return;
+    memory.lostOn = trip.assignmentId;
+    memory.silenceAlerted = true;
+    draft.clear(edited, 'stale_position');
+    draft.raise(edited, 'stale_position');
+  } else if (hasSignedOff(edited)) {
     // Nor is the wait for the first fix of the next duty.
     memory.silenceAlerted = true;
     draft.clear(edited, 'stale_position');
-  } else if (!memory.silenceAlerted && draft.now - (phoneOf(edited)?.fixAt ?? 0) > STALE_AFTER) {
+  } else if (!memory.silenceAlerted && !memory.parked?.alerted) {
     memory.silenceAlerted = true;
+    memory.parked &&= { ...memory.parked, alerted: true };
     draft.raise(edited, 'stale_position');
   }
 }
 
-/** The last fix of any vehicle, if several have reported and all of them are stale. */
+/** The last fix of any vehicle, if several should be reporting and none is. */
 export function feedSilentSince(vehicles: Iterable<Tracked>, now: number): string | null {
   let silent = 0;
   let last = 0;
   for (const tracked of vehicles) {
-    const { tracker } = tracked;
-    if (!tracker.fix || hasSignedOff(tracked)) continue;
-    if (!isStale(tracker, now)) return null;
-    silent += 1;
-    last = Math.max(last, tracker.fix.at);
+    if (!tracked.tracker.fix || hasSignedOff(tracked)) continue;
+    last = Math.max(last, lastHeardAt(tracked.tracker));
+    if (now - last <= STALE_AFTER) return null;
+    if (!isNapping(tracked, now)) silent += 1;
   }
   return silent > 1 ? toIso(last) : null;
 }

@@ -14,7 +14,7 @@ const DRIVING_KMH = 100;
 /** A tracker that has been silent for this long no longer says where the phone should be. */
 const APART_COUNTS_FOR = HOUR;
 /** Faster than walking. */
-const MOVING_KMH = 10;
+export const MOVING_KMH = 10;
 
 /** When the vehicle's own tracker last gave a position. */
 export function trackerFixAt({ fix, memory }: Readonly<Tracker>): number | null {

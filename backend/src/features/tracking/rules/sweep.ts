@@ -1,18 +1,23 @@
 import type { Context } from '../../../http/host';
 import { Draft, editableCopy } from '../fleet/draft';
 import { currentFleet, type Fleet } from '../fleet/fleet';
+import { followClockBack } from './clocks';
 import { checkCooling } from './cooling';
 import { checkGeofence } from './geofence';
 import { checkSilence, feedSilentSince } from './silence';
 
+/** One of these changes whenever a timed rule has something to store. */
+const SWEPT = ['fence', 'silenceAlerted', 'lostOn', 'redated', 'signalsAt', 'aliveAt'] as const;
+
 function checkEveryVehicle(fleet: Fleet, draft: Draft): void {
   for (const [id, tracked] of fleet.vehicles) {
     const edited = editableCopy(tracked);
+    followClockBack(edited.tracker, draft.now);
     checkGeofence(draft, edited);
     checkCooling(draft, edited, draft.now);
     checkSilence(draft, edited);
     const [before, after] = [tracked.tracker.memory, edited.tracker.memory];
-    if (before.fence !== after.fence || before.silenceAlerted !== after.silenceAlerted) {
+    if (SWEPT.some((field) => before[field] !== after[field])) {
       draft.vehicles.set(id, edited);
     }
   }
@@ -23,7 +28,7 @@ export async function sweep(fleet: Fleet): Promise<void> {
   await fleet.refresh();
   const trial = new Draft(fleet.cursor.at);
   checkEveryVehicle(fleet, trial);
-  if (trial.touchesAlerts || trial.vehicles.size > 0)
+  if (trial.needsLock || trial.vehicles.size > 0)
     await fleet.write((draft) => checkEveryVehicle(fleet, draft));
 }
 

@@ -3,13 +3,16 @@ import { isActive } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
 import { nextPlaceOf, nextStopOf } from '@ambufleet/core/nextStop';
 import { awaitsDrop } from '@ambufleet/core/stops';
-import { toIso } from '@ambufleet/core/time';
-import { eq } from 'drizzle-orm';
+import { toIso, toMillis } from '@ambufleet/core/time';
+import { and, eq } from 'drizzle-orm';
+import { bookings } from '../../../db/schema/bookings';
 import { tripLines } from '../../../db/schema/tracking';
 import { vehiclePositions } from '../../../db/schema/vehicles';
 import type { Db } from '../../../db/types';
 import type { BookingChange, BookingRecord } from '../../../http/host';
 import { endAlerts } from '../../alerts/alerts';
+import { holdsCrew } from '../../vehicles/activeTrips';
+import type { Redraw } from '../fleet/draft';
 
 async function positionOf(tx: Db, vehicleId: string | null): Promise<Point | null> {
   if (!vehicleId) return null;
@@ -23,13 +26,36 @@ function positionOfNext(trip: BookingRecord): Point | null {
 }
 
 /** From the vehicle to its next stop, by way of an open handover. Routing has to wait for the commit. */
-async function planApproach(tx: Db, after: BookingRecord, now: string): Promise<void> {
-  const start = await positionOf(tx, after.vehicleId);
+async function planApproach(tx: Db, after: BookingRecord, start: Point | null, now: string): Promise<void> {
   const [place, stop] = [nextPlaceOf(after), nextStopOf(after)];
   if (!start || !place) return;
   const waypoints = [...new Set([start, place, stop ?? place])].map(({ lat, lon }) => ({ lat, lon }));
   const { orgId, id: bookingId, assignmentId } = after;
   await tx.insert(tripLines).values({ orgId, bookingId, assignmentId, waypoints, createdAt: now });
+}
+
+/** A backlog can begin before stops that the crew has since made. */
+function asOf(trip: BookingRecord, moment: number): BookingRecord {
+  const byThen = (time: string | null) => (time && toMillis(time) <= moment ? time : null);
+  return {
+    ...trip,
+    status: byThen(trip.pickedUpAt) ? trip.status : 'dispatched',
+    stops: trip.stops.map((stop) => ({ ...stop, arrivedAt: byThen(stop.arrivedAt), leftAt: byThen(stop.leftAt) })),
+    handover: trip.handover && { ...trip.handover, doneAt: byThen(trip.handover.doneAt) },
+  };
+}
+
+export async function redrawApproaches(tx: Db, redraws: Map<string, Redraw>, now: string): Promise<void> {
+  for (const [vehicleId, { assignmentId, from, replaces }] of redraws) {
+    const [trip] = await tx
+      .select()
+      .from(bookings)
+      .where(and(eq(bookings.vehicleId, vehicleId), holdsCrew(), eq(bookings.assignmentId, assignmentId)));
+    if (!trip) continue;
+    const itsLines = and(eq(tripLines.bookingId, trip.id), eq(tripLines.assignmentId, assignmentId));
+    if (replaces) await tx.delete(tripLines).where(itsLines);
+    await planApproach(tx, asOf(trip, from.at), from, now);
+  }
 }
 
 /** Keeps a trip's lines and alerts in step with its booking. */
@@ -63,5 +89,5 @@ export async function followBooking({ context, tx, before, after }: BookingChang
     await tx.update(tripLines).set({ assignmentId: null }).where(eq(tripLines.bookingId, after.id));
   }
   const hasWayToDraw = after.onRoads || awaitsDrop(after.stops);
-  if (hasWayToDraw && (isReassigned || isRerouted || isHandoverMoved)) await planApproach(tx, after, now);
+  if (hasWayToDraw && (isReassigned || isRerouted || isHandoverMoved)) await planApproach(tx, after, await positionOf(tx, after.vehicleId), now);
 }

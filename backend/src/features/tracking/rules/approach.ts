@@ -1,0 +1,38 @@
+import { STALE_AFTER } from '@ambufleet/core/api/fleet';
+import { MINUTE } from '@ambufleet/core/time';
+import type { Fix } from '../fix';
+import type { Draft, EditedVehicle } from '../fleet/draft';
+import { measureApart, MOVING_KMH } from './source';
+
+/** A moving vehicle is soon on another road than its last fix. */
+const MOVING_FIX_HOLDS = 2 * MINUTE;
+
+/** An approach is drawn from the marker. Before a trip's first fix moves that, this notes whether it was too old. */
+export function doubtApproach({ unit: { trip }, tracker }: EditedVehicle): void {
+  const { fix: marker, memory } = tracker;
+  if (memory.approach?.assignmentId === trip?.assignmentId) return;
+  memory.approach = trip ? { assignmentId: trip.assignmentId } : undefined;
+  if (!trip || trip.approach === 'none') return;
+  const holdsFor = (marker?.speedKmh ?? 0) >= MOVING_KMH ? MOVING_FIX_HOLDS : STALE_AFTER;
+  // With no marker, the tracker that gave it has been replaced.
+  if (!marker || trip.startedAt - marker.at > holdsFor) memory.approach = { assignmentId: trip.assignmentId, doubted: true };
+}
+
+/** Draws a doubted approach again, from the first fix since the dispatch. False while that is still to come. */
+export function settleApproach(draft: Draft, { unit, tracker: { memory } }: EditedVehicle, fix: Fix): boolean {
+  if (!unit.trip || !memory.approach?.doubted) return true;
+  const { assignmentId, startedAt } = unit.trip;
+  if (fix.at < startedAt && startedAt <= draft.now) return false;
+  memory.approach = { assignmentId };
+  draft.redraws.set(unit.vehicle.id, { assignmentId, from: fix, replaces: true });
+  return true;
+}
+
+/** A tracker that comes back far from the phone that stood in for it shows that the phone was not in the vehicle. */
+export function restartFromTracker(draft: Draft, { unit, tracker }: EditedVehicle, fix: Fix): void {
+  const { trip, vehicle } = unit;
+  if (!trip?.corridor || !tracker.fix || trip.corridor.contains(fix)) return;
+  const wasSeenOnTrip = (tracker.memory.trackerAt ?? 0) >= trip.startedAt;
+  if (!wasSeenOnTrip && measureApart(fix, tracker.fix) !== undefined)
+    draft.redraws.set(vehicle.id, { assignmentId: trip.assignmentId, from: fix, replaces: false });
+}

@@ -1,0 +1,60 @@
+import { STALE_AFTER } from '@ambufleet/core/api/fleet';
+import { distanceKm } from '@ambufleet/core/geo';
+import { DAY, HOUR } from '@ambufleet/core/time';
+import type { Fix } from '../fix';
+import type { Memory, Tracked, Tracker } from '../fleet/types';
+import { MOVING_KMH } from './source';
+
+/** A standing tracker's fixes wander this far. */
+const SAME_PLACE_KM = 0.15;
+/** One silence may be a fault. This many, each ended where it began, are a habit. */
+const NAPS_OF_A_SLEEPER = 2;
+/** A sleeper is missed once it has been silent for this many times its longest nap. */
+const OVERSLEEP = 2;
+/** A parked tracker that reports steadily for this long does not sleep, so its next silence is news. */
+const WIDE_AWAKE_AFTER = HOUR;
+
+/** When the marker's source last showed that it is there. */
+export function lastHeardAt({ fix, memory }: Pick<Tracker, 'fix' | 'memory'>): number {
+  return Math.max(fix?.at ?? 0, memory.aliveAt ?? 0);
+}
+
+export function sleepsWhenParked({ naps }: Memory): boolean {
+  return (naps?.count ?? 0) >= NAPS_OF_A_SLEEPER;
+}
+
+/** Whether a silence is the tracker's known habit. With a patient on board, or a crew yet to set off, none is. */
+export function isNapping({ unit: { trip }, tracker }: Tracked, now: number): boolean {
+  const { parked, naps, byPhone } = tracker.memory;
+  if (!parked || !naps || byPhone || !sleepsWhenParked(tracker.memory)) return false;
+  if (trip && (trip.boardedAt || parked.since < trip.startedAt || tracker.ignition !== false)) return false;
+  return now - lastHeardAt(tracker) <= Math.min(OVERSLEEP * naps.longest, DAY);
+}
+
+/** Begins, continues or ends the parked spell. Call it before the fix moves the marker. */
+export function followParking(tracker: Tracker, fix: Fix): void {
+  const { fix: marker, memory } = tracker;
+  const { lat, lon, at, speedKmh } = fix;
+  const place = memory.parked ?? marker;
+  if (speedKmh !== null && speedKmh >= MOVING_KMH) {
+    memory.parked = undefined;
+  } else if (!place || distanceKm(place, fix) > SAME_PLACE_KM) {
+    memory.parked = speedKmh !== null || fix.ignition === false ? { lat, lon, since: at } : undefined;
+  } else {
+    const spell = { lat, lon, since: at, ...memory.parked };
+    const gap = marker ? at - lastHeardAt(tracker) : 0;
+    spell.alerted ??= memory.silenceAlerted;
+    if (gap > STALE_AFTER) {
+      spell.wokeAt = at;
+      const { count = 0, longest = 0 } = memory.naps ?? {};
+      if (spell.alerted && !fix.byPhone) memory.naps = { count: count + 1, longest: Math.max(longest, gap) };
+    } else if (!marker) {
+      spell.wokeAt = at;
+    } else if (at - (spell.wokeAt ?? spell.since) > WIDE_AWAKE_AFTER) {
+      spell.alerted = undefined;
+      // Any tracker stays awake while the engine runs.
+      if (!fix.byPhone && !fix.ignition) memory.naps = undefined;
+    }
+    memory.parked = spell;
+  }
+}
