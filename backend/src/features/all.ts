@@ -58,9 +58,11 @@ import { reportsRoutes } from './reports/routes';
 import { routingRoutes } from './routing/routes';
 import { shiftsRoutes } from './shifts/routes';
 import { staffRoutes } from './staff/routes';
+import { forgetTracker } from './tracking/feed/attachment';
 import { trackingRoutes } from './tracking/routes';
 import { feedSilenceOf } from './tracking/rules/sweep';
 import { eraseTrack } from './tracking/trips/eraseTrack';
+import { followLateness } from './tracking/trips/late';
 import { followBooking } from './tracking/trips/tripChanges';
 import { usersRoutes } from './users/routes';
 import { vehiclesRoutes } from './vehicles/routes';
@@ -95,7 +97,7 @@ export const features: Feature[] = [
   staffRoutes,
   trackingRoutes,
   usersRoutes,
-  vehiclesRoutes,
+  vehiclesRoutes(forgetTracker),
 ];
 
 export const bookingListeners: BookingListener[] = [
@@ -105,6 +107,7 @@ export const bookingListeners: BookingListener[] = [
   followPickups,
   followAnswer,
   keepLink,
+  followLateness,
 ];
 
 /** `erasers.test.ts` fails for a table tied to a booking or a user, or a free-form column of one, that is not here. */

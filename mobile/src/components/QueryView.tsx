@@ -1,13 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { isRefusal, isUnreachable } from '../data/api';
+import { PageContext } from '../navigation/pageContext';
 import { toServerTime } from '../platform/clock';
 import { formatTime, messageOf } from '../text/format';
 import { useT } from '../text/i18n';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loading';
 import { Notice } from '../ui/Notice';
+import { OverDialogs } from '../ui/overDialogs';
 
 /** The part of a react-query result that the states need. */
 export interface Reading<Data> {
@@ -20,15 +22,17 @@ export interface Reading<Data> {
 /** Says that the data on screen is old. Nothing shows while reads succeed. */
 export function OfflineNotice({ query }: { query: Reading<unknown> }) {
   const t = useT();
+  const { focused } = useContext(PageContext);
   if (!query.error || !query.dataUpdatedAt) return null;
   const cause = isUnreachable(query.error) ? 'trouble.offlineSince' : 'trouble.staleSince';
-  return (
+  const notice = (
     <Notice
       tone="amber"
       icon={WifiOff}
       message={t(cause, { time: formatTime(toServerTime(query.dataUpdatedAt)) })}
     />
   );
+  return (<>{notice}{focused && <OverDialogs lane="offline">{notice}</OverDialogs>}</>);
 }
 
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {

@@ -7,6 +7,7 @@ import { color, corner, gap, lift } from '../theme';
 import { useLayout } from '../theme/useLayout';
 import { DialogSubject } from './dialogSubject';
 import { IconButton } from './IconButton';
+import { DialogHeadroom } from './overDialogs';
 import { Column, Row } from './Stack';
 import { SubmitContext } from './submitContext';
 import { Text } from './Text';
@@ -41,6 +42,7 @@ export function Dialog({ title, description, onClose, footer, width = 480, child
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + gap.xl }, !isPhone && styles.scrimAround]}
       >
+        <DialogHeadroom />
         <View style={[styles.panel, shape]}>
           <Row align="flex-start" style={styles.header}>
             <Column grow gap="xs" style={styles.heading}>
@@ -61,6 +63,7 @@ export function Dialog({ title, description, onClose, footer, width = 480, child
             </Row>
           )}
         </View>
+        {!isPhone && <View style={styles.footroom} />}
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <ToastHost />
       </KeyboardAvoidingView>
@@ -73,6 +76,7 @@ const PADDING = 20;
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: color.scrim },
   scrimAround: { alignItems: 'center', justifyContent: 'center', padding: gap.xl },
+  footroom: { flex: 1 },
   panel: { zIndex: 1, flexShrink: 1, backgroundColor: color.surface, ...lift },
   sheet: { borderTopLeftRadius: corner.sheet, borderTopRightRadius: corner.sheet },
   centred: { maxWidth: '100%', borderRadius: corner.sheet },

@@ -98,6 +98,7 @@ export const alertsRoutes =
       const filter = and(
         whenSet(query.acknowledged, alerts.ackAt),
         whenSet(query.cleared, alerts.clearedAt),
+        when(query.open, (open) => sql`(${alerts.clearedAt} is null or ${alerts.ackAt} is null) = ${open}`),
         when(query.kind, (kind) => eq(alerts.kind, kind)),
         when(query.bookingId, (id) => eq(alerts.bookingId, id)),
         when(query.vehicleId, (id) => eq(alerts.vehicleId, id)),

@@ -4,6 +4,7 @@ import { USUALLY_CARRIED } from '@ambufleet/core/equipment';
 import { plateKey } from '@ambufleet/core/plate';
 import { eq } from 'drizzle-orm';
 import { vehicles } from '../../db/schema/vehicles';
+import type { Db } from '../../db/types';
 import { explainViolation } from '../../http/databaseFaults';
 import type { Actor, Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
@@ -28,7 +29,10 @@ function maintenanceOf({ maintenance, state }: { maintenance?: boolean; state?: 
   return { maintenance: maintenance ?? (state && state === 'maintenance') };
 }
 
-export const vehiclesRoutes: Feature = (host) => {
+/** Tracking lies above vehicles, so it is given rather than imported. */
+type ForgetTracker = (tx: Db, orgId: string, vehicleId: string, now: string) => Promise<void>;
+
+export const vehiclesRoutes = (forgetTracker: ForgetTracker): Feature => (host) => {
   const render = async ({ actor, now }: { actor: Actor; now: string }, id: string) =>
     found(await selectCrews(host.context.db, actor.orgId, now, eq(vehicles.id, id)), 'vehicle');
 
@@ -65,13 +69,14 @@ export const vehiclesRoutes: Feature = (host) => {
         const vehicle = await lockVehicle(tx, actor, params.id);
         return { ...vehicle, standAddress: vehicle.homeStand?.address ?? null };
       },
-      async save({ params: { id }, body }, tx, before) {
+      async save({ params: { id }, body, now }, tx, before) {
         if (body.type && body.type !== before.type) await refuseIfOnTrip(tx, 'vehicle', id);
         await tx
           .update(vehicles)
           .set({ ...body, ...maintenanceOf(body), plateKey: plateKey(body.regNumber ?? before.regNumber) })
           .where(eq(vehicles.id, id))
           .catch(explainDuplicate);
+        if (body.gpsDeviceId !== undefined && body.gpsDeviceId !== before.gpsDeviceId) await forgetTracker(tx, before.orgId, id, now);
       },
     }),
     render,

@@ -1,5 +1,6 @@
-import type { AlertKind } from '@ambufleet/core/api/alerts';
+import type { Alert, AlertKind } from '@ambufleet/core/api/alerts';
 import type { LucideIcon } from 'lucide-react-native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -9,6 +10,7 @@ import RouteOff from 'lucide-react-native/icons/route-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import Siren from 'lucide-react-native/icons/siren';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import { dotted } from '../../text/format';
 
 interface AlertGuide {
   icon: LucideIcon;
@@ -67,14 +69,30 @@ export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
     cause: 'No answer for a minute. Call the driver, or send another vehicle.',
     usualNotes: ['Called the driver', 'Sent another vehicle'],
   },
+  running_late: {
+    icon: ClockAlert,
+    cause: 'The vehicle cannot reach the pickup in time. Call the driver, or send a nearer one.',
+    usualNotes: ['Told the caller', 'Called the driver', 'Finding a vehicle'],
+  },
   sos: {
     icon: Siren,
-    cause: 'The driver asked for help. Call them now.',
+    cause: 'Someone in the crew asked for help. Call the driver now.',
     usualNotes: ['Driver is safe', 'Help is on its way', 'Pressed by mistake'],
   },
 };
 
+export function causeOf({ kind, vehicleId }: Alert): string {
+  return kind === 'running_late' && !vehicleId
+    ? 'An emergency has had no vehicle for two minutes. Assign one now.'
+    : ALERT_GUIDES[kind].cause;
+}
+
+/** Whom an alert is about, in a few words. */
+export function subjectOf({ regNumber, driverName, bookingNumber, onBoard }: Alert): string {
+  return dotted(regNumber ?? driverName ?? 'Emergency with no vehicle', bookingNumber, onBoard && 'Patient on board');
+}
+
 /** Whether the first thing to do about it is to ring the driver. */
 export function needsCall(kind: AlertKind): boolean {
-  return kind === 'sos' || kind === 'unaccepted';
+  return kind === 'sos' || kind === 'unaccepted' || kind === 'running_late';
 }

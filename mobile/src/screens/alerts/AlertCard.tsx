@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet } from 'react-native';
 import { CallDriverButton } from '../../components/alerts/CallDriverButton';
-import { ALERT_GUIDES, needsCall } from '../../components/alerts/guides';
+import { ALERT_GUIDES, causeOf, needsCall } from '../../components/alerts/guides';
 import { SosPlaceButton } from '../../components/alerts/SosPlaceButton';
 import { go } from '../../navigation/go';
 import { dotted, formatAgo, formatTime, formatWhen } from '../../text/format';
@@ -35,7 +35,7 @@ export function AlertCard({ alert, now, onAcknowledge }: AlertCardProps) {
   } = alert;
   const name = alertName(kind, alert.vehicleType);
   return (
-    <Card role="article" aria-label={`${name}, ${regNumber ?? alert.driverName}`} style={styles.card}>
+    <Card role="article" aria-label={`${name}, ${regNumber ?? alert.driverName ?? bookingNumber}`} style={styles.card}>
       <Row gap="md" align="flex-start" style={styles.words}>
         <IconDisc icon={ALERT_GUIDES[kind].icon} tone={clearedAt ? 'grey' : 'red'} />
         <Column grow gap="xs">
@@ -46,9 +46,10 @@ export function AlertCard({ alert, now, onAcknowledge }: AlertCardProps) {
             ) : (
               <Badge tone="red" label="Ongoing" />
             )}
+            {alert.onBoard && !clearedAt && <Badge tone="amber" label="Patient on board" />}
           </Row>
           <Text variant="caption">
-            {dotted(formatWhen(raisedAt, now), formatAgo(raisedAt, now), ALERT_GUIDES[kind].cause)}
+            {dotted(formatWhen(raisedAt, now), formatAgo(raisedAt, now), causeOf(alert))}
           </Text>
           {ackAt && (
             <Text>{`Acknowledged by ${ackByName} at ${formatTime(ackAt)}${ackNote ? `: ${ackNote}` : ''}`}</Text>

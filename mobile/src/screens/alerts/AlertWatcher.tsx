@@ -1,23 +1,20 @@
-import { alertName } from '@ambufleet/core/api/alerts';
+import type { Alert } from '@ambufleet/core/api/alerts';
 import { SECOND } from '@ambufleet/core/time';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SILENT_FEED } from '../../components/alerts/SilentFeedNotice';
-import { useOpenAlerts, useOpenSos } from '../../data/queries/alerts';
+import { AcknowledgeDialog } from '../../components/alerts/AcknowledgeDialog';
+import { needsCall } from '../../components/alerts/guides';
+import { useOpenAlerts } from '../../data/queries/alerts';
 import { go, navigationRef } from '../../navigation/go';
 import { playChime } from '../../platform/chime';
-import { dotted } from '../../text/format';
-import { color, corner, gap, lift, size, tones } from '../../theme';
+import { gap } from '../../theme';
 import { useLayout } from '../../theme/useLayout';
-import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
+import { OverDialogs, useIsDialogOpen } from '../../ui/overDialogs';
+import { AlertBanner } from './AlertBanner';
 import { arrivals } from './arrivals';
 import { SosBanner } from './SosBanner';
-import { soundOn } from './sound';
+import { soundOn, useAlarm } from './sound';
 
 /** On a phone the banner covers the header, so it leaves by itself. The count on the menu stays. */
 const PHONE_STAY = 15 * SECOND;
@@ -25,7 +22,10 @@ const PHONE_STAY = 15 * SECOND;
 /** Sounds each new alert, and shows it over whatever screen is open until it is dismissed or acknowledged. */
 export function AlertWatcher() {
   const open = useOpenAlerts().data;
-  const sos = useOpenSos();
+  const [acknowledging, setAcknowledging] = useState<Alert | null>(null);
+  const [sos, ...moreSos] = open?.items.filter(({ id, kind }) => kind === 'sos' && id !== acknowledging?.id) ?? [];
+  useAlarm(sos !== undefined);
+  const isCovered = useIsDialogOpen();
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
   const previous = useRef(open);
@@ -48,61 +48,32 @@ export function AlertWatcher() {
     return () => clearTimeout(timer);
   }, [isPhone, unseen]);
 
-  // Once the driver has answered there is nobody left to call.
-  const [newest, ...others] =
-    open?.items.filter(
-      ({ id, kind, clearedAt }) => unseen.includes(id) && !(kind === 'unaccepted' && clearedAt),
-    ) ?? [];
-  const lane = [styles.lane, { top: insets.top + gap.md }];
-  if (sos[0]) {
-    return (
-      <View style={lane}>
-        <SosBanner alert={sos[0]} others={sos.length - 1} />
-      </View>
-    );
-  }
-  if (!newest) return null;
-  const outage = newest.kind === 'stale_position' && open?.feedSilentSince;
+  // Once the driver has answered, or a vehicle has been sent, there is nobody left to chase.
+  const [worst, ...others] =
+    open?.items.filter(({ id, kind, clearedAt }) => unseen.includes(id) && !(needsCall(kind) && clearedAt)) ?? [];
+  const outage = worst?.kind === 'stale_position' && Boolean(open?.feedSilentSince);
 
   function view() {
     setUnseen([]);
-    if (newest?.vehicleId && !outage && others.length === 0) go('LiveMap', { vehicleId: newest.vehicleId });
+    const only = !outage && others.length === 0 ? worst : undefined;
+    if (only?.vehicleId) go('LiveMap', { vehicleId: only.vehicleId });
+    else if (only?.bookingId) go('Booking', { id: only.bookingId });
     else go('Alerts');
   }
 
+  const banner = sos ? (
+    <SosBanner alert={sos} others={moreSos.length} onAcknowledge={isCovered ? undefined : () => setAcknowledging(sos)} />
+  ) : (
+    worst && (
+      <AlertBanner alert={worst} others={others.length} outage={outage} onView={isCovered ? undefined : view} onDismiss={() => setUnseen([])} />
+    )
+  );
   return (
-    <View style={lane}>
-      <Row role="alert" gap="none" style={styles.banner}>
-        <Touchable activeColor={color.brandPressed} style={styles.body} onPress={view}>
-          <TriangleAlert size={22} color={color.onDark} />
-          <Column grow gap="none">
-            <Text variant="strong" tone="onDark">
-              {outage ? SILENT_FEED : `New alert: ${alertName(newest.kind, newest.vehicleType)}`}
-            </Text>
-            <Text variant="caption" tone="onDark">
-              {outage
-                ? 'No vehicle is reporting'
-                : dotted(
-                    newest.regNumber,
-                    newest.bookingNumber,
-                    others.length > 0 && `${others.length} more`,
-                  )}
-            </Text>
-          </Column>
-          <Text variant="strong" tone="onDark" style={styles.link}>
-            View
-          </Text>
-        </Touchable>
-        <Touchable
-          aria-label="Dismiss the alert banner"
-          activeColor={color.brandPressed}
-          style={styles.dismiss}
-          onPress={() => setUnseen([])}
-        >
-          <X size={20} color={color.onDark} />
-        </Touchable>
-      </Row>
-    </View>
+    <>
+      {banner && isCovered && <OverDialogs lane="alert">{banner}</OverDialogs>}
+      {banner && !isCovered && <View style={[styles.lane, { top: insets.top + gap.md }]}>{banner}</View>}
+      {acknowledging && <AcknowledgeDialog alert={acknowledging} onClose={() => setAcknowledging(null)} />}
+    </>
   );
 }
 
@@ -114,29 +85,5 @@ const styles = StyleSheet.create({
     zIndex: 1,
     alignItems: 'center',
     pointerEvents: 'box-none',
-  },
-  banner: {
-    width: 420,
-    maxWidth: '100%',
-    paddingRight: gap.xs,
-    borderRadius: corner.card,
-    backgroundColor: tones.red.text,
-    ...lift,
-  },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gap.md,
-    padding: gap.md,
-    borderRadius: corner.card,
-  },
-  link: { textDecorationLine: 'underline' },
-  dismiss: {
-    width: size.target,
-    height: size.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corner.pill,
   },
 });

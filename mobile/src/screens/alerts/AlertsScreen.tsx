@@ -1,4 +1,4 @@
-import { ALERT_KINDS, alertName, type Alert, type AlertKind } from '@ambufleet/core/api/alerts';
+import { alertName, WORST_KIND_FIRST, type Alert, type AlertKind } from '@ambufleet/core/api/alerts';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -23,13 +23,13 @@ import { setSoundOn, soundOn } from './sound';
 
 const VIEW_NAMES = { open: 'To acknowledge', ongoing: 'Ongoing', all: 'All' };
 const VIEW_FILTERS: Record<keyof typeof VIEW_NAMES, AlertFilter> = {
-  open: { acknowledged: false },
-  ongoing: { cleared: false },
+  open: { acknowledged: false, order: 'harm' },
+  ongoing: { cleared: false, order: 'harm' },
   all: {},
 };
 const KIND_OPTIONS = [
   { value: 'any' as const, label: 'Any kind' },
-  ...ALERT_KINDS.map((kind) => ({ value: kind, label: alertName(kind, '') })),
+  ...WORST_KIND_FIRST.map((kind) => ({ value: kind, label: alertName(kind, '') })),
 ];
 
 export function AlertsScreen() {
@@ -84,7 +84,7 @@ export function AlertsScreen() {
               icon={ShieldCheck}
               tone="green"
               title="Nothing to acknowledge"
-              message="You are told here when a trip is not accepted, a driver sends an SOS, a vehicle leaves its route or loses AC or GPS, or a patient code locks."
+              message="You are told here when a trip is not accepted or runs late, a crew sends an SOS, a vehicle leaves its route or loses AC or GPS, or a patient code locks."
               action={{ label: 'See earlier alerts', kind: 'secondary', onPress: () => setView('all') }}
             />
           ) : (

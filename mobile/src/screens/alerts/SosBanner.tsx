@@ -1,48 +1,41 @@
-import type { Alert } from '@ambufleet/core/api/alerts';
-import { SECOND } from '@ambufleet/core/time';
+import { alertsApi, type Alert } from '@ambufleet/core/api/alerts';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Siren from 'lucide-react-native/icons/siren';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AcknowledgeDialog } from '../../components/alerts/AcknowledgeDialog';
 import { CallDriverButton } from '../../components/alerts/CallDriverButton';
+import { subjectOf } from '../../components/alerts/guides';
 import { SosPlaceButton } from '../../components/alerts/SosPlaceButton';
+import { useWrite } from '../../data/queries/hooks';
 import { go } from '../../navigation/go';
-import { playChime } from '../../platform/chime';
 import { useNow } from '../../platform/clock';
 import { dotted, formatAgo } from '../../text/format';
 import { color, corner, gap, lift, tones } from '../../theme';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { toastError } from '../../ui/toast';
 
-const SOUND_EVERY = 1.5 * SECOND;
+interface SosBannerProps {
+  alert: Alert;
+  others: number;
+  /** Asks for a note. Left out over a dialog, where the banner opens nothing and acknowledges without one. */
+  onAcknowledge?: () => void;
+}
 
-/** Stays, and keeps sounding even where the chime is turned off, until someone at the desk acknowledges it. */
-export function SosBanner({ alert, others }: { alert: Alert; others: number }) {
-  const { driverName, vehicleId, regNumber, bookingNumber, raisedAt } = alert;
-  const [acknowledging, setAcknowledging] = useState<Alert | null>(null);
+/** Stays until someone at the desk acknowledges it. */
+export function SosBanner({ alert, others, onAcknowledge }: SosBannerProps) {
+  const { id, driverName, vehicleId, regNumber, raisedAt } = alert;
+  const acknowledge = useWrite(alertsApi.acknowledge, { onError: toastError });
   const now = useNow();
-
-  useEffect(() => {
-    if (acknowledging) return;
-    void playChime();
-    const timer = setInterval(() => void playChime(), SOUND_EVERY);
-    return () => clearInterval(timer);
-  }, [acknowledging]);
-
-  if (acknowledging)
-    return <AcknowledgeDialog alert={acknowledging} onClose={() => setAcknowledging(null)} />;
   return (
     <Column role="alert" gap="md" style={styles.banner}>
       <Row gap="md">
         <Siren size={32} color={color.onDark} />
         <Column grow gap="none">
-          <Text variant="cardTitle" tone="onDark">{`SOS from ${driverName}`}</Text>
+          <Text variant="cardTitle" tone="onDark">{`SOS from ${driverName ?? regNumber}`}</Text>
           <Text variant="caption" tone="onDark">
             {dotted(
-              regNumber ?? 'Off duty',
-              bookingNumber,
+              regNumber ? (driverName ? subjectOf(alert) : 'No driver on duty') : 'Off duty',
               formatAgo(raisedAt, now),
               others > 0 && `${others} more`,
             )}
@@ -52,7 +45,7 @@ export function SosBanner({ alert, others }: { alert: Alert; others: number }) {
       <Row wrap>
         <CallDriverButton alert={alert} />
         <SosPlaceButton alert={alert} />
-        {vehicleId && (
+        {vehicleId && onAcknowledge && (
           <Button
             kind="secondary"
             size="small"
@@ -61,7 +54,7 @@ export function SosBanner({ alert, others }: { alert: Alert; others: number }) {
             onPress={() => go('LiveMap', { vehicleId })}
           />
         )}
-        <Button kind="dark" size="small" label="Acknowledge" onPress={() => setAcknowledging(alert)} />
+        <Button kind="dark" size="small" label="Acknowledge" busy={acknowledge.isPending} onPress={onAcknowledge ?? (() => acknowledge.mutate({ params: { id }, body: {} }))} />
       </Row>
     </Column>
   );

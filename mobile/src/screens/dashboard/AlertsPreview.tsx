@@ -1,5 +1,5 @@
 import { alertName } from '@ambufleet/core/api/alerts';
-import { ALERT_GUIDES } from '../../components/alerts/guides';
+import { ALERT_GUIDES, subjectOf } from '../../components/alerts/guides';
 import { QueryView } from '../../components/QueryView';
 import { useOpenAlerts } from '../../data/queries/alerts';
 import { go } from '../../navigation/go';
@@ -25,7 +25,7 @@ export function AlertsPreview({ now }: { now: number }) {
                   tone={alert.clearedAt ? 'grey' : 'red'}
                   title={alertName(alert.kind, alert.vehicleType)}
                   detail={dotted(
-                    alert.regNumber ?? alert.driverName,
+                    subjectOf(alert),
                     formatAgo(alert.raisedAt, now),
                     alert.clearedAt && 'cleared',
                   )}

@@ -15,17 +15,19 @@ import { TrackerBadge } from './TrackerBadge';
 
 const VEHICLES_SHOWN = 20;
 
-export function AttachDialog({ deviceId, onClose }: { deviceId: string; onClose: () => void }) {
+interface AttachDialogProps {
+  deviceId: string;
+  /** The vehicle that has the device now, to move it from. */
+  fromId?: string;
+  onClose: () => void;
+}
+
+export function AttachDialog({ deviceId, fromId, onClose }: AttachDialogProps) {
   const [search, setSearch] = useState('');
   const query = { q: useDebounced(search), limit: VEHICLES_SHOWN };
   const vehicles = useRead(gpsApi.devices, { query }, { keepPrevious: true });
-  const update = useWrite(vehiclesApi.update, {
-    onSuccess({ regNumber }) {
-      toast(`Attached to ${regNumber}`);
-      onClose();
-    },
-    onError: toastError,
-  });
+  const update = useWrite(vehiclesApi.update);
+  const move = useWrite(gpsApi.moveTracker);
 
   async function attach({ vehicleId, regNumber, gpsDeviceId }: DeviceHealth) {
     const question = {
@@ -34,25 +36,28 @@ export function AttachDialog({ deviceId, onClose }: { deviceId: string; onClose:
       action: 'Replace',
     };
     if (gpsDeviceId && !(await confirm(question))) return;
-    update.mutate({ params: { id: vehicleId }, body: { gpsDeviceId: deviceId, expected: { gpsDeviceId } } });
+    if (fromId) await move.mutateAsync({ params: { id: fromId }, body: { deviceId, vehicleId, replaces: gpsDeviceId } });
+    else await update.mutateAsync({ params: { id: vehicleId }, body: { gpsDeviceId: deviceId, expected: { gpsDeviceId } } });
+    toast(`${fromId ? 'Moved' : 'Attached'} to ${regNumber}`);
+    onClose();
   }
 
   return (
-    <Dialog title="Attach to a vehicle" description={`Which vehicle carries ${deviceId}?`} onClose={onClose}>
+    <Dialog title={fromId ? 'Move to another vehicle' : 'Attach to a vehicle'} description={`Which vehicle carries ${deviceId}?`} onClose={onClose}>
       <SearchBox label="Search by registration" value={search} onChange={setSearch} />
       <QueryView query={vehicles}>
         {({ items }) =>
-          items.length === 0 ? (
+          items.every(({ vehicleId }) => vehicleId === fromId) ? (
             <Quiet message={search ? 'No vehicle matches.' : 'Add the vehicle under Vehicles first.'} />
           ) : (
             <Card flush>
-              {items.map((vehicle) => (
+              {items.filter(({ vehicleId }) => vehicleId !== fromId).map((vehicle) => (
                 <ListRow
                   key={vehicle.vehicleId}
                   title={vehicle.regNumber}
                   detail={vehicle.gpsDeviceId ?? undefined}
                   trailing={<TrackerBadge status={vehicle.status} />}
-                  onPress={() => void attach(vehicle)}
+                  onPress={() => attach(vehicle).catch(toastError)}
                 />
               ))}
             </Card>

@@ -12,6 +12,7 @@ import { Table, type TableColumn } from '../../ui/Table';
 import { Text } from '../../ui/Text';
 import { useDebounced } from '../../ui/useDebounced';
 import { describeAc } from './acWording';
+import { AttachDialog } from './AttachDialog';
 import { TRACKER_STATUSES, TrackerBadge } from './TrackerBadge';
 import { TrackerDialog } from './TrackerDialog';
 
@@ -52,6 +53,7 @@ export function Trackers() {
   const [search, setSearch] = useState('');
   const trackers = usePages(gpsApi.devices, { query: { q: useDebounced(search) } }, { poll: POLL });
   const [opened, setOpened] = useState<DeviceHealth | null>(null);
+  const [moving, setMoving] = useState<DeviceHealth | null>(null);
   const now = useNow();
   const latest = trackers.data?.find(({ vehicleId }) => vehicleId === opened?.vehicleId);
   return (
@@ -77,7 +79,8 @@ export function Trackers() {
           />
         )}
       </QueryView>
-      {opened && <TrackerDialog tracker={latest ?? opened} onClose={() => setOpened(null)} />}
+      {opened && <TrackerDialog tracker={latest ?? opened} onMove={() => { setMoving(latest ?? opened); setOpened(null); }} onClose={() => setOpened(null)} />}
+      {moving?.gpsDeviceId && <AttachDialog deviceId={moving.gpsDeviceId} fromId={moving.vehicleId} onClose={() => setMoving(null)} />}
     </>
   );
 }

@@ -6,8 +6,9 @@ export function nameAcSource(source: AcSource): string {
   return `“${source}”`;
 }
 
-export function describeAc({ acOn, acSource, acInverted }: DeviceHealth): string {
+export function describeAc({ acOn, acSource, acInverted, acSourceMissing }: DeviceHealth): string {
   if (acSource === 'none') return nameAcSource(acSource);
+  if (acSourceMissing) return `${nameAcSource(acSource)} never received`;
   const state = acOn === null ? 'Unknown' : acOn ? 'On' : 'Off';
   if (acSource === 'ac' && !acInverted) return state;
   return `${state} · ${nameAcSource(acSource)}${acInverted ? ', inverted' : ''}`;

@@ -5,7 +5,20 @@ export interface Recipe {
   before: string;
   snippet: string;
   after: string;
+  /** A link that holds the same settings, to be scanned. */
+  scan?: string;
 }
+
+/** Traccar Client's own names, as a link and as its screen give them. As installed, it stops when parked and trusts masts. */
+const CLIENT_SETTINGS = [
+  ['accuracy=highest', 'Location accuracy: Highest'],
+  ['distance=0', 'Distance: 0'],
+  ['interval=10', 'Interval: 10'],
+  ['heartbeat=60', 'Stationary heartbeat: 60'],
+  ['buffer=true', 'Advanced, Offline buffering: on'],
+  ['wakelock=true', 'Advanced, Wake lock: on'],
+  ['stop_detection=false', 'Advanced, Stop detection: off'],
+];
 
 /** How to point each kind of sender at this server. */
 export function recipeFor(kind: FeedKind, server: string, key: string): Recipe {
@@ -15,20 +28,26 @@ export function recipeFor(kind: FeedKind, server: string, key: string): Recipe {
         before:
           'Point your trackers, AIS-140 ones included, at Traccar. Add these lines to its traccar.xml, and restart it.',
         snippet: [
+          "<entry key='database.registerUnknown'>true</entry>",
           "<entry key='forward.type'>json</entry>",
           `<entry key='forward.url'>${server}/gps/traccar</entry>`,
           `<entry key='forward.header'>Authorization: Bearer ${key}</entry>`,
           "<entry key='forward.retry.enable'>true</entry>",
+          // The wait doubles with each try, so twelve of them span 68 minutes.
+          "<entry key='forward.retry.delay'>1000</entry>",
+          "<entry key='forward.retry.count'>12</entry>",
+          "<entry key='forward.retry.limit'>100000</entry>",
         ].join('\n'),
-        after: 'Each tracker then shows here as an unknown device. Attach it to its vehicle.',
+        after: 'Each tracker then shows here as an unknown device. Attach it to its vehicle. While this server is down, Traccar keeps up to 100,000 positions for an hour.',
       };
     case 'phone':
       return {
         before:
-          'Install Traccar Client on a phone that stays in the vehicle, and give it this as its server URL.',
-        snippet: `${server}/gps/osmand/${key}`,
+          'Install Traccar Client on a phone that stays in the vehicle. Give it these settings: without them it goes silent when parked.',
+        snippet: [`Server URL: ${server}/gps/osmand/${key}`, ...CLIENT_SETTINGS.map(([, typed]) => typed)].join('\n'),
+ scan: `${server}/gps/osmand/${key}?${CLIENT_SETTINGS.map(([linked]) => linked).join('&')}`,
         after:
-          'Switch tracking on. The phone then shows here as an unknown device. Attach it to its vehicle.',
+          'Switch tracking on, turn off its battery optimisation and keep it charging. The phone then shows here as an unknown device. Attach it to its vehicle.',
       };
     case 'custom':
       return {

@@ -91,6 +91,8 @@ export const alertsApi = {
       order: choice(['newest', 'harm']).optional(),
       acknowledged: flag.optional(),
       cleared: flag.optional(),
+      /** Ongoing, or not yet acknowledged. */
+      open: flag.optional(),
       kind: choice(ALERT_KINDS).optional(),
       bookingId: id.optional(),
       vehicleId: id.optional(),

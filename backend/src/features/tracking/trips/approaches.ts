@@ -14,7 +14,7 @@ const GIVE_UP_AFTER = MINUTE;
 const ANY_SPEED_KMH = 20;
 
 /** Null where there is no road; undefined if routing should be tried again. */
-async function findRoad(
+export async function findRoad(
   { maps, clock }: Context,
   waypoints: Point[],
   since: string,

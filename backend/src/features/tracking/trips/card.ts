@@ -1,5 +1,6 @@
 import type { CurrentTrip, VehicleCard } from '@ambufleet/core/api/fleet';
 import { openHandover, unansweredSince } from '@ambufleet/core/handover';
+import { nextPlaceOf } from '@ambufleet/core/nextStop';
 import { encodePolyline } from '@ambufleet/core/polyline';
 import { toIso } from '@ambufleet/core/time';
 import type { Actor, Context } from '../../../http/host';
@@ -10,6 +11,7 @@ import { toFleetVehicle } from '../fleet/listing';
 import type { ActiveTrip, Tracked } from '../fleet/types';
 import { geofenceState } from '../rules/geofence';
 import { phoneApartKm, phoneOf } from '../rules/source';
+import { findRoad } from './approaches';
 import { timeTrip } from './eta';
 import { readTripFixes, readTripLines } from './track';
 
@@ -27,6 +29,9 @@ async function describeTrip(
   const { nextStop, next, arrival } = await timeTrip(context, tracked, booking, pace);
   const lines = await readTripLines(db, bookingId);
   const fixes = await readTripFixes(db, bookingId);
+  const hasStrayed = unit.openAlerts.some(({ kind }) => kind === 'route_deviation');
+  const place = nextPlaceOf(booking);
+  const detour = hasStrayed && tracker.fix && place && [tracker.fix, place];
   return {
     ...{ bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, routePolyline },
     unansweredSince: unansweredSince(booking),
@@ -35,6 +40,7 @@ async function describeTrip(
     arrival,
     approachPolyline:
       lines.findLast((line) => line.assignmentId === trip.assignmentId && line.polyline)?.polyline ?? null,
+    detourPolyline: (detour && (await findRoad(context, detour, toIso(context.clock.now())))) || null,
     trailPolyline: encodePolyline(fixes.filter(({ vehicleId }) => vehicleId === unit.vehicle.id)),
     geofence: geofenceState(trip, tracker.memory),
   };
