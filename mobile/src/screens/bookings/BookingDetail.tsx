@@ -22,6 +22,7 @@ import { ActionDialog } from './ActionDialog';
 import type { Action } from './actions';
 import { AuditCard } from './AuditCard';
 import { FamilyLinkCard } from './FamilyLinkCard';
+import { BookingAlerts } from './BookingAlerts';
 import { FareCard } from './FareCard';
 import { CodeCard, CrewCard, PatientCard } from './PeopleCards';
 import { PickupNotices } from './PickupNotices';
@@ -66,6 +67,7 @@ function Detail({ booking, numbered }: { booking: Booking; numbered?: boolean })
       <CallerLocationNotice booking={booking} />
       <PencilBadge booking={booking} />
       <UpsetNotice booking={booking} />
+      <BookingAlerts bookingId={booking.id} />
       <PickupNotices booking={booking} onStandIn={() => setAction('standIn')} />
       <ErasureNotice booking={booking} />
       <ActionBar booking={booking} onOpen={setAction} />

@@ -4,6 +4,7 @@ import { VEHICLE_TYPE_NAMES, type FleetVehicle } from '@ambufleet/core/api/vehic
 import { MINUTE, SECOND, toMillis } from '@ambufleet/core/time';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Phone from 'lucide-react-native/icons/phone';
+import { OpenAlerts } from '../../components/alerts/OpenAlerts';
 import { QueryView, type Reading } from '../../components/QueryView';
 import { coolingName, Readings, switchReading } from '../../components/tracking/Readings';
 import { formatBack } from '../../components/tracking/returning';
@@ -24,7 +25,6 @@ import { DetailPage } from './Panel';
 import { PositionSource } from './PositionSource';
 import { statusOf } from './rows';
 import { TripSummary } from './TripSummary';
-import { VehicleAlerts } from './VehicleAlerts';
 
 interface VehicleDetailsProps {
   /** From the fleet, so that the card opens at once, and offline too. */
@@ -87,7 +87,7 @@ export function VehicleDetails({ vehicle, card, backAt, following, onFollow, onC
           {(loaded) => (
             <>
               <Driver card={loaded} />
-              <VehicleAlerts vehicleId={loaded.vehicle.id} />
+              <OpenAlerts key={loaded.vehicle.id} of={{ vehicleId: loaded.vehicle.id }} />
               {loaded.trip ? (
                 <TripSummary trip={loaded.trip} />
               ) : (

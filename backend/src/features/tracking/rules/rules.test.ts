@@ -202,7 +202,7 @@ describe('stale position', () => {
     await op.send(op.fixOf(crew, midway, { at: toIso(lastFix + MINUTE) }));
     await wait(MINUTE);
     expect(await silences()).toMatchObject([{ clearedAt: null }]);
-    await op.visit(crew, [midway]);
+    await op.visit(crew, [at('d')]);
     expect(await silences()).toMatchObject([{ clearedAt: now() }]);
     await wait(6 * MINUTE);
     expect(await silences()).toHaveLength(2);
