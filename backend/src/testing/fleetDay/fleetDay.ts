@@ -28,7 +28,6 @@ export interface DayPlan {
 
 export interface DayOutcome {
   trips: number;
-  fixes: number;
   incidents: Incident[];
   missed: Incident[];
   /** Every alert of the day that no incident accounts for. */
@@ -52,7 +51,7 @@ async function play(world: World, town: Town, { seed, hours, longestRest }: DayP
   const operator = await createTrackedOperator(world);
   const start = clock.now() + EVE.lasts;
   const end = start + hours * HOUR;
-  let [trips, fixes] = [0, 0];
+  let trips = 0;
   const scene: Scene = {
     ...{ world, operator, town, longestRest },
     incidents: [],
@@ -88,7 +87,6 @@ async function play(world: World, town: Town, { seed, hours, longestRest }: DayP
       clock.advance(FIX_EVERY);
       for (const { tracker, day } of fleet) sent.push(...tracker((await day.next()).value, clock.now()));
     }
-    fixes += sent.length;
     await operator.send(...sent);
     await world.runJobs();
   }
@@ -101,7 +99,7 @@ async function play(world: World, town: Town, { seed, hours, longestRest }: DayP
     });
     return !(alert && unexplained.delete(alert));
   });
-  return { trips, fixes, incidents: scene.incidents, missed, falseAlerts: [...unexplained], alertsOnEve };
+  return { trips, incidents: scene.incidents, missed, falseAlerts: [...unexplained], alertsOnEve };
 }
 
 /** A fleet's day with real trackers' habits and planted incidents, through a real server's feed and rules. */

@@ -47,7 +47,7 @@ export function inventTracker(deviceId: string, index: number, random: () => num
     if (fault) return fault;
     // Spells are under five minutes and do not run together: a longer silence is a true one.
     if (speedKmh > 0 && now > spell.until + MINUTE && random() < CHANCE.spell)
-      spell = { kind: SPELLS[Math.floor(random() * SPELLS.length)], until: now + (1 + 3 * random()) * MINUTE };
+      spell = { kind: SPELLS[Math.floor(random() * SPELLS.length)], until: now + (1 + 2 * random()) * MINUTE };
     if (now < spell.until) return spell.kind;
     return speedKmh > 0 && random() < CHANCE.spike ? 'spike' : 'none';
   }

@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text';
 
 const NAMES = {
   route: 'Planned',
-  approach: 'To pickup',
+  approach: 'Road ahead',
   trail: 'Travelled',
   gap: 'No GPS',
   offRoute: 'Off route',

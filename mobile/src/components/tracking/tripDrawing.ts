@@ -20,9 +20,9 @@ export function handoverOnMap(handover: Handover | null | undefined): MapStop[] 
   return [{ id: 'handover', number: 'H', kind: 'pickup', lat, lon, name: `Handover: ${address}` }];
 }
 
-/** The road to the patient matters until they are in this vehicle. */
-export function approachOf({ status, handover, approachPolyline }: CurrentTrip): string | null {
-  return status === 'dispatched' || handover ? approachPolyline : null;
+/** The road to the patient matters until they are in this vehicle. Off the route, the new road takes its place. */
+export function approachOf({ status, handover, approachPolyline, detourPolyline }: CurrentTrip): string | null {
+  return detourPolyline ?? (status === 'dispatched' || handover ? approachPolyline : null);
 }
 
 /** No line where there is no polyline, or only its first point. */
