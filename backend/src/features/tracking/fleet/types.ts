@@ -92,7 +92,7 @@ export interface Memory {
   /** The assignment during which the present silence was alerted. */
   lostOn?: string;
   parked?: ParkedSpell;
-  /** The alerted silences from which the tracker woke where it had parked. */
+  /** The alerted silences from which the tracker woke where it had parked. `longest` is 0 if only the engine wakes it. */
   naps?: { count: number; longest: number };
   sos?: { at: number; latched?: true };
   attributes?: [name: string, value: string][];

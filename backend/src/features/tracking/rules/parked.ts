@@ -9,7 +9,7 @@ import { MOVING_KMH } from './source';
 const SAME_PLACE_KM = 0.15;
 /** One silence may be a fault. This many, each ended where it began, are a habit. */
 const NAPS_OF_A_SLEEPER = 2;
-/** A sleeper is missed once it has been silent for this many times its longest nap. */
+/** A sleeper is missed once it has been silent for this many times its longest nap, or a day. */
 const OVERSLEEP = 2;
 /** A parked tracker that reports steadily for this long does not sleep, so its next silence is news. */
 const WIDE_AWAKE_AFTER = HOUR;
@@ -28,7 +28,7 @@ export function isNapping({ unit: { trip }, tracker }: Tracked, now: number): bo
   const { parked, naps, byPhone } = tracker.memory;
   if (!parked || !naps || byPhone || !sleepsWhenParked(tracker.memory)) return false;
   if (trip && (trip.boardedAt || parked.since < trip.startedAt || tracker.ignition !== false)) return false;
-  return now - lastHeardAt(tracker) <= Math.min(OVERSLEEP * naps.longest, DAY);
+  return now - lastHeardAt(tracker) <= Math.min(OVERSLEEP * naps.longest || DAY, DAY);
 }
 
 /** Begins, continues or ends the parked spell. Call it before the fix moves the marker. */
@@ -43,11 +43,11 @@ export function followParking(tracker: Tracker, fix: Fix): void {
   } else {
     const spell = { lat, lon, since: at, ...memory.parked };
     const gap = marker ? at - lastHeardAt(tracker) : 0;
-    spell.alerted ??= memory.silenceAlerted;
+    if (!fix.byPhone) spell.alerted ??= memory.silenceAlerted;
     if (gap > STALE_AFTER) {
       spell.wokeAt = at;
       const { count = 0, longest = 0 } = memory.naps ?? {};
-      if (spell.alerted && !fix.byPhone) memory.naps = { count: count + 1, longest: Math.max(longest, gap) };
+      if (spell.alerted && !fix.byPhone) memory.naps = { count: count + 1, longest: fix.ignition ? longest : Math.max(longest, gap) };
     } else if (!marker) {
       spell.wokeAt = at;
     } else if (at - (spell.wokeAt ?? spell.since) > WIDE_AWAKE_AFTER) {

@@ -8,6 +8,8 @@ import { phoneOf } from './source';
 
 /** For how long after its last position a vehicle that may be driving is excused by mere signs of life. */
 const BLIND_AT_MOST = 10 * MINUTE;
+/** An engine switched off this soon after the last position has stopped under a roof nearby. */
+const PARKS_WITHIN = 2 * MINUTE;
 
 /** When the marker was last known to be right: a parked vehicle's heartbeats vouch for it. */
 export function placedAt(tracker: Pick<Tracker, 'fix' | 'memory'>): number {
@@ -36,6 +38,8 @@ export function noteSignOfLife(draft: Draft, edited: EditedVehicle, { vague, sig
   const { fix: marker, memory, ignition } = edited.tracker;
   const { trip } = edited.unit;
   if (!marker || memory.lostOn || signalsAt <= lastHeardAt(edited.tracker)) return;
+  if (ignition === false && signalsAt - marker.at <= PARKS_WITHIN)
+    memory.parked ??= { lat: marker.lat, lon: marker.lon, since: signalsAt };
   if (!vague && !memory.parked) return;
   const mayBeDriving = trip && (trip.boardedAt || !memory.parked || ignition !== false);
   if (mayBeDriving && signalsAt - Math.max(marker.at, trip.startedAt) > BLIND_AT_MOST) return;
@@ -76,6 +80,7 @@ export function checkSilence(draft: Draft, edited: EditedVehicle): void {
   } else if (hasSignedOff(edited)) {
     // Nor is the wait for the first fix of the next duty.
     memory.silenceAlerted = true;
+    memory.parked = undefined;
     draft.clear(edited, 'stale_position');
   } else if (!memory.silenceAlerted && !memory.parked?.alerted) {
     memory.silenceAlerted = true;

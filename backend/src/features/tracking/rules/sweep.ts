@@ -7,7 +7,7 @@ import { checkGeofence } from './geofence';
 import { checkSilence, feedSilentSince } from './silence';
 
 /** One of these changes whenever a timed rule has something to store. */
-const SWEPT = ['fence', 'silenceAlerted', 'lostOn', 'redated', 'signalsAt', 'aliveAt'] as const;
+const SWEPT = ['fence', 'silenceAlerted', 'lostOn', 'parked', 'redated', 'signalsAt', 'aliveAt'] as const;
 
 function checkEveryVehicle(fleet: Fleet, draft: Draft): void {
   for (const [id, tracked] of fleet.vehicles) {
