@@ -222,6 +222,7 @@ function roleTable(ids) {
     ...each('A', 'GET /gps/keys', 'DELETE /gps/keys/{id}', 'GET /gps/devices', 'GET /gps/unknown-devices'),
     'POST /gps/keys': ['A', { name: 'New' }],
     'PUT /vehicles/{id}/ac-source': ['A', { acSource: 'ac', acInverted: false }],
+    'POST /vehicles/{id}/move-tracker': ['A', { deviceId: 'another', vehicleId: ids.vehicles }],
 
     ...each(
       'AD',

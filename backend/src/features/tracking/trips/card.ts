@@ -32,15 +32,15 @@ async function describeTrip(
   const hasStrayed = unit.openAlerts.some(({ kind }) => kind === 'route_deviation');
   const place = nextPlaceOf(booking);
   const detour = hasStrayed && tracker.fix && place && [tracker.fix, place];
+  const detourPolyline = (detour && (await findRoad(context, detour, toIso(context.clock.now())))) || null;
   return {
-    ...{ bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, routePolyline },
+    ...{ bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, routePolyline, detourPolyline },
     unansweredSince: unansweredSince(booking),
     handover: openHandover(booking),
     eta: next,
     arrival,
     approachPolyline:
       lines.findLast((line) => line.assignmentId === trip.assignmentId && line.polyline)?.polyline ?? null,
-    detourPolyline: (detour && (await findRoad(context, detour, toIso(context.clock.now())))) || null,
     trailPolyline: encodePolyline(fixes.filter(({ vehicleId }) => vehicleId === unit.vehicle.id)),
     geofence: geofenceState(trip, tracker.memory),
   };
