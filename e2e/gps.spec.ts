@@ -6,11 +6,12 @@ import { expect, PHONE, test, useWorld } from './harness/test';
 
 const world = useWorld();
 
-test('an admin connects a phone, attaches it, sets its AC source, reads its discards and revokes the key', async ({
+test('an admin connects a phone, attaches it, sets its AC source, moves and detaches it, and revokes the key', async ({
   open,
 }) => {
   const { admin } = await createOperator(world());
-  await admin.api(vehiclesApi.create, { body: { regNumber: 'RJ 14 PA 1234', type: 'BLS' } });
+  for (const regNumber of ['RJ 14 PA 1234', 'RJ 14 PA 5678'])
+  await admin.api(vehiclesApi.create, { body: { regNumber, type: 'BLS' } });
   const page = await open(admin, 'gps');
   const dialog = page.getByRole('dialog');
   await expect(shown(page, 'No feed is connected')).toBeVisible();
@@ -19,7 +20,8 @@ test('an admin connects a phone, attaches it, sets its AC source, reads its disc
   await fill(dialog, { Name: 'Phones' });
   await press(dialog, 'Make key');
   await dialog.getByRole('radio', { name: 'Phone' }).click();
-  const address = await shown(dialog, /\/gps\/osmand\//).innerText();
+  const settings = await shown(dialog, /Stop detection: off/).innerText();
+  const address = /http\S+/.exec(settings)![0];
   const report = async (fields = '') =>
     (await fetch(`${address}?id=phone-7&lat=26.9&lon=75.8&input=4${fields}`)).status;
   expect(await report()).toBe(200);
@@ -28,7 +30,9 @@ test('an admin connects a phone, attaches it, sets its AC source, reads its disc
   await press(page, 'Attach phone-7');
   await press(dialog, /RJ 14 PA 1234/);
   await expect(shown(page, 'Unknown devices')).toHaveCount(0);
+  await report();
   await press(page, 'RJ 14 PA 1234');
+  await expect(dialog).toContainText(/input: 4.*“ac” has never been received/);
   await fill(dialog, { 'AC source': 'Bit 2 of “input”' });
   await press(dialog, 'Save');
   await expect(dialog).toHaveCount(0);
@@ -39,6 +43,15 @@ test('an admin connects a phone, attaches it, sets its AC source, reads its disc
   await expect(row).toContainText(
     /Reporting.*phone-7.*just now.*On · Bit 2.*1 × Time over two minutes ahead/,
   );
+
+  await press(page, 'RJ 14 PA 1234');
+  await press(dialog, 'Move');
+  await press(dialog, /RJ 14 PA 5678/);
+  await expect(row).toContainText('No tracker');
+  await press(page, 'RJ 14 PA 5678');
+  await press(dialog, 'Detach');
+  await press(page.getByRole('dialog', { name: 'Detach phone-7?' }), 'Detach');
+  await expect(page.getByRole('button', { name: 'Attach phone-7' })).toBeVisible();
   await page.setViewportSize(PHONE);
   await expectAccessible(page);
 
