@@ -20,8 +20,8 @@ test('an admin connects a phone, attaches it, sets its AC source, moves and deta
   await fill(dialog, { Name: 'Phones' });
   await press(dialog, 'Make key');
   await dialog.getByRole('radio', { name: 'Phone' }).click();
-  const settings = await shown(dialog, /Stop detection: off/).innerText();
-  const address = /http\S+/.exec(settings)![0];
+  await expect(dialog).toContainText('Stop detection: off');
+  const address = await shown(dialog, /\/gps\/osmand\//).innerText();
   const report = async (fields = '') =>
     (await fetch(`${address}?id=phone-7&lat=26.9&lon=75.8&input=4${fields}`)).status;
   expect(await report()).toBe(200);

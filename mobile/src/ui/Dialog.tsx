@@ -42,7 +42,7 @@ export function Dialog({ title, description, onClose, footer, width = 480, child
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + gap.xl }, !isPhone && styles.scrimAround]}
       >
-        <DialogHeadroom />
+        {!isPhone && <View style={styles.footroom} />}
         <View style={[styles.panel, shape]}>
           <Row align="flex-start" style={styles.header}>
             <Column grow gap="xs" style={styles.heading}>
@@ -63,7 +63,7 @@ export function Dialog({ title, description, onClose, footer, width = 480, child
             </Row>
           )}
         </View>
-        {!isPhone && <View style={styles.footroom} />}
+        <DialogHeadroom />
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <ToastHost />
       </KeyboardAvoidingView>
@@ -74,7 +74,8 @@ export function Dialog({ title, description, onClose, footer, width = 480, child
 const PADDING = 20;
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: color.scrim },
+  // Reversed, so that the focus goes first to the dialog and not to a warning above it.
+  scrim: { flex: 1, flexDirection: 'column-reverse', backgroundColor: color.scrim },
   scrimAround: { alignItems: 'center', justifyContent: 'center', padding: gap.xl },
   footroom: { flex: 1 },
   panel: { zIndex: 1, flexShrink: 1, backgroundColor: color.surface, ...lift },

@@ -11,7 +11,7 @@ import { Snippet } from './Snippet';
 export function ConnectGuide({ feedKey }: { feedKey?: string }) {
   const [kind, setKind] = useState<FeedKind>('traccar');
   const server = serverAddress.get() ?? '';
-  const { before, snippet, after, scan } = recipeFor(kind, server, feedKey ?? 'YOUR_KEY');
+  const { before, snippet, settings, after, scan } = recipeFor(kind, server, feedKey ?? 'YOUR_KEY');
   return (
     <>
       <Segments
@@ -22,6 +22,7 @@ export function ConnectGuide({ feedKey }: { feedKey?: string }) {
       />
       <Text>{before}</Text>
       <Snippet label="the settings" text={snippet} />
+      {settings && <Text>{settings}</Text>}
       {feedKey && scan && (
         <>
           <Text>Or scan this from the app’s Settings, which sets them all.</Text>

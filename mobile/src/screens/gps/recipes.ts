@@ -5,6 +5,7 @@ export interface Recipe {
   before: string;
   snippet: string;
   after: string;
+  settings?: string;
   /** A link that holds the same settings, to be scanned. */
   scan?: string;
 }
@@ -43,8 +44,9 @@ export function recipeFor(kind: FeedKind, server: string, key: string): Recipe {
     case 'phone':
       return {
         before:
-          'Install Traccar Client on a phone that stays in the vehicle. Give it these settings: without them it goes silent when parked.',
-        snippet: [`Server URL: ${server}/gps/osmand/${key}`, ...CLIENT_SETTINGS.map(([, typed]) => typed)].join('\n'),
+          'Install Traccar Client on a phone that stays in the vehicle. Give it this server URL and these settings, without which it goes silent when parked.',
+        snippet: `${server}/gps/osmand/${key}`,
+ settings: CLIENT_SETTINGS.map(([, typed]) => `• ${typed}`).join('\n'),
  scan: `${server}/gps/osmand/${key}?${CLIENT_SETTINGS.map(([linked]) => linked).join('&')}`,
         after:
           'Switch tracking on, turn off its battery optimisation and keep it charging. The phone then shows here as an unknown device. Attach it to its vehicle.',

@@ -46,15 +46,17 @@ test.each([
   expect(ids(narrowFleet(fleet, undefined, typed))).toEqual(found);
 });
 
-test('trouble on a trip is listed first, then other trouble', () => {
+test('trouble is listed first, by harm', () => {
   const busy = { state: 'on_trip', free: false };
   const fleet = [
     vehicle('free'),
     vehicle('busy', busy),
     vehicle('lost', { alerts: ['stale_position'] }),
     vehicle('hot', { ...busy, alerts: ['ac_off'] }),
+    vehicle('aboard', { ...busy, onBoard: true, alerts: ['stale_position'] }),
+    vehicle('sos', { alerts: ['sos'] }),
   ];
-  expect(ids(exceptionsFirst(fleet))).toEqual(['hot', 'lost', 'busy', 'free']);
+  expect(ids(exceptionsFirst(fleet))).toEqual(['sos', 'aboard', 'hot', 'lost', 'busy', 'free']);
 });
 
 test('an old alert that moves up from the next page is not announced', () => {

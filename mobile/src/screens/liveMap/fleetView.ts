@@ -68,7 +68,7 @@ export function lookOf({ state, free }: Pick<FleetVehicle, 'state' | 'free'>): V
   return state === 'on_trip' ? 'busy' : state;
 }
 
-const LOOK_URGENCY: Record<VehicleLook, number> = { busy: 3, free: 4, offline: 5, maintenance: 6 };
+const LOOK_URGENCY: Record<VehicleLook, number> = { busy: 5, free: 6, offline: 7, maintenance: 8 };
 
 export function needsAttention({ alerts, stale, state, source }: FleetVehicle): boolean {
   const isExpected = state === 'maintenance' || (state === 'offline' && source === 'phone');
@@ -76,11 +76,12 @@ export function needsAttention({ alerts, stale, state, source }: FleetVehicle): 
 }
 
 function urgency(vehicle: FleetVehicle): number {
-  if (vehicle.alerts.length > 0) return vehicle.state === 'on_trip' ? 0 : 1;
-  return needsAttention(vehicle) ? 2 : LOOK_URGENCY[lookOf(vehicle)];
+  if (vehicle.alerts.includes('sos')) return 0;
+  if (vehicle.alerts.length > 0) return vehicle.onBoard ? 1 : vehicle.state === 'on_trip' ? 2 : 3;
+  return needsAttention(vehicle) ? 4 : LOOK_URGENCY[lookOf(vehicle)];
 }
 
-/** Trouble with a trip, other trouble, then the rest. Each group keeps the fleet's order, so rows do not jump about. */
+/** An SOS, trouble with a patient on board or on a trip, other trouble, then the rest. Each group keeps the fleet's order, so rows do not jump about. */
 export function exceptionsFirst(vehicles: readonly FleetVehicle[]): FleetVehicle[] {
   const groups: FleetVehicle[][] = [];
   for (const vehicle of vehicles) (groups[urgency(vehicle)] ??= []).push(vehicle);

@@ -32,6 +32,8 @@ export const currentTrip = z.object({
   arrival,
   /** Lines are encoded to 5 decimals. This one leads from where the vehicle was assigned to the route. */
   approachPolyline: z.string().nullable(),
+  /** While the vehicle is off route: the road from it to where it is heading. */
+  detourPolyline: z.string().nullable(),
   routePolyline: z.string().nullable(),
   /** Where the vehicle has driven on this trip. */
   trailPolyline: z.string(),

@@ -80,8 +80,10 @@ export const fleetVehicle = vehicle.extend({
   assumed: assumed.nullable(),
   /** It has reported before, but not for over five minutes. */
   stale: z.boolean(),
-  /** The kinds of alert whose condition still holds. An acknowledged silence is left to `stale`. */
+  /** The kinds of alert whose condition still holds, acknowledged or not. */
   alerts: z.array(z.enum(ALERT_KINDS)),
+  /** A patient is in it. */
+  onBoard: z.boolean(),
 });
 export type FleetVehicle = z.output<typeof fleetVehicle>;
 

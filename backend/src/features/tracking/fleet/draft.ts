@@ -73,7 +73,7 @@ export class Draft {
   raise(edited: EditedVehicle, kind: AlertKind, place?: Point): void {
     if (edited.openAlerts.some((open) => open.kind === kind)) return;
     const { id: vehicleId, bookingId, driverId } = edited.unit.vehicle;
-    edited.openAlerts = [...edited.openAlerts, { kind, acknowledged: false }];
+    edited.openAlerts = [...edited.openAlerts, { kind }];
     this.raised.push({ kind, vehicleId, bookingId, driverId, place });
   }
 

@@ -12,9 +12,6 @@ import type { Tracked } from './types';
 export function toFleetVehicle(tracked: Tracked, now: number): FleetVehicle {
   const { unit, tracker } = tracked;
   const { fix } = tracker;
-  const showing = unit.openAlerts.filter(
-    ({ kind, acknowledged }) => kind !== 'stale_position' || !acknowledged,
-  );
   return {
     ...unit.vehicle,
     lastLat: fix?.lat ?? null,
@@ -27,7 +24,8 @@ export function toFleetVehicle(tracked: Tracked, now: number): FleetVehicle {
     source: fix && (tracker.memory.byPhone ? 'phone' : 'tracker'),
     assumed: assumedPlace(tracked, now),
     stale: isStale(tracker, now),
-    alerts: [...new Set(showing.map(({ kind }) => kind))],
+    alerts: [...new Set(unit.openAlerts.map(({ kind }) => kind))],
+    onBoard: Boolean(unit.trip?.boardedAt),
   };
 }
 

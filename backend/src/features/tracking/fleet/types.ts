@@ -21,7 +21,6 @@ export interface ActiveTrip {
 
 export interface OpenAlert {
   kind: AlertKind;
-  acknowledged: boolean;
 }
 
 type Position = 'lastLat' | 'lastLon' | 'lastSpeedKmh' | 'heading' | 'ignition' | 'acOn' | 'lastFixAt';

@@ -38,7 +38,7 @@ function readParticulars(db: Db, ids: string[]): Promise<Particulars[]> {
         from assignments join bookings on bookings.id = booking_id and assignment_id = assignments.id
         where assignments.vehicle_id = vehicle.id and dropped_at is not null
         order by coalesce(ended_at, 'infinity') desc limit 1) as "lastDrop",
-      (select json_agg(json_build_object('kind', kind, 'acknowledged', ack_at is not null) order by position)
+      (select json_agg(json_build_object('kind', kind) order by position)
         from alerts where vehicle_id = vehicle.id and cleared_at is null and kind <> 'waiting_to_confirm') as "openAlerts",
       (select json_build_object(
           'bookingId', trip.id, 'assignmentId', trip.assignment_id, 'startedAt', ${epochMillis('started_at')},
