@@ -7,7 +7,9 @@ import { expect, PHONE, test, useWorld } from './harness/test';
 const world = useWorld();
 const A_POLL_OR_TWO = { timeout: 20_000 };
 
-test('a booking shows its alerts, and a dialog hides neither a new one, an SOS nor the offline notice', async ({ open }) => {
+test('a booking shows its alerts, and a dialog hides neither a new one, an SOS nor the offline notice', async ({
+  open,
+}) => {
   const operator = await createTrackedOperator(world());
   const crew = await operator.addCrew();
   await operator.visit(crew, JAIPUR_STOPS.slice(0, 1));
@@ -25,7 +27,10 @@ test('a booking shows its alerts, and a dialog hides neither a new one, an SOS n
   world().clock.advance(2 * MINUTE);
   await world().runJobs();
   const banner = dialog.getByRole('alert').filter({ hasText: /New alert|SOS from/ });
-  await expect(banner).toContainText(`Running lateEmergency with no vehicle · ${emergency.number}`, A_POLL_OR_TWO);
+  await expect(banner).toContainText(
+    `Running lateEmergency with no vehicle · ${emergency.number}`,
+    A_POLL_OR_TWO,
+  );
 
   await fetch(`${world().url}/gps/osmand/${operator.key}?id=${crew.vehicle.gpsDeviceId}&alarm=sos`);
   await expect(banner).toContainText(/SOS from .*Patient on board/, A_POLL_OR_TWO);

@@ -11,7 +11,7 @@ test('an admin connects a phone, attaches it, sets its AC source, moves and deta
 }) => {
   const { admin } = await createOperator(world());
   for (const regNumber of ['RJ 14 PA 1234', 'RJ 14 PA 5678'])
-  await admin.api(vehiclesApi.create, { body: { regNumber, type: 'BLS' } });
+    await admin.api(vehiclesApi.create, { body: { regNumber, type: 'BLS' } });
   const page = await open(admin, 'gps');
   const dialog = page.getByRole('dialog');
   await expect(shown(page, 'No feed is connected')).toBeVisible();

@@ -32,7 +32,12 @@ export function OfflineNotice({ query }: { query: Reading<unknown> }) {
       message={t(cause, { time: formatTime(toServerTime(query.dataUpdatedAt)) })}
     />
   );
-  return (<>{notice}{focused && <OverDialogs lane="offline">{notice}</OverDialogs>}</>);
+  return (
+    <>
+      {notice}
+      {focused && <OverDialogs lane="offline">{notice}</OverDialogs>}
+    </>
+  );
 }
 
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {

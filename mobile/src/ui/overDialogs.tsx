@@ -52,6 +52,13 @@ export function DialogHeadroom() {
 }
 
 const styles = StyleSheet.create({
-  headroom: { flex: 1, zIndex: 1, alignSelf: 'center', width: 480, maxWidth: '100%', pointerEvents: 'box-none' },
+  headroom: {
+    flex: 1,
+    zIndex: 1,
+    alignSelf: 'center',
+    width: 480,
+    maxWidth: '100%',
+    pointerEvents: 'box-none',
+  },
   warnings: { position: 'absolute', left: gap.md, right: gap.md, gap: gap.sm },
 });

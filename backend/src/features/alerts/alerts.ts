@@ -30,7 +30,10 @@ function noticesOf(raised: Omit<NewAlert, 'driverId'>[]): Notice[] {
     const subjects =
       ofKind.length > MOST_NOTICES
         ? [{}]
-        : ofKind.map(({ vehicleId, bookingId }) => ({ vehicleId: vehicleId ?? undefined, bookingId: bookingId ?? undefined }));
+        : ofKind.map(({ vehicleId, bookingId }) => ({
+            vehicleId: vehicleId ?? undefined,
+            bookingId: bookingId ?? undefined,
+          }));
     return subjects.map((subject) => ({ userId: null, message: { kind: 'alert', alertKind, ...subject } }));
   });
 }

@@ -103,16 +103,19 @@ export const alertsRoutes =
         when(query.bookingId, (id) => eq(alerts.bookingId, id)),
         when(query.vehicleId, (id) => eq(alerts.vehicleId, id)),
       );
-      const page = query.order === 'harm' ? await pageByOffset(query, selectAlerts(db, actor, filter, BY_HARM)) : await pageByPosition(query, (position) =>
-        selectAlerts(
-          db,
-          actor,
-          and(
-            filter,
-            when(position, (last) => lt(alerts.position, last)),
-          ),
-        ),
-      );
+      const page =
+        query.order === 'harm'
+          ? await pageByOffset(query, selectAlerts(db, actor, filter, BY_HARM))
+          : await pageByPosition(query, (position) =>
+              selectAlerts(
+                db,
+                actor,
+                and(
+                  filter,
+                  when(position, (last) => lt(alerts.position, last)),
+                ),
+              ),
+            );
       return {
         ...page,
         unacknowledged: await db.$count(alerts, and(inOrganisation(actor, alerts), isNull(alerts.ackAt))),

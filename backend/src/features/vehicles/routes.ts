@@ -32,75 +32,78 @@ function maintenanceOf({ maintenance, state }: { maintenance?: boolean; state?: 
 /** Tracking lies above vehicles, so it is given rather than imported. */
 type ForgetTracker = (tx: Db, orgId: string, vehicleId: string, now: string) => Promise<void>;
 
-export const vehiclesRoutes = (forgetTracker: ForgetTracker): Feature => (host) => {
-  const render = async ({ actor, now }: { actor: Actor; now: string }, id: string) =>
-    found(await selectCrews(host.context.db, actor.orgId, now, eq(vehicles.id, id)), 'vehicle');
+export const vehiclesRoutes =
+  (forgetTracker: ForgetTracker): Feature =>
+  (host) => {
+    const render = async ({ actor, now }: { actor: Actor; now: string }, id: string) =>
+      found(await selectCrews(host.context.db, actor.orgId, now, eq(vehicles.id, id)), 'vehicle');
 
-  host.route(vehiclesApi.read, (call) => render(call, call.params.id));
+    host.route(vehiclesApi.read, (call) => render(call, call.params.id));
 
-  host.route(vehiclesApi.dependants, async (call) => {
-    const { id } = await render(call, call.params.id);
-    return { shifts: await countShiftsToCome(host.context.db, 'vehicleId', id, call.now) };
-  });
+    host.route(vehiclesApi.dependants, async (call) => {
+      const { id } = await render(call, call.params.id);
+      return { shifts: await countShiftsToCome(host.context.db, 'vehicleId', id, call.now) };
+    });
 
-  host.write(
-    vehiclesApi.create,
-    audited('vehicle_added', async ({ actor, body }, tx) => {
-      const rows = await tx
-        .insert(vehicles)
-        .values({
-          ...body,
-          ...maintenanceOf(body),
-          carries: body.carries ?? USUALLY_CARRIED[body.type],
-          orgId: actor.orgId,
-          plateKey: plateKey(body.regNumber),
-        })
-        .returning({ id: vehicles.id })
-        .catch(explainDuplicate);
-      return found(rows, 'vehicle').id;
-    }),
-    render,
-  );
-
-  host.write(
-    vehiclesApi.update,
-    edited('vehicle_changed', {
-      async lock({ actor, params }, tx) {
-        const vehicle = await lockVehicle(tx, actor, params.id);
-        return { ...vehicle, standAddress: vehicle.homeStand?.address ?? null };
-      },
-      async save({ params: { id }, body, now }, tx, before) {
-        if (body.type && body.type !== before.type) await refuseIfOnTrip(tx, 'vehicle', id);
-        await tx
-          .update(vehicles)
-          .set({ ...body, ...maintenanceOf(body), plateKey: plateKey(body.regNumber ?? before.regNumber) })
-          .where(eq(vehicles.id, id))
+    host.write(
+      vehiclesApi.create,
+      audited('vehicle_added', async ({ actor, body }, tx) => {
+        const rows = await tx
+          .insert(vehicles)
+          .values({
+            ...body,
+            ...maintenanceOf(body),
+            carries: body.carries ?? USUALLY_CARRIED[body.type],
+            orgId: actor.orgId,
+            plateKey: plateKey(body.regNumber),
+          })
+          .returning({ id: vehicles.id })
           .catch(explainDuplicate);
-        if (body.gpsDeviceId !== undefined && body.gpsDeviceId !== before.gpsDeviceId) await forgetTracker(tx, before.orgId, id, now);
-      },
-    }),
-    render,
-  );
-
-  host.write(
-    mishapsApi.setMaintenance,
-    (call, commit) =>
-      commit(async (tx) => {
-        await setMaintenance(tx, call, call.params.id, call.body.maintenance);
-        return call.params.id;
+        return found(rows, 'vehicle').id;
       }),
-    render,
-  );
+      render,
+    );
 
-  host.write(
-    vehiclesApi.remove,
-    audited('vehicle_deleted', async ({ actor, params: { id }, now }, tx) => {
-      await lockVehicle(tx, actor, id);
-      await refuseIfOnTrip(tx, 'vehicle', id);
-      await endShiftsOf(tx, 'vehicleId', id, now);
-      await tx.update(vehicles).set({ archivedAt: now }).where(eq(vehicles.id, id));
-      return id;
-    }),
-    onlyId,
-  );
-};
+    host.write(
+      vehiclesApi.update,
+      edited('vehicle_changed', {
+        async lock({ actor, params }, tx) {
+          const vehicle = await lockVehicle(tx, actor, params.id);
+          return { ...vehicle, standAddress: vehicle.homeStand?.address ?? null };
+        },
+        async save({ params: { id }, body, now }, tx, before) {
+          if (body.type && body.type !== before.type) await refuseIfOnTrip(tx, 'vehicle', id);
+          await tx
+            .update(vehicles)
+            .set({ ...body, ...maintenanceOf(body), plateKey: plateKey(body.regNumber ?? before.regNumber) })
+            .where(eq(vehicles.id, id))
+            .catch(explainDuplicate);
+          if (body.gpsDeviceId !== undefined && body.gpsDeviceId !== before.gpsDeviceId)
+            await forgetTracker(tx, before.orgId, id, now);
+        },
+      }),
+      render,
+    );
+
+    host.write(
+      mishapsApi.setMaintenance,
+      (call, commit) =>
+        commit(async (tx) => {
+          await setMaintenance(tx, call, call.params.id, call.body.maintenance);
+          return call.params.id;
+        }),
+      render,
+    );
+
+    host.write(
+      vehiclesApi.remove,
+      audited('vehicle_deleted', async ({ actor, params: { id }, now }, tx) => {
+        await lockVehicle(tx, actor, id);
+        await refuseIfOnTrip(tx, 'vehicle', id);
+        await endShiftsOf(tx, 'vehicleId', id, now);
+        await tx.update(vehicles).set({ archivedAt: now }).where(eq(vehicles.id, id));
+        return id;
+      }),
+      onlyId,
+    );
+  };

@@ -49,7 +49,10 @@ function strides(line: Point[]): Point[] {
     const km = distanceKm(from, to);
     for (; ahead < km; ahead += STRIDE_KM) {
       const share = ahead / km;
-      points.push({ lat: from.lat + share * (to.lat - from.lat), lon: from.lon + share * (to.lon - from.lon) });
+      points.push({
+        lat: from.lat + share * (to.lat - from.lat),
+        lon: from.lon + share * (to.lon - from.lon),
+      });
     }
     ahead -= km;
   });
@@ -57,7 +60,12 @@ function strides(line: Point[]): Point[] {
 }
 
 /** One crew's trips, made through the API. It yields the truth once for each `FIX_EVERY`. */
-export async function* workDay(scene: Scene, crew: TestCrew, stand: Point, random: () => number): AsyncGenerator<Truth, never> {
+export async function* workDay(
+  scene: Scene,
+  crew: TestCrew,
+  stand: Point,
+  random: () => number,
+): AsyncGenerator<Truth, never> {
   const { world, operator, town } = scene;
   const now = () => world.clock.now();
   const { api } = crew.driver;
@@ -69,7 +77,7 @@ export async function* workDay(scene: Scene, crew: TestCrew, stand: Point, rando
   let here = stand;
 
   function* wait(milliseconds: number, unusual?: Partial<Truth>) {
-    for (const until = now() + milliseconds; now() < until; )
+    for (const until = now() + milliseconds; now() < until;)
       yield { ...here, speedKmh: 0, ignition: false, acOn: false, ...unusual };
   }
   function* drive(points: Point[], unusual?: Partial<Truth>) {

@@ -75,7 +75,9 @@ async function play(world: World, town: Town, { seed, hours, longestRest }: DayP
 
   while (clock.now() < start) {
     const parked = { speedKmh: 0, ignition: false, acOn: false };
-    await operator.send(...fleet.flatMap(({ stand, tracker }) => tracker({ ...stand, ...parked }, clock.now())));
+    await operator.send(
+      ...fleet.flatMap(({ stand, tracker }) => tracker({ ...stand, ...parked }, clock.now())),
+    );
     await world.runJobs();
     clock.advance(EVE.round);
   }

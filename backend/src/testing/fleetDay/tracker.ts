@@ -47,7 +47,10 @@ export function inventTracker(deviceId: string, index: number, random: () => num
     if (fault) return fault;
     // Spells are under five minutes and do not run together: a longer silence is a true one.
     if (speedKmh > 0 && now > spell.until + MINUTE && random() < CHANCE.spell)
-      spell = { kind: SPELLS[Math.floor(random() * SPELLS.length)], until: now + (1 + 2 * random()) * MINUTE };
+      spell = {
+        kind: SPELLS[Math.floor(random() * SPELLS.length)],
+        until: now + (1 + 2 * random()) * MINUTE,
+      };
     if (now < spell.until) return spell.kind;
     return speedKmh > 0 && random() < CHANCE.spike ? 'spike' : 'none';
   }
@@ -59,7 +62,8 @@ export function inventTracker(deviceId: string, index: number, random: () => num
     const fault = faultAt(truth, now);
     if (fault === 'cut' || (!isAwake && now - readAt < parked.every)) return [];
     readAt = now;
-    const off = fault === 'towers' ? METRES.tower : fault === 'spike' ? METRES.spike : METRES.drift * random();
+    const off =
+      fault === 'towers' ? METRES.tower : fault === 'spike' ? METRES.spike : METRES.drift * random();
     const isBlind = fault === 'tunnel' || (!isAwake && !parked.located);
     const place = isBlind ? { lat: 0, lon: 0 } : shifted(truth, off, random());
     const accuracy = fault === 'towers' ? 2000 : 10;

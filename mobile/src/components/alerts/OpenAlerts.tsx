@@ -46,7 +46,12 @@ export function OpenAlerts({ of, except }: OpenAlertsProps) {
               !alert.ackAt && (
                 <Row wrap>
                   <CallDriverButton alert={alert} />
-                  <Button kind="secondary" size="small" label="Acknowledge" onPress={() => setAcknowledging(alert)} />
+                  <Button
+                    kind="secondary"
+                    size="small"
+                    label="Acknowledge"
+                    onPress={() => setAcknowledging(alert)}
+                  />
                 </Row>
               )
             }

@@ -89,7 +89,11 @@ export function causeOf({ kind, vehicleId }: Alert): string {
 
 /** Whom an alert is about, in a few words. */
 export function subjectOf({ regNumber, driverName, bookingNumber, onBoard }: Alert): string {
-  return dotted(regNumber ?? driverName ?? 'Emergency with no vehicle', bookingNumber, onBoard && 'Patient on board');
+  return dotted(
+    regNumber ?? driverName ?? 'Emergency with no vehicle',
+    bookingNumber,
+    onBoard && 'Patient on board',
+  );
 }
 
 /** Whether the first thing to do about it is to ring the driver. */

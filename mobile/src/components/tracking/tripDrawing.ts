@@ -21,7 +21,12 @@ export function handoverOnMap(handover: Handover | null | undefined): MapStop[] 
 }
 
 /** The road to the patient matters until they are in this vehicle. Off the route, the new road takes its place. */
-export function approachOf({ status, handover, approachPolyline, detourPolyline }: CurrentTrip): string | null {
+export function approachOf({
+  status,
+  handover,
+  approachPolyline,
+  detourPolyline,
+}: CurrentTrip): string | null {
   return detourPolyline ?? (status === 'dispatched' || handover ? approachPolyline : null);
 }
 

@@ -38,12 +38,19 @@ export function AlertBanner({ alert, others, outage, onView, onDismiss }: AlertB
       {onView ? (
         <Touchable activeColor={color.brandPressed} style={styles.body} onPress={onView}>
           {words}
-          <Text variant="strong" tone="onDark" style={styles.link}>View</Text>
+          <Text variant="strong" tone="onDark" style={styles.link}>
+            View
+          </Text>
         </Touchable>
       ) : (
         <View style={styles.body}>{words}</View>
       )}
-      <Touchable aria-label="Dismiss the alert banner" activeColor={color.brandPressed} style={styles.dismiss} onPress={onDismiss}>
+      <Touchable
+        aria-label="Dismiss the alert banner"
+        activeColor={color.brandPressed}
+        style={styles.dismiss}
+        onPress={onDismiss}
+      >
         <X size={20} color={color.onDark} />
       </Touchable>
     </Row>

@@ -35,7 +35,11 @@ export function AlertCard({ alert, now, onAcknowledge }: AlertCardProps) {
   } = alert;
   const name = alertName(kind, alert.vehicleType);
   return (
-    <Card role="article" aria-label={`${name}, ${regNumber ?? alert.driverName ?? bookingNumber}`} style={styles.card}>
+    <Card
+      role="article"
+      aria-label={`${name}, ${regNumber ?? alert.driverName ?? bookingNumber}`}
+      style={styles.card}
+    >
       <Row gap="md" align="flex-start" style={styles.words}>
         <IconDisc icon={ALERT_GUIDES[kind].icon} tone={clearedAt ? 'grey' : 'red'} />
         <Column grow gap="xs">

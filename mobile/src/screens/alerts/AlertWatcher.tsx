@@ -23,7 +23,8 @@ const PHONE_STAY = 15 * SECOND;
 export function AlertWatcher() {
   const open = useOpenAlerts().data;
   const [acknowledging, setAcknowledging] = useState<Alert | null>(null);
-  const [sos, ...moreSos] = open?.items.filter(({ id, kind }) => kind === 'sos' && id !== acknowledging?.id) ?? [];
+  const [sos, ...moreSos] =
+    open?.items.filter(({ id, kind }) => kind === 'sos' && id !== acknowledging?.id) ?? [];
   useAlarm(sos !== undefined);
   const isCovered = useIsDialogOpen();
   const { isPhone } = useLayout();
@@ -50,7 +51,8 @@ export function AlertWatcher() {
 
   // Once the driver has answered, or a vehicle has been sent, there is nobody left to chase.
   const [worst, ...others] =
-    open?.items.filter(({ id, kind, clearedAt }) => unseen.includes(id) && !(needsCall(kind) && clearedAt)) ?? [];
+    open?.items.filter(({ id, kind, clearedAt }) => unseen.includes(id) && !(needsCall(kind) && clearedAt)) ??
+    [];
   const outage = worst?.kind === 'stale_position' && Boolean(open?.feedSilentSince);
 
   function view() {
@@ -62,10 +64,20 @@ export function AlertWatcher() {
   }
 
   const banner = sos ? (
-    <SosBanner alert={sos} others={moreSos.length} onAcknowledge={isCovered ? undefined : () => setAcknowledging(sos)} />
+    <SosBanner
+      alert={sos}
+      others={moreSos.length}
+      onAcknowledge={isCovered ? undefined : () => setAcknowledging(sos)}
+    />
   ) : (
     worst && (
-      <AlertBanner alert={worst} others={others.length} outage={outage} onView={isCovered ? undefined : view} onDismiss={() => setUnseen([])} />
+      <AlertBanner
+        alert={worst}
+        others={others.length}
+        outage={outage}
+        onView={isCovered ? undefined : view}
+        onDismiss={() => setUnseen([])}
+      />
     )
   );
   return (

@@ -54,7 +54,13 @@ export function SosBanner({ alert, others, onAcknowledge }: SosBannerProps) {
             onPress={() => go('LiveMap', { vehicleId })}
           />
         )}
-        <Button kind="dark" size="small" label="Acknowledge" busy={acknowledge.isPending} onPress={onAcknowledge ?? (() => acknowledge.mutate({ params: { id }, body: {} }))} />
+        <Button
+          kind="dark"
+          size="small"
+          label="Acknowledge"
+          busy={acknowledge.isPending}
+          onPress={onAcknowledge ?? (() => acknowledge.mutate({ params: { id }, body: {} }))}
+        />
       </Row>
     </Column>
   );

@@ -36,14 +36,26 @@ export function AttachDialog({ deviceId, fromId, onClose }: AttachDialogProps) {
       action: 'Replace',
     };
     if (gpsDeviceId && !(await confirm(question))) return;
-    if (fromId) await move.mutateAsync({ params: { id: fromId }, body: { deviceId, vehicleId, replaces: gpsDeviceId } });
-    else await update.mutateAsync({ params: { id: vehicleId }, body: { gpsDeviceId: deviceId, expected: { gpsDeviceId } } });
+    if (fromId)
+      await move.mutateAsync({
+        params: { id: fromId },
+        body: { deviceId, vehicleId, replaces: gpsDeviceId },
+      });
+    else
+      await update.mutateAsync({
+        params: { id: vehicleId },
+        body: { gpsDeviceId: deviceId, expected: { gpsDeviceId } },
+      });
     toast(`${fromId ? 'Moved' : 'Attached'} to ${regNumber}`);
     onClose();
   }
 
   return (
-    <Dialog title={fromId ? 'Move to another vehicle' : 'Attach to a vehicle'} description={`Which vehicle carries ${deviceId}?`} onClose={onClose}>
+    <Dialog
+      title={fromId ? 'Move to another vehicle' : 'Attach to a vehicle'}
+      description={`Which vehicle carries ${deviceId}?`}
+      onClose={onClose}
+    >
       <SearchBox label="Search by registration" value={search} onChange={setSearch} />
       <QueryView query={vehicles}>
         {({ items }) =>
@@ -51,15 +63,17 @@ export function AttachDialog({ deviceId, fromId, onClose }: AttachDialogProps) {
             <Quiet message={search ? 'No vehicle matches.' : 'Add the vehicle under Vehicles first.'} />
           ) : (
             <Card flush>
-              {items.filter(({ vehicleId }) => vehicleId !== fromId).map((vehicle) => (
-                <ListRow
-                  key={vehicle.vehicleId}
-                  title={vehicle.regNumber}
-                  detail={vehicle.gpsDeviceId ?? undefined}
-                  trailing={<TrackerBadge status={vehicle.status} />}
-                  onPress={() => attach(vehicle).catch(toastError)}
-                />
-              ))}
+              {items
+                .filter(({ vehicleId }) => vehicleId !== fromId)
+                .map((vehicle) => (
+                  <ListRow
+                    key={vehicle.vehicleId}
+                    title={vehicle.regNumber}
+                    detail={vehicle.gpsDeviceId ?? undefined}
+                    trailing={<TrackerBadge status={vehicle.status} />}
+                    onPress={() => attach(vehicle).catch(toastError)}
+                  />
+                ))}
             </Card>
           )
         }

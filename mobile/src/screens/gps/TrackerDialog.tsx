@@ -58,9 +58,7 @@ export function TrackerDialog({ tracker, onMove, onClose }: TrackerDialogProps) 
     >
       <Fact label="Device">{gpsDeviceId ?? 'None'}</Fact>
       <Fact label="Last fix">{lastFixAt ? formatWhen(lastFixAt, now) : 'None yet'}</Fact>
-      {tracker.sleepsWhenParked && (
-        <Fact label="When parked">It sleeps, which raises no alert</Fact>
-      )}
+      {tracker.sleepsWhenParked && <Fact label="When parked">It sleeps, which raises no alert</Fact>}
       {gpsDeviceId && (
         <Row wrap>
           <Button kind="secondary" size="small" label="Move" onPress={onMove} />
@@ -82,7 +80,12 @@ export function TrackerDialog({ tracker, onMove, onClose }: TrackerDialogProps) 
         <Card title="Last received">
           <Row wrap>
             {tracker.attributes.map(([name, value], index) => (
-              <Text key={index} variant="caption" tone="plain" style={styles.attribute}>{`${name}: ${value}`}</Text>
+              <Text
+                key={index}
+                variant="caption"
+                tone="plain"
+                style={styles.attribute}
+              >{`${name}: ${value}`}</Text>
             ))}
           </Row>
         </Card>
@@ -112,5 +115,11 @@ export function TrackerDialog({ tracker, onMove, onClose }: TrackerDialogProps) 
 }
 
 const styles = StyleSheet.create({
-  attribute: { maxWidth: '100%', paddingHorizontal: gap.sm, paddingVertical: gap.xs, borderRadius: corner.small, backgroundColor: color.fill },
+  attribute: {
+    maxWidth: '100%',
+    paddingHorizontal: gap.sm,
+    paddingVertical: gap.xs,
+    borderRadius: corner.small,
+    backgroundColor: color.fill,
+  },
 });

@@ -79,8 +79,23 @@ export function Trackers() {
           />
         )}
       </QueryView>
-      {opened && <TrackerDialog tracker={latest ?? opened} onMove={() => { setMoving(latest ?? opened); setOpened(null); }} onClose={() => setOpened(null)} />}
-      {moving?.gpsDeviceId && <AttachDialog deviceId={moving.gpsDeviceId} fromId={moving.vehicleId} onClose={() => setMoving(null)} />}
+      {opened && (
+        <TrackerDialog
+          tracker={latest ?? opened}
+          onMove={() => {
+            setMoving(latest ?? opened);
+            setOpened(null);
+          }}
+          onClose={() => setOpened(null)}
+        />
+      )}
+      {moving?.gpsDeviceId && (
+        <AttachDialog
+          deviceId={moving.gpsDeviceId}
+          fromId={moving.vehicleId}
+          onClose={() => setMoving(null)}
+        />
+      )}
     </>
   );
 }

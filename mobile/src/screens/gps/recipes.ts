@@ -39,15 +39,16 @@ export function recipeFor(kind: FeedKind, server: string, key: string): Recipe {
           "<entry key='forward.retry.count'>12</entry>",
           "<entry key='forward.retry.limit'>100000</entry>",
         ].join('\n'),
-        after: 'Each tracker then shows here as an unknown device. Attach it to its vehicle. While this server is down, Traccar keeps up to 100,000 positions for an hour.',
+        after:
+          'Each tracker then shows here as an unknown device. Attach it to its vehicle. While this server is down, Traccar keeps up to 100,000 positions for an hour.',
       };
     case 'phone':
       return {
         before:
           'Install Traccar Client on a phone that stays in the vehicle. Give it this server URL and these settings, without which it goes silent when parked.',
         snippet: `${server}/gps/osmand/${key}`,
- settings: CLIENT_SETTINGS.map(([, typed]) => `• ${typed}`).join('\n'),
- scan: `${server}/gps/osmand/${key}?${CLIENT_SETTINGS.map(([linked]) => linked).join('&')}`,
+        settings: CLIENT_SETTINGS.map(([, typed]) => `• ${typed}`).join('\n'),
+        scan: `${server}/gps/osmand/${key}?${CLIENT_SETTINGS.map(([linked]) => linked).join('&')}`,
         after:
           'Switch tracking on, turn off its battery optimisation and keep it charging. The phone then shows here as an unknown device. Attach it to its vehicle.',
       };

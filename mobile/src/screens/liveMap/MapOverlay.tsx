@@ -36,7 +36,11 @@ export function MapOverlay({ scene, clear, legend, demandShown, onToggleDemand, 
     <View style={[styles.overlay, clear]}>
       <Column gap="sm" align={isPhone ? 'center' : 'flex-start'} style={styles.passing}>
         {/* First, where a raised sheet leaves it in view. */}
-        {fleet.error && <View style={styles.notice}><OfflineNotice query={fleet} /></View>}
+        {fleet.error && (
+          <View style={styles.notice}>
+            <OfflineNotice query={fleet} />
+          </View>
+        )}
         {loaded && <StatusCapsule counts={counts} live={!fleet.error && !silentSince} />}
         <View style={styles.notice}>
           {!fleet.error && silentSince && <SilentFeedNotice since={silentSince} />}

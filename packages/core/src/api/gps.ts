@@ -15,7 +15,8 @@ export const DISCARD_REASONS = {
   erased: 'Part of an anonymised trip',
   jump: 'Jumped too far, unconfirmed',
   vague: 'Vaguer than 200 m (a tower or Wi-Fi position)',
-  impossible: 'Impossibly far from the last fix (if that one is wrong, detach the tracker and attach it again)',
+  impossible:
+    'Impossibly far from the last fix (if that one is wrong, detach the tracker and attach it again)',
   too_old: 'Dated years ago (is the tracker’s clock set?)',
 } as const;
 export type DiscardReason = keyof typeof DISCARD_REASONS;
@@ -38,11 +39,10 @@ export const sentFix = z.object({
   heading: z.number().nullish(),
   ignition: z.boolean().nullish(),
   acOn: z.boolean().nullish(),
-  /** Metres. */
-  accuracy: z.number().nullish(),
-  sos: z.boolean().nullish(),
 });
 export type SentFix = z.input<typeof sentFix>;
+/** With what a live tracker knows and a recording does not. `accuracy` is metres. */
+const liveFix = sentFix.extend({ accuracy: z.number().nullish(), sos: z.boolean().nullish() });
 
 export const feedReceipt = z.object({
   accepted: z.number(),
@@ -95,7 +95,7 @@ export const gpsApi = {
     method: 'POST',
     path: '/gps/fixes',
     summary: 'Send up to 5,000 fixes, with a GPS key as the bearer token',
-    body: z.object({ fixes: z.array(sentFix).max(MAX_BATCH_FIXES) }),
+    body: z.object({ fixes: z.array(liveFix).max(MAX_BATCH_FIXES) }),
   }),
   traccar: endpoint({
     ...feed,

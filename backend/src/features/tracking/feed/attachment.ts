@@ -20,7 +20,9 @@ export async function forgetTracker(tx: Db, orgId: string, vehicleId: string, no
   const itsRow = eq(vehiclePositions.vehicleId, vehicleId);
   const [row] = await tx.select().from(vehiclePositions).where(itsRow);
   if (!row) return;
-  const { phone, byPhone, fence, approach, silenceAlerted, lostOn, parked } = JSON.parse(row.memory) as Memory;
+  const { phone, byPhone, fence, approach, silenceAlerted, lostOn, parked } = JSON.parse(
+    row.memory,
+  ) as Memory;
   const memory: Memory = {
     phone: phone && { ...phone, apartKm: undefined },
     ...(byPhone && { byPhone, fence, approach, silenceAlerted, lostOn, parked }),
@@ -31,7 +33,11 @@ export async function forgetTracker(tx: Db, orgId: string, vehicleId: string, no
     .set({ ...(!byPhone && NO_MARKER), ignition: null, acOn: null, memory: JSON.stringify(memory), version })
     .where(itsRow);
   const kinds = byPhone ? (['ac_off'] as const) : (['ac_off', 'stale_position', 'route_deviation'] as const);
-  await endAlerts(tx, kinds.map((kind) => ({ vehicleId, kind })), now);
+  await endAlerts(
+    tx,
+    kinds.map((kind) => ({ vehicleId, kind })),
+    now,
+  );
 }
 
 export function attachmentRoutes(host: Host): void {
@@ -45,12 +51,23 @@ export function attachmentRoutes(host: Host): void {
         if (to.gpsDeviceId === deviceId) return to.id;
         const changed = from.gpsDeviceId !== deviceId ? from : to.gpsDeviceId !== replaces && to;
         if (changed)
-          throw conflict('edited_elsewhere', `Not moved: the tracker of ${changed.regNumber} has just been changed.`);
-        for (const [vehicle, gpsDeviceId] of [[from, null], [to, deviceId]] as const) {
+          throw conflict(
+            'edited_elsewhere',
+            `Not moved: the tracker of ${changed.regNumber} has just been changed.`,
+          );
+        for (const [vehicle, gpsDeviceId] of [
+          [from, null],
+          [to, deviceId],
+        ] as const) {
           await tx.update(vehicles).set({ gpsDeviceId }).where(eq(vehicles.id, vehicle.id));
           await forgetTracker(tx, actor.orgId, vehicle.id, now);
           const changes = changesBetween(vehicle, { gpsDeviceId });
-          await recordAudit(tx, actor, { action: 'vehicle_changed', subjectId: vehicle.id, at: now, changes });
+          await recordAudit(tx, actor, {
+            action: 'vehicle_changed',
+            subjectId: vehicle.id,
+            at: now,
+            changes,
+          });
         }
         return to.id;
       }),

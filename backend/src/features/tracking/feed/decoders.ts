@@ -18,7 +18,9 @@ import {
 
 const VAGUEST_METRES = 200;
 /** What an OsmAnd message says of the fix itself. The rest are the tracker's own values. */
-const OSMAND_FIELDS = new Set('id deviceid lat lon location timestamp valid speed bearing heading'.split(' '));
+const OSMAND_FIELDS = new Set(
+  'id deviceid lat lon location timestamp valid speed bearing heading'.split(' '),
+);
 
 function isVague(accuracy: unknown): boolean {
   return (asNumber(accuracy) ?? 0) > VAGUEST_METRES;

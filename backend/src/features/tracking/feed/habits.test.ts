@@ -27,16 +27,27 @@ afterAll(() => world.close());
 
 const ago = (milliseconds = 0) => toIso(world.clock.now() - milliseconds);
 const placed = ({ lat, lon }) => ({ lastLat: expect.closeTo(lat, 5), lastLon: expect.closeTo(lon, 5) });
-const alerts = async (query = { vehicleId: crew.vehicle.id }) => (await op.dispatcher.api(alertsApi.list, { query })).items;
+const alerts = async (query = { vehicleId: crew.vehicle.id }) =>
+  (await op.dispatcher.api(alertsApi.list, { query })).items;
 const kinds = async () => (await alerts()).map(({ kind }) => kind);
 const acknowledge = (params) => op.dispatcher.api(alertsApi.acknowledge, { params, body: {} });
 const card = () => op.dispatcher.api(fleetApi.card, { params: crew.vehicle });
-const health = async () => (await op.admin.api(gpsApi.devices, { query: { q: crew.vehicle.regNumber } })).items[0];
+const health = async () =>
+  (await op.admin.api(gpsApi.devices, { query: { q: crew.vehicle.regNumber } })).items[0];
 const byPhone = (point) => crew.driver.api(phoneApi.report, { body: { fixes: [{ ...point, at: ago() }] } });
-const osmAnd = (fields = '') => world.anonymous.send('POST', `/gps/osmand/${op.key}?id=${crew.vehicle.gpsDeviceId}&${fields}`);
+const osmAnd = (fields = '') =>
+  world.anonymous.send('POST', `/gps/osmand/${op.key}?id=${crew.vehicle.gpsDeviceId}&${fields}`);
 const traccar = ({ lat, lon }, fields) =>
   op.feed.send('POST', '/gps/traccar', {
-    position: { fixTime: ago(), deviceTime: ago(), valid: true, latitude: lat, longitude: lon, accuracy: 0, ...fields },
+    position: {
+      fixTime: ago(),
+      deviceTime: ago(),
+      valid: true,
+      latitude: lat,
+      longitude: lon,
+      accuracy: 0,
+      ...fields,
+    },
     device: { uniqueId: crew.vehicle.gpsDeviceId },
   });
 
@@ -74,13 +85,16 @@ describe('positions that must not be believed', () => {
     const fixTime = ago(1024 * 7 * DAY);
     await traccar(northOf(at('p'), 200), { fixTime, deviceTime: fixTime });
     expect(await op.listed(crew)).toMatchObject({ ...placed(northOf(at('p'), 200)), lastFixAt: ago() });
-    expect((await traccar(at('p'), { fixTime: '2000-01-01T00:00:00Z' })).body.reasons).toEqual({ too_old: 1 });
+    expect((await traccar(at('p'), { fixTime: '2000-01-01T00:00:00Z' })).body.reasons).toEqual({
+      too_old: 1,
+    });
   });
 
   it('120 fixes within 15 m at speed 0 are no distance driven', async () => {
     const params = await startTrip('picked_up');
     world.clock.advance(20 * MINUTE);
-    const drift = (_, step) => op.fixOf(crew, northOf(at('p'), (step * 7) % 15), { ...PARKED, at: ago(step * 10 * SECOND) });
+    const drift = (_, step) =>
+      op.fixOf(crew, northOf(at('p'), (step * 7) % 15), { ...PARKED, at: ago(step * 10 * SECOND) });
     expect(await op.send(...Array.from({ length: 120 }, drift))).toMatchObject({ accepted: 120 });
     expect((await op.dispatcher.api(fleetApi.track, { params })).travelledKm).toBe(0);
   });
@@ -102,15 +116,21 @@ describe('positions that must not be believed', () => {
 
   it('Traccar Client is answered 200 for what cannot be read, so that its queue moves on', async () => {
     const json = { 'content-type': 'application/json' };
-    const answers = [await osmAnd('lat=north&lon=1'), await world.anonymous.send('POST', `/gps/osmand/${op.key}`, '{"dev', json)];
+    const answers = [
+      await osmAnd('lat=north&lon=1'),
+      await world.anonymous.send('POST', `/gps/osmand/${op.key}`, '{"dev', json),
+    ];
     expect(answers).toMatchObject(Array(2).fill({ status: 200, body: { accepted: 0, discarded: 1 } }));
     expect((await health()).discards).toMatchObject([{ reason: 'malformed', count: 1 }]);
-    expect(await world.anonymous.send('POST', '/gps/osmand/wrong', '{"dev', json)).toMatchObject({ status: 401, body: { code: 'bad_key' } });
+    expect(await world.anonymous.send('POST', '/gps/osmand/wrong', '{"dev', json)).toMatchObject({
+      status: 401,
+      body: { code: 'bad_key' },
+    });
   });
 });
 
 describe('a parked vehicle', () => {
-  const wake = (place) => (turn) => op.visit(crew, [northOf(place, turn % 3 * 20)], PARKED);
+  const wake = (place) => (turn) => op.visit(crew, [northOf(place, (turn % 3) * 20)], PARKED);
 
   it('that reports every 15 minutes alerts once, and then only if it oversleeps or misses a trip', async () => {
     await repeat(12, 15 * MINUTE, wake(at('g')));
@@ -145,7 +165,10 @@ describe('a parked vehicle', () => {
     expect((await op.listed(crew)).alerts).toEqual(['stale_position']);
     const { id } = await startTrip('picked_up');
     await repeat(3, 3 * MINUTE, () => osmAnd());
-    expect(await alerts()).toMatchObject([{ kind: 'stale_position', bookingId: id, ackAt: null, clearedAt: null }, {}]);
+    expect(await alerts()).toMatchObject([
+      { kind: 'stale_position', bookingId: id, ackAt: null, clearedAt: null },
+      {},
+    ]);
   });
 });
 
@@ -154,7 +177,10 @@ describe('SOS', () => {
     ['Traccar', () => traccar(at('p'), { attributes: { alarm: 'lowBattery,sos' } })],
     ['an AIS-140 tracker', () => traccar(at('p'), { attributes: { emergency: true } })],
     ['Traccar Client, with no position', () => osmAnd('alarm=sos')],
-    ['a tracker whose clock is ahead', () => op.send(op.fixOf(crew, at('p'), { sos: true, at: ago(-5.5 * HOUR) }))],
+    [
+      'a tracker whose clock is ahead',
+      () => op.send(op.fixOf(crew, at('p'), { sos: true, at: ago(-5.5 * HOUR) })),
+    ],
   ])('from %s is raised once a press', async (_sender, press) => {
     await press();
     await acknowledge((await alerts())[0]);
@@ -163,7 +189,10 @@ describe('SOS', () => {
     await op.visit(crew, [at('p')]);
     world.clock.advance(SECOND);
     await press();
-    expect(await alerts()).toMatchObject([{ kind: 'sos', ackAt: null, driverName: crew.driver.user.name }, {}]);
+    expect(await alerts()).toMatchObject([
+      { kind: 'sos', ackAt: null, driverName: crew.driver.user.name },
+      {},
+    ]);
   });
 
   it('says where, and is not raised again by a tracker that stays latched', async () => {
@@ -185,7 +214,11 @@ describe('the approach', () => {
     await pass(40 * MINUTE);
     await startTrip('dispatched');
     await pass(SECOND);
-    await op.send(...[30 * MINUTE, 90 * SECOND, MINUTE, 30 * SECOND].map((age) => op.fixOf(crew, at('s'), { at: ago(age) })));
+    await op.send(
+      ...[30 * MINUTE, 90 * SECOND, MINUTE, 30 * SECOND].map((age) =>
+        op.fixOf(crew, at('s'), { at: ago(age) }),
+      ),
+    );
     await op.visit(crew, fromSouth(), DRIVING);
     expect(await kinds()).not.toContain('route_deviation');
     const { trip } = await card();
@@ -239,7 +272,10 @@ describe('running late', () => {
     expect([await late(emergency), await late(routine)]).toMatchObject([[{ vehicleId: null }], []]);
     await startTrip('dispatched', emergency);
     const clearedAt = ago();
-    await op.dispatcher.api(tripsApi.transition, { params: emergency, body: { to: 'pending', reason: 'Puncture' } });
+    await op.dispatcher.api(tripsApi.transition, {
+      params: emergency,
+      body: { to: 'pending', reason: 'Puncture' },
+    });
     await pass(MINUTE);
     expect(await late(emergency)).toMatchObject([{ clearedAt }]);
     await pass(MINUTE);
@@ -253,7 +289,8 @@ it('orders alerts by harm: an SOS, a patient on board, a trip, the rest, and las
   for (const status of ['sos', 'picked_up', 'dispatched', 'idle', 'recovered']) {
     const each = await desk.addCrew();
     await desk.visit(each, [at('p')], { sos: status === 'sos' });
-    if (['picked_up', 'dispatched'].includes(status)) await desk.drive(await desk.bookTrip(at('p'), at('d')), each, status);
+    if (['picked_up', 'dispatched'].includes(status))
+      await desk.drive(await desk.bookTrip(at('p'), at('d')), each, status);
     await pass(6 * MINUTE);
     if (status === 'recovered') await desk.visit(each, [at('p')]);
     crews.push(each.vehicle.id);
@@ -266,7 +303,8 @@ it('orders alerts by harm: an SOS, a patient on board, a trip, the rest, and las
 });
 
 describe('a tracker', () => {
-  const detach = () => op.admin.api(vehiclesApi.update, { params: crew.vehicle, body: { gpsDeviceId: null } });
+  const detach = () =>
+    op.admin.api(vehiclesApi.update, { params: crew.vehicle, body: { gpsDeviceId: null } });
 
   it('takes its position and alerts with it when detached, and leaves the phone’s', async () => {
     await op.visit(crew, [at('p')], { acOn: false });
@@ -295,12 +333,21 @@ describe('a tracker', () => {
     await move(other.vehicle.gpsDeviceId);
     await op.visit(crew, [at('g')]);
     await move(other.vehicle.gpsDeviceId);
-    expect([await op.listed(crew), await op.listed(other)]).toMatchObject([{ gpsDeviceId: null, lastLat: null }, placed(at('g'))]);
+    expect([await op.listed(crew), await op.listed(other)]).toMatchObject([
+      { gpsDeviceId: null, lastLat: null },
+      placed(at('g')),
+    ]);
   });
 
   it('shows the values that it last sent, and that the AC source is not among them', async () => {
     await osmAnd('lat=26.9&lon=75.8&input=4&batt=80');
-    expect(await health()).toMatchObject({ acSourceMissing: true, attributes: [['input', '4'], ['batt', '80']] });
+    expect(await health()).toMatchObject({
+      acSourceMissing: true,
+      attributes: [
+        ['input', '4'],
+        ['batt', '80'],
+      ],
+    });
     await op.admin.api(gpsApi.setAcSource, { params: crew.vehicle, body: { acSource: 'bit2' } });
     expect((await health()).acSourceMissing).toBe(false);
   });

@@ -43,7 +43,11 @@ async function takeDeliveries(
     if (outcome.keyRevoked) return outcome;
     for (const deviceId of malformed) discard(draft, outcome, deviceId, 'malformed');
     for (const report of reports)
-      arrivals.push({ report: inPresentEra(report, draft.now), tracked: fleet.withDevice(report.deviceId ?? ''), outcome });
+      arrivals.push({
+        report: inPresentEra(report, draft.now),
+        tracked: fleet.withDevice(report.deviceId ?? ''),
+        outcome,
+      });
     return outcome;
   });
   arrivals.sort((a, b) => a.report.at - b.report.at);

@@ -45,7 +45,11 @@ const decodeOsmAnd: Decoder = ({ query, body }, now) => {
 /** Traccar Client sends the head of its queue until it is answered 2xx, so a refusal would jam it for good. */
 function unreadable({ query, body }: FastifyRequest, message: string): Decoded {
   const { id, deviceid, device_id } = fieldsOf({ query, body });
-  return { reports: [], malformed: [asDeviceId(id ?? deviceid ?? device_id)], problems: [{ index: 0, message }] };
+  return {
+    reports: [],
+    malformed: [asDeviceId(id ?? deviceid ?? device_id)],
+    problems: [{ index: 0, message }],
+  };
 }
 
 const FEEDS: [Endpoint, Decoder, bodyLimit?: number][] = [
@@ -102,7 +106,10 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
     return { ...receipt, problems };
   }
 
-  async function discardUnreadable(error: FastifyError | Refusal, request: FastifyRequest): Promise<FeedReceipt> {
+  async function discardUnreadable(
+    error: FastifyError | Refusal,
+    request: FastifyRequest,
+  ): Promise<FeedReceipt> {
     const isOurs = error instanceof Refusal;
     if (!request.feedKey || (isOurs ? error.status : error.statusCode) !== 400) throw error;
     return deliver(request.feedKey, unreadable(request, isOurs ? error.message : 'the body cannot be read'));

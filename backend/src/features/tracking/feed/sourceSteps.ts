@@ -20,7 +20,8 @@ export const yieldToTracker: Step = ({ edited, fix }) => {
     };
   }
   if (!ofTracker || fix.at < ofTracker.at) return;
-  if (trackerLeads(edited, edited.unit.trip ? ofTracker.at : placedAt(edited.tracker), fix.at)) return 'stored';
+  if (trackerLeads(edited, edited.unit.trip ? ofTracker.at : placedAt(edited.tracker), fix.at))
+    return 'stored';
 };
 
 /** A phone reads neither, so what the tracker last said lapses with the tracker. */

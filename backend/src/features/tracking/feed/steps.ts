@@ -149,11 +149,19 @@ function advance(draft: Draft, edited: EditedVehicle, fix: FiledFix): void {
     checkGeofence(draft, edited, fix);
 }
 
-function tripOf({ unit, tracker }: EditedVehicle, past: Past, { at }: Pick<Fix, 'at'>, now: number): string | null {
+function tripOf(
+  { unit, tracker }: EditedVehicle,
+  past: Past,
+  { at }: Pick<Fix, 'at'>,
+  now: number,
+): string | null {
   const recorded = past.size > 0 ? past.get(momentKey(unit.vehicle.id, at))?.bookingId : null;
   const isLive = at >= (tracker.fix?.at ?? 0);
   const { trip } = unit;
-  return recorded ?? (isLive && trip && at >= Math.min(trip.startedAt, now) - CLOCK_TOLERANCE ? trip.bookingId : null);
+  return (
+    recorded ??
+    (isLive && trip && at >= Math.min(trip.startedAt, now) - CLOCK_TOLERANCE ? trip.bookingId : null)
+  );
 }
 
 /** Takes one report of a known vehicle through the filters and rules. */

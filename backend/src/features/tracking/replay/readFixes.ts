@@ -4,7 +4,7 @@ import { openTable, UnreadableTable, type Table, type TableLayout } from '../../
 import { dateOrderOf, readTime, type DateOrder } from '../../../csv/times';
 import { asSwitch } from '../feed/values';
 
-type Field = Exclude<keyof SentFix, 'accuracy' | 'sos'> | 'date';
+type Field = keyof SentFix | 'date';
 
 export interface RecordedFix extends Omit<SentFix, 'at'> {
   at: number;

@@ -15,11 +15,16 @@ export function doubtApproach({ unit: { trip }, tracker }: EditedVehicle): void 
   if (!trip || trip.approach === 'none') return;
   const holdsFor = (marker?.speedKmh ?? 0) >= MOVING_KMH ? MOVING_FIX_HOLDS : STALE_AFTER;
   // With no marker, the tracker that gave it has been replaced.
-  if (!marker || trip.startedAt - marker.at > holdsFor) memory.approach = { assignmentId: trip.assignmentId, doubted: true };
+  if (!marker || trip.startedAt - marker.at > holdsFor)
+    memory.approach = { assignmentId: trip.assignmentId, doubted: true };
 }
 
 /** Draws a doubted approach again, from the first fix since the dispatch. False while that is still to come. */
-export function settleApproach(draft: Draft, { unit, tracker: { memory } }: EditedVehicle, fix: Fix): boolean {
+export function settleApproach(
+  draft: Draft,
+  { unit, tracker: { memory } }: EditedVehicle,
+  fix: Fix,
+): boolean {
   if (!unit.trip || !memory.approach?.doubted) return true;
   const { assignmentId, startedAt } = unit.trip;
   if (fix.at < startedAt && startedAt <= draft.now) return false;

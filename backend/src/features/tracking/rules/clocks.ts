@@ -9,7 +9,8 @@ const LONGEST_BACKLOG = 30 * DAY;
 
 /** Corrects a report dated 1,024 weeks back. */
 export function inPresentEra(report: Report, now: number): Report {
-  const correct = (time: number) => (Math.abs(now - GPS_ERA - time) < LONGEST_BACKLOG ? time + GPS_ERA : time);
+  const correct = (time: number) =>
+    Math.abs(now - GPS_ERA - time) < LONGEST_BACKLOG ? time + GPS_ERA : time;
   const at = correct(report.at);
   return at === report.at ? report : { ...report, at, signalsAt: correct(report.signalsAt) };
 }
@@ -23,7 +24,8 @@ export function followClockBack(tracker: Tracker, now: number): void {
     tracker.fix = { ...fix, at: now };
     memory.redated = true;
   }
-  for (const time of ['aliveAt', 'acOffSince', 'trackerAt'] as const) memory[time] &&= Math.min(memory[time], now);
+  for (const time of ['aliveAt', 'acOffSince', 'trackerAt'] as const)
+    memory[time] &&= Math.min(memory[time], now);
   memory.signalsAt &&= Math.min(memory.signalsAt, now - CLOCK_TOLERANCE);
   memory.phone &&= { driverId: memory.phone.driverId, heardAt: now };
   memory.suspect = undefined;

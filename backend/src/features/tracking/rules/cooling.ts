@@ -17,5 +17,6 @@ export function checkCooling(draft: Draft, edited: EditedVehicle, moment: number
   const boardedAt = trip.boardedAt > draft.now + CLOCK_TOLERANCE ? 0 : trip.boardedAt;
   // What a tracker said before it fell silent, well before the pickup, says nothing of this ride.
   const isKnownOff = acOn === false && boardedAt - (memory.signalsAt ?? 0) <= STALE_AFTER;
-  if (isKnownOff && moment - Math.max(memory.acOffSince, boardedAt) > AC_OFF_LIMIT) draft.raise(edited, 'ac_off');
+  if (isKnownOff && moment - Math.max(memory.acOffSince, boardedAt) > AC_OFF_LIMIT)
+    draft.raise(edited, 'ac_off');
 }

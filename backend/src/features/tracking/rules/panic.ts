@@ -11,7 +11,8 @@ export function checkPanic(draft: Draft, edited: EditedVehicle, report: Report):
   if (last && (at === last.at || (at < last.at && last.at <= draft.now + CLOCK_TOLERANCE))) return;
   if (!sos) {
     // A heartbeat says nothing of the button.
-    const isReset = report.attributes?.emergency !== undefined || (report.located && report.at > (last?.at ?? 0));
+    const isReset =
+      report.attributes?.emergency !== undefined || (report.located && report.at > (last?.at ?? 0));
     if (last?.latched && isReset) memory.sos = { at: last.at };
     return;
   }

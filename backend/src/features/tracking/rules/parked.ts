@@ -47,7 +47,8 @@ export function followParking(tracker: Tracker, fix: Fix): void {
     if (gap > STALE_AFTER) {
       spell.wokeAt = at;
       const { count = 0, longest = 0 } = memory.naps ?? {};
-      if (spell.alerted && !fix.byPhone) memory.naps = { count: count + 1, longest: fix.ignition ? longest : Math.max(longest, gap) };
+      if (spell.alerted && !fix.byPhone)
+        memory.naps = { count: count + 1, longest: fix.ignition ? longest : Math.max(longest, gap) };
     } else if (!marker) {
       spell.wokeAt = at;
     } else if (at - (spell.wokeAt ?? spell.since) > WIDE_AWAKE_AFTER) {

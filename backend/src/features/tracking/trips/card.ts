@@ -34,7 +34,17 @@ async function describeTrip(
   const detour = hasStrayed && tracker.fix && place && [tracker.fix, place];
   const detourPolyline = (detour && (await findRoad(context, detour, toIso(context.clock.now())))) || null;
   return {
-    ...{ bookingId, number, status, dispatchedAt, acceptedAt, stops, nextStop, routePolyline, detourPolyline },
+    ...{
+      bookingId,
+      number,
+      status,
+      dispatchedAt,
+      acceptedAt,
+      stops,
+      nextStop,
+      routePolyline,
+      detourPolyline,
+    },
     unansweredSince: unansweredSince(booking),
     handover: openHandover(booking),
     eta: next,

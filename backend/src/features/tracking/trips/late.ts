@@ -32,7 +32,10 @@ function waitOf({ status, vehicleId, scheduledAt, stops }: Wait): string | null 
 }
 
 async function clear(db: Db, bookingId: string, now: number): Promise<void> {
-  await db.update(alerts).set({ clearedAt: toIso(now) }).where(and(isOpen, eq(alerts.bookingId, bookingId)));
+  await db
+    .update(alerts)
+    .set({ clearedAt: toIso(now) })
+    .where(and(isOpen, eq(alerts.bookingId, bookingId)));
 }
 
 /** The booking's lock makes it one alert, however many servers look. */
@@ -42,7 +45,12 @@ function raise({ db, clock }: Context, bookingId: string, seen: Wait): Promise<v
     if (!booking || waitOf(booking) !== waitOf(seen)) return;
     if ((await tx.$count(alerts, and(isOpen, eq(alerts.bookingId, bookingId)))) > 0) return;
     const { orgId, vehicleId, driverId } = booking;
-    await raiseAlerts(tx, orgId, [{ kind: 'running_late', vehicleId, bookingId, driverId }], toIso(clock.now()));
+    await raiseAlerts(
+      tx,
+      orgId,
+      [{ kind: 'running_late', vehicleId, bookingId, driverId }],
+      toIso(clock.now()),
+    );
   });
 }
 
@@ -53,12 +61,21 @@ function earliestArrival({ tracked, next }: TimedTrip, now: number): number {
 }
 
 /** When the desk expected it as it sent it. A call for now from far away is not late for being far. */
-async function expectedArrival({ db, maps }: Context, { booking, tracked: { unit }, nextStop }: TimedTrip): Promise<number> {
+async function expectedArrival(
+  { db, maps }: Context,
+  { booking, tracked: { unit }, nextStop }: TimedTrip,
+): Promise<number> {
   if (!unit.trip || !nextStop) return 0;
   const [line] = await db
     .select({ polyline: tripLines.polyline })
     .from(tripLines)
-    .where(and(eq(tripLines.bookingId, booking.id), eq(tripLines.assignmentId, unit.trip.assignmentId), isNotNull(tripLines.polyline)))
+    .where(
+      and(
+        eq(tripLines.bookingId, booking.id),
+        eq(tripLines.assignmentId, unit.trip.assignmentId),
+        isNotNull(tripLines.polyline),
+      ),
+    )
     .orderBy(tripLines.createdAt)
     .limit(1);
   const [start] = decodePolyline(line?.polyline ?? '');
@@ -68,7 +85,11 @@ async function expectedArrival({ db, maps }: Context, { booking, tracked: { unit
 }
 
 async function checkPickup(context: Context, trip: TimedTrip, isAlerted: boolean): Promise<void> {
-  const { booking, next, tracked: { unit } } = trip;
+  const {
+    booking,
+    next,
+    tracked: { unit },
+  } = trip;
   const wait = { ...booking, vehicleId: unit.vehicle.id };
   if (!waitOf(wait) || unit.trip?.approach === 'routing') return;
   const now = context.clock.now();
@@ -108,5 +129,6 @@ export async function checkLateness(context: Context): Promise<void> {
 /** The alert ends with the wait that it was about. */
 export async function followLateness({ context, tx, before, after }: BookingChange): Promise<void> {
   if (!before || !waitOf(before) || (before.status === 'pending' && before.priority !== 'emergency')) return;
-  if (waitOf(before) !== waitOf(after) || before.priority !== after.priority) await clear(tx, after.id, context.clock.now());
+  if (waitOf(before) !== waitOf(after) || before.priority !== after.priority)
+    await clear(tx, after.id, context.clock.now());
 }

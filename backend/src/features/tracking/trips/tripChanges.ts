@@ -40,7 +40,11 @@ function asOf(trip: BookingRecord, moment: number): BookingRecord {
   return {
     ...trip,
     status: byThen(trip.pickedUpAt) ? trip.status : 'dispatched',
-    stops: trip.stops.map((stop) => ({ ...stop, arrivedAt: byThen(stop.arrivedAt), leftAt: byThen(stop.leftAt) })),
+    stops: trip.stops.map((stop) => ({
+      ...stop,
+      arrivedAt: byThen(stop.arrivedAt),
+      leftAt: byThen(stop.leftAt),
+    })),
     handover: trip.handover && { ...trip.handover, doneAt: byThen(trip.handover.doneAt) },
   };
 }
@@ -89,5 +93,6 @@ export async function followBooking({ context, tx, before, after }: BookingChang
     await tx.update(tripLines).set({ assignmentId: null }).where(eq(tripLines.bookingId, after.id));
   }
   const hasWayToDraw = after.onRoads || awaitsDrop(after.stops);
-  if (hasWayToDraw && (isReassigned || isRerouted || isHandoverMoved)) await planApproach(tx, after, await positionOf(tx, after.vehicleId), now);
+  if (hasWayToDraw && (isReassigned || isRerouted || isHandoverMoved))
+    await planApproach(tx, after, await positionOf(tx, after.vehicleId), now);
 }
