@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { GOOGLE_TILES } from '../baseMap';
 import { endpoint } from './endpoint';
 
-export { GOOGLE_TILES } from '../baseMap';
+export { GOOGLE_TILES };
 
 const degrees = (limit: number): z.ZodCoercedNumber<number> =>
   z.coerce.number<number>().min(-limit).max(limit);
