@@ -1,6 +1,8 @@
 import type { ImportedMap, MapCity, MapStatus } from '@ambufleet/core/api/maps';
 import type { Leg, RoadChoice, Route } from '@ambufleet/core/api/routing';
+import type { FoundPlace } from '@ambufleet/core/api/places';
 import type { Point } from '@ambufleet/core/geo';
+import type { Gazetteer } from './places/gazetteer';
 
 /** An OpenStreetMap object that has a name, with one representative position. */
 export interface NamedFeature extends Point {
@@ -58,8 +60,26 @@ export interface Place extends Point {
   approximate: boolean;
 }
 
+export interface SearchOptions {
+  /** The trip's other stop. */
+  near?: Point | null;
+  /** The operator's city. */
+  home?: Point | null;
+  /** The operator's own places, to be ranked among the map's. */
+  own?: Gazetteer;
+  limit?: number;
+}
+
+export interface SearchResult extends Place, Required<Pick<FoundPlace, 'ambiguous' | 'leftover' | 'far'>> {
+  /** Only part of its name was typed, or a far-off or whole town stands in for words that were not found. */
+  isGuess: boolean;
+  /** Which of the operator's own places it is. */
+  ownIndex: number | null;
+}
+
 export interface Places {
-  search(text: string, options?: { near?: Point | null; limit?: number }): Promise<Place[]>;
+  /** Best first. Features search through `openPlaceSearch`, which adds the organisation's city and places. */
+  search(text: string, options?: SearchOptions): Promise<SearchResult[]>;
   /** The town of that name, old or new. */
   findCity(name: string): Promise<Place | null>;
   /** The best short name for a position: a landmark or street, with its locality. */

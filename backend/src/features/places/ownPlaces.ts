@@ -1,25 +1,28 @@
 import type { FoundPlace } from '@ambufleet/core/api/places';
 import type { Point } from '@ambufleet/core/geo';
+import { hospitalStop } from '@ambufleet/core/hospitalStop';
 import { SECOND } from '@ambufleet/core/time';
 import { and, desc, inArray, ne, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { isRemembered } from '../../db/erasers';
 import { bookings } from '../../db/schema/bookings';
+import { hospitals } from '../../db/schema/hospitals';
 import { savedPlaces } from '../../db/schema/places';
 import { queryRows, type Db } from '../../db/types';
 import type { Actor, BookingChange } from '../../http/host';
-import { visibleTo } from '../../http/scope';
-import { buildGazetteer, findMatches, type Gazetteer } from '../../maps/places/gazetteer';
-import { phrasesOf } from '../../maps/places/nameSearch';
-import { similarity } from '../../maps/places/similarity';
+import { inOrganisation, visibleTo } from '../../http/scope';
+import { buildGazetteer, type Gazetteer, type SourceEntry } from '../../maps/places/gazetteer';
 import { joinAddress } from '../../maps/places/surroundings';
-import { plainWords, spellingOf } from '../../maps/places/words';
+
+/** A user, who finds only what their role may see, or the organisation as a whole. */
+export type Seeker = Actor | { orgId: string };
 
 export interface OwnPlace extends Omit<FoundPlace, 'distanceKm'> {
   /** For an often-used place, the latest booking that went there. */
   bookingId: string | null;
   /** Used for one patient only, so it may well be their home. */
   isPersonal: boolean;
+  otherNames?: string[];
 }
 
 interface PlaceBook {
@@ -30,10 +33,8 @@ interface PlaceBook {
 
 const RECENT_BOOKINGS = 1000;
 const MOST_USED = 300;
-/** A weaker match is no reason to stand ahead of the map's results. */
-const LEAST_FIT = 0.75;
-/** The locality in an address is not enough: some of the name must have been typed. */
-const LEAST_NAME_FIT = 0.4;
+/** Added to a place's score. One patient's pin "Near City Hospital" must never be taken for the hospital. */
+const RENOWN = { pinned: 0.25, used: 0.08, personal: -0.03 };
 /** How long another server's change takes to show. */
 const FRESH_FOR = 10 * SECOND;
 
@@ -45,12 +46,16 @@ interface UsedStop extends Point {
   patientsDropped: number;
 }
 
-function readUsedStops(db: Db, actor: Actor): Promise<UsedStop[]> {
+function seenBy(seeker: Seeker, table: Parameters<typeof visibleTo>[1], ties?: Parameters<typeof visibleTo>[2]) {
+  return 'role' in seeker ? visibleTo(seeker, table, ties) : inOrganisation(seeker, table);
+}
+
+function readUsedStops(db: Db, seeker: Seeker): Promise<UsedStop[]> {
   const { id, serial, stops, patientPhone, patientName, seriesId } = bookings;
   const recent = db
     .select({ id, serial, stops, patientPhone, patientName, seriesId })
     .from(bookings)
-    .where(and(visibleTo(actor, bookings), ne(bookings.status, 'cancelled'), isRemembered))
+    .where(and(seenBy(seeker, bookings), ne(bookings.status, 'cancelled'), isRemembered))
     .orderBy(desc(serial))
     .limit(RECENT_BOOKINGS);
   return queryRows(
@@ -67,13 +72,28 @@ function readUsedStops(db: Db, actor: Actor): Promise<UsedStop[]> {
   );
 }
 
-async function readPlaceBook(db: Db, actor: Actor): Promise<PlaceBook> {
-  const savedRows = await db.select().from(savedPlaces).where(visibleTo(actor, savedPlaces));
-  const saved = savedRows.map(({ name, area, lat, lon, directions }) => ({
-    ...{ name, lat, lon, directions, kind: 'saved', approximate: false, bookingId: null, isPersonal: false },
+async function readPinnedHospitals(db: Db, seeker: Seeker): Promise<OwnPlace[]> {
+  const { id, name, place, otherNames } = hospitals;
+  const rows = await db.select({ name, place, otherNames }).from(hospitals).where(seenBy(seeker, hospitals, { hospitalId: id }));
+  return rows.flatMap((hospital) => {
+    const stop = hospitalStop(hospital);
+    return stop ? { ...stop, otherNames: hospital.otherNames, directions: null, bookingId: null, isPersonal: false } : [];
+  });
+}
+
+function toEntry({ name, lat, lon, kind, isPersonal, otherNames }: OwnPlace): SourceEntry {
+  const entry = { name, lat, lon, otherNames, area: '' };
+  if (kind !== 'used') return { ...entry, kind: 'hospital', renown: RENOWN.pinned };
+  return { ...entry, kind: 'past_choice', renown: isPersonal || /^near /i.test(name) ? RENOWN.personal : RENOWN.used };
+}
+
+async function readPlaceBook(db: Db, seeker: Seeker): Promise<PlaceBook> {
+  const savedRows = await db.select().from(savedPlaces).where(seenBy(seeker, savedPlaces));
+  const saved = savedRows.map(({ name, area, lat, lon, directions, approximate }) => ({
+    ...{ name, lat, lon, directions, kind: 'saved', approximate, bookingId: null, isPersonal: false },
     address: joinAddress(name, area),
   }));
-  const used = (await readUsedStops(db, actor)).map(({ patients, patientsDropped, ...stop }) => ({
+  const used = (await readUsedStops(db, seeker)).map(({ patients, patientsDropped, ...stop }) => ({
     isUsualDrop: patientsDropped > 1,
     place: saved.find(({ lat, lon }) => lat === stop.lat && lon === stop.lon) ?? {
       ...{ ...stop, kind: 'used', directions: null, isPersonal: patients < 2 },
@@ -81,37 +101,31 @@ async function readPlaceBook(db: Db, actor: Actor): Promise<PlaceBook> {
       name: /^.*?\p{L}{3}[^,]*/u.exec(stop.address)?.[0] ?? stop.address,
     },
   }));
-  const places = [...new Set([...saved, ...used.map(({ place }) => place)])];
+  const pinned = await readPinnedHospitals(db, seeker);
+  const places = [...new Set([...saved, ...pinned, ...used.map(({ place }) => place)])];
   return {
     places,
     usualDrops: [...new Set(used.flatMap(({ isUsualDrop, place }) => (isUsualDrop ? place : [])))],
-    gazetteer: buildGazetteer(
-      places.map((place) => ({
-        ...place,
-        area: '',
-        kind: place.kind === 'saved' ? 'hospital' : 'landmark',
-        otherNames: [place.address],
-      })),
-    ),
+    gazetteer: buildGazetteer(places.map(toEntry)),
   };
 }
 
-/** Saved and often-used places. Use is read from recent bookings, so no copy of a patient's home is stored. */
+/** Hospitals, saved and often-used places. Use is read from bookings, so no copy of a patient's home is stored. */
 function openOwnPlaces(db: Db) {
   const books = new LRUCache<string, Promise<PlaceBook>>({ max: 200, ttl: FRESH_FOR });
 
-  function bookOf(actor: Actor): Promise<PlaceBook> {
-    const key = `${actor.orgId} ${actor.role === 'hospital' ? actor.hospitalId : ''}`;
+  function bookOf(seeker: Seeker): Promise<PlaceBook> {
+    const key = `${seeker.orgId} ${'role' in seeker && seeker.role === 'hospital' ? seeker.hospitalId : ''}`;
     let book = books.get(key);
     if (!book) {
-      books.set(key, (book = readPlaceBook(db, actor)));
+      books.set(key, (book = readPlaceBook(db, seeker)));
       book.catch(() => books.delete(key));
     }
     return book;
   }
 
   /** What is held in memory may be a few seconds older than an anonymising. */
-  async function notErased(places: OwnPlace[]): Promise<OwnPlace[]> {
+  async function notErased<Found extends Partial<OwnPlace>>(places: Found[]): Promise<Found[]> {
     const ids = places.flatMap(({ bookingId }) => bookingId ?? []);
     if (ids.length === 0) return places;
     const kept = await db
@@ -122,6 +136,9 @@ function openOwnPlaces(db: Db) {
   }
 
   return {
+    bookOf,
+    notErased,
+
     forget(orgId: string): void {
       for (const key of [...books.keys()]) if (key.startsWith(orgId)) books.delete(key);
     },
@@ -134,18 +151,6 @@ function openOwnPlaces(db: Db) {
     async shared(actor: Actor): Promise<OwnPlace[]> {
       const { places, usualDrops } = await bookOf(actor);
       return notErased(places.filter((place) => place.kind === 'saved' || usualDrops.includes(place)));
-    },
-
-    async search(actor: Actor, text: string, near: Point | null, limit: number): Promise<OwnPlace[]> {
-      const { places, gazetteer } = await bookOf(actor);
-      const typed = spellingOf(phrasesOf(text).flat());
-      if (typed.words.length === 0) return [];
-      const best = findMatches(gazetteer, typed, near)
-        .filter(({ fit }) => fit >= LEAST_FIT)
-        .sort((a, b) => b.score - a.score)
-        .flatMap(({ index }) => places[index] ?? [])
-        .filter(({ name }) => similarity(typed, spellingOf(plainWords(name))) >= LEAST_NAME_FIT);
-      return notErased(best.slice(0, limit));
     },
   };
 }

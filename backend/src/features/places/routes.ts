@@ -4,34 +4,18 @@ import { distanceKm, roundKm, type Point } from '@ambufleet/core/geo';
 import type { Feature } from '../../http/host';
 import { namePosition } from '../../maps/places/finder';
 import { readPastedText, type Reading } from '../../maps/places/pastedText';
-import { readOrganisation } from '../organisation/organisation';
 import { nearestHospitals } from './nearestHospitals';
-import { ownPlacesOf, type OwnPlace } from './ownPlaces';
+import { ownPlacesOf } from './ownPlaces';
+import { openPlaceSearch, type RankedPlace } from './placeSearch';
 import { attachSavedPlaces } from './savedPlaces';
 
-/** The organisation's own places lead the list, but never fill it. */
-const MOST_OWN = 3;
-
-function present(place: Place & { directions?: string | null }, near: Point | null): FoundPlace {
+function present(place: Place & Partial<RankedPlace>, near: Point | null): FoundPlace {
   const { name, address, lat, lon, kind, approximate, directions = null } = place;
+  const { ambiguous = false, leftover = null, far = null } = place;
   return {
-    ...{ name, address, lat, lon, kind, approximate, directions },
+    ...{ name, address, lat, lon, kind, approximate, directions, ambiguous, leftover, far },
     distanceKm: near && roundKm(distanceKm(near, place)),
   };
-}
-
-function ownFirst(ours: OwnPlace[], others: Place[]): Place[] {
-  const leading: Place[] = [];
-  const trailing: Place[] = [];
-  for (const place of ours) {
-    const twin = others.find((other) => other.address === place.address && distanceKm(other, place) < 0.005);
-    if (twin && place.kind === 'used') leading.push(twin);
-    // One patient's pin "Near City Hospital" must never be taken for the hospital.
-    else if (place.isPersonal && others.some(({ name }) => place.address.includes(name)))
-      trailing.push(place);
-    else leading.push(place);
-  }
-  return [...new Set([...leading, ...others.slice(0, MOST_OWN), ...trailing, ...others])];
 }
 
 function whyNothing({ shortCode, pin }: Reading): string | null {
@@ -45,7 +29,8 @@ export const placesRoutes: Feature = (host) => {
   attachSavedPlaces(host, own);
 
   host.route(placesApi.search, async ({ actor, query: { q, limit, near: given } }) => {
-    const near = given ?? (await readOrganisation(db, actor.orgId)).centre;
+    const search = await openPlaceSearch(host.context, actor);
+    const near = given ?? search.home;
     if (q === '') {
       return {
         items: (await own.usualDrops(actor, limit)).map((place) => present(place, near)),
@@ -53,11 +38,7 @@ export const placesRoutes: Feature = (host) => {
       };
     }
     const reading = readPastedText(q);
-    const ours = reading.shortCode ? [] : await own.search(actor, reading.words, near, MOST_OWN);
-    const others = await places.search(q, { near, limit });
-    const items = ownFirst(ours, others)
-      .slice(0, limit)
-      .map((place) => present(place, near));
+    const items = (await search.find(q, { near, limit })).map((place) => present(place, near));
     return { items, notice: reading.notice ?? (items.length === 0 ? whyNothing(reading) : null) };
   });
 

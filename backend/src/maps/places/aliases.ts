@@ -44,7 +44,7 @@ export function initialisms(name: string[]): string[][] {
   if (spoken.some((word) => /\d/.test(word))) return [];
   const parted = spoken.flatMap((word) => RUN_ON.exec(word)?.slice(1) ?? word);
   return (parted.length > spoken.length ? [spoken, parted] : [spoken]).flatMap((words) => {
-    const kindAt = words.findIndex((word) => isCommon(soundOf(word)));
+    const kindAt = words.findIndex((word, at) => at > 0 && isCommon(soundOf(word)));
     return [
       ...(kindAt >= 2 ? [[initialsOf(words.slice(0, kindAt)), ...words.slice(kindAt)]] : []),
       ...(words.length >= 3 ? [[initialsOf(words)]] : []),

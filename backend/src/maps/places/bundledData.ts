@@ -47,6 +47,12 @@ export function middleOf(points: readonly Point[]): Point {
   return { lat: median(points.map(({ lat }) => lat)), lon: median(points.map(({ lon }) => lon)) };
 }
 
+/** The km from `middle` within which that share of the points lie. */
+export function radiusHolding(share: number, points: readonly Point[], middle: Point): number {
+  const kms = points.map((point) => distanceKm(point, middle)).sort((a, b) => a - b);
+  return kms[Math.floor(share * (kms.length - 1))] ?? 0;
+}
+
 /** Drops offices far outside their own district, by the measure of how wide that district is. */
 function withoutStrays(district: PostOffice[]): PostOffice[] {
   const pins = [...new Map(district.map((office) => [office.pin, office])).values()];

@@ -1,9 +1,9 @@
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { withOtherCityNames } from './aliases';
-import { groupBy, middleOf, readPostOffices, readTowns, type PostOffice } from './bundledData';
+import { groupBy, middleOf, radiusHolding, readPostOffices, readTowns, type PostOffice } from './bundledData';
 import { buildGazetteer, type Gazetteer, type SourceEntry } from './gazetteer';
 import { buildPointTree, type PointTree } from './pointTree';
-import { isCommon, plainWords, soundOf } from './words';
+import { isCommon, nameKey, plainWords, soundOf } from './words';
 
 export interface Town extends Point {
   name: string;
@@ -18,43 +18,44 @@ export interface BundledPlaces {
   towns: Town[];
   /** PIN codes, each with the gazetteer's entry for the office that it is known by. */
   pinOffices: Map<number, number>;
-  /** The middle of each district, by `areaKey`. A few names belong to two districts. */
-  districts: Map<string, Point[]>;
+  /** Districts and states, which say where a place is but are never the answer. */
+  regions: Gazetteer;
   postalAreas: PointTree;
-}
-
-export function areaKey(words: string[]): string {
-  return words.map(soundOf).join('');
 }
 
 function areaKeys(name: string): string[] {
   const words = plainWords(name);
-  return [words, ...withOtherCityNames(words)].map(areaKey);
+  return [words, ...withOtherCityNames(words)].map(nameKey);
 }
 
-function locateDistricts(offices: PostOffice[]): Map<string, Point[]> {
-  const districts = new Map<string, Point[]>();
+const REGION = { shareInReach: 0.9, leastReachKm: 15 };
+
+function regionAround(name: string, members: Point[]): SourceEntry {
+  const middle = middleOf(members);
+  const reachKm = Math.max(REGION.leastReachKm, radiusHolding(REGION.shareInReach, members, middle));
+  return { ...middle, name, kind: 'region', area: '', reachKm };
+}
+
+function locateDistricts(offices: PostOffice[]): SourceEntry[] {
   // Namesakes lie in different postal regions, which a PIN code's first digit tells apart.
-  for (const members of groupBy(offices, ({ district, pin }) => district + String(pin)[0]).values()) {
-    const middle = middleOf(members);
-    for (const key of areaKeys(members[0]!.district))
-      districts.set(key, [...(districts.get(key) ?? []), middle]);
-  }
-  return districts;
+  return [...groupBy(offices, ({ district, pin }) => district + String(pin)[0]).values()].map((members) =>
+    regionAround(members[0]!.district, members),
+  );
 }
 
 const LARGE_CITY = { pins: 14, withinKm: 10 };
 const TOWN_KINDS = ['city', 'district_seat', 'town'] as const;
 
 /** The list of towns has no populations, so a town's size is judged by the post around it. */
-function rankTowns(districts: Map<string, Point[]>, pins: PostOffice[], offices: PostOffice[]): Town[] {
+function rankTowns(districts: SourceEntry[], pins: PostOffice[], offices: PostOffice[]): Town[] {
+  const middles = groupBy(districts, ({ name }) => nameKey(plainWords(name)));
   const headOffices = groupBy(
     offices.filter(({ name }) => /G\.?\s?P\.?\s?O/.test(name)),
-    ({ name }) => areaKey(plainWords(name).filter((word) => word !== 'gpo')),
+    ({ name }) => nameKey(plainWords(name).filter((word) => word !== 'gpo')),
   );
   return readTowns().map((town) => {
     const isSeat = areaKeys(town.name)
-      .flatMap((key) => [...(districts.get(key) ?? []), ...(headOffices.get(key) ?? [])])
+      .flatMap((key) => [...(middles.get(key) ?? []), ...(headOffices.get(key) ?? [])])
       .some((middle) => distanceKm(middle, town) < 70);
     if (!isSeat) return { ...town, rank: 2 };
     const pinsAround = pins.filter(
@@ -100,7 +101,10 @@ export function buildBundledPlaces(): BundledPlaces {
     gazetteer: buildGazetteer(entries),
     towns,
     pinOffices,
-    districts,
+    regions: buildGazetteer([
+      ...districts,
+      ...[...groupBy(towns, ({ state }) => state)].map(([state, members]) => regionAround(state, members)),
+    ]),
     postalAreas: buildPointTree([...namingOffices]),
   };
 }

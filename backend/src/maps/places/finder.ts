@@ -1,17 +1,22 @@
-import { distanceKm, type Point } from '@ambufleet/core/geo';
-import type { Place } from '../types';
+
+import type { Place, SearchOptions, SearchResult } from '../types';
+import { readAddress, type Address } from './address';
 import type { BundledPlaces } from './bundledPlaces';
 import { isOnEarth } from './coordinates';
-import { entryAt, type Kind } from './gazetteer';
+import { entryAt, type Gazetteer } from './gazetteer';
+import { isTown, KINDS } from './kinds';
 import type { MapPlaces } from './mapPlaces';
-import { FIT, nameSearchIn, phrasesOf, type Hit } from './nameSearch';
+import { FIT, mentionsIn, type Mention } from './mentions';
+import { kmAway, type Outlook } from './nearness';
+import { withOwnPlaces } from './ownMentions';
 import { readPastedText, type PastedPosition } from './pastedText';
-import { shortlist } from './shortlist';
-import { joinAddress, surroundingsIn, type Surroundings } from './surroundings';
+import { rank, type Hit } from './ranking';
+import { farOf, toldApart, toPlace, toResult } from './results';
+import { rivalsAmong, shortlist, withoutRepeats } from './shortlist';
+import { joinAddress, surroundingsIn } from './surroundings';
 
-const PUBLIC_KINDS: Partial<Record<Kind, string>> = { city: 'town', district_seat: 'town', shop: 'landmark' };
-const TOWN_KINDS: Kind[] = ['city', 'district_seat', 'town'];
-const FAR_FROM_PIN_KM = 25;
+const DEFAULT_LIMIT = 8;
+const ANYWHERE: Outlook = { near: null, home: null };
 
 /** A position named by what is around it, or by its numbers where nothing is. */
 export function namePosition(position: PastedPosition, described: Place | null): Place {
@@ -25,64 +30,68 @@ export function namePosition(position: PastedPosition, described: Place | null):
   };
 }
 
-function toPlace({ name, area, kind, lat, lon, isBundled }: Hit, surroundings: Surroundings): Place {
-  const around = area
-    ? [area]
-    : TOWN_KINDS.includes(kind)
-      ? []
-      : surroundings.areaOf({ lat, lon }).split(', ');
-  return {
-    ...{ name, lat, lon, kind: PUBLIC_KINDS[kind] ?? kind, approximate: isBundled },
-    address: joinAddress(name.replace(`, ${around.at(-1)}`, ''), ...around),
-  };
-}
-
 /** Every look-up, over one map and the bundled places. */
 export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
   const surroundings = surroundingsIn(bundled, map);
-  const names = nameSearchIn(bundled, map.gazetteer);
-  const named = (position: PastedPosition) => namePosition(position, surroundings.describe(position));
 
-  function findPin(pin: number | null): Place | null {
+  /** A PIN code is read as one more part, after the address's last word. */
+  function mentionOfPin(pin: number | null, { tokens }: Address, outlook: Outlook): Mention[] {
     const index = bundled.pinOffices.get(pin ?? 0);
-    if (index === undefined) return null;
-    const { name, area, lat, lon } = entryAt(bundled.gazetteer, index);
-    return { name: String(pin), address: `${name}, ${area}`, lat, lon, kind: 'pin_code', approximate: true };
+    if (pin === null || index === undefined) return [];
+    const office = entryAt(bundled.gazetteer, index);
+    const place = {
+      ...office,
+      ...map.pinCodes.get(pin),
+      ...{ name: String(pin), area: `${office.name}, ${office.area}` },
+      ...{ kind: 'pin_code' as const, reachKm: KINDS.pin_code.reachKm },
+    };
+    const span = { from: tokens.length, to: tokens.length + 1 };
+    return [{ place, source: 'bundled', index, ...span, fit: 1, isWhole: true, km: kmAway(outlook, place) }];
   }
 
-  function search(text: string, near: Point | null, limit: number): Place[] {
+  function hitsFor(address: Address, outlook: Outlook, pin: number | null = null, own?: Gazetteer): Hit[] {
+    const mentions = [
+      ...mentionsIn(map.gazetteer, 'map', address, outlook),
+      ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook),
+      ...mentionsIn(bundled.regions, 'regions', address, outlook),
+      ...mentionOfPin(pin, address, outlook),
+    ];
+    return rank(own ? withOwnPlaces(mentions, own, address, outlook) : mentions, address);
+  }
+
+  function search(text: string, { near = null, home = null, own, limit = DEFAULT_LIMIT }: SearchOptions = {}): SearchResult[] {
+    const outlook = { near, home };
+    const named = (position: PastedPosition): SearchResult => ({
+      ...namePosition(position, surroundings.describe(position)),
+      ...{ ambiguous: false, leftover: null, isGuess: false, ownIndex: null },
+      far: farOf(position, outlook, surroundings),
+    });
     const { positions, shortCode, pin, words } = readPastedText(text);
     if (positions.length > 0) return positions.slice(0, limit).map(named);
+    const address = readAddress(words);
     if (shortCode) {
       // Words around a code name its town, unless they are only chat.
-      const isNamed = ({ name, fit }: Hit) =>
-        name.length > 3 && (fit > FIT.sure || words.toLowerCase().includes(name.toLowerCase()));
-      const reference = names.search(words, near, null).find(isNamed) ?? near;
+      const town = hitsFor(address, outlook).find(
+        (hit) => hit.fit > FIT.sure && (isTown(hit.place) || hit.backers.length > 0 || hit.to - hit.from === address.tokens.length),
+      );
+      const reference = town?.place ?? near ?? home;
       return reference ? [shortCode.locate(reference)].filter(isOnEarth).map(named) : [];
     }
-    const postalArea = findPin(pin);
-    const hits = shortlist(names.search(words, near, postalArea), postalArea ?? near, limit);
-    const places = hits.map((hit) => toPlace(hit, surroundings));
-    if (!postalArea) return places;
-    // The PIN code is a better answer than a whole town, or than a namesake somewhere else.
-    const better = hits.findIndex(
-      (hit) =>
-        hit.fit < FIT.fair || TOWN_KINDS.includes(hit.kind) || distanceKm(hit, postalArea) > FAR_FROM_PIN_KM,
-    );
-    return places.toSpliced(Math.min(better < 0 ? limit : better, 2), 0, postalArea).slice(0, limit);
+    const hits = withoutRepeats(hitsFor(address, outlook, pin, own));
+    const rivals = rivalsAmong(hits);
+    const results = shortlist([...new Set([...rivals, ...hits])], address.tokens.length, limit).map((hit) => ({
+      ...toResult(hit, address, outlook, surroundings),
+      ambiguous: rivals.includes(hit),
+    }));
+    return toldApart(results, surroundings);
   }
 
   function findCity(name: string): Place | null {
-    const [words] = phrasesOf(name);
-    const isSettlement = ({ kind, fit }: Hit) => TOWN_KINDS.includes(kind) && fit > FIT.good;
-    const state = name.toLowerCase();
-    const towns = words ? names.lookUp(words, null).filter(isSettlement) : [];
+    const hits = hitsFor(readAddress(name), ANYWHERE).filter(({ fit }) => fit > FIT.good);
+    const towns = hits.filter(({ place, from }) => isTown(place) && from === 0);
     const town =
-      towns.find(({ area, fit }) => fit > FIT.spelling && area && state.includes(area.toLowerCase())) ??
-      towns.find(({ fit }) => fit > FIT.spelling) ??
-      towns[0] ??
-      names.search(name, null, null).find((hit) => isSettlement(hit) || hit.fit > FIT.spelling);
-    return town ? toPlace(town, surroundings) : null;
+      towns.find(({ fit }) => fit > FIT.spelling) ?? towns[0] ?? hits.find(({ place, fit }) => isTown(place) || fit > FIT.spelling);
+    return town ? toPlace(town.place, surroundings) : null;
   }
 
   const { describe, locality, hospitalsNear } = surroundings;

@@ -1,41 +1,27 @@
-import { distanceKm, type Point } from '@ambufleet/core/geo';
+import type { Point } from '@ambufleet/core/geo';
 import { initialisms, withOtherCityNames } from './aliases';
-import {
-  buildGramIndex,
-  buildTypoIndex,
-  keysAboutOneTypoFrom,
-  likeliestKeys,
-  type GramIndex,
-  type Postings,
-} from './gramIndex';
+import { buildGramIndex, type GramIndex } from './gramIndex';
+import { isArea, KINDS, type Kind } from './kinds';
 import { packText, textAt, type PackedText } from './packedText';
-import { countTypos, similarity } from './similarity';
-import { plainWords, soundOf, type Spelling } from './words';
-
-/** What each kind of place adds to its score: callers name a hospital or a locality sooner than a shop. */
-const STANDING = {
-  city: 0.15,
-  district_seat: 0.12,
-  town: 0.04,
-  locality: 0.05,
-  hospital: 0.05,
-  landmark: 0.02,
-  street: 0.02,
-  shop: 0,
-  post_office: -0.02,
-} as const;
-export type Kind = keyof typeof STANDING;
-const KINDS = Object.keys(STANDING) as Kind[];
-const STANDINGS = Object.values(STANDING);
+import type { Postings } from './postings';
+import { buildTypoIndex, type Filing } from './typoIndex';
+import { isCommon, isNumber, isParticle, plainWords, soundOf, type Spelling } from './words';
 
 export interface Entry extends Point {
   name: string;
   kind: Kind;
   /** Empty when it is to be worked out from the position. */
   area: string;
+  /** What this place has over others of its kind, added to its score. */
+  renown: number;
+  reachKm: number;
+  /** From end to end: for a stretch of a street, of the whole street. */
+  lengthKm: number;
 }
 
-export interface SourceEntry extends Entry {
+type Measures = 'renown' | 'reachKm' | 'lengthKm';
+
+export interface SourceEntry extends Omit<Entry, Measures>, Partial<Pick<Entry, Measures>> {
   otherNames?: string[];
 }
 
@@ -47,28 +33,40 @@ export interface Gazetteer {
   /** Millionths of a degree. */
   lats: Int32Array;
   lons: Int32Array;
+  renowns: Float32Array;
+  reaches: Float32Array;
+  lengths: Float32Array;
   /** A key is one spelling of an entry: its words, a bar, its sounds. A leading star marks initials. */
   keys: PackedText;
   keyEntries: Uint32Array;
-  grams: GramIndex;
-  typos: Postings;
+  byGrams: GramIndex;
+  byName: Postings;
+  byWord: Postings;
 }
 
+export type Key = Spelling & { isInitials: boolean };
+
 const MICRO = 1e6;
+const KIND_NAMES = Object.keys(KINDS) as Kind[];
+/** One typo away from a shorter word lie too many others. */
+export const SHORTEST_MISTYPED_WORD = 5;
 
 function keysOf({ name, kind, otherNames = [] }: SourceEntry): Set<string> {
-  const spellings = [name, ...otherNames].map(plainWords).filter((words) => words.length > 0);
+  const spellings = [...new Set([name, ...otherNames])]
+    .map(plainWords)
+    .flatMap((words) => (words.some(isParticle) ? [words, words.filter((word) => !isParticle(word))] : [words]))
+    .filter((words) => words.length > 0);
   const keyOf = (words: string[]) => `${words.join(' ')}|${words.map(soundOf).join(' ')}`;
   return new Set([
     ...spellings.map(keyOf),
     ...spellings.flatMap(withOtherCityNames).map(keyOf),
-    ...(kind === 'shop' || kind === 'post_office'
+    ...(kind === 'shop' || kind === 'post_office' || kind === 'region'
       ? []
       : spellings.flatMap(initialisms).map((words) => `*${keyOf(words)}`)),
   ]);
 }
 
-function readKey(key: string): Spelling & { isInitials: boolean } {
+export function readKey(key: string): Key {
   const isInitials = key.startsWith('*');
   const bar = key.indexOf('|');
   return {
@@ -78,8 +76,19 @@ function readKey(key: string): Spelling & { isInitials: boolean } {
   };
 }
 
-function lettersOf(key: string): string {
-  return key.slice(0, key.indexOf('|')).replaceAll(' ', '');
+export function nameFiling({ words, sounds }: Spelling): Filing {
+  return { forgiving: [words.join('')], exact: [sounds.join('')] };
+}
+
+/** The telling words, each also with the next run on to it. */
+export function wordFiling(sounds: string[]): Filing {
+  const filing: Filing = { forgiving: [], exact: [] };
+  sounds.forEach((sound, at) => {
+    if (isCommon(sound) || isNumber(sound) || isParticle(sound)) return;
+    filing[sound.length < SHORTEST_MISTYPED_WORD ? 'exact' : 'forgiving'].push(sound);
+    if (at + 1 < sounds.length) filing.exact.push(sound + sounds[at + 1]);
+  });
+  return filing;
 }
 
 export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
@@ -91,77 +100,46 @@ export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
       keyEntries.push(index);
     }
   });
+  const spellings = keys.map(readKey);
+  // Within an address, a town or a post office is known only by its whole name.
+  const isKnownByWord = (entry: SourceEntry) => entry.kind === 'locality' || !isArea(entry);
   return {
     names: packText(entries.map(({ name }) => name)),
     areas: packText(entries.map(({ area }) => area)),
-    kinds: Uint8Array.from(entries, ({ kind }) => KINDS.indexOf(kind)),
+    kinds: Uint8Array.from(entries, ({ kind }) => KIND_NAMES.indexOf(kind)),
     lats: Int32Array.from(entries, ({ lat }) => Math.round(lat * MICRO)),
     lons: Int32Array.from(entries, ({ lon }) => Math.round(lon * MICRO)),
+    renowns: Float32Array.from(entries, ({ renown = 0 }) => renown),
+    reaches: Float32Array.from(entries, ({ kind, reachKm }) => reachKm ?? KINDS[kind].reachKm),
+    lengths: Float32Array.from(entries, ({ lengthKm = 0 }) => lengthKm),
     keys: packText(keys),
     keyEntries: Uint32Array.from(keyEntries),
-    grams: buildGramIndex(keys.map((key) => readKey(key).sounds)),
-    typos: buildTypoIndex(keys.map(lettersOf)),
-  };
-}
-
-export function entryAt({ names, areas, kinds, lats, lons }: Gazetteer, index: number): Entry {
-  return {
-    name: textAt(names, index),
-    area: textAt(areas, index),
-    kind: KINDS[kinds[index]!]!,
-    lat: lats[index]! / MICRO,
-    lon: lons[index]! / MICRO,
-  };
-}
-
-export interface Match {
-  gazetteer: Gazetteer;
-  index: number;
-  /** How well the name alone answers the query. */
-  fit: number;
-  /** The fit, with what nearness and standing add. */
-  score: number;
-}
-
-const NEARNESS = 0.2;
-const LEAST_FIT = 0.55;
-const HALF_NEAR_KM = 60;
-const INITIALS_DISCOUNT = { withWords: 0.96, alone: 0.88 };
-const CANDIDATES = 32;
-
-/** Nearly whole across a city, and never quite nothing, so that namesakes sort by distance. */
-function nearness(km: number): number {
-  return NEARNESS / (1 + km / HALF_NEAR_KM);
-}
-
-export function findMatches(gazetteer: Gazetteer, typed: Spelling, near: Point | null): Match[] {
-  const { keys, keyEntries, kinds, lats, lons, grams, typos } = gazetteer;
-  const bonusOf = (key: number) => {
-    const index = keyEntries[key]!;
-    const km = near ? distanceKm(near, { lat: lats[index]! / MICRO, lon: lons[index]! / MICRO }) : Infinity;
-    return nearness(km) + STANDINGS[kinds[index]!]!;
-  };
-  const mostBonus = (near ? NEARNESS : 0) + STANDING.city;
-
-  const letters = typed.words.join('');
-  const candidates = new Set([
-    ...likeliestKeys(grams, typed.sounds, { count: CANDIDATES, bonusOf, mostBonus }),
-    ...[...keysAboutOneTypoFrom(typos, letters)].filter(
-      (key) => countTypos(letters, lettersOf(textAt(keys, key)), 1) <= 1,
+    byGrams: buildGramIndex(spellings.map(({ sounds }) => sounds)),
+    byName: buildTypoIndex(spellings.map(nameFiling)),
+    byWord: buildTypoIndex(
+      spellings.map(({ sounds }, key) => wordFiling(isKnownByWord(entries[keyEntries[key]!]!) ? sounds : [])),
     ),
-  ]);
+  };
+}
 
-  const matches = new Map<number, Match>();
-  for (const key of candidates) {
-    const name = readKey(textAt(keys, key));
-    // Initials have no letters to spare for a typo.
-    if (name.isInitials && !typed.words.includes(name.words[0]!)) continue;
-    const discount = name.words.length > 1 ? INITIALS_DISCOUNT.withWords : INITIALS_DISCOUNT.alone;
-    const fit = similarity(typed, name) * (name.isInitials ? discount : 1);
-    const index = keyEntries[key]!;
-    if (fit > (matches.get(index)?.fit ?? LEAST_FIT)) {
-      matches.set(index, { gazetteer, index, fit, score: fit + bonusOf(key) });
-    }
-  }
-  return [...matches.values()];
+export function pointAt({ lats, lons }: Gazetteer, index: number): Point {
+  return { lat: lats[index]! / MICRO, lon: lons[index]! / MICRO };
+}
+
+export function standingAt({ kinds, renowns }: Gazetteer, index: number): number {
+  return KINDS[KIND_NAMES[kinds[index]!]!].standing + renowns[index]!;
+}
+
+export function entryAt(gazetteer: Gazetteer, index: number): Entry {
+  const { lat, lon } = pointAt(gazetteer, index);
+  return {
+    name: textAt(gazetteer.names, index),
+    area: textAt(gazetteer.areas, index),
+    kind: KIND_NAMES[gazetteer.kinds[index]!]!,
+    lat,
+    lon,
+    renown: gazetteer.renowns[index]!,
+    reachKm: gazetteer.reaches[index]!,
+    lengthKm: gazetteer.lengths[index]!,
+  };
 }

@@ -1,8 +1,4 @@
-/** For each hashed piece of text, the keys that have it: `keys[starts[bucket]..starts[bucket + 1]]`. */
-export interface Postings {
-  starts: Uint32Array;
-  keys: Uint32Array;
-}
+import { bucketOf, filePostings, type Postings } from './postings';
 
 /** Finds the keys that share runs of three letters with a query, whatever the spaces and typos. */
 export interface GramIndex extends Postings {
@@ -14,16 +10,7 @@ export interface GramIndex extends Postings {
 const MOST_RARITY = 6;
 /** An overlap weighs the share of the query that a key has, and the share of the key that the query has. */
 const OVERLAP = { ofQuery: 0.65, ofKey: 0.35, least: 0.2 };
-const BUCKETS = { least: 1021, most: 200_003, perKey: 8, perShortName: 3 };
-
-/** FNV-1a. */
-function bucketOf(text: string, buckets: number, skipAt = -1): number {
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) {
-    if (at !== skipAt) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  }
-  return (hash >>> 1) % buckets;
-}
+const BUCKETS = { least: 1021, most: 200_003, perKey: 8 };
 
 function gramBuckets(sounds: readonly string[], count: number): Set<number> {
   const joined = `${sounds.join('')}$`;
@@ -31,41 +18,6 @@ function gramBuckets(sounds: readonly string[], count: number): Set<number> {
   for (const sound of sounds) buckets.add(bucketOf(`^${sound.slice(0, 2)}`, count));
   for (let at = 0; at + 3 <= joined.length; at++) buckets.add(bucketOf(joined.slice(at, at + 3), count));
   return buckets;
-}
-
-function filePostings(filed: readonly (readonly number[])[], count: number): Postings {
-  const starts = new Uint32Array(count + 1);
-  for (const buckets of filed) for (const bucket of buckets) starts[bucket + 1]!++;
-  for (let bucket = 1; bucket <= count; bucket++) starts[bucket]! += starts[bucket - 1]!;
-  const keys = new Uint32Array(starts[count]!);
-  const next = starts.slice();
-  filed.forEach((buckets, key) => buckets.forEach((bucket) => (keys[next[bucket]!++] = key)));
-  return { starts, keys };
-}
-
-/** Longer names have grams enough to outlast a typo. */
-const SHORT_NAME = 16;
-
-function clippedBuckets(name: string, count: number): number[] {
-  return Array.from({ length: name.length + 1 }, (_, at) => bucketOf(name, count, at));
-}
-
-/** Files short names whole and with each letter left out: two spellings one typo apart share such a form. */
-export function buildTypoIndex(names: readonly string[]): Postings {
-  const count = BUCKETS.least + names.length * BUCKETS.perShortName;
-  return filePostings(
-    names.map((name) => (name.length > SHORT_NAME ? [] : clippedBuckets(name, count))),
-    count,
-  );
-}
-
-/** Every short name within one typo of `typed`, among others that are not. */
-export function keysAboutOneTypoFrom({ starts, keys }: Postings, typed: string): Set<number> {
-  const found = new Set<number>();
-  for (const bucket of typed.length > SHORT_NAME + 1 ? [] : clippedBuckets(typed, starts.length - 1)) {
-    for (let at = starts[bucket]!; at < starts[bucket + 1]!; at++) found.add(keys[at]!);
-  }
-  return found;
 }
 
 function rarity(starts: Uint32Array, bucket: number, keyCount: number): number {

@@ -3,7 +3,7 @@ import type { Point } from '@ambufleet/core/geo';
 import { findCoordinates } from './coordinates';
 
 export const LINK =
-  /(?:https?:\/\/|geo:|google\.navigation:|\b(?:www\.|maps\.)?google\.[a-z.]+\/|\b(?:maps\.app\.)?goo\.gl\/|\bplus\.codes\/)[^\s<>]+/gi;
+  /(?:https?:\/\/|geo:|google\.navigation:|\b(?:www\.|maps\.)?google\.[a-z.]+\/|\b(?:maps\.app\.)?goo\.gl\/|\bplus\.codes\/|\b(?:www\.|ul\.)?waze\.com\/)[^\s<>]+/gi;
 
 export interface LinkContent {
   /** The place itself. */
@@ -20,6 +20,8 @@ const PLACE_POSITION = new RegExp(`!3d${DECIMAL}!4d${DECIMAL}`, 'g');
 const STOP_POSITION = new RegExp(`!1d${DECIMAL}!2d${DECIMAL}`, 'g');
 const MARKER = new RegExp(`mlat=${DECIMAL}&mlon=${DECIMAL}`);
 const GEO_POSITION = new RegExp(`^geo:${DECIMAL},${DECIMAL}`, 'i');
+/** Waze's `ll` is the destination, where Google's is only the view. */
+const WAZE_POSITION = new RegExp(String.raw`waze\.com/.*?[?&](?:to=ll\.|ll=|latlng=)${DECIMAL},${DECIMAL}`, 'i');
 const VIEW = new RegExp(String.raw`(?:/@|[?&](?:s?ll|center|viewpoint)=|#map=\d+/)${DECIMAL}[,/]${DECIMAL}`);
 const SUBJECT_PARAMETER = /[?&:](?:q|query|destination|daddr|coordinate)=([^&#]+)/;
 const SUBJECT_IN_PATH = /(?:\/(?:place|search)|plus\.codes)\/([^/@?][^/?]*)/;
@@ -54,7 +56,7 @@ export function readLink(written: string): LinkContent {
       toPoint([...decoded.matchAll(PLACE_POSITION)].at(-1)) ??
       inSubject ??
       (stop && { lat: stop.lon, lon: stop.lat }) ??
-      toPoint(MARKER.exec(decoded) ?? GEO_POSITION.exec(decoded)),
+      toPoint(MARKER.exec(decoded) ?? GEO_POSITION.exec(decoded) ?? WAZE_POSITION.exec(decoded)),
     view: toPoint(VIEW.exec(decoded)),
     words: inSubject ? (/\((.+)\)/.exec(subject)?.[1] ?? '') : subject,
   };

@@ -1,8 +1,12 @@
-import { distanceKm } from '@ambufleet/core/geo';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
 import type { NamedFeature } from '../types';
-import { groupBy } from './bundledData';
-import { buildGazetteer, type Gazetteer, type Kind, type SourceEntry } from './gazetteer';
+import { groupBy, middleOf } from './bundledData';
+import { buildGazetteer, type Gazetteer } from './gazetteer';
+import type { Kind } from './kinds';
+import { toEntry, type MapEntry } from './mapEntries';
 import { buildPointTree, type PointTree } from './pointTree';
+import { withSpokenAreas } from './spokenAreas';
+import { looseKey } from './words';
 
 /** What the imported map adds to the bundled places. */
 export interface MapPlaces {
@@ -15,10 +19,9 @@ export interface MapPlaces {
   streets: PointTree;
   localities: PointTree;
   towns: PointTree;
+  /** Where the map's own addresses put each PIN code, which is truer than the bundled position. */
+  pinCodes: Map<number, Point>;
 }
-
-const NAME_TAG = /^(name|(alt|old|short|official|loc|int)_name)(:[a-z]{2,3})?$/;
-const MINOR_AMENITIES = /^(atm|bank|cafe|bar|pub|restaurant|fast_food|pharmacy|dentist|doctors|ice_cream)$/;
 
 /** In India much that is mapped as a hospital treats only teeth, eyes or animals. */
 const NO_CASUALTY =
@@ -28,7 +31,7 @@ export function mayTakeEmergencies(name: string): boolean {
   return !NO_CASUALTY.test(name);
 }
 
-function emergencyHospitals(features: readonly NamedFeature[]): SourceEntry[] {
+function emergencyHospitals(features: readonly NamedFeature[]): MapEntry[] {
   return features
     .filter(({ tags }) => [tags.amenity, tags.healthcare].includes('hospital') && tags.emergency !== 'no')
     .flatMap((feature) =>
@@ -36,56 +39,101 @@ function emergencyHospitals(features: readonly NamedFeature[]): SourceEntry[] {
     );
 }
 
-function kindOf(tags: NamedFeature['tags']): Kind | null {
-  const { place, amenity = '', healthcare = '', highway, railway } = tags;
-  if (place === 'city' || place === 'town') return place;
-  if (place) return /^(country|state|region|county|district|state_district)$/.test(place) ? null : 'locality';
-  if ([amenity, healthcare, tags.building].includes('hospital')) return 'hospital';
-  if (amenity === 'clinic' || healthcare === 'clinic') return 'hospital';
-  if (highway) return highway === 'bus_stop' ? 'landmark' : 'street';
-  // A line's midpoint is nowhere in particular.
-  if (railway && /^(rail|subway|light_rail|abandoned|construction|narrow_gauge)$/.test(railway)) return null;
-  return tags.shop || tags.office || MINOR_AMENITIES.test(amenity) ? 'shop' : 'landmark';
-}
+/** Namesakes nearer than this are one entry. */
+const REPEAT_KM = { street: 0.6, locality: 1, other: 0.15 };
+/** Stretches of one name are one street when the gap between them is no more than this. */
+const GAP_IN_A_STREET_KM = 2;
+/** Whole colonies give a main road as their address. */
+const ARTERY = { lengthKm: 4, reachKm: 1.6 };
+/** A bus stop is named for what everyone around knows. */
+const STOP_NAMED_FOR_IT = { withinKm: 0.5, renown: 0.02 };
+const LEAST_ADDRESSES_OF_A_PIN_CODE = 5;
 
-function toEntry({ tags, lat, lon }: NamedFeature): SourceEntry[] {
-  const names = Object.entries(tags).flatMap(([tag, value]) => (NAME_TAG.test(tag) ? value.split(';') : []));
-  const name = (/[a-z]/i.test(tags.name ?? '') ? tags.name : tags['name:en']) ?? tags.name ?? names[0];
-  const kind = kindOf(tags);
-  if (!name || !kind) return [];
-  // "Fortis Hospital (Malviya Nagar)" and "Apex Hospital, Sector 8" are also known by their first part.
-  const shortened = names.flatMap((full) => /^(.{4,}?)\s*(\(|,| - )/.exec(full)?.[1] ?? []);
-  return [
-    { name: name.trim().slice(0, 150), kind, lat, lon, area: '', otherNames: [...names, ...shortened] },
-  ];
+/** Gives each stretch of a street the length of the whole. */
+function measureStreets(stretches: MapEntry[]): void {
+  const unjoined = new Set(stretches);
+  for (const first of unjoined) {
+    const street = new Set([first]);
+    for (const stretch of street) {
+      unjoined.delete(stretch);
+      for (const other of unjoined) {
+        if (distanceKm(stretch, other) - (stretch.lengthKm + other.lengthKm) / 2 < GAP_IN_A_STREET_KM) street.add(other);
+      }
+    }
+    const furthestFrom = (from: MapEntry) =>
+      [...street].reduce((a, b) => (distanceKm(from, b) > distanceKm(from, a) ? b : a));
+    const end = furthestFrom(first);
+    const otherEnd = furthestFrom(end);
+    const lengthKm = distanceKm(end, otherEnd) + (end.lengthKm + otherEnd.lengthKm) / 2;
+    for (const stretch of street) {
+      stretch.lengthKm = lengthKm;
+      if (lengthKm > ARTERY.lengthKm) stretch.reachKm = ARTERY.reachKm;
+    }
+  }
 }
 
 /** A street is mapped as many ways, and a hospital often as both a point and its grounds. */
-function withoutRepeats(entries: SourceEntry[]): SourceEntry[] {
+function withoutRepeats(entries: MapEntry[]): MapEntry[] {
   // Grouping by the square degree too keeps the work linear where every town has a Station Road.
-  const keyOf = ({ kind, name, lat, lon }: SourceEntry) =>
+  const keyOf = ({ kind, name, lat, lon }: MapEntry) =>
     `${kind} ${Math.floor(lat)} ${Math.floor(lon)} ${name.toLowerCase()}`;
   return [...groupBy(entries, keyOf).values()].flatMap((namesakes) => {
-    const kept: SourceEntry[] = [];
+    const { kind } = namesakes[0]!;
+    const repeatKm = kind === 'street' || kind === 'locality' ? REPEAT_KM[kind] : REPEAT_KM.other;
+    const kept: MapEntry[] = [];
     for (const entry of namesakes) {
-      const twin = kept.find((other) => distanceKm(other, entry) < (entry.kind === 'street' ? 2 : 0.15));
-      if (twin) twin.otherNames = [...new Set([...(twin.otherNames ?? []), ...(entry.otherNames ?? [])])];
-      else kept.push(entry);
+      const twin = kept.find((other) => distanceKm(other, entry) < repeatKm);
+      if (!twin) {
+        kept.push({ ...entry });
+        continue;
+      }
+      const endToEnd = distanceKm(twin, entry) + (twin.lengthKm + entry.lengthKm) / 2;
+      twin.otherNames = [...new Set([...twin.otherNames, ...entry.otherNames])];
+      twin.renown = Math.max(twin.renown, entry.renown);
+      twin.reachKm = Math.max(twin.reachKm, entry.reachKm);
+      twin.lengthKm = Math.max(twin.lengthKm, entry.lengthKm, endToEnd);
     }
+    if (kind === 'street') measureStreets(kept);
     return kept;
   });
 }
 
+function withRenownOfStops(entries: MapEntry[]): MapEntry[] {
+  const stops = groupBy(entries.filter(({ kind }) => kind === 'bus_stop'), ({ name }) => looseKey(name));
+  const hasStop = (entry: MapEntry) =>
+    entry.otherNames.some((name) =>
+      stops.get(looseKey(name))?.some((stop) => distanceKm(stop, entry) < STOP_NAMED_FOR_IT.withinKm),
+    );
+  return entries.map((entry) =>
+    entry.kind !== 'bus_stop' && hasStop(entry) ? { ...entry, renown: entry.renown + STOP_NAMED_FOR_IT.renown } : entry,
+  );
+}
+
+function locatePinCodes(features: readonly NamedFeature[]): Map<number, Point> {
+  return new Map(
+    [...groupBy(features, ({ tags }) => Number(tags['addr:postcode']))]
+      .filter(([pin, addresses]) => pin && addresses.length >= LEAST_ADDRESSES_OF_A_PIN_CODE)
+      .map(([pin, addresses]) => [pin, middleOf(addresses)]),
+  );
+}
+
+/** Nobody says that they are in "Block C", nor in a colony that one address alone speaks of. */
+function namesPositions({ kind, name, renown }: MapEntry): boolean {
+  return kind === 'locality' && renown >= 0 && !/^(block \w|\w block)$/i.test(name);
+}
+
 export function buildMapPlaces(features: readonly NamedFeature[]): MapPlaces {
-  const entries = features.flatMap(toEntry);
-  const treeOf = (...kinds: Kind[]) => buildPointTree(entries.filter(({ kind }) => kinds.includes(kind)));
+  const mapped = features.flatMap(toEntry);
+  const entries = withSpokenAreas(withRenownOfStops(withoutRepeats(mapped)), features);
+  const treeOf = (...kinds: Kind[]) => buildPointTree(mapped.filter(({ kind }) => kinds.includes(kind)));
   return {
-    gazetteer: buildGazetteer(withoutRepeats(entries)),
-    landmarks: treeOf('hospital', 'landmark'),
+    gazetteer: buildGazetteer(entries),
+    landmarks: treeOf('hospital', 'landmark', 'bus_stop'),
     hospitals: buildPointTree(withoutRepeats(emergencyHospitals(features))),
     shops: treeOf('shop'),
     streets: treeOf('street'),
-    localities: treeOf('locality'),
+    localities: buildPointTree(entries.filter(namesPositions)),
     towns: treeOf('city', 'town'),
+    pinCodes: locatePinCodes(features),
   };
 }

@@ -5,8 +5,6 @@ import { indexMap, loadBundledPlaces } from './placeIndex';
 
 type MapSource = Pick<Maps, 'current' | 'onChange'>;
 
-const DEFAULT_LIMIT = 8;
-
 async function openFinder(maps: MapSource): Promise<Finder> {
   const current = maps.current();
   const map = current ? indexMap(current) : buildMapPlaces([]);
@@ -30,8 +28,7 @@ export async function openPlaces(maps: MapSource): Promise<Places> {
   maps.onChange(() => void reopen());
   void reopen();
   return {
-    search: async (text, { near = null, limit = DEFAULT_LIMIT } = {}) =>
-      (await finder()).search(text, near, limit),
+    search: async (text, options) => (await finder()).search(text, options),
     findCity: async (name) => (await finder()).findCity(name),
     describe: async (point) => (await finder()).describe(point),
     locality: async (point) => (await finder()).locality(point),

@@ -4,12 +4,14 @@ import { packText, textAt, type PackedText } from './packedText';
 
 export interface NamedPoint extends Point {
   name: string;
+  reachKm?: number;
 }
 
 /** Named points to look up by position. Like a gazetteer, it is plain data that can be stored. */
 export interface PointTree {
   names: PackedText;
   positions: Float64Array;
+  reaches: Float32Array;
   tree: ArrayBufferLike | null;
 }
 
@@ -20,6 +22,7 @@ export function buildPointTree(points: readonly NamedPoint[]): PointTree {
   return {
     names: packText(points.map(({ name }) => name)),
     positions: Float64Array.from(points.flatMap(({ lat, lon }) => [lat, lon])),
+    reaches: Float32Array.from(points, ({ reachKm = 0 }) => reachKm),
     tree: tree?.data ?? null,
   };
 }
@@ -33,14 +36,16 @@ const SHORTLIST = 3;
 export function neighboursIn({
   names,
   positions,
+  reaches,
   tree,
-}: PointTree): (point: Point, count: number) => NamedPoint[] {
+}: PointTree): (point: Point, count: number) => Required<NamedPoint>[] {
   const index = tree && Flatbush.from(tree);
   return ({ lat, lon }, count) =>
     (index?.neighbors(lon, lat, count) ?? []).map((at) => ({
       name: textAt(names, at),
       lat: positions[2 * at]!,
       lon: positions[2 * at + 1]!,
+      reachKm: reaches[at]!,
     }));
 }
 

@@ -1,67 +1,99 @@
-import { distanceKm, type Point } from '@ambufleet/core/geo';
-import { areaKey } from './bundledPlaces';
-import { byScore, rescored, type Hit } from './nameSearch';
-import { plainWords } from './words';
+import { distanceKm } from '@ambufleet/core/geo';
+import { liesIn, overlap } from './agreement';
+import { isLargeTown, isTown } from './kinds';
+import { FIT } from './mentions';
+import { nearness, OWN_AREA_KM } from './nearness';
+import { byScore, type Hit } from './ranking';
+import { looseKey } from './words';
 
 const FIRST_SCREENFUL = 5;
+const MOST_WEIGHED = 80;
 const MOST_STRETCHES_OF_A_STREET = 3;
 /** A result this much weaker than the best is noise. */
-const WEAKEST = 0.42;
-/** Namesakes nearer than this are one place. */
-const SAME_PLACE_KM = { towns: 12, ofOneKind: 0.25, bundled: 4 };
+const WEAKEST = 0.55;
+/** Namesakes nearer than this are one place. The bundled positions are rough. */
+const SAME_PLACE_KM = { towns: 12, bundled: 15, stretches: 2, busStop: 1, ofOneKind: 0.25 };
 /** For a far-off namesake of a better hit: `exact` for each such hit, up to two. */
 const REPEAT_PENALTY = { exact: 0.06, guessed: 0.2 };
+/** Two results are rivals when their scores are this close and they lie this far apart. */
+const RIVALS = { withinScore: 0.05, beyondKm: 2, alongAStreetKm: 5 };
+/** The margin for a result that explains words which the best one cannot: the text then points two ways. */
+const DISCORD_WITHIN_SCORE = 0.15;
 
-function isTown({ kind }: Hit): boolean {
-  return kind === 'city' || kind === 'district_seat' || kind === 'town';
-}
-
-/** Whether two hits of one name are one place. A post office has only its PIN code's position. */
+/** Whether two hits of one name are one place. */
 function coincide(kept: Hit, hit: Hit): boolean {
-  const km = distanceKm(kept, hit);
-  if (isTown(kept) && isTown(hit)) return km < SAME_PLACE_KM.towns;
-  return kept.isBundled === hit.isBundled && kept.kind === hit.kind
-    ? km < SAME_PLACE_KM.ofOneKind
-    : hit.isBundled && km < SAME_PLACE_KM.bundled;
+  const [a, b] = [kept.place, hit.place];
+  const km = distanceKm(a, b);
+  if (isTown(a) && isTown(b)) return km < SAME_PLACE_KM.towns;
+  if (b.kind === 'post_office') return a.name === b.name && km < (a.kind === b.kind ? SAME_PLACE_KM.ofOneKind : b.reachKm);
+  if (b.kind === 'bus_stop') return km < SAME_PLACE_KM.busStop;
+  if (a.kind === 'street' && b.kind === 'street') return km < Math.max(SAME_PLACE_KM.stretches, Math.min(RIVALS.alongAStreetKm, a.lengthKm / MOST_STRETCHES_OF_A_STREET));
+  return hit.source !== 'own' && (a.kind === b.kind || kept.source === 'own') && km < SAME_PLACE_KM.ofOneKind;
 }
-
-const FAR_KM = 100;
 
 /** Five far-off villages of one name help less than five names, above all when that name is only a guess. */
-function withVariety(hits: readonly Hit[], near: Point | null): Hit[] {
+function withVariety(hits: readonly Hit[]): Hit[] {
   const seen = new Map<string, number>();
   return hits
     .map((hit) => {
-      const earlier = seen.get(hit.name) ?? 0;
-      seen.set(hit.name, earlier + 1);
-      if (earlier === 0 || (near && distanceKm(hit, near) < FAR_KM)) return hit;
-      return rescored(
-        hit,
-        -(hit.fit === 1 ? REPEAT_PENALTY.exact * Math.min(earlier, 2) : REPEAT_PENALTY.guessed),
-      );
+      const earlier = seen.get(hit.place.name) ?? 0;
+      seen.set(hit.place.name, earlier + 1);
+      if (earlier === 0 || hit.km < OWN_AREA_KM.none || hit.backers.length > 0) return { hit, score: hit.score };
+      const penalty = hit.fit === 1 ? REPEAT_PENALTY.exact * Math.min(earlier, 2) : REPEAT_PENALTY.guessed;
+      return { hit, score: hit.score - penalty };
     })
-    .sort(byScore);
+    .sort(byScore)
+    .map(({ hit }) => hit);
 }
 
-/** The best hits, without repeats. */
-export function shortlist(ranked: readonly Hit[], near: Point | null, limit: number): Hit[] {
-  const hits = withVariety(ranked, near);
-  const kept: Hit[] = [];
-  const namesakes = new Map<string, Hit[]>();
-  for (const hit of hits) {
-    if (kept.length === limit || hit.score < hits[0]!.score - WEAKEST) break;
-    const key = areaKey(plainWords(hit.name));
-    const earlier = namesakes.get(key) ?? [];
-    const stretches = earlier.filter(({ kind }) => kind === 'street').length;
-    if (hit.kind === 'street' && stretches === MOST_STRETCHES_OF_A_STREET) continue;
-    if (earlier.some((other) => coincide(other, hit))) continue;
-    namesakes.set(key, [...earlier, hit]);
-    kept.push(hit);
+/** The hits worth showing, best first, each place once. */
+export function withoutRepeats(ranked: readonly Hit[]): Hit[] {
+  const hits = withVariety(ranked)
+    .filter(({ score, contradiction }) => score + contradiction >= ranked[0]!.score - WEAKEST)
+    .slice(0, MOST_WEIGHED)
+    .map((hit) => ({ hit, key: looseKey(hit.place.name) }));
+  const kept: typeof hits = [];
+  for (const { hit, key } of hits) {
+    const namesakes = (among: typeof hits) => among.filter((other) => other.key === key).map((other) => other.hit);
+    const isOnTheMap = ({ source, place }: Hit) => source === 'map' && place.kind !== 'shop' && distanceKm(place, hit.place) < SAME_PLACE_KM.bundled;
+    if (hit.source === 'bundled' && !isLargeTown(hit.place) && namesakes(hits).some(isOnTheMap)) continue;
+    const earlier = namesakes(kept);
+    const stretches = earlier.filter(({ place }) => place.kind === 'street').length;
+    if (hit.place.kind === 'street' && stretches === MOST_STRETCHES_OF_A_STREET) continue;
+    if (!earlier.some((other) => coincide(other, hit))) kept.push({ hit, key });
   }
-  // However far away, the name most like what was typed is never buried under nearer, poorer ones.
-  const truest = hits.reduce<Hit | null>((best, hit) => (hit.fit > (best?.fit ?? 0) ? hit : best), null);
-  const shown = kept.slice(0, FIRST_SCREENFUL);
-  if (!truest || limit < FIRST_SCREENFUL || shown.some(({ fit }) => fit >= truest.fit)) return kept;
-  const others = kept.filter((hit) => hit !== truest);
-  return others.toSpliced(FIRST_SCREENFUL - 1, 0, truest).slice(0, limit);
+  return kept.map(({ hit }) => hit);
+}
+
+/** However far away, the name most like the whole text is never buried under nearer, poorer ones. */
+export function shortlist(hits: readonly Hit[], words: number, limit: number): Hit[] {
+  const fitOf = (hit?: Hit) => (hit && hit.to - hit.from === words ? hit.fit : 0);
+  const truest = hits.reduce<Hit | undefined>((best, hit) => (fitOf(hit) > fitOf(best) ? hit : best), undefined);
+  if (!truest || hits.indexOf(truest) < FIRST_SCREENFUL) return hits.slice(0, limit);
+  return hits.filter((hit) => hit !== truest).toSpliced(FIRST_SCREENFUL - 1, 0, truest).slice(0, limit);
+}
+
+/** Within the operator's area, being nearer says little about which namesake a caller means. */
+function merit({ score, km }: Hit): number {
+  return score - Math.max(0, nearness(km) - nearness(OWN_AREA_KM.whole));
+}
+
+/** The best hit and the far-apart ones that answer the text about as well. Empty when it stands alone. */
+export function rivalsAmong([best, ...others]: readonly Hit[]): Hit[] {
+  if (!best) return [];
+  const explained = [best, ...best.backers.filter(({ place }) => liesIn(best.place, place))];
+  const rivals = others.filter((hit) => {
+    const [a, b] = [best.place, hit.place];
+    const isOneStreet = a.kind === 'street' && b.kind === 'street' && distanceKm(a, b) <= a.lengthKm + b.lengthKm;
+    if (distanceKm(a, b) < (isOneStreet ? RIVALS.alongAStreetKm : RIVALS.beyondKm) || liesIn(a, b)) return false;
+    const isDiscord = hit.isWhole && hit.fit >= FIT.sure && !explained.some((span) => overlap(span, hit));
+    if (!isDiscord) {
+      const isOutrankedByMap = b.kind === 'post_office' && best.source !== 'bundled' && best.fit >= hit.fit;
+      return !isOutrankedByMap && merit(hit) > merit(best) - RIVALS.withinScore;
+    }
+    // A name that only one place has may be right, and the locality given with it wrong.
+    const isUnique = !others.some((other) => other !== hit && overlap(other, hit) && other.fit >= hit.fit && other.km < OWN_AREA_KM.none);
+    return merit(hit) + (isUnique ? hit.contradiction : 0) > merit(best) - DISCORD_WITHIN_SCORE;
+  });
+  return rivals.length > 0 ? [best, ...rivals] : [];
 }

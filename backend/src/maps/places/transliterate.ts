@@ -23,6 +23,16 @@ const VIRAMA = 0x4d;
 /** Stands for the "a" that a bare consonant carries, until we know whether it is spoken. */
 const INHERENT = 'A';
 
+/** Odia, and the southern scripts after it. */
+const FIRST_TO_SPEAK_EVERY_A = 0xb00;
+const LAST_SILENT_A = /^(.*[aeiouA]n?[^aeiouA]h{0,2})A(?=[^aeiouA]h{0,2}[aeiouA])/;
+
+/** The north drops it between two spoken syllables: Jagatpura, not Jagatapura. */
+function withoutSilentA(latin: string): string {
+  const shorter = latin.replace(LAST_SILENT_A, '$1');
+  return shorter === latin ? latin : withoutSilentA(shorter);
+}
+
 function spell(word: string): string {
   let latin = '';
   for (const letter of word) {
@@ -32,7 +42,8 @@ function spell(word: string): string {
     else if (CONSONANTS.has(place)) latin += CONSONANTS.get(place) + INHERENT;
     else latin += OTHER_LETTERS.get(place) ?? '';
   }
-  return latin.replace(/A$/, '').toLowerCase();
+  const spoken = latin.replace(/A$/, '').replace(/n(?=[pb])/g, 'm');
+  return (word.charCodeAt(0) < FIRST_TO_SPEAK_EVERY_A ? withoutSilentA(spoken) : spoken).toLowerCase();
 }
 
 /** Rough Latin spelling of Indian scripts: near enough for a forgiving search to meet the English name. */

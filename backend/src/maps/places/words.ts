@@ -1,44 +1,11 @@
 import { transliterate } from './transliterate';
-
-/** Each line is one word, then the other ways of writing or saying it. */
-const SAME_WORDS = [
-  'road rd marg salai rod sarani',
-  'hospital hosp hospitals hsptl hspl aspatal aspataal chikitsalaya chikitsalay',
-  'nagar ngr',
-  'colony col clny koloni',
-  'station stn steshan',
-  'railway rly relve',
-  'junction jn jct',
-  'market mkt',
-  'sector sec sect',
-  'extension ext extn',
-  'apartment apt apts apartments',
-  'temple mandir koil kovil',
-  'mosque masjid',
-  'government govt',
-  'doctor dr',
-  'st street saint',
-  'shri sri shree sree',
-  'centre center',
-  'college clg',
-  'university univ',
-  'cantonment cantt',
-  'circle cir',
-  'stand stop',
-];
-
-const standardWords = new Map(
-  SAME_WORDS.flatMap((line) => {
-    const [standard = '', ...others] = line.split(' ');
-    return others.map((other) => [other, standard] as const);
-  }),
-);
+import { AREA_WORDS, CROSSING_WORDS, JOINED_WORDS, KIND_WORDS, NUMBERED_WORDS, PARTICLES, SAME_WORDS, STREET_WORDS } from './vocabulary';
 
 export function withoutAccents(text: string): string {
   return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
 }
 
-/** Lower-case words in Latin letters. "S.M.S." is one word, and "Sector14" two. */
+/** Lower-case words in Latin letters. "S.M.S." is one word, "Sector14" two, and "4th" is 4. */
 export function plainWords(text: string): string[] {
   const latin = /^[ -~]*$/.test(text)
     ? text
@@ -46,6 +13,7 @@ export function plainWords(text: string): string[] {
   const pieces = latin
     .toLowerCase()
     .replace(/['’`]/g, '')
+    .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
     .replaceAll('&', ' and ')
     .match(/[\p{L}\p{M}]+|\d+/gu);
   const words: string[] = [];
@@ -64,9 +32,9 @@ const SOUNDS: Record<string, string> = {
   ...{ w: 'v', ph: 'f', z: 'j', q: 'k', x: 'ks', c: 'k', ch: 'c', chh: 'c' },
 };
 
-/** One spelling for the many ways that an Indian name is put into Latin letters. */
-export function soundOf(word: string): string {
-  return (standardWords.get(word) ?? word)
+function spokenAs(word: string): string {
+  return word
+    .replace(/c(?=[eiy])/g, 's')
     .replace(
       /ee|oo|[ao]u|ow(?![aeiou])|ph|chh?|[bdgjkst]h|[ywzqxc]/g,
       (letters) => SOUNDS[letters] ?? letters.charAt(0),
@@ -74,17 +42,62 @@ export function soundOf(word: string): string {
     .replace(/([a-z])\1+/g, '$1');
 }
 
-const commonSounds = new Set(
-  `road hospital nagar colony station market sector extension apartment temple st centre college university
-   school clinic park circle chowk bazar vihar gate main cross layout lane block phase medical nursing home
-   stand and of the new`
-    .split(/\s+/)
-    .map(soundOf),
+/** A shorter word stands for another only as it is spelt: "col" is a colony, but "Kol" is not. */
+const SHORTEST_BY_SOUND = 5;
+
+const standardSounds = new Map(
+  SAME_WORDS.split('\n').flatMap((line) => {
+    const [standard = '', ...others] = plainWords(line);
+    const sounds = others.map(spokenAs).filter((sound) => sound.length >= SHORTEST_BY_SOUND);
+    return [...others, ...sounds].map((other) => [other, spokenAs(standard)] as const);
+  }),
 );
 
+/** One spelling for the many ways that an Indian name is put into Latin letters. */
+export function soundOf(word: string): string {
+  const sound = spokenAs(word);
+  return standardSounds.get(word) ?? standardSounds.get(sound) ?? sound;
+}
+
+function soundsLike(...lists: string[]): (sound: string | undefined) => boolean {
+  const sounds = new Set<string | undefined>(lists.flatMap(plainWords).map(soundOf));
+  return (sound) => sounds.has(sound);
+}
+
+export const isNumbered = soundsLike(NUMBERED_WORDS);
+export const isAreaWord = soundsLike(AREA_WORDS);
+export const isStreetWord = soundsLike(STREET_WORDS);
+export const isCrossingWord = soundsLike(CROSSING_WORDS);
 /** A word that says what kind of place it is, not which one. */
-export function isCommon(sound: string): boolean {
-  return commonSounds.has(sound);
+export const isCommon = soundsLike(NUMBERED_WORDS, AREA_WORDS, STREET_WORDS, CROSSING_WORDS, KIND_WORDS);
+
+export function isNumber(word: string): boolean {
+  return word < ':';
+}
+
+const particles = new Set([...plainWords(PARTICLES), ...plainWords(PARTICLES).map(spokenAs)]);
+
+export function isParticle(word: string): boolean {
+  return particles.has(word);
+}
+
+const joinedWords = new Map(
+  Object.entries(JOINED_WORDS).map(([pair, word]) => [plainWords(pair).map(soundOf).join(' '), word]),
+);
+
+/** The one word that two sounds are said for, if there is one. */
+export function joinedWord(first: string, second: string): string | undefined {
+  return joinedWords.get(`${first} ${second}`);
+}
+
+/** The same for every spelling of a name. */
+export function nameKey(words: string[]): string {
+  return words.map(soundOf).join('');
+}
+
+/** Looser still, for names known to lie together: Mansarovar, Manasarovar and Mansarover. */
+export function looseKey(name: string): string {
+  return nameKey(plainWords(name)).replace(/(?<=.)[ae](?=.)/g, '');
 }
 
 /** A name or a query, ready to compare. */

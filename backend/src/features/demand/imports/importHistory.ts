@@ -8,7 +8,7 @@ import type { Commit, Context } from '../../../http/host';
 import { found, Refusal } from '../../../http/refusals';
 import { keyedHash } from '../../../keyedHash';
 import { recordAudit } from '../../audit/record';
-import { readOrganisation } from '../../organisation/organisation';
+import { openPlaceSearch } from '../../places/placeSearch';
 import type { Histories } from '../history/histories';
 import { localityName } from '../names';
 import { findPlaces } from './findPlaces';
@@ -84,12 +84,12 @@ export async function importHistory(
   upload: Upload,
 ): Promise<ImportReport> {
   const { orgId, bytes, query, report } = upload;
-  const { places, secret, clock, db } = context;
-  const { centre } = await readOrganisation(db, orgId);
+  const { places, secret, clock } = context;
+  const search = await openPlaceSearch(context, { orgId });
   const salt = parseInt(keyedHash(secret, 'history', orgId).slice(0, 8), 16);
   const history = await readUpload(
     { bytes, salt, now: clock.now(), dateOrder: query.dateOrder },
-    (names) => findPlaces(places, names, centre, (share) => report('placing', share)),
+    (names) => findPlaces(search, names, (share) => report('placing', share)),
     report,
   );
   const { rows, blocks, sample, notes, ...findings } = history;
@@ -113,7 +113,7 @@ export async function importHistory(
         area: await localityName(places, { lat, lon }),
       })),
     ),
-    notes: looksSwapped(sample, centre)
+    notes: looksSwapped(sample, search.home)
       ? [...notes, 'Latitude and longitude look swapped: the other way round, these rows lie near your city.']
       : notes,
   };

@@ -1,0 +1,148 @@
+import { weightOf } from './similarity';
+import { CHAT, POSITIONS_AFTER, POSITIONS_BEFORE } from './vocabulary';
+import { isCommon, isNumber, isNumbered, isParticle, joinedWord, plainWords, soundOf } from './words';
+
+interface Piece {
+  word: string;
+  sound: string;
+  /** Where it is in the text. */
+  start: number;
+  end: number;
+}
+
+export interface Token extends Piece {
+  /** A `label` is the 5 of Sector 5. Any other number or lone letter is taken for a `house`'s. */
+  role: 'name' | 'kind' | 'label' | 'house';
+  weight: number;
+  clause: Clause;
+}
+
+/** Tokens `from` up to `to`. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+/** What stands between two commas, or words that do a comma's work. */
+export interface Clause extends Span {
+  /** Given as "behind …" or "… ke paas": something near the place, not the place. */
+  isBeside: boolean;
+}
+
+export interface Address {
+  text: string;
+  tokens: Token[];
+  clauses: Clause[];
+  /** Small talk, which is no use to a driver either. */
+  chat: Piece[];
+}
+
+const MOST_TOKENS = 24;
+const LONGEST_WORD = 40;
+const LONGEST_POSITION = 3;
+/** Initials with their stops, a number with its "th", or a word. */
+const PIECE = /(?<![\p{L}\d'’])[a-z](?:[. ]{1,2}[a-z](?![\p{L}'’]|-?\d))+|\d+(?:(?:st|nd|rd|th)\b)?|[\p{L}\p{M}'’`]+/giu;
+const CLAUSE_BREAK = /[,;:|\n()।]|\s-\s/;
+/** No map has these. */
+const WITHIN_A_BUILDING = new RegExp(
+  [
+    String.raw`(?:plot|flat|house|door|shop|room|bed|ward|platform|pillar|makaa?n|dukaa?n|प्लॉट|फ्लैट|मकान|दुकान|[hp](?=[. ]*no))[. -]*(?:(?:no|number|नंबर|नं)[.: -]*)?[a-z]?-?\d[\w/-]*`,
+    String.raw`(?<=gate )(?:(?:no|number)[. -]*)?\d+`,
+    String.raw`(?:\d+(?:st|nd|rd|th)|(?:lower |upper )?ground|first|second|third|top) floor|(?:level|floor) \d+`,
+    String.raw`(?<!of )india\W*$`,
+  ]
+    .map((pattern) => String.raw`(?<![\p{L}\d])(?:${pattern})`)
+    .join('|'),
+  'giu',
+);
+
+function saidAs(list: string): Set<string> {
+  return new Set(list.split(',').map((words) => plainWords(words).map(soundOf).join(' ')));
+}
+const [positionsBefore, positionsAfter] = [saidAs(POSITIONS_BEFORE), saidAs(POSITIONS_AFTER)];
+const chatWords = new Set(plainWords(CHAT));
+
+function piecesOf(text: string): Piece[] {
+  const pieces: Piece[] = [];
+  for (const { 0: written, index: start } of text.matchAll(PIECE)) {
+    const word = plainWords(written.slice(0, LONGEST_WORD)).join('');
+    if (!word) continue;
+    const piece = { word, sound: soundOf(word), start, end: start + written.length };
+    const last = pieces.at(-1);
+    const joined = last && joinedWord(last.sound, piece.sound);
+    if (joined) Object.assign(last, { word: joined, sound: soundOf(joined), end: piece.end });
+    else pieces.push(piece);
+  }
+  return pieces;
+}
+
+/** How many of the first pieces say "near", "in front of" or the like. */
+function positionLength(pieces: Piece[]): number {
+  const sounds = pieces.map(({ sound }) => sound);
+  return sounds.findLastIndex((_, at) => positionsBefore.has(sounds.slice(0, at + 1).join(' '))) + 1;
+}
+
+function roleOf(clause: Piece[], at: number): Token['role'] {
+  const isMark = (piece?: Piece) => piece !== undefined && (isNumber(piece.sound) || piece.word.length === 1);
+  if (!isMark(clause[at])) return isCommon(clause[at]!.sound) ? 'kind' : 'name';
+  const labelsNext = isNumbered(clause[at + 1]?.sound) && !isMark(clause[at + 2]);
+  return labelsNext || isNumbered(clause[at - 1]?.sound) ? 'label' : 'house';
+}
+
+/** Splits a text into the words that may name a place, without floors, position words and small talk. */
+export function readAddress(text: string): Address {
+  const masked = text.replace(WITHIN_A_BUILDING, (written) => ','.repeat(written.length));
+  const pieces = piecesOf(masked);
+  const address: Address = { text, tokens: [], clauses: [], chat: [] };
+  let open: Piece[] = [];
+  let isBeside = false;
+
+  function endClause(): void {
+    const kept = open.slice(0, MOST_TOKENS - address.tokens.length);
+    open = [];
+    if (kept.length === 0) return;
+    const clause = { from: address.tokens.length, to: address.tokens.length + kept.length, isBeside };
+    address.clauses.push(clause);
+    address.tokens.push(
+      ...kept.map((piece, at) => ({ ...piece, clause, role: roleOf(kept, at), weight: weightOf(piece.sound) })),
+    );
+    isBeside = false;
+  }
+
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at]!;
+    if (CLAUSE_BREAK.test(masked.slice(pieces[at - 1]?.end ?? 0, piece.start))) endClause();
+    const before = positionLength(pieces.slice(at, at + LONGEST_POSITION));
+    if (before > 0) {
+      endClause();
+      isBeside = true;
+      at += before - 1;
+    } else if (at > 0 && positionsAfter.has(piece.sound)) {
+      endClause();
+      const landmark = address.clauses.at(-1);
+      if (landmark) landmark.isBeside = true;
+    } else if (chatWords.has(piece.word)) {
+      endClause();
+      address.chat.push(piece);
+    } else if (!isParticle(piece.word)) open.push(piece);
+  }
+  endClause();
+  return address;
+}
+
+/** The text without the tokens that a result accounts for. "Behind the fort" stays whole: it is a direction. */
+export function leftoverOf({ text, tokens, chat }: Address, understood: readonly Span[]): string | null {
+  const isUnderstood = (at: number) => understood.some(({ from, to }) => at >= from && at < to);
+  const isCut = (at: number) => isUnderstood(at) && !tokens[at]!.clause.isBeside;
+  const letters = text.split('');
+  tokens.forEach(({ start, end, clause }, at) => {
+    if (isCut(at)) letters.fill('\n', at > clause.from && isCut(at - 1) ? tokens[at - 1]!.end : start, end);
+  });
+  const idle = new Set([...chat.map(({ word }) => word), 'india']);
+  const kept = letters
+    .join('')
+    .split(/[,;|\n]/)
+    .map((part) => part.replace(/^[\s.:)-]+|[\s:(-]+$/g, ''))
+    .filter((part) => plainWords(part).some((word) => !idle.has(word) && !isParticle(word)));
+  return kept.join(', ') || null;
+}

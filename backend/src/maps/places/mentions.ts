@@ -1,0 +1,170 @@
+import type { Address, Span, Token } from './address';
+import { initialisms } from './aliases';
+import { entryAt, nameFiling, pointAt, readKey, SHORTEST_MISTYPED_WORD, standingAt, wordFiling, type Entry, type Gazetteer, type Key } from './gazetteer';
+import { likeliestKeys } from './gramIndex';
+import { KINDS } from './kinds';
+import { kmAway, MOST_NEARNESS, nearness, type Outlook } from './nearness';
+import { textAt } from './packedText';
+import { similarity, type Likeness } from './similarity';
+import { keysFiledUnder } from './typoIndex';
+import { countTypos } from './typos';
+import { plainWords, spellingOf, type Spelling } from './words';
+
+export type Source = 'own' | 'map' | 'bundled' | 'regions';
+
+/** A place that some of the typed words may name. */
+export interface Mention extends Span, Likeness {
+  place: Entry;
+  source: Source;
+  /** In its source's gazetteer. */
+  index: number;
+  km: number;
+}
+
+/** `close` is the name give or take a typo, and `spelling` the name in another spelling. */
+export const FIT = { least: 0.55, fair: 0.72, good: 0.8, close: 0.86, sure: 0.9, spelling: 0.96 };
+const INITIALS_DISCOUNT = { withWords: 0.96, alone: 0.88, speltOut: 0.88 };
+const GRAM_CANDIDATES = 32;
+const MOST_WORDS = { inAName: 12, inAPart: 5 };
+/** On a whole state's map, "Ram" is in thousands of names. The nearest of them are read. */
+const MOST_NAMES_WITH_A_WORD = 250;
+const SHORTEST_INSIDE_A_WORD = 3;
+
+function spellingIn(tokens: Token[], { from, to }: Span): Spelling {
+  const part = tokens.slice(from, to);
+  return { words: part.map(({ word }) => word), sounds: part.map(({ sound }) => sound) };
+}
+
+function likenessTo(typed: Spelling, name: Key): Likeness {
+  if (!name.isInitials) return similarity(typed, name);
+  // Initials have no letters to spare for a typo.
+  if (!typed.words.includes(name.words[0]!)) return { fit: 0, isWhole: false };
+  const { fit, isWhole } = similarity(typed, name);
+  return typed.words.length > 1
+    ? { fit: fit * INITIALS_DISCOUNT.withWords, isWhole }
+    : { fit: fit * INITIALS_DISCOUNT.alone, isWhole: false };
+}
+
+function isIn({ sounds }: Key, { sound, role }: Token): boolean {
+  if (role === 'house') return false;
+  if (sounds.includes(sound)) return true;
+  if (sound.length >= SHORTEST_INSIDE_A_WORD && sounds.join('').includes(sound)) return true;
+  return sound.length >= SHORTEST_MISTYPED_WORD && sounds.some((other) => countTypos(sound, other, 1) <= 1);
+}
+
+/** The stretches of an address whose words are all in a name: within a clause, or over whole clauses. */
+function stretchesIn(name: Key, { tokens, clauses }: Address): Span[] {
+  const stretches: Span[] = [];
+  let wholeFrom = 0;
+  for (const clause of clauses) {
+    let from = clause.from;
+    for (let at = from; at < clause.to; at++) {
+      if (isIn(name, tokens[at]!)) continue;
+      if (at > from) stretches.push({ from, to: at });
+      [from, wholeFrom] = [at + 1, clause.to];
+    }
+    if (clause.to > from) stretches.push({ from, to: clause.to });
+    if (wholeFrom < clause.from) stretches.push({ from: wholeFrom, to: clause.to });
+  }
+  return stretches.filter(({ from, to }) => tokens.slice(from, to).some(({ role }) => role === 'name'));
+}
+
+/** Every run of words that could be a name by itself. */
+function partsOf({ tokens, clauses }: Address): Span[] {
+  const parts: Span[] = [];
+  for (const clause of clauses) {
+    for (let from = clause.from; from < clause.to; from++) {
+      for (let to = from + 1; to <= Math.min(clause.to, from + MOST_WORDS.inAPart); to++) {
+        const roles = tokens.slice(from, to).map(({ role }) => role);
+        const isClause = from === clause.from && to === clause.to;
+        if (roles.includes('name') || (roles.includes('kind') && (isClause || roles.length > 1))) parts.push({ from, to });
+      }
+    }
+  }
+  return parts;
+}
+
+/** Every place of one gazetteer that the address may name, whole or in any part of it. */
+export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Address, outlook: Outlook): Mention[] {
+  const { keys, keyEntries, byGrams, byName, byWord } = gazetteer;
+  const { tokens, clauses } = address;
+  const whole = { from: 0, to: tokens.length };
+  const mentions = new Map<string, Mention>();
+  // Namesakes, and the stretches of a street, share their keys' text.
+  const compared = new Map<string, Likeness>();
+  const kmTo = (key: number) => kmAway(outlook, pointAt(gazetteer, keyEntries[key]!));
+
+  function compare(key: number, { from, to }: Span, typed: Spelling, discount = 1): void {
+    const name = textAt(keys, key);
+    const pair = `${typed.words.join(' ')}=${name}`;
+    const likeness = compared.get(pair) ?? likenessTo(typed, readKey(name));
+    compared.set(pair, likeness);
+    const fit = likeness.fit * discount;
+    // Only part of a text has less to go by, so it must fit better.
+    if (fit < (to - from === tokens.length ? FIT.least : FIT.fair)) return;
+    const index = keyEntries[key]!;
+    const id = `${index} ${from} ${to}`;
+    if (fit <= (mentions.get(id)?.fit ?? 0)) return;
+    const place = entryAt(gazetteer, index);
+    mentions.set(id, { place, source, index, from, to, fit, isWhole: likeness.isWhole, km: kmTo(key) });
+  }
+
+  function byWholeName(span: Span, typed: Spelling): void {
+    for (const key of keysFiledUnder(byName, nameFiling(typed))) compare(key, span, typed);
+  }
+
+  function byLikeness(span: Span, typed: Spelling): void {
+    if (typed.words.length === 0 || typed.words.length > MOST_WORDS.inAName) return;
+    byWholeName(span, typed);
+    const likeliest = likeliestKeys(byGrams, typed.sounds, {
+      count: GRAM_CANDIDATES,
+      bonusOf: (key) => nearness(kmTo(key)) + standingAt(gazetteer, keyEntries[key]!),
+      mostBonus: (outlook.near || outlook.home ? MOST_NEARNESS : 0) + KINDS.city.standing,
+    });
+    for (const key of likeliest) compare(key, span, typed);
+  }
+
+  function bySomeWords(): void {
+    const candidates = tokens.flatMap(({ sound, role }, at) => {
+      if (role !== 'name') return [];
+      const { forgiving, exact } = wordFiling([sound]);
+      const runOn = sound + (tokens[at + 1]?.sound ?? '');
+      return [...keysFiledUnder(byWord, { forgiving, exact: [...exact, runOn] })]
+        .map((key) => ({ key, km: kmTo(key) }))
+        .sort((a, b) => a.km - b.km)
+        .slice(0, MOST_NAMES_WITH_A_WORD)
+        .map(({ key }) => key);
+    });
+    for (const key of new Set(candidates)) {
+      for (const span of stretchesIn(readKey(textAt(keys, key)), address)) compare(key, span, spellingIn(tokens, span));
+    }
+  }
+
+  /** The map may know only the initials of what was spelt out. */
+  function byInitials(span: Span): void {
+    for (const words of initialisms(spellingIn(tokens, span).words)) {
+      if (words.length === 1 || words[0]!.length < SHORTEST_INSIDE_A_WORD) continue;
+      const short = spellingOf(words);
+      for (const key of keysFiledUnder(byName, nameFiling(short))) {
+        if (textAt(keys, key).startsWith(`${words[0]} `)) compare(key, span, short, INITIALS_DISCOUNT.speltOut);
+      }
+    }
+  }
+
+  for (const part of partsOf(address)) byWholeName(part, spellingIn(tokens, part));
+  if (source === 'regions') return [...mentions.values()].filter(({ fit }) => fit >= FIT.sure);
+
+  // A name may itself hold what looks like small talk or a house number.
+  const [asTyped, asRead] = [spellingOf(plainWords(address.text)), spellingIn(tokens, whole)];
+  if (clauses.length < 2 || source !== 'bundled') byLikeness(whole, asRead);
+  if (asTyped.words.join() !== asRead.words.join() || clauses.length > 1) {
+    (source === 'bundled' && tokens.length > MOST_WORDS.inAPart ? byWholeName : byLikeness)(whole, asTyped);
+  }
+  if (source !== 'bundled') {
+    bySomeWords();
+    clauses.forEach(byInitials);
+    // The last clause may be half typed.
+    if (clauses.length > 1) byLikeness(clauses.at(-1)!, spellingIn(tokens, clauses.at(-1)!));
+  }
+  return [...mentions.values()];
+}

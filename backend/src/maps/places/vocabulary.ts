@@ -1,0 +1,102 @@
+// What callers say, in English, Hinglish and Hindi. Spellings that sound alike need not be listed.
+
+/** Each line is one word, then the other ways of writing or saying it. */
+export const SAME_WORDS = `
+  road rd marg salai rod sarani sadak मार्ग सड़क
+  hospital hosp hospitals hsptl hspl aspatal haspatal chikitsalaya chikitsalay rugnalaya अस्पताल
+  dispensary davakhana डिस्पेंसरी
+  nagar ngr
+  colony col clny कॉलोनी
+  station stn tesan स्टेशन
+  railway rly रेलवे
+  junction jn jct जंक्शन
+  market mkt bazar
+  sector sec sect सेक्टर
+  phase फेज
+  number no num नंबर नं
+  extension ext extn vistar एक्सटेंशन
+  scheme yojana yojna स्कीम
+  apartment apt apts apartments
+  tower towers टावर
+  garden gardens udyan गार्डन
+  temple mandir koil kovil
+  mosque masjid
+  gurdwara gurudwara
+  church girjaghar चर्च
+  government govt sarkari rajkiya राजकीय
+  doctor dr
+  st street saint
+  centre center सेंटर
+  school vidyalaya स्कूल विद्यालय
+  college clg mahavidyalaya कॉलेज महाविद्यालय
+  university univ vishwavidyalaya यूनिवर्सिटी विश्वविद्यालय
+  cantonment cantt chhavni
+  circle cir chauraha chaurahe choraya chaurasta tiraha tirahe golchakkar roundabout सर्किल सर्कल
+  chowk चौक
+  chaupar chaupad
+  mod mode morh
+  flyover pulia puliya pul bridge overbridge setu फ्लाईओवर ब्रिज
+  phatak crossing क्रॉसिंग
+  bypass byepass बाईपास बायपास
+  gate darwaza darwaze dwar गेट
+  fort kila kile
+  police thana thane chowki पुलिस
+  stand stop adda adde स्टैंड स्टॉप
+  airport एयरपोर्ट
+  court kachahari kacheri adalat
+  cinema cinemas talkies theatre
+  lane gali
+  village gaon gram गांव
+  lake talab jheel
+  hotel होटल
+  ft feet foot फीट
+  2 ii
+  3 iii
+  4 iv`;
+
+/** Two words that are said for one. */
+export const JOINED_WORDS: Record<string, string> = {
+  'hawai adda': 'airport',
+  'hawai adde': 'airport',
+  'gol chakkar': 'circle',
+  'by pass': 'bypass',
+  'bye pass': 'bypass',
+  'fly over': 'flyover',
+  'police thana': 'police',
+  'police chowki': 'police',
+};
+
+/** The number or letter beside one of these is part of a name. Any other is a house's. */
+export const NUMBERED_WORDS = 'sector block phase pocket stage cross main scheme number ft';
+
+export const AREA_WORDS = `nagar colony vihar enclave puri pura puram kunj bagh basti mohalla layout extension
+  scheme village area`;
+
+export const STREET_WORDS = 'road st lane path bypass highway expressway';
+
+export const CROSSING_WORDS = 'circle chowk chaupar mod flyover phatak underpass';
+
+/** With the four lists above, the words that say what kind of place it is, not which one. */
+export const KIND_WORDS = `hospital clinic dispensary medical nursing home emergency casualty icu opd ward general
+  multispeciality research memorial station railway metro junction bus stand depot airport police post office court
+  market mandi mall plaza complex shopping commercial community centre shop store food hotel restaurant cinema bank
+  atm petrol pump apartment tower building residency society house bhawan hostel temple mosque gurdwara church
+  school college university government public park garden stadium fort lake gate entrance counter canteen flats parking industrial city
+  new old east west north south pvt ltd`;
+
+/** They tie a name together, and callers put them in or leave them out as they please. */
+export const PARTICLES = 'and of the ka ki ke ji wala wali wale';
+
+/** Said before a landmark. */
+export const POSITIONS_BEFORE = `near, nearby, near by, near to, nr, opp, opposite, opposite to, behind, beside,
+  next to, in front of, infront of, adjacent to, adjoining, close to, under, below, above, outside, inside`;
+
+/** Said after a landmark, with or without "ke". */
+export const POSITIONS_AFTER = `paas, samne, peeche, neeche, upar, aage, bagal, baju, bahar, andar, nazdeek, kareeb,
+  pehle, taraf, kone, kinare, पहले`;
+
+/** Pleas and small talk. These are matched by their letters, since many sound like a name. */
+export const CHAT = `at in on to from is please pls plz come send fast quickly urgent urgently patient ambulance
+  accident side dist distt district tehsil jaldi aao aaiye bhejo bhejiye le lena jana hai hain hua hu hoon bol raha
+  rahe rahi me mein se par pe tak ko ghar mareez
+  जल्दी आओ आइए भेजो भेजिए है हैं हूं में घर मरीज एम्बुलेंस`;
