@@ -45,6 +45,8 @@ export function namesArea({ place, fit, isWhole }: Mention): boolean {
 /** The places that the same words may name. */
 export interface Part extends Span {
   mentions: Mention[];
+  /** The localities and towns among them whose whole name the words are. */
+  areas: Mention[];
   /** What it costs to agree with none of them: nothing, unless the words surely state an area. */
   bound: number;
 }
@@ -88,6 +90,7 @@ export function partsFrom(found: Mention[], address: Address): Part[] {
     // "Jal Mahal" is one name, though Mahal is a village too.
     const isInsideAName = sure.some((other) => other.from <= from && other.to >= to && other.to - other.from > to - from);
     const bound = isInsideAName ? 0 : Math.max(...kept.map((mention) => boundOf(mention, kept, address, areaStarts)));
-    return { from, to, mentions: kept, bound };
+    const named = kept.filter((mention) => namesArea(mention) && mention.place.kind !== 'post_office');
+    return { from, to, mentions: kept, areas: named, bound };
   });
 }

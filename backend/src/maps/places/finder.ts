@@ -50,10 +50,9 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
   }
 
   function hitsFor(address: Address, outlook: Outlook, pin: number | null = null, own?: Gazetteer): Hit[] {
-    const mentions = [
-      ...mentionsIn(map.gazetteer, 'map', address, outlook),
-      ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook),
-      ...mentionsIn(bundled.regions, 'regions', address, outlook),
+    const regions = mentionsIn(bundled.regions, 'regions', address, outlook);
+    const isTownName = (at: number) => regions.some(({ from, to, km, place }) => at >= from && at < to && km < place.reachKm);
+    const mentions = [ ...mentionsIn(map.gazetteer, 'map', address, outlook, isTownName), ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook, isTownName), ...regions,
       ...mentionOfPin(pin, address, outlook),
     ];
     return rank(own ? withOwnPlaces(mentions, own, address, outlook) : mentions, address);

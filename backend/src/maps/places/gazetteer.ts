@@ -1,7 +1,7 @@
 import type { Point } from '@ambufleet/core/geo';
 import { initialisms, withOtherCityNames } from './aliases';
 import { buildGramIndex, type GramIndex } from './gramIndex';
-import { isArea, KINDS, type Kind } from './kinds';
+import { KINDS, type Kind } from './kinds';
 import { packText, textAt, type PackedText } from './packedText';
 import type { Postings } from './postings';
 import { buildTypoIndex, type Filing } from './typoIndex';
@@ -101,8 +101,6 @@ export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
     }
   });
   const spellings = keys.map(readKey);
-  // Within an address, a town or a post office is known only by its whole name.
-  const isKnownByWord = (entry: SourceEntry) => entry.kind === 'locality' || !isArea(entry);
   return {
     names: packText(entries.map(({ name }) => name)),
     areas: packText(entries.map(({ area }) => area)),
@@ -117,7 +115,7 @@ export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
     byGrams: buildGramIndex(spellings.map(({ sounds }) => sounds)),
     byName: buildTypoIndex(spellings.map(nameFiling)),
     byWord: buildTypoIndex(
-      spellings.map(({ sounds }, key) => wordFiling(isKnownByWord(entries[keyEntries[key]!]!) ? sounds : [])),
+      spellings.map(({ sounds }, key) => wordFiling(sounds.length > 1 ? sounds : [])),
     ),
   };
 }

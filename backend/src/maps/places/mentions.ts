@@ -3,7 +3,7 @@ import { initialisms } from './aliases';
 import { entryAt, nameFiling, pointAt, readKey, SHORTEST_MISTYPED_WORD, standingAt, wordFiling, type Entry, type Gazetteer, type Key } from './gazetteer';
 import { likeliestKeys } from './gramIndex';
 import { KINDS } from './kinds';
-import { kmAway, MOST_NEARNESS, nearness, type Outlook } from './nearness';
+import { kmAway, MOST_NEARNESS, nearness, OWN_AREA_KM, type Outlook } from './nearness';
 import { textAt } from './packedText';
 import { similarity, type Likeness } from './similarity';
 import { keysFiledUnder } from './typoIndex';
@@ -85,20 +85,25 @@ function partsOf({ tokens, clauses }: Address): Span[] {
 }
 
 /** Every place of one gazetteer that the address may name, whole or in any part of it. */
-export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Address, outlook: Outlook): Mention[] {
+export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Address, outlook: Outlook,
+ /** Hundreds of a city's names hold its own, so that word alone finds none of them. */
+ isTownName: (token: number) => boolean = () => false): Mention[] {
   const { keys, keyEntries, byGrams, byName, byWord } = gazetteer;
   const { tokens, clauses } = address;
   const whole = { from: 0, to: tokens.length };
   const mentions = new Map<string, Mention>();
   // Namesakes, and the stretches of a street, share their keys' text.
-  const compared = new Map<string, Likeness>();
+  const compared = new Map<Spelling, Map<string, Likeness>>();
+  const spellings: Spelling[][] = [];
+  const spelt = (span: Span) => ((spellings[span.from] ??= [])[span.to] ??= spellingIn(tokens, span));
   const kmTo = (key: number) => kmAway(outlook, pointAt(gazetteer, keyEntries[key]!));
 
   function compare(key: number, { from, to }: Span, typed: Spelling, discount = 1): void {
     const name = textAt(keys, key);
-    const pair = `${typed.words.join(' ')}=${name}`;
-    const likeness = compared.get(pair) ?? likenessTo(typed, readKey(name));
-    compared.set(pair, likeness);
+    if (!compared.has(typed)) compared.set(typed, new Map());
+    const likenesses = compared.get(typed)!;
+    const likeness = likenesses.get(name) ?? likenessTo(typed, readKey(name));
+    likenesses.set(name, likeness);
     const fit = likeness.fit * discount;
     // Only part of a text has less to go by, so it must fit better.
     if (fit < (to - from === tokens.length ? FIT.least : FIT.fair)) return;
@@ -110,7 +115,11 @@ export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Addres
   }
 
   function byWholeName(span: Span, typed: Spelling): void {
-    for (const key of keysFiledUnder(byName, nameFiling(typed))) compare(key, span, typed);
+    const [letters, sounds] = [typed.words.join(''), typed.sounds.join('')];
+    for (const key of keysFiledUnder(byName, nameFiling(typed))) {
+      const [keyLetters = '', keySounds] = textAt(keys, key).replace(/[ *]/g, '').split('|');
+      if (keySounds === sounds || countTypos(letters, keyLetters, 1) <= 1) compare(key, span, typed);
+    }
   }
 
   function byLikeness(span: Span, typed: Spelling): void {
@@ -126,23 +135,24 @@ export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Addres
 
   function bySomeWords(): void {
     const candidates = tokens.flatMap(({ sound, role }, at) => {
-      if (role !== 'name') return [];
+      if (role !== 'name' || isTownName(at)) return [];
       const { forgiving, exact } = wordFiling([sound]);
       const runOn = sound + (tokens[at + 1]?.sound ?? '');
       return [...keysFiledUnder(byWord, { forgiving, exact: [...exact, runOn] })]
         .map((key) => ({ key, km: kmTo(key) }))
+        .filter(({ km }) => source !== 'bundled' || km < OWN_AREA_KM.whole)
         .sort((a, b) => a.km - b.km)
         .slice(0, MOST_NAMES_WITH_A_WORD)
         .map(({ key }) => key);
     });
     for (const key of new Set(candidates)) {
-      for (const span of stretchesIn(readKey(textAt(keys, key)), address)) compare(key, span, spellingIn(tokens, span));
+      for (const span of stretchesIn(readKey(textAt(keys, key)), address)) compare(key, span, spelt(span));
     }
   }
 
   /** The map may know only the initials of what was spelt out. */
   function byInitials(span: Span): void {
-    for (const words of initialisms(spellingIn(tokens, span).words)) {
+    for (const words of initialisms(spelt(span).words)) {
       if (words.length === 1 || words[0]!.length < SHORTEST_INSIDE_A_WORD) continue;
       const short = spellingOf(words);
       for (const key of keysFiledUnder(byName, nameFiling(short))) {
@@ -151,20 +161,21 @@ export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Addres
     }
   }
 
-  for (const part of partsOf(address)) byWholeName(part, spellingIn(tokens, part));
+  for (const part of partsOf(address)) byWholeName(part, spelt(part));
   if (source === 'regions') return [...mentions.values()].filter(({ fit }) => fit >= FIT.sure);
 
   // A name may itself hold what looks like small talk or a house number.
-  const [asTyped, asRead] = [spellingOf(plainWords(address.text)), spellingIn(tokens, whole)];
-  if (clauses.length < 2 || source !== 'bundled') byLikeness(whole, asRead);
+  const [asTyped, asRead] = [spellingOf(plainWords(address.text)), spelt(whole)];
+  const isAddress = source === 'bundled' && tokens.length > MOST_WORDS.inAPart;
+  if (clauses.length < 2) byLikeness(whole, asRead);
   if (asTyped.words.join() !== asRead.words.join() || clauses.length > 1) {
-    (source === 'bundled' && tokens.length > MOST_WORDS.inAPart ? byWholeName : byLikeness)(whole, asTyped);
+    (isAddress ? byWholeName : byLikeness)(whole, asTyped);
   }
+  if (tokens.length > 1) bySomeWords();
   if (source !== 'bundled') {
-    bySomeWords();
     clauses.forEach(byInitials);
     // The last clause may be half typed.
-    if (clauses.length > 1) byLikeness(clauses.at(-1)!, spellingIn(tokens, clauses.at(-1)!));
+    if (clauses.length > 1 && !isTownName(tokens.length - 1)) byLikeness(clauses.at(-1)!, spelt(clauses.at(-1)!));
   }
   return [...mentions.values()];
 }

@@ -91,7 +91,7 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
   function doubtAbout(head: Mention, part: Part, backers: Mention[]): number {
     const { place, fit, isWhole } = head;
     const isExact = isWhole && fit > FIT.spelling;
-    const isNamedForArea = !(isExact && isArea(place)) && part.mentions.some((area) => area !== head && area.fit >= fit && (area.fit > fit || !isArea(place)) && area.place.kind !== 'post_office' && namesArea(area) && liesIn(place, area.place));
+    const isNamedForArea = !(isExact && isArea(place)) && part.areas.some((area) => area !== head && area.fit >= fit && (area.fit > fit || !isArea(place)) && liesIn(place, area.place));
     const isStreetUnsaid = place.kind === 'street' && !isExact && !tokensOf(head).some(({ sound }) => isStreetWord(sound));
     const always = (isNamedForArea ? DOUBT.namedForArea : 0) + (isStreetUnsaid ? DOUBT.streetUnsaid : 0);
     if (isEverything(head)) return isArea(place) ? 0 : always;

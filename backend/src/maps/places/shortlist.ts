@@ -1,5 +1,5 @@
 import { distanceKm } from '@ambufleet/core/geo';
-import { liesIn, overlap } from './agreement';
+import { agreement, liesIn, overlap } from './agreement';
 import { isLargeTown, isTown } from './kinds';
 import { FIT } from './mentions';
 import { nearness, OWN_AREA_KM } from './nearness';
@@ -19,6 +19,7 @@ const REPEAT_PENALTY = { exact: 0.06, guessed: 0.2 };
 const RIVALS = { withinScore: 0.05, beyondKm: 2, alongAStreetKm: 5 };
 /** The margin for a result that explains words which the best one cannot: the text then points two ways. */
 const DISCORD_WITHIN_SCORE = 0.15;
+const FAIR_AGREEMENT = 0.6;
 
 /** Whether two hits of one name are one place. */
 function coincide(kept: Hit, hit: Hit): boolean {
@@ -26,7 +27,7 @@ function coincide(kept: Hit, hit: Hit): boolean {
   const km = distanceKm(a, b);
   if (isTown(a) && isTown(b)) return km < SAME_PLACE_KM.towns;
   if (b.kind === 'post_office') return a.name === b.name && km < (a.kind === b.kind ? SAME_PLACE_KM.ofOneKind : b.reachKm);
-  if (b.kind === 'bus_stop') return km < SAME_PLACE_KM.busStop;
+  if (b.kind === 'bus_stop') return hit.fit <= kept.fit && km < SAME_PLACE_KM.busStop;
   if (a.kind === 'street' && b.kind === 'street') return km < Math.max(SAME_PLACE_KM.stretches, Math.min(RIVALS.alongAStreetKm, a.lengthKm / MOST_STRETCHES_OF_A_STREET));
   return hit.source !== 'own' && (a.kind === b.kind || kept.source === 'own') && km < SAME_PLACE_KM.ofOneKind;
 }
@@ -55,7 +56,7 @@ export function withoutRepeats(ranked: readonly Hit[]): Hit[] {
   const kept: typeof hits = [];
   for (const { hit, key } of hits) {
     const namesakes = (among: typeof hits) => among.filter((other) => other.key === key).map((other) => other.hit);
-    const isOnTheMap = ({ source, place }: Hit) => source === 'map' && place.kind !== 'shop' && distanceKm(place, hit.place) < SAME_PLACE_KM.bundled;
+    const isOnTheMap = ({ source, place, fit }: Hit) => source === 'map' && fit >= Math.min(hit.fit, FIT.sure) && place.kind !== 'shop' && distanceKm(place, hit.place) < SAME_PLACE_KM.bundled;
     if (hit.source === 'bundled' && !isLargeTown(hit.place) && namesakes(hits).some(isOnTheMap)) continue;
     const earlier = namesakes(kept);
     const stretches = earlier.filter(({ place }) => place.kind === 'street').length;
@@ -81,7 +82,7 @@ function merit({ score, km }: Hit): number {
 /** The best hit and the far-apart ones that answer the text about as well. Empty when it stands alone. */
 export function rivalsAmong([best, ...others]: readonly Hit[]): Hit[] {
   if (!best) return [];
-  const explained = [best, ...best.backers.filter(({ place }) => liesIn(best.place, place))];
+  const explained = [best, ...best.backers.filter(({ place }) => agreement(best.place, place) > FAIR_AGREEMENT)];
   const rivals = others.filter((hit) => {
     const [a, b] = [best.place, hit.place];
     const isOneStreet = a.kind === 'street' && b.kind === 'street' && distanceKm(a, b) <= a.lengthKm + b.lengthKm;
@@ -92,7 +93,7 @@ export function rivalsAmong([best, ...others]: readonly Hit[]): Hit[] {
       return !isOutrankedByMap && merit(hit) > merit(best) - RIVALS.withinScore;
     }
     // A name that only one place has may be right, and the locality given with it wrong.
-    const isUnique = !others.some((other) => other !== hit && overlap(other, hit) && other.fit >= hit.fit && other.km < OWN_AREA_KM.none);
+    const isUnique = hit.to - hit.from > 1 && hit.fit > FIT.spelling && !others.some((other) => other !== hit && overlap(other, hit) && other.fit >= hit.fit && other.km < OWN_AREA_KM.none);
     return merit(hit) + (isUnique ? hit.contradiction : 0) > merit(best) - DISCORD_WITHIN_SCORE;
   });
   return rivals.length > 0 ? [best, ...rivals] : [];

@@ -8,7 +8,7 @@ const RUN_TOGETHER = 0.95;
 /** The likeness of a word's beginning, which grows with the share typed, and is less if more words follow. */
 const PREFIX = { ofLetters: 0.87, ofSound: 0.78, byShareTyped: 0.06, midTextCost: 0.1 };
 /** Factors for the weaker kinds of match. */
-const DISCOUNT = { typoInSound: 0.9, chanceSound: 0.92, typoInPrefix: 0.85 };
+const DISCOUNT = { typoInSound: 0.9, chanceSound: 0.92, typoInPrefix: 0.85, onlyWithItsKind: 0.75 };
 const WORD_WEIGHT = { common: 0.35, number: 0.6, other: 1 };
 /** The fit of words that are only part of a name, and what matching the rest of it would add. */
 const PART_OF_NAME = { base: 0.76, rest: 0.2 };
@@ -40,7 +40,21 @@ function soundLikeness(typed: string, known: string): number {
   return typed === known ? SAME_SOUND : likeness(typed, known) * DISCOUNT.typoInSound;
 }
 
+function withoutLastWord({ words, sounds }: Spelling): Spelling {
+  return { words: words.slice(0, -1), sounds: sounds.slice(0, -1) };
+}
+
 function asWhole(typed: Spelling, name: Spelling): number {
+  // A shared "Nagar" earns no typos for the rest: Arya Nagar is not Tara Nagar.
+  const kind = typed.sounds.at(-1);
+  const sharesKind = typed.words.length > 1 && name.words.length > 1 && kind === name.sounds.at(-1) && isCommon(kind);
+  const alike = asSpelt(typed, name);
+  return sharesKind && alike > 0 && alike < SAME_SOUND
+    ? Math.max(asSpelt(withoutLastWord(typed), withoutLastWord(name)), alike * DISCOUNT.onlyWithItsKind)
+    : alike;
+}
+
+function asSpelt(typed: Spelling, name: Spelling): number {
   const [letters, nameLetters] = [typed.words.join(''), name.words.join('')];
   const bySound = soundLikeness(typed.sounds.join(''), name.sounds.join(''));
   const isChance = letters.length < SHORTEST.bySound && countTypos(letters, nameLetters, 1) > 1;
