@@ -30,6 +30,7 @@ export function withOtherCityNames(words: string[]): string[][] {
     .map((other) => [...other.split(' '), ...words.slice(length)]);
 }
 
+const MOST_INITIALS = 5;
 const UNSPOKEN = new Set(['of', 'and', 'the', 'for', 'dr']);
 /** Initials count these as words even where the name runs them on: Sawai Mansingh is SMS. */
 const RUN_ON = /^(.{3,})(singh|lal|nath|prakash|manohar)$/;
@@ -44,9 +45,10 @@ export function initialisms(name: string[]): string[][] {
   if (spoken.some((word) => /\d/.test(word))) return [];
   const parted = spoken.flatMap((word) => RUN_ON.exec(word)?.slice(1) ?? word);
   return (parted.length > spoken.length ? [spoken, parted] : [spoken]).flatMap((words) => {
-    const kindAt = words.findIndex((word, at) => at > 0 && isCommon(soundOf(word)));
     return [
-      ...(kindAt >= 2 ? [[initialsOf(words.slice(0, kindAt)), ...words.slice(kindAt)]] : []),
+      ...words.flatMap((word, at) =>
+        at >= 2 && at <= MOST_INITIALS && isCommon(soundOf(word)) ? [[initialsOf(words.slice(0, at)), ...words.slice(at)]] : [],
+      ),
       ...(words.length >= 3 ? [[initialsOf(words)]] : []),
     ];
   });

@@ -84,7 +84,7 @@ export async function importHistory(
   upload: Upload,
 ): Promise<ImportReport> {
   const { orgId, bytes, query, report } = upload;
-  const { places, secret, clock } = context;
+  const { places, secret, clock, db } = context;
   const search = await openPlaceSearch(context, { orgId });
   const salt = parseInt(keyedHash(secret, 'history', orgId).slice(0, 8), 16);
   const history = await readUpload(
