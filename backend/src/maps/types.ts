@@ -1,6 +1,6 @@
 import type { ImportedMap, MapCity, MapStatus } from '@ambufleet/core/api/maps';
-import type { Leg, RoadChoice, Route } from '@ambufleet/core/api/routing';
 import type { FoundPlace } from '@ambufleet/core/api/places';
+import type { Leg, RoadChoice, Route } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
 import type { Gazetteer } from './places/gazetteer';
 

@@ -46,7 +46,11 @@ interface UsedStop extends Point {
   patientsDropped: number;
 }
 
-function seenBy(seeker: Seeker, table: Parameters<typeof visibleTo>[1], ties?: Parameters<typeof visibleTo>[2]) {
+function seenBy(
+  seeker: Seeker,
+  table: Parameters<typeof visibleTo>[1],
+  ties?: Parameters<typeof visibleTo>[2],
+) {
   return 'role' in seeker ? visibleTo(seeker, table, ties) : inOrganisation(seeker, table);
 }
 
@@ -74,17 +78,26 @@ function readUsedStops(db: Db, seeker: Seeker): Promise<UsedStop[]> {
 
 async function readPinnedHospitals(db: Db, seeker: Seeker): Promise<OwnPlace[]> {
   const { id, name, place, otherNames } = hospitals;
-  const rows = await db.select({ name, place, otherNames }).from(hospitals).where(seenBy(seeker, hospitals, { hospitalId: id }));
+  const rows = await db
+    .select({ name, place, otherNames })
+    .from(hospitals)
+    .where(seenBy(seeker, hospitals, { hospitalId: id }));
   return rows.flatMap((hospital) => {
     const stop = hospitalStop(hospital);
-    return stop ? { ...stop, otherNames: hospital.otherNames, directions: null, bookingId: null, isPersonal: false } : [];
+    return stop
+      ? { ...stop, otherNames: hospital.otherNames, directions: null, bookingId: null, isPersonal: false }
+      : [];
   });
 }
 
 function toEntry({ name, lat, lon, kind, isPersonal, otherNames }: OwnPlace): SourceEntry {
   const entry = { name, lat, lon, otherNames, area: '' };
   if (kind !== 'used') return { ...entry, kind: 'hospital', renown: RENOWN.pinned };
-  return { ...entry, kind: 'past_choice', renown: isPersonal || /^near /i.test(name) ? RENOWN.personal : RENOWN.used };
+  return {
+    ...entry,
+    kind: 'past_choice',
+    renown: isPersonal || /^near /i.test(name) ? RENOWN.personal : RENOWN.used,
+  };
 }
 
 async function readPlaceBook(db: Db, seeker: Seeker): Promise<PlaceBook> {

@@ -41,7 +41,8 @@ const MOST_TOKENS = 24;
 const LONGEST_WORD = 40;
 const LONGEST_POSITION = 3;
 /** Initials with their stops, a number with its "th", or a word. */
-const PIECE = /(?<![\p{L}\d'’])[a-z](?:[. ]{1,2}[a-z](?![\p{L}'’]|-?\d))+|\d+(?:(?:st|nd|rd|th)\b)?|[\p{L}\p{M}'’`]+/giu;
+const PIECE =
+  /(?<![\p{L}\d'’])[a-z](?:[. ]{1,2}[a-z](?![\p{L}'’]|-?\d))+|\d+(?:(?:st|nd|rd|th)\b)?|[\p{L}\p{M}'’`]+/giu;
 const CLAUSE_BREAK = /[,;:|\n()।]|\s-\s/;
 /** No map has these. */
 const WITHIN_A_BUILDING = new RegExp(
@@ -104,7 +105,12 @@ export function readAddress(text: string): Address {
     const clause = { from: address.tokens.length, to: address.tokens.length + kept.length, isBeside };
     address.clauses.push(clause);
     address.tokens.push(
-      ...kept.map((piece, at) => ({ ...piece, clause, role: roleOf(kept, at), weight: weightOf(piece.sound) })),
+      ...kept.map((piece, at) => ({
+        ...piece,
+        clause,
+        role: roleOf(kept, at),
+        weight: weightOf(piece.sound),
+      })),
     );
     isBeside = false;
   }

@@ -51,7 +51,12 @@ export interface Part extends Span {
   bound: number;
 }
 
-function boundOf(mention: Mention, namesakes: Mention[], { tokens }: Address, areaStarts: Set<number>): number {
+function boundOf(
+  mention: Mention,
+  namesakes: Mention[],
+  { tokens }: Address,
+  areaStarts: Set<number>,
+): number {
   const { place, to, km, fit } = mention;
   if (place.kind === 'pin_code') return BOUND.pinCode;
   if (!namesArea(mention) || !tokens.slice(mention.from, to).some(({ role }) => role === 'name')) return 0;
@@ -60,7 +65,15 @@ function boundOf(mention: Mention, namesakes: Mention[], { tokens }: Address, ar
   if (isStreetWord(next?.sound)) return 0;
   if (isLargeTown(place) || place.kind === 'region') {
     // Every city has a Gandhi Nagar, and a caller means that one.
-    const isAlsoLocal = farness(km) > 0 && namesakes.some((other) => namesArea(other) && other.fit > FIT.spelling && farness(other.km) === 0 && distanceKm(other.place, place) > place.reachKm);
+    const isAlsoLocal =
+      farness(km) > 0 &&
+      namesakes.some(
+        (other) =>
+          namesArea(other) &&
+          other.fit > FIT.spelling &&
+          farness(other.km) === 0 &&
+          distanceKm(other.place, place) > place.reachKm,
+      );
     return fit > FIT.spelling && !isAlsoLocal && (!next || areaStarts.has(to)) ? BOUND.town : 0;
   }
   return (1 - farness(km)) * (place.kind === 'post_office' ? BOUND.postOffice : BOUND.locality);
@@ -70,7 +83,10 @@ function boundOf(mention: Mention, namesakes: Mention[], { tokens }: Address, ar
 function isCutShort({ to, fit, isWhole, place }: Mention, { tokens }: Address): boolean {
   const [last, next] = [tokens[to - 1], tokens[to]];
   if (fit > FIT.spelling || !next || next.clause !== last?.clause || last.role !== 'name') return false;
-  return (isAreaWord(next.sound) || isStreetWord(next.sound)) && (!isWhole || isCommon(soundOf(plainWords(place.name).at(-1) ?? '')));
+  return (
+    (isAreaWord(next.sound) || isStreetWord(next.sound)) &&
+    (!isWhole || isCommon(soundOf(plainWords(place.name).at(-1) ?? '')))
+  );
 }
 
 /** Groups mentions by their words, and drops those that cannot matter. */
@@ -80,16 +96,23 @@ export function partsFrom(found: Mention[], address: Address): Part[] {
   const wide = areas.filter(isWide);
   const areaStarts = new Set(wide.map(({ from }) => from));
   const isBacked = (mention: Mention) =>
-    farness(mention.km) < 1 || wide.some((area) => (area === mention || !overlap(area, mention)) && liesIn(mention.place, area.place));
+    farness(mention.km) < 1 ||
+    wide.some((area) => (area === mention || !overlap(area, mention)) && liesIn(mention.place, area.place));
   const sure = mentions.filter(({ isWhole, fit, km }) => isWhole && fit >= FIT.sure && farness(km) < 1);
 
   return [...groupBy(mentions, ({ from, to }) => `${from} ${to}`).values()].map((all) => {
     const { from, to } = all[0]!;
     const isEverything = to - from === address.tokens.length;
-    const kept = all.sort((a, b) => b.fit - a.fit || a.km - b.km).filter((mention, rank) => isEverything || rank < MOST_UNBACKED || isBacked(mention));
+    const kept = all
+      .sort((a, b) => b.fit - a.fit || a.km - b.km)
+      .filter((mention, rank) => isEverything || rank < MOST_UNBACKED || isBacked(mention));
     // "Jal Mahal" is one name, though Mahal is a village too.
-    const isInsideAName = sure.some((other) => other.from <= from && other.to >= to && other.to - other.from > to - from);
-    const bound = isInsideAName ? 0 : Math.max(...kept.map((mention) => boundOf(mention, kept, address, areaStarts)));
+    const isInsideAName = sure.some(
+      (other) => other.from <= from && other.to >= to && other.to - other.from > to - from,
+    );
+    const bound = isInsideAName
+      ? 0
+      : Math.max(...kept.map((mention) => boundOf(mention, kept, address, areaStarts)));
     const named = kept.filter((mention) => namesArea(mention) && mention.place.kind !== 'post_office');
     return { from, to, mentions: kept, areas: named, bound };
   });

@@ -47,7 +47,9 @@ export function initialisms(name: string[]): string[][] {
   return (parted.length > spoken.length ? [spoken, parted] : [spoken]).flatMap((words) => {
     return [
       ...words.flatMap((word, at) =>
-        at >= 2 && at <= MOST_INITIALS && isCommon(soundOf(word)) ? [[initialsOf(words.slice(0, at)), ...words.slice(at)]] : [],
+        at >= 2 && at <= MOST_INITIALS && isCommon(soundOf(word))
+          ? [[initialsOf(words.slice(0, at)), ...words.slice(at)]]
+          : [],
       ),
       ...(words.length >= 3 ? [[initialsOf(words)]] : []),
     ];

@@ -110,10 +110,12 @@ test('of namesakes across India, the nearest comes first', () => {
 
 test('a short plus code goes by the town after it, or else by the city', () => {
   const hawaMahal = { lat: 26.92394, lon: 75.82674 };
-  expect(distanceKm(bare.search('WRFG+HM Jaipur, Rajasthan', { near: MUMBAI, limit: 5 })[0], hawaMahal)).toBeLessThan(0.015);
-  expect(distanceKm(bare.search('come to WRFG+HM', { near: bare.findCity('Jaipur'), limit: 5 })[0], hawaMahal)).toBeLessThan(
-    0.015,
-  );
+  expect(
+    distanceKm(bare.search('WRFG+HM Jaipur, Rajasthan', { near: MUMBAI, limit: 5 })[0], hawaMahal),
+  ).toBeLessThan(0.015);
+  expect(
+    distanceKm(bare.search('come to WRFG+HM', { near: bare.findCity('Jaipur'), limit: 5 })[0], hawaMahal),
+  ).toBeLessThan(0.015);
   expect(bare.search('WRFG+HM', { near: null, limit: 5 })).toEqual([]);
 });
 
@@ -141,7 +143,10 @@ test('the bundled list has lost its bad rows, and few good ones', () => {
   expect(entries.length).toBeGreaterThan(150_000);
   expect(entries.filter((entry) => !isInIndia(entry))).toEqual([]);
   // The source puts the first at 0,0 and the second, which is in Punjab, near Gurugram.
-  expect([...bare.search('182101', { near: null, limit: 5 }), ...bare.search('141127', { near: null, limit: 5 })]).toEqual([]);
+  expect([
+    ...bare.search('182101', { near: null, limit: 5 }),
+    ...bare.search('141127', { near: null, limit: 5 }),
+  ]).toEqual([]);
 });
 
 test('any text gives a bounded list of real positions', () => {

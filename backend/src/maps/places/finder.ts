@@ -1,4 +1,3 @@
-
 import type { Place, SearchOptions, SearchResult } from '../types';
 import { readAddress, type Address } from './address';
 import type { BundledPlaces } from './bundledPlaces';
@@ -51,14 +50,21 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
 
   function hitsFor(address: Address, outlook: Outlook, pin: number | null = null, own?: Gazetteer): Hit[] {
     const regions = mentionsIn(bundled.regions, 'regions', address, outlook);
-    const isTownName = (at: number) => regions.some(({ from, to, km, place }) => at >= from && at < to && km < place.reachKm);
-    const mentions = [ ...mentionsIn(map.gazetteer, 'map', address, outlook, isTownName), ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook, isTownName), ...regions,
+    const isTownName = (at: number) =>
+      regions.some(({ from, to, km, place }) => at >= from && at < to && km < place.reachKm);
+    const mentions = [
+      ...mentionsIn(map.gazetteer, 'map', address, outlook, isTownName),
+      ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook, isTownName),
+      ...regions,
       ...mentionOfPin(pin, address, outlook),
     ];
     return rank(own ? withOwnPlaces(mentions, own, address, outlook) : mentions, address);
   }
 
-  function search(text: string, { near = null, home = null, own, limit = DEFAULT_LIMIT }: SearchOptions = {}): SearchResult[] {
+  function search(
+    text: string,
+    { near = null, home = null, own, limit = DEFAULT_LIMIT }: SearchOptions = {},
+  ): SearchResult[] {
     const outlook = { near, home };
     const named = (position: PastedPosition): SearchResult => ({
       ...namePosition(position, surroundings.describe(position)),
@@ -71,17 +77,21 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     if (shortCode) {
       // Words around a code name its town, unless they are only chat.
       const town = hitsFor(address, outlook).find(
-        (hit) => hit.fit > FIT.sure && (isTown(hit.place) || hit.backers.length > 0 || hit.to - hit.from === address.tokens.length),
+        (hit) =>
+          hit.fit > FIT.sure &&
+          (isTown(hit.place) || hit.backers.length > 0 || hit.to - hit.from === address.tokens.length),
       );
       const reference = town?.place ?? near ?? home;
       return reference ? [shortCode.locate(reference)].filter(isOnEarth).map(named) : [];
     }
     const hits = withoutRepeats(hitsFor(address, outlook, pin, own));
     const rivals = rivalsAmong(hits);
-    const results = shortlist([...new Set([...rivals, ...hits])], address.tokens.length, limit).map((hit) => ({
-      ...toResult(hit, address, outlook, surroundings),
-      ambiguous: rivals.includes(hit),
-    }));
+    const results = shortlist([...new Set([...rivals, ...hits])], address.tokens.length, limit).map(
+      (hit) => ({
+        ...toResult(hit, address, outlook, surroundings),
+        ambiguous: rivals.includes(hit),
+      }),
+    );
     return toldApart(results, surroundings);
   }
 
@@ -89,7 +99,9 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     const hits = hitsFor(readAddress(name), ANYWHERE).filter(({ fit }) => fit > FIT.good);
     const towns = hits.filter(({ place, from }) => isTown(place) && from === 0);
     const town =
-      towns.find(({ fit }) => fit > FIT.spelling) ?? towns[0] ?? hits.find(({ place, fit }) => isTown(place) || fit > FIT.spelling);
+      towns.find(({ fit }) => fit > FIT.spelling) ??
+      towns[0] ??
+      hits.find(({ place, fit }) => isTown(place) || fit > FIT.spelling);
     return town ? toPlace(town.place, surroundings) : null;
   }
 

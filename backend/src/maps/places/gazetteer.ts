@@ -54,7 +54,9 @@ export const SHORTEST_MISTYPED_WORD = 5;
 function keysOf({ name, kind, otherNames = [] }: SourceEntry): Set<string> {
   const spellings = [...new Set([name, ...otherNames])]
     .map(plainWords)
-    .flatMap((words) => (words.some(isParticle) ? [words, words.filter((word) => !isParticle(word))] : [words]))
+    .flatMap((words) =>
+      words.some(isParticle) ? [words, words.filter((word) => !isParticle(word))] : [words],
+    )
     .filter((words) => words.length > 0);
   const keyOf = (words: string[]) => `${words.join(' ')}|${words.map(soundOf).join(' ')}`;
   return new Set([
@@ -114,9 +116,7 @@ export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
     keyEntries: Uint32Array.from(keyEntries),
     byGrams: buildGramIndex(spellings.map(({ sounds }) => sounds)),
     byName: buildTypoIndex(spellings.map(nameFiling)),
-    byWord: buildTypoIndex(
-      spellings.map(({ sounds }, key) => wordFiling(sounds.length > 1 ? sounds : [])),
-    ),
+    byWord: buildTypoIndex(spellings.map(({ sounds }) => wordFiling(sounds.length > 1 ? sounds : []))),
   };
 }
 

@@ -32,15 +32,18 @@ function kindOf(tags: Tags, name: string): Kind | null {
   if (amenity === 'clinic' || healthcare === 'clinic') return 'hospital';
   if (highway === 'bus_stop') return 'bus_stop';
   if (highway) return 'street';
-  if (tags.landuse && sounds.slice(tags.landuse === 'residential' ? -2 : -1).some(isAreaWord)) return 'locality';
+  if (tags.landuse && sounds.slice(tags.landuse === 'residential' ? -2 : -1).some(isAreaWord))
+    return 'locality';
   // A line's midpoint is nowhere in particular, and a platform is only part of its station.
-  if (railway && /^(rail|subway|light_rail|abandoned|construction|narrow_gauge|stop|platform)$/.test(railway)) return null;
+  if (railway && /^(rail|subway|light_rail|abandoned|construction|narrow_gauge|stop|platform)$/.test(railway))
+    return null;
   return tags.shop || tags.office || MINOR_AMENITIES.test(amenity) ? 'shop' : 'landmark';
 }
 
 /** What callers add to a name that the map gives bare: the station "Durgapura" is Durgapura railway station. */
 function spokenKindOf({ railway, station, amenity, tourism, shop, aeroway }: Tags): string | undefined {
-  if (railway === 'station' || railway === 'halt') return station === 'subway' ? 'metro station' : 'railway station';
+  if (railway === 'station' || railway === 'halt')
+    return station === 'subway' ? 'metro station' : 'railway station';
   if (aeroway === 'aerodrome') return 'airport';
   if (shop === 'mall') return shop;
   if (tourism === 'hotel' || tourism === 'museum') return tourism;
@@ -60,8 +63,12 @@ function withKind(name: string, kind: string): string {
 }
 
 function renownOf(tags: Tags, kind: Kind, names: string[], lengthKm: number): number {
-  const isBuilt = kind !== 'street' && kind !== 'locality' && !tags.waterway && !tags.natural && !tags.leisure;
-  const size = Math.max(isBuilt ? ramp(lengthKm, ...LARGE.km) : 0, ramp(Number(tags.beds) || 0, ...LARGE.beds));
+  const isBuilt =
+    kind !== 'street' && kind !== 'locality' && !tags.waterway && !tags.natural && !tags.leisure;
+  const size = Math.max(
+    isBuilt ? ramp(lengthKm, ...LARGE.km) : 0,
+    ramp(Number(tags.beds) || 0, ...LARGE.beds),
+  );
   return (
     RENOWN.size * size +
     (tags.wikidata || tags.wikipedia ? RENOWN.encyclopaedia : 0) +
@@ -74,23 +81,34 @@ function renownOf(tags: Tags, kind: Kind, names: string[], lengthKm: number): nu
 /** None for a feature that is no place to send an ambulance. */
 export function toEntry({ tags, lat, lon, span }: NamedFeature): MapEntry[] {
   const names = Object.entries(tags).flatMap(([tag, value]) => (NAME_TAG.test(tag) ? value.split(';') : []));
-  const name = (/[a-z]/i.test(tags.name ?? '') ? tags.name : tags['name:en']) ?? tags.name ?? tags.official_name ?? names[0];
+  const name =
+    (/[a-z]/i.test(tags.name ?? '') ? tags.name : tags['name:en']) ??
+    tags.name ??
+    tags.official_name ??
+    names[0];
   const kind = name && kindOf(tags, name);
   if (!kind) return [];
   // "Fortis Hospital (Malviya Nagar)" and "Apex Hospital, Sector 8" are also known by their first part.
   // "Chitrakoot - Sector 9" is not: it is one part of Chitrakoot.
-  const shortened = kind === 'locality' ? [] : names.flatMap((full) => /^(.{4,}?)\s*(\(|,| - )/.exec(full)?.[1] ?? []);
+  const shortened =
+    kind === 'locality' ? [] : names.flatMap((full) => /^(.{4,}?)\s*(\(|,| - )/.exec(full)?.[1] ?? []);
   const spokenKind = kind === 'bus_stop' ? 'bus stand' : spokenKindOf(tags);
   // Without its kind, a station reads like the locality that it is named for.
   const shownName = tags.railway && spokenKind ? withKind(name, spokenKind) : name;
-  const usualKm = /^(motorway|trunk|primary|secondary|tertiary)$/.test(tags.highway ?? '') && !tags.junction ? USUAL_WAY_KM.main : USUAL_WAY_KM.other;
+  const usualKm =
+    /^(motorway|trunk|primary|secondary|tertiary)$/.test(tags.highway ?? '') && !tags.junction
+      ? USUAL_WAY_KM.main
+      : USUAL_WAY_KM.other;
   const lengthKm = span === undefined ? (kind === 'street' ? usualKm : 0) : span / 1000;
   return [
     {
       ...{ name: shownName.trim().slice(0, LONGEST_NAME), kind, lat, lon, area: '', lengthKm },
       otherNames: [...names, ...shortened, ...(spokenKind ? [withKind(name, spokenKind)] : [])],
       renown: kind === 'city' || kind === 'town' ? 0 : renownOf(tags, kind, names, lengthKm),
-      reachKm: Math.max(REACH_KM[tags.place ?? ''] ?? KINDS[kind].reachKm, Math.min(MOST_REACH_KM, lengthKm / 2)),
+      reachKm: Math.max(
+        REACH_KM[tags.place ?? ''] ?? KINDS[kind].reachKm,
+        Math.min(MOST_REACH_KM, lengthKm / 2),
+      ),
     },
   ];
 }

@@ -21,7 +21,10 @@ const STOP_POSITION = new RegExp(`!1d${DECIMAL}!2d${DECIMAL}`, 'g');
 const MARKER = new RegExp(`mlat=${DECIMAL}&mlon=${DECIMAL}`);
 const GEO_POSITION = new RegExp(`^geo:${DECIMAL},${DECIMAL}`, 'i');
 /** Waze's `ll` is the destination, where Google's is only the view. */
-const WAZE_POSITION = new RegExp(String.raw`waze\.com/.*?[?&](?:to=ll\.|ll=|latlng=)${DECIMAL},${DECIMAL}`, 'i');
+const WAZE_POSITION = new RegExp(
+  String.raw`waze\.com/.*?[?&](?:to=ll\.|ll=|latlng=)${DECIMAL},${DECIMAL}`,
+  'i',
+);
 const VIEW = new RegExp(String.raw`(?:/@|[?&](?:s?ll|center|viewpoint)=|#map=\d+/)${DECIMAL}[,/]${DECIMAL}`);
 const SUBJECT_PARAMETER = /[?&:](?:q|query|destination|daddr|coordinate)=([^&#]+)/;
 const SUBJECT_IN_PATH = /(?:\/(?:place|search)|plus\.codes)\/([^/@?][^/?]*)/;

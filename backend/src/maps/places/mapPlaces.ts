@@ -57,7 +57,8 @@ function measureStreets(stretches: MapEntry[]): void {
     for (const stretch of street) {
       unjoined.delete(stretch);
       for (const other of unjoined) {
-        if (distanceKm(stretch, other) - (stretch.lengthKm + other.lengthKm) / 2 < GAP_IN_A_STREET_KM) street.add(other);
+        if (distanceKm(stretch, other) - (stretch.lengthKm + other.lengthKm) / 2 < GAP_IN_A_STREET_KM)
+          street.add(other);
       }
     }
     const furthestFrom = (from: MapEntry) =>
@@ -99,13 +100,18 @@ function withoutRepeats(entries: MapEntry[]): MapEntry[] {
 }
 
 function withRenownOfStops(entries: MapEntry[]): MapEntry[] {
-  const stops = groupBy(entries.filter(({ kind }) => kind === 'bus_stop'), ({ name }) => looseKey(name));
+  const stops = groupBy(
+    entries.filter(({ kind }) => kind === 'bus_stop'),
+    ({ name }) => looseKey(name),
+  );
   const hasStop = (entry: MapEntry) =>
     entry.otherNames.some((name) =>
       stops.get(looseKey(name))?.some((stop) => distanceKm(stop, entry) < STOP_NAMED_FOR_IT.withinKm),
     );
   return entries.map((entry) =>
-    entry.kind !== 'bus_stop' && hasStop(entry) ? { ...entry, renown: entry.renown + STOP_NAMED_FOR_IT.renown } : entry,
+    entry.kind !== 'bus_stop' && hasStop(entry)
+      ? { ...entry, renown: entry.renown + STOP_NAMED_FOR_IT.renown }
+      : entry,
   );
 }
 

@@ -1,6 +1,17 @@
 import type { Address, Span, Token } from './address';
 import { initialisms } from './aliases';
-import { entryAt, nameFiling, pointAt, readKey, SHORTEST_MISTYPED_WORD, standingAt, wordFiling, type Entry, type Gazetteer, type Key } from './gazetteer';
+import {
+  entryAt,
+  nameFiling,
+  pointAt,
+  readKey,
+  SHORTEST_MISTYPED_WORD,
+  standingAt,
+  wordFiling,
+  type Entry,
+  type Gazetteer,
+  type Key,
+} from './gazetteer';
 import { likeliestKeys } from './gramIndex';
 import { KINDS } from './kinds';
 import { kmAway, MOST_NEARNESS, nearness, OWN_AREA_KM, type Outlook } from './nearness';
@@ -77,7 +88,8 @@ function partsOf({ tokens, clauses }: Address): Span[] {
       for (let to = from + 1; to <= Math.min(clause.to, from + MOST_WORDS.inAPart); to++) {
         const roles = tokens.slice(from, to).map(({ role }) => role);
         const isClause = from === clause.from && to === clause.to;
-        if (roles.includes('name') || (roles.includes('kind') && (isClause || roles.length > 1))) parts.push({ from, to });
+        if (roles.includes('name') || (roles.includes('kind') && (isClause || roles.length > 1)))
+          parts.push({ from, to });
       }
     }
   }
@@ -85,9 +97,14 @@ function partsOf({ tokens, clauses }: Address): Span[] {
 }
 
 /** Every place of one gazetteer that the address may name, whole or in any part of it. */
-export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Address, outlook: Outlook,
- /** Hundreds of a city's names hold its own, so that word alone finds none of them. */
- isTownName: (token: number) => boolean = () => false): Mention[] {
+export function mentionsIn(
+  gazetteer: Gazetteer,
+  source: Source,
+  address: Address,
+  outlook: Outlook,
+  /** Hundreds of a city's names hold its own, so that word alone finds none of them. */
+  isTownName: (token: number) => boolean = () => false,
+): Mention[] {
   const { keys, keyEntries, byGrams, byName, byWord } = gazetteer;
   const { tokens, clauses } = address;
   const whole = { from: 0, to: tokens.length };
@@ -156,7 +173,8 @@ export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Addres
       if (words.length === 1 || words[0]!.length < SHORTEST_INSIDE_A_WORD) continue;
       const short = spellingOf(words);
       for (const key of keysFiledUnder(byName, nameFiling(short))) {
-        if (textAt(keys, key).startsWith(`${words[0]} `)) compare(key, span, short, INITIALS_DISCOUNT.speltOut);
+        if (textAt(keys, key).startsWith(`${words[0]} `))
+          compare(key, span, short, INITIALS_DISCOUNT.speltOut);
       }
     }
   }
@@ -175,7 +193,8 @@ export function mentionsIn(gazetteer: Gazetteer, source: Source, address: Addres
   if (source !== 'bundled') {
     clauses.forEach(byInitials);
     // The last clause may be half typed.
-    if (clauses.length > 1 && !isTownName(tokens.length - 1)) byLikeness(clauses.at(-1)!, spelt(clauses.at(-1)!));
+    if (clauses.length > 1 && !isTownName(tokens.length - 1))
+      byLikeness(clauses.at(-1)!, spelt(clauses.at(-1)!));
   }
   return [...mentions.values()];
 }

@@ -15,14 +15,21 @@ const pastChoices = new WeakMap<Gazetteer, Map<string, Entry>>();
 
 function pastChoicesIn(own: Gazetteer): Map<string, Entry> {
   if (!pastChoices.has(own)) {
-    const choices = Array.from(own.kinds, (_, index) => entryAt(own, index)).filter(({ kind }) => kind === 'past_choice');
+    const choices = Array.from(own.kinds, (_, index) => entryAt(own, index)).filter(
+      ({ kind }) => kind === 'past_choice',
+    );
     pastChoices.set(own, new Map(choices.map((choice) => [pinOf(choice), choice])));
   }
   return pastChoices.get(own)!;
 }
 
 /** Adds the operator's own places. A past choice of a place on the map is that place, with more renown. */
-export function withOwnPlaces(others: Mention[], own: Gazetteer, address: Address, outlook: Outlook): Mention[] {
+export function withOwnPlaces(
+  others: Mention[],
+  own: Gazetteer,
+  address: Address,
+  outlook: Outlook,
+): Mention[] {
   const choices = pastChoicesIn(own);
   const merged = new Set<string>();
   const raised = others.map((mention) => {

@@ -22,4 +22,3 @@ export function filePostings(filed: readonly (readonly number[])[], count: numbe
   filed.forEach((buckets, key) => buckets.forEach((bucket) => (keys[next[bucket]!++] = key)));
   return { starts, keys };
 }
-

@@ -56,13 +56,19 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
   const whole = { from: 0, to: tokens.length };
   const hasName = (span: Span) => tokensOf(span).some(({ role }) => role === 'name');
   const isNumberedPart = (span: Span) => tokensOf(span).some(({ role }) => role === 'label');
-  const isGeneric = (span: Span) => !isEverything(span) && span.from < tokens.length && !hasName(span) && (hasName(whole) || tokensOf(span).every(({ role }) => role === 'kind'));
+  const isGeneric = (span: Span) =>
+    !isEverything(span) &&
+    span.from < tokens.length &&
+    !hasName(span) &&
+    (hasName(whole) || tokensOf(span).every(({ role }) => role === 'kind'));
 
   function weigh(span: Span): number {
     // A PIN code stands after the last token, and a name made only of small talk has none.
     if (span.from >= tokens.length) return PIN_CODE_WEIGHT;
     const weight = tokensOf(span).reduce((sum, token) => sum + token.weight, 0);
-    return isGeneric(span) ? Math.min(weight, MOST_WEIGHT[isNumberedPart(span) ? 'numbered' : 'generic']) : weight;
+    return isGeneric(span)
+      ? Math.min(weight, MOST_WEIGHT[isNumberedPart(span) ? 'numbered' : 'generic'])
+      : weight;
   }
   const weights = new Map(parts.map((part) => [part, weigh(part)]));
   const fullWeight = Math.min(FULL_WEIGHT, weigh(whole));
@@ -72,7 +78,8 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
     for (const backer of part.mentions) {
       const isSmaller = backer.place.reachKm < head.place.reachKm;
       const agrees = agreement(head.place, backer.place);
-      const credit = agrees * backer.fit * (isSmaller ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
+      const credit =
+        agrees * backer.fit * (isSmaller ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
       if (credit > best.credit) best = { part, backer, credit, agrees };
     }
     // Anything at all can be found somewhere in a city.
@@ -91,18 +98,28 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
   function doubtAbout(head: Mention, part: Part, backers: Mention[]): number {
     const { place, fit, isWhole } = head;
     const isExact = isWhole && fit > FIT.spelling;
-    const isNamedForArea = !(isExact && isArea(place)) && part.areas.some((area) => area !== head && area.fit >= fit && (area.fit > fit || !isArea(place)) && liesIn(place, area.place));
-    const isStreetUnsaid = place.kind === 'street' && !isExact && !tokensOf(head).some(({ sound }) => isStreetWord(sound));
+    const isNamedForArea =
+      !(isExact && isArea(place)) &&
+      part.areas.some(
+        (area) =>
+          area !== head && area.fit >= fit && (area.fit > fit || !isArea(place)) && liesIn(place, area.place),
+      );
+    const isStreetUnsaid =
+      place.kind === 'street' && !isExact && !tokensOf(head).some(({ sound }) => isStreetWord(sound));
     const always = (isNamedForArea ? DOUBT.namedForArea : 0) + (isStreetUnsaid ? DOUBT.streetUnsaid : 0);
     if (isEverything(head)) return isArea(place) ? 0 : always;
-    const isPinned = backers.some((backer) => !isLargeTown(backer.place) && backer.place.kind !== 'region' && liesIn(place, backer.place));
+    const isPinned = backers.some(
+      (backer) => !isLargeTown(backer.place) && backer.place.kind !== 'region' && liesIn(place, backer.place),
+    );
     const isComplete = isExact || (isWhole && tokensOf(head).at(-1)?.role === 'kind');
     return (
       always +
       DOUBT.misfit * (1 - fit) +
       looseEnds(head, backers) * (isComplete ? DOUBT.looseEnd : DOUBT.looseEndOfPartial) +
       (isGeneric(head) && !(isNumberedPart(head) && isPinned) ? DOUBT.generic : 0) +
- (place.kind === 'street' && !isPinned ? DOUBT.longStreet * ramp(place.lengthKm, ...LONG_STREET_KM) : 0) +
+      (place.kind === 'street' && !isPinned
+        ? DOUBT.longStreet * ramp(place.lengthKm, ...LONG_STREET_KM)
+        : 0) +
       (tokens[head.from]?.clause.isBeside ? DOUBT.beside : 0)
     );
   }
@@ -132,9 +149,23 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
     );
 
     const isNamedTown = isLargeTown(head.place) && head.fit > FIT.spelling && own.bound > 0;
-    const isSentFor = isNamedTown || head.place.kind === 'pin_code' || backers.some((backer) => isWide(backer) && backer.km > backer.place.reachKm && namesArea(backer) && liesIn(head.place, backer.place));
-    const km = isSentFor && head.km < Infinity && !isEverything(head) ? Math.min(head.km, NAMED_TOWN_KM) : head.km;
-    const farLoss = !isEverything(head) ? FAR_LOSS.partOfText : head.place.kind === 'town' || head.fit < FIT.spelling && isTown(head.place) ? FAR_LOSS.town : FAR_LOSS.wholeText;
+    const isSentFor =
+      isNamedTown ||
+      head.place.kind === 'pin_code' ||
+      backers.some(
+        (backer) =>
+          isWide(backer) &&
+          backer.km > backer.place.reachKm &&
+          namesArea(backer) &&
+          liesIn(head.place, backer.place),
+      );
+    const km =
+      isSentFor && head.km < Infinity && !isEverything(head) ? Math.min(head.km, NAMED_TOWN_KM) : head.km;
+    const farLoss = !isEverything(head)
+      ? FAR_LOSS.partOfText
+      : head.place.kind === 'town' || (head.fit < FIT.spelling && isTown(head.place))
+        ? FAR_LOSS.town
+        : FAR_LOSS.wholeText;
     const kept = isSentFor || head.source === 'own' ? 1 : 1 - farLoss * farness(km);
     const evidence = (kept * (head.fit * weight + backing)) / fullWeight;
     const standing = KINDS[head.place.kind].standing + head.place.renown;
@@ -143,6 +174,8 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
   }
 
   return parts
-    .flatMap((part) => part.mentions.filter(({ place }) => place.kind !== 'region').map((head) => read(head, part)))
+    .flatMap((part) =>
+      part.mentions.filter(({ place }) => place.kind !== 'region').map((head) => read(head, part)),
+    )
     .sort(byScore);
 }

@@ -61,7 +61,9 @@ export function toResult(
 export function toldApart(results: SearchResult[], surroundings: Surroundings): SearchResult[] {
   return results
     .map((result) => {
-      const isAlike = result.ownIndex === null && results.some((other) => other.address === result.address && distanceKm(other, result) > TOGETHER_KM);
+      const isAlike =
+        result.ownIndex === null &&
+        results.some((other) => other.address === result.address && distanceKm(other, result) > TOGETHER_KM);
       const neighbour = isAlike && surroundings.neighbourOf(result);
       const [name, ...area] = result.address.split(', ');
       return neighbour ? { ...result, address: joinAddress(name, `near ${neighbour}`, ...area) } : result;
@@ -69,6 +71,13 @@ export function toldApart(results: SearchResult[], surroundings: Surroundings): 
     .filter(
       (result, at, all) =>
         result.ownIndex !== null ||
-        !all.slice(0, at).some((other) => other.address === result.address && other.kind === result.kind && distanceKm(other, result) <= TOGETHER_KM),
+        !all
+          .slice(0, at)
+          .some(
+            (other) =>
+              other.address === result.address &&
+              other.kind === result.kind &&
+              distanceKm(other, result) <= TOGETHER_KM,
+          ),
     );
 }

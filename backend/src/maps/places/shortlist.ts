@@ -26,9 +26,17 @@ function coincide(kept: Hit, hit: Hit): boolean {
   const [a, b] = [kept.place, hit.place];
   const km = distanceKm(a, b);
   if (isTown(a) && isTown(b)) return km < SAME_PLACE_KM.towns;
-  if (b.kind === 'post_office') return a.name === b.name && km < (a.kind === b.kind ? SAME_PLACE_KM.ofOneKind : b.reachKm);
+  if (b.kind === 'post_office')
+    return a.name === b.name && km < (a.kind === b.kind ? SAME_PLACE_KM.ofOneKind : b.reachKm);
   if (b.kind === 'bus_stop') return hit.fit <= kept.fit && km < SAME_PLACE_KM.busStop;
-  if (a.kind === 'street' && b.kind === 'street') return km < Math.max(SAME_PLACE_KM.stretches, Math.min(RIVALS.alongAStreetKm, a.lengthKm / MOST_STRETCHES_OF_A_STREET));
+  if (a.kind === 'street' && b.kind === 'street')
+    return (
+      km <
+      Math.max(
+        SAME_PLACE_KM.stretches,
+        Math.min(RIVALS.alongAStreetKm, a.lengthKm / MOST_STRETCHES_OF_A_STREET),
+      )
+    );
   return hit.source !== 'own' && (a.kind === b.kind || kept.source === 'own') && km < SAME_PLACE_KM.ofOneKind;
 }
 
@@ -39,7 +47,8 @@ function withVariety(hits: readonly Hit[]): Hit[] {
     .map((hit) => {
       const earlier = seen.get(hit.place.name) ?? 0;
       seen.set(hit.place.name, earlier + 1);
-      if (earlier === 0 || hit.km < OWN_AREA_KM.none || hit.backers.length > 0) return { hit, score: hit.score };
+      if (earlier === 0 || hit.km < OWN_AREA_KM.none || hit.backers.length > 0)
+        return { hit, score: hit.score };
       const penalty = hit.fit === 1 ? REPEAT_PENALTY.exact * Math.min(earlier, 2) : REPEAT_PENALTY.guessed;
       return { hit, score: hit.score - penalty };
     })
@@ -55,8 +64,13 @@ export function withoutRepeats(ranked: readonly Hit[]): Hit[] {
     .map((hit) => ({ hit, key: looseKey(hit.place.name) }));
   const kept: typeof hits = [];
   for (const { hit, key } of hits) {
-    const namesakes = (among: typeof hits) => among.filter((other) => other.key === key).map((other) => other.hit);
-    const isOnTheMap = ({ source, place, fit }: Hit) => source === 'map' && fit >= Math.min(hit.fit, FIT.sure) && place.kind !== 'shop' && distanceKm(place, hit.place) < SAME_PLACE_KM.bundled;
+    const namesakes = (among: typeof hits) =>
+      among.filter((other) => other.key === key).map((other) => other.hit);
+    const isOnTheMap = ({ source, place, fit }: Hit) =>
+      source === 'map' &&
+      fit >= Math.min(hit.fit, FIT.sure) &&
+      place.kind !== 'shop' &&
+      distanceKm(place, hit.place) < SAME_PLACE_KM.bundled;
     if (hit.source === 'bundled' && !isLargeTown(hit.place) && namesakes(hits).some(isOnTheMap)) continue;
     const earlier = namesakes(kept);
     const stretches = earlier.filter(({ place }) => place.kind === 'street').length;
@@ -69,9 +83,15 @@ export function withoutRepeats(ranked: readonly Hit[]): Hit[] {
 /** However far away, the name most like the whole text is never buried under nearer, poorer ones. */
 export function shortlist(hits: readonly Hit[], words: number, limit: number): Hit[] {
   const fitOf = (hit?: Hit) => (hit && hit.to - hit.from === words ? hit.fit : 0);
-  const truest = hits.reduce<Hit | undefined>((best, hit) => (fitOf(hit) > fitOf(best) ? hit : best), undefined);
+  const truest = hits.reduce<Hit | undefined>(
+    (best, hit) => (fitOf(hit) > fitOf(best) ? hit : best),
+    undefined,
+  );
   if (!truest || hits.indexOf(truest) < FIRST_SCREENFUL) return hits.slice(0, limit);
-  return hits.filter((hit) => hit !== truest).toSpliced(FIRST_SCREENFUL - 1, 0, truest).slice(0, limit);
+  return hits
+    .filter((hit) => hit !== truest)
+    .toSpliced(FIRST_SCREENFUL - 1, 0, truest)
+    .slice(0, limit);
 }
 
 /** Within the operator's area, being nearer says little about which namesake a caller means. */
@@ -82,18 +102,29 @@ function merit({ score, km }: Hit): number {
 /** The best hit and the far-apart ones that answer the text about as well. Empty when it stands alone. */
 export function rivalsAmong([best, ...others]: readonly Hit[]): Hit[] {
   if (!best) return [];
-  const explained = [best, ...best.backers.filter(({ place }) => agreement(best.place, place) > FAIR_AGREEMENT)];
+  const explained = [
+    best,
+    ...best.backers.filter(({ place }) => agreement(best.place, place) > FAIR_AGREEMENT),
+  ];
   const rivals = others.filter((hit) => {
     const [a, b] = [best.place, hit.place];
-    const isOneStreet = a.kind === 'street' && b.kind === 'street' && distanceKm(a, b) <= a.lengthKm + b.lengthKm;
-    if (distanceKm(a, b) < (isOneStreet ? RIVALS.alongAStreetKm : RIVALS.beyondKm) || liesIn(a, b)) return false;
+    const isOneStreet =
+      a.kind === 'street' && b.kind === 'street' && distanceKm(a, b) <= a.lengthKm + b.lengthKm;
+    if (distanceKm(a, b) < (isOneStreet ? RIVALS.alongAStreetKm : RIVALS.beyondKm) || liesIn(a, b))
+      return false;
     const isDiscord = hit.isWhole && hit.fit >= FIT.sure && !explained.some((span) => overlap(span, hit));
     if (!isDiscord) {
       const isOutrankedByMap = b.kind === 'post_office' && best.source !== 'bundled' && best.fit >= hit.fit;
       return !isOutrankedByMap && merit(hit) > merit(best) - RIVALS.withinScore;
     }
     // A name that only one place has may be right, and the locality given with it wrong.
-    const isUnique = hit.to - hit.from > 1 && hit.fit > FIT.spelling && !others.some((other) => other !== hit && overlap(other, hit) && other.fit >= hit.fit && other.km < OWN_AREA_KM.none);
+    const isUnique =
+      hit.to - hit.from > 1 &&
+      hit.fit > FIT.spelling &&
+      !others.some(
+        (other) =>
+          other !== hit && overlap(other, hit) && other.fit >= hit.fit && other.km < OWN_AREA_KM.none,
+      );
     return merit(hit) + (isUnique ? hit.contradiction : 0) > merit(best) - DISCORD_WITHIN_SCORE;
   });
   return rivals.length > 0 ? [best, ...rivals] : [];

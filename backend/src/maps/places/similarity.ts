@@ -47,7 +47,8 @@ function withoutLastWord({ words, sounds }: Spelling): Spelling {
 function asWhole(typed: Spelling, name: Spelling): number {
   // A shared "Nagar" earns no typos for the rest: Arya Nagar is not Tara Nagar.
   const kind = typed.sounds.at(-1);
-  const sharesKind = typed.words.length > 1 && name.words.length > 1 && kind === name.sounds.at(-1) && isCommon(kind);
+  const sharesKind =
+    typed.words.length > 1 && name.words.length > 1 && kind === name.sounds.at(-1) && isCommon(kind);
   const alike = asSpelt(typed, name);
   return sharesKind && alike > 0 && alike < SAME_SOUND
     ? Math.max(asSpelt(withoutLastWord(typed), withoutLastWord(name)), alike * DISCOUNT.onlyWithItsKind)
@@ -61,9 +62,7 @@ function asSpelt(typed: Spelling, name: Spelling): number {
   const alike = Math.max(likeness(letters, nameLetters), bySound * (isChance ? DISCOUNT.chanceSound : 1));
   if (alike === 0) return 0;
   // Sector 15 is not a misspelling of Sector 14.
-  return typed.sounds.filter(isNumber).join() === name.sounds.filter(isNumber).join()
-    ? alike
-    : 0;
+  return typed.sounds.filter(isNumber).join() === name.sounds.filter(isNumber).join() ? alike : 0;
 }
 
 function asWord(typed: Spelling, at: number, name: Spelling, nameAt: number): number {

@@ -16,7 +16,9 @@ interface Citation extends Point {
   isPlain: boolean;
 }
 
-const ADDRESS_TAGS = ['full', 'street', 'place', 'suburb', 'neighbourhood', 'locality'].map((part) => `addr:${part}`);
+const ADDRESS_TAGS = ['full', 'street', 'place', 'suburb', 'neighbourhood', 'locality'].map(
+  (part) => `addr:${part}`,
+);
 const TOWN_TAGS = ['addr:city', 'addr:district', 'addr:state'];
 /** Citations this near each other are of one place, and so is a namesake on the map. */
 const TOGETHER_KM = 3;
@@ -47,15 +49,21 @@ function citationsIn(text: string, isName: boolean): Omit<Citation, keyof Point>
   return clauses.flatMap(({ from, to, isBeside }) => {
     const words = tokens.slice(from, to).filter(({ role }) => role !== 'house');
     const isDivided = words.some(({ role }) => role === 'label');
-    const readings = [...(isName && from === 0 ? [] : [words]), ...(isDivided ? [withoutNumbering(words)] : [])];
+    const readings = [
+      ...(isName && from === 0 ? [] : [words]),
+      ...(isDivided ? [withoutNumbering(words)] : []),
+    ];
     return readings.flatMap((reading) => {
       const last = reading.at(-1);
       const isScheme = reading.length > 1 && isAreaWord(last?.sound) && reading[0]!.role === 'label';
       if (!last || !(isScheme || reading.some(({ role }) => role === 'name'))) return [];
       const isSpot = isBeside || (last.role === 'kind' && !isAreaWord(last.sound));
       const kind = isStreetWord(last.sound) ? 'street' : isSpot ? 'landmark' : 'locality';
-      const isPlain = isCrossingWord(last.sound) || (!isBeside && (kind === 'street' || isAreaWord(last.sound)));
-      return isBeside && !isPlain ? [] : [{ name: text.slice(reading[0]!.start, last.end), kind, isPlain } as const];
+      const isPlain =
+        isCrossingWord(last.sound) || (!isBeside && (kind === 'street' || isAreaWord(last.sound)));
+      return isBeside && !isPlain
+        ? []
+        : [{ name: text.slice(reading[0]!.start, last.end), kind, isPlain } as const];
     });
   });
 }
@@ -93,7 +101,10 @@ function usualSpelling(cluster: Citation[]): Citation {
 export function withSpokenAreas(entries: readonly MapEntry[], features: readonly NamedFeature[]): MapEntry[] {
   const all = entries.map((entry) => ({ ...entry }));
   const mapped = groupBy(all, ({ name }) => looseKey(name));
-  const asTown = groupBy(features.flatMap(({ tags }) => TOWN_TAGS.flatMap((tag) => tags[tag] ?? [])), looseKey);
+  const asTown = groupBy(
+    features.flatMap(({ tags }) => TOWN_TAGS.flatMap((tag) => tags[tag] ?? [])),
+    looseKey,
+  );
 
   for (const [key, citations] of groupBy(features.flatMap(citationsOf), ({ name }) => looseKey(name))) {
     if ((asTown.get(key)?.length ?? 0) >= citations.length) continue;
@@ -108,16 +119,25 @@ export function withSpokenAreas(entries: readonly MapEntry[], features: readonly
       const inTown = namesakes.filter(within(SAME_TOWN_KM));
       if (inTown.some(isTown) || accepted.some(within(2 * TOGETHER_KM))) continue;
       const first = accepted.find(within(SAME_TOWN_KM));
-      const needed = first || inTown.length > 0 ? Math.max(NAMESAKE.citations, NAMESAKE.shareOfFirst * (first?.count ?? 0)) : isPlain ? 1 : 2;
+      const needed =
+        first || inTown.length > 0
+          ? Math.max(NAMESAKE.citations, NAMESAKE.shareOfFirst * (first?.count ?? 0))
+          : isPlain
+            ? 1
+            : 2;
       if (cluster.length < needed) continue;
       accepted.push({ ...middle, count: cluster.length });
 
-      const renown = cluster.length < CITED.known ? HEARSAY : MOST_RENOWN * ramp(cluster.length, 0, CITED.renowned);
+      const renown =
+        cluster.length < CITED.known ? HEARSAY : MOST_RENOWN * ramp(cluster.length, 0, CITED.renowned);
       const reachFrom = (centre: Point) =>
         Math.min(radiusHolding(SHARE_IN_REACH, cluster, centre), REACH_OF_ONE_KM * Math.sqrt(cluster.length));
       const reachKm = Math.max(KINDS[kind].reachKm, reachFrom(middle));
-      const twins = inTown.filter(within(TOGETHER_KM + reachKm)).filter((twin) => kind !== 'locality' || twin.kind === kind || twin.kind === 'landmark');
-      if (twins.length === 0) all.push({ ...middle, name, kind, area: '', otherNames: [], renown, reachKm, lengthKm: 2 * reachKm });
+      const twins = inTown
+        .filter(within(TOGETHER_KM + reachKm))
+        .filter((twin) => kind !== 'locality' || twin.kind === kind || twin.kind === 'landmark');
+      if (twins.length === 0)
+        all.push({ ...middle, name, kind, area: '', otherNames: [], renown, reachKm, lengthKm: 2 * reachKm });
       for (const twin of twins) {
         twin.renown += renown;
         if (twin.kind !== 'street') twin.reachKm = Math.max(twin.reachKm, reachFrom(twin));

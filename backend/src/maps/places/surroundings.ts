@@ -16,7 +16,15 @@ export function joinAddress(...parts: (string | null | undefined)[]): string {
 const AT_KM = { landmark: 0.05, street: 0.08, postOffice: 0.001 };
 const NEAR_KM = { landmark: 0.2, shop: 0.1, street: 0.25, anyLandmark: 0.5 };
 /** How far each kind of place lends its name. */
-const CLAIM_KM = { locality: 2.5, districtSeat: 7, mappedTown: 8, city: 18, postal: 25, anyTown: 25, lastResort: 60 };
+const CLAIM_KM = {
+  locality: 2.5,
+  districtSeat: 7,
+  mappedTown: 8,
+  city: 18,
+  postal: 25,
+  anyTown: 25,
+  lastResort: 60,
+};
 const LOCALITIES_WEIGHED = 24;
 
 /** Names for a position, from the map where there is one and from the bundled places elsewhere. */
@@ -35,7 +43,10 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
 
   // The list of towns holds suburbs too, so a city claims what is around it first.
   const town = (point: Point) =>
-    districtSeat(point, CLAIM_KM.districtSeat) ?? city(point, CLAIM_KM.city) ?? mappedTown(point, CLAIM_KM.mappedTown) ?? anyTown(point, CLAIM_KM.anyTown);
+    districtSeat(point, CLAIM_KM.districtSeat) ??
+    city(point, CLAIM_KM.city) ??
+    mappedTown(point, CLAIM_KM.mappedTown) ??
+    anyTown(point, CLAIM_KM.anyTown);
 
   /** The one that the point lies deepest in comes first, so a township's name carries further than a colony's. */
   function localitiesAround(point: Point) {
@@ -50,7 +61,9 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
   function neighbourOf(place: Place): string | undefined {
     const around = [...localitiesAround(place), postalArea(place, CLAIM_KM.postal)];
     const spots = place.approximate ? [] : [street(place, NEAR_KM.street)];
-    return [...spots, ...around].find((other) => other && !place.address.includes(other.name) && !other.name.includes(place.name))?.name;
+    return [...spots, ...around].find(
+      (other) => other && !place.address.includes(other.name) && !other.name.includes(place.name),
+    )?.name;
   }
 
   function toPlace({ name, lat, lon }: NamedPoint, kind: string, approximate: boolean): Place {
@@ -81,7 +94,11 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
     if (here) return found(here.name, 'landmark');
     const road = street(point, AT_KM.street);
     if (road) return found(road.name, 'street');
-    const close = landmark(point, NEAR_KM.landmark) ?? shop(point, NEAR_KM.shop) ?? street(point, NEAR_KM.street) ?? landmark(point, NEAR_KM.anyLandmark);
+    const close =
+      landmark(point, NEAR_KM.landmark) ??
+      shop(point, NEAR_KM.shop) ??
+      street(point, NEAR_KM.street) ??
+      landmark(point, NEAR_KM.anyLandmark);
     if (close) return found(`Near ${close.name}`, 'landmark');
     const area = locality(point);
     return area && found(area.name, area.kind, area.approximate);

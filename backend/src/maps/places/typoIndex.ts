@@ -5,7 +5,8 @@ const FORGIVING_LENGTH = { least: 3, most: 17 };
 const BUCKETS = { least: 1021, perText: 4 };
 
 function bucketsOf(text: string, count: number, forgivesTypo: boolean): number[] {
-  const isClipped = forgivesTypo && text.length >= FORGIVING_LENGTH.least && text.length <= FORGIVING_LENGTH.most;
+  const isClipped =
+    forgivesTypo && text.length >= FORGIVING_LENGTH.least && text.length <= FORGIVING_LENGTH.most;
   return isClipped
     ? Array.from({ length: text.length + 1 }, (_, at) => bucketOf(text, count, at))
     : [bucketOf(text, count)];
@@ -20,7 +21,10 @@ export interface Filing {
 export function buildTypoIndex(keys: readonly Filing[]): Postings {
   const texts = keys.reduce((sum, { forgiving }) => sum + forgiving.length, 0);
   const count = BUCKETS.least + texts * BUCKETS.perText;
-  return filePostings(keys.map((filing) => bucketsFor(filing, count)), count);
+  return filePostings(
+    keys.map((filing) => bucketsFor(filing, count)),
+    count,
+  );
 }
 
 function bucketsFor({ forgiving, exact }: Filing, count: number): number[] {

@@ -33,4 +33,3 @@ export function countTypos(a: string, b: string, most: number): number {
   }
   return Math.min(previous[b.length]!, most + 1);
 }
-

@@ -1,5 +1,14 @@
 import { transliterate } from './transliterate';
-import { AREA_WORDS, CROSSING_WORDS, JOINED_WORDS, KIND_WORDS, NUMBERED_WORDS, PARTICLES, SAME_WORDS, STREET_WORDS } from './vocabulary';
+import {
+  AREA_WORDS,
+  CROSSING_WORDS,
+  JOINED_WORDS,
+  KIND_WORDS,
+  NUMBERED_WORDS,
+  PARTICLES,
+  SAME_WORDS,
+  STREET_WORDS,
+} from './vocabulary';
 
 export function withoutAccents(text: string): string {
   return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
