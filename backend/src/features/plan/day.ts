@@ -1,5 +1,6 @@
 import type { Organisation } from '@ambufleet/core/api/organisation';
 import type { PlanVehicle } from '@ambufleet/core/api/plan';
+import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import { DUE_AHEAD, isActive } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
 import { runMinutes } from '@ambufleet/core/runLength';
@@ -25,6 +26,9 @@ const GRACE = 5 * MINUTE;
 export const FORGOTTEN_AFTER = 6 * HOUR;
 /** The furthest that a vehicle is expected to drive empty. */
 export const LONGEST_APPROACH = 4 * HOUR;
+
+/** The types that do most planned work come first. */
+const TYPE_ORDER: Record<VehicleType, number> = { PTS: 0, BLS: 1, ALS: 2, mortuary: 3 };
 
 export type Booked = Awaited<ReturnType<typeof readBookings>>[number];
 
@@ -191,8 +195,9 @@ export async function readDay(
 
   const listed = [...fleet.vehicles.values()]
     .filter(({ unit }) => vehicleIds?.includes(unit.vehicle.id) ?? true)
-    .sort(({ unit: a }, { unit: b }) =>
-      a.vehicle.type + a.vehicle.regNumber < b.vehicle.type + b.vehicle.regNumber ? -1 : 1,
+    .sort(
+      ({ unit: { vehicle: a } }, { unit: { vehicle: b } }) =>
+        TYPE_ORDER[a.type] - TYPE_ORDER[b.type] || (a.regNumber < b.regNumber ? -1 : 1),
     );
   day.lanes = await Promise.all(
     listed.map(async (tracked) => {

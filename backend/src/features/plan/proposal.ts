@@ -17,7 +17,9 @@ function whyLeftOver(
     return step.problems.length + delays.length === 0;
   });
   if (fitting.some((lane) => lane.type === run.type))
-    return { reason: 'kept_free', explanation: `It would leave too few ${type} vehicles free.` };
+    return keepFree[run.type]
+      ? { reason: 'kept_free', explanation: `It would leave too few ${type} vehicles free.` }
+      : { reason: 'not_placed', explanation: `Another ${type} vehicle has room. Pencil it by hand.` };
 
   const hint = fitting[0] ? ` A bigger vehicle (${VEHICLE_TYPE_NAMES[fitting[0].type]}) could take it.` : '';
   let left = lanes.filter((lane) => lane.type === run.type);
@@ -46,7 +48,7 @@ export async function propose(day: Day, lanes: Lane[], tried: Run[], keepFree: K
   return {
     items: await presentLanes(day, lanes),
     unplanned: await day.roads.reckon((drive) =>
-      leftOver.map((run) => ({ ...presentRun(day, run), ...whyLeftOver(lanes, run, drive) })),
+      leftOver.map((run) => ({ ...presentRun(day, run), ...whyLeftOver(lanes, run, keepFree, drive) })),
     ),
     changes: inTimeOrder(tried)
       .filter(({ id }) => was[id] !== now[id])

@@ -5,10 +5,25 @@ import { withPlaced, type Solve } from './suggest';
 /** How many sound runs, nearest in time first, may be moved to make room. */
 const MOST_BYSTANDERS = 60;
 
-/** Mends a day, given its `walk`: the most runs served, then the fewest moved, then the fewest empty km. */
-export async function repair(
-  day: { lanes: Lane[]; end: number },
+type Planned = { lanes: Lane[]; end: number };
+
+/**
+ * Mends a day, given its `walk`: the most runs served, then the fewest moved, then the fewest free vehicles taken,
+ * then the fewest empty km.
+ */
+export async function repair(day: Planned, steps: readonly Step[], solve: Solve): Promise<Lane[]> {
+  const served = (lanes: Lane[]) => lanes.flatMap(({ runs }) => runs).length;
+  // A large day nearly always has room, and is mended far sooner with its sound runs left alone.
+  const alone = steps.length > MOST_BYSTANDERS ? await mend(day, steps, 0, solve) : null;
+  if (alone && served(alone) === steps.length) return alone;
+  const shuffled = await mend(day, steps, MOST_BYSTANDERS, solve);
+  return alone && served(alone) >= served(shuffled) ? alone : shuffled;
+}
+
+async function mend(
+  day: Planned,
   steps: readonly Step[],
+  mostBystanders: number,
   solve: Solve,
 ): Promise<Lane[]> {
   const own = steps.filter(({ run }) => run.start < day.end);
@@ -31,7 +46,7 @@ export async function repair(
       .filter(({ id }) => !blamed.has(id))
       .map((run) => ({ run, apart: Math.min(...loose.map(({ start }) => Math.abs(start - run.start))) }))
       .sort((a, b) => a.apart - b.apart)
-      .slice(0, MOST_BYSTANDERS);
+      .slice(0, mostBystanders);
     return { type, runs: [...loose, ...bystanders.map(({ run }) => run)] };
   });
   const lifted = new Set(groups.flatMap(({ runs }) => runs));

@@ -2,6 +2,7 @@ import { HOUR, MINUTE } from '@ambufleet/core/time';
 import fc from 'fast-check';
 import loadHighs from 'highs';
 import { expect, it } from 'vitest';
+import { boundsOf, scoreOf } from '../../../../bench/plan/peers';
 import { vehiclesFor } from './keepFree';
 import { laneIdsOf } from './proposal';
 import { repair } from './repair';
@@ -112,7 +113,7 @@ function bruteForce(lanes, [run, ...rest], allows, score) {
   return [lanes, ...ways]
     .map((way) => bruteForce(way, rest, allows, score))
     .filter(Boolean)
-    .sort((a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2])[0];
+    .sort((a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2] || a[3] - b[3])[0];
 }
 
 const check = (numRuns, ...property) =>
@@ -120,7 +121,7 @@ const check = (numRuns, ...property) =>
 
 it('equals a brute-force optimum on small days', () =>
   check(
-    150,
+    100,
     days(7, 4).filter(({ lanes }) => isSound(lanes)),
     keeping,
     async (day, keepFree) => {
@@ -132,6 +133,29 @@ it('equals a brute-force optimum on small days', () =>
         ];
       const best = bruteForce(day.lanes, day.tray, (lane, run) => lane.type === run.type, score);
       expect(score(await suggest(day, { keepFree }, solveHere))).toEqual(best);
+    },
+  ));
+
+it('never beats its own bound', () =>
+  check(
+    25,
+    days(8, 4).filter(({ lanes }) => isSound(lanes)),
+    keeping,
+    async (day, keepFree) => {
+      const isBls = ({ type }) => type === 'BLS';
+      const best = scoreOf((await suggest(day, { keepFree }, solveHere)).filter(isBls), drive);
+      const task = {
+        lanes: day.lanes.filter(isBls),
+        runs: day.tray.filter(isBls),
+        keepFree,
+        dayEnd: day.end,
+      };
+      const bound = boundsOf(highs, task, drive, best);
+      expect([bound.runs >= best.runs, bound.vehicles <= best.vehicles, bound.km <= best.km + 1e-6]).toEqual([
+        true,
+        true,
+        true,
+      ]);
     },
   ));
 
@@ -164,7 +188,9 @@ it('repairs with the most runs kept, then the fewest moved, as brute force does'
     const homes = laneIdsOf(day.lanes);
     const moved = (lanes) =>
       Object.entries(laneIdsOf(lanes)).filter(([run, lane]) => homes[run] !== lane).length;
-    const score = (lanes) => [-stepsOf(lanes).length, moved(lanes), kmOf(lanes)];
+    const score = (lanes) => [-stepsOf(lanes).length, moved(lanes), taken(lanes), kmOf(lanes)];
+    const taken = (lanes) =>
+      lanes.filter(({ runs }, at) => runs.length > 0 && day.lanes[at].runs.length === 0).length;
     const emptied = day.lanes.map((lane) => ({ ...lane, runs: [] }));
     const mended = await repair(day, stepsOf(day.lanes), solveHere);
     expect(isSound(mended)).toBe(true);

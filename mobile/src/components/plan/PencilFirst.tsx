@@ -34,7 +34,7 @@ export function PencilFirst({ booking, onPencilled, children }: PencilFirstProps
   });
   const pencil = (vehicleId: string | null) =>
     write.mutate({ params: { id }, body: { vehicleId, expectedVehicleId: plannedVehicleId } });
-  const title = `Not due until ${formatWhen(scheduledAt, now)}`;
+  const title = `Not due yet · ${formatWhen(scheduledAt, now)}`;
   if (isDue) return children;
   if (isDispatching) {
     return (

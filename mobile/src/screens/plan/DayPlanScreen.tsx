@@ -1,5 +1,6 @@
 import { planApi } from '@ambufleet/core/api/plan';
-import { formatIst, fromIst, istDay, MINUTE } from '@ambufleet/core/time';
+import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
+import { formatIst, fromIst, istDay, MINUTE, toMillis } from '@ambufleet/core/time';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useMemo, useState } from 'react';
@@ -7,7 +8,7 @@ import { DueRuns } from '../../components/plan/DueRuns';
 import { QueryView } from '../../components/QueryView';
 import { FAST_POLL, POLL, useRead } from '../../data/queries/hooks';
 import { go, useParams } from '../../navigation/go';
-import { useNow } from '../../platform/clock';
+import { serverNow, useNow } from '../../platform/clock';
 import { countOf } from '../../text/format';
 import { useLayout } from '../../theme/useLayout';
 import { EmptyState } from '../../ui/EmptyState';
@@ -29,6 +30,11 @@ import { VehicleList } from './VehicleList';
 
 /** A day with more runs than this is too much to send every two seconds. */
 const LARGE_DAY = 300;
+
+/** An emergency that is due needs a vehicle now, and not a pencil. */
+function wantsSending({ priority, start, vehicleId }: AnyRun): boolean {
+  return priority === 'emergency' && !vehicleId && toMillis(start) - serverNow() <= DUE_AHEAD;
+}
 
 export function DayPlanScreen() {
   const [params, setParams] = useParams('DayPlan');
@@ -72,7 +78,7 @@ export function DayPlanScreen() {
   const open = useCallback(
     (run: AnyRun) => {
       if (proposed) toast(describeRun(run));
-      else if (run.status === 'pending') setParams({ run: run.bookingId });
+      else if (run.status === 'pending' && !wantsSending(run)) setParams({ run: run.bookingId });
       else go('Booking', { id: run.bookingId });
     },
     [proposed, setParams],

@@ -16,7 +16,8 @@ export function VehicleList({ header, lanes, tray, proposed, onOpen }: PlanViewP
     detail: proposed ? 'These would have no vehicle.' : 'Tap a run to pencil it in.',
     data: tray,
   };
-  const vehicles = lanes.map((lane) => ({
+  const busyFirst = [...lanes].sort((a, b) => Number(a.runs.length === 0) - Number(b.runs.length === 0));
+  const vehicles = busyFirst.map((lane) => ({
     key: lane.id,
     title: dotted(lane.regNumber, VEHICLE_TYPE_NAMES[lane.type]),
     detail: dotted(

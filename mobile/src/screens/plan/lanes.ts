@@ -1,6 +1,7 @@
 import type { DayPlan, PlannedRun, PlanRun, PlanVehicle } from '@ambufleet/core/api/plan';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { isActive, STATUS_NAMES } from '@ambufleet/core/bookingStatus';
+import { toMillis } from '@ambufleet/core/time';
 import type { ReactElement } from 'react';
 import { journeyOf } from '../../components/bookings/wording';
 import { hoursOf, nameRun } from '../../components/plan/wording';
@@ -27,7 +28,8 @@ export interface PlanViewProps {
 
 export function lanesOf({ vehicles, items }: Pick<DayPlan, 'vehicles' | 'items'>): Lane[] {
   const lanes = new Map(vehicles.map((vehicle): [string, Lane] => [vehicle.id, { ...vehicle, runs: [] }]));
-  for (const run of items) lanes.get(run.vehicleId)?.runs.push(run);
+  const inOrder = [...items].sort((a, b) => toMillis(a.start) - toMillis(b.start));
+  for (const run of inOrder) lanes.get(run.vehicleId)?.runs.push(run);
   return [...lanes.values()];
 }
 

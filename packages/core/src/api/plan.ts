@@ -90,7 +90,7 @@ const keepFree = z.partialRecord(
 export type KeepFree = z.output<typeof keepFree>;
 
 const leftOver = run.extend({
-  reason: z.enum([...PLAN_PROBLEMS, 'kept_free']),
+  reason: z.enum([...PLAN_PROBLEMS, 'kept_free', 'not_placed']),
   explanation: z.string(),
 });
 export type LeftOver = z.output<typeof leftOver>;

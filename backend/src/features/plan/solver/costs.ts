@@ -1,8 +1,9 @@
 import type { Network, Pool } from './network';
 
-/** What each counts for, in km. A repair's move counts as a vehicle. */
+/** What each counts for, in km. */
 export interface Costs {
   vehicle: number;
+  move: number;
   leftOver: number;
 }
 
@@ -12,17 +13,19 @@ const LONGEST_DRIVES_A_VEHICLE = 5;
 const VEHICLES_A_RUN = 4;
 
 /** Each outweighs any amount of what ranks below it. */
-export function strictCosts({ mostKm, blocks }: Network): Costs {
+export function strictCosts({ mostKm, blocks, pools }: Network): Costs {
   const vehicle = Math.ceil(RANK_MARGIN * mostKm);
-  return { vehicle, leftOver: vehicle * (blocks.flat().length + 1) };
+  const step = blocks.flat().length + 1;
+  const move = pools.some(({ moves }) => moves.some(Boolean)) ? vehicle * step : vehicle;
+  return { vehicle, move, leftOver: move * step };
 }
 
 /** The same order with smaller steps, without which a first-order method would not converge. */
 export function gentleCosts({ longestKm }: Network): Costs {
   const vehicle = LONGEST_DRIVES_A_VEHICLE * longestKm;
-  return { vehicle, leftOver: VEHICLES_A_RUN * vehicle };
+  return { vehicle, move: vehicle, leftOver: VEHICLES_A_RUN * vehicle };
 }
 
 export function tollOf(costs: Costs, pool: Pool, run: number): number {
-  return pool.innerKm[run]! + pool.moves[run]! * costs.vehicle;
+  return pool.innerKm[run]! + pool.moves[run]! * costs.move;
 }

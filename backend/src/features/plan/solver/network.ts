@@ -21,7 +21,7 @@ export interface Task {
   keepFree: KeepFree;
   /** A pencilled run from this time on is the next day's: it must be reached, but its vehicle is not in use today. */
   dayEnd: number;
-  /** For a repair: the lane that each run is on. The fewest moves then take the place of the fewest vehicles. */
+  /** For a repair: the lane that each run is on. The fewest moves then come before the fewest vehicles. */
   homes?: Record<string, string>;
 }
 
@@ -106,7 +106,8 @@ function openingOf(lane: Lane, free: Release, next: Step | undefined, runs: Run[
 
 export function networkOf(task: Task, drive: Drive): Network {
   const { lanes, homes, dayEnd } = task;
-  const idle = lanes.filter((lane) => isIdle(lane, dayEnd));
+  const inUse = new Set(Object.values(homes ?? {}));
+  const idle = lanes.filter((lane) => isIdle(lane, dayEnd) && !inUse.has(lane.id));
   const runs = inTimeOrder(task.runs.filter((run) => hasStandbys(idle, run, task.keepFree)));
   const links = linksOf(runs, drive);
   const longestKm = new Float64Array(runs.length);
@@ -138,7 +139,7 @@ export function networkOf(task: Task, drive: Drive): Network {
       const key = members.map((run) => `${run} ${limit(run)} ${exitKm[run]} ${moves[run]}`).join();
       if (!pools.has(key))
         pools.set(key, { ...shared, moves, innerKm: new Float64Array(runs.length), gaps: [] });
-      const gap = { index: gaps.length, laneId: lane.id, isIdle: !homes && idle.includes(lane), entryKm };
+      const gap = { index: gaps.length, laneId: lane.id, isIdle: idle.includes(lane), entryKm };
       gaps.push(gap);
       pools.get(key)!.gaps.push(gap);
     }

@@ -14,9 +14,9 @@ import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { describeRun, isTroubled, toneOf, type AnyRun, type Lane, type PlanViewProps } from '../lanes';
 import type { Dragging } from './dragging';
-import { LABEL_WIDTH, ROW_HEIGHT, type Scale } from './scale';
+import { Landing } from './Landing';
+import { BAR_TOP, LABEL_WIDTH, ROW_HEIGHT, type Scale } from './scale';
 
-const BAR_TOP = 19;
 const ICONS = { red: TriangleAlert, amber: Navigation, grey: Check, blue: null, green: null };
 
 interface Shared extends Pick<PlanViewProps, 'proposed' | 'onOpen'> {
@@ -28,7 +28,7 @@ export function hatching(ink: string): string {
   return `repeating-linear-gradient(135deg, ${ink} 0 1.5px, transparent 1.5px 5px)`;
 }
 
-function Bar({ run, scale, proposed, dragging, onOpen }: Shared & { run: PlannedRun }) {
+function Bar({ run, left, scale, proposed, dragging, onOpen }: Shared & { run: PlannedRun; left: number }) {
   const isProposed = proposed?.has(run.bookingId);
   const tone = toneOf(run, isProposed);
   const { wash, solid, text } = tones[tone];
@@ -46,7 +46,7 @@ function Bar({ run, scale, proposed, dragging, onOpen }: Shared & { run: Planned
       <div
         {...dragging.source(run)}
         title={label}
-        style={{ ...boxes.bar, ...scale.span(run.start, run.end) }}
+        style={{ ...boxes.bar, left, width: Math.max(0, scale.x(run.end) - left) }}
       >
         <Touchable
           aria-label={label}
@@ -75,6 +75,10 @@ function Bar({ run, scale, proposed, dragging, onOpen }: Shared & { run: Planned
 
 const Contents = memo(function Contents({ lane, ...shared }: Shared & { lane: Lane }) {
   const { scale } = shared;
+  // Bars that would cover each other are set apart, so that each can be tapped.
+  const lefts: number[] = [];
+  for (const { start } of lane.runs)
+    lefts.push(Math.max(scale.x(start), (lefts.at(-1) ?? -Infinity) + size.target));
   return (
     <>
       {lane.shifts.map((shift) => (
@@ -96,34 +100,12 @@ const Contents = memo(function Contents({ lane, ...shared }: Shared & { lane: La
         </div>
       ))}
       <div style={{ ...boxes.hours, backgroundSize: `${scale.hourWidth}px` }} />
-      {lane.runs.map((run) => (
-        <Bar key={run.bookingId} run={run} {...shared} />
+      {lane.runs.map((run, index) => (
+        <Bar key={run.bookingId} run={run} left={lefts[index]!} {...shared} />
       ))}
     </>
   );
 });
-
-/** Where the dragged run would land, and what would be wrong with that. */
-function Landing({ run, option, scale }: { run: AnyRun; option: PlanOption; scale: Scale }) {
-  const fits = option.problems.length === 0;
-  const tone = fits ? 'green' : 'red';
-  const { left, width } = scale.span(run.start, run.end);
-  return (
-    <Row gap="xs" style={[styles.landing, { left }]}>
-      <View style={[styles.ghost, styles.dashed, { width, borderColor: tones[tone].solid }]} />
-      <Text
-        variant="strong"
-        tone={tone}
-        numberOfLines={1}
-        style={[styles.small, styles.verdict, { backgroundColor: tones[tone].wash }]}
-      >
-        {fits
-          ? dotted('Fits', option.emptyKm > 0 && `${formatKm(option.emptyKm)} empty`)
-          : dotted(...option.explanations)}
-      </Text>
-    </Row>
-  );
-}
 
 interface LaneRowProps extends Shared {
   lane: Lane;
@@ -149,7 +131,10 @@ export const LaneRow = memo(function LaneRow({ lane, held, option, isOver, ...sh
       <div
         style={{
           ...boxes.label,
-          background: option?.problems.length === 0 ? tones.green.wash : color.surface,
+          background:
+            option?.problems.length === 0 && option.type === held?.vehicleType
+              ? tones.green.wash
+              : color.surface,
           boxShadow: isOver ? `inset 4px 0 ${color.text}` : undefined,
         }}
       >
@@ -167,7 +152,6 @@ export const LaneRow = memo(function LaneRow({ lane, held, option, isOver, ...sh
         style={{
           ...boxes.track,
           width: scale.width,
-          outline: isOver ? `2px solid ${color.text}` : undefined,
         }}
       >
         <Contents lane={lane} {...shared} />
@@ -239,7 +223,4 @@ const styles = StyleSheet.create({
   small: { fontSize: 12, lineHeight: 16 },
   tiny: { fontSize: 11, lineHeight: 18 },
   time: { flexShrink: 0 },
-  landing: { position: 'absolute', top: BAR_TOP, zIndex: 2, pointerEvents: 'none' },
-  ghost: { height: size.target, borderWidth: 2, borderRadius: corner.small },
-  verdict: { paddingHorizontal: gap.sm, paddingVertical: gap.xs, borderRadius: corner.pill },
 });

@@ -1,6 +1,8 @@
 import { DAY, fromIst, HOUR, toMillis, type Moment } from '@ambufleet/core/time';
 
 export const ROW_HEIGHT = 68;
+/** Above it is the driver's name. */
+export const BAR_TOP = 19;
 export const LABEL_WIDTH = 148;
 
 /** Turns a day's times into pixels from its start. */
