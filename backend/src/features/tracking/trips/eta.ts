@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import { OLD_FIX_AFTER, type Arrival, type Eta } from '@ambufleet/core/api/eta';
 import type { Organisation } from '@ambufleet/core/api/organisation';
@@ -6,7 +7,7 @@ import { roundKm, type Point } from '@ambufleet/core/geo';
 import { boardedAt, openHandover } from '@ambufleet/core/handover';
 import { nextStopOf } from '@ambufleet/core/nextStop';
 import { dropOf } from '@ambufleet/core/stops';
-import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
+import { MINUTE, SECOND, toIso, toMillis } from '@ambufleet/core/time';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { bookings } from '../../../db/schema/bookings';
@@ -37,6 +38,8 @@ export interface TripTimes {
   free: TimedPoint | null;
 }
 
+/** If routing hangs, an estimate is better than a page that never answers. */
+const WAIT_FOR_ROAD = 10 * SECOND;
 const NO_DRIVE: Drive = { km: 0, minutes: 0, source: 'road' };
 
 /** Many screens ask about the same fix, and the legs between stops never change. */
@@ -49,7 +52,8 @@ export function timeDrive(maps: Maps, from: Point, to: Point, citySpeedKmh: numb
   const key = [maps.current()?.importedAt, citySpeedKmh, from.lat, from.lon, to.lat, to.lon].join();
   let drive = drives.get(key);
   if (!drive) {
-    drive = timeDrives(maps, [from], [to], citySpeedKmh).then(([road]) =>
+    const noAnswer = sleep(WAIT_FOR_ROAD, [null], { ref: false });
+    drive = Promise.race([timeDrives(maps, [from], [to], citySpeedKmh), noAnswer]).then(([road]) =>
       road
         ? { ...road, source: 'road' }
         : { ...estimateRoute([from, to], citySpeedKmh, '').legs[0]!, source: 'estimate' },
