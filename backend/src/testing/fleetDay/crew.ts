@@ -1,4 +1,4 @@
-import type { AlertKind } from '@ambufleet/core/api/alerts';
+import { alertsApi, type AlertKind } from '@ambufleet/core/api/alerts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { decodePolyline } from '@ambufleet/core/polyline';
@@ -145,6 +145,8 @@ export async function* workDay(
     if (mishap === 'panic') {
       plant('sos', 0);
       yield* drive([here], { sos: true, fault: 'none' });
+      yield* settle();
+      await operator.dispatcher.api(alertsApi.acknowledgeAll, { body: { kind: 'sos' } });
     }
     if (mishap === 'heat' || mishap === 'cut') {
       plant(mishap === 'heat' ? 'ac_off' : 'stale_position', 5 * MINUTE + SECOND);

@@ -60,7 +60,9 @@ export function inventTracker(deviceId: string, index: number, random: () => num
     const isAwake = ignition || wasOn;
     wasOn = ignition;
     const fault = faultAt(truth, now);
-    if (fault === 'cut' || (!isAwake && now - readAt < parked.every)) return [];
+    const send = () => (fault === 'offline' ? [] : unsent.splice(0).reverse());
+    if (fault === 'cut') return [];
+    if (!isAwake && now - readAt < parked.every) return send();
     readAt = now;
     const off =
       fault === 'towers' ? METRES.tower : fault === 'spike' ? METRES.spike : METRES.drift * random();
@@ -69,6 +71,6 @@ export function inventTracker(deviceId: string, index: number, random: () => num
     const accuracy = fault === 'towers' ? 2000 : 10;
     const fix = { deviceId, at: toIso(now), ...place, speedKmh, ignition, acOn, sos, accuracy };
     unsent.push(...(random() < CHANCE.repeat ? [fix, fix] : [fix]));
-    return fault === 'offline' ? [] : unsent.splice(0).reverse();
+    return send();
   };
 }

@@ -147,6 +147,15 @@ describe('a parked vehicle', () => {
     expect(await alerts()).toMatchObject([{ bookingId: id, clearedAt: null }, { clearedAt: ago() }, {}]);
   });
 
+  it('that only its engine wakes alerts for its first two spells, and no more', async () => {
+    for (const place of 'gpds') {
+      await op.visit(crew, [at(place), at(place)], PARKED);
+      await pass(3 * HOUR);
+      await op.visit(crew, [northOf(at(place), 200)], DRIVING);
+    }
+    expect(await kinds()).toHaveLength(2);
+  });
+
   it.each([
     ['OsmAnd', PARKED, []],
     ['Traccar', PARKED, []],

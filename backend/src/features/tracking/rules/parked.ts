@@ -7,6 +7,8 @@ import { MOVING_KMH } from './source';
 
 /** A standing tracker's fixes wander this far. */
 const SAME_PLACE_KM = 0.15;
+/** A tracker that the engine wakes may be this far down the road before it finds the sky. */
+const WAKES_WITHIN_KM = 0.5;
 /** One silence may be a fault. This many, each ended where it began, are a habit. */
 const NAPS_OF_A_SLEEPER = 2;
 /** A sleeper is missed once it has been silent for this many times its longest nap, or a day. */
@@ -26,9 +28,15 @@ export function sleepsWhenParked({ naps }: Memory): boolean {
 /** Whether a silence is the tracker's known habit. With a patient on board, or a crew yet to set off, none is. */
 export function isNapping({ unit: { trip }, tracker }: Tracked, now: number): boolean {
   const { parked, naps, byPhone } = tracker.memory;
-  if (!parked || !naps || byPhone || !sleepsWhenParked(tracker.memory)) return false;
+  if (!parked || !naps || byPhone || tracker.ignition || !sleepsWhenParked(tracker.memory)) return false;
   if (trip && (trip.boardedAt || parked.since < trip.startedAt || tracker.ignition !== false)) return false;
   return now - lastHeardAt(tracker) <= Math.min(OVERSLEEP * naps.longest || DAY, DAY);
+}
+
+function noteNap(memory: Memory, woken: Fix, lasted: number): void {
+  const { parked, naps: { count = 0, longest = 0 } = {} } = memory;
+  if (!parked?.alerted || woken.byPhone || distanceKm(parked, woken) > WAKES_WITHIN_KM) return;
+  memory.naps = { count: count + 1, longest: woken.ignition ? longest : Math.max(longest, lasted) };
 }
 
 /** Begins, continues or ends the parked spell. Call it before the fix moves the marker. */
@@ -36,20 +44,16 @@ export function followParking(tracker: Tracker, fix: Fix): void {
   const { fix: marker, memory } = tracker;
   const { lat, lon, at, speedKmh } = fix;
   const place = memory.parked ?? marker;
+  const gap = marker ? at - lastHeardAt(tracker) : 0;
+  if (gap > STALE_AFTER) noteNap(memory, fix, gap);
   if (speedKmh !== null && speedKmh >= MOVING_KMH) {
     memory.parked = undefined;
   } else if (!place || distanceKm(place, fix) > SAME_PLACE_KM) {
     memory.parked = speedKmh !== null || fix.ignition === false ? { lat, lon, since: at } : undefined;
   } else {
     const spell = { lat, lon, since: at, ...memory.parked };
-    const gap = marker ? at - lastHeardAt(tracker) : 0;
     if (!fix.byPhone) spell.alerted ??= memory.silenceAlerted;
-    if (gap > STALE_AFTER) {
-      spell.wokeAt = at;
-      const { count = 0, longest = 0 } = memory.naps ?? {};
-      if (spell.alerted && !fix.byPhone)
-        memory.naps = { count: count + 1, longest: fix.ignition ? longest : Math.max(longest, gap) };
-    } else if (!marker) {
+    if (!marker || gap > STALE_AFTER) {
       spell.wokeAt = at;
     } else if (at - (spell.wokeAt ?? spell.since) > WIDE_AWAKE_AFTER) {
       spell.alerted = undefined;

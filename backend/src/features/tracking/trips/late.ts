@@ -15,7 +15,7 @@ import { timeActiveTrips, timeDrive, type TimedTrip } from './eta';
 /** As on the scorecard. */
 const ON_TIME_WITHIN = 15 * MINUTE;
 const TIME_TO_ASSIGN = 2 * MINUTE;
-/** ETAs waver by this much, and an alert must not come and go with them. */
+/** ETAs waver by this much. */
 const ETA_SLACK = 5 * MINUTE;
 /** This near, the vehicle is there, whether or not its driver has marked Arrived. */
 const AT_PICKUP_KM = 0.2;
@@ -97,7 +97,7 @@ async function checkPickup(context: Context, trip: TimedTrip, isAlerted: boolean
   const lateBy = arrival - toMillis(booking.scheduledAt) - ON_TIME_WITHIN;
   const isThere = next !== null && next.km <= AT_PICKUP_KM;
   if (isAlerted) {
-    if (isThere || lateBy < -ETA_SLACK) await clear(context.db, booking.id, now);
+    if (isThere) await clear(context.db, booking.id, now);
   } else if (lateBy > 0 && !isThere) {
     if (booking.planned || arrival > (await expectedArrival(context, trip)) + ETA_SLACK)
       await raise(context, booking.id, wait);
