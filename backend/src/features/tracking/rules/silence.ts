@@ -64,7 +64,7 @@ function silentSince(tracked: Tracked, now: number): number {
  * A parked spell is one silence, and a trip that starts in a silence raises its own.
  */
 export function checkSilence(draft: Draft, edited: EditedVehicle): void {
-  const { fix, memory } = edited.tracker;
+  const { fix, memory, ignition } = edited.tracker;
   const { trip, vehicle } = edited.unit;
   if (!fix) return draft.clear(edited, 'stale_position');
   endSilence(draft, edited);
@@ -74,6 +74,7 @@ export function checkSilence(draft: Draft, edited: EditedVehicle): void {
   if (trip) {
     if (memory.lostOn === trip.assignmentId) return;
     memory.lostOn = trip.assignmentId;
+    if (ignition === false) memory.parked &&= { ...memory.parked, alerted: true };
     memory.silenceAlerted = true;
     draft.clear(edited, 'stale_position');
     draft.raise(edited, 'stale_position');
