@@ -8,6 +8,7 @@ import { presentLanes, presentRun } from './view';
 function whyLeftOver(
   lanes: readonly Lane[],
   run: Run,
+  keepFree: KeepFree,
   drive: Drive,
 ): Pick<LeftOver, 'reason' | 'explanation'> {
   const type = VEHICLE_TYPE_NAMES[run.type];

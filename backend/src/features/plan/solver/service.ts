@@ -10,6 +10,8 @@ import type { Task } from './network';
 import type { SolverMethods } from './planSolver.worker';
 
 const MOST_AT_ONCE = 3;
+/** Waiting behind more runs than this takes longer than starting a second process. */
+const RUNS_WORTH_A_PROCESS = 300;
 
 interface Solver {
   use<Result>(day: Day, work: (solve: Solve) => Promise<Result>): Promise<Result>;
@@ -33,17 +35,35 @@ export async function tableFor(roads: Roads, task: Task): Promise<RoadTable> {
   return roads.table(sources, targets);
 }
 
-/** The solver's process, which takes one task at a time. */
-export function openSolver(): Solver {
-  const service = openService<SolverMethods>('planSolver', { timeoutMs: 5 * MINUTE, idleMs: 30 * MINUTE });
+/** It starts when first needed, and takes one task at a time. */
+function openProcess() {
+  const service = openService<SolverMethods>('planSolver', { timeoutMs: 5 * MINUTE, idleMs: 10 * MINUTE });
   const turn = new Mutex();
+  let runsAhead = 0;
+  return {
+    runsAhead: () => runsAhead,
+    solve(task: Task, table: RoadTable) {
+      runsAhead += task.runs.length;
+      return turn
+        .runExclusive(() => service.call('solve', task, table))
+        .finally(() => (runsAhead -= task.runs.length));
+    },
+    close: service.close,
+  };
+}
+
+export function openSolver(): Solver {
+  const [usual, spare] = [openProcess(), openProcess()];
   const underWay = new Set<Day>();
 
   function solveFor({ roads }: Day): Solve {
     return async (task) => {
       if (task.runs.length === 0 || task.lanes.length === 0) return new Map();
       const table = await tableFor(roads, task);
-      return turn.runExclusive(() => service.call('solve', task, table));
+      return (usual.runsAhead() > spare.runsAhead() + RUNS_WORTH_A_PROCESS ? spare : usual).solve(
+        task,
+        table,
+      );
     };
   }
 
@@ -61,6 +81,6 @@ export function openSolver(): Solver {
       underWay.add(day);
       return work(solveFor(day)).finally(() => underWay.delete(day));
     },
-    close: () => service.close(),
+    close: async () => void (await Promise.all([usual.close(), spare.close()])),
   };
 }

@@ -14,8 +14,8 @@ const SECONDS_FOR_WHOLE = 10;
 const ROUGH = { firstRounds: 20, laterRounds: 2, steps: 300, lastSteps: 1200 };
 /** A count this little over a whole number may be only the roughness of the solve. */
 const COUNT_BLUR = 0.25;
-/** Each pass joins the links with this much flow, and at least this share of those that are open. */
-const JOINING = { sureFlow: 0.95, leastShare: 0.15 };
+/** Each pass joins the links with this much flow, and at least a share of those that are open, and of all runs. */
+const JOINING = { sureFlow: 0.95, leastShare: 0.15, leastShareOfRuns: 0.003 };
 /** An unused arc goes on to the next pass unless it is this many km dearer than the best way. */
 const MOST_EXCESS_KM = 2;
 const TRICKLE = 1e-3;
@@ -74,7 +74,8 @@ function joinSurest(network: Network, arcs: Arc[], guess: Guess): Arc[] | null {
     links.set(key, { from, to, flow: flow + (links.get(key)?.flow ?? 0) });
   }
   const ranked = [...links.values()].sort((a, b) => b.flow - a.flow);
-  const least = JOINING.leastShare * ranked.reduce((sum, { flow }) => sum + flow, 0);
+  const open = ranked.reduce((sum, { flow }) => sum + flow, 0);
+  const least = Math.max(JOINING.leastShare * open, JOINING.leastShareOfRuns * network.blocks.length);
   const [follows, followed] = [new Map<number, number>(), new Set<number>()];
   const headOf = (run: number): number => (follows.has(run) ? headOf(follows.get(run)!) : run);
   for (const { from, to, flow } of ranked) {
