@@ -23,7 +23,7 @@ for (const [size, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP }
     await press(page, 'Import history');
 
     const csv = `${historyAround([BUSY, QUIET], world().clock.now())}soon,26.9,75.8\n`;
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a CSV file')]);
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
     await chooser.setFiles({ name: 'trips.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
     await expect(shown(page, '“soon” is not a date and time')).toBeVisible({ timeout: 60_000 });
     expect(await countOf('')).toBe(0);

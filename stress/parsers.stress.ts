@@ -7,8 +7,10 @@ import { normalisePhone } from '@ambufleet/core/phone';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { readDegrees, readNumber } from '../backend/src/csv/numbers';
-import { openTable, UnreadableTable } from '../backend/src/csv/table';
+import { openTable } from '../backend/src/csv/table';
+import { textSheets } from '../backend/src/csv/textSheets';
 import { readTime } from '../backend/src/csv/times';
+import { UnreadableTable } from '../backend/src/csv/unreadable';
 import { writeTown } from '../backend/src/demo/town/town';
 import * as decoders from '../backend/src/features/tracking/feed/decoders';
 import { Malformed } from '../backend/src/features/tracking/feed/values';
@@ -106,13 +108,18 @@ const textParsers: [string, string[], (text: string) => boolean][] = [
     ['title\r\nlat;lon\r\n26,9;"75,8"\r\n', '\ufefflat,lon\n"26.9",75.8\n,\n'],
     (text) => {
       const layout = {
-        headings: { lat: [/^lat$/], lon: [/^lon$/] },
-        isHeader: (fields: ReadonlySet<string>) => fields.size === 2,
+        fields: {
+          lat: { label: 'Latitude', headings: [/^lat$/] },
+          lon: { label: 'Longitude', headings: [/^lon$/] },
+        },
+        isHeader: (found: Pick<Set<'lat' | 'lon'>, 'has'>) => found.has('lat') && found.has('lon'),
         needs: 'both',
       };
       const rows: unknown[] = [];
       unless(UnreadableTable, () =>
-        openTable(Buffer.from(text), layout).forEachRow(({ values }) => rows.push(values.lat, values.lon)),
+        openTable(textSheets(Buffer.from(text)), layout).forEachRow(({ values }) =>
+          rows.push(values.lat, values.lon),
+        ),
       );
       return rows.every((value) => typeof value === 'string');
     },

@@ -15,8 +15,11 @@ function readSpeed(typed: string): number {
 export function addReplayCommand(program: Command): void {
   program
     .command('replay')
-    .description('play a CSV of GPS fixes into a running server')
-    .argument('<file>', 'a CSV with deviceId, at, lat, lon, and optionally speedKmh, heading, ignition, acOn')
+    .description('play a spreadsheet of GPS fixes into a running server')
+    .argument(
+      '<file>',
+      'a CSV or .xlsx with deviceId, at, lat, lon, and optionally speedKmh, heading, ignition, acOn',
+    )
     .requiredOption('--url <url>', "the server's address", readUrl)
     .addOption(
       new Option('--key <key>', 'a key from the GPS feeds screen')
@@ -25,6 +28,10 @@ export function addReplayCommand(program: Command): void {
     )
     .option('--speed <factor>', 'how many times faster than recorded, or max', readSpeed, 1)
     .option('--keep-times', "send the file's own times, in place of the time of playing")
+    .option('--sheet <name>', 'the sheet of a workbook to play')
+    .option('--columns <choices>', 'which column holds what, such as date:B,time:C', (typed) =>
+      typed.split(','),
+    )
     .action(async (file: string, options: ReplayOptions) => {
       const { replay } = await import('../features/tracking/replay/replay');
       await replay(file, options);

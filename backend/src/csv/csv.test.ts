@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readDegrees } from './numbers';
 import { openTable } from './table';
+import { textSheets } from './textSheets';
 import { dateOrderOf, readTime } from './times';
 
 test.each([
@@ -17,6 +18,7 @@ test.each([
   'Wed, 4th March 2026 at 5:40pm',
   'Mar 4, 2026 5:40 pm',
   'Wed Mar 04 2026 17:40:00 GMT+0530 (India Standard Time)',
+  '4 मार्च 2026 शाम 5:40 बजे',
   '46085.736111',
   '46085,736111',
   '1772626200',
@@ -29,6 +31,7 @@ test.each([
   '',
   'soon',
   '31/02/2026 10:00',
+  '2026-03-04 24:01',
   '2026-03-04 25:00',
   '2026-03-04 13:00 am',
   '17:40',
@@ -75,9 +78,9 @@ test('reads degrees', () => {
 
 function rowsOf(text) {
   const rows = [];
-  openTable(Buffer.from(text), {
-    headings: { time: [/^time$/], area: [/^area/] },
-    isHeader: (fields) => fields.size === 2,
+  openTable(textSheets(Buffer.from(text)), {
+    fields: { time: { label: 'Time', headings: [/^time$/] }, area: { label: 'Area', headings: [/^area/] } },
+    isHeader: (found) => found.has('time') && found.has('area'),
     needs: 'a time and an area',
   }).forEachRow((row) => rows.push([row.number, row.fault ?? `${row.values.time}/${row.values.area}`]));
   return rows;

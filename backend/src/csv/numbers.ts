@@ -1,5 +1,12 @@
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
+const HINDI_DIGIT = /[०-९]/;
+
+export function withWesternDigits(text: string): string {
+  if (!HINDI_DIGIT.test(text)) return text;
+  return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - '०'.charCodeAt(0)));
+}
+
 /** A number with a decimal point or comma, and no grouping. */
 export function readNumber(typed: string): number | null {
   const plain = DECIMAL.test(typed)

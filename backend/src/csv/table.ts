@@ -1,16 +1,11 @@
-import Papa from 'papaparse';
-
-/** The file as a whole cannot be read. The message says why and what to do. */
-export class UnreadableTable extends Error {}
-
-export interface TableLayout<Field extends string> {
-  /** For each field, the headings that name it, best first. They are tried on lower-case letters and digits only. */
-  headings: Record<Field, readonly RegExp[]>;
-  /** Whether a line that names these fields is the header. */
-  isHeader(fields: ReadonlySet<Field>): boolean;
-  /** Ends the sentence "It needs a line that names …". */
-  needs: string;
-}
+import type { TableChoices, TableOutline } from '@ambufleet/core/api/tables';
+import { chosenColumns, findHeader, outlineOf, questionsOf, type Header } from './header';
+import { claimColumns, headingKey, LEFT_OUT, type Claims, type Evidence, type TableLayout } from './layout';
+import { withWesternDigits } from './numbers';
+import type { Sheet } from './sheet';
+import { textSheets } from './textSheets';
+import { UnreadableTable } from './unreadable';
+import { isWorkbook, worksheets } from './workbook';
 
 export interface TableRow<Field extends string> {
   /** As a spreadsheet numbers it: the file's first line is 1. */
@@ -26,48 +21,9 @@ export interface TableRow<Field extends string> {
 export interface Table<Field extends string> {
   /** The file's own heading for each field that it has. */
   headings: Partial<Record<Field, string>>;
+  outline: TableOutline;
   /** Visits the rows under the header, except blank ones and repeats of the header. */
   forEachRow(visit: (row: TableRow<Field>) => void): void;
-}
-
-const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_ROWS = 50;
-const HEADER_SEARCH_CHARACTERS = 200_000;
-const CHUNK_CHARACTERS = 4_000_000;
-
-function headingKey(heading: string): string {
-  return heading
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
-}
-
-function matchColumns<Field extends string>(cells: string[], layout: TableLayout<Field>): Map<Field, number> {
-  const keys = cells.map((cell) => (cell.length > 80 ? '' : headingKey(cell)));
-  const columns = new Map<Field, number>();
-  for (const [field, patterns] of Object.entries(layout.headings) as [Field, readonly RegExp[]][]) {
-    const column = patterns
-      .map((pattern) => keys.findIndex((key) => pattern.test(key)))
-      .find((at) => at >= 0);
-    if (column === undefined) continue;
-    columns.set(field, column);
-    keys[column] = '';
-  }
-  return columns;
-}
-
-function findHeader<Field extends string>(text: string, layout: TableLayout<Field>) {
-  const top = text.slice(0, HEADER_SEARCH_CHARACTERS);
-  for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROWS });
-    for (const [index, cells] of data.entries()) {
-      const columns = matchColumns(cells, layout);
-      if (layout.isHeader(new Set(columns.keys()))) return { delimiter, number: index + 1, cells, columns };
-    }
-  }
-  throw new UnreadableTable(
-    `No header was found. The file needs a line that names ${layout.needs}. From a spreadsheet, save it as “CSV UTF-8”.`,
-  );
 }
 
 function isBlank(cell: string): boolean {
@@ -75,58 +31,74 @@ function isBlank(cell: string): boolean {
 }
 
 /** Papa Parse leaves the quotes on a field that has a space before them. */
-function tidy(cell: string): string {
-  const trimmed = cell.trim();
+function tidy(cell = ''): string {
+  const trimmed = withWesternDigits(cell.trim());
   return trimmed.startsWith('"') && trimmed.endsWith('"') ? trimmed.slice(1, -1).trim() : trimmed;
 }
 
-/** Opens a UTF-8 table as people save them: any usual separator and line end, and titles above the header. */
-export function openTable<Field extends string>(bytes: Uint8Array, layout: TableLayout<Field>): Table<Field> {
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
-  if (isBlank(text)) throw new UnreadableTable('The file is empty.');
-  if (text.includes('\0'))
-    throw new UnreadableTable('This is not UTF-8 text. From a spreadsheet, save it as “CSV UTF-8”.');
-  const header = findHeader(text, layout);
-  const fields = Object.keys(layout.headings) as Field[];
-  const columns = fields.map((field) => header.columns.get(field) ?? -1);
-  const width = header.cells.length;
-
-  function toRow(cells: string[], number: number, progress: number): TableRow<Field> {
-    const values = {} as Record<Field, string>;
-    fields.forEach((field, index) => {
-      const column = columns[index] ?? -1;
-      values[field] = column < 0 ? '' : tidy(cells[column] ?? '');
+function linesUnder(header: Header): Sheet['forEachLine'] {
+  return (visit) =>
+    header.sheet.forEachLine((cells, number, progress) => {
+      if (number <= header.number || cells.every(isBlank)) return;
+      if (!cells.every((cell, index) => cell === header.cells[index])) visit(cells, number, progress);
     });
-    const overflows = cells.length > width && !cells.slice(width).every(isBlank);
-    const fault = overflows
-      ? `It has ${cells.length} values under ${width} headings. Put quotes around a value that contains the separator.`
-      : null;
-    return { number, values, fault, progress };
-  }
+}
 
+/** Leaves a field with several columns only where the choice would change what is read. */
+function narrowDown<Field extends string>(claims: Claims<Field>, header: Header, layout: TableLayout<Field>) {
+  const someRow: Evidence['someRow'] = (test) => {
+    let isFound = false;
+    linesUnder(header)((cells) => (isFound ||= test(cells.map(tidy))));
+    return isFound;
+  };
+  for (const [field, { columns }] of claims) {
+    const { agree = Object.is } = layout.fields[field];
+    const differ = (cells: readonly string[]): boolean =>
+      columns.some((column) => !agree(cells[columns[0]!] ?? '', cells[column] ?? ''));
+    if (columns.length > 1 && !someRow(differ)) columns.length = 1;
+  }
+  layout.reconcile?.(claims, { keys: header.cells.map(headingKey), someRow });
+}
+
+/** An .xlsx workbook's sheets, or a text's. */
+export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  return isWorkbook(bytes) ? worksheets(bytes) : textSheets(bytes);
+}
+
+/** Finds a table as people save them, under any titles. It never picks between two columns that could serve. */
+export function openTable<Field extends string>(
+  sheets: Sheet[],
+  layout: TableLayout<Field>,
+  choices: TableChoices = {},
+): Table<Field> {
+  const header = findHeader(sheets, layout, choices.sheet);
+  const claims = claimColumns(header.cells, layout, chosenColumns(header, layout, choices.columns));
+  if (!layout.isHeader(claims))
+    throw new UnreadableTable(`The columns must include ${layout.needs}.`, outlineOf(header, layout, claims));
+  narrowDown(claims, header, layout);
+  const outline = outlineOf(header, layout, claims);
+  const questions = questionsOf(outline);
+  if (questions.length > 0) throw new UnreadableTable(`${questions.join(' ')} Choose which.`, outline);
+
+  const fields = Object.keys(layout.fields) as Field[];
+  const columns = fields.map((field) => claims.get(field)?.columns[0] ?? LEFT_OUT);
+  const width = header.cells.length;
   return {
+    outline,
     headings: Object.fromEntries(
-      [...header.columns].map(([field, column]) => [field, tidy(header.cells[column] ?? '')]),
+      [...claims].map(([field, claim]) => [field, tidy(header.cells[claim.columns[0]!])]),
     ) as Table<Field>['headings'],
-    forEachRow(visit) {
-      let number = 0;
-      Papa.parse<string[]>(text, {
-        delimiter: header.delimiter,
-        newline: '\n',
-        chunkSize: CHUNK_CHARACTERS,
-        step({ data: cells, errors, meta }: Papa.ParseStepResult<string[]>) {
-          number += 1;
-          // An open quote swallows the rows after it, which would otherwise vanish unreported.
-          if (errors.length > 0 && cells.some((cell) => cell.trimEnd().includes('\n'))) {
-            throw new UnreadableTable(
-              `Row ${number} opens a quote (") that is not closed. Close or remove it.`,
-            );
-          }
-          if (number <= header.number || cells.every(isBlank)) return;
-          if (cells.every((cell, index) => cell === header.cells[index])) return;
-          visit(toRow(cells, number, meta.cursor / text.length));
-        },
-      } as Papa.ParseConfig<string[]>);
-    },
+    forEachRow: (visit) =>
+      linesUnder(header)((cells, number, progress) => {
+        const values = {} as Record<Field, string>;
+        fields.forEach((field, index) => {
+          values[field] = columns[index] === LEFT_OUT ? '' : tidy(cells[columns[index]!]);
+        });
+        const overflows = cells.length > width && !cells.slice(width).every(isBlank);
+        const fault = overflows
+          ? `It has ${cells.length} values under ${width} headings. Put quotes around a value that contains the separator.`
+          : null;
+        visit({ number, values, fault, progress });
+      }),
   };
 }

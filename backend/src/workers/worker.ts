@@ -25,8 +25,12 @@ const BACKGROUND_PRIORITY = 10;
 const NO_TIMEOUT = -1;
 
 /** Runs `NAME.worker.ts` in a thread, which can share memory. It may call back the methods of `callbacks`. */
-export function startThread<Methods extends object>(name: string, callbacks = {}): RunningWorker<Methods> {
-  const thread = new Worker(workerFile(name));
+export function startThread<Methods extends object>(
+  name: string,
+  callbacks = {},
+  mostHeapMb?: number,
+): RunningWorker<Methods> {
+  const thread = new Worker(workerFile(name), { resourceLimits: { maxOldGenerationSizeMb: mostHeapMb } });
   const rpc = createBirpc<Methods, object>(callbacks, {
     post: (message) => thread.postMessage(message),
     on: (receive) => thread.on('message', receive),

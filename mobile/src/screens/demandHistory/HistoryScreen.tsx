@@ -1,10 +1,10 @@
-import { MAX_IMPORT_BYTES, historyImportsApi } from '@ambufleet/core/api/historyImports';
+import { MAX_IMPORT_BYTES, type ImportReport } from '@ambufleet/core/api/historyImports';
+import { istDay } from '@ambufleet/core/time';
 import Upload from 'lucide-react-native/icons/upload';
-import { useState } from 'react';
+import { ColumnChooser } from '../../components/tables/ColumnChooser';
 import { useImportProgress } from '../../data/queries/demand';
-import { useWrite } from '../../data/queries/hooks';
 import { go } from '../../navigation/go';
-import { pickFile, type PickedFile } from '../../platform/pickFile';
+import { pickFile } from '../../platform/pickFile';
 import { countOf, percent } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,106 +13,120 @@ import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
-import { ImportPreview, type DateOrder } from './ImportPreview';
+import { ImportPreview } from './ImportPreview';
 import { PastImports } from './PastImports';
+import { useHistoryFile } from './useHistoryFile';
 
 const STAGE_NAMES = { reading: 'Reading the rows', placing: 'Finding the places', storing: 'Storing' };
 const TOO_LARGE = 'This file is over 100 MB. Split it, and import the parts one after another.';
 
-interface Chosen extends PickedFile {
-  dateOrder?: DateOrder;
+function Outcome({ report: { imported, from, to } }: { report: ImportReport }) {
+  const dates = from && to ? { from: istDay(from), to: istDay(to) } : {};
+  return (
+    <Notice
+      tone={imported > 0 ? 'green' : 'blue'}
+      message={
+        imported > 0
+          ? `Imported ${countOf(imported, 'pickup')}.`
+          : 'Nothing was added: these pickups had been imported already.'
+      }
+      action={
+        <Button
+          kind="secondary"
+          size="small"
+          label="See the map"
+          onPress={() => go('Demand', { ...dates, layer: 'demand' })}
+        />
+      }
+    />
+  );
 }
 
 export function HistoryScreen() {
-  const [file, setFile] = useState<Chosen | null>(null);
-  const [uploaded, setUploaded] = useState(0);
-  const preview = useWrite(historyImportsApi.create);
-  const store = useWrite(historyImportsApi.create, { onSuccess: () => setFile(null) });
-  const busy = preview.isPending || store.isPending;
+  const { file, preview, isReading, uploaded, store, choose, confirm } = useHistoryFile();
+  const busy = isReading || store.isPending;
   const progress = useImportProgress(busy).data;
+  const { report, outline, fault } = preview ?? {};
+  const isAsking =
+    (outline?.sheet === null && outline.sheets.length > 0) ||
+    outline?.fields.some(({ undecided }) => undecided.length > 0);
 
-  const callFor = ({ name, blob, dateOrder }: Chosen, isPreview: boolean) => ({
-    query: { name: name.slice(0, 200), dateOrder, preview: isPreview },
-    upload: { contentType: 'text/csv', data: blob },
-    timeout: 0,
-    onUploadProgress: (event: { progress?: number }) => setUploaded(event.progress ?? 0),
-  });
-
-  function choose(chosen: Chosen | null) {
-    if (!chosen) return;
-    setFile(chosen);
-    store.reset();
-    preview.reset();
-    preview.mutate(callFor(chosen, true));
-  }
-
-  const fault = (preview.error ?? store.error)?.message;
-  const report = file && preview.data;
   return (
     <Screen
       title="Import history"
       subtitle="Past trips give the demand map something to go on from the first day."
       footer={
-        report && (
-          <Row>
-            <Button
-              label={`Import ${countOf(report.imported, 'pickup')}`}
-              disabled={report.imported === 0}
-              busy={store.isPending}
-              onPress={() => store.mutate(callFor(file, false))}
-            />
-            <Button kind="quiet" label="Cancel" disabled={busy} onPress={() => setFile(null)} />
-          </Row>
+        file && (
+          <>
+            {store.error && <Notice tone="red" message={store.error.message} />}
+            <Row wrap>
+              <Button
+                label={report ? `Import ${countOf(report.imported, 'pickup')}` : 'Import'}
+                disabled={isReading || !report?.imported}
+                busy={store.isPending}
+                onPress={confirm}
+              />
+              <Button kind="quiet" label="Cancel" disabled={store.isPending} onPress={() => choose(null)} />
+              {busy && (
+                <Text tone="muted" role="status">
+                  {progress?.stage
+                    ? `${STAGE_NAMES[progress.stage]}: ${percent(progress.share)}`
+                    : `Uploading: ${percent(uploaded)}`}
+                </Text>
+              )}
+            </Row>
+          </>
         )
       }
     >
       <Card>
         <Text>
-          Save your spreadsheet as CSV. Each row needs a date and time, and either latitude and longitude, a
-          locality or a PIN code. A vehicle type is optional. Other columns, such as names, are not stored.
+          Choose your register as an Excel (.xlsx) or CSV file. Each row needs a date and time, and either
+          latitude and longitude, a place name or a PIN code. A vehicle type is optional. Other columns, such
+          as patients’ names, are not stored.
         </Text>
         <Row>
           <Button
-            kind={report ? 'secondary' : 'primary'}
+            kind={file ? 'secondary' : 'primary'}
             icon={Upload}
-            label="Choose a CSV file"
-            busy={busy}
-            onPress={() => pickFile(MAX_IMPORT_BYTES, TOO_LARGE).then(choose, toastError)}
+            label="Choose a file"
+            disabled={store.isPending}
+            onPress={() =>
+              pickFile(MAX_IMPORT_BYTES, TOO_LARGE).then((picked) => picked && choose(picked), toastError)
+            }
           />
         </Row>
       </Card>
-      {busy && (
+      {store.data && <Outcome report={store.data} />}
+      {file && fault && (
         <Notice
-          message={
-            progress?.stage
-              ? `${STAGE_NAMES[progress.stage]}: ${percent(progress.share)}`
-              : `Uploading: ${percent(uploaded)}`
-          }
-        />
-      )}
-      {fault && <Notice tone="red" message={fault} />}
-      {store.data && (
-        <Notice
-          tone="green"
-          message={`Imported ${countOf(store.data.imported, 'pickup')}.`}
+          tone={isAsking ? 'amber' : 'red'}
+          message={fault}
           action={
-            <Button
-              kind="secondary"
-              size="small"
-              label="See the map"
-              onPress={() => go('LiveMap', { layer: 'demand' })}
-            />
+            !outline && (
+              <Button kind="secondary" size="small" label="Try again" onPress={() => choose({ ...file })} />
+            )
           }
         />
       )}
-      {report && (
+      {file && outline && (
+        <Card title={`Columns of ${file.name}`}>
+          <ColumnChooser
+            outline={outline}
+            choices={file}
+            showsAll={!report && !isAsking}
+            onChange={(choices) => choose({ ...file, ...choices })}
+          />
+        </Card>
+      )}
+      {file && report && (
         <ImportPreview
-          name={file.name}
           report={report}
           onDateOrder={(dateOrder) => choose({ ...file, dateOrder })}
+          onPinned={() => choose({ ...file })}
         />
       )}
-      <PastImports />
+      <PastImports onUndone={() => choose(file && { ...file })} />
     </Screen>
   );
 }

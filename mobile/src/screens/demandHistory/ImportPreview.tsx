@@ -1,15 +1,12 @@
 import type { ImportReport } from '@ambufleet/core/api/historyImports';
-import type { DATE_ORDERS } from '@ambufleet/core/api/tables';
+import type { DateOrder } from '@ambufleet/core/api/tables';
 import { formatIst } from '@ambufleet/core/time';
 import { countOf, dotted, formatDate } from '../../text/format';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { Fact } from '../../ui/Fact';
 import { Notice } from '../../ui/Notice';
 import { Table, type TableColumn } from '../../ui/Table';
 import { Text } from '../../ui/Text';
-
-export type DateOrder = (typeof DATE_ORDERS)[number];
+import { PlaceNames } from './PlaceNames';
 
 const SAMPLE_COLUMNS: TableColumn<ImportReport['sample'][number]>[] = [
   { title: 'Time', cell: ({ at }) => formatIst(at, 'ddd D MMM YYYY, HH:mm') },
@@ -21,33 +18,31 @@ const REFUSAL_COLUMNS: TableColumn<ImportReport['rejected'][number]>[] = [
   { title: 'Why', flex: 5, cell: ({ reason }) => reason },
 ];
 
-/** What the server understood of a file, before any of it is stored. */
-export function ImportPreview({
-  name,
-  report,
-  onDateOrder,
-}: {
-  name: string;
+interface ImportPreviewProps {
   report: ImportReport;
   onDateOrder: (order: DateOrder) => void;
-}) {
+  onPinned: () => void;
+}
+
+/** What the server understood of a file, before any of it is stored. */
+export function ImportPreview({ report, onDateOrder, onPinned }: ImportPreviewProps) {
   const { imported, duplicates, rejected, rejectedCount, from, to, assumedDateOrder } = report;
   const dayFirst = assumedDateOrder === 'day_first';
   return (
     <>
-      <Card title={name}>
-        <Text>
-          {dotted(
-            countOf(imported, 'new pickup'),
-            duplicates > 0 && `${duplicates.toLocaleString('en-IN')} already imported`,
-            rejectedCount > 0 && `${countOf(rejectedCount, 'row')} refused`,
-            from && to && `${formatDate(from)} to ${formatDate(to)}`,
-          )}
-        </Text>
-        {report.columns.map(({ meaning, heading }) => (
-          <Fact key={meaning} label={meaning}>{`“${heading}”`}</Fact>
-        ))}
-      </Card>
+      <Text variant="cardTitle">
+        {dotted(
+          countOf(imported, 'new pickup'),
+          duplicates > 0 && `${duplicates.toLocaleString('en-IN')} already imported`,
+          rejectedCount > 0 && `${countOf(rejectedCount, 'row')} refused`,
+          from && to && `${formatDate(from)} to ${formatDate(to)}`,
+        )}
+      </Text>
+      {report.replaces !== null && imported > 0 && (
+        <Notice
+          message={`This file was imported before, as ${report.replaces}. This reading will replace that one.`}
+        />
+      )}
       {assumedDateOrder && (
         <Notice
           tone="amber"
@@ -65,6 +60,7 @@ export function ImportPreview({
       {report.notes.map((note) => (
         <Notice key={note} tone="amber" message={note} />
       ))}
+      {report.places.length > 0 && <PlaceNames report={report} onPinned={onPinned} />}
       {report.sample.length > 0 && (
         <>
           <Text variant="cardTitle">The first rows, as understood</Text>

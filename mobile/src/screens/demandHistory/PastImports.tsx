@@ -9,10 +9,13 @@ import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { toast, toastError } from '../../ui/toast';
 
-export function PastImports() {
+export function PastImports({ onUndone }: { onUndone: () => void }) {
   const imports = useRead(historyImportsApi.list, {});
   const undo = useWrite(historyImportsApi.undo, {
-    onSuccess: () => toast('Import undone'),
+    onSuccess() {
+      toast('Import undone');
+      onUndone();
+    },
     onError: toastError,
   });
 

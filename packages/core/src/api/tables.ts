@@ -22,7 +22,7 @@ export const tableOutline = z.object({
   /** Empty for a text file. */
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),
-  columns: z.array(z.object({ letter: z.string(), heading: z.string(), example: z.string() })),
+  columns: z.array(z.object({ letter: z.string(), heading: z.string() })),
   fields: z.array(
     z.object({
       field: z.string(),

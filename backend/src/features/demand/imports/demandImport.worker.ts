@@ -1,25 +1,26 @@
+import { createHash } from 'node:crypto';
 import { MAX_IMPORT_ROWS } from '@ambufleet/core/api/historyImports';
-import type { Point } from '@ambufleet/core/geo';
-import { UnreadableTable } from '../../../csv/table';
-import type { DateOrder } from '../../../csv/times';
+import type { TableOutline } from '@ambufleet/core/api/tables';
+import { OversizedTable, UnreadableTable } from '../../../csv/unreadable';
 import { serve } from '../../../workers/serve';
-import { packHistory, type PackedHistory } from './packHistory';
-import { readHistory, TooManyRows } from './readHistory';
+import { packHistory, type PackedHistory, type Placing } from './packHistory';
+import { readHistory, TooManyRows, type ReadOptions } from './readHistory';
 
-export interface ImportJob {
+export interface ImportJob extends Omit<ReadOptions, 'onProgress'> {
   bytes: Uint8Array;
-  now: number;
-  dateOrder?: DateOrder;
   salt: number;
 }
 
 export interface ImportCallbacks {
-  /** A position or null for each name. */
-  locate(names: string[]): Promise<(Point | null)[]>;
+  locate(names: string[]): Promise<Placing[]>;
   report(stage: 'reading' | 'placing', share: number): void;
 }
 
-type Outcome = PackedHistory | { refusal: string; tooLarge: boolean };
+export interface ReadFile extends PackedHistory {
+  digest: string;
+}
+
+type Outcome = ReadFile | { refusal: string; tooLarge: boolean; table?: TableOutline };
 
 const TITLE_LINES = 100;
 const [NEWLINE, QUOTE, ZERO, NINE] = [...'\n"09'].map((sign) => sign.charCodeAt(0)) as [
@@ -41,16 +42,17 @@ function isFarTooLong(bytes: Uint8Array): boolean {
   return lines > MAX_IMPORT_ROWS + TITLE_LINES;
 }
 
-async function read({ bytes, now, dateOrder, salt }: ImportJob): Promise<Outcome> {
+async function read({ bytes, salt, ...options }: ImportJob): Promise<Outcome> {
   const report = caller.report.asEvent;
   try {
     if (isFarTooLong(bytes)) throw new TooManyRows();
-    const reading = readHistory(bytes, { now, dateOrder, onProgress: (share) => report('reading', share) });
+    const reading = await readHistory(bytes, { ...options, onProgress: (share) => report('reading', share) });
     const found = await caller.locate(reading.placeNames);
-    return packHistory(reading, found, salt, (share) => report('placing', share));
+    const digest = createHash('sha256').update(bytes).digest('hex');
+    return { ...packHistory(reading, found, salt, (share) => report('placing', share)), digest };
   } catch (error) {
-    if (!(error instanceof UnreadableTable || error instanceof TooManyRows)) throw error;
-    return { refusal: error.message, tooLarge: error instanceof TooManyRows };
+    if (!(error instanceof UnreadableTable)) throw error;
+    return { refusal: error.message, tooLarge: error instanceof OversizedTable, table: error.outline };
   }
 }
 

@@ -2,7 +2,7 @@ import type { Received } from '@ambufleet/core/api/endpoint';
 import type { ImportReport, historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { HOUR, toIso } from '@ambufleet/core/time';
-import { and, eq, lt, not, sum } from 'drizzle-orm';
+import { and, eq, lt, not, sum, type SQL } from 'drizzle-orm';
 import { historyBlocks, historyImports } from '../../../db/schema/demand';
 import type { Commit, Context } from '../../../http/host';
 import { found, Refusal } from '../../../http/refusals';
@@ -13,6 +13,7 @@ import type { Histories } from '../history/histories';
 import { localityName } from '../names';
 import { findPlaces } from './findPlaces';
 import type { PackedHistory } from './packHistory';
+import { readPins } from './pins';
 import { readUpload, type ReportProgress } from './readUpload';
 
 const MOST_ROWS_HELD = 5_000_000;
@@ -45,19 +46,28 @@ async function refusePastCapacity({ db }: Context, orgId: string, adding: number
   throw new Refusal(413, 'too_large', 'Imports can hold 5,000,000 rows in all. Undo an old import first.');
 }
 
+function isReadingOf(orgId: string, fingerprint: string): SQL | undefined {
+  return and(
+    eq(historyImports.orgId, orgId),
+    eq(historyImports.fingerprint, fingerprint),
+    historyImports.complete,
+  );
+}
+
 /** One short statement a block, so that dispatch is never kept waiting. The last statement makes them count. */
 async function store(
   { db, clock }: Context,
   { orgId, userId, query, report }: Upload,
-  history: PackedHistory & { added: number },
+  history: PackedHistory & { added: number; fingerprint: string },
   commit: Commit,
 ): Promise<string> {
-  const { rows, added, from, to, blocks } = history;
+  const { rows, added, from, to, blocks, fingerprint } = history;
   const values = {
     orgId,
     name: query.name || 'History',
     rows,
     added,
+    fingerprint,
     from: from!,
     to: to!,
     createdAt: toIso(clock.now()),
@@ -68,6 +78,8 @@ async function store(
     await db.insert(historyBlocks).values({ ...block, importId: id, position });
   }
   return commit(async (tx) => {
+    // Rows that were placed or timed otherwise the first time would count twice.
+    await tx.delete(historyImports).where(isReadingOf(orgId, fingerprint));
     await tx.update(historyImports).set({ complete: true }).where(eq(historyImports.id, id));
     await recordAudit(
       tx,
@@ -88,25 +100,30 @@ export async function importHistory(
   const search = await openPlaceSearch(context, { orgId });
   const salt = parseInt(keyedHash(secret, 'history', orgId).slice(0, 8), 16);
   const history = await readUpload(
-    { bytes, salt, now: clock.now(), dateOrder: query.dateOrder },
-    (names) => findPlaces(search, names, (share) => report('placing', share)),
+    { ...query, bytes, salt, now: clock.now() },
+    async (names) =>
+      findPlaces(search, await readPins(context, orgId), names, (share) => report('placing', share)),
     report,
   );
-  const { rows, blocks, sample, notes, ...findings } = history;
+  const { rows, blocks, sample, notes, digest, ...findings } = history;
+  const fingerprint = keyedHash(secret, 'history file', digest, history.table.sheet ?? '');
+  const [earlier] = await db.select().from(historyImports).where(isReadingOf(orgId, fingerprint));
   const added = await histories.ask(orgId, 'countNew', blocks);
   if (added > 0) await refusePastCapacity(context, orgId, rows);
   const id = query.preview
     ? ''
     : await upload.once(async (commit) =>
-        added > 0 ? store(context, upload, { ...history, added }, commit) : '',
+        added > 0 ? store(context, upload, { ...history, added, fingerprint }, commit) : '',
       );
   const [stored] = id ? await db.select().from(historyImports).where(eq(historyImports.id, id)) : [];
-  const imported = stored?.added ?? added;
+  // A repeat of a call whose import has been undone since stores nothing.
+  const imported = stored?.added ?? (id ? 0 : added);
   return {
     ...findings,
     id: stored?.id ?? null,
     imported,
-    duplicates: rows - imported,
+    duplicates: rows - (stored?.added ?? added),
+    replaces: query.preview ? (earlier?.name ?? null) : null,
     sample: await Promise.all(
       sample.map(async ({ lat, lon, ...row }) => ({
         ...row,

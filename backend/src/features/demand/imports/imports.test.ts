@@ -33,6 +33,7 @@ it.each([
     'other headings, day-first dates and am/pm',
     'Pickup Date,Call Time,Latitude,LONGITUDE,Ambulance Type\n20/12/2026,5:40 pm,26.9126,75.7423,Basic\n2/1/27,12:05 AM,26.9317,75.7958,Advanced',
   ],
+  ['UTF-16, big end first', Buffer.from(`\uFEFF${CLEAN}`, 'utf16le').swap16()],
   [
     'times in UTC',
     CLEAN.replace('2026-12-20 17:40', '2026-12-20T12:10:00Z').replace(
@@ -97,7 +98,42 @@ it('places rows by PIN code or locality, and keeps a far-flung row out of the vi
   expect(view.map(nearJaipur)).toEqual([true, true]);
 });
 
-it('answers a repeated Idempotency-Key with the same import, and names a file that is not UTF-8', async () => {
+it('refuses a file whose columns are in doubt, until one is chosen', async () => {
+  const data = 'Timestamp,Date,Time,lat,lon\n22/12/26 09:00,21/12/26,17:40,26.9,75.8';
+  await expect(importCsv(shared, data)).rejects.toMatchObject({
+    status: 422,
+    message: 'Date could come from “Timestamp” (column A) or “Date” (column B). Choose which.',
+  });
+  const { from } = await importCsv(shared, data, { preview: true, columns: 'date:B' });
+  expect([from, await total(shared)]).toEqual(['2026-12-21T12:10:00.000Z', 2]);
+});
+
+it('leaves out names in doubt until they are pinned, and never counts a file twice', async () => {
+  const { admin } = await createOperator(world);
+  const names = ['Mansarovar', 'Mansarovar', 'mansarovar', 'Home', 'HOME', 'Jaipur', 'Xqzwv Kjhg'];
+  const data = ['time,area', ...names.map((name, hour) => `2026-12-21 1${hour}:00,${name}`)].join('\n');
+  const listed = ({ places }) => places.map(({ name, rows, state }) => `${name} ${rows} ${state}`);
+  const atFirst = ['Home 2 not_a_place', 'Jaipur 1 doubtful', 'Xqzwv Kjhg 1 unknown', 'Mansarovar 3 found'];
+  expect([listed(await importCsv(admin, data)), await total(admin)]).toEqual([atFirst, 3]);
+
+  const place = { lat: 26.95, lon: 75.73 };
+  for (const name of ['xqzwv  KJHG', 'Mansarovar'])
+    await admin.api(historyImportsApi.pin, { body: { name, place } });
+  expect(await importCsv(admin, data, { preview: true })).toMatchObject({ replaces: 'History' });
+  expect(listed(await importCsv(admin, data)).slice(2)).toEqual([
+    'Mansarovar 3 pinned',
+    'Xqzwv Kjhg 1 pinned',
+  ]);
+  const { cells } = await admin.api(demandApi.heat);
+  expect(cells.map((cell) => [cell.count, distanceKm(cell, place) < 0.6])).toEqual([[4, true]]);
+  expect((await admin.api(historyImportsApi.list)).items).toHaveLength(1);
+  expect(listed(await importCsv(shared, data, { preview: true }))).toEqual(atFirst);
+
+  await admin.api(historyImportsApi.pin, { body: { name: 'Mansarovar', place: null } });
+  expect(listed(await importCsv(admin, data, { preview: true }))).toContain('Mansarovar 3 found');
+});
+
+it('answers a repeated Idempotency-Key with the same import, and names a file that is not text', async () => {
   const { admin } = await createOperator(world);
   const send = () =>
     admin.api(historyImportsApi.create, {
@@ -106,6 +142,8 @@ it('answers a repeated Idempotency-Key with the same import, and names a file th
     });
   const first = await send();
   expect([first.imported, await send()]).toEqual([2, first]);
+  await admin.api(historyImportsApi.undo, { params: first });
+  expect([await send(), await total(admin)]).toMatchObject([{ id: null, imported: 0 }, 0]);
   await expect(importCsv(admin, Buffer.from(CLEAN, 'utf16le'))).rejects.toThrow('CSV UTF-8');
 });
 

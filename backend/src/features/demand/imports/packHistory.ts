@@ -1,21 +1,41 @@
-import type { ImportReport } from '@ambufleet/core/api/historyImports';
+import { isPlaced, type ImportReport, type NamedPlace } from '@ambufleet/core/api/historyImports';
 import type { Point } from '@ambufleet/core/geo';
 import { SECOND, toIso } from '@ambufleet/core/time';
+import { quoted } from '../../../csv/unreadable';
 import { cellAt, DISTRICT_RESOLUTION } from '../cells';
 import { markOf, ROW_WIDTH, TAGS, toBlocks, typeCode, type Block } from '../history/importedRows';
 import { Numbering, placeKey } from '../history/places';
 import { Refusals, type Reading } from './readHistory';
-import { quoted } from './readRow';
 
 const SAMPLE_ROWS = 5;
+const MOST_NAMES_LISTED = 1000;
 /** Above MAX_IMPORT_ROWS, and small enough that seconds times this is still an exact number. */
 const ROW_SLOTS = 2 ** 20;
 
-export interface PackedHistory extends Omit<ImportReport, 'id' | 'imported' | 'duplicates' | 'sample'> {
+export interface PackedHistory extends Omit<
+  ImportReport,
+  'id' | 'imported' | 'duplicates' | 'replaces' | 'sample'
+> {
   rows: number;
   blocks: Block[];
   /** With each row's position, which is named but never sent. */
   sample: (Omit<ImportReport['sample'][number], 'area'> & Point)[];
+}
+
+export type Placing = Omit<NamedPlace, 'rows'>;
+
+function whyLeftOut({ name, state, matches }: Placing): string {
+  if (state === 'not_a_place') return `${quoted(name)} does not say which place. Name it, or pin it.`;
+  if (state === 'unknown') return `No locality or PIN code like ${quoted(name)} was found near your city.`;
+  return `${quoted(name)} may be ${matches.map(({ address }) => quoted(address)).join(' or ')}. Pin it to be sure.`;
+}
+
+function listNames(placings: readonly Placing[], rows: Reading['rows']): NamedPlace[] {
+  const names = placings.map((placing) => ({ ...placing, rows: 0 }));
+  for (const { where } of rows) if (typeof where === 'number') names[where]!.rows += 1;
+  return names
+    .sort((one, other) => Number(isPlaced(one)) - Number(isPlaced(other)) || other.rows - one.rows)
+    .slice(0, MOST_NAMES_LISTED);
 }
 
 /** The same for the same spot to about 10 m, and of no use for finding that spot without the server's secret. */
@@ -24,16 +44,18 @@ function tagOf({ lat, lon }: Point, salt: number): number {
   return (stir(stir(stir(Math.round(lat * 1e4) ^ salt) ^ Math.round(lon * 1e4)) ^ salt) >>> 8) % TAGS;
 }
 
-/** Turns positions into cells, and drops everything finer. `found` has a position for each of the place names. */
+/** Turns positions into cells, and drops everything finer. `placings` has one for each of the place names. */
 export function packHistory(
-  { rows, placeNames, refusals, ...reading }: Reading,
-  found: readonly (Point | null)[],
+  { rows, placeNames: _names, refusals, ...reading }: Reading,
+  placings: readonly Placing[],
   salt: number,
   onProgress: (share: number) => void,
 ): PackedHistory {
   const places = new Numbering();
   const placeOf = (point: Point): number =>
     places.add(placeKey(cellAt(point), cellAt(point, DISTRICT_RESOLUTION)));
+  const found = placings.map((placing) => (isPlaced(placing) ? placing.matches[0] : undefined));
+  const reasons = placings.map(whyLeftOut);
   const namedPlaces = found.map((point) => point && placeOf(point));
   const unplaced = new Refusals();
   const sample: PackedHistory['sample'] = [];
@@ -45,10 +67,7 @@ export function packHistory(
     if (row % 4096 === 0) onProgress(count / rows.length);
     const point = typeof where === 'number' ? found[where] : where;
     if (!point) {
-      unplaced.add(
-        row,
-        `No locality or PIN code like ${quoted(placeNames[Number(where)]!)} was found near your city.`,
-      );
+      unplaced.add(row, reasons[Number(where)]!);
       continue;
     }
     if (count < SAMPLE_ROWS) sample.push({ row, at: toIso(at), vehicleType, lat: point.lat, lon: point.lon });
@@ -74,6 +93,8 @@ export function packHistory(
     rows: count,
     blocks: toBlocks(packed, places.texts),
     sample,
+    places: listNames(placings, rows),
+    placeCount: placings.length,
     from: timeOf(packed[0]),
     to: timeOf(packed.at(-ROW_WIDTH)),
   };

@@ -1,5 +1,7 @@
 import type { Point } from '@ambufleet/core/geo';
+import { headingKey } from '../../../csv/layout';
 import { readDegrees } from '../../../csv/numbers';
+import { quoted } from '../../../csv/unreadable';
 import type { Column } from './columns';
 
 type Values = Record<Column, string>;
@@ -8,26 +10,15 @@ type Values = Record<Column, string>;
 export type Whereabouts = { point: Point } | { words: string } | { fault: string };
 
 const LONGEST_PLACE_NAME = 200;
-const CLOCK_ONLY = /^\d\d?([:.]?\d\d){0,2} ?([ap]\.? ?m\.?|hrs?\.?)?( ?IST)?$/i;
-const DAY_FRACTION = /^0?[.,]\d{3,}$/;
+const LONGEST_FILLER = 30;
+/** It may mean the row above, or the address in another column. */
+const DITTO = /^(same(as.*)?|do|ditto|asabove|वही|उपरोक्त|तदैव)$/;
+/** A register's words for a place that only its keeper knows. */
+const NO_NAME =
+  /^((at|own|from|our|patients?)?(home|house|residence|hospital|hosp|clinic|office|base)|local|city|outstation|spot|site|road(side)?|ghar|others?|self|unknown|na|nil|none|null|घर|निवास|अस्पताल|हॉस्पिटल|लोकल|स्थानीय|\d{0,5})$/;
 
-/** A value for a message: short, and on one line. */
-export function quoted(value: string): string {
-  return `“${value.slice(0, 40).replace(/[\p{Cc}\p{Cs}]/gu, ' ')}${value.length > 40 ? '…' : ''}”`;
-}
-
-/** The date and the time as one text, whether they come in one column or two. */
-export function timeText({ moment, date, time }: Values): string {
-  if (moment || !date || !time) return moment || date || time;
-  if (/^\d{5}$/.test(date) && DAY_FRACTION.test(time)) return date + time.replace(/^0/, '');
-  if (CLOCK_ONLY.test(time.replace(/\s/g, ' '))) return `${date.replace(/[ T]0?0:00(:00)?$/, '')} ${time}`;
-  // Either the time column holds a whole date as well, or it is unreadable and the row is refused for it.
-  return time;
-}
-
-/** A date with no time of day. */
-export function lacksClock(text: string): boolean {
-  return !text.includes(':') && /^(\d{5}|\d+[-/. ]\w+[-/., ]+\d+)$/.test(text);
+export function namesNoPlace(name: string): boolean {
+  return name.length < LONGEST_FILLER && NO_NAME.test(headingKey(name));
 }
 
 function readPoint(latText: string, lonText: string): Whereabouts {
@@ -48,12 +39,32 @@ function readPair(text: string): Whereabouts | null {
   return lat && lon ? readPoint(lat, lon) : null;
 }
 
-export function whereaboutsOf({ lat, lon, position, pin, locality, city }: Values): Whereabouts {
-  const given = lat || lon ? readPoint(lat, lon) : (readPair(position) ?? readPair(locality));
-  if (given && 'point' in given) return given;
-  const pinDigits = pin.replace(/\s|\.0+$/g, '');
-  const name = (locality || position).replace(/\s+/g, ' ').slice(0, LONGEST_PLACE_NAME);
-  if (name || pinDigits)
-    return { words: [name, name && city, pinDigits.slice(0, 12)].filter(Boolean).join(', ') };
-  return given ?? { fault: 'It has no coordinates, locality or PIN code.' };
+function wordsOf(typed: string, city: string, pin: string): Whereabouts {
+  const name = typed.replace(/\s+/g, ' ').slice(0, LONGEST_PLACE_NAME);
+  const pinDigits = pin.replace(/\s|\.0+$/g, '').slice(0, 12);
+  const isDitto = DITTO.test(headingKey(name));
+  if (!isDitto && !namesNoPlace(name))
+    return { words: [name, city.slice(0, LONGEST_PLACE_NAME), pinDigits].filter(Boolean).join(', ') };
+  if (pinDigits) return { words: pinDigits };
+  if (isDitto) return { fault: `${quoted(name)} is not a place. Write the name out in each row.` };
+  return /\p{L}/u.test(name) ? { words: name } : { fault: `${quoted(name)} is not a place.` };
+}
+
+/** For one file, whose rows repeat the same few names. */
+export function whereaboutsReader(): (values: Values) => Whereabouts {
+  const known = new Map<string, Whereabouts>();
+  return ({ lat, lon, position, pin, locality, city }) => {
+    const given = lat || lon ? readPoint(lat, lon) : (readPair(position) ?? readPair(locality));
+    if (given && 'point' in given) return given;
+    const name = locality || position;
+    if (!name && !pin) return given ?? { fault: 'It has no coordinates, locality or PIN code.' };
+    const key = nameKey(`${name}|${city}|${pin}`);
+    if (!known.has(key)) known.set(key, wordsOf(name, city, pin));
+    return known.get(key)!;
+  };
+}
+
+/** The same for a name in any letter case and spacing. */
+export function nameKey(name: string): string {
+  return name.toLowerCase().replace(/[\s.,]+/g, '');
 }

@@ -12,6 +12,7 @@ import { audited } from '../../audit/auditedWrite';
 import type { Histories } from '../history/histories';
 import { takingTurns } from '../turns';
 import { forgetUnfinishedImports, importHistory, type Upload } from './importHistory';
+import { setPin } from './pins';
 import { UploadRoom } from './uploadRoom';
 
 export async function attachImports(host: Host, histories: Histories): Promise<void> {
@@ -43,6 +44,11 @@ export async function attachImports(host: Host, histories: Histories): Promise<v
       );
       return reply.code(query.preview ? 200 : 201).send(answer);
     });
+  });
+
+  host.route(historyImportsApi.pin, async ({ actor, body: { name, place } }) => {
+    await setPin(context, actor.orgId, name, place);
+    return { ok: true as const };
   });
 
   host.route(

@@ -1,10 +1,15 @@
 import type { SentFix } from '@ambufleet/core/api/gps';
+import type { TableChoices } from '@ambufleet/core/api/tables';
+import { startOfIst } from '@ambufleet/core/time';
+import type { TableLayout } from '../../../csv/layout';
+import { momentFields, reconcileMoments, TIME_NOTE } from '../../../csv/momentColumns';
+import { readMoments, type MomentField, type MomentReader } from '../../../csv/moments';
 import { readDegrees, readNumber } from '../../../csv/numbers';
-import { openTable, UnreadableTable, type Table, type TableLayout } from '../../../csv/table';
-import { dateOrderOf, readTime, type DateOrder } from '../../../csv/times';
+import { openTable, readSheets, type Table } from '../../../csv/table';
+import { UnreadableTable } from '../../../csv/unreadable';
 import { asSwitch } from '../feed/values';
 
-type Field = keyof SentFix | 'date';
+type Field = Exclude<keyof SentFix, 'at' | 'accuracy' | 'sos'> | MomentField;
 
 export interface RecordedFix extends Omit<SentFix, 'at'> {
   at: number;
@@ -18,42 +23,35 @@ export interface Recording {
   assumedDayFirst?: true;
 }
 
+const timed = (heading: string): RegExp => new RegExp(`^(${heading})${TIME_NOTE}$`);
+
 const LAYOUT: TableLayout<Field> = {
-  headings: {
-    deviceId: [/^(gps)?device(id)?$/, /^(imei|uniqueid|tracker(id)?)$/, /^id$/],
-    at: [/^(at|fixtime|timestamp|datetime)$/, /^(gps|device)?time(ist)?$/, /^date$/],
-    date: [/^date$/],
-    lat: [/^lat(itude)?$/],
-    lon: [/^(lon|lng|long|longitude)$/],
-    speedKmh: [/^speed(kmh|kmph|kph)?$/],
-    heading: [/^(heading|bearing|course)$/],
-    ignition: [/^ign(ition)?$/],
-    acOn: [/^ac(on|status)?$/],
+  fields: {
+    deviceId: {
+      label: 'Device',
+      headings: [/^(gps)?device(id)?$/, /^(imei|uniqueid|tracker(id)?)$/, /^id$/],
+    },
+    ...momentFields(
+      ['at|fixdate(time)?', '(gps)?(date(time)?|timestamp)|दिनांक|तारीख'].map(timed),
+      ['(fix|gps)time', 'time|समय', 'devicetime'].map(timed),
+    ),
+    lat: { label: 'Latitude', headings: [/^(lat(itude)?|अक्षांश)$/] },
+    lon: { label: 'Longitude', headings: [/^(lon|lng|long|longitude|देशांतर)$/] },
+    speedKmh: { label: 'Speed', headings: [/^speed(kmh|kmph|kph)?$/] },
+    heading: { label: 'Heading', headings: [/^(heading|bearing|course)$/] },
+    ignition: { label: 'Ignition', headings: [/^ign(ition)?$/] },
+    acOn: { label: 'AC', headings: [/^ac(on|status)?$/] },
   },
-  isHeader: (fields) => (['deviceId', 'at', 'lat', 'lon'] as const).every((field) => fields.has(field)),
-  needs: 'the columns deviceId, at, lat and lon',
+  isHeader: (found) =>
+    (['deviceId', 'lat', 'lon'] as const).every((field) => found.has(field)) &&
+    (found.has('date') || found.has('time')),
+  needs: 'deviceId, at, lat and lon',
+  reconcile: reconcileMoments,
 };
 
 class BadValue extends Error {}
 
-/** A date and a time may be in columns of their own. */
-function timeText({ at, date }: Record<Field, string>): string {
-  return date && /^\d\d?[:.]\d\d([:. ]|$)/.test(at) ? `${date} ${at}` : at;
-}
-
-function dateOrderIn(table: Table<Field>): DateOrder | 'either' {
-  const seen = new Set<ReturnType<typeof dateOrderOf>>();
-  table.forEachRow(({ values }) => seen.add(dateOrderOf(timeText(values))));
-  if (seen.has('month_first') && seen.has('day_first')) {
-    throw new UnreadableTable(
-      'Some dates have the day first and some the month. Write them all as 2027-01-31.',
-    );
-  }
-  if (seen.has('month_first')) return 'month_first';
-  return seen.has('either') && !seen.has('day_first') ? 'either' : 'day_first';
-}
-
-function toFix(values: Record<Field, string>, { headings }: Table<Field>, order: DateOrder): RecordedFix {
+function toFix(values: Record<Field, string>, { headings }: Table<Field>, at: number): RecordedFix {
   function needed<Value>(field: Field, value: Value | null, what: string): Value {
     if (value !== null) return value;
     throw new BadValue(`${headings[field]} ${values[field] === '' ? 'is empty' : `is not ${what}`}`);
@@ -79,7 +77,7 @@ function toFix(values: Record<Field, string>, { headings }: Table<Field>, order:
   const isRounded = /^\d[.,]?\d*e\+\d+$/i.test(deviceId);
   return {
     deviceId: needed('deviceId', isRounded ? null : deviceId || null, 'whole: a spreadsheet has rounded it'),
-    at: needed('at', readTime(timeText(values), order), 'a date with a time'),
+    at,
     lat: degrees('lat', 90),
     lon: degrees('lon', 180),
     speedKmh: optional('speedKmh', readNumber, 'a number'),
@@ -89,19 +87,13 @@ function toFix(values: Record<Field, string>, { headings }: Table<Field>, order:
   };
 }
 
-/** Throws UnreadableTable. */
-export function readFixes(bytes: Uint8Array): Recording {
-  const table = openTable(bytes, LAYOUT);
-  const order = dateOrderIn(table);
-  const recording: Recording = {
-    fixes: [],
-    skipped: [],
-    ...(order === 'either' && { assumedDayFirst: true }),
-  };
+function readRows(table: Table<Field>, momentIn: MomentReader): Recording {
+  const recording: Recording = { fixes: [], skipped: [] };
   table.forEachRow(({ number: row, values, fault }) => {
     try {
-      if (fault) throw new BadValue(fault);
-      recording.fixes.push(toFix(values, table, order === 'either' ? 'day_first' : order));
+      const at = fault ?? momentIn(values);
+      if (typeof at === 'string') throw new BadValue(at);
+      recording.fixes.push(toFix(values, table, at));
     } catch (error) {
       if (!(error instanceof BadValue)) throw error;
       recording.skipped.push({ row, reason: error.message });
@@ -109,4 +101,15 @@ export function readFixes(bytes: Uint8Array): Recording {
   });
   recording.fixes.sort((a, b) => a.at - b.at);
   return recording;
+}
+
+/** Throws UnreadableTable. */
+export async function readFixes(bytes: Uint8Array, choices?: TableChoices): Promise<Recording> {
+  const table = openTable(await readSheets(bytes), LAYOUT, choices);
+  const { result, isOrderOpen } = readMoments(table, undefined, (momentIn) => readRows(table, momentIn));
+  if (result.fixes.length > 1 && result.fixes.every(({ at }) => at === startOfIst(at, 'day')))
+    throw new UnreadableTable(
+      'Its dates have no time of day. Name the column of times with --columns time:C.',
+    );
+  return { ...result, ...(isOrderOpen && { assumedDayFirst: true }) };
 }

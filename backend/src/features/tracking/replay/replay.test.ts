@@ -22,19 +22,24 @@ describe('reading fixes', () => {
     'deviceId,at,lat,lon,speedKmh,acOn\n007,2027-01-16T04:30:10Z,26.9,75.8,12.5,false',
     "\uFEFFNight run\r\nIMEI;Date;Time;Latitude;Longitude;Speed (km/h);AC;Ignition\r\n'007;16/01/2027;10:00:10;26,9;75,8;12,5;OFF;n/a\r\n\r\n",
     'ac\tlng\tlat\tspeed\ttimestamp\tdevice_id\n0\t75.8\t26.9\t12.5\t1/16/2027 10:00:10 AM\t007\n',
+    'Device,Date,Time (UTC),Lat,Lon,Speed,AC\n007,16/01/2027,04:30:10,26.9,75.8,12.5,no',
+    'Device,Date,Time,Lat,Lon,Speed,AC\n007,46403,100010,26.9,75.8,12.5,no',
   ])('reads a file as it was saved (%#)', (text) =>
-    expect(read(text)).toEqual({ fixes: [fix], skipped: [] }),
+    expect(read(text)).resolves.toEqual({ fixes: [fix], skipped: [] }),
   );
 
-  it('names the row and the cause of what it skips', () => {
+  it('names the row and the cause of what it skips', async () => {
     const rows = ['8.6E+14,1799209810,1,2', 'a,soon,1,2', 'a,1799209810,91,2', 'a,1799209810,1,'];
-    expect(read(['id,time,lat,lon', ...rows].join('\n')).skipped).toEqual([
+    expect((await read(['id,time,lat,lon', ...rows].join('\n'))).skipped).toEqual([
       { row: 2, reason: 'id is not whole: a spreadsheet has rounded it' },
-      { row: 3, reason: 'time is not a date with a time' },
+      { row: 3, reason: '“soon” is not a date and time, such as 31/01/2026 17:40.' },
       { row: 4, reason: 'lat is not from -90 to 90' },
       { row: 5, reason: 'lon is empty' },
     ]);
-    expect(() => read('lat,lon\n1,2')).toThrow('deviceId, at, lat and lon');
+    await expect(read('lat,lon\n1,2')).rejects.toThrow('deviceId, at, lat and lon');
+    await expect(read('id,date,clock,lat,lon\na,16/01/27,9:00,1,2\na,16/01/27,9:01,1,2')).rejects.toThrow(
+      'no time of day',
+    );
   });
 });
 

@@ -7,8 +7,9 @@ import {
   type FeedReceipt,
   type SentFix,
 } from '@ambufleet/core/api/gps';
+import type { TableChoices } from '@ambufleet/core/api/tables';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
-import { UnreadableTable } from '../../../csv/table';
+import { UnreadableTable } from '../../../csv/unreadable';
 import { OperatorError } from '../../../operatorError';
 import { play, type Pace } from './play';
 import { readFixes, type RecordedFix } from './readFixes';
@@ -16,17 +17,17 @@ import { readFixes, type RecordedFix } from './readFixes';
 const MOST_MEGABYTES = 200;
 const SKIPPED_ROWS_SHOWN = 20;
 
-export interface ReplayOptions extends Pace {
+export interface ReplayOptions extends Pace, TableChoices {
   url: string;
   key: string;
 }
 
-async function loadFixes(file: string): Promise<RecordedFix[]> {
+async function loadFixes(file: string, choices: TableChoices): Promise<RecordedFix[]> {
   if ((await stat(file)).size > MOST_MEGABYTES * 1e6) {
     throw new OperatorError(`${file} is over ${MOST_MEGABYTES} MB. Split it.`);
   }
   try {
-    const { fixes, skipped, assumedDayFirst } = readFixes(await readFile(file));
+    const { fixes, skipped, assumedDayFirst } = await readFixes(await readFile(file), choices);
     if (assumedDayFirst) console.error('Dates such as 01/02/2027 were read with the day first.');
     for (const { row, reason } of skipped.slice(0, SKIPPED_ROWS_SHOWN))
       console.error(`Skipped row ${row}: ${reason}`);
@@ -34,7 +35,9 @@ async function loadFixes(file: string): Promise<RecordedFix[]> {
     if (fixes.length === 0) throw new UnreadableTable('It has no fix that can be played.');
     return fixes;
   } catch (error) {
-    throw error instanceof UnreadableTable ? new OperatorError(`${file}: ${error.message}`) : error;
+    if (!(error instanceof UnreadableTable)) throw error;
+    const hint = error.outline ? ' See --sheet and --columns.' : '';
+    throw new OperatorError(`${file}: ${error.message}${hint}`);
   }
 }
 
@@ -49,7 +52,7 @@ function senderTo({ url, key }: ReplayOptions): (fixes: SentFix[]) => Promise<Fe
 }
 
 export async function replay(file: string, options: ReplayOptions): Promise<void> {
-  const fixes = await loadFixes(file);
+  const fixes = await loadFixes(file, options);
   const send = senderTo(options);
   const length = (fixes.at(-1)!.at - fixes[0]!.at) / options.speed;
   const duration =
