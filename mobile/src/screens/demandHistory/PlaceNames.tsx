@@ -1,6 +1,8 @@
 import { isPlaced, type ImportReport, type NamedPlace } from '@ambufleet/core/api/historyImports';
+import { distanceKm } from '@ambufleet/core/geo';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useProfile } from '../../data/session/useProfile';
 import { MapCanvas } from '../../map/MapCanvas';
 import type { MapPin } from '../../map/types';
 import { countOf, dotted } from '../../text/format';
@@ -23,6 +25,8 @@ const STATES: Record<NamedPlace['state'], { label: string; tone: Tone }> = {
 };
 const NAMES_AT_A_TIME = 50;
 const HEIGHT = 360;
+/** One outstation pickup in view would shrink the city to a dot. */
+const CITY_KM = 25;
 
 function pinsOf(place: NamedPlace, index: number): MapPin[] {
   return place.matches.map(({ lat, lon }, match) => ({
@@ -41,6 +45,8 @@ export function PlaceNames({ report, onPinned }: { report: ImportReport; onPinne
   const [limit, setLimit] = useState(NAMES_AT_A_TIME);
   const [pinning, setPinning] = useState<NamedPlace>();
   const pins = useMemo(() => places.flatMap(pinsOf), [places]);
+  const { centre } = useProfile().organisation;
+  const inCity = pins.filter((pin) => centre && distanceKm(pin, centre) < CITY_KM);
   const open = places.filter((place) => !isPlaced(place)).length;
 
   return (
@@ -65,7 +71,9 @@ export function PlaceNames({ report, onPinned }: { report: ImportReport; onPinne
                 title={place.name}
                 detail={dotted(
                   countOf(place.rows, 'row'),
-                  place.matches.map(({ address }) => address).join(', or '),
+                  place.matches.length > 1
+                    ? `may be any of ${place.matches.length} places`
+                    : place.matches[0]?.address,
                 )}
                 trailing={<Badge {...STATES[place.state]} />}
                 onPress={() => setPinning(place)}
@@ -85,7 +93,7 @@ export function PlaceNames({ report, onPinned }: { report: ImportReport; onPinne
           label="Where the names were found"
           style={styles.map}
           pins={pins}
-          camera={{ key: 'names', points: pins, maxZoom: 13 }}
+          camera={{ key: 'names', points: inCity.length > 0 ? inCity : pins, maxZoom: 13 }}
           onPinPress={(id) => setPinning(places[parseInt(id)])}
         />
       </Grid>
