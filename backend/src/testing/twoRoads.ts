@@ -12,12 +12,14 @@ export function installTwoRoads(dataDir: string): Promise<(name: string) => Poin
   const namesake = { name: 'Shastri Nagar', place: 'suburb' };
   return installSketch(dataDir, {
     drawing: [
-      `${gap(110)}n`,
+      `${gap(110)}n${gap(29)}x`,
       ...rows(29),
-      `p${gap(2)}q${gap(6)}a${gap(29)}x${gap(69)}m${gap(19)}y${gap(79)}b${gap(9)}d`,
+      `p${gap(2)}q${gap(6)}a${gap(99)}m${gap(99)}b${gap(9)}d`,
+      ...rows(39),
+      `${gap(90)}y`,
     ].join('\n'),
     ways: {
-      pqaxmybd: { highway: 'primary', maxspeed: '60' },
+      pqambd: { highway: 'primary', maxspeed: '60' },
       anb: { highway: 'primary', maxspeed: '64' },
     },
     nodes: {

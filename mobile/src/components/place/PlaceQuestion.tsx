@@ -11,7 +11,13 @@ interface PlaceQuestionProps {
 
 export function PlaceQuestion({ about, onConfirm }: PlaceQuestionProps) {
   if (!about?.far)
-    return <Notice tone="amber" title="Which one?" message="Ask the caller, then choose it from the list." />;
+    return (
+      <Notice
+        tone="amber"
+        title="Which one?"
+        message="Ask the caller, then choose from the list or add a landmark."
+      />
+    );
   return (
     <Notice
       tone="amber"
