@@ -232,6 +232,8 @@ function roleTable(ids) {
       'GET /demand/forecast',
       'GET /demand/posts',
       'GET /demand/coverage',
+      'GET /demand/what-if',
+      'POST /demand/advice',
     ),
     ...each('AD', 'POST /demand/moves/{id}/send', 'POST /demand/moves/{id}/dismiss'),
     ...each(

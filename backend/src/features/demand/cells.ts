@@ -1,7 +1,7 @@
 import { FINEST_RESOLUTION, type DemandCell } from '@ambufleet/core/api/demand';
 import type { Point } from '@ambufleet/core/geo';
 import { encodePolyline } from '@ambufleet/core/polyline';
-import { cellToBoundary, cellToLatLng, latLngToCell } from 'h3-js';
+import { cellToBoundary, cellToLatLng, gridDisk, latLngToCell } from 'h3-js';
 import { LRUCache } from 'lru-cache';
 
 export const DISTRICT_RESOLUTION = FINEST_RESOLUTION - 1;
@@ -18,6 +18,15 @@ const outlines = new LRUCache<string, string>({
   max: 20_000,
   memoMethod: (id) => encodePolyline(cellToBoundary(id).map(([lat, lon]) => ({ lat, lon }))),
 });
+
+const neighbours = new LRUCache<string, string[]>({
+  max: 20_000,
+  memoMethod: (id) => gridDisk(id, 1).filter((other) => other !== id),
+});
+
+export function neighboursOf(id: string): string[] {
+  return neighbours.memo(id);
+}
 
 export function cellAt({ lat, lon }: Point, resolution = FINEST_RESOLUTION): string {
   return latLngToCell(lat, lon, resolution);

@@ -48,6 +48,6 @@ export const demandRoutes: Feature = async (host) => {
     );
   });
 
-  attachAdvice(host, histories);
+  attachAdvice(host);
   await attachImports(host, histories);
 };

@@ -2,9 +2,9 @@ import { demandApi } from '@ambufleet/core/api/demand';
 import type { Sent } from '@ambufleet/core/api/endpoint';
 import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
-import { POLL, useRead } from './hooks';
+import { useRead } from './hooks';
 
-type Query<Name extends 'heat' | 'areas' | 'forecast' | 'posts' | 'coverage'> = Sent<
+type Query<Name extends 'heat' | 'areas' | 'forecast'> = Sent<
   (typeof demandApi)[Name]
 >['query'];
 
@@ -31,17 +31,6 @@ export function useForecast(query: Query<'forecast'>, enabled: boolean) {
   return useRead(demandApi.forecast, { query }, { ...steady, enabled });
 }
 
-export function useCoverage(query: Query<'coverage'>, enabled: boolean) {
-  return useRead(demandApi.coverage, { query }, { ...steady, enabled, poll: POLL });
-}
-
-export function usePosts(query: Query<'posts'>, enabled: boolean) {
-  return useRead(
-    demandApi.posts,
-    { query },
-    { ...steady, enabled, poll: (posts) => (posts?.basis === 'measuring' ? POLL : 10 * MINUTE) },
-  );
-}
 
 export function useImportProgress(enabled: boolean) {
   return useRead(historyImportsApi.progress, {}, { enabled, poll: SECOND / 2 });

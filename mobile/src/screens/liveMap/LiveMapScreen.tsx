@@ -61,7 +61,7 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
   // A search or a filter narrows the map only while its control is there to say so.
   const narrowing = page === 'overview' ? { filter, search } : { filter: undefined, search: '' };
   const scene = useFleetScene({ ...narrowing, vehicleId, bookingId });
-  const demand = useDemandLayer({ active: demandShown, viewport });
+  const demand = useDemandLayer({ active: demandShown, viewport, fleet: scene.fleet.data?.vehicles ?? [] });
   const overlay = demandShown ? demand.map : undefined;
 
   const [height, setHeight] = useState(0);

@@ -8,18 +8,12 @@ import { VEHICLE_TYPES } from './vehicles';
 export const FINEST_RESOLUTION = 8;
 export const DEFAULT_PERIOD_DAYS = 30;
 export const FEWEST_PICKUPS_FOR_ADVICE = 30;
-export const MAX_POSTS = 200;
 export const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
 export const TIMINGS = ['immediate', 'scheduled'] as const;
 
-function whole(least: number, most: number) {
+export function whole(least: number, most: number) {
   const message = `must be a whole number from ${least} to ${most}`;
   return z.coerce.number<number>(message).int(message).min(least, message).max(most, message);
-}
-
-function positive(most: number) {
-  const message = `must be a number above 0 and at most ${most}`;
-  return z.coerce.number<number>(message).positive(message).max(most, message);
 }
 
 /** Values and inclusive ranges on a cycle, such as `8,9` or `22-5`. */
@@ -47,9 +41,9 @@ const hours = cycleOf(
   'must be hours from 0 to 23, such as 8,9 or 22-5',
 );
 
-const period = { from: rangeStart.optional(), to: rangeEnd.optional() };
-const kindOfPickup = { vehicleType: choice(VEHICLE_TYPES).optional(), timing: choice(TIMINGS).optional() };
-const timeOfWeek = { weekdays: weekdays.optional(), hours: hours.optional() };
+export const period = { from: rangeStart.optional(), to: rangeEnd.optional() };
+export const kindOfPickup = { vehicleType: choice(VEHICLE_TYPES).optional(), timing: choice(TIMINGS).optional() };
+export const timeOfWeek = { weekdays: weekdays.optional(), hours: hours.optional() };
 const resolution = whole(0, FINEST_RESOLUTION);
 /** For a map: the answer then has outlines, for at most the 3,000 cells nearest to this `LAT,LON`. */
 const drawnAround = position.optional();
@@ -63,7 +57,7 @@ export const demandFilter = z.object({
 export type DemandFilter = z.output<typeof demandFilter>;
 
 /** An H3 cell and its centre. `outline` is its boundary as an encoded polyline. */
-const cell = point.extend({ id: z.string(), outline: z.string().optional() });
+export const cell = point.extend({ id: z.string(), outline: z.string().optional() });
 export type DemandCell = z.output<typeof cell>;
 
 const heat = z.object({
@@ -92,58 +86,11 @@ const area = cell.extend({
 });
 export type Area = z.output<typeof area>;
 
-/** `measuring`: road times are still being worked out, and distance stands in for the missing ones. */
-const basis = z.enum(['road', 'measuring', 'distance']);
-export type TravelBasis = z.output<typeof basis>;
 /** How many pickups the answer rests on. */
-const pickups = z.number();
+export const pickups = z.number();
 
-const posts = z.object({
-  /** Best first. `adds` is the share of demand that a post adds to those before it. */
-  items: z.array(point.extend({ name: z.string(), adds: z.number() })),
-  /** From 0 to 1, as are all shares. */
-  coverage: z.number(),
-  oneMoreAdds: z.number(),
-  basis,
-  pickups,
-});
-export type Posts = z.output<typeof posts>;
-
-const move = z.object({
-  id,
-  vehicleId: id,
-  regNumber: z.string(),
-  vehicleType: z.enum(VEHICLE_TYPES),
-  from: point.extend({ name: z.string() }),
-  to: point.extend({ name: z.string() }),
-  minutes: z.number(),
-  coverageBefore: z.number(),
-  coverageAfter: z.number(),
-  sentAt: timestamp.nullable(),
-});
-export type Move = z.output<typeof move>;
-
-const coverage = z.object({
-  coverage: z.number(),
-  targetMinutes: z.number(),
-  freeVehicles: z.number(),
-  /** Free, but with no fix, drop or home stand, so they cover nothing. */
-  withoutPosition: z.number(),
-  /** Free, and counted from their last drop or home stand. */
-  assumed: z.number(),
-  byType: z.array(
-    z.object({ vehicleType: z.enum(VEHICLE_TYPES), coverage: z.number(), freeVehicles: z.number() }),
-  ),
-  /** Cells whose demand is mostly out of reach, with the share of all demand that is missed there. */
-  gaps: z.array(cell.extend({ missed: z.number() })),
-  moves: z.array(move),
-  basis,
-  pickups,
-});
-export type Coverage = z.output<typeof coverage>;
 
 const read = { method: 'GET', access: DESK } as const;
-const post = { method: 'POST', access: DESK } as const;
 
 export const demandApi = {
   heat: endpoint({
@@ -187,46 +134,5 @@ export const demandApi = {
       drawnAround,
     }),
     response: z.object({ total: z.number(), cells: z.array(cell.extend({ expected: z.number() })), pickups }),
-  }),
-  posts: endpoint({
-    ...read,
-    path: '/demand/posts',
-    summary: 'The best standby posts, from the pickups before `from`; for the next 7 days by default',
-    query: z
-      .object({
-        ...period,
-        ...kindOfPickup,
-        ...timeOfWeek,
-        count: whole(1, MAX_POSTS).default(5),
-        withinMinutes: positive(240).optional(),
-        withinKm: positive(500).optional(),
-      })
-      .refine((query) => !(query.withinKm && query.withinMinutes), {
-        path: ['withinKm'],
-        message: 'cannot be given together with withinMinutes',
-      }),
-    response: posts,
-  }),
-  coverage: endpoint({
-    ...read,
-    path: '/demand/coverage',
-    summary:
-      'The share of expected calls that a free vehicle reaches in time, the gaps, and moves that close them',
-    query: z.object({ vehicleType: kindOfPickup.vehicleType }),
-    response: coverage,
-  }),
-  sendMove: endpoint({
-    ...post,
-    path: '/demand/moves/:id/send',
-    summary: "Send a suggested move to the vehicle's driver",
-    params: byId,
-    response: done,
-  }),
-  dismissMove: endpoint({
-    ...post,
-    path: '/demand/moves/:id/dismiss',
-    summary: 'Leave the vehicle where it is for half an hour',
-    params: byId,
-    response: done,
   }),
 };

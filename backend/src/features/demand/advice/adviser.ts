@@ -1,13 +1,16 @@
 import { setTimeout } from 'node:timers/promises';
-import { MINUTE } from '@ambufleet/core/time';
+import { MINUTE, SECOND } from '@ambufleet/core/time';
 import type { Context } from '../../../http/host';
 import { drivingMinutes } from '../../../maps/routing/estimate';
 import { openService, type Service } from '../../../workers/service';
 import type { AdviceMethods } from './demandAdvice.worker';
-import { marginKm, type Travel } from './travel';
+import type { Travel } from './travel';
 
 /** Only distances are cached, so the speed given to the router does not matter. */
 const ANY_SPEED = 20;
+
+/** How long an answer waits for road distances: one that is polled for, and one that was asked for once. */
+export const PATIENCE_FOR_ROADS = { polled: 3 * SECOND, asked: 12 * SECOND };
 
 export interface Adviser extends Service<AdviceMethods> {
   /** Fills the cache of road distances, waiting for at most `patienceMs`. The rest is filled afterwards. */
@@ -26,7 +29,7 @@ export function openAdviser({ maps, log }: Context): Adviser {
   let isStopping = false;
 
   async function fill(travel: Travel, cells: string[]): Promise<void> {
-    const within = drivingMinutes(travel.limitKm + marginKm(travel), ANY_SPEED);
+    const within = drivingMinutes(travel.measuredKm, ANY_SPEED);
     for (let left = cells; left.length > 0 && !isStopping;) {
       const batch = await worker.call('nextBatch', travel, left);
       const legs = batch && (await maps.matrix(batch.sources, batch.targets, ANY_SPEED, within));
@@ -45,7 +48,7 @@ export function openAdviser({ maps, log }: Context): Adviser {
         ? await worker.call('cellsLackingRoads', travel, demandCells, vehicleCells)
         : [];
       if (missing.length === 0) return;
-      const key = `${travel.map?.id} ${travel.limitKm}`;
+      const key = `${travel.map?.id} ${travel.measuredKm}`;
       if (!filling.has(key)) {
         const filled = fill(travel, missing)
           .catch((error: unknown) =>

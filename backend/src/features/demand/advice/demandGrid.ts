@@ -1,10 +1,11 @@
-import type { TravelBasis } from '@ambufleet/core/api/demand';
+import type { TravelBasis } from '@ambufleet/core/api/parking';
 import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Point } from '@ambufleet/core/geo';
-import { cellToChildren, gridDisk } from 'h3-js';
-import { centreOf } from '../cells';
+import { cellToChildren } from 'h3-js';
+import { cellAt, centreOf, neighboursOf } from '../cells';
 import type { Outlook } from '../history/outlook';
 import type { Reach } from '../model/cover';
 import { sum } from '../model/shrink';
+import { flatKm, type Located, type Roads } from '../replay/simulator';
 import { isOnMap, lacksRoads, roadRow } from './roadCache';
 import { edgeKm, marginKm, type Travel } from './travel';
 
@@ -13,6 +14,15 @@ const MOST_DEMAND_CELLS = 6000;
 /** Empty cells between busy ones can be the best posts, and are tried while there are fewer than this. */
 const ENOUGH_SITES = 1200;
 const MOST_SITES_REFINED = 2000;
+/** Positions are looked up in squares this many to a cell's edge, since finding a cell afresh is slow. */
+const SQUARES_AN_EDGE = 2;
+const SQUARES_A_ROW = 2 ** 18;
+
+/** A cell in which a vehicle may be. */
+export interface Site extends Point {
+  id: string;
+  reach: Reach;
+}
 
 /** In kilometres from the middle of the Earth, where a straight line is nearly the distance and costs far less. */
 function inSpace({ lat, lon }: Point): [number, number, number] {
@@ -26,13 +36,14 @@ export function sitesAround(travel: Travel, demandCells: readonly string[]): str
   const sites = new Set(demandCells.slice(0, MOST_DEMAND_CELLS));
   const rings = travel.limitKm / travel.detour / (Math.sqrt(3) * edgeKm(travel.resolution));
   for (let ring = 0; ring < rings && sites.size < ENOUGH_SITES; ring++) {
-    for (const site of [...sites]) for (const neighbour of gridDisk(site, 1)) sites.add(neighbour);
+    for (const site of [...sites]) for (const neighbour of neighboursOf(site)) sites.add(neighbour);
   }
   return [...sites];
 }
 
 /** Expected demand laid out on the ground, and who reaches it from where. */
-export class DemandGrid {
+export class DemandGrid implements Roads {
+  readonly speedKmh: number;
   readonly cells: string[];
   /** Each cell's share of all expected demand. */
   readonly demand: Float64Array;
@@ -41,9 +52,15 @@ export class DemandGrid {
   /** x, y, z and number of each cell, from south to north. */
   private readonly byLatitude: Float64Array;
   private readonly marginKm: number;
+  private readonly squareDegrees: number;
+  private readonly origin: Point;
+  private readonly sites = new Map<string, Site>();
+  private readonly squares = new Map<number, Site>();
+  private readonly roadKms = new Map<Site, Map<string, number>>();
+  private drivable?: string[];
 
   constructor(
-    private readonly travel: Travel,
+    readonly travel: Travel,
     { cells, expected }: Pick<Outlook, 'cells' | 'expected'>,
   ) {
     const total = sum(expected);
@@ -54,6 +71,73 @@ export class DemandGrid {
     const located = this.cells.map((id, cell) => [...inSpace(centreOf(id)), cell] as const);
     this.byLatitude = Float64Array.from(located.sort((one, other) => one[2] - other[2]).flat());
     this.marginKm = marginKm(travel);
+    this.speedKmh = travel.speedKmh;
+    this.squareDegrees = edgeKm(travel.resolution) / SQUARES_AN_EDGE / (EARTH_RADIUS_KM * RADIANS_PER_DEGREE);
+    this.origin = cells[0] ? centreOf(cells[0]) : { lat: 0, lon: 0 };
+  }
+
+  site(id: string): Site {
+    let site = this.sites.get(id);
+    if (!site) {
+      const { lat, lon } = centreOf(id);
+      this.sites.set(id, (site = { lat, lon, id, reach: this.reachFrom(id) }));
+    }
+    return site;
+  }
+
+  siteAt(lat: number, lon: number): Site {
+    const { origin, squareDegrees } = this;
+    const north = Math.round((lat - origin.lat) / squareDegrees);
+    const east = Math.round((lon - origin.lon) / squareDegrees);
+    let site = this.squares.get(north * SQUARES_A_ROW + east);
+    if (!site) {
+      const middle = { lat: origin.lat + north * squareDegrees, lon: origin.lon + east * squareDegrees };
+      site = this.site(cellAt(middle, this.travel.resolution));
+      this.squares.set(north * SQUARES_A_ROW + east, site);
+    }
+    return site;
+  }
+
+  /** By road between the two cells as far as roads were measured; otherwise from the straight line. */
+  km(from: Point, to: Located): number {
+    const { travel } = this;
+    const straight = flatKm(from, to);
+    const estimate = straight * travel.detour;
+    if (!travel.map) return estimate;
+    const start = this.siteAt(from.lat, from.lon);
+    const end = to.cell ? this.site(to.cell) : this.siteAt(to.lat, to.lon);
+    if (!isOnMap(travel, end)) return estimate;
+    let kms = this.roadKms.get(start);
+    if (!kms) {
+      const row = roadRow(travel, start.id);
+      this.roadKms.set(start, (kms = new Map(row?.cells.map((id, index) => [id, row.kms[index]!]))));
+    }
+    if (start === end || kms.size === 0) return estimate;
+    return Math.max(straight, kms.get(end.id) ?? Math.max(estimate, travel.measuredKm));
+  }
+
+  /** The same from one site to every demand cell. */
+  kmsFrom(site: string): Float32Array {
+    const { travel, byLatitude: all } = this;
+    const [x, y, z] = inSpace(centreOf(site));
+    const roads = roadRow(travel, site);
+    const leastOnMap = roads?.cells.length ? travel.measuredKm : 0;
+    const kms = new Float32Array(this.cells.length);
+    for (let at = 0; at < all.length; at += 4) {
+      const cell = all[at + 3]!;
+      const straight = Math.sqrt((all[at]! - x) ** 2 + (all[at + 1]! - y) ** 2 + (all[at + 2]! - z) ** 2);
+      kms[cell] = Math.max(straight * travel.detour, this.onMap[cell] ? leastOnMap : 0);
+    }
+    roads?.cells.forEach((id, index) => {
+      const cell = this.numbers.get(id);
+      if (cell !== undefined && this.onMap[cell]) kms[cell] = roads.kms[index]!;
+    });
+    return kms;
+  }
+
+  /** The part of a cell that is in reach when its centre is this far away. */
+  partInReach(km: number): number {
+    return Math.max(0, Math.min(1, 0.5 + (this.travel.limitKm - km) / (2 * this.marginKm)));
   }
 
   basis(sites: readonly string[]): TravelBasis {
@@ -63,12 +147,14 @@ export class DemandGrid {
 
   /** Leaves out sites with no road, and empty ones past the map's edge, which straight lines would flatter. */
   drivableSites(): string[] {
+    if (this.drivable) return this.drivable;
     const isMapped = this.basis([]) === 'road';
-    return sitesAround(this.travel, this.cells).filter((site) =>
+    this.drivable = sitesAround(this.travel, this.cells).filter((site) =>
       isOnMap(this.travel, centreOf(site))
         ? roadRow(this.travel, site)?.cells.length !== 0
         : !isMapped || this.numbers.has(site),
     );
+    return this.drivable;
   }
 
   /** Where distance is all that counts, a post can stand anywhere, so finer positions are tried. */
@@ -85,7 +171,7 @@ export class DemandGrid {
     const { limitKm, detour } = this.travel;
     const [cells, parts]: [number[], number[]] = [[], []];
     const include = (cell: number, km: number): void => {
-      const part = Math.min(1, 0.5 + (limitKm - km) / (2 * this.marginKm));
+      const part = this.partInReach(km);
       if (part <= 0) return;
       cells.push(cell);
       parts.push(part * (1 - (nearness * km) / limitKm));

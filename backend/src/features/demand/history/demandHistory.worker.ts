@@ -6,7 +6,8 @@ import { serve } from '../../../workers/serve';
 import { describeCell } from '../cells';
 import { sum } from '../model/shrink';
 import { areasOf, busiestAreas, drawable, heatOf, type Filter } from './counts';
-import { History, type BookedRow } from './history';
+import { callsOf, expectationOf } from './forAdvice';
+import { History, type BookedRow, type Selection } from './history';
 import type { Block } from './importedRows';
 import { outlookOf, type OutlookRequest } from './outlook';
 
@@ -43,6 +44,10 @@ const methods = {
   busiestAreas: (mirror: MirrorRef, filter: Filter, resolution: number, limit: number) =>
     busiestAreas(historyOf(mirror), filter, resolution, limit),
   outlook: (mirror: MirrorRef, request: OutlookRequest) => outlookOf(historyOf(mirror), request),
+  expectation: (mirror: MirrorRef, request: OutlookRequest) => expectationOf(historyOf(mirror), request),
+  span: (mirror: MirrorRef, now: number) => historyOf(mirror).span(now),
+  calls: (mirror: MirrorRef, selection: Selection, resolution: number, most: number) =>
+    callsOf(historyOf(mirror), selection, resolution).slice(0, most),
   heat: (mirror: MirrorRef, filter: Filter, resolution: number, now: number, drawnAround?: Point) =>
     heatOf(historyOf(mirror), filter, resolution, now, drawnAround),
   forecast(mirror: MirrorRef, request: OutlookRequest, drawnAround?: Point) {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { DemandFilter } from '@ambufleet/core/api/demand';
 import { SECOND, toMillis } from '@ambufleet/core/time';
 import type { bookedPickups } from '../../../db/schema/demand';
@@ -46,6 +47,8 @@ export class History {
   readonly places = new PlaceList();
   /** Null until every booking has been put in once. */
   seen: Snapshot | null = null;
+  /** Changes whenever the pickups do. */
+  revision = randomUUID();
   private readonly booked = new Map<string, Booked>();
   private readonly files = new Map<string, ImportedRows>();
   private imported: ImportedRows = new Uint32Array();
@@ -57,6 +60,7 @@ export class History {
   }
 
   putBookings(rows: readonly BookedRow[]): void {
+    if (rows.length > 0) this.revision = randomUUID();
     for (const { bookingId, at, cells, districts, vehicleType, ...facts } of rows) {
       const { hospitalId, planned, unserved, secondsToArrive } = facts;
       const places = cells.map((cell, stop) => this.places.add(placeKey(cell, districts?.[stop])));
@@ -79,6 +83,7 @@ export class History {
       hourOfWeek(rows[row * ROW_WIDTH]! * SECOND),
     );
     this.counted = ids;
+    this.revision = randomUUID();
     for (const id of this.files.keys()) if (!ids.includes(id)) this.files.delete(id);
   }
 

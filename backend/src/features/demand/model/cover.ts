@@ -4,6 +4,30 @@ export interface Reach {
   parts: Float32Array;
 }
 
+/** The places that reach cell `c` are `places[starts[c]]` up to `places[starts[c + 1]]`. */
+export interface ReachedFrom {
+  starts: Int32Array;
+  places: Int32Array;
+  parts: Float32Array;
+}
+
+export function reachedFrom(cellCount: number, reaches: readonly Reach[]): ReachedFrom {
+  const starts = new Int32Array(cellCount + 1);
+  for (const { cells } of reaches) for (const cell of cells) starts[cell + 1]! += 1;
+  for (let cell = 0; cell < cellCount; cell++) starts[cell + 1]! += starts[cell]!;
+  const places = new Int32Array(starts[cellCount]!);
+  const parts = new Float32Array(places.length);
+  const next = starts.slice();
+  reaches.forEach((reach, place) => {
+    for (let index = 0; index < reach.cells.length; index++) {
+      const at = next[reach.cells[index]!]!++;
+      places[at] = place;
+      parts[at] = reach.parts[index]!;
+    }
+  });
+  return { starts, places, parts };
+}
+
 /** Just short of 1, so that taking a vehicle away can undo adding it. */
 const FULLEST_PART = 1 - 1e-4;
 
@@ -15,32 +39,25 @@ export class Cover {
   readonly gains: Float64Array;
   covered = 0;
   private readonly logMissedPart: Float64Array;
-  /** The places that reach cell `c` are `places[starts[c]]` up to `places[starts[c + 1]]`. */
-  private readonly starts: Int32Array;
-  private readonly places: Int32Array;
-  private readonly parts: Float32Array;
+  private readonly reachedFrom: ReachedFrom;
 
   constructor(
     private readonly demand: Float64Array,
     private readonly reaches: readonly Reach[],
+    /** The share of the time for which a vehicle is away on trips. */
+    private readonly busy = 0,
   ) {
     this.missed = demand.slice();
     this.gains = new Float64Array(reaches.length);
     this.logMissedPart = new Float64Array(demand.length);
-    this.starts = new Int32Array(demand.length + 1);
-    for (const { cells } of reaches) for (const cell of cells) this.starts[cell + 1]! += 1;
-    for (let cell = 0; cell < demand.length; cell++) this.starts[cell + 1]! += this.starts[cell]!;
-    this.places = new Int32Array(this.starts[demand.length]!);
-    this.parts = new Float32Array(this.places.length);
-    const next = this.starts.slice();
-    reaches.forEach(({ cells, parts }, place) => {
-      for (let index = 0; index < cells.length; index++) {
-        const at = next[cells[index]!]!++;
-        this.places[at] = place;
-        this.parts[at] = Math.min(parts[index]!, FULLEST_PART);
-        this.gains[place]! += this.parts[at] * demand[cells[index]!]!;
+    this.reachedFrom = reachedFrom(demand.length, reaches);
+    const { places, parts, starts } = this.reachedFrom;
+    for (let cell = 0; cell < demand.length; cell++) {
+      for (let at = starts[cell]!; at < starts[cell + 1]!; at++) {
+        parts[at] = Math.min(parts[at]! * (1 - busy), FULLEST_PART);
+        this.gains[places[at]!]! += parts[at]! * demand[cell]!;
       }
-    });
+    }
   }
 
   add(place: number): void {
@@ -60,11 +77,12 @@ export class Cover {
   }
 
   private change(place: number, vehicles: 1 | -1): void {
-    const { starts, places, parts, gains, missed, logMissedPart } = this;
+    const { gains, missed, logMissedPart } = this;
+    const { starts, places, parts } = this.reachedFrom;
     const reach = this.reaches[place]!;
     for (let index = 0; index < reach.cells.length; index++) {
       const cell = reach.cells[index]!;
-      logMissedPart[cell]! += vehicles * Math.log1p(-Math.min(reach.parts[index]!, FULLEST_PART));
+      logMissedPart[cell]! += vehicles * Math.log1p(-Math.min(reach.parts[index]! * (1 - this.busy), FULLEST_PART));
       const change = this.demand[cell]! * Math.exp(logMissedPart[cell]!) - missed[cell]!;
       missed[cell]! += change;
       this.covered -= change;
@@ -72,4 +90,10 @@ export class Cover {
         gains[places[at]!]! += change * parts[at]!;
     }
   }
+}
+
+export function missedInReach(missed: Float64Array, { cells, parts }: Reach): number {
+  let total = 0;
+  for (let index = 0; index < cells.length; index++) total += missed[cells[index]!]! * parts[index]!;
+  return total;
 }

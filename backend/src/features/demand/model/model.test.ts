@@ -89,7 +89,7 @@ test('on small problems the search finds the best pair of posts', () => {
             sets.map((other) => sum([...new Set([...one, ...other])].map((cell) => weights[cell]))),
           ),
         );
-        const chosen = choosePosts(demand, reaches, 2).chosen.map((place) => reaches[place]);
+        const chosen = choosePosts(demand, reaches, 2).map((place) => reaches[place]);
         expect(sum(rankPosts(demand, chosen, []).ranked.map(({ adds }) => adds))).toBeCloseTo(best, 1);
       },
     ),

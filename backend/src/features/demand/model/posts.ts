@@ -8,29 +8,28 @@ const MOST_SWAPS_A_POST = 400;
 /** Below this share of demand, a gain is rounding error. */
 const NEGLIGIBLE = 1e-9;
 
-export interface Layout {
-  chosen: number[];
-  /** Where one more post would go, if there is a place left. */
-  runnerUp: number[];
-}
-
-/** Maximal covering: greedy, then swaps, then repeated shake-ups that are kept when they end up better. */
-export function choosePosts(demand: Float64Array, reaches: readonly Reach[], count: number): Layout {
-  const cover = new Cover(demand, reaches);
+/**
+ * Expected covering, for vehicles that are each `busy` for that share of the time: greedy, then swaps, then repeated
+ * shake-ups that are kept when they end up better. Vehicles that are never busy never share a post.
+ */
+export function choosePosts(demand: Float64Array, reaches: readonly Reach[], count: number, busy = 0): number[] {
+  const cover = new Cover(demand, reaches, busy);
   const tolerance = sum(demand) * NEGLIGIBLE;
   const posts: number[] = [];
+  const isTaken = (place: number): boolean => busy === 0 && posts.includes(place);
+  const hasRoom = (): boolean => reaches.length > (busy === 0 ? posts.length : 0);
   const bestUnused = (): number => {
     const best = cover.best();
-    if (!posts.includes(best)) return best;
-    const unused = [...cover.gains.keys()].filter((place) => !posts.includes(place));
+    if (!isTaken(best)) return best;
+    const unused = [...cover.gains.keys()].filter((place) => !isTaken(place));
     return unused.reduce((one, other) => (cover.gains[other]! > cover.gains[one]! ? other : one));
   };
-  while (posts.length < Math.min(count, reaches.length)) {
+  while (posts.length < count && hasRoom()) {
     const place = bestUnused();
     posts.push(place);
     cover.add(place);
   }
-  if (posts.length === 0) return { chosen: [], runnerUp: [] };
+  if (posts.length === 0) return [];
 
   const pairs = sum(reaches.map((reach) => reach.cells.length));
   const stepsASwap = reaches.length + (2 * pairs * pairs) / (reaches.length * demand.length);
@@ -48,7 +47,7 @@ export function choosePosts(demand: Float64Array, reaches: readonly Reach[], cou
       const before = posts[index]!;
       cover.remove(before);
       const best = cover.best();
-      const isBetter = cover.gains[best]! > cover.gains[before]! + tolerance && !posts.includes(best);
+      const isBetter = cover.gains[best]! > cover.gains[before]! + tolerance && !isTaken(best);
       cover.add((posts[index] = isBetter ? best : before));
       unmoved = isBetter ? 1 : unmoved + 1;
     }
@@ -64,18 +63,18 @@ export function choosePosts(demand: Float64Array, reaches: readonly Reach[], cou
     const place = Array.from({ length: 8 }, () => random(reaches.length)).reduce((one, other) =>
       cover.gains[other]! > cover.gains[one]! ? other : one,
     );
-    if (posts.includes(place)) continue;
+    if (isTaken(place)) continue;
     put(index, place);
     swapUntilSettled(index);
     if (cover.covered <= kept.covered + tolerance) kept.posts.forEach((old, at) => put(at, old));
   }
 
-  return { chosen: posts, runnerUp: posts.length < reaches.length ? [bestUnused()] : [] };
+  return posts;
 }
 
-/** Orders posts best first, each with the demand that it adds to those before it. */
-export function rankPosts(demand: Float64Array, posts: readonly Reach[], runnerUp: readonly Reach[]) {
-  const cover = new Cover(demand, [...posts, ...runnerUp]);
+/** Orders posts best first, each with the demand that it adds to those before it, and weighs one more at the best of `others`. */
+export function rankPosts(demand: Float64Array, posts: readonly Reach[], others: readonly Reach[], busy = 0) {
+  const cover = new Cover(demand, [...posts, ...others], busy);
   const gainOf = (place: number): number => Math.max(0, cover.gains[place] ?? 0);
   const left = [...posts.keys()];
   const ranked: { place: number; adds: number }[] = [];
@@ -84,5 +83,5 @@ export function rankPosts(demand: Float64Array, posts: readonly Reach[], runnerU
     ranked.push({ place, adds: gainOf(place) });
     cover.add(place);
   }
-  return { ranked, oneMoreAdds: gainOf(posts.length) };
+  return { ranked, oneMoreAdds: Math.max(0, ...others.map((_, other) => gainOf(posts.length + other))) };
 }

@@ -1,6 +1,6 @@
 import { authApi } from '@ambufleet/core/api/auth';
 import { candidatesApi } from '@ambufleet/core/api/candidates';
-import { demandApi } from '@ambufleet/core/api/demand';
+import { parkingApi } from '@ambufleet/core/api/parking';
 import { fleetApi } from '@ambufleet/core/api/fleet';
 import { gpsApi } from '@ambufleet/core/api/gps';
 import { intakeApi } from '@ambufleet/core/api/intake';
@@ -283,7 +283,7 @@ it('assumes the home stand or the last drop, and says so wherever it ranks the v
     expect((await api(intakeApi.vehicles, { body: { pickup: at('p') } })).items[0].nearest).toMatchObject(
       ranked,
     );
-    expect(await api(demandApi.coverage)).toMatchObject({ withoutPosition: 0, assumed: assumed ? 1 : 0 });
+    expect(await api(parkingApi.coverage)).toMatchObject({ withoutPosition: 0, assumed: assumed ? 1 : 0 });
     expect((await operator.listed(crew)).assumed?.basis ?? null).toBe(assumed);
   }
   const homeStand = { address: 'Garage', ...at('g') };

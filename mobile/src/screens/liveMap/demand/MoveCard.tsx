@@ -1,7 +1,7 @@
-import { demandApi, type Move } from '@ambufleet/core/api/demand';
+import { parkingApi, type Move } from '@ambufleet/core/api/parking';
 import { callSign } from '@ambufleet/core/plate';
 import { useWrite } from '../../../data/queries/hooks';
-import { formatTime, percent } from '../../../text/format';
+import { formatTime } from '../../../text/format';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -11,19 +11,19 @@ import { toast, toastError } from '../../../ui/toast';
 
 export function MoveCard({ move, onShow }: { move: Move; onShow: () => void }) {
   const sign = callSign(move.regNumber);
-  const send = useWrite(demandApi.sendMove, {
+  const send = useWrite(parkingApi.sendMove, {
     onSuccess: () => toast(`Sent to the driver of ${sign}`),
     onError: toastError,
   });
-  const dismiss = useWrite(demandApi.dismissMove, { onError: toastError });
+  const dismiss = useWrite(parkingApi.dismissMove, {
+    onSuccess: () => move.sentAt && toast(`The driver of ${sign} is told not to go`),
+    onError: toastError,
+  });
   const params = { id: move.id };
   return (
     <Card role="group" aria-label={`Move ${sign}`}>
       <Text variant="cardTitle">
         Move {sign} from {move.from.name} to {move.to.name}, {move.minutes} min
-      </Text>
-      <Text tone="muted">
-        Coverage {percent(move.coverageBefore)} → {percent(move.coverageAfter)}
       </Text>
       <Row wrap gap="xs">
         {move.sentAt ? (
@@ -40,7 +40,7 @@ export function MoveCard({ move, onShow }: { move: Move; onShow: () => void }) {
         <Button
           kind="quiet"
           size="small"
-          label="Dismiss"
+          label={move.sentAt ? 'Recall' : 'Dismiss'}
           busy={dismiss.isPending}
           onPress={() => dismiss.mutate({ params })}
         />

@@ -1,7 +1,7 @@
 import { WEEKDAY_NAMES } from '@ambufleet/core/api/demand';
 import { Grid } from '../../../ui/Grid';
 import { Select } from '../../../ui/Select';
-import type { Controls } from './settings';
+import type { Controls, TimeOfWeek } from './settings';
 import { clockHour } from './wording';
 
 type Choices = [label: string, values: number[]][];
@@ -29,6 +29,13 @@ function keyOf(values: readonly number[]): string {
   return [...values].sort((a, b) => a - b).join();
 }
 
+/** Empty for any time. */
+export function describeTimeOfWeek({ weekdays, hours }: TimeOfWeek): string {
+  const nameOf = (choices: Choices, chosen: number[]) =>
+    choices.flatMap(([name, values]) => (chosen.length > 0 && keyOf(values) === keyOf(chosen) ? name : []));
+  return [...nameOf(DAYS, weekdays), ...nameOf(HOURS, hours)].join(', ');
+}
+
 function Choice({
   label,
   choices,
@@ -54,7 +61,7 @@ function Choice({
   );
 }
 
-export function TimeOfWeekChoices({ settings, change }: Controls) {
+export function TimeOfWeekChoices({ settings, change }: Pick<Controls, 'change'> & { settings: TimeOfWeek }) {
   return (
     <Grid least={150}>
       <Choice

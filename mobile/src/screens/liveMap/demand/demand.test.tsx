@@ -23,7 +23,7 @@ const area = {
 test('draws a hexagon for each cell, and opens its details', async () => {
   const drawn = jest.fn();
   function Layer() {
-    const { map, panel } = useDemandLayer({ active: true, viewport: null });
+    const { map, panel } = useDemandLayer({ active: true, viewport: null, fleet: [] });
     drawn(map.areas);
     return panel;
   }

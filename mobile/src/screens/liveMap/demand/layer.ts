@@ -1,3 +1,4 @@
+import type { Vehicle } from '@ambufleet/core/api/vehicles';
 import type { ReactNode } from 'react';
 import type { MapProps } from '../../../map/types';
 import type { Controls } from './settings';
@@ -14,6 +15,7 @@ export interface DemandLayer {
 export interface ViewInput extends Controls {
   /** False while another view is showing, or the layer is off: nothing is fetched then. */
   shown: boolean;
+  fleet: readonly Pick<Vehicle, 'type' | 'homeStand'>[];
   /** What the map's zoom and centre ask of the server. */
   drawing: { resolution: number; drawnAround: string };
 }

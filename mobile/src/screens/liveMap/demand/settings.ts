@@ -2,7 +2,7 @@ import type { TIMINGS } from '@ambufleet/core/api/demand';
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import type { DateRange } from '../../../ui/DateRangePicker';
 
-export const VIEW_NAMES = { past: 'Past', forecast: 'Forecast', coverage: 'Coverage', posts: 'Park' };
+export const VIEW_NAMES = { past: 'Past', forecast: 'Forecast', coverage: 'Coverage', posts: 'Park', whatIf: 'What if' };
 export type DemandView = keyof typeof VIEW_NAMES;
 
 export interface DemandSettings {
@@ -18,7 +18,8 @@ export interface DemandSettings {
   /** The H3 cell whose details are open. */
   cell?: string;
   forecast: { startsInHours: number; hours: number };
-  postCount: number;
+  /** The fleet's own size unless set. */
+  vehicleCount?: number;
   /** The post or move that the map is showing. */
   focus?: string;
 }
@@ -28,7 +29,9 @@ export interface Controls {
   change: (change: Partial<DemandSettings>) => void;
 }
 
-export function timeOfWeek({ weekdays, hours }: DemandSettings) {
+export type TimeOfWeek = Pick<DemandSettings, 'weekdays' | 'hours'>;
+
+export function timeOfWeek({ weekdays, hours }: TimeOfWeek) {
   return { weekdays: weekdays.join() || undefined, hours: hours.join() || undefined };
 }
 

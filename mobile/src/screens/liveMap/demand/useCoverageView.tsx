@@ -1,9 +1,10 @@
-import { FEWEST_PICKUPS_FOR_ADVICE, type Coverage } from '@ambufleet/core/api/demand';
+import { FEWEST_PICKUPS_FOR_ADVICE } from '@ambufleet/core/api/demand';
+import { COVERAGE_HOURS, SILENT_AFTER_HOURS, type Coverage } from '@ambufleet/core/api/parking';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { callSign } from '@ambufleet/core/plate';
 import { useMemo } from 'react';
 import { QueryView } from '../../../components/QueryView';
-import { useCoverage } from '../../../data/queries/demand';
+import { useCoverage } from '../../../data/queries/parking';
 import { countOf, percent } from '../../../text/format';
 import { Fact } from '../../../ui/Fact';
 import { Notice } from '../../../ui/Notice';
@@ -23,12 +24,13 @@ import { BASIS_NOTES } from './wording';
 function CoveragePanel({ answer, ...controls }: Controls & { answer: Coverage }) {
   const { coverage, targetMinutes, freeVehicles, withoutPosition, byType, moves, basis, pickups } = answer;
   if (pickups < FEWEST_PICKUPS_FOR_ADVICE) return <TooFew pickups={pickups} />;
-  const noMove = freeVehicles === 0 ? 'No vehicle is free to move.' : 'No move would clearly help just now.';
+  const counted = freeVehicles - withoutPosition - answer.silent;
+  const noMove = counted === 0 ? 'No vehicle is free to move.' : 'No move would clearly help just now.';
   return (
     <>
       <Headline
         figure={`${percent(coverage)} covered`}
-        meaning={`The share of the next hours’ calls within ${targetMinutes} minutes of ${countOf(freeVehicles, 'free vehicle')}.`}
+        meaning={`The share of the next ${COVERAGE_HOURS} hours’ calls that would be reached within ${targetMinutes} minutes, by ${countOf(counted, 'free vehicle')} and those about to finish.`}
       />
       {withoutPosition > 0 && (
         <Notice
@@ -36,11 +38,19 @@ function CoveragePanel({ answer, ...controls }: Controls & { answer: Coverage })
           message={`${countOf(withoutPosition, 'free vehicle')} with no GPS position cannot be counted.`}
         />
       )}
+      {answer.silent > 0 && (
+        <Notice tone="amber" message={`${countOf(answer.silent, 'free vehicle')} silent for over ${SILENT_AFTER_HOURS} hours cannot be counted. Call the crew.`} />
+      )}
       {answer.assumed > 0 && (
         <Notice
           tone="amber"
           message={`Includes ${countOf(answer.assumed, 'free vehicle')} assumed to be at the last drop or home stand.`}
         />
+      )}
+      {moves[0] && (
+        <Text variant="strong">
+          With {moves.length === 1 ? 'this move' : `these ${moves.length} moves`}: {percent(coverage)} → {percent(moves[0].coverageAfter)}
+        </Text>
       )}
       {moves.map((move) => (
         <MoveCard key={move.id} move={move} onShow={() => controls.change({ focus: move.id })} />

@@ -15,6 +15,7 @@ import { useCoverageView } from './useCoverageView';
 import { useForecastView } from './useForecastView';
 import { usePastView } from './usePastView';
 import { usePostsView } from './usePostsView';
+import { useWhatIfView } from './whatIf/useWhatIfView';
 
 const MS_AN_HOUR_PLAYED = 900;
 
@@ -26,7 +27,6 @@ function firstSettings(): DemandSettings {
     hours: [],
     playing: false,
     forecast: { startsInHours: 0, hours: 4 },
-    postCount: 5,
   };
 }
 
@@ -45,9 +45,11 @@ function drawingFor(viewport: MapViewport | null, city: Point | null): ViewInput
 export function useDemandLayer({
   active,
   viewport,
+  fleet,
 }: {
   active: boolean;
   viewport: MapViewport | null;
+  fleet: ViewInput['fleet'];
 }): DemandLayer {
   const [settings, setSettings] = useState(firstSettings);
   const change = (changed: Partial<DemandSettings>) => setSettings((before) => ({ ...before, ...changed }));
@@ -75,6 +77,7 @@ export function useDemandLayer({
     settings,
     change,
     drawing,
+    fleet,
     shown: active && settings.view === view,
   });
   const views: Record<DemandView, DemandLayer> = {
@@ -82,6 +85,7 @@ export function useDemandLayer({
     forecast: useForecastView(inputFor('forecast')),
     coverage: useCoverageView(inputFor('coverage')),
     posts: usePostsView(inputFor('posts')),
+    whatIf: useWhatIfView(inputFor('whatIf')),
   };
   const layer = views[settings.view];
 

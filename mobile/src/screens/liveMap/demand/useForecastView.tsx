@@ -61,7 +61,7 @@ export function useForecastView({ shown, drawing, ...controls }: ViewInput): Dem
         <QueryView quiet query={forecast}>
           {({ total, pickups }) =>
             pickups < FEWEST_PICKUPS_FOR_ADVICE ? (
-              <TooFew pickups={pickups} />
+              <TooFew pickups={pickups} {...controls} />
             ) : (
               <Headline
                 figure={`About ${countOf(rounded(total), 'pickup')}`}

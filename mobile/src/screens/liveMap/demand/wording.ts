@@ -1,4 +1,5 @@
-import type { Area, TravelBasis } from '@ambufleet/core/api/demand';
+import type { Area } from '@ambufleet/core/api/demand';
+import { FEWEST_OWN_TRIPS, type Posts, type TravelBasis } from '@ambufleet/core/api/parking';
 import { toCsv } from '@ambufleet/core/csv';
 
 export function clockHour(hour: number): string {
@@ -27,6 +28,18 @@ export const BASIS_NOTES: Record<TravelBasis, string> = {
   measuring: 'Road times are still being worked out, so some are by distance for now.',
   distance: 'No road map covers these calls, so times are estimated from straight-line distance.',
 };
+
+export function tripsNote({ tripMinutes, ownTrips }: Pick<Posts, 'tripMinutes' | 'ownTrips'>): string {
+  return ownTrips > 0
+    ? `A call holds a vehicle for ${tripMinutes} minutes, going by your last ${ownTrips} trips.`
+    : `A call is taken to hold a vehicle for ${tripMinutes} minutes, until you have made ${FEWEST_OWN_TRIPS} trips here.`;
+}
+
+/** A difference between two shares. */
+export function points(share: number): string {
+  const rounded = Number((share * 100).toFixed(share < 0.1 ? 1 : 0));
+  return `${rounded} ${rounded === 1 ? 'point' : 'points'}`;
+}
 
 export function areasCsv(areas: readonly Area[]): string {
   return toCsv([

@@ -1,20 +1,17 @@
+import { STANDBY_LASTS } from '@ambufleet/core/api/notifications';
 import { MINUTE, toMillis } from '@ambufleet/core/time';
-import { and, asc, eq, inArray, or } from 'drizzle-orm';
+import { and, asc, eq, or } from 'drizzle-orm';
 import { standbyMoves } from '../../../db/schema/demand';
-import { vehicles } from '../../../db/schema/vehicles';
 import type { Db } from '../../../db/types';
 import type { Actor } from '../../../http/host';
-import { conflict, Refusal } from '../../../http/refusals';
+import { Refusal } from '../../../http/refusals';
 import { visibleRow } from '../../../http/scope';
-import { notify } from '../../notifications/notify';
-import { selectCrews } from '../../vehicles/crew';
-import { centreOf } from '../cells';
-import type { PlannedMove } from './planMoves';
 
 export type StoredMove = typeof standbyMoves.$inferSelect;
+type PlannedMove = Pick<StoredMove, 'vehicleId' | 'cell'>;
 
 /** How long a vehicle is left alone once its driver has been told, or the advice declined. */
-const HELD_FOR = { suggested: Infinity, sent: 60 * MINUTE, dismissed: 30 * MINUTE };
+const HELD_FOR = { suggested: Infinity, sent: STANDBY_LASTS, dismissed: 30 * MINUTE };
 
 export function readMoves(db: Db, orgId: string): Promise<StoredMove[]> {
   return db
@@ -28,18 +25,17 @@ export function stillHolds({ state, at }: StoredMove, now: string): boolean {
   return toMillis(now) - toMillis(at) < HELD_FOR[state];
 }
 
-/** Stores the new suggestions and forgets what no longer stands. Where another server got there first, its advice wins. */
+/** Stores the new suggestions and forgets those that no longer stand. Where another server got there first, its advice wins. */
 export async function keepMoves(
   db: Db,
   { orgId, now }: { orgId: string; now: string },
   stored: StoredMove[],
-  standing: StoredMove[],
   planned: PlannedMove[],
 ): Promise<StoredMove[]> {
   const isSame = (one: PlannedMove, other: StoredMove): boolean =>
     one.vehicleId === other.vehicleId && one.cell === other.cell;
-  const kept = standing.filter(
-    (move) => move.state === 'dismissed' || planned.some((plan) => isSame(plan, move)),
+  const kept = stored.filter(
+    (move) => move.state !== 'suggested' || planned.some((plan) => isSame(plan, move)),
   );
   const gone = stored.filter((move) => !kept.includes(move));
   const added = planned.filter((plan) => !kept.some((move) => isSame(plan, move)));
@@ -66,28 +62,4 @@ export async function findMove(db: Db, actor: Actor, id: string): Promise<Stored
     .where(visibleRow(actor, standbyMoves, id));
   if (!move) throw new Refusal(404, 'not_found', 'That move is no longer suggested: the fleet has changed.');
   return move;
-}
-
-/** Returns false if the driver had been told already. */
-export async function sendMove(
-  tx: Db,
-  { id, orgId, vehicleId, cell }: StoredMove,
-  name: string,
-  now: string,
-): Promise<boolean> {
-  const [crew] = await selectCrews(tx, orgId, now, eq(vehicles.id, vehicleId));
-  if (!crew?.free || !crew.driverId) throw conflict('vehicle_not_free', 'That vehicle is no longer free.');
-  const changed = await tx
-    .update(standbyMoves)
-    .set({ state: 'sent', at: now })
-    .where(and(eq(standbyMoves.id, id), inArray(standbyMoves.state, ['suggested', 'dismissed'])))
-    .returning();
-  if (changed.length === 0) return false;
-  const message = { kind: 'standby' as const, vehicleId, place: { ...centreOf(cell), name } };
-  await notify(tx, orgId, now, [{ userId: crew.driverId, message }]);
-  return true;
-}
-
-export async function dismissMove(tx: Db, { id }: StoredMove, now: string): Promise<void> {
-  await tx.update(standbyMoves).set({ state: 'dismissed', at: now }).where(eq(standbyMoves.id, id));
 }

@@ -1,0 +1,41 @@
+import { MINUTE, toIso } from '@ambufleet/core/time';
+import { eq } from 'drizzle-orm';
+import { standbyMoves } from '../../../db/schema/demand';
+import type { Context } from '../../../http/host';
+import { Refusal } from '../../../http/refusals';
+import { currentFleet } from '../../tracking/fleet/fleet';
+import { spotIn } from '../advice/stands';
+import type { LiveAdvice } from './liveAdvice';
+import { sendMove } from './sentMoves';
+
+/** For this long after a trip, a vehicle counts as just freed. Later moves are the desk's to send. */
+const JUST_FREED = 3 * MINUTE;
+
+/** Tells the driver of each vehicle that has just come free where to wait, if that is elsewhere. */
+export async function sendFreedVehicles(context: Context, advice: LiveAdvice, orgId: string): Promise<void> {
+  const { db, clock, places } = context;
+  const { vehicles } = await currentFleet(context, orgId);
+  const freed = [...vehicles.values()].flatMap(({ unit }) =>
+    unit.vehicle.free && clock.now() - (unit.lastTripEnd ?? 0) <= JUST_FREED ? unit.vehicle.id : [],
+  );
+  if (freed.length === 0) return;
+  const now = toIso(clock.now());
+  const { planned, stands } = await advice.plan(orgId, now);
+  for (const { vehicleId, cell } of planned.filter((move) => freed.includes(move.vehicleId))) {
+    const place = await spotIn(places, cell, stands);
+    await db
+      .transaction(async (tx) => {
+        // Nothing comes back if the desk or another server has decided meanwhile.
+        const [move] = await tx
+          .insert(standbyMoves)
+          .values({ orgId, vehicleId, cell, state: 'suggested', at: now })
+          .onConflictDoUpdate({ target: standbyMoves.vehicleId, set: { cell }, setWhere: eq(standbyMoves.state, 'suggested') })
+          .returning();
+        if (move) await sendMove(tx, move, place, now);
+      })
+      .catch((error: unknown) => {
+        // A refusal means that it has been given a trip.
+        if (!(error instanceof Refusal)) throw error;
+      });
+  }
+}
