@@ -239,6 +239,7 @@ function roleTable(ids) {
     ...each(
       'AD',
       'POST /demand/imports',
+      'PUT /demand/imports/pins',
       'GET /demand/imports',
       'GET /demand/imports/progress',
       'DELETE /demand/imports/{id}',

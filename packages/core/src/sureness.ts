@@ -27,5 +27,7 @@ export function shareInTime(days: readonly Tally[]): Estimate {
 
 /** For two replays of the same days, whose difference is surer than either. */
 export function gainInTime(before: readonly Tally[], after: readonly Tally[]): Estimate {
-  return shareInTime(after.map(({ calls, inTime }, day) => ({ calls, inTime: inTime - (before[day]?.inTime ?? inTime) })));
+  return shareInTime(
+    after.map(({ calls, inTime }, day) => ({ calls, inTime: inTime - (before[day]?.inTime ?? inTime) })),
+  );
 }

@@ -4,9 +4,7 @@ import { historyImportsApi } from '@ambufleet/core/api/historyImports';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { useRead } from './hooks';
 
-type Query<Name extends 'heat' | 'areas' | 'forecast'> = Sent<
-  (typeof demandApi)[Name]
->['query'];
+type Query<Name extends 'heat' | 'areas' | 'forecast'> = Sent<(typeof demandApi)[Name]>['query'];
 
 /** The last answer stays on the map while a changed filter loads. */
 const steady = { keepPrevious: true, poll: MINUTE };
@@ -30,7 +28,6 @@ export function useArea(cell: string | undefined, query: Sent<typeof demandApi.a
 export function useForecast(query: Query<'forecast'>, enabled: boolean) {
   return useRead(demandApi.forecast, { query }, { ...steady, enabled });
 }
-
 
 export function useImportProgress(enabled: boolean) {
   return useRead(historyImportsApi.progress, {}, { enabled, poll: SECOND / 2 });

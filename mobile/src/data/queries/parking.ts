@@ -69,7 +69,9 @@ export function useReplays() {
       const endsAt = run && started.startedAt - run.startedAt < ONE_SITTING ? run.results[0]?.to : undefined;
       if (run?.results.length) setEarlier(run.results);
       setRun(started);
-      replayEach(started, signal, endsAt).catch((error: unknown) => !signal.aborted && update({ error, isRunning: false }));
+      replayEach(started, signal, endsAt).catch(
+        (error: unknown) => !signal.aborted && update({ error, isRunning: false }),
+      );
     },
     cancel(): void {
       running.current?.abort();

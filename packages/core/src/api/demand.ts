@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
-import { byId, choice, done, id, itemsOf, listOf, point, rangeEnd, rangeStart, timestamp } from './fields';
+import { choice, id, itemsOf, listOf, point, rangeEnd, rangeStart, timestamp } from './fields';
 import { position } from './places';
 import { VEHICLE_TYPES } from './vehicles';
 
@@ -42,7 +42,10 @@ const hours = cycleOf(
 );
 
 export const period = { from: rangeStart.optional(), to: rangeEnd.optional() };
-export const kindOfPickup = { vehicleType: choice(VEHICLE_TYPES).optional(), timing: choice(TIMINGS).optional() };
+export const kindOfPickup = {
+  vehicleType: choice(VEHICLE_TYPES).optional(),
+  timing: choice(TIMINGS).optional(),
+};
 export const timeOfWeek = { weekdays: weekdays.optional(), hours: hours.optional() };
 const resolution = whole(0, FINEST_RESOLUTION);
 /** For a map: the answer then has outlines, for at most the 3,000 cells nearest to this `LAT,LON`. */
@@ -88,7 +91,6 @@ export type Area = z.output<typeof area>;
 
 /** How many pickups the answer rests on. */
 export const pickups = z.number();
-
 
 const read = { method: 'GET', access: DESK } as const;
 

@@ -87,7 +87,9 @@ const coverage = z.object({
   silent: z.number(),
   /** Free, and counted from their last drop or home stand. */
   assumed: z.number(),
-  byType: z.array(z.object({ vehicleType: z.enum(VEHICLE_TYPES), coverage: z.number(), freeVehicles: z.number() })),
+  byType: z.array(
+    z.object({ vehicleType: z.enum(VEHICLE_TYPES), coverage: z.number(), freeVehicles: z.number() }),
+  ),
   /** Cells whose demand is mostly out of reach, with the share of all demand that is missed there. */
   gaps: z.array(cell.extend({ missed: z.number() })),
   moves: z.array(move),
@@ -96,7 +98,10 @@ const coverage = z.object({
 });
 export type Coverage = z.output<typeof coverage>;
 
-const callersId = z.union([z.string().min(1).max(100), z.number()], 'must be a number, or text of up to 100 characters');
+const callersId = z.union(
+  [z.string().min(1).max(100), z.number()],
+  'must be a number, or text of up to 100 characters',
+);
 
 /** With a later `freeAt` it is busy until then, and will be free at its position. At `leavesAt` a planned run takes it. */
 const advisedVehicle = point.extend({
@@ -158,7 +163,9 @@ export const parkingApi = {
         count: whole(1, MAX_POSTS).default(5),
         withinMinutes: positive(240).optional(),
         withinKm,
-        tripMinutes: z.union([z.literal('own'), tripMinutes], 'must be a number from 0 to 1440, or own').default(0),
+        tripMinutes: z
+          .union([z.literal('own'), tripMinutes], 'must be a number from 0 to 1440, or own')
+          .default(0),
         standsOnly: flag.optional(),
         dayAndNight: flag.optional(),
       })
@@ -171,7 +178,8 @@ export const parkingApi = {
   advice: endpoint({
     ...post,
     path: '/demand/advice',
-    summary: 'Which of the given vehicles should move, and where, from the pickups before `at`; stores nothing',
+    summary:
+      'Which of the given vehicles should move, and where, from the pickups before `at`; stores nothing',
     body: z.object({
       at: instant.optional(),
       withinKm,
@@ -180,14 +188,18 @@ export const parkingApi = {
       vehicles: z
         .array(advisedVehicle, 'must be a list of vehicles')
         .max(MAX_VEHICLES_ADVISED, `must be at most ${MAX_VEHICLES_ADVISED}`)
-        .refine((all) => new Set(all.map((one) => one.id)).size === all.length, 'must each have a different id'),
+        .refine(
+          (all) => new Set(all.map((one) => one.id)).size === all.length,
+          'must each have a different id',
+        ),
     }),
     response: z.object({ moves: z.array(point.extend({ id: callersId })) }),
   }),
   coverage: endpoint({
     ...read,
     path: '/demand/coverage',
-    summary: "The share of the next hours' calls that the fleet reaches in time, the gaps, and moves that close them",
+    summary:
+      "The share of the next hours' calls that the fleet reaches in time, the gaps, and moves that close them",
     query: z.object({ vehicleType: kindOfPickup.vehicleType }),
     response: coverage,
   }),

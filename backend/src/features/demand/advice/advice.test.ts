@@ -36,7 +36,11 @@ async function withHistory(callsADay, hoursApart = 0) {
   return operator;
 }
 
-const rowAt = (name, daysAgo, hour) => [toIso(TODAY - daysAgo * DAY + Math.round(hour * HOUR)), at(name).lat, at(name).lon];
+const rowAt = (name, daysAgo, hour) => [
+  toIso(TODAY - daysAgo * DAY + Math.round(hour * HOUR)),
+  at(name).lat,
+  at(name).lon,
+];
 const nearestName = (point) => [...'we'].find((name) => distanceKm(point, at(name)) < 3.7);
 const importRows = ({ admin }, rows) => importCsv(admin, ['time,lat,lon', ...rows].join('\n'));
 
@@ -93,9 +97,14 @@ describe('posts', () => {
 
   it('differ by day and night only where that pays, and moves go by the hour too', async () => {
     const query = { count: 1, withinKm: 3, tripMinutes: 20, dayAndNight: true };
-    expect((await (await withHistory({ w: 4 }, 6)).admin.api(parkingApi.posts, { query })).dayAndNight).toBeNull();
+    expect(
+      (await (await withHistory({ w: 4 }, 6)).admin.api(parkingApi.posts, { query })).dayAndNight,
+    ).toBeNull();
     const operator = await withHistory({ w: 3 }, 1);
-    await importRows(operator, Array.from({ length: 112 }, (_, row) => rowAt('e', 1 + (row >> 1), 21 + (row % 2))));
+    await importRows(
+      operator,
+      Array.from({ length: 112 }, (_, row) => rowAt('e', 1 + (row >> 1), 21 + (row % 2))),
+    );
     const { day, night, gain } = (await operator.admin.api(parkingApi.posts, { query })).dayAndNight;
     expect([...day.items, ...night.items].map(nearestName)).toEqual(['w', 'e']);
     // Two calls in five come at night, and a quarter of those find the vehicle busy.
@@ -111,9 +120,13 @@ describe('posts', () => {
 
 it('advice counts vehicles on their way, about to be free and about to leave, and only earlier pickups', async () => {
   const operator = await withHistory({ w: 4, e: 4 }, 6);
-  const later = (minutes) => toIso(TODAY + minutes * MINUTE);
+  const later = (minutes) => toIso(TODAY + 10 * HOUR + minutes * MINUTE);
   const ask = async (...others) => {
-    const vehicles = [{ id: 'a', ...at('w') }, { id: 'b', ...at('w') }, ...others.map((other) => ({ id: 'c', ...other }))];
+    const vehicles = [
+      { id: 'a', ...at('w') },
+      { id: 'b', ...at('w') },
+      ...others.map((other) => ({ id: 'c', ...other })),
+    ];
     const body = { at: later(0), withinKm: 3, speedKmh: 30, tripMinutes: 48, vehicles };
     return (await operator.admin.api(parkingApi.advice, { body })).moves;
   };
@@ -127,7 +140,7 @@ it('advice counts vehicles on their way, about to be free and about to leave, an
   ])
     expect((await ask(third)).map(nearestName), JSON.stringify(third)).toEqual(goals);
   await expect(ask({ ...at('e'), id: 'a' })).rejects.toThrow('different id');
-  await importRows(operator, Array(900).fill(rowAt('w', 0, 0)));
+  await importRows(operator, Array(900).fill(rowAt('w', 0, 10)));
   expect(await ask()).toEqual(alone);
 });
 
@@ -139,11 +152,16 @@ describe('coverage', () => {
     return dispatcher.api(parkingApi.coverage, { query });
   };
   const toldTo = async ({ driver }) =>
-    (await driver.api(notificationsApi.list)).items.map(({ kind }) => kind).filter((kind) => kind.startsWith('standby'));
+    (await driver.api(notificationsApi.list)).items
+      .map(({ kind }) => kind)
+      .filter((kind) => kind.startsWith('standby'));
 
   async function twoTogether() {
     const operator = await withHistory({ w: 1, e: 1 });
-    await importRows(operator, Array.from({ length: 24 }, (_, hour) => rowAt('we'[hour % 2], 3, hour)));
+    await importRows(
+      operator,
+      Array.from({ length: 24 }, (_, hour) => rowAt('we'[hour % 2], 3, hour)),
+    );
     const crews = [await operator.addCrew(), await operator.addCrew('ALS')];
     for (const crew of crews) await operator.visit(crew, [at('w')]);
     return { operator, crews };
@@ -190,10 +208,13 @@ describe('coverage', () => {
     expect((await measured(operator)).moves.map(({ vehicleId }) => vehicleId)).not.toContain(move.vehicleId);
   });
 
-  it.each(Object.entries({
-    arrival: ({ operator, crew, move }) => operator.visit(crew, [move.to, move.to]),
-    shift: ({ operator, crew }) => operator.admin.send('PATCH', `/shifts/${crew.shift.id}`, { end: toIso(world.clock.now()) }),
-  }))("withdraws the driver's notice with his %s, though nobody is watching", async (_name, end) => {
+  it.each(
+    Object.entries({
+      arrival: ({ operator, crew, move }) => operator.visit(crew, [move.to, move.to]),
+      shift: ({ operator, crew }) =>
+        operator.admin.send('PATCH', `/shifts/${crew.shift.id}`, { end: toIso(world.clock.now()) }),
+    }),
+  )("withdraws the driver's notice with his %s, though nobody is watching", async (_name, end) => {
     const { operator, crews } = await twoTogether();
     const [move] = (await measured(operator)).moves;
     const crew = crews.find(({ vehicle }) => vehicle.id === move.vehicleId);
@@ -222,7 +243,9 @@ describe('coverage', () => {
     await pencil(null);
     for (let sweep = 0; sweep < 2; sweep++) await world.runJobs();
     expect(await Promise.all(crews.map(toldTo))).toEqual([['standby'], []]);
-    expect((await measured(operator)).moves).toMatchObject([{ to: { name: 'East depot' }, sentAt: expect.any(String) }]);
+    expect((await measured(operator)).moves).toMatchObject([
+      { to: { name: 'East depot' }, sentAt: expect.any(String) },
+    ]);
   });
 });
 
@@ -230,14 +253,27 @@ describe('what if', () => {
   it('finds by road what one more vehicle buys, and where', async () => {
     const operator = await withHistory({ w: 2 }, 5);
     const ask = (query) => operator.admin.api(parkingApi.whatIf, { query: { parking: 'home', ...query } });
-    await importRows(operator, Array.from({ length: 56 }, (_, day) => rowAt('n', day + 1, 22)));
+    await importRows(
+      operator,
+      Array.from({ length: 56 }, (_, day) => rowAt('n', day + 1, 22)),
+    );
     await expect(ask({})).rejects.toThrow('No vehicle has a home stand');
     const { vehicle } = await operator.addCrew();
-    await operator.admin.send('PATCH', `/vehicles/${vehicle.id}`, { homeStand: { address: 'Garage', ...at('w') } });
+    await operator.admin.send('PATCH', `/vehicles/${vehicle.id}`, {
+      homeStand: { address: 'Garage', ...at('w') },
+    });
 
     const [one, two] = await Promise.all([ask({ vehicles: 1 }), ask({ vehicles: 2 })]);
-    expect(one).toMatchObject({ replayed: { calls: 84, inTime: 2 / 3 }, actual: null, withHindsight: false, basis: 'road' });
-    expect(two).toMatchObject({ replayed: { inTime: 1 }, posts: [{ name: 'Garage' }, { lat: expect.closeTo(at('n').lat, 1.7) }] });
+    expect(one).toMatchObject({
+      replayed: { calls: 84, inTime: 2 / 3 },
+      actual: null,
+      withHindsight: false,
+      basis: 'road',
+    });
+    expect(two).toMatchObject({
+      replayed: { inTime: 1 },
+      posts: [{ name: 'Garage' }, { lat: expect.closeTo(at('n').lat, 1.7) }],
+    });
     expect(one.areas.filter(({ inTime }) => inTime === 0)).toMatchObject([{ calls: 28 }]);
     expect(two.emptyKm).toBeLessThan(one.emptyKm);
     expect((await ask({ vehicles: 2, parking: 'moves' })).replayed.inTime).toBeGreaterThan(0.95);

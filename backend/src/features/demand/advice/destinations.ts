@@ -23,7 +23,10 @@ export class Destinations {
     this.areStands = stands !== undefined;
     const isThinned = !stands && this.allowed.size > MOST_TRIED_IN_FULL;
     this.starts = [...(isThinned ? this.oneADistrict() : this.allowed)].map((id) => grid.site(id));
-    this.reachedFrom = reachedFrom(grid.cells.length, this.starts.map(({ reach }) => reach));
+    this.reachedFrom = reachedFrom(
+      grid.cells.length,
+      this.starts.map(({ reach }) => reach),
+    );
   }
 
   allows({ id }: Site): boolean {

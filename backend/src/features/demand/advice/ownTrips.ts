@@ -22,7 +22,14 @@ export async function readOwnTrips(db: Db, orgId: string, before: number): Promi
   const rows = await db
     .select({ stops, dispatchedAt, firstArrivedAt, droppedAt })
     .from(bookings)
-    .where(and(eq(bookings.orgId, orgId), not(bookings.planned), lt(scheduledAt, toIso(before)), lt(droppedAt, toIso(before))))
+    .where(
+      and(
+        eq(bookings.orgId, orgId),
+        not(bookings.planned),
+        lt(scheduledAt, toIso(before)),
+        lt(droppedAt, toIso(before)),
+      ),
+    )
     .orderBy(desc(scheduledAt), desc(bookings.serial))
     .limit(LATEST_TRIPS);
   const own = rows.flatMap((trip) => {

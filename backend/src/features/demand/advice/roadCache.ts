@@ -85,10 +85,15 @@ export function knownRoads(travel: Travel): KnownRoads {
   const names = new Numbering();
   const packed = [...rows.entries()]
     .filter(([key]) => key.startsWith(keyOf(travel, '')))
-    .map(([key, row]) => ({ key, cells: new Uint32Array(row.cells.map((id) => names.add(id))), kms: new Float32Array(row.kms) }));
+    .map(([key, row]) => ({
+      key,
+      cells: new Uint32Array(row.cells.map((id) => names.add(id))),
+      kms: new Float32Array(row.kms),
+    }));
   return { names: names.texts, rows: packed };
 }
 
 export function adoptRoads(known: KnownRoads): void {
-  for (const { key, cells, kms } of known.rows) rows.set(key, { cells: Array.from(cells, (cell) => known.names[cell]!), kms: [...kms] });
+  for (const { key, cells, kms } of known.rows)
+    rows.set(key, { cells: Array.from(cells, (cell) => known.names[cell]!), kms: [...kms] });
 }

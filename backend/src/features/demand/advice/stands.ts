@@ -21,19 +21,28 @@ export async function readHomeStands(db: Db, orgId: string) {
     .from(vehicles)
     .where(and(eq(vehicles.orgId, orgId), isNull(vehicles.archivedAt)))
     .orderBy(vehicles.plateKey);
-  return rows.flatMap(({ type, stand }) => (stand ? { type, lat: stand.lat, lon: stand.lon, name: stand.address } : []));
+  return rows.flatMap(({ type, stand }) =>
+    stand ? { type, lat: stand.lat, lon: stand.lon, name: stand.address } : [],
+  );
 }
 
 /** Home stands, saved places and pinned hospitals; of those in one cell, the last. */
 export async function readStands(db: Db, orgId: string, resolution: number): Promise<Stands> {
-  const saved = await db.select().from(savedPlaces).where(eq(savedPlaces.orgId, orgId)).orderBy(savedPlaces.name);
+  const saved = await db
+    .select()
+    .from(savedPlaces)
+    .where(eq(savedPlaces.orgId, orgId))
+    .orderBy(savedPlaces.name);
   const wards = await db
     .select({ name: hospitals.name, place: hospitals.place })
     .from(hospitals)
     .where(and(eq(hospitals.orgId, orgId), hospitals.active, isNull(hospitals.archivedAt)))
     .orderBy(hospitals.name);
   const pinned = [...saved, ...wards.flatMap(({ name, place }) => (place ? { ...place, name } : []))];
-  return standsAt([...(await readHomeStands(db, orgId)), ...pinned.filter(({ approximate }) => !approximate)], resolution);
+  return standsAt(
+    [...(await readHomeStands(db, orgId)), ...pinned.filter(({ approximate }) => !approximate)],
+    resolution,
+  );
 }
 
 export function standsAt(spots: readonly Spot[], resolution: number): Stands {

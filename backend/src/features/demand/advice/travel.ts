@@ -35,16 +35,15 @@ export function straightLine(km: number, speedKmh: number): Travel {
 
 export function driving(minutes: number, citySpeedKmh: number, map: MapInfo | null): Travel {
   const km = drivingKm(minutes, citySpeedKmh);
-  return travelWithin(
-    km,
-    (60 * km) / minutes,
-    DETOUR_FACTOR,
-    map && { id: map.id, bounds: map.bounds },
-  );
+  return travelWithin(km, (60 * km) / minutes, DETOUR_FACTOR, map && { id: map.id, bounds: map.bounds });
 }
 
 /** A cell whose centre is this far inside the limit is wholly in reach; this far outside, not at all. */
-export function marginKm({ resolution, detour, limitKm }: Pick<Travel, 'resolution' | 'detour' | 'limitKm'>): number {
+export function marginKm({
+  resolution,
+  detour,
+  limitKm,
+}: Pick<Travel, 'resolution' | 'detour' | 'limitKm'>): number {
   return Math.min(limitKm, edgeKm(resolution) * (Math.sqrt(3) / 2) * detour);
 }
 

@@ -54,7 +54,8 @@ export function callsOf(history: History, selection: Selection, resolution: numb
   const calls: PastCall[] = [];
   history.forEach(selection, (at, _slot, place, _type, booked, stop) => {
     const seconds = booked?.unserved ? Infinity : (booked?.secondsToArrive ?? null);
-    if (stop === 0) calls.push({ at, cell: cells.texts[cellOf[place]!]!, minutesToArrive: seconds && seconds / 60 });
+    if (stop === 0)
+      calls.push({ at, cell: cells.texts[cellOf[place]!]!, minutesToArrive: seconds && seconds / 60 });
   });
   return calls.sort((one, other) => one.at - other.at);
 }

@@ -82,7 +82,8 @@ export class Cover {
     const reach = this.reaches[place]!;
     for (let index = 0; index < reach.cells.length; index++) {
       const cell = reach.cells[index]!;
-      logMissedPart[cell]! += vehicles * Math.log1p(-Math.min(reach.parts[index]! * (1 - this.busy), FULLEST_PART));
+      logMissedPart[cell]! +=
+        vehicles * Math.log1p(-Math.min(reach.parts[index]! * (1 - this.busy), FULLEST_PART));
       const change = this.demand[cell]! * Math.exp(logMissedPart[cell]!) - missed[cell]!;
       missed[cell]! += change;
       this.covered -= change;

@@ -12,7 +12,12 @@ const NEGLIGIBLE = 1e-9;
  * Expected covering, for vehicles that are each `busy` for that share of the time: greedy, then swaps, then repeated
  * shake-ups that are kept when they end up better. Vehicles that are never busy never share a post.
  */
-export function choosePosts(demand: Float64Array, reaches: readonly Reach[], count: number, busy = 0): number[] {
+export function choosePosts(
+  demand: Float64Array,
+  reaches: readonly Reach[],
+  count: number,
+  busy = 0,
+): number[] {
   const cover = new Cover(demand, reaches, busy);
   const tolerance = sum(demand) * NEGLIGIBLE;
   const posts: number[] = [];

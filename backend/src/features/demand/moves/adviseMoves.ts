@@ -49,7 +49,10 @@ export function prospectOf({ travel, expectation, stands, callsAnHour, tripMinut
 }
 
 /** The suggestions that are still worth making, then new ones. */
-export function adviseMoves(situation: Situation, { fleet, suggested = [], leftAlone = [], most = Infinity }: MovesRequest): CellMove[] {
+export function adviseMoves(
+  situation: Situation,
+  { fleet, suggested = [], leftAlone = [], most = Infinity }: MovesRequest,
+): CellMove[] {
   if (situation.callsAnHour === 0) return [];
   const prospect = prospectOf(situation);
   const { grid, destinations } = prospect;
@@ -57,6 +60,8 @@ export function adviseMoves(situation: Situation, { fleet, suggested = [], leftA
   const moves = planner.keep(suggested.map(({ vehicle, cell }) => ({ vehicle, to: grid.site(cell) })));
   // New advice waits for the road times, or it would change when they come.
   if (grid.basis([...destinations.allowed]) !== 'measuring')
-    moves.push(...planner.bestMoves([...leftAlone, ...moves.map(({ vehicle }) => vehicle)], most - moves.length));
+    moves.push(
+      ...planner.bestMoves([...leftAlone, ...moves.map(({ vehicle }) => vehicle)], most - moves.length),
+    );
   return moves.map(({ vehicle, to }) => ({ vehicle, cell: to.id }));
 }

@@ -20,8 +20,8 @@ export async function sendFreedVehicles(context: Context, advice: LiveAdvice, or
   );
   if (freed.length === 0) return;
   const now = toIso(clock.now());
-  const { planned, stands } = await advice.plan(orgId, now);
-  for (const { vehicleId, cell } of planned.filter((move) => freed.includes(move.vehicleId))) {
+  const { planned, stands } = await advice.plan(orgId, now, freed);
+  for (const { vehicleId, cell } of planned) {
     const place = await spotIn(places, cell, stands);
     await db
       .transaction(async (tx) => {
@@ -29,7 +29,11 @@ export async function sendFreedVehicles(context: Context, advice: LiveAdvice, or
         const [move] = await tx
           .insert(standbyMoves)
           .values({ orgId, vehicleId, cell, state: 'suggested', at: now })
-          .onConflictDoUpdate({ target: standbyMoves.vehicleId, set: { cell }, setWhere: eq(standbyMoves.state, 'suggested') })
+          .onConflictDoUpdate({
+            target: standbyMoves.vehicleId,
+            set: { cell },
+            setWhere: eq(standbyMoves.state, 'suggested'),
+          })
           .returning();
         if (move) await sendMove(tx, move, place, now);
       })

@@ -62,13 +62,21 @@ export class CoverAhead {
   ) {
     const { grid, layers, callsAnHour, tripMinutes } = prospect;
     const callsAMinute = callsAnHour / 60;
-    const lasts = Math.min(LONGEST_LAYOUT_MINUTES, Math.max(1, SHARE_SENT_IN_A_LAYOUT * fleet.length) / callsAMinute);
+    const lasts = Math.min(
+      LONGEST_LAYOUT_MINUTES,
+      Math.max(1, SHARE_SENT_IN_A_LAYOUT * fleet.length) / callsAMinute,
+    );
     const callsBetween = (from: number, to: number): number =>
       from < to ? callsAMinute * lasts * (Math.exp(-from / lasts) - Math.exp(-to / lasts)) : 0;
     const begins = SPELLS_BEGIN.map((targets) => targets * targetMinutesOf(grid.travel));
     this.spells = begins.map((from, spell) => {
       const to = begins[spell + 1] ?? Infinity;
-      return { from, to, middle: (from + (spell < LAST ? to : from + lasts)) / 2, calls: callsBetween(from, to) };
+      return {
+        from,
+        to,
+        middle: (from + (spell < LAST ? to : from + lasts)) / 2,
+        calls: callsBetween(from, to),
+      };
     });
     this.calls = callsBetween(0, Infinity);
     this.missed = begins.map(() => layers.map(({ demand }) => demand.slice()));
@@ -78,7 +86,10 @@ export class CoverAhead {
       return { vehicle, layers: served, goal, path: this.pathOf(vehicle, goal), chances: [] };
     });
 
-    const usuallyTaken = Math.min(CHANCE_TAKEN.most, (SHARE_OF_GAPS_UNMENDED * callsAMinute * tripMinutes) / fleet.length);
+    const usuallyTaken = Math.min(
+      CHANCE_TAKEN.most,
+      (SHARE_OF_GAPS_UNMENDED * callsAMinute * tripMinutes) / fleet.length,
+    );
     const shares = this.sharesOfCalls();
     this.members.forEach((member, index) => {
       const [freeIn, leavesIn] = [Math.max(0, member.vehicle.freeAt - now), member.vehicle.leavesAt - now];
@@ -87,7 +98,8 @@ export class CoverAhead {
       const reliance = Math.exp(-((freeIn / lasts) ** 2));
       member.chances = this.spells.map(({ from, to, middle, calls }) => {
         const present = callsBetween(Math.max(from, freeIn), Math.min(to, leavesIn)) / (calls || 1);
-        const settled = middle > freeIn ? 1 - Math.exp((freeIn - middle) / (TRIPS_TO_SETTLE * tripMinutes)) : 0;
+        const settled =
+          middle > freeIn ? 1 - Math.exp((freeIn - middle) / (TRIPS_TO_SETTLE * tripMinutes)) : 0;
         return present * reliance * (1 - Math.max(CHANCE_TAKEN.least, (settled * odds) / (1 + odds)));
       });
       this.add(member);
@@ -119,7 +131,8 @@ export class CoverAhead {
     let calls = 0;
     for (let spell = 0; spell <= LAST; spell++) {
       const weight = chances[spell]! * this.spells[spell]!.calls;
-      for (const layer of layers) calls += weight * missedInReach(this.missed[spell]![layer]!, path[spell]!.reach);
+      for (const layer of layers)
+        calls += weight * missedInReach(this.missed[spell]![layer]!, path[spell]!.reach);
     }
     return calls;
   }

@@ -17,7 +17,8 @@ export async function describeCoverage(
   vehicleType?: VehicleType,
 ): Promise<Coverage> {
   const ofType = ({ type }: { type: VehicleType }): boolean => !vehicleType || type === vehicleType;
-  const countFree = (kind: Whereabouts): number => free.filter((one) => ofType(one) && one.whereabouts === kind).length;
+  const countFree = (kind: Whereabouts): number =>
+    free.filter((one) => ofType(one) && one.whereabouts === kind).length;
   const facts = {
     targetMinutes: organisation.targetMinutes,
     freeVehicles: free.filter(ofType).length,
@@ -27,20 +28,45 @@ export async function describeCoverage(
     pickups: situation.expectation.pickups,
   };
   if (facts.pickups < FEWEST_PICKUPS_FOR_ADVICE)
-    return { ...facts, coverage: 0, byType: [], gaps: [], moves: [], basis: situation.travel.map ? 'road' : 'distance' };
+    return {
+      ...facts,
+      coverage: 0,
+      byType: [],
+      gaps: [],
+      moves: [],
+      basis: situation.travel.map ? 'road' : 'distance',
+    };
 
   const shown = moves.flatMap((move) => {
     const vehicle = fleet.findIndex(({ id }) => id === move.vehicleId);
     return vehicle >= 0 && move.state !== 'dismissed' && ofType(fleet[vehicle]!) ? { ...move, vehicle } : [];
   });
-  const { coverageAfter, ...cover } = await adviser.call('cover', situation, trips, fleet, shown, vehicleType);
+  const { coverageAfter, ...cover } = await adviser.call(
+    'cover',
+    situation,
+    trips,
+    fleet,
+    shown,
+    vehicleType,
+  );
   const described = shown.map(async ({ id, vehicleId, vehicle, cell, state, at }): Promise<Move> => {
     const { lat, lon, regNumber, type } = fleet[vehicle]!;
     const from = { lat, lon, name: await localityName(places, { lat, lon }) };
     const to = await spotIn(places, cell, stands);
     const { minutes } = await timeDrive(maps, from, to, organisation.citySpeedKmh);
     const sentAt = state === 'sent' ? at : null;
-    return { id, vehicleId, regNumber, vehicleType: type, from, to, minutes, coverageBefore: cover.coverage, coverageAfter, sentAt };
+    return {
+      id,
+      vehicleId,
+      regNumber,
+      vehicleType: type,
+      from,
+      to,
+      minutes,
+      coverageBefore: cover.coverage,
+      coverageAfter,
+      sentAt,
+    };
   });
   return { ...facts, ...cover, moves: await Promise.all(described) };
 }

@@ -37,7 +37,9 @@ function gapsOf({ grid, layers }: Prospect, fleet: readonly Vehicle[]): Coverage
       cell.missed += missed[index]! / total;
     });
   }
-  const gaps = cells.filter((gap) => gap.missed > gap.wanted / 2).sort((one, other) => other.missed - one.missed);
+  const gaps = cells
+    .filter((gap) => gap.missed > gap.wanted / 2)
+    .sort((one, other) => other.missed - one.missed);
   let left = SHARE_OF_MISSED_DRAWN * sum(gaps.map((gap) => gap.missed));
   return gaps
     .filter((gap) => (left -= gap.missed) + gap.missed > 0)
@@ -58,11 +60,20 @@ function futuresOf(calls: readonly Call[]): Call[][] {
 }
 
 /** Replays the next hours from the fleet as it is, each vehicle going back after a call to where it waited. */
-export function fleetCover(situation: Situation, trips: Trips, fleet: readonly Vehicle[], moves: readonly CellMove[], only?: VehicleType) {
+export function fleetCover(
+  situation: Situation,
+  trips: Trips,
+  fleet: readonly Vehicle[],
+  moves: readonly CellMove[],
+  only?: VehicleType,
+) {
   const prospect = prospectOf(situation);
   const { grid, layers, destinations } = prospect;
-  const futures = futuresOf(new CallMaker(grid, trips).draw(CALLS_REPLAYED, [situation.callsAnHour], situation.expectation.mix));
-  const vehiclesOf = (all: readonly Vehicle[], type?: VehicleType) => all.filter(({ serves }) => !type || serves.includes(typeCode(type)));
+  const futures = futuresOf(
+    new CallMaker(grid, trips).draw(CALLS_REPLAYED, [situation.callsAnHour], situation.expectation.mix),
+  );
+  const vehiclesOf = (all: readonly Vehicle[], type?: VehicleType) =>
+    all.filter(({ serves }) => !type || serves.includes(typeCode(type)));
   const wanting = <Wanted extends { type: number }>(all: Wanted[], type?: VehicleType): Wanted[] =>
     type ? all.filter((wanted) => typesServedBy(type).includes(wanted.type)) : all;
 
@@ -80,7 +91,9 @@ export function fleetCover(situation: Situation, trips: Trips, fleet: readonly V
 
   const byType = VEHICLE_TYPES.flatMap((vehicleType) => {
     const freeVehicles = vehiclesOf(fleet, vehicleType).filter(({ freeAt }) => freeAt <= 0).length;
-    const isShown = wanting(layers, vehicleType).some(({ type }) => freeVehicles > 0 || type !== UNKNOWN_TYPE);
+    const isShown = wanting(layers, vehicleType).some(
+      ({ type }) => freeVehicles > 0 || type !== UNKNOWN_TYPE,
+    );
     return isShown ? { vehicleType, freeVehicles, coverage: shareInTime(fleet, vehicleType) } : [];
   });
   const moved = [...fleet];

@@ -34,7 +34,8 @@ function whereaboutsOf(tracked: Tracked, now: number): Whereabouts {
   const { fix } = tracked.tracker;
   // One that has never reported has not gone silent.
   if (!fix && standing.assumed === 'home_stand') return 'assumed';
-  if (now - Math.max(fix?.at ?? 0, tracked.unit.lastDrop?.at ?? 0) > SILENT_AFTER_HOURS * HOUR) return 'silent';
+  if (now - Math.max(fix?.at ?? 0, tracked.unit.lastDrop?.at ?? 0) > SILENT_AFTER_HOURS * HOUR)
+    return 'silent';
   return standing.assumed ? 'assumed' : 'known';
 }
 
@@ -60,22 +61,40 @@ export async function readLiveFleet(context: Context, orgId: string, now: number
     if (freeAt > offDutyAt) return [];
     const run = nextRuns.get(id);
     const leavesAt = run?.stops[0]
-      ? minutesUntil(run.scheduledAt) - drivingMinutes(distanceKm(place, run.stops[0]) * DETOUR_FACTOR, citySpeedKmh)
+      ? minutesUntil(run.scheduledAt) -
+        drivingMinutes(distanceKm(place, run.stops[0]) * DETOUR_FACTOR, citySpeedKmh)
       : Infinity;
     const isMovable = Math.min(leavesAt, offDutyAt) > LEAVING_SOON_MINUTES;
-    return [{ ...vehicleAt(place, { serves: typesServedBy(type), freeAt, leavesAt }), id, regNumber, type, isMovable }];
+    return [
+      {
+        ...vehicleAt(place, { serves: typesServedBy(type), freeAt, leavesAt }),
+        id,
+        regNumber,
+        type,
+        isMovable,
+      },
+    ];
   }
 
   const { vehicles } = await currentFleet(context, orgId);
   const free = [...vehicles.values()]
     .filter(({ unit }) => unit.vehicle.free)
-    .map((tracked) => ({ tracked, type: tracked.unit.vehicle.type, whereabouts: whereaboutsOf(tracked, now) }));
+    .map((tracked) => ({
+      tracked,
+      type: tracked.unit.vehicle.type,
+      whereabouts: whereaboutsOf(tracked, now),
+    }));
   const standing = free.flatMap(({ tracked, whereabouts }) =>
-    whereabouts === 'known' || whereabouts === 'assumed' ? describe(tracked, standingOf(tracked, now)!.at, -Infinity) : [],
+    whereabouts === 'known' || whereabouts === 'assumed'
+      ? describe(tracked, standingOf(tracked, now)!.at, -Infinity)
+      : [],
   );
   // A crew that is overdue to finish is still busy, for another minute at least.
   const busy = (await timeActiveTrips(context, orgId)).flatMap(({ tracked, free: end }) =>
     end ? describe(tracked, end, Math.max(1, (end.at - now) / MINUTE)) : [],
   );
-  return { free, fleet: [...standing, ...busy].sort((one, other) => one.regNumber.localeCompare(other.regNumber)) };
+  return {
+    free,
+    fleet: [...standing, ...busy].sort((one, other) => one.regNumber.localeCompare(other.regNumber)),
+  };
 }

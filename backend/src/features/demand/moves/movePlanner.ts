@@ -19,6 +19,8 @@ const STRANDED_BELOW = 0.05;
 const NEARLY_AS_GOOD = 0.9;
 /** How many starts are weighed in full for each vehicle, and how many vehicles' best moves are then improved. */
 const SHORTLIST = 4;
+/** Bounds the time for one answer. A fleet that needs more gets the rest when it next asks. */
+const MOST_STEPS = 24;
 
 export interface PlannedMove {
   /** Its position in the fleet. */
@@ -61,10 +63,12 @@ export class MovePlanner {
   /** The best first, each taking those before it as made. A relay's second half may go one past `most`. */
   bestMoves(leftAlone: readonly number[] = [], most = Infinity): PlannedMove[] {
     const { cover, fleet, now } = this;
-    const movable = new Set([...fleet.keys()].filter((index) => fleet[index]!.freeAt <= now + PLANNED_AHEAD_MINUTES));
+    const movable = new Set(
+      [...fleet.keys()].filter((index) => fleet[index]!.freeAt <= now + PLANNED_AHEAD_MINUTES),
+    );
     for (const index of leftAlone) movable.delete(index);
     const moves: PlannedMove[] = [];
-    while (moves.length < most) {
+    for (let steps = 0; steps < MOST_STEPS && moves.length < most; steps++) {
       const step = this.bestStep([...movable]);
       if (step.length === 0) break;
       for (const { vehicle, to } of step) {
@@ -79,7 +83,9 @@ export class MovePlanner {
   /** One move, a relay of two, or nothing. */
   private bestStep(movable: readonly number[]): PlannedMove[] {
     const { starts } = this.prospect.destinations;
-    const gaps = this.cover.missedAtLast.map((missed) => starts.map(({ reach }) => missedInReach(missed, reach)));
+    const gaps = this.cover.missedAtLast.map((missed) =>
+      starts.map(({ reach }) => missedInReach(missed, reach)),
+    );
     const options = movable
       .flatMap((vehicle) => this.bestStart(vehicle, gaps) ?? [])
       .sort(byGain)
@@ -96,7 +102,8 @@ export class MovePlanner {
   /** `gainOf` gives what a new goal gains over the present one, less the diesel. */
   private weigh<Result>(member: Member, work: (gainOf: (goal: Point) => number) => Result): Result {
     return this.cover.without(member, (worth) => {
-      const net = (goal: Point): number => worth(goal) - CHARGE_A_KM * this.prospect.grid.km(member.vehicle, goal);
+      const net = (goal: Point): number =>
+        worth(goal) - CHARGE_A_KM * this.prospect.grid.km(member.vehicle, goal);
       const present = net(member.goal);
       return work((goal) => net(goal) - present);
     });
@@ -106,7 +113,9 @@ export class MovePlanner {
     const member = this.cover.members[vehicle]!;
     const sites = this.shortlist(member, gaps);
     if (sites.length === 0) return null;
-    const [best] = this.weigh(member, (gainOf) => sites.map((to) => ({ vehicle, to, gain: gainOf(to) })).sort(byGain));
+    const [best] = this.weigh(member, (gainOf) =>
+      sites.map((to) => ({ vehicle, to, gain: gainOf(to) })).sort(byGain),
+    );
     return best!.gain > 0 ? best! : null;
   }
 
@@ -129,7 +138,8 @@ export class MovePlanner {
         const withoutIt = missed[cell]! / (1 - chance * reach.parts[index]!);
         const uncovered = withoutIt - missed[cell]!;
         here += withoutIt * reach.parts[index]!;
-        for (let at = starts[cell]!, end = starts[cell + 1]!; at < end; at++) atStarts[places[at]!]! += uncovered * parts[at]!;
+        for (let at = starts[cell]!, end = starts[cell + 1]!; at < end; at++)
+          atStarts[places[at]!]! += uncovered * parts[at]!;
       }
       inReach += missedInReach(prospect.layers[layer]!.demand, reach);
     }
@@ -156,7 +166,7 @@ export class MovePlanner {
     return this.weigh(this.cover.members[option.vehicle]!, (gainOf) => {
       let best = option;
       const tried = new Set([option.to]);
-      for (let from = null; from !== best.to; ) {
+      for (let from = null; from !== best.to;) {
         from = best.to;
         for (const to of this.prospect.destinations.nextTo(from)) {
           if (tried.has(to)) continue;
@@ -182,6 +192,12 @@ export class MovePlanner {
     cover.send(first, place);
     const secondGain = this.weigh(second, (gainOf) => gainOf(to));
     cover.send(first, goal);
-    return { moves: [{ vehicle: other, to }, { vehicle, to: place }], gain: firstGain + secondGain - 2 * CHARGE_A_MOVE };
+    return {
+      moves: [
+        { vehicle: other, to },
+        { vehicle, to: place },
+      ],
+      gain: firstGain + secondGain - 2 * CHARGE_A_MOVE,
+    };
   }
 }

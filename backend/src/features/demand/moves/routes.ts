@@ -31,15 +31,27 @@ export function attachMoves(host: Host, adviser: Adviser): void {
   host.route(parkingApi.advice, async ({ actor, body, now }) => {
     const organisation = await readOrganisation(db, actor.orgId);
     const { withinKm, speedKmh: citySpeedKmh = organisation.citySpeedKmh, tripMinutes } = body;
-    const travel = withinKm ? straightLine(withinKm, citySpeedKmh) : advice.travelOf({ ...organisation, citySpeedKmh });
+    const travel = withinKm
+      ? straightLine(withinKm, citySpeedKmh)
+      : advice.travelOf({ ...organisation, citySpeedKmh });
     const at = toMillis(body.at ?? now);
     const minutesUntil = (time?: string | null) => (time ? (toMillis(time) - at) / MINUTE : undefined);
     const fleet = body.vehicles.map(({ type, headingTo, freeAt, leavesAt, ...place }) =>
-      vehicleAt(place, { serves: type ? typesServedBy(type) : EVERY_CALL, headingTo, freeAt: minutesUntil(freeAt), leavesAt: minutesUntil(leavesAt) }),
+      vehicleAt(place, {
+        serves: type ? typesServedBy(type) : EVERY_CALL,
+        headingTo,
+        freeAt: minutesUntil(freeAt),
+        leavesAt: minutesUntil(leavesAt),
+      }),
     );
     const { situation, stands } = await advice.situationOf(organisation, at, fleet, travel, tripMinutes);
     const moves = await adviser.call('moves', situation, { fleet });
-    return { moves: moves.map(({ vehicle, cell }) => ({ id: body.vehicles[vehicle]!.id, ...(stands?.get(cell) ?? centreOf(cell)) })) };
+    return {
+      moves: moves.map(({ vehicle, cell }) => ({
+        id: body.vehicles[vehicle]!.id,
+        ...(stands?.get(cell) ?? centreOf(cell)),
+      })),
+    };
   });
 
   host.route(parkingApi.coverage, async ({ actor, query, now }) =>
@@ -56,7 +68,12 @@ export function attachMoves(host: Host, adviser: Adviser): void {
       const where = stands ? { note: place.name } : { to: place.name };
       return commit(async (tx) => {
         if (await sendMove(tx, move, place, now))
-          await recordAudit(tx, actor, { action: 'standby_move_sent', subjectId: move.vehicleId, ...where, at: now });
+          await recordAudit(tx, actor, {
+            action: 'standby_move_sent',
+            subjectId: move.vehicleId,
+            ...where,
+            at: now,
+          });
         return move.id;
       });
     },
@@ -69,7 +86,11 @@ export function attachMoves(host: Host, adviser: Adviser): void {
       const move = await findMove(db, actor, params.id);
       return commit(async (tx) => {
         if (await dismissMove(tx, move.id, now))
-          await recordAudit(tx, actor, { action: 'standby_move_recalled', subjectId: move.vehicleId, at: now });
+          await recordAudit(tx, actor, {
+            action: 'standby_move_recalled',
+            subjectId: move.vehicleId,
+            at: now,
+          });
         return move.id;
       });
     },
@@ -77,9 +98,15 @@ export function attachMoves(host: Host, adviser: Adviser): void {
   );
 
   host.every(10 * SECOND, 'end and send standby moves', async () => {
-    const moving = await db.selectDistinct({ id: standbyMoves.orgId }).from(standbyMoves).where(eq(standbyMoves.state, 'sent'));
+    const moving = await db
+      .selectDistinct({ id: standbyMoves.orgId })
+      .from(standbyMoves)
+      .where(eq(standbyMoves.state, 'sent'));
     for (const { id } of moving) await endFinishedMoves(context, id);
-    const automatic = await db.select({ id: organisations.id }).from(organisations).where(eq(organisations.autoStandby, true));
+    const automatic = await db
+      .select({ id: organisations.id })
+      .from(organisations)
+      .where(eq(organisations.autoStandby, true));
     for (const { id } of automatic) await sendFreedVehicles(context, advice, id);
   });
 }

@@ -18,7 +18,12 @@ import { readMoves, stillHolds, type StoredMove } from './standingMoves';
 const ARRIVED_WITHIN_KM = 0.3;
 
 /** Returns false if the driver had been told already. */
-export async function sendMove(tx: Db, { id, orgId, vehicleId }: StoredMove, place: Spot, now: string): Promise<boolean> {
+export async function sendMove(
+  tx: Db,
+  { id, orgId, vehicleId }: StoredMove,
+  place: Spot,
+  now: string,
+): Promise<boolean> {
   const [crew] = await selectCrews(tx, orgId, now, eq(vehicles.id, vehicleId));
   if (!crew?.free || !crew.driverId) throw conflict('vehicle_not_free', 'That vehicle is no longer free.');
   const changed = await tx
@@ -42,9 +47,15 @@ async function noticeOf(db: Db, { orgId, vehicleId, at }: StoredMove) {
   return { driverId: notice?.userId, place: notice?.message.place };
 }
 
-async function withdrawNotice(tx: Db, move: StoredMove, kind: 'standby_recalled' | 'standby_ended', now: string) {
+async function withdrawNotice(
+  tx: Db,
+  move: StoredMove,
+  kind: 'standby_recalled' | 'standby_ended',
+  now: string,
+) {
   const { driverId } = await noticeOf(tx, move);
-  if (driverId) await notify(tx, move.orgId, now, [{ userId: driverId, message: { kind, vehicleId: move.vehicleId } }]);
+  if (driverId)
+    await notify(tx, move.orgId, now, [{ userId: driverId, message: { kind, vehicleId: move.vehicleId } }]);
 }
 
 /** Leaves the vehicle alone for a while. Returns true if its driver had been told to go, and so is now told not to. */

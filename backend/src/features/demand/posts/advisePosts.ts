@@ -27,14 +27,23 @@ export interface PostsRequest {
 /** Best first, with the vehicles of one post together. */
 function describe(grid: DemandGrid, destinations: Destinations, posts: readonly string[], away: number) {
   const reaches = posts.map((post) => grid.site(post).reach);
-  const { ranked, oneMoreAdds } = rankPosts(grid.demand, reaches, destinations.starts.map(({ reach }) => reach), away);
+  const { ranked, oneMoreAdds } = rankPosts(
+    grid.demand,
+    reaches,
+    destinations.starts.map(({ reach }) => reach),
+    away,
+  );
   const items = new Map<string, { cell: string; vehicles: number; adds: number }>();
   for (const { place, adds } of ranked) {
     const cell = posts[place]!;
     const before = items.get(cell) ?? { vehicles: 0, adds: 0 };
     items.set(cell, { cell, vehicles: before.vehicles + 1, adds: before.adds + adds });
   }
-  return { items: [...items.values()], oneMoreAdds, coverage: Math.min(1, sum(ranked.map(({ adds }) => adds))) };
+  return {
+    items: [...items.values()],
+    oneMoreAdds,
+    coverage: Math.min(1, sum(ranked.map(({ adds }) => adds))),
+  };
 }
 
 /** For vehicles that get busy, the shares come from a replay of the calls that the forecast expects. */
@@ -48,14 +57,20 @@ export function advisePosts({ travel, expectation, count, trips, stands, rival }
   const modelled = describe(grid, destinations, posts, shareAway(load, count));
   if (trips.minutes === 0 || modelled.coverage === 0) {
     // With more vehicles than places, the best places take the rest.
-    for (let spare = posts.length; spare > 0 && spare < count; spare++) modelled.items[spare % posts.length]!.vehicles += 1;
+    for (let spare = posts.length; spare > 0 && spare < count; spare++)
+      modelled.items[spare % posts.length]!.vehicles += 1;
     return { ...modelled, posts, basis, gainOnRival: 0 };
   }
 
   const calls = new CallMaker(grid, trips).draw(CALLS_REPLAYED, callsByHour);
   function shareInTime(cells: readonly string[]): number {
     const places = cells.map(centreOf);
-    const replayed = replay(calls, places.map((place) => vehicleAt(place)), fixedPosts(places), grid);
+    const replayed = replay(
+      calls,
+      places.map((place) => vehicleAt(place)),
+      fixedPosts(places),
+      grid,
+    );
     return countInTime(replayed, targetMinutesOf(travel)) / calls.length;
   }
   const coverage = shareInTime(posts);

@@ -1,6 +1,6 @@
-import { missedInReach } from '../model/cover';
 import type { DemandGrid, Site } from '../advice/demandGrid';
 import type { Destinations } from '../advice/destinations';
+import { missedInReach } from '../model/cover';
 import { Workloads, type Load } from './workloads';
 
 /** The search stops after trying this many layouts times demand cells, so that it always gives the same answer. */
@@ -14,7 +14,13 @@ const NEGLIGIBLE = 2e-5;
  * Moves one vehicle at a time, a step or to where most calls are late, while that gets more of them reached in time.
  * The first `fixed` stay where they are.
  */
-export function balancePosts(grid: DemandGrid, destinations: Destinations, load: Load, start: readonly string[], fixed = 0): string[] {
+export function balancePosts(
+  grid: DemandGrid,
+  destinations: Destinations,
+  load: Load,
+  start: readonly string[],
+  fixed = 0,
+): string[] {
   const posts = start.map((id) => grid.site(id));
   const model = new Workloads(grid, load, start);
   let triesLeft = SEARCH_STEPS / grid.cells.length;
@@ -37,7 +43,7 @@ export function balancePosts(grid: DemandGrid, destinations: Destinations, load:
     model.lift(vehicle);
     let best = { site: before, share: model.shareWith(before.id) + NEGLIGIBLE };
     const tried = new Set([before]);
-    for (let sites = [...farOff, ...destinations.nextTo(before)]; sites.length > 0; ) {
+    for (let sites = [...farOff, ...destinations.nextTo(before)]; sites.length > 0;) {
       for (const site of sites) {
         const share = model.shareWith(site.id);
         if (share > best.share) best = { site, share };

@@ -32,12 +32,20 @@ export function layOut(grid: DemandGrid, destinations: Destinations, load: Load,
 }
 
 /** Keeps the present posts. Further vehicles go where they add most; with fewer, the least useful are given up. */
-export function resize(grid: DemandGrid, destinations: Destinations, load: Load, present: readonly string[], count: number): string[] {
+export function resize(
+  grid: DemandGrid,
+  destinations: Destinations,
+  load: Load,
+  present: readonly string[],
+  count: number,
+): string[] {
   const away = shareAway(load, count);
   const sites = [...present, ...(count > present.length ? destinations.allowed : [])];
   const reaches = sites.map((site) => grid.reachFrom(site, PREFERENCE_FOR_NEARNESS));
   if (count <= present.length)
-    return rankPosts(grid.demand, reaches, [], away).ranked.slice(0, count).map(({ place }) => present[place]!);
+    return rankPosts(grid.demand, reaches, [], away)
+      .ranked.slice(0, count)
+      .map(({ place }) => present[place]!);
   const cover = new Cover(grid.demand, reaches, away);
   const posts = Array.from({ length: count }, (_, vehicle) => {
     const place = vehicle < present.length ? vehicle : cover.best();

@@ -25,7 +25,10 @@ export function attachPosts(host: Host, adviser: Adviser): void {
       : driving(query.withinMinutes ?? targetMinutes, citySpeedKmh, maps.current());
     const { resolution } = travel;
     const period = comingPeriod(query, now, 7 * DAY);
-    const trips = query.tripMinutes === 'own' ? await readOwnTrips(db, orgId, period.from) : tripsOfLength(query.tripMinutes);
+    const trips =
+      query.tripMinutes === 'own'
+        ? await readOwnTrips(db, orgId, period.from)
+        : tripsOfLength(query.tripMinutes);
     const stands = query.standsOnly ? await readStands(db, orgId, resolution) : undefined;
     const standCells = stands && [...stands.keys()];
 
@@ -33,20 +36,34 @@ export function attachPosts(host: Host, adviser: Adviser): void {
       const asked = { ...period, vehicleType, timing, weekdays, hours, resolution };
       const expectation = await historiesOf(host.context).ask(orgId, 'expectation', asked);
       await adviser.measureRoads(travel, expectation.cells, standCells ?? [], patience);
-      const advice = await adviser.call('posts', { travel, expectation, count, trips, stands: standCells, ...change });
+      const advice = await adviser.call('posts', {
+        travel,
+        expectation,
+        count,
+        trips,
+        stands: standCells,
+        ...change,
+      });
       return { ...advice, pickups: expectation.pickups, calls: sum(expectation.expected) };
     }
     const named = ({ items }: Awaited<ReturnType<typeof advise>>): Promise<Posts['items']> =>
-      Promise.all(items.map(async ({ cell, ...post }) => ({ ...post, ...(await spotIn(places, cell, stands)) })));
+      Promise.all(
+        items.map(async ({ cell, ...post }) => ({ ...post, ...(await spotIn(places, cell, stands)) })),
+      );
 
     const allDay = await advise(query.hours, {}, PATIENCE_FOR_ROADS.asked);
 
     async function dayAndNight(): Promise<Posts['dayAndNight']> {
       const day = await advise(DAY_AND_NIGHT.day, { rival: allDay.posts });
       const night = await advise(DAY_AND_NIGHT.night, { rival: allDay.posts });
-      const gain = (day.gainOnRival * day.calls + night.gainOnRival * night.calls) / (day.calls + night.calls);
+      const gain =
+        (day.gainOnRival * day.calls + night.gainOnRival * night.calls) / (day.calls + night.calls);
       if (!(gain >= WORTH_CHANGING_POSTS)) return null;
-      return { gain, day: { ...day, items: await named(day) }, night: { ...night, items: await named(night) } };
+      return {
+        gain,
+        day: { ...day, items: await named(day) },
+        night: { ...night, items: await named(night) },
+      };
     }
 
     return {

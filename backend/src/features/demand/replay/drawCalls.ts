@@ -50,8 +50,9 @@ export class CallMaker {
     const [degrees, bearing] = [km / EARTH_RADIUS_KM / RADIANS_PER_DEGREE, 2 * Math.PI * this.random()];
     const lat = centre.lat + degrees * Math.cos(bearing);
     const lon = centre.lon + (degrees * Math.sin(bearing)) / narrowing;
-    const { drop, minutesToFree } = Array.from({ length: TRIPS_COMPARED }, () => this.anyTrip()).reduce((one, other) =>
-      flatKm(centre, other.pickup, narrowing) < flatKm(centre, one.pickup, narrowing) ? other : one,
+    const { drop, minutesToFree } = Array.from({ length: TRIPS_COMPARED }, () => this.anyTrip()).reduce(
+      (one, other) =>
+        flatKm(centre, other.pickup, narrowing) < flatKm(centre, one.pickup, narrowing) ? other : one,
     );
     return { lat, lon, cell, at, type, drop, minutesToFree };
   }
@@ -78,13 +79,17 @@ export class CallMaker {
     if (own.length > 0) return own[Math.floor(this.random() * own.length)]!;
     const place = this.centres[this.pick(this.demandTotals)]!;
     const halfToHalfAgain = 0.5 + this.random();
-    return { pickup: place, drop: place, minutesToFree: halfToHalfAgain * minutesAfterArriving(this.grid.travel, minutes) };
+    return {
+      pickup: place,
+      drop: place,
+      minutesToFree: halfToHalfAgain * minutesAfterArriving(this.grid.travel, minutes),
+    };
   }
 
   private pick(totals: Float64Array): number {
     const drawn = this.random() * totals[totals.length - 1]!;
     let low = 0;
-    for (let high = totals.length - 1; low < high; ) {
+    for (let high = totals.length - 1; low < high;) {
       const middle = (low + high) >> 1;
       if (totals[middle]! <= drawn) low = middle + 1;
       else high = middle;

@@ -13,7 +13,13 @@ import { countInTime, replay, vehicleAt } from './simulator';
 
 const km = (north) => ({ lat: 26 + north / 111.195, lon: 75 });
 const roads = { speedKmh: 60, km: distanceKm };
-const call = (at, from, to, minutesToFree, type = 0) => ({ at, ...km(from), drop: km(to), minutesToFree, type });
+const call = (at, from, to, minutesToFree, type = 0) => ({
+  at,
+  ...km(from),
+  drop: km(to),
+  minutesToFree,
+  type,
+});
 const waitsOf = ({ waits }) => Array.from(waits, Math.round);
 
 test('a call waits for a busy vehicle, which also turns round on its way back', () => {
@@ -30,7 +36,14 @@ test('with a vehicle for every call, the first is met from the nearest post and 
     fc.property(fc.array(fc.tuple(place, place, place), { minLength: 1 }), (rows) => {
       const posts = rows.map(([post]) => km(post));
       const calls = rows.map(([, from, to], number) => call(number * 7, from, to, 20));
-      const waits = waitsOf(replay(calls, posts.map((post) => vehicleAt(post)), fixedPosts(posts), roads));
+      const waits = waitsOf(
+        replay(
+          calls,
+          posts.map((post) => vehicleAt(post)),
+          fixedPosts(posts),
+          roads,
+        ),
+      );
       expect(waits[0]).toBe(Math.min(...rows.map(([post]) => Math.abs(post - rows[0][1]))));
       expect(Math.max(...waits)).toBeLessThanOrEqual(30);
     }),
@@ -50,8 +63,11 @@ test("drawn calls queue as Erlang's formula says", () => {
 
 test('the margin holds the true share about 19 times in 20, though bad days make calls late together', () => {
   const random = seededRandom(1);
-  const month = () => Array.from({ length: 28 }, () => ({ calls: 100, inTime: 70 + Math.round(20 * random()) }));
-  const held = Array.from({ length: 1000 }, () => shareInTime(month())).filter(({ share, margin }) => Math.abs(share - 0.8) <= margin);
+  const month = () =>
+    Array.from({ length: 28 }, () => ({ calls: 100, inTime: 70 + Math.round(20 * random()) }));
+  const held = Array.from({ length: 1000 }, () => shareInTime(month())).filter(
+    ({ share, margin }) => Math.abs(share - 0.8) <= margin,
+  );
   expect(Math.abs(held.length - 950)).toBeLessThan(25);
   const days = month();
   const better = days.map((day) => ({ ...day, inTime: day.inTime + 1 }));

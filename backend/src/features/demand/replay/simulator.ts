@@ -71,8 +71,19 @@ export function narrowingAt(lat: number): number {
  * Plays the calls, which are in order of time. The nearest free vehicle of the right type goes, even from the road.
  * With none free, a call waits for the first to finish.
  */
-export function replay(calls: readonly Call[], start: readonly Vehicle[], policy: Policy, roads: Roads, from = calls[0]?.at ?? 0): Replayed {
-  const result = { waits: new Float64Array(calls.length).fill(Infinity), moves: 0, standbyKm: 0, approachKm: 0 };
+export function replay(
+  calls: readonly Call[],
+  start: readonly Vehicle[],
+  policy: Policy,
+  roads: Roads,
+  from = calls[0]?.at ?? 0,
+): Replayed {
+  const result = {
+    waits: new Float64Array(calls.length).fill(Infinity),
+    moves: 0,
+    standbyKm: 0,
+    approachKm: 0,
+  };
   const fleet = start.map((vehicle) => vehicleAt(vehicle, vehicle));
   const kmLeft = fleet.map((vehicle) => (vehicle.headingTo ? roads.km(vehicle, vehicle.headingTo) : 0));
   const isBusy = fleet.map(({ freeAt }) => freeAt > from);
@@ -103,7 +114,8 @@ export function replay(calls: readonly Call[], start: readonly Vehicle[], policy
     }
   }
 
-  const canTake = (vehicle: Vehicle, call: Call): boolean => vehicle.leavesAt > now && vehicle.serves.includes(call.type);
+  const canTake = (vehicle: Vehicle, call: Call): boolean =>
+    vehicle.leavesAt > now && vehicle.serves.includes(call.type);
 
   function nearestFree(call: Call): number {
     const narrowing = narrowingAt(call.lat);

@@ -34,13 +34,24 @@ async function readLastWeeks(context: Context, { actor: { orgId }, query, now }:
   const histories = historiesOf(context);
   const last = query.to ? toMillis(query.to) - 1 : (await histories.ask(orgId, 'span', toMillis(now)))?.to;
   const to = Math.min(last ?? Infinity, toMillis(now)) + 1;
-  const selection = { from: to - query.weeks * WEEK, to, vehicleType: query.vehicleType, timing: 'immediate' as const };
+  const selection = {
+    from: to - query.weeks * WEEK,
+    to,
+    vehicleType: query.vehicleType,
+    timing: 'immediate' as const,
+  };
   const past = await histories.ask(orgId, 'calls', selection, FINEST_RESOLUTION, MOST_CALLS + 1);
   if (past.length < FEWEST_PICKUPS_FOR_ADVICE) {
     const advice = 'Choose more weeks, or import past trips.';
-    throw cannot('too_few_calls', `A replay needs ${FEWEST_PICKUPS_FOR_ADVICE} calls, and those weeks have ${past.length}. ${advice}`);
+    throw cannot(
+      'too_few_calls',
+      `A replay needs ${FEWEST_PICKUPS_FOR_ADVICE} calls, and those weeks have ${past.length}. ${advice}`,
+    );
   }
-  if (past.length > MOST_CALLS || (query.parking === 'moves' && past.length * query.vehicles > MOST_WORK_FOR_MOVES))
+  if (
+    past.length > MOST_CALLS ||
+    (query.parking === 'moves' && past.length * query.vehicles > MOST_WORK_FOR_MOVES)
+  )
     throw cannot('too_many_calls', 'Those weeks have too many calls to replay this way. Choose fewer weeks.');
   return { selection, past };
 }
@@ -58,19 +69,49 @@ async function whatIf(context: Context, adviser: Adviser, asked: Asked, run: Run
 
   const keepsToStands = parking === 'stands' || (parking !== 'best' && organisation.standsOnly);
   const stands = keepsToStands ? await readStands(db, orgId, resolution) : undefined;
-  if (stands?.size === 0) throw cannot('no_stands', 'There are no stands yet. Save a place, or pin a hospital.');
-  const homes = parking === 'home' ? (await readHomeStands(db, orgId)).filter(({ type }) => (vehicleType ? type === vehicleType : type !== 'mortuary')) : [];
-  if (parking === 'home' && homes.length === 0) throw cannot('no_stands', 'No vehicle has a home stand yet. Set them under Vehicles.');
+  if (stands?.size === 0)
+    throw cannot('no_stands', 'There are no stands yet. Save a place, or pin a hospital.');
+  const homes =
+    parking === 'home'
+      ? (await readHomeStands(db, orgId)).filter(({ type }) =>
+          vehicleType ? type === vehicleType : type !== 'mortuary',
+        )
+      : [];
+  if (parking === 'home' && homes.length === 0)
+    throw cannot('no_stands', 'No vehicle has a home stand yet. Set them under Vehicles.');
 
-  const expect = (knownUntil: number) => historiesOf(context).ask(orgId, 'expectation', { ...selection, resolution, knownUntil });
+  const expect = (knownUntil: number) =>
+    historiesOf(context).ask(orgId, 'expectation', { ...selection, resolution, knownUntil });
   const earlier = await expect(from);
   // Posts chosen from a handful of earlier calls would mislead more than hindsight does.
-  const withHindsight = earlier.pickups < Math.max(FEWEST_PICKUPS_FOR_ADVICE, past.length / asked.query.weeks);
+  const withHindsight =
+    earlier.pickups < Math.max(FEWEST_PICKUPS_FOR_ADVICE, past.length / asked.query.weeks);
   const expectation = withHindsight ? await expect(to) : earlier;
-  const sites = { homes: homes.map((home) => cellAt(home, resolution)), stands: stands && [...stands.keys()] };
-  await adviser.measureRoads(travel, expectation.cells, [...sites.homes, ...(sites.stands ?? [])], PATIENCE_FOR_ROADS.asked);
-  const [trips, roads] = [await readOwnTrips(db, orgId, toMillis(asked.now) + 1), await adviser.call('knownRoads', travel)];
-  const { posts, ...outcome } = await run({ travel, expectation, count: vehicles, trips, past, from, parking, roads, ...sites });
+  const sites = {
+    homes: homes.map((home) => cellAt(home, resolution)),
+    stands: stands && [...stands.keys()],
+  };
+  await adviser.measureRoads(
+    travel,
+    expectation.cells,
+    [...sites.homes, ...(sites.stands ?? [])],
+    PATIENCE_FOR_ROADS.asked,
+  );
+  const [trips, roads] = [
+    await readOwnTrips(db, orgId, toMillis(asked.now) + 1),
+    await adviser.call('knownRoads', travel),
+  ];
+  const { posts, ...outcome } = await run({
+    travel,
+    expectation,
+    count: vehicles,
+    trips,
+    past,
+    from,
+    parking,
+    roads,
+    ...sites,
+  });
 
   const names = new Map([...(stands ?? []), ...standsAt(homes, resolution)]);
   const countIn = (cells: string[], cell: string): number => cells.filter((other) => other === cell).length;
@@ -95,7 +136,10 @@ export function attachWhatIf(host: Host, adviser: Adviser): void {
   const underWay = new Map<string, number>();
 
   host.route(parkingApi.whatIf, async (asked) => {
-    const { actor: { orgId }, reply } = asked;
+    const {
+      actor: { orgId },
+      reply,
+    } = asked;
     const count = underWay.get(orgId) ?? 0;
     if (count >= REPLAYS.anOrganisation)
       throw new Refusal(429, 'too_many_replays', 'Other replays are still running. Try again in a moment.');
@@ -110,6 +154,8 @@ export function attachWhatIf(host: Host, adviser: Adviser): void {
       });
 
     underWay.set(orgId, count + 1);
-    return whatIf(host.context, adviser, asked, run).finally(() => underWay.set(orgId, underWay.get(orgId)! - 1));
+    return whatIf(host.context, adviser, asked, run).finally(() =>
+      underWay.set(orgId, underWay.get(orgId)! - 1),
+    );
   });
 }

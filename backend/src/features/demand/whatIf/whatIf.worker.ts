@@ -10,9 +10,9 @@ import { targetMinutesOf } from '../advice/travel';
 import { centreOf, describeCell, DISTRICT_RESOLUTION } from '../cells';
 import type { PastCall } from '../history/forAdvice';
 import { UNKNOWN_TYPE } from '../history/importedRows';
+import { rateAhead } from '../moves/situation';
 import type { PostsRequest } from '../posts/advisePosts';
 import { layOut, loadOf, resize } from '../posts/layOut';
-import { rateAhead } from '../moves/situation';
 import { CallMaker } from '../replay/drawCalls';
 import { advisedMoves } from '../replay/policies/advisedMoves';
 import { fixedPosts } from '../replay/policies/fixedPosts';
@@ -57,26 +57,43 @@ const methods = {
     const grid = new DemandGrid(travel, expectation);
     const destinations = new Destinations(grid, stands);
     const load = loadOf(expectation.callsByHour, trips.minutes);
-    const posts = parking === 'home' ? resize(grid, destinations, load, homes, count) : layOut(grid, destinations, load, count);
+    const posts =
+      parking === 'home'
+        ? resize(grid, destinations, load, homes, count)
+        : layOut(grid, destinations, load, count);
 
     function policyFor(places: Point[]): Policy {
       if (parking === 'drop') return stayAtDrop;
       if (parking !== 'moves') return fixedPosts(places);
       const ground = { grid, destinations, layers: [{ type: UNKNOWN_TYPE, demand: grid.demand }] };
-      return advisedMoves((at) => ({ ...ground, callsAnHour: rateAhead(expectation, at * MINUTE), tripMinutes: trips.minutes }));
+      return advisedMoves((at) => ({
+        ...ground,
+        callsAnHour: rateAhead(expectation, at * MINUTE),
+        tripMinutes: trips.minutes,
+      }));
     }
 
     const maker = new CallMaker(grid, trips);
     const calls = past.map(({ cell, at }) => maker.callFrom(cell, at / MINUTE));
     const places = posts.map(centreOf);
-    const { waits, moves, standbyKm, approachKm } = replay(calls, places.map((place) => vehicleAt(place)), policyFor(places), grid);
+    const { waits, moves, standbyKm, approachKm } = replay(
+      calls,
+      places.map((place) => vehicleAt(place)),
+      policyFor(places),
+      grid,
+    );
     const inTime = Array.from(waits, (minutes) => minutes <= targetMinutesOf(travel));
     return {
       replayed: responseTimes(waits, targetMinutesOf(travel)),
       emptyKm: Math.round(standbyKm + approachKm),
       moves,
       posts,
-      days: [...tallyBy(past.map(({ at }) => Math.floor((at - from) / DAY)), inTime).values()],
+      days: [
+        ...tallyBy(
+          past.map(({ at }) => Math.floor((at - from) / DAY)),
+          inTime,
+        ).values(),
+      ],
       areas: areasOf(past, inTime),
       basis: grid.basis(grid.drivableSites()),
     };

@@ -1,10 +1,10 @@
 import { authApi } from '@ambufleet/core/api/auth';
 import { candidatesApi } from '@ambufleet/core/api/candidates';
-import { parkingApi } from '@ambufleet/core/api/parking';
 import { fleetApi } from '@ambufleet/core/api/fleet';
 import { gpsApi } from '@ambufleet/core/api/gps';
 import { intakeApi } from '@ambufleet/core/api/intake';
 import { notificationsApi } from '@ambufleet/core/api/notifications';
+import { parkingApi } from '@ambufleet/core/api/parking';
 import { phoneApi } from '@ambufleet/core/api/phone';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
 import { tripsApi } from '@ambufleet/core/api/trips';

@@ -18,7 +18,9 @@ export function fleetOf(fleet: ViewInput['fleet'], vehicleType?: VehicleType): V
 
 /** As the user set it, or else the size of the fleet. */
 export function vehicleCountOf({ fleet, settings }: Pick<ViewInput, 'fleet' | 'settings'>): number {
-  return settings.vehicleCount ?? Math.min(MAX_POSTS, fleetOf(fleet, settings.vehicleType).length || SMALL_FLEET);
+  return (
+    settings.vehicleCount ?? Math.min(MAX_POSTS, fleetOf(fleet, settings.vehicleType).length || SMALL_FLEET)
+  );
 }
 
 interface VehicleCountProps {
@@ -35,8 +37,18 @@ export function VehicleCount({ count, purpose, onChange }: VehicleCountProps) {
         {countOf(count, 'vehicle')} {purpose}
       </Text>
       <Row>
-        <IconButton icon={Minus} label="One vehicle fewer" disabled={count <= 1} onPress={() => onChange(count - 1)} />
-        <IconButton icon={Plus} label="One vehicle more" disabled={count >= MAX_POSTS} onPress={() => onChange(count + 1)} />
+        <IconButton
+          icon={Minus}
+          label="One vehicle fewer"
+          disabled={count <= 1}
+          onPress={() => onChange(count - 1)}
+        />
+        <IconButton
+          icon={Plus}
+          label="One vehicle more"
+          disabled={count >= MAX_POSTS}
+          onPress={() => onChange(count + 1)}
+        />
       </Row>
     </Row>
   );

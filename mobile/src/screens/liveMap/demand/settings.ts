@@ -2,7 +2,13 @@ import type { TIMINGS } from '@ambufleet/core/api/demand';
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import type { DateRange } from '../../../ui/DateRangePicker';
 
-export const VIEW_NAMES = { past: 'Past', forecast: 'Forecast', coverage: 'Coverage', posts: 'Park', whatIf: 'What if' };
+export const VIEW_NAMES = {
+  past: 'Past',
+  forecast: 'Forecast',
+  coverage: 'Coverage',
+  posts: 'Park',
+  whatIf: 'What if',
+};
 export type DemandView = keyof typeof VIEW_NAMES;
 
 export interface DemandSettings {

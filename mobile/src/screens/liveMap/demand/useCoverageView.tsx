@@ -39,7 +39,10 @@ function CoveragePanel({ answer, ...controls }: Controls & { answer: Coverage })
         />
       )}
       {answer.silent > 0 && (
-        <Notice tone="amber" message={`${countOf(answer.silent, 'free vehicle')} silent for over ${SILENT_AFTER_HOURS} hours cannot be counted. Call the crew.`} />
+        <Notice
+          tone="amber"
+          message={`${countOf(answer.silent, 'free vehicle')} silent for over ${SILENT_AFTER_HOURS} hours cannot be counted. Call the crew.`}
+        />
       )}
       {answer.assumed > 0 && (
         <Notice
@@ -49,7 +52,8 @@ function CoveragePanel({ answer, ...controls }: Controls & { answer: Coverage })
       )}
       {moves[0] && (
         <Text variant="strong">
-          With {moves.length === 1 ? 'this move' : `these ${moves.length} moves`}: {percent(coverage)} → {percent(moves[0].coverageAfter)}
+          With {moves.length === 1 ? 'this move' : `these ${moves.length} moves`}: {percent(coverage)} →{' '}
+          {percent(moves[0].coverageAfter)}
         </Text>
       )}
       {moves.map((move) => (

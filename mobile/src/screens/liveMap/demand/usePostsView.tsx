@@ -44,7 +44,8 @@ function Summary({ layout: { coverage, items, oneMoreAdds }, times }: { layout: 
 }
 
 function standsNote(posts: Posts | undefined): string {
-  if (!posts?.coverageAnywhere || posts.items.length === 0) return 'Saved places, pinned hospitals and home stands.';
+  if (!posts?.coverageAnywhere || posts.items.length === 0)
+    return 'Saved places, pinned hospitals and home stands.';
   const cost = posts.coverageAnywhere - posts.coverage;
   if (cost < CLEAR_DIFFERENCE) return 'Costs nothing: your stands are as good as anywhere.';
   return `Costs ${points(cost)}: posts anywhere would reach ${percent(posts.coverageAnywhere)}.`;
@@ -91,24 +92,40 @@ export function usePostsView({ shown, ...input }: ViewInput): DemandLayer {
         <QueryView quiet query={posts}>
           {({ pickups }) =>
             posts.isPlaceholderData ? (
-              <Headline figure="…" meaning="Working out the posts. Those on the map and in the list are from before your change." />
+              <Headline
+                figure="…"
+                meaning="Working out the posts. Those on the map and in the list are from before your change."
+              />
             ) : !layout ? (
               <TooFew pickups={pickups} {...input} />
             ) : layout.items.length === 0 ? (
-              <Notice tone="amber" message="There are no stands yet. Save a place, pin a hospital, or give a vehicle a home stand." />
+              <Notice
+                tone="amber"
+                message="There are no stands yet. Save a place, pin a hospital, or give a vehicle a home stand."
+              />
             ) : (
               <Summary layout={layout} times={part ? { ...times, hours: DAY_AND_NIGHT[part] } : times} />
             )
           }
         </QueryView>
         <VehicleCount count={count} purpose="to park" onChange={(vehicleCount) => change({ vehicleCount })} />
-        <Toggle label="Only at real stands" hint={standsNote(advice)} value={standsOnly} onChange={setStandsOnly} />
+        <Toggle
+          label="Only at real stands"
+          hint={standsNote(advice)}
+          value={standsOnly}
+          onChange={setStandsOnly}
+        />
         <TimeOfWeekChoices settings={times} change={(changed) => setTimes({ ...times, ...changed })} />
         <TypeChoice {...input} />
         {advice?.dayAndNight && (
           <>
             <Notice message={`Changing posts at 07:00 and 19:00 gains ${points(advice.dayAndNight.gain)}.`} />
-            <Segments label="Posts for" options={optionsOf(PART_NAMES)} value={chosenPart} onChange={setPart} />
+            <Segments
+              label="Posts for"
+              options={optionsOf(PART_NAMES)}
+              value={chosenPart}
+              onChange={setPart}
+            />
           </>
         )}
         {!!layout?.items.length && (

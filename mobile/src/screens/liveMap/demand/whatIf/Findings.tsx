@@ -35,7 +35,10 @@ function verdict(base: WhatIf, chosen: WhatIf): string {
   const other = base.vehicles === chosen.vehicles ? 'in the replay before' : `with ${base.vehicles}`;
   const calls = Math.round(Math.abs(share) * chosen.replayed.calls);
   if (calls === 0) return `That is the same as ${other}.`;
-  const sureness = Math.abs(share) > margin ? `${points(Math.abs(share))}, give or take ${points(margin)}` : 'which could be chance';
+  const sureness =
+    Math.abs(share) > margin
+      ? `${points(Math.abs(share))}, give or take ${points(margin)}`
+      : 'which could be chance';
   const added = addedPosts(base, chosen).map(({ name }) => name);
   const where = added.length > 0 ? ` Add at: ${added.join('; ')}.` : '';
   return `That is ${countOf(calls, 'call')} ${share > 0 ? 'more' : 'fewer'} than ${other} (${sureness}).${where}`;
@@ -52,7 +55,10 @@ export function Findings({ results, before, chosen, base, onChoose }: FindingsPr
       />
       {base !== chosen && <Text variant="strong">{verdict(base, chosen)}</Text>}
       {replayed.calls < ENOUGH_CALLS && (
-        <Notice tone="amber" message="These are too few calls to be sure. Replay more weeks, or import past trips." />
+        <Notice
+          tone="amber"
+          message="These are too few calls to be sure. Replay more weeks, or import past trips."
+        />
       )}
       {results.length > 1 && (
         <>
@@ -67,7 +73,11 @@ export function Findings({ results, before, chosen, base, onChoose }: FindingsPr
       <Card flush role="group" aria-label="Fleet sizes">
         <ListRow
           title="What really happened"
-          detail={actual ? `${minutesOf(actual)}\n${dotted(`${countOf(actual.calls, 'call')} timed`, 'empty km not recorded')}` : 'No arrival was recorded for these calls.'}
+          detail={
+            actual
+              ? `${minutesOf(actual)}\n${dotted(`${countOf(actual.calls, 'call')} timed`, 'empty km not recorded')}`
+              : 'No arrival was recorded for these calls.'
+          }
           trailing={actual && figure(actual)}
         />
         {results.map((result) => (
@@ -81,8 +91,10 @@ export function Findings({ results, before, chosen, base, onChoose }: FindingsPr
         ))}
       </Card>
       <Text variant="caption">
-        Purple areas gain calls reached in time; outlined orange ones lose. Every vehicle is on duty day and night, leaves at once and takes any of these calls; scheduled trips are left out.{' '}
-        {chosen.withHindsight && 'With little earlier history, the posts were chosen knowing these calls, which flatters them. '}
+        Purple areas gain calls reached in time; outlined orange ones lose. Every vehicle is on duty day and
+        night, leaves at once and takes any of these calls; scheduled trips are left out.{' '}
+        {chosen.withHindsight &&
+          'With little earlier history, the posts were chosen knowing these calls, which flatters them. '}
         {tripsNote(chosen)} {BASIS_NOTES[chosen.basis]}
       </Text>
     </>

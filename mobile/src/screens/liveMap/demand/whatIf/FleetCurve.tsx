@@ -33,16 +33,34 @@ export function FleetCurve({ results, before, chosen }: FleetCurveProps) {
     ...(chosen.actual ? [chosen.actual.inTime] : []),
   ];
   const [low, high] = [Math.floor(Math.min(...shares) * 10) / 10, Math.ceil(Math.max(...shares) * 10) / 10];
-  const xOf = (vehicles: number) => EDGE.left + ((width - EDGE.left - EDGE.right) * (vehicles - fewest)) / (most - fewest || 1);
-  const yOf = (share: number) => EDGE.top + ((HEIGHT - EDGE.top - EDGE.bottom) * (high - share)) / (high - low);
-  const lineOf = (all: readonly WhatIf[], side = 0) => all.map((one) => `${xOf(one.vehicles)},${yOf(edgeOf(one, side))}`);
-  const across = (share: number) => ({ x1: EDGE.left, x2: width - EDGE.right, y1: yOf(share), y2: yOf(share) });
-  const spoken = results.map(({ vehicles, replayed }) => `${countOf(vehicles, 'vehicle')} ${percent(replayed.inTime)}`);
+  const xOf = (vehicles: number) =>
+    EDGE.left + ((width - EDGE.left - EDGE.right) * (vehicles - fewest)) / (most - fewest || 1);
+  const yOf = (share: number) =>
+    EDGE.top + ((HEIGHT - EDGE.top - EDGE.bottom) * (high - share)) / (high - low);
+  const lineOf = (all: readonly WhatIf[], side = 0) =>
+    all.map((one) => `${xOf(one.vehicles)},${yOf(edgeOf(one, side))}`);
+  const across = (share: number) => ({
+    x1: EDGE.left,
+    x2: width - EDGE.right,
+    y1: yOf(share),
+    y2: yOf(share),
+  });
+  const spoken = results.map(
+    ({ vehicles, replayed }) => `${countOf(vehicles, 'vehicle')} ${percent(replayed.inTime)}`,
+  );
 
   return (
-    <View role="img" aria-label={`Calls reached in time: ${spoken.join(', ')}`} style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      role="img"
+      aria-label={`Calls reached in time: ${spoken.join(', ')}`}
+      style={{ height: HEIGHT }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <Svg width={width} height={HEIGHT}>
-        <Polygon points={[...lineOf(results, 1), ...lineOf(results, -1).reverse()].join(' ')} fill={tones.blue.wash} />
+        <Polygon
+          points={[...lineOf(results, 1), ...lineOf(results, -1).reverse()].join(' ')}
+          fill={tones.blue.wash}
+        />
         {[low, (low + high) / 2, high].map((share) => (
           <G key={share}>
             <Line {...across(share)} stroke={color.line} />
@@ -51,12 +69,29 @@ export function FleetCurve({ results, before, chosen }: FleetCurveProps) {
             </Text>
           </G>
         ))}
-        {chosen.actual && <Line {...across(chosen.actual.inTime)} stroke={color.text} strokeDasharray="5 4" />}
-        <Polyline points={lineOf(earlier).join(' ')} fill="none" stroke={tones.grey.solid} strokeWidth={1.5} />
-        <Polyline points={lineOf(results).join(' ')} fill="none" stroke={tones.blue.solid} strokeWidth={2.5} />
+        {chosen.actual && (
+          <Line {...across(chosen.actual.inTime)} stroke={color.text} strokeDasharray="5 4" />
+        )}
+        <Polyline
+          points={lineOf(earlier).join(' ')}
+          fill="none"
+          stroke={tones.grey.solid}
+          strokeWidth={1.5}
+        />
+        <Polyline
+          points={lineOf(results).join(' ')}
+          fill="none"
+          stroke={tones.blue.solid}
+          strokeWidth={2.5}
+        />
         {results.map(({ vehicles, replayed }, index) => (
           <G key={vehicles}>
-            <Circle cx={xOf(vehicles)} cy={yOf(replayed.inTime)} r={vehicles === chosen.vehicles ? 6 : 3.5} fill={vehicles === chosen.vehicles ? color.text : tones.blue.solid} />
+            <Circle
+              cx={xOf(vehicles)}
+              cy={yOf(replayed.inTime)}
+              r={vehicles === chosen.vehicles ? 6 : 3.5}
+              fill={vehicles === chosen.vehicles ? color.text : tones.blue.solid}
+            />
             {(index === 0 || xOf(vehicles) - xOf(results[index - 1]!.vehicles) >= WIDEST_LABEL) && (
               <Text {...LABEL} x={xOf(vehicles)} y={HEIGHT - 6} textAnchor="middle">
                 {vehicles}

@@ -12,7 +12,9 @@ export const PARKING_NAMES: Record<Parking, string> = {
 /** The fleet asked about and one more come first, since they answer the question; the rest are a tenth apart. */
 export function sizesAround(vehicles: number): number[] {
   const step = Math.ceil(vehicles / 10);
-  return [0, 1, -step, 1 + step, 1 + 2 * step].map((more) => vehicles + more).filter((size) => size >= 1 && size <= MAX_POSTS);
+  return [0, 1, -step, 1 + step, 1 + 2 * step]
+    .map((more) => vehicles + more)
+    .filter((size) => size >= 1 && size <= MAX_POSTS);
 }
 
 export function haveSameCalls(one: WhatIf, other: WhatIf): boolean {
@@ -36,6 +38,8 @@ export function whoGains(base: WhatIf, chosen: WhatIf) {
   const gains = changes.map(({ gain }) => gain).filter((gain) => gain > 0);
   const scale = scaleOf(gains);
   const loss = { outline: GAP_SHADES[3], outlineWidth: 1.5 };
-  const areas = changes.map(({ area, gain }) => (gain > 0 ? hexagon(area, colorOn(scale, gain)) : hexagon(area, GAP_SHADES[1]!, loss)));
+  const areas = changes.map(({ area, gain }) =>
+    gain > 0 ? hexagon(area, colorOn(scale, gain)) : hexagon(area, GAP_SHADES[1]!, loss),
+  );
   return { areas, cells: changes.map(({ area }) => area), scale: gains.length > 0 ? scale : null };
 }

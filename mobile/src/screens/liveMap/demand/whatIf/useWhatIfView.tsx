@@ -1,9 +1,9 @@
 import { MAX_WEEKS_REPLAYED, type Parking } from '@ambufleet/core/api/parking';
+import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { useMemo, useState } from 'react';
 import { useReplays } from '../../../../data/queries/parking';
 import { useProfile } from '../../../../data/session/useProfile';
-import { countOf, dotted, messageOf } from '../../../../text/format';
-import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { dotted, messageOf } from '../../../../text/format';
 import { Button } from '../../../../ui/Button';
 import { Grid } from '../../../../ui/Grid';
 import { Notice } from '../../../../ui/Notice';
@@ -27,7 +27,9 @@ const TARGETS = [5, 8, 10, 12, 15, 20, 30];
 const weeksName = (weeks: number): string => (weeks === 1 ? 'Last week' : `Last ${weeks} weeks`);
 
 function numbered(values: number[], labelOf: (value: number) => string) {
-  return [...new Set(values)].sort((a, b) => a - b).map((value) => ({ value: String(value), label: labelOf(value) }));
+  return [...new Set(values)]
+    .sort((a, b) => a - b)
+    .map((value) => ({ value: String(value), label: labelOf(value) }));
 }
 
 function useQuestion(input: ViewInput) {
@@ -44,11 +46,30 @@ function useQuestion(input: ViewInput) {
     fields: (
       <>
         <Text tone="muted">Replay your own calls to see what one more ambulance buys, and where.</Text>
-        <VehicleCount count={vehicles} purpose="on duty" onChange={(vehicleCount) => input.change({ vehicleCount })} />
-        <Select label="Where they wait" options={optionsOf(PARKING_NAMES)} value={parking} onChange={setParking} />
+        <VehicleCount
+          count={vehicles}
+          purpose="on duty"
+          onChange={(vehicleCount) => input.change({ vehicleCount })}
+        />
+        <Select
+          label="Where they wait"
+          options={optionsOf(PARKING_NAMES)}
+          value={parking}
+          onChange={setParking}
+        />
         <Grid least={150}>
-          <Select label="Calls to replay" options={numbered(WEEKS, weeksName)} value={String(weeks)} onChange={(value) => setWeeks(Number(value))} />
-          <Select label="Response target" options={numbered([...TARGETS, usualTarget], (minutes) => `Within ${minutes} min`)} value={String(targetMinutes)} onChange={(value) => setTarget(Number(value))} />
+          <Select
+            label="Calls to replay"
+            options={numbered(WEEKS, weeksName)}
+            value={String(weeks)}
+            onChange={(value) => setWeeks(Number(value))}
+          />
+          <Select
+            label="Response target"
+            options={numbered([...TARGETS, usualTarget], (minutes) => `Within ${minutes} min`)}
+            value={String(targetMinutes)}
+            onChange={(value) => setTarget(Number(value))}
+          />
         </Grid>
         <TypeChoice {...input} />
       </>
@@ -65,7 +86,8 @@ export function useWhatIfView(input: ViewInput): DemandLayer {
 
   const [asked, next] = run?.results ?? [];
   const chosen = run?.results.find((result) => result.vehicles === chosenSize) ?? next ?? asked;
-  const bySize = (results: typeof earlier) => [...results].sort((one, other) => one.vehicles - other.vehicles);
+  const bySize = (results: typeof earlier) =>
+    [...results].sort((one, other) => one.vehicles - other.vehicles);
   const before = bySize(earlier.filter((result) => chosen && haveSameCalls(result, chosen)));
   const twin = before.find((result) => result.vehicles === chosen?.vehicles);
   const base = (againstEarlier && twin) || asked;
@@ -95,7 +117,11 @@ export function useWhatIfView(input: ViewInput): DemandLayer {
     map: {
       areas: drawn?.areas,
       pins: drawn?.pins,
-      camera: drawn && { key: 'whatIf', points: withoutOutliers([...drawn.cells, ...drawn.pins]), maxZoom: 13 },
+      camera: drawn && {
+        key: 'whatIf',
+        points: withoutOutliers([...drawn.cells, ...drawn.pins]),
+        maxZoom: 13,
+      },
     },
     legend: drawn?.scale && <Legend title="More calls in time" scale={drawn.scale} />,
     panel: (
@@ -113,14 +139,38 @@ export function useWhatIfView(input: ViewInput): DemandLayer {
                 <Text variant="strong">
                   {run.isRunning
                     ? `${run.isMeasuring ? 'Measuring roads for' : 'Replaying'} fleet ${run.results.length + 1} of ${run.sizes.length}…`
-                    : dotted(PARKING_NAMES[run.question.parking], run.question.vehicleType && VEHICLE_TYPE_NAMES[run.question.vehicleType])}
+                    : dotted(
+                        PARKING_NAMES[run.question.parking],
+                        run.question.vehicleType && VEHICLE_TYPE_NAMES[run.question.vehicleType],
+                      )}
                 </Text>
-                {run.isRunning && <ProgressBar label="Replay" share={(run.results.length + 0.5) / run.sizes.length} />}
+                {run.isRunning && (
+                  <ProgressBar label="Replay" share={(run.results.length + 0.5) / run.sizes.length} />
+                )}
               </Column>
-              <Button kind="secondary" size="small" label={run.isRunning ? 'Cancel' : 'Change'} onPress={run.isRunning ? cancel : () => setAsking(true)} />
+              <Button
+                kind="secondary"
+                size="small"
+                label={run.isRunning ? 'Cancel' : 'Change'}
+                onPress={run.isRunning ? cancel : () => setAsking(true)}
+              />
             </Row>
-            {twin && <Toggle label="Compare with the replay before" value={againstEarlier} onChange={setAgainstEarlier} />}
-            {chosen && base && <Findings results={bySize(run.results)} before={before} chosen={chosen} base={base} onChoose={setChosenSize} />}
+            {twin && (
+              <Toggle
+                label="Compare with the replay before"
+                value={againstEarlier}
+                onChange={setAgainstEarlier}
+              />
+            )}
+            {chosen && base && (
+              <Findings
+                results={bySize(run.results)}
+                before={before}
+                chosen={chosen}
+                base={base}
+                onChoose={setChosenSize}
+              />
+            )}
           </>
         )}
       </>
