@@ -11,7 +11,8 @@ const WARNINGS: Partial<Record<Reach, string>> = {
 
 export function ReachNotice() {
   const { organisation, user } = useProfile();
-  const warning = WARNINGS[reachOf(publicAddressOf(organisation))];
+  const address = publicAddressOf(organisation);
+  const warning = address ? WARNINGS[reachOf(address)] : undefined;
   const cure = `${user.role === 'admin' ? 'Set' : 'An admin can set'} the public address in Settings.`;
   return warning !== undefined && <Notice tone="amber" message={`${warning} ${cure}`} />;
 }
