@@ -25,6 +25,8 @@ test('an admin connects a phone, attaches it, sets its AC source, moves and deta
   const report = async (fields = '') =>
     (await fetch(`${address}?id=phone-7&lat=26.9&lon=75.8&input=4${fields}`)).status;
   expect(await report()).toBe(200);
+  await page.mouse.click(5, 5);
+  await press(page, 'Back to the key');
   await press(dialog, 'Done');
 
   await press(page, 'Attach phone-7');

@@ -56,13 +56,15 @@ export function ToastHost() {
       {current && topmost && (
         <Row
           role={current.trouble ? 'alert' : 'status'}
-          pointerEvents={current.action ? 'auto' : 'none'}
+          pointerEvents="box-none"
           style={[styles.toast, current.trouble && styles.trouble]}
         >
+          {/* Only its button takes taps, so that it blocks nothing that it covers. */}
+          <Row pointerEvents="none" style={styles.words}>
           <Icon size={18} color={color.onDark} />
           <Text variant="strong" tone="onDark" style={styles.message}>
             {current.message}
-          </Text>
+          </Text></Row>
           {current.action && (
             <Touchable
               activeColor={color.night}
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
     ...lift,
   },
   trouble: { backgroundColor: tones.red.text },
+  words: { flexShrink: 1 },
   message: { maxWidth: size.form, paddingVertical: 14 },
   action: {
     justifyContent: 'center',

@@ -21,7 +21,7 @@ export function useFleet(): UseQueryResult<Fleet> {
       const query = { since: held?.cursor, brief: true };
       const changes = await api(vehiclesApi.list, { query, signal });
       // Reading thousands of changes is a long enough task without applying them too.
-      await new Promise((resolve) => setTimeout(resolve));
+      if (!changes.full) await new Promise((resolve) => setTimeout(resolve));
       return applyChanges(held, changes);
     },
     refetchInterval: FAST_POLL,

@@ -10,6 +10,7 @@ import { go } from '../../navigation/go';
 import { gap } from '../../theme';
 import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
+import { useDebounced } from '../../ui/useDebounced';
 import { exceptionsFirst, needsAttention } from './fleetView';
 import { PanelScroller } from './Panel';
 import { VehicleRow, WaitingRow } from './rows';
@@ -73,7 +74,10 @@ export const FleetList = memo(function FleetList({
   onShowAll,
   onSelect,
 }: FleetListProps) {
-  const entries = useMemo(() => entriesOf(vehicles, waiting), [vehicles, waiting]);
+  // A refresh reaches the list after the map, in a task of its own. Not with useDeferredValue: FlashList changes its own
+  // state while rendering, so an interrupted render leaves it with rows that the data does not have.
+  const listed = useDebounced(vehicles, 0);
+  const entries = useMemo(() => entriesOf(listed, waiting), [listed, waiting]);
   const keepingPlace = useListPlace(placeRef, entries, keyOf);
   const Scroller = useContext(PanelScroller);
   const mayAdd = useMay()(vehiclesApi.create);

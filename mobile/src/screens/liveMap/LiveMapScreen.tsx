@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useContext, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { POLL } from '../../data/queries/hooks';
 import { MapCanvas } from '../../map/MapCanvas';
+import { GROUND } from '../../map/palette';
 import type { MapCamera, MapHandle, MapViewport } from '../../map/types';
 import { useParams } from '../../navigation/go';
 import { PageContext } from '../../navigation/pageContext';
@@ -18,7 +18,8 @@ import { withoutOutliers } from './framing';
 import { MapOverlay } from './MapOverlay';
 import { Overview } from './Overview';
 import { DetailPage, PANEL_REACH, SidePanel } from './Panel';
-import { CLIPPED, Sheet, SHEET_STOP, sheetHeights } from './Sheet';
+import { PhoneSheet } from './PhoneSheet';
+import { CLIPPED, SHEET_STOP, sheetHeights } from './sheetStops';
 import { useCameraTarget, type CameraTarget } from './useCameraTarget';
 import { useFleetScene, type FleetScene } from './useFleetScene';
 import type { ListPlace } from './useListPlace';
@@ -161,12 +162,13 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
   );
 
   return (
-    <GestureHandlerRootView
+    <View
       style={styles.screen}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
       {focused && <StatusBar style="dark" />}
-      <MapCanvas
+      {/* Starting the map holds up every frame for a while, so the list is drawn first. */}
+      {scene.fleet.isFetched && <MapCanvas
         ref={map}
         label="Live map of the fleet"
         camera={camera}
@@ -185,7 +187,7 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
         onPan={() => target !== 'nothing' && aimAt('nothing')}
         onViewportChange={setViewport}
         onFailure={() => setMapFailed(true)}
-      />
+      />}
       <MapOverlay
         scene={scene}
         clear={clear}
@@ -200,17 +202,18 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
       />
       {isPhone ? (
         height > 0 && (
-          <Sheet heights={heights} stop={stop} onStop={moveSheet}>
+          <PhoneSheet heights={heights} stop={stop} onStop={moveSheet}>
             {content}
-          </Sheet>
+          </PhoneSheet>
         )
       ) : (
         <SidePanel>{content}</SidePanel>
       )}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, ...CLIPPED },
+  // A double-click on a row would otherwise select all of the card that it opens.
+  screen: { flex: 1, backgroundColor: GROUND.land, userSelect: 'none', ...CLIPPED },
 });

@@ -5,7 +5,6 @@ import { QueryView } from '../../components/QueryView';
 import { gap } from '../../theme';
 import { SearchBox } from '../../ui/SearchBox';
 import { Column } from '../../ui/Stack';
-import { useDebounced } from '../../ui/useDebounced';
 import { useShortcut } from '../../ui/useShortcut';
 import { CountFilters } from './CountFilters';
 import { entriesOf, FleetList, selectionOf, type Selection } from './FleetList';
@@ -40,9 +39,6 @@ export function Overview({
   const box = useRef<TextInput>(null);
   useShortcut('/', () => box.current?.focus());
   const waiting = filter === undefined || filter === 'waiting' ? scene.waiting : NONE;
-  // The list is drawn after the map, in a task of its own. Not with useDeferredValue: FlashList changes its own
-  // state while rendering, so an interrupted render leaves it with rows that the data does not have.
-  const vehicles = useDebounced(scene.shown, 0);
   const showAll = useCallback(() => {
     onFilter(undefined);
     onSearch('');
@@ -73,7 +69,7 @@ export function Overview({
             <QueryView query={scene.called}>{() => null}</QueryView>
           ) : (
             <FleetList
-              vehicles={vehicles}
+              vehicles={scene.shown}
               waiting={waiting}
               backAt={backAt}
               now={scene.now}

@@ -10,31 +10,19 @@ import {
   View,
   type ScrollViewProps,
   type ViewProps,
-  type ViewStyle,
 } from 'react-native';
 import { color, corner, lift } from '../../theme';
 import { PanelScroller } from './Panel';
+import { CLIPPED, SHEET_STOP } from './sheetStops';
 
-export const SHEET_STOP = { peek: 0, half: 1, full: 2 } as const;
-
-/** A browser scrolls a merely hidden overflow to whatever takes the focus, which would carry the map away. */
-export const CLIPPED = { overflow: Platform.OS === 'web' ? 'clip' : 'hidden' } as Pick<ViewStyle, 'overflow'>;
-
-/** Enough for the counts. */
-const PEEK_HEIGHT = 140;
 const HANDLE_HEIGHT = 28;
-/** The status capsule stays in view above a full sheet. */
-const CAPSULE_ROOM = 68;
-
-export function sheetHeights(screenHeight: number, topInset: number): [number, number, number] {
-  const full = Math.max(PEEK_HEIGHT + 2, screenHeight - topInset - CAPSULE_ROOM);
-  return [PEEK_HEIGHT, Math.min(full - 1, Math.max(PEEK_HEIGHT + 1, Math.round(screenHeight * 0.5))), full];
-}
 
 interface Stepping {
   stop: number;
   onStop: (stop: number) => void;
 }
+
+export type SheetProps = Stepping & { heights: number[]; children: ReactNode };
 
 const SteppingContext = createContext<Stepping | null>(null);
 
@@ -43,7 +31,7 @@ export function Sheet({
   stop,
   onStop,
   children,
-}: Stepping & { heights: number[]; children: ReactNode }) {
+}: SheetProps) {
   const Scroller = useBottomSheetScrollableCreator<ScrollViewProps>();
 
   // The keyboard can reach controls that are below the edge of a lowered sheet.

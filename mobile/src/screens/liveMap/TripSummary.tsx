@@ -1,16 +1,15 @@
 import type { CurrentTrip, GeofenceState } from '@ambufleet/core/api/fleet';
 import { awaitsDrop } from '@ambufleet/core/stops';
-import { MINUTE } from '@ambufleet/core/time';
 import { useState } from 'react';
 import { AssignSheet } from '../../components/assign/AssignSheet';
 import { isOverdue } from '../../components/bookings/standing';
 import { StatusBadge } from '../../components/StatusBadge';
+import { EtaLine } from '../../components/tracking/EtaLine';
 import { LineKey } from '../../components/tracking/LineKey';
 import { approachOf } from '../../components/tracking/tripDrawing';
 import { go } from '../../navigation/go';
 import { useNow } from '../../platform/clock';
-import { dotted, formatTime } from '../../text/format';
-import { formatEta, formatKm } from '../../text/travel';
+import { formatTime } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
@@ -23,7 +22,7 @@ const GEOFENCE_NOTES: Partial<Record<GeofenceState, string>> = {
 };
 
 export function TripSummary({ trip }: { trip: CurrentTrip }) {
-  const { bookingId, number, status, handover, stops, nextStop, eta, geofence } = trip;
+  const { bookingId, number, status, handover, stops, nextStop, eta, arrival, geofence } = trip;
   const now = useNow();
   const [changing, setChanging] = useState(false);
   const unanswered = isOverdue(trip.unansweredSince, now);
@@ -53,19 +52,9 @@ export function TripSummary({ trip }: { trip: CurrentTrip }) {
           {nextStop?.arrivedAt && !handover ? (
             <Text tone="green">{`Arrived ${formatTime(nextStop.arrivedAt)}`}</Text>
           ) : (
-            eta && (
-              <Row wrap align="baseline">
-                <Text variant="cardTitle" tone="blue">{`ETA ${formatEta(eta.minutes)}`}</Text>
-                <Text variant="caption">
-                  {dotted(
-                    formatTime(now + eta.minutes * MINUTE),
-                    formatKm(eta.km),
-                    eta.source === 'estimate' && 'estimated',
-                  )}
-                </Text>
-              </Row>
-            )
+            <EtaLine eta={eta} />
           )}
+          {arrival.eta?.minutes !== eta?.minutes && <EtaLine eta={arrival.eta} to={arrival.to} />}
         </Column>
       )}
       <LineKey

@@ -1,0 +1,1 @@
+export { Sheet as PhoneSheet } from './Sheet';
