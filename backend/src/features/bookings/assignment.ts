@@ -149,6 +149,7 @@ export function tellOfTrip(
   kind:
     | 'assigned'
     | 'unassigned'
+    | 'given_back'
     | 'cancelled'
     | 'drop_set'
     | 'drop_changed'

@@ -95,7 +95,7 @@ it.each([
     });
     expect(await op.listed(crew)).toMatchObject({ state: 'on_trip', maintenance: false });
     expect((await op.listed({ ...crew, vehicle })).state).toBe(relief ? 'available' : 'offline');
-    expect((await lastTold(crew))?.kind).toBe('assigned');
+    expect((await lastTold(crew))?.kind).toBe('given_back');
     if (relief) expect(await lastTold(relief)).toMatchObject({ undone: true });
   },
 );

@@ -61,6 +61,8 @@ async function giveBack(booking: LockedBooking, vehicleId: string): Promise<void
   );
   await passCodeLock(booking);
   await tellOfTrip(booking, driverId, 'assigned');
+  // A trip that is under way does not ring, and its driver may have been told to wait for the relief.
+  await tellOfTrip(booking, driverId, 'given_back');
 }
 
 export async function undoAssignment(booking: LockedBooking, request: Request): Promise<void> {

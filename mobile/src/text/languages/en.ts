@@ -466,6 +466,7 @@ export const en = {
     from: 'From dispatch',
     assigned: 'New trip assigned',
     unassigned: 'A trip was taken off you',
+    given_back: 'The change was a mistake. This trip is still yours, so carry on',
     undone: 'Sent to you by mistake. Do not go',
     relief: '{{regNumber}} is coming for the patient. Stay with them until it arrives',
     cancelled: 'Your trip was cancelled',

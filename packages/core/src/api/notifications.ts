@@ -8,6 +8,7 @@ import { REVIEW_OUTCOMES } from './payments';
 export const NOTIFICATION_KINDS = [
   'assigned',
   'unassigned',
+  'given_back',
   'cancelled',
   'drop_set',
   'drop_changed',
