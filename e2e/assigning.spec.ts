@@ -92,6 +92,7 @@ test('a replay and its log keep each crew to its own part, and a silence as a ga
   const params = await operator.drive(await operator.bookTrip(at('p'), at('d')), first, 'picked_up');
   await operator.visit(first, along(0, 0.2, 0.4), { speedKmh: 50, acOn: false });
   world().clock.advance(9 * MINUTE);
+  await world().runJobs();
   await operator.visit(first, along(1.4, 1.5), { speedKmh: 20, acOn: true });
   await operator.dispatcher.api(tripsApi.changeCrew, {
     params,
@@ -131,6 +132,7 @@ test('a replay and its log keep each crew to its own part, and a silence as a ga
       .join(''),
   ).toBe('yyyyy----yyy');
   expect(column('Gap', 'Details')).toEqual([expect.stringContaining('No GPS for 9 min')]);
+  expect(column('Alert', 'Details')).toContainEqual(expect.stringContaining('No GPS signal, until'));
   expect(column('Total', 'Driven (km)')).toEqual(['1.5', '2.4']);
   expect(column('Total', 'Driver')[1]).toBe("'=SUM(A1)");
   expect(csv).not.toMatch(/Test Patient|9800000001|Breakdown/);

@@ -1,5 +1,7 @@
+import { alertsApi } from '@ambufleet/core/api/alerts';
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { MAX_PAGE_SIZE } from '@ambufleet/core/api/fields';
 import { fleetApi, type TripTrack } from '@ambufleet/core/api/fleet';
 import Download from 'lucide-react-native/icons/download';
 import { QueryView } from '../../../components/QueryView';
@@ -17,8 +19,8 @@ import { tripLogCsv } from './tripLog';
 
 function ExportButton({ booking: { id, number } }: { booking: Booking }) {
   async function save(track: TripTrack) {
-    const { items } = await api(bookingsApi.audit, { params: { id } });
-    await saveTextFile(`${number}-trip-log.csv`, tripLogCsv(number, track, items));
+    const [trail, alerts] = await Promise.all([api(bookingsApi.audit, { params: { id } }), api(alertsApi.list, { query: { bookingId: id, limit: MAX_PAGE_SIZE } })]);
+    await saveTextFile(`${number}-trip-log.csv`, tripLogCsv(number, track, trail.items, alerts.items));
   }
   const write = useWrite(fleetApi.exportTrack, {
     onSuccess: (track) => void save(track).catch(toastError),

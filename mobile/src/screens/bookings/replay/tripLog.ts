@@ -1,3 +1,4 @@
+import { alertName, type Alert } from '@ambufleet/core/api/alerts';
 import type { AuditEntry } from '@ambufleet/core/api/bookings';
 import type { TrackPart, TrackPoint, TripTrack } from '@ambufleet/core/api/fleet';
 import { toCsv, type CsvValue } from '@ambufleet/core/csv';
@@ -59,11 +60,17 @@ function partLines(part: TrackPart): Line[] {
   return [...gaps, total].map((line) => ({ ...line, ...crewOf(part) }));
 }
 
-/** Every step, fix and gap in order of time. Notes are left out, since they may speak of the patient. */
+function alertLine({ kind, vehicleType, regNumber, driverName, raisedAt, clearedAt }: Alert): Line {
+  const until = clearedAt ? `, until ${formatIst(clearedAt, 'HH:mm:ss')}` : '';
+  return { at: raisedAt, Entry: 'Alert', Vehicle: regNumber, Driver: driverName, Details: alertName(kind, vehicleType) + until };
+}
+
+/** Every step, alert, fix and gap in order of time. Notes are left out, since they may speak of the patient. */
 export function tripLogCsv(
   number: string,
   { points, parts }: TripTrack,
-  trail: readonly Pick<AuditEntry, 'at' | 'action' | 'from' | 'to' | 'actorName'>[],
+  trail: readonly AuditEntry[],
+  alerts: readonly Alert[],
 ): string {
   const lines: Line[] = [
     ...trail.map((entry) => ({
@@ -73,6 +80,7 @@ export function tripLogCsv(
       'Recorded by': entry.actorName,
     })),
     ...points.map((point) => fixLine(point, parts[point.part]!)),
+    ...alerts.map(alertLine),
     ...parts.flatMap(partLines),
   ];
   const rows = lines
