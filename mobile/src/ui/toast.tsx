@@ -61,10 +61,11 @@ export function ToastHost() {
         >
           {/* Only its button takes taps, so that it blocks nothing that it covers. */}
           <Row pointerEvents="none" style={styles.words}>
-          <Icon size={18} color={color.onDark} />
-          <Text variant="strong" tone="onDark" style={styles.message}>
-            {current.message}
-          </Text></Row>
+            <Icon size={18} color={color.onDark} />
+            <Text variant="strong" tone="onDark" style={styles.message}>
+              {current.message}
+            </Text>
+          </Row>
           {current.action && (
             <Touchable
               activeColor={color.night}

@@ -1,6 +1,9 @@
 import type { Leg } from '@ambufleet/core/api/routing';
-import { roundKm, type Point } from '@ambufleet/core/geo';
+import { distanceKm, roundKm, type Point } from '@ambufleet/core/geo';
 import { RoutingUnavailable, type Maps } from '../types';
+
+/** A road that is shorter than the straight line by more than this does not reach one of its ends. */
+const OFF_ROAD_KM = 0.3;
 
 /** For each source in turn, the drive to each target. Dispatch goes on without it, so a failure gives nulls. */
 export async function timeDrives(
@@ -14,10 +17,11 @@ export async function timeDrives(
     if (error instanceof RoutingUnavailable) return null;
     throw error;
   });
-  return sources.flatMap((_, source) =>
-    targets.map((_, target) => {
+  return sources.flatMap((from, source) =>
+    targets.map((to, target) => {
       const leg = rows?.[source]?.[target];
-      return leg ? { km: roundKm(leg.km), minutes: Math.ceil(leg.minutes) } : null;
+      if (!leg || leg.km < distanceKm(from, to) - OFF_ROAD_KM) return null;
+      return { km: roundKm(leg.km), minutes: Math.ceil(leg.minutes) };
     }),
   );
 }

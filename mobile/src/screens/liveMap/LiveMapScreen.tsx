@@ -168,26 +168,28 @@ export function LiveMapScreen({ usualLayer = 'fleet' }: { usualLayer?: 'fleet' |
     >
       {focused && <StatusBar style="dark" />}
       {/* Starting the map holds up every frame for a while, so the list is drawn first. */}
-      {scene.fleet.isFetched && <MapCanvas
-        ref={map}
-        label="Live map of the fleet"
-        camera={camera}
-        padding={{ ...clear, top: clear.top + size.target + gap.md }}
-        vehicles={scene.vehicles}
-        selectedVehicleId={vehicleId}
-        glideMs={POLL}
-        stops={scene.drawing.stops}
-        areas={overlay?.areas}
-        lines={lines}
-        pins={pins}
-        onVehiclePress={(id) => select({ vehicleId: id }, id)}
-        onPinPress={pressPin}
-        onAreaPress={overlay && pressArea}
-        onPress={pressGround}
-        onPan={() => target !== 'nothing' && aimAt('nothing')}
-        onViewportChange={setViewport}
-        onFailure={() => setMapFailed(true)}
-      />}
+      {scene.fleet.isFetched && (
+        <MapCanvas
+          ref={map}
+          label="Live map of the fleet"
+          camera={camera}
+          padding={{ ...clear, top: clear.top + size.target + gap.md }}
+          vehicles={scene.vehicles}
+          selectedVehicleId={vehicleId}
+          glideMs={POLL}
+          stops={scene.drawing.stops}
+          areas={overlay?.areas}
+          lines={lines}
+          pins={pins}
+          onVehiclePress={(id) => select({ vehicleId: id }, id)}
+          onPinPress={pressPin}
+          onAreaPress={overlay && pressArea}
+          onPress={pressGround}
+          onPan={() => target !== 'nothing' && aimAt('nothing')}
+          onViewportChange={setViewport}
+          onFailure={() => setMapFailed(true)}
+        />
+      )}
       <MapOverlay
         scene={scene}
         clear={clear}

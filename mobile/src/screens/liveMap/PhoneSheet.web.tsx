@@ -11,12 +11,28 @@ if (Dimensions.get('window').width < size.tablet) loadSheet().catch(() => {});
 
 /** Its gesture and animation libraries are most of this screen's code, and a wide window never needs them. */
 export function PhoneSheet(props: SheetProps) {
-  const { data: Sheet, isError } = useQuery({ queryKey: ['screen', 'sheet'], queryFn: loadSheet, staleTime: Infinity, gcTime: Infinity });
+  const { data: Sheet, isError } = useQuery({
+    queryKey: ['screen', 'sheet'],
+    queryFn: loadSheet,
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
   if (Sheet) return <Sheet {...props} />;
   // A window that is narrowed while offline still gets its list.
-  return isError && <View style={[styles.fixed, { height: props.heights[SHEET_STOP.half] }]}>{props.children}</View>;
+  return (
+    isError && (
+      <View style={[styles.fixed, { height: props.heights[SHEET_STOP.half] }]}>{props.children}</View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({
-  fixed: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingTop: gap.lg, backgroundColor: color.surface },
+  fixed: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: gap.lg,
+    backgroundColor: color.surface,
+  },
 });

@@ -3,14 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-  type ViewProps,
-} from 'react-native';
+import { Platform, Pressable, StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { color, corner, lift } from '../../theme';
 import { PanelScroller } from './Panel';
 import { CLIPPED, SHEET_STOP } from './sheetStops';
@@ -26,12 +19,7 @@ export type SheetProps = Stepping & { heights: number[]; children: ReactNode };
 
 const SteppingContext = createContext<Stepping | null>(null);
 
-export function Sheet({
-  heights,
-  stop,
-  onStop,
-  children,
-}: SheetProps) {
+export function Sheet({ heights, stop, onStop, children }: SheetProps) {
   const Scroller = useBottomSheetScrollableCreator<ScrollViewProps>();
 
   // The keyboard can reach controls that are below the edge of a lowered sheet.

@@ -14,4 +14,3 @@ export function sheetHeights(screenHeight: number, topInset: number): [number, n
   const full = Math.max(PEEK_HEIGHT + 2, screenHeight - topInset - CAPSULE_ROOM);
   return [PEEK_HEIGHT, Math.min(full - 1, Math.max(PEEK_HEIGHT + 1, Math.round(screenHeight * 0.5))), full];
 }
-

@@ -19,7 +19,10 @@ import { tripLogCsv } from './tripLog';
 
 function ExportButton({ booking: { id, number } }: { booking: Booking }) {
   async function save(track: TripTrack) {
-    const [trail, alerts] = await Promise.all([api(bookingsApi.audit, { params: { id } }), api(alertsApi.list, { query: { bookingId: id, limit: MAX_PAGE_SIZE } })]);
+    const [trail, alerts] = await Promise.all([
+      api(bookingsApi.audit, { params: { id } }),
+      api(alertsApi.list, { query: { bookingId: id, limit: MAX_PAGE_SIZE } }),
+    ]);
     await saveTextFile(`${number}-trip-log.csv`, tripLogCsv(number, track, trail.items, alerts.items));
   }
   const write = useWrite(fleetApi.exportTrack, {

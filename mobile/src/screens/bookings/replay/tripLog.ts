@@ -62,7 +62,13 @@ function partLines(part: TrackPart): Line[] {
 
 function alertLine({ kind, vehicleType, regNumber, driverName, raisedAt, clearedAt }: Alert): Line {
   const until = clearedAt ? `, until ${formatIst(clearedAt, 'HH:mm:ss')}` : '';
-  return { at: raisedAt, Entry: 'Alert', Vehicle: regNumber, Driver: driverName, Details: alertName(kind, vehicleType) + until };
+  return {
+    at: raisedAt,
+    Entry: 'Alert',
+    Vehicle: regNumber,
+    Driver: driverName,
+    Details: alertName(kind, vehicleType) + until,
+  };
 }
 
 /** Every step, alert, fix and gap in order of time. Notes are left out, since they may speak of the patient. */
