@@ -8,6 +8,12 @@ export interface Service<Methods extends object> {
   close(): Promise<void>;
 }
 
+/** Left to itself, Linux's allocator keeps large freed blocks, and a process stays at the size of its busiest hour. */
+const RETURN_FREED_MEMORY = {
+  MALLOC_MMAP_THRESHOLD_: String(1024 ** 2),
+  MALLOC_TRIM_THRESHOLD_: String(8 * 1024 ** 2),
+};
+
 /** A process that starts when first needed, again after it dies or hangs, and stops after `idleMs` unused. */
 export function openService<Methods extends object>(
   name: string,
@@ -20,7 +26,11 @@ export function openService<Methods extends object>(
 
   const send: Service<Methods>['call'] = (...request) => {
     if (!worker || worker.rpc.$closed)
-      worker = startProcess(name, { ...options, execArgv: ['--max-semi-space-size=4'] });
+      worker = startProcess(name, {
+        ...options,
+        env: { ...RETURN_FREED_MEMORY, ...options.env },
+        execArgv: ['--max-semi-space-size=4'],
+      });
     return worker.rpc.$call(...request);
   };
 

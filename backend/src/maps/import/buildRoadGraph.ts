@@ -43,7 +43,7 @@ function* depthFirst({ starts, junction }: Exits, roots: Iterable<number>): Gene
 }
 
 /** Kosaraju's strongly connected components. */
-function networkSizes(edges: Edges): Uint32Array {
+export function networkSizes(edges: Edges): Uint32Array {
   const networkOf = new Uint32Array(edges.junctionCount);
   const order = [...depthFirst(exitsOf(edges, false), networkOf.keys())].flat().reverse();
   const sizes: number[] = [];

@@ -5,18 +5,21 @@ import type { Point } from '@ambufleet/core/geo';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
 import type { RoadGraph } from './roadGraph';
+import { openSheets } from './roadSheets';
 import { createOneToMany } from './shortestPaths';
 import { createSnapper } from './snap';
 
 const folder = process.argv[2]!;
 const graph = deserialize(readFileSync(filesOf(folder).roadGraph)) as RoadGraph;
-const snap = createSnapper(folder);
-const [outward, inward] = [createOneToMany(graph, false), createOneToMany(graph, true)];
+const snap = createSnapper(openSheets(folder));
+// Dispatch asks for the way in to a pickup, so that search is ready first.
+const inward = createOneToMany(graph, true);
+let outward: typeof inward | undefined;
 
 /** Answers with metres, a row a source, NaN where there is no way. */
 async function distances(sources: Point[], targets: Point[], maxMetres: number): Promise<Float32Array> {
   const metres = new Float32Array(sources.length * targets.length).fill(NaN);
-  const backward = targets.length < sources.length;
+  const backward = targets.length <= sources.length;
   const others = (backward ? sources : targets).map((point) => snap(point));
   for (const [index, point] of (backward ? targets : sources).entries()) {
     const origin = snap(point);
@@ -25,7 +28,10 @@ async function distances(sources: Point[], targets: Point[], maxMetres: number):
       inward(origin, others, maxMetres).forEach(
         (value, source) => (metres[source * targets.length + index] = value),
       );
-    else metres.set(outward(origin, others, maxMetres), index * targets.length);
+    else {
+      outward ??= createOneToMany(graph, false);
+      metres.set(outward(origin, others, maxMetres), index * targets.length);
+    }
     // Calls take turns, so that an ETA does not wait behind a city's coverage.
     await setImmediate();
   }

@@ -70,8 +70,10 @@ function sheetFrom(roads: Omit<StoredSheet, 'index'>, index: Flatbush): Sheet {
   };
 }
 
-/** Returns a function that gives the sheet of a point, if it has any roads. */
-export function openSheets(folder: string): (point: Point) => Sheet | undefined {
+/** Gives the sheet of a point, if it has any roads. */
+export type Sheets = (point: Point) => Sheet | undefined;
+
+export function openSheets(folder: string): Sheets {
   const files = filesOf(folder);
   if (!existsSync(files.roadSheets)) {
     const { lines, kmh, networkSize } = deserialize(readFileSync(files.roadGraph)) as RoadShapes;

@@ -3,8 +3,9 @@ import { decodePolyline, encodePolyline } from '@ambufleet/core/polyline';
 import { Actor } from '@valhallajs/valhallajs';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
+import { openSheets } from './roadSheets';
 import { isDetour, partingOf, type Through } from './secondRoad';
-import { createSnapper } from './snap';
+import { createSnapper, isOffBridgesAndTunnels } from './snap';
 import { COSTING, MAX_ALTERNATES, valhallaConfig } from './valhalla';
 
 export type LegFailure = 'start_off_road' | 'end_off_road' | 'no_road';
@@ -20,11 +21,10 @@ interface ValhallaAnswer {
 const NO_ROUTE_CODES = [154, 170, 171, 441, 442, 443];
 /** Any road; then public streets; then main roads. A locked gate or a banned turn can cut off the nearest one. */
 const SNAP_ATTEMPTS_KMH = [0, 30, 40];
-/** A polyline's rounding moves a point less than this. */
-const ROUNDING_METRES = 2;
 
 const folder = process.argv[2]!;
-const snap = createSnapper(folder);
+const sheetOf = openSheets(folder);
+const snap = createSnapper(sheetOf);
 const valhalla = new Actor(valhallaConfig(filesOf(folder).valhalla));
 
 /** The best road first, then any alternates; none where there is no way. */
@@ -56,8 +56,8 @@ function stopAt({ lat, lon }: Point) {
 
 /** A leg's end, given on its road. Where a flyover crosses a street, the position alone would be on both. */
 function endAt(point: Point) {
-  const road = snap(point);
-  const isOnGround = !!road?.isOnGround && road.gapMetres < ROUNDING_METRES;
+  const sheet = sheetOf(point);
+  const isOnGround = !!sheet && isOffBridgesAndTunnels(sheet, point);
   return { ...stopAt(point), search_filter: { exclude_bridge: isOnGround, exclude_tunnel: isOnGround } };
 }
 

@@ -6,18 +6,24 @@ type OneToMany = (origin: Snap, others: readonly (Snap | null)[], maxMetres: num
 
 const AT_JUNCTION_METRES = 5;
 
+/** What a search reads of each exit, side by side. */
+function weighExits(graph: RoadGraph, backward: boolean) {
+  const { starts, junction: exitJunctions, edge } = exitsOf(graph, backward);
+  const [exitMetres, exitCosts] = [new Float32Array(edge.length), new Float32Array(edge.length)];
+  for (let exit = 0; exit < edge.length; exit++) {
+    exitMetres[exit] = graph.metres[edge[exit]!]!;
+    exitCosts[exit] = exitMetres[exit]! / graph.kmh[edge[exit]!]!;
+  }
+  return { starts, exitJunctions, exitMetres, exitCosts };
+}
+
 /**
  * Dijkstra's search, giving the metres of the quickest way from one point to each of many (NaN for none), or with
  * `backward` from each of them to it. Valhalla's own matrix takes seconds for a row that takes milliseconds here.
  */
 export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany {
-  const exits = exitsOf(graph, backward);
+  const { starts, exitJunctions, exitMetres, exitCosts } = weighExits(graph, backward);
   const [tails, heads] = backward ? [graph.to, graph.from] : [graph.from, graph.to];
-  const [exitMetres, exitCosts] = [new Float32Array(exits.edge.length), new Float32Array(exits.edge.length)];
-  exits.edge.forEach((edge, exit) => {
-    exitMetres[exit] = graph.metres[edge]!;
-    exitCosts[exit] = graph.metres[edge]! / graph.kmh[edge]!;
-  });
   const costs = new Float64Array(graph.junctionCount).fill(Infinity);
   // Only these are wiped after a search, which then costs no more on a state's map than on a city's.
   const reached = new Uint32Array(graph.junctionCount);
@@ -53,8 +59,8 @@ export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany 
       const junction = queue.pop()!;
       if (cost > costs[junction]! || metres[junction]! > maxMetres) continue;
       wanted.delete(junction);
-      for (let exit = exits.starts[junction]!; exit < exits.starts[junction + 1]!; exit++) {
-        reach(exits.junction[exit]!, cost + exitCosts[exit]!, metres[junction]! + exitMetres[exit]!);
+      for (let exit = starts[junction]!; exit < starts[junction + 1]!; exit++) {
+        reach(exitJunctions[exit]!, cost + exitCosts[exit]!, metres[junction]! + exitMetres[exit]!);
       }
     }
   }

@@ -1,7 +1,7 @@
-import { type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
+import { distanceKm, type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
 import { boxAround, lineAt, METRES_PER_DEGREE, type Position } from '../lines';
 import { SETTINGS } from './roadGraph';
-import { MAX_SNAP_METRES, openSheets, type Sheet } from './roadSheets';
+import { MAX_SNAP_METRES, type Sheet, type Sheets } from './roadSheets';
 
 const NEARBY_METRES = 100;
 /** A pin this near a road's middle line is on the road, or right under it. */
@@ -10,6 +10,10 @@ const CARRIAGEWAY_METRES = 12;
 const UNDER_FLYOVER_METRES = 30;
 /** How much further a street may be than a road that nobody can step onto. */
 const WALK_METRES = 150;
+/** A polyline's rounding moves a point less than this. */
+const ROUNDING_METRES = 2;
+/** Valhalla takes a point this near a junction to be at it. */
+const AT_JUNCTION_METRES = 5 + ROUNDING_METRES;
 
 interface Projection extends Point {
   /** How far along the line, from 0 to 1. */
@@ -19,8 +23,6 @@ interface Projection extends Point {
 
 export interface Snap extends Projection {
   edge: number;
-  /** Known to be neither on a bridge nor in a tunnel. */
-  isOnGround: boolean;
   /** The gap, plus the road's handicap. */
   remoteness: number;
 }
@@ -72,8 +74,7 @@ function snapWithin(
     const setting = sheet.setting?.[line];
     const remoteness = gapMetres + handicap(setting, gapMetres);
     if (gapMetres > metres || (best && size === bestSize && remoteness >= best.remoteness)) continue;
-    const isOnGround = setting === SETTINGS.ground || setting === SETTINGS.motorway;
-    best = { lat, lon, fraction, gapMetres, edge: sheet.edge?.[line] ?? line, isOnGround, remoteness };
+    best = { lat, lon, fraction, gapMetres, edge: sheet.edge?.[line] ?? line, remoteness };
     bestSize = size;
   }
   return best;
@@ -83,8 +84,7 @@ function snapWithin(
  * Finds the nearest place to stop on the largest road network in reach, which passes over a campus road that joins
  * nothing and a one-way street with no way out.
  */
-export function createSnapper(folder: string): (point: Point, minKmh?: number) => Snap | null {
-  const sheetOf = openSheets(folder);
+export function createSnapper(sheetOf: Sheets): (point: Point, minKmh?: number) => Snap | null {
   return (point, minKmh = 0) => {
     const sheet = sheetOf(point);
     if (!sheet) return null;
@@ -94,4 +94,21 @@ export function createSnapper(folder: string): (point: Point, minKmh?: number) =
       ? nearby
       : snapWithin(sheet, point, MAX_SNAP_METRES, 1, minKmh);
   };
+}
+
+/** Whether a point of a road is on the ground, and not at the mouth of a bridge or tunnel that it may need to enter. */
+export function isOffBridgesAndTunnels({ index, lines, setting }: Sheet, point: Point): boolean {
+  if (!setting) return false;
+  const near = index.search(...boxAround(point, AT_JUNCTION_METRES));
+  const isGround = (line: number) => setting[line] === SETTINGS.ground || setting[line] === SETTINGS.motorway;
+  function endsHere(line: number): boolean {
+    const shape = lineAt(lines, line);
+    return [shape[0]!, shape.at(-1)!].some(
+      ([lon, lat]) => 1000 * distanceKm(point, { lat, lon }) < AT_JUNCTION_METRES,
+    );
+  }
+  return (
+    near.some((line) => isGround(line) && project(point, lineAt(lines, line)).gapMetres < ROUNDING_METRES) &&
+    near.every((line) => isGround(line) || !endsHere(line))
+  );
 }

@@ -1,15 +1,15 @@
-import { distanceKm, type Point } from '@ambufleet/core/geo';
+import type { Point } from '@ambufleet/core/geo';
 import Flatbush from 'flatbush';
 import FlatQueue from 'flatqueue';
-import { boxAround, boxOf } from '../../lines';
+import { type Box, boxAround, boxOf } from '../../lines';
 import { exitsOf } from '../../routing/roadGraph';
 import { MAX_SNAP_METRES } from '../../routing/roadSheets';
 import { project } from '../../routing/snap';
 import { cutAtJunctions, type CutRoads, type RoadList } from '../junctions';
 import { ROAD_RANKS, type Survey } from './survey';
 
-/** The main roads this near a city's centre stand for the city. */
-const CENTRE_KM = 3;
+/** The main roads this near a town's centre stand for the town. */
+const CENTRE_METRES = 2000;
 /** A side street counts as this many times slower, for its turns and crossings, as the router also finds it. */
 const SIDE_STREET_DELAY = 1.5;
 /** Any two points of a cell this wide are within a stop's reach of each other. */
@@ -19,6 +19,15 @@ const [UNREACHED, ROOT] = [-1, -2];
 
 function cellOf({ lat, lon }: Point): number {
   return Math.floor(lat / CELL_DEGREES) * CELLS_ROUND_THE_WORLD + Math.floor(lon / CELL_DEGREES);
+}
+
+/** Returns a function that numbers the points which are about that near a box. */
+function createNearFinder(points: readonly Point[], metres: number): (box: Box) => number[] {
+  if (points.length === 0) return () => [];
+  const index = new Flatbush(points.length);
+  for (const point of points) index.add(...boxAround(point, metres));
+  index.finish();
+  return (box) => index.search(...box);
 }
 
 function listRoads({ nodes, roads }: Survey): RoadList {
@@ -68,15 +77,12 @@ function quickestWays(
 
 /** For each destination, the nearest of those roads in a stop's reach. */
 function nearestRoads(destinations: readonly Point[], roads: Uint32Array, list: RoadList): number[] {
-  if (destinations.length === 0) return [];
-  const index = new Flatbush(destinations.length);
-  for (const point of destinations) index.add(...boxAround(point, MAX_SNAP_METRES));
-  index.finish();
+  const findNear = createNearFinder(destinations, MAX_SNAP_METRES);
   const nearest = destinations.map(() => ({ road: -1, gapMetres: MAX_SNAP_METRES }));
   for (const road of roads) {
     const line = [...list.nodesOf(road)].map(list.positionOf);
     const [west, south, east, north] = boxOf(line);
-    for (const found of index.search(west, south, east, north)) {
+    for (const found of findNear([west, south, east, north])) {
       const nearer = boxAround(destinations[found]!, nearest[found]!.gapMetres);
       if (nearer[0] > east || nearer[1] > north || nearer[2] < west || nearer[3] < south) continue;
       const { gapMetres } = project(destinations[found]!, line);
@@ -88,8 +94,8 @@ function nearestRoads(destinations: readonly Point[], roads: Uint32Array, list: 
 
 /**
  * Through roads alone would strand a village on a lane, and break where one crosses a bazaar as a residential
- * street. So this also keeps the quickest way, from the cities and back, to each through road, to each destination,
- * and to within a stop's reach of every street.
+ * street. So this also keeps the quickest ways to each through road, to each destination, and to within a stop's
+ * reach of every street: from the cities served, from the nearest town, and back to both.
  */
 export function linkRoads(survey: Survey): void {
   const { nodes, roads, kept, detail } = survey;
@@ -108,13 +114,15 @@ export function linkRoads(survey: Survey): void {
 
   const all = firstJunction.map((_, road) => road);
   const mainRoads = [...all.filter((road) => roads.rank.at(road) === ROAD_RANKS.main)];
-  const isCentral = (road: number) =>
-    detail.cities.some((city) => distanceKm(city, nodes.pointOf(list.nodesOf(road)[0]!)) < CENTRE_KM);
-  // Where no road leads from a city, as on an island, any main road will do.
-  const roots = [mainRoads.filter(isCentral), ...mainRoads.map((road) => [road])].map((group) =>
-    group.map((road) => firstJunction[road]!),
-  );
-  const trees = [false, true].map((backward) => quickestWays(edges, edgeCosts, roots, backward));
+  const trees = [detail.cities, survey.towns].flatMap((centres) => {
+    const findNear = createNearFinder(centres, CENTRE_METRES);
+    const isCentral = (road: number) => findNear(boxOf([list.positionOf(list.nodesOf(road)[0]!)])).length > 0;
+    // Where no road leads from a centre, as on an island, any main road will do.
+    const roots = [mainRoads.filter(isCentral), ...mainRoads.map((road) => [road])].map((group) =>
+      group.map((road) => firstJunction[road]!),
+    );
+    return [false, true].map((backward) => quickestWays(edges, edgeCosts, roots, backward));
+  });
   const reachable = all.filter((road) => trees.every((tree) => tree[firstJunction[road]!] !== UNREACHED));
 
   const servedCells = new Set<number>();

@@ -37,6 +37,7 @@ function isLandscape(tags: Tags): boolean {
 export class Survey {
   readonly nodes = new NodeStore();
   readonly destinations: Point[] = [];
+  readonly towns: NamedFeature[] = [];
   /** Ids. The nodes of kept ways are not listed. */
   readonly kept = { node: new Set<number>(), way: new Set<number>(), relation: new Set<number>() };
   /** One entry a road, but for `nodes`: road `r` has those from `ends[r - 1]` up to `ends[r]`. */
@@ -48,7 +49,6 @@ export class Survey {
     ends: new Column(Uint32Array),
     nodes: new Column(Uint32Array),
   };
-  private readonly towns: NamedFeature[] = [];
   private readonly namedNodeIds = new Column(Float64Array);
   private readonly nearWays = new Set<number>();
   private settled?: { cities: MapCity[]; isNear: Uint8Array };
