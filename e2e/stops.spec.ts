@@ -66,6 +66,11 @@ test('doubtful places are asked about, and the words, the road and the spot are 
   await operator.drive(booking, crew, 'dispatched');
   await operator.visit(crew, [at('q')], { speedKmh: 0 });
   await crew.driver.api(tripsApi.verifyCode, { params: { id }, body: { code } });
+  const phone = await open(crew.driver, '', { viewport: PHONE });
+  await press(phone, 'Continue trip');
+  await expect(shown(phone, 'Go via Uttarpur')).toBeVisible();
+  await expect(shown(phone, /^The pin is approximate/)).toBeVisible();
+
   await page.goto('bookings/new');
   await placeBox(page, 'Phone').fill('9811100022');
   await page.getByRole('option', { name: /Name unknown/ }).click();
