@@ -23,7 +23,7 @@ async function choosePlace(desk: Page, label: string, name: string) {
 
 /** A patient on the way from `p` to `d`, and a saved place at `s`. */
 async function startTrip() {
-  const operator = await createTrackedOperator(world());
+  const operator = await createTrackedOperator(world(), 'Nagpur');
   const crew = await operator.addCrew();
   const saved = { name: 'Shalby', area: 'South Road', ...at('s') };
   await operator.dispatcher.api(savedPlacesApi.create, { body: saved });

@@ -4,7 +4,7 @@ import { fixedPricesApi } from '@ambufleet/core/api/fixedPrices';
 import { organisationApi } from '@ambufleet/core/api/organisation';
 import { rateCardsApi } from '@ambufleet/core/api/rateCards';
 import { createOperator } from '../backend/src/testing/operator';
-import { chooseStops, savedBooking } from './harness/bookingForm';
+import { choosePlace, placeBox, savedBooking } from './harness/bookingForm';
 import { actOnBooking, expectAccessible, fill, press, saveDialog, shown } from './harness/steps';
 import { expect, PHONE, test, useWorld } from './harness/test';
 
@@ -42,6 +42,7 @@ test('an admin sets a named card, an extra and a fixed price', async ({ open }) 
       .first()
       .click();
   }
+  await press(page, 'Yes, use it');
   await saveDialog(page, 'Save', { Price: '18,000' });
   await expect(shown(page, 'Jaipur ↔ Delhi')).toBeVisible();
   await expect(shown(page, 'Night 20% from 22:00 to 06:00')).toBeVisible();
@@ -66,7 +67,10 @@ test('with no map, the desk goes from a range to a fixed price to an agreed fare
 
   const page = await open(dispatcher, 'bookings/new', { viewport: PHONE });
   const fare = page.getByRole('region', { name: 'Fare' });
-  await chooseStops(page, [JAIPUR, DELHI]);
+  await choosePlace(page, 'Pickup', JAIPUR);
+  await placeBox(page, 'Drop').fill(DELHI);
+  await placeBox(page, 'Drop').press('Enter');
+  await press(page, 'Yes, use it');
   await expect(fare).toContainText(/Not a quote: about ₹[\d,]+–₹[\d,]+/);
   await press(page, /^Price: /);
   await page.getByRole('radio', { name: 'Outstation' }).click();
