@@ -60,10 +60,11 @@ const sendNearest = (more = {}, options = {}) =>
     ...options,
   });
 
+/** South of the pickup, so that no river lies between. */
 async function crewAt(km: number, type = 'BLS', carries = []) {
   const crew = await op.addCrew(type);
   await op.admin.api(vehiclesApi.update, { params: crew.vehicle, body: { carries } });
-  await op.send(op.fixOf(crew, northOf(at('p'), km * 1000)));
+  await op.send(op.fixOf(crew, northOf(at('p'), -km * 1000)));
   return crew;
 }
 
@@ -210,7 +211,7 @@ describe('sending the nearest', () => {
     expect(await whoGoes({ needs: ['ventilator'] })).toBe(advanced.vehicle.id);
     expect(await whoGoes({ needs: ['ventilator'], upgrade: false })).toBe(basic.vehicle.id);
     world.clock.advance(4 * MINUTE);
-    await op.send(op.fixOf(basic, northOf(at('p'), 7000)));
+    await op.send(op.fixOf(basic, northOf(at('p'), -7000)));
     expect(await whoGoes({})).toBe(advanced.vehicle.id);
   });
 

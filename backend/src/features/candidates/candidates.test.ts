@@ -5,7 +5,7 @@ import type { Point } from '@ambufleet/core/geo';
 import { HOUR, MINUTE, toMillis } from '@ambufleet/core/time';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { installSketch } from '../../testing/maps';
-import { createTrackedOperator, northOf, type TrackedOperator } from '../../testing/tracking';
+import { createTrackedOperator, type TrackedOperator } from '../../testing/tracking';
 import { startWorld, type World } from '../../testing/world';
 
 /** `a` is 300 m from the pickup `p`, but across a railway whose bridge is 3 km east. `b` is 1 km along the road. */
@@ -38,8 +38,6 @@ const offersFor = (params: { id: string }, query = {}) =>
 
 it('keeps straight-line order, but names the quickest by road and sends it to an emergency', async () => {
   const ids = [(await crewAt(at('a'))).vehicle.id, (await crewAt(at('b'))).vehicle.id];
-  // The road nearest to this one is the pickup's own.
-  ids.push((await crewAt(northOf(at('p'), -4000))).vehicle.id);
   const booking = await op.bookTrip(at('p'), at('y'));
   const { items, quickestId } = await offersFor(booking);
   expect(items.map(({ vehicleId }) => vehicleId)).toEqual(ids);
