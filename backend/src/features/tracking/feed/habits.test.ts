@@ -241,6 +241,18 @@ describe('the approach', () => {
     expect(decodePolyline(strayed.detourPolyline)[0].lon).toBeCloseTo(at('g').lon, 4);
   });
 
+  it.each([
+    [100, 2],
+    [1500, 1],
+  ])('stays beside the new one only if the tracker wakes nearby (%i m)', async (metres, lines) => {
+    await op.visit(crew, [at('s')], PARKED);
+    await pass(HOUR);
+    const params = await startTrip('dispatched');
+    await op.visit(crew, [northOf(at('s'), metres)], DRIVING);
+    await world.runJobs();
+    expect((await op.dispatcher.api(fleetApi.track, { params })).otherPolylines).toHaveLength(lines);
+  });
+
   it('is drawn again when the tracker wakes far from the phone that stood in for it', async () => {
     await op.visit(crew, [at('s')], PARKED);
     world.clock.advance(HOUR);

@@ -98,7 +98,7 @@ export interface Memory {
   /** The AC source that last gave a value. */
   acSeenIn?: AcSource;
   /** `doubted` while the assignment's approach starts from a fix too old to trust. */
-  approach?: { assignmentId: string; doubted?: true };
+  approach?: { assignmentId: string; doubted?: { start: Point | null } };
   fence?: FenceMemory;
   phone?: PhoneMemory;
   /** The marker is the phone's, and `trackerAt` the time of the tracker's last fix. */

@@ -1,7 +1,9 @@
 import { STALE_AFTER } from '@ambufleet/core/api/fleet';
+import { distanceKm } from '@ambufleet/core/geo';
 import { MINUTE } from '@ambufleet/core/time';
 import type { Fix } from '../fix';
 import type { Draft, EditedVehicle } from '../fleet/draft';
+import { WAKES_WITHIN_KM } from './parked';
 import { measureApart, MOVING_KMH } from './source';
 
 /** A moving vehicle is soon on another road than its last fix. */
@@ -16,7 +18,10 @@ export function doubtApproach({ unit: { trip }, tracker }: EditedVehicle): void 
   const holdsFor = (marker?.speedKmh ?? 0) >= MOVING_KMH ? MOVING_FIX_HOLDS : STALE_AFTER;
   // With no marker, the tracker that gave it has been replaced.
   if (!marker || trip.startedAt - marker.at > holdsFor)
-    memory.approach = { assignmentId: trip.assignmentId, doubted: true };
+    memory.approach = {
+      assignmentId: trip.assignmentId,
+      doubted: { start: marker && { lat: marker.lat, lon: marker.lon } },
+    };
 }
 
 /** Draws a doubted approach again, from the first fix since the dispatch. False while that is still to come. */
@@ -28,8 +33,11 @@ export function settleApproach(
   if (!unit.trip || !memory.approach?.doubted) return true;
   const { assignmentId, startedAt } = unit.trip;
   if (fix.at < startedAt && startedAt <= draft.now) return false;
+  const { start } = memory.approach.doubted;
+  // One that had only slept may already be following the first road.
+  const replaces = !start || distanceKm(start, fix) > WAKES_WITHIN_KM;
   memory.approach = { assignmentId };
-  draft.redraws.set(unit.vehicle.id, { assignmentId, from: fix, replaces: true });
+  draft.redraws.set(unit.vehicle.id, { assignmentId, from: fix, replaces });
   return true;
 }
 

@@ -8,7 +8,7 @@ import { MOVING_KMH } from './source';
 /** A standing tracker's fixes wander this far. */
 const SAME_PLACE_KM = 0.15;
 /** A tracker that the engine wakes may be this far down the road before it finds the sky. */
-const WAKES_WITHIN_KM = 0.5;
+export const WAKES_WITHIN_KM = 0.5;
 /** One silence may be a fault. This many, each ended where it began, are a habit. */
 const NAPS_OF_A_SLEEPER = 2;
 /** A sleeper is missed once it has been silent for this many times its longest nap, or a day. */
