@@ -77,7 +77,11 @@ test('a boarded spot is offered to those who may see its booking, until that is 
   expect(await spots(operator.dispatcher, '9800000002')).toEqual([]);
 
   await post(crew.driver, 'transition', { to: 'dropped' });
-  await post(crew.driver, 'payments', { method: 'cash', amount: booking.fareQuoted });
+  await crew.driver.send('POST', '/payments', {
+    bookingId: booking.id,
+    method: 'cash',
+    amount: booking.fareQuoted,
+  });
   await operator.admin.send('POST', '/privacy/patient-requests', { bookingIds: [booking.id] });
   expect(await spots(operator.dispatcher)).toEqual([]);
 });
