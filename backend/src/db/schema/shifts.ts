@@ -1,4 +1,4 @@
-import { boolean, index, jsonb, pgTable } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../columns';
 import { owningOrganisation } from './organisations';
 import { userReference } from './users';
@@ -19,6 +19,8 @@ export const shifts = pgTable(
     switchedAt: jsonb().$type<number[]>().notNull().default([]),
     /** Its driver is switched off, or no longer a driver. Others may then have the vehicle for these hours. */
     suspended: boolean().notNull().default(false),
+    /** Shared by the shifts that one pattern made, so that the rest of them can change together. */
+    patternId: uuid(),
   },
   (table) => [
     index('shifts_by_end').on(table.orgId, table.end),

@@ -1,0 +1,1 @@
+ALTER TABLE "shifts" ADD COLUMN "pattern_id" uuid;
