@@ -1,15 +1,18 @@
+import type { Answer } from '@ambufleet/core/api/endpoint';
+import type { shiftsApi } from '@ambufleet/core/api/shifts';
 import { DAY, toIso, toMillis } from '@ambufleet/core/time';
 import { sql } from 'drizzle-orm';
 import { queryRows, type Db } from '../../db/types';
 import { found } from '../../http/refusals';
+import { lockOrganisation } from '../organisation/organisation';
+
+type Copying = Answer<typeof shiftsApi.copyWeek>;
 
 /** Copies the shifts that began in the seven days before `weekStart`, except those that would overlap. */
-export async function copyLastWeek(
-  tx: Db,
-  orgId: string,
-  weekStart: string,
-): Promise<{ copied: number; skipped: number }> {
-  const rows = await queryRows<{ copied: number; skipped: number }>(
+export async function copyLastWeek(tx: Db, orgId: string, weekStart: string): Promise<Copying> {
+  // The second of two clicks must see the first's copies.
+  await lockOrganisation(tx, orgId);
+  const rows = await queryRows<Copying>(
     tx,
     sql`with last_week as (
       select shifts.* from shifts
@@ -21,7 +24,11 @@ export async function copyLastWeek(
       select org_id, driver_id, vehicle_id, starts_at + interval '168 hours', ends_at + interval '168 hours' from last_week
       on conflict do nothing returning id
     )
-    select count(*)::int as copied, ((select count(*) from last_week) - count(*))::int as skipped from copies`,
+    select count(*)::int as copied, ((select count(*) from last_week) - count(*))::int as skipped,
+      (select count(*) from last_week join shifts as twin using (driver_id, vehicle_id)
+       where twin.starts_at = last_week.starts_at + interval '168 hours'
+         and twin.ends_at = last_week.ends_at + interval '168 hours')::int as already
+    from copies`,
   );
   return found(rows, 'week');
 }

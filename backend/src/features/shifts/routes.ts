@@ -12,8 +12,9 @@ import { audited, onlyId } from '../audit/auditedWrite';
 import { recordAudit } from '../audit/record';
 import { copyLastWeek } from './copyWeek';
 import { attachDuty } from './duty';
-import { deleteHours, following, hoursAlreadyWorked, touches } from './rosterHours';
-import { checkShift, lockShift, selectShifts } from './shifts';
+import { addPattern, changeWithFollowing, deleteFollowing } from './patterns';
+import { deleteHours, touches } from './rosterHours';
+import { changeShift, checkShift, lockShift, selectShifts } from './shifts';
 
 export const shiftsRoutes: Feature = (host) => {
   const { db } = host.context;
@@ -54,22 +55,20 @@ export const shiftsRoutes: Feature = (host) => {
   );
 
   host.write(
+    shiftsApi.addPattern,
+    (call, commit) => commit((tx) => addPattern(tx, call, call.body)),
+    async ({ actor }, id) => ({
+      id,
+      shifts: await db.$count(shifts, and(visibleTo(actor, shifts), eq(shifts.patternId, id))),
+    }),
+  );
+
+  host.write(
     shiftsApi.update,
     edited('shift_changed', {
       lock: ({ actor, params }, tx) => lockShift(tx, actor, params.id),
-      async save({ actor, body, now }, tx, before) {
-        const wanted = { ...before, ...body };
-        const sameDriver = wanted.driverId === before.driverId;
-        const handedOver = !sameDriver || wanted.vehicleId !== before.vehicleId;
-        const worked = hoursAlreadyWorked(before, wanted, handedOver, now);
-        const after = following(wanted, worked);
-        await checkShift(tx, actor, after);
-        await tx
-          .update(shifts)
-          .set({ ...after, switchedOff: before.switchedOff && sameDriver, suspended: false })
-          .where(eq(shifts.id, before.id));
-        if (worked) await tx.insert(shifts).values({ ...before, ...worked, id: randomUUID() });
-      },
+      save: (call, tx, before) =>
+        (call.query.following ? changeWithFollowing : changeShift)(tx, call, before, call.body),
     }),
     render,
   );
@@ -79,6 +78,7 @@ export const shiftsRoutes: Feature = (host) => {
     audited('shift_deleted', async ({ actor, params: { id }, query, now }, tx) => {
       const shift = await lockShift(tx, actor, id);
       const hours = await deleteHours(tx, shifts, shift, query, now);
+      if (query.following) await deleteFollowing(tx, { actor, now }, shift);
       return {
         subjectId: shift.vehicleId,
         from: describeInterval(hours),

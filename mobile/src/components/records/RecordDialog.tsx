@@ -28,6 +28,8 @@ interface RecordDialogProps<Values extends FieldValues, Output> {
   ifDeleted: string | Deletion[];
   /** Asks before an edit that reaches other records. False goes back to the form. */
   agreeTo?: (values: Output) => Promise<boolean>;
+  /** Sent with an edit. */
+  query?: object;
   onClose: () => void;
   children: ReactNode;
 }
@@ -41,6 +43,7 @@ export function RecordDialog<Values extends FieldValues, Output extends FieldVal
   verb,
   ifDeleted,
   agreeTo,
+  query,
   onClose,
   ...rest
 }: RecordDialogProps<Values, Output>) {
@@ -57,7 +60,8 @@ export function RecordDialog<Values extends FieldValues, Output extends FieldVal
   async function save(values: Output) {
     if (!record) return create.mutateAsync({ body: values });
     if (agreeTo && !(await agreeTo(values))) return false;
-    return edit.save(values, (body) => update.mutateAsync({ params: { id: record.id }, body }));
+    const target = { params: { id: record.id }, query };
+    return edit.save(values, (body) => update.mutateAsync({ ...target, body }));
   }
 
   return (

@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import type { Week } from './useWeek';
-import { hoursOn, entriesOn, type RosterEntry } from './week';
+import { endsOn, hoursOn, entriesOn, type RosterEntry } from './week';
 
 const ROWS_AT_A_TIME = 30;
 
@@ -71,7 +71,7 @@ function DayCell<S extends RosterEntry>({
           )}
         </Touchable>
       ))}
-      {entries.length === 0 && !row.former && (
+      {entries.every((entry) => endsOn(entry, day)) && !row.former && (
         <Touchable
           aria-label={`Add a ${noun} for ${where}`}
           onPress={() => onAdd(row.id, day)}

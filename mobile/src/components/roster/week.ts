@@ -44,8 +44,13 @@ export function entriesOn<S extends RosterEntry>(
 ): S[] {
   const touching = entries.filter((entry) => within(entry, hoursOf(day)));
   const starts = ({ start }: RosterEntry) => toMillis(start) >= day;
-  if (isFirstShown && !touching.some(starts)) return touching;
+  if (isFirstShown) return touching;
   return touching.filter((entry) => starts(entry) || isLong(entry));
+}
+
+/** It began on an earlier day, and leaves the rest of this one free. */
+export function endsOn({ start, end }: Interval, day: number): boolean {
+  return toMillis(start) < day && toMillis(end) < day + DAY;
 }
 
 /** `19:00–07:00 +1` ends on the next day. */

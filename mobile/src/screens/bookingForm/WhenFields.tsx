@@ -1,16 +1,15 @@
 import { MAX_REPEATS } from '@ambufleet/core/api/bookings';
 import { hasPassed } from '@ambufleet/core/repeats';
 import { formatIst, HOUR, MINUTE } from '@ambufleet/core/time';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useNow } from '../../platform/clock';
 import { countOf, formatDate, formatWhen } from '../../text/format';
-import { Chip } from '../../ui/Chip';
 import { DateTimeField } from '../../ui/DateTimeField';
 import { Field } from '../../ui/Field';
 import { WALL_FORMATS } from '../../ui/inputProps';
 import { Notice } from '../../ui/Notice';
 import { Segments } from '../../ui/Segments';
-import { Row } from '../../ui/Stack';
+import { WeekdaysField } from '../../ui/WeekdaysField';
 import { plannedTrips, scheduledTime, type BookingFormState } from './formSchema';
 import { ReturnFields } from './ReturnFields';
 import type { FormValues } from './values';
@@ -20,33 +19,7 @@ const TIMINGS = [
   { value: 'later', label: 'Later' },
   { value: 'repeat', label: 'Repeat' },
 ] as const;
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 const HALF_HOUR = 30 * MINUTE;
-
-function Weekdays({ form: { control } }: { form: BookingFormState }) {
-  const {
-    field: { value: chosen, onChange },
-    fieldState,
-  } = useController({ control, name: 'weekdays' });
-  return (
-    <Field label="Days" error={fieldState.error?.message}>
-      <Row wrap gap="xs">
-        {MONDAY_FIRST.map((day) => (
-          <Chip
-            key={day}
-            label={WEEKDAYS[day]!}
-            selected={chosen.includes(day)}
-            style={{ flexGrow: 1, paddingHorizontal: 0 }}
-            onPress={() =>
-              onChange(chosen.includes(day) ? chosen.filter((other) => other !== day) : [...chosen, day])
-            }
-          />
-        ))}
-      </Row>
-    </Field>
-  );
-}
 
 function describeTrips(trips: string[] | null, now: number): string {
   const [first, last] = [trips?.[0], trips?.at(-1)];
@@ -91,7 +64,7 @@ export function WhenFields({ form, mayRepeat }: { form: BookingFormState; mayRep
       {time && hasPassed(time, now) && <Notice tone="amber" message="That time has passed." />}
       {when === 'repeat' && (
         <>
-          <Weekdays form={form} />
+          <WeekdaysField control={control} name="weekdays" label="Days" />
           <DateTimeField
             control={control}
             name="until"

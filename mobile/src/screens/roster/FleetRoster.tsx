@@ -1,3 +1,4 @@
+import type { Answer } from '@ambufleet/core/api/endpoint';
 import { shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
 import { within } from '@ambufleet/core/intervals';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -32,9 +33,10 @@ const VIEWS = {
   vehicle: { heading: 'Vehicle', key: 'vehicleId', name: 'regNumber', detail: 'driverName' },
 } as const;
 
-function announceCopy({ copied, skipped }: { copied: number; skipped: number }): void {
+function announceCopy({ copied, skipped, already }: Answer<typeof shiftsApi.copyWeek>): void {
   if (copied + skipped === 0) return toast('Last week has no shifts to copy');
-  toast(`Copied ${countOf(copied, 'shift')}${skipped > 0 ? `; ${skipped} would overlap` : ''}`);
+  const overlaps = skipped > already ? `; ${skipped - already} would overlap` : '';
+  toast(`This week has ${countOf(copied + already, 'shift')} from last week${overlaps}`);
 }
 
 function asOptions(rows: readonly GridRow[] = []) {

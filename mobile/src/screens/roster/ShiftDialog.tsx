@@ -1,13 +1,18 @@
 import { shiftInput, shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
 import { within } from '@ambufleet/core/intervals';
 import { toIso } from '@ambufleet/core/time';
+import { useState } from 'react';
+import type { Deletion } from '../../components/records/DeleteButton';
 import { RecordDialog } from '../../components/records/RecordDialog';
 import { deletionsOf, reachOfEdit, type ChosenCell } from '../../components/roster/entryEditing';
-import { hoursOf, isLong } from '../../components/roster/week';
+import { hoursOf, isLong, suggestedTimes } from '../../components/roster/week';
 import { DateTimeField } from '../../ui/DateTimeField';
-import type { Option } from '../../ui/option';
+import { optionsOf, type Option } from '../../ui/option';
+import { Segments } from '../../ui/Segments';
 import { SelectField } from '../../ui/SelectField';
+import { Toggle } from '../../ui/Toggle';
 import { useZodForm } from '../../ui/useZodForm';
+import { PatternDialog } from './PatternDialog';
 
 interface ShiftDialogProps extends ChosenCell<Shift> {
   drivers: Option[];
@@ -22,10 +27,32 @@ function reliefFor(gap: Shift, day: number, now: number): Partial<Shift> {
   return { vehicleId: gap.vehicleId, start, end };
 }
 
+function withFollowing(deletion: Deletion): Deletion {
+  return {
+    ...deletion,
+    query: { ...deletion.query, following: true },
+    label: 'Delete',
+    title: 'Delete this shift and the rest?',
+    message: `${deletion.message} So does every later shift of its pattern.`,
+    action: 'Delete shifts',
+  };
+}
+
 export function ShiftDialog({ record, values, day, now, drivers, vehicles, onClose }: ShiftDialogProps) {
   const gap = record?.suspended ? record : undefined;
   const form = useZodForm(shiftInput, gap ? reliefFor(gap, day, now) : values);
   const { control } = form;
+  const [repeats, setRepeats] = useState(false);
+  const [following, setFollowing] = useState(false);
+  if (repeats) {
+    const typed = form.getValues();
+    const hours = shiftInput.pick({ start: true, end: true }).safeParse(typed).data;
+    const first = { ...typed, ...(hours ?? suggestedTimes(day, now)) };
+    return <PatternDialog {...{ first, drivers, vehicles, onClose }} onSingle={() => setRepeats(false)} />;
+  }
+
+  const hasFollowing = !!record?.patternId && !gap && record.end > toIso(now);
+  const deletions = record ? deletionsOf('shift', record, day, now) : [];
   return (
     <RecordDialog
       noun="shift"
@@ -38,12 +65,22 @@ export function ShiftDialog({ record, values, day, now, drivers, vehicles, onClo
       record={gap ? undefined : record}
       form={form}
       onClose={onClose}
-      ifDeleted={record ? deletionsOf('shift', record, day, now) : []}
+      query={{ following }}
+      ifDeleted={following ? deletions.slice(-1).map(withFollowing) : deletions}
     >
+      {hasFollowing && (
+        <Segments
+          label="Change"
+          options={optionsOf({ one: 'Only this day', rest: 'This day and the rest' })}
+          value={following ? 'rest' : 'one'}
+          onChange={(reach) => setFollowing(reach === 'rest')}
+        />
+      )}
       <SelectField control={control} name="driverId" label="Driver" options={drivers} />
       <SelectField control={control} name="vehicleId" label="Vehicle" options={vehicles} />
       <DateTimeField control={control} name="start" label="Start" />
       <DateTimeField control={control} name="end" label="End" hint="A night shift ends on the next day." />
+      {!record && <Toggle label="Repeat on other days" value={false} onChange={setRepeats} />}
     </RecordDialog>
   );
 }

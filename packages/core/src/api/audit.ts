@@ -11,6 +11,7 @@ const AUDITED_RECORDS = [
   'extra',
   'fixed_price',
   'shift',
+  'shift_pattern',
   'staff',
   'staff_duty',
 ] as const;

@@ -17,6 +17,7 @@ import {
   requiredText,
   text,
   timestamp,
+  weekdays,
 } from './fields';
 
 export const MAX_REPEATS = 60;
@@ -74,7 +75,7 @@ export const bookingsApi = {
     status: 201,
     body: newBooking.extend({
       /** 0 is Sunday. */
-      weekdays: z.array(z.int().min(0).max(6)).min(1, 'needs at least one day').max(7),
+      weekdays,
       until: rangeEnd,
       /** Books a return for each trip, at the next such Indian time. */
       returnAt: optional(returnAt),

@@ -109,6 +109,12 @@ export const rangeStart = moment(0);
 /** An exclusive time, or a date meaning all of that Indian day. */
 export const rangeEnd = moment(DAY);
 
+const CLOCK_MESSAGE = 'must be a time such as 22:00';
+export const timeOfDay = z.string(CLOCK_MESSAGE).regex(/^([01]\d|2[0-3]):[0-5]\d$/, CLOCK_MESSAGE);
+
+/** 0 is Sunday. */
+export const weekdays = z.array(z.int().min(0).max(6)).min(1, 'needs at least one day').max(7);
+
 export const paging = {
   limit: z.coerce
     .number<number>('must be a number')

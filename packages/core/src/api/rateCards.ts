@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DESK, endpoint } from './endpoint';
-import { choice, id, optional, pageOf, paging, paise, text } from './fields';
+import { choice, id, optional, pageOf, paging, paise, text, timeOfDay } from './fields';
 import { recordEndpoints } from './records';
 import { VEHICLE_TYPES } from './vehicles';
 
@@ -18,9 +18,6 @@ function percentUpTo(most: number): z.ZodInt {
   const message = `must be a whole number from 0 to ${most}`;
   return z.int(message).min(0, message).max(most, message);
 }
-
-const TIME_MESSAGE = 'must be a time such as 22:00';
-const timeOfDay = z.string(TIME_MESSAGE).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
 
 /** Added to the base fare and distance of a trip that is booked for these hours, in Indian time. */
 export const nightCharge = z

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { CREW, DESK, endpoint } from './endpoint';
-import { flag, id, instant, pageOf, paging, rangeEnd, rangeStart, timestamp } from './fields';
+import {
+  flag,
+  id,
+  instant,
+  pageOf,
+  paging,
+  rangeEnd,
+  rangeStart,
+  timeOfDay,
+  timestamp,
+  weekdays,
+} from './fields';
 import { recordEndpoints } from './records';
 
 export const shift = z.object({
@@ -15,10 +26,28 @@ export const shift = z.object({
   switchedOff: z.boolean(),
   /** Kept for a driver whom an admin has switched off. It crews nothing and counts in no report. */
   suspended: z.boolean(),
+  patternId: id.nullable(),
 });
 export type Shift = z.output<typeof shift>;
 
 export const shiftInput = z.object({ driverId: id, vehicleId: id, start: instant, end: instant });
+
+const day = z.iso.date('must be a date such as 2027-01-31');
+
+/** A shift whose end is not after its start ends on the next day. */
+export const shiftPattern = z.object({
+  driverId: id,
+  vehicleId: id,
+  startTime: timeOfDay,
+  endTime: timeOfDay,
+  weekdays,
+  firstDay: day,
+  lastDay: day,
+});
+export type ShiftPattern = z.output<typeof shiftPattern>;
+
+/** Reaches the later shifts of the same pattern too, except those that are over. */
+const andFollowing = { following: flag.optional() };
 
 const duty = z.object({ onDuty: z.boolean(), current: shift.nullable(), next: shift.nullable() });
 export type Duty = z.output<typeof duty>;
@@ -41,7 +70,17 @@ const oneShift = recordEndpoints({
 
 export const shiftsApi = {
   ...oneShift,
-  remove: endpoint({ ...oneShift.remove, query: hoursToDelete }),
+  update: endpoint({ ...oneShift.update, query: z.object(andFollowing) }),
+  remove: endpoint({ ...oneShift.remove, query: hoursToDelete.extend(andFollowing) }),
+  addPattern: endpoint({
+    method: 'POST',
+    path: '/shifts/patterns',
+    summary: 'Add the same shift on chosen weekdays until a date, passing over days that have it already',
+    access: DESK,
+    status: 201,
+    body: shiftPattern,
+    response: z.object({ id, shifts: z.number() }),
+  }),
   list: endpoint({
     method: 'GET',
     path: '/shifts',
@@ -62,7 +101,12 @@ export const shiftsApi = {
     summary: 'Copy the week before `weekStart` onto it, passing over shifts that would overlap',
     access: DESK,
     body: z.object({ weekStart: rangeStart }),
-    response: z.object({ copied: z.number(), skipped: z.number() }),
+    response: z.object({
+      copied: z.number(),
+      skipped: z.number(),
+      /** How many of the skipped are on the week already. */
+      already: z.number(),
+    }),
   }),
   readDuty: endpoint({
     method: 'GET',
