@@ -6,7 +6,7 @@ import type { ImportedMap } from '@ambufleet/core/api/maps';
 import { DAY } from '@ambufleet/core/time';
 import { syncPath, syncTree } from '../durable';
 
-/** A finished import. Its folder never changes; only `current.json`, which names the one in use, does. */
+/** A finished import. Its roads and places never change; `current.json` names the one in use. */
 export interface StoredMap {
   folder: string;
   map: ImportedMap;

@@ -72,7 +72,9 @@ async function build(folder: string, fileBytes: number, options: ImportOptions):
 
   const source = await inProcess((rpc) => rpc.prepare(trim ? cities : null));
   checkFit((await stat(files.extract)).size);
-  const contents = await inProcess((rpc) => rpc.build());
+  const contents = await inProcess((rpc) => rpc.build(source.detailedCities));
+  report('drawing', 3 / 4);
+  await inProcess((rpc) => rpc.indexPlaces());
   if (!routingProblem) await inProcess((rpc) => rpc.buildRouting());
   await rm(files.extract);
   report('finishing', 0);

@@ -8,12 +8,13 @@ import { OperatorError } from '../../operatorError';
 import { serve } from '../../workers/serve';
 import { extentOf } from '../lines';
 import { filesOf } from '../mapFolder';
+import { indexMap } from '../places/placeIndex';
 import { writeSheets } from '../routing/roadSheets';
 import { buildBaseMap } from './buildBaseMap';
 import { buildRoadGraph } from './buildRoadGraph';
 import { buildRoutingTiles } from './buildRoutingTiles';
 import { copyExtract } from './copyExtract';
-import { localitiesOf, namedFeaturesOf } from './namedFeatures';
+import { localitiesOf, namedFeaturesOf, withFewFarStretches } from './namedFeatures';
 import type { Report } from './progress';
 import { readExtract } from './readExtract';
 import { isHospital } from './tags';
@@ -30,7 +31,8 @@ const TOWNS_NAMED = 5;
 const methods = {
   /** Null keeps the whole file. */
   prepare: (cities: readonly MapCity[] | null) => outcomeOf(prepare(cities)),
-  build: () => outcomeOf(buildOwnFiles()),
+  build: (detailedCities?: MapCity[]) => outcomeOf(buildOwnFiles(detailedCities)),
+  indexPlaces: () => outcomeOf(indexMap({ namedFeaturesFile: files.namedFeatures }).then(() => {})),
   buildRouting: () =>
     outcomeOf(buildRoutingTiles(files.extract, files.valhalla, (fraction) => report('routing', fraction))),
 };
@@ -55,7 +57,7 @@ async function prepare(served: readonly MapCity[] | null): Promise<Source> {
   return { id: await idOf(choice?.cities), detailedCities: choice?.cities };
 }
 
-async function buildOwnFiles(): Promise<Omit<MapContents, keyof Source>> {
+async function buildOwnFiles(detailedCities?: MapCity[]): Promise<Omit<MapContents, keyof Source>> {
   const extract = await readExtract(files.extract, (fraction) => report('collecting', fraction));
   const { lines, networkSize, setting, ...graph } = buildRoadGraph(extract);
   if (graph.metres.length === 0) {
@@ -67,7 +69,8 @@ async function buildOwnFiles(): Promise<Omit<MapContents, keyof Source>> {
   await writeSheets(folder, { lines, networkSize, setting, kmh: graph.kmh });
   report('drawing', 1 / 2);
   const [west, south, east, north] = extentOf(lines);
-  const features = namedFeaturesOf(extract);
+  const named = namedFeaturesOf(extract);
+  const features = detailedCities ? withFewFarStretches(named, detailedCities) : named;
   const localities = localitiesOf(features);
   await writeFile(files.namedFeatures, JSON.stringify(features));
   await writeFile(files.baseMap, serialize(buildBaseMap(extract, features, [west, south, east, north])));

@@ -1,9 +1,10 @@
+import { DETAIL_RADIUS_KM } from '@ambufleet/core/api/maps';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { boxOf, type Position } from '../lines';
 import type { NamedFeature } from '../types';
 import type { Tags } from './pbfBlocks';
 import type { Extract } from './readExtract';
-import { isNamedPlace, isSearchTag, labelOf, pickTags } from './tags';
+import { isNamedPlace, isSearchTag, labelOf, lineKindOf, pickTags, roadOf } from './tags';
 
 export function middleOfArea(outline: Position[]): Position {
   const [west, south, east, north] = boxOf(outline);
@@ -39,6 +40,23 @@ export function namedFeaturesOf({ namedNodes, ways, multipolygons, positionOf }:
       .filter(({ tags }) => isNamedPlace(tags))
       .map(({ tags, outer }) => shapeFeature(tags, outer.flat().map(positionOf), middleOfArea)),
   ];
+}
+
+/** About 10 km. */
+const FAR_STRETCH_DEGREES = 0.1;
+
+/** A highway, railway or river is mapped as hundreds of ways. Away from the cities, search needs few of them. */
+export function withFewFarStretches(features: NamedFeature[], cities: readonly Point[]): NamedFeature[] {
+  const seen = new Set<string>();
+  return features.filter((feature) => {
+    const { lat, lon, tags } = feature;
+    if (!roadOf(tags) && !lineKindOf(tags)) return true;
+    if (cities.some((city) => distanceKm(city, feature) <= DETAIL_RADIUS_KM)) return true;
+    const key = [labelOf(tags), ...[lat, lon].map((degrees) => Math.floor(degrees / FAR_STRETCH_DEGREES))].join();
+    const isFirst = !seen.has(key);
+    seen.add(key);
+    return isFirst;
+  });
 }
 
 export interface Locality extends Point {

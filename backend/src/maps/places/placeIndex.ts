@@ -3,7 +3,7 @@ import { readFile, rename, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 import { workerFile } from '../../paths';
-import { startThread } from '../../workers/worker';
+import { type RunningWorker, startThread } from '../../workers/worker';
 import type { MapInfo } from '../types';
 import { DATA_FILES } from './bundledData';
 import type { BundledPlaces } from './bundledPlaces';
@@ -12,12 +12,6 @@ import type { IndexMethods } from './placeIndex.worker';
 
 const WORKER = workerFile('placeIndex');
 const STORED_INDEX = path.join(path.dirname(WORKER), 'bundledPlaces.cache');
-
-/** Indexing takes seconds and much memory, so it happens in a thread that then goes away. */
-export function indexMap({ namedFeaturesFile }: MapInfo): Promise<MapPlaces> {
-  const { rpc, stop } = startThread<IndexMethods>('placeIndex');
-  return rpc.indexMap(namedFeaturesFile).finally(stop);
-}
 
 /** Changes with the code that builds the index, its data, and the engine whose format it is stored in. */
 async function stampOfSources(): Promise<Buffer> {
@@ -28,27 +22,33 @@ async function stampOfSources(): Promise<Buffer> {
   return hash.digest();
 }
 
-async function readOrBuild(): Promise<BundledPlaces> {
+/** Indexing takes seconds and much memory, so it happens once, in a thread that then goes away. */
+async function readOrBuild<Index>(file: string, build: (rpc: RunningWorker<IndexMethods>['rpc']) => Promise<Index>): Promise<Index> {
   const stamp = await stampOfSources();
-  const stored = await readFile(STORED_INDEX).catch(() => null);
+  const stored = await readFile(file).catch(() => null);
   if (stored?.subarray(0, stamp.length).equals(stamp)) {
-    return deserialize(stored.subarray(stamp.length)) as BundledPlaces;
+    return deserialize(stored.subarray(stamp.length)) as Index;
   }
   const { rpc, stop } = startThread<IndexMethods>('placeIndex');
-  const built = await rpc.indexBundled().finally(stop);
-  const unfinished = `${STORED_INDEX}.${randomUUID()}`;
+  const built = await build(rpc).finally(stop);
+  const unfinished = `${file}.${randomUUID()}`;
   // An installation that cannot be written to only builds it again at each start.
   await writeFile(unfinished, [stamp, serialize(built)], { flush: true })
-    .then(() => rename(unfinished, STORED_INDEX))
+    .then(() => rename(unfinished, file))
     .catch(() => {});
   return built;
+}
+
+/** Stored with the map by its import, and again after an upgrade that changes the index. */
+export function indexMap({ namedFeaturesFile }: Pick<MapInfo, 'namedFeaturesFile'>): Promise<MapPlaces> {
+  return readOrBuild(`${namedFeaturesFile}.index`, (rpc) => rpc.indexMap(namedFeaturesFile));
 }
 
 let bundled: Promise<BundledPlaces> | undefined;
 
 /** Built on first use, kept beside the server's code, and shared by the whole process. */
 export function loadBundledPlaces(): Promise<BundledPlaces> {
-  return (bundled ??= readOrBuild().catch((error: unknown) => {
+  return (bundled ??= readOrBuild(STORED_INDEX, (rpc) => rpc.indexBundled()).catch((error: unknown) => {
     bundled = undefined;
     throw error;
   }));

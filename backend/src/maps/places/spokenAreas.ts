@@ -77,8 +77,30 @@ function citationsOf({ tags, lat, lon }: NamedFeature): Citation[] {
   return [...new Map(cited.map((citation) => [citation.name, { ...citation, lat, lon }])).values()];
 }
 
+/** Cuts wherever no cluster could reach across, so that a name cited in every town of a state stays cheap. */
+function inBands(citations: Citation[], axis: keyof Point): Citation[][] {
+  const bandOf = new Map<Citation, number>();
+  let band = 0;
+  citations
+    .toSorted((a, b) => a[axis] - b[axis])
+    .forEach((citation, at, sorted) => {
+      const before = sorted[at - 1] ?? citation;
+      if (distanceKm(before, { ...before, [axis]: citation[axis] }) > TOGETHER_KM) band++;
+      bandOf.set(citation, band);
+    });
+  return [...groupBy(citations, (citation) => bandOf.get(citation)).values()];
+}
+
 /** The largest first. */
 function clustersOf(citations: Citation[]): Citation[][] {
+  const order = new Map(citations.map((citation, at) => [citation, at]));
+  return inBands(citations, 'lat')
+    .flatMap((band) => inBands(band, 'lon'))
+    .flatMap(gather)
+    .sort((a, b) => b.length - a.length || order.get(a[0]!)! - order.get(b[0]!)!);
+}
+
+function gather(citations: Citation[]): Citation[][] {
   const clusters: Citation[][] = [];
   const rest = new Set(citations);
   while (rest.size > 0) {
