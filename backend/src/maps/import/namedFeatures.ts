@@ -52,7 +52,10 @@ export function withFewFarStretches(features: NamedFeature[], cities: readonly P
     const { lat, lon, tags } = feature;
     if (!roadOf(tags) && !lineKindOf(tags)) return true;
     if (cities.some((city) => distanceKm(city, feature) <= DETAIL_RADIUS_KM)) return true;
-    const key = [labelOf(tags), ...[lat, lon].map((degrees) => Math.floor(degrees / FAR_STRETCH_DEGREES))].join();
+    const key = [
+      labelOf(tags),
+      ...[lat, lon].map((degrees) => Math.floor(degrees / FAR_STRETCH_DEGREES)),
+    ].join();
     const isFirst = !seen.has(key);
     seen.add(key);
     return isFirst;

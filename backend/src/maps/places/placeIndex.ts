@@ -23,7 +23,10 @@ async function stampOfSources(): Promise<Buffer> {
 }
 
 /** Indexing takes seconds and much memory, so it happens once, in a thread that then goes away. */
-async function readOrBuild<Index>(file: string, build: (rpc: RunningWorker<IndexMethods>['rpc']) => Promise<Index>): Promise<Index> {
+async function readOrBuild<Index>(
+  file: string,
+  build: (rpc: RunningWorker<IndexMethods>['rpc']) => Promise<Index>,
+): Promise<Index> {
   const stamp = await stampOfSources();
   const stored = await readFile(file).catch(() => null);
   if (stored?.subarray(0, stamp.length).equals(stamp)) {
