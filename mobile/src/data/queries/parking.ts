@@ -50,12 +50,15 @@ export function useReplays() {
 
   async function replayEach({ question, sizes }: Run, signal: AbortSignal, endsAt?: string): Promise<void> {
     const results: WhatIf[] = [];
+    const givesUpAt = Date.now() + LONGEST_REPLAY;
     while (results.length < sizes.length) {
       const query = { ...question, vehicles: sizes[results.length], to: results[0]?.to ?? endsAt };
       const result = await api(parkingApi.whatIf, { query, signal, timeout: LONGEST_REPLAY });
       // Fleets that were timed on different roads could not be compared, so that one is asked for again.
       const isMeasuring = result.basis === 'measuring';
       if (!isMeasuring) results.push(result);
+      else if (Date.now() > givesUpAt)
+        throw new Error('Road times are not ready yet. Try again in a few minutes.');
       update({ results: [...results], isMeasuring, isRunning: results.length < sizes.length });
     }
   }

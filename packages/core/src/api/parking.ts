@@ -10,7 +10,7 @@ export const MAX_WEEKS_REPLAYED = 12;
 /** With fewer trips of the operator's own, each call is taken to hold a vehicle for the usual time. */
 export const FEWEST_OWN_TRIPS = 30;
 export const USUAL_TRIP_MINUTES = 60;
-export const COVERAGE_HOURS = 2;
+export const COVERAGE_MINUTES = 60;
 /** A parked tracker may wake only once an hour. After this long, nobody knows where the vehicle is. */
 export const SILENT_AFTER_HOURS = 2;
 

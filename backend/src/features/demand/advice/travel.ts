@@ -38,6 +38,13 @@ export function driving(minutes: number, citySpeedKmh: number, map: MapInfo | nu
   return travelWithin(km, (60 * km) / minutes, DETOUR_FACTOR, map && { id: map.id, bounds: map.bounds });
 }
 
+/** Up to twice as far, so that late calls are timed by road too, while the distances still fit the cache. */
+export function measuredFarther(travel: Travel): Travel {
+  const { measuredKm, resolution } = travel;
+  const farthest = Math.max(measuredKm, MOST_EDGES_IN_REACH * edgeKm(resolution));
+  return { ...travel, measuredKm: Math.min(2 * measuredKm, farthest) };
+}
+
 /** A cell whose centre is this far inside the limit is wholly in reach; this far outside, not at all. */
 export function marginKm({
   resolution,

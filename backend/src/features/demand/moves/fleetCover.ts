@@ -1,4 +1,4 @@
-import { COVERAGE_HOURS, type Coverage } from '@ambufleet/core/api/parking';
+import { COVERAGE_MINUTES, type Coverage } from '@ambufleet/core/api/parking';
 import { VEHICLE_TYPES, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { targetMinutesOf } from '../advice/travel';
 import { centreOf, describeCell } from '../cells';
@@ -7,7 +7,7 @@ import { sum } from '../model/shrink';
 import { CallMaker, type Trips } from '../replay/drawCalls';
 import { fixedPosts } from '../replay/policies/fixedPosts';
 import { countInTime, replay, type Call, type Vehicle } from '../replay/simulator';
-import { prospectOf, type CellMove, type Situation } from './adviseMoves';
+import { adviseMoves, prospectOf, type CellMove, type Situation } from './adviseMoves';
 import type { Prospect } from './coverAhead';
 
 const MOST_GAPS = 800;
@@ -47,28 +47,43 @@ function gapsOf({ grid, layers }: Prospect, fleet: readonly Vehicle[]): Coverage
     .map((gap) => ({ ...describeCell(gap.id, true), missed: gap.missed }));
 }
 
-/** Cuts one long run of calls into many ways in which the next hours could go. */
+/** Cuts one long run of calls into many ways in which the next hour could go. */
 function futuresOf(calls: readonly Call[]): Call[][] {
-  const minutes = COVERAGE_HOURS * 60;
   const futures = new Map<number, Call[]>();
   for (const call of calls) {
-    const number = Math.floor(call.at / minutes);
+    const number = Math.floor(call.at / COVERAGE_MINUTES);
     if (!futures.has(number)) futures.set(number, []);
-    futures.get(number)!.push({ ...call, at: call.at % minutes });
+    futures.get(number)!.push({ ...call, at: call.at % COVERAGE_MINUTES });
   }
   return [...futures.values()];
 }
 
-/** Replays the next hours from the fleet as it is, each vehicle going back after a call to where it waited. */
+function withMoves(fleet: readonly Vehicle[], moves: readonly CellMove[]): Vehicle[] {
+  const moved = [...fleet];
+  for (const { vehicle, cell } of moves) moved[vehicle] = { ...fleet[vehicle]!, headingTo: centreOf(cell) };
+  return moved;
+}
+
+/** A busy vehicle will not stay at its drop: it goes where it would be sent if it were free now. */
+function withBusyPlaced(situation: Situation, fleet: readonly Vehicle[]): Vehicle[] {
+  const leftAlone = [...fleet.keys()].filter((vehicle) => fleet[vehicle]!.freeAt <= 0);
+  const freed = fleet.map((vehicle) =>
+    vehicle.freeAt < COVERAGE_MINUTES ? { ...vehicle, freeAt: 0 } : vehicle,
+  );
+  return withMoves(fleet, adviseMoves(situation, { fleet: freed, leftAlone }));
+}
+
+/** Replays the next hour from the fleet as it is, each vehicle going back after a call to where it waited. */
 export function fleetCover(
   situation: Situation,
   trips: Trips,
-  fleet: readonly Vehicle[],
+  asItIs: readonly Vehicle[],
   moves: readonly CellMove[],
   only?: VehicleType,
 ) {
   const prospect = prospectOf(situation);
   const { grid, layers, destinations } = prospect;
+  const fleet = withBusyPlaced(situation, asItIs);
   const futures = futuresOf(
     new CallMaker(grid, trips).draw(CALLS_REPLAYED, [situation.callsAnHour], situation.expectation.mix),
   );
@@ -96,12 +111,11 @@ export function fleetCover(
     );
     return isShown ? { vehicleType, freeVehicles, coverage: shareInTime(fleet, vehicleType) } : [];
   });
-  const moved = [...fleet];
-  for (const { vehicle, cell } of moves) moved[vehicle] = { ...fleet[vehicle]!, headingTo: centreOf(cell) };
   const coverage = shareInTime(fleet, only);
   return {
     coverage,
-    coverageAfter: moves.length > 0 ? shareInTime(moved, only) : coverage,
+    coverageAfter:
+      moves.length > 0 ? shareInTime(withBusyPlaced(situation, withMoves(asItIs, moves)), only) : coverage,
     byType,
     gaps: gapsOf({ ...prospect, layers: wanting(layers, only) }, vehiclesOf(fleet, only)),
     basis: grid.basis([...destinations.allowed]),

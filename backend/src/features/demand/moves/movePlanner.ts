@@ -20,7 +20,7 @@ const NEARLY_AS_GOOD = 0.9;
 /** How many starts are weighed in full for each vehicle, and how many vehicles' best moves are then improved. */
 const SHORTLIST = 4;
 /** Bounds the time for one answer. A fleet that needs more gets the rest when it next asks. */
-const MOST_STEPS = 24;
+const STEPS = { aVehicle: 1 / 3, least: 12, most: 60 };
 
 export interface PlannedMove {
   /** Its position in the fleet. */
@@ -68,7 +68,8 @@ export class MovePlanner {
     );
     for (const index of leftAlone) movable.delete(index);
     const moves: PlannedMove[] = [];
-    for (let steps = 0; steps < MOST_STEPS && moves.length < most; steps++) {
+    const mostSteps = Math.min(STEPS.most, Math.max(STEPS.least, STEPS.aVehicle * fleet.length));
+    for (let steps = 0; steps < mostSteps && moves.length < most; steps++) {
       const step = this.bestStep([...movable]);
       if (step.length === 0) break;
       for (const { vehicle, to } of step) {

@@ -9,7 +9,7 @@ import { readOrganisation } from '../../organisation/organisation';
 import { PATIENCE_FOR_ROADS, type Adviser } from '../advice/adviser';
 import { readOwnTrips } from '../advice/ownTrips';
 import { readHomeStands, readStands, spotIn, standsAt } from '../advice/stands';
-import { driving } from '../advice/travel';
+import { driving, measuredFarther } from '../advice/travel';
 import { cellAt } from '../cells';
 import { historiesOf } from '../history/histories';
 import { responseTimes } from './responseTimes';
@@ -21,8 +21,6 @@ const MOST_CALLS = 50_000;
 const MOST_WORK_FOR_MOVES = 400_000;
 /** Each replay takes a processor. */
 const REPLAYS = { atOnce: 2, anOrganisation: 8 };
-/** Roads are measured this many times as far as for posts, so that late calls are timed by road too. */
-const ROADS_FARTHER = 2;
 
 type Asked = Call<typeof parkingApi.whatIf>;
 type Runner = (trial: Trial) => Promise<ReturnType<WhatIfMethods['run']>>;
@@ -63,8 +61,7 @@ async function whatIf(context: Context, adviser: Adviser, asked: Asked, run: Run
   const { vehicles, parking, vehicleType, targetMinutes = organisation.targetMinutes } = asked.query;
   const { selection, past } = await readLastWeeks(context, asked);
   const { from, to } = selection;
-  const near = driving(targetMinutes, organisation.citySpeedKmh, maps.current());
-  const travel = { ...near, measuredKm: ROADS_FARTHER * near.measuredKm };
+  const travel = measuredFarther(driving(targetMinutes, organisation.citySpeedKmh, maps.current()));
   const { resolution } = travel;
 
   const keepsToStands = parking === 'stands' || (parking !== 'best' && organisation.standsOnly);

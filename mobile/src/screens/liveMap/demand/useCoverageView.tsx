@@ -1,5 +1,5 @@
 import { FEWEST_PICKUPS_FOR_ADVICE } from '@ambufleet/core/api/demand';
-import { COVERAGE_HOURS, SILENT_AFTER_HOURS, type Coverage } from '@ambufleet/core/api/parking';
+import { COVERAGE_MINUTES, SILENT_AFTER_HOURS, type Coverage } from '@ambufleet/core/api/parking';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { callSign } from '@ambufleet/core/plate';
 import { useMemo } from 'react';
@@ -30,7 +30,7 @@ function CoveragePanel({ answer, ...controls }: Controls & { answer: Coverage })
     <>
       <Headline
         figure={`${percent(coverage)} covered`}
-        meaning={`The share of the next ${COVERAGE_HOURS} hours’ calls that would be reached within ${targetMinutes} minutes, by ${countOf(counted, 'free vehicle')} and those about to finish.`}
+        meaning={`The share of calls in the next ${COVERAGE_MINUTES} minutes that would be reached within ${targetMinutes} minutes, by ${countOf(counted, 'free vehicle')} and those about to finish.`}
       />
       {withoutPosition > 0 && (
         <Notice

@@ -102,7 +102,9 @@ export function useWhatIfView(input: ViewInput): DemandLayer {
       text: added.includes(post) ? 'Add' : `×${post.vehicles}`,
       selected: added.includes(post),
     }));
-    return { ...whoGains(base, chosen), pins };
+    const { cells, ...gains } = whoGains(base, chosen);
+    const key = `whatIf ${chosen.vehicles} ${chosen.emptyKm}`;
+    return { ...gains, pins, camera: { key, points: [...withoutOutliers(cells), ...pins], maxZoom: 13 } };
   }, [base, chosen]);
 
   function replay(): void {
@@ -117,11 +119,7 @@ export function useWhatIfView(input: ViewInput): DemandLayer {
     map: {
       areas: drawn?.areas,
       pins: drawn?.pins,
-      camera: drawn && {
-        key: 'whatIf',
-        points: withoutOutliers([...drawn.cells, ...drawn.pins]),
-        maxZoom: 13,
-      },
+      camera: drawn?.camera.points.length ? drawn.camera : undefined,
     },
     legend: drawn?.scale && <Legend title="More calls in time" scale={drawn.scale} />,
     panel: (
