@@ -13,6 +13,18 @@ export class UnreadableTable extends Error {
 
 export class OversizedTable extends UnreadableTable {}
 
+/** An UnreadableTable as it crosses between threads, where an error would lose its class. */
+export interface TableFault {
+  refusal: string;
+  tooLarge: boolean;
+  table?: TableOutline;
+}
+
+export function asTableFault(error: unknown): TableFault {
+  if (!(error instanceof UnreadableTable)) throw error;
+  return { refusal: error.message, tooLarge: error instanceof OversizedTable, table: error.outline };
+}
+
 export const WORKBOOK_TOO_LARGE =
   'The workbook is too large to open. Save the sheet as “CSV UTF-8”, or split it.';
 

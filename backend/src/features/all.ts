@@ -34,6 +34,7 @@ import { googleTilesRoutes } from './googleTiles/routes';
 import { hospitalsRoutes } from './hospitals/routes';
 import { intakeRoutes } from './intake/routes';
 import { invoicesRoutes } from './invoices/routes';
+import { listsRoutes } from './lists/routes';
 import { notificationsRoutes } from './notifications/routes';
 import { organisationRoutes } from './organisation/routes';
 import { paymentsRoutes } from './payments/routes';
@@ -82,6 +83,7 @@ export const features: Feature[] = [
   (host) => hospitalsRoutes(host, ownPlacesOf(host.context.db).forget),
   intakeRoutes,
   invoicesRoutes,
+  listsRoutes,
   notificationsRoutes,
   organisationRoutes,
   paymentsRoutes,

@@ -52,11 +52,13 @@ export function createHost(app: FastifyInstance, context: Context, jobs: Jobs): 
     });
   };
 
+  const acts = new Map<Endpoint, unknown>();
   return {
     app,
     context,
     route,
     write(endpoint, act, render, options) {
+      acts.set(endpoint, act);
       route(
         endpoint,
         async (call) =>
@@ -64,6 +66,7 @@ export function createHost(app: FastifyInstance, context: Context, jobs: Jobs): 
         options,
       );
     },
+    actOf: (endpoint) => acts.get(endpoint) as ReturnType<Host['actOf']>,
     every: jobs.add,
   };
 }

@@ -102,6 +102,8 @@ export interface Host {
     render: (call: Call<E>, id: string) => Promise<Answer<E>>,
     options?: RouteShorthandOptions,
   ): void;
+  /** The `act` of another feature's write, so that an import obeys the very rules that a form does. */
+  actOf(endpoint: Endpoint): (call: object, commit: Commit) => Promise<string>;
   /** A periodic job. Runs never overlap on one server, but every server runs it. */
   every(intervalMs: number, name: string, job: () => Promise<void>): void;
 }

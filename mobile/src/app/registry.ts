@@ -11,6 +11,7 @@ import { fleetScreens } from '../screens/fleet/screens';
 import { gpsScreens } from '../screens/gps/screens';
 import { hospitalsScreens } from '../screens/hospitals/screens';
 import { invoicesScreens } from '../screens/invoices/screens';
+import { listImportScreens } from '../screens/listImport/screens';
 import { liveMapScreens } from '../screens/liveMap/screens';
 import { mapsScreens } from '../screens/maps/screens';
 import { planScreens } from '../screens/plan/screens';
@@ -34,6 +35,7 @@ const SCREENS = [
   gpsScreens,
   hospitalsScreens,
   invoicesScreens,
+  listImportScreens,
   liveMapScreens,
   mapsScreens,
   planScreens,

@@ -6,6 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import IdCard from 'lucide-react-native/icons/id-card';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Route from 'lucide-react-native/icons/route';
+import Upload from 'lucide-react-native/icons/upload';
 import { go } from '../../navigation/go';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -68,6 +69,14 @@ export function SetupChecklist({ done }: { done: Dashboard['setup'] }) {
       title="Finish setting up"
       action={<Text variant="caption">{`${STEPS.length - left.length} of ${STEPS.length} done`}</Text>}
     >
+      {!done.shift && (
+        <ListRow
+          icon={Upload}
+          title="Have it all in Excel?"
+          detail="Import vehicles, drivers, rates and the roster in one go."
+          onPress={() => go('ListImport')}
+        />
+      )}
       {steps.map(({ key, page, ...step }) =>
         done[key] ? (
           <ListRow key={key} title={step.title} detail="Done" icon={Check} tone="green" />

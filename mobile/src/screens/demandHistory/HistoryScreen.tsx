@@ -43,10 +43,9 @@ function Outcome({ report: { imported, from, to } }: { report: ImportReport }) {
 }
 
 export function HistoryScreen() {
-  const { file, preview, isReading, uploaded, store, choose, confirm } = useHistoryFile();
+  const { file, report, outline, fault, isReading, uploaded, store, choose, confirm } = useHistoryFile();
   const busy = isReading || store.isPending;
   const progress = useImportProgress(busy).data;
-  const { report, outline, fault } = preview ?? {};
   const isAsking =
     (outline?.sheet === null && outline.sheets.length > 0) ||
     outline?.fields.some(({ undecided }) => undecided.length > 0);

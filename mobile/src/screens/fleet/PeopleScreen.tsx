@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { QueryView } from '../../components/QueryView';
 import { useEditor } from '../../components/records/useEditor';
+import { ListFileButtons } from '../../components/tables/ListFileButtons';
 import { usePages } from '../../data/queries/hooks';
 import { useHospitals } from '../../data/queries/hospitals';
 import { ROLE_NAMES } from '../../data/session/useProfile';
@@ -50,6 +51,7 @@ function PeopleScreen({ driversOnly = false }) {
     <Screen
       title={title}
       subtitle={editor.edit ? undefined : 'Choose a driver to call them.'}
+      actions={<ListFileButtons list="people" />}
       mainAction={editor.add}
     >
       <SearchBox label="Search by name or mobile" value={search} onChange={setSearch} />

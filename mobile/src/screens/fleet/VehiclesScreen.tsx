@@ -12,6 +12,7 @@ import { useMemo, useState } from 'react';
 import { QueryView } from '../../components/QueryView';
 import { useEditor } from '../../components/records/useEditor';
 import { StatusBadge, STATUSES } from '../../components/StatusBadge';
+import { ListFileButtons } from '../../components/tables/ListFileButtons';
 import { ASSUMED_AT } from '../../components/tracking/assumed';
 import { useFleet } from '../../data/queries/fleet';
 import { go, useParams } from '../../navigation/go';
@@ -66,7 +67,7 @@ export function VehiclesScreen() {
   ];
 
   return (
-    <Screen title="Vehicles" mainAction={editor.add}>
+    <Screen title="Vehicles" actions={<ListFileButtons list="vehicles" />} mainAction={editor.add}>
       <QueryView query={fleet}>
         {() =>
           vehicles.length === 0 ? (

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { partsOf } from '../../components/invoices/BalanceTiles';
 import { QueryView } from '../../components/QueryView';
 import { useEditor } from '../../components/records/useEditor';
+import { ListFileButtons } from '../../components/tables/ListFileButtons';
 import { useHospitals } from '../../data/queries/hospitals';
 import { useBalances } from '../../data/queries/invoices';
 import { go } from '../../navigation/go';
@@ -45,7 +46,7 @@ export function HospitalsScreen() {
   ];
 
   return (
-    <Screen title="Hospitals" mainAction={editor.add}>
+    <Screen title="Hospitals" actions={<ListFileButtons list="hospitals" />} mainAction={editor.add}>
       <QueryView query={hospitals}>
         {(rows) =>
           rows.length === 0 ? (

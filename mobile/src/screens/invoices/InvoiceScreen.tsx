@@ -9,7 +9,7 @@ import { POLL, useRead } from '../../data/queries/hooks';
 import { useMay, useProfile } from '../../data/session/useProfile';
 import { go, useParams } from '../../navigation/go';
 import { PRINT_VERB, printDocument } from '../../platform/print';
-import { saveTextFile } from '../../platform/saveTextFile';
+import { saveFile } from '../../platform/saveFile';
 import { dotted, formatDate } from '../../text/format';
 import { toFileName } from '../../text/print/document';
 import { Button } from '../../ui/Button';
@@ -41,7 +41,7 @@ function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
   const { label, tone } = standingOf(invoice);
   const print = () => printDocument(invoiceDocument(invoice, organisation)).catch(toastError);
   const saveCsv = () =>
-    saveTextFile(`${toFileName(`Invoice ${invoice.number}`)}.csv`, invoiceCsv(invoice)).catch(toastError);
+    saveFile(`${toFileName(`Invoice ${invoice.number}`)}.csv`, invoiceCsv(invoice)).catch(toastError);
   return (
     <DialogSubject value={dotted(invoice.number, invoice.hospitalName)}>
       <Grid least={150}>

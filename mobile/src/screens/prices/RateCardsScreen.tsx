@@ -5,6 +5,7 @@ import { formatRupees } from '@ambufleet/core/money';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import { QueryView } from '../../components/QueryView';
 import { useEditor } from '../../components/records/useEditor';
+import { ListFileButtons } from '../../components/tables/ListFileButtons';
 import { useHospitals } from '../../data/queries/hospitals';
 import { useRateCards } from '../../data/queries/rateCards';
 import { dotted } from '../../text/format';
@@ -58,6 +59,7 @@ export function RateCardsScreen() {
     <Screen
       title="Rate cards"
       subtitle="A hospital’s own default wins over the one for everyone."
+      actions={<ListFileButtons list="rateCards" />}
       mainAction={editor.add}
     >
       <QueryView query={cards}>

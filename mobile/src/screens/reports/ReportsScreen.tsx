@@ -8,7 +8,7 @@ import { QueryView } from '../../components/QueryView';
 import { useRead } from '../../data/queries/hooks';
 import { go, useParams } from '../../navigation/go';
 import { serverNow } from '../../platform/clock';
-import { saveTextFile } from '../../platform/saveTextFile';
+import { saveFile } from '../../platform/saveFile';
 import { Button } from '../../ui/Button';
 import { DateRangePicker, namedRanges } from '../../ui/DateRangePicker';
 import { EmptyState } from '../../ui/EmptyState';
@@ -81,9 +81,7 @@ export function ReportsScreen() {
           icon={Download}
           label="Export CSV"
           disabled={rows.length === 0}
-          onPress={() =>
-            saveTextFile(`${name}-${from}-to-${to}.csv`, reportCsv(report, rows)).catch(toastError)
-          }
+          onPress={() => saveFile(`${name}-${from}-to-${to}.csv`, reportCsv(report, rows)).catch(toastError)}
         />
       </Row>
       <Text variant="caption">{report.explanation}</Text>

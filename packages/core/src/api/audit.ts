@@ -94,6 +94,7 @@ export const AUDIT_ACTIONS = [
   'went_on_duty',
   'went_off_duty',
   'week_copied',
+  'list_exported',
   'place_saved',
   'place_changed',
   'place_deleted',

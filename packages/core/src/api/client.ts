@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponseTransformer } from 'axios';
 import { SECOND } from '../time';
 import type { Answer, Endpoint, Sent } from './endpoint';
 import { problem, type Problem } from './fields';
@@ -14,7 +14,10 @@ export class ApiError extends Error {
   }
 }
 
-export interface CallOptions extends Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'> {
+export interface CallOptions extends Pick<
+  AxiosRequestConfig,
+  'signal' | 'timeout' | 'onUploadProgress' | 'responseType'
+> {
   idempotencyKey?: string;
   /** Sent as the body in place of JSON. */
   upload?: { contentType: string; data: unknown };
@@ -31,6 +34,12 @@ interface AnyInput extends CallOptions {
   body?: unknown;
 }
 
+/** A call for a file is still refused in JSON. */
+const fileOrRefusal: AxiosResponseTransformer = (data: ArrayBuffer, headers) =>
+  String(headers['content-type']).startsWith('application/json')
+    ? JSON.parse(new TextDecoder().decode(data))
+    : data;
+
 export function createHttp(baseURL: string): AxiosInstance {
   return axios.create({ baseURL, timeout: 20 * SECOND, paramsSerializer: { indexes: null } });
 }
@@ -42,6 +51,7 @@ export function createApiClient(http: AxiosInstance): ApiClient {
     try {
       const response = await http.request<Answer<E>>({
         ...transport,
+        ...(transport.responseType && { transformResponse: fileOrRefusal }),
         method: endpoint.method,
         url: endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params?.[name] ?? '')),
         params: query,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { listOf, text } from './fields';
+import { choice, listOf, text } from './fields';
 
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -34,3 +34,13 @@ export const tableOutline = z.object({
   ),
 });
 export type TableOutline = z.output<typeof tableOutline>;
+
+export const SPREADSHEET_TYPES = {
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  csv: 'text/csv',
+};
+export type SpreadsheetFormat = keyof typeof SPREADSHEET_TYPES;
+export const spreadsheetFormat = choice(['xlsx', 'csv']).default('xlsx');
+
+/** The answer of a call that gives a file in place of JSON. */
+export const spreadsheetFile = z.unknown().describe('An .xlsx or CSV file');

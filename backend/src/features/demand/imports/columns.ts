@@ -1,5 +1,4 @@
-import type { VehicleType } from '@ambufleet/core/api/vehicles';
-import { headingKey, LEFT_OUT, type Claims, type Evidence, type TableLayout } from '../../../csv/layout';
+import { LEFT_OUT, type Claims, type Evidence, type TableLayout } from '../../../csv/layout';
 import { momentFields, reconcileMoments, TIME_NOTE } from '../../../csv/momentColumns';
 import type { MomentField } from '../../../csv/moments';
 
@@ -133,15 +132,3 @@ export const HISTORY_LAYOUT: TableLayout<Column> = {
     reconcilePlaces(claims, evidence);
   },
 };
-
-const TYPE_SPELLINGS: [VehicleType, RegExp][] = [
-  ['ALS', /^(ac?ls|advance|icu|cardiac|ventilator|typed$|एएलएस|एडवांस|आईसीयू|वेंटिलेटर)/],
-  ['BLS', /^(bls|basic|typec$|बीएलएस|बेसिक)/],
-  ['PTS', /^(pt[sva]|patienttrans|typeb$|पीटीएस)/],
-  ['mortuary', /^(mortuary|hearse|deadbody|freezer|शव|मोर्चरी)/],
-];
-
-export function readVehicleType(typed: string): VehicleType | null {
-  const letters = headingKey(typed).replace(/\d/g, '');
-  return TYPE_SPELLINGS.find(([, spelling]) => spelling.test(letters))?.[0] ?? null;
-}

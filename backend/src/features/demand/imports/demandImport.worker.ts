@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { MAX_IMPORT_ROWS } from '@ambufleet/core/api/historyImports';
-import type { TableOutline } from '@ambufleet/core/api/tables';
-import { OversizedTable, UnreadableTable } from '../../../csv/unreadable';
+import { asTableFault } from '../../../csv/unreadable';
 import { serve } from '../../../workers/serve';
 import { packHistory, type PackedHistory, type Placing } from './packHistory';
 import { readHistory, TooManyRows, type ReadOptions } from './readHistory';
@@ -19,8 +18,6 @@ export interface ImportCallbacks {
 export interface ReadFile extends PackedHistory {
   digest: string;
 }
-
-type Outcome = ReadFile | { refusal: string; tooLarge: boolean; table?: TableOutline };
 
 const TITLE_LINES = 100;
 const [NEWLINE, QUOTE, ZERO, NINE] = [...'\n"09'].map((sign) => sign.charCodeAt(0)) as [
@@ -42,19 +39,13 @@ function isFarTooLong(bytes: Uint8Array): boolean {
   return lines > MAX_IMPORT_ROWS + TITLE_LINES;
 }
 
-async function read({ bytes, salt, ...options }: ImportJob): Promise<Outcome> {
+async function read({ bytes, salt, ...options }: ImportJob): Promise<ReadFile> {
   const report = caller.report.asEvent;
-  try {
-    if (isFarTooLong(bytes)) throw new TooManyRows();
-    const reading = await readHistory(bytes, { ...options, onProgress: (share) => report('reading', share) });
-    const found = await caller.locate(reading.placeNames);
-    const digest = createHash('sha256').update(bytes).digest('hex');
-    return { ...packHistory(reading, found, salt, (share) => report('placing', share)), digest };
-  } catch (error) {
-    if (!(error instanceof UnreadableTable)) throw error;
-    return { refusal: error.message, tooLarge: error instanceof OversizedTable, table: error.outline };
-  }
+  if (isFarTooLong(bytes)) throw new TooManyRows();
+  const reading = await readHistory(bytes, { ...options, onProgress: (share) => report('reading', share) });
+  const found = await caller.locate(reading.placeNames);
+  const digest = createHash('sha256').update(bytes).digest('hex');
+  return { ...packHistory(reading, found, salt, (share) => report('placing', share)), digest };
 }
 
-export type ImportMethods = { read: typeof read };
-const caller = serve<ImportCallbacks>({ read });
+const caller = serve<ImportCallbacks>({ read: (job: ImportJob) => read(job).catch(asTableFault) });

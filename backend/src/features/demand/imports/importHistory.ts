@@ -6,15 +6,16 @@ import { and, eq, lt, not, sum, type SQL } from 'drizzle-orm';
 import { historyBlocks, historyImports } from '../../../db/schema/demand';
 import type { Commit, Context } from '../../../http/host';
 import { found, Refusal } from '../../../http/refusals';
+import { readInThread } from '../../../http/tableThread';
 import { keyedHash } from '../../../keyedHash';
 import { recordAudit } from '../../audit/record';
 import { openPlaceSearch } from '../../places/placeSearch';
 import type { Histories } from '../history/histories';
 import { localityName } from '../names';
+import type { ImportCallbacks, ImportJob, ReadFile } from './demandImport.worker';
 import { findPlaces } from './findPlaces';
 import type { PackedHistory } from './packHistory';
 import { readPins } from './pins';
-import { readUpload, type ReportProgress } from './readUpload';
 
 const MOST_ROWS_HELD = 5_000_000;
 const SAME_REGION_KM = 300;
@@ -24,7 +25,7 @@ export interface Upload {
   userId: string;
   bytes: Uint8Array;
   query: Received<typeof historyImportsApi.create>['query'];
-  report: ReportProgress;
+  report: (stage: 'reading' | 'placing' | 'storing', share: number) => void;
   /** Stores once for the request's Idempotency-Key, and gives the import's id. */
   once: (act: (commit: Commit) => Promise<string>) => Promise<string>;
 }
@@ -99,12 +100,10 @@ export async function importHistory(
   const { places, secret, clock, db } = context;
   const search = await openPlaceSearch(context, { orgId });
   const salt = parseInt(keyedHash(secret, 'history', orgId).slice(0, 8), 16);
-  const history = await readUpload(
-    { ...query, bytes, salt, now: clock.now() },
-    async (names) =>
-      findPlaces(search, await readPins(context, orgId), names, (share) => report('placing', share)),
-    report,
-  );
+  const locate: ImportCallbacks['locate'] = async (names) =>
+    findPlaces(search, await readPins(context, orgId), names, (share) => report('placing', share));
+  const job = { ...query, bytes, salt, now: clock.now() };
+  const history = await readInThread<ImportJob, ReadFile>('demandImport', job, { locate, report });
   const { rows, blocks, sample, notes, digest, ...findings } = history;
   const fingerprint = keyedHash(secret, 'history file', digest, history.table.sheet ?? '');
   const [earlier] = await db.select().from(historyImports).where(isReadingOf(orgId, fingerprint));

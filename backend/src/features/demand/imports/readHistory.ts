@@ -6,8 +6,9 @@ import { DAY, HOUR, IST_OFFSET } from '@ambufleet/core/time';
 import { hasClock, readMoments, type MomentReader } from '../../../csv/moments';
 import { openTable, readSheets, type Table } from '../../../csv/table';
 import { OversizedTable, quoted } from '../../../csv/unreadable';
+import { readVehicleType } from '../../../csv/vehicleTypes';
 import { Numbering } from '../history/places';
-import { HISTORY_LAYOUT, readVehicleType, type Column } from './columns';
+import { HISTORY_LAYOUT, type Column } from './columns';
 import { whereaboutsReader } from './readRow';
 
 const MOST_REFUSALS_LISTED = 1000;

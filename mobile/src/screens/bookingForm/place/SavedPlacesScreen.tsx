@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { QueryView } from '../../../components/QueryView';
+import { ListFileButtons } from '../../../components/tables/ListFileButtons';
 import { useSavedPlaces } from '../../../data/queries/places';
 import { dotted } from '../../../text/format';
 import { Card } from '../../../ui/Card';
@@ -18,6 +19,7 @@ export function SavedPlacesScreen() {
     <Screen
       title="Saved places"
       subtitle="Gates and landmarks that come first in a booking's search."
+      actions={<ListFileButtons list="savedPlaces" />}
       mainAction={{ label: 'Add place', icon: Plus, onPress: () => setOpen({}) }}
     >
       <QueryView query={query}>

@@ -8,7 +8,7 @@ import { QueryView } from '../../../components/QueryView';
 import { api } from '../../../data/api';
 import { useTripTrack } from '../../../data/queries/fleet';
 import { useWrite } from '../../../data/queries/hooks';
-import { saveTextFile } from '../../../platform/saveTextFile';
+import { saveFile } from '../../../platform/saveFile';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -23,7 +23,7 @@ function ExportButton({ booking: { id, number } }: { booking: Booking }) {
       api(bookingsApi.audit, { params: { id } }),
       api(alertsApi.list, { query: { bookingId: id, limit: MAX_PAGE_SIZE } }),
     ]);
-    await saveTextFile(`${number}-trip-log.csv`, tripLogCsv(number, track, trail.items, alerts.items));
+    await saveFile(`${number}-trip-log.csv`, tripLogCsv(number, track, trail.items, alerts.items));
   }
   const write = useWrite(fleetApi.exportTrack, {
     onSuccess: (track) => void save(track).catch(toastError),

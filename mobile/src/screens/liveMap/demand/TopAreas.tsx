@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { QueryView } from '../../../components/QueryView';
 import { api } from '../../../data/api';
 import { useTopAreas } from '../../../data/queries/demand';
-import { saveTextFile } from '../../../platform/saveTextFile';
+import { saveFile } from '../../../platform/saveFile';
 import { dotted } from '../../../text/format';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -21,7 +21,7 @@ export function TopAreas({ settings, change }: Controls) {
 
   async function exportAreas() {
     const { items } = await api(demandApi.areas, { query: { ...query, limit: MAX_PAGE_SIZE } });
-    await saveTextFile('top-areas.csv', areasCsv(items));
+    await saveFile('top-areas.csv', areasCsv(items));
   }
 
   return (

@@ -2,9 +2,13 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 /** Opens the share sheet on a phone; a browser downloads the file. */
-export async function saveTextFile(name: string, text: string, mimeType = 'text/csv'): Promise<void> {
+export async function saveFile(
+  name: string,
+  content: string | Uint8Array<ArrayBuffer>,
+  mimeType = 'text/csv',
+): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(text);
+  file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

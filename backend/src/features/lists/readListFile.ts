@@ -1,0 +1,73 @@
+import {
+  LIST_TOO_LARGE,
+  LISTS,
+  MAX_LIST_ROWS,
+  type List,
+  type ListChoices,
+  type SheetReport,
+} from '@ambufleet/core/api/lists';
+import { claimColumns } from '../../csv/layout';
+import type { Sheet } from '../../csv/sheet';
+import { openTable, readSheets, type TableRow } from '../../csv/table';
+import { OversizedTable, UnreadableTable } from '../../csv/unreadable';
+import { LAYOUTS } from './columns';
+
+export interface ListFile extends ListChoices {
+  bytes: Uint8Array;
+}
+
+export interface ReadSheet extends Omit<SheetReport, 'rows'> {
+  rows: TableRow<string>[];
+}
+
+const MOST_SHEETS = 50;
+
+/** Of the lists that a sheet's name suggests, or else of all, those whose headings it has most of. `readings` are a text's, one a separator. */
+function listsThatFit(readings: Sheet[]): List[] {
+  const isNamed = (list: List): boolean => LAYOUTS[list].sheetNames.test(readings[0]?.name ?? '');
+  const fits = LISTS.map((list) => {
+    const claims = readings.flatMap(({ top }) => top.map((cells) => claimColumns(cells, LAYOUTS[list])));
+    return { list, size: Math.max(0, ...claims.filter(LAYOUTS[list].isHeader).map(({ size }) => size)) };
+  }).filter(({ list, size }) => size > 0 || isNamed(list));
+  const rivals = fits.some(({ list }) => isNamed(list)) ? fits.filter(({ list }) => isNamed(list)) : fits;
+  const most = Math.max(...rivals.map(({ size }) => size));
+  return rivals.filter(({ size }) => size === most).map(({ list }) => list);
+}
+
+function readSheet(readings: Sheet[], number: number, choices: ListChoices, isAlone: boolean): ReadSheet {
+  const own = (all: string[] = [], mark: string): string[] =>
+    all
+      .filter((choice) => choice.startsWith(number + mark))
+      .map((choice) => choice.slice(`${number}${mark}`.length));
+  const [chosen] = own(choices.sheets, ':');
+  const [list, ...rivals] = chosen ? LISTS.filter((known) => known === chosen) : listsThatFit(readings);
+  const unread = { name: readings[0]!.name, list: null, table: null, fault: null, rows: [] };
+  if (rivals.length > 0 || (!list && isAlone))
+    return {
+      ...unread,
+      fault:
+        'The headings do not show which list this is. Choose one. The rows need a line of headings above them.',
+    };
+  if (!list) return unread;
+  try {
+    const table = openTable(readings, LAYOUTS[list], { columns: own(choices.columns, '.') });
+    const rows: ReadSheet['rows'] = [];
+    table.forEachRow((row) => {
+      if (rows.push(row) > MAX_LIST_ROWS) throw new OversizedTable(LIST_TOO_LARGE);
+    });
+    return { ...unread, list, table: table.outline, rows };
+  } catch (error) {
+    if (!(error instanceof UnreadableTable) || error instanceof OversizedTable) throw error;
+    return { ...unread, list, table: error.outline ?? null, fault: error.message };
+  }
+}
+
+export async function readListFile({ bytes, ...choices }: ListFile): Promise<ReadSheet[]> {
+  const all = await readSheets(bytes);
+  const sheets = all[0]?.name === null ? [all] : all.map((sheet) => [sheet]);
+  if (sheets.length > MOST_SHEETS)
+    throw new OversizedTable(`A workbook may have ${MOST_SHEETS} sheets. Split it.`);
+  const read = sheets.map((readings, index) => readSheet(readings, index + 1, choices, sheets.length === 1));
+  if (read.flatMap(({ rows }) => rows).length > MAX_LIST_ROWS) throw new OversizedTable(LIST_TOO_LARGE);
+  return read;
+}

@@ -1,0 +1,70 @@
+import type { List, RowOutcome } from '@ambufleet/core/api/lists';
+import { fieldLabel } from '@ambufleet/core/fieldChanges';
+import { quoted } from '../../csv/unreadable';
+import { BadCell } from './cells';
+import { LAYOUTS } from './columns';
+import type { Directory } from './directory';
+import type { Fields, Write } from './records';
+
+/** A whole sentence on why a row is refused. */
+export class BadRow extends Error {}
+
+/** A row's filled cells, by field. */
+export type Typed = Partial<Record<string, string>>;
+
+/** What one row asks for. */
+export interface Step extends Pick<RowOutcome, 'outcome' | 'detail'> {
+  write?: { endpoint: Write; id: string; body: Fields };
+  /** Lets later rows know of it, once the write has been accepted. */
+  settle?(): void;
+}
+
+export function filledCells(values: Record<string, string>): Typed {
+  const filled = Object.entries(values).filter(([, text]) => !/^([-–—]*|n\/?a)$/i.test(text));
+  // A spreadsheet marks text with a quote.
+  return Object.fromEntries(
+    filled.map(([field, text]) => [field, text.replace(/^'/, '').replace(/^="(.*)"$/, '$1')]),
+  );
+}
+
+export function labelOf(list: List, field: string): string {
+  return LAYOUTS[list].fields[field]?.label ?? fieldLabel(field);
+}
+
+/** Names the column and the cell in whatever `read` refuses. */
+export async function inCell<Value>(
+  label: string,
+  typed: string,
+  read: () => Value,
+): Promise<Awaited<Value>> {
+  try {
+    return await read();
+  } catch (error) {
+    throw error instanceof BadCell ? new BadRow(`${label} ${quoted(typed)} ${error.message}.`) : error;
+  }
+}
+
+export async function readFields(
+  list: List,
+  typed: Typed,
+  directory: Directory,
+  held?: Fields,
+): Promise<Fields> {
+  const fields: Fields = {};
+  for (const [field, { label, read }] of Object.entries(LAYOUTS[list].fields)) {
+    const text = typed[field];
+    const value = text && (await inCell(label, text, () => read(text, directory, held?.[field])));
+    if (text && value !== undefined) fields[field] = value;
+  }
+  return fields;
+}
+
+/** Checks and tidies the fields by the rules of the form that would otherwise send them. */
+export function asBody(list: List, { body }: Write, fields: Fields, typed: Typed): Fields {
+  const { data, error } = body.safeParse(fields);
+  if (data) return data;
+  const { path, message } = error!.issues[0]!;
+  const field = String(path[0]);
+  const text = typed[field];
+  throw new BadRow(`${labelOf(list, field)} ${text ? `${quoted(text)} ${message}` : 'is required'}.`);
+}

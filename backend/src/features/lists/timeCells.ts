@@ -1,0 +1,76 @@
+import { formatIst, IST_OFFSET, istDay } from '@ambufleet/core/time';
+import { spellClock } from '../../csv/clockHabits';
+import { readTime, readTimeOfDay } from '../../csv/times';
+import { bad, type Cell } from './cells';
+
+const RANGE = /\s*(?:[-–—]|\bto\b|से)\s*/i;
+const DAY_NAMES = [
+  /^(su|रवि)/,
+  /^(mo|m$|सोम)/,
+  /^(tu|मंगल)/,
+  /^(we|w$|बुध)/,
+  /^(th|गुरु|बृह)/,
+  /^(fr|f$|शुक्र)/,
+  /^(sa|शनि)/,
+];
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
+function readClock(typed: string): string {
+  const elapsed = readTimeOfDay(String(spellClock(typed, 'dotted')), IST_OFFSET);
+  return formatIst((elapsed ?? bad('is not a time of day, such as 08:00 or 8 pm')) - IST_OFFSET, 'HH:mm');
+}
+
+/** `08:00-20:00` or `8 pm to 8 am`. */
+export function readHours(typed: string): [from: string, to: string] {
+  const [from = '', to = '', ...rest] = typed.split(RANGE);
+  if (!to || rest.length > 0) bad('are not hours such as 08:00-20:00');
+  const isOnDial = (time: string): boolean => /^([1-9]|1[0-2])(\.\d\d?)?$/.test(time);
+  if (
+    [from, to].every(isOnDial)
+      ? Number(to) <= Number(from)
+      : [from, to].some(isOnDial) && /[ap]\.?m/i.test(typed)
+  )
+    bad('could be by day or by night. Write them as 08:00-20:00');
+  return [readClock(from), readClock(to)];
+}
+
+export const day: Cell = {
+  read: (typed, { dateOrder }) =>
+    istDay(readTime(typed, dateOrder) ?? bad('is not a date, such as 31/01/2027')),
+};
+
+export const nightCharge: Cell = {
+  read(typed) {
+    const [, percent, hours = ''] =
+      /^(\d+) ?%,? (?:from )?(.+)$/i.exec(typed) ?? bad('is not like “25% from 22:00 to 06:00”');
+    const [from, to] = readHours(hours);
+    return { percent: Number(percent), from, to };
+  },
+};
+
+function daysIn(typed: string): number[] {
+  const spelt = typed
+    .replace(/daily|every ?day|all( days)?|रोज़?(ाना)?|प्रतिदिन/, 'mon-sun')
+    .replace('weekdays', 'mon-fri')
+    .replace(/weekends?/, 'sat-sun');
+  const spans = spelt
+    .split(RANGE)
+    .join('-')
+    .split(/(?:[\s,;/&+.]|\band\b)+/)
+    .filter(Boolean);
+  return spans.flatMap((span) => {
+    const named = span.split('-').map((name) => DAY_NAMES.findIndex((spelling) => spelling.test(name)));
+    if (named.includes(-1)) bad('are not weekdays, such as Mon-Sat, or Mon, Wed, Fri');
+    const [first = 0, last = 0] = named;
+    if (named.length !== 2) return named;
+    return EVERY_DAY.slice(0, ((last - first + 7) % 7) + 1).map((step) => (first + step) % 7);
+  });
+}
+
+export const weekdays: Cell = {
+  read(typed) {
+    const [on, off = ''] = typed.toLowerCase().split('except');
+    const [worked, rested] = [daysIn(on || 'daily'), daysIn(off)];
+    return EVERY_DAY.filter((weekday) => worked.includes(weekday) && !rested.includes(weekday));
+  },
+};
