@@ -1,3 +1,4 @@
+import { hospitalsApi } from '@ambufleet/core/api/hospitals';
 import { intakeApi } from '@ambufleet/core/api/intake';
 import { placesApi, savedPlacesApi } from '@ambufleet/core/api/places';
 import { tripsApi } from '@ambufleet/core/api/trips';
@@ -81,6 +82,30 @@ describe('places', () => {
     expect((await search(dispatcher, 'quoka'))[0].address).toBe(`Quokka gate, ${locality.name}`);
     await dispatcher.api(savedPlacesApi.remove, { params: { id } });
     expect((await search(dispatcher, 'quokka gate')).map(({ kind }) => kind)).not.toContain('saved');
+  });
+
+  test("the organisation's own hospital leads by any of its names, for those who may see it", async () => {
+    const operator = await createOperator(world, town.name);
+    const [{ hospital, coordinator }, other] = [await operator.addHospital(), await operator.addHospital()];
+    const [{ name }] = town.hospitals;
+    const pin = north(town.centre, 6);
+    const body = { place: { address: 'Ring Road', ...pin }, otherNames: [name, 'Quokka Aspatal'] };
+    await operator.admin.api(hospitalsApi.update, { params: hospital, body });
+
+    for (const member of [operator.dispatcher, coordinator]) {
+      expect((await search(member, name))[0]).toMatchObject({
+        ...pin,
+        name: hospital.name,
+        ambiguous: false,
+      });
+    }
+    expect((await search(coordinator, 'Bed 4, quokka hospital'))[0]).toMatchObject({
+      ...pin,
+      leftover: 'Bed 4',
+      far: null,
+    });
+    expect((await search(other.coordinator, name))[0].name).toBe(name);
+    expect((await search(coordinator, 'Chennai'))[0].far.state).toBe('Tamil Nadu');
   });
 
   test("often-used places come first, stay within a coordinator's hospital, and go when anonymised", async () => {

@@ -1,6 +1,15 @@
 import { weightOf } from './similarity';
 import { CHAT, POSITIONS_AFTER, POSITIONS_BEFORE } from './vocabulary';
-import { isCommon, isNumber, isNumbered, isParticle, joinedWord, plainWords, soundOf } from './words';
+import {
+  isAreaWord,
+  isCommon,
+  isNumber,
+  isNumbered,
+  isParticle,
+  joinedWord,
+  plainWords,
+  soundOf,
+} from './words';
 
 interface Piece {
   word: string;
@@ -86,6 +95,8 @@ function positionLength(pieces: Piece[]): number {
 function roleOf(clause: Piece[], at: number): Token['role'] {
   const isMark = (piece?: Piece) => piece !== undefined && (isNumber(piece.sound) || piece.word.length === 1);
   if (!isMark(clause[at])) return isCommon(clause[at]!.sound) ? 'kind' : 'name';
+  // The C of C Scheme is all the name that it has.
+  if (!isNumber(clause[at]!.sound) && isAreaWord(clause[at + 1]?.sound)) return 'name';
   const labelsNext = isNumbered(clause[at + 1]?.sound) && !isMark(clause[at + 2]);
   return labelsNext || isNumbered(clause[at - 1]?.sound) ? 'label' : 'house';
 }
@@ -136,6 +147,21 @@ export function readAddress(text: string): Address {
   return address;
 }
 
+export function tokensIn({ tokens }: Address, { from, to }: Span): Token[] {
+  return tokens.slice(from, to);
+}
+
+export function isEverything({ tokens }: Address, { from, to }: Span): boolean {
+  return from === 0 && to >= tokens.length;
+}
+
+/** "Railway Station", or "Sector 5" where the text also has a name: true of many places. */
+export function isGeneric(address: Address, span: Span): boolean {
+  const roles = tokensIn(address, span).map(({ role }) => role);
+  if (roles.length === 0 || roles.includes('name') || isEverything(address, span)) return false;
+  return !roles.includes('label') || address.tokens.some(({ role }) => role === 'name');
+}
+
 /** The text without the tokens that a result accounts for. "Behind the fort" stays whole: it is a direction. */
 export function leftoverOf({ text, tokens, chat }: Address, understood: readonly Span[]): string | null {
   const isUnderstood = (at: number) => understood.some(({ from, to }) => at >= from && at < to);
@@ -144,7 +170,7 @@ export function leftoverOf({ text, tokens, chat }: Address, understood: readonly
   tokens.forEach(({ start, end, clause }, at) => {
     if (isCut(at)) letters.fill('\n', at > clause.from && isCut(at - 1) ? tokens[at - 1]!.end : start, end);
   });
-  const idle = new Set([...chat.map(({ word }) => word), 'india']);
+  const idle = new Set([...chat.flatMap(({ start, end }) => plainWords(text.slice(start, end))), 'india']);
   const kept = letters
     .join('')
     .split(/[,;|\n]/)

@@ -1,17 +1,18 @@
 import type { Place, SearchOptions, SearchResult } from '../types';
-import { readAddress, type Address } from './address';
+import { isEverything, readAddress, type Address } from './address';
 import type { BundledPlaces } from './bundledPlaces';
 import { isOnEarth } from './coordinates';
 import { entryAt, type Gazetteer } from './gazetteer';
 import { isTown, KINDS } from './kinds';
 import type { MapPlaces } from './mapPlaces';
 import { FIT, mentionsIn, type Mention } from './mentions';
-import { kmAway, type Outlook } from './nearness';
+import { kmAway, OWN_AREA_KM, type Outlook } from './nearness';
 import { withOwnPlaces } from './ownMentions';
 import { readPastedText, type PastedPosition } from './pastedText';
 import { rank, type Hit } from './ranking';
 import { farOf, toldApart, toPlace, toResult } from './results';
-import { rivalsAmong, shortlist, withoutRepeats } from './shortlist';
+import { rivalsAmong } from './rivals';
+import { shortlist, withoutRepeats } from './shortlist';
 import { joinAddress, surroundingsIn } from './surroundings';
 
 const DEFAULT_LIMIT = 8;
@@ -42,19 +43,40 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
       ...office,
       ...map.pinCodes.get(pin),
       ...{ name: String(pin), area: `${office.name}, ${office.area}` },
-      ...{ kind: 'pin_code' as const, reachKm: KINDS.pin_code.reachKm },
+      ...{
+        kind: 'pin_code' as const,
+        reachKm: Math.max(KINDS.pin_code.reachKm, surroundings.postalSpacingKm(office)),
+      },
     };
     const span = { from: tokens.length, to: tokens.length + 1 };
-    return [{ place, source: 'bundled', index, ...span, fit: 1, isWhole: true, km: kmAway(outlook, place) }];
+    return [
+      {
+        place,
+        source: 'bundled',
+        index,
+        ...span,
+        fit: 1,
+        isWhole: true,
+        hasTypo: false,
+        km: kmAway(outlook, place),
+      },
+    ];
   }
 
   function hitsFor(address: Address, outlook: Outlook, pin: number | null = null, own?: Gazetteer): Hit[] {
     const regions = mentionsIn(bundled.regions, 'regions', address, outlook);
     const isTownName = (at: number) =>
       regions.some(({ from, to, km, place }) => at >= from && at < to && km < place.reachKm);
+    const mapped = mentionsIn(map.gazetteer, 'map', address, outlook, { isTownName });
+    const isAnswered =
+      address.tokens.length > 1 &&
+      mapped.some(
+        (mention) =>
+          isEverything(address, mention) && mention.fit >= FIT.close && mention.km < OWN_AREA_KM.none,
+      );
     const mentions = [
-      ...mentionsIn(map.gazetteer, 'map', address, outlook, isTownName),
-      ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook, isTownName),
+      ...mapped,
+      ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook, { isTownName, isAnswered }),
       ...regions,
       ...mentionOfPin(pin, address, outlook),
     ];
@@ -85,13 +107,15 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
       return reference ? [shortCode.locate(reference)].filter(isOnEarth).map(named) : [];
     }
     const hits = withoutRepeats(hitsFor(address, outlook, pin, own));
-    const rivals = rivalsAmong(hits);
-    const results = shortlist([...new Set([...rivals, ...hits])], address.tokens.length, limit).map(
-      (hit) => ({
-        ...toResult(hit, address, outlook, surroundings),
-        ambiguous: rivals.includes(hit),
-      }),
-    );
+    const rivals = rivalsAmong(hits, address);
+    const results = shortlist(
+      [...new Set([...rivals.slice(0, 2), ...hits])],
+      address.tokens.length,
+      limit,
+    ).map((hit) => ({
+      ...toResult(hit, address, outlook, surroundings),
+      ambiguous: rivals.includes(hit),
+    }));
     return toldApart(results, surroundings);
   }
 

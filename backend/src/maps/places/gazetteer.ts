@@ -48,6 +48,7 @@ export type Key = Spelling & { isInitials: boolean };
 
 const MICRO = 1e6;
 const KIND_NAMES = Object.keys(KINDS) as Kind[];
+const STANDINGS = Object.values(KINDS).map(({ standing }) => standing);
 /** One typo away from a shorter word lie too many others. */
 export const SHORTEST_MISTYPED_WORD = 5;
 
@@ -76,6 +77,10 @@ export function readKey(key: string): Key {
     words: key.slice(isInitials ? 1 : 0, bar).split(' '),
     sounds: key.slice(bar + 1).split(' '),
   };
+}
+
+export function lettersOf(key: string): string {
+  return key.slice(0, key.indexOf('|')).replaceAll(' ', '');
 }
 
 export function nameFiling({ words, sounds }: Spelling): Filing {
@@ -125,7 +130,7 @@ export function pointAt({ lats, lons }: Gazetteer, index: number): Point {
 }
 
 export function standingAt({ kinds, renowns }: Gazetteer, index: number): number {
-  return KINDS[KIND_NAMES[kinds[index]!]!].standing + renowns[index]!;
+  return STANDINGS[kinds[index]!]! + renowns[index]!;
 }
 
 export function entryAt(gazetteer: Gazetteer, index: number): Entry {

@@ -5,7 +5,7 @@
  */
 export const KINDS = {
   region: { standing: 0, reachKm: 40, shownAs: 'town' },
-  city: { standing: 0.15, reachKm: 25, shownAs: 'town' },
+  city: { standing: 0.15, reachKm: 20, shownAs: 'town' },
   district_seat: { standing: 0.12, reachKm: 15, shownAs: 'town' },
   town: { standing: 0.04, reachKm: 6, shownAs: 'town' },
   pin_code: { standing: -0.04, reachKm: 4, shownAs: 'pin_code' },

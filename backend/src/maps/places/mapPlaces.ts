@@ -1,5 +1,6 @@
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import type { NamedFeature } from '../types';
+import { readAddress } from './address';
 import { groupBy, middleOf } from './bundledData';
 import { buildGazetteer, type Gazetteer } from './gazetteer';
 import type { Kind } from './kinds';
@@ -125,7 +126,8 @@ function locatePinCodes(features: readonly NamedFeature[]): Map<number, Point> {
 
 /** Nobody says that they are in "Block C", nor in a colony that one address alone speaks of. */
 function namesPositions({ kind, name, renown }: MapEntry): boolean {
-  return kind === 'locality' && renown >= 0 && !/^(block \w|\w block)$/i.test(name);
+  if (kind !== 'locality' || renown < 0) return false;
+  return /^sector/i.test(name) || readAddress(name).tokens.some(({ role }) => role === 'name');
 }
 
 export function buildMapPlaces(features: readonly NamedFeature[]): MapPlaces {

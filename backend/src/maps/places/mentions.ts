@@ -1,7 +1,8 @@
-import type { Address, Span, Token } from './address';
+import { isEverything, type Address, type Span, type Token } from './address';
 import { initialisms } from './aliases';
 import {
   entryAt,
+  lettersOf,
   nameFiling,
   pointAt,
   readKey,
@@ -16,7 +17,7 @@ import { likeliestKeys } from './gramIndex';
 import { KINDS } from './kinds';
 import { kmAway, MOST_NEARNESS, nearness, OWN_AREA_KM, type Outlook } from './nearness';
 import { textAt } from './packedText';
-import { similarity, type Likeness } from './similarity';
+import { similarity, UNLIKE, type Likeness } from './similarity';
 import { keysFiledUnder } from './typoIndex';
 import { countTypos } from './typos';
 import { plainWords, spellingOf, type Spelling } from './words';
@@ -49,11 +50,11 @@ function spellingIn(tokens: Token[], { from, to }: Span): Spelling {
 function likenessTo(typed: Spelling, name: Key): Likeness {
   if (!name.isInitials) return similarity(typed, name);
   // Initials have no letters to spare for a typo.
-  if (!typed.words.includes(name.words[0]!)) return { fit: 0, isWhole: false };
-  const { fit, isWhole } = similarity(typed, name);
+  if (!typed.words.includes(name.words[0]!)) return UNLIKE;
+  const likeness = similarity(typed, name);
   return typed.words.length > 1
-    ? { fit: fit * INITIALS_DISCOUNT.withWords, isWhole }
-    : { fit: fit * INITIALS_DISCOUNT.alone, isWhole: false };
+    ? { ...likeness, fit: likeness.fit * INITIALS_DISCOUNT.withWords }
+    : { ...likeness, fit: likeness.fit * INITIALS_DISCOUNT.alone, isWhole: false };
 }
 
 function isIn({ sounds }: Key, { sound, role }: Token): boolean {
@@ -96,14 +97,20 @@ function partsOf({ tokens, clauses }: Address): Span[] {
   return parts;
 }
 
+interface Shortcuts {
+  /** Hundreds of a city's names hold its own, so that word alone finds none of them. */
+  isTownName?: (token: number) => boolean;
+  /** Another gazetteer has the whole text nearby, so names that are merely like it need not be sought. */
+  isAnswered?: boolean;
+}
+
 /** Every place of one gazetteer that the address may name, whole or in any part of it. */
 export function mentionsIn(
   gazetteer: Gazetteer,
   source: Source,
   address: Address,
   outlook: Outlook,
-  /** Hundreds of a city's names hold its own, so that word alone finds none of them. */
-  isTownName: (token: number) => boolean = () => false,
+  { isTownName = () => false, isAnswered = false }: Shortcuts = {},
 ): Mention[] {
   const { keys, keyEntries, byGrams, byName, byWord } = gazetteer;
   const { tokens, clauses } = address;
@@ -128,26 +135,33 @@ export function mentionsIn(
     const id = `${index} ${from} ${to}`;
     if (fit <= (mentions.get(id)?.fit ?? 0)) return;
     const place = entryAt(gazetteer, index);
-    mentions.set(id, { place, source, index, from, to, fit, isWhole: likeness.isWhole, km: kmTo(key) });
+    const { isWhole, hasTypo } = likeness;
+    mentions.set(id, { place, source, index, from, to, fit, isWhole, hasTypo, km: kmTo(key) });
   }
 
   function byWholeName(span: Span, typed: Spelling): void {
-    const [letters, sounds] = [typed.words.join(''), typed.sounds.join('')];
-    for (const key of keysFiledUnder(byName, nameFiling(typed))) {
-      const [keyLetters = '', keySounds] = textAt(keys, key).replace(/[ *]/g, '').split('|');
-      if (keySounds === sounds || countTypos(letters, keyLetters, 1) <= 1) compare(key, span, typed);
+    const letters = typed.words.join('');
+    const { forgiving, exact } = nameFiling(typed);
+    for (const key of keysFiledUnder(byName, { forgiving: [], exact })) {
+      if (readKey(textAt(keys, key)).sounds.join('') === exact[0]) compare(key, span, typed);
+    }
+    if (span !== whole && letters.length < SHORTEST_MISTYPED_WORD) return;
+    for (const key of keysFiledUnder(byName, { forgiving, exact: [] })) {
+      if (countTypos(letters, lettersOf(textAt(keys, key)), 1) <= 1) compare(key, span, typed);
     }
   }
 
   function byLikeness(span: Span, typed: Spelling): void {
     if (typed.words.length === 0 || typed.words.length > MOST_WORDS.inAName) return;
-    byWholeName(span, typed);
-    const likeliest = likeliestKeys(byGrams, typed.sounds, {
-      count: GRAM_CANDIDATES,
-      bonusOf: (key) => nearness(kmTo(key)) + standingAt(gazetteer, keyEntries[key]!),
-      mostBonus: (outlook.near || outlook.home ? MOST_NEARNESS : 0) + KINDS.city.standing,
-    });
+    const likeliest = isAnswered
+      ? []
+      : likeliestKeys(byGrams, typed.sounds, {
+          count: GRAM_CANDIDATES,
+          bonusOf: (key) => nearness(kmTo(key)) + standingAt(gazetteer, keyEntries[key]!),
+          mostBonus: (outlook.near || outlook.home ? MOST_NEARNESS : 0) + KINDS.city.standing,
+        });
     for (const key of likeliest) compare(key, span, typed);
+    byWholeName(span, typed);
   }
 
   function bySomeWords(): void {
@@ -179,16 +193,19 @@ export function mentionsIn(
     }
   }
 
-  for (const part of partsOf(address)) byWholeName(part, spelt(part));
-  if (source === 'regions') return [...mentions.values()].filter(({ fit }) => fit >= FIT.sure);
+  if (source === 'regions') {
+    for (const part of partsOf(address)) byWholeName(part, spelt(part));
+    return [...mentions.values()].filter(({ fit }) => fit >= FIT.sure);
+  }
 
   // A name may itself hold what looks like small talk or a house number.
   const [asTyped, asRead] = [spellingOf(plainWords(address.text)), spelt(whole)];
-  const isAddress = source === 'bundled' && tokens.length > MOST_WORDS.inAPart;
+  const isLongShot = source === 'bundled' && (clauses.length === 1 || tokens.length > MOST_WORDS.inAPart);
   if (clauses.length < 2) byLikeness(whole, asRead);
   if (asTyped.words.join() !== asRead.words.join() || clauses.length > 1) {
-    (isAddress ? byWholeName : byLikeness)(whole, asTyped);
+    (isLongShot ? byWholeName : byLikeness)(whole, asTyped);
   }
+  for (const part of partsOf(address)) if (!isEverything(address, part)) byWholeName(part, spelt(part));
   if (tokens.length > 1) bySomeWords();
   if (source !== 'bundled') {
     clauses.forEach(byInitials);

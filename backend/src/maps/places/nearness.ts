@@ -15,7 +15,10 @@ export const OWN_AREA_KM = { whole: 25, none: 80 };
 
 /** To the nearer of the two, and Infinity where neither is known. */
 export function kmAway({ near, home }: Outlook, point: Point): number {
-  return Math.min(near ? distanceKm(near, point) : Infinity, home ? distanceKm(home, point) : Infinity);
+  return Math.min(
+    near ? distanceKm(near, point) : Infinity,
+    home && home !== near ? distanceKm(home, point) : Infinity,
+  );
 }
 
 /** Nearly whole across a city, and never quite nothing, so that namesakes sort by distance. */

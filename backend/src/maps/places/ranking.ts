@@ -1,9 +1,10 @@
-import type { Address, Span } from './address';
-import { agreement, isWide, liesIn, namesArea, overlap, partsFrom, type Part } from './agreement';
-import { isArea, isLargeTown, isTown, KINDS } from './kinds';
+import { isEverything, isGeneric, tokensIn, type Address, type Span } from './address';
+import { agreement, isWide, liesIn, namesArea, overlap } from './agreement';
+import { doubtAbout } from './doubts';
+import { isLargeTown, isTown, KINDS } from './kinds';
 import { FIT, type Mention } from './mentions';
-import { farness, nearness, ramp } from './nearness';
-import { isStreetWord } from './words';
+import { farness, nearness } from './nearness';
+import { isRoadTo, partsFrom, statesTown, type Part } from './parts';
 
 /** One reading of the text: a place, with the other parts of the address that agree with it. */
 export interface Hit extends Mention {
@@ -23,23 +24,6 @@ const MOST_WEIGHT = { generic: 0.4, numbered: 0.8, contradicted: 1 };
 const BACKING = { smaller: 0.65, partial: 0.6, least: 0.05 };
 /** The share of its evidence that a place far outside the operator's area loses, unless its town is named. */
 const FAR_LOSS = { wholeText: 0.12, town: 0.04, partOfText: 0.7 };
-/** Taken off a place's score. */
-const DOUBT = {
-  /** For each point of fit that is missing, where other parts of the text may fit better. */
-  misfit: 0.7,
-  /** For an unexplained word next to a whole name, or next to part of one: "Shanti" of Shanti Apartments. */
-  looseEnd: 0.03,
-  looseEndOfPartial: 0.2,
-  generic: 0.2,
-  /** Its only typed words are the name of the area that it lies in. */
-  namedForArea: 0.25,
-  /** A street is named for where it leads, so without "Road" the words are likelier to mean that place. */
-  streetUnsaid: 0.04,
-  beside: 0.05,
-  /** Nothing else in the text says which stretch of it is meant. */
-  longStreet: 0.15,
-};
-const LONG_STREET_KM = [1, 5] as const;
 /** A place in a far town that the text names is as good as this near. */
 const NAMED_TOWN_KM = 30;
 
@@ -47,129 +31,122 @@ export function byScore(a: { score: number }, b: { score: number }): number {
   return b.score - a.score;
 }
 
+function weigh(address: Address, span: Span): number {
+  const tokens = tokensIn(address, span);
+  // A PIN code stands after the last token, and a name made only of small talk has none.
+  if (tokens.length === 0) return PIN_CODE_WEIGHT;
+  const weight = tokens.reduce((sum, token) => sum + token.weight, 0);
+  const most = tokens.some(({ role }) => role === 'label') ? MOST_WEIGHT.numbered : MOST_WEIGHT.generic;
+  return isGeneric(address, span) ? Math.min(weight, most) : weight;
+}
+
+interface WeighedPart extends Part {
+  weight: number;
+  /** The mentions that can vouch for a place named by other words. */
+  witnesses: Mention[];
+}
+
+interface Backing {
+  part: WeighedPart;
+  backer: Mention | null;
+  agrees: number;
+  /** The share of the part's weight that it adds. */
+  credit: number;
+}
+
+function witnessesOf(part: Part, address: Address): Mention[] {
+  if (statesTown(part)) return part.mentions.filter((mention) => isWide(mention) && !mention.hasTypo);
+  // Being on New Sanganer Road is not being in Sanganer, and the map knows better than the post where that is.
+  const isMapped = part.areas.some(
+    ({ source, fit, km }) => source === 'map' && fit > FIT.spelling && farness(km) === 0,
+  );
+  if (part.bound > 0)
+    return part.mentions.filter(
+      ({ place, km }) =>
+        place.kind !== 'street' && !(isMapped && place.kind === 'post_office' && farness(km) === 0),
+    );
+  return part.mentions.filter((mention) => !(isWide(mention) && isRoadTo(mention, address)));
+}
+
+function backingFrom(part: WeighedPart, { place }: Mention): Backing {
+  let best: Backing = { part, backer: null, credit: 0, agrees: 0 };
+  for (const backer of part.witnesses) {
+    const agrees = agreement(place, backer.place);
+    const share =
+      (backer.place.reachKm < place.reachKm ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
+    const credit = agrees * backer.fit * share;
+    if (credit > best.credit) best = { part, backer, credit, agrees };
+  }
+  // Anything at all can be found somewhere in a city.
+  return best.backer && isLargeTown(place) && !isWide(best.backer) ? { ...best, credit: 0 } : best;
+}
+
+/** The strongest backers that share no word, and the weight that they add. */
+function strongestOf(backings: Backing[]): { backers: Mention[]; backing: number } {
+  const backers: Mention[] = [];
+  let backing = 0;
+  for (const { part, backer, credit } of backings.toSorted(
+    (a, b) => b.credit * b.part.weight - a.credit * a.part.weight,
+  )) {
+    if (!backer || credit < BACKING.least || backers.some((taken) => overlap(taken, part))) continue;
+    backers.push(backer);
+    backing += credit * part.weight;
+  }
+  return { backers, backing };
+}
+
+function contradictionOf(head: Mention, own: WeighedPart, backings: Backing[], fullWeight: number): number {
+  const surplus = Math.max(0, own.weight - MOST_WEIGHT.contradicted) / fullWeight;
+  // An address runs from small to large, so a later area is not bound by an earlier one. A PIN code is, since
+  // people so often have it wrong.
+  const isWithinOwn = ({ bound, from }: Part) =>
+    own.bound >= bound && own.from > from && head.place.kind !== 'pin_code';
+  const binding = backings.filter(({ part }) => part.bound > 0 && !isWithinOwn(part));
+  return Math.max(0, ...binding.map(({ part, agrees }) => (1 - agrees) * (part.bound + surplus)));
+}
+
+/** Whether the text sends the search to this place's town, however far that is. */
+function isSentFor(head: Mention, own: Part, backers: Mention[]): boolean {
+  if (head.place.kind === 'pin_code' || (isLargeTown(head.place) && !head.hasTypo && statesTown(own)))
+    return true;
+  return backers.some(
+    (backer) =>
+      isWide(backer) &&
+      backer.km > backer.place.reachKm &&
+      namesArea(backer) &&
+      liesIn(head.place, backer.place),
+  );
+}
+
+function farLossOf(head: Mention, own: Part, address: Address): number {
+  if (!isEverything(address, head)) return FAR_LOSS.partOfText;
+  return isTown(head.place) && own.bound === 0 ? FAR_LOSS.town : FAR_LOSS.wholeText;
+}
+
 /** Scores each mention as the answer, by how much of the address agrees with it. Best first. */
 export function rank(mentions: Mention[], address: Address): Hit[] {
-  const { tokens } = address;
-  const parts = partsFrom(mentions, address);
-  const tokensOf = ({ from, to }: Span) => tokens.slice(from, to);
-  const isEverything = ({ from, to }: Span) => from === 0 && to >= tokens.length;
-  const whole = { from: 0, to: tokens.length };
-  const hasName = (span: Span) => tokensOf(span).some(({ role }) => role === 'name');
-  const isNumberedPart = (span: Span) => tokensOf(span).some(({ role }) => role === 'label');
-  const isGeneric = (span: Span) =>
-    !isEverything(span) &&
-    span.from < tokens.length &&
-    !hasName(span) &&
-    (hasName(whole) || tokensOf(span).every(({ role }) => role === 'kind'));
+  const parts = partsFrom(mentions, address).map((part) => ({
+    ...part,
+    weight: weigh(address, part),
+    witnesses: witnessesOf(part, address),
+  }));
+  const fullWeight = Math.min(FULL_WEIGHT, weigh(address, { from: 0, to: address.tokens.length }));
 
-  function weigh(span: Span): number {
-    // A PIN code stands after the last token, and a name made only of small talk has none.
-    if (span.from >= tokens.length) return PIN_CODE_WEIGHT;
-    const weight = tokensOf(span).reduce((sum, token) => sum + token.weight, 0);
-    return isGeneric(span)
-      ? Math.min(weight, MOST_WEIGHT[isNumberedPart(span) ? 'numbered' : 'generic'])
-      : weight;
-  }
-  const weights = new Map(parts.map((part) => [part, weigh(part)]));
-  const fullWeight = Math.min(FULL_WEIGHT, weigh(whole));
-
-  function bestBacker(head: Mention, part: Part) {
-    let best = { part, backer: head, credit: 0, agrees: 0 };
-    for (const backer of part.mentions) {
-      const isSmaller = backer.place.reachKm < head.place.reachKm;
-      const agrees = agreement(head.place, backer.place);
-      const credit =
-        agrees * backer.fit * (isSmaller ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
-      if (credit > best.credit) best = { part, backer, credit, agrees };
-    }
-    // Anything at all can be found somewhere in a city.
-    return isLargeTown(head.place) && !isWide(best.backer) ? { ...best, credit: 0 } : best;
-  }
-
-  function looseEnds(head: Mention, backers: Mention[]): number {
-    const isLoose = (at: number, own: number) =>
-      tokens[at] !== undefined &&
-      tokens[at].clause === tokens[own]?.clause &&
-      tokens[at].role !== 'house' &&
-      !backers.some((backer) => backer.isWhole && at >= backer.from && at < backer.to);
-    return Number(isLoose(head.from - 1, head.from)) + Number(isLoose(head.to, head.to - 1));
-  }
-
-  function doubtAbout(head: Mention, part: Part, backers: Mention[]): number {
-    const { place, fit, isWhole } = head;
-    const isExact = isWhole && fit > FIT.spelling;
-    const isNamedForArea =
-      !(isExact && isArea(place)) &&
-      part.areas.some(
-        (area) =>
-          area !== head && area.fit >= fit && (area.fit > fit || !isArea(place)) && liesIn(place, area.place),
-      );
-    const isStreetUnsaid =
-      place.kind === 'street' && !isExact && !tokensOf(head).some(({ sound }) => isStreetWord(sound));
-    const always = (isNamedForArea ? DOUBT.namedForArea : 0) + (isStreetUnsaid ? DOUBT.streetUnsaid : 0);
-    if (isEverything(head)) return isArea(place) ? 0 : always;
-    const isPinned = backers.some(
-      (backer) => !isLargeTown(backer.place) && backer.place.kind !== 'region' && liesIn(place, backer.place),
-    );
-    const isComplete = isExact || (isWhole && tokensOf(head).at(-1)?.role === 'kind');
-    return (
-      always +
-      DOUBT.misfit * (1 - fit) +
-      looseEnds(head, backers) * (isComplete ? DOUBT.looseEnd : DOUBT.looseEndOfPartial) +
-      (isGeneric(head) && !(isNumberedPart(head) && isPinned) ? DOUBT.generic : 0) +
-      (place.kind === 'street' && !isPinned
-        ? DOUBT.longStreet * ramp(place.lengthKm, ...LONG_STREET_KM)
-        : 0) +
-      (tokens[head.from]?.clause.isBeside ? DOUBT.beside : 0)
-    );
-  }
-
-  function read(head: Mention, own: Part): Hit {
-    const others = parts
-      .filter((part) => !overlap(part, own) && part !== own)
-      .map((part) => bestBacker(head, part))
-      .sort((a, b) => b.credit * weights.get(b.part)! - a.credit * weights.get(a.part)!);
-    const backers: Mention[] = [];
-    let backing = 0;
-    for (const { part, backer, credit } of others) {
-      if (credit < BACKING.least || backers.some((taken) => overlap(taken, part))) continue;
-      backers.push(backer);
-      backing += credit * weights.get(part)!;
-    }
-
-    const weight = weights.get(own)!;
-    const surplus = Math.max(0, weight - MOST_WEIGHT.contradicted) / fullWeight;
-    const contradiction = Math.max(
-      0,
-      ...others.map(({ part, agrees }) => {
-        // An address runs from small to large, so a later area is not bound by an earlier one.
-        if (part.bound === 0 || (own.bound >= part.bound && own.from > part.from)) return 0;
-        return (1 - agrees) * (part.bound + surplus);
-      }),
-    );
-
-    const isNamedTown = isLargeTown(head.place) && head.fit > FIT.spelling && own.bound > 0;
-    const isSentFor =
-      isNamedTown ||
-      head.place.kind === 'pin_code' ||
-      backers.some(
-        (backer) =>
-          isWide(backer) &&
-          backer.km > backer.place.reachKm &&
-          namesArea(backer) &&
-          liesIn(head.place, backer.place),
-      );
-    const km =
-      isSentFor && head.km < Infinity && !isEverything(head) ? Math.min(head.km, NAMED_TOWN_KM) : head.km;
-    const farLoss = !isEverything(head)
-      ? FAR_LOSS.partOfText
-      : head.place.kind === 'town' || (head.fit < FIT.spelling && isTown(head.place))
-        ? FAR_LOSS.town
-        : FAR_LOSS.wholeText;
-    const kept = isSentFor || head.source === 'own' ? 1 : 1 - farLoss * farness(km);
-    const evidence = (kept * (head.fit * weight + backing)) / fullWeight;
-    const standing = KINDS[head.place.kind].standing + head.place.renown;
-    const score = evidence + standing + nearness(km) - doubtAbout(head, own, backers) - contradiction;
+  function read(head: Mention, own: WeighedPart): Hit {
+    const backings = parts
+      .filter((part) => part !== own && !overlap(part, own))
+      .map((part) => backingFrom(part, head));
+    const { backers, backing } = strongestOf(backings);
+    const contradiction = contradictionOf(head, own, backings, fullWeight);
+    const [isAll, isWanted] = [isEverything(address, head), isSentFor(head, own, backers)];
+    const km = isWanted && !isAll && head.km < Infinity ? Math.min(head.km, NAMED_TOWN_KM) : head.km;
+    const kept = isWanted || head.source === 'own' ? 1 : 1 - farLossOf(head, own, address) * farness(km);
+    const evidence = (kept * (head.fit * own.weight + backing)) / fullWeight;
+    // A city's fame makes it the likeliest of its namesakes, not a better answer than a place in it.
+    const { standing } =
+      KINDS[isLargeTown(head.place) && !isAll && head.km < head.place.reachKm ? 'town' : head.place.kind];
+    const doubt = doubtAbout(head, own, backers, parts, address);
+    const score = evidence + standing + head.place.renown + nearness(km) - doubt - contradiction;
     return { ...head, backers, score, contradiction };
   }
 

@@ -1,7 +1,7 @@
 import { distanceKm, roundKm, type Point } from '@ambufleet/core/geo';
 import type { Place, SearchResult } from '../types';
 import { leftoverOf, type Address } from './address';
-import { isWide } from './agreement';
+import { isWide, mayAgree } from './agreement';
 import type { Entry } from './gazetteer';
 import { isArea, isTown, KINDS } from './kinds';
 import { FIT } from './mentions';
@@ -43,13 +43,20 @@ export function toResult(
   surroundings: Surroundings,
 ): Omit<SearchResult, 'ambiguous'> {
   const { place, backers } = hit;
+  const shown = toPlace(place, surroundings);
   // A landmark or street that agrees is not in the result's address, so the driver still needs it.
-  const around = backers.filter((backer) => isArea(backer.place) && backer.place.reachKm >= place.reachKm);
+  const around = backers.filter(
+    (backer) =>
+      isArea(backer.place) &&
+      backer.place.reachKm >= place.reachKm &&
+      mayAgree(place, backer.place) &&
+      (backer.place.kind !== 'post_office' || shown.address.includes(backer.place.name)),
+  );
   const leftover = leftoverOf(address, [hit, ...around])?.slice(0, LONGEST_LEFTOVER) ?? null;
   const far = farOf(place, outlook, surroundings);
   const standsIn = isTown(place) ? leftover !== null : far !== null && !isWide(hit) && !backers.some(isWide);
   return {
-    ...toPlace(place, surroundings),
+    ...shown,
     leftover,
     far,
     isGuess: !hit.isWhole || hit.fit < FIT.close || (standsIn && hit.source !== 'own'),

@@ -1,9 +1,9 @@
 import { distanceKm } from '@ambufleet/core/geo';
-import { agreement, liesIn, overlap } from './agreement';
 import { isLargeTown, isTown } from './kinds';
 import { FIT } from './mentions';
-import { nearness, OWN_AREA_KM } from './nearness';
+import { OWN_AREA_KM } from './nearness';
 import { byScore, type Hit } from './ranking';
+import { APART_KM } from './rivals';
 import { looseKey } from './words';
 
 const FIRST_SCREENFUL = 5;
@@ -12,29 +12,33 @@ const MOST_STRETCHES_OF_A_STREET = 3;
 /** A result this much weaker than the best is noise. */
 const WEAKEST = 0.55;
 /** Namesakes nearer than this are one place. The bundled positions are rough. */
-const SAME_PLACE_KM = { towns: 12, bundled: 15, stretches: 2, busStop: 1, ofOneKind: 0.25 };
+const SAME_PLACE_KM = { towns: 12, townOffice: 4, bundled: 15, stretches: 2, busStop: 1, ofOneKind: 0.25 };
 /** For a far-off namesake of a better hit: `exact` for each such hit, up to two. */
 const REPEAT_PENALTY = { exact: 0.06, guessed: 0.2 };
-/** Two results are rivals when their scores are this close and they lie this far apart. */
-const RIVALS = { withinScore: 0.05, beyondKm: 2, alongAStreetKm: 5 };
-/** The margin for a result that explains words which the best one cannot: the text then points two ways. */
-const DISCORD_WITHIN_SCORE = 0.15;
-const FAIR_AGREEMENT = 0.6;
+
+/** A typo cannot tell which of two spellings was meant, so both are shown. */
+function mayBeMeant(hit: Hit, other: Hit): boolean {
+  return (
+    hit.place.name.toLowerCase() !== other.place.name.toLowerCase() &&
+    other.fit < 1 &&
+    (hit.hasTypo || hit.fit >= other.fit)
+  );
+}
 
 /** Whether two hits of one name are one place. */
 function coincide(kept: Hit, hit: Hit): boolean {
   const [a, b] = [kept.place, hit.place];
   const km = distanceKm(a, b);
   if (isTown(a) && isTown(b)) return km < SAME_PLACE_KM.towns;
-  if (b.kind === 'post_office')
-    return a.name === b.name && km < (a.kind === b.kind ? SAME_PLACE_KM.ofOneKind : b.reachKm);
-  if (b.kind === 'bus_stop') return hit.fit <= kept.fit && km < SAME_PLACE_KM.busStop;
+  if (mayBeMeant(hit, kept)) return false;
+  if (b.kind === 'post_office' && isTown(a)) return km < SAME_PLACE_KM.townOffice;
+  if (b.kind === 'bus_stop') return km < SAME_PLACE_KM.busStop;
   if (a.kind === 'street' && b.kind === 'street')
     return (
       km <
       Math.max(
         SAME_PLACE_KM.stretches,
-        Math.min(RIVALS.alongAStreetKm, a.lengthKm / MOST_STRETCHES_OF_A_STREET),
+        Math.min(APART_KM.alongAStreet, a.lengthKm / MOST_STRETCHES_OF_A_STREET),
       )
     );
   return hit.source !== 'own' && (a.kind === b.kind || kept.source === 'own') && km < SAME_PLACE_KM.ofOneKind;
@@ -68,7 +72,7 @@ export function withoutRepeats(ranked: readonly Hit[]): Hit[] {
       among.filter((other) => other.key === key).map((other) => other.hit);
     const isOnTheMap = ({ source, place, fit }: Hit) =>
       source === 'map' &&
-      fit >= Math.min(hit.fit, FIT.sure) &&
+      fit >= Math.min(hit.fit, FIT.spelling) &&
       place.kind !== 'shop' &&
       distanceKm(place, hit.place) < SAME_PLACE_KM.bundled;
     if (hit.source === 'bundled' && !isLargeTown(hit.place) && namesakes(hits).some(isOnTheMap)) continue;
@@ -92,40 +96,4 @@ export function shortlist(hits: readonly Hit[], words: number, limit: number): H
     .filter((hit) => hit !== truest)
     .toSpliced(FIRST_SCREENFUL - 1, 0, truest)
     .slice(0, limit);
-}
-
-/** Within the operator's area, being nearer says little about which namesake a caller means. */
-function merit({ score, km }: Hit): number {
-  return score - Math.max(0, nearness(km) - nearness(OWN_AREA_KM.whole));
-}
-
-/** The best hit and the far-apart ones that answer the text about as well. Empty when it stands alone. */
-export function rivalsAmong([best, ...others]: readonly Hit[]): Hit[] {
-  if (!best) return [];
-  const explained = [
-    best,
-    ...best.backers.filter(({ place }) => agreement(best.place, place) > FAIR_AGREEMENT),
-  ];
-  const rivals = others.filter((hit) => {
-    const [a, b] = [best.place, hit.place];
-    const isOneStreet =
-      a.kind === 'street' && b.kind === 'street' && distanceKm(a, b) <= a.lengthKm + b.lengthKm;
-    if (distanceKm(a, b) < (isOneStreet ? RIVALS.alongAStreetKm : RIVALS.beyondKm) || liesIn(a, b))
-      return false;
-    const isDiscord = hit.isWhole && hit.fit >= FIT.sure && !explained.some((span) => overlap(span, hit));
-    if (!isDiscord) {
-      const isOutrankedByMap = b.kind === 'post_office' && best.source !== 'bundled' && best.fit >= hit.fit;
-      return !isOutrankedByMap && merit(hit) > merit(best) - RIVALS.withinScore;
-    }
-    // A name that only one place has may be right, and the locality given with it wrong.
-    const isUnique =
-      hit.to - hit.from > 1 &&
-      hit.fit > FIT.spelling &&
-      !others.some(
-        (other) =>
-          other !== hit && overlap(other, hit) && other.fit >= hit.fit && other.km < OWN_AREA_KM.none,
-      );
-    return merit(hit) + (isUnique ? hit.contradiction : 0) > merit(best) - DISCORD_WITHIN_SCORE;
-  });
-  return rivals.length > 0 ? [best, ...rivals] : [];
 }

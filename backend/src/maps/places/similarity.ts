@@ -1,5 +1,5 @@
 import { countTypos } from './typos';
-import { isCommon, isNumber, isParticle, type Spelling } from './words';
+import { isCommon, isNumber, isNumbered, isParticle, type Spelling } from './words';
 
 /** What a typo takes off a likeness of 1: a fixed part, and a part that the word's letters share. */
 const TYPO_COST = { usual: 0.035, stray: 0.06, ofSeveral: 0.085, shared: 0.3 };
@@ -8,7 +8,13 @@ const RUN_TOGETHER = 0.95;
 /** The likeness of a word's beginning, which grows with the share typed, and is less if more words follow. */
 const PREFIX = { ofLetters: 0.87, ofSound: 0.78, byShareTyped: 0.06, midTextCost: 0.1 };
 /** Factors for the weaker kinds of match. */
-const DISCOUNT = { typoInSound: 0.9, chanceSound: 0.92, typoInPrefix: 0.85, onlyWithItsKind: 0.75 };
+const DISCOUNT = {
+  typoInSound: 0.9,
+  chanceSound: 0.92,
+  typoInPrefix: 0.85,
+  onlyWithItsKind: 0.75,
+  otherBlock: 0.65,
+};
 const WORD_WEIGHT = { common: 0.35, number: 0.6, other: 1 };
 /** The fit of words that are only part of a name, and what matching the rest of it would add. */
 const PART_OF_NAME = { base: 0.76, rest: 0.2 };
@@ -61,8 +67,16 @@ function asSpelt(typed: Spelling, name: Spelling): number {
   const isChance = letters.length < SHORTEST.bySound && countTypos(letters, nameLetters, 1) > 1;
   const alike = Math.max(likeness(letters, nameLetters), bySound * (isChance ? DISCOUNT.chanceSound : 1));
   if (alike === 0) return 0;
-  // Sector 15 is not a misspelling of Sector 14.
-  return typed.sounds.filter(isNumber).join() === name.sounds.filter(isNumber).join() ? alike : 0;
+  // Sector 15 is not a misspelling of Sector 14, nor Block E of Block C.
+  if (typed.sounds.filter(isNumber).join() !== name.sounds.filter(isNumber).join()) return 0;
+  const [block, nameBlock] = [blockLetterOf(typed), blockLetterOf(name)];
+  return block && nameBlock && block !== nameBlock ? alike * DISCOUNT.otherBlock : alike;
+}
+
+function blockLetterOf({ words, sounds }: Spelling): string | undefined {
+  return words.find(
+    (word, at) => word.length === 1 && (isNumbered(sounds[at - 1]) || isNumbered(sounds[at + 1])),
+  );
 }
 
 function asWord(typed: Spelling, at: number, name: Spelling, nameAt: number): number {
@@ -97,7 +111,11 @@ export interface Likeness {
   fit: number;
   /** Every word that tells the name from others was typed. */
   isWhole: boolean;
+  /** It fits only if a letter was mistyped. */
+  hasTypo: boolean;
 }
+
+export const UNLIKE: Likeness = { fit: 0, isWhole: false, hasTypo: false };
 
 function shareMatched({ sounds }: Spelling, matched: number[]): number {
   let [found, all] = [0, 0];
@@ -129,7 +147,7 @@ function wordByWord(typed: Spelling, name: Spelling): Likeness {
         if (best.alike < RUN_TOGETHER) best = { alike: RUN_TOGETHER, nameAt, typedCount: 2, nameCount: 1 };
       }
     }
-    if (best.alike === 0) return { fit: 0, isWhole: false };
+    if (best.alike === 0) return UNLIKE;
     typedMatched.fill(best.alike, at, at + best.typedCount);
     nameMatched.fill(best.alike, best.nameAt, best.nameAt + best.nameCount);
   }
@@ -137,11 +155,17 @@ function wordByWord(typed: Spelling, name: Spelling): Likeness {
   return {
     fit: ofTyped * (PART_OF_NAME.base + PART_OF_NAME.rest * ofName),
     isWhole: name.sounds.every((sound, at) => nameMatched[at] || isCommon(sound)),
+    hasTypo: typed.sounds.some(
+      (sound, at) =>
+        typedMatched[at]! < RUN_TOGETHER &&
+        !(at === typed.sounds.length - 1 && name.sounds.some((other) => other.startsWith(sound))),
+    ),
   };
 }
 
 export function similarity(typed: Spelling, name: Spelling): Likeness {
-  const whole = { fit: asWhole(typed, name), isWhole: true };
+  const fit = asWhole(typed, name);
+  const whole = { fit, isWhole: true, hasTypo: fit < SAME_SOUND };
   // Between two single words, there is nothing more to find than an unfinished one.
   const isOneWordEach = typed.words.length + name.words.length === 2;
   const isSettled = whole.fit > 0 && isOneWordEach && !name.words[0]!.startsWith(typed.words[0]!);

@@ -5,7 +5,15 @@ import { groupBy, middleOf, radiusHolding } from './bundledData';
 import { isTown, KINDS } from './kinds';
 import type { MapEntry } from './mapEntries';
 import { ramp } from './nearness';
-import { isAreaWord, isCrossingWord, isNumbered, isStreetWord, looseKey } from './words';
+import {
+  isAreaWord,
+  isCrossingWord,
+  isGroundsWord,
+  isNumbered,
+  isStreetWord,
+  lastSoundOf,
+  looseKey,
+} from './words';
 
 // Many a well-known locality has no point on the map, yet dozens of places there give it in their address.
 
@@ -55,8 +63,7 @@ function citationsIn(text: string, isName: boolean): Omit<Citation, keyof Point>
     ];
     return readings.flatMap((reading) => {
       const last = reading.at(-1);
-      const isScheme = reading.length > 1 && isAreaWord(last?.sound) && reading[0]!.role === 'label';
-      if (!last || !(isScheme || reading.some(({ role }) => role === 'name'))) return [];
+      if (!last || !reading.some(({ role }) => role === 'name')) return [];
       const isSpot = isBeside || (last.role === 'kind' && !isAreaWord(last.sound));
       const kind = isStreetWord(last.sound) ? 'street' : isSpot ? 'landmark' : 'locality';
       const isPlain =
@@ -137,7 +144,7 @@ export function withSpokenAreas(entries: readonly MapEntry[], features: readonly
       const within = (km: number) => (other: Point) => distanceKm(other, middle) < km;
       const { name, kind: citedAs, isPlain } = usualSpelling(cluster);
       // So many do not live in a park: Raja Park is a locality.
-      const kind = !isPlain && cluster.length >= CITED.livedIn ? 'locality' : citedAs;
+      const kind = isGroundsWord(lastSoundOf(name)) && cluster.length >= CITED.livedIn ? 'locality' : citedAs;
       const inTown = namesakes.filter(within(SAME_TOWN_KM));
       if (inTown.some(isTown) || accepted.some(within(2 * TOGETHER_KM))) continue;
       const first = accepted.find(within(SAME_TOWN_KM));
@@ -157,7 +164,12 @@ export function withSpokenAreas(entries: readonly MapEntry[], features: readonly
       const reachKm = Math.max(KINDS[kind].reachKm, reachFrom(middle));
       const twins = inTown
         .filter(within(TOGETHER_KM + reachKm))
-        .filter((twin) => kind !== 'locality' || twin.kind === kind || twin.kind === 'landmark');
+        .filter(
+          (twin) =>
+            kind !== 'locality' ||
+            twin.kind === kind ||
+            (twin.kind === 'landmark' && reachKm === KINDS.locality.reachKm),
+        );
       if (twins.length === 0)
         all.push({ ...middle, name, kind, area: '', otherNames: [], renown, reachKm, lengthKm: 2 * reachKm });
       for (const twin of twins) {

@@ -26,6 +26,7 @@ const CLAIM_KM = {
   lastResort: 60,
 };
 const LOCALITIES_WEIGHED = 24;
+const PIN_CODES_AROUND = 3;
 
 /** Names for a position, from the map where there is one and from the bundled places elsewhere. */
 export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
@@ -33,6 +34,7 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
     nearestIn(buildPointTree(bundled.towns.filter((town) => town.rank <= rank)));
   const [city, districtSeat, anyTown] = [townsUpTo(0), townsUpTo(1), townsUpTo(2)];
   const postalArea = nearestIn(bundled.postalAreas);
+  const postalAreas = neighboursIn(bundled.postalAreas);
   const landmark = nearestIn(map.landmarks);
   const hospitals = neighboursIn(map.hospitals);
   const shop = nearestIn(map.shops);
@@ -81,8 +83,17 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
     return postal && toPlace(postal, 'locality', true);
   }
 
-  function areaOf(point: Point): string {
-    return joinAddress(locality(point)?.name, town(point)?.name);
+  /** How far apart PIN codes lie here: a kilometre or two in a city, and ten in the country. */
+  function postalSpacingKm(point: Point): number {
+    return Math.min(
+      CLAIM_KM.postal,
+      Math.max(...postalAreas(point, PIN_CODES_AROUND).map((area) => distanceKm(point, area))),
+    );
+  }
+
+  function areaOf(place: NamedPoint): string {
+    const namedFor = localitiesAround(place).find(({ name }) => place.name.includes(name));
+    return joinAddress((namedFor ?? locality(place))?.name, town(place)?.name);
   }
 
   function describe(point: Point): Place | null {
@@ -113,7 +124,7 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
 
   const stateOf = (point: Point) => stateTown(point, CLAIM_KM.lastResort)?.name || null;
 
-  return { locality, areaOf, neighbourOf, stateOf, describe, hospitalsNear };
+  return { locality, postalSpacingKm, areaOf, neighbourOf, stateOf, describe, hospitalsNear };
 }
 
 export type Surroundings = ReturnType<typeof surroundingsIn>;

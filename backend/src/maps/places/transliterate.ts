@@ -33,6 +33,20 @@ function withoutSilentA(latin: string): string {
   return shorter === latin ? latin : withoutSilentA(shorter);
 }
 
+/** A to Z, as Hindi writes their names. */
+const LETTER_NAMES = 'ए बी सी डी ई एफ जी एच आई जे के एल एम एन ओ पी क्यू आर एस टी यू वी डब्ल्यू एक्स वाई जेड'.split(' ');
+const LETTER_NAME = new RegExp(LETTER_NAMES.toSorted((a, b) => b.length - a.length).join('|'), 'g');
+/** By themselves these are Hindi words. */
+const NOT_LETTERS = ['के', 'जी'];
+
+/** एसएमएस is SMS. */
+function asInitials(word: string): string | null {
+  const initials = word.replace(LETTER_NAME, (name) =>
+    String.fromCharCode('a'.charCodeAt(0) + LETTER_NAMES.indexOf(name)),
+  );
+  return /^[a-z]+$/.test(initials) && !NOT_LETTERS.includes(word) ? initials : null;
+}
+
 function spell(word: string): string {
   let latin = '';
   for (const letter of word) {
@@ -48,5 +62,5 @@ function spell(word: string): string {
 
 /** Rough Latin spelling of Indian scripts: near enough for a forgiving search to meet the English name. */
 export function transliterate(text: string): string {
-  return text.replace(/[\u0900-\u0d7f]+/g, spell);
+  return text.replace(/[\u0900-\u0d7f]+/g, (word) => asInitials(word) ?? spell(word));
 }

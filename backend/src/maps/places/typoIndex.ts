@@ -2,7 +2,7 @@ import { bucketOf, filePostings, type Postings } from './postings';
 
 /** Shorter texts have no letter to spare for a typo, and longer ones have grams enough to outlast one. */
 const FORGIVING_LENGTH = { least: 3, most: 17 };
-const BUCKETS = { least: 1021, perText: 4 };
+const BUCKETS = { least: 1021, perText: 8 };
 
 function bucketsOf(text: string, count: number, forgivesTypo: boolean): number[] {
   const isClipped =

@@ -40,7 +40,7 @@ export const SAME_WORDS = `
   bypass byepass बाईपास बायपास
   gate darwaza darwaze dwar गेट
   fort kila kile
-  police thana thane chowki पुलिस
+  police thana chowki पुलिस
   stand stop adda adde स्टैंड स्टॉप
   airport एयरपोर्ट
   court kachahari kacheri adalat
@@ -62,8 +62,13 @@ export const JOINED_WORDS: Record<string, string> = {
   'by pass': 'bypass',
   'bye pass': 'bypass',
   'fly over': 'flyover',
+  'railway crossing': 'phatak',
   'police thana': 'police',
   'police chowki': 'police',
+  // Thane and Gaya are cities too.
+  'thane ke': 'police',
+  'ho gaya': 'hua',
+  'gir gaya': 'hua',
 };
 
 /** The number or letter beside one of these is part of a name. Any other is a house's. */
@@ -76,13 +81,21 @@ export const STREET_WORDS = 'road st lane path bypass highway expressway';
 
 export const CROSSING_WORDS = 'circle chowk chaupar mod flyover phatak underpass';
 
-/** With the four lists above, the words that say what kind of place it is, not which one. */
-export const KIND_WORDS = `hospital clinic dispensary medical nursing home emergency casualty icu opd ward general
-  multispeciality research memorial station railway metro junction bus stand depot airport police post office court
-  market mandi mall plaza complex shopping commercial community centre shop store food hotel restaurant cinema bank
-  atm petrol pump apartment tower building residency society house bhawan hostel temple mosque gurdwara church
-  school college university government public park garden stadium fort lake gate entrance counter canteen flats parking industrial city
-  new old east west north south pvt ltd`;
+export const DWELLING_WORDS =
+  'apartment flats tower building residency society house bhawan sadan niwas villa';
+
+/** A locality may be named like one of these: Raja Park, Lajpat Market. */
+export const GROUNDS_WORDS = 'park garden market mandi city gate east west north south';
+
+/** Every town has these, and they go by its name. */
+export const CIVIC_WORDS = `railway station junction bus stand depot airport hospital medical college university city
+  cantonment court police fort government general market`;
+
+/** With the lists above, the words that say what kind of place it is, not which one. */
+export const KIND_WORDS = `clinic dispensary nursing home emergency casualty icu opd ward multispeciality research
+  memorial metro post office mall plaza complex shopping commercial community centre shop store food hotel restaurant
+  cinema bank atm petrol pump hostel temple mosque gurdwara church school public stadium lake entrance entry exit
+  ticket counter canteen parking industrial institutional new old pvt ltd`;
 
 /** They tie a name together, and callers put them in or leave them out as they please. */
 export const PARTICLES = 'and of the ka ki ke ji wala wali wale';
@@ -98,5 +111,6 @@ export const POSITIONS_AFTER = `paas, samne, peeche, neeche, upar, aage, bagal, 
 /** Pleas and small talk. These are matched by their letters, since many sound like a name. */
 export const CHAT = `at in on to from is please pls plz come send fast quickly urgent urgently patient ambulance
   accident side dist distt district tehsil jaldi aao aaiye bhejo bhejiye le lena jana hai hain hua hu hoon bol raha
-  rahe rahi me mein se par pe tak ko ghar mareez
-  जल्दी आओ आइए भेजो भेजिए है हैं हूं में घर मरीज एम्बुलेंस`;
+  rahe rahi me mein se par pe tak ko ghar mareez ho gayi gaye mera mere meri hamare papa mummy bhai tabiyat kharab
+  behosh chahiye yahan wahan abhi turant gaadi thoda thik my we are need
+  जल्दी आओ आइए भेजो भेजिए है हैं हूं में घर मरीज एम्बुलेंस एंबुलेंस चाहिए एक्सीडेंट`;

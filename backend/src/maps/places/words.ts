@@ -1,7 +1,10 @@
 import { transliterate } from './transliterate';
 import {
   AREA_WORDS,
+  CIVIC_WORDS,
   CROSSING_WORDS,
+  DWELLING_WORDS,
+  GROUNDS_WORDS,
   JOINED_WORDS,
   KIND_WORDS,
   NUMBERED_WORDS,
@@ -77,8 +80,20 @@ export const isNumbered = soundsLike(NUMBERED_WORDS);
 export const isAreaWord = soundsLike(AREA_WORDS);
 export const isStreetWord = soundsLike(STREET_WORDS);
 export const isCrossingWord = soundsLike(CROSSING_WORDS);
+export const isCivicWord = soundsLike(CIVIC_WORDS);
+export const isDwellingWord = soundsLike(DWELLING_WORDS);
+export const isGroundsWord = soundsLike(GROUNDS_WORDS);
 /** A word that says what kind of place it is, not which one. */
-export const isCommon = soundsLike(NUMBERED_WORDS, AREA_WORDS, STREET_WORDS, CROSSING_WORDS, KIND_WORDS);
+export const isCommon = soundsLike(
+  NUMBERED_WORDS,
+  AREA_WORDS,
+  STREET_WORDS,
+  CROSSING_WORDS,
+  DWELLING_WORDS,
+  GROUNDS_WORDS,
+  CIVIC_WORDS,
+  KIND_WORDS,
+);
 
 export function isNumber(word: string): boolean {
   return word < ':';
@@ -97,6 +112,10 @@ const joinedWords = new Map(
 /** The one word that two sounds are said for, if there is one. */
 export function joinedWord(first: string, second: string): string | undefined {
   return joinedWords.get(`${first} ${second}`);
+}
+
+export function lastSoundOf(name: string): string {
+  return soundOf(plainWords(name).at(-1) ?? '');
 }
 
 /** The same for every spelling of a name. */

@@ -1,0 +1,150 @@
+import { distanceKm } from '@ambufleet/core/geo';
+import fc from 'fast-check';
+import { beforeAll, expect, test } from 'vitest';
+import { finderOver } from './finder';
+import { buildGazetteer } from './gazetteer';
+import { buildMapPlaces } from './mapPlaces';
+import { loadBundledPlaces } from './placeIndex';
+
+// An invented map, in km from the middle of Nagpur.
+const home = { lat: 21.146, lon: 79.085 };
+const at = (north, east, tags, span) => ({
+  lat: home.lat + north / 111,
+  lon: home.lon + east / 104,
+  tags,
+  span,
+});
+const cited = (north, east, address) =>
+  at(north, east, { name: 'Kiosk', shop: 'kiosk', 'addr:full': address });
+
+const MAP = {
+  kesar: at(5, 0, { name: 'Kesarwadi', place: 'suburb' }),
+  tilvan: at(-5, 0, { name: 'Tilvan Nagar', place: 'suburb' }),
+  dhruv: at(0, 8, { name: 'Dhruvpura', place: 'suburb' }),
+  gandhi: at(0, -8, { name: 'Gandhi Nagar', place: 'neighbourhood' }),
+  eastMoru: at(9, 9, { name: 'Moru Colony', place: 'neighbourhood' }),
+  westMoru: at(-5, -1, { name: 'Moru Colony', place: 'neighbourhood' }),
+  sector3: at(5.9, 0, { name: 'Kesarwadi - Sector 3', place: 'neighbourhood' }),
+  sector9: at(5, 0.9, { name: 'Kesarwadi - Sector 9', place: 'neighbourhood' }),
+  kesarTemple: at(5.3, 0.3, { name: 'Shiv Mandir', amenity: 'place_of_worship' }),
+  tilvanTemple: at(-5.3, 0.3, { name: 'Shiv Mandir', amenity: 'place_of_worship' }),
+  police: at(4.5, 0, { name: 'Kesarwadi Police Station', amenity: 'police' }),
+  station: at(0.6, 8, { name: 'Dhruvpura', railway: 'station' }),
+  metro: at(0, 0, { name: 'Railway Station', railway: 'station', station: 'subway' }),
+  circle: at(-4.5, 0.4, { name: 'Zorba Circle', place: 'locality' }),
+  teaching: at(3, 6, { name: 'Raja Veer Mohan Hospital', amenity: 'hospital', emergency: 'yes' }, 400),
+  namesake: at(0.5, 0, { name: 'RVM Hospital', amenity: 'hospital' }),
+  quillon: at(-2, 5, { name: 'Quillon Escorts Hospital', amenity: 'hospital' }),
+  ramp: at(3, 6.2, { name: 'Emergency', highway: 'service' }, 60),
+  northLotus: at(8, -4, { name: 'Lotus Hospital', amenity: 'hospital' }),
+  southLotus: at(-9, 4, { name: 'Lotus Hospital', amenity: 'hospital' }),
+  highway: at(2, -4, { name: 'Xanthi Road', highway: 'primary' }, 3000),
+  lane: at(2, 2, { name: 'Pipal Lane', highway: 'residential' }, 120),
+  hindiOnly: at(-2, -5, { 'name:hi': 'चंपक धर्मशाला', building: 'yes' }),
+  // No point is named Velmora, but these addresses say where it is.
+  velmora: cited(-10, -8, '4, Velmora, Nagpur'),
+  velmoraNorth: cited(-9, -8, 'Sector 2, Velmora'),
+  velmoraSouth: cited(-11, -8, 'Near the tank, Velmora'),
+};
+
+let finder;
+const search = (typed, options) => finder.search(typed, { home, ...options });
+const keyOf = (found) => Object.keys(MAP).find((key) => distanceKm(MAP[key], found) < 0.01);
+beforeAll(async () => {
+  finder = finderOver(await loadBundledPlaces(), buildMapPlaces(Object.values(MAP)));
+});
+
+test.each([
+  ['shiv mandir tilvan nagar', 'tilvanTemple', false, null],
+  ['kesarwadi shiv temple', 'kesarTemple', false, null],
+  ['shiv mandir dhruvpura', 'dhruv', true, 'shiv mandir'],
+  ['Kesarwadi - Sector 3, Nagpur, Maharashtra, India', 'sector3', true, null],
+  ['sector 9 kesarwadi', 'sector9', true, null],
+  ['9 kesarwadi', 'kesar', true, '9'],
+  ['sector 9 tilvan nagar', 'tilvan', true, 'sector 9'],
+  ['Flat 3, Shanti Apartments, Tilvan Nagar', 'tilvan', true, 'Flat 3, Shanti Apartments'],
+  ['dhruvpura railway station', 'station', false, null],
+  ['quillon hospital emergency', 'quillon', false, 'emergency'],
+  ['rvm hospital', 'teaching', false, null],
+  ['आरवीएम अस्पताल', 'teaching', false, null],
+  ['kesarwadi thana', 'police', false, null],
+  ['केसरवाड़ी थाने के पीछे', 'police', false, 'केसरवाड़ी थाने के पीछे'],
+  ['zorba chauraha tilvan, jaldi aao', 'circle', false, null],
+  ['dhruvpura puliya ke neeche', 'dhruv', true, 'dhruvpura puliya ke neeche'],
+  ['gandhi nagar', 'gandhi', true, null],
+  ['xanthi road', 'highway', true, null],
+  ['pipal gali', 'lane', false, null],
+  ['champak dharmshala', 'hindiOnly', false, null],
+  ['velmora', 'velmora', true, null],
+])('"%s" is %s', (typed, key, approximate, leftover) => {
+  const [first] = search(typed);
+  expect({ ...first, key: keyOf(first) }).toMatchObject({
+    key,
+    approximate,
+    leftover,
+    ambiguous: false,
+    far: null,
+  });
+});
+
+test('far-apart namesakes are marked and read differently, until something tells them apart', () => {
+  for (const typed of ['moru colony', 'lotus hospital']) {
+    const [first, second] = search(typed);
+    expect([first.ambiguous, second.ambiguous]).toEqual([true, true]);
+    expect(first.address).not.toBe(second.address);
+  }
+  const [told] = search('moru colony tilvan nagar');
+  expect([keyOf(told), told.ambiguous]).toEqual(['westMoru', false]);
+  expect(search('Xyzzy Towers, Nagpur')[0]).toMatchObject({ kind: 'town', ambiguous: true, isGuess: true });
+});
+
+test("the operator's hospital outranks a past choice, which outranks a namesake", () => {
+  const choice = { ...MAP.southLotus, name: 'Lotus Hospital', kind: 'past_choice', area: '', renown: 0.08 };
+  const pinned = { ...MAP.northLotus, name: 'Lotus Hospital', kind: 'hospital', area: '', renown: 0.25 };
+  const first = (...own) => search('lotus hospital', { own: buildGazetteer(own) })[0];
+  expect([keyOf(first(choice)), first(choice).ambiguous]).toEqual(['southLotus', false]);
+  expect(first(choice, pinned)).toMatchObject({ ownIndex: 1, ambiguous: false });
+});
+
+test.each([
+  ['gandhinagar gujarat', 'Gujarat'],
+  ['lotus hospital pune', 'Maharashtra'],
+  ['bhopal railway station', 'Madhya Pradesh'],
+])('"%s" names a far town, in %s', (typed, state) => {
+  const [{ far }] = search(typed);
+  expect(far.state).toBe(state);
+  expect(far.km).toBeGreaterThan(250);
+});
+
+test('a position is named for the locality that the search gives it', () => {
+  for (const name of ['Velmora', 'Kesarwadi', 'Moru Colony'])
+    expect(finder.locality(search(name)[0]).name).toBe(name);
+  expect(finder.locality(MAP.circle).name).toBe('Tilvan Nagar');
+});
+
+test.each([
+  'https://www.waze.com/live-map/directions?to=ll.21.15%2C79.09',
+  'waze.com/ul?ll=21.15,79.09&navigate=yes',
+])('%s holds a position', (link) =>
+  expect(search(link)).toMatchObject([{ lat: 21.15, lon: 79.09, approximate: false }]),
+);
+
+test('a house number never moves a place and is never lost, in any order and with any small talk', () => {
+  const house = fc
+    .tuple(fc.constantFrom('', 'B-', 'Plot no. ', 'मकान नंबर ', '12/'), fc.integer({ min: 1, max: 12 }))
+    .map((parts) => parts.join(''));
+  const place = fc.constantFrom(['kesarwadi'], ['shiv mandir', 'tilvan nagar'], ['sector 3', 'kesarwadi']);
+  fc.assert(
+    fc.property(
+      house,
+      place,
+      fc.boolean(),
+      fc.constantFrom('', ', Nagpur', ' mein jaldi bhejo'),
+      (number, parts, isReversed, tail) => {
+        const [first] = search(`${number}, ${(isReversed ? parts.toReversed() : parts).join(', ')}${tail}`);
+        expect([keyOf(first), first.leftover]).toEqual([keyOf(search(parts.join(' '))[0]), number]);
+      },
+    ),
+    { seed: 1, numRuns: 100 },
+  );
+});
