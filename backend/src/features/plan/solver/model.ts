@@ -2,6 +2,7 @@ import type { Highs } from 'highs';
 import { tollOf, type Costs } from './costs';
 import type { Gap, Network, Pool } from './network';
 import { Program, type Entries } from './program';
+import type { Watch } from './watches';
 
 /** A way into a run for a pool's vehicles: at the start of a gap, or after another run. */
 export interface Arc {
@@ -37,8 +38,8 @@ type Count = 'vehicles' | 'leftOver';
 
 interface Options {
   guess?: Guess;
-  /** Never leaves all of a watch's runs over to free its vehicles, where it has some to spare. */
-  holdsWatches?: boolean;
+  /** Whether all of a watch's runs may be left over, to free its vehicles. By default they may. */
+  mayWaive?: (watch: Watch) => boolean;
 }
 
 const ones = (rows: number[]): Entries => rows.map((row) => [row, 1]);
@@ -74,10 +75,11 @@ export class FlowModel {
     this.nodeRows = new Map(pools.map((pool) => [pool, new Map()]));
     this.gapRows = gaps.map(() => program.addRow(-Infinity, 1));
     this.countRows = { vehicles: program.addRow(0, Infinity), leftOver: program.addRow(0, Infinity) };
-    this.watchRows = watches.map(({ laneIds, keep, runs }) => {
+    this.watchRows = watches.map((watch) => {
+      const { laneIds, keep, runs } = watch;
       const spare = laneIds.size - keep;
       const [used, leftOver] = [program.addRow(-Infinity, spare), program.addRow(0, Infinity)];
-      if (!options.holdsWatches || spare <= 0)
+      if (options.mayWaive?.(watch) ?? true)
         addOther(0, [
           [used, -keep],
           [leftOver, -runs.size],

@@ -11,7 +11,9 @@ const MOST_LINKS_WHOLE = 200;
 const MOST_NODES_EXACT = 700;
 const SECONDS_FOR_WHOLE = 10;
 /** Rough solves are bounded by work and not by time, so that a busy server gives the same plan. */
-const ROUGH = { firstRounds: 20, laterRounds: 2, steps: 300, lastSteps: 1200 };
+const ROUGH = { leastRounds: 20, mostRounds: 90, laterRounds: 2, steps: 300, lastSteps: 1200 };
+/** Arcs are gathered until the bound is within this share of the km. The later passes close most of the rest. */
+const OPEN_SHARE_OF_KM = 0.15;
 /** A count this little over a whole number may be only the roughness of the solve. */
 const COUNT_BLUR = 0.25;
 /** Each pass joins the links with this much flow, and at least a share of those that are open, and of all runs. */
@@ -51,6 +53,22 @@ export function relax(model: FlowModel, solve: () => void, rounds = Infinity): n
     const { chains, bound } = findChains(model.network, model.costs, model.prices());
     best = Math.max(best, bound);
     if (!model.addChains(chains) || round >= rounds) return best;
+  }
+}
+
+/** A fleet of like vehicles is one pool, which learns few arcs in a round and so needs many more rounds. */
+function gatherArcs(model: FlowModel): void {
+  const solve = () => model.program.solveRoughly(ROUGH.steps);
+  let bound = relax(model, solve, ROUGH.leastRounds - 1);
+  let wasNear = false;
+  for (let round = ROUGH.leastRounds; round <= ROUGH.mostRounds; round++) {
+    const { cost, vehicles, leftOver } = model.totals();
+    const km = cost - vehicles * model.costs.vehicle - leftOver * model.costs.leftOver;
+    const isNear = cost - bound < OPEN_SHARE_OF_KM * Math.max(km, model.network.longestKm);
+    // Twice running, since a rough cost can dip under the bound by chance.
+    if (isNear && wasNear) return;
+    wasNear = isNear;
+    bound = Math.max(bound, relax(model, solve, 1));
   }
 }
 
@@ -112,7 +130,8 @@ function solveSplit(highs: Highs, network: Network, arcs: Arc[], guess: Guess | 
   const isExact = network.pools.flatMap(({ members }) => members).length <= MOST_NODES_EXACT;
   const model = new FlowModel(highs, network, (isExact ? strictCosts : gentleCosts)(network), {
     guess,
-    holdsWatches: true,
+    // Part of a waiver would lend the relaxation vehicles that no plan has.
+    mayWaive: ({ laneIds, keep }) => laneIds.size <= keep,
   });
   const { program } = model;
   try {
@@ -121,8 +140,8 @@ function solveSplit(highs: Highs, network: Network, arcs: Arc[], guess: Guess | 
       isExact
         ? relax(model, () => program.solveExactly())
         : relax(model, () => program.solveRoughly(ROUGH.lastSteps), 1);
-    if (!isExact)
-      relax(model, () => program.solveRoughly(ROUGH.steps), guess ? ROUGH.laterRounds : ROUGH.firstRounds);
+    if (!isExact && guess) relax(model, () => program.solveRoughly(ROUGH.steps), ROUGH.laterRounds);
+    if (!isExact && !guess) gatherArcs(model);
     settle();
     roundCountsUp(model, settle);
     const useful = model.arcs().filter(({ flow, excess }) => flow > TRICKLE || excess < MOST_EXCESS_KM);
