@@ -10,6 +10,7 @@ import { extentOf } from '../lines';
 import { filesOf } from '../mapFolder';
 import { indexMap } from '../places/placeIndex';
 import { writeSheets } from '../routing/roadSheets';
+import { writeStored } from '../storedArrays';
 import { buildBaseMap } from './buildBaseMap';
 import { buildRoadGraph } from './buildRoadGraph';
 import { buildRoutingTiles } from './buildRoutingTiles';
@@ -73,7 +74,7 @@ async function buildOwnFiles(detailedCities?: MapCity[]): Promise<Omit<MapConten
   const features = detailedCities ? withFewFarStretches(named, detailedCities) : named;
   const localities = localitiesOf(features);
   await writeFile(files.namedFeatures, JSON.stringify(features));
-  await writeFile(files.baseMap, serialize(buildBaseMap(extract, features, [west, south, east, north])));
+  await writeStored(files.baseMap, buildBaseMap(extract, features, [west, south, east, north]));
   return {
     bounds: { south, west, north, east },
     towns: localities

@@ -1,9 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { readFile, rename, stat, writeFile } from 'node:fs/promises';
+import { readFile, rename, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { deserialize, serialize } from 'node:v8';
 import { workerFile } from '../../paths';
 import { type RunningWorker, startThread } from '../../workers/worker';
+import { readStored, writeStored } from '../storedArrays';
 import type { MapInfo } from '../types';
 import { DATA_FILES } from './bundledData';
 import type { BundledPlaces } from './bundledPlaces';
@@ -14,12 +14,12 @@ const WORKER = workerFile('placeIndex');
 const STORED_INDEX = path.join(path.dirname(WORKER), 'bundledPlaces.cache');
 
 /** Changes with the code that builds the index, its data, and the engine whose format it is stored in. */
-async function stampOfSources(): Promise<Buffer> {
+async function stampOfSources(): Promise<string> {
   const hash = createHash('sha256')
     .update(process.versions.v8)
     .update(await readFile(WORKER));
   for (const file of Object.values(DATA_FILES)) hash.update(String((await stat(file)).size));
-  return hash.digest();
+  return hash.digest('hex');
 }
 
 /** Indexing takes seconds and much memory, so it happens once, in a thread that then goes away. */
@@ -28,15 +28,13 @@ async function readOrBuild<Index>(
   build: (rpc: RunningWorker<IndexMethods>['rpc']) => Promise<Index>,
 ): Promise<Index> {
   const stamp = await stampOfSources();
-  const stored = await readFile(file).catch(() => null);
-  if (stored?.subarray(0, stamp.length).equals(stamp)) {
-    return deserialize(stored.subarray(stamp.length)) as Index;
-  }
+  const stored = await readStored<{ stamp: string; built: Index }>(file).catch(() => null);
+  if (stored?.stamp === stamp) return stored.built;
   const { rpc, stop } = startThread<IndexMethods>('placeIndex');
   const built = await build(rpc).finally(stop);
   const unfinished = `${file}.${randomUUID()}`;
   // An installation that cannot be written to only builds it again at each start.
-  await writeFile(unfinished, [stamp, serialize(built)], { flush: true })
+  await writeStored(unfinished, { stamp, built })
     .then(() => rename(unfinished, file))
     .catch(() => {});
   return built;

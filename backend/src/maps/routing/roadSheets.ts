@@ -13,7 +13,7 @@ import type { RoadShapes } from './roadGraph';
 export const MAX_SNAP_METRES = 1000;
 
 const SHEET_DEGREES = 0.25;
-const CACHE_BYTES = 64 * 1024 ** 2;
+const CACHE_BYTES = 48 * 1024 ** 2;
 
 /** The roads in reach of one square of the map. Shapes are most of a map's bulk, so they stay on disk until used. */
 export interface Sheet extends Omit<RoadShapes, 'setting'> {

@@ -50,7 +50,7 @@ export function valhallaConfig(tileDir: string, logging: 'std_out' | '' = ''): o
     mjolnir: {
       tile_dir: tileDir,
       // Each routing thread has a cache of its own.
-      max_cache_size: 64 * 1024 ** 2,
+      max_cache_size: 48 * 1024 ** 2,
       use_lru_mem_cache: true,
       hierarchy: true,
       shortcuts: true,

@@ -8,6 +8,7 @@ import { type BaseMap, HOLE, type Look } from './baseMap';
 
 const EXTENT = 4096;
 const BUFFER = 64;
+const TOLERANCE = 2;
 
 function tileBox({ z, x, y }: TileAddress): Box {
   const margin = BUFFER / EXTENT;
@@ -29,16 +30,28 @@ function featuresOf({ geometry, properties }: Look, shapes: Position[][][]): Fea
   return geometries.map((shape) => ({ type: 'Feature', properties, geometry: shape }));
 }
 
+/** A state's tile would otherwise hold, for a moment, every bend of every highway. */
+function withoutCrowded(line: Position[], degrees: number): Position[] {
+  let last = line[0]!;
+  return line.filter((position, at) => {
+    const isEnd = at === 0 || at === line.length - 1;
+    if (!isEnd && Math.abs(position[0] - last[0]) + Math.abs(position[1] - last[1]) < degrees) return false;
+    last = position;
+    return true;
+  });
+}
+
 /** Returns a function that gives a tile's features, each with its layer. */
 function createFinder({ lines, looks, lookOf }: BaseMap): (address: TileAddress) => [string, Feature[]][] {
   const index = indexLines(lines);
   return (address) => {
     const shapesByLook = new Map<Look, Position[][][]>();
-    for (const line of index.search(...tileBox(address)).sort((a, b) => a - b)) {
-      const look = lookOf[line] === HOLE ? undefined : looks[lookOf[line]!];
-      if (!look || look.minZoom > address.z) continue;
-      const rings = [lineAt(lines, line)];
-      while (lookOf[line + rings.length] === HOLE) rings.push(lineAt(lines, line + rings.length));
+    const isShown = (line: number) => lookOf[line] !== HOLE && looks[lookOf[line]!]!.minZoom <= address.z;
+    const shapeOf = (line: number) => withoutCrowded(lineAt(lines, line), (360 * TOLERANCE) / EXTENT / 2 ** address.z);
+    for (const line of index.search(...tileBox(address), isShown).sort((a, b) => a - b)) {
+      const look = looks[lookOf[line]!]!;
+      const rings = [shapeOf(line)];
+      while (lookOf[line + rings.length] === HOLE) rings.push(shapeOf(line + rings.length));
       if (!shapesByLook.get(look)?.push(rings)) shapesByLook.set(look, [rings]);
     }
     return [...shapesByLook].map(([look, shapes]) => [look.layer, featuresOf(look, shapes)]);
@@ -53,7 +66,7 @@ export function createTileCutter(sources: readonly BaseMap[]): (address: TileAdd
     if (found.length === 0) return null;
     const layers = [...new Set(found.map(([layer]) => layer))].map((name) => {
       const features = found.flatMap(([layer, some]) => (layer === name ? some : []));
-      const options = { clip: true, extent: EXTENT, buffer: BUFFER, tolerance: 2, maxZoom: 18 };
+      const options = { clip: true, extent: EXTENT, buffer: BUFFER, tolerance: TOLERANCE, maxZoom: 18 };
       return [
         name,
         geoJSONToTile({ type: 'FeatureCollection', features }, address.z, address.x, address.y, options),

@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { deserialize } from 'node:v8';
 import { gzipSync } from 'node:zlib';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { serve } from '../../workers/serve';
 import { lineAt } from '../lines';
 import { filesOf } from '../mapFolder';
 import { bundledTowns } from '../places/towns';
+import { readStored } from '../storedArrays';
 import type { TileAddress } from '../types';
 import { type BaseMap, BaseMapBuilder } from './baseMap';
 import { createTileCutter } from './cutTile';
@@ -44,11 +43,13 @@ async function townsMissingFrom(imported: BaseMap | null): Promise<BaseMap> {
   return builder.finish();
 }
 
-const folder = process.argv[2];
-const imported = folder ? (deserialize(readFileSync(filesOf(folder).baseMap)) as BaseMap) : null;
-const cutter = townsMissingFrom(imported).then((towns) =>
-  createTileCutter(imported ? [imported, towns] : [towns]),
-);
+async function openCutter(folder: string | undefined): Promise<ReturnType<typeof createTileCutter>> {
+  const imported = folder ? await readStored<BaseMap>(filesOf(folder).baseMap) : null;
+  const towns = await townsMissingFrom(imported);
+  return createTileCutter(imported ? [imported, towns] : [towns]);
+}
+
+const cutter = openCutter(process.argv[2]);
 
 async function cut(address: TileAddress): Promise<Buffer | null> {
   const tile = (await cutter)(address);
