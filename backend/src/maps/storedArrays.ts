@@ -4,7 +4,16 @@ import { DefaultDeserializer, DefaultSerializer, deserialize } from 'node:v8';
 // V8's own format puts typed arrays at odd offsets, so reading it holds each twice. Here they follow the rest, and
 // are read straight into place.
 
-const KINDS = [Int8Array, Uint8Array, Int16Array, Uint16Array, Int32Array, Uint32Array, Float32Array, Float64Array];
+const KINDS = [
+  Int8Array,
+  Uint8Array,
+  Int16Array,
+  Uint16Array,
+  Int32Array,
+  Uint32Array,
+  Float32Array,
+  Float64Array,
+];
 const CUT_SHORT = 'A stored map file is cut short.';
 const LENGTH_BYTES = 4;
 /** The first byte of V8's own format, in which an older import stored its base map. */

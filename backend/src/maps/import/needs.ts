@@ -13,7 +13,7 @@ export const MAX_WHOLE_BYTES = 32 * MB;
 const TRIMMING = { seconds: 0.7, memoryMb: 6.5 };
 /** For each MB that is kept. */
 const BUILDING = { seconds: 2, memoryMb: 18, diskMb: 40 };
-const SERVING_MEMORY_MB = 9;
+const SERVING_MEMORY_MB = 10;
 /** With the smallest of maps. */
 const BASE_MEMORY_MB = { importing: 300, serving: 700 };
 /** Trimming leaves about this share of a file, besides the cities. */

@@ -1,6 +1,7 @@
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { decodePolyline, encodePolyline } from '@ambufleet/core/polyline';
 import { Actor } from '@valhallajs/valhallajs';
+import { Semaphore } from 'async-mutex';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
 import { openSheets } from './roadSheets';
@@ -21,7 +22,10 @@ interface ValhallaAnswer {
 const NO_ROUTE_CODES = [154, 170, 171, 441, 442, 443];
 /** Any road; then public streets; then main roads. A locked gate or a banned turn can cut off the nearest one. */
 const SNAP_ATTEMPTS_KMH = [0, 30, 40];
+/** Searching across a state takes much memory, and must leave threads free for the city's quotes. */
+const LONG_LEGS = { fromKm: 100, atOnce: 2 };
 
+const longLegs = new Semaphore(LONG_LEGS.atOnce);
 const folder = process.argv[2]!;
 const sheetOf = openSheets(folder);
 const snap = createSnapper(sheetOf);
@@ -29,6 +33,8 @@ const valhalla = new Actor(valhallaConfig(filesOf(folder).valhalla));
 
 /** The best road first, then any alternates; none where there is no way. */
 async function drive(places: Point[], alternates = 0): Promise<DrivenLeg[]> {
+  const isLong = distanceKm(places[0]!, places.at(-1)!) > LONG_LEGS.fromKm;
+  if (isLong) await longLegs.acquire();
   try {
     const answer = (await valhalla.route({
       locations: places,
@@ -47,6 +53,8 @@ async function drive(places: Point[], alternates = 0): Promise<DrivenLeg[]> {
   } catch (error) {
     if (NO_ROUTE_CODES.includes((error as { code: number }).code)) return [];
     throw error;
+  } finally {
+    if (isLong) longLegs.release();
   }
 }
 

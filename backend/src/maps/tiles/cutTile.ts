@@ -47,7 +47,8 @@ function createFinder({ lines, looks, lookOf }: BaseMap): (address: TileAddress)
   return (address) => {
     const shapesByLook = new Map<Look, Position[][][]>();
     const isShown = (line: number) => lookOf[line] !== HOLE && looks[lookOf[line]!]!.minZoom <= address.z;
-    const shapeOf = (line: number) => withoutCrowded(lineAt(lines, line), (360 * TOLERANCE) / EXTENT / 2 ** address.z);
+    const shapeOf = (line: number) =>
+      withoutCrowded(lineAt(lines, line), (360 * TOLERANCE) / EXTENT / 2 ** address.z);
     for (const line of index.search(...tileBox(address), isShown).sort((a, b) => a - b)) {
       const look = looks[lookOf[line]!]!;
       const rings = [shapeOf(line)];
