@@ -48,7 +48,12 @@ test.beforeAll(async () => {
     driver: crew.driver,
     hospital: coordinator,
   };
-  pagesOutsideTheMenu = { admin: desk, dispatcher: desk, driver: [`trips/${active.id}`], hospital: booker };
+  pagesOutsideTheMenu = {
+    admin: [...desk, 'import'],
+    dispatcher: desk,
+    driver: [`trips/${active.id}`],
+    hospital: booker,
+  };
 });
 
 for (const role of ROLES) {

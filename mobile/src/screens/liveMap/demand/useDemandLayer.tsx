@@ -1,15 +1,11 @@
-import { FINEST_RESOLUTION } from '@ambufleet/core/api/demand';
-import type { Point } from '@ambufleet/core/geo';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useProfile } from '../../../data/session/useProfile';
 import type { MapViewport } from '../../../map/types';
 import { useParams } from '../../../navigation/go';
-import { serverNow } from '../../../platform/clock';
-import { namedRanges } from '../../../ui/DateRangePicker';
 import { optionsOf } from '../../../ui/option';
 import { Segments } from '../../../ui/Segments';
 import type { DemandLayer, ViewInput } from './layer';
-import { resolutionAt } from './scale';
+import { drawingFor, firstSettings } from './opening';
 import { VIEW_NAMES, type DemandSettings, type DemandView } from './settings';
 import { useCoverageView } from './useCoverageView';
 import { useForecastView } from './useForecastView';
@@ -18,29 +14,6 @@ import { usePostsView } from './usePostsView';
 import { useWhatIfView } from './whatIf/useWhatIfView';
 
 const MS_AN_HOUR_PLAYED = 900;
-
-function firstSettings(): DemandSettings {
-  return {
-    view: 'past',
-    range: namedRanges(serverNow())['Last 30 days'],
-    weekdays: [],
-    hours: [],
-    playing: false,
-    forecast: { startsInHours: 0, hours: 4 },
-  };
-}
-
-function drawingFor(viewport: MapViewport | null, city: Point | null): ViewInput['drawing'] {
-  // The middle is coarse, so that a small pan asks for nothing new.
-  const around = (lat: number, lon: number) => `${lat.toFixed(1)},${(((lon + 540) % 360) - 180).toFixed(1)}`;
-  if (!viewport)
-    return { resolution: FINEST_RESOLUTION, drawnAround: around(city?.lat ?? 0, city?.lon ?? 0) };
-  const { north, south, east, west } = viewport.bounds;
-  return {
-    resolution: resolutionAt(viewport.zoom),
-    drawnAround: around((north + south) / 2, (east + west) / 2),
-  };
-}
 
 export function useDemandLayer({
   active,
