@@ -4,7 +4,7 @@ import { auditEntries } from '../db/schema/audit';
 import { assignments, bookings } from '../db/schema/bookings';
 import { bookedPickups } from '../db/schema/demand';
 import { familyLinks } from '../db/schema/familyLinks';
-import { creditNotes, invoices } from '../db/schema/invoices';
+import { creditNotes, invoices, tripBills } from '../db/schema/invoices';
 import { notifications } from '../db/schema/notifications';
 import { payments } from '../db/schema/payments';
 import { shifts } from '../db/schema/shifts';
@@ -55,6 +55,7 @@ import {
 import { quotesRoutes } from './quotes/routes';
 import { rateCardsRoutes } from './rateCards/routes';
 import { receiptsRoutes } from './receipts/routes';
+import { issueTripBill } from './receipts/tripBill';
 import { reportsRoutes } from './reports/routes';
 import { routingRoutes } from './routing/routes';
 import { shiftsRoutes } from './shifts/routes';
@@ -103,6 +104,8 @@ export const features: Feature[] = [
 ];
 
 export const bookingListeners: BookingListener[] = [
+  // First, since bill numbers are always locked before the notifications' counter.
+  issueTripBill,
   recordBooking,
   refreshOwnPlaces,
   followBooking,
@@ -157,7 +160,8 @@ export const erasers: Eraser[] = [
   keep(bookings, 'costs'),
   keep(creditNotes, 'number'),
   keep(idempotencyKeys, 'keyHash', 'recordId'),
-  keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress'),
+  keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress', 'hospitalGstin'),
+  keep(tripBills, 'number'),
   keep(payments, 'receiptNumber', 'reviewReason'),
   keep(shifts, 'switchedAt'),
 ];

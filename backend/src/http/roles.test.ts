@@ -35,6 +35,7 @@ function roleTable(ids) {
     'outstanding',
     'referrals',
     'collections',
+    'register',
   ];
 
   return {

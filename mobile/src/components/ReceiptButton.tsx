@@ -1,11 +1,14 @@
+import type { Payment } from '@ambufleet/core/api/payments';
 import { useMutation } from '@tanstack/react-query';
+import Printer from 'lucide-react-native/icons/printer';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import { Platform } from 'react-native';
 import { readReceipt } from '../data/queries/driver';
-import { printDocument } from '../platform/print';
+import { PRINT_VERB, printDocument } from '../platform/print';
 import { useT } from '../text/i18n';
-import { receiptDocument } from '../text/print/receipt';
+import { paymentDocument, receiptDocument } from '../text/print/receipt';
 import { Button, type ButtonProps } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { toastError } from '../ui/toast';
 
 /** For any role, once the trip has a numbered payment. */
@@ -26,6 +29,17 @@ export function ReceiptButton({
       busy={print.isPending}
       onPress={() => print.mutate()}
       {...look}
+    />
+  );
+}
+
+export function PaymentReceiptButton({ payment }: { payment: Payment }) {
+  const print = async () => printDocument(paymentDocument(await readReceipt(payment.bookingId), payment));
+  return (
+    <IconButton
+      icon={Printer}
+      label={`${PRINT_VERB} ${payment.receiptNumber}`}
+      onPress={() => print().catch(toastError)}
     />
   );
 }

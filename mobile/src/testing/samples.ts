@@ -50,7 +50,7 @@ export function sampleBooking(changes = {}) {
     leftAt: null,
   };
   const unset =
-    'hospitalId hospitalName referralSource seriesId returnOf vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fixedPrice agreedFare fareFinal balance dispatchedAt acceptedAt dropAskedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
+    'hospitalId hospitalName patientReference referralSource seriesId returnOf vehicleId regNumber assignedType handover diversions driverId driverName driverPhone assignmentId routePolyline rateCard fixedPrice agreedFare fareFinal balance dispatchedAt acceptedAt dropAskedAt pickedUpAt droppedAt completedAt cancelledAt cancelReason erasureRequestedAt anonymisedAt';
   return {
     ...Object.fromEntries(unset.split(' ').map((field) => [field, null])),
     id: ID,

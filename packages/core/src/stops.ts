@@ -14,3 +14,7 @@ export function dropOf<S extends Kinded>(stops: readonly S[]): S | undefined {
 export function awaitsDrop(stops: readonly Kinded[]): boolean {
   return stops.at(-1)?.kind === 'pickup';
 }
+
+export function describeRoute(addresses: readonly string[]): string {
+  return addresses.join(' → ');
+}

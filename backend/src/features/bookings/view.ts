@@ -22,6 +22,7 @@ export const NO_PATIENT_DATA = {
   patientAge: null,
   patientSex: 'unknown',
   patientPhone: null,
+  patientReference: null,
   condition: null,
   needs: [],
   stops: [],

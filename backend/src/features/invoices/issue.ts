@@ -50,6 +50,7 @@ async function issueOne(
     hospitalName: hospital.name,
     billingName: hospital.billingName,
     billingAddress: hospital.billingAddress,
+    hospitalGstin: hospital.gstin,
     number: await takeBillNumber(tx, actor.orgId, 'I', now),
     period: draft.period,
     bookingIds: [...owedByBooking].filter(([, owed]) => owed !== 0).map(([bookingId]) => bookingId),

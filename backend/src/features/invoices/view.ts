@@ -29,6 +29,9 @@ const TRIP = {
   bookingNumber: bookings.number,
   completedAt: sql`${bookings.completedAt}`.mapWith(bookings.createdAt),
   patientName: bookings.patientName,
+  patientReference: bookings.patientReference,
+  route: sql<string[]>`jsonb_path_query_array(${bookings.stops}, '$[*].address')`,
+  regNumber: sql<string | null>`(select reg_number from vehicles where vehicles.id = ${bookings.vehicleId})`,
   vehicleType: bookings.vehicleType,
   // An agreed fare or a fixed price may have been billed with no real distance.
   routeKm: sql<number | null>`case when ${bookings.source} <> 'estimate' then ${bookings.routeKm} end`,
@@ -63,7 +66,11 @@ export async function readInvoice(db: Db, { actor, now }: Caller, id: string): P
     .innerJoin(bookings, eq(bookings.id, payments.bookingId))
     .where(eq(creditNotes.invoiceId, id))
     .orderBy(creditNotes.position);
-  return { ...presentInvoice(invoice, now), lines, payments: received, creditNotes: notes };
+  const dated = received.map((entry) => ({
+    ...entry,
+    receivedOn: istDay(entry.backdatedTo ?? entry.recordedAt),
+  }));
+  return { ...presentInvoice(invoice, now), lines, payments: dated, creditNotes: notes };
 }
 
 /** A deleted hospital comes back for as long as a later correction leaves something between it and the operator. */

@@ -49,6 +49,7 @@ export const LAYOUTS: Record<List, ListLayout> = {
     billingName: column('Billing contact', words, 'Accounts office', 'billingname|contact(person|name)'),
     billingPhone: column('Billing phone', cells.phone, '0141 2345678', `(billing)?(${PHONE})`),
     billingAddress: column('Billing address', words, '12 Station Road, Jaipur', 'address|पता'),
+    gstin: column('GSTIN', words, '08AAACC1234F1Z5', `gst(in)?(reg|regn|registration)?${NUMBER}?|gstinuin`),
     creditDays: column(
       'Credit days',
       cells.quantity('days?'),

@@ -21,7 +21,7 @@ export async function takeNumber(tx: Db, orgId: string, name: string, count = 1)
 export async function takeBillNumber(
   tx: Db,
   orgId: string,
-  series: 'R' | 'I' | 'C' | 'V',
+  series: 'R' | 'T' | 'I' | 'C' | 'V',
   at: string,
 ): Promise<string> {
   const prefix = `${series}/${financialYear(at)}/`;

@@ -1,6 +1,7 @@
 import { receiptsApi } from '@ambufleet/core/api/receipts';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
+import { tripBills } from '../../db/schema/invoices';
 import { payments } from '../../db/schema/payments';
 import { signatures } from '../../db/schema/signatures';
 import type { Feature } from '../../http/host';
@@ -26,9 +27,11 @@ export const receiptsRoutes: Feature = (host) => {
           eq(payments.reversed, false),
         );
         const [signature] = await tx.select().from(signatures).where(eq(signatures.bookingId, id));
+        const [bill] = await tx.select().from(tripBills).where(eq(tripBills.bookingId, id));
         return {
           organisation: await readOrganisationAs(tx, actor.orgId, actor.role),
           booking: presentBooking(actor, row),
+          bill: bill ?? null,
           payments: await selectPayments(tx, actor, numbered),
           signature: signature?.path ?? null,
         };

@@ -21,23 +21,33 @@ export function driverScorecards(scope: ReportScope): SQL {
   order by 3 desc, name`;
 }
 
-/** Hours still to come count on neither side, so that a month in progress is not understated. */
+/**
+ * Hours still to come count on neither side, so that a month in progress is not understated. Each vehicle's time is cut
+ * wherever a trip or a shift starts or ends, so that what a trip ran outside its shift is counted apart.
+ */
 export function vehicleUtilization({ orgId, from, to: rangeEnd, now }: ReportScope): SQL {
   const to = rangeEnd < now ? rangeEnd : now;
-  const hours = (start: SQL, end: SQL): SQL =>
-    sql`sum(greatest(0, date_part('epoch', least(${end}, ${to}) - greatest(${start}, ${from})))) / 3600`;
-  return sql`with on_trip as (
-    select vehicle_id as id, ${hours(sql`started_at`, sql`ended_at`)} as trip_hours from assignments
-    where org_id = ${orgId} and (ended_at > ${from} or ended_at is null) and started_at < ${to} group by 1
-  ), on_shift as (
-    select vehicle_id as id, ${hours(sql`starts_at`, sql`ends_at`)} as shift_hours from shifts
-    where org_id = ${orgId} and ends_at > ${from} and starts_at < ${to} and not suspended group by 1
+  const rounded = (hours: SQL): SQL => sql`round(coalesce(${hours}, 0)::numeric, 2)::float8`;
+  return sql`with spells as (
+    select vehicle_id as id, started_at as since, ended_at as till, 1 as trip, 0 as shift from assignments
+    where org_id = ${orgId} and (ended_at > ${from} or ended_at is null) and started_at < ${to}
+    union all
+    select vehicle_id, starts_at, ends_at, 0, 1 from shifts
+    where org_id = ${orgId} and ends_at > ${from} and starts_at < ${to} and not suspended
+  ), pieces as (
+    select id, date_part('epoch', lead(at) over in_turn - at) / 3600 as hours,
+      sum(trip * step) over in_turn > 0 as on_trip, sum(shift * step) over in_turn > 0 as on_shift
+    from spells, lateral (values (greatest(since, ${from}), 1), (least(till, ${to}), -1)) as edges (at, step)
+    window in_turn as (partition by id order by at rows unbounded preceding)
+  ), sums as (
+    select id, sum(hours) filter (where on_trip) as trip_hours, sum(hours) filter (where on_shift) as shift_hours,
+      coalesce(sum(hours) filter (where on_trip and on_shift), 0) as used_hours
+    from pieces group by id
   )
-  select id as key, reg_number as name,
-    round(coalesce(trip_hours, 0)::numeric, 2)::float8 as "tripHours",
-    round(coalesce(shift_hours, 0)::numeric, 2)::float8 as "shiftHours",
-    ${percent(sql`coalesce(trip_hours, 0)`, sql`shift_hours`)} as "utilizationPercent"
-  from vehicles left join on_trip using (id) left join on_shift using (id)
-  where org_id = ${orgId} and (archived_at is null or coalesce(trip_hours, shift_hours) is not null)
-  order by 5 desc nulls last, name`;
+  select id as key, reg_number as name, ${percent(sql`used_hours`, sql`shift_hours`)} as "utilizationPercent",
+    ${rounded(sql`trip_hours`)} as "tripHours", ${rounded(sql`shift_hours`)} as "shiftHours",
+    ${rounded(sql`trip_hours - used_hours`)} as "offShiftHours"
+  from vehicles left join sums using (id)
+  where org_id = ${orgId} and (archived_at is null or used_hours is not null)
+  order by 3 desc nulls last, name`;
 }

@@ -1,6 +1,7 @@
 import { istDay, toMillis } from '@ambufleet/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { balance, holdingAdvance, owing, owingRefund } from '../../db/schema/bookings';
+import { isMoney, receivedAt } from '../../db/schema/invoices';
 import { total, within, type ReportScope } from './scope';
 
 /** Trips that completed in the range, and cancellations in it whose advance has not all gone back. */
@@ -46,20 +47,24 @@ export function advancesHeld({ orgId }: ReportScope): SQL {
 /** As things stood at the end of the range, or now if that is sooner. An overpaid invoice lowers no other's debt. */
 export function outstandingByHospital({ orgId, from, to, now }: ReportScope): SQL {
   const lastDay = istDay(Math.min(toMillis(to) - 1, toMillis(now)));
-  const inRange = (column: SQL): SQL => total(column, sql`at >= ${from}`);
+  const inRange = (column: SQL, which = sql`true`): SQL => total(column, sql`at >= ${from} and ${which}`);
   return sql`with ledger as (
-    select id, issued_at as at, total as charged, 0 as credited, 0 as received from invoices where org_id = ${orgId}
+    select id, issued_at as at, total as charged, 0 as credited, 0 as received, '' as method
+    from invoices where org_id = ${orgId}
     union all
-    select invoice_id, issued_at, 0, amount, 0 from credit_notes where org_id = ${orgId}
+    select invoice_id, issued_at, 0, amount, 0, '' from credit_notes where org_id = ${orgId}
     union all
-    select invoice_id, recorded_at, 0, 0, amount from invoice_payments where org_id = ${orgId}
+    select invoice_id, ${receivedAt}, 0, 0, amount, method from invoice_payments where org_id = ${orgId}
   ), sums as (
     select id, ${inRange(sql`charged`)} as charged, ${inRange(sql`credited`)} as credited,
-      ${inRange(sql`received`)} as received, sum(charged - credited - received) as due
+      ${inRange(sql`received`, sql`method not in ('tds', 'write_off')`)} as received,
+      ${inRange(sql`received`, sql`method = 'tds'`)} as tds, ${inRange(sql`received`, sql`method = 'write_off'`)} as written_off,
+      sum(charged - credited - received) as due
     from ledger where at < ${to} group by id
   )
   select hospitals.id as key, name, ${total(sql`charged`)} as invoiced, ${total(sql`sums.credited`)} as credited,
-    ${total(sql`received`)} as received, ${total(sql`due`, sql`due > 0`)} as outstanding,
+    ${total(sql`received`)} as received, ${total(sql`sums.tds`)} as tds, ${total(sql`sums.written_off`)} as "writtenOff",
+    ${total(sql`due`, sql`due > 0`)} as outstanding,
     ${total(sql`due`, sql`due > 0 and due_date < ${lastDay}`)} as overdue, ${total(sql`-due`, sql`due < 0`)} as "inCredit"
   from sums join invoices using (id) join hospitals on hospitals.id = hospital_id
   group by hospitals.id order by outstanding desc, name`;
@@ -85,7 +90,8 @@ export function collections(scope: ReportScope): SQL {
     group by 1, 2, 3, 4
     union all
     select null, method, 'applied', kind, sum(amount) from invoice_payments
-    where ${within(scope, 'invoice_payments', 'recorded_at')} and method <> 'credit' group by method, kind
+    where org_id = ${scope.orgId} and ${receivedAt} >= ${scope.from} and ${receivedAt} < ${scope.to} and ${isMoney}
+    group by method, kind
   )
   select coalesce(id::text, 'invoices') as key, coalesce(name, 'Hospital invoices') as name,
     ${taken(sql`method = 'cash'`)} as cash, ${taken(sql`method = 'upi'`)} as upi, ${taken(sql`method = 'card'`)} as card,

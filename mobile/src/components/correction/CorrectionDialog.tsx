@@ -143,6 +143,15 @@ export function CorrectionDialog({ booking, proposed, onStored, onClose }: Corre
         options={hospitals}
         hint={mine.includes('hospitalId') ? `${was('hospitalId')}. ${describeBilling(booking)}` : undefined}
       />
+      {!!(values.hospitalId || seen.patientReference || values.patientReference) && (
+        <TextField
+          control={control}
+          name="patientReference"
+          label="Patient reference"
+          maxLength={50}
+          hint={was('patientReference') ?? 'The hospital’s UHID or IP number.'}
+        />
+      )}
       {isOnTheWay && <StopRows form={form} booking={booking} />}
       {isOnTheWay && mine.includes('stops') && <Text variant="caption">{was('stops')}</Text>}
       {isOnTheWay && (

@@ -25,6 +25,7 @@ export const PARTS = {
   patientAge: ['Age', (booking) => booking.patientAge],
   patientSex: ['Sex', (booking) => booking.patientSex],
   patientPhone: ['Phone', ({ patientPhone }) => patientPhone && formatPhone(patientPhone)],
+  patientReference: ['Patient reference', (booking) => booking.patientReference],
   condition: ['Condition', (booking) => booking.condition],
   needs: ['Needs', (booking) => nameNeeds(booking.needs) || null],
   hospitalId: ['Hospital', (booking) => booking.hospitalName ?? 'none'],
@@ -48,7 +49,16 @@ export function textOf(part: Part, booking: Booking): string {
 
 /** The form for a booking, with `proposed` already typed in. */
 export function valuesOf(booking: Booking, proposed: Correction = {}): Values {
-  const { patientName, patientAge, patientSex, patientPhone, condition, needs, hospitalId } = {
+  const {
+    patientName,
+    patientAge,
+    patientSex,
+    patientPhone,
+    patientReference,
+    condition,
+    needs,
+    hospitalId,
+  } = {
     ...booking,
     ...proposed,
   };
@@ -59,6 +69,7 @@ export function valuesOf(booking: Booking, proposed: Correction = {}): Values {
       patientName: patientName ?? '',
       patientAge,
       patientSex,
+      patientReference: patientReference ?? '',
       condition: condition ?? '',
       needs,
       hospitalId,

@@ -9,12 +9,14 @@ const STANDINGS: Record<Invoice['status'], { label: string; tone: Tone }> = {
   paid: { label: 'Paid', tone: 'green' },
 };
 
-export function standingOf({ status, overdue, due, total, credited }: Invoice): {
+export function standingOf({ status, overdue, due, total, credited, writtenOff }: Invoice): {
   label: string;
   tone: Tone;
 } {
   if (due < 0) return { label: 'In credit', tone: 'green' };
   if (due === 0 && credited >= total) return { label: 'Credited', tone: 'grey' };
+  if (due === 0 && writtenOff > 0)
+    return { label: credited + writtenOff < total ? 'Rest written off' : 'Written off', tone: 'grey' };
   return overdue ? { label: 'Overdue', tone: 'red' } : STANDINGS[status];
 }
 

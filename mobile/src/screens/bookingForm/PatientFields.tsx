@@ -68,7 +68,7 @@ export function PatientFields({ form: { control }, nameBox, ageBox }: PatientFie
 /** Who is billed and who referred. A coordinator's hospital is fixed. */
 export function AccountFields({ form: { control } }: { form: BookingFormState }) {
   const isCoordinator = useProfile().user.role === 'hospital';
-  const hospitalId = useWatch({ control, name: 'hospitalId' });
+  const [hospitalId, reference] = useWatch({ control, name: ['hospitalId', 'patientReference'] });
   const hospitals = useHospitalOptions(hospitalId);
   return (
     <>
@@ -84,6 +84,18 @@ export function AccountFields({ form: { control } }: { form: BookingFormState })
           hint="Its rate card applies, and the trip can be billed to it."
           none="None: the patient pays"
           options={hospitals}
+        />
+      )}
+      {!!(hospitalId || reference) && (
+        <TextField
+          control={control}
+          name="patientReference"
+          maxLength={50}
+          label="Patient reference"
+          placeholder="Optional"
+          hint="The hospital’s UHID or IP number. It goes on the invoice."
+          autoCapitalize="characters"
+          autoCorrect={false}
         />
       )}
       <TextField

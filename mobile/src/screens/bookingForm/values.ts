@@ -28,6 +28,7 @@ export interface FormValues {
   needs: Need[];
   vehicleType: VehicleType;
   hospitalId: string | null;
+  patientReference: string;
   referralSource: string;
   stops: FormStop[];
   /** The family's link, if one was made before the booking. */
@@ -59,6 +60,7 @@ export function blankValues(hospitalId: string | null): FormValues {
     ...{
       vehicleType: 'BLS',
       hospitalId,
+      patientReference: '',
       referralSource: '',
       stops: [blankStop(), blankStop()],
       manualKm: null,
@@ -84,7 +86,8 @@ function toFormStop(stop: Stop): FormStop {
   });
 }
 
-type Trip = Omit<EarlierPatient, 'bookingId' | 'trips'> & { needs?: Need[] };
+type Trip = Omit<EarlierPatient, 'bookingId' | 'trips'> &
+  Partial<Pick<Booking, 'needs' | 'patientReference'>>;
 
 /** The same patient and stops, wanted now. */
 export function bookingAgain(trip: Trip): FormValues {
@@ -115,13 +118,15 @@ export function returnTrip(trip: Trip): FormValues {
           { ...home, kind: 'drop', boards: false },
         ]
       : [];
-  return bookingAgain({ ...trip, stops });
+  // The same visit, whereas another day's trip may be another admission.
+  return { ...bookingAgain({ ...trip, stops }), patientReference: trip.patientReference ?? '' };
 }
 
 export function valuesOf(booking: Booking): FormValues {
   return {
     ...bookingAgain(booking),
     priority: booking.priority,
+    patientReference: booking.patientReference ?? '',
     manualKm: booking.source === 'manual' ? booking.routeKm : null,
     road: booking.road ?? null,
     rateCardId: chosenCardId(booking),

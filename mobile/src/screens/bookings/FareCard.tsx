@@ -13,7 +13,7 @@ import { FareLines } from '../../components/bookings/FareLines';
 import { TollRoadNote } from '../../components/bookings/TollRoadNote';
 import { fareOf, whoTook } from '../../components/bookings/wording';
 import { QueryView } from '../../components/QueryView';
-import { ReceiptButton } from '../../components/ReceiptButton';
+import { PaymentReceiptButton, ReceiptButton } from '../../components/ReceiptButton';
 import { POLL, useAll, useWrite } from '../../data/queries/hooks';
 import { useMay } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
@@ -144,6 +144,7 @@ function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
                 {mayReverse && payment.state === 'review' && (
                   <Button kind="secondary" size="small" label="Review" onPress={() => go('PaymentReview')} />
                 )}
+                {stands(payment) && payment.method !== 'billed' && <PaymentReceiptButton payment={payment} />}
                 {mayReverse && stands(payment) && (
                   <IconButton icon={Undo} label={`Reverse ${name}`} onPress={() => setReversing(payment)} />
                 )}

@@ -69,6 +69,7 @@ export function PatientCard({ booking }: { booking: Booking }) {
       </Fact>
       <Fact label="Contact">{patientPhone ? formatPhone(patientPhone) : 'None'}</Fact>
       {booking.needs.length > 0 && <Fact label="Needs">{nameNeeds(booking.needs)}</Fact>}
+      {!!booking.patientReference && <Fact label="Patient reference">{booking.patientReference}</Fact>}
       {referralSource !== null && <Fact label="Referred by">{referralSource}</Fact>}
       {condition !== null && (
         <Column gap="none">

@@ -61,6 +61,13 @@ export function HospitalDialog({ record, onClose }: EditorProps<Hospital>) {
       <TextField control={control} name="billingName" label="Billing contact" autoCapitalize="words" />
       <TextField control={control} name="billingPhone" label="Billing phone" inputMode="tel" />
       <TextField control={control} name="billingAddress" label="Billing address" />
+      <TextField
+        control={control}
+        name="gstin"
+        label="GSTIN (optional)"
+        autoCapitalize="characters"
+        hint="Printed on the invoices issued from now on."
+      />
       <NumberField
         control={control}
         name="creditDays"

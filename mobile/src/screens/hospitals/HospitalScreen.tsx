@@ -35,6 +35,7 @@ function Details({ hospital, onEdit }: { hospital: Hospital; onEdit?: (hospital:
       <Fact label="Billing contact">{hospital.billingName ?? '—'}</Fact>
       <Fact label="Billing phone">{formatPhone(hospital.billingPhone ?? '—')}</Fact>
       <Fact label="Billing address">{hospital.billingAddress ?? '—'}</Fact>
+      <Fact label="GSTIN">{hospital.gstin ?? '—'}</Fact>
       <Fact label="Credit">{countOf(hospital.creditDays, 'day')}</Fact>
       <Row wrap>
         {onEdit && (

@@ -1,11 +1,11 @@
 import {
-  INVOICE_PAYMENT_METHOD_NAMES,
-  invoicePaymentInput,
   invoicesApi,
+  SETTLING_METHOD_NAMES,
   type InvoiceInFull,
   type InvoicePayment,
 } from '@ambufleet/core/api/invoices';
 import { formatRupees } from '@ambufleet/core/money';
+import { fromIst } from '@ambufleet/core/time';
 import { useState } from 'react';
 import { useWrite } from '../../data/queries/hooks';
 import { useMay } from '../../data/session/useProfile';
@@ -14,10 +14,6 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormDialog } from '../../ui/FormDialog';
 import { ListRow } from '../../ui/ListRow';
-import { optionsOf } from '../../ui/option';
-import { RupeeField } from '../../ui/RupeeField';
-
-import { SelectField } from '../../ui/SelectField';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
@@ -27,38 +23,11 @@ const KINDS = { payment: null, refund: 'Refund', reversal: 'Reversal', transfer:
 
 interface DialogProps {
   invoice: InvoiceInFull;
+  payment: InvoicePayment;
   onClose: () => void;
 }
 
-/** Takes a payment, or a refund where the invoice is overpaid. */
-export function PayInvoiceDialog({ invoice: { id, due }, onClose }: DialogProps) {
-  // Held from opening, so that a change meanwhile cannot turn one into the other.
-  const [refund] = useState(due < 0);
-  const pay = useWrite(refund ? invoicesApi.refund : invoicesApi.pay, {
-    onSuccess: () => toast(refund ? 'Refund recorded' : 'Payment recorded'),
-  });
-  const form = useZodForm(invoicePaymentInput, { amount: Math.abs(due), method: 'bank' });
-  const { control } = form;
-  return (
-    <FormDialog
-      title={refund ? 'Record a refund' : 'Record a payment'}
-      form={form}
-      onSave={(body) => pay.mutateAsync({ params: { id }, body })}
-      onClose={onClose}
-    >
-      <RupeeField control={control} name="amount" label="Amount" />
-      <SelectField
-        control={control}
-        name="method"
-        label="Method"
-        options={optionsOf(INVOICE_PAYMENT_METHOD_NAMES)}
-      />
-      <TextField control={control} name="reference" label="Reference" hint="The cheque or transfer number." />
-    </FormDialog>
-  );
-}
-
-function ReverseDialog({ invoice: { id }, payment, onClose }: DialogProps & { payment: InvoicePayment }) {
+function ReverseDialog({ invoice: { id }, payment, onClose }: DialogProps) {
   const reverse = useWrite(invoicesApi.reversePayment, { onSuccess: () => toast('Payment reversed') });
   const form = useZodForm(invoicesApi.reversePayment.body, { reason: '' });
   return (
@@ -87,8 +56,8 @@ export function InvoicePayments({ invoice }: { invoice: InvoiceInFull }) {
             key={payment.id}
             title={dotted(formatRupees(payment.amount), KINDS[payment.kind], payment.reversed && 'Reversed')}
             detail={dotted(
-              formatDate(payment.recordedAt),
-              payment.method !== 'credit' && INVOICE_PAYMENT_METHOD_NAMES[payment.method],
+              formatDate(fromIst(payment.receivedOn)),
+              payment.method !== 'credit' && SETTLING_METHOD_NAMES[payment.method],
               payment.kind === 'transfer'
                 ? `${payment.amount < 0 ? 'To' : 'From'} ${payment.reference}`
                 : payment.reference,

@@ -1,5 +1,6 @@
 import { invoicesApi, type InvoiceInFull, type InvoiceLine } from '@ambufleet/core/api/invoices';
 import { formatRupees } from '@ambufleet/core/money';
+import { describeRoute } from '@ambufleet/core/stops';
 import Download from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
@@ -24,13 +25,15 @@ import { Text } from '../../ui/Text';
 import { toastError } from '../../ui/toast';
 import { CreditNotes } from './CreditNotes';
 import { describeTrip, invoiceCsv, invoiceDocument } from './invoiceFiles';
-import { InvoicePayments, PayInvoiceDialog } from './InvoicePayments';
+import { InvoicePayments } from './InvoicePayments';
+import { PayInvoiceDialog } from './PayInvoiceDialog';
 
 const LINE_COLUMNS: TableColumn<InvoiceLine>[] = [
   { title: 'Booking', cell: ({ bookingNumber }) => bookingNumber },
   { title: 'Date', cell: ({ completedAt }) => formatDate(completedAt) },
-  { title: 'Patient', flex: 1.5, cell: ({ patientName }) => patientName },
-  { title: 'Trip', flex: 1.5, cell: describeTrip },
+  { title: 'Patient', flex: 2, cell: (line) => dotted(line.patientName, line.patientReference) },
+  { title: 'Route', flex: 2.5, cell: ({ route }) => describeRoute(route) },
+  { title: 'Trip', flex: 2, cell: (line) => dotted(describeTrip(line), line.regNumber) },
   { title: 'Amount', align: 'right', corner: true, cell: ({ amount }) => formatRupees(amount) },
 ];
 

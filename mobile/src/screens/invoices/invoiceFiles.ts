@@ -3,31 +3,53 @@ import type { Organisation } from '@ambufleet/core/api/organisation';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { toCsv } from '@ambufleet/core/csv';
 import { formatRupees, PAISE_PER_RUPEE } from '@ambufleet/core/money';
+import { describeRoute } from '@ambufleet/core/stops';
 import { istDay } from '@ambufleet/core/time';
 import { formatDueDate, formatPeriod } from '../../components/invoices/wording';
 import { dotted, formatDate } from '../../text/format';
-import { amountRow, GST_EXEMPTION, letterhead, type PrintedDocument } from '../../text/print/document';
+import { amountRow, letterhead, type PrintedDocument } from '../../text/print/document';
+import { documentFoot, serviceOf, servicesOf } from '../../text/print/gst';
 import { html, type Html } from '../../text/print/html';
 
 export function describeTrip({ vehicleType, routeKm, amount }: InvoiceLine): string {
   return dotted(amount < 0 && 'Credit', VEHICLE_TYPE_NAMES[vehicleType], routeKm !== null && `${routeKm} km`);
 }
 
-function hospitalAndTrips(invoice: InvoiceInFull, heading: string, trips: readonly InvoiceLine[]): Html {
-  const lines = trips.map(
-    (line) =>
-      html`<tr>
-        <td>${formatDate(line.completedAt)}</td>
-        <td>${line.bookingNumber}</td>
-        <td>${line.patientName}</td>
-        <td>${describeTrip(line)}</td>
-        <td class="amount">${formatRupees(line.amount)}</td>
-      </tr>`,
-  );
+function firstLayoutRow(line: InvoiceLine): Html {
+  const cells = [formatDate(line.completedAt), line.bookingNumber, line.patientName, describeTrip(line)];
+  return html`<tr>
+    ${cells.map((cell) => html`<td>${cell}</td>`)}
+    <td class="amount">${formatRupees(line.amount)}</td>
+  </tr>`;
+}
+
+function tripRow(line: InvoiceLine): Html {
+  return html`<tr>
+    <td class="unbroken">${formatDate(line.completedAt)}</td>
+    <td class="unbroken">${line.bookingNumber}</td>
+    <td width="22%">
+      ${line.patientName}
+      <p class="detail">${line.patientReference}</p>
+    </td>
+    <td>
+      ${dotted(describeTrip(line), line.regNumber)}
+      <p class="detail">${describeRoute(line.route)}</p>
+    </td>
+    <td class="amount">${formatRupees(line.amount)}</td>
+  </tr>`;
+}
+
+function hospitalAndTrips(
+  invoice: InvoiceInFull,
+  heading: string,
+  trips: readonly InvoiceLine[],
+  firstLayout: boolean,
+): Html {
   return html`<h2>Billed to</h2>
     <p class="total">${invoice.hospitalName}</p>
     <p>${invoice.billingName}</p>
     <p>${invoice.billingAddress}</p>
+    ${invoice.hospitalGstin && html`<p>GSTIN ${invoice.hospitalGstin}</p>`}
     <h2>${heading}</h2>
     <table>
       <thead>
@@ -39,17 +61,31 @@ function hospitalAndTrips(invoice: InvoiceInFull, heading: string, trips: readon
           <th class="amount">Amount</th>
         </tr>
       </thead>
-      ${lines}
+      ${trips.map(firstLayout ? firstLayoutRow : tripRow)}
     </table>`;
 }
 
+/** The value of each service, since they are reported apart. */
+function serviceRows(trips: readonly InvoiceLine[]): Html[] {
+  return servicesOf(trips).map((service) =>
+    amountRow(
+      service.name,
+      trips.reduce((sum, trip) => (serviceOf(trip) === service ? sum + trip.amount : sum), 0),
+    ),
+  );
+}
+
 /** What has happened since issue goes below the total, which never changes. */
-function sinceIssue({ creditNotes, payments, due }: InvoiceInFull): Html[] {
+function sinceIssue({ creditNotes, payments, tds, writtenOff, due }: InvoiceInFull): Html[] {
   const transfers = payments.filter(({ kind }) => kind === 'transfer');
-  const paid = payments.reduce((sum, { kind, amount }) => (kind === 'transfer' ? sum : sum + amount), 0);
+  const settled = payments.reduce((sum, { kind, amount }) => (kind === 'transfer' ? sum : sum + amount), 0);
   const rows = [
     ...creditNotes.map(({ number, amount }) => amountRow(`Credit note ${number}`, amount)),
-    ...(paid === 0 ? [] : [amountRow('Paid', paid)]),
+    ...Object.entries({
+      Paid: settled - tds - writtenOff,
+      'TDS deducted': tds,
+      'Written off': writtenOff,
+    }).flatMap(([label, amount]) => (amount === 0 ? [] : amountRow(label, amount))),
     ...transfers.map(({ amount, reference }) =>
       amountRow(`Credit ${amount < 0 ? 'to' : 'from'} ${reference}`, amount),
     ),
@@ -60,15 +96,18 @@ function sinceIssue({ creditNotes, payments, due }: InvoiceInFull): Html[] {
 }
 
 export function invoiceDocument(invoice: InvoiceInFull, issuer: Organisation): PrintedDocument {
+  const { lines, firstLayout } = invoice;
   const details = [invoice.number, `Issued ${formatDate(invoice.issuedAt)}`, `Due ${formatDueDate(invoice)}`];
   return {
     title: `Invoice ${invoice.number}`,
     body: html`${letterhead(issuer, 'Bill of supply', details)}
-      ${hospitalAndTrips(invoice, `Ambulance trips, ${formatPeriod(invoice.period)}`, invoice.lines)}
+      ${hospitalAndTrips(invoice, `Ambulance trips, ${formatPeriod(invoice.period)}`, lines, firstLayout)}
       <table>
-        ${amountRow('Total', invoice.total, 'total')} ${sinceIssue(invoice)}
+        ${!firstLayout && serviceRows(lines)} ${amountRow('Total', invoice.total, 'total')}
+        ${sinceIssue(invoice)}
       </table>
-      ${issuer.upiId && html`<p class="note">UPI: ${issuer.upiId}</p>`} ${GST_EXEMPTION}`,
+      ${issuer.upiId && html`<p class="note">UPI: ${issuer.upiId}</p>`}
+      ${documentFoot(issuer, lines, firstLayout)}`,
   };
 }
 
@@ -85,17 +124,28 @@ export function creditNoteDocument(
   return {
     title: `Credit note ${note.number}`,
     body: html`${letterhead(issuer, 'Credit note', details)}
-      ${hospitalAndTrips(invoice, 'No longer charged to the hospital', [note])}
+      ${hospitalAndTrips(invoice, 'No longer charged to the hospital', [note], note.firstLayout)}
       <table>
-        ${amountRow('Total credited', note.amount, 'total')}
+        ${!note.firstLayout && serviceRows([note])} ${amountRow('Total credited', note.amount, 'total')}
       </table>
-      ${GST_EXEMPTION}`,
+      ${documentFoot(issuer, [note], note.firstLayout)}`,
   };
 }
 
 export function invoiceCsv({ number, lines }: InvoiceInFull): string {
   return toCsv([
-    ['Invoice', 'Date', 'Booking', 'Patient', 'Vehicle type', 'Km', 'Amount (₹)'],
+    [
+      'Invoice',
+      'Date',
+      'Booking',
+      'Patient',
+      'Vehicle type',
+      'Km',
+      'Amount (₹)',
+      'Patient reference',
+      'Vehicle',
+      'Route',
+    ],
     ...lines.map((line) => [
       number,
       istDay(line.completedAt),
@@ -104,6 +154,9 @@ export function invoiceCsv({ number, lines }: InvoiceInFull): string {
       line.vehicleType,
       line.routeKm,
       line.amount / PAISE_PER_RUPEE,
+      line.patientReference,
+      line.regNumber,
+      describeRoute(line.route),
     ]),
   ]);
 }

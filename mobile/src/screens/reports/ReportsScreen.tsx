@@ -1,6 +1,7 @@
 import { reportsApi } from '@ambufleet/core/api/reports';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
+import Sheet from 'lucide-react-native/icons/sheet';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { openBooking } from '../../components/bookings/newBooking';
@@ -28,6 +29,7 @@ import {
   type ReportName,
   type ReportRow,
 } from './catalogue';
+import { RegisterDialog } from './RegisterDialog';
 
 const NAMES = Object.keys(REPORTS) as ReportName[];
 
@@ -57,6 +59,7 @@ function openRow(name: ReportName, { key }: ReportRow): void {
 export function ReportsScreen() {
   const [params, setParams] = useParams('Reports');
   const [usual] = useState(() => namedRanges(serverNow())['Last 30 days']);
+  const [isExporting, setExporting] = useState(false);
   const { from = usual.from, to = usual.to } = params;
   const name = NAMES.find((each) => each === params.report) ?? 'revenue';
   const report: Report = REPORTS[name];
@@ -72,18 +75,24 @@ export function ReportsScreen() {
         value={name}
         onChange={(next) => setParams({ report: next })}
       />
-      <Row align="flex-start" justify="space-between" gap="md">
-        <View style={{ flex: 1, maxWidth: 360 }}>
+      <Row wrap align="flex-start" justify="space-between" gap="md">
+        <View style={{ flex: 1, minWidth: 240, maxWidth: 360 }}>
           <DateRangePicker value={{ from, to }} onChange={setParams} />
         </View>
-        <Button
-          kind="secondary"
-          icon={Download}
-          label="Export CSV"
-          disabled={rows.length === 0}
-          onPress={() => saveFile(`${name}-${from}-to-${to}.csv`, reportCsv(report, rows)).catch(toastError)}
-        />
+        <Row wrap>
+          <Button kind="secondary" icon={Sheet} label="Trip register" onPress={() => setExporting(true)} />
+          <Button
+            kind="secondary"
+            icon={Download}
+            label="Export CSV"
+            disabled={rows.length === 0}
+            onPress={() =>
+              saveFile(`${name}-${from}-to-${to}.csv`, reportCsv(report, rows)).catch(toastError)
+            }
+          />
+        </Row>
       </Row>
+      {isExporting && <RegisterDialog from={from} to={to} onClose={() => setExporting(false)} />}
       <Text variant="caption">{report.explanation}</Text>
       {from <= to && (
         <QueryView query={query}>

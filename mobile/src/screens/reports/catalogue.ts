@@ -23,6 +23,8 @@ export interface Report<Key = string> {
   explanation: string;
   /** The first is the one that is charted. */
   figures: readonly [Figure<Key>, ...Figure<Key>[]];
+  /** The total row's shares, from its sums. */
+  sharesOf?: (sums: Partial<Record<string, number>>) => Record<string, number | null>;
 }
 
 export const REPORTS: {
@@ -86,6 +88,8 @@ export const REPORTS: {
       ['credited', 'Credited', 'money'],
       ['received', 'Received', 'money'],
       ['inCredit', 'In credit', 'money'],
+      ['tds', 'TDS', 'money'],
+      ['writtenOff', 'Written off', 'money'],
     ],
   },
   collections: {
@@ -126,12 +130,17 @@ export const REPORTS: {
   utilization: {
     title: 'Utilization',
     subject: 'Vehicle',
-    explanation: 'Hours from dispatch to drop, against the hours rostered so far.',
+    explanation:
+      'The share of the hours rostered so far that was spent on trips, from dispatch to drop. Trip hours off shift are left out of it.',
     figures: [
       ['utilizationPercent', 'Utilization', 'percent'],
       ['tripHours', 'On trip', 'hours'],
       ['shiftHours', 'On shift', 'hours'],
+      ['offShiftHours', 'On trip, off shift', 'hours'],
     ],
+    sharesOf: ({ tripHours = 0, offShiftHours = 0, shiftHours }) => ({
+      utilizationPercent: shiftHours ? (100 * (tripHours - offShiftHours)) / shiftHours : null,
+    }),
   },
 };
 
@@ -145,12 +154,13 @@ export function showFigure(row: ReportRow, figure: Figure): string {
   return value === null ? '—' : UNITS[figure[2]].show(value);
 }
 
-/** Shares and ages do not add up, so they have no total. */
-export function totalRow({ figures }: Report, rows: readonly ReportRow[]): ReportRow {
+/** Shares and ages do not add up, so they are not summed. */
+export function totalRow({ figures, sharesOf }: Report, rows: readonly ReportRow[]): ReportRow {
   const sums = figures
     .filter(([, , unit]) => unit !== 'percent' && unit !== 'age')
     .map((figure) => [figure[0], rows.reduce((sum, row) => sum + (valueOf(row, figure) ?? 0), 0)] as const);
-  return { ...Object.fromEntries(sums), key: 'total', name: 'Total' };
+  const totals = Object.fromEntries(sums);
+  return { ...totals, ...sharesOf?.(totals), key: 'total', name: 'Total' };
 }
 
 export function reportCsv({ subject, figures }: Report, rows: readonly ReportRow[]): string {

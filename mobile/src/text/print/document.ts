@@ -82,6 +82,23 @@ const STYLE = html`<style>
     color: #4b5563;
     font-size: 12px;
   }
+  .detail {
+    color: #4b5563;
+    font-size: 12px;
+  }
+  .unbroken {
+    white-space: nowrap;
+  }
+  .signatory {
+    margin: 32px 0 0 auto;
+    width: 260px;
+    text-align: right;
+    break-inside: avoid;
+  }
+  .signatory > :last-child {
+    margin-top: 48px;
+    border-top: 1px solid #111;
+  }
 </style>`;
 
 export function toPage({ title, body }: PrintedDocument): string {
@@ -125,7 +142,3 @@ export function amountRow(label: string, paise: number, style: 'item' | 'total' 
     <td class="amount">${formatRupees(paise)}</td>
   </tr>`;
 }
-
-export const GST_EXEMPTION = html`<p class="note">
-  Transport of a patient in an ambulance is exempt from GST. No tax has been charged.
-</p>`;

@@ -4,9 +4,11 @@ import { PAYMENT_METHOD_NAMES, type Payment } from '@ambufleet/core/api/payments
 import { SIGNATURE_BOX, type Receipt } from '@ambufleet/core/api/receipts';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { expectedBalance, fareSoFar } from '@ambufleet/core/balance';
+import { formatRupees } from '@ambufleet/core/money';
 import { isMeasured } from '@ambufleet/core/priceTerms';
 import { formatIst } from '@ambufleet/core/time';
-import { amountRow, GST_EXEMPTION, letterhead, type PrintedDocument } from './document';
+import { amountRow, letterhead, type PrintedDocument } from './document';
+import { documentFoot, serviceOf } from './gst';
 import { html, type Html } from './html';
 
 type Tender = Pick<Payment, 'amount' | 'method' | 'reference'>;
@@ -39,11 +41,12 @@ function nameBalance(balance: number, isFinal: boolean): string {
   return balance < 0 ? 'In credit so far' : 'Balance so far';
 }
 
-function tripAndMoney(trip: Booking, paymentRows: Html[]): Html {
+function tripAndMoney(trip: Booking, paymentRows: Html[], service: string | null = null): Html {
   const [fare, balance, isFinal] = [fareSoFar(trip), expectedBalance(trip), trip.fareFinal !== null];
   return html`<h2>Trip ${trip.number}</h2>
     <table>
       ${[
+        factRow('Service', service),
         factRow('Patient', trip.patientName),
         factRow('Hospital', trip.hospitalName),
         trip.stops.map(({ kind, address }) => factRow(kind === 'drop' ? 'Drop' : 'Pickup', address)),
@@ -90,28 +93,70 @@ function signatureBlock(path: string | null): Html {
 
 const KIND_NAMES = { fare: '', advance: 'Advance · ', refund: 'Refund · ' };
 
-/** A trip's bill of supply, or before there is a final fare the receipt for its advance. Each payment has its own number; the latest one heads the page. */
-export function receiptDocument({ organisation, booking, payments, signature }: Receipt): PrintedDocument {
-  const latest = payments.at(-1);
-  const title = `${latest?.kind === 'refund' ? 'Refund' : 'Receipt'} ${latest?.receiptNumber ?? booking.number}`;
-  const rows = payments.map((payment) =>
-    amountRow(
-      `${payment.receiptNumber} · ${KIND_NAMES[payment.kind]}${describeTender(payment)}`,
-      payment.amount,
-    ),
+function nameReceipt(number: string): string {
+  return `${number.startsWith('V/') ? 'Refund' : 'Receipt'} ${number}`;
+}
+
+function paymentRow(payment: Payment, isDated: boolean): Html {
+  const day = isDated ? `${formatIst(payment.recordedAt, 'D MMM YYYY')} · ` : '';
+  return amountRow(
+    `${payment.receiptNumber} · ${day}${KIND_NAMES[payment.kind]}${describeTender(payment)}`,
+    payment.amount,
   );
+}
+
+function headOf({ booking, bill, payments }: Receipt): { heading: string; title: string; at?: string } {
+  if (bill) {
+    const title = bill.firstLayout ? nameReceipt(bill.number) : `Bill ${bill.number}`;
+    return { heading: 'Bill of supply', title, at: bill.issuedAt };
+  }
+  const latest = payments.at(-1);
+  return {
+    heading: booking.fareFinal === null ? 'Advance receipt' : 'Trip statement',
+    title: nameReceipt(latest?.receiptNumber ?? booking.number),
+    at: latest?.recordedAt,
+  };
+}
+
+/** A trip's one bill of supply, listing its receipts. Without a bill, the latest receipt heads the page. */
+export function receiptDocument(receipt: Receipt): PrintedDocument {
+  const { organisation, booking, bill, payments, signature } = receipt;
+  const { heading, title, at } = headOf(receipt);
+  const firstLayout = bill?.firstLayout;
+  const rows = payments.map((payment) => paymentRow(payment, !firstLayout));
   return {
     title,
     body: html`${[
-      letterhead(
-        organisation,
-        booking.fareFinal === null ? 'Advance receipt' : 'Bill of supply',
-        latest ? [title, dated(latest.recordedAt)] : [title],
-      ),
-      tripAndMoney(booking, rows),
+      letterhead(organisation, heading, at ? [title, dated(at)] : [title]),
+      tripAndMoney(booking, rows, firstLayout ? null : serviceOf(booking).name),
+      !firstLayout &&
+        booking.billed > 0 &&
+        html`<p class="note">
+          ${formatRupees(booking.billed)} is charged on the hospital’s monthly bill of supply.
+        </p>`,
       signatureBlock(signature),
-      GST_EXEMPTION,
+      documentFoot(organisation, [booking], firstLayout),
     ]}`,
+  };
+}
+
+/** The receipt or refund voucher for one payment alone. */
+export function paymentDocument({ organisation, booking, bill }: Receipt, payment: Payment): PrintedDocument {
+  const number = payment.receiptNumber ?? booking.number;
+  const details = [number, dated(payment.recordedAt), ...(bill ? [`Against bill ${bill.number}`] : [])];
+  const isRefund = payment.kind === 'refund';
+  return {
+    title: nameReceipt(number),
+    body: html`${letterhead(organisation, isRefund ? 'Refund voucher' : 'Receipt', details)}
+      <h2>Trip ${booking.number}</h2>
+      <table>
+        ${[factRow('Service', serviceOf(booking).name), factRow('Patient', booking.patientName)]}
+      </table>
+      <h2>${isRefund ? 'Paid back' : 'Received'}</h2>
+      <table>
+        ${amountRow(KIND_NAMES[payment.kind] + describeTender(payment), Math.abs(payment.amount), 'total')}
+      </table>
+      ${documentFoot(organisation, [booking])}`,
   };
 }
 

@@ -88,6 +88,8 @@ export const booking = z.object({
   vehicleType: z.enum(VEHICLE_TYPES),
   hospitalId: id.nullable(),
   hospitalName: z.string().nullable(),
+  /** The hospital's own number for the patient, such as a UHID. It goes on the invoice. */
+  patientReference: z.string().nullable(),
   referralSource: z.string().nullable(),
   /** Empty once anonymised. An emergency may lack its drop until before Dropped. */
   stops: z.array(stop),
@@ -213,6 +215,7 @@ export const bookingInput = z.object({
   needs: needsInput.optional(),
   vehicleType: choice(VEHICLE_TYPES),
   hospitalId: optional(id),
+  patientReference: optional(text(50)),
   referralSource: optional(text(100)),
   stops: stopsInput,
   scheduledAt: optional(instant),

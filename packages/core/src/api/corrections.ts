@@ -10,6 +10,7 @@ export const PATIENT_FIELDS = [
   'patientAge',
   'patientSex',
   'patientPhone',
+  'patientReference',
   'condition',
   'needs',
 ] as const;
@@ -22,6 +23,7 @@ export const correction = z
     patientAge: true,
     patientSex: true,
     patientPhone: true,
+    patientReference: true,
     condition: true,
     needs: true,
     hospitalId: true,

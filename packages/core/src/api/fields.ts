@@ -64,6 +64,10 @@ export const phone = text(40).transform((typed, context) => {
 });
 export const mobile = phone.refine(isMobile, 'must be a mobile number, starting with 6, 7, 8 or 9');
 
+export const gstin = text(15)
+  .toUpperCase()
+  .regex(/^\d\d[A-Z\d]{13}$/, 'must be 15 letters and digits');
+
 export const paise = z
   .int('must be a whole number of paise')
   .min(0, 'cannot be negative')
@@ -79,7 +83,7 @@ export const point = z.object({
 
 const TIME_MESSAGE = 'must be an ISO 8601 time, such as 2027-01-31T09:30:00+05:30';
 const isoTime = z.iso.datetime({ offset: true, local: true });
-const calendarDay = z.iso.date();
+export const calendarDay = z.iso.date('must be a date such as 2027-01-31');
 
 /** `dayLength` is added to a bare date. A time with no zone is Indian time. */
 function moment(dayLength: number | null) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BOOKERS, endpoint } from './endpoint';
-import { id, optional, pageOf, paging, phone, point, requiredText, text } from './fields';
+import { gstin, id, optional, pageOf, paging, phone, point, requiredText, text } from './fields';
 import { dependantsEndpoint, recordEndpoints } from './records';
 
 export const hospitalPlace = point.extend({
@@ -22,6 +22,7 @@ export const hospital = z.object({
   billingName: z.string().nullable(),
   billingPhone: z.string().nullable(),
   billingAddress: z.string().nullable(),
+  gstin: z.string().nullable(),
   creditDays: z.number(),
   active: z.boolean(),
 });
@@ -39,6 +40,7 @@ export const hospitalInput = z.object({
   billingName: optional(text(100)),
   billingPhone: optional(phone),
   billingAddress: optional(text(300)),
+  gstin: optional(gstin),
   creditDays: z.int(CREDIT_MESSAGE).min(0, CREDIT_MESSAGE).max(365, CREDIT_MESSAGE),
   active: z.boolean().optional(),
 });

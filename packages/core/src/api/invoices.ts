@@ -1,13 +1,28 @@
 import { z } from 'zod';
 import { ADMIN, endpoint } from './endpoint';
-import { byId, choice, id, itemsOf, optional, pageOf, paging, requiredText, text, timestamp } from './fields';
+import {
+  byId,
+  calendarDay,
+  choice,
+  id,
+  itemsOf,
+  optional,
+  pageOf,
+  paging,
+  paise,
+  requiredText,
+  text,
+  timestamp,
+} from './fields';
 import { VEHICLE_TYPES } from './vehicles';
 
 export const ACCOUNT_HOLDERS = ['admin', 'hospital'] as const;
 export const INVOICE_STATUSES = ['open', 'part_paid', 'paid'] as const;
 export const INVOICE_PAYMENT_METHODS = ['bank', 'cheque', 'upi', 'cash', 'card'] as const;
+/** The last two lower what is due, and are not money collected. */
+export const SETTLING_METHODS = [...INVOICE_PAYMENT_METHODS, 'tds', 'write_off'] as const;
 /** `credit` moves what was overpaid on one invoice to another of the same hospital. No money changes hands. */
-export const INVOICE_ENTRY_METHODS = [...INVOICE_PAYMENT_METHODS, 'credit'] as const;
+export const INVOICE_ENTRY_METHODS = [...SETTLING_METHODS, 'credit'] as const;
 export const INVOICE_ENTRY_KINDS = ['payment', 'refund', 'reversal', 'transfer'] as const;
 export const INVOICE_PAYMENT_METHOD_NAMES: Record<(typeof INVOICE_PAYMENT_METHODS)[number], string> = {
   bank: 'Bank transfer',
@@ -15,6 +30,11 @@ export const INVOICE_PAYMENT_METHOD_NAMES: Record<(typeof INVOICE_PAYMENT_METHOD
   upi: 'UPI',
   cash: 'Cash',
   card: 'Card',
+};
+export const SETTLING_METHOD_NAMES: Record<(typeof SETTLING_METHODS)[number], string> = {
+  ...INVOICE_PAYMENT_METHOD_NAMES,
+  tds: 'TDS',
+  write_off: 'Write-off',
 };
 
 const period = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'must be a month, such as 2027-01');
@@ -27,11 +47,17 @@ export const invoice = z.object({
   hospitalName: z.string(),
   billingName: z.string().nullable(),
   billingAddress: z.string().nullable(),
+  hospitalGstin: z.string().nullable(),
+  /** Issued before documents had a service code and a signatory line. */
+  firstLayout: z.boolean(),
   period: z.string(),
   bookingIds: z.array(id),
   total: z.number(),
-  /** Payments less refunds, and credit moved from or to the hospital's other invoices. */
+  /** Payments less refunds, TDS, write-offs, and credit moved from or to the hospital's other invoices. */
   paid: z.number(),
+  /** Parts of `paid`. */
+  tds: z.number(),
+  writtenOff: z.number(),
   /** The sum of its credit notes. */
   credited: z.number(),
   /** Total, less paid and credited. Negative where the hospital has overpaid. */
@@ -48,6 +74,10 @@ const invoiceLine = z.object({
   bookingNumber: z.string(),
   completedAt: timestamp,
   patientName: z.string().nullable(),
+  patientReference: z.string().nullable(),
+  /** The stops' addresses, in order. Empty once anonymised. */
+  route: z.array(z.string()),
+  regNumber: z.string().nullable(),
   vehicleType: z.enum(VEHICLE_TYPES),
   routeKm: z.number().nullable(),
   /** Negative only on an old invoice that took a reversal in place of a credit note. */
@@ -63,10 +93,16 @@ const invoicePayment = z.object({
   reference: z.string().nullable(),
   reversed: z.boolean(),
   recordedAt: timestamp,
+  receivedOn: z.string(),
 });
 export type InvoicePayment = z.output<typeof invoicePayment>;
 
-const creditNote = invoiceLine.extend({ id, number: z.string(), issuedAt: timestamp });
+const creditNote = invoiceLine.extend({
+  id,
+  number: z.string(),
+  issuedAt: timestamp,
+  firstLayout: z.boolean(),
+});
 export type CreditNote = z.output<typeof creditNote>;
 
 const invoiceInFull = invoice.extend({
@@ -89,10 +125,18 @@ const balance = z.object({
 });
 export type Balance = z.output<typeof balance>;
 
-export const invoicePaymentInput = z.object({
+const refundInput = z.object({
   amount: z.int('must be a whole number of paise').min(1, 'must be more than zero'),
   method: choice(INVOICE_PAYMENT_METHODS),
   reference: optional(text(100)),
+  /** Today, unless given. */
+  receivedOn: optional(calendarDay),
+});
+
+export const invoicePaymentInput = refundInput.extend({
+  method: choice(SETTLING_METHODS),
+  /** Tax that the hospital kept back from this payment. It becomes an entry of its own. */
+  tds: optional(paise),
 });
 
 const one = { params: byId, response: invoiceInFull };
@@ -126,7 +170,7 @@ export const invoicesApi = {
     ...one,
     method: 'POST',
     path: '/invoices/:id/payments',
-    summary: 'Record money received for an invoice',
+    summary: 'Record money received for an invoice, tax deducted from it, or a write-off',
     access: ADMIN,
     status: 201,
     body: invoicePaymentInput,
@@ -138,7 +182,7 @@ export const invoicesApi = {
     summary: 'Record money paid back on an invoice that a credit note left overpaid',
     access: ADMIN,
     status: 201,
-    body: invoicePaymentInput,
+    body: refundInput,
   }),
   reversePayment: endpoint({
     ...one,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ADMIN, endpoint, ROLES } from './endpoint';
-import { id, optional, phone, point, requiredText, text, timestamp } from './fields';
+import { gstin, id, optional, phone, point, requiredText, text, timestamp } from './fields';
 import { editOf } from './records';
 
 export const organisation = z.object({
@@ -53,11 +53,7 @@ export const settingsInput = setupInput
   .omit({ ownerName: true })
   .extend({
     address: optional(text(300)),
-    gstin: optional(
-      text(15)
-        .toUpperCase()
-        .regex(/^\d\d[A-Z\d]{13}$/, 'must be 15 letters and digits'),
-    ),
+    gstin: optional(gstin),
     upiId: optional(text(100).regex(/^[\w.-]{2,}@[a-z][a-z\d]+$/i, 'must look like name@bank')),
     citySpeedKmh: wholeNumber(5, 80),
     targetMinutes: wholeNumber(1, 120),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { booking } from './bookingRecord';
 import { CREW, endpoint, ROLES } from './endpoint';
-import { byId, done } from './fields';
+import { byId, done, timestamp } from './fields';
 import { organisation } from './organisation';
 import { payment } from './payments';
 import { milestone } from './trips';
@@ -18,6 +18,8 @@ const signaturePath = z
 const receipt = z.object({
   organisation,
   booking,
+  /** Null until the fare is final and the caller's part of it is first paid or written off. */
+  bill: z.object({ number: z.string(), issuedAt: timestamp, firstLayout: z.boolean() }).nullable(),
   /** Numbered, and not reversed since. Oldest first. */
   payments: z.array(payment),
   signature: z.string().nullable(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ADMIN, endpoint } from './endpoint';
-import { itemsOf, rangeEnd, rangeStart } from './fields';
+import { flag, itemsOf, rangeEnd, rangeStart } from './fields';
+import { spreadsheetFile, spreadsheetFormat } from './tables';
 
 const range = z
   .object({ from: rangeStart, to: rangeEnd })
@@ -33,6 +34,8 @@ export const reportsApi = {
   utilization: report('utilization', 'On-trip hours against shift hours, by vehicle', {
     tripHours: figure,
     shiftHours: figure,
+    /** The part of `tripHours` that no shift covers, which utilization leaves out. */
+    offShiftHours: figure,
     utilizationPercent: share,
   }),
   revenue: report(
@@ -69,6 +72,8 @@ export const reportsApi = {
     invoiced: figure,
     credited: figure,
     received: figure,
+    tds: figure,
+    writtenOff: figure,
     outstanding: figure,
     overdue: figure,
     inCredit: figure,
@@ -86,5 +91,17 @@ export const reportsApi = {
     /** Already taken off the rest. */
     refunded: figure,
     inReview: figure,
+  }),
+};
+
+export const registerApi = {
+  export: endpoint({
+    method: 'GET',
+    path: '/reports/register',
+    summary:
+      'A spreadsheet with a row for each trip completed, cancelled, or dropped and unpaid in the range',
+    access: ADMIN,
+    query: range.safeExtend({ format: spreadsheetFormat, patientNames: flag.optional() }),
+    response: spreadsheetFile,
   }),
 };

@@ -11,6 +11,7 @@ import {
   timeOfDay,
   timestamp,
   weekdays,
+  calendarDay,
 } from './fields';
 import { recordEndpoints } from './records';
 
@@ -32,8 +33,6 @@ export type Shift = z.output<typeof shift>;
 
 export const shiftInput = z.object({ driverId: id, vehicleId: id, start: instant, end: instant });
 
-const day = z.iso.date('must be a date such as 2027-01-31');
-
 /** A shift whose end is not after its start ends on the next day. */
 export const shiftPattern = z.object({
   driverId: id,
@@ -41,8 +40,8 @@ export const shiftPattern = z.object({
   startTime: timeOfDay,
   endTime: timeOfDay,
   weekdays,
-  firstDay: day,
-  lastDay: day,
+  firstDay: calendarDay,
+  lastDay: calendarDay,
 });
 export type ShiftPattern = z.output<typeof shiftPattern>;
 

@@ -30,6 +30,7 @@ const FIELD_WORDS: Record<(typeof PATIENT_FIELDS)[number], string> = {
   patientAge: 'age',
   patientSex: 'sex',
   patientPhone: 'phone',
+  patientReference: 'hospital’s reference',
   condition: 'condition',
   needs: 'needs',
 };

@@ -34,6 +34,7 @@ const PARTS: Record<Exclude<keyof FormValues, 'stops' | (typeof WITH_WHEN)[numbe
   patientAge: { label: 'Age' },
   patientSex: { label: 'Sex' },
   condition: { label: 'Condition' },
+  patientReference: { label: 'Patient reference' },
   referralSource: { label: 'Referral source' },
   vehicleType: { label: 'Vehicle type', describe: ({ vehicleType }) => VEHICLE_TYPE_NAMES[vehicleType] },
   hospitalId: { label: 'Hospital', describe: ({ hospitalId }) => (hospitalId ? 'changed' : 'none') },

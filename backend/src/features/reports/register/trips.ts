@@ -1,0 +1,61 @@
+import type { Payment } from '@ambufleet/core/api/payments';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { asBulkWork } from '../../../db/bulkWork';
+import { bookings, filedAt } from '../../../db/schema/bookings';
+import type { Db } from '../../../db/types';
+import type { ReportScope } from '../scope';
+
+/** Few enough that a dispatcher whose call waits behind one slice does not feel it. */
+export const TRIPS_PER_SLICE = 100;
+
+type Tender = Pick<Payment, 'amount' | 'method'> &
+  Record<'receipt' | 'invoice' | 'creditNote', string | null>;
+
+const tenders = sql<Tender[]>`(
+  select coalesce(json_agg(json_build_object(
+    'amount', amount, 'method', method, 'receipt', case when not reversed then receipt_number end,
+    'invoice', (select number from invoices where id = payments.invoice_id),
+    'creditNote', (select number from credit_notes where id = payments.credit_note_id)
+  ) order by position) filter (where state = 'applied'), '[]')
+  from payments where booking_id = bookings.id)`;
+
+const { routePolyline: _line, legs: _legs, stops: _stops, ...lightColumns } = getTableColumns(bookings);
+
+function sliceQuery(db: Db, { orgId, to }: ReportScope) {
+  const after = sql`(${sql.placeholder('filedAt')}::timestamptz, ${sql.placeholder('serial')}::int)`;
+  return db
+    .select({
+      ...lightColumns,
+      tenders,
+      filedAt: sql`${filedAt}`.mapWith(bookings.createdAt),
+      route: sql<string[]>`jsonb_path_query_array(stops, '$[*].address')`,
+      hospitalName: sql<string | null>`(select name from hospitals where id = bookings.hospital_id)`,
+      regNumber: sql<string | null>`(select reg_number from vehicles where id = bookings.vehicle_id)`,
+      driverName: sql<string | null>`(select name from users where id = bookings.driver_id)`,
+      billNumber: sql<string | null>`(select number from trip_bills where booking_id = bookings.id)`,
+    })
+    .from(bookings)
+    .where(and(eq(bookings.orgId, orgId), sql`(${filedAt}, serial) > ${after} and ${filedAt} < ${to}`))
+    .orderBy(filedAt, bookings.serial)
+    .limit(TRIPS_PER_SLICE);
+}
+
+export type FiledTrip = Awaited<ReturnType<typeof sliceQuery>>[number];
+
+/** The range's trips by date. A slice is read only when the one before it has been taken, and none is empty. */
+export async function* readFiledTrips(db: Db, scope: ReportScope): AsyncGenerator<FiledTrip[]> {
+  const query = sliceQuery(db, scope);
+  // An unpaid trip that is paid meanwhile moves to today, where it would be met again.
+  const unpaid = new Set<number>();
+  let after = { filedAt: scope.from, serial: 0 };
+  for (;;) {
+    const slice = await asBulkWork(() => query.execute(after));
+    const last = slice.at(-1);
+    if (!last) return;
+    const unseen = slice.filter(({ serial }) => !unpaid.has(serial));
+    for (const { status, serial } of unseen) if (status === 'dropped') unpaid.add(serial);
+    if (unseen.length > 0) yield unseen;
+    if (slice.length < TRIPS_PER_SLICE) return;
+    after = last;
+  }
+}
