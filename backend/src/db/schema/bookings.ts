@@ -40,6 +40,9 @@ export const owing = sql`${balance} > 0`;
 export const owingRefund = sql`${balance} < 0`;
 export const holdingAdvance = sql`(fare_final is null and paid > 0)`;
 
+/** The moment that files a trip in the register: that of its revenue, or its drop while it is unpaid. */
+export const filedAt = sql`coalesce(completed_at, cancelled_at, dropped_at)`;
+
 /** `isUrgent`, for queries. */
 export const urgent = sql`(priority = 'emergency' and status in ('pending', 'dispatched', 'picked_up'))`;
 
@@ -84,6 +87,7 @@ export const bookings = pgTable(
     needs: jsonb().$type<Need[]>().notNull().default([]),
     vehicleType: text({ enum: VEHICLE_TYPES }).notNull(),
     hospitalId: hospitalReference(),
+    patientReference: text(),
     referralSource: text(),
     stops: jsonb().$type<Stop[]>().notNull(),
     scheduledAt: instant().notNull(),
@@ -169,6 +173,9 @@ export const bookings = pgTable(
       .on(table.orgId, table.cancelledAt)
       .where(sql`${table.cancelledAt} is not null`),
     index('bookings_by_completion').on(table.orgId, table.completedAt),
+    index('bookings_by_filing')
+      .on(table.orgId, filedAt, table.serial)
+      .where(sql`${filedAt} is not null`),
     index('bookings_owed_erasure')
       .on(table.orgId, table.serial)
       .where(sql`${table.erasureRequestedAt} is not null and ${table.anonymisedAt} is null`),

@@ -27,6 +27,7 @@ export const hospitals = pgTable(
     billingName: text(),
     billingPhone: text(),
     billingAddress: text(),
+    gstin: text(),
     creditDays: integer().notNull(),
     active: boolean().notNull().default(true),
     archivedAt: instant(),

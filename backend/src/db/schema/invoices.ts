@@ -1,10 +1,33 @@
-import { INVOICE_ENTRY_KINDS, INVOICE_ENTRY_METHODS } from '@ambufleet/core/api/invoices';
-import { sql } from 'drizzle-orm';
+import {
+  INVOICE_ENTRY_KINDS,
+  INVOICE_ENTRY_METHODS,
+  INVOICE_PAYMENT_METHODS,
+} from '@ambufleet/core/api/invoices';
+import { inArray, sql } from 'drizzle-orm';
 import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { insertionOrder, instant, paise, primaryId } from '../columns';
+import { bookingReference } from './bookings';
 import { hospitalReference } from './hospitals';
 import { owningOrganisation } from './organisations';
 import { userReference } from './users';
+
+/** Issued before documents had a service code and a signatory line, and so still printed without them. */
+function firstLayout() {
+  return boolean().notNull().default(false);
+}
+
+/** The one bill of supply of a trip that its caller pays for, however many receipts it has. */
+export const tripBills = pgTable(
+  'trip_bills',
+  {
+    bookingId: bookingReference().primaryKey(),
+    orgId: owningOrganisation(),
+    number: text().notNull(),
+    issuedAt: instant().notNull(),
+    firstLayout: firstLayout(),
+  },
+  (table) => [uniqueIndex('trip_bills_one_per_number').on(table.orgId, table.number)],
+);
 
 /** Its lines are the billed payments that carry its id. */
 export const invoices = pgTable(
@@ -19,9 +42,14 @@ export const invoices = pgTable(
     hospitalName: text().notNull(),
     billingName: text(),
     billingAddress: text(),
+    hospitalGstin: text(),
+    firstLayout: firstLayout(),
     bookingIds: uuid().array().notNull(),
     total: paise().notNull(),
     paid: paise().notNull().default(0),
+    /** Parts of `paid`. */
+    tds: paise().notNull().default(0),
+    writtenOff: paise().notNull().default(0),
     /** The sum of its credit notes. */
     credited: paise().notNull().default(0),
     dueDate: date().notNull(),
@@ -52,12 +80,19 @@ export const invoicePayments = pgTable(
     reversed: boolean().notNull().default(false),
     recordedBy: userReference().notNull(),
     recordedAt: instant().notNull(),
+    /** The start of the day on which it was received, where that is before the day of recording. */
+    backdatedTo: instant(),
   },
   (table) => [
     index('invoice_payments_by_invoice').on(table.invoiceId),
     index('invoice_payments_by_time').on(table.orgId, table.recordedAt),
   ],
 );
+
+/** When an entry counts in the reports. */
+export const receivedAt = sql`coalesce(backdated_to, recorded_at)`;
+/** Not TDS, a write-off or credit moved. */
+export const isMoney = inArray(invoicePayments.method, INVOICE_PAYMENT_METHODS);
 
 /** Its one line is the reversal that carries its id. */
 export const creditNotes = pgTable(
@@ -72,6 +107,7 @@ export const creditNotes = pgTable(
     number: text().notNull(),
     amount: paise().notNull(),
     issuedAt: instant().notNull(),
+    firstLayout: firstLayout(),
   },
   (table) => [
     uniqueIndex('credit_notes_one_per_number').on(table.orgId, table.number),
