@@ -70,6 +70,7 @@ export function attachSos(host: Host): void {
 export const eraseSosPlaces: Eraser = {
   table: alerts,
   erases: [alerts.place],
+  keeps: [alerts.deviceId],
   ofUser: (tx, { id }) =>
     tx
       .update(alerts)
