@@ -15,11 +15,13 @@ export const alerts = pgTable(
     position: insertionOrder(),
     orgId: owningOrganisation(),
     kind: text({ enum: ALERT_KINDS }).notNull(),
-    /** Null only for an SOS from a driver who has no vehicle. */
+    /** Null for an emergency that awaits a vehicle, or an SOS from a driver or device without one. */
     vehicleId: vehicleReference(),
     bookingId: bookingReference(),
     /** Who was driving, for the scorecard. */
     driverId: userReference(),
+    /** The tracker that sent an SOS, if no vehicle had it. */
+    deviceId: text(),
     /** Where an SOS was sent from. */
     place: jsonb().$type<Point>(),
     raisedAt: instant().notNull(),
