@@ -45,7 +45,7 @@ export async function reversePayment({ booking, payment }: LockedPayment, reason
     throw conflict('not_reversible', 'Only an applied payment can be reversed, and only once.');
   }
   const { tx, caller, record } = booking;
-  const { orgId, bookingId, kind, method, amount, collectedBy, invoiceId } = payment;
+  const { orgId, bookingId, kind, method, amount, collectedBy, heldBy, invoiceId } = payment;
   if (method !== 'billed' && amount > record.paid - record.billed)
     throw conflict('refunded', 'Some of this money has been refunded. Reverse the refund first.');
   const id = randomUUID();
@@ -75,6 +75,7 @@ export async function reversePayment({ booking, payment }: LockedPayment, reason
     kind,
     method,
     collectedBy,
+    heldBy,
     amount: -amount,
     state: 'applied',
     reversesId: payment.id,

@@ -100,13 +100,14 @@ export async function lockForPayment(
 export async function collectorOf(
   { tx, caller: { actor }, record }: LockedBooking,
   input: Pick<PaymentInput, 'collectedBy' | 'method'>,
-): Promise<string> {
+): Promise<Pick<PaymentRecord, 'collectedBy' | 'heldBy'>> {
   const { collectedBy, method } = input;
-  if (!collectedBy || collectedBy === actor.id || method === 'billed') return actor.id;
+  if (!collectedBy || collectedBy === actor.id || method === 'billed')
+    return { collectedBy: actor.id, heldBy: actor.role === 'driver' ? actor.id : null };
   if (actor.role === 'driver') throw invalid('collectedBy', 'must be yourself');
   if (!(await selectDriversOf(tx, record.id)).some(({ id }) => id === collectedBy))
     throw invalid('collectedBy', `must be yourself or a driver of ${record.number}`);
-  return collectedBy;
+  return { collectedBy, heldBy: collectedBy };
 }
 
 /** A driver with no signal phones a payment in. Their own copy follows, and may still fit a part-paid fare. */
@@ -172,7 +173,7 @@ export async function recordPayment(
     method,
     // Nothing would ever erase one written after anonymising.
     reference: record.anonymisedAt ? null : input.reference,
-    collectedBy: await collectorOf(booking, input),
+    ...(await collectorOf(booking, input)),
     recordedBy: actor.id,
     recordedAt,
   };

@@ -36,7 +36,7 @@ export async function recordRefund(
     reference: record.anonymisedAt ? null : input.reference,
     receiptNumber: await takeBillNumber(tx, record.orgId, 'V', caller.now),
     state: 'applied',
-    collectedBy: await collectorOf(booking, input),
+    ...(await collectorOf(booking, input)),
     recordedBy: caller.actor.id,
     recordedAt: caller.now,
   });

@@ -33,7 +33,8 @@ async function matchOriginal({ booking, payment }: LockedPayment, chosen?: strin
     );
   if (another) throw invalid('duplicateOf', 'is required, since several payments could be the same money');
   if (original.collectedBy !== payment.collectedBy) {
-    await tx.update(payments).set({ collectedBy: payment.collectedBy }).where(eq(payments.id, original.id));
+    const { collectedBy, heldBy } = payment;
+    await tx.update(payments).set({ collectedBy, heldBy }).where(eq(payments.id, original.id));
     await booking.audit({
       action: 'payment_holder_changed',
       subjectId: original.id,
