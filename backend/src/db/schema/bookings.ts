@@ -188,6 +188,7 @@ export const bookings = pgTable(
       .where(sql`${table.seriesId} is not null`),
     index('bookings_pencilled').on(table.orgId, table.scheduledAt).where(pencilled),
     index('bookings_on_pause').on(table.scheduledAt).where(onPause),
+    index('bookings_by_phone_part').using('gin', table.patientPhone.op('gin_trgm_ops')),
     index('bookings_by_name').using('gin', table.patientName.op('gin_trgm_ops')),
   ],
 );

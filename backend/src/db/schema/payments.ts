@@ -26,6 +26,8 @@ export const payments = pgTable(
     reversed: boolean().notNull().default(false),
     /** Who holds the money. A reversal keeps the original's, so that their total nets out. */
     collectedBy: userReference().notNull(),
+    /** The same, where they took it as a driver. Null on what was taken before handovers were recorded. */
+    heldBy: userReference(),
     recordedBy: userReference().notNull(),
     recordedAt: instant().notNull(),
     /** The invoice that took this billed amount. */
@@ -37,6 +39,9 @@ export const payments = pgTable(
     uniqueIndex('payments_one_per_receipt').on(table.orgId, table.receiptNumber),
     index('payments_by_booking').on(table.bookingId),
     index('payments_by_state').on(table.orgId, table.state, table.position),
+    index('payments_cash_held')
+      .on(table.heldBy, table.state, table.amount)
+      .where(sql`${table.method} = 'cash' and ${table.heldBy} is not null`),
     index('payments_by_time').on(table.orgId, table.recordedAt),
     index('payments_by_credit_note')
       .on(table.creditNoteId)
