@@ -149,22 +149,17 @@ export class CoverAhead {
     });
   }
 
-  /** Each vehicle's share of all calls, were every cell's split among those in reach of it. */
+  /**
+   * Each vehicle's share of all calls. Busier places have more vehicles too, so it grows as the root of the demand in
+   * reach. Counting the neighbours instead would send a spare vehicle to and fro, since the side it left looks busier.
+   */
   private sharesOfCalls(): number[] {
     const { layers } = this.prospect;
-    const inReach = layers.map(({ demand }) => new Float64Array(demand.length));
-    for (const member of this.members) {
-      const { cells, parts } = member.path[LAST]!.reach;
-      for (const layer of member.layers)
-        for (let index = 0; index < cells.length; index++) inReach[layer]![cells[index]!]! += parts[index]!;
-    }
-    inReach.forEach((each, layer) => {
-      const { demand } = layers[layer]!;
-      for (let cell = 0; cell < each.length; cell++) each[cell] = demand[cell]! / (each[cell] || 1);
-    });
-    return this.members.map(({ layers: served, path }) =>
-      sum(served.map((layer) => missedInReach(inReach[layer]!, path[LAST]!.reach))),
+    const workloads = this.members.map(({ layers: served, path }) =>
+      Math.sqrt(sum(served.map((layer) => missedInReach(layers[layer]!.demand, path[LAST]!.reach)))),
     );
+    const total = sum(workloads) || 1;
+    return workloads.map((workload) => workload / total);
   }
 
   private add(member: Member): void {

@@ -5,7 +5,7 @@ import { flatKm, narrowingAt, type Vehicle } from '../replay/simulator';
 import { CoverAhead, type Member, type Prospect } from './coverAhead';
 
 /** Charges, in calls reached in time: for disturbing a crew, and for diesel. */
-const CHARGE_A_MOVE = 0.016;
+const CHARGE_A_MOVE = 0.015;
 const CHARGE_A_KM = 0.0003;
 /** Advice once given stays while it is worth half as much, so that it does not flip between polls. */
 const WORTH_KEEPING = CHARGE_A_MOVE / 2;
