@@ -45,10 +45,7 @@ const SHEETS = Object.entries({
 test('35 vehicles, 70 drivers and a month’s roster move in from one workbook', async ({ open }) => {
   test.skip(!hasLibreOffice, 'LibreOffice is not installed.');
   const { admin } = await createOperator(world());
-  const typed = writeWorkbook(
-    SHEETS.map(([sheet, data]) => ({ sheet, data })),
-    { dateFormat: 'dd/mm/yyyy' },
-  );
+  const typed = writeWorkbook(SHEETS.map(([sheet, data]) => ({ sheet, data, dateFormat: 'dd/mm/yyyy' })));
   const buffer = await savedByLibreOffice(await typed.toBuffer(), 'xlsx');
   const page = await open(admin);
   const available = async () => (await admin.send('GET', '/dashboard')).body.vehicles.available;

@@ -53,9 +53,10 @@ export function recordSteps(
     if (!held) {
       const body = asBody(list, calls.create, { ...usual, ...fields }, typed);
       const id = randomUUID();
-      const said = Object.entries(body).map(
-        ([field, value]) => `${labelOf(list, field)}: ${say(field, flatten(value))}`,
-      );
+      // The first field is the row's title.
+      const said = Object.entries(body)
+        .filter(([field]) => field !== Object.keys(typed)[0])
+        .map(([field, value]) => `${labelOf(list, field)}: ${say(field, flatten(value))}`);
       if (body.regNumber && !isUsualPlate(String(body.regNumber)))
         said.push('Not a usual registration: check it');
       return {

@@ -34,14 +34,22 @@ export function FileSource({
         what would change before anything is stored, and nothing is ever deleted.
       </Text>
       <Row wrap>
-        <Button kind="secondary" icon={Upload} label="Choose a file" disabled={disabled} onPress={pick} />
         <Button
           kind="secondary"
+          size="small"
+          icon={Upload}
+          label="Choose a file"
+          disabled={disabled}
+          onPress={pick}
+        />
+        <Button
+          kind="secondary"
+          size="small"
           icon={ClipboardPaste}
           label="Paste rows"
           onPress={() => setPasted(pasted ?? '')}
         />
-        <Button kind="quiet" icon={Download} label="Get the template" onPress={saveTemplate} />
+        <Button kind="quiet" size="small" icon={Download} label="Get the template" onPress={saveTemplate} />
       </Row>
       {pasted !== null && (
         <>
