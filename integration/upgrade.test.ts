@@ -8,8 +8,11 @@ import { seededRandom } from '../backend/src/random';
 import { connect } from '../backend/src/testing/client';
 import { blankStorage, testPostgresUrl } from '../backend/src/testing/database';
 import { selectSetbacks, selectTrips, selectUnsent } from '../mobile/src/data/offline/slices';
+import { creditNoteDocument, invoiceDocument } from '../mobile/src/screens/invoices/invoiceFiles';
+import { receiptDocument } from '../mobile/src/text/print/receipt';
 import { FaultyPhone } from './faultyPhone';
 import { carryOn, unpackFirstRelease } from './format1/stored';
+import { wordsOf } from './printedWords';
 
 // Never make the fixture again to get past a failure here: operators hold such data. Write a migration.
 
@@ -78,6 +81,23 @@ describe.each(['data folder', 'backup'])("the first release's %s", (source) => {
     expect((await get('/balances', site.coordinator)).items).toMatchObject([
       { outstanding: 70_000, drafts: [] },
     ]);
+  });
+
+  test('prints the documents already issued as they were', async () => {
+    const receipt = await get(`${booking('Paid')}/receipt`);
+    const [{ id }] = (await get('/invoices')).items;
+    const invoice = await get(`/invoices/${id}`);
+    const { organisation, payments } = receipt;
+    const documents = [
+      receiptDocument(receipt),
+      invoiceDocument(invoice, organisation),
+      creditNoteDocument(invoice.creditNotes[0], invoice, organisation),
+    ].map(wordsOf);
+    expect(documents[0]).toContain(`Bill of supply Receipt ${payments.at(-1).receiptNumber}`);
+    for (const words of documents) {
+      expect(words).toMatch(/is exempt from GST\. No tax has been charged\.$/);
+      expect(words).not.toMatch(/SAC|→/);
+    }
   });
 
   test("takes an admin's sign-in code, the tracker's key and the next booking, on the same map", async () => {

@@ -1,0 +1,2 @@
+/** A printed document as it reads, without its markup. */
+export const wordsOf = ({ body }) => body.markup.replace(/(<[^>]*>|\s)+/g, ' ').trim();
