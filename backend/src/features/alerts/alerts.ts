@@ -19,6 +19,7 @@ export interface NewAlert {
   vehicleId: string | null;
   bookingId: string | null;
   driverId: string | null;
+  deviceId?: string | null;
   place?: Point;
   /** For an episode that was over by the time that it was stored. */
   clearedAt?: string;
@@ -43,9 +44,10 @@ export async function raiseAlerts(tx: Db, orgId: string, wanted: NewAlert[], now
   if (wanted.length === 0) return 0;
   const raised = await queryRows<Omit<NewAlert, 'driverId'>>(
     tx,
-    sql`insert into alerts (org_id, raised_at, kind, vehicle_id, booking_id, driver_id, cleared_at, place)
+    sql`insert into alerts (org_id, raised_at, kind, vehicle_id, booking_id, driver_id, cleared_at, place, device_id)
       select ${orgId}, ${now}, * from json_to_recordset(${JSON.stringify(wanted)}::json)
-        as wanted (kind text, "vehicleId" uuid, "bookingId" uuid, "driverId" uuid, "clearedAt" timestamptz, place jsonb)
+        as wanted (kind text, "vehicleId" uuid, "bookingId" uuid, "driverId" uuid, "clearedAt" timestamptz,
+          place jsonb, "deviceId" text)
       on conflict do nothing
       returning kind, vehicle_id as "vehicleId", booking_id as "bookingId"`,
   );

@@ -46,6 +46,7 @@ function selectAlerts(db: Db, actor: Actor, filter: SQL | undefined, order: SQL[
       vehicleType: vehicles.type,
       driverName: drivers.name,
       driverPhone: drivers.phone,
+      deviceId: alerts.deviceId,
       place: alerts.place,
       bookingNumber: bookings.number,
       ackByName: users.name,

@@ -25,6 +25,12 @@ export interface Fix extends TimedPoint, Signals {
   byPhone?: true;
 }
 
+/** The panic button. An AIS-140 tracker says `latched` in every message until it is reset. */
+export interface Panic {
+  pressed: boolean;
+  latched: boolean;
+}
+
 /** What every protocol decodes to. */
 export interface Report extends Fix {
   /** Null for a phone, which is known by its driver. */
@@ -33,8 +39,7 @@ export interface Report extends Fix {
   located: boolean;
   /** The position comes from a mast or Wi-Fi, and could put the vehicle off its route. */
   vague: boolean;
-  /** The panic button. An AIS-140 tracker says `latched` in every message until it is reset. */
-  sos?: 'pressed' | 'latched';
+  sos?: Panic;
   /** When ignition and AC were read, which can be later than the position. */
   signalsAt: number;
   /** The tracker's own named values, where the AC has to be looked up in them. */

@@ -8,7 +8,7 @@ import { Row } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
 import { useZodForm } from '../../ui/useZodForm';
-import { ALERT_GUIDES } from './guides';
+import { ALERT_GUIDES, senderOf } from './guides';
 
 interface AcknowledgeDialogProps {
   /** `outage` is every alert for a lost GPS signal. */
@@ -42,13 +42,7 @@ export function AcknowledgeDialog({ alert, onClose }: AcknowledgeDialogProps) {
     <FormDialog
       title={outage ? 'Acknowledge all GPS alerts' : 'Acknowledge alert'}
       description={
-        outage
-          ? undefined
-          : dotted(
-              alertName(kind, alert.vehicleType),
-              alert.regNumber ?? alert.driverName,
-              alert.bookingNumber,
-            )
+        outage ? undefined : dotted(alertName(kind, alert.vehicleType), senderOf(alert), alert.bookingNumber)
       }
       form={form}
       saveLabel="Acknowledge"

@@ -81,19 +81,22 @@ export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
   },
 };
 
-export function causeOf({ kind, vehicleId }: Alert): string {
+export function causeOf({ kind, vehicleId, deviceId }: Alert): string {
+  if (deviceId) return `Tracker ${deviceId} is not attached to a vehicle. Find out who has it.`;
   return kind === 'running_late' && !vehicleId
     ? 'An emergency has had no vehicle for two minutes. Assign one now.'
     : ALERT_GUIDES[kind].cause;
 }
 
+/** The vehicle, or else the driver or tracker, that an alert came from. */
+export function senderOf({ regNumber, driverName, deviceId }: Alert): string | null {
+  return regNumber ?? driverName ?? (deviceId ? `Tracker ${deviceId}` : null);
+}
+
 /** Whom an alert is about, in a few words. */
-export function subjectOf({ regNumber, driverName, bookingNumber, onBoard }: Alert): string {
-  return dotted(
-    regNumber ?? driverName ?? 'Emergency with no vehicle',
-    bookingNumber,
-    onBoard && 'Patient on board',
-  );
+export function subjectOf(alert: Alert): string {
+  const { bookingNumber, onBoard } = alert;
+  return dotted(senderOf(alert) ?? 'Emergency with no vehicle', bookingNumber, onBoard && 'Patient on board');
 }
 
 /** Whether the first thing to do about it is to ring the driver. */

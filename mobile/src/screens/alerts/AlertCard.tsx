@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet } from 'react-native';
 import { CallDriverButton } from '../../components/alerts/CallDriverButton';
-import { ALERT_GUIDES, causeOf, needsCall } from '../../components/alerts/guides';
+import { ALERT_GUIDES, causeOf, needsCall, senderOf } from '../../components/alerts/guides';
 import { SosPlaceButton } from '../../components/alerts/SosPlaceButton';
 import { go } from '../../navigation/go';
 import { dotted, formatAgo, formatTime, formatWhen } from '../../text/format';
@@ -35,11 +35,7 @@ export function AlertCard({ alert, now, onAcknowledge }: AlertCardProps) {
   } = alert;
   const name = alertName(kind, alert.vehicleType);
   return (
-    <Card
-      role="article"
-      aria-label={`${name}, ${regNumber ?? alert.driverName ?? bookingNumber}`}
-      style={styles.card}
-    >
+    <Card role="article" aria-label={`${name}, ${senderOf(alert) ?? bookingNumber}`} style={styles.card}>
       <Row gap="md" align="flex-start" style={styles.words}>
         <IconDisc icon={ALERT_GUIDES[kind].icon} tone={clearedAt ? 'grey' : 'red'} />
         <Column grow gap="xs">

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Siren from 'lucide-react-native/icons/siren';
 import { StyleSheet } from 'react-native';
 import { CallDriverButton } from '../../components/alerts/CallDriverButton';
-import { subjectOf } from '../../components/alerts/guides';
+import { senderOf, subjectOf } from '../../components/alerts/guides';
 import { SosPlaceButton } from '../../components/alerts/SosPlaceButton';
 import { useWrite } from '../../data/queries/hooks';
 import { go } from '../../navigation/go';
@@ -22,9 +22,15 @@ interface SosBannerProps {
   onAcknowledge?: () => void;
 }
 
+function postOf(alert: Alert): string {
+  if (alert.deviceId) return 'Not attached to a vehicle';
+  if (!alert.regNumber) return 'Off duty';
+  return alert.driverName ? subjectOf(alert) : 'No driver on duty';
+}
+
 /** Stays until someone at the desk acknowledges it. */
 export function SosBanner({ alert, others, onAcknowledge }: SosBannerProps) {
-  const { id, driverName, vehicleId, regNumber, raisedAt } = alert;
+  const { id, driverName, vehicleId, raisedAt } = alert;
   const acknowledge = useWrite(alertsApi.acknowledge, { onError: toastError });
   const now = useNow();
   return (
@@ -32,13 +38,9 @@ export function SosBanner({ alert, others, onAcknowledge }: SosBannerProps) {
       <Row gap="md">
         <Siren size={32} color={color.onDark} />
         <Column grow gap="none">
-          <Text variant="cardTitle" tone="onDark">{`SOS from ${driverName ?? regNumber}`}</Text>
+          <Text variant="cardTitle" tone="onDark">{`SOS from ${driverName ?? senderOf(alert)}`}</Text>
           <Text variant="caption" tone="onDark">
-            {dotted(
-              regNumber ? (driverName ? subjectOf(alert) : 'No driver on duty') : 'Off duty',
-              formatAgo(raisedAt, now),
-              others > 0 && `${others} more`,
-            )}
+            {dotted(postOf(alert), formatAgo(raisedAt, now), others > 0 && `${others} more`)}
           </Text>
         </Column>
       </Row>

@@ -56,13 +56,15 @@ export function alertName(kind: AlertKind, vehicleType: string | null): string {
 export const alert = z.object({
   id,
   kind: z.enum(ALERT_KINDS),
-  /** Null, as are the next two, for an emergency that awaits a vehicle, or an SOS from a driver without one. */
+  /** Null, as are the next two, for an emergency that awaits a vehicle, or an SOS from a sender without one. */
   vehicleId: id.nullable(),
   regNumber: z.string().nullable(),
   vehicleType: z.string().nullable(),
   /** Who was driving when it was raised. */
   driverName: z.string().nullable(),
   driverPhone: z.string().nullable(),
+  /** The tracker that sent an SOS, if no vehicle had it. */
+  deviceId: z.string().nullish(),
   /** Where an SOS was sent from, if the sender knew. */
   place: point.nullable(),
   bookingId: id.nullable(),

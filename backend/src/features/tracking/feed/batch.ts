@@ -1,6 +1,6 @@
 import { MAX_BATCH_FIXES, type FeedReceipt } from '@ambufleet/core/api/gps';
 import { Refusal } from '../../../http/refusals';
-import { decodeBatchFix } from './decoders';
+import type { Report } from '../fix';
 import type { Delivery } from './intake';
 import { asDeviceId, isRecord, Malformed } from './values';
 
@@ -9,7 +9,11 @@ const MOST_PROBLEMS = 10;
 export type Decoded = Omit<Delivery, 'keyId'> & Pick<FeedReceipt, 'problems'>;
 
 /** A fix that cannot be read is reported, and the rest of its batch goes on. */
-export function decodeBatch(body: unknown, decodeFix = decodeBatchFix, most = MAX_BATCH_FIXES): Decoded {
+export function decodeBatch(
+  body: unknown,
+  decodeFix: (sent: unknown) => Report,
+  most = MAX_BATCH_FIXES,
+): Decoded {
   const fixes = isRecord(body) ? body.fixes : undefined;
   if (!Array.isArray(fixes)) throw new Malformed('fixes must be a list');
   if (fixes.length > most) {

@@ -6,6 +6,7 @@ import {
   isAbsent,
   isRecord,
   KMH_PER,
+  Malformed,
   readDegrees,
   readDeviceId,
   readHeading,
@@ -26,10 +27,26 @@ function isVague(accuracy: unknown): boolean {
   return (asNumber(accuracy) ?? 0) > VAGUEST_METRES;
 }
 
-function sosOf({ alarm, emergency }: Record<string, unknown>): Report['sos'] {
-  if (asSwitch(emergency)) return 'latched';
+function sosOf(attributes: unknown): Report['sos'] {
+  if (!isRecord(attributes)) return;
+  const { alarm, emergency } = attributes;
+  const latched = asSwitch(emergency) === true;
   // Traccar joins a message's alarms with commas.
-  return typeof alarm === 'string' && /(^|,)sos(,|$)/i.test(alarm) ? 'pressed' : undefined;
+  const pressed = typeof alarm === 'string' && /(^|,)sos(,|$)/i.test(alarm);
+  return pressed || latched ? { pressed, latched } : undefined;
+}
+
+/** An SOS is heard even if nothing else in its message can be read. */
+function withSos(deviceId: string, sos: Report['sos'], now: number, decode: () => Report): Report {
+  let report: Report;
+  try {
+    report = decode();
+  } catch (error) {
+    if (!sos || !(error instanceof Malformed)) throw error;
+    report = decodePlacedFix({ at: now, lat: 0, lon: 0 }, deviceId);
+  }
+  if (sos) report.sos = sos;
+  return report;
 }
 
 const indianTime: ZonelessRule = (wallClock) => wallClock - IST_OFFSET;
@@ -62,13 +79,16 @@ export function decodePlacedFix(fix: Record<string, unknown>, deviceId: string |
 }
 
 /** One element of our own batch format. */
-export function decodeBatchFix(sent: unknown): Report {
+export function decodeBatchFix(sent: unknown, now: number): Report {
   const fix = readRecord(sent, 'a fix');
-  const report = decodePlacedFix(fix, readDeviceId(fix.deviceId, 'deviceId'));
-  report.ignition = readSwitch(fix.ignition, 'ignition');
-  report.acOn = readSwitch(fix.acOn, 'acOn');
-  if (readSwitch(fix.sos, 'sos')) report.sos = 'pressed';
-  return report;
+  const deviceId = readDeviceId(fix.deviceId, 'deviceId');
+  const sos = readSwitch(fix.sos, 'sos') ? { pressed: true, latched: false } : undefined;
+  return withSos(deviceId, sos, now, () => {
+    const report = decodePlacedFix(fix, deviceId);
+    report.ignition = readSwitch(fix.ignition, 'ignition');
+    report.acOn = readSwitch(fix.acOn, 'acOn');
+    return report;
+  });
 }
 
 interface TrackerMessage {
@@ -97,7 +117,6 @@ function toReport(message: TrackerMessage): Report {
     lon,
     located: (lat !== 0 || lon !== 0) && asSwitch(message.valid) !== false,
     vague: isVague(message.accuracy),
-    sos: sosOf(attributes),
     speedKmh: readSpeed(message.speed, 'speed', message.kmhPerUnit),
     heading: readHeading(message.heading, 'heading'),
     ignition: asSwitch(attributes.ignition),
@@ -112,22 +131,24 @@ export function decodeTraccar(body: unknown, now: number): Report {
   const message = readRecord(body, 'the body');
   const position = readRecord(message.position, 'position');
   const deviceId = readDeviceId(readRecord(message.device, 'device').uniqueId, 'device.uniqueId');
-  const deviceTime = readTrackerTime(position.deviceTime, 'position.deviceTime', now);
-  const at = readTrackerTime(position.fixTime, 'position.fixTime', now) ?? deviceTime ?? now;
-  // A message without a location repeats the previous fix, and only its device time is new.
-  const isLater = deviceTime !== null && deviceTime > at && deviceTime <= now + CLOCK_TOLERANCE;
-  return toReport({
-    deviceId,
-    at,
-    signalsAt: isLater ? deviceTime : at,
-    lat: position.latitude,
-    lon: position.longitude,
-    valid: position.valid,
-    accuracy: position.accuracy,
-    speed: position.speed,
-    kmhPerUnit: KMH_PER.knot,
-    heading: position.course,
-    attributes: position.attributes,
+  return withSos(deviceId, sosOf(position.attributes), now, () => {
+    const deviceTime = readTrackerTime(position.deviceTime, 'position.deviceTime', now);
+    const at = readTrackerTime(position.fixTime, 'position.fixTime', now) ?? deviceTime ?? now;
+    // A message without a location repeats the previous fix, and only its device time is new.
+    const isLater = deviceTime !== null && deviceTime > at && deviceTime <= now + CLOCK_TOLERANCE;
+    return toReport({
+      deviceId,
+      at,
+      signalsAt: isLater ? deviceTime : at,
+      lat: position.latitude,
+      lon: position.longitude,
+      valid: position.valid,
+      accuracy: position.accuracy,
+      speed: position.speed,
+      kmhPerUnit: KMH_PER.knot,
+      heading: position.course,
+      attributes: position.attributes,
+    });
   });
 }
 
@@ -135,18 +156,21 @@ export function decodeTraccar(body: unknown, now: number): Report {
 export function decodeOsmAndFields(fields: Record<string, unknown>, now: number): Report {
   const [lat, lon] =
     typeof fields.location === 'string' ? fields.location.split(',') : [fields.lat, fields.lon];
-  return toReport({
-    deviceId: readDeviceId(fields.id ?? fields.deviceid, 'id'),
-    at: readTrackerTime(fields.timestamp, 'timestamp', now) ?? now,
-    lat,
-    lon,
-    valid: fields.valid,
-    accuracy: fields.accuracy,
-    speed: fields.speed,
-    kmhPerUnit: KMH_PER.knot,
-    heading: fields.bearing ?? fields.heading,
-    attributes: Object.fromEntries(Object.entries(fields).filter(([name]) => !OSMAND_FIELDS.has(name))),
-  });
+  const deviceId = readDeviceId(fields.id ?? fields.deviceid, 'id');
+  return withSos(deviceId, sosOf(fields), now, () =>
+    toReport({
+      deviceId,
+      at: readTrackerTime(fields.timestamp, 'timestamp', now) ?? now,
+      lat,
+      lon,
+      valid: fields.valid,
+      accuracy: fields.accuracy,
+      speed: fields.speed,
+      kmhPerUnit: KMH_PER.knot,
+      heading: fields.bearing ?? fields.heading,
+      attributes: Object.fromEntries(Object.entries(fields).filter(([name]) => !OSMAND_FIELDS.has(name))),
+    }),
+  );
 }
 
 /** The JSON that Traccar Client 9 sends to an OsmAnd address. */
@@ -154,17 +178,19 @@ export function decodeOsmAndJson(body: unknown, now: number): Report {
   const message = readRecord(body, 'the body');
   const deviceId = readDeviceId(message.device_id, 'device_id');
   const location = readRecord(message.location, 'location');
-  const coords = readRecord(location.coords ?? {}, 'location.coords');
-  return toReport({
-    deviceId,
-    at: readTrackerTime(location.timestamp, 'location.timestamp', now) ?? now,
-    lat: coords.latitude,
-    lon: coords.longitude,
-    valid: true,
-    accuracy: coords.accuracy,
-    speed: coords.speed,
-    kmhPerUnit: KMH_PER.metrePerSecond,
-    heading: coords.heading,
-    attributes: location.extras,
+  return withSos(deviceId, sosOf(location.extras), now, () => {
+    const coords = readRecord(location.coords ?? {}, 'location.coords');
+    return toReport({
+      deviceId,
+      at: readTrackerTime(location.timestamp, 'location.timestamp', now) ?? now,
+      lat: coords.latitude,
+      lon: coords.longitude,
+      valid: true,
+      accuracy: coords.accuracy,
+      speed: coords.speed,
+      kmhPerUnit: KMH_PER.metrePerSecond,
+      heading: coords.heading,
+      attributes: location.extras,
+    });
   });
 }

@@ -147,6 +147,14 @@ describe('a parked vehicle', () => {
     expect(await alerts()).toMatchObject([{ bookingId: id, clearedAt: null }, { clearedAt: ago() }, {}]);
   });
 
+  it('is not excused a long silence because it once had one', async () => {
+    await repeat(4, 15 * MINUTE, wake(at('g')));
+    await repeat(1, 10 * HOUR, wake(at('g')));
+    await repeat(2, 15 * MINUTE, wake(at('s')));
+    await pass(2 * HOUR);
+    expect((await op.listed(crew)).alerts).toEqual(['stale_position']);
+  });
+
   it('that only its engine wakes alerts for its first two spells, and no more', async () => {
     for (const place of 'gpds') {
       await op.visit(crew, [at(place), at(place)], PARKED);
@@ -204,7 +212,7 @@ describe('SOS', () => {
     ]);
   });
 
-  it('says where, and is not raised again by a tracker that stays latched', async () => {
+  it('says where, and is not raised again by a tracker that stays latched, until it is pressed', async () => {
     await traccar(at('p'), { attributes: { emergency: false, alarm: 'powerCut' } });
     expect(await kinds()).toEqual([]);
     const latched = () => traccar(at('p'), { attributes: { emergency: true } });
@@ -212,6 +220,22 @@ describe('SOS', () => {
     await acknowledge((await alerts())[0]);
     await repeat(2, SECOND, latched);
     expect(await alerts()).toMatchObject([{ place: { lat: expect.closeTo(at('p').lat, 5) } }]);
+    const pressed = () => traccar(at('p'), { attributes: { emergency: true, alarm: 'sos' } });
+    await repeat(2, SECOND, async () => [await pressed(), await acknowledge((await alerts())[0])]);
+    expect(await kinds()).toEqual(['sos', 'sos']);
+  });
+
+  it('from a device that no vehicle has is raised once a press, for five devices at a time', async () => {
+    const press = (deviceId) => op.send({ deviceId, at: ago(), ...at('p'), sos: true });
+    const open = async () => (await alerts({ kind: 'sos', open: true })).filter(({ deviceId }) => deviceId);
+    await repeat(2, SECOND, () => press('spare'));
+    expect(await open()).toMatchObject([
+      { deviceId: 'spare', vehicleId: null, place: { lat: expect.closeTo(at('p').lat, 5) } },
+    ]);
+    await acknowledge((await open())[0]);
+    expect([(await press('spare')).reasons, await open()]).toEqual([{ unknown_device: 1 }, []]);
+    await repeat(7, SECOND, (turn) => press(turn === 0 ? 'spare' : `spare-${turn}`));
+    expect(await open()).toMatchObject([{}, {}, {}, {}, { deviceId: 'spare' }]);
   });
 });
 

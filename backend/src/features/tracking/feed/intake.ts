@@ -7,6 +7,7 @@ import type { Tracked } from '../fleet/types';
 import { inPresentEra } from '../rules/clocks';
 import { lookUpPast } from './past';
 import { takeReport } from './steps';
+import { raiseUnattachedSos } from './unattachedSos';
 
 /** One request. */
 export interface Delivery {
@@ -60,6 +61,8 @@ async function takeDeliveries(
     else discard(draft, outcome, report.deviceId, verdict);
     if (edited?.tracker.memory.fence?.unjudged) outcome.awaitsRouting = true;
   }
+  const calls = arrivals.filter(({ report, tracked }) => !tracked && report.sos).map(({ report }) => report);
+  if (calls.length > 0) await raiseUnattachedSos(db, fleet.orgId, draft, calls);
   return outcomes;
 }
 

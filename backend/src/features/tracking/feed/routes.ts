@@ -11,7 +11,7 @@ import { Refusal } from '../../../http/refusals';
 import type { Report } from '../fix';
 import { fleetOf } from '../fleet/fleet';
 import { decodeBatch, refuseMalformed, type Decoded } from './batch';
-import { decodeOsmAndFields, decodeOsmAndJson, decodeTraccar } from './decoders';
+import { decodeBatchFix, decodeOsmAndFields, decodeOsmAndJson, decodeTraccar } from './decoders';
 import { GroupCommit } from './groupCommit';
 import { storeDeliveries, type Delivery, type Outcome } from './intake';
 import { KeyRing, keyRoutes, type FeedKey } from './keys';
@@ -53,7 +53,7 @@ function unreadable({ query, body }: FastifyRequest, message: string): Decoded {
 }
 
 const FEEDS: [Endpoint, Decoder, bodyLimit?: number][] = [
-  [gpsApi.fixes, ({ body }) => decodeBatch(body), BATCH_BYTES],
+  [gpsApi.fixes, ({ body }, now) => decodeBatch(body, (fix) => decodeBatchFix(fix, now)), BATCH_BYTES],
   [gpsApi.traccar, ({ body }, now) => one(decodeTraccar(body, now))],
   [gpsApi.osmAndGet, decodeOsmAnd],
   [gpsApi.osmAndPost, decodeOsmAnd],

@@ -3,7 +3,7 @@ import type { AcSource } from '@ambufleet/core/api/gps';
 import type { Vehicle } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import type { AcSetting } from '../feed/acSource';
-import type { Fix, Signals, TimedPoint } from '../fix';
+import type { Fix, Panic, Signals, TimedPoint } from '../fix';
 import type { Corridor } from '../rules/corridor';
 
 export interface ActiveTrip {
@@ -87,13 +87,15 @@ export interface Memory {
   redated?: true;
   /** The last message that had no usable position, and still showed that all is well. */
   aliveAt?: number;
+  /** Since when such messages have said that the vehicle may be driving. */
+  stirredAt?: number;
   silenceAlerted?: true;
   /** The assignment during which the present silence was alerted. */
   lostOn?: string;
   parked?: ParkedSpell;
   /** The alerted silences from which the tracker woke where it had parked. `longest` is 0 if only the engine wakes it. */
   naps?: { count: number; longest: number };
-  sos?: { at: number; latched?: true };
+  sos?: { at: number } & Partial<Panic>;
   attributes?: [name: string, value: string][];
   /** The AC source that last gave a value. */
   acSeenIn?: AcSource;

@@ -24,7 +24,7 @@ export function followClockBack(tracker: Tracker, now: number): void {
     tracker.fix = { ...fix, at: now };
     memory.redated = true;
   }
-  for (const time of ['aliveAt', 'acOffSince', 'trackerAt'] as const)
+  for (const time of ['aliveAt', 'stirredAt', 'acOffSince', 'trackerAt'] as const)
     memory[time] &&= Math.min(memory[time], now);
   memory.signalsAt &&= Math.min(memory.signalsAt, now - CLOCK_TOLERANCE);
   memory.phone &&= { driverId: memory.phone.driverId, heardAt: now };

@@ -16,8 +16,9 @@ export function checkPanic(draft: Draft, edited: EditedVehicle, report: Report):
     if (last?.latched && isReset) memory.sos = { at: last.at };
     return;
   }
-  memory.sos = sos === 'latched' ? { at, latched: true } : { at };
-  if (sos === 'latched' && last?.latched) return;
+  memory.sos = { at, ...sos };
+  // A tracker that nobody has reset can still be pressed again.
+  if (sos.latched && last?.latched && (!sos.pressed || last.pressed)) return;
   const isPlaced = report.located && !report.vague && !(marker && isImpossible(marker, report));
   draft.raise(edited, 'sos', isPlaced ? { lat, lon } : undefined);
 }

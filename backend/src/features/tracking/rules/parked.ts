@@ -25,18 +25,24 @@ export function sleepsWhenParked({ naps }: Memory): boolean {
   return (naps?.count ?? 0) >= NAPS_OF_A_SLEEPER;
 }
 
+function missedAfter(longestNap: number): number {
+  return Math.min(OVERSLEEP * longestNap || DAY, DAY);
+}
+
 /** Whether a silence is the tracker's known habit. With a patient on board, or a crew yet to set off, none is. */
 export function isNapping({ unit: { trip }, tracker }: Tracked, now: number): boolean {
   const { parked, naps, byPhone } = tracker.memory;
   if (!parked || !naps || byPhone || tracker.ignition || !sleepsWhenParked(tracker.memory)) return false;
   if (trip && (trip.boardedAt || parked.since < trip.startedAt || tracker.ignition !== false)) return false;
-  return now - lastHeardAt(tracker) <= Math.min(OVERSLEEP * naps.longest || DAY, DAY);
+  return now - lastHeardAt(tracker) <= missedAfter(naps.longest);
 }
 
 function noteNap(memory: Memory, woken: Fix, lasted: number): void {
   const { parked, naps: { count = 0, longest = 0 } = {} } = memory;
   if (!parked?.alerted || woken.byPhone || distanceKm(parked, woken) > WAKES_WITHIN_KM) return;
-  memory.naps = { count: count + 1, longest: woken.ignition ? longest : Math.max(longest, lasted) };
+  // One night's outage must not excuse every later one.
+  const nap = Math.min(lasted, sleepsWhenParked(memory) ? missedAfter(longest) : DAY);
+  memory.naps = { count: count + 1, longest: woken.ignition ? longest : Math.max(longest, nap) };
 }
 
 /** Begins, continues or ends the parked spell. Call it before the fix moves the marker. */
@@ -46,6 +52,7 @@ export function followParking(tracker: Tracker, fix: Fix): void {
   const place = memory.parked ?? marker;
   const gap = marker ? at - lastHeardAt(tracker) : 0;
   if (gap > STALE_AFTER) noteNap(memory, fix, gap);
+  memory.stirredAt &&= undefined;
   if (speedKmh !== null && speedKmh >= MOVING_KMH) {
     memory.parked = undefined;
   } else if (!place || distanceKm(place, fix) > SAME_PLACE_KM) {

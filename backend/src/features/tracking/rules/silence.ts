@@ -1,19 +1,23 @@
 import { STALE_AFTER } from '@ambufleet/core/api/fleet';
+import { distanceKm } from '@ambufleet/core/geo';
 import { MINUTE, toIso } from '@ambufleet/core/time';
 import type { Report } from '../fix';
 import type { Draft, EditedVehicle } from '../fleet/draft';
 import type { Tracked, Tracker } from '../fleet/types';
 import { isNapping, lastHeardAt, sleepsWhenParked } from './parked';
-import { phoneOf } from './source';
+import { MOVING_KMH, phoneOf } from './source';
 
 /** For how long after its last position a vehicle that may be driving is excused by mere signs of life. */
 const BLIND_AT_MOST = 10 * MINUTE;
 /** An engine switched off this soon after the last position has stopped under a roof nearby. */
 const PARKS_WITHIN = 2 * MINUTE;
+/** A tower fix further than this from the marker shows that the vehicle has left it. */
+const TOWER_REACH_KM = 5;
 
-/** When the marker was last known to be right: a parked vehicle's heartbeats vouch for it. */
+/** When the marker was last known to be right: a parked vehicle's heartbeats vouch for it, until it stirs. */
 export function placedAt(tracker: Pick<Tracker, 'fix' | 'memory'>): number {
-  return tracker.memory.parked ? lastHeardAt(tracker) : (tracker.fix?.at ?? 0);
+  const { parked, stirredAt = Infinity } = tracker.memory;
+  return parked ? Math.min(stirredAt, lastHeardAt(tracker)) : (tracker.fix?.at ?? 0);
 }
 
 export function isStale(tracker: Pick<Tracker, 'fix' | 'memory'>, now: number): boolean {
@@ -33,14 +37,27 @@ export function endSilence(draft: Draft, edited: EditedVehicle): void {
   draft.clear(edited, 'stale_position');
 }
 
-/** Takes a tower fix, or a standing vehicle's heartbeat. Neither may hide a trip that is being driven untracked. */
-export function noteSignOfLife(draft: Draft, edited: EditedVehicle, { vague, signalsAt }: Report): void {
+/** A tracker whose aerial is cut or jammed goes on talking while the vehicle is driven away. */
+function followStirring({ fix: marker, memory, ignition }: Tracker, report: Report): void {
+  const isFar = report.vague && report.located && marker && distanceKm(marker, report) > TOWER_REACH_KM;
+  const isMoving = ignition !== false && (report.speedKmh ?? 0) >= MOVING_KMH;
+  if (isFar || isMoving || report.ignition) memory.stirredAt ??= report.signalsAt;
+  if (memory.stirredAt && report.signalsAt - memory.stirredAt > PARKS_WITHIN) memory.parked = undefined;
+  if (report.ignition === false && !isFar) memory.stirredAt = undefined;
+}
+
+/** Takes a tower fix, or a standing vehicle's heartbeat. Neither may hide a vehicle that is being driven untracked. */
+export function noteSignOfLife(draft: Draft, edited: EditedVehicle, report: Report): void {
+  const { vague, signalsAt } = report;
   const { fix: marker, memory, ignition } = edited.tracker;
   const { trip } = edited.unit;
   if (!marker || memory.lostOn || signalsAt <= lastHeardAt(edited.tracker)) return;
   if (ignition === false && signalsAt - marker.at <= PARKS_WITHIN)
     memory.parked ??= { lat: marker.lat, lon: marker.lon, since: signalsAt };
+  followStirring(edited.tracker, report);
   if (!vague && !memory.parked) return;
+  // The heartbeat that tells of the engine's start counts, which gives the tracker five minutes to find the sky.
+  if (signalsAt - (memory.stirredAt ?? signalsAt) > (vague ? BLIND_AT_MOST : 0)) return;
   const mayBeDriving = trip && (trip.boardedAt || !memory.parked || ignition !== false);
   if (mayBeDriving && signalsAt - Math.max(marker.at, trip.startedAt) > BLIND_AT_MOST) return;
   memory.aliveAt = signalsAt;
