@@ -13,7 +13,7 @@ const tests = ['**/*.test.{ts,tsx}', '**/testing/**'];
 const LAYERS = {
   '.': 'backend|mobile packages',
   'backend/src': 'cli demo|backup features http maps|csv|sms db workers',
-  'backend/src/features': `familyLink privacy|reports|receipts|demand|candidates|dashboard|intake|lists|routing|googleTiles|rateCards|extras|fixedPrices|staff
+  'backend/src/features': `familyLink privacy|reports|receipts|demand|candidates|cash|dashboard|intake|lists|routing|googleTiles|rateCards|extras|fixedPrices|staff
     places plan users tracking payments invoices bookings alerts quotes vehicles shifts hospitals auth notifications organisation audit`,
   'mobile/src': 'app|familyPage screens components map data ui navigation platform text theme',
   'mobile/src/data': 'duty push queries offline session',

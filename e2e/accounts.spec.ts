@@ -51,7 +51,7 @@ test("check 10: a coordinator sees only their own hospital's bookings and outsta
   await press(page, 'Add staff member');
   await fill(page, { Name: 'Night Nurse', Phone: '0141 2560291' });
   await press(page, 'Save');
-  await expect(shown(page, '+91 14125 60291')).toBeVisible();
+  await expect(shown(page, '0141 2560291')).toBeVisible();
   await openFromMenu(page, 'Roster');
   await press(page, 'Add a duty for Night Nurse, Wed 6 Jan');
   await press(page, 'Save');

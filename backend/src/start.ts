@@ -85,7 +85,8 @@ export async function startAmbufleet(options: StartOptions): Promise<Running> {
     const sms = options.sms ?? smsFromEnvironment();
     const secret = await settleSecret(db, dataDir, options.replaceSecret);
     if (database.kind === 'postgres') await rememberDatabase(db, options);
-    await nameOwnersOnce(db, secret, options.owners ?? [], clock.now());
+    for (const warning of await nameOwnersOnce(db, secret, options.owners ?? [], clock.now()))
+      console.warn(warning);
     if (options.whenNoAdmin && !(await hasAdmin(db)))
       await nameOwners(db, await options.whenNoAdmin(), clock.now());
 

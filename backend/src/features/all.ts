@@ -22,6 +22,7 @@ import { bookingsRoutes } from './bookings/routes';
 import { NO_PATIENT_DATA } from './bookings/view';
 import { candidatesRoutes } from './candidates/routes';
 import { sendingNearest } from './candidates/sendNearest';
+import { cashRoutes } from './cash/routes';
 import { dashboardRoutes } from './dashboard/routes';
 import { expectedPickups } from './demand/expectedPickups';
 import { eraseDistricts, recordBooking } from './demand/history/recordBookings';
@@ -46,6 +47,7 @@ import {
   blankUserInAlertNotes,
   blankUserInAuditNotes,
   blankUserInBookings,
+  blankUserInCashHandovers,
   blankUserInSavedPlaces,
   blankUserInInvoicePayments,
   blankUserInPayments,
@@ -75,6 +77,7 @@ export const features: Feature[] = [
   authRoutes,
   bookingsRoutes(sendingNearest),
   candidatesRoutes,
+  cashRoutes,
   dashboardRoutes,
   demandRoutes,
   extrasRoutes,
@@ -138,6 +141,7 @@ export const erasers: Eraser[] = [
   blankUserInSavedPlaces,
   blankUserInAlertNotes,
   eraseSosPlaces,
+  blankUserInCashHandovers,
   blankUserInPayments,
   blankUserInInvoicePayments,
 

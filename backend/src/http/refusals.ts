@@ -24,7 +24,7 @@ export function forbidden(message: string): Refusal {
 
 /** `field` names the input that pointed at the missing record, if it was not the path. */
 export function notFound(noun: string, field?: string): Refusal {
-  const message = field ? `${field} names no ${noun} of yours` : `There is no such ${noun}.`;
+  const message = field ? `${field} was not found: there is no such ${noun}` : `There is no such ${noun}.`;
   return new Refusal(404, 'not_found', message, { field });
 }
 

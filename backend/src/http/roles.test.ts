@@ -7,6 +7,7 @@ import { startWorld } from '../testing/world';
 const ROLE_LETTERS = { admin: 'A', dispatcher: 'D', driver: 'R', hospital: 'H' };
 const ROUTE_END = { name: 'Pune', lat: 18.5, lon: 73.8, radiusKm: 10 };
 const FIXED_PRICE = { vehicleType: 'ALS', origin: ROUTE_END, destination: ROUTE_END, price: 100 };
+const HANDOVER = { amount: 100, expected: { inHand: 0, lastHandoverId: null } };
 const PATIENT = 'Zubeida Quereshi';
 
 /**
@@ -75,6 +76,7 @@ function roleTable(ids) {
       'GET /sms',
       'POST /sms/test',
       'GET /audit',
+      'GET /audit/people',
       ...reports.map((name) => `GET /reports/${name}`),
     ),
 
@@ -95,7 +97,7 @@ function roleTable(ids) {
     'GET /extras': ['ADH'],
     ...resource('/fixed-prices', 'AD', 'A', FIXED_PRICE),
     ...resource('/shifts', 'ADR', 'AD', { ...spell, driverId: ids.users, vehicleId: ids.vehicles }),
-    ...resource('/staff', 'AH', 'AH', { name: 'New', hospitalId: ids.hospitals }),
+    ...resource('/staff', 'ADH', 'AH', { name: 'New', hospitalId: ids.hospitals }),
     ...resource('/staff-duties', 'AH', 'AH', { ...spell, staffId: ids.staff }),
     ...resource('/saved-places', 'AD', 'AD', { name: 'New gate', lat: 26.9, lon: 75.8 }),
     ...each('A', ...['users', 'vehicles', 'hospitals'].map((kind) => `GET /${kind}/{id}/dependants`)),
@@ -214,6 +216,10 @@ function roleTable(ids) {
     'POST /bookings/{id}/refunds': ['AD', { amount: 100, method: 'cash' }],
     'POST /bookings/{id}/costs': ['ADR', { kind: 'toll', amount: 100 }],
     'POST /bookings/{id}/costs/{costId}/remove': ['ADR'],
+    'GET /me/cash': ['R'],
+    ...each('AD', 'GET /cash', 'GET /cash-handovers', 'GET /users/{id}/trip-costs'),
+    'POST /cash-handovers': ['AD', { ...HANDOVER, driverId: ids.users }],
+    'POST /cash-handovers/{id}/undo': ['AD', reason],
     'POST /payments/{id}/reverse': ['AD', reason],
     'POST /payments/{id}/review': ['AD', { outcome: 'returned' }],
     ...each('AH', 'GET /invoices', 'GET /invoices/{id}', 'GET /balances'),
@@ -309,6 +315,7 @@ beforeAll(async () => {
     staff: staff.id,
     keys: operator.keyId,
     'family-links': (await add('/family-links', {})).id,
+    'cash-handovers': (await add('/cash-handovers', { ...HANDOVER, driverId: crew.driver.user.id })).id,
     'rate-cards': booking.rateCard.id,
     extras: (await add('/extras', { name: 'Oxygen', price: 100, unit: 'hour' })).id,
     'fixed-prices': (await add('/fixed-prices', FIXED_PRICE)).id,

@@ -1,4 +1,5 @@
-import { and, eq, ilike, isNull, sql, type SQL } from 'drizzle-orm';
+import type { PhonePart } from '@ambufleet/core/phone';
+import { and, eq, ilike, isNull, like, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Actor } from './host';
 
@@ -55,4 +56,11 @@ export function likeLiteral(text: string): string {
 
 export function contains(column: PgColumn, text: string): SQL {
   return ilike(column, `%${likeLiteral(text)}%`);
+}
+
+/** `hasPhonePart`, for queries. The first pattern leaves out `+91`, which a trigram index has for every row. */
+export function inPhone(column: PgColumn, { anywhere, starts }: PhonePart): SQL | undefined {
+  const national = sql`replace(${column}, '+91', '')`;
+  const has = (digits: string, pattern: string) => and(like(column, `%${digits}%`), like(national, pattern));
+  return or(has(anywhere, `%${anywhere}%`), ...starts.map((start) => has(`91${start}`, `${start}%`)));
 }

@@ -10,6 +10,8 @@ import { MENU_ROUTE, navigationRef } from '../navigation/go';
 import { useT } from '../text/i18n';
 import { color } from '../theme';
 import { useLayout } from '../theme/useLayout';
+// It must hear the browser's Back before the navigator does.
+import '../ui/useBackGuard';
 import { cardHistory } from './cardHistory';
 import { DeskServices } from './DeskServices';
 import { linkingFor } from './linking';

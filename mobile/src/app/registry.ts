@@ -3,6 +3,7 @@ import type { MenuEntry, ScreenEntry } from '../navigation/routes';
 import { alertsScreens } from '../screens/alerts/screens';
 import { bookingFormScreens } from '../screens/bookingForm/screens';
 import { bookingsScreens } from '../screens/bookings/screens';
+import { cashScreens } from '../screens/cash/screens';
 import { coordinatorScreens } from '../screens/coordinator/screens';
 import { dashboardScreens } from '../screens/dashboard/screens';
 import { demandHistoryScreens } from '../screens/demandHistory/screens';
@@ -26,6 +27,7 @@ const SCREENS = [
   alertsScreens,
   bookingFormScreens,
   bookingsScreens,
+  cashScreens,
   coordinatorScreens,
   dashboardScreens,
   demandHistoryScreens,

@@ -1,6 +1,7 @@
 import type { Problem } from '@ambufleet/core/api/fields';
 import { BOOKING_STATUSES } from '@ambufleet/core/bookingStatus';
 import { formatRupees } from '@ambufleet/core/money';
+import { inPlainWords } from '@ambufleet/core/plainWords';
 import { inEnglish, t } from './i18n';
 import { en } from './languages/en';
 
@@ -14,7 +15,9 @@ export function parametersOf(words: string): string[] {
 }
 
 /** What the server refused, from its code and parameters. */
-export function describeRefusal({ code, message, ...details }: Problem): string {
+export function describeRefusal(problem: Problem): string {
+  const { code, ...details } = problem;
+  const message = inPlainWords(problem);
   if (inEnglish()) return message;
   // An installed app may be older or newer than its server.
   const name = [`${code}_${details.reason}`, code].find(

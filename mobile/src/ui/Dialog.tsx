@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../text/i18n';
 import { color, corner, gap, lift } from '../theme';
 import { useLayout } from '../theme/useLayout';
 import { DialogSubject } from './dialogSubject';
+import { FormScroller } from './FormScroller';
 import { IconButton } from './IconButton';
 import { DialogHeadroom } from './overDialogs';
 import { Column, Row } from './Stack';
@@ -53,9 +54,9 @@ export function Dialog({ title, description, onClose, footer, width = 480, child
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
           {children !== undefined && (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <FormScroller contentContainerStyle={styles.body}>
               <SubmitContext value={undefined}>{children}</SubmitContext>
-            </ScrollView>
+            </FormScroller>
           )}
           {footer !== undefined && (
             <Row wrap justify="flex-end" style={styles.footer}>

@@ -1,8 +1,8 @@
-import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Control, FieldError, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { gap } from '../theme';
-import { FaultsContext } from './faults';
+import { useFaultFrame } from './faults';
 import { Text } from './Text';
 
 /** What every field that is bound to a form takes. */
@@ -28,24 +28,22 @@ interface FieldProps {
   children: ReactNode;
 }
 
-export function Field({ label, hint, error, children }: FieldProps) {
-  const faults = useContext(FaultsContext);
-  const frame = useRef<View>(null);
-  useEffect(() => {
-    const view = frame.current;
-    if (!error || !view) return;
-    faults?.add(view);
-    return () => void faults?.delete(view);
-  }, [faults, error]);
-
+export function FieldFault({ label, error }: { label: string; error: string }) {
   return (
-    <View ref={frame} collapsable={!faults} style={{ gap: gap.xs }}>
+    <Text variant="caption" tone="red" role="alert">
+      {/^[a-z]/.test(error) ? `${label.replace(/ \(.*\)$/, '')} ${error}` : error}
+    </Text>
+  );
+}
+
+export function Field({ label, hint, error, children }: FieldProps) {
+  const frame = useFaultFrame(error);
+  return (
+    <View {...frame} style={{ gap: gap.xs }}>
       <Text variant="strong">{label}</Text>
       {children}
       {error ? (
-        <Text variant="caption" tone="red" role="alert">
-          {/^[a-z]/.test(error) ? `${label.replace(/ \(.*\)$/, '')} ${error}` : error}
-        </Text>
+        <FieldFault label={label} error={error} />
       ) : (
         hint !== undefined && <Text variant="caption">{hint}</Text>
       )}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { RevealFaultContext } from './FormScroller';
 import { Notice } from './Notice';
 import { Column } from './Stack';
 import { SubmitContext } from './submitContext';
@@ -32,7 +33,12 @@ export function Form<Values extends FieldValues, Output>({
   scrolls,
   children,
 }: FormProps<Values, Output>) {
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting, submitCount } = useFormState({ control: form.control });
+  const revealFault = useContext(RevealFaultContext);
+  const afterSubmit = useEffectEvent(() => revealFault?.());
+  useEffect(() => {
+    if (submitCount > 0) afterSubmit();
+  }, [submitCount]);
   return (
     <SubmitContext value={isSubmitting ? undefined : submit}>
       <Column gap="lg">

@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { confirm } from './confirm';
 import { Dialog } from './Dialog';
 import { Form, Refusal } from './Form';
+import { useBackGuard } from './useBackGuard';
 import { submitWith } from './useZodForm';
 
 interface FormDialogProps<Values extends FieldValues, Output> {
@@ -51,6 +52,7 @@ export function FormDialog<Values extends FieldValues, Output>({
     };
     if (!isDirty || (await confirm(question))) onClose();
   }
+  useBackGuard(isDirty && !isSubmitting, leave);
 
   return (
     <Dialog

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../navigation/go';
 import { PageContext } from '../navigation/pageContext';
@@ -8,6 +8,7 @@ import { color, gap, size } from '../theme';
 import { useLayout } from '../theme/useLayout';
 import { Button, type ButtonProps } from './Button';
 import { Fab, FAB_CLEARANCE } from './Fab';
+import { FormScroller } from './FormScroller';
 import { HeaderBand, type Heading } from './HeaderBand';
 
 const WIDTHS = { content: size.content, form: size.form + 2 * gap.xl, full: undefined };
@@ -64,16 +65,15 @@ export function Screen({
       />
       <View style={styles.fill}>
         {scroll ? (
-          <ScrollView
+          <FormScroller
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               column,
               { flexGrow: 1, paddingBottom: floating ? FAB_CLEARANCE : gap.xxl },
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScroller>
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}

@@ -1,7 +1,8 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import type { Bound } from './Field';
-import { Column } from './Stack';
-import { Text } from './Text';
+import { View } from 'react-native';
+import { gap } from '../theme';
+import { useFaultFrame } from './faults';
+import { FieldFault, type Bound } from './Field';
 import { Toggle } from './Toggle';
 
 export function SwitchField<Values extends FieldValues, Output>({
@@ -14,14 +15,11 @@ export function SwitchField<Values extends FieldValues, Output>({
     field,
     fieldState: { error },
   } = useController({ control, name });
+  const frame = useFaultFrame(error?.message);
   return (
-    <Column gap="xs">
+    <View {...frame} style={{ gap: gap.xs }}>
       <Toggle label={label} hint={hint} value={!!field.value} onChange={field.onChange} />
-      {error && (
-        <Text variant="caption" tone="red" role="alert">
-          {error.message}
-        </Text>
-      )}
-    </Column>
+      {!!error?.message && <FieldFault label={label} error={error.message} />}
+    </View>
   );
 }

@@ -147,7 +147,7 @@ function RowCard<Item>(props: RowProps<Item>) {
   return (
     <RowFrame role="group" onPress={onPress && (() => onPress(item))} style={styles.card}>
       <Row>
-        <Column grow>
+        <Column grow style={styles.cardTitle}>
           <FirstCell {...props} />
         </Column>
         {filled.map((column) => column.corner && <Cell key={column.title} column={column} item={item} />)}
@@ -177,6 +177,8 @@ const styles = StyleSheet.create({
   },
   head: { minHeight: 40, backgroundColor: color.fill, borderTopWidth: 0 },
   card: { ...cardFrame, gap: 6, paddingHorizontal: gap.lg, paddingVertical: gap.md },
+  // A long text in the corner wraps, and cannot squeeze it to a letter a line.
+  cardTitle: { minWidth: '40%' },
   opener: {
     justifyContent: 'center',
     minHeight: size.target,

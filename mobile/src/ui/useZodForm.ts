@@ -1,4 +1,5 @@
 import { ApiError } from '@ambufleet/core/api/client';
+import { saidOfField } from '@ambufleet/core/plainWords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   useForm,
@@ -9,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { messageOf } from '../text/format';
+import { inEnglish } from '../text/i18n';
 
 /** A form checked by the same schema as the server's. */
 export function useZodForm<Values extends FieldValues, Output extends FieldValues>(
@@ -27,10 +29,12 @@ export function submitWith<Values extends FieldValues, Output>(
     try {
       await save(values);
     } catch (error) {
-      const field = error instanceof ApiError ? error.problem.field : undefined;
+      const problem = error instanceof ApiError ? error.problem : undefined;
+      const field = problem?.field;
       const message = messageOf(error);
       if (field && form.control._names.mount.has(field)) {
-        const rest = message.startsWith(`${field} `) ? message.slice(field.length + 1) : message;
+        // The field puts its own label in front.
+        const rest = (inEnglish() && saidOfField(problem)) || message;
         form.setError(field as FieldPath<Values>, { type: 'server', message: rest }, { shouldFocus: true });
       } else {
         form.setError('root', { type: 'server', message });

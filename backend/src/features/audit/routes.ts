@@ -3,6 +3,7 @@ import { readSerial } from '@ambufleet/core/bookingNumber';
 import { and, desc, eq, gte, lt } from 'drizzle-orm';
 import { auditEntries } from '../../db/schema/audit';
 import { bookings } from '../../db/schema/bookings';
+import { users } from '../../db/schema/users';
 import type { Feature } from '../../http/host';
 import { pageByPosition } from '../../http/paging';
 import { visibleTo, when } from '../../http/scope';
@@ -11,6 +12,14 @@ import { selectAuditEntries } from './trail';
 
 export const auditRoutes: Feature = (host) => {
   const { db } = host.context;
+
+  host.route(auditApi.people, async ({ actor }) => ({
+    items: await db
+      .select({ id: users.id, name: users.name, deletedAt: users.archivedAt })
+      .from(users)
+      .where(eq(users.orgId, actor.orgId))
+      .orderBy(desc(users.archivedAt), users.name),
+  }));
 
   host.route(auditApi.list, async ({ actor, query }) => {
     const bookingWith = (number: string) =>

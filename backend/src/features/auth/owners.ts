@@ -1,7 +1,8 @@
-import { isMobile, normalisePhone } from '@ambufleet/core/phone';
+import { formatPhone, isMobile, normalisePhone } from '@ambufleet/core/phone';
 import { toIso } from '@ambufleet/core/time';
 import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 import { namedOwners } from '../../db/schema/erasures';
+import { organisations } from '../../db/schema/organisations';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
 import { keyedHash } from '../../keyedHash';
@@ -26,21 +27,37 @@ export async function nameOwners(db: Db, typedPhones: readonly string[], now: nu
   if (owners.length > 0) await db.insert(users).values(owners).onConflictDoNothing();
 }
 
-/** `--owner` stays in a service file for years, so it names a phone once, and brings back nobody who has left. */
+/**
+ * `--owner` stays in a service file for years, so it names a phone once, and brings back nobody who has left.
+ * Returns a warning for each phone that an organisation has invited, which stays free to be named later.
+ */
 export function nameOwnersOnce(
   db: Db,
   secret: Buffer,
   typedPhones: readonly string[],
   now: number,
-): Promise<void> {
+): Promise<string[]> {
   return db.transaction(async (tx) => {
     const fresh: string[] = [];
+    const warnings: string[] = [];
     for (const phone of typedPhones.map(ownerPhone)) {
+      const [inviter] = await tx
+        .select({ name: organisations.name })
+        .from(users)
+        .innerJoin(organisations, eq(organisations.id, users.orgId))
+        .where(and(eq(users.phone, phone), isNull(users.archivedAt), isNull(users.namedOwnerAt)));
+      if (inviter) {
+        warnings.push(
+          `${formatPhone(phone)} was not made an owner: ${JSON.stringify(inviter.name)} has invited that number, and a number belongs to one organisation. Give --owner another number.`,
+        );
+        continue;
+      }
       const phoneHash = keyedHash(secret, 'owner', phone);
       const added = await tx.insert(namedOwners).values({ phoneHash }).onConflictDoNothing().returning();
       if (added.length > 0) fresh.push(phone);
     }
     await nameOwners(tx, fresh, now);
+    return warnings;
   });
 }
 

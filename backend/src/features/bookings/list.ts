@@ -2,13 +2,13 @@ import type { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { Received } from '@ambufleet/core/api/endpoint';
 import { readSerial } from '@ambufleet/core/bookingNumber';
 import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
-import { normalisePhone } from '@ambufleet/core/phone';
+import { normalisePhone, readCallerPart } from '@ambufleet/core/phone';
 import { and, desc, eq, gte, ilike, inArray, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import { bookings, owing, owingRefund, urgent, wanted } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
 import type { Actor } from '../../http/host';
 import { pageByOffset, pageByPosition, type Page } from '../../http/paging';
-import { contains, likeLiteral, visibleTo, when } from '../../http/scope';
+import { contains, inPhone, likeLiteral, visibleTo, when } from '../../http/scope';
 import { selectBookings, type BookingWithNames } from './view';
 
 type Query = Received<typeof bookingsApi.list>['query'];
@@ -20,13 +20,24 @@ function inName(word: string): SQL | undefined {
   return or(ilike(bookings.patientName, start), ilike(bookings.patientName, `% ${start}`));
 }
 
-/** A booking number, a phone, or words of a name. */
+function inContactNumber(text: string): SQL | undefined {
+  const whole = normalisePhone(text);
+  if (whole) return eq(bookings.patientPhone, whole);
+  return when(readCallerPart(text), (part) => inPhone(bookings.patientPhone, part));
+}
+
+/** A booking number, part of a phone, or words of a name. */
 function matchesSearch(actor: Actor, text: string): SQL | undefined {
   const serial = readSerial(text);
-  if (serial !== null) return eq(bookings.serial, serial);
-  const phone = normalisePhone(text);
-  if (phone && actor.role !== 'driver') return eq(bookings.patientPhone, phone);
-  return and(...text.split(/\s+/).map(inName));
+  const byPhone = actor.role === 'driver' ? undefined : inContactNumber(text);
+  if (serial !== null) return or(eq(bookings.serial, serial), byPhone);
+  return byPhone ?? and(...text.split(/\s+/).map(inName));
+}
+
+/** Open emergencies, and the booking whose number was typed, which phones with those digits would bury. */
+function leading({ q = '' }: Query): SQL {
+  const serial = readSerial(q);
+  return serial === null ? urgent : sql`(${urgent} or ${bookings.serial} = ${serial})`;
 }
 
 function pageOf(db: Db, actor: Actor, query: Query, part: SQL): Promise<Page<BookingWithNames>> {
@@ -71,15 +82,15 @@ function pageOf(db: Db, actor: Actor, query: Query, part: SQL): Promise<Page<Boo
 /** These lead a cursor that is still among the emergencies, and one at the start of the rest. */
 const [AMONG_URGENT, AFTER_URGENT] = ['e', 'r'];
 
-/** Open emergencies, then the rest. They are read apart so that each part follows an index. */
+/** The leading ones, then the rest. They are read apart so that each part follows an index. */
 export async function listBookings(db: Db, actor: Actor, query: Query): Promise<Page<BookingWithNames>> {
   const { cursor = '', limit } = query;
   const rest = (limit: number, cursor?: string) =>
-    pageOf(db, actor, { ...query, limit, cursor }, not(urgent));
+    pageOf(db, actor, { ...query, limit, cursor }, not(leading(query)));
   if (cursor === AFTER_URGENT) return rest(limit);
   if (cursor && !cursor.startsWith(AMONG_URGENT)) return rest(limit, cursor);
 
-  const first = await pageOf(db, actor, { ...query, cursor: cursor.slice(1) }, urgent);
+  const first = await pageOf(db, actor, { ...query, cursor: cursor.slice(1) }, leading(query));
   if (first.nextCursor) return { ...first, nextCursor: AMONG_URGENT + first.nextCursor };
   const room = limit - first.items.length;
   const { items, nextCursor } = await rest(room);

@@ -15,7 +15,7 @@ export interface Period {
 }
 
 function checked(period: Period): Period {
-  if (period.to <= period.from) throw invalid('to', 'must be after from');
+  if (period.to <= period.from) throw invalid('to', 'must be after the start');
   return period;
 }
 
@@ -32,6 +32,6 @@ export function comingPeriod({ from, to }: Asked, now: string, usualLength: numb
   const start = from ? toMillis(from) : toMillis(now) + 1;
   const end = to ? toMillis(to) : start + usualLength;
   if (end - start > LONGEST_FORECAST_DAYS * DAY)
-    throw invalid('to', `must be within ${LONGEST_FORECAST_DAYS} days of from`);
+    throw invalid('to', `must be within ${LONGEST_FORECAST_DAYS} days of the start`);
   return checked({ from: start, to: end });
 }

@@ -1,5 +1,6 @@
 import { hospitalsApi } from '@ambufleet/core/api/hospitals';
 import { OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
+import { nameKey } from '@ambufleet/core/nameKey';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { bookings, owing } from '../../db/schema/bookings';
 import { hospitals, rateCards } from '../../db/schema/hospitals';
@@ -13,6 +14,7 @@ import { conflict, found } from '../../http/refusals';
 import { inOrganisation, visibleRow, visibleTo } from '../../http/scope';
 import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
+import { lockOrganisation } from '../organisation/organisation';
 import { readUninvoiced } from './drafts';
 import { hospitalTies, readHospital } from './hospitals';
 
@@ -33,6 +35,19 @@ async function refuseIfInUse(tx: Db, actor: Actor, id: string): Promise<void> {
   if (await tx.$count(users, and(inOrganisation(actor, users), eq(users.hospitalId, id)))) {
     throw conflict('in_use', 'This hospital has coordinators. Delete or move them first.');
   }
+}
+
+/** No unique index holds this rule, since hospitals stored before it may share a name. */
+async function refuseTakenName(tx: Db, actor: Actor, name: string): Promise<void> {
+  await lockOrganisation(tx, actor.orgId);
+  const stored = await tx
+    .select({ name: hospitals.name })
+    .from(hospitals)
+    .where(inOrganisation(actor, hospitals));
+  if (stored.some((other) => nameKey(other.name) === nameKey(name)))
+    throw conflict('duplicate', 'name is that of another hospital. Add its branch or area.', {
+      field: 'name',
+    });
 }
 
 async function lockHospital(tx: Db, actor: Actor, id: string): Promise<typeof hospitals.$inferSelect> {
@@ -78,17 +93,16 @@ export function hospitalsRoutes(host: Host, forgetPlaces: (orgId: string) => voi
 
   host.write(
     hospitalsApi.create,
-    audited(
-      'hospital_added',
-      async ({ actor, body }, tx) =>
-        found(
-          await tx
-            .insert(hospitals)
-            .values({ ...body, orgId: actor.orgId })
-            .returning(),
-          'hospital',
-        ).id,
-    ),
+    audited('hospital_added', async ({ actor, body }, tx) => {
+      await refuseTakenName(tx, actor, body.name);
+      return found(
+        await tx
+          .insert(hospitals)
+          .values({ ...body, orgId: actor.orgId })
+          .returning(),
+        'hospital',
+      ).id;
+    }),
     render,
   );
 
@@ -97,11 +111,13 @@ export function hospitalsRoutes(host: Host, forgetPlaces: (orgId: string) => voi
     edited('hospital_changed', {
       personal: ['billingName', 'billingPhone'],
       lock: ({ actor, params }, tx) => lockHospital(tx, actor, params.id),
-      save: ({ body }, tx, { id }) =>
-        tx
+      async save({ actor, body }, tx, { id, name }) {
+        if (body.name && nameKey(body.name) !== nameKey(name)) await refuseTakenName(tx, actor, body.name);
+        await tx
           .update(hospitals)
           .set({ ...body, id })
-          .where(eq(hospitals.id, id)),
+          .where(eq(hospitals.id, id));
+      },
     }),
     render,
   );

@@ -2,12 +2,13 @@ import { hospitalPlace, type HospitalPlace } from '@ambufleet/core/api/hospitals
 import type { ExportedList } from '@ambufleet/core/api/lists';
 import type { DateOrder } from '@ambufleet/core/api/tables';
 import { distanceKm } from '@ambufleet/core/geo';
+import { nameKey } from '@ambufleet/core/nameKey';
 import { normalisePhone } from '@ambufleet/core/phone';
 import { callSign } from '@ambufleet/core/plate';
 import type { Actor, Context } from '../../http/host';
 import { openPlaceSearch, type PlaceSearch } from '../places/placeSearch';
 import { bad } from './cells';
-import { keyOf, nameKey, readRecords, RECORDS, type Stored } from './records';
+import { keyOf, readRecords, RECORDS, type Stored } from './records';
 
 /** As an export writes a place. */
 const WRITTEN_PLACE = /^(.+) \((-?[\d.]+), (-?[\d.]+)\)$/s;

@@ -5,6 +5,7 @@ import {
   type RowOutcome,
   type SheetReport,
 } from '@ambufleet/core/api/lists';
+import { inPlainWords } from '@ambufleet/core/plainWords';
 import { TransactionRollbackError } from 'drizzle-orm';
 import { DateHabits } from '../../csv/dateHabits';
 import type { Db } from '../../db/types';
@@ -43,10 +44,8 @@ function writerFor(host: Host, call: Importing): (write: Write) => Promise<void>
 function reasonOf(list: List, error: unknown): string {
   if (error instanceof BadRow) return error.message;
   if (!(error instanceof Refusal)) throw error;
-  const field = String(error.details.field);
-  return error.message.startsWith(`${field} `)
-    ? `${labelOf(list, field)}${error.message.slice(field.length)}.`
-    : error.message;
+  const { details, code, message } = error;
+  return inPlainWords({ ...details, code, message }, (field) => labelOf(list, field));
 }
 
 export async function importLists(host: Host, call: Importing, sheets: ReadSheet[]): Promise<SheetReport[]> {

@@ -5,6 +5,7 @@ import { savedPlacesApi } from '@ambufleet/core/api/places';
 import { rateCardsApi } from '@ambufleet/core/api/rateCards';
 import { usersApi } from '@ambufleet/core/api/users';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
+import { nameKey } from '@ambufleet/core/nameKey';
 import type { z } from 'zod';
 import { hospitals, rateCards } from '../../db/schema/hospitals';
 import { savedPlaces } from '../../db/schema/places';
@@ -34,14 +35,6 @@ export const RECORDS: Record<ExportedList, RecordKind> = {
   people: { table: users, calls: usersApi, knownBy: ['phone'], usual: { role: 'driver' } },
   rateCards: { table: rateCards, calls: rateCardsApi, knownBy: ['vehicleType', 'hospitalId', 'name'] },
 };
-
-/** The same for a name in any letter case, spacing and punctuation. */
-export function nameKey(name: unknown): string {
-  return String(name ?? '')
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
-}
 
 export function keyOf(list: ExportedList, record: Fields): string {
   return RECORDS[list].knownBy.map((field) => nameKey(record[field])).join(' ');

@@ -1,5 +1,5 @@
 import type { List, RowOutcome } from '@ambufleet/core/api/lists';
-import { fieldLabel } from '@ambufleet/core/fieldChanges';
+import { inputLabel } from '@ambufleet/core/plainWords';
 import { quoted } from '../../csv/unreadable';
 import { BadCell } from './cells';
 import { LAYOUTS } from './columns';
@@ -28,7 +28,7 @@ export function filledCells(values: Record<string, string>): Typed {
 }
 
 export function labelOf(list: List, field: string): string {
-  return LAYOUTS[list].fields[field]?.label ?? fieldLabel(field);
+  return LAYOUTS[list].fields[field]?.label ?? inputLabel(field);
 }
 
 /** Names the column and the cell in whatever `read` refuses. */

@@ -127,7 +127,7 @@ describe('an advance', () => {
 describe('a cancellation', () => {
   it('keeps the stated charge as revenue, and owes the rest until it is refunded', async () => {
     const booking = await bookWith(50_000);
-    await expect(cancel(booking, 50_100)).rejects.toThrow('charge is more than the ₹500');
+    await expect(cancel(booking, 50_100)).rejects.toThrow('Charge is more than the ₹500');
     expect((await read(booking)).status).toBe('pending');
     expect(await cancel(booking, 20_000)).toMatchObject({
       balance: -30_000,
@@ -160,7 +160,7 @@ describe('a cancellation', () => {
     const booking = await bookWith(50_000, { hospitalId: hospital.id });
     await expect(cancel(booking, 100, coordinator)).rejects.toThrow('Only a dispatcher');
     expect(await cancel(booking, null, coordinator)).toMatchObject({ balance: -50_000 });
-    await expect(adjust(booking, 60_000)).rejects.toThrow('fareFinal is more than');
+    await expect(adjust(booking, 60_000)).rejects.toThrow('The final fare is more than');
     expect(await adjust(booking, 10_000)).toMatchObject({ status: 'cancelled', balance: -40_000 });
   });
 

@@ -4,6 +4,7 @@ import type { ErasedUser, Eraser } from '../../db/erasers';
 import { alerts } from '../../db/schema/alerts';
 import { auditEntries, auditNotes } from '../../db/schema/audit';
 import { assignments, bookings } from '../../db/schema/bookings';
+import { cashHandovers } from '../../db/schema/cash';
 import { invoicePayments } from '../../db/schema/invoices';
 import { payments } from '../../db/schema/payments';
 import { savedPlaces } from '../../db/schema/places';
@@ -106,6 +107,11 @@ export const blankUserInPayments = blankMentions(payments.reference, (tx, { id, 
 export const blankUserInInvoicePayments = blankMentions(invoicePayments.reference, (_tx, { id, orgId }) => ({
   ofOrganisation: eq(invoicePayments.orgId, orgId),
   theirOwn: eq(invoicePayments.recordedBy, id),
+}));
+
+export const blankUserInCashHandovers = blankMentions(cashHandovers.note, (_tx, { id, orgId }) => ({
+  ofOrganisation: eq(cashHandovers.orgId, orgId),
+  theirOwn: or(eq(cashHandovers.driverId, id), eq(cashHandovers.recordedBy, id)),
 }));
 
 export const blankUserInSavedPlaces = blankMentions(savedPlaces.directions, (_tx, { orgId }) => ({

@@ -25,7 +25,7 @@ export async function customerOf(
     if (manualKm) throw forbidden('Only a dispatcher may set manualKm.');
     if (typeof agreedFare === 'number') throw forbidden('Only a dispatcher may set agreedFare.');
     if (hospitalId && hospitalId !== actor.hospitalId)
-      throw forbidden('hospitalId must be your own hospital.');
+      throw forbidden('You can book only for your own hospital.');
     return actor.hospitalId;
   }
   return hospitalId ? (await readHospital(db, actor, hospitalId, 'hospitalId')).id : null;

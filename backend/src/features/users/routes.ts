@@ -1,5 +1,6 @@
 import type { Role } from '@ambufleet/core/api/endpoint';
 import { usersApi, type User } from '@ambufleet/core/api/users';
+import { readPhonePart } from '@ambufleet/core/phone';
 import { and, eq, or, type SQL } from 'drizzle-orm';
 import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
@@ -7,7 +8,7 @@ import { explainViolation } from '../../http/databaseFaults';
 import type { Actor, Feature } from '../../http/host';
 import { pageByOffset } from '../../http/paging';
 import { conflict, found, invalid } from '../../http/refusals';
-import { contains, visibleTo, when } from '../../http/scope';
+import { contains, inPhone, visibleTo, when } from '../../http/scope';
 import { endSessionsOf } from '../../http/sessions';
 import { edited } from '../audit/auditedEdit';
 import { audited, onlyId } from '../audit/auditedWrite';
@@ -65,7 +66,12 @@ export const usersRoutes: Feature = (host) => {
     const matching = and(
       listedFor(actor),
       when(query.role, (role) => eq(users.role, role)),
-      when(query.q, (text) => or(contains(users.name, text), contains(users.phone, text.replace(/\s/g, '')))),
+      when(query.q, (text) =>
+        or(
+          contains(users.name, text),
+          when(readPhonePart(text), (part) => inPhone(users.phone, part)),
+        ),
+      ),
     );
     return pageByOffset(query, db.select().from(users).where(matching).orderBy(users.name, users.id));
   });

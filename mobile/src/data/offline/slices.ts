@@ -1,4 +1,5 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
+import type { CashInHand } from '@ambufleet/core/api/cash';
 import type { Problem } from '@ambufleet/core/api/fields';
 import type { Notification } from '@ambufleet/core/api/notifications';
 import type { Duty } from '@ambufleet/core/api/shifts';
@@ -33,6 +34,7 @@ export interface Snapshot {
   userId: string | null;
   trips: Booking[];
   duty: Duty | null;
+  cash?: CashInHand;
   /** On the server's clock, to the minute. Null until the first read. */
   updatedAt: number | null;
   timeCheck?: TimeCheck;
@@ -55,6 +57,7 @@ export const tripsRead = createAction<{ trips: Booking[]; unsent: QueuedAction[]
 export const tripRead = createAction<Booking>('snapshot/tripRead');
 export const timeChecked = createAction<TimeCheck>('snapshot/timeChecked');
 export const dutyRead = createAction<Duty>('snapshot/dutyRead');
+export const cashRead = createAction<{ cash: CashInHand; unsent: QueuedAction[] }>('snapshot/cashRead');
 export const cursorMoved = createAction<string>('snapshot/cursorMoved');
 export const noticeChanged = createAction<Notification | null>('snapshot/noticeChanged');
 export const standbyEnded = createAction('snapshot/standbyEnded');
@@ -122,6 +125,10 @@ function isJustCompleted(trip: Booking, now: number): boolean {
   return trip.status === 'completed' && !isOpen(trip) && now - toMillis(trip.droppedAt ?? now) < DAY;
 }
 
+function cashTakenIn({ step }: QueuedAction): number {
+  return step.kind === 'pay' && step.method === 'cash' ? step.amount : 0;
+}
+
 function replaceTrip(state: Snapshot, trip: Booking): void {
   state.trips = state.trips.flatMap((held) =>
     held.id !== trip.id ? [held] : trip.driverId === state.userId ? [trip] : [],
@@ -150,6 +157,7 @@ const snapshot = createReducer(BLANK, (on) => {
     .addCase(tripRead, (state, { payload }) => replaceTrip(state, payload))
     .addCase(delivered, (state, { payload: { action, trip, payment } }) => {
       if (trip) replaceTrip(state, trip);
+      if (state.cash?.driverId === action.userId) state.cash.inHand += cashTakenIn(action);
       if (payment?.state !== 'applied') return;
       const taken: QueuedAction = { ...action, step: { ...payment, kind: 'pay' } };
       state.trips = state.trips.map((held) => applyAction(held, taken));
@@ -159,6 +167,12 @@ const snapshot = createReducer(BLANK, (on) => {
     })
     .addCase(dutyRead, (state, { payload }) => {
       state.duty = replaceEqualDeep(original(state)?.duty, payload);
+    })
+    .addCase(cashRead, (state, { payload: { cash, unsent } }) => {
+      // Cash at the head of its trip's queue may have arrived with its answer lost, and would count twice.
+      const isInDoubt = (action: QueuedAction) =>
+        cashTakenIn(action) > 0 && unsent.find(({ bookingId }) => bookingId === action.bookingId) === action;
+      if (!unsent.some(isInDoubt)) state.cash = replaceEqualDeep(original(state)?.cash, cash);
     })
     .addCase(cursorMoved, (state, { payload }) => {
       state.pushCursor = payload;
@@ -190,6 +204,10 @@ const selectUserId = (state: DeviceState) => state.snapshot.userId;
 export const selectUnsent = createSelector(
   [(state: DeviceState) => state.outbox.waiting, selectUserId],
   (waiting, userId) => waiting.filter((action) => action.userId === userId),
+);
+
+export const selectUnsentCash = createSelector([selectUnsent], (unsent) =>
+  unsent.reduce((sum, action) => sum + cashTakenIn(action), 0),
 );
 
 export const selectSetbacks = createSelector(

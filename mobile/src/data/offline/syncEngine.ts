@@ -1,5 +1,6 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { cashApi } from '@ambufleet/core/api/cash';
 import { ApiError, type ApiClient } from '@ambufleet/core/api/client';
 import { MAX_PAGE_SIZE } from '@ambufleet/core/api/fields';
 import { serverApi } from '@ambufleet/core/api/server';
@@ -13,6 +14,7 @@ import { Mutex } from 'async-mutex';
 import { awaitsCode, deliver, distrustingPortals, isFinalRefusal, type TripStep } from './actions';
 import type { DeviceStore } from './deviceStore';
 import {
+  cashRead,
   delivered,
   dutyRead,
   recorded,
@@ -33,6 +35,7 @@ export interface SyncEngine {
   /** Never queued. What is queued goes first, since Arrived must precede it. Gives up after ten seconds. */
   verifyCode(trip: Booking, code: string): Promise<void>;
   setDuty(onDuty: boolean): Promise<void>;
+  readCash(): Promise<void>;
 }
 
 interface SyncEngineParts {
@@ -187,6 +190,11 @@ export function createSyncEngine({
           keep(tripRead(trip));
         }),
       ),
+
+    readCash: () =>
+      exchanges.runExclusive(async () => {
+        keep(cashRead({ cash: await api(cashApi.own, READ), unsent: unsent() }));
+      }),
 
     setDuty: (onDuty) =>
       exchanges.runExclusive(async () => {

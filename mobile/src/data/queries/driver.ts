@@ -4,17 +4,19 @@ import { receiptsApi } from '@ambufleet/core/api/receipts';
 import { DAY, istDay, MINUTE } from '@ambufleet/core/time';
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useContext } from 'react';
 import { useSelector } from 'react-redux';
+import { PageContext } from '../../navigation/pageContext';
 import { serverNow, toServerTime, useNow } from '../../platform/clock';
 import { reportError } from '../../platform/crashReports';
 import { WORKS_WHEN_LOCKED } from '../../platform/location';
 import { api } from '../api';
 import type { TripStep } from '../offline/actions';
 import { device } from '../offline/device';
-import type { DeviceState } from '../offline/slices';
+import { selectUnsentCash, type DeviceState } from '../offline/slices';
 import { createSyncEngine, type SyncEngine } from '../offline/syncEngine';
 import { useProfile } from '../session/useProfile';
-import { FAST_POLL, READS, useAll, useRead } from './hooks';
+import { FAST_POLL, POLL, READS, useAll, useRead } from './hooks';
 
 const syncEngines = new Map<string, SyncEngine>();
 
@@ -50,6 +52,21 @@ export function useSync({ poll = false } = {}) {
   });
   if (updatedAt === null) return { data: undefined, error, refetch, dataUpdatedAt: 0 };
   return { data: true, error, refetch, dataUpdatedAt: updatedAt - toServerTime(0) };
+}
+
+/** The server's last figure, with the cash that is still queued. Undefined until it has first been read. */
+export function useCashInHand() {
+  const syncEngine = useSyncEngine();
+  useQuery({
+    queryKey: [READS, 'cash'],
+    queryFn: () => syncEngine.readCash().then(() => null),
+    subscribed: useContext(PageContext).focused,
+    retry: false,
+    refetchInterval: POLL,
+  });
+  const cash = useDevice(({ snapshot }) => snapshot.cash);
+  const unsent = useDevice(selectUnsentCash);
+  return cash && { ...cash, inHand: cash.inHand + unsent, unsent };
 }
 
 /** Never rejects: a step that could not be saved is still queued, and a second try would record it twice. */

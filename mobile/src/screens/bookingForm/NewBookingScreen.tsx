@@ -1,6 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
 import { useUndoOffer } from '../../components/assign/useUndoOffer';
+import { HospitalOffNotice } from '../../components/bookings/HospitalOffNotice';
 import { QueryView } from '../../components/QueryView';
 import { useBooking } from '../../data/queries/bookings';
 import { useProfile } from '../../data/session/useProfile';
@@ -61,7 +62,12 @@ function NewBooking({ title, start, slot, isCopy }: NewBookingProps) {
       saving={saving}
       isNew
       actions={<Button size="small" kind="secondary" icon={Pause} label="Hold" onPress={hold} />}
-      above={<HeldCalls slot={slot} />}
+      above={
+        <>
+          <HospitalOffNotice />
+          <HeldCalls slot={slot} />
+        </>
+      }
       notices={draft.isRestored && !draft.notes.base && <DraftNotice onDiscard={discard} />}
       onPatient={isCopy || draft.notes.base ? undefined : fillFrom}
     />

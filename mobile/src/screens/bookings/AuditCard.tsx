@@ -3,6 +3,7 @@ import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { QueryView } from '../../components/QueryView';
+import { EndpointDialog } from '../../components/records/EndpointDialog';
 import { useBookingAudit } from '../../data/queries/bookings';
 import { useMay } from '../../data/session/useProfile';
 import { describeAudit } from '../../text/auditWording';
@@ -13,7 +14,6 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { EndpointDialog } from './dialogs/EndpointDialog';
 
 export function AuditCard({ booking, now }: { booking: Booking; now: number }) {
   const trail = useBookingAudit(booking.id);

@@ -7,6 +7,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Users from 'lucide-react-native/icons/users';
 import { BookingsPreview } from '../../components/bookings/BookingsPreview';
+import { HospitalOffNotice } from '../../components/bookings/HospitalOffNotice';
 import { useNewBooking } from '../../components/bookings/newBooking';
 import { NoBookings } from '../../components/bookings/NoBookings';
 import { QueryView } from '../../components/QueryView';
@@ -62,6 +63,7 @@ export function CoordinatorHomeScreen() {
       eyebrow={organisation.name}
       mainAction={useNewBooking()}
     >
+      <HospitalOffNotice />
       <Arrivals />
       <BalanceTiles />
       <QueryView query={latest}>

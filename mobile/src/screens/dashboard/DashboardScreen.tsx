@@ -22,6 +22,7 @@ import { MetricTile } from '../../ui/MetricTile';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { AlertsPreview } from './AlertsPreview';
+import { DeletionNotice } from './DeletionNotice';
 import { SetupChecklist } from './SetupChecklist';
 
 function Tiles({
@@ -126,6 +127,7 @@ export function DashboardScreen() {
                 }
               />
             )}
+            <DeletionNotice />
             {figures.setup.booking ? (
               <>
                 {checklist(figures)}

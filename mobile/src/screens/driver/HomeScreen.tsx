@@ -27,6 +27,7 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { BookedExtras } from './BookedExtras';
 import { CallOfficeButton } from './CallOfficeButton';
+import { CashCard } from './CashCard';
 import { HandoverSummary } from './HandoverSummary';
 import { LatestMessage } from './LatestMessage';
 import { NextStepButtons } from './NextStepButtons';
@@ -157,6 +158,7 @@ export function HomeScreen() {
             </Row>
             <TripList title={t('home.toCollect')} trips={trips.filter(awaitsMoney)} />
             <PlannedRuns activeTripId={active?.id} />
+            <CashCard />
             <PhoneCheck />
             {duty && <ShiftCard duty={duty} />}
             <TripList title={t('home.completed')} trips={completed} />

@@ -7,7 +7,7 @@ import { RecordDialog } from '../../components/records/RecordDialog';
 import type { EditorProps } from '../../components/records/useEditor';
 import { useWrite } from '../../data/queries/hooks';
 import { useHospitalOptions } from '../../data/queries/hospitals';
-import { ROLE_NAMES } from '../../data/session/useProfile';
+import { ROLE_NAMES, useProfile } from '../../data/session/useProfile';
 import { formatTime } from '../../text/format';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
@@ -49,8 +49,19 @@ function SignInCode({ user }: { user: User }) {
   );
 }
 
-async function agreeToGaps(user: User, after: Partial<Pick<User, 'role' | 'active'>>): Promise<boolean> {
-  const drives = ({ role, active }: typeof after) => role === 'driver' && active;
+type Standing = Partial<Pick<User, 'role' | 'active'>>;
+
+async function agreeToStepDown({ role, active }: Standing): Promise<boolean> {
+  if (role === 'admin' && active) return true;
+  return confirm({
+    title: active ? 'Give up being an admin?' : 'Switch yourself off?',
+    message: `${active ? 'You lose Users, Settings and Reports' : 'You are signed out'} at once. Only another admin can undo it.`,
+    action: active ? 'Change my role' : 'Switch me off',
+  });
+}
+
+async function agreeToGaps(user: User, after: Standing): Promise<boolean> {
+  const drives = ({ role, active }: Standing) => role === 'driver' && active;
   const shifts = drives(user) && !drives(after) && (await countDependants(usersApi.dependants, user.id));
   if (!shifts) return true;
   return confirm({
@@ -71,6 +82,7 @@ export function UserDialog({ record, noun, onClose }: EditorProps<User> & { noun
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
   const phone = useWatch({ control, name: 'phone' });
+  const isOwn = useProfile().user.id === record?.id;
   const hospitals = useHospitalOptions(record?.hospitalId);
   return (
     <RecordDialog
@@ -81,8 +93,12 @@ export function UserDialog({ record, noun, onClose }: EditorProps<User> & { noun
       record={record}
       form={form}
       onClose={onClose}
-      agreeTo={record && ((values) => agreeToGaps(record, values))}
-      ifDeleted="They are signed out and cannot sign in again. Their past trips, worked hours and audit entries stay."
+      agreeTo={record && ((values) => (isOwn ? agreeToStepDown(values) : agreeToGaps(record, values)))}
+      ifDeleted={
+        isOwn
+          ? 'This is your own account. You are signed out and cannot sign in again.'
+          : 'They are signed out and cannot sign in again. Their past trips, worked hours and audit entries stay.'
+      }
     >
       <TextField control={control} name="name" label="Name" autoCapitalize="words" />
       <TextField control={control} name="phone" label="Mobile number" inputMode="tel" />

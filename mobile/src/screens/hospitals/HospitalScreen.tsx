@@ -19,6 +19,7 @@ import { optionsOf } from '../../ui/option';
 import { Screen } from '../../ui/Screen';
 import { Segments } from '../../ui/Segments';
 import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 import { HospitalDialog } from './HospitalDialog';
 import { StaffList } from './StaffList';
 
@@ -71,7 +72,7 @@ export function HospitalScreen() {
           hospital ? (
             <>
               <Details hospital={hospital} onEdit={editor.edit} />
-              {keepsAccounts && (
+              {keepsAccounts ? (
                 <>
                   <Row>
                     <Segments
@@ -82,6 +83,11 @@ export function HospitalScreen() {
                     />
                   </Row>
                   <Tab hospitalId={id} />
+                </>
+              ) : (
+                <>
+                  <Text variant="section">Staff</Text>
+                  <StaffList hospitalId={id} />
                 </>
               )}
             </>

@@ -1,6 +1,7 @@
 import { hospitalsApi, type Hospital } from '@ambufleet/core/api/hospitals';
 import { formatRupees } from '@ambufleet/core/money';
-import { formatPhone } from '@ambufleet/core/phone';
+import { nameKey } from '@ambufleet/core/nameKey';
+import { formatPhone, hasPhonePart, readPhonePart } from '@ambufleet/core/phone';
 import HospitalIcon from 'lucide-react-native/icons/hospital';
 import { useState } from 'react';
 import { partsOf } from '../../components/invoices/BalanceTiles';
@@ -17,6 +18,13 @@ import { Screen } from '../../ui/Screen';
 import { SearchBox } from '../../ui/SearchBox';
 import { Table, type TableColumn } from '../../ui/Table';
 import { HospitalDialog } from './HospitalDialog';
+
+function matches({ name, otherNames, billingPhone }: Hospital, search: string): boolean {
+  return (
+    [name, ...otherNames].some((each) => nameKey(each).includes(nameKey(search))) ||
+    hasPhonePart(billingPhone, readPhonePart(search))
+  );
+}
 
 export function HospitalsScreen() {
   const hospitals = useHospitals();
@@ -61,7 +69,7 @@ export function HospitalsScreen() {
               <Table
                 label="Hospitals"
                 columns={columns}
-                rows={rows.filter(({ name }) => name.toLowerCase().includes(search.trim().toLowerCase()))}
+                rows={rows.filter((hospital) => matches(hospital, search))}
                 keyOf={({ id }) => id}
                 onPress={({ id }) => go('Hospital', { id })}
                 empty={

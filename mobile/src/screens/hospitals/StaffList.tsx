@@ -6,6 +6,7 @@ import { RecordDialog } from '../../components/records/RecordDialog';
 import { useEditor, type EditorProps } from '../../components/records/useEditor';
 import { useAll } from '../../data/queries/hooks';
 import { Button } from '../../ui/Button';
+import { callPhone } from '../../ui/callPhone';
 import { EmptyState } from '../../ui/EmptyState';
 import { Table, type TableColumn } from '../../ui/Table';
 import { TextField } from '../../ui/TextField';
@@ -50,7 +51,11 @@ export function StaffList({ hospitalId }: { hospitalId?: string }) {
     <EmptyState
       icon={Users}
       title="No staff yet"
-      message="List the people whom crews and dispatchers deal with."
+      message={
+        editor.add
+          ? 'List the people whom crews and dispatchers deal with.'
+          : 'An admin or the hospital’s coordinator lists them.'
+      }
       action={editor.add}
     />
   );
@@ -67,7 +72,7 @@ export function StaffList({ hospitalId }: { hospitalId?: string }) {
               columns={COLUMNS}
               rows={rows}
               keyOf={({ id }) => id}
-              onPress={editor.edit}
+              onPress={editor.edit ?? (({ phone }) => phone && callPhone(phone))}
               empty={empty}
             />
           </>

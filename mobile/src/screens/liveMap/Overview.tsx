@@ -39,6 +39,9 @@ export function Overview({
   const box = useRef<TextInput>(null);
   useShortcut('/', () => box.current?.focus());
   const waiting = filter === undefined || filter === 'waiting' ? scene.waiting : NONE;
+  // Four digits may be a plate's, which is found with no server.
+  const awaitsCallers =
+    scene.called.isEnabled && !scene.called.data && scene.shown.length + waiting.length === 0;
   const showAll = useCallback(() => {
     onFilter(undefined);
     onSearch('');
@@ -65,7 +68,7 @@ export function Overview({
             />
             <DueRuns />
           </Column>
-          {scene.called.isEnabled && !scene.called.data ? (
+          {awaitsCallers ? (
             <QueryView query={scene.called}>{() => null}</QueryView>
           ) : (
             <FleetList

@@ -51,15 +51,17 @@ export function narrowFleet(
   vehicles: readonly FleetVehicle[],
   filter: FleetFilter | undefined,
   typed: string,
-  callersBookings: readonly { id: string }[] = [],
+  /** The bookings and drivers whose phone matches. */
+  byPhone: readonly { id: string }[] = [],
 ): readonly FleetVehicle[] {
   const test = filter && TESTS.get(filter);
   const passing = test ? vehicles.filter(test) : vehicles;
   if (typed.trim() === '') return passing;
   const matches = searchFor(typed);
   return passing.filter(
-    ({ regNumber, driverName, bookingId, bookingNumber }) =>
-      matches(regNumber, driverName, bookingNumber) || callersBookings.some(({ id }) => id === bookingId),
+    ({ regNumber, driverId, driverName, bookingId, bookingNumber }) =>
+      matches(regNumber, driverName, bookingNumber) ||
+      byPhone.some(({ id }) => id === bookingId || id === driverId),
   );
 }
 

@@ -4,6 +4,7 @@ import { approachOf, handoverOnMap, lineOnMap, stopsOnMap } from '../../componen
 import { isRefusal } from '../../data/api';
 import { useBooking, useCallersBookings } from '../../data/queries/bookings';
 import { useFleet, useVehicleCard, useWaitingBookings } from '../../data/queries/fleet';
+import { useDriversByPhone } from '../../data/queries/users';
 import type { MapLine, MapStop } from '../../map/types';
 import { useNow } from '../../platform/clock';
 import { countFleet, narrowFleet, searchFor, toMapVehicles, type FleetFilter } from './fleetView';
@@ -30,18 +31,22 @@ export function useFleetScene({ filter, search, vehicleId, bookingId }: Choices)
   const booking = useBooking(bookingId);
   const called = useCallersBookings(search);
   const callers = called.data?.items;
+  const drivers = useDriversByPhone(search).data;
   const now = useNow();
 
   const all = fleet.data?.vehicles ?? NONE;
   const counts = useMemo(() => ({ ...countFleet(all), waiting: allWaiting?.length ?? 0 }), [all, allWaiting]);
-  const shown = useMemo(() => narrowFleet(all, filter, search, callers), [all, filter, search, callers]);
+  const shown = useMemo(
+    () => narrowFleet(all, filter, search, [...(callers ?? NONE), ...(drivers ?? NONE)]),
+    [all, filter, search, callers, drivers],
+  );
   const waiting = useMemo(() => {
-    if (callers)
-      return callers.flatMap(
-        (booking) => allWaiting?.find(({ id }) => id === booking.id) ?? asWaiting(booking),
-      );
     const matches = searchFor(search);
-    return (allWaiting ?? NONE).filter(({ number, address }) => matches(number, address));
+    const byWords = (allWaiting ?? NONE).filter(({ number, address }) => matches(number, address));
+    const byPhone = (callers ?? NONE)
+      .filter((booking) => !byWords.some(({ id }) => id === booking.id))
+      .flatMap((booking) => allWaiting?.find(({ id }) => id === booking.id) ?? asWaiting(booking));
+    return [...byWords, ...byPhone];
   }, [allWaiting, search, callers]);
 
   // A refused read keeps its last answer, which would leave a deleted vehicle on the map.

@@ -1,14 +1,13 @@
 import { AUDIT_ACTIONS, auditApi, type TrailEntry } from '@ambufleet/core/api/audit';
-import { usersApi } from '@ambufleet/core/api/users';
 import { describeChange } from '@ambufleet/core/fieldChanges';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { QueryView } from '../../components/QueryView';
-import { useAll, usePages } from '../../data/queries/hooks';
+import { usePages, useRead } from '../../data/queries/hooks';
 import { go, useParams } from '../../navigation/go';
 import { useNow } from '../../platform/clock';
 import { describeAudit } from '../../text/auditWording';
-import { formatWhen } from '../../text/format';
+import { formatDate, formatWhen } from '../../text/format';
 import { DateRangePicker } from '../../ui/DateRangePicker';
 import { EmptyState } from '../../ui/EmptyState';
 import { Grid } from '../../ui/Grid';
@@ -51,7 +50,7 @@ export function AuditScreen() {
   const [search, setSearch] = useState('');
   const bookingNumber = useDebounced(search.trim()) || undefined;
   const entries = usePages(auditApi.list, { query: { from, to, actorId, action, bookingNumber } });
-  const people = useAll(usersApi.list, {}).data ?? [];
+  const people = useRead(auditApi.people, {}).data?.items ?? [];
   const now = useNow();
 
   const columns: TableColumn<TrailEntry>[] = [
@@ -77,7 +76,10 @@ export function AuditScreen() {
           value={actorId ?? ''}
           options={[
             { value: '', label: 'Anyone' },
-            ...people.map(({ id, name }) => ({ value: id, label: name })),
+            ...people.map(({ id, name, deletedAt }) => ({
+              value: id,
+              label: deletedAt ? `${name} (deleted ${formatDate(deletedAt)})` : name,
+            })),
           ]}
           onChange={(value) => setParams({ actorId: value || undefined })}
         />

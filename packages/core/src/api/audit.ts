@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { auditEntry } from './bookings';
 import { ADMIN, endpoint } from './endpoint';
-import { id, pageOf, paging, rangeEnd, rangeStart, text } from './fields';
+import { id, itemsOf, pageOf, paging, rangeEnd, rangeStart, text, timestamp } from './fields';
 
 const AUDITED_RECORDS = [
   'user',
@@ -79,6 +79,8 @@ export const AUDIT_ACTIONS = [
   'payment_reviewed',
   'payment_reversed',
   'payment_holder_changed',
+  'cash_handover',
+  'cash_handover_undone',
   'fare_adjusted',
   'written_off',
   'invoice_issued',
@@ -131,6 +133,13 @@ const trailEntry = auditEntry.extend({
 export type TrailEntry = z.output<typeof trailEntry>;
 
 export const auditApi = {
+  people: endpoint({
+    method: 'GET',
+    path: '/audit/people',
+    summary: 'Everyone whom the trail can name, with deleted users last',
+    access: ADMIN,
+    response: itemsOf(z.object({ id, name: z.string(), deletedAt: timestamp.nullable() })),
+  }),
   list: endpoint({
     method: 'GET',
     path: '/audit',

@@ -1,15 +1,16 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponseTransformer } from 'axios';
+import { inPlainWords } from '../plainWords';
 import { SECOND } from '../time';
 import type { Answer, Endpoint, Sent } from './endpoint';
 import { problem, type Problem } from './fields';
 
-/** `status` is 0 when no answer came. */
+/** `status` is 0 when no answer came. `message` is fit to show, and `problem` is as the server sent it. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
     readonly problem: Problem,
   ) {
-    super(problem.message);
+    super(inPlainWords(problem));
     this.name = 'ApiError';
   }
 }

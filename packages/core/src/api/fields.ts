@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isMobile, normalisePhone } from '../phone';
+import { isMobile, normaliseOfficePhone, normalisePhone } from '../phone';
 import { DAY, fromIst, toIso } from '../time';
 
 export const MAX_PAGE_SIZE = 200;
@@ -55,13 +55,21 @@ export function listOf<S extends z.ZodType>(item: S) {
 
 export const flag = z.preprocess((value: boolean) => String(value), z.stringbool());
 
+function phoneReadBy(normalise: (typed: string) => string | null, rule: string) {
+  return text(40).transform((typed, context) => {
+    const normalised = normalise(typed);
+    if (normalised) return normalised;
+    context.addIssue(rule);
+    return z.NEVER;
+  });
+}
+
 /** A mobile or landline, stored as +91 and ten digits. */
-export const phone = text(40).transform((typed, context) => {
-  const normalised = normalisePhone(typed);
-  if (normalised) return normalised;
-  context.addIssue('must be an Indian number of 10 digits');
-  return z.NEVER;
-});
+export const phone = phoneReadBy(normalisePhone, 'must be an Indian number of 10 digits');
+export const officePhone = phoneReadBy(
+  normaliseOfficePhone,
+  'must be an Indian number of 10 digits, an 1800 number, or a short one such as 108',
+);
 export const mobile = phone.refine(isMobile, 'must be a mobile number, starting with 6, 7, 8 or 9');
 
 export const gstin = text(15)

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BOOKERS, endpoint } from './endpoint';
-import { gstin, id, optional, pageOf, paging, phone, point, requiredText, text } from './fields';
+import { gstin, id, officePhone, optional, pageOf, paging, point, requiredText, text } from './fields';
 import { dependantsEndpoint, recordEndpoints } from './records';
 
 export const hospitalPlace = point.extend({
@@ -38,7 +38,7 @@ export const hospitalInput = z.object({
     .optional(),
   place: hospitalPlace.nullish(),
   billingName: optional(text(100)),
-  billingPhone: optional(phone),
+  billingPhone: optional(officePhone),
   billingAddress: optional(text(300)),
   gstin: optional(gstin),
   creditDays: z.int(CREDIT_MESSAGE).min(0, CREDIT_MESSAGE).max(365, CREDIT_MESSAGE),

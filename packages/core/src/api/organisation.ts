@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ADMIN, endpoint, ROLES } from './endpoint';
-import { gstin, id, optional, phone, point, requiredText, text, timestamp } from './fields';
+import { gstin, id, officePhone, optional, point, requiredText, text, timestamp } from './fields';
 import { editOf } from './records';
 
 export const organisation = z.object({
@@ -43,7 +43,7 @@ export const setupInput = z.object({
   name: requiredText(100),
   city: requiredText(100),
   /** The desk's number. */
-  phone: optional(phone),
+  phone: optional(officePhone),
   ownerName: optional(text(100)),
 });
 

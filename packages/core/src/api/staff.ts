@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { endpoint } from './endpoint';
+import { BOOKERS, endpoint } from './endpoint';
 import {
   id,
   instant,
@@ -45,6 +45,7 @@ export const staffDutyInput = z.object({ staffId: id, start: instant, end: insta
 export const staffApi = {
   ...recordEndpoints({
     ...keepers,
+    readers: BOOKERS,
     path: '/staff',
     noun: 'staff member',
     input: staffInput,
@@ -55,7 +56,7 @@ export const staffApi = {
     method: 'GET',
     path: '/staff',
     summary: "List a hospital's staff by name",
-    access: ACCOUNT_HOLDERS,
+    access: BOOKERS,
     query: z.object({ ...paging, hospitalId: id.optional() }),
     response: pageOf(staffMember),
   }),

@@ -86,7 +86,10 @@ export async function previewDrop(
   const booking = await readBookingRecord(context.db, actor, params.id);
   const { quote, turnedAt, drivenKm, diversions } = await planDiversion(context, booking, body, now);
   if (diversions !== booking.diversions && !turnedAt && !body.manualKm)
-    throw invalid('turnedAt', 'or manualKm is required, since the vehicle has no recent GPS position');
+    throw invalid(
+      'turnedAt',
+      'or a typed distance is required, since the vehicle has no recent GPS position',
+    );
   await expectTypedDistance(context.db, actor, body.manualKm, quote, booking);
   return { ...previewFare(booking, quote), turnedAt, drivenKm };
 }

@@ -49,8 +49,8 @@ export function fleetRoutes(host: Host): void {
     await findVehicle(actor, params.id);
     const to = query.to ? toMillis(query.to) : toMillis(now) + CLOCK_TOLERANCE + 1;
     const from = query.from ? toMillis(query.from) : toMillis(query.to ?? now) - HOUR;
-    if (from > to) throw invalid('from', 'must be before to');
-    if (toMillis(query.to ?? now) - from > DAY) throw invalid('from', 'must be at most a day before to');
+    if (from > to) throw invalid('from', 'must be before the end');
+    if (toMillis(query.to ?? now) - from > DAY) throw invalid('from', 'must be at most a day before the end');
     const fixes = await readHistory(db, params.id, from, to);
     return { items: fixes.map((fix) => ({ ...fix, at: toIso(fix.at) })) };
   });

@@ -1,7 +1,7 @@
 import { fareTermsApi } from '@ambufleet/core/api/fareTerms';
 import { AgreedFareField } from '../../../components/bookings/AgreedFareField';
+import { EndpointDialog } from '../../../components/records/EndpointDialog';
 import { TextField } from '../../../ui/TextField';
-import { EndpointDialog } from './EndpointDialog';
 import type { BookingDialogProps } from './props';
 
 export function AgreeFareDialog({ booking, onClose }: BookingDialogProps) {

@@ -7,6 +7,7 @@ import {
 import { possibleOriginals } from '@ambufleet/core/duplicatePayment';
 import { formatRupees } from '@ambufleet/core/money';
 import { nameBooking, whoTook } from '../../../components/bookings/wording';
+import { EndpointDialog } from '../../../components/records/EndpointDialog';
 import { useBooking } from '../../../data/queries/bookings';
 import { useAll } from '../../../data/queries/hooks';
 import { dotted } from '../../../text/format';
@@ -14,7 +15,6 @@ import { DialogSubject } from '../../../ui/dialogSubject';
 import { Notice } from '../../../ui/Notice';
 import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
-import { EndpointDialog } from './EndpointDialog';
 
 export const OUTCOMES = {
   applied: {

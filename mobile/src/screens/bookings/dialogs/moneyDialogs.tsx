@@ -5,12 +5,12 @@ import { costsApi } from '@ambufleet/core/api/tripCosts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { formatRupees } from '@ambufleet/core/money';
 import { fareOf } from '../../../components/bookings/wording';
+import { EndpointDialog } from '../../../components/records/EndpointDialog';
 import { NumberField } from '../../../ui/NumberField';
 import { optionsOf } from '../../../ui/option';
 import { RupeeField } from '../../../ui/RupeeField';
 import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
-import { EndpointDialog } from './EndpointDialog';
 import type { BookingDialogProps } from './props';
 
 /** To the API a blank amount means all that is owed, which a slip of the finger must not say. */

@@ -5,13 +5,13 @@ import { formatRupees } from '@ambufleet/core/money';
 import { useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { CANCEL_REASON_NAMES } from '../../../components/bookings/wording';
+import { EndpointDialog } from '../../../components/records/EndpointDialog';
 import { useMay } from '../../../data/session/useProfile';
 import { Notice } from '../../../ui/Notice';
 import { optionsOf } from '../../../ui/option';
 import { RupeeField } from '../../../ui/RupeeField';
 import { SelectField } from '../../../ui/SelectField';
 import { TextField } from '../../../ui/TextField';
-import { EndpointDialog } from './EndpointDialog';
 import type { BookingDialogProps } from './props';
 
 const cancelling = {

@@ -2,10 +2,10 @@ import type { Endpoint, Sent } from '@ambufleet/core/api/endpoint';
 import type { ReactNode } from 'react';
 import type { Control, DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
-import { useWrite } from '../../../data/queries/hooks';
-import { FormDialog } from '../../../ui/FormDialog';
-import { toast } from '../../../ui/toast';
-import { useZodForm } from '../../../ui/useZodForm';
+import { useWrite } from '../../data/queries/hooks';
+import { FormDialog } from '../../ui/FormDialog';
+import { toast } from '../../ui/toast';
+import { useZodForm } from '../../ui/useZodForm';
 
 interface EndpointDialogProps<Values extends FieldValues, Output extends FieldValues> {
   endpoint: Endpoint & { body: z.ZodType<Output, Values> };
