@@ -16,6 +16,12 @@ export interface MapInfo extends ImportedMap {
   namedFeaturesFile: string;
 }
 
+/** A stop, or a vehicle's position. */
+export interface Waypoint extends Point {
+  /** A moving vehicle is on the nearest road, even one where nobody can stop. */
+  isMoving?: boolean;
+}
+
 export interface TileAddress {
   z: number;
   x: number;
@@ -35,7 +41,7 @@ export interface Maps {
   startImport(file: string, fileName: string, cities: readonly MapCity[]): void;
   namedFeatures(): Promise<NamedFeature[]>;
   /** An `estimate` where the map cannot give a road. Throws RoutingUnavailable. */
-  route(stops: readonly Point[], citySpeedKmh: number, road?: RoadChoice | null): Promise<Route>;
+  route(stops: readonly Waypoint[], citySpeedKmh: number, road?: RoadChoice | null): Promise<Route>;
   /** A point on a clearly different road between two stops, if there is one. Throws RoutingUnavailable. */
   secondRoad(from: Point, to: Point): Promise<RoadChoice['through'] | null>;
   /**
@@ -43,7 +49,7 @@ export interface Maps {
    * without a map. Unrounded, and blind to turn bans, so never for a fare. Throws RoutingUnavailable.
    */
   matrix(
-    sources: readonly Point[],
+    sources: readonly Waypoint[],
     targets: readonly Point[],
     citySpeedKmh: number,
     withinMinutes?: number,

@@ -5,6 +5,7 @@ import { boardedAt, openHandover } from '@ambufleet/core/handover';
 import { dropOf } from '@ambufleet/core/stops';
 import { toIso, toMillis } from '@ambufleet/core/time';
 import type { Context } from '../../http/host';
+import { waypointOf } from '../tracking/rules/source';
 import { timeTrip, usableFix } from '../tracking/trips/eta';
 import type { OpenLink } from './openLinks';
 
@@ -75,9 +76,10 @@ export async function viewOf(context: Context, link: OpenLink): Promise<FamilyVi
 export async function roadAhead(context: Context, link: OpenLink): Promise<string | null> {
   const { booking, tracked, pace } = link;
   const { vehicle } = placesOf(link, context.clock.now());
-  if (!booking || !tracked || !vehicle) return null;
+  if (!booking || !tracked?.tracker.fix || !vehicle) return null;
+  const start = waypointOf(tracked.tracker.fix);
   const { way } = await timeTrip(context, tracked, booking, pace);
   if (way.length === 0) return null;
-  const { source, routePolyline } = await context.maps.route([vehicle, ...way], pace.citySpeedKmh);
+  const { source, routePolyline } = await context.maps.route([start, ...way], pace.citySpeedKmh);
   return source === 'road' ? routePolyline : null;
 }

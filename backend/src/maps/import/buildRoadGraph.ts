@@ -12,11 +12,12 @@ import type { Tags } from './pbfBlocks';
 import type { Extract } from './readExtract';
 import { roadOf } from './tags';
 
-function settingOf({ highway, bridge = 'no', tunnel = 'no', layer }: Tags): number {
+function settingOf({ highway, motorroad, bridge = 'no', tunnel = 'no', layer }: Tags): number {
   if (tunnel === 'building_passage') return SETTINGS.porch;
   if (tunnel !== 'no') return SETTINGS.tunnel;
-  if (bridge !== 'no' || Number(layer) > 0) return SETTINGS.raised;
-  return highway?.startsWith('motorway') ? SETTINGS.motorway : SETTINGS.ground;
+  const isMotorway = highway?.startsWith('motorway') || motorroad === 'yes';
+  if (bridge !== 'no' || Number(layer) > 0) return isMotorway ? SETTINGS.raisedMotorway : SETTINGS.raised;
+  return isMotorway ? SETTINGS.motorway : SETTINGS.ground;
 }
 
 /** For each root in turn, the junctions that it reaches and no earlier root did, each after all that it leads to. */

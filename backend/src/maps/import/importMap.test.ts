@@ -182,6 +182,7 @@ test.each([
   ['nothing', () => '', /empty/],
   ['a web page', () => '<!DOCTYPE html><title>404</title>', /not an OpenStreetMap/],
   ['a history file', () => encodeHeader(['OsmSchema-V0.6', 'HistoricalInformation']), /history file/],
+  ['ways that hold their own positions', () => encodeHeader(undefined, ['LocationsOnWays']), /made from/],
   ['a later format', () => encodeHeader(['OsmSchema-V0.7']), /unusual kind/],
   ['ways before nodes', () => fileOf([way(1)], [node(1), node(2)]), /not sorted/],
   ['nodes out of order', () => fileOf([node(2), node(1), way(1)]), /not sorted/],

@@ -43,6 +43,8 @@ const CUT_SHORT = 'The file is cut short: its download did not finish. Download 
 const DAMAGED = 'The file is damaged. Download it again.';
 const HISTORY =
   'This is a history file, which also holds roads that were deleted. Download the current map, whose name ends in .osm.pbf and not .osh.pbf.';
+const LOCATIONS_ON_WAYS =
+  'This file was rewritten with “osmium add-locations-to-ways”. Import the extract that it was made from.';
 const UNSORTED =
   'The file is not sorted. Download a ready-made extract, or sort this one with: osmium sort FILE -o sorted.osm.pbf';
 const UNNUMBERED =
@@ -103,17 +105,26 @@ function unpack<Content>(blob: Buffer, decode: (data: Buffer) => Content): Conte
   );
 }
 
-function requiredFeatures(header: Buffer): string[] {
-  return new PbfReader(header).readFields<string[]>((field, features, pbf) => {
-    if (field === 4) features.push(pbf.readString());
-  }, []);
+function featuresOf(header: Buffer): Record<'required' | 'optional', string[]> {
+  return new PbfReader(header).readFields<ReturnType<typeof featuresOf>>(
+    (field, features, pbf) => {
+      if (field === 4) features.required.push(pbf.readString());
+      if (field === 5) features.optional.push(pbf.readString());
+    },
+    { required: [], optional: [] },
+  );
 }
 
 async function listDataBlocks(file: FileHandle): Promise<Block[]> {
   const [header, ...blocks] = await listBlocks(file);
-  const features = unpack((await readBytes(file, header!)).subarray(header!.framing), requiredFeatures);
-  if (features.includes('HistoricalInformation')) throw new OperatorError(HISTORY);
-  if (features.some((feature) => !KNOWN_FEATURES.includes(feature)))
+  const { required, optional } = unpack(
+    (await readBytes(file, header!)).subarray(header!.framing),
+    featuresOf,
+  );
+  if (required.includes('HistoricalInformation')) throw new OperatorError(HISTORY);
+  // Such a file leaves out its untagged nodes, so every road would lose its shape.
+  if (optional.includes('LocationsOnWays')) throw new OperatorError(LOCATIONS_ON_WAYS);
+  if (required.some((feature) => !KNOWN_FEATURES.includes(feature)))
     throw new OperatorError(
       'The file is in an unusual kind of the PBF format. Download a ready-made extract.',
     );

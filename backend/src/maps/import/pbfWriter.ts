@@ -57,8 +57,14 @@ function writeWayOrRelation(pbf: PbfWriter, element: ElementOf<'way' | 'relation
 }
 
 /** What an .osm.pbf file starts with. */
-export function encodeHeader(requiredFeatures: readonly string[] = KNOWN_FEATURES): Buffer {
-  const header = message((pbf) => requiredFeatures.forEach((feature) => pbf.writeStringField(4, feature)));
+export function encodeHeader(
+  required: readonly string[] = KNOWN_FEATURES,
+  optional: readonly string[] = [],
+): Buffer {
+  const header = message((pbf) => {
+    for (const feature of required) pbf.writeStringField(4, feature);
+    for (const feature of optional) pbf.writeStringField(5, feature);
+  });
   return framed('OSMHeader', header);
 }
 

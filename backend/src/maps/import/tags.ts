@@ -8,7 +8,7 @@ const CLASSIFYING_KEYS = new Set(
   ),
 );
 const ROAD_KEYS = new Set(
-  'oneway access vehicle motor_vehicle motorcar service area tunnel layer ref'.split(' '),
+  'oneway access vehicle motor_vehicle motorcar service area tunnel layer motorroad ref'.split(' '),
 );
 
 export function isSearchTag(key: string): boolean {

@@ -4,6 +4,7 @@ import { deserialize } from 'node:v8';
 import type { Point } from '@ambufleet/core/geo';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
+import type { Waypoint } from '../types';
 import type { RoadGraph } from './roadGraph';
 import { openSheets } from './roadSheets';
 import { createOneToMany } from './shortestPaths';
@@ -17,7 +18,7 @@ const inward = createOneToMany(graph, true);
 let outward: typeof inward | undefined;
 
 /** Answers with metres, a row a source, NaN where there is no way. */
-async function distances(sources: Point[], targets: Point[], maxMetres: number): Promise<Float32Array> {
+async function distances(sources: Waypoint[], targets: Point[], maxMetres: number): Promise<Float32Array> {
   const metres = new Float32Array(sources.length * targets.length).fill(NaN);
   const backward = targets.length <= sources.length;
   const others = (backward ? sources : targets).map((point) => snap(point));

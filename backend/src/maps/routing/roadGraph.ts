@@ -1,7 +1,7 @@
 import type { PackedLines } from '../lines';
 
 /** How a road lies, which decides whether a stop beside it is on it. The numbers are stored. */
-export const SETTINGS = { ground: 0, porch: 1, motorway: 2, raised: 3, tunnel: 4 };
+export const SETTINGS = { ground: 0, porch: 1, motorway: 2, raised: 3, tunnel: 4, raisedMotorway: 5 };
 
 /** The drivable roads, cut at junctions. Every array has one entry an edge. */
 export interface RoadGraph {

@@ -104,6 +104,17 @@ q         r         s           t     u`,
     expect(legs.map((leg) => leg.km)).toEqual([km, km]);
     expect((await fixture.maps.matrix([from], [to], SPEED))[0][0].km).toBeCloseTo(km, 1);
   });
+
+  test.each([
+    ['a parked vehicle is under the flyover', 6, false, 0.2],
+    ['a moving vehicle is on the flyover', 6, true, 5.8],
+    ['an accident on the raised motorway, 25 m from the street, is on it', 25, false, 5.8],
+  ])('%s', async (_, metres, isMoving, km) => {
+    const from = { ...offsetPoint(fixture.installed('1'), metres, 0), isMoving };
+    const to = fixture.installed('h');
+    expect((await fixture.maps.route([from, to], SPEED)).routeKm).toBe(km);
+    expect((await fixture.maps.matrix([from], [to], SPEED))[0][0].km).toBeCloseTo(km, 1);
+  });
 });
 
 describe('on a map imported before it had sheets', () => {

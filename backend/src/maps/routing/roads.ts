@@ -6,7 +6,7 @@ import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { LRUCache } from 'lru-cache';
 import { openService } from '../../workers/service';
 import type { StoredMap } from '../mapFolder';
-import { type Maps, RoutingUnavailable } from '../types';
+import { type Maps, RoutingUnavailable, type Waypoint } from '../types';
 import { consecutivePairs, drivingKm, drivingMinutes, estimateRoute, measureLegs } from './estimate';
 import type { MatrixMethods } from './matrix.worker';
 import { MAX_SNAP_METRES } from './roadSheets';
@@ -50,8 +50,8 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
   });
   const legs = new LRUCache<string, Promise<LegResult>>({ max: CACHED_LEGS });
 
-  function findLeg([from, to]: [Point, Point]): Promise<LegResult> {
-    const key = `${from.lat},${from.lon},${to.lat},${to.lon}`;
+  function findLeg([from, to]: [Waypoint, Point]): Promise<LegResult> {
+    const key = `${from.lat},${from.lon},${from.isMoving},${to.lat},${to.lon}`;
     let leg = legs.get(key);
     if (!leg) {
       leg = router.call('findLeg', position(from), position(to));
@@ -133,6 +133,6 @@ export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
 }
 
 /** Callers pass whole stops and vehicles; only the position is sent on. */
-function position({ lat, lon }: Point): Point {
-  return { lat, lon };
+function position({ lat, lon, isMoving }: Waypoint): Waypoint {
+  return { lat, lon, isMoving };
 }

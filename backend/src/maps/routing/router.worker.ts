@@ -4,6 +4,7 @@ import { Actor } from '@valhallajs/valhallajs';
 import { Semaphore } from 'async-mutex';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
+import type { Waypoint } from '../types';
 import { openSheets } from './roadSheets';
 import { isDetour, partingOf, type Through } from './secondRoad';
 import { createSnapper, isOffBridgesAndTunnels } from './snap';
@@ -74,7 +75,7 @@ function passing(through: Through) {
   return { ...stopAt(through), type: 'through', heading: through.heading, radius: 50 };
 }
 
-async function findLeg(from: Point, to: Point): Promise<LegResult> {
+async function findLeg(from: Waypoint, to: Point): Promise<LegResult> {
   const [start, end] = [snap(from), snap(to)];
   if (!start) return { failure: 'start_off_road' };
   if (!end) return { failure: 'end_off_road' };

@@ -1,5 +1,6 @@
 import { distanceKm, type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
 import { boxAround, lineAt, METRES_PER_DEGREE, type Position } from '../lines';
+import type { Waypoint } from '../types';
 import { SETTINGS } from './roadGraph';
 import { MAX_SNAP_METRES, type Sheet, type Sheets } from './roadSheets';
 
@@ -54,13 +55,15 @@ export function project({ lat, lon }: Point, line: Position[]): Projection {
 function handicap(setting: number | undefined, gapMetres: number): number {
   const isOnIt = gapMetres <= CARRIAGEWAY_METRES;
   if (setting === SETTINGS.motorway) return isOnIt ? 0 : WALK_METRES;
+  // A street right under it may be meant, but not the service road alongside.
+  if (setting === SETTINGS.raisedMotorway) return isOnIt ? CARRIAGEWAY_METRES : WALK_METRES;
   if (setting === SETTINGS.raised) return isOnIt ? UNDER_FLYOVER_METRES : WALK_METRES;
   return setting === SETTINGS.tunnel ? WALK_METRES : 0;
 }
 
 function snapWithin(
   sheet: Sheet,
-  point: Point,
+  point: Waypoint,
   metres: number,
   minNetworkSize: number,
   minKmh: number,
@@ -72,7 +75,7 @@ function snapWithin(
     if (size < bestSize || sheet.kmh[line]! < minKmh) continue;
     const { lat, lon, fraction, gapMetres } = project(point, lineAt(sheet.lines, line));
     const setting = sheet.setting?.[line];
-    const remoteness = gapMetres + handicap(setting, gapMetres);
+    const remoteness = gapMetres + (point.isMoving ? 0 : handicap(setting, gapMetres));
     if (gapMetres > metres || (best && size === bestSize && remoteness >= best.remoteness)) continue;
     best = { lat, lon, fraction, gapMetres, edge: sheet.edge?.[line] ?? line, remoteness };
     bestSize = size;
@@ -84,7 +87,7 @@ function snapWithin(
  * Finds the nearest place to stop on the largest road network in reach, which passes over a campus road that joins
  * nothing and a one-way street with no way out.
  */
-export function createSnapper(sheetOf: Sheets): (point: Point, minKmh?: number) => Snap | null {
+export function createSnapper(sheetOf: Sheets): (point: Waypoint, minKmh?: number) => Snap | null {
   return (point, minKmh = 0) => {
     const sheet = sheetOf(point);
     if (!sheet) return null;

@@ -1,7 +1,9 @@
 import type { Assumed } from '@ambufleet/core/api/vehicles';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { HOUR } from '@ambufleet/core/time';
+import type { Waypoint } from '../../../maps/types';
 import { isStale } from '../rules/silence';
+import { waypointOf } from '../rules/source';
 import type { Tracked } from './types';
 
 export const BACK_AT_STAND_AFTER = 2 * HOUR;
@@ -31,13 +33,14 @@ export function assumedPlace({ unit, tracker }: Tracked, now: number): Assumed |
 }
 
 export interface Standing {
-  at: Point;
+  at: Waypoint;
   assumed: Assumed['basis'] | null;
 }
 
 /** The place from which a vehicle is ranked. */
 export function standingOf(tracked: Tracked, now: number): Standing | null {
   const assumed = assumedPlace(tracked, now);
-  const place = assumed ?? tracked.tracker.fix;
-  return place && { at: { lat: place.lat, lon: place.lon }, assumed: assumed?.basis ?? null };
+  if (assumed) return { at: { lat: assumed.lat, lon: assumed.lon }, assumed: assumed.basis };
+  const { fix } = tracked.tracker;
+  return fix && { at: waypointOf(fix), assumed: null };
 }

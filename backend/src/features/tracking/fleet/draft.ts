@@ -3,7 +3,7 @@ import type { DiscardReason } from '@ambufleet/core/api/gps';
 import type { Point } from '@ambufleet/core/geo';
 import { toIso } from '@ambufleet/core/time';
 import type { AlertEnd, NewAlert } from '../../alerts/alerts';
-import type { Fix, TimedPoint } from '../fix';
+import type { Fix } from '../fix';
 import type { OpenAlert, Unit, Tracked, Tracker } from './types';
 
 /** A vehicle as the filters and rules work on it. */
@@ -28,7 +28,7 @@ export interface DiscardTally {
 /** An approach to draw afresh. */
 export interface Redraw {
   assignmentId: string;
-  from: TimedPoint;
+  from: Fix;
   /** The one drawn before began where the vehicle never was. */
   replaces: boolean;
 }

@@ -1,6 +1,7 @@
 import { STALE_AFTER } from '@ambufleet/core/api/fleet';
 import { distanceKm, roundKm } from '@ambufleet/core/geo';
 import { HOUR, MINUTE } from '@ambufleet/core/time';
+import type { Waypoint } from '../../../maps/types';
 import type { Fix, TimedPoint } from '../fix';
 import type { PhoneMemory, Tracked, Tracker } from '../fleet/types';
 
@@ -15,6 +16,11 @@ const DRIVING_KMH = 100;
 const APART_COUNTS_FOR = HOUR;
 /** Faster than walking. */
 export const MOVING_KMH = 10;
+
+/** Where routing starts from. One that is parked at a flyover is under it, and one that is moving may be on it. */
+export function waypointOf({ lat, lon, speedKmh }: Pick<Fix, 'lat' | 'lon' | 'speedKmh'>): Waypoint {
+  return (speedKmh ?? 0) >= MOVING_KMH ? { lat, lon, isMoving: true } : { lat, lon };
+}
 
 /** When the vehicle's own tracker last gave a position. */
 export function trackerFixAt({ fix, memory }: Readonly<Tracker>): number | null {

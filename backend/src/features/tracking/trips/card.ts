@@ -10,7 +10,7 @@ import { standingOf } from '../fleet/assumed';
 import { toFleetVehicle } from '../fleet/listing';
 import type { ActiveTrip, Tracked } from '../fleet/types';
 import { geofenceState } from '../rules/geofence';
-import { phoneApartKm, phoneOf } from '../rules/source';
+import { phoneApartKm, phoneOf, waypointOf } from '../rules/source';
 import { findRoad } from './approaches';
 import { timeTrip } from './eta';
 import { readTripFixes, readTripLines } from './track';
@@ -31,7 +31,7 @@ async function describeTrip(
   const fixes = await readTripFixes(db, bookingId);
   const hasStrayed = unit.openAlerts.some(({ kind }) => kind === 'route_deviation');
   const place = nextPlaceOf(booking);
-  const detour = hasStrayed && tracker.fix && place && [tracker.fix, place];
+  const detour = hasStrayed && tracker.fix && place && [waypointOf(tracker.fix), place];
   const detourPolyline = (detour && (await findRoad(context, detour, toIso(context.clock.now())))) || null;
   return {
     ...{

@@ -14,7 +14,7 @@ import { bookings } from '../../../db/schema/bookings';
 import type { BookingRecord, Context } from '../../../http/host';
 import { estimateRoute } from '../../../maps/routing/estimate';
 import { timeDrives } from '../../../maps/routing/roadTimes';
-import type { Maps } from '../../../maps/types';
+import type { Maps, Waypoint } from '../../../maps/types';
 import { readOrganisation } from '../../organisation/organisation';
 import type { TimedPoint } from '../fix';
 import { assumedPlace, standingOf } from '../fleet/assumed';
@@ -46,10 +46,18 @@ const NO_DRIVE: Drive = { km: 0, minutes: 0, source: 'road' };
 const recentDrives = new WeakMap<Maps, LRUCache<string, Promise<Drive>>>();
 
 /** By road, or an estimate where the map has none. */
-export function timeDrive(maps: Maps, from: Point, to: Point, citySpeedKmh: number): Promise<Drive> {
+export function timeDrive(maps: Maps, from: Waypoint, to: Point, citySpeedKmh: number): Promise<Drive> {
   let drives = recentDrives.get(maps);
   if (!drives) recentDrives.set(maps, (drives = new LRUCache({ max: 10_000, ttl: MINUTE })));
-  const key = [maps.current()?.importedAt, citySpeedKmh, from.lat, from.lon, to.lat, to.lon].join();
+  const key = [
+    maps.current()?.importedAt,
+    citySpeedKmh,
+    from.lat,
+    from.lon,
+    from.isMoving,
+    to.lat,
+    to.lon,
+  ].join();
   let drive = drives.get(key);
   if (!drive) {
     const noAnswer = sleep(WAIT_FOR_ROAD, [null], { ref: false });

@@ -10,14 +10,18 @@ import { tripLines } from '../../../db/schema/tracking';
 import { vehiclePositions } from '../../../db/schema/vehicles';
 import type { Db } from '../../../db/types';
 import type { BookingChange, BookingRecord } from '../../../http/host';
+import type { Waypoint } from '../../../maps/types';
 import { endAlerts } from '../../alerts/alerts';
 import { holdsCrew } from '../../vehicles/activeTrips';
 import type { Redraw } from '../fleet/draft';
+import { waypointOf } from '../rules/source';
 
-async function positionOf(tx: Db, vehicleId: string | null): Promise<Point | null> {
+async function positionOf(tx: Db, vehicleId: string | null): Promise<Waypoint | null> {
   if (!vehicleId) return null;
   const [row] = await tx.select().from(vehiclePositions).where(eq(vehiclePositions.vehicleId, vehicleId));
-  return row && row.lastLat !== null && row.lastLon !== null ? { lat: row.lastLat, lon: row.lastLon } : null;
+  return row && row.lastLat !== null && row.lastLon !== null
+    ? waypointOf({ lat: row.lastLat, lon: row.lastLon, speedKmh: row.lastSpeedKmh })
+    : null;
 }
 
 function positionOfNext(trip: BookingRecord): Point | null {
@@ -26,10 +30,15 @@ function positionOfNext(trip: BookingRecord): Point | null {
 }
 
 /** From the vehicle to its next stop, by way of an open handover. Routing has to wait for the commit. */
-async function planApproach(tx: Db, after: BookingRecord, start: Point | null, now: string): Promise<void> {
+async function planApproach(
+  tx: Db,
+  after: BookingRecord,
+  start: Waypoint | null,
+  now: string,
+): Promise<void> {
   const [place, stop] = [nextPlaceOf(after), nextStopOf(after)];
   if (!start || !place) return;
-  const waypoints = [...new Set([start, place, stop ?? place])].map(({ lat, lon }) => ({ lat, lon }));
+  const waypoints = [start, ...[...new Set([place, stop ?? place])].map(({ lat, lon }) => ({ lat, lon }))];
   const { orgId, id: bookingId, assignmentId } = after;
   await tx.insert(tripLines).values({ orgId, bookingId, assignmentId, waypoints, createdAt: now });
 }
@@ -58,7 +67,7 @@ export async function redrawApproaches(tx: Db, redraws: Map<string, Redraw>, now
     if (!trip) continue;
     const itsLines = and(eq(tripLines.bookingId, trip.id), eq(tripLines.assignmentId, assignmentId));
     if (replaces) await tx.delete(tripLines).where(itsLines);
-    await planApproach(tx, asOf(trip, from.at), from, now);
+    await planApproach(tx, asOf(trip, from.at), waypointOf(from), now);
   }
 }
 
