@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../testing/fakeServer';
 import { renderScreen } from '../testing/render';
 import { ID, pageOf, sampleBooking } from '../testing/samples';
+import { AlertWatcher } from './alerts/AlertWatcher';
 import { BookingScreen } from './bookings/BookingScreen';
 import { BookingsScreen } from './bookings/BookingsScreen';
 import { CoordinatorHomeScreen } from './coordinator/CoordinatorHomeScreen';
@@ -65,6 +66,32 @@ test('a coordinator sees their balance, and can edit but not assign a pending bo
   expect(await screen.findByText('4821')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Assign' })).toBeNull();
+});
+
+test('an SOS moves over a dialog, and is acknowledged from there', async () => {
+  const open = [{ id: ID, kind: 'sos', deviceId: '8600017', raisedAt: new Date().toISOString() }];
+  renderScreen(
+    <>
+      <RateCardsScreen />
+      <AlertWatcher />
+    </>,
+    {
+      answers: {
+        'GET /rate-cards': pageOf(),
+        'GET /extras': pageOf(),
+        'GET /fixed-prices': pageOf(),
+        'GET /hospitals': pageOf(),
+        'GET /alerts': () => pageOf(...open),
+        [`POST /alerts/${ID}/ack`]: () => open.pop(),
+      },
+    },
+  );
+  await screen.findByText('SOS from Tracker 8600017');
+  await press('Add rate card');
+  await press('Acknowledge');
+  await waitFor(() => expect(screen.queryByText('SOS from Tracker 8600017')).toBeNull());
+  expect(open).toEqual([]);
+  expect(screen.getByLabelText('Base fare')).toBeOnTheScreen();
 });
 
 test('a save that got no answer is sent again under the same key, unless it was changed', async () => {
