@@ -41,7 +41,11 @@ test('a double-click assigns nothing, a slip is undone, and cards close only whe
   await row(page, booking.number).dblclick();
   await press(page, new RegExp(`^Assign ${far.vehicle.regNumber}`));
   await expect(card(page, far.vehicle.regNumber)).toBeVisible();
+  await page.context().setOffline(true);
   await press(page, 'Undo');
+  await expect(shown(page, `may still have ${booking.number}. Its driver is on`)).toBeVisible();
+  await page.context().setOffline(false);
+  await press(page, 'Undo again');
   await press(page, new RegExp(`^Assign ${near.vehicle.regNumber}.*Quickest`));
   await expect(card(page, near.vehicle.regNumber)).toBeVisible();
   const { items } = await operator.dispatcher.api(bookingsApi.audit, { params: booking });

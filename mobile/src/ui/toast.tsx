@@ -14,6 +14,8 @@ import { Touchable } from './Touchable';
 
 interface ToastOptions {
   trouble?: boolean;
+  /** Milliseconds, for a message that must outlast the usual few seconds. */
+  lasts?: number;
   action?: { label: string; onPress: () => void };
 }
 
@@ -46,7 +48,8 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!current || !topmost) return;
-    const timer = setTimeout(dismissToast, (current.trouble || current.action ? 8 : 4) * SECOND);
+    const { trouble, action, lasts = (trouble || action ? 8 : 4) * SECOND } = current;
+    const timer = setTimeout(dismissToast, lasts);
     return () => clearTimeout(timer);
   }, [current, topmost]);
 

@@ -50,3 +50,6 @@ export function isActive(status: BookingStatus): boolean {
 export function isBeforePickup(status: BookingStatus): boolean {
   return status === 'pending' || status === 'dispatched';
 }
+
+/** Later than this the vehicle may be on its way, and Unassign or Change crew asks for a reason. */
+export const UNDO_WITHIN = MINUTE;

@@ -98,7 +98,7 @@ export const bookings = pgTable(
     paused: boolean().notNull().default(false),
     /** Pencilled in the day plan. It holds nothing, and counts only while Pending. */
     plannedVehicleId: vehicleReference(),
-    /** Cleared at dispatch, so that a trip which is taken back is not sent again by itself. */
+    /** Cleared when a trip is taken back, other than by Undo, so that it is not sent again by itself. */
     plannedBy: userReference(),
 
     vehicleId: vehicleReference(),

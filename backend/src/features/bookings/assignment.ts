@@ -190,7 +190,7 @@ export async function assign(booking: LockedBooking, choice: CrewChoice): Promis
   const { now } = booking.caller;
   await booking.move(
     'dispatched',
-    { ...held, dispatchedAt: now, plannedBy: null, handover: handoverTo(booking.record.handover, held, now) },
+    { ...held, dispatchedAt: now, handover: handoverTo(booking.record.handover, held, now) },
     { action: 'assigned', subjectId: held.vehicleId, note: regNumber },
   );
   await passCodeLock(booking);
@@ -216,6 +216,7 @@ export async function returnToPending(
       acceptedAt: null,
       dropAskedAt: null,
       plannedVehicleId: event.action === 'declined' ? null : record.plannedVehicleId,
+      plannedBy: event.action === 'assignment_undone' ? record.plannedBy : null,
       ...finishedWork(record),
       handover: await handoverLeftBy(tx, record, caller.now),
     },

@@ -3,7 +3,7 @@ import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { notificationsApi } from '@ambufleet/core/api/notifications';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
-import { SECOND } from '@ambufleet/core/time';
+import { HOUR, SECOND, toIso } from '@ambufleet/core/time';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import type { TestCrew } from '../../testing/operator';
 import { createTrackedOperator, type TrackedOperator } from '../../testing/tracking';
@@ -47,6 +47,17 @@ it('frees the vehicle and tells its driver, even one who has accepted', async ()
   expect(await lastTold(crew)).toMatchObject({ kind: 'unassigned', undone: true });
   const { items } = await op.dispatcher.api(bookingsApi.audit, { params: sent });
   expect(items.slice(-2).map(({ action }) => action)).toEqual(['accepted', 'assignment_undone']);
+});
+
+it('leaves a pencilled run to go by itself at its time', async () => {
+  const [planned, slip] = [await op.addCrew(), await op.addCrew()];
+  await op.admin.send('PATCH', '/organisation', { autoDispatch: true });
+  const run = await op.book({ scheduledAt: toIso(world.clock.now() + 2 * HOUR) });
+  await op.dispatcher.send('PUT', `/bookings/${run.id}/plan`, { vehicleId: planned.vehicle.id });
+  await undo(await op.drive(run, slip, 'dispatched'));
+  world.clock.advance(2 * HOUR);
+  await world.runJobs();
+  expect((await op.dispatcher.api(bookingsApi.read, { params: run })).vehicleId).toBe(planned.vehicle.id);
 });
 
 it.each<[string, (sent: Booking, crew: TestCrew) => unknown]>([

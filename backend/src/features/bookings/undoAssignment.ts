@@ -1,7 +1,7 @@
 import type { Received } from '@ambufleet/core/api/endpoint';
 import type { tripsApi } from '@ambufleet/core/api/trips';
-import { isActive, STATUS_NAMES } from '@ambufleet/core/bookingStatus';
-import { MINUTE, toMillis } from '@ambufleet/core/time';
+import { isActive, STATUS_NAMES, UNDO_WITHIN } from '@ambufleet/core/bookingStatus';
+import { toMillis } from '@ambufleet/core/time';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { assignments } from '../../db/schema/bookings';
 import { conflict, found } from '../../http/refusals';
@@ -13,9 +13,6 @@ import type { LockedBooking } from './lockedBooking';
 import { handoverLeftBy } from './whereabouts';
 
 type Request = Received<typeof tripsApi.undoAssignment>['body'];
-
-/** Later than this the vehicle may be on its way, and Unassign or Change crew asks for a reason. */
-const UNDO_WITHIN = MINUTE;
 
 /** Accept is no bar: a driver often taps it before the desk has seen its slip. */
 async function whyTooLate({ tx, record, caller }: LockedBooking, request: Request): Promise<string | null> {

@@ -1,5 +1,7 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import { tripsApi } from '@ambufleet/core/api/trips';
+import { UNDO_WITHIN } from '@ambufleet/core/bookingStatus';
+import { formatPhone } from '@ambufleet/core/phone';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { api, isRefusal } from '../../data/api';
@@ -16,7 +18,7 @@ interface UndoOptions {
 /** Says who was sent, with Undo. The offer outlives the sheet or card that made it. */
 export function useUndoOffer(): (assigned: Booking, options?: UndoOptions) => void {
   const client = useQueryClient();
-  return ({ id, number, regNumber, assignmentId, vehicleId }, { former, onUndone } = {}) => {
+  return ({ id, number, regNumber, driverPhone, assignmentId, vehicleId }, { former, onUndone } = {}) => {
     if (!assignmentId || !vehicleId) return;
     const request = {
       params: { id },
@@ -25,6 +27,7 @@ export function useUndoOffer(): (assigned: Booking, options?: UndoOptions) => vo
     };
 
     async function undo() {
+      toast(`Undoing ${number}…`, { lasts: UNDO_WITHIN });
       try {
         const undone = await api(tripsApi.undoAssignment, request);
         void refreshReads(client);
@@ -35,8 +38,10 @@ export function useUndoOffer(): (assigned: Booking, options?: UndoOptions) => vo
       } catch (error) {
         void refreshReads(client);
         if (isRefusal(error)) return toastError(error);
-        toast(`${regNumber} may still have ${number}. ${messageOf(error)}`, {
+        const otherwise = driverPhone ? `Its driver is on ${formatPhone(driverPhone)}.` : '';
+        toast(`${messageOf(error)} ${regNumber} may still have ${number}. ${otherwise}`.trim(), {
           trouble: true,
+          lasts: UNDO_WITHIN,
           action: { label: 'Undo again', onPress: () => void undo() },
         });
       }
