@@ -62,13 +62,16 @@ export async function viewOf(context: Context, link: OpenLink): Promise<FamilyVi
 
   const { arrival } = await timeTrip(context, tracked, booking, pace);
   const { vehicle, driverPhone } = tracked.unit;
+  const isRelief = openHandover(booking) !== null;
+  // The family guides the driver to the door. After that, relatives should not ring one who is driving their patient.
+  const phone = view.takesLocation || isRelief || !operator.phone ? driverPhone : null;
   return {
     ...view,
     vehicle: { regNumber: vehicle.regNumber, lat: null, lon: null, ...position },
-    driver: vehicle.driverName ? { firstName: firstNameOf(vehicle.driverName), phone: driverPhone } : null,
+    driver: vehicle.driverName ? { firstName: firstNameOf(vehicle.driverName), phone } : null,
     etaMinutes: arrival.eta?.minutes ?? null,
     arrival,
-    isRelief: openHandover(booking) !== null,
+    isRelief,
   };
 }
 
