@@ -1,8 +1,8 @@
-import { candidatesApi } from '@ambufleet/core/api/candidates';
+import { BRIEF_CANDIDATES, candidatesApi } from '@ambufleet/core/api/candidates';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
-import { HOUR, MINUTE, toMillis } from '@ambufleet/core/time';
+import { HOUR, MINUTE, toIso, toMillis } from '@ambufleet/core/time';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { installSketch } from '../../testing/maps';
 import { createTrackedOperator, type TrackedOperator } from '../../testing/tracking';
@@ -93,4 +93,16 @@ it('has a vehicle returning from an outstation drop until it is near home', asyn
   await op.send(op.fixOf(outbound, north(0.1)));
   expect(await hoursToGo()).toEqual([undefined, undefined, undefined]);
   expect((await op.listed(untracked)).assumed?.basis).toBe('home_stand');
+});
+
+it('keeps a brief list to the nearest, and the pencilled vehicle however far it is', async () => {
+  for (let count = 0; count < BRIEF_CANDIDATES + 2; count++) await op.addCrew();
+  const booking = await op.book({ scheduledAt: toIso(world.clock.now() + HOUR) });
+  const { items } = await offersFor(booking);
+  const last = items.at(-1)!;
+  await op.dispatcher.send('PUT', `/bookings/${booking.id}/plan`, { vehicleId: last.vehicleId });
+  expect(await offersFor(booking, { brief: true })).toMatchObject({
+    items: [...items.slice(0, BRIEF_CANDIDATES), last],
+    leftOut: 1,
+  });
 });

@@ -1,4 +1,4 @@
-import { candidatesApi } from '@ambufleet/core/api/candidates';
+import { BRIEF_CANDIDATES, candidatesApi } from '@ambufleet/core/api/candidates';
 import { boardedAt } from '@ambufleet/core/handover';
 import { nextStopOf } from '@ambufleet/core/nextStop';
 import type { Feature } from '../../http/host';
@@ -34,7 +34,9 @@ export const candidatesRoutes: Feature = (host) => {
     const outlook = { booking, organisation, now: fleet.cursor.at };
     const present = (ranked: Ranked) =>
       toCandidate(ranked, drives?.get(ranked.tracked.unit.vehicle.id) ?? null, outlook);
-    const items = ranking.offered.map(present);
+    const isListed = ({ tracked }: Ranked, index: number) =>
+      !query.brief || index < BRIEF_CANDIDATES || tracked.unit.vehicle.id === booking.plannedVehicleId;
+    const items = ranking.offered.filter(isListed).map(present);
     const upgrades = bigger.map(present);
     const quickest = quickestOf(items.length > 0 ? items.slice(0, TIMED_BY_ROAD) : upgrades, citySpeedKmh);
     const toBeat = items.length > 0 && quickest ? driveMinutes(quickest, citySpeedKmh) : Infinity;
@@ -44,6 +46,7 @@ export const candidatesRoutes: Feature = (host) => {
         : [];
     return {
       items,
+      leftOut: ranking.offered.length - items.length,
       quickestId: isTimed && quickest ? quickest.vehicleId : null,
       comingFree,
       bigger: upgrades,

@@ -1,13 +1,13 @@
 import { dashboardApi, type Dashboard } from '@ambufleet/core/api/dashboard';
 import { DUE_AHEAD, OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { DAY, startOfIst, toIso, toMillis } from '@ambufleet/core/time';
-import { count, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { balance, bookings, owing, owingRefund, wanted } from '../../db/schema/bookings';
 import { isMoney } from '../../db/schema/invoices';
 import { queryRows } from '../../db/types';
 import type { Feature } from '../../http/host';
 import { found } from '../../http/refusals';
-import { selectCrews } from '../vehicles/crew';
+import { currentFleet } from '../tracking/fleet/fleet';
 
 type Figures = Omit<Dashboard, 'vehicles' | 'setup'> & Omit<Dashboard['setup'], 'map'>;
 
@@ -47,13 +47,9 @@ export const dashboardRoutes: Feature = (host) => {
     );
     const { rateCard, vehicle, driver, shift, booking, ...figures } = found(rows, 'organisation');
 
-    const crews = selectCrews(db, orgId, now);
-    const states = await queryRows<{ state: keyof Dashboard['vehicles']; vehicles: number }>(
-      db,
-      sql`select state, ${count()}::int as vehicles from ${crews} as crews group by state`,
-    );
+    const fleet = await currentFleet(host.context, orgId);
     const vehicles = { available: 0, on_trip: 0, offline: 0, maintenance: 0 };
-    for (const row of states) vehicles[row.state] = row.vehicles;
+    for (const { unit } of fleet.vehicles.values()) vehicles[unit.vehicle.state] += 1;
 
     return {
       ...figures,

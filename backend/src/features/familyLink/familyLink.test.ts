@@ -82,11 +82,17 @@ describe('what a link shows', () => {
     await crew.driver.api(tripsApi.verifyCode, { ...of(booking), body: { code: booking.code } });
     expect(await view(booking)).toMatchObject({ etaMinutes: 14, pickup: null, drop: at('d') });
     expect(await locate(booking)).toBe(409);
+    expect((await view(booking)).driver.phone).toBe(crew.driver.user.phone);
+    await operator.admin.api(organisationApi.update, { body: { phone: '1412345678' } });
+    expect((await view(booking)).driver).toEqual({ firstName: 'Test', phone: null });
     world.clock.advance(MINUTE);
     await crew.driver.api(tripsApi.transition, { ...of(booking), body: { to: 'dropped' } });
 
     const next = await operator.drive(await book(), crew, 'dispatched');
-    expect((await view(next)).vehicle).toMatchObject({ lat: null, lon: null });
+    expect(await view(next)).toMatchObject({
+      vehicle: { lat: null, lon: null },
+      driver: { phone: crew.driver.user.phone },
+    });
     await operator.visit(crew, [northOf(at('g'), 20)]);
     expect((await view(next)).vehicle.lat).toBeCloseTo(northOf(at('g'), 20).lat, 6);
     expect(await view(booking)).toMatchObject({
@@ -113,6 +119,9 @@ describe('what a link shows', () => {
     async function arrival() {
       const shown = (await view(booking)).arrival;
       expect((await coordinator.api(familyLinkApi.arrivals)).items).toEqual([
+        { ...shown, bookingId: booking.id },
+      ]);
+      expect((await desk(familyLinkApi.arrivals, { query: { bookingIds: [booking.id] } })).items).toEqual([
         { ...shown, bookingId: booking.id },
       ]);
       expect((await desk(fleetApi.card, of(crew.vehicle))).trip.arrival).toEqual(shown);

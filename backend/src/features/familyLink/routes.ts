@@ -2,13 +2,13 @@ import { earlyLinksApi, familyLinkApi } from '@ambufleet/core/api/familyLink';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { isMobile } from '@ambufleet/core/phone';
 import { MINUTE, SECOND } from '@ambufleet/core/time';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { familyLinks, type FamilyLink } from '../../db/schema/familyLinks';
 import { rateLimit } from '../../http/guard';
 import type { Actor, Feature } from '../../http/host';
 import { conflict, found } from '../../http/refusals';
-import { visibleTo } from '../../http/scope';
+import { visibleTo, when } from '../../http/scope';
 import { onBooking, readBookingRecord, wrongStatus, type LockedBooking } from '../bookings/lockedBooking';
 import { bookingRenderer } from '../bookings/view';
 import { timeActiveTrips } from '../tracking/trips/eta';
@@ -39,8 +39,9 @@ export const familyLinkRoutes: Feature = (host) => {
   host.every(3 * SECOND, 'text links to callers', () => textDueLinks(context));
   host.every(10 * MINUTE, 'forget links that got no booking', () => forgetUnbookedLinks(db, clock.now()));
 
-  host.route(familyLinkApi.arrivals, async ({ actor }) => {
-    const trips = await timeActiveTrips(context, actor.orgId, visibleTo(actor, bookings));
+  host.route(familyLinkApi.arrivals, async ({ actor, query }) => {
+    const isNamed = when(query.bookingIds, (ids) => inArray(bookings.id, ids));
+    const trips = await timeActiveTrips(context, actor.orgId, and(visibleTo(actor, bookings), isNamed));
     return { items: trips.map(({ booking, arrival }) => ({ bookingId: booking.id, ...arrival })) };
   });
 

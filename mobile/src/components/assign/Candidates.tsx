@@ -1,5 +1,10 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
-import type { Candidate, candidatesApi, Spare } from '@ambufleet/core/api/candidates';
+import {
+  BRIEF_CANDIDATES,
+  type Candidate,
+  type candidatesApi,
+  type Spare,
+} from '@ambufleet/core/api/candidates';
 import type { Answer } from '@ambufleet/core/api/endpoint';
 import { nameNeeds } from '@ambufleet/core/api/needs';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
@@ -45,9 +50,9 @@ function offerOf({ type }: Candidate, { vehicleType }: Booking): string {
 /** The vehicles that one tap sends. */
 export function Candidates({ near, ...props }: CandidatesProps) {
   const { booking, write } = props;
-  const candidates = useCandidates(booking.id, near);
-  const upsets = useUpsets(booking.id);
   const [shown, setShown] = useState(FIRST_SHOWN);
+  const candidates = useCandidates(booking.id, near, shown <= BRIEF_CANDIDATES);
+  const upsets = useUpsets(booking.id);
   return (
     <Column>
       <CodeTriesNotice
@@ -118,6 +123,7 @@ function Offers({
   const listed = items.filter(
     ({ vehicleId }, index) => index < shown || [quickestId, booking.plannedVehicleId].includes(vehicleId),
   );
+  const unlisted = items.length + offers.leftOut - listed.length;
   const furtherDown = items.slice(1).find(({ vehicleId }) => vehicleId === quickestId);
   const isReady = takesTaps && !write.isPending;
 
@@ -163,11 +169,11 @@ function Offers({
           {listed.map(rowOf)}
         </Column>
       )}
-      {items.length > listed.length && (
+      {unlisted > 0 && (
         <Button
           kind="quiet"
           size="small"
-          label={`Show more (${countOf(items.length - listed.length, 'other')})`}
+          label={`Show more (${countOf(unlisted, 'other')})`}
           onPress={onMore}
         />
       )}

@@ -6,7 +6,7 @@ import { Text } from '../../ui/Text';
 import { EtaLine } from '../tracking/EtaLine';
 
 function Arrival({ booking }: { booking: Booking }) {
-  const arrival = useArrivals()(booking);
+  const arrival = useArrivals([booking])(booking);
   if (!arrival) return null;
   const { to, arrivedAt, eta } = arrival;
   if (arrivedAt)

@@ -7,8 +7,9 @@ import { FAST_POLL, POLL, usePages, useRead } from './hooks';
 
 export type BookingFilter = NonNullable<Sent<typeof bookingsApi.list>['query']>;
 
+/** Each poll reads every page so far, so a list that was scrolled far is read less often. */
 export function useBookings(query: BookingFilter) {
-  return usePages(bookingsApi.list, { query }, { poll: FAST_POLL });
+  return usePages(bookingsApi.list, { query }, { poll: (list) => (list?.pages[1] ? POLL : FAST_POLL) });
 }
 
 export function useBooking(id: string | null | undefined) {

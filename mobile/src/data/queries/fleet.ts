@@ -43,9 +43,9 @@ export function useTripTrack(bookingId: string) {
   return useRead(fleetApi.track, { params: { id: bookingId } });
 }
 
-/** The list comes at once; the one with road times takes its place when it is ready. */
-export function useCandidates(bookingId: string | undefined, near?: Point | null) {
-  const query = { near: near ? formatPosition(near) : undefined };
+/** The list comes at once; the one with road times takes its place when it is ready. In full it can be megabytes. */
+export function useCandidates(bookingId: string | undefined, near?: Point | null, brief = true) {
+  const query = { near: near ? formatPosition(near) : undefined, brief };
   const params = { id: bookingId ?? '' };
   const enabled = bookingId !== undefined;
   const timed = useRead(candidatesApi.list, { params, query }, { enabled, poll: FAST_POLL });
@@ -53,7 +53,7 @@ export function useCandidates(bookingId: string | undefined, near?: Point | null
   const quick = useRead(
     candidatesApi.list,
     { params, query: { ...query, eta: false } },
-    { enabled: enabled && !fresh },
+    { enabled: enabled && !fresh, keepPrevious: !brief },
   );
   return fresh ? timed : quick;
 }

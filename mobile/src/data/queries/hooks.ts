@@ -32,6 +32,8 @@ interface ReadOptions<Data> {
   /** Keeps the last answer on screen while a changed input loads. */
   keepPrevious?: boolean;
   staleTime?: number;
+  /** With 0, an old answer is never shown again when its input comes back. */
+  gcTime?: number;
 }
 
 interface Page<Item> {
@@ -52,13 +54,14 @@ export function refreshReads(client: QueryClient): Promise<void> {
   return client.invalidateQueries({ queryKey: [READS] });
 }
 
-function useReadSettings<Data>({ poll, enabled, keepPrevious, staleTime }: ReadOptions<Data>) {
+function useReadSettings<Data>({ poll, enabled, keepPrevious, staleTime, gcTime }: ReadOptions<Data>) {
   const { focused } = useContext(PageContext);
   return {
     enabled,
     subscribed: focused,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...(staleTime !== undefined && { staleTime }),
+    ...(gcTime !== undefined && { gcTime }),
     refetchInterval: ({ state }: { state: { data?: unknown; error: Error | null } }) =>
       // A read that failed keeps trying, so that the offline notice clears by itself.
       typeof poll === 'function'
@@ -96,7 +99,7 @@ function itemsOfPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
 export function usePages<E extends Endpoint>(
   endpoint: E,
   input: Sent<E>,
-  options: ReadOptions<unknown> = {},
+  options: ReadOptions<{ pages: unknown[] }> = {},
 ): Pages<ItemOf<E>> {
   return useInfiniteQuery({
     queryKey: [...readKey(endpoint, input), 'pages'],

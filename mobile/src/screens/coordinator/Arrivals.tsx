@@ -20,7 +20,7 @@ import { Touchable } from '../../ui/Touchable';
 /** The hospital's trips under way, soonest first. */
 export function Arrivals() {
   const trips = useAll(bookingsApi.list, { query: { status: ACTIVE_STATUSES } }, { poll: POLL }).data ?? [];
-  const arrivalOf = useArrivals(trips.length > 0);
+  const arrivalOf = useArrivals(trips);
   if (trips.length === 0) return null;
   const minutesTo = (trip: Booking) => arrivalOf(trip)?.eta?.minutes ?? Number.MAX_SAFE_INTEGER;
   const soonestFirst = [...trips].sort((a, b) => minutesTo(a) - minutesTo(b));

@@ -60,6 +60,8 @@ export const passedOver = nearbyVehicle.extend({
 });
 export type PassedOver = z.output<typeof passedOver>;
 
+export const BRIEF_CANDIDATES = 50;
+
 export const candidatesApi = {
   list: endpoint({
     method: 'GET',
@@ -67,10 +69,15 @@ export const candidatesApi = {
     summary: 'Free vehicles of the right type, nearest first',
     access: DESK,
     params: byId,
-    /** `eta=false` skips the road times, and so answers at once. `near` stands in for `target`. */
-    query: z.object({ eta: flag.optional(), near: position.optional() }),
+    /**
+     * `eta=false` skips the road times, and so answers at once. `near` stands in for `target`. `brief` keeps `items` to
+     * the nearest `BRIEF_CANDIDATES`, and the pencilled vehicle.
+     */
+    query: z.object({ eta: flag.optional(), near: position.optional(), brief: flag.optional() }),
     response: z.object({
       items: z.array(candidate),
+      /** How many `brief` left out of `items`. */
+      leftOut: z.number(),
       /** The quickest by road of the nearest `items`, or with none, of `bigger`. Null with `eta=false`. */
       quickestId: id.nullable(),
       /** Not assignable yet, but about to be, and then there sooner than any of `items`. Empty with `eta=false`. */

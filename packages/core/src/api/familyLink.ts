@@ -4,7 +4,7 @@ import { booking } from './bookingRecord';
 import { linkFields, sentLocation } from './callerLocation';
 import { BOOKERS, DESK, endpoint } from './endpoint';
 import { arrival } from './eta';
-import { byId, done, id, itemsOf, mobile, point, timestamp } from './fields';
+import { byId, done, id, itemsOf, listOf, mobile, point, timestamp } from './fields';
 
 /** All that a link shows. It may be forwarded to anyone, so it has no name, address, condition, code or id. */
 export const familyView = z.object({
@@ -20,6 +20,7 @@ export const familyView = z.object({
   vehicle: z
     .object({ regNumber: z.string(), lat: z.number().nullable(), lon: z.number().nullable() })
     .nullable(),
+  /** Once the patient is aboard, the phone is given only if the operator has none. */
   driver: z.object({ firstName: z.string(), phone: z.string().nullable() }).nullable(),
   etaMinutes: z.number().nullable(),
   arrival: arrival.nullable(),
@@ -125,8 +126,9 @@ export const familyLinkApi = {
   arrivals: endpoint({
     method: 'GET',
     path: '/arrivals',
-    summary: "The ETA of each active trip, as on the family's page",
+    summary: "The ETA of each active trip, or of those named, as on the family's page",
     access: BOOKERS,
+    query: z.object({ bookingIds: listOf(id).optional() }),
     response: itemsOf(arrival.extend({ bookingId: id })),
   }),
 };
