@@ -2,7 +2,7 @@ import { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { Sent } from '@ambufleet/core/api/endpoint';
 import { savedTripsApi } from '@ambufleet/core/api/savedTrips';
 import { ACTIVE_STATUSES, isActive } from '@ambufleet/core/bookingStatus';
-import { normalisePhone } from '@ambufleet/core/phone';
+import { readCallerPart } from '@ambufleet/core/phone';
 import { FAST_POLL, POLL, usePages, useRead } from './hooks';
 
 export type BookingFilter = NonNullable<Sent<typeof bookingsApi.list>['query']>;
@@ -24,9 +24,9 @@ export function useBooking(id: string | null | undefined) {
   );
 }
 
-/** The waiting and running bookings of a caller, once `typed` is a whole phone number. */
+/** The waiting and running bookings of a caller, once `typed` is part of a phone number. */
 export function useCallersBookings(typed: string) {
-  const q = normalisePhone(typed) ?? undefined;
+  const q = readCallerPart(typed) ? typed.trim() : undefined;
   return useRead(
     bookingsApi.list,
     { query: { q, status: ['pending', ...ACTIVE_STATUSES], order: 'due' } },
