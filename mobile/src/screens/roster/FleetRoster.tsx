@@ -36,7 +36,8 @@ const VIEWS = {
 function announceCopy({ copied, skipped, already }: Answer<typeof shiftsApi.copyWeek>): void {
   if (copied + skipped === 0) return toast('Last week has no shifts to copy');
   const overlaps = skipped > already ? `; ${skipped - already} would overlap` : '';
-  toast(`This week has ${countOf(copied + already, 'shift')} from last week${overlaps}`);
+  const shifts = countOf(copied + already, 'shift');
+  toast(`${already > 0 ? `This week has ${shifts} from last week` : `Copied ${shifts}`}${overlaps}`);
 }
 
 function asOptions(rows: readonly GridRow[] = []) {
