@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { authApi } from '@ambufleet/core/api/auth';
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import { organisationApi } from '@ambufleet/core/api/organisation';
@@ -166,6 +167,15 @@ test('check 9: with the network cut, Dropped and a split payment arrive once, an
   await press(phone, 'Record payment');
   await phone.getByRole('radio', { name: 'UPI' }).click();
   await expect(phone.getByRole('img', { name: 'QR code to pay ₹335 to care@okbank' })).toBeVisible();
+  const screenshot = test.info().outputPath('upi.png');
+  await phone.screenshot({ path: screenshot, animations: 'disabled' });
+  const scanned = new URL(
+    execFileSync('zbarimg', ['--quiet', '--raw', '--nodbus', screenshot], { encoding: 'utf8' }),
+  );
+  expect([scanned.protocol, Object.fromEntries(scanned.searchParams)]).toMatchObject([
+    'upi:',
+    { pa: 'care@okbank', pn: 'Test Ambulance', am: '335.00', cu: 'INR' },
+  ]);
   await press(phone, 'Save payment');
 
   await expect(shown(phone, /Offline – last updated \d\d:\d\d/)).toBeVisible();
@@ -177,7 +187,9 @@ test('check 9: with the network cut, Dropped and a split payment arrive once, an
 
   await network.setOffline(false);
   await press(phone, 'Print or save receipt');
-  await expect(printed(phone)).toContainText(/Bill of supply\s*Receipt R\/\d\d-\d\d\/000002/);
+  await expect(printed(phone)).toContainText(
+    /Bill of supply\s*Bill T\/\d\d-\d\d\/000001.*R\/\d\d-\d\d\/000002/s,
+  );
   await expect(printed(phone)).toContainText(patientName);
   await expect(printed(phone).locator('svg path')).toHaveCount(1);
   expect(await read()).toMatchObject({ status: 'completed', fareFinal: 133_500, paid: 133_500 });

@@ -2,9 +2,10 @@ import { invoicesApi } from '@ambufleet/core/api/invoices';
 import { rateCardsApi } from '@ambufleet/core/api/rateCards';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { isOwing } from '@ambufleet/core/balance';
-import { formatIst } from '@ambufleet/core/time';
+import { DAY, formatIst, istDay } from '@ambufleet/core/time';
 import { bookingsThat } from './desk';
 
+const TDS_RATE = 0.02;
 const reason = 'Agreed on the phone';
 
 export const adminCommands = {
@@ -38,7 +39,33 @@ export const adminCommands = {
       scene.admin(
         invoicesApi.pay,
         { id },
-        { amount: scene.pick([due, Math.min(due, 30_000)]), method: 'bank' },
+        {
+          amount: scene.pick([due, Math.min(due, 30_000)]),
+          method: 'bank',
+          receivedOn: istDay(scene.pick([scene.now, scene.now - DAY])),
+        },
+      ),
+  },
+  'is paid for an invoice, less TDS': {
+    weight: 4,
+    on: (scene) => scene.invoices.filter(({ due }) => due > 100),
+    play(scene, { id, due }) {
+      const tds = Math.round(due * TDS_RATE);
+      const body = scene.pick([
+        { amount: due - tds, method: 'bank', tds },
+        { amount: tds, method: 'tds' },
+      ]);
+      return scene.admin(invoicesApi.pay, { id }, body);
+    },
+  },
+  'writes off some of an invoice': {
+    weight: 4,
+    on: (scene) => scene.invoices.filter(({ due }) => due > 0),
+    play: (scene, { id, due }) =>
+      scene.admin(
+        invoicesApi.pay,
+        { id },
+        { amount: scene.pick([due, Math.min(due, 12_345)]), method: 'write_off' },
       ),
   },
   'refunds an overpaid invoice': {

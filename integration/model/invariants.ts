@@ -8,9 +8,9 @@ import { countWaitingMinutes, hasLeftWithoutCode, measureWait } from '@ambufleet
 import { expect } from 'vitest';
 import { carriedOn } from '../../mobile/src/data/offline/localTrip';
 import { selectSetbacks, selectUnsent } from '../../mobile/src/data/offline/slices';
+import { registerAgrees, sum } from './register';
 import { START } from './scene';
 
-const sum = (items, field = 'amount') => items.reduce((total, item) => total + item[field], 0);
 const isApplied = ({ state }) => state === 'applied';
 const isInReview = ({ state }) => state === 'review';
 const isBilled = ({ method }) => method === 'billed';
@@ -127,7 +127,7 @@ function phoneAgrees(scene, crew) {
 async function reportsAddUp(scene) {
   const { bookings, payments, invoices, balances } = scene;
   const { api } = scene.operator.admin;
-  const query = { from: toIso(START - DAY), to: toIso(START + 2 * DAY) };
+  const query = { from: toIso(START - 2 * DAY), to: toIso(START + 2 * DAY) };
   const report = async (name) => (await api(reportsApi[name], { query })).items;
   const [dashboard, revenue, owed, collections, outstanding, referrals, drivers, refunds, advances] =
     await Promise.all([
@@ -166,7 +166,16 @@ async function reportsAddUp(scene) {
   ).toBe(sum(applied.filter(isMoney)));
   expect(sum(drivers, 'trips'), 'scorecards').toBe(completed.length);
   expect(sum(owed, 'owed'), 'owed by callers').toBe(sum(owing, 'balance'));
-  expect(sum(collections, 'total'), 'collections').toBe(sum(applied.filter(isMoney)) + sum(invoices, 'paid'));
+  const fromHospitals = sum(invoices, 'paid') - sum(invoices, 'tds') - sum(invoices, 'writtenOff');
+  expect(sum(collections, 'total'), 'collections').toBe(sum(applied.filter(isMoney)) + fromHospitals);
+  expect(sum(outstanding, 'received'), 'received').toBe(fromHospitals);
+  for (const figure of ['tds', 'writtenOff'])
+    expect(sum(outstanding, figure), figure).toBe(sum(invoices, figure));
+  expect(
+    invoices.filter(({ due, writtenOff }) => due < 0 && writtenOff > 0),
+    'credit made of a write-off',
+  ).toEqual([]);
+  await registerAgrees(scene, query, { revenue, owed, outstanding });
   expect(sum(collections, 'inReview'), 'in review').toBe(sum(payments.filter(isInReview)));
 
   for (const {

@@ -10,6 +10,7 @@ import { driverCommands } from './driver';
 import { checkInvariants } from './invariants';
 import { moneyCommands } from './money';
 import { priceCommands } from './prices';
+import { eachMonthAgrees } from './register';
 import { Scene, START } from './scene';
 import { surroundingCommands } from './surroundings';
 
@@ -114,6 +115,7 @@ async function playThrough(commands) {
   try {
     await fc.asyncModelRun(() => ({ model: scene, real: scene }), commands);
     await finish(scene);
+    await eachMonthAgrees(scene);
   } catch (failure) {
     failure.message += `\n\nAfter:\n${scene.story.join('\n')}\n`;
     throw failure;

@@ -1,5 +1,5 @@
 import type { Payment } from '@ambufleet/core/api/payments';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { asBulkWork } from '../../../db/bulkWork';
 import { bookings, filedAt } from '../../../db/schema/bookings';
 import type { Db } from '../../../db/types';
@@ -19,13 +19,24 @@ const tenders = sql<Tender[]>`(
   ) order by position) filter (where state = 'applied'), '[]')
   from payments where booking_id = bookings.id)`;
 
-const { routePolyline: _line, legs: _legs, stops: _stops, ...lightColumns } = getTableColumns(bookings);
+/** Most of a slice's time goes on carrying its fields, so it has no others. */
+const FIELDS = [
+  ...(['serial', 'number', 'status', 'patientName', 'patientReference', 'referralSource'] as const),
+  ...(['scheduledAt', 'dispatchedAt', 'firstArrivedAt', 'pickedUpAt', 'droppedAt'] as const),
+  ...(['vehicleType', 'routeKm', 'source', 'rateCard', 'fixedPrice', 'extras', 'agreedFare'] as const),
+  ...(['waitingMinutes', 'costs', 'fareFinal', 'paid', 'billed', 'writtenOff'] as const),
+];
+const ownFields = Object.fromEntries(FIELDS.map((name) => [name, bookings[name]])) as Pick<
+  typeof bookings,
+  (typeof FIELDS)[number]
+>;
 
-function sliceQuery(db: Db, { orgId, to }: ReportScope) {
+/** Run it with the `filedAt` and `serial` to start after. */
+export function sliceQuery(db: Db, { orgId, to }: ReportScope, trips: number) {
   const after = sql`(${sql.placeholder('filedAt')}::timestamptz, ${sql.placeholder('serial')}::int)`;
   return db
     .select({
-      ...lightColumns,
+      ...ownFields,
       tenders,
       filedAt: sql`${filedAt}`.mapWith(bookings.createdAt),
       route: sql<string[]>`jsonb_path_query_array(stops, '$[*].address')`,
@@ -37,14 +48,14 @@ function sliceQuery(db: Db, { orgId, to }: ReportScope) {
     .from(bookings)
     .where(and(eq(bookings.orgId, orgId), sql`(${filedAt}, serial) > ${after} and ${filedAt} < ${to}`))
     .orderBy(filedAt, bookings.serial)
-    .limit(TRIPS_PER_SLICE);
+    .limit(trips);
 }
 
 export type FiledTrip = Awaited<ReturnType<typeof sliceQuery>>[number];
 
 /** The range's trips by date. A slice is read only when the one before it has been taken, and none is empty. */
 export async function* readFiledTrips(db: Db, scope: ReportScope): AsyncGenerator<FiledTrip[]> {
-  const query = sliceQuery(db, scope);
+  const query = sliceQuery(db, scope, TRIPS_PER_SLICE);
   // An unpaid trip that is paid meanwhile moves to today, where it would be met again.
   const unpaid = new Set<number>();
   let after = { filedAt: scope.from, serial: 0 };
