@@ -24,7 +24,7 @@ const FIELDS = [
   ...(['serial', 'number', 'status', 'patientName', 'patientReference', 'referralSource'] as const),
   ...(['scheduledAt', 'dispatchedAt', 'firstArrivedAt', 'pickedUpAt', 'droppedAt'] as const),
   ...(['vehicleType', 'routeKm', 'source', 'rateCard', 'fixedPrice', 'extras', 'agreedFare'] as const),
-  ...(['waitingMinutes', 'costs', 'fareFinal', 'paid', 'billed', 'writtenOff'] as const),
+  ...(['waitingMinutes', 'costs', 'fareQuoted', 'fareFinal', 'paid', 'billed', 'writtenOff'] as const),
 ];
 const ownFields = Object.fromEntries(FIELDS.map((name) => [name, bookings[name]])) as Pick<
   typeof bookings,
