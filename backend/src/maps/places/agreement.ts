@@ -3,7 +3,7 @@ import type { Span } from './address';
 import type { Entry } from './gazetteer';
 import { isArea, isTown } from './kinds';
 import { FIT, type Mention } from './mentions';
-import { ramp } from './nearness';
+import { northSouthKm, ramp } from './nearness';
 
 /** Agreement is whole at the middle, `atEdge` at one reach from it, and gone at `goneAt` reaches. */
 const AGREEMENT = { atEdge: 0.88, fair: 0.6, goneAt: 2.2 };
@@ -13,6 +13,7 @@ const STRADDLE = 0.5;
 /** How well two places can be parts of one address, from 0 to 1. */
 export function agreement(a: Entry, b: Entry): number {
   const reachKm = Math.max(a.reachKm, b.reachKm) + STRADDLE * Math.min(a.reachKm, b.reachKm);
+  if (northSouthKm(a.lat, b.lat) > AGREEMENT.goneAt * reachKm) return 0;
   const reaches = distanceKm(a, b) / reachKm;
   return reaches <= 1
     ? 1 - (1 - AGREEMENT.atEdge) * reaches

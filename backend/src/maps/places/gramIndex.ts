@@ -34,8 +34,27 @@ export function buildGramIndex(keys: readonly (readonly string[])[]): GramIndex 
   return { ...postings, weights };
 }
 
-let shared = new Float32Array(0);
-let touched = new Uint32Array(0);
+/** Kept between searches, and all zeros then. */
+let tally = new Float32Array(0);
+
+function addTo(shared: Float32Array, keys: Uint32Array, weight: number): void {
+  for (let at = 0; at < keys.length; at++) shared[keys[at]!]! += weight;
+}
+
+/** The next key whose overlap may reach `least`. It runs over every name in India, so it divides nothing. */
+function nextPromising(
+  shared: Float32Array,
+  weights: Float32Array,
+  from: number,
+  perWeight: number,
+  least: number,
+): number {
+  const { ofKey } = OVERLAP;
+  for (let key = from; key < weights.length; key++) {
+    if (shared[key]! * (perWeight * weights[key]! + ofKey) >= least * weights[key]!) return key;
+  }
+  return -1;
+}
 
 /** The `count` keys with the most overlap (0 to 1) plus `bonusOf`, which is never above `mostBonus`. */
 export function likeliestKeys(
@@ -43,30 +62,22 @@ export function likeliestKeys(
   sounds: readonly string[],
   { count, bonusOf, mostBonus }: { count: number; bonusOf: (key: number) => number; mostBonus: number },
 ): number[] {
-  if (shared.length < weights.length) {
-    shared = new Float32Array(weights.length);
-    touched = new Uint32Array(weights.length);
-  }
-  let [touchedCount, queryWeight] = [0, 0];
+  if (tally.length < weights.length) tally = new Float32Array(weights.length);
+  let queryWeight = 0;
   for (const bucket of gramBuckets(sounds, starts.length - 1)) {
     const weight = rarity(starts, bucket, weights.length);
     queryWeight += weight;
-    for (let at = starts[bucket]!, end = starts[bucket + 1]!; at < end; at++) {
-      const key = keys[at]!;
-      if (shared[key] === 0) touched[touchedCount++] = key;
-      shared[key]! += weight;
-    }
+    addTo(tally, keys.subarray(starts[bucket], starts[bucket + 1]), weight);
   }
 
   let best: { key: number; score: number }[] = [];
   let bar = 0;
   const leaders = () => best.sort((a, b) => b.score - a.score).slice(0, count);
-  for (let at = 0; at < touchedCount; at++) {
-    const key = touched[at]!;
-    const overlap =
-      (OVERLAP.ofQuery * shared[key]!) / queryWeight +
-      OVERLAP.ofKey * Math.min(1, shared[key]! / weights[key]!);
-    shared[key] = 0;
+  const perWeight = OVERLAP.ofQuery / queryWeight;
+  const next = (from: number) =>
+    nextPromising(tally, weights, from, perWeight, Math.max(OVERLAP.least, bar - mostBonus));
+  for (let key = next(0); key >= 0; key = next(key + 1)) {
+    const overlap = perWeight * tally[key]! + OVERLAP.ofKey * Math.min(1, tally[key]! / weights[key]!);
     if (overlap < OVERLAP.least || overlap + mostBonus <= bar) continue;
     const score = overlap + bonusOf(key);
     if (score > bar) best.push({ key, score });
@@ -75,5 +86,6 @@ export function likeliestKeys(
       bar = best.at(-1)!.score;
     }
   }
+  tally.fill(0, 0, weights.length);
   return leaders().map(({ key }) => key);
 }

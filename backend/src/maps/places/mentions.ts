@@ -15,7 +15,7 @@ import {
 } from './gazetteer';
 import { likeliestKeys } from './gramIndex';
 import { KINDS } from './kinds';
-import { kmAway, MOST_NEARNESS, nearness, OWN_AREA_KM, type Outlook } from './nearness';
+import { isInOwnArea, kmAway, MOST_NEARNESS, nearness, type Outlook } from './nearness';
 import { textAt } from './packedText';
 import { similarity, UNLIKE, type Likeness } from './similarity';
 import { keysFiledUnder } from './typoIndex';
@@ -57,21 +57,22 @@ function likenessTo(typed: Spelling, name: Key): Likeness {
     : { ...likeness, fit: likeness.fit * INITIALS_DISCOUNT.alone, isWhole: false };
 }
 
-function isIn({ sounds }: Key, { sound, role }: Token): boolean {
+function isIn({ sounds }: Key, joined: string, { sound, role }: Token): boolean {
   if (role === 'house') return false;
   if (sounds.includes(sound)) return true;
-  if (sound.length >= SHORTEST_INSIDE_A_WORD && sounds.join('').includes(sound)) return true;
+  if (sound.length >= SHORTEST_INSIDE_A_WORD && joined.includes(sound)) return true;
   return sound.length >= SHORTEST_MISTYPED_WORD && sounds.some((other) => countTypos(sound, other, 1) <= 1);
 }
 
 /** The stretches of an address whose words are all in a name: within a clause, or over whole clauses. */
 function stretchesIn(name: Key, { tokens, clauses }: Address): Span[] {
   const stretches: Span[] = [];
+  const joined = name.sounds.join('');
   let wholeFrom = 0;
   for (const clause of clauses) {
     let from = clause.from;
     for (let at = from; at < clause.to; at++) {
-      if (isIn(name, tokens[at]!)) continue;
+      if (isIn(name, joined, tokens[at]!)) continue;
       if (at > from) stretches.push({ from, to: at });
       [from, wholeFrom] = [at + 1, clause.to];
     }
@@ -97,6 +98,21 @@ function partsOf({ tokens, clauses }: Address): Span[] {
   return parts;
 }
 
+function once<From, To>(work: (from: From) => To): (from: From) => To {
+  const done = new Map<From, To>();
+  return (from) => {
+    let result = done.get(from);
+    if (result === undefined) done.set(from, (result = work(from)));
+    return result;
+  };
+}
+
+/** One typo leaves one of the first two letters at the start. Most names that only share a bucket fail this. */
+function mayBeOneTypoApart(letters: string, key: string): boolean {
+  const start = key.slice(0, 3);
+  return letters.length < 2 || start.includes(letters[0]!) || start.includes(letters[1]!);
+}
+
 interface Shortcuts {
   /** Hundreds of a city's names hold its own, so that word alone finds none of them. */
   isTownName?: (token: number) => boolean;
@@ -115,24 +131,23 @@ export function mentionsIn(
   const { keys, keyEntries, byGrams, byName, byWord } = gazetteer;
   const { tokens, clauses } = address;
   const whole = { from: 0, to: tokens.length };
-  const mentions = new Map<string, Mention>();
-  // Namesakes, and the stretches of a street, share their keys' text.
-  const compared = new Map<Spelling, Map<string, Likeness>>();
+  const mentions = new Map<number, Mention>();
   const spellings: Spelling[][] = [];
   const spelt = (span: Span) => ((spellings[span.from] ??= [])[span.to] ??= spellingIn(tokens, span));
-  const kmTo = (key: number) => kmAway(outlook, pointAt(gazetteer, keyEntries[key]!));
+  const pointOf = (key: number) => pointAt(gazetteer, keyEntries[key]!);
+  const kmTo = (key: number) => kmAway(outlook, pointOf(key));
+  // Namesakes, and the stretches of a street, share their keys' text.
+  const read = once(readKey);
+  const likenessOf = once((typed: Spelling) => once((name: string) => likenessTo(typed, read(name))));
+  const stretchesOf = once((name: string) => stretchesIn(read(name), address));
 
   function compare(key: number, { from, to }: Span, typed: Spelling, discount = 1): void {
-    const name = textAt(keys, key);
-    if (!compared.has(typed)) compared.set(typed, new Map());
-    const likenesses = compared.get(typed)!;
-    const likeness = likenesses.get(name) ?? likenessTo(typed, readKey(name));
-    likenesses.set(name, likeness);
+    const likeness = likenessOf(typed)(textAt(keys, key));
     const fit = likeness.fit * discount;
     // Only part of a text has less to go by, so it must fit better.
     if (fit < (to - from === tokens.length ? FIT.least : FIT.fair)) return;
     const index = keyEntries[key]!;
-    const id = `${index} ${from} ${to}`;
+    const id = (index * (whole.to + 1) + from) * (whole.to + 1) + to;
     if (fit <= (mentions.get(id)?.fit ?? 0)) return;
     const place = entryAt(gazetteer, index);
     const { isWhole, hasTypo } = likeness;
@@ -143,11 +158,13 @@ export function mentionsIn(
     const letters = typed.words.join('');
     const { forgiving, exact } = nameFiling(typed);
     for (const key of keysFiledUnder(byName, { forgiving: [], exact })) {
-      if (readKey(textAt(keys, key)).sounds.join('') === exact[0]) compare(key, span, typed);
+      if (read(textAt(keys, key)).sounds.join('') === exact[0]) compare(key, span, typed);
     }
     if (span !== whole && letters.length < SHORTEST_MISTYPED_WORD) return;
+    const isClose = once((name: string) => countTypos(letters, lettersOf(name), 1) <= 1);
     for (const key of keysFiledUnder(byName, { forgiving, exact: [] })) {
-      if (countTypos(letters, lettersOf(textAt(keys, key)), 1) <= 1) compare(key, span, typed);
+      const name = textAt(keys, key);
+      if (mayBeOneTypoApart(letters, name) && isClose(name)) compare(key, span, typed);
     }
   }
 
@@ -170,14 +187,14 @@ export function mentionsIn(
       const { forgiving, exact } = wordFiling([sound]);
       const runOn = sound + (tokens[at + 1]?.sound ?? '');
       return [...keysFiledUnder(byWord, { forgiving, exact: [...exact, runOn] })]
+        .filter((key) => source !== 'bundled' || isInOwnArea(outlook, pointOf(key)))
         .map((key) => ({ key, km: kmTo(key) }))
-        .filter(({ km }) => source !== 'bundled' || km < OWN_AREA_KM.whole)
         .sort((a, b) => a.km - b.km)
         .slice(0, MOST_NAMES_WITH_A_WORD)
         .map(({ key }) => key);
     });
     for (const key of new Set(candidates)) {
-      for (const span of stretchesIn(readKey(textAt(keys, key)), address)) compare(key, span, spelt(span));
+      for (const span of stretchesOf(textAt(keys, key))) compare(key, span, spelt(span));
     }
   }
 

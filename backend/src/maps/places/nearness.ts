@@ -1,4 +1,4 @@
-import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { distanceKm, EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Point } from '@ambufleet/core/geo';
 
 /** Where a search is made from. */
 export interface Outlook {
@@ -19,6 +19,19 @@ export function kmAway({ near, home }: Outlook, point: Point): number {
     near ? distanceKm(near, point) : Infinity,
     home && home !== near ? distanceKm(home, point) : Infinity,
   );
+}
+
+/** Never more than the distance, and far cheaper, so it rules out most of a large map first. */
+export function northSouthKm(lat: number, otherLat: number): number {
+  return Math.abs(lat - otherLat) * RADIANS_PER_DEGREE * EARTH_RADIUS_KM;
+}
+
+export function isInOwnArea({ near, home }: Outlook, point: Point): boolean {
+  const isAround = (centre: Point | null) =>
+    centre !== null &&
+    northSouthKm(centre.lat, point.lat) < OWN_AREA_KM.whole &&
+    distanceKm(centre, point) < OWN_AREA_KM.whole;
+  return isAround(near) || isAround(home);
 }
 
 /** Nearly whole across a city, and never quite nothing, so that namesakes sort by distance. */

@@ -147,7 +147,9 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
       KINDS[isLargeTown(head.place) && !isAll && head.km < head.place.reachKm ? 'town' : head.place.kind];
     const doubt = doubtAbout(head, own, backers, parts, address);
     const score = evidence + standing + head.place.renown + nearness(km) - doubt - contradiction;
-    return { ...head, backers, score, contradiction };
+    // Spelt out, since a spread here took a fifth of the ranking's time.
+    const { place, source, index, from, to, fit, isWhole, hasTypo } = head;
+    return { place, source, index, from, to, fit, isWhole, hasTypo, km: head.km, backers, score, contradiction };
   }
 
   return parts

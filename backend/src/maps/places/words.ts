@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { transliterate } from './transliterate';
 import {
   AREA_WORDS,
@@ -114,8 +115,14 @@ export function joinedWord(first: string, second: string): string | undefined {
   return joinedWords.get(`${first} ${second}`);
 }
 
+/** Each key that is typed brings up much the same names again. */
+const soundsOfNames = new LRUCache<string, string[]>({
+  max: 5000,
+  memoMethod: (name) => plainWords(name).map(soundOf),
+});
+
 export function lastSoundOf(name: string): string {
-  return soundOf(plainWords(name).at(-1) ?? '');
+  return soundsOfNames.memo(name).at(-1) ?? '';
 }
 
 /** The same for every spelling of a name. */
@@ -125,7 +132,7 @@ export function nameKey(words: string[]): string {
 
 /** Looser still, for names known to lie together: Mansarovar, Manasarovar and Mansarover. */
 export function looseKey(name: string): string {
-  return nameKey(plainWords(name)).replace(/(?<=.)[ae](?=.)/g, '');
+  return soundsOfNames.memo(name).join('').replace(/(?<=.)[ae](?=.)/g, '');
 }
 
 /** A name or a query, ready to compare. */
