@@ -35,6 +35,7 @@ const RECENT_BOOKINGS = 1000;
 const MOST_USED = 300;
 /** Added to a place's score. One patient's pin "Near City Hospital" must never be taken for the hospital. */
 const RENOWN = { pinned: 0.25, used: 0.08, personal: -0.03 };
+const UNPINNED = { kind: 'unpinned_hospital', renown: RENOWN.used, area: '', lat: 0, lon: 0 } as const;
 /** How long another server's change takes to show. */
 const FRESH_FOR = 10 * SECOND;
 
@@ -76,18 +77,22 @@ function readUsedStops(db: Db, seeker: Seeker): Promise<UsedStop[]> {
   );
 }
 
-async function readPinnedHospitals(db: Db, seeker: Seeker): Promise<OwnPlace[]> {
+async function readHospitals(db: Db, seeker: Seeker): Promise<{ pinned: OwnPlace[]; unpinned: SourceEntry[] }> {
   const { id, name, place, otherNames } = hospitals;
   const rows = await db
     .select({ name, place, otherNames })
     .from(hospitals)
     .where(seenBy(seeker, hospitals, { hospitalId: id }));
-  return rows.flatMap((hospital) => {
+  const pinned = rows.flatMap((hospital) => {
     const stop = hospitalStop(hospital);
     return stop
       ? { ...stop, otherNames: hospital.otherNames, directions: null, bookingId: null, isPersonal: false }
       : [];
   });
+  const unpinned = rows
+    .filter((hospital) => !hospital.place && hospital.otherNames.length > 0)
+    .map((hospital) => ({ ...hospital, ...UNPINNED }));
+  return { pinned, unpinned };
 }
 
 function toEntry({ name, lat, lon, kind, isPersonal, otherNames }: OwnPlace): SourceEntry {
@@ -114,12 +119,12 @@ async function readPlaceBook(db: Db, seeker: Seeker): Promise<PlaceBook> {
       name: /^.*?\p{L}{3}[^,]*/u.exec(stop.address)?.[0] ?? stop.address,
     },
   }));
-  const pinned = await readPinnedHospitals(db, seeker);
+  const { pinned, unpinned } = await readHospitals(db, seeker);
   const places = [...new Set([...saved, ...pinned, ...used.map(({ place }) => place)])];
   return {
     places,
     usualDrops: [...new Set(used.flatMap(({ isUsualDrop, place }) => (isUsualDrop ? place : [])))],
-    gazetteer: buildGazetteer(places.map(toEntry)),
+    gazetteer: buildGazetteer([...places.map(toEntry), ...unpinned]),
   };
 }
 

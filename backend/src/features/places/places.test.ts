@@ -88,6 +88,13 @@ describe('places', () => {
     const operator = await createOperator(world, town.name);
     const [{ hospital, coordinator }, other] = [await operator.addHospital(), await operator.addHospital()];
     const [{ name }] = town.hospitals;
+    await operator.admin.api(hospitalsApi.update, {
+      params: other.hospital,
+      body: { name: town.hospitals[1].name, otherNames: ['Wombat Kothi'] },
+    });
+    // Without a pin, it is the map's hospital of its name.
+    expect((await search(operator.dispatcher, 'wombat kothi'))[0].name).toBe(town.hospitals[1].name);
+
     const pin = north(town.centre, 6);
     const body = { place: { address: 'Ring Road', ...pin }, otherNames: [name, 'Quokka Aspatal'] };
     await operator.admin.api(hospitalsApi.update, { params: hospital, body });

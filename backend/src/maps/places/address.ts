@@ -1,5 +1,5 @@
 import { weightOf } from './similarity';
-import { CHAT, POSITIONS_AFTER, POSITIONS_BEFORE } from './vocabulary';
+import { CHAT, POSITIONS_AFTER, POSITIONS_BEFORE, REGION_WORDS } from './vocabulary';
 import {
   isAreaWord,
   isCommon,
@@ -17,6 +17,8 @@ interface Piece {
   /** Where it is in the text. */
   start: number;
   end: number;
+  /** It names a district or a tehsil, which reaches this far. */
+  regionKm?: number;
 }
 
 export interface Token extends Piece {
@@ -56,7 +58,7 @@ const CLAUSE_BREAK = /[,;:|\n()।]|\s-\s/;
 /** No map has these. */
 const WITHIN_A_BUILDING = new RegExp(
   [
-    String.raw`(?:plot|flat|house|door|shop|room|bed|ward|platform|pillar|makaa?n|dukaa?n|प्लॉट|फ्लैट|मकान|दुकान|[hp](?=[. ]*no))[. -]*(?:(?:no|number|नंबर|नं)[.: -]*)?[a-z]?-?\d[\w/-]*`,
+    String.raw`(?:plot|flat|house|quarter|qtr|door|shop|room|bed|ward|platform|pillar|makaa?n|dukaa?n|प्लॉट|फ्लैट|मकान|दुकान|[hp](?=[. ]*no))[. -]*(?:(?:no|number|नंबर|नं)[.: -]*)?[a-z]?-?\d[\w/-]*`,
     String.raw`(?<=gate )(?:(?:no|number)[. -]*)?\d+`,
     String.raw`(?:\d+(?:st|nd|rd|th)|(?:lower |upper )?ground|first|second|third|top) floor|(?:level|floor) \d+`,
     String.raw`(?<!of )india\W*$`,
@@ -71,6 +73,9 @@ function saidAs(list: string): Set<string> {
 }
 const [positionsBefore, positionsAfter] = [saidAs(POSITIONS_BEFORE), saidAs(POSITIONS_AFTER)];
 const chatWords = new Set(plainWords(CHAT));
+const regionWords = new Map(
+  REGION_WORDS.flatMap(({ words, reachKm }) => plainWords(words).map((word) => [word, reachKm] as const)),
+);
 
 function piecesOf(text: string): Piece[] {
   const pieces: Piece[] = [];
@@ -126,9 +131,12 @@ export function readAddress(text: string): Address {
     isBeside = false;
   }
 
+  const breaksBefore = (at: number) =>
+    at === pieces.length || CLAUSE_BREAK.test(masked.slice(pieces[at - 1]?.end ?? 0, pieces[at]!.start));
+
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at]!;
-    if (CLAUSE_BREAK.test(masked.slice(pieces[at - 1]?.end ?? 0, piece.start))) endClause();
+    if (breaksBefore(at)) endClause();
     const before = positionLength(pieces.slice(at, at + LONGEST_POSITION));
     if (before > 0) {
       endClause();
@@ -138,6 +146,12 @@ export function readAddress(text: string): Address {
       endClause();
       const landmark = address.clauses.at(-1);
       if (landmark) landmark.isBeside = true;
+    } else if (regionWords.has(piece.word)) {
+      // Either "Tonk district" or "district Tonk".
+      const name = breaksBefore(at + 1) ? open.at(-1) : pieces[at + 1];
+      if (name) name.regionKm = regionWords.get(piece.word);
+      endClause();
+      address.chat.push(piece);
     } else if (chatWords.has(piece.word)) {
       endClause();
       address.chat.push(piece);
@@ -149,6 +163,10 @@ export function readAddress(text: string): Address {
 
 export function tokensIn({ tokens }: Address, { from, to }: Span): Token[] {
   return tokens.slice(from, to);
+}
+
+export function regionKmOf(address: Address, span: Span): number | undefined {
+  return tokensIn(address, span).find(({ regionKm }) => regionKm)?.regionKm;
 }
 
 export function isEverything({ tokens }: Address, { from, to }: Span): boolean {

@@ -41,6 +41,13 @@ const MAP = {
   highway: at(2, -4, { name: 'Xanthi Road', highway: 'primary' }, 3000),
   lane: at(2, 2, { name: 'Pipal Lane', highway: 'residential' }, 120),
   hindiOnly: at(-2, -5, { 'name:hi': 'चंपक धर्मशाला', building: 'yes' }),
+  mission: at(7, 5, { name: 'Corvin Mission Hospital', amenity: 'hospital' }),
+  eyes: at(-5.2, 0.6, { name: 'Belmor Eye Hospital', amenity: 'hospital' }),
+  mall: at(1, -2, { name: 'City Pulse Mall', shop: 'mall' }),
+  vaishali: at(-3, -9, { name: 'Vaishali Nagar', place: 'suburb' }),
+  fertility: at(-3.3, -9, { name: 'Orvix Fertility and Mother Care', amenity: 'hospital' }),
+  colony: at(0.3, -8, { name: 'Nerul Colony', place: 'neighbourhood' }),
+  village: at(26, 0, { name: 'Awanvel', place: 'village' }),
   // No point is named Velmora, but these addresses say where it is.
   velmora: cited(-10, -8, '4, Velmora, Nagpur'),
   velmoraNorth: cited(-9, -8, 'Sector 2, Velmora'),
@@ -76,6 +83,14 @@ test.each([
   ['pipal gali', 'lane', false, null],
   ['champak dharmshala', 'hindiOnly', false, null],
   ['velmora', 'velmora', true, null],
+  ['kesarwadi thane pe', 'police', false, null],
+  ['cmh hospital', 'mission', false, null],
+  ['belmor aankh ka aspatal tilvan nagar', 'eyes', false, null],
+  ['city pul', 'mall', false, null],
+  ['orvix fertility vaishali', 'fertility', false, null],
+  ['Quarter no 5, Nerul Colony, Gandhi Nagar', 'colony', true, 'Quarter no 5'],
+  ['awanvel tehsil kesarwadi', 'village', true, null],
+  ['Awanvel, Nagpur district', 'village', true, null],
 ])('"%s" is %s', (typed, key, approximate, leftover) => {
   const [first] = search(typed);
   expect({ ...first, key: keyOf(first) }).toMatchObject({
@@ -109,6 +124,7 @@ test("the operator's hospital outranks a past choice, which outranks a namesake"
 test.each([
   ['gandhinagar gujarat', 'Gujarat'],
   ['lotus hospital pune', 'Maharashtra'],
+  ['lotus hospital thane', 'Maharashtra'],
   ['bhopal railway station', 'Madhya Pradesh'],
 ])('"%s" names a far town, in %s', (typed, state) => {
   const [{ far }] = search(typed);

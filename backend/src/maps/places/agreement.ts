@@ -28,6 +28,11 @@ export function liesIn(place: Entry, area: Entry): boolean {
   return agreement(place, area) >= AGREEMENT.atEdge;
 }
 
+/** Of two of a size, the one said first: an address runs from small to large. */
+export function isSmaller(a: Mention, b: Mention): boolean {
+  return (a.place.reachKm - b.place.reachKm || a.from - b.from) < 0;
+}
+
 export function overlap(a: Span, b: Span): boolean {
   return a.from < b.to && b.from < a.to;
 }

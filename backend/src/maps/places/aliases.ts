@@ -39,7 +39,7 @@ function initialsOf(words: string[]): string {
   return words.map((word) => word.charAt(0)).join('');
 }
 
-/** "King Edward Memorial Hospital" gives "kem hospital" and "kemh". The initials are always the first word. */
+/** "King Edward Memorial Hospital" gives "kem hospital", "kemh" and "kemh hospital". The initials come first. */
 export function initialisms(name: string[]): string[][] {
   const spoken = name.filter((word) => !UNSPOKEN.has(word));
   if (spoken.some((word) => /\d/.test(word))) return [];
@@ -50,6 +50,9 @@ export function initialisms(name: string[]): string[][] {
         at >= 2 && at <= MOST_INITIALS && isCommon(soundOf(word))
           ? [[initialsOf(words.slice(0, at)), ...words.slice(at)]]
           : [],
+      ),
+      ...words.flatMap((word, at) =>
+        at >= 2 && at < MOST_INITIALS && word === 'hospital' ? [[initialsOf(words.slice(0, at + 1)), word]] : [],
       ),
       ...(words.length >= 3 ? [[initialsOf(words)]] : []),
     ];

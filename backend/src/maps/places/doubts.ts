@@ -87,7 +87,9 @@ export function doubtAbout(
     (isNamedForArea ? DOUBT.namedForArea : 0) +
     (isStreetUnsaid ? DOUBT.streetUnsaid : 0) +
     (hasNeedlessTypo(head, parts) ? DOUBT.needlessTypo : 0);
-  if (isAll) return ofItsName;
+  const misfit = DOUBT.misfit * (1 - fit);
+  // A name that is only faintly like the whole text must not beat one that is exactly a part of it.
+  if (isAll) return ofItsName + (typed.length > 1 && fit < FIT.fair ? misfit : 0);
 
   const isPinned = backers.some((backer) => !isWide(backer) && mayAgree(place, backer.place));
   const isLongStreet = place.kind === 'street' && place.lengthKm > LONG_STREET_KM[0];
@@ -108,7 +110,7 @@ export function doubtAbout(
     (isPinned || (isArea(place) && backers.some((backer) => isWide(backer) && liesIn(place, backer.place))));
   return (
     ofItsName +
-    DOUBT.misfit * (1 - fit) +
+    misfit +
     looseEnds(head, backers, address) * (isComplete ? DOUBT.looseEnd : DOUBT.looseEndOfPartial) +
     (isGeneric(address, head) && !isSectorOfTown ? DOUBT.generic : 0) +
     (place.kind === 'street' && !isPinned ? DOUBT.longStreet * ramp(place.lengthKm, ...LONG_STREET_KM) : 0) +

@@ -6,7 +6,7 @@ import { entryAt, type Gazetteer } from './gazetteer';
 import { isTown, KINDS } from './kinds';
 import type { MapPlaces } from './mapPlaces';
 import { FIT, mentionsIn, type Mention } from './mentions';
-import { kmAway, OWN_AREA_KM, type Outlook } from './nearness';
+import { farness, kmAway, OWN_AREA_KM, type Outlook } from './nearness';
 import { withOwnPlaces } from './ownMentions';
 import { readPastedText, type PastedPosition } from './pastedText';
 import { rank, type Hit } from './ranking';
@@ -14,6 +14,7 @@ import { farOf, toldApart, toPlace, toResult } from './results';
 import { rivalsAmong } from './rivals';
 import { shortlist, withoutRepeats } from './shortlist';
 import { joinAddress, surroundingsIn } from './surroundings';
+import { isAreaWord } from './words';
 
 const DEFAULT_LIMIT = 8;
 const ANYWHERE: Outlook = { near: null, home: null };
@@ -28,6 +29,14 @@ export function namePosition(position: PastedPosition, described: Place | null):
     ...{ name, lat, lon, kind: 'position', approximate: position.approximate ?? false },
     address: joinAddress(name, ...(area?.split(', ') ?? [])),
   };
+}
+
+/** Far from the city of Thane, "Sanganer thane" is a police station. */
+function isPoliceStation({ from, km }: Hit, { text, tokens }: Address): boolean {
+  const [before, token] = [tokens[from - 1], tokens[from]];
+  if (!before || before.clause !== token?.clause) return false;
+  if (before.role !== 'name' && !isAreaWord(before.sound)) return false;
+  return farness(km) === 1 && token.word === 'thane' && /\bthane\b/i.test(text);
 }
 
 /** Every look-up, over one map and the bundled places. */
@@ -80,7 +89,19 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
       ...regions,
       ...mentionOfPin(pin, address, outlook),
     ];
-    return rank(own ? withOwnPlaces(mentions, own, address, outlook) : mentions, address);
+    const onTheMap = (name: string) => findHospital(name, outlook.home);
+    return rank(own ? withOwnPlaces(mentions, own, address, outlook, onTheMap) : mentions, address);
+  }
+
+  /** The map's hospital of just this name, unless it has two. */
+  function findHospital(name: string, home: Outlook['home']): Hit | undefined {
+    const address = readAddress(name);
+    const named = mentionsIn(map.gazetteer, 'map', address, { near: home, home }, { isAnswered: true }).filter(
+      (mention) =>
+        mention.place.kind === 'hospital' && isEverything(address, mention) && mention.isWhole && !mention.hasTypo,
+    );
+    const hits = rank(named, address);
+    return rivalsAmong(hits, address).length === 0 ? hits[0] : undefined;
   }
 
   function search(
@@ -108,6 +129,8 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     }
     const hits = withoutRepeats(hitsFor(address, outlook, pin, own));
     const rivals = rivalsAmong(hits, address);
+    if ([...hits.slice(0, 1), ...rivals].some((hit) => isPoliceStation(hit, address)))
+      return search(text.replace(/\bthane\b/gi, 'thana'), { near, home, own, limit });
     const results = shortlist(
       [...new Set([...rivals.slice(0, 2), ...hits])],
       address.tokens.length,

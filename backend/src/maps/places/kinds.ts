@@ -19,6 +19,8 @@ export const KINDS = {
   /** A stop of earlier bookings. */
   past_choice: { standing: 0, reachKm: 0.3, shownAs: 'used' },
   shop: { standing: 0, reachKm: 0.3, shownAs: 'landmark' },
+  /** One of the operator's that has no pin. It is never shown, but lends its other names to the map's. */
+  unpinned_hospital: { standing: 0.05, reachKm: 0.4, shownAs: 'hospital' },
 } as const;
 export type Kind = keyof typeof KINDS;
 

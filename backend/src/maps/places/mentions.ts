@@ -20,7 +20,7 @@ import { textAt } from './packedText';
 import { similarity, UNLIKE, type Likeness } from './similarity';
 import { keysFiledUnder } from './typoIndex';
 import { countTypos } from './typos';
-import { plainWords, spellingOf, type Spelling } from './words';
+import { plainWords, spellingOf, spokenAs, type Spelling } from './words';
 
 export type Source = 'own' | 'map' | 'bundled' | 'regions';
 
@@ -170,14 +170,17 @@ export function mentionsIn(
 
   function byLikeness(span: Span, typed: Spelling): void {
     if (typed.words.length === 0 || typed.words.length > MOST_WORDS.inAName) return;
-    const likeliest = isAnswered
-      ? []
-      : likeliestKeys(byGrams, typed.sounds, {
+    const likeliest = (sounds: string[]) =>
+      likeliestKeys(byGrams, sounds, {
           count: GRAM_CANDIDATES,
           bonusOf: (key) => nearness(kmTo(key)) + standingAt(gazetteer, keyEntries[key]!),
           mostBonus: (outlook.near || outlook.home ? MOST_NEARNESS : 0) + KINDS.city.standing,
         });
-    for (const key of likeliest) compare(key, span, typed);
+    // "Pul" means a flyover, unless it is about to become Pulse.
+    const begun = spokenAs(typed.words.at(-1)!);
+    const mayGoOn = source !== 'bundled' && begun !== typed.sounds.at(-1);
+    const readings = mayGoOn ? [typed.sounds, typed.sounds.with(-1, begun)] : [typed.sounds];
+    if (!isAnswered) for (const key of readings.flatMap(likeliest)) compare(key, span, typed);
     byWholeName(span, typed);
   }
 

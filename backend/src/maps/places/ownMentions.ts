@@ -2,7 +2,7 @@ import type { Point } from '@ambufleet/core/geo';
 import type { Address } from './address';
 import { entryAt, type Entry, type Gazetteer } from './gazetteer';
 import { FIT, mentionsIn, type Mention } from './mentions';
-import type { Outlook } from './nearness';
+import { kmAway, type Outlook } from './nearness';
 
 /** Enough to settle a tie between namesakes, even when only one patient went there. */
 const CHOSEN_BEFORE = 0.1;
@@ -29,6 +29,7 @@ export function withOwnPlaces(
   own: Gazetteer,
   address: Address,
   outlook: Outlook,
+  findHospital: (name: string) => Mention | undefined,
 ): Mention[] {
   const choices = pastChoicesIn(own);
   const merged = new Set<string>();
@@ -43,5 +44,12 @@ export function withOwnPlaces(
   const ours = mentionsIn(own, 'own', address, outlook).filter(
     ({ place, fit }) => fit >= FIT.fair && !(place.kind === 'past_choice' && merged.has(pinOf(place))),
   );
-  return [...ours, ...raised];
+  const placed = ours.flatMap((mention) => {
+    if (mention.place.kind !== 'unpinned_hospital') return mention;
+    const found = findHospital(mention.place.name);
+    if (!found) return [];
+    const place = { ...found.place, renown: mention.place.renown };
+    return { ...mention, place, source: found.source, index: found.index, km: kmAway(outlook, place) };
+  });
+  return [...placed, ...raised];
 }

@@ -1,5 +1,5 @@
 import { distanceKm } from '@ambufleet/core/geo';
-import { isGeneric, type Address, type Span, type Token } from './address';
+import { isGeneric, regionKmOf, type Address, type Span, type Token } from './address';
 import { isWide, liesIn, mayAgree, namesArea, overlap } from './agreement';
 import { groupBy } from './bundledData';
 import { isArea, isLargeTown } from './kinds';
@@ -44,17 +44,24 @@ export function isRoadTo(mention: Mention, address: Address): boolean {
   return isArea(mention.place) && isStreetWord(next?.sound) && !isNumberedLane;
 }
 
+/** "Vaishali" for Vaishali Nagar, though it is a district of Bihar too. */
+function isShortForm({ place, hasTypo }: Mention): boolean {
+  return !hasTypo && isAreaWord(lastSoundOf(place.name));
+}
+
 function boundOf(mention: Mention, namesakes: Mention[], address: Address, townStarts: Set<number>): number {
   const { place, to, km, fit } = mention;
   if (place.kind === 'pin_code') return BOUND.pinCode;
   if (!namesArea(mention) || isGeneric(address, mention) || isRoadTo(mention, address)) return 0;
+  // Ajmer Road runs far beyond the post office that is named for it.
+  if (place.kind === 'post_office' && isStreetWord(address.tokens[to - 1]?.sound)) return 0;
   if (!isLargeTown(place) && place.kind !== 'region') {
     return (1 - farness(km)) * (place.kind === 'post_office' ? BOUND.postOffice : BOUND.locality);
   }
   // Every city has a Gandhi Nagar, and a caller means that one.
   const isLocalNamesake = (other: Mention) =>
     namesArea(other) &&
-    other.fit > FIT.spelling &&
+    (other.fit > FIT.spelling || (place.kind === 'region' && isShortForm(other))) &&
     farness(other.km) === 0 &&
     distanceKm(other.place, place) > place.reachKm;
   if (fit < FIT.spelling || (farness(km) > 0 && namesakes.some(isLocalNamesake))) return 0;
@@ -109,9 +116,18 @@ function likeliest(mentions: Mention[], areas: Mention[], count: number): Mentio
     .map(({ mention }) => mention);
 }
 
+/** "Tehsil Sanganer" is all the villages around Sanganer. */
+function statedRegions(mentions: Mention[], address: Address): Mention[] {
+  return mentions.flatMap((mention) => {
+    const reachKm = namesArea(mention) && regionKmOf(address, mention);
+    if (!reachKm || mention.from === 0 || mention.fit < FIT.spelling) return [];
+    return { ...mention, place: { ...mention.place, kind: 'region' as const, reachKm } };
+  });
+}
+
 /** Groups mentions by their words, and drops those that cannot matter. */
 export function partsFrom(found: Mention[], address: Address): Part[] {
-  const mentions = found.filter(
+  const mentions = [...found, ...statedRegions(found, address)].filter(
     (mention) => !isCutShort(mention, address) && !isOtherDivision(mention, address),
   );
   const areas = mentions.filter(namesArea);

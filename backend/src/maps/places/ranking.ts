@@ -1,5 +1,5 @@
-import { isEverything, isGeneric, tokensIn, type Address, type Span } from './address';
-import { agreement, isWide, liesIn, namesArea, overlap } from './agreement';
+import { isEverything, isGeneric, regionKmOf, tokensIn, type Address, type Span } from './address';
+import { agreement, isSmaller, isWide, liesIn, mayAgree, namesArea, overlap } from './agreement';
 import { doubtAbout } from './doubts';
 import { isLargeTown, isTown, KINDS } from './kinds';
 import { FIT, type Mention } from './mentions';
@@ -68,27 +68,34 @@ function witnessesOf(part: Part, address: Address): Mention[] {
   return part.mentions.filter((mention) => !(isWide(mention) && isRoadTo(mention, address)));
 }
 
-function backingFrom(part: WeighedPart, { place }: Mention): Backing {
+function backingFrom(part: WeighedPart, head: Mention): Backing {
+  const { place } = head;
   let best: Backing = { part, backer: null, credit: 0, agrees: 0 };
   for (const backer of part.witnesses) {
     const agrees = agreement(place, backer.place);
     const share =
-      (backer.place.reachKm < place.reachKm ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
+      (isSmaller(backer, head) ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
     const credit = agrees * backer.fit * share;
     if (credit > best.credit) best = { part, backer, credit, agrees };
   }
-  // Anything at all can be found somewhere in a city.
-  return best.backer && isLargeTown(place) && !isWide(best.backer) ? { ...best, credit: 0 } : best;
+  // Anything at all can be found somewhere in a city, and any street or shop in a PIN code.
+  const isChance =
+    best.backer &&
+    (isLargeTown(place) ? !isWide(best.backer) : place.kind === 'pin_code' && !namesArea(best.backer));
+  return isChance ? { ...best, credit: 0 } : best;
 }
 
 /** The strongest backers that share no word, and the weight that they add. */
-function strongestOf(backings: Backing[]): { backers: Mention[]; backing: number } {
+function strongestOf(backings: Backing[], head: Mention): { backers: Mention[]; backing: number } {
   const backers: Mention[] = [];
   let backing = 0;
   for (const { part, backer, credit } of backings.toSorted(
     (a, b) => b.credit * b.part.weight - a.credit * a.part.weight,
   )) {
     if (!backer || credit < BACKING.least || backers.some((taken) => overlap(taken, part))) continue;
+    // Namesakes at opposite ends of a PIN code are not one address.
+    const isApart = (taken: Mention) => !isWide(taken) && !isWide(backer) && !mayAgree(taken.place, backer.place);
+    if (head.place.kind === 'pin_code' && backers.some(isApart)) continue;
     backers.push(backer);
     backing += credit * part.weight;
   }
@@ -106,13 +113,13 @@ function contradictionOf(head: Mention, own: WeighedPart, backings: Backing[], f
 }
 
 /** Whether the text sends the search to this place's town, however far that is. */
-function isSentFor(head: Mention, own: Part, backers: Mention[]): boolean {
+function isSentFor(head: Mention, own: Part, backers: Mention[], address: Address): boolean {
   if (head.place.kind === 'pin_code' || (isLargeTown(head.place) && !head.hasTypo && statesTown(own)))
     return true;
   return backers.some(
     (backer) =>
       isWide(backer) &&
-      backer.km > backer.place.reachKm &&
+      (backer.km > backer.place.reachKm || !!regionKmOf(address, backer)) &&
       namesArea(backer) &&
       liesIn(head.place, backer.place),
   );
@@ -136,9 +143,9 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
     const backings = parts
       .filter((part) => part !== own && !overlap(part, own))
       .map((part) => backingFrom(part, head));
-    const { backers, backing } = strongestOf(backings);
+    const { backers, backing } = strongestOf(backings, head);
     const contradiction = contradictionOf(head, own, backings, fullWeight);
-    const [isAll, isWanted] = [isEverything(address, head), isSentFor(head, own, backers)];
+    const [isAll, isWanted] = [isEverything(address, head), isSentFor(head, own, backers, address)];
     const km = isWanted && !isAll && head.km < Infinity ? Math.min(head.km, NAMED_TOWN_KM) : head.km;
     const kept = isWanted || head.source === 'own' ? 1 : 1 - farLossOf(head, own, address) * farness(km);
     const evidence = (kept * (head.fit * own.weight + backing)) / fullWeight;

@@ -1,7 +1,7 @@
 import { distanceKm, roundKm, type Point } from '@ambufleet/core/geo';
 import type { Place, SearchResult } from '../types';
 import { leftoverOf, type Address } from './address';
-import { isWide, mayAgree } from './agreement';
+import { isSmaller, isWide, mayAgree } from './agreement';
 import type { Entry } from './gazetteer';
 import { isArea, isTown, KINDS } from './kinds';
 import { FIT } from './mentions';
@@ -48,7 +48,7 @@ export function toResult(
   const around = backers.filter(
     (backer) =>
       isArea(backer.place) &&
-      backer.place.reachKm >= place.reachKm &&
+      !isSmaller(backer, hit) &&
       mayAgree(place, backer.place) &&
       (backer.place.kind !== 'post_office' || shown.address.includes(backer.place.name)),
   );

@@ -5,6 +5,9 @@ export const SAME_WORDS = `
   road rd marg salai rod sarani sadak मार्ग सड़क
   hospital hosp hospitals hsptl hspl aspatal haspatal chikitsalaya chikitsalay rugnalaya अस्पताल
   dispensary davakhana डिस्पेंसरी
+  eye aankh aankhon netra आंख आँख आंखों आँखों
+  dental daant daanton दांत दाँत
+  children childrens bachchon bacchon bachho बच्चों
   nagar ngr
   colony col clny कॉलोनी
   station stn tesan स्टेशन
@@ -108,9 +111,15 @@ export const POSITIONS_BEFORE = `near, nearby, near by, near to, nr, opp, opposi
 export const POSITIONS_AFTER = `paas, samne, peeche, neeche, upar, aage, bagal, baju, bahar, andar, nazdeek, kareeb,
   pehle, taraf, kone, kinare, पहले`;
 
+/** The name given with one of these is no place to drive to. It only says that the place is within so many km. */
+export const REGION_WORDS = [
+  { words: 'district dist distt zila zilla jila jilla जिला', reachKm: 75 },
+  { words: 'tehsil tahsil teh taluk taluka तहसील', reachKm: 35 },
+];
+
 /** Pleas and small talk. These are matched by their letters, since many sound like a name. */
 export const CHAT = `at in on to from is please pls plz come send fast quickly urgent urgently patient ambulance
-  accident side dist distt district tehsil jaldi aao aaiye bhejo bhejiye le lena jana hai hain hua hu hoon bol raha
+  accident side jaldi aao aaiye bhejo bhejiye le lena jana hai hain hua hu hoon bol raha
   rahe rahi me mein se par pe tak ko ghar mareez ho gayi gaye mera mere meri hamare papa mummy bhai tabiyat kharab
   behosh chahiye yahan wahan abhi turant gaadi thoda thik my we are need
   जल्दी आओ आइए भेजो भेजिए है हैं हूं में घर मरीज एम्बुलेंस एंबुलेंस चाहिए एक्सीडेंट`;

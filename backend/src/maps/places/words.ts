@@ -45,7 +45,7 @@ const SOUNDS: Record<string, string> = {
   ...{ w: 'v', ph: 'f', z: 'j', q: 'k', x: 'ks', c: 'k', ch: 'c', chh: 'c' },
 };
 
-function spokenAs(word: string): string {
+export function spokenAs(word: string): string {
   return word
     .replace(/c(?=[eiy])/g, 's')
     .replace(
