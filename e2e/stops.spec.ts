@@ -83,3 +83,34 @@ test('doubtful places are asked about, and the words, the road and the spot are 
   await ward.getByRole('option', { name: 'Seva Sadan' }).first().click();
   await expect(placeBox(ward, 'Pickup')).toHaveValue(/^Seva Sadan/);
 });
+
+test('a list for earlier text leaves no row behind, and Enter takes nothing from it', async ({ open }) => {
+  const operator = await createTrackedOperator(world(), 'Nagpur');
+  const page = await open(operator.dispatcher, 'bookings/new');
+  let held = Promise.resolve();
+  await page.route(/\/places\?.*q=/, async (route) => {
+    const json = await (await route.fetch()).json();
+    await held;
+    // Rows that are alike in every field.
+    await route.fulfill({ json: { ...json, items: [json.items[0], ...json.items] } });
+  });
+  const [pickup, rows] = [placeBox(page, 'Pickup'), page.getByRole('option')];
+  async function typeAhead(text, keys) {
+    await pickup.fill('uttarpur');
+    await expect(rows.first()).toContainText('Uttarpur');
+    let answer;
+    held = new Promise((resolve) => (answer = resolve));
+    await pickup.fill(text);
+    for (const key of keys) await pickup.press(key);
+    await expect(rows.first()).toContainText('Uttarpur');
+    answer();
+  }
+
+  await typeAhead('east end hospital', ['ArrowDown', 'Enter']);
+  await expect(rows.first()).toContainText('East End Hospital');
+  await expect(rows.filter({ hasText: /^Uttarpur/ })).toHaveCount(0);
+  await expect(pickup).toHaveValue('east end hospital');
+
+  await typeAhead('west gate', ['Enter']);
+  await expect(pickup).toHaveValue(/^West Gate/);
+});
