@@ -77,7 +77,10 @@ function readUsedStops(db: Db, seeker: Seeker): Promise<UsedStop[]> {
   );
 }
 
-async function readHospitals(db: Db, seeker: Seeker): Promise<{ pinned: OwnPlace[]; unpinned: SourceEntry[] }> {
+async function readHospitals(
+  db: Db,
+  seeker: Seeker,
+): Promise<{ pinned: OwnPlace[]; unpinned: SourceEntry[] }> {
   const { id, name, place, otherNames } = hospitals;
   const rows = await db
     .select({ name, place, otherNames })

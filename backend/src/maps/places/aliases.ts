@@ -52,7 +52,9 @@ export function initialisms(name: string[]): string[][] {
           : [],
       ),
       ...words.flatMap((word, at) =>
-        at >= 2 && at < MOST_INITIALS && word === 'hospital' ? [[initialsOf(words.slice(0, at + 1)), word]] : [],
+        at >= 2 && at < MOST_INITIALS && word === 'hospital'
+          ? [[initialsOf(words.slice(0, at + 1)), word]]
+          : [],
       ),
       ...(words.length >= 3 ? [[initialsOf(words)]] : []),
     ];

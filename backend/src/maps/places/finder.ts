@@ -96,9 +96,18 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
   /** The map's hospital of just this name, unless it has two. */
   function findHospital(name: string, home: Outlook['home']): Hit | undefined {
     const address = readAddress(name);
-    const named = mentionsIn(map.gazetteer, 'map', address, { near: home, home }, { isAnswered: true }).filter(
+    const named = mentionsIn(
+      map.gazetteer,
+      'map',
+      address,
+      { near: home, home },
+      { isAnswered: true },
+    ).filter(
       (mention) =>
-        mention.place.kind === 'hospital' && isEverything(address, mention) && mention.isWhole && !mention.hasTypo,
+        mention.place.kind === 'hospital' &&
+        isEverything(address, mention) &&
+        mention.isWhole &&
+        !mention.hasTypo,
     );
     const hits = rank(named, address);
     return rivalsAmong(hits, address).length === 0 ? hits[0] : undefined;

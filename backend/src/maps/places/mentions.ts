@@ -172,10 +172,10 @@ export function mentionsIn(
     if (typed.words.length === 0 || typed.words.length > MOST_WORDS.inAName) return;
     const likeliest = (sounds: string[]) =>
       likeliestKeys(byGrams, sounds, {
-          count: GRAM_CANDIDATES,
-          bonusOf: (key) => nearness(kmTo(key)) + standingAt(gazetteer, keyEntries[key]!),
-          mostBonus: (outlook.near || outlook.home ? MOST_NEARNESS : 0) + KINDS.city.standing,
-        });
+        count: GRAM_CANDIDATES,
+        bonusOf: (key) => nearness(kmTo(key)) + standingAt(gazetteer, keyEntries[key]!),
+        mostBonus: (outlook.near || outlook.home ? MOST_NEARNESS : 0) + KINDS.city.standing,
+      });
     // "Pul" means a flyover, unless it is about to become Pulse.
     const begun = spokenAs(typed.words.at(-1)!);
     const mayGoOn = source !== 'bundled' && begun !== typed.sounds.at(-1);

@@ -73,8 +73,7 @@ function backingFrom(part: WeighedPart, head: Mention): Backing {
   let best: Backing = { part, backer: null, credit: 0, agrees: 0 };
   for (const backer of part.witnesses) {
     const agrees = agreement(place, backer.place);
-    const share =
-      (isSmaller(backer, head) ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
+    const share = (isSmaller(backer, head) ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
     const credit = agrees * backer.fit * share;
     if (credit > best.credit) best = { part, backer, credit, agrees };
   }
@@ -94,7 +93,8 @@ function strongestOf(backings: Backing[], head: Mention): { backers: Mention[]; 
   )) {
     if (!backer || credit < BACKING.least || backers.some((taken) => overlap(taken, part))) continue;
     // Namesakes at opposite ends of a PIN code are not one address.
-    const isApart = (taken: Mention) => !isWide(taken) && !isWide(backer) && !mayAgree(taken.place, backer.place);
+    const isApart = (taken: Mention) =>
+      !isWide(taken) && !isWide(backer) && !mayAgree(taken.place, backer.place);
     if (head.place.kind === 'pin_code' && backers.some(isApart)) continue;
     backers.push(backer);
     backing += credit * part.weight;
@@ -156,7 +156,20 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
     const score = evidence + standing + head.place.renown + nearness(km) - doubt - contradiction;
     // Spelt out, since a spread here took a fifth of the ranking's time.
     const { place, source, index, from, to, fit, isWhole, hasTypo } = head;
-    return { place, source, index, from, to, fit, isWhole, hasTypo, km: head.km, backers, score, contradiction };
+    return {
+      place,
+      source,
+      index,
+      from,
+      to,
+      fit,
+      isWhole,
+      hasTypo,
+      km: head.km,
+      backers,
+      score,
+      contradiction,
+    };
   }
 
   return parts

@@ -132,7 +132,10 @@ export function nameKey(words: string[]): string {
 
 /** Looser still, for names known to lie together: Mansarovar, Manasarovar and Mansarover. */
 export function looseKey(name: string): string {
-  return soundsOfNames.memo(name).join('').replace(/(?<=.)[ae](?=.)/g, '');
+  return soundsOfNames
+    .memo(name)
+    .join('')
+    .replace(/(?<=.)[ae](?=.)/g, '');
 }
 
 /** A name or a query, ready to compare. */

@@ -16,7 +16,7 @@ import { useChoiceList } from '../../ui/useChoiceList';
 import { boxHolding, type BoxValue, type ChosenPlace } from './chosenPlace';
 import { PlaceChoice } from './PlaceChoice';
 import { PlaceQuestion } from './PlaceQuestion';
-import { describeFar } from './whereItLies';
+import { describeFar, needsConfirming } from './whereItLies';
 
 interface PlaceBoxProps extends Omit<InputProps, 'value' | 'onChange' | 'onKeyPress'> {
   label: string;
@@ -77,14 +77,14 @@ export function PlaceBox({
   }
 
   function choose(found: FoundPlace | undefined): void {
-    if (found && !found.far) take(found);
+    if (found && !needsConfirming(found, near)) take(found);
     else setQuestion({ text, about: found });
   }
 
   function fillBehind(best: FoundPlace | undefined): void {
     if (!best || latest.current.text !== text) return;
     if (best.ambiguous) setQuestion({ text });
-    else if (best.far) setQuestion({ text, about: best });
+    else if (needsConfirming(best, near)) setQuestion({ text, about: best });
     else latest.current.onChange(boxHolding(best), best);
   }
 
