@@ -65,7 +65,7 @@ export function buildRoadGraph({ ways, nodeCount, positionOf }: Extract): RoadGr
       : [];
   });
   const packer = new LinePacker();
-  const { road: roadOfEdge, ...edges } = cutAtJunctions(
+  const edges = cutAtJunctions(
     {
       nodeCount,
       positionOf,
@@ -75,8 +75,9 @@ export function buildRoadGraph({ ways, nodeCount, positionOf }: Extract): RoadGr
     },
     (line) => packer.add(line),
   );
+  const { road: roadOfEdge, junctionCount, from, to, oneway, metres } = edges;
   return {
-    ...edges,
+    ...{ junctionCount, from, to, oneway, metres },
     kmh: Uint8Array.from(roadOfEdge, (index) => roads[index]!.road.kmh),
     setting: Uint8Array.from(roadOfEdge, (index) => roads[index]!.setting),
     networkSize: networkSizes(edges),

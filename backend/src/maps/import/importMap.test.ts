@@ -1,21 +1,22 @@
-import { readdir, readFile, utimes, writeFile } from 'node:fs/promises';
+import { readdir, readFile, truncate, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { writeOsmFile } from '../../demo/town/osmFile';
 import { inventTown } from '../../demo/town/town';
 import { makeTempDir, removeDir } from '../../testing/database';
-import { drawMap, tileAt } from '../../testing/maps';
+import { drawMap, installSketch, tileAt } from '../../testing/maps';
 import { startCommand } from '../../testing/serverProcess';
-import { mapsDir, readCurrentMap, scratchPath } from '../mapFolder';
+import { filesOf, mapsDir, readCurrentMap, scratchPath } from '../mapFolder';
 import { openMaps } from '../maps';
 import { createTileCutter } from '../tiles/cutTile';
 import { buildBaseMap } from './buildBaseMap';
 import { copyExtract } from './copyExtract';
 import { importMap } from './importMap';
 import { namedFeaturesOf } from './namedFeatures';
+import { needsOf } from './needs';
 import { encloses, seaOutlines } from './outlines';
 import { encodeBlock, encodeHeader } from './pbfWriter';
 import { readExtract } from './readExtract';
@@ -261,6 +262,18 @@ test('a map that cannot fit is refused before any work', async () => {
   );
   expect(onProgress).not.toHaveBeenCalled();
   expect(readCurrentMap(dataDir)).toEqual(before);
+});
+
+test('an upload leaves room for the large map that is being served', async () => {
+  const own = path.join(dataDir, 'large');
+  await installSketch(own, { drawing: 'a----b', ways: { ab: {} } });
+  const refusal = (besideServer) => needsOf({ fileBytes: 5e6, cityCount: 1, besideServer }, own).refusal;
+  vi.stubEnv('AMBUFLEET_MEMORY_MB', '2000');
+  onTestFinished(vi.unstubAllEnvs);
+  expect(refusal(true)).toBeNull();
+  await truncate(filesOf(readCurrentMap(own).folder).baseMap, 200e6);
+  expect(refusal(true)).toMatch(/dispatch needs 2.0 GB meanwhile.*stop the server/);
+  expect(refusal(false)).toBeNull();
 });
 
 test('a seed always gives the same town, and another seed another', () => {

@@ -16,6 +16,8 @@ export interface CutRoads extends Edges {
   /** The road that each edge is a part of. */
   road: Uint32Array;
   metres: Float32Array;
+  /** The node of each junction. */
+  junctionNodes: Uint32Array;
 }
 
 function lengthMetres(line: readonly Position[]): number {
@@ -36,9 +38,12 @@ export function cutAtJunctions(
   for (let road = 0; road < roadCount; road++) for (const node of nodesOf(road)) uses[node]!++;
 
   const junctionAt = new Int32Array(nodeCount).fill(-1);
-  let junctionCount = 0;
+  const junctionNodes = new Column(Uint32Array);
   function junctionOf(node: number): number {
-    if (junctionAt[node]! < 0) junctionAt[node] = junctionCount++;
+    if (junctionAt[node]! < 0) {
+ junctionAt[node] = junctionNodes.length;
+ junctionNodes.push(node);
+}
     return junctionAt[node]!;
   }
 
@@ -61,7 +66,8 @@ export function cutAtJunctions(
     }
   }
   return {
-    junctionCount,
+    junctionCount: junctionNodes.length,
+    junctionNodes: junctionNodes.view(),
     from: from.view(),
     to: to.view(),
     oneway: oneway.view(),

@@ -2,7 +2,8 @@ import FlatQueue from 'flatqueue';
 import { exitsOf, type RoadGraph } from './roadGraph';
 import type { Snap } from './snap';
 
-type OneToMany = (origin: Snap, others: readonly (Snap | null)[], maxMetres: number) => Float32Array;
+export type Spot = Pick<Snap, 'edge' | 'fraction'>;
+type OneToMany = (origin: Spot, others: readonly (Spot | null)[], maxMetres: number) => Float32Array;
 
 const AT_JUNCTION_METRES = 5;
 
@@ -31,10 +32,10 @@ export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany 
   const metres = new Float32Array(graph.junctionCount);
   const queue = new FlatQueue<number>();
 
-  const pastTail = ({ edge, fraction }: Snap) => graph.metres[edge]! * (backward ? 1 - fraction : fraction);
+  const pastTail = ({ edge, fraction }: Spot) => graph.metres[edge]! * (backward ? 1 - fraction : fraction);
 
   /** The junctions at the ends of a point's edge that it can be left by, or entered from, with the metres to each. */
-  function ends(point: Snap, leaving: boolean): [junction: number, metres: number][] {
+  function ends(point: Spot, leaving: boolean): [junction: number, metres: number][] {
     const tail: [number, number] = [tails[point.edge]!, pastTail(point)];
     const head: [number, number] = [heads[point.edge]!, graph.metres[point.edge]! - tail[1]];
     const [usual, contrary] = leaving ? [head, tail] : [tail, head];
@@ -49,7 +50,7 @@ export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany 
     queue.push(junction, cost);
   }
 
-  function search(origin: Snap, wanted: Set<number>, maxMetres: number): void {
+  function search(origin: Spot, wanted: Set<number>, maxMetres: number): void {
     while (reachedCount > 0) costs[reached[--reachedCount]!] = Infinity;
     queue.clear();
     for (const [junction, distance] of ends(origin, true))
@@ -65,7 +66,7 @@ export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany 
     }
   }
 
-  function metresTo(origin: Snap, point: Snap): number {
+  function metresTo(origin: Spot, point: Spot): number {
     const ahead = pastTail(point) - pastTail(origin);
     if (point.edge === origin.edge && (ahead >= 0 || !graph.oneway[point.edge])) return Math.abs(ahead);
     let [bestCost, bestMetres] = [Infinity, NaN];

@@ -1,11 +1,11 @@
 import type { Point } from '@ambufleet/core/geo';
 import Flatbush from 'flatbush';
-import FlatQueue from 'flatqueue';
 import { type Box, boxAround, boxOf } from '../../lines';
-import { exitsOf } from '../../routing/roadGraph';
 import { MAX_SNAP_METRES } from '../../routing/roadSheets';
 import { project } from '../../routing/snap';
-import { cutAtJunctions, type CutRoads, type RoadList } from '../junctions';
+import { cutAtJunctions, type RoadList } from '../junctions';
+import { lanesThatSaveLongWays, type Network } from './longWays';
+import { otherEnd, quickestWays, ROOT, UNREACHED } from './quickestWays';
 import { ROAD_RANKS, type Survey } from './survey';
 
 /** The main roads this near a town's centre stand for the town. */
@@ -15,7 +15,6 @@ const SIDE_STREET_DELAY = 1.5;
 /** Any two points of a cell this wide are within a stop's reach of each other. */
 const CELL_DEGREES = 0.006;
 const CELLS_ROUND_THE_WORLD = 360 / CELL_DEGREES;
-const [UNREACHED, ROOT] = [-1, -2];
 
 function cellOf({ lat, lon }: Point): number {
   return Math.floor(lat / CELL_DEGREES) * CELLS_ROUND_THE_WORLD + Math.floor(lon / CELL_DEGREES);
@@ -40,41 +39,6 @@ function listRoads({ nodes, roads }: Survey): RoadList {
   };
 }
 
-/**
- * For each junction, the last edge of the quickest way to it from the first group of roots that reaches it. With
- * `backward`, the first edge of the way back.
- */
-function quickestWays(
-  edges: CutRoads,
-  edgeCosts: Float32Array,
-  roots: number[][],
-  backward: boolean,
-): Int32Array {
-  const exits = exitsOf(edges, backward);
-  const costs = new Float32Array(edges.junctionCount).fill(Infinity);
-  const isSettled = new Uint8Array(edges.junctionCount);
-  const lastEdge = new Int32Array(edges.junctionCount).fill(UNREACHED);
-  const queue = new FlatQueue<number>();
-  function reach(junction: number, cost: number, edge: number): void {
-    if (isSettled[junction] || cost >= costs[junction]!) return;
-    costs[junction] = cost;
-    lastEdge[junction] = edge;
-    queue.push(junction, cost);
-  }
-  for (const group of roots) {
-    for (const root of group) reach(root, 0, ROOT);
-    for (let junction = queue.pop(); junction !== undefined; junction = queue.pop()) {
-      if (isSettled[junction]) continue;
-      isSettled[junction] = 1;
-      for (let exit = exits.starts[junction]!; exit < exits.starts[junction + 1]!; exit++) {
-        const edge = exits.edge[exit]!;
-        reach(exits.junction[exit]!, costs[junction]! + edgeCosts[edge]!, edge);
-      }
-    }
-  }
-  return lastEdge;
-}
-
 /** For each destination, the nearest of those roads in a stop's reach. */
 function nearestRoads(destinations: readonly Point[], roads: Uint32Array, list: RoadList): number[] {
   const findNear = createNearFinder(destinations, MAX_SNAP_METRES);
@@ -92,26 +56,32 @@ function nearestRoads(destinations: readonly Point[], roads: Uint32Array, list: 
   return nearest.map(({ road }) => road).filter((road) => road >= 0);
 }
 
+const isThrough = ({ roads }: Survey, road: number) => roads.rank.at(road) >= ROAD_RANKS.country;
+
+function networkOf(survey: Survey): Network {
+  const list = listRoads(survey);
+  const edges = cutAtJunctions(list);
+  const [firstEdge, lastJunction] = [new Uint32Array(list.roadCount), new Uint32Array(list.roadCount)];
+  edges.road.forEach((road, edge) => {
+    if (edge === 0 || edges.road[edge - 1] !== road) firstEdge[road] = edge;
+    lastJunction[road] = edges.to[edge]!;
+  });
+  const edgeCosts = edges.metres.map((metres, edge) => {
+    const road = edges.road[edge]!;
+    return (metres / survey.roads.kmh.at(road)) * (isThrough(survey, road) ? 1 : SIDE_STREET_DELAY);
+  });
+  return { list, edges, edgeCosts, firstEdge, lastJunction };
+}
+
 /**
  * Through roads alone would strand a village on a lane, and break where one crosses a bazaar as a residential
  * street. So this also keeps the quickest ways to each through road, to each destination, and to within a stop's
- * reach of every street: from the cities served, from the nearest town, and back to both.
+ * reach of every street: from the cities served, from the nearest town, and back to both. Returns the roads that can
+ * be driven to and from.
  */
-export function linkRoads(survey: Survey): void {
+function keepQuickestWays(survey: Survey, { list, edges, edgeCosts, firstEdge, lastJunction }: Network): Uint32Array {
   const { nodes, roads, kept, detail } = survey;
-  const list = listRoads(survey);
-  const edges = cutAtJunctions(list);
-  const [firstJunction, lastJunction] = [new Uint32Array(list.roadCount), new Uint32Array(list.roadCount)];
-  edges.road.forEach((road, edge) => {
-    if (edge === 0 || edges.road[edge - 1] !== road) firstJunction[road] = edges.from[edge]!;
-    lastJunction[road] = edges.to[edge]!;
-  });
-  const isThrough = (road: number) => roads.rank.at(road) >= ROAD_RANKS.country;
-  const edgeCosts = edges.metres.map((metres, edge) => {
-    const road = edges.road[edge]!;
-    return (metres / roads.kmh.at(road)) * (isThrough(road) ? 1 : SIDE_STREET_DELAY);
-  });
-
+  const firstJunction = firstEdge.map((edge) => edges.from[edge]!);
   const all = firstJunction.map((_, road) => road);
   const mainRoads = [...all.filter((road) => roads.rank.at(road) === ROAD_RANKS.main)];
   const trees = [detail.cities, survey.towns].flatMap((centres) => {
@@ -142,16 +112,28 @@ export function linkRoads(survey: Survey): void {
           keep(edges.road[edge]!);
           // The next link that comes this way can stop here.
           tree[junction] = ROOT;
-          junction = edges.from[edge] === junction ? edges.to[edge]! : edges.from[edge]!;
+          junction = otherEnd(edges, edge, junction);
         }
       }
     }
   }
 
-  reachable.filter(isThrough).forEach(link);
+  reachable.filter((road) => isThrough(survey, road)).forEach(link);
   nearestRoads(survey.destinations, reachable, list).forEach(link);
   for (const road of reachable) {
     const isStreet = roads.rank.at(road) === ROAD_RANKS.street;
     if (isStreet && cellsOf(road).some((cell) => !servedCells.has(cell))) link(road);
   }
+
+  return reachable;
+}
+
+/** Adds the lanes that trips need to the survey's kept ways. */
+export function linkRoads(survey: Survey): void {
+  const { roads, kept } = survey;
+  const network = networkOf(survey);
+  const reachable = keepQuickestWays(survey, network);
+  const isKept = (road: number) => kept.way.has(roads.id.at(road));
+  const [keptRoads, lanes] = [reachable.filter(isKept), reachable.filter((road) => !isKept(road))];
+  for (const road of lanesThatSaveLongWays(network, keptRoads, lanes)) kept.way.add(roads.id.at(road));
 }

@@ -101,6 +101,21 @@ test.each([
   expect((await chooseParts(file, served, () => {})).cities.map(({ name }) => name)).toEqual(names);
 });
 
+test.each([
+  ['the only bridge between two banks is kept', { ce: { highway: 'track' } }, true],
+  ['a lane towards the other bank is kept', { cg: {} }, true],
+  ['that lane is left out where a bridge is near', { cg: {}, ce: { highway: 'tertiary' } }, false],
+])('far from any city, %s', async (_, lanes, isKept) => {
+  const banks = path.join(folder, 'banks.osm.pbf');
+  const drawing = `
+a~c-d
+|~g
+b~e-f`.replaceAll('~', ' '.repeat(60));
+  await writeOsmFile(banks, drawMap({ drawing, ways: { ...lanes, dcabef: { highway: 'primary' } } }).data);
+  const { keeps } = await chooseParts(banks, [], () => {});
+  expect(keeps({ type: 'way', id: 1, refs: [] })).toBe(isKept);
+});
+
 test('a node is found by its id, however large or sparse the ids are', () => {
   const id = fc.oneof(fc.integer({ min: -70_000, max: 140_000 }), fc.maxSafeNat());
   fc.assert(
