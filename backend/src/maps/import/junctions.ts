@@ -41,9 +41,9 @@ export function cutAtJunctions(
   const junctionNodes = new Column(Uint32Array);
   function junctionOf(node: number): number {
     if (junctionAt[node]! < 0) {
- junctionAt[node] = junctionNodes.length;
- junctionNodes.push(node);
-}
+      junctionAt[node] = junctionNodes.length;
+      junctionNodes.push(node);
+    }
     return junctionAt[node]!;
   }
 

@@ -79,7 +79,10 @@ function networkOf(survey: Survey): Network {
  * reach of every street: from the cities served, from the nearest town, and back to both. Returns the roads that can
  * be driven to and from.
  */
-function keepQuickestWays(survey: Survey, { list, edges, edgeCosts, firstEdge, lastJunction }: Network): Uint32Array {
+function keepQuickestWays(
+  survey: Survey,
+  { list, edges, edgeCosts, firstEdge, lastJunction }: Network,
+): Uint32Array {
   const { nodes, roads, kept, detail } = survey;
   const firstJunction = firstEdge.map((edge) => edges.from[edge]!);
   const all = firstJunction.map((_, road) => road);

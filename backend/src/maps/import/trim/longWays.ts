@@ -72,7 +72,9 @@ export function* lanesThatSaveLongWays(
       for (let edge = firstEdge[road]!; edges.road[edge] === road; edge++) yield edges.to[edge]!;
     }
   }
-  const trees = [false, true].map((backward) => quickestWays(edges, edgeCosts, [junctionsOf(keptRoads)], backward));
+  const trees = [false, true].map((backward) =>
+    quickestWays(edges, edgeCosts, [junctionsOf(keptRoads)], backward),
+  );
   const areApart = createApartTest(list, keptRoads);
   for (const lane of lanes) {
     const [mouths, waysIn] = [[] as number[], [lane]];
