@@ -113,6 +113,7 @@ export const AUDIT_ACTIONS = [
   'history_imported',
   'history_import_undone',
   'standby_move_sent',
+  'standby_move_sent_automatically',
   'standby_move_recalled',
   'deletion_requested',
   'user_erased',

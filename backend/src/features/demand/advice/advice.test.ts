@@ -244,6 +244,10 @@ describe('coverage', () => {
     await pencil(null);
     for (let sweep = 0; sweep < 2; sweep++) await world.runJobs();
     expect(await Promise.all(crews.map(toldTo))).toEqual([['standby'], []]);
+    const trail = await operator.admin.send('GET', '/audit?action=standby_move_sent_automatically');
+    expect(trail.body.items).toMatchObject([
+      { actorId: operator.admin.user.id, subject: crews[0].vehicle.regNumber, note: 'East depot' },
+    ]);
     expect((await measured(operator)).moves).toMatchObject([
       { to: { name: 'East depot' }, sentAt: expect.any(String) },
     ]);

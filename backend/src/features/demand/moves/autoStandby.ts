@@ -1,15 +1,31 @@
 import { MINUTE, toIso } from '@ambufleet/core/time';
-import { eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { auditEntries } from '../../../db/schema/audit';
 import { standbyMoves } from '../../../db/schema/demand';
+import type { Db } from '../../../db/types';
 import type { Context } from '../../../http/host';
 import { Refusal } from '../../../http/refusals';
+import { recordAudit } from '../../audit/record';
 import { currentFleet } from '../../tracking/fleet/fleet';
 import { spotIn } from '../advice/stands';
 import type { LiveAdvice } from './liveAdvice';
-import { sendMove } from './sentMoves';
+import { auditedPlace, sendMove } from './sentMoves';
 
 /** For this long after a trip, a vehicle counts as just freed. Later moves are the desk's to send. */
 const JUST_FREED = 3 * MINUTE;
+
+/** Automatic moves are made in the name of the admin who switched them on. */
+async function whoAllowed(db: Db, orgId: string) {
+  const { action, actorId, changes, position } = auditEntries;
+  const switched = sql`${changes} @> '[{"field": "autoStandby"}]'`;
+  const [admin] = await db
+    .select({ id: actorId, orgId: auditEntries.orgId })
+    .from(auditEntries)
+    .where(and(eq(auditEntries.orgId, orgId), eq(action, 'settings_changed'), switched))
+    .orderBy(desc(position))
+    .limit(1);
+  return admin!;
+}
 
 /** Tells the driver of each vehicle that has just come free where to wait, if that is elsewhere. */
 export async function sendFreedVehicles(context: Context, advice: LiveAdvice, orgId: string): Promise<void> {
@@ -35,7 +51,13 @@ export async function sendFreedVehicles(context: Context, advice: LiveAdvice, or
             setWhere: eq(standbyMoves.state, 'suggested'),
           })
           .returning();
-        if (move) await sendMove(tx, move, place, now);
+        if (!move || !(await sendMove(tx, move, place, now))) return;
+        await recordAudit(tx, await whoAllowed(tx, orgId), {
+          action: 'standby_move_sent_automatically',
+          subjectId: vehicleId,
+          ...auditedPlace(place, stands),
+          at: now,
+        });
       })
       .catch((error: unknown) => {
         // A refusal means that it has been given a trip.

@@ -17,7 +17,7 @@ import { sendFreedVehicles } from './autoStandby';
 import { describeCoverage } from './coverage';
 import { typesServedBy } from './fleetCover';
 import { LiveAdvice } from './liveAdvice';
-import { dismissMove, endFinishedMoves, sendMove } from './sentMoves';
+import { auditedPlace, dismissMove, endFinishedMoves, sendMove } from './sentMoves';
 import { findMove } from './standingMoves';
 
 const EVERY_CALL = [...new Set(VEHICLE_TYPES.flatMap(typesServedBy))];
@@ -64,14 +64,12 @@ export function attachMoves(host: Host, adviser: Adviser): void {
       const move = await findMove(db, actor, params.id);
       const stands = await advice.standsOf(await readOrganisation(db, actor.orgId), getResolution(move.cell));
       const place = await spotIn(places, move.cell, stands);
-      // A stand's name is typed by staff, so it goes where it can be erased.
-      const where = stands ? { note: place.name } : { to: place.name };
       return commit(async (tx) => {
         if (await sendMove(tx, move, place, now))
           await recordAudit(tx, actor, {
             action: 'standby_move_sent',
             subjectId: move.vehicleId,
-            ...where,
+            ...auditedPlace(place, stands),
             at: now,
           });
         return move.id;

@@ -7,11 +7,12 @@ import { vehicles } from '../../../db/schema/vehicles';
 import type { Db } from '../../../db/types';
 import type { Context } from '../../../http/host';
 import { conflict } from '../../../http/refusals';
+import type { AuditEvent } from '../../audit/record';
 import { notify } from '../../notifications/notify';
 import { currentFleet } from '../../tracking/fleet/fleet';
 import type { Tracked } from '../../tracking/fleet/types';
 import { selectCrews } from '../../vehicles/crew';
-import type { Spot } from '../advice/stands';
+import type { Spot, Stands } from '../advice/stands';
 import { readMoves, stillHolds, type StoredMove } from './standingMoves';
 
 /** The middle of a cell may be this far from the nearest place to park. */
@@ -34,6 +35,11 @@ export async function sendMove(
   if (changed.length === 0) return false;
   await notify(tx, orgId, now, [{ userId: crew.driverId, message: { kind: 'standby', vehicleId, place } }]);
   return true;
+}
+
+/** A stand's name is typed by staff, so it goes where it can be erased. */
+export function auditedPlace({ name }: Spot, stands?: Stands): Pick<AuditEvent, 'note' | 'to'> {
+  return stands ? { note: name } : { to: name };
 }
 
 /** Who was told to go where. The vehicle may have another driver by now. */
