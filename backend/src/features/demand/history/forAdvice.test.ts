@@ -1,0 +1,20 @@
+import { fromIst, HOUR, MINUTE, SECOND } from '@ambufleet/core/time';
+import { expect, test } from 'vitest';
+import { cellAt } from '../cells';
+import { expectationOf } from './forAdvice';
+import { History } from './history';
+import { toBlocks } from './importedRows';
+import { placeKey } from './places';
+
+test('as time passes, the forecast is made again only once another pickup is known', () => {
+  const from = fromIst('2027-01-06');
+  const history = new History();
+  const rows = [-600, -10, 10].flatMap((minutes) => [(from + minutes * MINUTE) / SECOND, 0, 0]);
+  history.putFile('file', toBlocks(Uint32Array.from(rows), [placeKey(cellAt({ lat: 26.9, lon: 75.8 }))]));
+  history.countFiles(['file']);
+  const answers = [20, 11, 10, 0, -9, -10, -20].map((minutes) =>
+    expectationOf(history, { from, to: from + HOUR, resolution: 8, knownUntil: from + minutes * MINUTE }),
+  );
+  expect(answers.map(({ pickups }) => pickups)).toEqual([3, 3, 2, 2, 2, 1, 1]);
+  expect(new Set(answers.map(({ stamp }) => stamp)).size).toBe(3);
+});
