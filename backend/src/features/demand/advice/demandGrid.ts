@@ -51,6 +51,7 @@ export class DemandGrid implements Roads {
   private readonly onMap: boolean[];
   /** x, y, z and number of each cell, from south to north. */
   private readonly byLatitude: Float64Array;
+  private readonly edgeKm: number;
   private readonly marginKm: number;
   private readonly squareDegrees: number;
   private readonly origin: Point;
@@ -70,9 +71,10 @@ export class DemandGrid implements Roads {
     this.onMap = this.cells.map((id) => isOnMap(travel, centreOf(id)));
     const located = this.cells.map((id, cell) => [...inSpace(centreOf(id)), cell] as const);
     this.byLatitude = Float64Array.from(located.sort((one, other) => one[2] - other[2]).flat());
+    this.edgeKm = edgeKm(travel.resolution);
     this.marginKm = marginKm(travel);
     this.speedKmh = travel.speedKmh;
-    this.squareDegrees = edgeKm(travel.resolution) / SQUARES_AN_EDGE / (EARTH_RADIUS_KM * RADIANS_PER_DEGREE);
+    this.squareDegrees = this.edgeKm / SQUARES_AN_EDGE / (EARTH_RADIUS_KM * RADIANS_PER_DEGREE);
     this.origin = cells[0] ? centreOf(cells[0]) : { lat: 0, lon: 0 };
   }
 
@@ -133,6 +135,12 @@ export class DemandGrid implements Roads {
       if (cell !== undefined && this.onMap[cell]) kms[cell] = roads.kms[index]!;
     });
     return kms;
+  }
+
+  /** Beyond the measured roads, and the widths of the two cells, every drive has the usual detour. */
+  radiusOf(km: number): number {
+    const { map, detour, measuredKm } = this.travel;
+    return Math.max(km / detour, map ? Math.min(km, measuredKm + 3 * this.edgeKm) : 0);
   }
 
   /** The part of a cell that is in reach when its centre is this far away. */

@@ -4,8 +4,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { seededRandom } from '../../../random';
 import { DemandGrid } from '../advice/demandGrid';
-import { straightLine } from '../advice/travel';
-import { cellAt } from '../cells';
+import { learnRoads } from '../advice/roadCache';
+import { driving, straightLine } from '../advice/travel';
+import { cellAt, centreOf } from '../cells';
 import { CallMaker } from './drawCalls';
 import { fixedPosts } from './policies/fixedPosts';
 import { stayAtDrop } from './policies/stayAtDrop';
@@ -72,4 +73,19 @@ test('the margin holds the true share about 19 times in 20, though bad days make
   const days = month();
   const better = days.map((day) => ({ ...day, inTime: day.inTime + 1 }));
   expect(gainInTime(days, better)).toEqual({ share: 0.01, margin: 3 / 2800 });
+});
+
+test('no drive gets farther than its radius, so the search for the nearest vehicle skips none', () => {
+  const travel = driving(10, 22, { id: 'map', bounds: { south: 25, north: 26.15, west: 74, east: 76 } });
+  const cells = [...new Set(Array.from({ length: 100 }, (_, step) => cellAt(km(step / 5))))];
+  const located = cells.map((id) => ({ id, ...centreOf(id) }));
+  const straightRoads = located.flatMap((from) => located.map((to) => distanceKm(from, to)));
+  const measured = Float32Array.from(straightRoads, (length) => (length > travel.measuredKm ? NaN : length));
+  learnRoads(travel, { sources: located, targets: located }, measured);
+  const grid = new DemandGrid(travel, { cells, expected: Float64Array.from(cells, () => 1) });
+  const place = fc.nat(2000).map((step) => km(step / 100));
+  fc.assert(
+    fc.property(place, place, (from, to) => grid.radiusOf(grid.km(from, to)) >= distanceKm(from, to) - 1e-6),
+    { seed: 1, numRuns: 2000 },
+  );
 });

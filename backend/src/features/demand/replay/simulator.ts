@@ -39,6 +39,8 @@ export interface Roads {
   speedKmh: number;
   /** Never much less than the straight line. */
   km(from: Point, to: Located): number;
+  /** How far a drive of that length can get in a straight line, where that is known to be less. */
+  radiusOf?(km: number): number;
 }
 
 export interface Replayed {
@@ -121,13 +123,15 @@ export function replay(
     const narrowing = narrowingAt(call.lat);
     let nearest = -1;
     let least = Infinity;
+    let radius = Infinity;
     for (let index = 0; index < fleet.length; index++) {
       const vehicle = fleet[index]!;
-      if (isBusy[index] || flatKm(vehicle, call, narrowing) >= least || !canTake(vehicle, call)) continue;
+      if (isBusy[index] || flatKm(vehicle, call, narrowing) >= radius || !canTake(vehicle, call)) continue;
       const km = roads.km(vehicle, call);
       if (km >= least) continue;
       nearest = index;
       least = km;
+      radius = roads.radiusOf?.(km) ?? km;
     }
     return nearest;
   }
