@@ -31,7 +31,10 @@ function pickupsPastStart(history: History, request: OutlookRequest): number {
 
 /** Advice is asked for at every poll and dispatch, so the answer is kept until other pickups are known. */
 export function expectationOf(history: History, request: OutlookRequest): Expectation {
-  const key = JSON.stringify([history.revision, { ...request, knownUntil: pickupsPastStart(history, request) }]);
+  const key = JSON.stringify([
+    history.revision,
+    { ...request, knownUntil: pickupsPastStart(history, request) },
+  ]);
   if (recent.has(key)) return recent.get(key)!;
   const outlook = outlookOf(history, request);
   const [pickups, held] = [Array<number>(24).fill(PRIOR_PICKUPS_AN_HOUR), Array<number>(24).fill(0)];

@@ -111,7 +111,8 @@ export function fleetCover(
     );
     return isShown ? { vehicleType, freeVehicles, coverage: shareInTime(fleet, vehicleType) } : [];
   });
-  const coverage = byType.find(({ vehicleType }) => vehicleType === only)?.coverage ?? shareInTime(fleet, only);
+  const coverage =
+    byType.find(({ vehicleType }) => vehicleType === only)?.coverage ?? shareInTime(fleet, only);
   return {
     coverage,
     coverageAfter:

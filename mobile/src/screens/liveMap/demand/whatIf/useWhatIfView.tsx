@@ -57,6 +57,9 @@ function useQuestion(input: ViewInput) {
           value={parking}
           onChange={setParking}
         />
+        {parking === 'moves' && (
+          <Text variant="caption">With thousands of calls this takes minutes. Fewer weeks are quicker.</Text>
+        )}
         <Grid least={150}>
           <Select
             label="Calls to replay"
