@@ -1,7 +1,7 @@
 import type { AuditEntry } from '@ambufleet/core/api/bookings';
 import type { Actor } from '../../http/host';
 
-const NOTES = ['note', 'alert_note_added'];
+const NOT_FOR_HOSPITALS = ['note', 'alert_note_added', 'pencilled', 'taken_off_the_plan'];
 
 /** A booking's trail without the free text that is not for this reader. */
 export function readableTrail<Entry extends AuditEntry>(actor: Actor, entries: Entry[]): Entry[] {
@@ -10,7 +10,7 @@ export function readableTrail<Entry extends AuditEntry>(actor: Actor, entries: E
   if (actor.role === 'driver') return entries.map((entry) => unless(entry.action === 'note', entry));
   if (actor.role !== 'hospital') return entries;
   return entries
-    .filter(({ action }) => !NOTES.includes(action))
+    .filter(({ action }) => !NOT_FOR_HOSPITALS.includes(action))
     .map((entry) => unless(entry.actorId === actor.id, entry))
     .map((entry) => (entry.action === 'hospital_changed' ? { ...entry, from: null, to: null } : entry));
 }

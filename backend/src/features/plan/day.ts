@@ -18,7 +18,7 @@ import type { Tracked } from '../tracking/fleet/types';
 import { timeTrip } from '../tracking/trips/eta';
 import { holdsCrew } from '../vehicles/activeTrips';
 import { Roads } from './roads';
-import { overlap, type Lane, type Release, type Run, type Span } from './rules';
+import { overlap, walk, type Lane, type Release, type Run, type Span } from './rules';
 
 /** A run that should have left this recently is due, and not yet a problem. */
 const GRACE = 5 * MINUTE;
@@ -39,7 +39,7 @@ export interface Day extends Span {
   organisation: Organisation;
   roads: Roads;
   bookings: Map<string, Booked>;
-  vehicles: Map<string, PlanVehicle & { free: boolean }>;
+  vehicles: Map<string, PlanVehicle & { free: boolean; switchedOff?: { driverName: string; end: string } }>;
   lanes: Lane[];
   tray: Run[];
 }
@@ -95,18 +95,20 @@ function readBookings(db: Db, orgId: string, day: Span, now: number, vehicleIds?
     .orderBy(scheduledAt, bookings.serial);
 }
 
-export function runOf({ roads, organisation }: Pick<Day, 'roads' | 'organisation'>, booking: Booked): Run {
+export function runOf({ roads, organisation, now }: Day, booking: Booked): Run {
   const { id, vehicleType: type, needs, stops } = booking;
   const start = toMillis(booking.scheduledAt);
   const end = start + runMinutes(booking, organisation) * MINUTE;
-  return { id, type, needs, start, end, from: roads.spotOf(stops[0]!), to: roads.spotOf(stops.at(-1)!) };
+  const [from, to] = [roads.spotOf(stops[0]!), roads.spotOf(stops.at(-1)!)];
+  return { id, type, needs, start, end, from, to, forgotten: start < now - FORGOTTEN_AFTER };
 }
 
 /** A driver who has switched off cannot take what is due, but is expected back for the rest. */
 function spellsOf(roster: { start: string; end: string; switchedOff: boolean }[], now: number): Span[] {
   const spells: Span[] = [];
   for (const shift of roster) {
-    const [start, end] = [shift.switchedOff ? now + DUE_AHEAD : toMillis(shift.start), toMillis(shift.end)];
+    const start = Math.max(toMillis(shift.start), shift.switchedOff ? now + DUE_AHEAD : 0);
+    const end = toMillis(shift.end);
     const last = spells.at(-1);
     if (last?.end === start) last.end = end;
     else if (start < end) spells.push({ start, end });
@@ -119,13 +121,12 @@ function roughly({ lat, lon }: Point): Point {
   return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
 }
 
-/** When and where a vehicle can start on the day's pencilled runs. */
+/** When and where a vehicle can start on the day's pencilled runs. `earlier` has those of the day before. */
 async function releaseOf(
   context: Context,
   day: Day,
   tracked: Tracked,
-  earlier: Run | undefined,
-  spells: Span[],
+  earlier: Omit<Lane, 'free'>,
 ): Promise<Release> {
   const { now, roads, organisation } = day;
   const { bookingId, homeStand } = tracked.unit.vehicle;
@@ -141,7 +142,12 @@ async function releaseOf(
     // A vehicle that was sent early still waits for the booked time.
     free = { at: trip.status === 'dispatched' ? Math.max(at, run.end) : at, spot: run.to, runId: run.id };
   }
-  if (earlier && earlier.end > free.at) free = { at: earlier.end, spot: earlier.to, runId: earlier.id };
+  const { spells, runs } = earlier;
+  const last = runs.at(-1);
+  // Only the evening's runs could be late enough to matter, so only their roads are measured.
+  const evening = { ...earlier, free, runs: runs.filter(({ end }) => end > day.start - FORGOTTEN_AFTER) };
+  if (evening.runs.length > 0) free = await roads.reckon((drive) => walk(evening, drive).at(-1)!.after);
+  else if (last && last.end > free.at) free = { at: last.end, spot: last.to, runId: last.id };
 
   const startsWork = Math.max(day.start, spells.find(({ end }) => end > day.start)?.start ?? day.start);
   const goesHome = homeStand && now < day.start && startsWork - free.at > BACK_AT_STAND_AFTER;
@@ -206,22 +212,17 @@ export async function readDay(
       const shown = itsShifts.filter(({ start, end }) =>
         overlap(day, { start: toMillis(start), end: toMillis(end) }),
       );
-      day.vehicles.set(id, { id, regNumber, type, maintenance, free, shifts: shown });
       const its = runs.filter(({ laneId }) => laneId === id).map(({ run }) => run);
-      const spells = spellsOf(itsShifts, now);
+      const earlier = its.filter(({ start }) => start < day.start);
+      const overnight = earlier
+        .filter(({ end }) => end > day.start)
+        .map((run) => ({ number: day.bookings.get(run.id)!.number, end: toIso(run.end) }));
+      const switchedOff = itsShifts.find((shift) => shift.switchedOff && toMillis(shift.end) > now);
+      day.vehicles.set(id, { id, regNumber, type, maintenance, free, shifts: shown, overnight, switchedOff });
+      const lane = { id, type, carries, maintenance, spells: spellsOf(itsShifts, now) };
       return {
-        id,
-        type,
-        carries,
-        maintenance,
-        spells,
-        free: await releaseOf(
-          context,
-          day,
-          tracked,
-          its.findLast(({ start }) => start < day.start),
-          spells,
-        ),
+        ...lane,
+        free: await releaseOf(context, day, tracked, { ...lane, runs: earlier }),
         runs: its.filter(({ start }) => start >= day.start && start < reach),
       };
     }),

@@ -20,7 +20,9 @@ export async function optionsFor(day: Day, run: Run): Promise<PlanOption[]> {
       const { regNumber, type, shifts } = day.vehicles.get(lane.id)!;
       const shift = shifts.find(({ start, end }) => end > placing.leaveAt && start <= toIso(run.start));
       const otherRuns = lane.runs.filter(({ id, start }) => id !== run.id && start < day.end).length;
-      return { ...placing, regNumber, type, driverName: shift?.driverName ?? null, otherRuns };
+      // Its 0 km only means that nothing says where it is.
+      const hasNoPosition = step.before.spot === null;
+      return { ...placing, regNumber, type, driverName: shift?.driverName ?? null, otherRuns, hasNoPosition };
     }),
   );
   return options.sort(
@@ -28,6 +30,7 @@ export async function optionsFor(day: Day, run: Run): Promise<PlanOption[]> {
       a.problems.length - b.problems.length ||
       Number(a.type !== run.type) - Number(b.type !== run.type) ||
       Number(a.otherRuns === 0) - Number(b.otherRuns === 0) ||
+      Number(a.hasNoPosition) - Number(b.hasNoPosition) ||
       a.emptyKm - b.emptyKm,
   );
 }

@@ -2,6 +2,7 @@ import { fromIst, toIso } from '@ambufleet/core/time';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createOperator, JAIPUR_STOPS } from '../../testing/operator';
 import { startWorld } from '../../testing/world';
+import { dispatchDue } from './autoDispatch';
 
 const date = '2027-01-07';
 const at = (time) => toIso(fromIst(`${date}T${time}`));
@@ -51,6 +52,8 @@ it('holds nothing for a pencil, and shows each role only its share', async () =>
     plannedVehicleId: null,
     plannedRegNumber: null,
   });
+  const trail = (await coordinator.send('GET', `/bookings/${booking.id}/audit`)).body.items;
+  expect(trail).toMatchObject([{ action: 'created' }]);
   const own = (await one.driver.send('GET', '/me/plan')).body;
   expect(own.items).toEqual([
     {
@@ -107,6 +110,44 @@ it('sees a clash across midnight, from either side', async () => {
   });
   await pencil(late, one);
   expect(await problems()).toEqual(['overlap']);
+  expect((await plan()).vehicles[0].overnight).toEqual([{ number: late.number, end: at('00:28') }]);
+});
+
+it('carries a delay over midnight', async () => {
+  await pencil(await book('00:00', { scheduledAt: '2027-01-06T23:40' }), one);
+  await pencil(await book('01:00'), one);
+  expect(await problems()).toEqual(['']);
+  world.clock.set(at('00:00'));
+  expect(await problems()).toEqual(['overlap']);
+});
+
+it('does not start a vehicle from the drop of a run that never went', async () => {
+  await edit(`/vehicles/${one.vehicle.id}`, { homeStand: HOME });
+  await pencil(await book('06:00'), one);
+  await pencil(
+    await book('15:00', {
+      stops: [
+        { ...HOSPITAL, kind: 'pickup' },
+        { ...HOME, kind: 'drop' },
+      ],
+    }),
+    one,
+  );
+  world.clock.set(at('14:30'));
+  expect((await desk('GET', '/plan/due')).items).toMatchObject([{ leaveAt: at('14:32'), problems: [] }]);
+});
+
+it('says that a driver has gone off duty, and does not take an unknown position for the nearest', async () => {
+  const [run, nowhere] = [await pencil(await book('06:00'), one), await operator.addCrew()];
+  expect((await desk('GET', `/bookings/${run.id}/plan/options`)).items.at(-1).vehicleId).toBe(
+    nowhere.vehicle.id,
+  );
+  await one.driver.send('PUT', '/me/duty', { onDuty: false });
+  const explanations = [`${one.driver.user.name} has gone off duty`];
+  for (const time of ['05:00', '05:30']) {
+    world.clock.set(at(time));
+    expect((await plan()).items).toMatchObject([{ explanations }]);
+  }
 });
 
 it('suggests without storing, says why runs are left over, and stores all or nothing', async () => {
@@ -204,4 +245,40 @@ it('brings a run up when it is time to leave, and sends it by itself only if ask
   await operator.drive(run, one, 'dispatched');
   await one.driver.send('POST', `/bookings/${run.id}/transition`, { to: 'pending' });
   expect(await plan()).toMatchObject({ items: [], unplanned: [{ bookingId: run.id }] });
+});
+
+it('still sends by itself a run that was taken back the night before, or put off', async () => {
+  await edit('/organisation', { autoDispatch: true });
+  const run = await pencil(await book('06:00'), one);
+  await operator.drive(run, two, 'dispatched');
+  for (const [time, due] of [
+    ['06:00', '05:30'],
+    ['08:00', '07:30'],
+  ]) {
+    await desk('POST', `/bookings/${run.id}/transition`, { to: 'pending' });
+    await edit(`/bookings/${run.id}`, { scheduledAt: at(time) });
+    world.clock.set(at(due));
+    // As two servers would.
+    await Promise.all([dispatchDue(world.context), dispatchDue(world.context)]);
+    expect(await desk('GET', `/bookings/${run.id}`)).toMatchObject({ vehicleId: one.vehicle.id });
+  }
+  const { items: trail } = await desk('GET', `/bookings/${run.id}/audit`);
+  expect(trail.filter(({ action }) => action === 'dispatched_automatically')).toHaveLength(2);
+});
+
+it('sends nothing by itself ahead of the vehicle’s earlier run, or of a waiting emergency', async () => {
+  await edit('/organisation', { autoDispatch: true });
+  const first = await pencil(await book('06:00'), one);
+  const far = await pencil(await book('07:00', { stops: [{ ...HOME, lat: 27.2 }, HOSPITAL] }), one);
+  const statusesAt = async (time) => {
+    world.clock.set(at(time));
+    await dispatchDue(world.context);
+    return [await statusOf(first), await statusOf(far)];
+  };
+  expect(await statusesAt('05:15')).toEqual(['pending', 'pending']);
+  expect((await desk('GET', '/plan/due')).items).toMatchObject([{ bookingId: far.id }]);
+  const emergency = await operator.book({ stops: JAIPUR_STOPS, priority: 'emergency' });
+  expect(await statusesAt('05:28')).toEqual(['pending', 'pending']);
+  await operator.drive(emergency, two, 'dispatched');
+  expect(await statusesAt('05:29')).toEqual(['dispatched', 'pending']);
 });

@@ -18,6 +18,8 @@ export interface Run extends Span {
   needs: Need[];
   from: Spot;
   to: Spot;
+  /** So long overdue that the vehicle is no longer expected to do it. */
+  forgotten?: boolean;
 }
 
 /** When and where a vehicle comes free, and of which run. */
@@ -107,7 +109,7 @@ export function walk(lane: Lane, drive: Drive): Step[] {
       late,
       problems,
       before,
-      after: { at: run.end + late, spot: run.to, runId: run.id },
+      after: run.forgotten ? before : { at: run.end + late, spot: run.to, runId: run.id },
     };
     before = step.after;
     return step;

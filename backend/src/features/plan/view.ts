@@ -1,6 +1,7 @@
 import { lacking, nameNeeds } from '@ambufleet/core/api/needs';
 import type { DayPlan, Placing, PlannedRun, PlanRun } from '@ambufleet/core/api/plan';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
+import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { roundKm } from '@ambufleet/core/geo';
 import { clampMoment, MINUTE, toIso, toMillis } from '@ambufleet/core/time';
 import type { Day } from './day';
@@ -31,6 +32,10 @@ export function presentRun(day: Day, { id, start, end }: Pick<Run, 'id' | 'start
 
 function explain(day: Day, lane: Lane, step: Step, { kind, otherId }: Problem): string {
   const other = day.bookings.get(otherId ?? '')?.number;
+  const off = day.vehicles.get(lane.id)?.switchedOff;
+  const wantsDriver = kind === 'no_shift' || (kind === 'no_time' && step.before.at <= step.leaveAt);
+  if (off && wantsDriver && step.leaveAt < Math.min(day.now + DUE_AHEAD, toMillis(off.end)))
+    return `${off.driverName} has gone off duty`;
   switch (kind) {
     case 'overlap':
       return `Overlaps ${other}`;

@@ -1,5 +1,5 @@
 import { planApi, type DayPlan, type KeepFree } from '@ambufleet/core/api/plan';
-import { VEHICLE_TYPE_NAMES, VEHICLE_TYPES } from '@ambufleet/core/api/vehicles';
+import { VEHICLE_TYPE_NAMES, VEHICLE_TYPES, type VehicleType } from '@ambufleet/core/api/vehicles';
 import { useCallback, useEffect } from 'react';
 import { useRead } from '../../data/queries/hooks';
 import { countOf } from '../../text/format';
@@ -39,6 +39,13 @@ export function SuggestDialog({ plan: { date, vehicles }, onAsk, onClose }: Sugg
   );
   useEffect(() => followForecast(usual), [followForecast, usual]);
 
+  function hintFor(type: VehicleType) {
+    if (!usual) return forecast.isError ? 'The forecast could not be read.' : 'Reading the forecast…';
+    return usual[type]
+      ? `The forecast suggests ${usual[type]}.`
+      : 'Too few past calls, or vehicles, to suggest any. At 0, an emergency may find none free.';
+  }
+
   async function ask() {
     // A quick tap must not plan away the vehicles that the forecast was about to keep.
     if (forecast.isPending) followForecast((await forecast.refetch({ cancelRefetch: false })).data?.keepFree);
@@ -62,13 +69,7 @@ export function SuggestDialog({ plan: { date, vehicles }, onAsk, onClose }: Sugg
           label={`${VEHICLE_TYPE_NAMES[type]} to keep free`}
           inputMode="numeric"
           unit={`of ${countOf(working.filter((vehicle) => vehicle.type === type).length, 'vehicle')}`}
-          hint={
-            usual
-              ? `The forecast suggests ${usual[type] ?? 0}.`
-              : forecast.isError
-                ? 'The forecast could not be read.'
-                : 'Reading the forecast…'
-          }
+          hint={hintFor(type)}
         />
       ))}
       <SwitchField

@@ -5,7 +5,7 @@ import { gap } from '../../theme';
 import { FAB_CLEARANCE } from '../../ui/Fab';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { describeShifts, type AnyRun, type PlanViewProps } from './lanes';
+import { describeOvernight, describeShifts, type AnyRun, type PlanViewProps } from './lanes';
 import { RunCard } from './RunCard';
 
 /** The plan at phone size: the tray, then each vehicle with its runs. */
@@ -22,7 +22,7 @@ export function VehicleList({ header, lanes, tray, proposed, onOpen }: PlanViewP
     title: dotted(lane.regNumber, VEHICLE_TYPE_NAMES[lane.type]),
     detail: dotted(
       lane.maintenance && 'In maintenance',
-      lane.runs.length === 0 && 'No runs',
+      describeOvernight(lane) || (lane.runs.length === 0 && 'No runs'),
       describeShifts(lane),
     ),
     data: lane.runs,

@@ -5,7 +5,7 @@ import { toMillis } from '@ambufleet/core/time';
 import type { ReactElement } from 'react';
 import { journeyOf } from '../../components/bookings/wording';
 import { hoursOf, nameRun } from '../../components/plan/wording';
-import { countOf, dotted } from '../../text/format';
+import { countOf, dotted, formatTime } from '../../text/format';
 import type { Tone } from '../../theme';
 
 export interface Lane extends PlanVehicle {
@@ -51,6 +51,11 @@ export function describeRun(run: AnyRun): string {
 
 export function describeShifts({ shifts }: PlanVehicle): string {
   return dotted(...shifts.map((shift) => `${shift.driverName} ${hoursOf(shift)}`)) || 'No shift';
+}
+
+/** `B-000123 until 02:30` */
+export function describeOvernight({ overnight }: PlanVehicle): string {
+  return dotted(...overnight.map(({ number, end }) => `${number} until ${formatTime(end)}`));
 }
 
 /** `18 of 20 runs planned · 4 vehicles · 63 km empty` */

@@ -8,7 +8,7 @@ import { hoursOf } from '../../components/plan/wording';
 import { dotted, formatDate, formatTime } from '../../text/format';
 import { letterhead, type PrintedDocument } from '../../text/print/document';
 import { html, type Html } from '../../text/print/html';
-import { describeShifts, lanesOf, summarise, type AnyRun } from './lanes';
+import { describeOvernight, describeShifts, lanesOf, summarise, type AnyRun } from './lanes';
 
 function tableOf(runs: AnyRun[]): Html {
   const rows = runs.map(
@@ -38,7 +38,7 @@ function tableOf(runs: AnyRun[]): Html {
 }
 
 export function runSheet(organisation: Organisation, plan: DayPlan, now: number): PrintedDocument {
-  const lanes = lanesOf(plan).filter(({ runs }) => runs.length > 0);
+  const lanes = lanesOf(plan).filter(({ runs, overnight }) => runs.length + overnight.length > 0);
   return {
     title: `Run sheet ${plan.date}`,
     body: html`${letterhead(organisation, 'Run sheet', [formatIst(fromIst(plan.date), 'dddd D MMMM YYYY'), summarise(plan)])}
@@ -46,8 +46,8 @@ export function runSheet(organisation: Organisation, plan: DayPlan, now: number)
         (lane) =>
           html`<section style="break-inside: avoid">
             <h2>${dotted(lane.regNumber, VEHICLE_TYPE_NAMES[lane.type])}</h2>
-            <p>${describeShifts(lane)}</p>
-            ${tableOf(lane.runs)}
+            <p>${dotted(describeOvernight(lane), describeShifts(lane))}</p>
+            ${lane.runs.length > 0 && tableOf(lane.runs)}
           </section>`,
       )}
       ${

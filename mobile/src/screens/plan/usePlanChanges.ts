@@ -37,9 +37,10 @@ export function usePlanChanges(date: string, reread: () => Promise<DayPlan | und
     for (const { bookingId } of plan?.unplanned ?? []) now.set(bookingId, null);
     const changes = last.changes
       .filter(({ bookingId, vehicleId }) => now.get(bookingId) === vehicleId)
-      .map(({ bookingId, vehicleId, expectedVehicleId = null }) => ({
+      .map(({ bookingId, vehicleId, expectedVehicleId }) => ({
         bookingId,
-        vehicleId: expectedVehicleId,
+        // A deleted vehicle's runs belong in the tray.
+        vehicleId: plan?.vehicles.find(({ id }) => id === expectedVehicleId)?.id ?? null,
         expectedVehicleId: vehicleId,
       }));
     await mutateAsync({ body: { changes } });

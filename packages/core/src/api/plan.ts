@@ -60,6 +60,8 @@ const planVehicle = z.object({
   type: z.enum(VEHICLE_TYPES),
   maintenance: z.boolean(),
   shifts: z.array(z.object({ start: timestamp, end: timestamp, driverName: z.string() })),
+  /** Runs that are pencilled on the day before and last into this one. */
+  overnight: z.array(z.object({ number: z.string(), end: timestamp })),
 });
 export type PlanVehicle = z.output<typeof planVehicle>;
 

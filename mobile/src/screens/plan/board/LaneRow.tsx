@@ -12,7 +12,15 @@ import { color, corner, gap, size, tones } from '../../../theme';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
-import { describeRun, isTroubled, toneOf, type AnyRun, type Lane, type PlanViewProps } from '../lanes';
+import {
+  describeOvernight,
+  describeRun,
+  isTroubled,
+  toneOf,
+  type AnyRun,
+  type Lane,
+  type PlanViewProps,
+} from '../lanes';
 import type { Dragging } from './dragging';
 import { Landing } from './Landing';
 import { BAR_TOP, LABEL_WIDTH, ROW_HEIGHT, type Scale } from './scale';
@@ -100,6 +108,20 @@ const Contents = memo(function Contents({ lane, ...shared }: Shared & { lane: La
         </div>
       ))}
       <div style={{ ...boxes.hours, backgroundSize: `${scale.hourWidth}px` }} />
+      {lane.overnight.map(({ number, end }) => (
+        <div
+          key={number}
+          title={describeOvernight(lane)}
+          style={{ ...boxes.bar, ...scale.span(scale.dayStart, end) }}
+        >
+          <View style={[styles.bar, styles.overnight]}>
+            <Text variant="strong" numberOfLines={1} style={styles.small}>{`Until ${formatTime(end)}`}</Text>
+            <Text numberOfLines={1} style={styles.small}>
+              {number}
+            </Text>
+          </View>
+        </div>
+      ))}
       {lane.runs.map((run, index) => (
         <Bar key={run.bookingId} run={run} left={lefts[index]!} {...shared} />
       ))}
@@ -119,8 +141,8 @@ export const LaneRow = memo(function LaneRow({ lane, held, option, isOver, ...sh
   const { scale, dragging } = shared;
   const troubled = lane.runs.filter(isTroubled).length;
   const trouble = lane.maintenance ? 'In maintenance' : troubled > 0 && countOf(troubled, 'problem');
-  const quiet =
-    lane.runs.length > 0 ? countOf(lane.runs.length, 'run') : lane.shifts.length > 0 ? 'Free' : 'No shift';
+  const runs = lane.runs.length + lane.overnight.length;
+  const quiet = runs > 0 ? countOf(runs, 'run') : lane.shifts.length > 0 ? 'Free' : 'No shift';
   return (
     <div
       role="group"
@@ -218,6 +240,12 @@ const styles = StyleSheet.create({
     paddingLeft: gap.xs,
     borderWidth: 1,
     borderRadius: corner.small,
+  },
+  overnight: {
+    alignItems: 'flex-end',
+    paddingRight: gap.xs,
+    backgroundColor: tones.blue.wash,
+    borderColor: tones.blue.solid,
   },
   dashed: { borderStyle: 'dashed' },
   small: { fontSize: 12, lineHeight: 16 },
