@@ -1,7 +1,7 @@
 import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { MINUTE, toIso, toMillis } from '@ambufleet/core/time';
 import { isBigger } from '@ambufleet/core/upgrades';
-import { and, between, eq, gte } from 'drizzle-orm';
+import { and, between, desc, eq, gte } from 'drizzle-orm';
 import { auditEntries } from '../../db/schema/audit';
 import { assignments, bookings, urgent } from '../../db/schema/bookings';
 import { organisations } from '../../db/schema/organisations';
@@ -15,12 +15,12 @@ import { dispatchAsPlanned, isDue, readPencilled, type Pencilled } from './due';
 const TOO_LATE_TO_SEND = 30 * MINUTE;
 
 /** Only around its time: one that was undone the night before, or since put off or pencilled afresh, still goes. */
-async function wasTakenBack({ tx, record }: LockedBooking, { leaveAt }: Pencilled): Promise<boolean> {
-  const pencils = await tx
-    .select({ at: auditEntries.at })
-    .from(auditEntries)
-    .where(and(eq(auditEntries.bookingId, record.id), eq(auditEntries.action, 'pencilled')));
-  const since = Math.max(toMillis(leaveAt) - DUE_AHEAD, ...pencils.map(({ at }) => toMillis(at)));
+async function wasTakenBack(
+  { tx, record }: LockedBooking,
+  { leaveAt }: Pencilled,
+  pencilledAt: string,
+): Promise<boolean> {
+  const since = Math.max(toMillis(leaveAt) - DUE_AHEAD, toMillis(pencilledAt));
   const lately = gte(assignments.endedAt, toIso(since));
   return (await tx.$count(assignments, and(eq(assignments.bookingId, record.id), lately))) > 0;
 }
@@ -37,13 +37,19 @@ async function isWantedForEmergency({ tx, record, caller }: LockedBooking, run: 
 
 /** In the name of whoever pencilled it. */
 async function dispatch(context: Context, orgId: string, run: Pencilled): Promise<void> {
-  const { id, plannedBy } = run.booking;
-  if (!plannedBy) return;
-  const actor = { id: plannedBy, orgId, role: 'dispatcher' as const, hospitalId: null, tokenHash: '' };
+  const id = run.bookingId;
+  const [pencil] = await context.db
+    .select({ by: auditEntries.actorId, at: auditEntries.at })
+    .from(auditEntries)
+    .where(and(eq(auditEntries.bookingId, id), eq(auditEntries.action, 'pencilled')))
+    .orderBy(desc(auditEntries.at))
+    .limit(1);
+  if (!pencil?.by) return;
+  const actor = { id: pencil.by, orgId, role: 'dispatcher' as const, hospitalId: null, tokenHash: '' };
   try {
     await context.db.transaction(async (tx) => {
       const booking = await lockBooking(context, tx, { actor, now: toIso(context.clock.now()) }, id);
-      if ((await wasTakenBack(booking, run)) || (await isWantedForEmergency(booking, run))) return;
+      if ((await wasTakenBack(booking, run, pencil.at)) || (await isWantedForEmergency(booking, run))) return;
       await dispatchAsPlanned(booking, run);
       await booking.audit({ action: 'dispatched_automatically' });
     });
