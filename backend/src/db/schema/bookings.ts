@@ -98,7 +98,7 @@ export const bookings = pgTable(
     paused: boolean().notNull().default(false),
     /** Pencilled in the day plan. It holds nothing, and counts only while Pending. */
     plannedVehicleId: vehicleReference(),
-    /** Cleared when a trip is taken back, other than by Undo, so that it is not sent again by itself. */
+    /** Who last changed the pencil, to name to a colleague whose own change is refused. */
     plannedBy: userReference(),
 
     vehicleId: vehicleReference(),

@@ -216,7 +216,6 @@ export async function returnToPending(
       acceptedAt: null,
       dropAskedAt: null,
       plannedVehicleId: event.action === 'declined' ? null : record.plannedVehicleId,
-      plannedBy: event.action === 'assignment_undone' ? record.plannedBy : null,
       ...finishedWork(record),
       handover: await handoverLeftBy(tx, record, caller.now),
     },

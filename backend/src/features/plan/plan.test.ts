@@ -1,3 +1,4 @@
+import { tripsApi } from '@ambufleet/core/api/trips';
 import { fromIst, toIso } from '@ambufleet/core/time';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { createOperator, JAIPUR_STOPS } from '../../testing/operator';
@@ -238,6 +239,11 @@ it('brings a run up when it is time to leave, and sends it by itself only if ask
   await edit('/organisation', { autoDispatch: true });
   await world.runJobs();
   expect(await statusOf(run)).toBe('dispatched');
+  const { assignmentId, vehicleId } = await desk('GET', `/bookings/${run.id}`);
+  await operator.dispatcher.api(tripsApi.undoAssignment, { params: run, body: { assignmentId, vehicleId } });
+  await world.runJobs();
+  expect(await statusOf(run)).toBe('pending');
+  await operator.drive(run, two, 'dispatched');
   await desk('POST', `/bookings/${run.id}/transition`, { to: 'pending' });
   await world.runJobs();
   expect([await statusOf(run), (await due()).length]).toEqual(['pending', 1]);
