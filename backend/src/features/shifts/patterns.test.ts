@@ -71,3 +71,12 @@ it('changes or deletes one day, or that day and the rest, and leaves worked hour
   await dispatcher.api(shiftsApi.remove, { params: eighth, query: { following: true } });
   expect(await roster()).toEqual(['A 5 08-6 08', 'A 6 08-6 10', 'B 6 10-7 08', 'B 7 09-8 09']);
 });
+
+it('changes the rest from a shift that was handed over after midnight', async () => {
+  const hours = { startTime: '23:00', endTime: '11:00', firstDay: '2027-01-05', lastDay: '2027-01-06' };
+  const { dispatcher, other, list, roster } = await rostered(hours);
+  const [params] = await list();
+  await dispatcher.api(shiftsApi.update, { params, body: { driverId: other } });
+  await dispatcher.api(shiftsApi.update, { params, body: { end: '2027-01-06T12:00' }, query: { following: true } });
+  expect(await roster()).toEqual(['A 5 23-6 10', 'B 6 10-6 12', 'A 6 23-7 12']);
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Shift, ShiftPattern } from '@ambufleet/core/api/shifts';
 import { within, type Interval } from '@ambufleet/core/intervals';
 import { faultOfLastDay, shiftsOf } from '@ambufleet/core/shiftPattern';
-import { startOfIst, toIso, toMillis } from '@ambufleet/core/time';
+import { DAY, toIso, toMillis } from '@ambufleet/core/time';
 import { and, eq, gt } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
 import type { Db } from '../../db/types';
@@ -86,7 +86,8 @@ export async function changeWithFollowing(
   // Shifts that meet end to end must each make way for the one before.
   const movesLater = (change.end ?? first.end) > first.end;
   for (const shift of movesLater ? [first, ...later].reverse() : [first, ...later]) {
-    const daysOn = startOfIst(shift.start, 'day') - startOfIst(first.start, 'day');
+    // By their ends, since a night shift that was handed over may start after midnight.
+    const daysOn = Math.round((toMillis(shift.end) - toMillis(first.end)) / DAY) * DAY;
     const own: Partial<ShiftPlan> = {};
     for (const field of (['driverId', 'vehicleId'] as const).filter(isChanged)) own[field] = change[field];
     for (const field of (['start', 'end'] as const).filter(isChanged))
