@@ -26,7 +26,7 @@ export function asTableFault(error: unknown): TableFault {
 }
 
 export const WORKBOOK_TOO_LARGE =
-  'The workbook is too large to open. Save the sheet as “CSV UTF-8”, or split it.';
+  'The workbook is too large to open. If Ctrl+End finds a stray cell far from your rows, delete it. Otherwise save the sheet as “CSV UTF-8”, or split it.';
 
 /** A value for a message: short, and on one line. */
 export function quoted(value: string): string {
