@@ -30,17 +30,30 @@ export class DateHabits {
     return this.seen.either > 0 && this.seen.day_first === this.seen.month_first;
   }
 
+  /** A spreadsheet that left 28/02 as text, and understood 01/02, took that for 2 January. */
+  mayBeSwapped(date: string): boolean {
+    const [, month, day] = /^\d{4}-(\d\d)-(\d\d)/.exec(date) ?? [];
+    return month !== day && this.showsSwapping;
+  }
+
+  private get showsSwapping(): boolean {
+    return (
+      this.seen.day_first > 0 &&
+      this.seen.either === 0 &&
+      [...this.understoodDays].every((day) => Number(day) <= MONTHS_IN_YEAR)
+    );
+  }
+
   /** Why no one order can be trusted, if so. */
   get fault(): string | null {
-    const { day_first: dayFirst, month_first: monthFirst, either } = this.seen;
+    const { day_first: dayFirst, month_first: monthFirst } = this.seen;
     if (Math.min(dayFirst, monthFirst) > SLIP_SHARE * (dayFirst + monthFirst))
       return 'Some dates have the day first and some the month. Write them all as 2027-01-31.';
     // An American spreadsheet takes 05/01 for 1 May, and leaves 13/01 as text.
     const isSwapped =
       dayFirst >= FEWEST_TO_SHOW_SWAPPING &&
-      either === 0 &&
       this.understoodMonths.size >= FEWEST_TO_SHOW_SWAPPING &&
-      [...this.understoodDays].every((day) => Number(day) <= MONTHS_IN_YEAR);
+      this.showsSwapping;
     return isSwapped
       ? 'A spreadsheet seems to have swapped day and month in the dates up to the 12th, and left later ones as text. Use the original file, or write them all as 2027-01-31.'
       : null;

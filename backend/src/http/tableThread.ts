@@ -11,7 +11,10 @@ export async function readInThread<Job extends { bytes: Uint8Array }, Reading ex
   job: Job,
   callbacks = {},
 ): Promise<Reading> {
-  const heapMb = Math.min(HEAP_MB.most, HEAP_MB.least + HEAP_MB.perMbOfFile * Math.round(job.bytes.length / 1e6));
+  const heapMb = Math.min(
+    HEAP_MB.most,
+    HEAP_MB.least + HEAP_MB.perMbOfFile * Math.round(job.bytes.length / 1e6),
+  );
   const { rpc, stop } = startThread<{ read(job: unknown): unknown }>(name, callbacks, heapMb);
   const outcome = (await rpc
     .read(job)

@@ -24,13 +24,19 @@ export interface Cell {
   write?(value: NonNullable<FieldValue>, directory: Directory): CsvValue;
 }
 
+export const NONE = /^(no|none|nil|nill|नहीं)$/i;
+
 export const words: Cell = { read: (typed) => typed };
 
 /** A spreadsheet takes a long run of digits for a number. */
 function readDigits(typed: string): string {
-  if (/^\d([.,]\d+)?e\+?\d+$/i.test(typed))
-    bad('has been rounded by the spreadsheet. Format the column as Text, and type it again');
+  const [, decimals = '', power] = /^\d(?:[.,](\d+))?e\+?(\d+)$/i.exec(typed) ?? [];
+  if (power)
+    return decimals.length === Number(power)
+      ? typed[0] + decimals
+      : bad('has been rounded by the spreadsheet. Format the column as Text, and type it again');
   return typed
+    .normalize('NFKC')
     .replace(/^(\d+)\.0+$/, '$1')
     .replace(/^\d{1,3}(,\d{2,3})+$/, (digits) => digits.replaceAll(',', ''));
 }
@@ -59,10 +65,25 @@ export const percentage: Cell = {
 
 export const rupees: Cell = {
   read: (typed) =>
-    parseRupees(typed) ??
-    Math.round((readNumber(typed) ?? bad('is not an amount in rupees')) * PAISE_PER_RUPEE),
+    /^[1-9]\d{0,2}\.\d{3}$/.test(typed)
+      ? bad('could be two amounts. Leave out the point, or give two decimals')
+      : (parseRupees(typed) ??
+        Math.round(
+          (readNumber(typed.replace(/\s(?=\d{3}\b)/g, '')) ?? bad('is not an amount in rupees')) *
+            PAISE_PER_RUPEE,
+        )),
   write: (paise) => Number(paise) / PAISE_PER_RUPEE,
 };
+
+/** Also as a tariff is written: `Rs 20/km`, `20/- per km`, `Free`. */
+export function rupeesPer(unit: string): Cell {
+  const ending = new RegExp(` ?(/|per) ?(${unit})\\.?$`, 'i');
+  return {
+    ...rupees,
+    read: (typed, ...rest) =>
+      NONE.test(typed) || /^free$/i.test(typed) ? 0 : rupees.read(typed.replace(ending, ''), ...rest),
+  };
+}
 
 function oneOf<Value>(spellings: [Value, RegExp][], choices: string): Cell['read'] {
   return (typed) =>
@@ -72,8 +93,8 @@ function oneOf<Value>(spellings: [Value, RegExp][], choices: string): Cell['read
 export const yesOrNo: Cell = {
   read: oneOf(
     [
-      [true, /^(y|yes|true|1|on|active|हां)$/],
-      [false, /^(n|no|false|0|off|inactive|left|नहीं)$/],
+      [true, /^(y|yes|true|1|on|active|working|हां)$/],
+      [false, /^(n|no|false|0|off|inactive|left|resigned|नहीं)$/],
     ],
     'Yes or No',
   ),
@@ -105,7 +126,7 @@ export const several: Cell = { read: partsOf };
 
 export const equipment: Cell = {
   read: (typed) =>
-    partsOf(typed.replace(/^(none|nil)$/i, '').replace(/[+/&]| and /gi, ',')).map(
+    partsOf(typed.replace(NONE, '').replace(/[+/&]| and /gi, ',')).map(
       (part) =>
         NEEDS.find((need) => [need, headingKey(NEED_NAMES[need])].includes(headingKey(part))) ??
         bad(`has ${quoted(part)}, which is not one of ${Object.values(NEED_NAMES).join(', ')}`),

@@ -1,10 +1,10 @@
 import { hospitalPlace, type HospitalPlace } from '@ambufleet/core/api/hospitals';
 import type { ExportedList } from '@ambufleet/core/api/lists';
-import type { DateOrder } from '@ambufleet/core/api/tables';
 import { distanceKm } from '@ambufleet/core/geo';
 import { nameKey } from '@ambufleet/core/nameKey';
 import { normalisePhone } from '@ambufleet/core/phone';
 import { callSign } from '@ambufleet/core/plate';
+import { DateHabits } from '../../csv/dateHabits';
 import type { Actor, Context } from '../../http/host';
 import { openPlaceSearch, type PlaceSearch } from '../places/placeSearch';
 import { bad } from './cells';
@@ -17,7 +17,7 @@ const SAME_SPOT_KM = 0.01;
 /** The organisation's records, with those that the file has added so far, under each name that a row may call them. */
 export class Directory {
   /** Of the sheet being read. */
-  dateOrder: DateOrder = 'day_first';
+  dates = new DateHabits();
   private readonly byId = new Map<string, Stored>();
   private readonly idsByName = new Map<string, Set<string>>();
 

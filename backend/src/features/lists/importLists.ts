@@ -16,7 +16,7 @@ import { Directory } from './directory';
 import type { ReadSheet } from './readListFile';
 import { recordSteps } from './recordSteps';
 import { rosterSteps } from './rosterSteps';
-import { BadRow, filledCells, labelOf, type Step } from './rowFields';
+import { BadRow, filledCells, isFiller, labelOf, type Step } from './rowFields';
 
 type Importing = Call<typeof listsApi.import>;
 type Write = NonNullable<Step['write']>;
@@ -59,14 +59,15 @@ export async function importLists(host: Host, call: Importing, sheets: ReadSheet
     for (const sheet of sheets.filter((each) => each.list === list)) {
       const dates = new DateHabits();
       for (const { values } of sheet.rows) Object.values(values).forEach((text) => dates.note(text));
-      directory.dateOrder = dates.order;
+      directory.dates = dates;
 
       for (const { number: row, values, fault } of sheet.rows) {
         const typed = filledCells(values);
+        if (!fault && isFiller(typed)) continue;
         const title = (Object.values(typed)[0] ?? '').slice(0, 100);
         try {
           if (fault) throw new BadRow(fault);
-          const step = await stepOf(typed, row);
+          const step = await stepOf(typed, row, sheet.name ?? '');
           if (step.write?.id === call.actor.id && ('role' in step.write.body || 'active' in step.write.body))
             throw new BadRow('A file cannot change your own role, or switch you off.');
           if (step.write) await write(step.write);

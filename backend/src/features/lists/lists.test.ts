@@ -1,10 +1,11 @@
 import { listsApi } from '@ambufleet/core/api/lists';
 import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createOperator } from '../../testing/operator';
 import { startWorld } from '../../testing/world';
 import { workbookOf } from './exportLists';
-import { weekdays } from './timeCells';
+import { readHours, weekdays } from './timeCells';
 
 let world;
 beforeAll(async () => (world = await startWorld({ frozenAt: '2027-01-06T10:00:00+05:30' })));
@@ -171,6 +172,59 @@ it('stores nothing until it knows the list and its columns', async () => {
   ]);
 });
 
+it('reads sheets as offices keep them, and refuses what has two readings', async () => {
+  const { admin } = await createOperator(world);
+  const file = await workbookOf([
+    sheet('Hospitals', 'S.No|Name|Credit days', '1|Apex|45', '2||', '|Total|45'),
+    sheet('Dispatchers', 'Name|Mobile', 'Esha|9.829000041E+09'),
+    sheet('Drivers', 'Name|Mobile|Status', 'Faiz|9829000042|Working'),
+    sheet('Vehicles', 'Registration|Type', 'RJ14CC0001|BLS'),
+    sheet(
+      'Tariff',
+      'Hospital|Type|Base fare|Free km|Per km|Waiting per min|Night charge',
+      'Apex|BLS|900|10|Rs 18/km|Free|Nil',
+      '|ALS|2000|10|30|2|',
+      'Apex|PTS|1.000|10|15|2|',
+    ),
+    sheet(
+      'Roster',
+      'Driver|Vehicle|Hours|Day|First day|Last day',
+      'Faiz|0001|08:00-20:00||2027-01-02|28/02/2027',
+      'Faiz|0001|08:00-20:00|Monday|1 Feb 2027|28/02/2027',
+    ),
+  ]);
+  const { sheets } = await send(admin, file, { preview: true });
+  expect(sheets.flatMap(({ rows }) => rows.map(({ detail }) => detail))).toEqual(
+    [
+      ...['Credit days: 45', '98290 00041 · Role: dispatcher', 'Role: driver', 'BLS'],
+      ...['Per km: ₹18 · Waiting per minute: ₹0', 'empty under “Apex”', 'could be two amounts'],
+      ...['day and month swapped', 'Mon · 4 shifts'],
+    ].map((words) => expect.stringContaining(words)),
+  );
+});
+
+it('refuses a workbook with a stray cell in its last row and column, and says where to look', async () => {
+  const { admin } = await createOperator(world);
+  const parts = unzipSync(await workbookOf([sheet('Vehicles', 'Registration|Type')]));
+  const path = 'xl/worksheets/sheet1.xml';
+  const stray = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+  parts[path] = strToU8(strFromU8(parts[path]).replace('</sheetData>', `${stray}$&`));
+  await expect(send(admin, Buffer.from(zipSync(parts)))).rejects.toThrow('stray cell');
+});
+
+it('reads hours, unless they could be by day or by night', () => {
+  const plain = ['8-12', '8:00:00-8:00:00', '02:00-10:00', '22-6', 'रात 8 से सुबह 8 तक'];
+  expect(plain.map((typed) => readHours(typed).join('-'))).toEqual([
+    '08:00-12:00',
+    '08:00-08:00',
+    '02:00-10:00',
+    '22:00-06:00',
+    '20:00-08:00',
+  ]);
+  for (const typed of ['8 to 8', '2-10', '9:00-5:00', '10:00:00-6:00:00', '2:00-10:00 pm'])
+    expect(() => readHours(typed)).toThrow('by day or by night');
+});
+
 it('reads any weekdays, listed or as a span', () => {
   const names = ['Sunday', 'mon', 'TUES', 'Wed', 'Thurs', 'Fri', 'शनिवार'];
   const days = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 });
@@ -182,9 +236,9 @@ it('reads any weekdays, listed or as a span', () => {
     }),
     { seed: 19 },
   );
-  expect(['Fri to Mon', 'Mon-Wed-Fri', 'weekdays'].map((typed) => weekdays.read(typed).join(''))).toEqual([
-    '0156',
-    '135',
-    '12345',
-  ]);
+  for (const typed of ['Weekly', 'Monthly', 'Morning'])
+    expect(() => weekdays.read(typed)).toThrow('not weekdays');
+  expect(
+    ['From Fri thru Mon', 'Mon-Wed-Fri', 'weekdays'].map((typed) => weekdays.read(typed).join('')),
+  ).toEqual(['0156', '135', '12345']);
 });

@@ -6,10 +6,11 @@ import {
   type ListChoices,
   type SheetReport,
 } from '@ambufleet/core/api/lists';
+import type { TableOutline } from '@ambufleet/core/api/tables';
 import { claimColumns } from '../../csv/layout';
 import type { Sheet } from '../../csv/sheet';
 import { openTable, readSheets, type TableRow } from '../../csv/table';
-import { OversizedTable, UnreadableTable } from '../../csv/unreadable';
+import { OversizedTable, quoted, UnreadableTable } from '../../csv/unreadable';
 import { LAYOUTS } from './columns';
 
 export interface ListFile extends ListChoices {
@@ -34,6 +35,18 @@ function listsThatFit(readings: Sheet[]): List[] {
   return rivals.filter(({ size }) => size === most).map(({ list }) => list);
 }
 
+/** Under a merged cell, a hospital's rates would read as everyone's. Sheets grouped so have the hospital first. */
+function doubtMergedHospitals({ fields }: TableOutline, rows: ReadSheet['rows']): void {
+  const letterOf = (name: string): string => fields.find(({ field }) => field === name)?.letter ?? '';
+  if (letterOf('hospitalId') > letterOf('vehicleType')) return;
+  let above = '';
+  for (const row of rows) {
+    if (row.values.hospitalId) above = row.values.hospitalId;
+    else if (above)
+      row.fault ??= `Hospital is empty under ${quoted(above)}. Write its name in each row, or “Everyone”.`;
+  }
+}
+
 function readSheet(readings: Sheet[], number: number, choices: ListChoices, isAlone: boolean): ReadSheet {
   const own = (all: string[] = [], mark: string): string[] =>
     all
@@ -55,6 +68,7 @@ function readSheet(readings: Sheet[], number: number, choices: ListChoices, isAl
     table.forEachRow((row) => {
       if (rows.push(row) > MAX_LIST_ROWS) throw new OversizedTable(LIST_TOO_LARGE);
     });
+    if (list === 'rateCards') doubtMergedHospitals(table.outline, rows);
     return { ...unread, list, table: table.outline, rows };
   } catch (error) {
     if (!(error instanceof UnreadableTable) || error instanceof OversizedTable) throw error;

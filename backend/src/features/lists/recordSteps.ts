@@ -28,13 +28,13 @@ async function positionOf(typed: Typed, directory: Directory, held?: Fields): Pr
 export function recordSteps(
   list: ExportedList,
   directory: Directory,
-): (typed: Typed, row: number) => Promise<Step> {
+): (typed: Typed, row: number, sheetName: string) => Promise<Step> {
   const { calls, knownBy, usual } = RECORDS[list];
   const firstRows = new Map<string, number>();
   const say = (field: string, value: FieldValue | undefined): string =>
     field === 'hospitalId' && value ? directory.nameOf(String(value)) : fieldText(field, value);
 
-  return async (typed, row) => {
+  return async (typed, row, sheetName) => {
     const identity = await readFields(
       list,
       Object.fromEntries(knownBy.map((field) => [field, typed[field]])),
@@ -51,7 +51,7 @@ export function recordSteps(
     if (!held && fields.regNumber && !/\d/.test(String(fields.regNumber)))
       throw new BadRow('A registration needs digits.');
     if (!held) {
-      const body = asBody(list, calls.create, { ...usual, ...fields }, typed);
+      const body = asBody(list, calls.create, { ...usual?.(sheetName), ...fields }, typed);
       const id = randomUUID();
       // The first field is the row's title.
       const said = Object.entries(body)

@@ -25,14 +25,19 @@ interface RecordKind {
   /** The fields by which a row is matched to a record. */
   knownBy: string[];
   /** For a new record, where its row is silent. */
-  usual?: Fields;
+  usual?: (sheetName: string) => Fields;
+}
+
+function roleOfSheet(name: string): Fields {
+  if (/driver/i.test(name)) return { role: 'driver' };
+  return { role: /dispatch/i.test(name) ? 'dispatcher' : /coordinator/i.test(name) ? 'hospital' : 'driver' };
 }
 
 export const RECORDS: Record<ExportedList, RecordKind> = {
-  hospitals: { table: hospitals, calls: hospitalsApi, knownBy: ['name'], usual: { creditDays: 30 } },
+  hospitals: { table: hospitals, calls: hospitalsApi, knownBy: ['name'], usual: () => ({ creditDays: 30 }) },
   savedPlaces: { table: savedPlaces, calls: savedPlacesApi, knownBy: ['name'] },
   vehicles: { table: vehicles, calls: vehiclesApi, knownBy: ['regNumber'] },
-  people: { table: users, calls: usersApi, knownBy: ['phone'], usual: { role: 'driver' } },
+  people: { table: users, calls: usersApi, knownBy: ['phone'], usual: roleOfSheet },
   rateCards: { table: rateCards, calls: rateCardsApi, knownBy: ['vehicleType', 'hospitalId', 'name'] },
 };
 

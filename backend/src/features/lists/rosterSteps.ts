@@ -17,7 +17,7 @@ async function readPattern(
   directory: Directory,
   now: string,
 ): Promise<ShiftPattern> {
-  const typed = { ...(to && { [readTime(to, directory.dateOrder) ? 'lastDay' : 'end']: to }), ...cells };
+  const typed = { ...(to && { [readTime(to, directory.dates.order) ? 'lastDay' : 'end']: to }), ...cells };
   const {
     weekdays = EVERY_DAY,
     daysOff = [],

@@ -1,4 +1,5 @@
 import type { List, RowOutcome } from '@ambufleet/core/api/lists';
+import { nameKey } from '@ambufleet/core/nameKey';
 import { inputLabel } from '@ambufleet/core/plainWords';
 import { quoted } from '../../csv/unreadable';
 import { BadCell } from './cells';
@@ -25,6 +26,12 @@ export function filledCells(values: Record<string, string>): Typed {
   return Object.fromEntries(
     filled.map(([field, text]) => [field, text.replace(/^'/, '').replace(/^="(.*)"$/, '$1')]),
   );
+}
+
+/** A sheet's total, a rule, or a numbered line that nobody has filled in. */
+export function isFiller(typed: Typed): boolean {
+  const first = Object.values(typed).map(nameKey).find(Boolean) ?? '';
+  return /^((grand|sub)?totals?\d*|कुल(योग)?|योग|)$/.test(first);
 }
 
 export function labelOf(list: List, field: string): string {

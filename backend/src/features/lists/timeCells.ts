@@ -1,17 +1,17 @@
 import { formatIst, IST_OFFSET, istDay } from '@ambufleet/core/time';
 import { spellClock } from '../../csv/clockHabits';
 import { readTime, readTimeOfDay } from '../../csv/times';
-import { bad, type Cell } from './cells';
+import { bad, NONE, type Cell } from './cells';
 
-const RANGE = /\s*(?:[-–—]|\bto\b|से)\s*/i;
+const RANGE = /\s*(?:[-–—]|\b(?:to|till|thru|through)\b|से)\s*/i;
 const DAY_NAMES = [
-  /^(su|रवि)/,
-  /^(mo|m$|सोम)/,
-  /^(tu|मंगल)/,
-  /^(we|w$|बुध)/,
-  /^(th|गुरु|बृह)/,
-  /^(fr|f$|शुक्र)/,
-  /^(sa|शनि)/,
+  /^(su(n|ndays?)?$|रवि|इतवार)/,
+  /^(m(o|on|ondays?)?$|सोम)/,
+  /^(tu(es?|esdays?)?$|मंगल)/,
+  /^(w(e|eds?|ednesdays?)?$|बुध)/,
+  /^(th(u|urs?|ursdays?)?$|गुरु|बृह)/,
+  /^(f(r|ri|ridays?)?$|शुक्र)/,
+  /^(sa(t|turdays?)?$|शनि)/,
 ];
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -20,27 +20,37 @@ function readClock(typed: string): string {
   return formatIst((elapsed ?? bad('is not a time of day, such as 08:00 or 8 pm')) - IST_OFFSET, 'HH:mm');
 }
 
+/** A time that a 12-hour clock could show, written without AM or PM. */
+const ON_DIAL = /^(0?[1-9]|1[0-2])([.:]\d\d?){0,2}$/;
+/** `2-10` is the afternoon shift far more often than one that starts in the night. */
+const SMALL_HOUR = /^[1-4](?!\d)/;
+
 /** `08:00-20:00` or `8 pm to 8 am`. */
 export function readHours(typed: string): [from: string, to: string] {
-  const [from = '', to = '', ...rest] = typed.split(RANGE);
+  const [from = '', to = '', ...rest] = typed.replace(/ ?तक$/, '').split(RANGE);
   if (!to || rest.length > 0) bad('are not hours such as 08:00-20:00');
-  const isOnDial = (time: string): boolean => /^([1-9]|1[0-2])(\.\d\d?)?$/.test(time);
-  if (
-    [from, to].every(isOnDial)
-      ? Number(to) <= Number(from)
-      : [from, to].some(isOnDial) && /[ap]\.?m/i.test(typed)
-  )
-    bad('could be by day or by night. Write them as 08:00-20:00');
-  return [readClock(from), readClock(to)];
+  const [start, end] = [readClock(from), readClock(to)];
+  const onDial = [from, to].filter((time) => ON_DIAL.test(time));
+  const isDoubtful =
+    onDial.length === 2
+      ? end < start || SMALL_HOUR.test(from) || (end === start && !/^0|:/.test(from))
+      : onDial.length === 1 && /[ap]\.?m/i.test(typed);
+  if (isDoubtful) bad('could be by day or by night. Write them as 08:00-20:00, or as 8 am to 8 pm');
+  return [start, end];
 }
 
 export const day: Cell = {
-  read: (typed, { dateOrder }) =>
-    istDay(readTime(typed, dateOrder) ?? bad('is not a date, such as 31/01/2027')),
+  read: (typed, { dates }) =>
+    dates.mayBeSwapped(typed)
+      ? bad(
+          'may have had its day and month swapped by the spreadsheet. Write the sheet’s dates as 1 Feb 2027',
+        )
+      : istDay(readTime(typed, dates.order) ?? bad('is not a date, such as 31/01/2027')),
 };
 
 export const nightCharge: Cell = {
   read(typed) {
+    if (NONE.test(typed)) return null;
     const [, percent, hours = ''] =
       /^(\d+) ?%,? (?:from )?(.+)$/i.exec(typed) ?? bad('is not like “25% from 22:00 to 06:00”');
     const [from, to] = readHours(hours);
@@ -50,6 +60,8 @@ export const nightCharge: Cell = {
 
 function daysIn(typed: string): number[] {
   const spelt = typed
+    .replace(NONE, '')
+    .replace(/^from | तक$/g, '')
     .replace(/daily|every ?day|all( days)?|रोज़?(ाना)?|प्रतिदिन/, 'mon-sun')
     .replace('weekdays', 'mon-fri')
     .replace(/weekends?/, 'sat-sun');

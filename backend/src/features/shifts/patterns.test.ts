@@ -77,6 +77,10 @@ it('changes the rest from a shift that was handed over after midnight', async ()
   const { dispatcher, other, list, roster } = await rostered(hours);
   const [params] = await list();
   await dispatcher.api(shiftsApi.update, { params, body: { driverId: other } });
-  await dispatcher.api(shiftsApi.update, { params, body: { end: '2027-01-06T12:00' }, query: { following: true } });
+  await dispatcher.api(shiftsApi.update, {
+    params,
+    body: { end: '2027-01-06T12:00' },
+    query: { following: true },
+  });
   expect(await roster()).toEqual(['A 5 23-6 10', 'B 6 10-6 12', 'A 6 23-7 12']);
 });

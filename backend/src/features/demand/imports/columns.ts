@@ -44,6 +44,15 @@ function reconcilePlaces(claims: Claims<Column>, { keys }: Evidence): void {
   }
 }
 
+/** "Source" may be who referred the call, and "Start" the odometer. */
+function doubtLoosePickup(claims: Claims<Column>, { keys }: Evidence): void {
+  const claim = claims.get('locality');
+  if (!claim || claim.rank < 0 || !claim.columns.every((column) => /^(source|start)$/.test(keys[column]!)))
+    return;
+  const plain = new RegExp(`^(${AREA}|${SPOT})$`);
+  claim.columns.push(...keys.flatMap((key, column) => (plain.test(key) ? column : [])));
+}
+
 export const HISTORY_LAYOUT: TableLayout<Column> = {
   fields: {
     ...momentFields(
@@ -129,6 +138,7 @@ export const HISTORY_LAYOUT: TableLayout<Column> = {
   needs: 'a time, and either latitude and longitude, a locality or a PIN code',
   reconcile(claims, evidence) {
     reconcileMoments(claims, evidence);
+    doubtLoosePickup(claims, evidence);
     reconcilePlaces(claims, evidence);
   },
 };

@@ -59,6 +59,7 @@ describe('columns', () => {
     ['Date,Call Time,Pickup Time,Area', '20/12/26,17:40,18:05,Sodala', '“Call Time” (column B) or', 'time:B'],
     ['Time,Address,Location', '20/12/26 17:40,Alwar,Sodala', 'Place name could come from', 'locality:C'],
     ['Time,From,Home Address,PIN', '20/12/26 17:40,Sodala,Alwar,301001', 'PIN code could', 'pin:none'],
+    ['Time,Source,Area', '20/12/26 17:40,Fortis,Sodala', '“Source” (column B) or', 'locality:C'],
     ['Kab,Kahan', '20/12/26 17:40,Sodala', 'must include a time', 'date:A,locality:B'],
   ])('asks about %s', async (header, row, question, answer) => {
     const file = `Trips\n${header}\n${row}`;
