@@ -40,6 +40,8 @@ export interface Day extends Span {
   roads: Roads;
   bookings: Map<string, Booked>;
   vehicles: Map<string, PlanVehicle & { free: boolean; switchedOff?: { driverName: string; end: string } }>;
+  /** When each trip that is under way should be over. */
+  tripEnds: Map<string, number>;
   lanes: Lane[];
   tray: Run[];
 }
@@ -141,6 +143,7 @@ async function releaseOf(
     const at = timed.free?.at ?? now + run.end - run.start;
     // A vehicle that was sent early still waits for the booked time.
     free = { at: trip.status === 'dispatched' ? Math.max(at, run.end) : at, spot: run.to, runId: run.id };
+    day.tripEnds.set(trip.id, free.at);
   }
   const { spells, runs } = earlier;
   const last = runs.at(-1);
@@ -185,6 +188,7 @@ export async function readDay(
     roads: new Roads(maps, organisation.citySpeedKmh),
     bookings: new Map(booked.map((booking) => [booking.id, booking])),
     vehicles: new Map(),
+    tripEnds: new Map(),
     lanes: [],
     tray: [],
   };

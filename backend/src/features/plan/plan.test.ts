@@ -110,6 +110,8 @@ it('sees a clash across midnight, from either side', async () => {
     unplanned: [{ reason: 'overlap' }],
   });
   await pencil(late, one);
+  // This evening's trip is over long before, and is no part of tomorrow.
+  await operator.drive(await operator.book(), one, 'picked_up');
   expect(await problems()).toEqual(['overlap']);
   expect((await plan()).vehicles[0].overnight).toEqual([{ number: late.number, end: at('00:28') }]);
 });

@@ -80,7 +80,7 @@ function sentRuns(day: Day): PlannedRun[] {
     const { id, vehicleId, dispatchedAt: leaveAt, droppedAt } = booking;
     const lane = leaveAt && day.lanes.find((lane) => lane.id === vehicleId);
     if (!lane) return [];
-    const end = droppedAt ? toMillis(droppedAt) : lane.free.at;
+    const end = droppedAt ? toMillis(droppedAt) : (day.tripEnds.get(id) ?? day.now);
     if (!overlap(day, { start: toMillis(leaveAt), end })) return [];
     const start = toMillis(clampMoment(booking.scheduledAt, leaveAt, booking.pickedUpAt ?? end));
     return {

@@ -4,7 +4,13 @@ import { DayPlanScreen } from './DayPlanScreen';
 
 test('the installed app lists the plan by vehicle, and moves a run with two taps', async () => {
   const hours = { start: '2027-01-07T00:30:00.000Z', end: '2027-01-07T01:20:00.000Z' };
-  const vehicles = ['one', 'two'].map((id) => ({ id, regNumber: `RJ ${id}`, type: 'BLS', shifts: [] }));
+  const vehicles = ['one', 'two'].map((id) => ({
+    id,
+    regNumber: `RJ ${id}`,
+    type: 'BLS',
+    shifts: [],
+    overnight: [],
+  }));
   const placing = { leaveAt: hours.start, emptyKm: 0, problems: [], explanations: [] };
   const trouble = { vehicleId: 'one', problems: ['no_shift'], explanations: ['No driver on shift'] };
   const booked = {
