@@ -45,6 +45,9 @@ export function momentOf({ date, time, half, zone }: Parts, convention = USUAL):
     order,
     offset,
   );
+  // A register often has the date only on a day's first row.
+  if (at === null && !date && readTimeOfDay(String(spellClock(time, 'dotted')), offset) !== null)
+    return 'It has a time but no date. Write the date in each row.';
   if (at === null) return `${quoted(written)} is not a date and time, such as ${EXAMPLES[order]}.`;
   if (!isSplit) return at;
 

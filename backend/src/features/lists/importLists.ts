@@ -16,7 +16,7 @@ import { Directory } from './directory';
 import type { ReadSheet } from './readListFile';
 import { recordSteps } from './recordSteps';
 import { rosterSteps } from './rosterSteps';
-import { BadRow, filledCells, isFiller, labelOf, type Step } from './rowFields';
+import { BadRow, filledCells, isFiller, labelOf, type Step, type Typed } from './rowFields';
 
 type Importing = Call<typeof listsApi.import>;
 type Write = NonNullable<Step['write']>;
@@ -39,6 +39,15 @@ function writerFor(host: Host, call: Importing): (write: Write) => Promise<void>
     });
     if (write.id) rolledBack.set(write.id, write);
   };
+}
+
+function titleOf(list: List, typed: Typed): string {
+  // Several cards share a type, and a change must show whose prices it moves.
+  const parts =
+    list === 'rateCards'
+      ? [typed.vehicleType, typed.hospitalId, typed.name]
+      : Object.values(typed).slice(0, 1);
+  return parts.filter(Boolean).join(', ').slice(0, 100);
 }
 
 function reasonOf(list: List, error: unknown): string {
@@ -64,7 +73,7 @@ export async function importLists(host: Host, call: Importing, sheets: ReadSheet
       for (const { number: row, values, fault } of sheet.rows) {
         const typed = filledCells(values);
         if (!fault && isFiller(typed)) continue;
-        const title = (Object.values(typed)[0] ?? '').slice(0, 100);
+        const title = titleOf(list, typed);
         try {
           if (fault) throw new BadRow(fault);
           const step = await stepOf(typed, row, sheet.name ?? '');

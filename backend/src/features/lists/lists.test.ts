@@ -194,6 +194,7 @@ it('reads sheets as offices keep them, and refuses what has two readings', async
     ),
   ]);
   const { sheets } = await send(admin, file, { preview: true });
+  expect(sheets[4].rows[0].title).toBe('BLS, Apex');
   expect(sheets.flatMap(({ rows }) => rows.map(({ detail }) => detail))).toEqual(
     [
       ...['Credit days: 45', '98290 00041 · Role: dispatcher', 'Role: driver', 'BLS'],

@@ -74,6 +74,13 @@ describe('columns', () => {
 });
 
 describe('times', () => {
+  it('asks for the date on rows that leave it to the one above', async () => {
+    expect(await read('Date,Time,Area\n20/12/26,9.3,Sodala\n,11.15,Sodala')).toEqual([
+      '20 Dec 26 09:30 Sodala',
+      'It has a time but no date. Write the date in each row.',
+    ]);
+  });
+
   const clocks = async (times) =>
     (await read(['Date,Time,Area', ...times.split(' ').map((time) => `20/12/26,${time},X`)].join('\n')))
       .map((said) => said.replace(/20 Dec 26 | X$/g, ''))
