@@ -1,3 +1,4 @@
+import { cashApi } from '@ambufleet/core/api/cash';
 import { hospitalsApi } from '@ambufleet/core/api/hospitals';
 import { staffApi } from '@ambufleet/core/api/staff';
 import { costsApi } from '@ambufleet/core/api/tripCosts';
@@ -41,6 +42,16 @@ test('driver and desk see one figure of cash, through a lost answer, a handover 
   await saveDialog(desk, 'Undo handover', { Reason: 'Wrong driver' });
   await expect(shown(desk, 'Drivers hold ₹1,500')).toBeVisible();
   await expect(card).toHaveText('Cash in hand₹1,500');
+
+  await desk.getByRole('radio', { name: 'In hand' }).click();
+  await press(desk, crew.driver.user.name);
+  await fill(desk, { 'Handed over': '400' });
+  const expected = { inHand: 150_000, lastHandoverId: null };
+  await operator.admin.api(cashApi.handOver, {
+    body: { driverId: crew.driver.user.id, amount: 40_000, expected },
+  });
+  await press(desk, 'Record handover');
+  await expect(shown(desk, 'now ₹1,100. Their last handover: Handed over ₹400')).toBeVisible();
 });
 
 test('a small phone shows each fault, and asks before work or rank is lost', async ({ open }) => {

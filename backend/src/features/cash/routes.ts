@@ -50,9 +50,11 @@ async function handOver(tx: Db, { actor, body, now }: Call<typeof cashApi.handOv
   const missedOne = current.lastHandoverId !== expected.lastHandoverId;
   if (missedOne || inHand !== expected.inHand) {
     const news = missedOne ? 'A handover has just been recorded or undone' : 'The figure has just changed';
+    // It may be this same money, entered by a colleague.
+    const last = missedOne && lastHandover ? ` Their last handover: ${describeCashLines(lastHandover)}.` : '';
     throw conflict(
       'cash_changed',
-      `Not saved. ${news}: cash in hand is now ${formatRupees(inHand)}. Check the amounts.`,
+      `Not saved. ${news}: cash in hand is now ${formatRupees(inHand)}.${last} Check the amounts.`,
       { current },
     );
   }

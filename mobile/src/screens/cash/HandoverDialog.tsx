@@ -15,6 +15,7 @@ import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { toast } from '../../ui/toast';
+import { useSettled } from '../../ui/useSettled';
 import { useZodForm } from '../../ui/useZodForm';
 
 function agreeToOverdraw(left: number): Promise<boolean> {
@@ -41,6 +42,7 @@ export function HandoverDialog({ cash, onClose }: { cash: CashInHand; onClose: (
       if (current) form.setValue('expected', cashHandoverInput.shape.expected.parse(current));
     },
   });
+  const settled = useSettled(handOver.status);
   const tripCosts =
     useRead(cashApi.tripCosts, { params: { id: driverId } }, { staleTime: 0 }).data?.items ?? [];
   const tripTolls = tripCosts.reduce((sum, { amount }) => sum + amount, 0);
@@ -61,7 +63,11 @@ export function HandoverDialog({ cash, onClose }: { cash: CashInHand; onClose: (
       description={driverName}
       saveLabel="Record handover"
       form={form}
-      onSave={async (body) => (left >= 0 || (await agreeToOverdraw(left))) && handOver.mutateAsync({ body })}
+      onSave={async (body) => {
+        // The second half of a double click has not read the refusal.
+        if (handOver.error && !settled) throw handOver.error;
+        return (left >= 0 || (await agreeToOverdraw(left))) && handOver.mutateAsync({ body });
+      }}
       onClose={onClose}
       extraAction={
         <Column style={{ width: '100%' }}>
