@@ -59,6 +59,15 @@ it('refuses a second hospital of one name, and still edits those stored before t
   expect((await add('Lake')).name).toBe('Lake');
 });
 
+it('changes a toll-free number that an earlier release stored with +91', async () => {
+  const expected = { billingPhone: '+911800112233' };
+  const row = { ...expected, orgId: operator.orgId, name: 'Old', creditDays: 0 };
+  const [params] = await world.context.db.insert(hospitals).values(row).returning();
+  const edit = (billingPhone) => api(hospitalsApi.update, { params, body: { billingPhone, expected } });
+  expect((await edit('108')).billingPhone).toBe('108');
+  await expect(edit('102')).rejects.toThrow('Billing phone is now 108');
+});
+
 it('words a refusal without any field of the API', async () => {
   const { hospital } = await operator.addHospital();
   await api(hospitalsApi.update, { params: hospital, body: { active: false } });

@@ -46,7 +46,8 @@ export function changesOnDeleting(record: object): FieldChange[] {
 async function refuseUnseenChanges(tx: Db, stored: object, body: Editing['body']): Promise<void> {
   const wanted: Record<string, unknown> = body;
   const unseen = changesBetween(body.expected ?? {}, stored).filter(
-    ({ field, to }) => flatten(wanted[field]) !== to,
+    // As they read, since an earlier release stored a toll-free number with +91.
+    ({ field, from, to }) => flatten(wanted[field]) !== to && fieldText(field, from) !== fieldText(field, to),
   );
   if (unseen.length === 0) return;
   // Only the stored values are named: the expected ones are the caller's, and may be anyone's ids.
