@@ -77,7 +77,10 @@ function Matches({
       open.length > 0
         ? `Not ended yet: ${nameSome(open)}. Each goes ahead, and is anonymised when it ends.`
         : undefined;
-    if (await confirmAnonymising(picked.length, later))
+    // Part of a phone or a name also finds strangers.
+    const phones = new Set(picked.flatMap(({ patientPhone }) => patientPhone ?? [])).size;
+    const mixed = phones > 1 && `They have ${phones} different phones, so check that all are one patient’s.`;
+    if (await confirmAnonymising(picked.length, [mixed, later].filter(Boolean).join(' ') || undefined))
       request.mutate({ body: { bookingIds: picked.map(({ id }) => id) } });
   }
 
