@@ -29,7 +29,8 @@ async function cancel(booking: LockedBooking, { reason, note, charge }: Request)
   if (actor.role === 'hospital' && booking.record.status !== 'pending') {
     throw forbidden('A vehicle is on its way. Call the dispatcher to cancel.');
   }
-  if (actor.role === 'hospital' && charge) throw forbidden('Only a dispatcher may set charge.');
+  if (actor.role === 'hospital' && charge)
+    throw forbidden('Only a dispatcher may set a cancellation charge.');
   const known = CANCEL_REASONS.find((name) => name === reason?.toLowerCase().replace(/[\s-]+/g, '_'));
   const words = [known ? known.replace('_', ' ') : reason, note].filter(Boolean).join(': ');
   await endAssignment(booking, now);

@@ -59,7 +59,7 @@ async function assignFirstFree(booking: LockedBooking, candidates: Candidate[]):
 /** Assigns in the transaction that stores the booking, so that one Idempotency-Key covers both. */
 export const sendingNearest: Dispatching = (context, call, commit) => {
   const { actor, body } = call;
-  if (actor.role === 'hospital') throw forbidden('Only a dispatcher may set sendNearest.');
+  if (actor.role === 'hospital') throw forbidden('Only a dispatcher may send the nearest vehicle.');
   return async (store) => {
     const organisation = await readOrganisation(context.db, actor.orgId);
     const fleet = await currentFleet(context, actor.orgId);

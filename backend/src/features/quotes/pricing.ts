@@ -22,8 +22,8 @@ export async function customerOf(
   }: { hospitalId?: string | null; manualKm?: number | null; agreedFare?: number | null },
 ): Promise<string | null> {
   if (actor.role === 'hospital') {
-    if (manualKm) throw forbidden('Only a dispatcher may set manualKm.');
-    if (typeof agreedFare === 'number') throw forbidden('Only a dispatcher may set agreedFare.');
+    if (manualKm) throw forbidden('Only a dispatcher may type the distance.');
+    if (typeof agreedFare === 'number') throw forbidden('Only a dispatcher may agree a fare.');
     if (hospitalId && hospitalId !== actor.hospitalId)
       throw forbidden('You can book only for your own hospital.');
     return actor.hospitalId;
