@@ -178,7 +178,9 @@ test.each(['csv', 'xlsx'])(
 test('the register has each trip once across slices, though one is paid while it is being read', async () => {
   const trip = await dropped();
   const { db } = world.context;
-  await db.execute(sql`insert into bookings select copy.* from bookings, generate_series(2, ${TRIPS_PER_SLICE + 5}::int) n,
+  // The second slice is read ahead, so only a third could meet the paid trip again.
+  const length = 2 * TRIPS_PER_SLICE + 5;
+  await db.execute(sql`insert into bookings select copy.* from bookings, generate_series(2, ${length}::int) n,
     jsonb_populate_record(bookings, jsonb_build_object('id', md5(n::text), 'serial', n)) copy where bookings.id = ${trip.id}`);
   const serials = [];
   for await (const slice of readFiledTrips(db, {
@@ -191,7 +193,7 @@ test('the register has each trip once across slices, though one is paid while it
     if (serials.length === 0) await pay(trip, 'cash');
     serials.push(...slice.map(({ serial }) => serial));
   }
-  expect(serials).toEqual(Array.from({ length: TRIPS_PER_SLICE + 5 }, (_, index) => index + 1));
+  expect(serials).toEqual(Array.from({ length }, (_, index) => index + 1));
 });
 
 test('utilization leaves out what a trip ran past its shift', async () => {

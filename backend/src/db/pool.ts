@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '@ambufleet/core/time';
 import pg from 'pg';
+import { watchForOtherWork } from './bulkWork';
 import { DatabaseUnreachable } from './errors';
 import type { Scrub } from './types';
 
@@ -14,6 +15,7 @@ type Connected = Parameters<pg.Pool['connect']>[0];
 export class RecoveringPool extends pg.Pool {
   constructor(config: pg.PoolConfig) {
     super(config);
+    watchForOtherWork(this);
     const lent = new WeakSet<pg.PoolClient>();
     this.on('acquire', (client) => lent.add(client));
     this.on('release', (_error, client) => lent.delete(client));

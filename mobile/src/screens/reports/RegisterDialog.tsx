@@ -33,7 +33,7 @@ export function RegisterDialog({ from, to, onClose }: { from: string; to: string
     >
       <Text>
         One row for each trip that ended on these dates, with its times, stops, crew, fare lines, payments and
-        balance. A whole year can take a few minutes.
+        balance. A whole year can take a minute.
       </Text>
       <SelectField pills control={control} name="format" label="File" options={FORMATS} />
       <SwitchField

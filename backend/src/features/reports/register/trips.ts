@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Payment } from '@ambufleet/core/api/payments';
 import { and, eq, sql } from 'drizzle-orm';
 import { asBulkWork } from '../../../db/bulkWork';
@@ -6,7 +7,7 @@ import type { Db } from '../../../db/types';
 import type { ReportScope } from '../scope';
 
 /** Few enough that a dispatcher whose call waits behind one slice does not feel it. */
-export const TRIPS_PER_SLICE = 100;
+export const TRIPS_PER_SLICE = 50;
 
 type Tender = Pick<Payment, 'amount' | 'method'> &
   Record<'receipt' | 'invoice' | 'creditNote', string | null>;
@@ -53,20 +54,23 @@ export function sliceQuery(db: Db, { orgId, to }: ReportScope, trips: number) {
 
 export type FiledTrip = Awaited<ReturnType<typeof sliceQuery>>[number];
 
-/** The range's trips by date. A slice is read only when the one before it has been taken, and none is empty. */
+/** The range's trips by date. The database reads one slice ahead of the taker, no more, and none is empty. */
 export async function* readFiledTrips(db: Db, scope: ReportScope): AsyncGenerator<FiledTrip[]> {
   const query = sliceQuery(db, scope, TRIPS_PER_SLICE);
   // An unpaid trip that is paid meanwhile moves to today, where it would be met again.
   const unpaid = new Set<number>();
-  let after = { filedAt: scope.from, serial: 0 };
-  for (;;) {
-    const slice = await asBulkWork(() => query.execute(after));
-    const last = slice.at(-1);
-    if (!last) return;
+  const readAfter = (trip: Pick<FiledTrip, 'filedAt' | 'serial'>) => asBulkWork(() => query.execute(trip));
+  let reading: Promise<FiledTrip[]> | undefined = readAfter({ filedAt: scope.from, serial: 0 });
+  while (reading) {
+    const slice: FiledTrip[] = await reading;
+    const lastOfFull = slice[TRIPS_PER_SLICE - 1];
+    reading = lastOfFull && readAfter(lastOfFull);
+    // A download that is given up never awaits it.
+    reading?.catch(() => {});
+    // Lets the query leave before this thread is busy with the file.
+    await nextTurn();
     const unseen = slice.filter(({ serial }) => !unpaid.has(serial));
     for (const { status, serial } of unseen) if (status === 'dropped') unpaid.add(serial);
     if (unseen.length > 0) yield unseen;
-    if (slice.length < TRIPS_PER_SLICE) return;
-    after = last;
   }
 }
