@@ -73,6 +73,24 @@ test('TDS and a write-off settle an invoice without being collected, and a payme
   expect(await report('collections', FEBRUARY)).toEqual([]);
 });
 
+test("a payment that is put right in the next month counts once, in its own", async () => {
+  await billed();
+  const { id } = await issue();
+  async function payAndReverseAt(moment) {
+    const { payments } = await settle({ id }, { amount: 130_000, method: 'bank' });
+    world.clock.set(moment);
+    const params = { id, paymentId: payments.at(-1).id };
+    await admin.api(invoicesApi.reversePayment, { params, body: { reason: 'It came less TDS' } });
+    expect(await admin.api(dashboardApi.read)).toMatchObject({ collectedToday: 0 });
+  }
+  await payAndReverseAt(NOW);
+  await payAndReverseAt('2027-02-03T10:00+05:30');
+  await settle({ id }, { amount: 127_400, tds: 2600, method: 'bank', receivedOn: '2027-01-31' });
+  expect(await report('collections', JANUARY)).toMatchObject([{ total: 127_400 }]);
+  expect(await report('outstanding', JANUARY)).toMatchObject([{ outstanding: 0, inCredit: 0 }]);
+  expect(await report('collections', FEBRUARY)).toEqual([]);
+});
+
 test('a credit note shrinks a write-off before it leaves the hospital in credit', async () => {
   const [first, second] = [await billed(), await billed()];
   const params = await issue();

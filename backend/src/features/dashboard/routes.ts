@@ -3,7 +3,7 @@ import { DUE_AHEAD, OPEN_STATUSES } from '@ambufleet/core/bookingStatus';
 import { DAY, startOfIst, toIso, toMillis } from '@ambufleet/core/time';
 import { inArray, sql } from 'drizzle-orm';
 import { balance, bookings, owing, owingRefund, wanted } from '../../db/schema/bookings';
-import { isMoney } from '../../db/schema/invoices';
+import { isMoney, receivedAt } from '../../db/schema/invoices';
 import { queryRows } from '../../db/types';
 import type { Feature } from '../../http/host';
 import { found } from '../../http/refusals';
@@ -30,7 +30,7 @@ export const dashboardRoutes: Feature = (host) => {
         (select coalesce(sum(amount), 0)::float8 from payments where org_id = ${orgId} and state = 'applied'
           and method <> 'billed' and recorded_at >= ${dayStart} and recorded_at < ${dayEnd})
           + (select coalesce(sum(amount), 0)::float8 from invoice_payments where org_id = ${orgId}
-          and ${isMoney} and backdated_to is null
+          and ${isMoney} and ${receivedAt} >= ${dayStart}
           and recorded_at >= ${dayStart} and recorded_at < ${dayEnd}) as "collectedToday",
         (select coalesce(sum(${balance}), 0)::float8 from bookings where org_id = ${orgId} and ${owing})
           as "owedByCallers",

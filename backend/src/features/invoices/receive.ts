@@ -80,7 +80,7 @@ export async function reverseInvoicePayment(
 ): Promise<string> {
   const invoice = await lockInvoice(tx, caller, id);
   const thePayment = and(eq(invoicePayments.id, paymentId), eq(invoicePayments.invoiceId, id));
-  const { amount, method, kind, reversed, backdatedTo } = found(
+  const { amount, method, kind, reversed, backdatedTo, recordedAt } = found(
     await tx.select().from(invoicePayments).where(thePayment),
     'payment',
   );
@@ -88,5 +88,6 @@ export async function reverseInvoicePayment(
     throw conflict('not_reversible', 'Only a payment or a refund can be reversed, and only once.');
   await tx.update(invoicePayments).set({ reversed: true }).where(thePayment);
   // On the same day, or entering it again rightly would count it twice in that month.
-  return post(tx, caller, invoice, { kind: 'reversal', amount: -amount, method, backdatedTo }, reason);
+  const reversal: Entry = { kind: 'reversal', amount: -amount, method, backdatedTo: backdatedTo ?? recordedAt };
+  return post(tx, caller, invoice, reversal, reason);
 }
