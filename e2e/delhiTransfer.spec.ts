@@ -65,7 +65,7 @@ for (const viewport of [DESKTOP, PHONE]) {
     await completeTrip(phone);
 
     await press(desk, 'Open booking');
-    await actOnBooking(desk, 'Add toll or parking');
+    await press(desk, 'Add toll or parking');
     await desk.getByRole('radio', { name: 'Parking' }).click();
     await saveDialog(desk, 'Add to fare', { Amount: '50' });
     await expect(shown(phone, 'Money to collect')).toBeVisible();

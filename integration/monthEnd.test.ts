@@ -73,7 +73,7 @@ test('TDS and a write-off settle an invoice without being collected, and a payme
   expect(await report('collections', FEBRUARY)).toEqual([]);
 });
 
-test("a payment that is put right in the next month counts once, in its own", async () => {
+test('a payment that is put right in the next month counts once, in its own', async () => {
   await billed();
   const { id } = await issue();
   async function payAndReverseAt(moment) {

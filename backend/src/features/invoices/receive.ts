@@ -88,6 +88,11 @@ export async function reverseInvoicePayment(
     throw conflict('not_reversible', 'Only a payment or a refund can be reversed, and only once.');
   await tx.update(invoicePayments).set({ reversed: true }).where(thePayment);
   // On the same day, or entering it again rightly would count it twice in that month.
-  const reversal: Entry = { kind: 'reversal', amount: -amount, method, backdatedTo: backdatedTo ?? recordedAt };
+  const reversal: Entry = {
+    kind: 'reversal',
+    amount: -amount,
+    method,
+    backdatedTo: backdatedTo ?? recordedAt,
+  };
   return post(tx, caller, invoice, reversal, reason);
 }
