@@ -1,11 +1,12 @@
-import { execFile, spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
 import { makeTempDir, removeDir } from './database';
+import { isInstalled } from './programs';
 
-export const hasLibreOffice = spawnSync('sh', ['-c', 'command -v soffice']).status === 0;
+export const hasLibreOffice = isInstalled('soffice');
 
 /** Commas, quotes and UTF-8, with each cell taken as if it were typed in English (India). */
 const AS_TYPED = '--infilter=Text - txt - csv (StarCalc):44,34,76,1,,16393,false,true';
