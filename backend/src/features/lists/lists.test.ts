@@ -110,6 +110,7 @@ it('says why each row is refused, the same in a preview as in the import, and ch
       'RJ14BB0002|Tempo|',
       'RJ14BB0003||',
       'RJ14BB0004|BLS|111',
+      'RJ14BB0005|BLS|111',
     ),
     sheet(
       'People',
@@ -135,7 +136,13 @@ it('says why each row is refused, the same in a preview as in the import, and ch
   const preview = await send(admin, file, { preview: true });
   expect(outcomes(preview)).toEqual(
     [
-      ...['changed', 'Type “Tempo” is not BLS', 'Type is required', 'GPS device ID is already on another'],
+      ...[
+        'changed',
+        'Type “Tempo” is not BLS',
+        'Type is required',
+        'GPS device ID is already on another',
+        'ID repeats row 5',
+      ],
       ...[
         'Mobile “9.83E+09” has been rounded',
         'added',

@@ -34,6 +34,12 @@ export function recordSteps(
   const say = (field: string, value: FieldValue | undefined): string =>
     field === 'hospitalId' && value ? directory.nameOf(String(value)) : fieldText(field, value);
 
+  function refuseRepeat(what: string, value: unknown, row: number): void {
+    const key = `${what} ${String(value)}`;
+    if (firstRows.has(key)) throw new BadRow(`${what} repeats row ${firstRows.get(key)}.`);
+    firstRows.set(key, row);
+  }
+
   return async (typed, row, sheetName) => {
     const identity = await readFields(
       list,
@@ -41,12 +47,12 @@ export function recordSteps(
       directory,
     );
     const key = keyOf(list, asBody(list, calls.update, identity, typed));
-    if (key.trim() && firstRows.has(key)) throw new BadRow(`It repeats row ${firstRows.get(key)}.`);
-    firstRows.set(key, row);
+    if (key.trim()) refuseRepeat('It', key, row);
     const [held, namesake] = directory.withKey(list, key);
     if (namesake) throw new BadRow('You have two of this name, so it could mean either. Rename one first.');
 
     const fields = await readFields(list, typed, directory, held);
+    if (fields.gpsDeviceId) refuseRepeat('Its GPS device ID', fields.gpsDeviceId, row);
     if (list === 'savedPlaces') Object.assign(fields, await positionOf(typed, directory, held));
     if (!held && fields.regNumber && !/\d/.test(String(fields.regNumber)))
       throw new BadRow('A registration needs digits.');
