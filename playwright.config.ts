@@ -5,7 +5,8 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 180_000,
   expect: { timeout: 15_000 },
-  workers: 2,
+  // A journey spends half its time waiting for a poll.
+  workers: '100%',
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   use: { launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
