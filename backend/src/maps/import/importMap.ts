@@ -53,7 +53,11 @@ async function build(folder: string, fileBytes: number, options: ImportOptions):
     step: (rpc: RunningWorker<ImportMethods>['rpc']) => Promise<Outcome<Value>>,
   ) {
     signal?.throwIfAborted();
-    const execArgv = [`--max-old-space-size=${Math.round(HEAP_SHARE * needs.serverMb)}`];
+    // With room to spare, V8 would let garbage grow to three times what is in use.
+    const execArgv = [
+      `--max-old-space-size=${Math.round(HEAP_SHARE * needs.serverMb)}`,
+      '--heap-growing-percent=25',
+    ];
     const { rpc, stop } = startProcess<ImportMethods>(
       'mapImport',
       { args: [path.resolve(file), folder], execArgv, background: isUpload },
