@@ -80,6 +80,7 @@ export async function refusalsForDrivers(deskOnly: string[]): Promise<WrittenRef
 
   function follow(node: ts.Node | undefined): void {
     if (!node || reached.has(node) || ts.isImportDeclaration(node)) return;
+    if (ts.isFunctionDeclaration(node) && deskOnly.includes(node.name?.text ?? '')) return;
     reached.add(node);
     const refusal = refusalAt(node);
     if (refusal) refusals.push(refusal);

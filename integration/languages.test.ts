@@ -8,8 +8,8 @@ import { en } from '../mobile/src/text/languages/en';
 import { parametersOf } from '../mobile/src/text/refusals';
 import { refusalsForDrivers } from './driverRefusals';
 
-/** Routes that a driver shares with the desk call these, but only after checking the role. */
-const DESK_ONLY = ['assign'];
+/** These lie in code that a driver shares with the desk, but are called only for the desk. */
+const DESK_ONLY = ['assign', 'readInThread'];
 
 afterEach(() => i18n.changeLanguage('en'));
 
