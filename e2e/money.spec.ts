@@ -69,6 +69,7 @@ test('a Completed trip that owes again shows one balance to driver, desk and own
   await expect(shown(phone, /^₹800$/)).toBeVisible();
   await phone.context().setOffline(false);
   await expect(shown(desk, '₹800 to collect')).toBeVisible();
+  await expect(selected).toContainText('Left to pay₹800');
   await recordAtDesk(desk, 'Me');
   await expect(shown(phone, 'Settled')).toBeVisible();
   await expect(phone.getByText(/^R\/\d\d-\d\d\/\d+ · Cash/)).toHaveCount(2);

@@ -1,7 +1,7 @@
 import { bookingsApi } from '@ambufleet/core/api/bookings';
 import type { Sent } from '@ambufleet/core/api/endpoint';
 import { savedTripsApi } from '@ambufleet/core/api/savedTrips';
-import { ACTIVE_STATUSES, isActive } from '@ambufleet/core/bookingStatus';
+import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { readCallerPart } from '@ambufleet/core/phone';
 import { FAST_POLL, POLL, usePages, useRead } from './hooks';
 
@@ -13,15 +13,7 @@ export function useBookings(query: BookingFilter) {
 }
 
 export function useBooking(id: string | null | undefined) {
-  return useRead(
-    bookingsApi.read,
-    { params: { id: id ?? '' } },
-    {
-      enabled: !!id,
-      poll: (booking) =>
-        booking && (booking.status === 'pending' || isActive(booking.status)) ? FAST_POLL : POLL,
-    },
-  );
+  return useRead(bookingsApi.read, { params: { id: id ?? '' } }, { enabled: !!id, poll: FAST_POLL });
 }
 
 /** The waiting and running bookings of a caller, once `typed` is part of a phone number. */

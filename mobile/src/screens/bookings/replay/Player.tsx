@@ -107,13 +107,11 @@ export function Player({ track, booking }: { track: TripTrack; booking: Booking 
     { label: 'Route', value: track.routePolyline ? route : 'None', trouble: measured?.offRoute },
   ];
   const jumps = [
-    parts
-      .slice(1)
-      .map(({ from, regNumber }) => ({
-        at: toMillis(from),
-        icon: Ambulance,
-        what: `Given to ${regNumber},`,
-      })),
+    parts.slice(1).map(({ from, regNumber }) => ({
+      at: toMillis(from),
+      icon: Ambulance,
+      what: `Given to ${regNumber},`,
+    })),
     // A gap begins at a fix, which was still measured.
     gaps.map(({ from, to }) => ({
       at: from + SECOND,
