@@ -11,7 +11,7 @@ export const MAX_WHOLE_BYTES = 32 * MB;
 
 // Costs are measured by the `mapImport` and `stateMap` benchmarks, and rounded up.
 /** For each MB of a file that is trimmed. */
-const TRIMMING = { seconds: 2, memoryMb: 8 };
+const TRIMMING = { seconds: 2, memoryMb: 10 };
 /** For each MB that is kept. */
 const BUILDING = { seconds: 2, memoryMb: 18, diskMb: 40 };
 const SERVING_MEMORY_MB = 10;
