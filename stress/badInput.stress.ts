@@ -9,6 +9,7 @@ import { seed, sized } from './size';
 import { Workload } from './workload';
 
 const ROUNDS = sized(20, 400);
+const TRIP_STATUSES = ['dispatched', 'picked_up', 'dropped'] as const;
 
 interface Input {
   path?: Record<string, unknown>;
@@ -79,17 +80,16 @@ test.for(DATABASES)('bad input on every route never gives a 500: %s', async (dat
     }
   }
 
+  // Signed in now, since the rounds use up this address's sign-ins.
+  const freshCrews = [];
+  while (freshCrews.length < TRIP_STATUSES.length * sized(2, 10)) freshCrews.push(await operator.addCrew());
+
   for (let round = 0; round < ROUNDS; round++) {
     // Trips in each status, since most calls on a booking refuse all but one or two.
-    if (round % 10 === 0 && round < 100) {
-      for (const status of ['dispatched', 'picked_up', 'dropped'] as const) {
-        const booking = await operator.book().catch(() => null);
-        if (booking)
-          inputs.learn(
-            '/bookings',
-            await operator.drive(booking, await operator.addCrew(), status).catch(() => booking),
-          );
-      }
+    for (const status of round % 10 === 0 ? TRIP_STATUSES : []) {
+      const fresh = freshCrews.pop();
+      const booking = fresh && (await operator.book().catch(() => null));
+      if (booking) inputs.learn('/bookings', await operator.drive(booking, fresh, status).catch(() => booking));
     }
     for (const operation of operations) await attempt(operation, round % 4 !== 0);
   }
