@@ -89,7 +89,8 @@ test.for(DATABASES)('bad input on every route never gives a 500: %s', async (dat
     for (const status of round % 10 === 0 ? TRIP_STATUSES : []) {
       const fresh = freshCrews.pop();
       const booking = fresh && (await operator.book().catch(() => null));
-      if (booking) inputs.learn('/bookings', await operator.drive(booking, fresh, status).catch(() => booking));
+      if (booking)
+        inputs.learn('/bookings', await operator.drive(booking, fresh, status).catch(() => booking));
     }
     for (const operation of operations) await attempt(operation, round % 4 !== 0);
   }
