@@ -31,7 +31,7 @@ function isBlank(cell: string): boolean {
 }
 
 /** Papa Parse leaves the quotes on a field that has a space before them. */
-function tidy(cell = ''): string {
+export function tidy(cell = ''): string {
   const trimmed = withWesternDigits(cell.trim());
   return trimmed.startsWith('"') && trimmed.endsWith('"') ? trimmed.slice(1, -1).trim() : trimmed;
 }

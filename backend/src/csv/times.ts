@@ -83,9 +83,13 @@ function readWritten(text: string, order: DateOrder, offset: number): number {
   return date ? date[0] + readClock(text.slice(date[1]), offset) : NaN;
 }
 
+export function withEnglishMonth(typed: string): string {
+  return HINDI_MONTHS.reduce((said, name, month) => said.replace(name, MONTHS[month]!), typed.normalize('NFKC'));
+}
+
 /** "5 मार्च 2026 रात 9 बजे" as "5 march 2026 9 pm". */
 function fromHindi(typed: string): string {
-  const text = HINDI_MONTHS.reduce((said, name, month) => said.replace(name, MONTHS[month]!), typed);
+  const text = withEnglishMonth(typed);
   const [part, morning, night] = PART_OF_DAY.exec(text) ?? [];
   const rest = text.replace(PART_OF_DAY, ' ').replace('बजे', '').trim();
   if (!part) return rest;

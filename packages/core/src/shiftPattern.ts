@@ -1,16 +1,16 @@
 import type { ShiftPattern } from './api/shifts';
 import type { Interval } from './intervals';
 import { repeatTimes } from './repeats';
-import { DAY, fromIst, toIso, toMillis } from './time';
+import { DAY, fromIst, istDay, toIso, toMillis } from './time';
 
 export const LONGEST_PATTERN_DAYS = 366;
 
 type Hours = Omit<ShiftPattern, 'driverId' | 'vehicleId'>;
 
-export function shiftsOf({ startTime, endTime, weekdays, firstDay, lastDay }: Hours): Interval[] {
+export function shiftsOf({ startTime, endTime, weekdays, firstDay, lastDay, onlyOn }: Hours): Interval[] {
   const first = fromIst(`${firstDay}T${startTime}`);
   const length = (fromIst(`${firstDay}T${endTime}`) - first + DAY) % DAY || DAY;
-  return repeatTimes(toIso(first), weekdays, toIso(fromIst(lastDay) + DAY), LONGEST_PATTERN_DAYS).map(
+  return repeatTimes(toIso(first), weekdays, toIso(fromIst(lastDay) + DAY), LONGEST_PATTERN_DAYS).filter((start) => onlyOn?.includes(istDay(start)) ?? true).map(
     (start) => ({
       start,
       end: toIso(toMillis(start) + length),

@@ -67,7 +67,7 @@ export async function importLists(host: Host, call: Importing, sheets: ReadSheet
       list === 'roster' ? rosterSteps(host.context.db, directory, call.now) : recordSteps(list, directory);
     for (const sheet of sheets.filter((each) => each.list === list)) {
       const dates = new DateHabits();
-      for (const { values } of sheet.rows) Object.values(values).forEach((text) => dates.note(text));
+      for (const { values } of sheet.rows) Object.values(values).forEach((text = '') => dates.note(text));
       directory.dates = dates;
 
       for (const { number: row, values, fault } of sheet.rows) {

@@ -9,27 +9,33 @@ import {
 import type { TableOutline } from '@ambufleet/core/api/tables';
 import { claimColumns } from '../../csv/layout';
 import type { Sheet } from '../../csv/sheet';
-import { openTable, readSheets, type TableRow } from '../../csv/table';
+import { openTable, readSheets } from '../../csv/table';
 import { OversizedTable, quoted, UnreadableTable } from '../../csv/unreadable';
 import { LAYOUTS } from './columns';
+import { findGrid, readGrid } from './grid/readGrid';
+import type { SheetRow } from './rowFields';
 
 export interface ListFile extends ListChoices {
   bytes: Uint8Array;
+  /** For dates that lack their year. */
+  now: number;
 }
 
 export interface ReadSheet extends Omit<SheetReport, 'rows'> {
-  rows: TableRow<string>[];
+  rows: SheetRow[];
 }
 
 const MOST_SHEETS = 50;
 
 /** Of the lists that a sheet's name suggests, or else of all, those whose headings it has most of. `readings` are a text's, one a separator. */
-function listsThatFit(readings: Sheet[]): List[] {
+function listsThatFit(readings: Sheet[], isGrid: boolean): List[] {
   const isNamed = (list: List): boolean => LAYOUTS[list].sheetNames.test(readings[0]?.name ?? '');
   const fits = LISTS.map((list) => {
     const claims = readings.flatMap(({ top }) => top.map((cells) => claimColumns(cells, LAYOUTS[list])));
     return { list, size: Math.max(0, ...claims.filter(LAYOUTS[list].isHeader).map(({ size }) => size)) };
   }).filter(({ list, size }) => size > 0 || isNamed(list));
+  const isAnotherList = !isNamed('roster') && fits.some(({ list, size }) => isNamed(list) && size > 1);
+  if (isGrid && !isAnotherList) return ['roster'];
   const rivals = fits.some(({ list }) => isNamed(list)) ? fits.filter(({ list }) => isNamed(list)) : fits;
   const most = Math.max(...rivals.map(({ size }) => size));
   return rivals.filter(({ size }) => size === most).map(({ list }) => list);
@@ -47,13 +53,14 @@ function doubtMergedHospitals({ fields }: TableOutline, rows: ReadSheet['rows'])
   }
 }
 
-function readSheet(readings: Sheet[], number: number, choices: ListChoices, isAlone: boolean): ReadSheet {
+function readSheet(readings: Sheet[], number: number, choices: Omit<ListFile, 'bytes'>, isAlone: boolean): ReadSheet {
   const own = (all: string[] = [], mark: string): string[] =>
     all
       .filter((choice) => choice.startsWith(number + mark))
       .map((choice) => choice.slice(`${number}${mark}`.length));
   const [chosen] = own(choices.sheets, ':');
-  const [list, ...rivals] = chosen ? LISTS.filter((known) => known === chosen) : listsThatFit(readings);
+  const grid = findGrid(readings);
+  const [list, ...rivals] = chosen ? LISTS.filter((known) => known === chosen) : listsThatFit(readings, !!grid);
   const unread = { name: readings[0]!.name, list: null, table: null, fault: null, rows: [] };
   if (rivals.length > 0 || (!list && isAlone))
     return {
@@ -63,7 +70,12 @@ function readSheet(readings: Sheet[], number: number, choices: ListChoices, isAl
     };
   if (!list) return unread;
   try {
-    const table = openTable(readings, LAYOUTS[list], { columns: own(choices.columns, '.') });
+    const columns = own(choices.columns, '.');
+    if (grid && list === 'roster') {
+      const { outline, rows } = readGrid(grid, { columns }, choices.now);
+      return { ...unread, list, table: outline, rows };
+    }
+    const table = openTable(readings, LAYOUTS[list], { columns });
     const rows: ReadSheet['rows'] = [];
     table.forEachRow((row) => {
       if (rows.push(row) > MAX_LIST_ROWS) throw new OversizedTable(LIST_TOO_LARGE);

@@ -17,7 +17,7 @@ async function readPattern(
   directory: Directory,
   now: string,
 ): Promise<ShiftPattern> {
-  const typed = { ...(to && { [readTime(to, directory.dates.order) ? 'lastDay' : 'end']: to }), ...cells };
+  const typed: Typed = { ...(to && { [readTime(to, directory.dates.order) ? 'lastDay' : 'end']: to }), ...cells };
   const {
     weekdays = EVERY_DAY,
     daysOff = [],
@@ -27,9 +27,11 @@ async function readPattern(
   const hours = [typed.hours, typed.end].filter(Boolean).join('-');
   const [startTime, endTime] = await inCell('The hours', hours, () => readHours(hours));
   const worked = (weekdays as number[]).filter((day) => !(daysOff as number[]).includes(day));
+  const onlyOn = typed.onlyOn?.split(',');
   const pattern = {
-    firstDay: date ?? istDay(now),
-    lastDay: date,
+    firstDay: date ?? onlyOn?.[0] ?? istDay(now),
+    lastDay: date ?? onlyOn?.at(-1),
+    onlyOn,
     ...fields,
     startTime,
     endTime,
@@ -78,7 +80,7 @@ export function rosterSteps(
       weekdays.length === EVERY_DAY.length
         ? 'every day'
         : weekdays.map((day) => WEEKDAY_NAMES[day]).join(', ');
-    const when = missing.length === 1 ? first : `${days} · ${missing.length} shifts, ${first} to ${last}`;
+    const when = missing.length === 1 ? first : `${pattern.onlyOn ? '' : `${days} · `}${missing.length} shifts, ${first} to ${last}`;
     return {
       outcome: 'added',
       detail: `${directory.nameOf(vehicleId)} · ${startTime}–${endTime} · ${when}`,

@@ -23,7 +23,7 @@ export const listsRoutes: Feature = (host) => {
     listsApi.import,
     async (call) => {
       const { actor, query, request } = call;
-      const file = { ...query, bytes: request.body as Buffer };
+      const file = { ...query, bytes: request.body as Buffer, now: context.clock.now() };
       const sheets = await reading.runExclusive(() => readInThread<ListFile, ReadSheet[]>('listFile', file));
       const unsettled = sheets.find(({ fault }) => fault);
       if (unsettled && !query.preview)

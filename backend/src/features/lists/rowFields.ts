@@ -1,6 +1,7 @@
 import type { List, RowOutcome } from '@ambufleet/core/api/lists';
 import { nameKey } from '@ambufleet/core/nameKey';
 import { inputLabel } from '@ambufleet/core/plainWords';
+import type { TableRow } from '../../csv/table';
 import { quoted } from '../../csv/unreadable';
 import { BadCell } from './cells';
 import { LAYOUTS } from './columns';
@@ -13,6 +14,10 @@ export class BadRow extends Error {}
 /** A row's filled cells, by field. */
 export type Typed = Partial<Record<string, string>>;
 
+export interface SheetRow extends Pick<TableRow<string>, 'number' | 'fault'> {
+  values: Typed;
+}
+
 /** What one row asks for. */
 export interface Step extends Pick<RowOutcome, 'outcome' | 'detail'> {
   write?: { endpoint: Write; id: string; body: Fields };
@@ -20,18 +25,22 @@ export interface Step extends Pick<RowOutcome, 'outcome' | 'detail'> {
   settle?(): void;
 }
 
-export function filledCells(values: Record<string, string>): Typed {
-  const filled = Object.entries(values).filter(([, text]) => !/^([-–—]*|n\/?a)$/i.test(text));
+export function filledCells(values: Typed): Typed {
+  const filled = Object.entries(values).filter(([, text = '']) => !/^([-–—]*|n\/?a)$/i.test(text));
   // A spreadsheet marks text with a quote.
   return Object.fromEntries(
-    filled.map(([field, text]) => [field, text.replace(/^'/, '').replace(/^="(.*)"$/, '$1')]),
+    filled.map(([field, text = '']) => [field, text.replace(/^'/, '').replace(/^="(.*)"$/, '$1')]),
   );
+}
+
+export function isTotal(label?: string): boolean {
+  return /^((grand|sub)?totals?\d*|कुल(योग)?|योग)$/.test(nameKey(label));
 }
 
 /** A sheet's total, a rule, or a numbered line that nobody has filled in. */
 export function isFiller(typed: Typed): boolean {
-  const first = Object.values(typed).map(nameKey).find(Boolean) ?? '';
-  return /^((grand|sub)?totals?\d*|कुल(योग)?|योग|)$/.test(first);
+  const first = Object.values(typed).find(nameKey);
+  return !first || isTotal(first);
 }
 
 export function labelOf(list: List, field: string): string {

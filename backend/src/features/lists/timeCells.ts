@@ -15,6 +15,11 @@ const DAY_NAMES = [
 ];
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
+/** 0 is Sunday, and -1 no weekday. */
+export function weekdayNamed(name: string): number {
+  return DAY_NAMES.findIndex((spelling) => spelling.test(name.toLowerCase()));
+}
+
 function readClock(typed: string): string {
   const elapsed = readTimeOfDay(String(spellClock(typed, 'dotted')), IST_OFFSET);
   return formatIst((elapsed ?? bad('is not a time of day, such as 08:00 or 8 pm')) - IST_OFFSET, 'HH:mm');
@@ -71,7 +76,7 @@ function daysIn(typed: string): number[] {
     .split(/(?:[\s,;/&+.]|\band\b)+/)
     .filter(Boolean);
   return spans.flatMap((span) => {
-    const named = span.split('-').map((name) => DAY_NAMES.findIndex((spelling) => spelling.test(name)));
+    const named = span.split('-').map(weekdayNamed);
     if (named.includes(-1)) bad('are not weekdays, such as Mon-Sat, or Mon, Wed, Fri');
     const [first = 0, last = 0] = named;
     if (named.length !== 2) return named;

@@ -42,6 +42,8 @@ export const shiftPattern = z.object({
   weekdays,
   firstDay: calendarDay,
   lastDay: calendarDay,
+  /** Narrows it to these dates, for a rota that does not repeat by the week. */
+  onlyOn: z.array(calendarDay).max(366).optional(),
 });
 export type ShiftPattern = z.output<typeof shiftPattern>;
 
