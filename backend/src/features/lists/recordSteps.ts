@@ -2,34 +2,17 @@ import { randomUUID } from 'node:crypto';
 import type { ExportedList } from '@ambufleet/core/api/lists';
 import { fieldText, type FieldValue } from '@ambufleet/core/fieldChanges';
 import { flatten } from '@ambufleet/core/fieldParts';
-import { isUsualPlate } from '@ambufleet/core/plate';
-import { readDegrees } from '../../csv/numbers';
 import { changesBetween } from '../audit/auditedEdit';
 import type { Directory } from './directory';
-import { keyOf, RECORDS, type Fields } from './records';
-import { asBody, BadRow, inCell, labelOf, readFields, type Step, type Typed } from './rowFields';
-
-/** A saved place's own fields hold its position. One that is already saved moves only if its row gives another. */
-async function positionOf(typed: Typed, directory: Directory, held?: Fields): Promise<Fields> {
-  if (typed.lat || typed.lon) return { lat: readDegrees(typed.lat ?? ''), lon: readDegrees(typed.lon ?? '') };
-  if (held && !typed.position) return {};
-  const text = typed.position ?? [typed.name, typed.area].filter(Boolean).join(', ');
-  const {
-    lat,
-    lon,
-    approximate = false,
-  } = await inCell(typed.position ? 'Map pin' : 'The place', text, () =>
-    directory.placeNamed(text, held && { ...held, address: held.name }),
-  );
-  return { lat, lon, ...(!typed.approximate && { approximate }) };
-}
+import { keyOf, RECORDS } from './records';
+import { asBody, BadRow, labelOf, readFields, type Step, type Typed } from './rowFields';
 
 /** Turns a sheet's rows into additions and changes. An empty cell leaves its field as it is. */
 export function recordSteps(
   list: ExportedList,
   directory: Directory,
 ): (typed: Typed, row: number, sheetName: string) => Promise<Step> {
-  const { calls, knownBy, usual } = RECORDS[list];
+  const { calls, knownBy, alsoUnique, usual, derived, doubtOfNew, unchanging } = RECORDS[list];
   const firstRows = new Map<string, number>();
   const say = (field: string, value: FieldValue | undefined): string =>
     field === 'hospitalId' && value ? directory.nameOf(String(value)) : fieldText(field, value);
@@ -51,11 +34,8 @@ export function recordSteps(
     const [held, namesake] = directory.withKey(list, key);
     if (namesake) throw new BadRow('You have two of this name, so it could mean either. Rename one first.');
 
-    const fields = await readFields(list, typed, directory, held);
-    if (fields.gpsDeviceId) refuseRepeat('Its GPS device ID', fields.gpsDeviceId, row);
-    if (list === 'savedPlaces') Object.assign(fields, await positionOf(typed, directory, held));
-    if (!held && fields.regNumber && !/\d/.test(String(fields.regNumber)))
-      throw new BadRow('A registration needs digits.');
+    const fields = { ...(await readFields(list, typed, directory, held)), ...(await derived?.(typed, directory, held)) };
+    if (alsoUnique && fields[alsoUnique]) refuseRepeat(`Its ${labelOf(list, alsoUnique)}`, fields[alsoUnique], row);
     if (!held) {
       const body = asBody(list, calls.create, { ...usual?.(sheetName), ...fields }, typed);
       const id = randomUUID();
@@ -63,21 +43,17 @@ export function recordSteps(
       const said = Object.entries(body)
         .filter(([field]) => field !== Object.keys(typed)[0])
         .map(([field, value]) => `${labelOf(list, field)}: ${say(field, flatten(value))}`);
-      if (body.regNumber && !isUsualPlate(String(body.regNumber)))
-        said.push('Not a usual registration: check it');
       return {
         outcome: 'added',
-        detail: said.join(' · '),
+        detail: said.concat(doubtOfNew?.(body) ?? []).join(' · '),
         write: { endpoint: calls.create, id, body: { ...body, id } },
         settle: () => directory.put(list, { ...body, id }),
       };
     }
 
     const wanted = asBody(list, calls.update, fields, typed);
-    // Only a coordinator is tied to a hospital, and a card stays the default until another takes over.
-    if (list === 'people' && (wanted.role ?? held.role) !== 'hospital') delete wanted.hospitalId;
-    if (wanted.isDefault === false) delete wanted.isDefault;
-    const changes = changesBetween(held, wanted).filter(({ field }) => !knownBy.includes(field));
+    const fixed = [...knownBy, unchanging?.(wanted, held)];
+    const changes = changesBetween(held, wanted).filter(({ field }) => !fixed.includes(field));
     if (changes.length === 0) return { outcome: 'same', detail: '' };
     const body = Object.fromEntries(changes.map(({ field }) => [field, wanted[field]]));
     return {
