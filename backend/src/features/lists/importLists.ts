@@ -57,10 +57,12 @@ function reasonOf(list: List, error: unknown): string {
   return inPlainWords({ ...details, code, message }, (field) => labelOf(list, field));
 }
 
-export async function importLists(host: Host, call: Importing, sheets: ReadSheet[]): Promise<SheetReport[]> {
+export async function importLists(host: Host, call: Importing, sheets: ReadSheet[], report: (share: number) => void): Promise<SheetReport[]> {
   const directory = await Directory.open(host.context, call.actor);
   const write = writerFor(host, call);
   const outcomes = new Map(sheets.map((sheet) => [sheet, [] as RowOutcome[]]));
+  const total = sheets.flatMap(({ rows }) => rows).length;
+  let done = 0;
 
   for (const list of LISTS) {
     const stepOf =
@@ -71,6 +73,7 @@ export async function importLists(host: Host, call: Importing, sheets: ReadSheet
       directory.dates = dates;
 
       for (const { number: row, values, fault } of sheet.rows) {
+        report(done++ / total);
         const typed = filledCells(values);
         if (!fault && isFiller(typed)) continue;
         const title = titleOf(list, typed);

@@ -1,4 +1,5 @@
 import { listsApi } from '@ambufleet/core/api/lists';
+import { formatIst } from '@ambufleet/core/time';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -209,6 +210,38 @@ it('reads sheets as offices keep them, and refuses what has two readings', async
       ...['day and month swapped', 'Mon · 4 shifts'],
     ].map((words) => expect.stringContaining(words)),
   );
+});
+
+it('imports a roster kept as a grid, once, and refuses only what a line leaves unclear', async () => {
+  const { admin } = await createOperator(world);
+  const file = await workbookOf([
+    sheet('Drivers', 'Name|Mobile', 'Gita|9829000051', 'Hari|9829000052', 'Isha|9829000053'),
+    sheet('Vehicles', 'Registration|Type', 'RJ14DD0001|BLS', 'RJ14DD0002|BLS'),
+    sheet(
+      'Feb',
+      'Vehicle|Driver|1|2|3|8|Remarks',
+      '0001|Gita|D|Off|D|N|',
+      '|Hari|N|T|D||',
+      '0002|Isha||||D|',
+      '|Hari||||8 pm to 8 am|',
+      'D = 08:00-20:00, N = 20:00-08:00',
+    ),
+  ]);
+  const preview = await send(admin, file, { preview: true });
+  expect(outcomes(preview).slice(5)).toEqual(
+    ['added', 'added', 'added', 'overlaps the shift of row 2', 'No hours are given for “T”', 'added', 'added'].map(
+      (words) => expect.stringContaining(words),
+    ),
+  );
+  expect(preview.sheets[2].table.columns.map(({ letter }) => letter)).toEqual(['A', 'B', 'G']);
+  expect(await send(admin, file)).toEqual(preview);
+  expect(outcomes(await send(admin, file))).not.toContain('added');
+  const { items } = (await admin.send('GET', '/shifts')).body;
+  const said = ({ driverName, regNumber, start }) => `${driverName} ${regNumber.at(-1)} ${formatIst(start, 'D MMM H')}`;
+  expect(items.map(said).sort()).toEqual([
+    ...['Gita 1 1 Feb 8', 'Gita 1 3 Feb 8', 'Gita 1 8 Feb 20'],
+    ...['Hari 1 1 Feb 20', 'Hari 2 8 Feb 20', 'Isha 2 8 Feb 8'],
+  ]);
 });
 
 it('refuses a workbook with a stray cell in its last row and column, and says where to look', async () => {

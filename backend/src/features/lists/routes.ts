@@ -17,6 +17,7 @@ const FILE_TYPE = 'application/x-list-file';
 export const listsRoutes: Feature = (host) => {
   const { context } = host;
   const reading = new Mutex();
+  const shareByUser = new Map<string, number>();
 
   host.app.addContentTypeParser(FILE_TYPE, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
   host.route(
@@ -33,8 +34,9 @@ export const listsRoutes: Feature = (host) => {
           [unsettled.name, unsettled.fault].filter(Boolean).join(': '),
         );
       try {
-        return { sheets: await importLists(host, call, sheets) };
+        return { sheets: await importLists(host, call, sheets, (share) => shareByUser.set(actor.id, share)) };
       } finally {
+        shareByUser.delete(actor.id);
         ownPlacesOf(context.db).forget(actor.orgId);
       }
     },
@@ -44,6 +46,8 @@ export const listsRoutes: Feature = (host) => {
       onRequest: async (request) => void (request.raw.headers['content-type'] = FILE_TYPE),
     },
   );
+
+  host.route(listsApi.progress, async ({ actor }) => ({ share: shareByUser.get(actor.id) ?? 0 }));
 
   host.route(listsApi.export, async ({ actor, query: { list, format }, reply, now }) => {
     const rows = rowsOf(list, await Directory.open(context, actor));

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { FileSource } from './FileSource';
+import { ImportProgress } from './ImportProgress';
 import { SheetCard } from './SheetCard';
 import { countWith, tally } from './tally';
 
@@ -51,6 +52,8 @@ export function ListImportScreen() {
         {store.error && (
           <Notice tone="red" message={`${store.error.message} Importing again adds nothing twice.`} />
         )}
+        {isReading && <ImportProgress doing="Checking the rows" />}
+        {store.isPending && <ImportProgress doing="Importing" />}
         <Row wrap>
           <Button
             label={wanted > 0 ? `Import ${countOf(wanted, 'row')}` : 'Import'}
@@ -60,11 +63,7 @@ export function ListImportScreen() {
           />
           <Button kind="quiet" label="Cancel" disabled={store.isPending} onPress={() => choose(null)} />
           <Text tone="muted" role="status">
-            {isReading
-              ? 'Checking the rows…'
-              : isUnsettled
-                ? 'A sheet needs your answer.'
-                : !error && tally(rows, false)}
+{!isReading && !error && (isUnsettled ? 'Settle each marked sheet, or leave it out.' : tally(rows, false))}
           </Text>
         </Row>
       </>

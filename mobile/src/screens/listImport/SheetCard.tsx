@@ -108,9 +108,9 @@ export function SheetCard({
       )}
       {listed.length > 0 && (
         <Card flush>
-          {listed.slice(0, limit).map(({ row, title: name, detail, label, tone }) => (
+          {listed.slice(0, limit).map(({ row, title: name, detail, label, tone }, index) => (
             <ListRow
-              key={row}
+              key={index}
               title={`Row ${row}: ${name}`}
               detail={detail}
               trailing={<Badge label={label} tone={tone} />}

@@ -10,6 +10,7 @@ import { useWeek } from '../../components/roster/useWeek';
 import { suggestedTimes } from '../../components/roster/week';
 import { WeekGrid, type GridRow } from '../../components/roster/WeekGrid';
 import { WeekPicker } from '../../components/roster/WeekPicker';
+import { ListFileButtons } from '../../components/tables/ListFileButtons';
 import { useFleet } from '../../data/queries/fleet';
 import { useAll, useWrite } from '../../data/queries/hooks';
 import { useDrivers } from '../../data/queries/users';
@@ -80,7 +81,7 @@ export function FleetRoster() {
 
   const rows = by === 'driver' ? drivers : vehicles;
   return (
-    <Screen title="Roster" mainAction={{ label: 'Add shift', icon: Plus, onPress: () => add(week.day) }}>
+    <Screen title="Roster" actions={<ListFileButtons list="roster" />} mainAction={{ label: 'Add shift', icon: Plus, onPress: () => add(week.day) }}>
       <Row wrap justify="space-between" gap="md">
         <WeekPicker week={week} />
         <Row wrap style={{ flexShrink: 1 }}>

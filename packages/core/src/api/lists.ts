@@ -68,6 +68,13 @@ export const listsApi = {
     query: listChoices.extend({ preview: flag.optional() }),
     response: z.object({ sheets: z.array(sheetReport) }),
   }),
+  progress: endpoint({
+    method: 'GET',
+    path: '/lists/imports/progress',
+    summary: "How far this server is with the caller's file, from 0 to 1",
+    access: ADMIN,
+    response: z.object({ share: z.number() }),
+  }),
   export: endpoint({
     method: 'GET',
     path: '/lists/export',
