@@ -84,7 +84,10 @@ function readWritten(text: string, order: DateOrder, offset: number): number {
 }
 
 export function withEnglishMonth(typed: string): string {
-  return HINDI_MONTHS.reduce((said, name, month) => said.replace(name, MONTHS[month]!), typed.normalize('NFKC'));
+  return HINDI_MONTHS.reduce(
+    (said, name, month) => said.replace(name, MONTHS[month]!),
+    typed.normalize('NFKC'),
+  );
 }
 
 /** "5 मार्च 2026 रात 9 बजे" as "5 march 2026 9 pm". */

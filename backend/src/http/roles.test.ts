@@ -102,7 +102,13 @@ function roleTable(ids) {
     ...resource('/saved-places', 'AD', 'AD', { name: 'New gate', lat: 26.9, lon: 75.8 }),
     ...each('A', ...['users', 'vehicles', 'hospitals'].map((kind) => `GET /${kind}/{id}/dependants`)),
     'GET /staff/{id}/dependants': ['AH'],
-    ...each('A', 'POST /lists/imports', 'GET /lists/imports/progress', 'GET /lists/export', 'GET /lists/template'),
+    ...each(
+      'A',
+      'POST /lists/imports',
+      'GET /lists/imports/progress',
+      'GET /lists/export',
+      'GET /lists/template',
+    ),
     'POST /shifts/patterns': [
       'AD',
       {

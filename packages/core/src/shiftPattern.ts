@@ -10,12 +10,12 @@ type Hours = Omit<ShiftPattern, 'driverId' | 'vehicleId'>;
 export function shiftsOf({ startTime, endTime, weekdays, firstDay, lastDay, onlyOn }: Hours): Interval[] {
   const first = fromIst(`${firstDay}T${startTime}`);
   const length = (fromIst(`${firstDay}T${endTime}`) - first + DAY) % DAY || DAY;
-  return repeatTimes(toIso(first), weekdays, toIso(fromIst(lastDay) + DAY), LONGEST_PATTERN_DAYS).filter((start) => onlyOn?.includes(istDay(start)) ?? true).map(
-    (start) => ({
+  return repeatTimes(toIso(first), weekdays, toIso(fromIst(lastDay) + DAY), LONGEST_PATTERN_DAYS)
+    .filter((start) => onlyOn?.includes(istDay(start)) ?? true)
+    .map((start) => ({
       start,
       end: toIso(toMillis(start) + length),
-    }),
-  );
+    }));
 }
 
 /** Ends a sentence that starts "Last day". */

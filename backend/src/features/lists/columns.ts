@@ -142,7 +142,14 @@ export const LAYOUTS: Record<List, ListLayout> = {
     isDefault: column('Default', yesOrNo, 'The first card of a type and hospital unless given'),
   }),
   roster: layout(/roster|shift|duty|duties|ड्यूटी/i, ['driverId', 'vehicleId', 'hours'], {
-    driverId: column('Driver', cells.driver, 'Their name or mobile', DRIVER, '(staff|employee)?name|nameof(the)?driver|नाम', `(driver)?(${PHONE})`),
+    driverId: column(
+      'Driver',
+      cells.driver,
+      'Their name or mobile',
+      DRIVER,
+      '(staff|employee)?name|nameof(the)?driver|नाम',
+      `(driver)?(${PHONE})`,
+    ),
     vehicleId: column('Vehicle', cells.vehicle, 'Its registration, or the last four digits', PLATE, VEHICLE),
     hours: column(
       'Start',

@@ -57,7 +57,12 @@ function reasonOf(list: List, error: unknown): string {
   return inPlainWords({ ...details, code, message }, (field) => labelOf(list, field));
 }
 
-export async function importLists(host: Host, call: Importing, sheets: ReadSheet[], report: (share: number) => void): Promise<SheetReport[]> {
+export async function importLists(
+  host: Host,
+  call: Importing,
+  sheets: ReadSheet[],
+  report: (share: number) => void,
+): Promise<SheetReport[]> {
   const directory = await Directory.open(host.context, call.actor);
   const write = writerFor(host, call);
   const outcomes = new Map(sheets.map((sheet) => [sheet, [] as RowOutcome[]]));

@@ -229,15 +229,22 @@ it('imports a roster kept as a grid, once, and refuses only what a line leaves u
   ]);
   const preview = await send(admin, file, { preview: true });
   expect(outcomes(preview).slice(5)).toEqual(
-    ['added', 'added', 'added', 'overlaps the shift of row 2', 'No hours are given for “T”', 'added', 'added'].map(
-      (words) => expect.stringContaining(words),
-    ),
+    [
+      'added',
+      'added',
+      'added',
+      'overlaps the shift of row 2',
+      'No hours are given for “T”',
+      'added',
+      'added',
+    ].map((words) => expect.stringContaining(words)),
   );
   expect(preview.sheets[2].table.columns.map(({ letter }) => letter)).toEqual(['A', 'B', 'G']);
   expect(await send(admin, file)).toEqual(preview);
   expect(outcomes(await send(admin, file))).not.toContain('added');
   const { items } = (await admin.send('GET', '/shifts')).body;
-  const said = ({ driverName, regNumber, start }) => `${driverName} ${regNumber.at(-1)} ${formatIst(start, 'D MMM H')}`;
+  const said = ({ driverName, regNumber, start }) =>
+    `${driverName} ${regNumber.at(-1)} ${formatIst(start, 'D MMM H')}`;
   expect(items.map(said).sort()).toEqual([
     ...['Gita 1 1 Feb 8', 'Gita 1 3 Feb 8', 'Gita 1 8 Feb 20'],
     ...['Hari 1 1 Feb 20', 'Hari 2 8 Feb 20', 'Isha 2 8 Feb 8'],

@@ -53,14 +53,21 @@ function doubtMergedHospitals({ fields }: TableOutline, rows: ReadSheet['rows'])
   }
 }
 
-function readSheet(readings: Sheet[], number: number, choices: Omit<ListFile, 'bytes'>, isAlone: boolean): ReadSheet {
+function readSheet(
+  readings: Sheet[],
+  number: number,
+  choices: Omit<ListFile, 'bytes'>,
+  isAlone: boolean,
+): ReadSheet {
   const own = (all: string[] = [], mark: string): string[] =>
     all
       .filter((choice) => choice.startsWith(number + mark))
       .map((choice) => choice.slice(`${number}${mark}`.length));
   const [chosen] = own(choices.sheets, ':');
   const grid = findGrid(readings);
-  const [list, ...rivals] = chosen ? LISTS.filter((known) => known === chosen) : listsThatFit(readings, !!grid);
+  const [list, ...rivals] = chosen
+    ? LISTS.filter((known) => known === chosen)
+    : listsThatFit(readings, !!grid);
   const unread = { name: readings[0]!.name, list: null, table: null, fault: null, rows: [] };
   if (rivals.length > 0 || (!list && isAlone))
     return {

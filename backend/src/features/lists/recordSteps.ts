@@ -34,8 +34,12 @@ export function recordSteps(
     const [held, namesake] = directory.withKey(list, key);
     if (namesake) throw new BadRow('You have two of this name, so it could mean either. Rename one first.');
 
-    const fields = { ...(await readFields(list, typed, directory, held)), ...(await derived?.(typed, directory, held)) };
-    if (alsoUnique && fields[alsoUnique]) refuseRepeat(`Its ${labelOf(list, alsoUnique)}`, fields[alsoUnique], row);
+    const fields = {
+      ...(await readFields(list, typed, directory, held)),
+      ...(await derived?.(typed, directory, held)),
+    };
+    if (alsoUnique && fields[alsoUnique])
+      refuseRepeat(`Its ${labelOf(list, alsoUnique)}`, fields[alsoUnique], row);
     if (!held) {
       const body = asBody(list, calls.create, { ...usual?.(sheetName), ...fields }, typed);
       const id = randomUUID();

@@ -69,15 +69,27 @@ export const RECORDS: Record<ExportedList, RecordKind> = {
   hospitals: { table: hospitals, calls: hospitalsApi, knownBy: ['name'], usual: () => ({ creditDays: 30 }) },
   savedPlaces: { table: savedPlaces, calls: savedPlacesApi, knownBy: ['name'], derived: positionOf },
   vehicles: {
- table: vehicles, calls: vehiclesApi, knownBy: ['regNumber'], alsoUnique: 'gpsDeviceId', doubtOfNew: doubtOfPlate },
+    table: vehicles,
+    calls: vehiclesApi,
+    knownBy: ['regNumber'],
+    alsoUnique: 'gpsDeviceId',
+    doubtOfNew: doubtOfPlate,
+  },
   people: {
- table: users, calls: usersApi, knownBy: ['phone'], usual: roleOfSheet,
- // Only a coordinator is tied to a hospital.
- unchanging: ({ role }, held) => ((role ?? held.role) === 'hospital' ? null : 'hospitalId') },
+    table: users,
+    calls: usersApi,
+    knownBy: ['phone'],
+    usual: roleOfSheet,
+    // Only a coordinator is tied to a hospital.
+    unchanging: ({ role }, held) => ((role ?? held.role) === 'hospital' ? null : 'hospitalId'),
+  },
   rateCards: {
- table: rateCards, calls: rateCardsApi, knownBy: ['vehicleType', 'hospitalId', 'name'],
- // A card stays the default until another takes over.
- unchanging: ({ isDefault }) => (isDefault ? null : 'isDefault') },
+    table: rateCards,
+    calls: rateCardsApi,
+    knownBy: ['vehicleType', 'hospitalId', 'name'],
+    // A card stays the default until another takes over.
+    unchanging: ({ isDefault }) => (isDefault ? null : 'isDefault'),
+  },
 };
 
 export function keyOf(list: ExportedList, record: Fields): string {

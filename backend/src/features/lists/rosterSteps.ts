@@ -17,7 +17,10 @@ async function readPattern(
   directory: Directory,
   now: string,
 ): Promise<ShiftPattern> {
-  const typed: Typed = { ...(to && { [readTime(to, directory.dates.order) ? 'lastDay' : 'end']: to }), ...cells };
+  const typed: Typed = {
+    ...(to && { [readTime(to, directory.dates.order) ? 'lastDay' : 'end']: to }),
+    ...cells,
+  };
   const {
     weekdays = EVERY_DAY,
     daysOff = [],
@@ -80,7 +83,10 @@ export function rosterSteps(
       weekdays.length === EVERY_DAY.length
         ? 'every day'
         : weekdays.map((day) => WEEKDAY_NAMES[day]).join(', ');
-    const when = missing.length === 1 ? first : `${pattern.onlyOn ? '' : `${days} · `}${missing.length} shifts, ${first} to ${last}`;
+    const when =
+      missing.length === 1
+        ? first
+        : `${pattern.onlyOn ? '' : `${days} · `}${missing.length} shifts, ${first} to ${last}`;
     return {
       outcome: 'added',
       detail: `${directory.nameOf(vehicleId)} · ${startTime}–${endTime} · ${when}`,

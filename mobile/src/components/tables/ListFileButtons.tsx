@@ -11,7 +11,9 @@ import { toastError } from '../../ui/toast';
 /** For the top of a list's page. Only an admin gets them. */
 export function ListFileButtons({ list }: { list: List }) {
   if (useProfile().user.role !== 'admin') return null;
-  const importButton = <Button kind="secondary" size="small" icon={Upload} label="Import" onPress={() => go('ListImport')} />;
+  const importButton = (
+    <Button kind="secondary" size="small" icon={Upload} label="Import" onPress={() => go('ListImport')} />
+  );
   if (list === 'roster') return importButton;
   const save = () =>
     download(LIST_NAMES[list], 'xlsx', (options) => api(listsApi.export, { query: { list }, ...options }));

@@ -63,7 +63,9 @@ export function ListImportScreen() {
           />
           <Button kind="quiet" label="Cancel" disabled={store.isPending} onPress={() => choose(null)} />
           <Text tone="muted" role="status">
-{!isReading && !error && (isUnsettled ? 'Settle each marked sheet, or leave it out.' : tally(rows, false))}
+            {!isReading &&
+              !error &&
+              (isUnsettled ? 'Settle each marked sheet, or leave it out.' : tally(rows, false))}
           </Text>
         </Row>
       </>

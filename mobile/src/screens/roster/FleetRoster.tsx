@@ -81,7 +81,11 @@ export function FleetRoster() {
 
   const rows = by === 'driver' ? drivers : vehicles;
   return (
-    <Screen title="Roster" actions={<ListFileButtons list="roster" />} mainAction={{ label: 'Add shift', icon: Plus, onPress: () => add(week.day) }}>
+    <Screen
+      title="Roster"
+      actions={<ListFileButtons list="roster" />}
+      mainAction={{ label: 'Add shift', icon: Plus, onPress: () => add(week.day) }}
+    >
       <Row wrap justify="space-between" gap="md">
         <WeekPicker week={week} />
         <Row wrap style={{ flexShrink: 1 }}>

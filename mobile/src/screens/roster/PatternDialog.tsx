@@ -1,7 +1,8 @@
-import { shiftPattern, shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
+import { shiftPattern, shiftsApi, type Shift, type ShiftPattern } from '@ambufleet/core/api/shifts';
 import type { Interval } from '@ambufleet/core/intervals';
 import { faultOfLastDay, shiftsOf } from '@ambufleet/core/shiftPattern';
 import { addIst, DAY, istDay } from '@ambufleet/core/time';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWrite } from '../../data/queries/hooks';
 import { countOf, formatTime } from '../../text/format';
@@ -15,25 +16,35 @@ import { Toggle } from '../../ui/Toggle';
 import { useZodForm } from '../../ui/useZodForm';
 import { WeekdaysField } from '../../ui/WeekdaysField';
 
+type Draft = Partial<Shift> & Interval;
+
 interface PatternDialogProps {
-  first: Partial<Shift> & Interval;
+  /** The one shift as its form opened, and as it has been typed since. */
+  opened: Draft;
+  first: Draft;
   drivers: Option[];
   vehicles: Option[];
   /** Goes back to adding one shift. */
-  onSingle: () => void;
+  onSingle: (crew: Pick<Shift, 'driverId' | 'vehicleId'>) => void;
   onClose: () => void;
 }
 
-export function PatternDialog({ first, drivers, vehicles, onSingle, onClose }: PatternDialogProps) {
-  const form = useZodForm(shiftPattern, {
-    driverId: first.driverId,
-    vehicleId: first.vehicleId,
-    startTime: formatTime(first.start),
-    endTime: formatTime(first.end),
+function monthFrom({ driverId, vehicleId, start, end }: Draft): Partial<ShiftPattern> {
+  return {
+    driverId,
+    vehicleId,
+    startTime: formatTime(start),
+    endTime: formatTime(end),
     weekdays: [0, 1, 2, 3, 4, 5, 6],
-    firstDay: istDay(first.start),
-    lastDay: istDay(addIst(first.start, 1, 'month') - DAY),
-  });
+    firstDay: istDay(start),
+    lastDay: istDay(addIst(start, 1, 'month') - DAY),
+  };
+}
+
+export function PatternDialog({ opened, first, drivers, vehicles, onSingle, onClose }: PatternDialogProps) {
+  const form = useZodForm(shiftPattern, monthFrom(opened));
+  // What was typed for the one shift is unsaved here too.
+  useEffect(() => form.reset(monthFrom(first), { keepDefaultValues: true }), [form, first]);
   const { control } = form;
   const pattern = shiftPattern.safeParse(useWatch({ control })).data;
   const count = pattern && !faultOfLastDay(pattern) ? countOf(shiftsOf(pattern).length, 'shift') : 'shifts';
@@ -59,7 +70,7 @@ export function PatternDialog({ first, drivers, vehicles, onSingle, onClose }: P
           hint={pattern && pattern.endTime <= pattern.startTime ? 'On the next day.' : undefined}
         />
       </Grid>
-      <Toggle label="Repeat on other days" value onChange={onSingle} />
+      <Toggle label="Repeat on other days" value onChange={() => onSingle(form.getValues())} />
       <WeekdaysField control={control} name="weekdays" label="Days" />
       <Grid least={140}>
         <DateTimeField control={control} name="firstDay" mode="date" label="First day" />

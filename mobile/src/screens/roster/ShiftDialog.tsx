@@ -1,5 +1,5 @@
 import { shiftInput, shiftsApi, type Shift } from '@ambufleet/core/api/shifts';
-import { within } from '@ambufleet/core/intervals';
+import { within, type Interval } from '@ambufleet/core/intervals';
 import { toIso } from '@ambufleet/core/time';
 import { useState } from 'react';
 import type { Deletion } from '../../components/records/DeleteButton';
@@ -42,14 +42,26 @@ export function ShiftDialog({ record, values, day, now, drivers, vehicles, onClo
   const gap = record?.suspended ? record : undefined;
   const form = useZodForm(shiftInput, gap ? reliefFor(gap, day, now) : values);
   const { control } = form;
-  const [repeats, setRepeats] = useState(false);
+  const [repeated, setRepeated] = useState<(Partial<Shift> & Interval) | null>(null);
   const [following, setFollowing] = useState(false);
-  if (repeats) {
+  const opened = { ...suggestedTimes(day, now), ...values };
+
+  function repeat(): void {
     const typed = form.getValues();
-    const hours = shiftInput.pick({ start: true, end: true }).safeParse(typed).data;
-    const first = { ...typed, ...(hours ?? suggestedTimes(day, now)) };
-    return <PatternDialog {...{ first, drivers, vehicles, onClose }} onSingle={() => setRepeats(false)} />;
+    const { start, end } = shiftInput.pick({ start: true, end: true }).safeParse(typed).data ?? opened;
+    setRepeated({ ...typed, start, end });
   }
+
+  function addOnlyOne(crew: Pick<Shift, 'driverId' | 'vehicleId'>): void {
+    for (const field of ['driverId', 'vehicleId'] as const)
+      form.setValue(field, crew[field], { shouldDirty: true });
+    setRepeated(null);
+  }
+
+  if (repeated)
+    return (
+      <PatternDialog {...{ opened, drivers, vehicles, onClose }} first={repeated} onSingle={addOnlyOne} />
+    );
 
   const hasFollowing = !!record?.patternId && !gap && record.end > toIso(now);
   const deletions = record ? deletionsOf('shift', record, day, now) : [];
@@ -80,7 +92,7 @@ export function ShiftDialog({ record, values, day, now, drivers, vehicles, onClo
       <SelectField control={control} name="vehicleId" label="Vehicle" options={vehicles} />
       <DateTimeField control={control} name="start" label="Start" />
       <DateTimeField control={control} name="end" label="End" hint="A night shift ends on the next day." />
-      {!record && <Toggle label="Repeat on other days" value={false} onChange={setRepeats} />}
+      {!record && <Toggle label="Repeat on other days" value={false} onChange={repeat} />}
     </RecordDialog>
   );
 }

@@ -25,7 +25,9 @@ const IN_LEAP_YEAR = Date.UTC(2028, 6);
 function readHeading(cell: string): DayHeading | null {
   const name = cell.match(/[\p{L}\p{M}\d]{2,}/gu)?.find((word) => weekdayNamed(word) >= 0);
   const date = cell.replace(name ?? '', '').replace(/^[\s,./()'-]+|[\s,./()-]+$/g, '');
-  const isDay = date ? DAY_OF_MONTH.test(date) || DATE_ORDERS.some((order) => readDateNear(date, IN_LEAP_YEAR, order)) : !!name;
+  const isDay = date
+    ? DAY_OF_MONTH.test(date) || DATE_ORDERS.some((order) => readDateNear(date, IN_LEAP_YEAR, order))
+    : !!name;
   return isDay ? { ...(name && { weekday: weekdayNamed(name) }), ...(date && { date }) } : null;
 }
 
@@ -51,7 +53,9 @@ export function daysAcross(cells: string[]): DayHeadings {
 /** Hours such as `22-6` read as dates too, but a crew's line repeats them. */
 export function isLineOfDays(cells: string[]): boolean {
   const filled = cells.filter(Boolean);
-  return filled.length > 0 && new Set(filled).size === filled.length && daysAcross(filled).size === filled.length;
+  return (
+    filled.length > 0 && new Set(filled).size === filled.length && daysAcross(filled).size === filled.length
+  );
 }
 
 function dateWithin({ first, last }: Period, dayOfMonth: number): number | null {

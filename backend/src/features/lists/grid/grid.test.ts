@@ -48,12 +48,22 @@ it.each([
   ],
   [
     'two drivers in a cell',
-    ['Vehicle|01/02/2027|02/02/2027|03/02/2027', '0001|Asha (D), N Rao (N)|D: Asha|', 'D|08:00-20:00', 'N|20:00-08:00'],
+    [
+      'Vehicle|01/02/2027|02/02/2027|03/02/2027',
+      '0001|Asha (D), N Rao (N)|D: Asha|',
+      'D|08:00-20:00',
+      'N|20:00-08:00',
+    ],
     ['Asha 0001 08:00-20:00 02-01,02-02', 'N Rao 0001 20:00-08:00 02-01'],
   ],
   [
     'weekdays for the dates in the title',
-    ['From 1 Feb to 31 March 2027', 'Driver|From|To|Mon|Tue|Wed', 'Asha|8|20|RJ 14 D 0001|RJ-14-D-0001|', KEY],
+    [
+      'From 1 Feb to 31 March 2027',
+      'Driver|From|To|Mon|Tue|Wed',
+      'Asha|8|20|RJ 14 D 0001|RJ-14-D-0001|',
+      KEY,
+    ],
     ['Asha RJ-14-D-0001 8-20 Mon,Tue 1 Feb 2027 31 Mar 2027'],
   ],
   [
@@ -78,11 +88,30 @@ it.each([
   ['No hours are given for “N”', 'Feb 2027', 'Driver|Vehicle|1|2|3', 'Asha|0001|D+N||', 'D = 8-20'],
   ['No hours are given for “Asha / Babu”', 'Feb 2027', 'Vehicle|1|2|3', '0001|Asha / Babu||', KEY],
   ['does not name one month', 'Printed 28 Jan 2027', 'Driver|Vehicle|1|2|3', 'Asha|0001|D|D|D', KEY],
-  ['does not name one month', 'January 2027', 'February 2027', 'Driver|Vehicle|1|2|3', 'Asha|0001|D|D|D', KEY],
+  [
+    'does not name one month',
+    'January 2027',
+    'February 2027',
+    'Driver|Vehicle|1|2|3',
+    'Asha|0001|D|D|D',
+    KEY,
+  ],
   ['column E does not follow', 'January 2027', 'Driver|Vehicle|30|31|1', 'Asha|0001|D|D|D', KEY],
   ['column D does not follow', 'Driver|Vehicle|2027-01-02|2027-02-02|2027-03-02', 'Asha|0001|D|D|D', KEY],
-  ['1 Jan 2027, which is a Friday', 'January 2027', 'Driver|Vehicle|Mon 1|Tue 2|Wed 3', 'Asha|0001|D|D|D', KEY],
-  ['which dates the weekdays', 'Second week of February 2027', 'Driver|Vehicle|Mon|Tue|Wed', 'Asha|0001|D||', KEY],
+  [
+    '1 Jan 2027, which is a Friday',
+    'January 2027',
+    'Driver|Vehicle|Mon 1|Tue 2|Wed 3',
+    'Asha|0001|D|D|D',
+    KEY,
+  ],
+  [
+    'which dates the weekdays',
+    'Second week of February 2027',
+    'Driver|Vehicle|Mon|Tue|Wed',
+    'Asha|0001|D||',
+    KEY,
+  ],
   ['Row 3 starts other days', 'Driver|1 Feb|2 Feb|3 Feb', 'Asha|0001 D||', '|8 Feb|9 Feb|10 Feb', KEY],
   ['gives “D” as both', 'Driver|1 Feb|2 Feb|3 Feb', 'Asha|0001 D||', KEY, 'D = 09:00-21:00'],
 ])('does not guess: %s', async (cause, ...lines) => {
@@ -90,21 +119,34 @@ it.each([
 });
 
 it('gives back any month’s duties, however its days are headed', async () => {
-  const headings = fc.constantFrom('D', 'ddd D', 'D-MMM', 'DD/MM/YYYY', 'M/D/YY', 'YYYY-MM-DD', 'D MMM (dddd)');
+  const headings = fc.constantFrom(
+    'D',
+    'ddd D',
+    'D-MMM',
+    'DD/MM/YYYY',
+    'M/D/YY',
+    'YYYY-MM-DD',
+    'D MMM (dddd)',
+  );
   const duties = fc.array(fc.constantFrom('D', 'N', 'Off', ''), { minLength: 28, maxLength: 28 });
-  const property = fc.asyncProperty(fc.integer({ min: 1, max: 9 }), headings, duties, async (month, form, cells) => {
-    const days = cells.map((_, day) => fromIst(`2027-0${month}`) + day * DAY);
-    const shifts = await read(
-      formatIst(days[0], 'MMMM YYYY'),
-      `Driver|Vehicle|${days.map((day) => formatIst(day, form)).join('|')}|29|30|31`,
-      `Asha|0001|${cells.join('|')}`,
-      KEY,
-    );
-    const expected = Object.entries({ D: '08:00-20:00', N: '20:00-08:00' }).flatMap(([code, hours]) => {
-      const dates = days.filter((_, day) => cells[day] === code).map((day) => istDay(day).slice(5));
-      return dates.length > 0 ? `Asha 0001 ${hours} ${dates}` : [];
-    });
-    expect(shifts.toSorted()).toEqual(expected);
-  });
+  const property = fc.asyncProperty(
+    fc.integer({ min: 1, max: 9 }),
+    headings,
+    duties,
+    async (month, form, cells) => {
+      const days = cells.map((_, day) => fromIst(`2027-0${month}`) + day * DAY);
+      const shifts = await read(
+        formatIst(days[0], 'MMMM YYYY'),
+        `Driver|Vehicle|${days.map((day) => formatIst(day, form)).join('|')}|29|30|31`,
+        `Asha|0001|${cells.join('|')}`,
+        KEY,
+      );
+      const expected = Object.entries({ D: '08:00-20:00', N: '20:00-08:00' }).flatMap(([code, hours]) => {
+        const dates = days.filter((_, day) => cells[day] === code).map((day) => istDay(day).slice(5));
+        return dates.length > 0 ? `Asha 0001 ${hours} ${dates}` : [];
+      });
+      expect(shifts.toSorted()).toEqual(expected);
+    },
+  );
   await fc.assert(property, { seed: 19, numRuns: 40 });
 });

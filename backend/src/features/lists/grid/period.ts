@@ -50,8 +50,10 @@ function monthIn(title: string, now: number): Period | null {
 export function periodIn(titles: string[], now: number, areDaysNumbered: boolean): Period | null {
   const english = titles.map(withEnglishMonth);
   const spans = english.flatMap((title) => spanIn(title, now) ?? []);
-  if (spans.length === 0 && !areDaysNumbered && titles.some((title) => PART_OF_MONTH.test(title))) return null;
-  const [period, ...others] = spans.length > 0 ? spans : english.flatMap((title) => monthIn(title, now) ?? []);
+  if (spans.length === 0 && !areDaysNumbered && titles.some((title) => PART_OF_MONTH.test(title)))
+    return null;
+  const [period, ...others] =
+    spans.length > 0 ? spans : english.flatMap((title) => monthIn(title, now) ?? []);
   return period && others.every(({ first, last }) => first === period.first && last === period.last)
     ? period
     : null;

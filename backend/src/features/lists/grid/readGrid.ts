@@ -45,7 +45,8 @@ function sideOf(values: TableRow<string>['values']): Typed {
 /** A vehicle's cell is often merged over its shifts. Beside drivers, an empty one may be a reliever's, unless all are alike. */
 function fillMergedVehicles(lines: CrewLine[]): void {
   const heads = lines.flatMap(({ side }, index) => (side.vehicleId ? index : []));
-  const areAlike = heads.length > 1 && heads.every((head, count) => head * heads.length === count * lines.length);
+  const areAlike =
+    heads.length > 1 && heads.every((head, count) => head * heads.length === count * lines.length);
   let above: string | undefined;
   for (const { side } of lines) {
     above = side.vehicleId ?? above;
@@ -77,9 +78,16 @@ function openBlock(lines: string[][], block: Block, choices: TableChoices): Open
   fillMergedVehicles(crews.slice(0, crews.findLastIndex(({ daysUsed }) => daysUsed > 0) + 1));
 
   // A short month leaves the last of 31 columns empty.
-  const days = new Map([...block.days].slice(0, Math.max(0, ...new Set(crews.map(({ daysUsed }) => daysUsed)))));
+  const days = new Map(
+    [...block.days].slice(0, Math.max(0, ...new Set(crews.map(({ daysUsed }) => daysUsed)))),
+  );
   const columns = outline.columns.filter((_, column) => !block.days.has(column));
-  return { ...block, days, crews: crews.filter(({ daysUsed }) => daysUsed > 0), outline: { ...outline, columns } };
+  return {
+    ...block,
+    days,
+    crews: crews.filter(({ daysUsed }) => daysUsed > 0),
+    outline: { ...outline, columns },
+  };
 }
 
 /** Gives the days of some columns as a plain roster's row has them. `titles` are a block's own, and then the sheet's. */
@@ -100,7 +108,11 @@ function daysReader(
       throw new UnreadableTable(
         `The sheet does not say which dates the weekdays in row ${header + 1} are for. Write them above it, such as “February 2027” or “1 Feb 2027 to 31 Mar 2027”.`,
       );
-    return { weekdays: columns.map((column) => WEEKDAY_NAMES[days.get(column)!.weekday!]).join(), firstDay, lastDay };
+    return {
+      weekdays: columns.map((column) => WEEKDAY_NAMES[days.get(column)!.weekday!]).join(),
+      firstDay,
+      lastDay,
+    };
   };
 }
 
@@ -119,7 +131,10 @@ export function readGrid(
   sheet.forEachLine((cells) => lines.push(cells.map(tidy)));
   const blocks = blocksOf(lines).map((block) => openBlock(lines, block, choices));
   const inTables = new Set(
-    blocks.flatMap(({ start, firstRow, crews }) => [...lines.slice(start, firstRow), ...crews.map(({ cells }) => cells)]),
+    blocks.flatMap(({ start, firstRow, crews }) => [
+      ...lines.slice(start, firstRow),
+      ...crews.map(({ cells }) => cells),
+    ]),
   );
   const textsOf = (cells: string[]): string[] => (inTables.has(cells) ? cells : [cells.join(' ').trim()]);
   const key = new ShiftKey(

@@ -41,7 +41,9 @@ export function isKeyLine(line: string): boolean {
   const definitions = plain(line).match(DEFINITION);
   if (!definitions) return false;
   const rest = plain(line).replace(DEFINITION, (all, code: string) => (IS_CODE.test(code) ? '' : all));
-  return definitions.some((each) => each.includes('=')) || /^(key|notes?|legend|codes?)?$/.test(nameKey(rest));
+  return (
+    definitions.some((each) => each.includes('=')) || /^(key|notes?|legend|codes?)?$/.test(nameKey(rest))
+  );
 }
 
 /** What a sheet's own codes, such as D and N, stand for. */
@@ -49,7 +51,9 @@ export class ShiftKey {
   private readonly meanings = new Map<string, string>();
 
   constructor(notes: string[]) {
-    for (const [, code = '', alias, hours, word] of notes.flatMap((note) => [...plain(note).matchAll(DEFINITION)])) {
+    for (const [, code = '', alias, hours, word] of notes.flatMap((note) => [
+      ...plain(note).matchAll(DEFINITION),
+    ])) {
       const meaning = hours ?? word ?? '';
       for (const name of alias ? [code, alias].filter((each) => IS_CODE.test(each)) : [code]) {
         const earlier = this.meanings.get(nameKey(name)) ?? meaning;
