@@ -4,9 +4,11 @@ import { computeFare } from '@ambufleet/core/fare';
 import { roundKm, type Point } from '@ambufleet/core/geo';
 import { chooseTerms } from '@ambufleet/core/priceTerms';
 import { fitRoad, isPastThrough } from '@ambufleet/core/roadChoice';
-import type { BookingRecord, Context } from '../../http/host';
+import type { Db } from '../../db/types';
+import type { Actor, BookingRecord, Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
 import { readTariff } from '../quotes/tariff';
+import { expectTypedDistance, stretchedFare } from '../quotes/terms';
 import { fareText, quoteTrip, routeTrip, type TripQuote } from './tripQuote';
 
 /** What a trip's road runs through: its pickups, each place where it turned, and its drop. */
@@ -58,6 +60,20 @@ export async function requote(
   };
 }
 
+/** The quote for a change that must not be held up, within a dispatcher's discount limit. */
+export async function withinLimit(
+  db: Db,
+  actor: Actor,
+  manualKm: number | null | undefined,
+  quote: TripQuote,
+  before: BookingRecord,
+): Promise<TripQuote> {
+  await expectTypedDistance(db, actor, manualKm, quote, before);
+  if (actor.role === 'admin' || quote.agreedFare === null) return quote;
+  const agreedFare = stretchedFare(await readTariff(db, actor, null), quote, before);
+  return quoteTrip(quote, { ...quote, agreedFare });
+}
+
 export function previewFare(booking: BookingRecord, quote: TripQuote): FarePreview {
   return {
     routeKm: quote.routeKm,
@@ -66,6 +82,7 @@ export function previewFare(booking: BookingRecord, quote: TripQuote): FarePrevi
     lines: computeFare(quote)?.lines ?? [],
     computedFare: computeFare({ ...quote, agreedFare: null })?.fare ?? null,
     endsFixedPrice: booking.fixedPrice !== null && quote.fixedPrice === null,
+    raisesAgreedFare: quote.agreedFare !== booking.agreedFare,
     before: { routeKm: booking.routeKm, fare: booking.fareQuoted },
   };
 }

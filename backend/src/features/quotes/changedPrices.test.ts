@@ -68,6 +68,44 @@ describe('under a discount limit, a dispatcher', () => {
     expect(await send(desk, `/bookings/${id}/correct`, { stops: TRANSFER.stops })).toBe('agreedFare');
   });
 
+  it.each([
+    ['their own, up to the limit', 'dispatcher', 120_000, 522_000],
+    ["an admin's half price, in proportion", 'admin', 65_000, 290_000],
+    ["an admin's free trip, not at all", 'admin', 0, 0],
+    ['one that covers the longer trip, not at all', 'dispatcher', 550_000, 550_000],
+  ])('raises an agreed fare by lengthening a trip under way: %s', async (_name, role, agreedFare, fare) => {
+    // By the rates, 25 km is ₹1,300 and 250 km is ₹5,800.
+    const longer = { manualKm: 250, drop: DELHI, stops: TRANSFER.stops, reason: 'No bed' };
+    for (const path of ['change-drop', 'correct']) {
+      const booked = { ...TRANSFER, stops: JAIPUR_STOPS, manualKm: 25, agreedFare };
+      const { id } = await operator.drive(await send(operator[role], '/bookings', booked), await operator.addCrew(), 'dispatched');
+      const preview = (member) => send(member, `/bookings/${id}/${path}/preview`, longer);
+      expect(await preview(admin)).toMatchObject({ fare: agreedFare, raisesAgreedFare: false });
+      expect(await preview(desk)).toMatchObject({ fare, raisesAgreedFare: fare > agreedFare });
+      const saved = await send(desk, `/bookings/${id}/${path}`, { ...longer, expectedFare: fare });
+      expect(saved).toMatchObject({ agreedFare: fare, fareQuoted: fare });
+    }
+  });
+
+  it("cannot stretch an emergency's agreed fare with its first drop", async () => {
+    const call = { vehicleType: 'BLS', priority: 'emergency', stops: [JAIPUR], agreedFare: 90_000 };
+    const { id } = await send(desk, '/bookings', call);
+    await send(desk, `/bookings/${id}/change-drop`, { drop: DELHI, manualKm: 250 });
+    const { items } = await send(desk, `/bookings/${id}/audit`, undefined, 'GET');
+    expect(items.at(-1)).toMatchObject({ action: 'fare_agreed', from: '₹5,800', to: '₹5,220' });
+  });
+
+  it("cannot agree a fare on a hospital's cheap card and then take the hospital off", async () => {
+    const hospitalId = (await operator.addHospital()).hospital.id;
+    const rates = { vehicleType: 'BLS', baseFare: 50_000, includedKm: 30, perKm: 0, waitingPerMin: 0 };
+    await send(admin, '/rate-cards', { ...rates, hospitalId });
+    const booking = await operator.book({ hospitalId, agreedFare: 50_000 });
+    const takeOff = () => send(desk, `/bookings/${booking.id}/correct`, { hospitalId: null });
+    expect(await takeOff()).toBe('agreedFare');
+    await operator.drive(booking, await operator.addCrew(), 'dispatched');
+    expect(await takeOff()).toMatchObject({ agreedFare: 117_000 });
+  });
+
   it("can still edit a booking that has an admin's short distance", async () => {
     const { id } = await send(admin, '/bookings', { ...TRANSFER, manualKm: 20 });
     expect(await send(desk, `/bookings/${id}`, { patientName: 'Asha' }, 'PATCH')).toMatchObject({

@@ -31,11 +31,12 @@ interface Offer {
   fare: number;
 }
 
-/** A typed distance counts as no less than the map's road, or without one the straight line. */
+/** A typed or missing distance counts as no less than the map's road, or without one the straight line. */
 function unshortened(terms: RoutedTerms): FareTerms {
   const { source, routeKm, legs, onRoads } = terms;
   const leastKm = roundKm(legs.reduce((sum, { km }) => sum + km, 0) / (onRoads ? 1 : DETOUR_FACTOR));
-  return source === 'manual' && leastKm > (routeKm ?? 0) ? { ...terms, routeKm: leastKm } : terms;
+  const isShort = (source === 'manual' || source === null) && leastKm > (routeKm ?? 0);
+  return isShort ? { ...terms, routeKm: leastKm } : terms;
 }
 
 /** Holds a dispatcher to the admin's limit. */
@@ -64,8 +65,12 @@ function offerOf(terms: RoutedTerms): Offer | null {
   return typed && { field: 'manualKm', fare: typed.fare };
 }
 
+function fullFare(terms: RoutedTerms): number | null {
+  return undiscountedFare(unshortened(asBooked(terms)));
+}
+
 function discountPercent(terms: RoutedTerms): number {
-  const full = undiscountedFare(unshortened(asBooked(terms)));
+  const full = fullFare(terms);
   return full ? Math.round(100 * (1 - (offerOf(terms)?.fare ?? full) / full)) : 0;
 }
 
@@ -79,6 +84,18 @@ export function expectAgreeable(actor: Actor, limit: Limit, terms: RoutedTerms, 
   if (before && before.agreedFare === terms.agreedFare && discountPercent(terms) <= discountPercent(before))
     return;
   expectWithinLimit(actor, limit, offer, asBooked(terms));
+}
+
+/**
+ * The agreed fare after a change that cannot wait for an admin. Where it would now be a deeper discount than both the
+ * limit and the one that the trip had, it rises to the least that is not.
+ */
+export function stretchedFare({ maxDiscountPercent }: Limit, terms: RoutedTerms, before: RoutedTerms): number | null {
+  const { agreedFare = null } = terms;
+  if (agreedFare === null || maxDiscountPercent === null) return agreedFare;
+  const had = discountPercent(before);
+  if (discountPercent(terms) <= had) return agreedFare;
+  return Math.max(agreedFare, leastFare(fullFare(terms), Math.max(maxDiscountPercent, had)));
 }
 
 /** For a trip that is under way: the change itself is never held up, only a distance typed with it. */

@@ -9,11 +9,13 @@ function describe({ routeKm, fare }: FarePreview['before']): string {
   return dotted(routeKm !== null && `${routeKm} km`, fare === null ? 'Fare pending' : formatRupees(fare));
 }
 
-function explainTerms({ lines, computedFare, endsFixedPrice }: FarePreview): string | null {
+function explainTerms({ lines, computedFare, endsFixedPrice, raisesAgreedFare }: FarePreview): string | null {
   if (!lines.some(({ kind }) => kind === 'agreed'))
     return endsFixedPrice ? 'The fixed price no longer applies.' : null;
   const byRates = computedFare === null ? '' : ` The rates would give ${formatRupees(computedFare)}.`;
-  return `The agreed fare stands until you change it.${byRates}`;
+  return raisesAgreedFare
+    ? `The agreed fare rises, since only an admin can give more off. Tell the caller.${byRates}`
+    : `The agreed fare stands until you change it.${byRates}`;
 }
 
 /** What a change of route does to the fare, before it is saved. `note` says how the distance is made up. */

@@ -13,10 +13,12 @@ export const farePreview = z.object({
   /** Null is "fare pending". */
   fare: z.number().nullable(),
   lines: z.array(fareLine),
-  /** An agreed fare stands through any change of route. This is what the rates would give in its place. */
+  /** What the rates would give in place of an agreed fare. */
   computedFare: z.number().nullable(),
   /** The new stops are off the route of the booking's fixed price. */
   endsFixedPrice: z.boolean(),
+  /** The agreed fare would be past a dispatcher's discount limit, so `fare` is the least within it. */
+  raisesAgreedFare: z.boolean(),
   before: z.object({ routeKm: z.number().nullable(), fare: z.number().nullable() }),
 });
 export type FarePreview = z.output<typeof farePreview>;

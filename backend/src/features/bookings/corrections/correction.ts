@@ -10,14 +10,14 @@ import { conflict } from '../../../http/refusals';
 import { lockOrganisation } from '../../organisation/organisation';
 import { customerOf } from '../../quotes/pricing';
 import { readTariff } from '../../quotes/tariff';
-import { expectAgreeable, expectTypedDistance } from '../../quotes/terms';
+import { expectAgreeable } from '../../quotes/terms';
 import { tellOfTrip } from '../assignment';
 import { expectOpenHospital } from '../create';
 import { expectVersion } from '../edit';
 import { expectTrip } from '../emergency';
 import { lockBooking, readBookingRecord, wrongStatus, type LockedBooking } from '../lockedBooking';
 import { withDropGivenUp } from '../mishaps/formerDrops';
-import { expectFare, previewFare, requote } from '../requote';
+import { expectFare, previewFare, requote, withinLimit } from '../requote';
 import { fareText, quoteTrip, samePositions, type TripQuote } from '../tripQuote';
 import { bookingRenderer } from '../view';
 import { correctedStops } from './correctedStops';
@@ -101,11 +101,13 @@ async function planCorrection(
     return { hospitalId, rateCard, quote: null };
   }
   const trip = { ...before, hospitalId, rateCard };
-  if (!isRerouted) return { hospitalId, rateCard, quote: isRebilled ? quoteTrip(trip, trip) : null };
-  const { quote } = await requote(context, trip, { stops, diversions: before.diversions }, body.manualKm);
+  if (!isRerouted && !isRebilled) return { hospitalId, rateCard, quote: null };
+  const course = { stops, diversions: before.diversions };
+  const quote = isRerouted ? (await requote(context, trip, course, body.manualKm)).quote : quoteTrip(trip, trip);
+  if (before.status !== 'pending')
+    return { hospitalId, rateCard, quote: await withinLimit(db, actor, body.manualKm, quote, before) };
   // Until a vehicle is sent, this is an edit by another name.
-  if (before.status === 'pending') expectAgreeable(actor, await readTariff(db, actor, null), quote, before);
-  else await expectTypedDistance(db, actor, body.manualKm, quote, before);
+  expectAgreeable(actor, await readTariff(db, actor, null), quote, before);
   return { hospitalId, rateCard, quote };
 }
 

@@ -8,11 +8,10 @@ import { isBoundForDrop } from '@ambufleet/core/nextStop';
 import { awaitsDrop, dropOf, pickupsOf } from '@ambufleet/core/stops';
 import type { BookingRecord, Call, Commit, Context } from '../../../http/host';
 import { conflict, invalid } from '../../../http/refusals';
-import { expectTypedDistance } from '../../quotes/terms';
 import { tellOfTrip } from '../assignment';
 import { expectVersion } from '../edit';
 import { lockBooking, readBookingRecord, wrongStatus } from '../lockedBooking';
-import { expectFare, previewFare, requote, type Course } from '../requote';
+import { expectFare, previewFare, requote, withinLimit, type Course } from '../requote';
 import { fareText, quoteTrip, toStops, type TripQuote } from '../tripQuote';
 import { readWhereabouts } from '../whereabouts';
 import { withDropGivenUp } from './formerDrops';
@@ -90,8 +89,8 @@ export async function previewDrop(
       'turnedAt',
       'or a typed distance is required, since the vehicle has no recent GPS position',
     );
-  await expectTypedDistance(context.db, actor, body.manualKm, quote, booking);
-  return { ...previewFare(booking, quote), turnedAt, drivenKm };
+  const allowed = await withinLimit(context.db, actor, body.manualKm, quote, booking);
+  return { ...previewFare(booking, allowed), turnedAt, drivenKm };
 }
 
 export async function changeDrop(
@@ -104,8 +103,8 @@ export async function changeDrop(
   if (!isFirst && !call.body.reason)
     throw invalid('reason', `is required, since ${before.number} already has a drop`);
   const news = isFirst ? 'drop_set' : 'drop_changed';
-  const { quote, stops, diversions } = await planDiversion(context, before, call.body, call.now);
-  await expectTypedDistance(context.db, call.actor, call.body.manualKm, quote, before);
+  const { stops, diversions, ...plan } = await planDiversion(context, before, call.body, call.now);
+  const quote = await withinLimit(context.db, call.actor, call.body.manualKm, plan.quote, before);
   expectFare(quote, call.body.expectedFare);
 
   return commit(async (tx) => {
