@@ -36,12 +36,16 @@ export function advanceOn({ fareFinal, paid }: Pick<Booking, 'fareFinal' | 'paid
 /** A phone may hold a trip from before there were costs. */
 const totalOf = (costs: Booking['costs'] = []) => costs.reduce((sum, { amount }) => sum + amount, 0);
 
-/** A toll added or taken off after Dropped moves the final fare by itself alone, so any adjustment stands. */
+/**
+ * A toll added or taken off after Dropped moves the final fare by itself alone, so any adjustment stands. A cancelled
+ * trip is charged none.
+ */
 export function finalFareWith(
-  { fareFinal, costs: before }: Pick<Booking, 'fareFinal' | 'costs'>,
+  { status, fareFinal, costs: before }: Pick<Booking, 'status' | 'fareFinal' | 'costs'>,
   costs: Booking['costs'],
 ): number | null {
-  return fareFinal === null ? null : Math.max(0, fareFinal + totalOf(costs) - totalOf(before));
+  if (fareFinal === null || status === 'cancelled') return fareFinal;
+  return Math.max(0, fareFinal + totalOf(costs) - totalOf(before));
 }
 
 type Fares = Pick<Booking, 'fareFinal' | 'fareQuoted' | 'costs'>;

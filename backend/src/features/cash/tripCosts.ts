@@ -18,7 +18,7 @@ export function selectTripCosts(db: Db, driverId: string, now: string) {
       where id in (select booking_id from assignments
           where driver_id = ${driverId} and coalesce(ended_at, 'infinity') > (select at from since)
         union select id from bookings where driver_id = ${driverId} and changed_at > (select at from since))
-        and status <> 'cancelled' and cost.at > (select at from since)
+        and cost.at > (select at from since)
         and (cost."addedBy" = ${driverId} or driver_id = ${driverId} and not exists
           (select from assignments where booking_id = bookings.id and driver_id = cost."addedBy"))
       group by number order by number`,

@@ -1,4 +1,5 @@
 import { bookingsApi } from '@ambufleet/core/api/bookings';
+import { cashApi } from '@ambufleet/core/api/cash';
 import { invoicesApi } from '@ambufleet/core/api/invoices';
 import { notificationsApi } from '@ambufleet/core/api/notifications';
 import { paymentsApi } from '@ambufleet/core/api/payments';
@@ -70,6 +71,25 @@ it.each([0, 150, -100, 1_000_100])('refuses %i paise, naming the field', async (
 
 it('is refused until a vehicle is sent', async () => {
   await expect(add(desk, await operator.book(), 100)).rejects.toThrow('Pending');
+});
+
+it('is taken from a driver whose trip is back in Pending, and joins the fare', async () => {
+  const booking = await trip('dispatched');
+  await desk.api(tripsApi.transition, { params: booking, body: { to: 'pending' } });
+  await add(crew.driver, booking, 9000);
+  await expect(add((await operator.addCrew()).driver, booking, 100)).rejects.toMatchObject({ status: 404 });
+  expect((await operator.drive(booking, crew, 'dropped')).fareFinal).toBe(139_000);
+});
+
+it("on a cancelled trip leaves its charge alone, and is offered at the driver's handover", async () => {
+  const booking = await trip('dispatched');
+  await pay(booking, 50_000);
+  await desk.api(tripsApi.transition, { params: booking, body: { to: 'cancelled', charge: 20_000 } });
+  await remove(crew.driver, await add(crew.driver, booking, 90_000));
+  expect(await add(crew.driver, booking, 9000)).toMatchObject({ fareFinal: 20_000, balance: -30_000 });
+  expect((await desk.api(cashApi.tripCosts, { params: crew.driver.user })).items).toEqual([
+    { bookingNumber: booking.number, amount: 9000 },
+  ]);
 });
 
 it('after completion is owed, beside any adjustment, and is owed back if it is taken off once paid', async () => {

@@ -6,7 +6,7 @@ import { finalFareWith } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { clampMoment, toMillis } from '@ambufleet/core/time';
 import { conflict, forbidden } from '../../http/refusals';
-import type { LockedBooking } from '../bookings/lockedBooking';
+import { wrongStatus, type LockedBooking } from '../bookings/lockedBooking';
 import { completeIfSettled, tellOfDebt, withFinalFare } from '../bookings/settlement';
 import { selectDriversOf } from './view';
 
@@ -27,9 +27,8 @@ async function storeCosts(
 }
 
 /** The desk's entry for a cost that a driver with no signal had already recorded, and then phoned in. */
-async function findPhonedIn({ tx, record, caller }: LockedBooking, cost: Cost): Promise<Cost | undefined> {
+function findPhonedIn({ record, caller }: LockedBooking, cost: Cost, drivers: { id: string }[]): Cost | undefined {
   if (caller.actor.role !== 'driver') return;
-  const drivers = await selectDriversOf(tx, record.id);
   return record.costs.find(
     ({ kind, amount, addedBy, at }) =>
       kind === cost.kind &&
@@ -39,17 +38,18 @@ async function findPhonedIn({ tx, record, caller }: LockedBooking, cost: Cost): 
   );
 }
 
-/** A crew that has since been relieved may still send what it paid. */
+/** What a crew paid on the road is real, though the trip has since been taken from them or cancelled. */
 export async function addCost(
   booking: LockedBooking,
   { id, kind, amount, at }: Received<typeof costsApi.add>['body'],
 ): Promise<void> {
-  const { record, caller } = booking;
+  const { tx, record, caller } = booking;
   if (record.costs.some((cost) => cost.id === id)) return;
-  booking.expectStatus(['dispatched', 'picked_up', 'dropped', 'completed'], 'charged a toll or parking');
+  const drivers = await selectDriversOf(tx, record.id);
+  if (drivers.length === 0) throw wrongStatus(record, 'charged a toll or parking');
   const paidAt = clampMoment(at ?? undefined, record.createdAt, caller.now);
   const cost = { id: id ?? randomUUID(), kind, amount, addedBy: caller.actor.id, at: paidAt };
-  const phonedIn = await findPhonedIn(booking, cost);
+  const phonedIn = findPhonedIn(booking, cost, drivers);
   if (phonedIn) {
     // The driver's takes its place, so that it cannot stand for a second one too.
     const costs = record.costs.map((other) => (other === phonedIn ? cost : other));
@@ -69,7 +69,6 @@ export async function removeCost(booking: LockedBooking, costId: string): Promis
   const { record, caller } = booking;
   const cost = record.costs.find(({ id }) => id === costId);
   if (!cost) return;
-  booking.expectStatus(['pending', 'dispatched', 'picked_up', 'dropped', 'completed'], 'changed');
   if (caller.actor.role === 'driver' && cost.addedBy !== caller.actor.id)
     throw forbidden('Someone else added this. Ask the office to take it off.');
   const rest = record.costs.filter((other) => other !== cost);

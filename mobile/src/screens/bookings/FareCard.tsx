@@ -80,10 +80,10 @@ export function FareCard({ booking, now }: { booking: Booking; now: number }) {
 function CostsCard({ booking: { id, costs, status } }: { booking: Booking }) {
   const mayRemove = useMay()(costsApi.remove);
   const remove = useWrite(costsApi.remove, {
-    onSuccess: () => toast('Taken off the fare'),
+    onSuccess: () => toast(status === 'cancelled' ? 'Taken off' : 'Taken off the fare'),
     onError: toastError,
   });
-  if (costs.length === 0 || status === 'cancelled') return null;
+  if (costs.length === 0) return null;
   return (
     <Card title="Tolls and parking">
       {costs.map((cost) => (
@@ -93,6 +93,7 @@ function CostsCard({ booking: { id, costs, status } }: { booking: Booking }) {
           onRemove={mayRemove && (() => remove.mutate({ params: { id, costId: cost.id } }))}
         />
       ))}
+      {status === 'cancelled' && <Text variant="caption">Paid on the road, and not charged to the caller.</Text>}
     </Card>
   );
 }
@@ -125,7 +126,8 @@ function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
   const payments = useAll(paymentsApi.list, { query: { bookingId: booking.id } }, { poll: POLL });
   const mayReverse = useMay()(paymentsApi.reverse);
   const [reversing, setReversing] = useState<Payment | null>(null);
-  if (booking.paid === 0 && !payments.data?.length) return null;
+  const hasPaper = booking.paid > 0 || booking.writtenOff > 0;
+  if (!hasPaper && !payments.data?.length) return null;
   return (
     <Card title="Payments">
       <QueryView quiet query={payments}>
@@ -153,7 +155,7 @@ function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
           })
         }
       </QueryView>
-      {(booking.paid > 0 || payments.data?.some(stands)) && (
+      {(hasPaper || payments.data?.some(stands)) && (
         <ReceiptButton bookingId={booking.id} kind="secondary" size="small" />
       )}
       {reversing && <ReverseDialog payment={reversing} onClose={() => setReversing(null)} />}

@@ -10,7 +10,7 @@ export const costsApi = {
   add: endpoint({
     ...onTrip,
     path: '/bookings/:id/costs',
-    summary: 'Add a toll or parking at cost, from Dispatched on',
+    summary: 'Add a toll or parking at cost, once a vehicle has been sent',
     params: byId,
     body: costInput.extend({
       /** Lets a phone with no signal name it, to take it off again. */
