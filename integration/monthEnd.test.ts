@@ -3,12 +3,15 @@ import { correctionsApi } from '@ambufleet/core/api/corrections';
 import { dashboardApi } from '@ambufleet/core/api/dashboard';
 import { hospitalsApi } from '@ambufleet/core/api/hospitals';
 import { invoicesApi } from '@ambufleet/core/api/invoices';
+import { organisationApi } from '@ambufleet/core/api/organisation';
 import { paymentsApi } from '@ambufleet/core/api/payments';
 import { privacyApi } from '@ambufleet/core/api/privacy';
 import { receiptsApi } from '@ambufleet/core/api/receipts';
 import { reportsApi } from '@ambufleet/core/api/reports';
 import { shiftsApi } from '@ambufleet/core/api/shifts';
+import { costsApi } from '@ambufleet/core/api/tripCosts';
 import { tripsApi } from '@ambufleet/core/api/trips';
+import { vehiclesApi } from '@ambufleet/core/api/vehicles';
 import { HOUR } from '@ambufleet/core/time';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
@@ -16,7 +19,7 @@ import { readFiledTrips, TRIPS_PER_SLICE } from '../backend/src/features/reports
 import { createOperator } from '../backend/src/testing/operator';
 import { readRegister } from '../backend/src/testing/register';
 import { startWorld } from '../backend/src/testing/world';
-import { invoiceDocument } from '../mobile/src/screens/invoices/invoiceFiles';
+import { creditNoteDocument, invoiceDocument } from '../mobile/src/screens/invoices/invoiceFiles';
 import { paymentDocument, receiptDocument } from '../mobile/src/text/print/receipt';
 import { wordsOf } from './printedWords';
 
@@ -44,6 +47,7 @@ const billed = async (fields) => pay(await dropped({ hospitalId: hospital.id, ..
 const issue = async () => (await admin.api(invoicesApi.issue, { body: { period: '2027-01' } })).items[0];
 const settle = (params, body) => admin.api(invoicesApi.pay, { params, body });
 const reverse = (params) => admin.api(paymentsApi.reverse, { params, body: { reason: 'Mistake' } });
+const printTrip = async (params) => wordsOf(receiptDocument(await admin.api(receiptsApi.read, { params })));
 const report = async (name, query) => (await admin.api(reportsApi[name], { query })).items;
 
 test('TDS and a write-off settle an invoice without being collected, and a payment counts on its own day', async () => {
@@ -112,7 +116,7 @@ test("an invoice has what rule 49 asks for, and loses the patient's reference an
   });
   const params = await issue();
   await setGstin(null);
-  const { organisation, bill } = await admin.api(receiptsApi.read, { params: { id: bookingId } });
+  const { bill } = await admin.api(receiptsApi.read, { params: { id: bookingId } });
   expect(bill, 'a second bill for the same trip').toBeNull();
   const invoice = await admin.api(invoicesApi.read, { params });
   const route = stops.map(({ address }) => address).join(' → ');
@@ -123,9 +127,9 @@ test("an invoice has what rule 49 asks for, and loses the patient's reference an
     crew.vehicle.regNumber,
     'Authorised signatory',
   ])
-    expect(wordsOf(invoiceDocument(invoice, organisation))).toContain(words);
+    expect(wordsOf(invoiceDocument(invoice))).toContain(words);
   const lines = [...invoice.lines, { ...invoice.lines[0], vehicleType: 'mortuary', amount: 200_000 }];
-  expect(wordsOf(invoiceDocument({ ...invoice, lines }, organisation))).toMatch(
+  expect(wordsOf(invoiceDocument({ ...invoice, lines }))).toMatch(
     /SAC 999315 ₹1,300 Transport of the deceased ₹2,000.*entry 74.*Schedule III/,
   );
 
@@ -143,13 +147,13 @@ test('a part-paid trip has one bill and several receipts, and a mortuary trip cl
   await reverse(mistake);
   world.clock.advance(HOUR);
   await pay(params, 'cash', 100_000);
-  const last = await pay(params, 'upi', 30_000);
+  await pay(params, 'upi', 30_000);
   const receipt = await read();
   expect(receipt.bill).toEqual(bill);
   expect(wordsOf(receiptDocument(receipt))).toMatch(
     /Bill of supply Bill T\/26-27\/000001 31 Jan 2027, 10:00.*SAC 999315.*R\/26-27\/000002.*R\/26-27\/000003.*Authorised signatory/,
   );
-  expect(wordsOf(paymentDocument(receipt, last))).toMatch(
+  expect(wordsOf(paymentDocument(receipt, receipt.payments[1]))).toMatch(
     /Receipt R\/26-27\/000003.*Against bill T\/26-27\/000001.*UPI ₹300/,
   );
   const mortuary = wordsOf(
@@ -157,6 +161,88 @@ test('a part-paid trip has one bill and several receipts, and a mortuary trip cl
   );
   expect(mortuary).toContain('Schedule III');
   expect(mortuary).not.toMatch(/exempt|999315/);
+});
+
+test('each document reprints as it was issued, whatever becomes of the settings, the hospital and the vehicle', async () => {
+  const rename = async (era) => {
+    const gstin = `08AAACC${era}234F1Z5`;
+    await admin.api(organisationApi.update, { body: { name: `Fleet ${era}`, address: `${era} Tonk Road`, gstin } });
+    await admin.api(hospitalsApi.update, { params: hospital, body: { name: `Hospital ${era}`, gstin } });
+    await admin.api(vehiclesApi.update, { params: crew.vehicle, body: { regNumber: `RJ 14 PA 000${era}` } });
+  };
+  await rename(1);
+  const trip = await dropped({ hospitalId: hospital.id });
+  await pay(trip, 'cash', 100_000);
+  await rename(2);
+  await pay(trip, 'upi', 30_000);
+  const billing = await billed();
+  await rename(3);
+  const params = await issue();
+  await rename(4);
+  await reverse(billing);
+  async function printAll() {
+    const receipt = await admin.api(receiptsApi.read, { params: trip });
+    const invoice = await admin.api(invoicesApi.read, { params });
+    return [
+      paymentDocument(receipt, receipt.payments[0]),
+      receiptDocument(receipt),
+      invoiceDocument(invoice),
+      creditNoteDocument(invoice.creditNotes[0], invoice),
+    ].map(wordsOf);
+  }
+  const issued = await printAll();
+  issued.forEach((words, index) => expect(words).toContain(`Fleet ${index + 1} ${index + 1} Tonk Road`));
+  expect(issued[2]).toContain('RJ 14 PA 0003');
+  await rename(5);
+  expect(await printAll()).toEqual(issued);
+});
+
+test("an unpaid invoice gives today's UPI ID, and a paid one that of its issue", async () => {
+  const setUpi = (upiId) => admin.api(organisationApi.update, { body: { upiId } });
+  await setUpi('old@bank');
+  await billed();
+  const params = await issue();
+  await setUpi('new@bank');
+  expect((await admin.api(invoicesApi.read, { params })).issuer.upiId).toBe('new@bank');
+  expect((await settle(params, { amount: 130_000, method: 'bank' })).issuer.upiId).toBe('old@bank');
+});
+
+test("a hospital's trip that is paid on the spot is made out to it, until the hospital is corrected", async () => {
+  const body = { gstin: '08AAACC1234F1Z5', billingAddress: 'JLN Marg' };
+  await admin.api(hospitalsApi.update, { params: hospital, body });
+  const params = await dropped({ hospitalId: hospital.id });
+  await pay(params, 'upi');
+  expect(await printTrip(params)).toContain('Billed to City JLN Marg GSTIN 08AAACC1234F1Z5');
+  await admin.api(correctionsApi.correct, { params, body: { hospitalId: null } });
+  expect(await printTrip(params)).not.toMatch(/Billed to|Hospital City|GSTIN/);
+});
+
+test.each([
+  ['cash', 'billed'],
+  ['billed', 'cash'],
+])("a trip settled by %s and then %s has a bill for the patient's share alone", async (...methods) => {
+  const params = await dropped({ hospitalId: hospital.id });
+  for (const method of methods) {
+    expect(await printTrip(params)).not.toContain('Bill of supply');
+    await pay(params, method, method === 'cash' ? 30_000 : 100_000);
+  }
+  const words = await printTrip(params);
+  expect(words).toMatch(/Bill of supply.*hospital’s invoice −₹1,000 Total ₹300 Payments [^₹]*Cash ₹300 Balance due ₹0/);
+  expect(words).not.toContain('Billed to');
+  expect((await issue()).total).toBe(100_000);
+});
+
+test('a bill keeps its lines and total, and lists what has changed below them', async () => {
+  const params = await dropped({ hospitalId: hospital.id });
+  const cash = await pay(params, 'cash');
+  const [issued] = (await printTrip(params)).split('Payments');
+  await admin.api(costsApi.add, { params, body: { kind: 'toll', amount: 9000 } });
+  await admin.api(tripsApi.adjustFare, { params, body: { fareFinal: 135_000, reason: 'Late' } });
+  const changes = 'Changes since issue Tolls, at cost ₹90 Adjustment −₹40';
+  expect(await printTrip(params)).toContain(`${issued}${changes} Total now ₹1,350`);
+  await reverse(cash);
+  await pay(params, 'billed', 135_000);
+  expect(await printTrip(params)).toContain(`${issued}${changes} Charged on the hospital’s invoice −₹1,350 Total now ₹0`);
 });
 
 test.each(['csv', 'xlsx'])(

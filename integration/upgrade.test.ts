@@ -84,19 +84,25 @@ describe.each(['data folder', 'backup'])("the first release's %s", (source) => {
   });
 
   test('prints the documents already issued as they were', async () => {
+    const { name } = await get('/organisation');
+    await call(site.admin, 'PATCH', '/organisation', { name: 'Renamed' });
     const receipt = await get(`${booking('Paid')}/receipt`);
     const [{ id }] = (await get('/invoices')).items;
     const invoice = await get(`/invoices/${id}`);
-    const { organisation, payments } = receipt;
+    const { payments } = receipt;
     const documents = [
       receiptDocument(receipt),
-      invoiceDocument(invoice, organisation),
-      creditNoteDocument(invoice.creditNotes[0], invoice, organisation),
+      invoiceDocument(invoice),
+      creditNoteDocument(invoice.creditNotes[0], invoice),
     ].map(wordsOf);
     expect(documents[0]).toContain(`Bill of supply Receipt ${payments.at(-1).receiptNumber}`);
+    const { regNumber, fareLines } = receipt.booking;
+    expect(receipt.bill.trip).toMatchObject({ regNumber, fareLines });
+    expect(invoice.lines[0].regNumber).toBe((await get(`/bookings/${invoice.lines[0].bookingId}`)).regNumber);
     for (const words of documents) {
+      expect(words.startsWith(name), words).toBe(true);
       expect(words).toMatch(/is exempt from GST\. No tax has been charged\.$/);
-      expect(words).not.toMatch(/SAC|→/);
+      expect(words).not.toMatch(/SAC|→|since issue/);
     }
   });
 

@@ -9,7 +9,7 @@ import { notifications } from '../db/schema/notifications';
 import { payments } from '../db/schema/payments';
 import { shifts } from '../db/schema/shifts';
 import { signatures } from '../db/schema/signatures';
-import { tripLines } from '../db/schema/tracking';
+import { lateTracks, tripLines } from '../db/schema/tracking';
 import { idempotencyKeys, sessions, signInCodes } from '../db/schema/users';
 import type { BookingListener, Feature } from '../http/host';
 import { alertsRoutes } from './alerts/routes';
@@ -57,7 +57,7 @@ import {
 import { quotesRoutes } from './quotes/routes';
 import { rateCardsRoutes } from './rateCards/routes';
 import { receiptsRoutes } from './receipts/routes';
-import { issueTripBill } from './receipts/tripBill';
+import { issueTripBill, readdressTripBill } from './receipts/tripBill';
 import { reportsRoutes } from './reports/routes';
 import { routingRoutes } from './routing/routes';
 import { shiftsRoutes } from './shifts/routes';
@@ -109,6 +109,7 @@ export const features: Feature[] = [
 export const bookingListeners: BookingListener[] = [
   // First, since bill numbers are always locked before the notifications' counter.
   issueTripBill,
+  readdressTripBill,
   recordBooking,
   refreshOwnPlaces,
   followBooking,
@@ -164,8 +165,9 @@ export const erasers: Eraser[] = [
   keep(bookings, 'costs'),
   keep(creditNotes, 'number'),
   keep(idempotencyKeys, 'keyHash', 'recordId'),
-  keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress', 'hospitalGstin'),
-  keep(tripBills, 'number'),
+  keep(invoices, 'number', 'period', 'hospitalName', 'billingName', 'billingAddress', 'hospitalGstin', 'plates'),
+  keep(lateTracks),
+  keep(tripBills, 'number', 'recipient', 'trip'),
   keep(payments, 'receiptNumber', 'reviewReason'),
   keep(shifts, 'switchedAt'),
 ];

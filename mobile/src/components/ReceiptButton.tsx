@@ -9,7 +9,7 @@ import { useT } from '../text/i18n';
 import { paymentDocument, receiptDocument } from '../text/print/receipt';
 import { Button, type ButtonProps } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { toastError } from '../ui/toast';
+import { toast, toastError } from '../ui/toast';
 
 /** For any role, once the trip has a numbered payment. */
 export function ReceiptButton({
@@ -34,7 +34,12 @@ export function ReceiptButton({
 }
 
 export function PaymentReceiptButton({ payment }: { payment: Payment }) {
-  const print = async () => printDocument(paymentDocument(await readReceipt(payment.bookingId), payment));
+  async function print() {
+    const receipt = await readReceipt(payment.bookingId);
+    const standing = receipt.payments.find(({ id }) => id === payment.id);
+    if (!standing) return toast(`${payment.receiptNumber} has just been reversed`);
+    await printDocument(paymentDocument(receipt, standing));
+  }
   return (
     <IconButton
       icon={Printer}

@@ -1,10 +1,12 @@
+import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import {
   INVOICE_ENTRY_KINDS,
   INVOICE_ENTRY_METHODS,
   INVOICE_PAYMENT_METHODS,
+  type Recipient,
 } from '@ambufleet/core/api/invoices';
 import { inArray, sql } from 'drizzle-orm';
-import { boolean, date, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { insertionOrder, instant, paise, primaryId } from '../columns';
 import { bookingReference } from './bookings';
 import { hospitalReference } from './hospitals';
@@ -16,6 +18,12 @@ function firstLayout() {
   return boolean().notNull().default(false);
 }
 
+/** What a bill prints that can still change once the fare is final. People's details are left out, for erasure. */
+export type TripOnIssue = Pick<
+  Booking,
+  'fareFinal' | 'billed' | 'waitingMinutes' | 'costs' | 'extras' | 'hospitalName' | 'regNumber' | 'assignedType'
+>;
+
 /** The one bill of supply of a trip that its caller pays for, however many receipts it has. */
 export const tripBills = pgTable(
   'trip_bills',
@@ -25,6 +33,8 @@ export const tripBills = pgTable(
     number: text().notNull(),
     issuedAt: instant().notNull(),
     firstLayout: firstLayout(),
+    recipient: jsonb().$type<Recipient>(),
+    trip: jsonb().$type<TripOnIssue>().notNull(),
   },
   (table) => [uniqueIndex('trip_bills_one_per_number').on(table.orgId, table.number)],
 );
@@ -45,6 +55,8 @@ export const invoices = pgTable(
     hospitalGstin: text(),
     firstLayout: firstLayout(),
     bookingIds: uuid().array().notNull(),
+    /** As they were on issue, by vehicle. */
+    plates: jsonb().$type<Record<string, string>>().notNull().default({}),
     total: paise().notNull(),
     paid: paise().notNull().default(0),
     /** Parts of `paid`. */

@@ -1,6 +1,7 @@
+import type { Issuer } from '@ambufleet/core/api/organisation';
 import type { Point } from '@ambufleet/core/geo';
 import { bigint, boolean, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../columns';
+import { insertionOrder, instant, primaryId } from '../columns';
 
 export const organisations = pgTable('organisations', {
   id: primaryId(),
@@ -36,4 +37,17 @@ export const counters = pgTable(
   'counters',
   { orgId: owningOrganisation(), name: text().notNull(), value: bigint({ mode: 'number' }).notNull() },
   (table) => [primaryKey({ columns: [table.orgId, table.name] })],
+);
+
+/** Each letterhead that Settings has replaced. The documents numbered under it keep it. */
+export const formerLetterheads = pgTable(
+  'former_letterheads',
+  {
+    orgId: owningOrganisation(),
+    position: insertionOrder(),
+    issuer: jsonb().$type<Issuer>().notNull(),
+    /** How far each of `counters` had got. */
+    lastNumbers: jsonb().$type<Record<string, number>>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orgId, table.position] })],
 );

@@ -58,6 +58,9 @@ export const tripFixes = pgTable('trip_fixes', { bookingId: uuid().notNull(), ..
   primaryKey({ columns: [table.bookingId, table.at, table.vehicleId] }),
 ]);
 
+/** Trips that were sent fixes after they ended, until their waiting has been checked again. */
+export const lateTracks = pgTable('late_tracks', { bookingId: uuid().notNull() });
+
 /** Every other fix, for an hour. Time leads the key, so that the index grows only at its end. */
 export const recentFixes = pgTable('recent_fixes', fixColumns(), (table) => [
   primaryKey({ columns: [table.at, table.vehicleId] }),

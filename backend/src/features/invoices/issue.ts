@@ -6,6 +6,7 @@ import { bookings } from '../../db/schema/bookings';
 import { hospitals } from '../../db/schema/hospitals';
 import { invoices } from '../../db/schema/invoices';
 import { payments } from '../../db/schema/payments';
+import { vehicles } from '../../db/schema/vehicles';
 import type { Db } from '../../db/types';
 import { invalid } from '../../http/refusals';
 import { when } from '../../http/scope';
@@ -13,9 +14,21 @@ import { recordAudit } from '../audit/record';
 import type { Caller } from '../bookings/lockedBooking';
 import { completionMonth, notYetInvoiced, readUninvoiced, type Draft } from '../hospitals/drafts';
 import { readHospital } from '../hospitals/hospitals';
+import { asRecipient } from '../hospitals/recipient';
 import { takeBillNumber } from '../organisation/counters';
 import { lockOrganisation } from '../organisation/organisation';
 import { applyCredit } from './entries';
+import { onInvoice } from './view';
+
+async function readPlates(tx: Db, invoiceId: string): Promise<Record<string, string>> {
+  const rows = await tx
+    .selectDistinct({ id: vehicles.id, regNumber: vehicles.regNumber })
+    .from(payments)
+    .innerJoin(bookings, eq(bookings.id, payments.bookingId))
+    .innerJoin(vehicles, eq(vehicles.id, bookings.vehicleId))
+    .where(onInvoice(invoiceId));
+  return Object.fromEntries(rows.map(({ id, regNumber }) => [id, regNumber]));
+}
 
 async function issueOne(
   tx: Db,
@@ -47,10 +60,8 @@ async function issueOne(
     total,
     orgId: actor.orgId,
     hospitalId: hospital.id,
-    hospitalName: hospital.name,
-    billingName: hospital.billingName,
-    billingAddress: hospital.billingAddress,
-    hospitalGstin: hospital.gstin,
+    ...asRecipient(hospital),
+    plates: await readPlates(tx, id),
     number: await takeBillNumber(tx, actor.orgId, 'I', now),
     period: draft.period,
     bookingIds: [...owedByBooking].filter(([, owed]) => owed !== 0).map(([bookingId]) => bookingId),

@@ -1,6 +1,6 @@
 import type { Balance, Invoice, InvoiceInFull } from '@ambufleet/core/api/invoices';
 import { istDay } from '@ambufleet/core/time';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import { hospitals } from '../../db/schema/hospitals';
 import { creditNotes, invoiceDue, invoicePayments, invoices } from '../../db/schema/invoices';
@@ -11,6 +11,8 @@ import { visibleRow, visibleTo } from '../../http/scope';
 import type { Caller } from '../bookings/lockedBooking';
 import { readUninvoiced } from '../hospitals/drafts';
 import { hospitalTies } from '../hospitals/hospitals';
+import { readLetterheads } from '../organisation/letterheads';
+import { readOrganisation } from '../organisation/organisation';
 
 export type InvoiceRecord = typeof invoices.$inferSelect;
 
@@ -24,6 +26,10 @@ export function presentInvoice(row: InvoiceRecord, now: string): Invoice {
   return { ...row, due, status: row.paid > 0 ? 'part_paid' : 'open', overdue: istDay(now) > row.dueDate };
 }
 
+export function onInvoice(id: string): SQL | undefined {
+  return and(sql`${payments.method} = 'billed'`, eq(payments.invoiceId, id));
+}
+
 const TRIP = {
   bookingId: bookings.id,
   bookingNumber: bookings.number,
@@ -31,7 +37,7 @@ const TRIP = {
   patientName: bookings.patientName,
   patientReference: bookings.patientReference,
   route: sql<string[]>`jsonb_path_query_array(${bookings.stops}, '$[*].address')`,
-  regNumber: sql<string | null>`(select reg_number from vehicles where vehicles.id = ${bookings.vehicleId})`,
+  vehicleId: bookings.vehicleId,
   vehicleType: bookings.vehicleType,
   // An agreed fare or a fixed price may have been billed with no real distance.
   routeKm: sql<number | null>`case when ${bookings.source} <> 'estimate' then ${bookings.routeKm} end`,
@@ -50,7 +56,7 @@ export async function readInvoice(db: Db, { actor, now }: Caller, id: string): P
     .select({ ...TRIP, amount })
     .from(payments)
     .innerJoin(bookings, eq(bookings.id, payments.bookingId))
-    .where(and(sql`${payments.method} = 'billed'`, eq(payments.invoiceId, id)))
+    .where(onInvoice(id))
     .groupBy(bookings.id)
     .having(sql`${amount} <> 0`)
     .orderBy(bookings.completedAt, bookings.serial);
@@ -70,7 +76,20 @@ export async function readInvoice(db: Db, { actor, now }: Caller, id: string): P
     ...entry,
     receivedOn: istDay(entry.backdatedTo ?? entry.recordedAt),
   }));
-  return { ...presentInvoice(invoice, now), lines, payments: dated, creditNotes: notes };
+  const organisation = await readOrganisation(db, actor.orgId);
+  const issuerOf = await readLetterheads(db, organisation);
+  const withPlate = <Trip extends { vehicleId: string | null }>(trip: Trip) => ({
+    ...trip,
+    regNumber: invoice.plates[trip.vehicleId ?? ''] ?? null,
+  });
+  return {
+    ...presentInvoice(invoice, now),
+    // A reminder must not send money to an account that has been closed.
+    issuer: { ...issuerOf(invoice.number), ...(dueOn(invoice) > 0 && { upiId: organisation.upiId }) },
+    lines: lines.map(withPlate),
+    payments: dated,
+    creditNotes: notes.map((note) => ({ ...withPlate(note), issuer: issuerOf(note.number) })),
+  };
 }
 
 /** A deleted hospital comes back for as long as a later correction leaves something between it and the operator. */

@@ -27,3 +27,8 @@ export async function takeBillNumber(
   const prefix = `${series}/${financialYear(at)}/`;
   return prefix + String(await takeNumber(tx, orgId, prefix)).padStart(6, '0');
 }
+
+export function splitBillNumber(number: string): { counter: string; value: number } {
+  const digitsAt = number.lastIndexOf('/') + 1;
+  return { counter: number.slice(0, digitsAt), value: Number(number.slice(digitsAt)) };
+}

@@ -9,6 +9,7 @@ import { conflict, forbidden, invalid } from '../../http/refusals';
 import { edited } from '../audit/auditedEdit';
 import { recordAudit } from '../audit/record';
 import { refreshServedCities } from './cities';
+import { retireLetterhead } from './letterheads';
 import { lockOrganisation, readOrganisation, readOrganisationAs } from './organisation';
 
 export const organisationRoutes: Feature = async (host) => {
@@ -57,11 +58,13 @@ export const organisationRoutes: Feature = async (host) => {
       const centre = body.city ? await centreOf(body.city) : null;
       return edited<Call<typeof organisationApi.update>, Organisation>('settings_changed', {
         lock: (_call, tx) => lockOrganisation(tx, actor.orgId).then(() => readOrganisation(tx, actor.orgId)),
-        save: (_call, tx, before) =>
-          tx
+        async save(_call, tx, before) {
+          await tx
             .update(organisations)
             .set({ ...body, centre: body.city && body.city !== before.city ? centre : before.centre })
-            .where(eq(organisations.id, actor.orgId)),
+            .where(eq(organisations.id, actor.orgId));
+          await retireLetterhead(tx, before, await readOrganisation(tx, actor.orgId));
+        },
       })(call, commit);
     },
     afterSave,

@@ -1,7 +1,6 @@
 import { receiptsApi } from '@ambufleet/core/api/receipts';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
-import { tripBills } from '../../db/schema/invoices';
 import { payments } from '../../db/schema/payments';
 import { signatures } from '../../db/schema/signatures';
 import type { Feature } from '../../http/host';
@@ -9,8 +8,10 @@ import { conflict, found } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import { onBooking } from '../bookings/lockedBooking';
 import { presentBooking, selectBookings } from '../bookings/view';
+import { readLetterheads } from '../organisation/letterheads';
 import { readOrganisationAs } from '../organisation/organisation';
 import { selectPayments } from '../payments/view';
+import { readTripBill } from './tripBill';
 
 export const receiptsRoutes: Feature = (host) => {
   const { context } = host;
@@ -27,12 +28,15 @@ export const receiptsRoutes: Feature = (host) => {
           eq(payments.reversed, false),
         );
         const [signature] = await tx.select().from(signatures).where(eq(signatures.bookingId, id));
-        const [bill] = await tx.select().from(tripBills).where(eq(tripBills.bookingId, id));
+        const bill = await readTripBill(tx, row);
+        const receipts = await selectPayments(tx, actor, numbered);
+        const organisation = await readOrganisationAs(tx, actor.orgId, actor.role);
+        const issuerOf = await readLetterheads(tx, organisation);
         return {
-          organisation: await readOrganisationAs(tx, actor.orgId, actor.role),
+          organisation: { ...organisation, ...issuerOf(bill?.number ?? receipts.at(-1)?.receiptNumber) },
           booking: presentBooking(actor, row),
-          bill: bill ?? null,
-          payments: await selectPayments(tx, actor, numbered),
+          bill,
+          payments: receipts.map((payment) => ({ ...payment, issuer: issuerOf(payment.receiptNumber) })),
           signature: signature?.path ?? null,
         };
       },

@@ -2,6 +2,7 @@ import { invoicesApi, type Balance, type Invoice } from '@ambufleet/core/api/inv
 import { formatRupees } from '@ambufleet/core/money';
 import { formatIst } from '@ambufleet/core/time';
 import { useWrite } from '../../data/queries/hooks';
+import { useProfile } from '../../data/session/useProfile';
 import { useNow } from '../../platform/clock';
 import { countOf, dotted } from '../../text/format';
 import { Button } from '../../ui/Button';
@@ -24,6 +25,7 @@ export function Drafts({ balances, hospitalId }: { balances: readonly Balance[];
     onSuccess: ({ items }) => toast(describeIssued(items)),
     onError: toastError,
   });
+  const { address, gstin } = useProfile().organisation;
   const thisMonth = formatIst(useNow(), 'YYYY-MM');
   const drafts = balances.flatMap((balance) => balance.drafts).filter(({ period }) => period <= thisMonth);
   const periods = [...new Set(drafts.map(({ period }) => period))].sort();
@@ -32,9 +34,11 @@ export function Drafts({ balances, hospitalId }: { balances: readonly Balance[];
   async function askToIssue(period: string) {
     const early =
       period === thisMonth ? 'This month is not over: later trips will go on next month’s invoice. ' : '';
+    const missing = [!address && 'address', !gstin && 'GSTIN'].filter(Boolean).join(' or ');
+    const bare = missing && `It will not show your ${missing}, which you can add in Settings first. `;
     const question = {
       title: `Issue ${formatPeriod(period)}?`,
-      message: `${early}An issued invoice cannot be changed.`,
+      message: `${early}${bare}An issued invoice cannot be changed.`,
       action: 'Issue invoices',
     };
     if (await confirm(question)) issue.mutate({ body: { period, hospitalId } });

@@ -1,7 +1,6 @@
 import type { InvoiceInFull } from '@ambufleet/core/api/invoices';
 import { formatRupees } from '@ambufleet/core/money';
 import Printer from 'lucide-react-native/icons/printer';
-import { useProfile } from '../../data/session/useProfile';
 import { PRINT_VERB, printDocument } from '../../platform/print';
 import { dotted, formatDate } from '../../text/format';
 import { Card } from '../../ui/Card';
@@ -12,7 +11,6 @@ import { toastError } from '../../ui/toast';
 import { creditNoteDocument } from './invoiceFiles';
 
 export function CreditNotes({ invoice }: { invoice: InvoiceInFull }) {
-  const { organisation } = useProfile();
   if (invoice.creditNotes.length === 0) return null;
   return (
     <>
@@ -28,7 +26,7 @@ export function CreditNotes({ invoice }: { invoice: InvoiceInFull }) {
                 icon={Printer}
                 label={`${PRINT_VERB} ${note.number}`}
                 onPress={() =>
-                  printDocument(creditNoteDocument(note, invoice, organisation)).catch(toastError)
+                  printDocument(creditNoteDocument(note, invoice)).catch(toastError)
                 }
               />
             }

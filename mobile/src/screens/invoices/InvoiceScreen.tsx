@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { formatDueDate, formatPeriod, standingOf } from '../../components/invoices/wording';
 import { QueryView } from '../../components/QueryView';
 import { POLL, useRead } from '../../data/queries/hooks';
-import { useMay, useProfile } from '../../data/session/useProfile';
+import { useMay } from '../../data/session/useProfile';
 import { go, useParams } from '../../navigation/go';
 import { PRINT_VERB, printDocument } from '../../platform/print';
 import { saveFile } from '../../platform/saveFile';
@@ -18,7 +18,6 @@ import { DialogSubject } from '../../ui/dialogSubject';
 import { Grid } from '../../ui/Grid';
 import { MetricTile } from '../../ui/MetricTile';
 import { Screen } from '../../ui/Screen';
-
 import { Row } from '../../ui/Stack';
 import { Table, type TableColumn } from '../../ui/Table';
 import { Text } from '../../ui/Text';
@@ -38,11 +37,10 @@ const LINE_COLUMNS: TableColumn<InvoiceLine>[] = [
 ];
 
 function InvoiceBody({ invoice }: { invoice: InvoiceInFull }) {
-  const { organisation } = useProfile();
   const [paying, setPaying] = useState(false);
   const mayPay = useMay()(invoicesApi.pay) && invoice.due !== 0;
   const { label, tone } = standingOf(invoice);
-  const print = () => printDocument(invoiceDocument(invoice, organisation)).catch(toastError);
+  const print = () => printDocument(invoiceDocument(invoice)).catch(toastError);
   const saveCsv = () =>
     saveFile(`${toFileName(`Invoice ${invoice.number}`)}.csv`, invoiceCsv(invoice)).catch(toastError);
   return (

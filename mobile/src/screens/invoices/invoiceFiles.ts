@@ -1,5 +1,4 @@
 import type { CreditNote, InvoiceInFull, InvoiceLine } from '@ambufleet/core/api/invoices';
-import type { Organisation } from '@ambufleet/core/api/organisation';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { toCsv } from '@ambufleet/core/csv';
 import { formatRupees, PAISE_PER_RUPEE } from '@ambufleet/core/money';
@@ -7,7 +6,7 @@ import { describeRoute } from '@ambufleet/core/stops';
 import { istDay } from '@ambufleet/core/time';
 import { formatDueDate, formatPeriod } from '../../components/invoices/wording';
 import { dotted, formatDate } from '../../text/format';
-import { amountRow, letterhead, type PrintedDocument } from '../../text/print/document';
+import { amountRow, billedTo, letterhead, type PrintedDocument } from '../../text/print/document';
 import { documentFoot, serviceOf, servicesOf } from '../../text/print/gst';
 import { html, type Html } from '../../text/print/html';
 
@@ -45,11 +44,7 @@ function hospitalAndTrips(
   trips: readonly InvoiceLine[],
   firstLayout: boolean,
 ): Html {
-  return html`<h2>Billed to</h2>
-    <p class="total">${invoice.hospitalName}</p>
-    <p>${invoice.billingName}</p>
-    <p>${invoice.billingAddress}</p>
-    ${invoice.hospitalGstin && html`<p>GSTIN ${invoice.hospitalGstin}</p>`}
+  return html`${billedTo(invoice)}
     <h2>${heading}</h2>
     <table>
       <thead>
@@ -95,8 +90,8 @@ function sinceIssue({ creditNotes, payments, tds, writtenOff, due }: InvoiceInFu
     : [...rows, amountRow(due < 0 ? 'In credit' : 'To pay', Math.abs(due), 'total')];
 }
 
-export function invoiceDocument(invoice: InvoiceInFull, issuer: Organisation): PrintedDocument {
-  const { lines, firstLayout } = invoice;
+export function invoiceDocument(invoice: InvoiceInFull): PrintedDocument {
+  const { issuer, lines, firstLayout } = invoice;
   const details = [invoice.number, `Issued ${formatDate(invoice.issuedAt)}`, `Due ${formatDueDate(invoice)}`];
   return {
     title: `Invoice ${invoice.number}`,
@@ -114,7 +109,6 @@ export function invoiceDocument(invoice: InvoiceInFull, issuer: Organisation): P
 export function creditNoteDocument(
   note: CreditNote,
   invoice: InvoiceInFull,
-  issuer: Organisation,
 ): PrintedDocument {
   const details = [
     note.number,
@@ -123,12 +117,12 @@ export function creditNoteDocument(
   ];
   return {
     title: `Credit note ${note.number}`,
-    body: html`${letterhead(issuer, 'Credit note', details)}
+    body: html`${letterhead(note.issuer, 'Credit note', details)}
       ${hospitalAndTrips(invoice, 'No longer charged to the hospital', [note], note.firstLayout)}
       <table>
         ${!note.firstLayout && serviceRows([note])} ${amountRow('Total credited', note.amount, 'total')}
       </table>
-      ${documentFoot(issuer, [note], note.firstLayout)}`,
+      ${documentFoot(note.issuer, [note], note.firstLayout)}`,
   };
 }
 

@@ -64,6 +64,7 @@ export function SettingsScreen() {
           <TextField control={control} name="city" label="City" hint="Maps and address search start here." />
         </Card>
         <Card title="Receipts and invoices">
+          <Text variant="caption">Those already issued keep the name and details that they had.</Text>
           <TextField control={control} name="address" label="Address (optional)" multiline />
           <TextField
             control={control}

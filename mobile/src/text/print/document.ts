@@ -1,4 +1,5 @@
-import type { Organisation } from '@ambufleet/core/api/organisation';
+import type { Recipient } from '@ambufleet/core/api/invoices';
+import type { Issuer } from '@ambufleet/core/api/organisation';
 import { formatRupees } from '@ambufleet/core/money';
 import { formatPhone } from '@ambufleet/core/phone';
 import { html, type Html } from './html';
@@ -121,7 +122,7 @@ export function toFileName(title: string): string {
 }
 
 /** Who issues the document, beside its heading and such details as its number and date. */
-export function letterhead(issuer: Organisation, heading: string, details: readonly string[]): Html {
+export function letterhead(issuer: Issuer, heading: string, details: readonly string[]): Html {
   return html`<header>
     <div>
       <p class="issuer">${issuer.name}</p>
@@ -134,6 +135,14 @@ export function letterhead(issuer: Organisation, heading: string, details: reado
       ${details.map((detail) => html`<p>${detail}</p>`)}
     </div>
   </header>`;
+}
+
+export function billedTo({ hospitalName, billingName, billingAddress, hospitalGstin }: Recipient): Html {
+  return html`<h2>Billed to</h2>
+    <p class="total">${hospitalName}</p>
+    <p>${billingName}</p>
+    <p>${billingAddress}</p>
+    ${hospitalGstin && html`<p>GSTIN ${hospitalGstin}</p>`}`;
 }
 
 export function amountRow(label: string, paise: number, style: 'item' | 'total' = 'item'): Html {

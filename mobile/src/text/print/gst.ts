@@ -1,4 +1,4 @@
-import type { Organisation } from '@ambufleet/core/api/organisation';
+import type { Issuer } from '@ambufleet/core/api/organisation';
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import { html, type Html } from './html';
 
@@ -32,7 +32,7 @@ export function servicesOf(trips: readonly Trip[]): Service[] {
 }
 
 /** Why there is no tax, and the line for the signature that rule 49 of the CGST Rules asks for. */
-export function documentFoot(issuer: Organisation, trips: readonly Trip[], firstLayout = false): Html {
+export function documentFoot(issuer: Issuer, trips: readonly Trip[], firstLayout = false): Html {
   if (firstLayout) {
     return html`<p class="note">
       Transport of a patient in an ambulance is exempt from GST. No tax has been charged.

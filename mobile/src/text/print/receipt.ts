@@ -1,15 +1,16 @@
 import type { Booking } from '@ambufleet/core/api/bookingRecord';
 import type { Organisation } from '@ambufleet/core/api/organisation';
 import { PAYMENT_METHOD_NAMES, type Payment } from '@ambufleet/core/api/payments';
-import { SIGNATURE_BOX, type Receipt } from '@ambufleet/core/api/receipts';
+import { SIGNATURE_BOX, type Receipt, type TripBill } from '@ambufleet/core/api/receipts';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
-import { expectedBalance, fareSoFar } from '@ambufleet/core/balance';
+import { expectedBalance } from '@ambufleet/core/balance';
 import { formatRupees } from '@ambufleet/core/money';
 import { isMeasured } from '@ambufleet/core/priceTerms';
 import { formatIst } from '@ambufleet/core/time';
-import { amountRow, letterhead, type PrintedDocument } from './document';
+import { amountRow, billedTo, letterhead, type PrintedDocument } from './document';
 import { documentFoot, serviceOf } from './gst';
 import { html, type Html } from './html';
+import { billedFare, changesSinceIssue, wholeFare } from './tripCharges';
 
 type Tender = Pick<Payment, 'amount' | 'method' | 'reference'>;
 
@@ -41,13 +42,13 @@ function nameBalance(balance: number, isFinal: boolean): string {
   return balance < 0 ? 'In credit so far' : 'Balance so far';
 }
 
-function tripAndMoney(trip: Booking, paymentRows: Html[], service: string | null = null): Html {
-  const [fare, balance, isFinal] = [fareSoFar(trip), expectedBalance(trip), trip.fareFinal !== null];
+function tripFacts(trip: Booking, service: string | null = null): Html {
   return html`<h2>Trip ${trip.number}</h2>
     <table>
       ${[
         factRow('Service', service),
         factRow('Patient', trip.patientName),
+        factRow('Patient reference', trip.patientReference),
         factRow('Hospital', trip.hospitalName),
         trip.stops.map(({ kind, address }) => factRow(kind === 'drop' ? 'Drop' : 'Pickup', address)),
         trip.diversions?.map(({ from }) => factRow('Diverted from', from)) ?? [],
@@ -59,14 +60,12 @@ function tripAndMoney(trip: Booking, paymentRows: Html[], service: string | null
         factRow('In relief of', trip.handover?.regNumber ?? null),
         factRow('Driver', trip.driverName),
       ]}
-    </table>
-    <h2>Fare</h2>
-    <table>
-      ${trip.fareLines.map(({ label, amount }) => amountRow(label, amount))}
-      ${fare !== null && amountRow(isFinal ? 'Total' : 'Total so far', fare, 'total')}
-    </table>
-    ${!isFinal && html`<p>${fare === null ? 'The fare is still to be confirmed.' : 'Any waiting, tolls and parking still to come are added at the drop.'}</p>`}
-    <h2>Payments</h2>
+    </table>`;
+}
+
+function paymentsAndBalance(trip: Booking, paymentRows: Html[]): Html {
+  const [balance, isFinal] = [expectedBalance(trip), trip.fareFinal !== null];
+  return html`<h2>Payments</h2>
     <table>
       ${paymentRows} ${trip.writtenOff > 0 && amountRow('Written off', trip.writtenOff)}
       ${balance !== null && amountRow(nameBalance(balance, isFinal), Math.abs(balance), 'total')}
@@ -105,49 +104,81 @@ function paymentRow(payment: Payment, isDated: boolean): Html {
   );
 }
 
-function headOf({ booking, bill, payments }: Receipt): { heading: string; title: string; at?: string } {
-  if (bill) {
-    const title = bill.firstLayout ? nameReceipt(bill.number) : `Bill ${bill.number}`;
-    return { heading: 'Bill of supply', title, at: bill.issuedAt };
-  }
-  const latest = payments.at(-1);
-  return {
-    heading: booking.fareFinal === null ? 'Advance receipt' : 'Trip statement',
-    title: nameReceipt(latest?.receiptNumber ?? booking.number),
-    at: latest?.recordedAt,
-  };
-}
-
-/** A trip's one bill of supply, listing its receipts. Without a bill, the latest receipt heads the page. */
-export function receiptDocument(receipt: Receipt): PrintedDocument {
-  const { organisation, booking, bill, payments, signature } = receipt;
-  const { heading, title, at } = headOf(receipt);
-  const firstLayout = bill?.firstLayout;
-  const rows = payments.map((payment) => paymentRow(payment, !firstLayout));
+/** As version 0.1.0 printed it: under a receipt's number, and for the whole fare. */
+function firstLayoutBill({ organisation, booking, payments, signature }: Receipt, bill: TripBill): PrintedDocument {
+  const [title, issued] = [nameReceipt(bill.number), { ...booking, ...bill.trip, billed: 0 }];
+  const rows = payments.map((payment) => paymentRow(payment, false));
   return {
     title,
     body: html`${[
-      letterhead(organisation, heading, at ? [title, dated(at)] : [title]),
-      tripAndMoney(booking, rows, firstLayout ? null : serviceOf(booking).name),
-      !firstLayout &&
-        booking.billed > 0 &&
-        html`<p class="note">
-          ${formatRupees(booking.billed)} is charged on the hospital’s monthly bill of supply.
-        </p>`,
+      letterhead(organisation, 'Bill of supply', [title, dated(bill.issuedAt)]),
+      tripFacts(issued),
+      wholeFare(issued),
+      changesSinceIssue(issued, { ...booking, billed: 0 }),
+      paymentsAndBalance(booking, rows),
       signatureBlock(signature),
-      documentFoot(organisation, [booking], firstLayout),
+      documentFoot(organisation, [booking], true),
     ]}`,
   };
 }
 
+function billOfSupply({ organisation, booking, payments, signature }: Receipt, bill: TripBill): PrintedDocument {
+  const title = `Bill ${bill.number}`;
+  const rows = payments.flatMap((payment) => (payment.method === 'billed' ? [] : paymentRow(payment, true)));
+  return {
+    title,
+    body: html`${[
+      letterhead(organisation, 'Bill of supply', [title, dated(bill.issuedAt)]),
+      bill.recipient && billedTo(bill.recipient),
+      tripFacts({ ...booking, ...bill.trip }, serviceOf(booking).name),
+      billedFare(bill.trip),
+      changesSinceIssue(bill.trip, booking),
+      paymentsAndBalance(booking, rows),
+      signatureBlock(signature),
+      documentFoot(organisation, [booking]),
+    ]}`,
+  };
+}
+
+/** The latest receipt heads the page. */
+function statement({ organisation, booking, payments, signature }: Receipt): PrintedDocument {
+  const latest = payments.at(-1);
+  const title = nameReceipt(latest?.receiptNumber ?? booking.number);
+  const heading = booking.fareFinal === null ? 'Advance receipt' : 'Trip statement';
+  const rows = payments.map((payment) => paymentRow(payment, true));
+  return {
+    title,
+    body: html`${[
+      letterhead(organisation, heading, latest ? [title, dated(latest.recordedAt)] : [title]),
+      tripFacts(booking, serviceOf(booking).name),
+      wholeFare(booking),
+      paymentsAndBalance(booking, rows),
+      booking.billed > 0 &&
+        html`<p class="note">
+          ${formatRupees(booking.billed)} is charged on the hospital’s monthly bill of supply.
+        </p>`,
+      signatureBlock(signature),
+      documentFoot(organisation, [booking]),
+    ]}`,
+  };
+}
+
+/** A trip's one bill of supply, listing its receipts, or while it has none a statement of them. */
+export function receiptDocument(receipt: Receipt): PrintedDocument {
+  const { bill } = receipt;
+  if (!bill) return statement(receipt);
+  return (bill.firstLayout ? firstLayoutBill : billOfSupply)(receipt, bill);
+}
+
 /** The receipt or refund voucher for one payment alone. */
-export function paymentDocument({ organisation, booking, bill }: Receipt, payment: Payment): PrintedDocument {
+export function paymentDocument({ booking, bill }: Receipt, payment: Receipt['payments'][number]): PrintedDocument {
   const number = payment.receiptNumber ?? booking.number;
-  const details = [number, dated(payment.recordedAt), ...(bill ? [`Against bill ${bill.number}`] : [])];
+  const against = bill && payment.kind !== 'advance' ? [`Against bill ${bill.number}`] : [];
+  const details = [number, dated(payment.recordedAt), ...against];
   const isRefund = payment.kind === 'refund';
   return {
     title: nameReceipt(number),
-    body: html`${letterhead(organisation, isRefund ? 'Refund voucher' : 'Receipt', details)}
+    body: html`${letterhead(payment.issuer, isRefund ? 'Refund voucher' : 'Receipt', details)}
       <h2>Trip ${booking.number}</h2>
       <table>
         ${[factRow('Service', serviceOf(booking).name), factRow('Patient', booking.patientName)]}
@@ -156,7 +187,7 @@ export function paymentDocument({ organisation, booking, bill }: Receipt, paymen
       <table>
         ${amountRow(KIND_NAMES[payment.kind] + describeTender(payment), Math.abs(payment.amount), 'total')}
       </table>
-      ${documentFoot(organisation, [booking])}`,
+      ${documentFoot(payment.issuer, [booking])}`,
   };
 }
 
@@ -173,7 +204,9 @@ export function acknowledgementDocument(
     title: `Provisional acknowledgement ${trip.number}`,
     body: html`${[
         letterhead(organisation, 'Provisional acknowledgement', ['Not a receipt']),
-        tripAndMoney(trip, earlier > 0 ? [amountRow('Recorded earlier', earlier), ...rows] : rows),
+        tripFacts(trip),
+        wholeFare(trip),
+        paymentsAndBalance(trip, earlier > 0 ? [amountRow('Recorded earlier', earlier), ...rows] : rows),
         signatureBlock(signature),
       ]}
       <p class="note">Made without a connection. Quote ${trip.number} to get the numbered receipt.</p>`,

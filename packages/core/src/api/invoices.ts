@@ -14,6 +14,7 @@ import {
   text,
   timestamp,
 } from './fields';
+import { issuer } from './organisation';
 import { VEHICLE_TYPES } from './vehicles';
 
 export const ACCOUNT_HOLDERS = ['admin', 'hospital'] as const;
@@ -39,15 +40,20 @@ export const SETTLING_METHOD_NAMES: Record<(typeof SETTLING_METHODS)[number], st
 
 const period = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'must be a month, such as 2027-01');
 
-export const invoice = z.object({
-  id,
-  number: z.string(),
-  hospitalId: id,
-  /** The name and the billing contact are as they stood on issue. */
+/** The hospital that a bill is made out to, as its record stood on issue. */
+export const recipient = z.object({
   hospitalName: z.string(),
   billingName: z.string().nullable(),
   billingAddress: z.string().nullable(),
   hospitalGstin: z.string().nullable(),
+});
+export type Recipient = z.output<typeof recipient>;
+
+export const invoice = z.object({
+  id,
+  number: z.string(),
+  hospitalId: id,
+  ...recipient.shape,
   /** Issued before documents had a service code and a signatory line. */
   firstLayout: z.boolean(),
   period: z.string(),
@@ -101,11 +107,14 @@ const creditNote = invoiceLine.extend({
   id,
   number: z.string(),
   issuedAt: timestamp,
+  issuer,
   firstLayout: z.boolean(),
 });
 export type CreditNote = z.output<typeof creditNote>;
 
 const invoiceInFull = invoice.extend({
+  /** While anything is due, its `upiId` is today's. */
+  issuer,
   lines: z.array(invoiceLine),
   payments: z.array(invoicePayment),
   creditNotes: z.array(creditNote),

@@ -34,6 +34,17 @@ export const organisation = z.object({
 });
 export type Organisation = z.output<typeof organisation>;
 
+/** The letterhead of a numbered document, as it stood when that was issued. */
+export const issuer = organisation.pick({
+  name: true,
+  city: true,
+  address: true,
+  phone: true,
+  gstin: true,
+  upiId: true,
+});
+export type Issuer = z.output<typeof issuer>;
+
 function wholeNumber(least: number, most: number): z.ZodInt {
   const message = `must be a whole number from ${least} to ${most}`;
   return z.int(message).min(least, message).max(most, message);

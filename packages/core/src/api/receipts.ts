@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { booking } from './bookingRecord';
 import { CREW, endpoint, ROLES } from './endpoint';
 import { byId, done, timestamp } from './fields';
-import { organisation } from './organisation';
+import { recipient } from './invoices';
+import { issuer, organisation } from './organisation';
 import { payment } from './payments';
 import { milestone } from './trips';
 
@@ -15,13 +16,32 @@ const signaturePath = z
   .max(MAX_SIGNATURE_LENGTH, { error: `must be at most ${MAX_SIGNATURE_LENGTH} characters`, abort: true })
   .regex(/^(M\d{1,3} \d{1,3}(L\d{1,3} \d{1,3})+)+$/, 'must be strokes such as M10 20L30 40');
 
+const tripBill = z.object({
+  number: z.string(),
+  issuedAt: timestamp,
+  firstLayout: z.boolean(),
+  /** Null where it is the patient's. */
+  recipient: recipient.nullable(),
+  /** The booking on issue. The bill is for `fareFinal` less `billed`, which is on the hospital's invoice. */
+  trip: booking.pick({
+    fareLines: true,
+    fareFinal: true,
+    billed: true,
+    hospitalName: true,
+    regNumber: true,
+    assignedType: true,
+  }),
+});
+export type TripBill = z.output<typeof tripBill>;
+
 const receipt = z.object({
+  /** With the letterhead that the bill was issued under, or else the latest receipt. */
   organisation,
   booking,
-  /** Null until the fare is final and the caller's part of it is first paid or written off. */
-  bill: z.object({ number: z.string(), issuedAt: timestamp, firstLayout: z.boolean() }).nullable(),
+  /** Null until the fare is final and some of it is paid or written off; with a hospital, until it is settled. */
+  bill: tripBill.nullable(),
   /** Numbered, and not reversed since. Oldest first. */
-  payments: z.array(payment),
+  payments: z.array(payment.extend({ issuer })),
   signature: z.string().nullable(),
 });
 export type Receipt = z.output<typeof receipt>;
