@@ -166,7 +166,9 @@ test('a part-paid trip has one bill and several receipts, and a mortuary trip cl
 test('each document reprints as it was issued, whatever becomes of the settings, the hospital and the vehicle', async () => {
   const rename = async (era) => {
     const gstin = `08AAACC${era}234F1Z5`;
-    await admin.api(organisationApi.update, { body: { name: `Fleet ${era}`, address: `${era} Tonk Road`, gstin } });
+    await admin.api(organisationApi.update, {
+      body: { name: `Fleet ${era}`, address: `${era} Tonk Road`, gstin },
+    });
     await admin.api(hospitalsApi.update, { params: hospital, body: { name: `Hospital ${era}`, gstin } });
     await admin.api(vehiclesApi.update, { params: crew.vehicle, body: { regNumber: `RJ 14 PA 000${era}` } });
   };
@@ -227,7 +229,9 @@ test.each([
     await pay(params, method, method === 'cash' ? 30_000 : 100_000);
   }
   const words = await printTrip(params);
-  expect(words).toMatch(/Bill of supply.*hospital’s invoice −₹1,000 Total ₹300 Payments [^₹]*Cash ₹300 Balance due ₹0/);
+  expect(words).toMatch(
+    /Bill of supply.*hospital’s invoice −₹1,000 Total ₹300 Payments [^₹]*Cash ₹300 Balance due ₹0/,
+  );
   expect(words).not.toContain('Billed to');
   expect((await issue()).total).toBe(100_000);
 });
@@ -242,7 +246,9 @@ test('a bill keeps its lines and total, and lists what has changed below them', 
   expect(await printTrip(params)).toContain(`${issued}${changes} Total now ₹1,350`);
   await reverse(cash);
   await pay(params, 'billed', 135_000);
-  expect(await printTrip(params)).toContain(`${issued}${changes} Charged on the hospital’s invoice −₹1,350 Total now ₹0`);
+  expect(await printTrip(params)).toContain(
+    `${issued}${changes} Charged on the hospital’s invoice −₹1,350 Total now ₹0`,
+  );
 });
 
 test.each(['csv', 'xlsx'])(

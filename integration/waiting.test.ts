@@ -6,6 +6,7 @@ import { nextStep } from '@ambufleet/core/nextStep';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@ambufleet/core/time';
 import { waitsToConfirm } from '@ambufleet/core/waiting';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { checkLateTracks } from '../backend/src/features/tracking/trips/lateTracks';
 import { seededRandom } from '../backend/src/random';
 import { JAIPUR_STOPS } from '../backend/src/testing/operator';
 import { createTrackedOperator, northOf } from '../backend/src/testing/tracking';
@@ -148,6 +149,59 @@ test.each([
   await operator.send(...fixes);
   await trip.press('drop');
   expect((await trip.read()).waitingMinutes).toBe(billed);
+});
+
+describe('fixes that come after a wait of 25 minutes was paid for', () => {
+  async function paidTrip() {
+    const trip = await setOut();
+    const arrival = world.clock.now();
+    await trip.press('arrive', { seq: 1 });
+    wait(25);
+    await trip.enterCode();
+    await trip.dropAndTakeCash();
+    async function sendLate(metresAtMinute, source = 'tracker') {
+      const fixes = Object.entries(metresAtMinute).map(([minute, metres]) =>
+        operator.fixOf(trip.crew, northOf(PICKUP_POINT, metres), {
+          at: toIso(arrival + Number(minute) * MINUTE),
+        }),
+      );
+      await (source === 'phone'
+        ? trip.crew.driver.send('POST', '/me/fixes', { fixes })
+        : operator.send(...fixes));
+      await checkLateTracks(world.context);
+      return waitsToConfirm(await trip.read());
+    }
+    return { ...trip, sendLate };
+  }
+
+  test.each(['tracker', 'phone'])(
+    'from a %s that was elsewhere ask the desk, which refunds it',
+    async (source) => {
+      const trip = await paidTrip();
+      expect(await trip.sendLate({ 0: 8000, 10: 4000, 20: 0 }, source)).toMatchObject([
+        { recorded: 5, billed: 25 },
+      ]);
+      expect(await trip.read()).toMatchObject({ fareFinal: FARE + 25 * PER_MINUTE, balance: 0 });
+      expect(await trip.alerts()).toMatchObject([{ kind: 'waiting_to_confirm', clearedAt: null }]);
+      expect(await trip.desk(tripsApi.confirmWaiting, { minutes: 5 }, 1)).toMatchObject({
+        balance: -20 * PER_MINUTE,
+      });
+      expect(await trip.sendLate({ 22: 900, 24: 900 }, source)).toEqual([]);
+    },
+  );
+
+  test('ask nothing over one minute', async () => {
+    const trip = await paidTrip();
+    expect(await trip.sendLate({ 0: 600, 1: 0 })).toEqual([]);
+    expect(await trip.alerts()).toEqual([]);
+  });
+
+  test('end their alert when the rest of the backlog bears the wait out', async () => {
+    const trip = await paidTrip();
+    expect(await trip.sendLate({ '-1': 600 })).toMatchObject([{ recorded: 21 }]);
+    expect(await trip.sendLate({ 0: 0 })).toEqual([]);
+    expect(await trip.alerts()).toMatchObject([{ clearedAt: expect.any(String) }]);
+  });
 });
 
 test('Arrived pressed 8 km off with no signal and no fixes bills only what follows the drive', async () => {

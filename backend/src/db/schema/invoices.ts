@@ -21,7 +21,14 @@ function firstLayout() {
 /** What a bill prints that can still change once the fare is final. People's details are left out, for erasure. */
 export type TripOnIssue = Pick<
   Booking,
-  'fareFinal' | 'billed' | 'waitingMinutes' | 'costs' | 'extras' | 'hospitalName' | 'regNumber' | 'assignedType'
+  | 'fareFinal'
+  | 'billed'
+  | 'waitingMinutes'
+  | 'costs'
+  | 'extras'
+  | 'hospitalName'
+  | 'regNumber'
+  | 'assignedType'
 >;
 
 /** The one bill of supply of a trip that its caller pays for, however many receipts it has. */

@@ -3,12 +3,14 @@ import { computeFare } from '@ambufleet/core/fare';
 import { distanceKm } from '@ambufleet/core/geo';
 import { MINUTE, toMillis } from '@ambufleet/core/time';
 import { isFarFrom, measureWait, timeToDrive } from '@ambufleet/core/waiting';
-import type { Sighting } from '../../http/host';
+import type { BookingRecord, Sighting } from '../../http/host';
 import { conflict, found, invalid } from '../../http/refusals';
 import type { LockedBooking } from './lockedBooking';
 import { adjustFare } from './settlement';
 
 const FIX_IS_FRESH_FOR = 5 * MINUTE;
+/** The gap between two fixes alone can move a wait by this many minutes. */
+const SLACK_MINUTES = 1;
 
 export function withStop(stops: readonly Stop[], changed: Stop): Stop[] {
   return stops.map((stop) => (stop.seq === changed.seq ? changed : stop));
@@ -53,6 +55,34 @@ export async function withTimeAway({ context, tx, record }: LockedBooking, stops
   }, stops);
 }
 
+/** How far the fare moves when this many more minutes are billed. */
+function priceOfMinutes(trip: BookingRecord, more: number): number {
+  const fareWith = (waitingMinutes: number) => computeFare(trip, { ...trip, waitingMinutes })?.fare ?? 0;
+  return fareWith(trip.waitingMinutes + more) - fareWith(trip.waitingMinutes);
+}
+
+/** For fixes that came after Dropped. The fare may have been paid, so it stands, and the desk is asked to confirm it. */
+export async function recheckWaiting(booking: LockedBooking): Promise<void> {
+  const { record } = booking;
+  for (const [index, stop] of (await withTimeAway(booking, record.stops)).entries()) {
+    const { recorded: before, billed } = measureWait(record.stops[index] ?? stop, record.scheduledAt);
+    const { recorded } = measureWait(stop, record.scheduledAt);
+    const more = recorded - billed;
+    const isTrifle =
+      Math.abs(more) <= SLACK_MINUTES || (record.fareFinal !== null && priceOfMinutes(record, more) === 0);
+    if (stop.meter?.confirmed || recorded === before || (before === billed && isTrifle)) continue;
+    const meter = { ...stop.meter, billedMinutes: billed };
+    await booking.change(
+      { stops: withStop(booking.record.stops, { ...stop, meter }) },
+      {
+        action: 'positions_sent_late',
+        from: `${before} min`,
+        to: `${recorded} min of waiting at stop ${stop.seq}`,
+      },
+    );
+  }
+}
+
 /** The desk says how much of a wait to bill. After Dropped that adjusts the fare, and any earlier adjustment stands. */
 export async function confirmWaiting(
   booking: LockedBooking,
@@ -77,8 +107,7 @@ export async function confirmWaiting(
     { stops: withStop(record.stops, { ...stop, meter }), waitingMinutes },
     { action: 'waiting_confirmed', to: `${minutes} of ${recorded} min at stop ${seq}`, note: reason },
   );
-  const fareWith = (waited: number) => computeFare(record, { ...record, waitingMinutes: waited })?.fare ?? 0;
-  const difference = fareWith(waitingMinutes) - fareWith(record.waitingMinutes);
+  const difference = priceOfMinutes(record, waitingMinutes - record.waitingMinutes);
   if (record.fareFinal !== null && difference !== 0)
     await adjustFare(booking, Math.max(0, record.fareFinal + difference), 'Waiting confirmed');
 }

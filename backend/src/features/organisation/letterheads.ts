@@ -15,7 +15,10 @@ export async function retireLetterhead(tx: Db, before: Organisation, after: Orga
 }
 
 /** Gives the letterhead under which any of the organisation's documents was numbered. */
-export async function readLetterheads(db: Db, today: Organisation): Promise<(number?: string | null) => Issuer> {
+export async function readLetterheads(
+  db: Db,
+  today: Organisation,
+): Promise<(number?: string | null) => Issuer> {
   const former = await db
     .select()
     .from(formerLetterheads)

@@ -27,7 +27,11 @@ async function storeCosts(
 }
 
 /** The desk's entry for a cost that a driver with no signal had already recorded, and then phoned in. */
-function findPhonedIn({ record, caller }: LockedBooking, cost: Cost, drivers: { id: string }[]): Cost | undefined {
+function findPhonedIn(
+  { record, caller }: LockedBooking,
+  cost: Cost,
+  drivers: { id: string }[],
+): Cost | undefined {
   if (caller.actor.role !== 'driver') return;
   return record.costs.find(
     ({ kind, amount, addedBy, at }) =>

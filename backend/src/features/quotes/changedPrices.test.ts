@@ -78,7 +78,11 @@ describe('under a discount limit, a dispatcher', () => {
     const longer = { manualKm: 250, drop: DELHI, stops: TRANSFER.stops, reason: 'No bed' };
     for (const path of ['change-drop', 'correct']) {
       const booked = { ...TRANSFER, stops: JAIPUR_STOPS, manualKm: 25, agreedFare };
-      const { id } = await operator.drive(await send(operator[role], '/bookings', booked), await operator.addCrew(), 'dispatched');
+      const { id } = await operator.drive(
+        await send(operator[role], '/bookings', booked),
+        await operator.addCrew(),
+        'dispatched',
+      );
       const preview = (member) => send(member, `/bookings/${id}/${path}/preview`, longer);
       expect(await preview(admin)).toMatchObject({ fare: agreedFare, raisesAgreedFare: false });
       expect(await preview(desk)).toMatchObject({ fare, raisesAgreedFare: fare > agreedFare });

@@ -90,7 +90,11 @@ export function expectAgreeable(actor: Actor, limit: Limit, terms: RoutedTerms, 
  * The agreed fare after a change that cannot wait for an admin. Where it would now be a deeper discount than both the
  * limit and the one that the trip had, it rises to the least that is not.
  */
-export function stretchedFare({ maxDiscountPercent }: Limit, terms: RoutedTerms, before: RoutedTerms): number | null {
+export function stretchedFare(
+  { maxDiscountPercent }: Limit,
+  terms: RoutedTerms,
+  before: RoutedTerms,
+): number | null {
   const { agreedFare = null } = terms;
   if (agreedFare === null || maxDiscountPercent === null) return agreedFare;
   const had = discountPercent(before);

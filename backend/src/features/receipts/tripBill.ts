@@ -64,5 +64,7 @@ export async function readdressTripBill({ tx, before, after }: BookingChange): P
 
 export async function readTripBill(db: Db, booking: BookingRecord): Promise<TripBill | null> {
   const [bill] = await db.select().from(tripBills).where(eq(tripBills.bookingId, booking.id));
-  return bill ? { ...bill, trip: { ...bill.trip, fareLines: fareLinesOf({ ...booking, ...bill.trip }) } } : null;
+  return bill
+    ? { ...bill, trip: { ...bill.trip, fareLines: fareLinesOf({ ...booking, ...bill.trip }) } }
+    : null;
 }

@@ -13,10 +13,12 @@ import { phoneRoutes } from './phones/routes';
 import { sweep } from './rules/sweep';
 import { routeApproaches } from './trips/approaches';
 import { checkLateness } from './trips/late';
+import { checkLateTracks } from './trips/lateTracks';
 
 const SWEEP_EVERY = 5 * SECOND;
 const ROUTE_EVERY = SECOND;
 const TIME_PICKUPS_EVERY = 10 * SECOND;
+const RECHECK_WAITS_EVERY = 10 * SECOND;
 const THIN_EVERY = 10 * SECOND;
 
 export const trackingRoutes: Feature = async (host) => {
@@ -39,6 +41,7 @@ export const trackingRoutes: Feature = async (host) => {
     for (const { orgId } of await db.select().from(feedVersions)) await sweep(fleetOf(context, orgId));
   });
   host.every(TIME_PICKUPS_EVERY, 'look for late pickups', () => checkLateness(context));
+  host.every(RECHECK_WAITS_EVERY, 'check waiting against late fixes', () => checkLateTracks(context));
   host.every(THIN_EVERY, 'thin old fixes', () => tidyHistory(db, clock.now()));
   host.every(10 * MINUTE, "forget the feed's old logs", () => tidyLogs(db, clock.now()));
 };

@@ -46,7 +46,7 @@ export const ALERT_GUIDES: Record<AlertKind, AlertGuide> = {
   },
   waiting_to_confirm: {
     icon: Hourglass,
-    cause: 'Part of a wait is not billed until you confirm it. Open the booking to do so.',
+    cause: 'A wait is billed for less, or more, than was recorded. Open the booking to confirm it.',
     usualNotes: ['Confirmed', 'Not to be billed'],
   },
   drop_needed: {

@@ -93,7 +93,9 @@ function CostsCard({ booking: { id, costs, status } }: { booking: Booking }) {
           onRemove={mayRemove && (() => remove.mutate({ params: { id, costId: cost.id } }))}
         />
       ))}
-      {status === 'cancelled' && <Text variant="caption">Paid on the road, and not charged to the caller.</Text>}
+      {status === 'cancelled' && (
+        <Text variant="caption">Paid on the road, and not charged to the caller.</Text>
+      )}
     </Card>
   );
 }

@@ -8,9 +8,11 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { WaitingDialog } from './dialogs/WaitingDialog';
 
-function whyUnconfirmed({ vouched, billed }: Wait): string {
+function whyUnconfirmed({ recorded, vouched, billed }: Wait): string {
+  if (recorded < billed)
+    return 'Times or GPS positions that came after the fare was fixed show a shorter wait.';
   if (billed !== Math.min(vouched, UNCONFIRMED_MINUTES))
-    return 'The driver’s times came after the fare was fixed.';
+    return 'The driver’s times or GPS positions came after the fare was fixed.';
   return vouched > billed
     ? 'Over an hour is billed only once you confirm it.'
     : 'The phone was asleep or restarted, or its clock was changed, so it could not time the rest.';

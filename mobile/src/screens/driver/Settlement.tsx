@@ -102,7 +102,9 @@ export function Settlement({ trip }: { trip: Booking }) {
   return (
     <DialogSubject value={nameBooking(trip)}>
       <FareCard trip={trip} />
-      {waitsToConfirm(trip).length > 0 && <Notice message={t('fare.waitingUnconfirmed')} />}
+      {waitsToConfirm(trip).some(({ recorded, billed }) => recorded > billed) && (
+        <Notice message={t('fare.waitingUnconfirmed')} />
+      )}
       {trip.paid > 0 && (
         <Card title={t('receipt.title')}>
           {receipt?.payments.map((payment) => (

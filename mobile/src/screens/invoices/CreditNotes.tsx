@@ -25,9 +25,7 @@ export function CreditNotes({ invoice }: { invoice: InvoiceInFull }) {
               <IconButton
                 icon={Printer}
                 label={`${PRINT_VERB} ${note.number}`}
-                onPress={() =>
-                  printDocument(creditNoteDocument(note, invoice)).catch(toastError)
-                }
+                onPress={() => printDocument(creditNoteDocument(note, invoice)).catch(toastError)}
               />
             }
           />

@@ -106,10 +106,7 @@ export function invoiceDocument(invoice: InvoiceInFull): PrintedDocument {
   };
 }
 
-export function creditNoteDocument(
-  note: CreditNote,
-  invoice: InvoiceInFull,
-): PrintedDocument {
+export function creditNoteDocument(note: CreditNote, invoice: InvoiceInFull): PrintedDocument {
   const details = [
     note.number,
     `Issued ${formatDate(note.issuedAt)}`,

@@ -105,7 +105,10 @@ function paymentRow(payment: Payment, isDated: boolean): Html {
 }
 
 /** As version 0.1.0 printed it: under a receipt's number, and for the whole fare. */
-function firstLayoutBill({ organisation, booking, payments, signature }: Receipt, bill: TripBill): PrintedDocument {
+function firstLayoutBill(
+  { organisation, booking, payments, signature }: Receipt,
+  bill: TripBill,
+): PrintedDocument {
   const [title, issued] = [nameReceipt(bill.number), { ...booking, ...bill.trip, billed: 0 }];
   const rows = payments.map((payment) => paymentRow(payment, false));
   return {
@@ -122,7 +125,10 @@ function firstLayoutBill({ organisation, booking, payments, signature }: Receipt
   };
 }
 
-function billOfSupply({ organisation, booking, payments, signature }: Receipt, bill: TripBill): PrintedDocument {
+function billOfSupply(
+  { organisation, booking, payments, signature }: Receipt,
+  bill: TripBill,
+): PrintedDocument {
   const title = `Bill ${bill.number}`;
   const rows = payments.flatMap((payment) => (payment.method === 'billed' ? [] : paymentRow(payment, true)));
   return {
@@ -171,7 +177,10 @@ export function receiptDocument(receipt: Receipt): PrintedDocument {
 }
 
 /** The receipt or refund voucher for one payment alone. */
-export function paymentDocument({ booking, bill }: Receipt, payment: Receipt['payments'][number]): PrintedDocument {
+export function paymentDocument(
+  { booking, bill }: Receipt,
+  payment: Receipt['payments'][number],
+): PrintedDocument {
   const number = payment.receiptNumber ?? booking.number;
   const against = bill && payment.kind !== 'advance' ? [`Against bill ${bill.number}`] : [];
   const details = [number, dated(payment.recordedAt), ...against];

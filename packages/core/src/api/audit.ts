@@ -47,6 +47,7 @@ export const AUDIT_ACTIONS = [
   'arrived',
   'left',
   'waiting_confirmed',
+  'positions_sent_late',
   'wrong_code',
   'code_locked',
   'code_reissued',

@@ -13,7 +13,7 @@ export const meter = z
     farKm: z.number(),
     /** How much of the wait the vehicle was known to be elsewhere. */
     awayMs: z.number(),
-    /** Set once the desk has confirmed them, or a step has come in after the fare was fixed. */
+    /** Set once the desk has confirmed them, or a step or a fix has come in after the fare was fixed. */
     billedMinutes: z.number(),
     confirmed: z.boolean(),
   })

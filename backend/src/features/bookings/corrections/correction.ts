@@ -103,7 +103,9 @@ async function planCorrection(
   const trip = { ...before, hospitalId, rateCard };
   if (!isRerouted && !isRebilled) return { hospitalId, rateCard, quote: null };
   const course = { stops, diversions: before.diversions };
-  const quote = isRerouted ? (await requote(context, trip, course, body.manualKm)).quote : quoteTrip(trip, trip);
+  const quote = isRerouted
+    ? (await requote(context, trip, course, body.manualKm)).quote
+    : quoteTrip(trip, trip);
   if (before.status !== 'pending')
     return { hospitalId, rateCard, quote: await withinLimit(db, actor, body.manualKm, quote, before) };
   // Until a vehicle is sent, this is an edit by another name.

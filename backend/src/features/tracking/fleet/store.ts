@@ -51,6 +51,11 @@ function writeTripFixes(rows: HistoryRow[]): SQL {
     select ${plain('uuid', bookingIds)}, ${fixColumns(rows)} from claimed on conflict do nothing`;
 }
 
+function writeLateTracks(rows: HistoryRow[]): SQL {
+  const bookingIds = [...new Set(rows.map(({ bookingId }) => bookingId))];
+  return sql`insert into late_tracks (booking_id) select ${plain('uuid', bookingIds)} from claimed`;
+}
+
 function writeOtherFixes(rows: HistoryRow[]): SQL {
   return sql`insert into recent_fixes (vehicle_id, at, reading)
     select ${fixColumns(rows)} from claimed on conflict do nothing`;
@@ -81,10 +86,14 @@ export async function storeDraft(
   { orgId, feedVersion, cursor }: Basis,
 ): Promise<boolean> {
   const onTrips = draft.history.filter(({ bookingId }) => bookingId !== null);
+  const late = onTrips.filter(
+    (row) => row.bookingId !== draft.vehicles.get(row.vehicleId)?.unit.trip?.bookingId,
+  );
   const others = draft.history.filter(({ bookingId }) => bookingId === null);
   const writes = [
     draft.vehicles.size > 0 && writeTrackers([...draft.vehicles.values()]),
     onTrips.length > 0 && writeTripFixes(onTrips),
+    late.length > 0 && writeLateTracks(late),
     others.length > 0 && writeOtherFixes(others),
     draft.discards.size > 0 && writeDiscards(orgId, [...draft.discards.values()], draft.now),
   ].filter((write) => write !== false);

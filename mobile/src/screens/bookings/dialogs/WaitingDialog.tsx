@@ -15,7 +15,7 @@ import type { BookingDialogProps } from './props';
 export function WaitingDialog({ booking, stop, onClose }: BookingDialogProps & { stop: Stop }) {
   const now = useNow();
   const { recorded, billed } = measureWait(stop, booking.scheduledAt);
-  const form = useZodForm(tripsApi.confirmWaiting.body, { minutes: billed, reason: '' });
+  const form = useZodForm(tripsApi.confirmWaiting.body, { minutes: Math.min(recorded, billed), reason: '' });
   const confirm = useWrite(tripsApi.confirmWaiting, { onSuccess: () => toast('Waiting confirmed') });
   const [arrived, left] = [stop.arrivedAt, stop.leftAt].map((time) => time && formatWhen(time, now));
   const rate = booking.rateCard ? ` Each costs ${formatRupees(booking.rateCard.waitingPerMin)}.` : '';
