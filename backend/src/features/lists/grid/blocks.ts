@@ -27,16 +27,16 @@ function blockAt(lines: string[][], header: number, earliest: number): Block | n
   const claims = claimColumns(lines[header]!, SIDE);
   if (!SIDE.isHeader(claims)) return null;
   const crew = (['driverId', 'vehicleId'] as const).flatMap((field) => claims.get(field)?.columns ?? []);
-  const beside = (index: number): string[] => {
+  const headingsAt = (index: number): string[] => {
     const cells = lines[index] ?? [];
     const isRow = index > header && crew.some((column) => cells[column]);
-    return isRow ? [] : cells.map((cell, column) => (column > Math.min(...crew) ? cell : ''));
+    return isRow ? [] : cells;
   };
 
   // Dates and weekdays often have a line each, of which one names the side too.
   const dayLines = [header - 1, header, header + 1, header + 2]
-    .filter((index) => index >= earliest && (index <= header + 1 || beside(header + 1).length > 0))
-    .map((index) => ({ index, days: daysAcross(beside(index)) }))
+    .filter((index) => index >= earliest && (index <= header + 1 || headingsAt(header + 1).length > 0))
+    .map((index) => ({ index, days: daysAcross(headingsAt(index)) }))
     .filter(({ days }) => days.size > 0);
   if (dayLines.length === 0) return null;
   const days: DayHeadings = new Map();
@@ -45,7 +45,7 @@ function blockAt(lines: string[][], header: number, earliest: number): Block | n
 
   const last = Math.max(header, dayLines.at(-1)!.index);
   const shiftLine = dayLines.at(-1)!.index + 1;
-  const under = beside(shiftLine);
+  const under = headingsAt(shiftLine);
   const [first = 0, second = 0] = days.keys();
   const isParted = !!under[first] && under[first] === under[second] && under[first] !== under[first + 1];
   const shiftNames = isParted ? under.slice(first, second) : [];

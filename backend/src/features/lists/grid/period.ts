@@ -13,7 +13,7 @@ const MONTH =
 const DAY_NUMBER = '\\d\\d?(?:st|nd|rd|th)?';
 const DATE = `\\d{1,4}[-/.]\\d\\d?[-/.]\\d{2,4}|${DAY_NUMBER}[-/. ]*${MONTH}(?:[-/., ]*\\d{4}|[-/]\\d\\d)?`;
 const SPAN = new RegExp(`\\b(${DATE}|${DAY_NUMBER})\\s*(?:[-–—]|to|till|से):?\\s*(${DATE})`, 'i');
-const WHOLE_MONTH = new RegExp(`(${MONTH})(?:[-/.,'’\\s]*(\\d{4})|[-'’](\\d\\d)\\b|\\W*$)`, 'i');
+const WHOLE_MONTH = new RegExp(`(${MONTH})(?:[-/.,'’\\s]*(\\d{4})|[-'’](\\d\\d)\\b|[.)\\s]*$)`, 'i');
 /** Such as the day on which the sheet was printed. */
 const LONE_DATES = new RegExp(`\\b(?:${DATE})`, 'gi');
 const PART_OF_MONTH = /\b(week|wk)(?![a-z]| ?off)|fortnight|सप्ताह /i;
