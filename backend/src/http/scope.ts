@@ -58,9 +58,12 @@ export function contains(column: PgColumn, text: string): SQL {
   return ilike(column, `%${likeLiteral(text)}%`);
 }
 
-/** `hasPhonePart`, for queries. The first pattern leaves out `+91`, which a trigram index has for every row. */
+/** Every number has `+91`, and a region's share their next digits too, so a trigram index is slow with any but the last. */
+const INDEXED_DIGITS = 5;
+
+/** `hasPhonePart`, for queries. */
 export function inPhone(column: PgColumn, { anywhere, starts }: PhonePart): SQL | undefined {
   const national = sql`replace(${column}, '+91', '')`;
-  const has = (digits: string, pattern: string) => and(like(column, `%${digits}%`), like(national, pattern));
+  const has = (digits: string, pattern: string) => and(like(column, `%${digits.slice(-INDEXED_DIGITS)}%`), like(national, pattern));
   return or(has(anywhere, `%${anywhere}%`), ...starts.map((start) => has(`91${start}`, `${start}%`)));
 }
