@@ -64,6 +64,7 @@ const INDEXED_DIGITS = 5;
 /** `hasPhonePart`, for queries. */
 export function inPhone(column: PgColumn, { anywhere, starts }: PhonePart): SQL | undefined {
   const national = sql`replace(${column}, '+91', '')`;
-  const has = (digits: string, pattern: string) => and(like(column, `%${digits.slice(-INDEXED_DIGITS)}%`), like(national, pattern));
+  const has = (digits: string, pattern: string) =>
+    and(like(column, `%${digits.slice(-INDEXED_DIGITS)}%`), like(national, pattern));
   return or(has(anywhere, `%${anywhere}%`), ...starts.map((start) => has(`91${start}`, `${start}%`)));
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Handover } from '@ambufleet/core/api/bookingRecord';
 import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import { openHandover } from '@ambufleet/core/handover';
 import { isLesser, mayStandIn } from '@ambufleet/core/upgrades';
@@ -12,14 +11,14 @@ import type { BookingRecord } from '../../http/host';
 import { conflict, found, type Refusal } from '../../http/refusals';
 import { visibleRow } from '../../http/scope';
 import type { AuditEvent } from '../audit/record';
-import { notify } from '../notifications/notify';
+import { tellOfTrip } from '../notifications/notify';
 import { moveShiftToSpare } from '../shifts/spareVehicle';
 import { holdsCrew } from '../vehicles/activeTrips';
 import { selectCrews, type Crew } from '../vehicles/crew';
 import { clearCodeLock, passCodeLock } from './codeLock';
+import { finishedWork, handoverLeftBy, handoverTo } from './handover';
 import type { LockedBooking } from './lockedBooking';
 import { markReady } from './series/whenReady';
-import { handoverLeftBy } from './whereabouts';
 
 export interface CrewChoice {
   vehicleId: string;
@@ -140,42 +139,6 @@ export async function endAssignment({ tx, record }: LockedBooking, at: string): 
     .update(assignments)
     .set({ endedAt: at })
     .where(and(eq(assignments.id, record.assignmentId), isNull(assignments.endedAt)));
-}
-
-/** `driverId` null tells the dispatch desk. */
-export function tellOfTrip(
-  { tx, record, caller }: LockedBooking,
-  driverId: string | null,
-  kind:
-    | 'assigned'
-    | 'unassigned'
-    | 'given_back'
-    | 'cancelled'
-    | 'drop_set'
-    | 'drop_changed'
-    | 'stops_changed'
-    | 'details_changed'
-    | 'handover_moved'
-    | 'declined'
-    | 'emergency',
-): Promise<void> {
-  return notify(tx, record.orgId, caller.now, [
-    { userId: driverId, message: { kind, bookingId: record.id, bookingNumber: record.number } },
-  ]);
-}
-
-/** What stands when a crew goes: the stops that it left. The wait for the next crew is then nobody's to pay. */
-export function finishedWork(record: BookingRecord): Pick<BookingRecord, 'stops' | 'firstArrivedAt'> {
-  return {
-    stops: record.stops.map((stop) => (stop.leftAt ? stop : { ...stop, arrivedAt: null })),
-    firstArrivedAt: record.stops.some(({ leftAt }) => leftAt) ? record.firstArrivedAt : null,
-  };
-}
-
-/** There is nothing to hand over to the crew that the patient is still with. */
-export function handoverTo(left: Handover | null, crew: Held, now: string): Handover | null {
-  if (!left || (left.vehicleId === crew.vehicleId && left.driverId === crew.driverId)) return null;
-  return { ...left, calledAt: now, declinedAt: undefined };
 }
 
 export async function assign(booking: LockedBooking, choice: CrewChoice): Promise<void> {

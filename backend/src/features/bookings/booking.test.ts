@@ -215,7 +215,8 @@ it('lists by number, name, phone and day, a page at a time', async () => {
   const firstOfRange = await list({ from: '2027-01-01', limit: 2 });
   expect(firstOfRange.items.map(({ number }) => number)).toEqual(['B-000001', 'B-000003']);
   expect(await serials({ from: '2027-01-01', cursor: firstOfRange.nextCursor })).toEqual([2]);
-  for (const q of ['098111 11111', '098111 11', '+91 981', '8111111']) expect(await serials({ q })).toEqual([2]);
+  for (const q of ['098111 11111', '098111 11', '+91 981', '8111111'])
+    expect(await serials({ q })).toEqual([2]);
   expect(await serials({ q: '097111 11' })).toEqual([]);
   expect(await serials({ status: '', hospitalId: '', from: '', q: '' })).toEqual([3, 2, 1]);
   expect(await serials({ q: 'आशा' })).toEqual([3]);

@@ -4,7 +4,7 @@ import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { awaitsDrop } from '@ambufleet/core/stops';
 import type { BookingRecord } from '../../http/host';
 import { conflict, invalid } from '../../http/refusals';
-import { tellOfTrip } from './assignment';
+import { tellOfTrip } from '../notifications/notify';
 import type { LockedBooking } from './lockedBooking';
 
 interface Trip {

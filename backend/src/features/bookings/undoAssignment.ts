@@ -5,12 +5,12 @@ import { toMillis } from '@ambufleet/core/time';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import { assignments } from '../../db/schema/bookings';
 import { conflict, found } from '../../http/refusals';
-import { notify } from '../notifications/notify';
+import { notify, tellOfTrip } from '../notifications/notify';
 import { setMaintenance } from '../vehicles/maintenance';
-import { handoverTo, holdCrew, returnToPending, tellOfTrip } from './assignment';
+import { holdCrew, returnToPending } from './assignment';
 import { passCodeLock } from './codeLock';
+import { handoverTo, handoverLeftBy } from './handover';
 import type { LockedBooking } from './lockedBooking';
-import { handoverLeftBy } from './whereabouts';
 
 type Request = Received<typeof tripsApi.undoAssignment>['body'];
 

@@ -1,4 +1,3 @@
-import type { Handover, HandoverPlace } from '@ambufleet/core/api/bookingRecord';
 import { STALE_AFTER } from '@ambufleet/core/api/fleet';
 import type { Whereabouts } from '@ambufleet/core/api/mishaps';
 import { boardedAt, openHandover } from '@ambufleet/core/handover';
@@ -42,19 +41,4 @@ export async function describeWhereabouts(
   const { place, ...fix } = await readWhereabouts(db, booking, now);
   const nearby = place && fix.fixAt && (await places.describe({ lat: place.lat, lon: place.lon }));
   return { ...fix, place: nearby ? { ...place, address: namePosition(place, nearby).address } : place };
-}
-
-/** What a crew that gives up the trip leaves for the next. Until a relief has come, the patient has not moved. */
-export async function handoverLeftBy(
-  db: Db,
-  booking: BookingRecord,
-  now: string,
-  place?: HandoverPlace | null,
-): Promise<Handover | null> {
-  const open = openHandover(booking);
-  if (open) return { ...open, place: place ?? open.place };
-  const { vehicleId, driverId } = booking;
-  if (!boardedAt(booking) || !vehicleId || !driverId) return null;
-  place ??= (await readWhereabouts(db, booking, now)).place;
-  return { place, vehicleId, driverId, calledAt: now, doneAt: null };
 }

@@ -2,7 +2,7 @@ import { BRIEF_CANDIDATES, candidatesApi } from '@ambufleet/core/api/candidates'
 import { boardedAt } from '@ambufleet/core/handover';
 import { nextStopOf } from '@ambufleet/core/nextStop';
 import type { Feature } from '../../http/host';
-import { finishedWork } from '../bookings/assignment';
+import { finishedWork } from '../bookings/handover';
 import { readBookingRecord } from '../bookings/lockedBooking';
 import { readWhereabouts } from '../bookings/whereabouts';
 import { readOrganisation } from '../organisation/organisation';

@@ -142,5 +142,8 @@ export const driver: Cell = {
   ...hospital,
   read: (typed, directory) => directory.driverNamed(readDigits(typed)),
 };
-export const vehicle: Cell = { ...hospital, read: (typed, directory) => directory.vehicleNamed(readDigits(typed)) };
+export const vehicle: Cell = {
+  ...hospital,
+  read: (typed, directory) => directory.vehicleNamed(readDigits(typed)),
+};
 export const place: Cell = { read: (typed, directory, held) => directory.placeNamed(typed, held) };

@@ -1,5 +1,6 @@
 import { notifications, type Message } from '../../db/schema/notifications';
 import type { Db } from '../../db/types';
+import type { BookingRecord } from '../../http/host';
 import { takeNumber } from '../organisation/counters';
 
 const NOTIFICATION_COUNTER = 'notifications';
@@ -19,4 +20,26 @@ export async function notify(tx: Db, orgId: string, at: string, notices: readonl
   for (let start = 0; start < rows.length; start += INSERT_BATCH) {
     await tx.insert(notifications).values(rows.slice(start, start + INSERT_BATCH));
   }
+}
+
+/** `driverId` null tells the dispatch desk. */
+export function tellOfTrip(
+  { tx, record, caller }: { tx: Db; record: BookingRecord; caller: { now: string } },
+  driverId: string | null,
+  kind:
+    | 'assigned'
+    | 'unassigned'
+    | 'given_back'
+    | 'cancelled'
+    | 'drop_set'
+    | 'drop_changed'
+    | 'stops_changed'
+    | 'details_changed'
+    | 'handover_moved'
+    | 'declined'
+    | 'emergency',
+): Promise<void> {
+  return notify(tx, record.orgId, caller.now, [
+    { userId: driverId, message: { kind, bookingId: record.id, bookingNumber: record.number } },
+  ]);
 }

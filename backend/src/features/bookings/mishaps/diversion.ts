@@ -8,7 +8,7 @@ import { isBoundForDrop } from '@ambufleet/core/nextStop';
 import { awaitsDrop, dropOf, pickupsOf } from '@ambufleet/core/stops';
 import type { BookingRecord, Call, Commit, Context } from '../../../http/host';
 import { conflict, invalid } from '../../../http/refusals';
-import { tellOfTrip } from '../assignment';
+import { tellOfTrip } from '../../notifications/notify';
 import { expectVersion } from '../edit';
 import { lockBooking, readBookingRecord, wrongStatus } from '../lockedBooking';
 import { expectFare, previewFare, requote, withinLimit, type Course } from '../requote';

@@ -5,20 +5,13 @@ import { boardedAt, openHandover } from '@ambufleet/core/handover';
 import type { z } from 'zod';
 import type { BookingRecord, Call, Commit, Context } from '../../../http/host';
 import { conflict } from '../../../http/refusals';
-import { notify } from '../../notifications/notify';
+import { notify, tellOfTrip } from '../../notifications/notify';
 import { setMaintenance } from '../../vehicles/maintenance';
-import {
-  assign,
-  finishedWork,
-  handoverTo,
-  holdCrew,
-  tellOfTrip,
-  unassign,
-  type CrewChoice,
-} from '../assignment';
+import { assign, holdCrew, unassign, type CrewChoice } from '../assignment';
 import { passCodeLock } from '../codeLock';
+import { finishedWork, handoverTo, handoverLeftBy } from '../handover';
 import { lockBooking, readBookingRecord, type LockedBooking } from '../lockedBooking';
-import { describeWhereabouts, handoverLeftBy } from '../whereabouts';
+import { describeWhereabouts } from '../whereabouts';
 
 type PlaceInput = z.output<typeof placeInput>;
 
