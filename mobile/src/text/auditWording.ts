@@ -9,6 +9,8 @@ const ACTION_NAMES: Record<string, string> = {
   picked_up: 'Patient picked up',
   dropped: 'Patient dropped',
   missed_while_paused: 'Its day passed while paused, so it is cancelled automatically',
+  moved_with_outward: 'Moved with its outward trip',
+  return_unused: 'Nobody said that the patient was ready, so it is cancelled automatically',
   patient_ready: 'Patient is ready',
   wrong_code: 'Wrong code entered',
   code_locked: 'Code entry locked',

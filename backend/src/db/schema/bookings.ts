@@ -47,6 +47,7 @@ export const filedAt = sql`coalesce(completed_at, cancelled_at, dropped_at)`;
 export const urgent = sql`(priority = 'emergency' and status in ('pending', 'dispatched', 'picked_up'))`;
 
 export const onPause = sql`(paused and status = 'pending')`;
+export const awaitingWord = sql`(when_ready and status = 'pending')`;
 /** Neither paused nor waiting for the patient's word, so its time means what it says. */
 export const wanted = sql`not (paused or when_ready)`;
 
@@ -188,6 +189,7 @@ export const bookings = pgTable(
       .where(sql`${table.seriesId} is not null`),
     index('bookings_pencilled').on(table.orgId, table.scheduledAt).where(pencilled),
     index('bookings_on_pause').on(table.scheduledAt).where(onPause),
+    index('bookings_awaiting_word').on(table.scheduledAt).where(awaitingWord),
     index('bookings_by_phone_part').using('gin', table.patientPhone.op('gin_trgm_ops')),
     index('bookings_by_name').using('gin', table.patientName.op('gin_trgm_ops')),
   ],

@@ -9,8 +9,15 @@ import { readTariff } from '../quotes/tariff';
 import { expectAgreeable, expectChosen } from '../quotes/terms';
 import { expectOpenHospital, isPlanned } from './create';
 import { expectTrip, tellDeskOfEmergency } from './emergency';
-import { lockBooking, readBookingRecord, wrongStatus, type Caller } from './lockedBooking';
+import {
+  lockBooking,
+  readBookingRecord,
+  wrongStatus,
+  type Caller,
+  type LockedBooking,
+} from './lockedBooking';
 import { keepingVisits } from './mishaps/keptVisits';
+import { bringReturnAlong } from './series/returns';
 import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
 
 type EditCall = Call<typeof bookingsApi.update>;
@@ -63,7 +70,7 @@ export async function planEdit(
   call: Caller,
   before: BookingRecord,
   body: Changes,
-): Promise<(tx: Db) => Promise<string>> {
+): Promise<(tx: Db) => Promise<LockedBooking>> {
   const { actor } = call;
   const { stops, patientSex, version, ...details } = body;
   if (before.status !== 'pending') throw wrongStatus(before, 'edited');
@@ -102,11 +109,15 @@ export async function planEdit(
       },
     );
     if (becomesEmergency) await tellDeskOfEmergency(booking);
-    return before.id;
+    return booking;
   };
 }
 
 export async function editBooking(context: Context, call: EditCall, commit: Commit): Promise<string> {
   const before = await readBookingRecord(context.db, call.actor, call.params.id);
-  return commit(await planEdit(context, call, before, call.body));
+  const edit = await planEdit(context, call, before, call.body);
+  return commit(async (tx) => {
+    await bringReturnAlong(await edit(tx), before.scheduledAt);
+    return before.id;
+  });
 }

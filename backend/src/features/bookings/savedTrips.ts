@@ -9,6 +9,7 @@ import { visibleTo } from '../../http/scope';
 import { readTariff } from '../quotes/tariff';
 import { planEdit } from './edit';
 import { readBookingRecord } from './lockedBooking';
+import { bringReturnAlong } from './series/returns';
 import { changesFor } from './series/seriesEdit';
 import { presentWithCode, selectBookings } from './view';
 
@@ -53,7 +54,10 @@ async function editTrips(
   for (const trip of named)
     edits.push(await planEdit(context, call, trip, { ...changesOf(trip), version: versions.get(trip.id) }));
   return commit(async (tx) => {
-    for (const edit of edits) await edit(tx);
+    for (const [index, { id, scheduledAt }] of named.entries()) {
+      const trip = await edits[index]!(tx);
+      if (!named.some(({ returnOf }) => returnOf === id)) await bringReturnAlong(trip, scheduledAt);
+    }
     return savedId;
   });
 }

@@ -27,6 +27,8 @@ export const AUDIT_ACTIONS = [
   'paused',
   'resumed',
   'missed_while_paused',
+  'moved_with_outward',
+  'return_unused',
   'patient_ready',
   'note',
   'distance_set',

@@ -82,6 +82,48 @@ it('changes the rest, turning the stops round for returns and moving each return
   expect(each(items[5].stops, 'address')).toEqual([CLINIC.address, 'New home']);
 });
 
+it('never leaves a return behind when its trip alone is moved', async () => {
+  const later = ({ scheduledAt }, by) => toIso(Date.parse(scheduledAt) + by);
+  const move = (trip, by) =>
+    desk.api(bookingsApi.update, { params: { id: trip.id }, body: { scheduledAt: later(trip, by) } });
+  const timed = await bookSeries({ returnAt: '12:30', until: istDay(world.clock.now() + 3 * DAY) });
+  await move(timed[0], HOUR);
+  await move(timed[2], 6 * HOUR);
+  await move(timed[4], 5 * DAY);
+  await move(timed[7], 7 * DAY + HOUR);
+  await move(timed[6], 7 * DAY);
+  const moves = [HOUR, 0, 6 * HOUR, 6 * HOUR, 5 * DAY, 5 * DAY, 7 * DAY, 7 * DAY + HOUR];
+  expect(each(await read(timed[0]), 'scheduledAt')).toEqual(timed.map((trip, at) => later(trip, moves[at])));
+
+  const [out, back] = await bookSeries({ returnAt: 'when_ready' });
+  const body = { trips: [{ id: out.id, version: out.version }], scheduledAt: later(out, 4 * DAY) };
+  const { items } = await desk.api(savedTripsApi.update, { params: { id: out.id }, body });
+  expect(items[1]).toMatchObject({
+    whenReady: true,
+    scheduledAt: body.scheduledAt,
+    version: back.version + 1,
+  });
+});
+
+it('cancels a "when ready" return that nobody called for, a whole day after its trip', async () => {
+  const trips = await bookSeries({ returnAt: 'when_ready' });
+  await operator.drive(trips[0], await operator.addCrew(), 'dropped');
+  await act(seriesApi.cancel, trips[2], [trips[2]], { reason: 'other' });
+  const returnsAfter = async (days) => {
+    world.clock.advance(days * DAY);
+    await world.runJobs();
+    return each(
+      (await read(trips[0])).filter(({ returnOf }) => returnOf),
+      'status',
+    );
+  };
+  expect(await returnsAfter(1)).toEqual(['pending', 'pending', 'pending']);
+  expect(await returnsAfter(1)).toEqual(['cancelled', 'pending', 'pending']);
+  expect(await returnsAfter(3)).toEqual(['cancelled', 'cancelled', 'pending']);
+  const { items } = await desk.api(bookingsApi.audit, { params: { id: trips[1].id } });
+  expect(each(items, 'action').slice(-2)).toEqual(['return_unused', 'cancelled']);
+});
+
 it('cancels the rest, but no trip that set out after it was counted, nor its way home', async () => {
   const trips = await bookSeries({ returnAt: 'when_ready' });
   const counted = reachOf(trips, trips[0], 'rest').trips;

@@ -1,17 +1,16 @@
 import { seriesApi } from '@ambufleet/core/api/series';
-import { isPaused, isWayHome } from '@ambufleet/core/series';
-import { HOUR, startOfIst, toIso, toMillis } from '@ambufleet/core/time';
-import { and, desc, eq, lt } from 'drizzle-orm';
-import { auditEntries } from '../../../db/schema/audit';
-import { bookings, onPause } from '../../../db/schema/bookings';
+import { isWayHome } from '@ambufleet/core/series';
+import { HOUR } from '@ambufleet/core/time';
+import { and, eq } from 'drizzle-orm';
+import { bookings } from '../../../db/schema/bookings';
 import type { Commit, Context, Host } from '../../../http/host';
-import { transact } from '../../../http/idempotency';
 import { conflict, invalid } from '../../../http/refusals';
 import { visibleTo } from '../../../http/scope';
-import { lockBooking, LockedBooking, onBooking, readBookingRecord, type Caller } from '../lockedBooking';
+import { LockedBooking, onBooking, readBookingRecord, type Caller } from '../lockedBooking';
 import { tripsRenderer } from '../savedTrips';
 import { transition } from '../transition';
 import { bookingRenderer } from '../view';
+import { cancelMissedTrips, cancelUnusedReturns } from './lapsed';
 import { markReady } from './whenReady';
 
 interface NamedTrips extends Caller {
@@ -57,32 +56,6 @@ async function setPaused(trip: LockedBooking, paused: boolean, note?: string | n
     await trip.change({ paused }, { action: paused ? 'paused' : 'resumed', note });
 }
 
-/** A trip whose day passed during a pause would otherwise stay an open ticket for ever. Whoever paused it cancels it. */
-async function cancelMissedTrips(context: Context): Promise<void> {
-  const now = toIso(context.clock.now());
-  const today = startOfIst(now, 'day');
-  const missed = await context.db
-    .selectDistinctOn([bookings.id], {
-      id: bookings.id,
-      orgId: bookings.orgId,
-      pausedBy: auditEntries.actorId,
-    })
-    .from(bookings)
-    .innerJoin(auditEntries, and(eq(auditEntries.bookingId, bookings.id), eq(auditEntries.action, 'paused')))
-    .where(and(onPause, lt(bookings.scheduledAt, toIso(today))))
-    .orderBy(bookings.id, desc(auditEntries.position));
-  for (const { id, orgId, pausedBy } of missed) {
-    const actor = { id: pausedBy, orgId, role: 'dispatcher', hospitalId: null, tokenHash: '' } as const;
-    await transact(context.db, async (tx) => {
-      const trip = await lockBooking(context, tx, { actor, now }, id);
-      if (!isPaused(trip.record) || toMillis(trip.record.scheduledAt) >= today) return;
-      // An action and not a note, which a coordinator would not be shown.
-      await trip.audit({ action: 'missed_while_paused' });
-      await transition(trip, { to: 'cancelled', reason: 'caller_cancelled' });
-    });
-  }
-}
-
 export function attachSeriesRoutes(host: Host): void {
   const { context } = host;
   const render = tripsRenderer(context);
@@ -106,4 +79,5 @@ export function attachSeriesRoutes(host: Host): void {
   );
   host.write(seriesApi.ready, onBooking(context, markReady), bookingRenderer(context));
   host.every(HOUR, 'cancel trips whose day passed while paused', () => cancelMissedTrips(context));
+  host.every(HOUR, 'cancel returns that nobody called for', () => cancelUnusedReturns(context));
 }

@@ -1,0 +1,1 @@
+CREATE INDEX "bookings_awaiting_word" ON "bookings" USING btree ("scheduled_at") WHERE (when_ready and status = 'pending');
