@@ -5,7 +5,8 @@ const FIRST_CAPACITY = 1024;
 /** A list of numbers that grows outside the JavaScript heap, where tens of millions take a fraction of the room. */
 export class Column<Values extends Numbers> {
   length = 0;
-  private values: Values;
+  /** Read it in place: a method shared by every kind of array would be several times slower. */
+  values: Values;
 
   constructor(private readonly Kind: new (length: number) => Values) {
     this.values = new Kind(FIRST_CAPACITY);
@@ -18,10 +19,6 @@ export class Column<Values extends Numbers> {
       this.values = larger;
     }
     this.values[this.length++] = value;
-  }
-
-  at(index: number): number {
-    return this.values[index]!;
   }
 
   view(start = 0, end = this.length): Values {

@@ -16,7 +16,11 @@ export const METRES_PER_DEGREE = EARTH_RADIUS_KM * 1000 * RADIANS_PER_DEGREE;
 
 export class LinePacker {
   private readonly microdegrees = new Column(Int32Array);
-  private readonly starts = [0];
+  private readonly starts = new Column(Uint32Array);
+
+  constructor() {
+    this.starts.push(0);
+  }
 
   add(line: readonly Position[]): void {
     for (const position of line)
@@ -25,7 +29,7 @@ export class LinePacker {
   }
 
   finish(): PackedLines {
-    return { microdegrees: this.microdegrees.view(), starts: Uint32Array.from(this.starts) };
+    return { microdegrees: this.microdegrees.view(), starts: this.starts.view() };
   }
 }
 

@@ -29,7 +29,7 @@ export function openService<Methods extends object>(
       worker = startProcess(name, {
         ...options,
         env: { ...RETURN_FREED_MEMORY, ...options.env },
-        execArgv: ['--max-semi-space-size=4'],
+        execArgv: ['--max-semi-space-size=4', ...(options.execArgv ?? [])],
       });
     return worker.rpc.$call(...request);
   };

@@ -8,6 +8,13 @@ import { tileBuilder, valhallaConfig } from '../routing/valhalla';
 /** Each takes memory of its own, so more would break the forecast of it. */
 const THREADS = Math.min(4, availableParallelism());
 
+/** In `build`, each thread would map all the work files into memory by itself, so that stage has one. */
+const RUNS = [
+  { start: 'initialize', end: 'constructedges', concurrency: THREADS },
+  { start: 'build', end: 'build', concurrency: 1 },
+  { start: 'enhance', end: 'cleanup', concurrency: THREADS },
+];
+
 /** Lines of the builder's log that open its stages, in order. */
 const STAGES = [
   'Parsing ways',
@@ -21,15 +28,8 @@ const STAGES = [
   'Validating, signing',
 ];
 
-export async function buildRoutingTiles(
-  file: string,
-  tileDir: string,
-  onProgress: (fraction: number) => void,
-): Promise<void> {
-  const config = JSON.stringify(valhallaConfig(tileDir, 'std_out'));
-  const builder = spawn(tileBuilder, ['--inline-config', config, '--concurrency', String(THREADS), file], {
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+async function runBuilder(args: string[], onProgress: (fraction: number) => void): Promise<void> {
+  const builder = spawn(tileBuilder, args, { stdio: ['ignore', 'pipe', 'pipe'] });
   process.once('exit', () => builder.kill('SIGKILL'));
   let complaint = '';
   createInterface(builder.stderr).on('line', (line) => (complaint = line.trim() || complaint));
@@ -42,5 +42,17 @@ export async function buildRoutingTiles(
     throw new OperatorError(
       `The roads in this file could not be prepared for routing (${complaint || signal || code}).`,
     );
+  }
+}
+
+export async function buildRoutingTiles(
+  file: string,
+  tileDir: string,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const config = JSON.stringify(valhallaConfig(tileDir, 'std_out'));
+  for (const run of RUNS) {
+    const options = Object.entries(run).map(([name, value]) => `--${name}=${value}`);
+    await runBuilder(['--inline-config', config, ...options, file], onProgress);
   }
 }

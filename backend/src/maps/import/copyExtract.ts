@@ -7,7 +7,7 @@ import { encodeBlock, encodeHeader } from './pbfWriter';
 export async function copyExtract(
   source: string,
   copy: string,
-  keeps: (element: OsmElement) => boolean,
+  trim: (element: OsmElement) => OsmElement | null,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const blocks: Buffer[] = [];
@@ -19,7 +19,10 @@ export async function copyExtract(
     return !isOutdated;
   }
   for await (const { elements, bytes } of readBlocks(source, 'backward', onProgress)) {
-    const kept = elements.filter((element) => isLatest(element) && keeps(element)).map(openToAmbulances);
+    const kept = elements
+      .map((element) => (isLatest(element) ? trim(element) : null))
+      .filter((element) => element !== null)
+      .map(openToAmbulances);
     const isUnchanged = elements.every((element, index) => element === kept[index]);
     if (kept.length > 0) blocks.push(isUnchanged ? bytes : encodeBlock(kept.reverse()));
   }

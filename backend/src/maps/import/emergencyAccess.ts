@@ -1,7 +1,7 @@
 import type { OsmElement, Tags } from './pbfBlocks';
 import { pickTags } from './tags';
 
-const ACCESS_KEYS = ['access', 'vehicle', 'motor_vehicle', 'motorcar'];
+export const ACCESS_KEYS = ['access', 'vehicle', 'motor_vehicle', 'motorcar'];
 /** Closed to cars, but wide enough for one. */
 const CAR_FREE_STREETS = ['pedestrian', 'busway'];
 

@@ -51,8 +51,8 @@ async function idOf(cities: readonly MapCity[] = []): Promise<string> {
 }
 
 async function prepare(served: readonly MapCity[] | null): Promise<Source> {
-  const choice = served && (await chooseParts(file, served, (fraction) => report('surveying', fraction)));
-  await copyExtract(file, files.extract, choice?.keeps ?? (() => true), (fraction) =>
+  const choice = served && (await chooseParts(file, served, report));
+  await copyExtract(file, files.extract, choice?.trim ?? ((element) => element), (fraction) =>
     report('copying', fraction),
   );
   return { id: await idOf(choice?.cities), detailedCities: choice?.cities };

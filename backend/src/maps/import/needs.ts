@@ -11,14 +11,16 @@ export const MAX_WHOLE_BYTES = 32 * MB;
 
 // Costs are measured by the `mapImport` and `stateMap` benchmarks, and rounded up.
 /** For each MB of a file that is trimmed. */
-const TRIMMING = { seconds: 2, memoryMb: 10 };
+const TRIMMING = { seconds: 1.3, memoryMb: 6.5 };
 /** For each MB that is kept. */
-const BUILDING = { seconds: 2, memoryMb: 18, diskMb: 40 };
-const SERVING_MEMORY_MB = 10;
+const BUILDING = { seconds: 3, memoryMb: 20, diskMb: 40 };
+const SERVING = { memoryMb: 7, cachedMb: 40 };
+/** The router's and the base map's caches, when full. */
+const MOST_CACHED_MB = 300;
 /** With the smallest of maps. */
 const BASE_MEMORY_MB = { importing: 300, serving: 700 };
 /** Trimming leaves about this share of a file, besides the cities. */
-const KEPT_SHARE = 0.33;
+const KEPT_SHARE = 0.25;
 const CITY_MB = 8;
 /** A base map's size over that of what was kept. */
 const BASE_MAP_PER_KEPT = 1.4;
@@ -39,11 +41,17 @@ function serverMemoryMb(): number {
   throw new OperatorError('AMBUFLEET_MEMORY_MB must be a number of megabytes, such as 4096.');
 }
 
+function servingMb(keptMb: number): number {
+  return (
+    BASE_MEMORY_MB.serving + SERVING.memoryMb * keptMb + Math.min(MOST_CACHED_MB, SERVING.cachedMb * keptMb)
+  );
+}
+
 /** With the map that is in use, whose base map tells how much of its file was kept. */
 function runningServerMb(dataDir: string): number {
   const current = readCurrentMap(dataDir);
   const baseMap = current && statSync(filesOf(current.folder).baseMap, { throwIfNoEntry: false });
-  return BASE_MEMORY_MB.serving + (SERVING_MEMORY_MB * (baseMap?.size ?? 0)) / BASE_MAP_PER_KEPT / MB;
+  return servingMb((baseMap?.size ?? 0) / BASE_MAP_PER_KEPT / MB);
 }
 
 /** What an import is expected to take, and whether this server has it. `dataDir` must exist. */
@@ -60,7 +68,7 @@ export function needsOf(
   const keptMb = keptBytes === undefined ? expectedMb : keptBytes / MB;
   const importMb =
     BASE_MEMORY_MB.importing + Math.max(TRIMMING.memoryMb * trimmedMb, BUILDING.memoryMb * keptMb);
-  const serveMb = BASE_MEMORY_MB.serving + SERVING_MEMORY_MB * keptMb;
+  const serveMb = servingMb(keptMb);
 
   const serverMb = serverMemoryMb();
   const peakMb = Math.max(serveMb, importMb);

@@ -2,12 +2,12 @@ import type { ImportProgress } from '@ambufleet/core/api/maps';
 
 /** In order, each with its step and its percentage of the time, for a file kept whole and one that is trimmed. */
 const STAGES = [
-  { name: 'surveying', step: 'reading', whole: 0, trimmed: 20 },
-  { name: 'linking', step: 'reading', whole: 0, trimmed: 15 },
-  { name: 'copying', step: 'reading', whole: 10, trimmed: 15 },
-  { name: 'collecting', step: 'drawing', whole: 15, trimmed: 7 },
-  { name: 'drawing', step: 'drawing', whole: 15, trimmed: 8 },
-  { name: 'routing', step: 'routing', whole: 59, trimmed: 34 },
+  { name: 'surveying', step: 'reading', whole: 0, trimmed: 12 },
+  { name: 'linking', step: 'reading', whole: 0, trimmed: 31 },
+  { name: 'copying', step: 'reading', whole: 10, trimmed: 17 },
+  { name: 'collecting', step: 'drawing', whole: 15, trimmed: 4 },
+  { name: 'drawing', step: 'drawing', whole: 15, trimmed: 11 },
+  { name: 'routing', step: 'routing', whole: 59, trimmed: 24 },
   { name: 'finishing', step: 'finishing', whole: 1, trimmed: 1 },
 ] as const;
 

@@ -45,11 +45,16 @@ export function indexMap({ namedFeaturesFile }: Pick<MapInfo, 'namedFeaturesFile
   return readOrBuild(`${namedFeaturesFile}.index`, (rpc) => rpc.indexMap(namedFeaturesFile));
 }
 
+/** Built on first use, and kept beside the server's code. */
+export function readBundledPlaces(): Promise<BundledPlaces> {
+  return readOrBuild(STORED_INDEX, (rpc) => rpc.indexBundled());
+}
+
 let bundled: Promise<BundledPlaces> | undefined;
 
-/** Built on first use, kept beside the server's code, and shared by the whole process. */
+/** The same, held and shared by the whole process. */
 export function loadBundledPlaces(): Promise<BundledPlaces> {
-  return (bundled ??= readOrBuild(STORED_INDEX, (rpc) => rpc.indexBundled()).catch((error: unknown) => {
+  return (bundled ??= readBundledPlaces().catch((error: unknown) => {
     bundled = undefined;
     throw error;
   }));

@@ -1,8 +1,9 @@
 import type { Town } from './bundledPlaces';
-import { loadBundledPlaces } from './placeIndex';
+import { readBundledPlaces } from './placeIndex';
 
 export type { Town };
 
+/** Lets go of the rest of the index. */
 export async function bundledTowns(): Promise<Town[]> {
-  return (await loadBundledPlaces()).towns;
+  return (await readBundledPlaces()).towns;
 }

@@ -13,7 +13,7 @@ import type { RoadShapes } from './roadGraph';
 export const MAX_SNAP_METRES = 1000;
 
 const SHEET_DEGREES = 0.25;
-const CACHE_BYTES = 48 * 1024 ** 2;
+const CACHE_BYTES = 32 * 1024 ** 2;
 
 /** The roads in reach of one square of the map. Shapes are most of a map's bulk, so they stay on disk until used. */
 export interface Sheet extends Omit<RoadShapes, 'setting'> {
@@ -62,6 +62,19 @@ export async function writeSheets(
   }
 }
 
+/** V8 copies some arrays out of the file's bytes and leaves others in them, so that a sheet would be held twice. */
+function readSheet(bytes: Buffer): StoredSheet {
+  const { lines, index, edge, kmh, networkSize, setting } = deserialize(bytes) as Required<StoredSheet>;
+  return {
+    index,
+    lines: { microdegrees: lines.microdegrees.slice(), starts: lines.starts.slice() },
+    edge: edge.slice(),
+    kmh: kmh.slice(),
+    networkSize: networkSize.slice(),
+    setting: setting.slice(),
+  };
+}
+
 function sheetFrom(roads: Omit<StoredSheet, 'index'>, index: Flatbush): Sheet {
   return {
     ...roads,
@@ -86,7 +99,7 @@ export function openSheets(folder: string): Sheets {
     const name = nameOf(squareOf(lat), squareOf(lon));
     if (names.has(name) && !cache.has(name)) {
       const bytes = readFileSync(path.join(files.roadSheets, name));
-      const stored = deserialize(bytes) as StoredSheet;
+      const stored = readSheet(bytes);
       const size = Math.min(bytes.length, CACHE_BYTES);
       cache.set(name, sheetFrom(stored, Flatbush.from(stored.index)), { size });
     }

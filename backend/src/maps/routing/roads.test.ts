@@ -244,6 +244,13 @@ k---------l----1-----m--------yn
     expect(nodes[0].drive_on_right).toBe(false);
   });
 
+  test('a tile that is larger than the whole cache is still read', async () => {
+    const config = valhallaConfig(filesOf(readCurrentMap(fixture.dataDir).folder).valhalla);
+    const valhalla = new Actor({ ...config, mjolnir: { ...config.mjolnir, max_cache_size: 100 } });
+    const { trip } = await valhalla.route({ locations: [...'af'].map(fixture.installed), costing: 'auto' });
+    expect(trip.summary.length).toBeCloseTo(4.6, 1);
+  });
+
   test('the matrix heeds one-way streets, its limit, and stops with no road', async () => {
     const kilometres = async (sources, targets, withinMinutes) =>
       (

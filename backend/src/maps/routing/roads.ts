@@ -15,8 +15,8 @@ import { routingProblem } from './valhalla';
 
 export type Roads = Pick<Maps, 'route' | 'secondRoad' | 'matrix' | 'close'>;
 
-/** One for each leg of the longest trip. */
-const ROUTING_THREADS = Math.min(4, availableParallelism());
+/** One for each leg of the longest trip. But each holds its own copy of the tiles, and a state's are large. */
+const ROUTING_THREADS = { city: 4, state: 2 };
 const CACHED_LEGS = 5000;
 /** About 300 m: a house beside the map's outermost road is still on the map. */
 const MARGIN_DEGREES = 0.003;
@@ -37,11 +37,12 @@ function explain(failure: LegFailure, leg: number, stopCount: number): string {
 }
 
 /** Routing on one imported map, in other processes, so that a native crash cannot stop dispatch. */
-export function openRoads({ folder, map: { bounds } }: StoredMap): Roads {
+export function openRoads({ folder, map: { bounds, detailedCities } }: StoredMap): Roads {
+  const threads = Math.min(ROUTING_THREADS[detailedCities ? 'state' : 'city'], availableParallelism());
   const router = openService<RouterMethods>('router', {
     args: [folder],
     timeoutMs: 15 * SECOND,
-    env: { UV_THREADPOOL_SIZE: String(ROUTING_THREADS) },
+    env: { UV_THREADPOOL_SIZE: String(threads) },
   });
   const matrices = openService<MatrixMethods>('matrix', {
     args: [folder],

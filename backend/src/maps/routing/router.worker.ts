@@ -24,7 +24,7 @@ const NO_ROUTE_CODES = [154, 170, 171, 441, 442, 443];
 /** Any road; then public streets; then main roads. A locked gate or a banned turn can cut off the nearest one. */
 const SNAP_ATTEMPTS_KMH = [0, 30, 40];
 /** Searching across a state takes much memory, and must leave threads free for the city's quotes. */
-const LONG_LEGS = { fromKm: 100, atOnce: 2 };
+const LONG_LEGS = { fromKm: 100, atOnce: Math.ceil(Number(process.env.UV_THREADPOOL_SIZE) / 2) };
 
 const longLegs = new Semaphore(LONG_LEGS.atOnce);
 const folder = process.argv[2]!;

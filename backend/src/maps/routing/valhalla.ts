@@ -9,14 +9,23 @@ export const routingProblem = existsSync(tileBuilder)
   ? null
   : `Road routing needs Linux (x64 or arm64) or a Mac with Apple silicon, and this server is ${process.platform} ${process.arch}.`;
 
+/** The patient pays by the km. Valhalla counts 16 m as a second, so at a half a further km must save a minute. */
+const DISTANCE_SHARE = 0.5;
+const METRES_A_SECOND = 16;
+
+/** About what the router makes of a stretch of road, in metres of one where time and distance weigh alike. */
+export function routingCost(metres: number, kmh: number): number {
+  const seconds = (3.6 * metres) / kmh;
+  return DISTANCE_SHARE * metres + (1 - DISTANCE_SHARE) * METRES_A_SECOND * seconds;
+}
+
 export const COSTING = {
   costing: 'auto',
   costing_options: {
     auto: {
       // With its usual ten minutes, Valhalla can settle for a long way round to a private road.
       destination_only_penalty: 60,
-      // The patient pays by the km. Valhalla counts 16 m as a second, so at a half a further km must save a minute.
-      use_distance: 0.5,
+      use_distance: DISTANCE_SHARE,
     },
   },
 };
@@ -49,9 +58,9 @@ export function valhallaConfig(tileDir: string, logging: 'std_out' | '' = ''): o
     logging: { type: logging, color: false },
     mjolnir: {
       tile_dir: tileDir,
-      // Each routing thread has a cache of its own.
-      max_cache_size: 48 * 1024 ** 2,
-      use_lru_mem_cache: true,
+      // Each thread has a cache of its own, emptied when over this. The LRU kind refuses a metro's larger tile.
+      max_cache_size: 80 * 1024 ** 2,
+      use_simple_mem_cache: true,
       hierarchy: true,
       shortcuts: true,
       include_driveways: true,

@@ -15,6 +15,8 @@ export function openTiles(folder: string | undefined): Tiles {
     args: folder ? [folder] : [],
     timeoutMs: 60 * SECOND,
     background: true,
+    // V8 would otherwise let the garbage of a state-wide tile grow to several times what is in use.
+    execArgv: ['--optimize-for-size'],
     idleMs: 5 * MINUTE,
   });
   const cache = new LRUCache<string, { bytes: Buffer | null }>({

@@ -1,22 +1,21 @@
 import type { Point } from '@ambufleet/core/geo';
 import Flatbush from 'flatbush';
-import { type Box, boxAround, boxOf } from '../../lines';
+import { type Box, boxAround, boxOf, type Position } from '../../lines';
 import { MAX_SNAP_METRES } from '../../routing/roadSheets';
 import { project } from '../../routing/snap';
-import { cutAtJunctions, type RoadList } from '../junctions';
-import { lanesThatSaveLongWays, type Network } from './longWays';
-import { otherEnd, quickestWays, ROOT, UNREACHED } from './quickestWays';
+import type { RoadList } from '../junctions';
+import { keepLanesThatSaveLongWays } from './longWays';
+import { firstJunction, isThrough, lastJunction, type Network, networkOf } from './network';
+import { keepWay, quickestWays, UNREACHED } from './quickestWays';
 import { ROAD_RANKS, type Survey } from './survey';
 
 /** The main roads this near a town's centre stand for the town. */
 const CENTRE_METRES = 2000;
-/** A side street counts as this many times slower, for its turns and crossings, as the router also finds it. */
-const SIDE_STREET_DELAY = 1.5;
 /** Any two points of a cell this wide are within a stop's reach of each other. */
 const CELL_DEGREES = 0.006;
 const CELLS_ROUND_THE_WORLD = 360 / CELL_DEGREES;
 
-function cellOf({ lat, lon }: Point): number {
+function cellOf([lon, lat]: Position): number {
   return Math.floor(lat / CELL_DEGREES) * CELLS_ROUND_THE_WORLD + Math.floor(lon / CELL_DEGREES);
 }
 
@@ -29,14 +28,10 @@ function createNearFinder(points: readonly Point[], metres: number): (box: Box) 
   return (box) => index.search(...box);
 }
 
-function listRoads({ nodes, roads }: Survey): RoadList {
-  return {
-    nodeCount: nodes.count,
-    roadCount: roads.id.length,
-    nodesOf: (road) => roads.nodes.view(road === 0 ? 0 : roads.ends.at(road - 1), roads.ends.at(road)),
-    isOneway: (road) => roads.oneway.at(road) === 1,
-    positionOf: (node) => nodes.positionOf(node),
-  };
+function lineOf(list: RoadList, road: number): Position[] {
+  const line: Position[] = [];
+  for (const node of list.nodesOf(road)) line.push(list.positionOf(node));
+  return line;
 }
 
 /** For each destination, the nearest of those roads in a stop's reach. */
@@ -44,7 +39,7 @@ function nearestRoads(destinations: readonly Point[], roads: Uint32Array, list: 
   const findNear = createNearFinder(destinations, MAX_SNAP_METRES);
   const nearest = destinations.map(() => ({ road: -1, gapMetres: MAX_SNAP_METRES }));
   for (const road of roads) {
-    const line = [...list.nodesOf(road)].map(list.positionOf);
+    const line = lineOf(list, road);
     const [west, south, east, north] = boxOf(line);
     for (const found of findNear([west, south, east, north])) {
       const nearer = boxAround(destinations[found]!, nearest[found]!.gapMetres);
@@ -56,75 +51,49 @@ function nearestRoads(destinations: readonly Point[], roads: Uint32Array, list: 
   return nearest.map(({ road }) => road).filter((road) => road >= 0);
 }
 
-const isThrough = ({ roads }: Survey, road: number) => roads.rank.at(road) >= ROAD_RANKS.country;
-
-function networkOf(survey: Survey): Network {
-  const list = listRoads(survey);
-  const edges = cutAtJunctions(list);
-  const [firstEdge, lastJunction] = [new Uint32Array(list.roadCount), new Uint32Array(list.roadCount)];
-  edges.road.forEach((road, edge) => {
-    if (edge === 0 || edges.road[edge - 1] !== road) firstEdge[road] = edge;
-    lastJunction[road] = edges.to[edge]!;
-  });
-  const edgeCosts = edges.metres.map((metres, edge) => {
-    const road = edges.road[edge]!;
-    return (metres / survey.roads.kmh.at(road)) * (isThrough(survey, road) ? 1 : SIDE_STREET_DELAY);
-  });
-  return { list, edges, edgeCosts, firstEdge, lastJunction };
-}
-
 /**
  * Through roads alone would strand a village on a lane, and break where one crosses a bazaar as a residential
  * street. So this also keeps the quickest ways to each through road, to each destination, and to within a stop's
  * reach of every street: from the cities served, from the nearest town, and back to both. Returns the roads that can
  * be driven to and from.
  */
-function keepQuickestWays(
-  survey: Survey,
-  { list, edges, edgeCosts, firstEdge, lastJunction }: Network,
-): Uint32Array {
-  const { nodes, roads, kept, detail } = survey;
-  const firstJunction = firstEdge.map((edge) => edges.from[edge]!);
-  const all = firstJunction.map((_, road) => road);
-  const mainRoads = [...all.filter((road) => roads.rank.at(road) === ROAD_RANKS.main)];
-  const trees = [detail.cities, survey.towns].flatMap((centres) => {
+function keepQuickestWays(survey: Survey, network: Network, isKept: Uint8Array): Uint32Array {
+  const { list } = network;
+  const ranks = survey.roads.rank.view();
+  const all = new Uint32Array(list.roadCount).map((_, road) => road);
+  const mainRoads = [...all.filter((road) => ranks[road] === ROAD_RANKS.main)];
+  const trees = [survey.detail.cities, survey.towns].flatMap((centres) => {
     const findNear = createNearFinder(centres, CENTRE_METRES);
     const isCentral = (road: number) => findNear(boxOf([list.positionOf(list.nodesOf(road)[0]!)])).length > 0;
     // Where no road leads from a centre, as on an island, any main road will do.
     const roots = [mainRoads.filter(isCentral), ...mainRoads.map((road) => [road])].map((group) =>
-      group.map((road) => firstJunction[road]!),
+      group.map((road) => firstJunction(network, road)),
     );
-    return [false, true].map((backward) => quickestWays(edges, edgeCosts, roots, backward));
+    return [false, true].map((backward) => quickestWays(network, roots, backward));
   });
-  const reachable = all.filter((road) => trees.every((tree) => tree[firstJunction[road]!] !== UNREACHED));
+  const reachable = all.filter((road) =>
+    trees.every((tree) => tree[firstJunction(network, road)] !== UNREACHED),
+  );
 
   const servedCells = new Set<number>();
-  const isKept = new Uint8Array(list.roadCount);
-  const cellsOf = (road: number) => [...list.nodesOf(road)].map((node) => cellOf(nodes.pointOf(node)));
+  const cellsOf = (road: number) => lineOf(list, road).map(cellOf);
   function keep(road: number): void {
     if (isKept[road]) return;
     isKept[road] = 1;
-    kept.way.add(roads.id.at(road));
     for (const cell of cellsOf(road)) servedCells.add(cell);
   }
   function link(road: number): void {
     keep(road);
     for (const tree of trees) {
-      for (let junction of [firstJunction[road]!, lastJunction[road]!]) {
-        for (let edge = tree[junction]!; edge >= 0; edge = tree[junction]!) {
-          keep(edges.road[edge]!);
-          // The next link that comes this way can stop here.
-          tree[junction] = ROOT;
-          junction = otherEnd(edges, edge, junction);
-        }
-      }
+      keepWay(network, tree, firstJunction(network, road), keep);
+      keepWay(network, tree, lastJunction(network, road), keep);
     }
   }
 
-  reachable.filter((road) => isThrough(survey, road)).forEach(link);
+  for (const road of reachable) if (isThrough(survey, road)) link(road);
   nearestRoads(survey.destinations, reachable, list).forEach(link);
   for (const road of reachable) {
-    const isStreet = roads.rank.at(road) === ROAD_RANKS.street;
+    const isStreet = ranks[road] === ROAD_RANKS.street;
     if (isStreet && cellsOf(road).some((cell) => !servedCells.has(cell))) link(road);
   }
 
@@ -132,11 +101,16 @@ function keepQuickestWays(
 }
 
 /** Adds the lanes that trips need to the survey's kept ways. */
-export function linkRoads(survey: Survey): void {
-  const { roads, kept } = survey;
+export function linkRoads(survey: Survey, onProgress: (fraction: number) => void): void {
+  const [ids, keptIds] = [survey.roads.id.view(), survey.kept.way];
   const network = networkOf(survey);
-  const reachable = keepQuickestWays(survey, network);
-  const isKept = (road: number) => kept.way.has(roads.id.at(road));
-  const [keptRoads, lanes] = [reachable.filter(isKept), reachable.filter((road) => !isKept(road))];
-  for (const road of lanesThatSaveLongWays(network, keptRoads, lanes)) kept.way.add(roads.id.at(road));
+  const isKept = new Uint8Array(ids.length);
+  const reachable = keepQuickestWays(survey, network, isKept);
+  for (const road of reachable) if (keptIds.has(ids[road]!)) isKept[road] = 1;
+  onProgress(1 / 3);
+  keepLanesThatSaveLongWays(network, reachable, isKept);
+  onProgress(2 / 3);
+  // A lane that was just kept may now be the nearest to a house that it does not lead to.
+  keepLanesThatSaveLongWays(network, reachable, isKept);
+  for (const road of ids.keys()) if (isKept[road]) keptIds.add(ids[road]!);
 }

@@ -33,7 +33,7 @@ export class NodeStore {
     const place = id - number * IDS_PER_PAGE;
     for (let low = page.start, high = page.end; low < high;) {
       const middle = (low + high) >>> 1;
-      const found = this.placesInPage.at(middle);
+      const found = this.placesInPage.values[middle]!;
       if (found === place) return middle;
       if (found < place) low = middle + 1;
       else high = middle;
@@ -42,10 +42,10 @@ export class NodeStore {
   }
 
   pointOf(node: number): Point {
-    return { lat: this.lats.at(node) / MICRO, lon: this.lons.at(node) / MICRO };
+    return { lat: this.lats.values[node]! / MICRO, lon: this.lons.values[node]! / MICRO };
   }
 
   positionOf(node: number): Position {
-    return [this.lons.at(node) / MICRO, this.lats.at(node) / MICRO];
+    return [this.lons.values[node]! / MICRO, this.lats.values[node]! / MICRO];
   }
 }

@@ -1,6 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { exitsOf } from '../../routing/roadGraph';
-import type { CutRoads } from '../junctions';
+import { type Network, otherEnd } from './network';
 
 export const [UNREACHED, ROOT] = [-1, -2];
 
@@ -9,36 +8,48 @@ export const [UNREACHED, ROOT] = [-1, -2];
  * `backward`, the first edge of the way back.
  */
 export function quickestWays(
-  edges: CutRoads,
-  edgeCosts: Float32Array,
-  roots: Iterable<number>[],
+  { edges, edgeCosts, meeting }: Network,
+  roots: (readonly number[] | Uint32Array)[],
   backward: boolean,
 ): Int32Array {
-  const exits = exitsOf(edges, backward);
+  const tails = backward ? edges.to : edges.from;
   const costs = new Float32Array(edges.junctionCount).fill(Infinity);
   const isSettled = new Uint8Array(edges.junctionCount);
   const lastEdge = new Int32Array(edges.junctionCount).fill(UNREACHED);
   const queue = new FlatQueue<number>();
-  function reach(junction: number, cost: number, edge: number): void {
-    if (isSettled[junction] || cost >= costs[junction]!) return;
-    costs[junction] = cost;
-    lastEdge[junction] = edge;
-    queue.push(junction, cost);
+  function leave(junction: number): void {
+    isSettled[junction] = 1;
+    for (let at = meeting.starts[junction]!; at < meeting.starts[junction + 1]!; at++) {
+      const edge = meeting.edge[at]!;
+      if (edges.oneway[edge] && tails[edge] !== junction) continue;
+      const next = otherEnd(edges, edge, junction);
+      const cost = costs[junction]! + edgeCosts[edge]!;
+      if (isSettled[next] || cost >= costs[next]!) continue;
+      costs[next] = cost;
+      lastEdge[next] = edge;
+      queue.push(next, cost);
+    }
   }
   for (const group of roots) {
-    for (const root of group) reach(root, 0, ROOT);
-    for (let junction = queue.pop(); junction !== undefined; junction = queue.pop()) {
-      if (isSettled[junction]) continue;
-      isSettled[junction] = 1;
-      for (let exit = exits.starts[junction]!; exit < exits.starts[junction + 1]!; exit++) {
-        const edge = exits.edge[exit]!;
-        reach(exits.junction[exit]!, costs[junction]! + edgeCosts[edge]!, edge);
-      }
-    }
+    // There may be millions, so they skip the queue.
+    for (const root of group) if (!isSettled[root]) [costs[root], lastEdge[root]] = [0, ROOT];
+    for (const root of group) if (!isSettled[root]) leave(root);
+    for (let junction = queue.pop(); junction !== undefined; junction = queue.pop())
+      if (!isSettled[junction]) leave(junction);
   }
   return lastEdge;
 }
 
-export function otherEnd({ from, to }: CutRoads, edge: number, junction: number): number {
-  return from[edge] === junction ? to[edge]! : from[edge]!;
+/** Keeps the way between a junction and its root. Each junction passed becomes a root, where the next way can stop. */
+export function keepWay(
+  { edges }: Network,
+  tree: Int32Array,
+  junction: number,
+  keep: (road: number) => void,
+): void {
+  for (let edge = tree[junction]!; edge >= 0; edge = tree[junction]!) {
+    keep(edges.road[edge]!);
+    tree[junction] = ROOT;
+    junction = otherEnd(edges, edge, junction);
+  }
 }

@@ -3,7 +3,7 @@ import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { Column } from '../../column';
 import { METRES_PER_DEGREE } from '../../lines';
 import type { NamedFeature } from '../../types';
-import { openToAmbulances } from '../emergencyAccess';
+import { ACCESS_KEYS, openToAmbulances } from '../emergencyAccess';
 import { localitiesOf, middleOfArea } from '../namedFeatures';
 import { type ElementOf, readBlocks, type Tags } from '../pbfBlocks';
 import { isUsefulArea, isUsefulWay } from '../readExtract';
@@ -12,6 +12,8 @@ import { NodeStore } from './nodeStore';
 
 /** From the least to the most important. */
 export const ROAD_RANKS = { other: 0, street: 1, country: 2, main: 3 };
+
+const PASSAGE_KEYS = ['barrier', 'highway', 'railway', ...ACCESS_KEYS];
 
 function rankOf({ highway }: Tags, { roadClass }: Road): number {
   if (roadClass === 'service') return ROAD_RANKS.other;
@@ -49,6 +51,8 @@ export class Survey {
     ends: new Column(Uint32Array),
     nodes: new Column(Uint32Array),
   };
+  /** Nodes that matter to the router wherever they lie: gates, signals and crossings, and a ferry's landings. */
+  readonly passages = new Column(Uint32Array);
   private readonly namedNodeIds = new Column(Float64Array);
   private readonly nearWays = new Set<number>();
   private settled?: { cities: MapCity[]; isNear: Uint8Array };
@@ -102,7 +106,9 @@ export class Survey {
   private addNode(node: ElementOf<'node'>): void {
     const { id, lat, lon, tags } = node;
     this.nodes.add(node);
-    if (!tags || !isNamedPlace(tags)) return;
+    if (!tags) return;
+    if (PASSAGE_KEYS.some((key) => tags[key])) this.passages.push(this.nodes.count - 1);
+    if (!isNamedPlace(tags)) return;
     this.namedNodeIds.push(id);
     if (!isDestination(tags)) return;
     this.kept.node.add(id);
@@ -119,6 +125,7 @@ export class Survey {
       if (isUsefulWay(tags)) this.kept.way.add(id);
     }
     if (isLandscape(tags) || tags.route === 'ferry') this.kept.way.add(id);
+    if (tags.route === 'ferry') for (const node of nodes) this.passages.push(node);
     if (isDestination(tags)) {
       const [lon, lat] = middleOfArea(nodes.map((node) => this.nodes.positionOf(node)));
       this.destinations.push({ lat, lon });

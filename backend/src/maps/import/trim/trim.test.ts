@@ -5,8 +5,10 @@ import { writeOsmFile } from '../../../demo/town/osmFile';
 import { makeTempDir, removeDir } from '../../../testing/database';
 import { drawMap } from '../../../testing/maps';
 import { openMaps } from '../../maps';
+import { project } from '../../routing/snap';
 import { importMap } from '../importMap';
 import { chooseParts } from './choose';
+import { neededPoints } from './neededPoints';
 import { NodeStore } from './nodeStore';
 
 const named = (name, highway = 'residential') => ({ highway, name });
@@ -102,18 +104,60 @@ test.each([
 });
 
 test.each([
-  ['the only bridge between two banks is kept', { ce: { highway: 'track' } }, true],
-  ['a lane towards the other bank is kept', { cg: {} }, true],
-  ['that lane is left out where a bridge is near', { cg: {}, ce: { highway: 'tertiary' } }, false],
-])('far from any city, %s', async (_, lanes, isKept) => {
+  ['the only bridge between two banks is kept', { ce: { highway: 'track' } }, ['ce']],
+  [
+    'of two such bridges side by side, one is enough',
+    { ce: { highway: 'track' }, df: { highway: 'track' } },
+    ['ce'],
+  ],
+  ['a lane towards the other bank is kept', { cg: {} }, ['cg']],
+  ['that lane is left out where a bridge is near', { cg: {}, ce: { highway: 'tertiary' } }, ['ce']],
+])('far from any city, %s', async (_, lanes, kept) => {
   const banks = path.join(folder, 'banks.osm.pbf');
   const drawing = `
 a~c-d
 |~g
 b~e-f`.replaceAll('~', ' '.repeat(60));
-  await writeOsmFile(banks, drawMap({ drawing, ways: { ...lanes, dcabef: { highway: 'primary' } } }).data);
-  const { keeps } = await chooseParts(banks, [], () => {});
-  expect(keeps({ type: 'way', id: 1, refs: [] })).toBe(isKept);
+  const bank = { highway: 'primary' };
+  await writeOsmFile(banks, drawMap({ drawing, ways: { ...lanes, acd: bank, abef: bank } }).data);
+  const { trim } = await chooseParts(banks, [], () => {});
+  expect(Object.keys(lanes).filter((_, at) => trim({ type: 'way', id: at + 1, refs: [] }))).toEqual(kept);
+});
+
+test('a far road keeps its ends, bends, gates and junctions with kept roads, and loses its other points', async () => {
+  const traced = path.join(folder, 'traced.osm.pbf');
+  const drawing = `
+a-b-c-d-e-f-g-h
+    i   j     k`;
+  const ways = { abcdefghk: { highway: 'primary' }, ci: { highway: 'tertiary' }, ej: { highway: 'service' } };
+  const { data, at } = drawMap({
+    drawing,
+    ways,
+    nodes: { g: { barrier: 'toll_booth' }, b: { source: 'AND' } },
+  });
+  await writeOsmFile(traced, data);
+  async function pointsKept(cities) {
+    const { trim } = await chooseParts(traced, cities, () => {});
+    const { refs } = trim({ type: 'way', id: 1, refs: data.ways[0].nodes });
+    return refs.map((id) => 'abcdefghijk'[id - 1]).join('');
+  }
+  expect(await pointsKept([])).toBe('acghk');
+  expect(await pointsKept([{ name: 'Nagar', ...at('a') }])).toBe('abcdefghk');
+});
+
+test('a thinned line keeps its fixed points, and passes within 2 m of all the others', () => {
+  const step = fc.integer({ min: -60, max: 60 });
+  fc.assert(
+    fc.property(fc.array(fc.tuple(step, step, fc.nat(9)), { minLength: 2, maxLength: 40 }), (points) => {
+      const line = points.map(([x, y], at) => [75 + (40 * at + x) / 1e6, 26 + y / 1e6]);
+      const isFixed = (at) => points[at][2] === 0;
+      const isNeeded = neededPoints(line, isFixed);
+      const thinned = line.filter((_, at) => isNeeded[at]);
+      expect(isNeeded.every((needed, at) => needed || !isFixed(at))).toBe(true);
+      for (const [lon, lat] of line) expect(project({ lat, lon }, thinned).gapMetres).toBeLessThanOrEqual(2);
+    }),
+    { seed: 1 },
+  );
 });
 
 test('a node is found by its id, however large or sparse the ids are', () => {
