@@ -63,7 +63,11 @@ export function MapCanvas({ ref, ...props }: MapProps): ReactNode {
   const cameraKey = viewport && camera?.points.length ? camera.key : undefined;
   const obeyCamera = useEffectEvent(() => {
     if (!camera || camera.key === obeyedKey.current) return;
-    bringIntoView(camera.points, camera.maxZoom, obeyedKey.current !== undefined);
+    bringIntoView(
+      camera.narrow?.(camera.points) ?? camera.points,
+      camera.maxZoom,
+      obeyedKey.current !== undefined,
+    );
     obeyedKey.current = camera.key;
   });
   useEffect(() => {

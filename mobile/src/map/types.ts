@@ -21,6 +21,8 @@ export interface MapCamera {
   key: string;
   /** All are brought into view. While there are none, the key is not used up. */
   points: readonly Point[];
+  /** Picks those to show. It runs only when the view moves, so it may sort thousands. */
+  narrow?: (points: readonly Point[]) => readonly Point[];
   /** How close it may go; 15 unless given. `current` pans, and zooms out only if it has to. */
   maxZoom?: number | 'current';
 }

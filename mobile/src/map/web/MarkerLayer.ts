@@ -5,7 +5,7 @@ import type { Mark, SurfaceProps } from '../surface';
 /** A mark that jumps further than this has been regrouped or found again, not driven. */
 const LONGEST_GLIDE = 600;
 const SETTLE_MS = 250;
-const MARKS_A_FRAME = 24;
+const MARKS_A_FRAME = 12;
 
 interface Drawn {
   mark: Mark;
@@ -62,7 +62,9 @@ export class MarkerLayer {
     }
 
     cancelAnimationFrame(this.nextFrame);
-    this.drawFrom(marks, 0, glideMs);
+    // The task that clustered a large fleet is long enough already.
+    if (marks.length <= MARKS_A_FRAME) this.drawFrom(marks, 0, glideMs);
+    else this.nextFrame = requestAnimationFrame(() => this.drawFrom(marks, 0, glideMs));
   }
 
   /** A few marks a frame, so that a large fleet's refresh never holds up a click. */

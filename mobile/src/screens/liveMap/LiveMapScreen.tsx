@@ -34,7 +34,7 @@ function cameraFor(target: CameraTarget, key: string, scene: FleetScene): MapCam
   if (target === 'selection') return { key, points: scene.selectionPoints() };
   if (target !== 'fleet' && target !== 'everything') return undefined;
   const points = scene.loaded ? [...scene.vehicles, ...scene.pins] : [];
-  return { key, points: target === 'fleet' ? withoutOutliers(points) : points, maxZoom: 14 };
+  return { key, points, narrow: target === 'fleet' ? withoutOutliers : undefined, maxZoom: 14 };
 }
 
 /** The menu's Demand page is the same map, opened with that layer on. */

@@ -126,10 +126,23 @@ export function toMovement(vehicle: FleetVehicle): Movement {
 }
 
 export function afterMovement(vehicle: FleetVehicle, moved: Movement): FleetVehicle {
-  const [, lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt, ...verdicts] = moved;
-  const [stale, alerts, source, assumed] = verdicts;
-  const readings = { lastLat, lastLon, lastSpeedKmh, heading, ignition, acOn, lastFixAt };
-  return { ...vehicle, ...readings, stale, alerts, source, assumed };
+  // One plain copy: a refresh makes thousands, and collecting anything more holds up the page.
+  const next = { ...vehicle };
+  [
+    ,
+    next.lastLat,
+    next.lastLon,
+    next.lastSpeedKmh,
+    next.heading,
+    next.ignition,
+    next.acOn,
+    next.lastFixAt,
+    next.stale,
+    next.alerts,
+    next.source,
+    next.assumed,
+  ] = moved;
+  return next;
 }
 
 export const vehiclesApi = {
