@@ -11,6 +11,7 @@ import { PagedList } from '../../components/PagedList';
 import { useAlerts, useOpenAlerts, type AlertFilter } from '../../data/queries/alerts';
 import { useNow } from '../../platform/clock';
 import { countOf } from '../../text/format';
+import { useLayout } from '../../theme/useLayout';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -40,6 +41,7 @@ export function AlertsScreen() {
   const open = useOpenAlerts().data;
   const sound = useSelector(soundOn.select);
   const now = useNow();
+  const { isPhone } = useLayout();
 
   const lostSignals = open?.items.filter((alert) => alert.kind === 'stale_position').length ?? 0;
   const acknowledgeAll = lostSignals > 1 && (
@@ -69,7 +71,13 @@ export function AlertsScreen() {
       <Row wrap justify="space-between">
         <Segments label="Which alerts" options={optionsOf(VIEW_NAMES)} value={view} onChange={setView} />
         <Row style={{ maxWidth: '100%' }}>
-          <Segments scroll label="Kind of alert" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+          <Segments
+            scroll={isPhone}
+            label="Kind of alert"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={setKind}
+          />
         </Row>
       </Row>
       {!open?.feedSilentSince && kind === 'stale_position' && <Row>{acknowledgeAll}</Row>}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useOpenAlerts } from '../../data/queries/alerts';
 import { color, corner, gap, lift, size, tones } from '../../theme';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -6,7 +7,10 @@ import type { FleetCounts } from './fleetView';
 
 /** The night's state in one line: who is free, who is waiting, and what is wrong. */
 export function StatusCapsule({ counts, live }: { counts: FleetCounts; live: boolean }) {
-  const { free, waiting, alerts } = counts;
+  const { free, waiting } = counts;
+  // An emergency that nobody has been sent to, or an SOS from off duty, is on no vehicle's marker.
+  const unplaced = useOpenAlerts().data?.items.filter(({ vehicleId, clearedAt }) => !vehicleId && !clearedAt);
+  const alerts = counts.alerts + (unplaced?.length ?? 0);
   return (
     <Row gap="md" style={styles.capsule}>
       <View style={[styles.dot, { backgroundColor: live ? tones.green.solid : tones.amber.solid }]} />
