@@ -1,3 +1,5 @@
+import { MAX_DEVICE_ID_LENGTH } from '@ambufleet/core/api/gps';
+
 export const FEED_KINDS = { traccar: 'Traccar', phone: 'Phone', custom: 'Own system' } as const;
 export type FeedKind = keyof typeof FEED_KINDS;
 
@@ -30,6 +32,8 @@ export function recipeFor(kind: FeedKind, server: string, key: string): Recipe {
           'Point your trackers, AIS-140 ones included, at Traccar. Add these lines to its traccar.xml, and restart it.',
         snippet: [
           "<entry key='database.registerUnknown'>true</entry>",
+          // As installed, it still drops an id that has a hyphen or over 15 characters.
+          `<entry key='database.registerUnknown.regex'>[\\w-]{3,${MAX_DEVICE_ID_LENGTH}}</entry>`,
           "<entry key='forward.type'>json</entry>",
           `<entry key='forward.url'>${server}/gps/traccar</entry>`,
           `<entry key='forward.header'>Authorization: Bearer ${key}</entry>`,

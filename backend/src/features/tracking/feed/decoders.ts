@@ -178,7 +178,7 @@ export function decodeOsmAndJson(body: unknown, now: number): Report {
   const message = readRecord(body, 'the body');
   const deviceId = readDeviceId(message.device_id, 'device_id');
   const location = readRecord(message.location, 'location');
-  return withSos(deviceId, sosOf(location.extras), now, () => {
+  return withSos(deviceId, sosOf(location) ?? sosOf(location.extras), now, () => {
     const coords = readRecord(location.coords ?? {}, 'location.coords');
     return toReport({
       deviceId,

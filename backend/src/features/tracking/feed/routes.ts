@@ -52,6 +52,16 @@ function unreadable({ query, body }: FastifyRequest, message: string): Decoded {
   };
 }
 
+/** Traccar takes any body but JSON for a form, so trackers have never had to say that theirs is one. */
+async function readAsForms(app: FastifyInstance): Promise<void> {
+  await app.register(formBody);
+  app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+    if (!/^application\/json/i.test(headers['content-type'] ?? ''))
+      headers['content-type'] = 'application/x-www-form-urlencoded';
+    done();
+  });
+}
+
 const FEEDS: [Endpoint, Decoder, bodyLimit?: number][] = [
   [gpsApi.fixes, ({ body }, now) => decodeBatch(body, (fix) => decodeBatchFix(fix, now)), BATCH_BYTES],
   [gpsApi.traccar, ({ body }, now) => one(decodeTraccar(body, now))],
@@ -115,10 +125,10 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
     return deliver(request.feedKey, unreadable(request, isOurs ? error.message : 'the body cannot be read'));
   }
 
-  await host.app.register(async (app: FastifyInstance) => {
-    await app.register(formBody);
-    app.decorateRequest('feedKey', null);
-    for (const [endpoint, decode, bodyLimit] of FEEDS) {
+  for (const [endpoint, decode, bodyLimit] of FEEDS) {
+    await host.app.register(async (app: FastifyInstance) => {
+      app.decorateRequest('feedKey', null);
+      if (decode === decodeOsmAnd) await readAsForms(app);
       app.route({
         method: endpoint.method,
         url: endpoint.path,
@@ -136,6 +146,6 @@ export async function feedRoutes(host: Host, finishRouting: () => Promise<void>)
             refuseMalformed(() => decode(request, context.clock.now())),
           ),
       });
-    }
-  });
+    });
+  }
 }
