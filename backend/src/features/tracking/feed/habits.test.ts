@@ -1,6 +1,7 @@
 import { alertsApi } from '@ambufleet/core/api/alerts';
 import { fleetApi } from '@ambufleet/core/api/fleet';
 import { gpsApi } from '@ambufleet/core/api/gps';
+import { organisationApi } from '@ambufleet/core/api/organisation';
 import { phoneApi } from '@ambufleet/core/api/phone';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
@@ -114,6 +115,12 @@ describe('positions that must not be believed', () => {
     expect(await op.listed(crew)).toMatchObject(placed(northOf(at('s'), 2000)));
   });
 
+  it.each(['text/plain', 'application/octet-stream'])('an OsmAnd form sent as %s is read', async (type) => {
+    const form = `id=${crew.vehicle.gpsDeviceId}&lat=${at('p').lat}&lon=${at('p').lon}`;
+    await world.anonymous.send('POST', `/gps/osmand/${op.key}`, form, { 'content-type': type });
+    expect(await op.listed(crew)).toMatchObject(placed(at('p')));
+  });
+
   it('Traccar Client is answered 200 for what cannot be read, so that its queue moves on', async () => {
     const json = { 'content-type': 'application/json' };
     const answers = [
@@ -155,13 +162,50 @@ describe('a parked vehicle', () => {
     expect((await op.listed(crew)).alerts).toEqual(['stale_position']);
   });
 
-  it('that only its engine wakes alerts for its first two spells, and no more', async () => {
+  it.each([
+    ['with', 1, PARKED],
+    ['without', 2, { speedKmh: 0 }],
+  ])('that only its engine wakes, %s word that it stopped, alerts %i times', async (_, count, standing) => {
     for (const place of 'gpds') {
-      await op.visit(crew, [at(place), at(place)], PARKED);
+      await op.visit(crew, [at(place), at(place)], standing);
       await pass(3 * HOUR);
       await op.visit(crew, [northOf(at(place), 200)], DRIVING);
     }
-    expect(await kinds()).toHaveLength(2);
+    expect(await kinds()).toHaveLength(count);
+  });
+
+  it('that is sent out in its first silence alerts at once, or among sleepers after five minutes', async () => {
+    const desk = await createTrackedOperator(world);
+    async function sendSilent(standing) {
+      const sent = await desk.addCrew();
+      await desk.visit(sent, [at('g')], standing);
+      await pass(6 * MINUTE);
+      await desk.drive(await desk.book(), sent, 'dispatched');
+      await pass(SECOND);
+      return () => desk.alertsOf(sent, 'stale_position');
+    }
+    expect(await (await sendSilent(PARKED))()).toHaveLength(2);
+
+    const lot = await Promise.all([1, 2, 3].map(() => desk.addCrew()));
+    await repeat(3, 15 * MINUTE, () => desk.send(...lot.map((each) => desk.fixOf(each, at('g'), PARKED))));
+    expect(await (await sendSilent({ speedKmh: 0, ignition: true }))()).toHaveLength(2);
+    const silences = await sendSilent(PARKED);
+    expect(await silences()).toMatchObject([{ clearedAt: null }]);
+    await pass(5 * MINUTE);
+    expect(await silences()).toHaveLength(2);
+  });
+
+  it.each([
+    ['a tunnel', { lat: 0, lon: 0 }],
+    ['tower fixes', { accuracy: 2000 }],
+  ])('that came in through %s is alive, though its marker greys', async (_, blind) => {
+    await op.visit(crew, [at('g')], DRIVING);
+    const say = (motion) => () => op.send(op.fixOf(crew, at('g'), { ...motion, ...blind }));
+    await repeat(3, MINUTE, say(DRIVING));
+    await repeat(8, MINUTE, say(PARKED));
+    expect([await kinds(), (await op.listed(crew)).stale]).toEqual([[], true]);
+    await pass(6 * MINUTE);
+    expect(await kinds()).toEqual(['stale_position']);
   });
 
   it.each([
@@ -173,6 +217,14 @@ describe('a parked vehicle', () => {
     const fixTime = ago();
     await repeat(5, 4 * MINUTE, () => (sender === 'OsmAnd' ? osmAnd() : traccar(at('g'), { fixTime })));
     expect([await kinds(), (await op.listed(crew)).stale]).toEqual([raised, raised.length > 0]);
+  });
+
+  it('is alive by its heartbeats while it idles, though they cannot vouch for its marker', async () => {
+    await op.visit(crew, [at('g')], { speedKmh: 0, ignition: true });
+    await repeat(5, 4 * MINUTE, () => osmAnd('ignition=true'));
+    expect([await kinds(), (await op.listed(crew)).stale]).toEqual([[], true]);
+    await repeat(2, 4 * MINUTE, () => osmAnd('ignition=true&speed=20'));
+    expect(await kinds()).toEqual(['stale_position']);
   });
 
   it('keeps an acknowledged silence on the map, raises another for a trip, and no AC alert from before it', async () => {
@@ -194,6 +246,14 @@ describe('SOS', () => {
     ['Traccar', () => traccar(at('p'), { attributes: { alarm: 'lowBattery,sos' } })],
     ['an AIS-140 tracker', () => traccar(at('p'), { attributes: { emergency: true } })],
     ['Traccar Client, with no position', () => osmAnd('alarm=sos')],
+    ...[{ alarm: 'sos' }, { extras: { alarm: 'sos' } }].map((location) => [
+      `Traccar Client 9, as ${JSON.stringify(location)},`,
+      () =>
+        world.anonymous.send('POST', `/gps/osmand/${op.key}`, {
+          device_id: crew.vehicle.gpsDeviceId,
+          location,
+        }),
+    ]),
     [
       'a tracker whose clock is ahead',
       () => op.send(op.fixOf(crew, at('p'), { sos: true, at: ago(-5.5 * HOUR) })),
@@ -277,6 +337,17 @@ describe('the approach', () => {
     expect((await op.dispatcher.api(fleetApi.track, { params })).otherPolylines).toHaveLength(lines);
   });
 
+  it('is not drawn from a spike that a tracker wakes with, which adds no distance either', async () => {
+    await op.visit(crew, [at('s')], PARKED);
+    await pass(HOUR);
+    const params = await startTrip('dispatched');
+    await op.visit(crew, [northOf(at('p'), 3000), ...fromSouth()], DRIVING);
+    world.clock.advance(3 * MINUTE);
+    await op.visit(crew, [northOf(at('p'), 3000), northOf(at('s'), 1600), northOf(at('s'), 2000)], DRIVING);
+    expect(await kinds()).not.toContain('route_deviation');
+    expect((await op.dispatcher.api(fleetApi.track, { params })).travelledKm).toBe(2);
+  });
+
   it('is drawn again when the tracker wakes far from the phone that stood in for it', async () => {
     await op.visit(crew, [at('s')], PARKED);
     world.clock.advance(HOUR);
@@ -307,6 +378,43 @@ describe('running late', () => {
     await crew.driver.api(tripsApi.arrive, { params: { id: booking.id, seq: 1 } });
     await world.runJobs();
     expect(await late(booking)).toMatchObject([{ clearedAt: ago() }]);
+  });
+
+  it.each([
+    ['ten minutes ahead', 10, 1],
+    ['now', 0, 0],
+  ])(
+    'for a vehicle sent from far away to a booking for %s (%i) is raised %i times',
+    async (_, ahead, count) => {
+      const desk = await createTrackedOperator(world);
+      await desk.admin.api(organisationApi.update, { body: { citySpeedKmh: 5 } });
+      const far = await desk.addCrew();
+      await desk.visit(far, [at('d')], PARKED);
+      await desk.drive(
+        await desk.book({ stops: stops(), scheduledAt: ago(-ahead * MINUTE) }),
+        far,
+        'dispatched',
+      );
+      await repeat(2, SECOND, () => {});
+      expect(await desk.alertsOf(far, 'running_late')).toHaveLength(count);
+    },
+  );
+
+  it('waits for a backlog to reach the dispatch, and for a second fix after a gap', async () => {
+    await op.visit(crew, [at('p')], DRIVING);
+    const booking = await op.book({ stops: stops(), scheduledAt: ago(-HOUR) });
+    world.clock.advance(70 * MINUTE);
+    await startTrip('dispatched', booking);
+    async function lateAfter(place, fields?) {
+      await op.visit(crew, [place], { ...DRIVING, ...fields });
+      await repeat(2, SECOND, () => {});
+      return late(booking);
+    }
+    expect(await lateAfter(at('d'), { at: ago(30 * MINUTE) })).toEqual([]);
+    expect(await lateAfter(northOf(at('p'), -400))).toEqual([]);
+    world.clock.advance(90 * SECOND);
+    expect(await lateAfter(at('d'))).toEqual([]);
+    expect(await lateAfter(at('d'))).toHaveLength(1);
   });
 
   it('is raised for an emergency with no vehicle for two minutes, and again two minutes after it loses one', async () => {

@@ -71,6 +71,10 @@ export interface ParkedSpell extends Point {
   wokeAt?: number;
   /** It has had its one alert. */
   alerted?: true;
+  /** The engine was off when that silence began. */
+  engineOff?: boolean;
+  /** The engine has run since the last fix, so that it runs is no sign of setting off. */
+  idling?: boolean;
 }
 
 /** What the filters and rules remember between fixes. */
@@ -83,6 +87,8 @@ export interface Memory {
   impossible?: TimedPoint;
   /** The marker has been seen to drive to where it is, so it is no stray first fix. */
   driven?: true;
+  /** The marker came further than the speeds on either side explain, and no second fix has agreed yet. */
+  leapt?: true;
   /** The marker's time was put back with the server's clock. */
   redated?: true;
   /** The last message that had no usable position, and still showed that all is well. */
@@ -99,8 +105,11 @@ export interface Memory {
   attributes?: [name: string, value: string][];
   /** The AC source that last gave a value. */
   acSeenIn?: AcSource;
-  /** `doubted` while the assignment's approach starts from a fix too old to trust. */
-  approach?: { assignmentId: string; doubted?: { start: Point | null } };
+  /**
+   * `doubted` while the assignment's approach starts from a fix too old to trust. `formerStart` is that start, from
+   * when one fix far away replaced it until the next.
+   */
+  approach?: { assignmentId: string; doubted?: { start: Point | null }; formerStart?: Point };
   fence?: FenceMemory;
   phone?: PhoneMemory;
   /** The marker is the phone's, and `trackerAt` the time of the tracker's last fix. */

@@ -30,14 +30,23 @@ export function settleApproach(
   { unit, tracker: { memory } }: EditedVehicle,
   fix: Fix,
 ): boolean {
-  if (!unit.trip || !memory.approach?.doubted) return true;
+  if (!unit.trip || !memory.approach) return true;
   const { assignmentId, startedAt } = unit.trip;
+  const { doubted, formerStart } = memory.approach;
+  const redraw = (replaces: boolean) =>
+    draft.redraws.set(unit.vehicle.id, { assignmentId, from: fix, replaces });
+  if (formerStart) {
+    memory.approach = { assignmentId };
+    // A receiver's first fix on waking is its worst, and this one shows that the vehicle had never left.
+    if (distanceKm(formerStart, fix) <= WAKES_WITHIN_KM) redraw(true);
+  }
+  if (!doubted) return true;
   if (fix.at < startedAt && startedAt <= draft.now) return false;
-  const { start } = memory.approach.doubted;
+  const { start } = doubted;
   // One that had only slept may already be following the first road.
-  const replaces = !start || distanceKm(start, fix) > WAKES_WITHIN_KM;
-  memory.approach = { assignmentId };
-  draft.redraws.set(unit.vehicle.id, { assignmentId, from: fix, replaces });
+  const hasLeft = !start || distanceKm(start, fix) > WAKES_WITHIN_KM;
+  memory.approach = { assignmentId, ...(hasLeft && start && { formerStart: start }) };
+  redraw(hasLeft);
   return true;
 }
 

@@ -1,6 +1,6 @@
 import { distanceKm } from '@ambufleet/core/geo';
 import { HOUR } from '@ambufleet/core/time';
-import type { TimedPoint } from '../fix';
+import type { Fix, TimedPoint } from '../fix';
 import type { Tracker } from '../fleet/types';
 
 const SHORTEST_JUMP_KM = 1;
@@ -11,13 +11,21 @@ const LONGEST_JUMP_KM = 100;
 /** Further than a stuck position wavers. */
 const SHORTEST_DRIVE_KM = 0.03;
 
-function reachKm(from: TimedPoint, to: TimedPoint): number {
-  return (TOP_SPEED_KMH * Math.abs(to.at - from.at)) / HOUR;
+function reachKm(from: TimedPoint, to: TimedPoint, speedKmh = TOP_SPEED_KMH): number {
+  return (speedKmh * Math.abs(to.at - from.at)) / HOUR;
 }
 
 /** Whether no ambulance could have driven between the two fixes. */
 export function isJump(from: TimedPoint, to: TimedPoint): boolean {
   return distanceKm(from, to) > Math.max(SHORTEST_JUMP_KM, reachKm(from, to));
+}
+
+/** A lone fix far from both its neighbours. Beside a gap only one of its two legs is too fast. */
+export function isSpike(before: TimedPoint, fix: TimedPoint, after: TimedPoint): boolean {
+  const [out, back] = [isJump(before, fix), isJump(fix, after)];
+  if (out && back) return !isJump(before, after);
+  const shorterLeg = Math.min(distanceKm(before, fix), distanceKm(fix, after));
+  return (out || back) && shorterLeg > SHORTEST_JUMP_KM + distanceKm(before, after);
 }
 
 export function isImpossible(from: TimedPoint, to: TimedPoint): boolean {
@@ -38,10 +46,13 @@ export function refusesAsImpossible({ fix: marker, memory }: Tracker, fix: Timed
 }
 
 /** Call it before the fix moves the marker. */
-export function noteDriving({ fix: marker, memory }: Tracker, fix: TimedPoint): void {
+export function noteDriving({ fix: marker, memory }: Tracker, fix: Fix): void {
   const km = marker ? distanceKm(marker, fix) : 0;
   if (km > SHORTEST_DRIVE_KM) memory.driven = km <= LONGEST_JUMP_KM || undefined;
   memory.impossible &&= undefined;
+  const speedKmh = Math.max(marker?.speedKmh ?? 0, fix.speedKmh ?? TOP_SPEED_KMH);
+  if (marker && km > SHORTEST_JUMP_KM + reachKm(marker, fix, speedKmh)) memory.leapt = true;
+  else memory.leapt &&= undefined;
 }
 
 /** Whether `next` shows that the vehicle really went from `last` to `suspect`: it is near there, or further on. */

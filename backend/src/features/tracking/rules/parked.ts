@@ -11,6 +11,8 @@ const SAME_PLACE_KM = 0.15;
 export const WAKES_WITHIN_KM = 0.5;
 /** One silence may be a fault. This many, each ended where it began, are a habit. */
 const NAPS_OF_A_SLEEPER = 2;
+/** Trackers are bought in lots, so this many sleepers say what to expect of the fleet's others. */
+const SLEEPERS_OF_A_LOT = 3;
 /** A sleeper is missed once it has been silent for this many times its longest nap, or a day. */
 const OVERSLEEP = 2;
 /** A parked tracker that reports steadily for this long does not sleep, so its next silence is news. */
@@ -23,6 +25,10 @@ export function lastHeardAt({ fix, memory }: Pick<Tracker, 'fix' | 'memory'>): n
 
 export function sleepsWhenParked({ naps }: Memory): boolean {
   return (naps?.count ?? 0) >= NAPS_OF_A_SLEEPER;
+}
+
+export function hasSleepers(fleet: Iterable<Tracked>): boolean {
+  return [...fleet].filter(({ tracker }) => sleepsWhenParked(tracker.memory)).length >= SLEEPERS_OF_A_LOT;
 }
 
 function missedAfter(longestNap: number): number {
@@ -42,7 +48,9 @@ function noteNap(memory: Memory, woken: Fix, lasted: number): void {
   if (!parked?.alerted || woken.byPhone || distanceKm(parked, woken) > WAKES_WITHIN_KM) return;
   // One night's outage must not excuse every later one.
   const nap = Math.min(lasted, sleepsWhenParked(memory) ? missedAfter(longest) : DAY);
-  memory.naps = { count: count + 1, longest: woken.ignition ? longest : Math.max(longest, nap) };
+  // A fault would not both begin and end with the engine, so once is proof.
+  const weight = parked.engineOff && woken.ignition ? NAPS_OF_A_SLEEPER : 1;
+  memory.naps = { count: count + weight, longest: woken.ignition ? longest : Math.max(longest, nap) };
 }
 
 /** Begins, continues or ends the parked spell. Call it before the fix moves the marker. */
@@ -69,4 +77,5 @@ export function followParking(tracker: Tracker, fix: Fix): void {
     }
     memory.parked = spell;
   }
+  if (memory.parked) memory.parked.idling = fix.ignition || undefined;
 }

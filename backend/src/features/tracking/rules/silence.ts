@@ -14,10 +14,11 @@ const PARKS_WITHIN = 2 * MINUTE;
 /** A tower fix further than this from the marker shows that the vehicle has left it. */
 const TOWER_REACH_KM = 5;
 
-/** When the marker was last known to be right: a parked vehicle's heartbeats vouch for it, until it stirs. */
+/** When the marker was last known to be right: the heartbeats of one parked beside it vouch for it, until it stirs. */
 export function placedAt(tracker: Pick<Tracker, 'fix' | 'memory'>): number {
   const { parked, stirredAt = Infinity } = tracker.memory;
-  return parked ? Math.min(stirredAt, lastHeardAt(tracker)) : (tracker.fix?.at ?? 0);
+  const fixAt = tracker.fix?.at ?? 0;
+  return parked && parked.since - fixAt <= PARKS_WITHIN ? Math.min(stirredAt, lastHeardAt(tracker)) : fixAt;
 }
 
 export function isStale(tracker: Pick<Tracker, 'fix' | 'memory'>, now: number): boolean {
@@ -42,7 +43,9 @@ function followStirring({ fix: marker, memory, ignition }: Tracker, report: Repo
   const isFar = report.vague && report.located && marker && distanceKm(marker, report) > TOWER_REACH_KM;
   const isMoving = ignition !== false && (report.speedKmh ?? 0) >= MOVING_KMH;
   if (isFar || isMoving || report.ignition) memory.stirredAt ??= report.signalsAt;
-  if (memory.stirredAt && report.signalsAt - memory.stirredAt > PARKS_WITHIN) memory.parked = undefined;
+  const hasStirredLong = report.signalsAt - (memory.stirredAt ?? Infinity) > PARKS_WITHIN;
+  if (isFar || isMoving || ignition === false) memory.parked &&= { ...memory.parked, idling: undefined };
+  if (hasStirredLong && !memory.parked?.idling) memory.parked = undefined;
   if (report.ignition === false && !isFar) memory.stirredAt = undefined;
 }
 
@@ -52,26 +55,33 @@ export function noteSignOfLife(draft: Draft, edited: EditedVehicle, report: Repo
   const { fix: marker, memory, ignition } = edited.tracker;
   const { trip } = edited.unit;
   if (!marker || memory.lostOn || signalsAt <= lastHeardAt(edited.tracker)) return;
-  if (ignition === false && signalsAt - marker.at <= PARKS_WITHIN)
-    memory.parked ??= { lat: marker.lat, lon: marker.lon, since: signalsAt };
   followStirring(edited.tracker, report);
+  // One that lost the sky on its way in, and has since stopped, is not being driven untracked.
+  if (ignition === false && !memory.stirredAt && signalsAt - marker.at <= STALE_AFTER)
+    memory.parked ??= { lat: marker.lat, lon: marker.lon, since: signalsAt };
   if (!vague && !memory.parked) return;
   // The heartbeat that tells of the engine's start counts, which gives the tracker five minutes to find the sky.
-  if (signalsAt - (memory.stirredAt ?? signalsAt) > (vague ? BLIND_AT_MOST : 0)) return;
+  const stirredFor = memory.parked?.idling ? 0 : signalsAt - (memory.stirredAt ?? signalsAt);
+  if (stirredFor > (vague ? BLIND_AT_MOST : 0)) return;
   const mayBeDriving = trip && (trip.boardedAt || !memory.parked || ignition !== false);
   if (mayBeDriving && signalsAt - Math.max(marker.at, trip.startedAt) > BLIND_AT_MOST) return;
   memory.aliveAt = signalsAt;
   endSilence(draft, edited);
 }
 
-/** A source that is quiet by habit gets five minutes from the dispatch, and from the pickup, to wake. */
-function silentSince(tracked: Tracked, now: number): number {
+/**
+ * A source that is quiet by habit gets five minutes from the dispatch, and from the pickup, to wake. Among sleepers,
+ * one that fell silent with its engine off gets those from the dispatch.
+ */
+function silentSince(tracked: Tracked, now: number, amongSleepers: boolean): number {
   const { trip } = tracked.unit;
-  const { memory } = tracked.tracker;
+  const { memory, ignition } = tracked.tracker;
   const heardAt = Math.max(lastHeardAt(tracked.tracker), phoneOf(tracked)?.fixAt ?? 0);
   if (!trip) return heardAt;
   const isSleeper = memory.parked && sleepsWhenParked(memory);
-  const wasOff = memory.byPhone && isStale(tracked.tracker, trip.startedAt);
+  const wasOff = memory.byPhone
+    ? isStale(tracked.tracker, trip.startedAt)
+    : amongSleepers && memory.parked && ignition === false && !trip.boardedAt;
   const wakeAt = isSleeper ? (trip.boardedAt ?? trip.startedAt) : wasOff ? trip.startedAt : 0;
   return wakeAt > now ? heardAt : Math.max(heardAt, wakeAt);
 }
@@ -80,18 +90,22 @@ function silentSince(tracked: Tracked, now: number): number {
  * Stale position: nothing from tracker or phone for over five minutes. One alert a silence, and none in maintenance.
  * A parked spell is one silence, and a trip that starts in a silence raises its own.
  */
-export function checkSilence(draft: Draft, edited: EditedVehicle): void {
+export function checkSilence(draft: Draft, edited: EditedVehicle, amongSleepers: boolean): void {
   const { fix, memory, ignition } = edited.tracker;
   const { trip, vehicle } = edited.unit;
   if (!fix) return draft.clear(edited, 'stale_position');
   endSilence(draft, edited);
   if (vehicle.maintenance) return draft.clear(edited, 'stale_position');
-  if (draft.now - silentSince(edited, draft.now) <= STALE_AFTER || isNapping(edited, draft.now)) return;
+  if (
+    draft.now - silentSince(edited, draft.now, amongSleepers) <= STALE_AFTER ||
+    isNapping(edited, draft.now)
+  )
+    return;
 
   if (trip) {
     if (memory.lostOn === trip.assignmentId) return;
     memory.lostOn = trip.assignmentId;
-    if (ignition === false) memory.parked &&= { ...memory.parked, alerted: true };
+    if (ignition === false) memory.parked &&= { ...memory.parked, alerted: true, engineOff: true };
     memory.silenceAlerted = true;
     draft.clear(edited, 'stale_position');
     draft.raise(edited, 'stale_position');
@@ -102,7 +116,7 @@ export function checkSilence(draft: Draft, edited: EditedVehicle): void {
     draft.clear(edited, 'stale_position');
   } else if (!memory.silenceAlerted && !memory.parked?.alerted) {
     memory.silenceAlerted = true;
-    memory.parked &&= { ...memory.parked, alerted: true };
+    memory.parked &&= { ...memory.parked, alerted: true, engineOff: ignition === false };
     draft.raise(edited, 'stale_position');
   }
 }

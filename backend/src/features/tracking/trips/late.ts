@@ -9,6 +9,7 @@ import type { BookingChange, BookingRecord, Context } from '../../../http/host';
 import { transact } from '../../../http/idempotency';
 import { raiseAlerts } from '../../alerts/alerts';
 import { readOrganisation } from '../../organisation/organisation';
+import type { Tracked } from '../fleet/types';
 import { placedAt } from '../rules/silence';
 import { timeActiveTrips, timeDrive, type TimedTrip } from './eta';
 
@@ -17,6 +18,8 @@ const ON_TIME_WITHIN = 15 * MINUTE;
 const TIME_TO_ASSIGN = 2 * MINUTE;
 /** ETAs waver by this much. */
 const ETA_SLACK = 5 * MINUTE;
+/** On a trip even a slow tracker sends its next fix by then. */
+const CONFIRMED_WITHIN = MINUTE;
 /** This near, the vehicle is there, whether or not its driver has marked Arrived. */
 const AT_PICKUP_KM = 0.2;
 
@@ -54,8 +57,15 @@ function raise({ db, clock }: Context, bookingId: string, seen: Wait): Promise<v
   });
 }
 
+/** A backlog that has yet to reach the dispatch, or one far fix after a gap, does not say where the vehicle is. */
+function isPlaceInDoubt({ unit: { trip }, tracker: { fix, memory } }: Tracked, now: number): boolean {
+  if (memory.approach?.doubted && memory.approach.assignmentId === trip?.assignmentId) return true;
+  return memory.leapt === true && now - (fix?.at ?? 0) <= CONFIRMED_WITHIN;
+}
+
 /** The earliest that it can be at the pickup: out of sight, it may have been driving since its last fix. */
 function earliestArrival({ tracked, next }: TimedTrip, now: number): number {
+  if (isPlaceInDoubt(tracked, now)) return now;
   const setOffAt = Math.max(placedAt(tracked.tracker), tracked.unit.trip?.startedAt ?? 0);
   return Math.max(now, setOffAt + (next?.minutes ?? 0) * MINUTE);
 }
@@ -99,7 +109,8 @@ async function checkPickup(context: Context, trip: TimedTrip, isAlerted: boolean
   if (isAlerted) {
     if (isThere) await clear(context.db, booking.id, now);
   } else if (lateBy > 0 && !isThere) {
-    if (booking.planned || arrival > (await expectedArrival(context, trip)) + ETA_SLACK)
+    const hasTimeToKeep = booking.planned || toMillis(booking.scheduledAt) > (unit.trip?.startedAt ?? now);
+    if (hasTimeToKeep || arrival > (await expectedArrival(context, trip)) + ETA_SLACK)
       await raise(context, booking.id, wait);
   }
 }

@@ -2,18 +2,21 @@ import { eq } from 'drizzle-orm';
 import { tripFixes, tripLines } from '../../../db/schema/tracking';
 import type { Db } from '../../../db/types';
 import { unpackFix, type Fix } from '../fix';
-import { isJump } from '../rules/jump';
+import { isJump, isSpike } from '../rules/jump';
 import { preferTracker } from '../rules/source';
 
 interface VehicleFix extends Fix {
   vehicleId: string;
 }
 
-/** A backlog is stored unjudged, so a lone fix far from both its neighbours is left out here. */
+/** A backlog, or the first fix after a gap, is stored unjudged, so spikes are left out here. */
 function withoutSpikes(fixes: VehicleFix[]): VehicleFix[] {
   return fixes.filter((fix, index) => {
-    const [before, after] = [fixes[index - 1], fixes[index + 1]];
-    return !(before && after && isJump(before, fix) && isJump(fix, after) && !isJump(before, after));
+    const [before, after, afterThat] = [fixes[index - 1], fixes[index + 1], fixes[index + 2]];
+    if (!after) return true;
+    // A first fix that the next two contradict is where the vehicle never was.
+    if (!before) return !(afterThat && isJump(fix, after) && !isJump(after, afterThat));
+    return !isSpike(before, fix, after);
   });
 }
 
