@@ -285,6 +285,21 @@ test.each(['csv', 'xlsx'])(
   },
 );
 
+test("the register names a trip's hospital, and each of its documents once", async () => {
+  const trip = await dropped({ hospitalId: hospital.id });
+  await pay(trip, 'upi', 30_000);
+  await pay(trip, 'billed', 60_000);
+  const mistake = await pay(trip, 'billed', 40_000);
+  await issue();
+  await reverse(mistake);
+  expect(await readRegister(admin, { ...JANUARY, format: 'csv' })).toMatchObject([
+    {
+      ...{ Hospital: 'City', UPI: 300, Invoiced: 600, Receipts: 'R/26-27/000001, R/26-27/000002' },
+      ...{ Invoices: 'I/26-27/000001', 'Credit notes': 'C/26-27/000001' },
+    },
+  ]);
+});
+
 test('the register has each trip once across slices, though one is paid while it is being read', async () => {
   const trip = await dropped();
   const { db } = world.context;

@@ -6,11 +6,11 @@ import type { FareLine } from '@ambufleet/core/fareLines';
 import { PAISE_PER_RUPEE } from '@ambufleet/core/money';
 import { isMeasured } from '@ambufleet/core/priceTerms';
 import { describeRoute } from '@ambufleet/core/stops';
-import { IST_OFFSET, toMillis } from '@ambufleet/core/time';
-import type { FiledTrip } from './trips';
+import { IST_OFFSET, toIso, toMillis } from '@ambufleet/core/time';
+import type { FiledTrip as Trip } from './trips';
 
-type Trip = FiledTrip & { lines: FareLine[] };
-type Tender = Trip['tenders'][number];
+/** The sum of a trip's fare lines of each kind. */
+type Charges = Map<string, number>;
 
 /** A spreadsheet's times have no zone, so a date's UTC fields hold Indian wall time. */
 export type Cell = string | number | Date | null;
@@ -18,7 +18,7 @@ export type Cell = string | number | Date | null;
 export interface Column {
   header: string;
   kind: 'words' | 'longWords' | 'time' | 'km' | 'money';
-  cell: (trip: Trip) => Cell;
+  cell: (trip: Trip, charges: Charges) => Cell;
 }
 
 function words(header: string, text: (trip: Trip) => string | null): Column {
@@ -30,27 +30,19 @@ function longWords(header: string, text: (trip: Trip) => string | null): Column 
 }
 
 function time(header: string, field: keyof Trip & `${string}At`): Column {
-  return { header, kind: 'time', cell: ({ [field]: at }) => at && new Date(toMillis(at) + IST_OFFSET) };
+  return { header, kind: 'time', cell: ({ [field]: at }) => (at === null ? null : new Date(toMillis(at) + IST_OFFSET)) };
 }
 
-function money(header: string, paise: (trip: Trip) => number | null): Column {
-  function cell(trip: Trip) {
-    const amount = paise(trip);
+function money(header: string, paise: (trip: Trip, charges: Charges) => number | null): Column {
+  function cell(trip: Trip, charges: Charges) {
+    const amount = paise(trip, charges);
     return amount && amount / PAISE_PER_RUPEE;
   }
   return { header, kind: 'money', cell };
 }
 
-const sum = (items: readonly { amount: number }[]) => items.reduce((total, { amount }) => total + amount, 0);
-
-function tendered(header: string, counts: (tender: Tender) => unknown): Column {
-  return money(header, ({ tenders }) => sum(tenders.filter(counts)));
-}
-
-function documents(header: string, kind: 'receipt' | 'invoice' | 'creditNote'): Column {
-  return words(header, ({ tenders }) =>
-    [...new Set(tenders.flatMap((tender) => tender[kind] ?? []))].join(', '),
-  );
+function documents(header: string, field: 'receipts' | 'invoices' | 'creditNotes'): Column {
+  return words(header, ({ [field]: numbers }) => numbers && [...new Set(numbers.split(' '))].sort().join(', '));
 }
 
 /** An included extra costs nothing. Any new kind of line needs a column, or the row would not add up. */
@@ -81,7 +73,7 @@ export function registerColumns(namesPatients: boolean): Column[] {
     words('Booking', (trip) => trip.number),
     words('Status', (trip) => STATUS_NAMES[trip.status]),
     ...(namesPatients ? PATIENT : []),
-    longWords('Hospital', (trip) => trip.hospitalName),
+    longWords('Hospital', (trip) => trip.hospital),
     words('Referral source', (trip) => trip.referralSource),
     time('Booked for', 'scheduledAt'),
     time('Dispatched', 'dispatchedAt'),
@@ -91,29 +83,37 @@ export function registerColumns(namesPatients: boolean): Column[] {
     longWords('Stops', (trip) => describeRoute(trip.route)),
     { header: 'Km', kind: 'km', cell: (trip) => (trip.droppedAt && isMeasured(trip) ? trip.routeKm : null) },
     words('Vehicle type', (trip) => VEHICLE_TYPE_NAMES[trip.vehicleType]),
-    words('Vehicle', (trip) => trip.regNumber),
-    words('Driver', (trip) => trip.driverName),
+    words('Vehicle', (trip) => trip.vehicle),
+    words('Driver', (trip) => trip.driver),
     ...Object.entries(LINE_HEADERS).map(([kind, header]) =>
-      money(header, ({ lines }) => sum(lines.filter((line) => line.kind === kind)) || null),
+      money(header, (_trip, charges) => charges.get(kind) || null),
     ),
     money('Fare', (trip) => trip.fareFinal),
-    tendered('Cash', ({ method }) => method === 'cash'),
-    tendered('UPI', ({ method }) => method === 'upi'),
-    tendered('Card', ({ method }) => method === 'card'),
+    money('Cash', (trip) => trip.cash),
+    money('UPI', (trip) => trip.upi),
+    money('Card', (trip) => trip.card),
     money('Billed to hospital', (trip) => trip.billed),
     money('Written off', (trip) => trip.writtenOff),
     money('Balance', balanceOf),
     money('Revenue', (trip) => (trip.status === 'dropped' ? null : trip.fareFinal)),
-    tendered('Invoiced', ({ invoice, creditNote }) => invoice ?? creditNote),
-    words('Bill', (trip) => trip.billNumber),
-    documents('Receipts', 'receipt'),
-    documents('Invoices', 'invoice'),
-    documents('Credit notes', 'creditNote'),
+    money('Invoiced', (trip) => trip.invoiced),
+    words('Bill', (trip) => trip.bill),
+    documents('Receipts', 'receipts'),
+    documents('Invoices', 'invoices'),
+    documents('Credit notes', 'creditNotes'),
   ];
 }
 
-export function rowOf(columns: readonly Column[], filed: FiledTrip): Cell[] {
+function chargesOf(trip: Trip): Charges {
+  const charges: Charges = new Map();
   // With no final fare, the lines would be those of a quote that nobody was charged.
-  const trip = { ...filed, lines: filed.fareFinal === null ? [] : fareLinesOf(filed) };
-  return columns.map(({ cell }) => cell(trip));
+  if (trip.fareFinal === null) return charges;
+  for (const { kind, amount } of fareLinesOf({ ...trip, scheduledAt: toIso(trip.scheduledAt) }))
+    charges.set(kind, (charges.get(kind) ?? 0) + amount);
+  return charges;
+}
+
+export function rowOf(columns: readonly Column[], trip: Trip): Cell[] {
+  const charges = chargesOf(trip);
+  return columns.map(({ cell }) => cell(trip, charges));
 }

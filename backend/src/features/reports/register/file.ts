@@ -6,12 +6,12 @@ import type { FiledTrip } from './trips';
 
 type Slices = AsyncIterable<FiledTrip[]>;
 
-const LOOKS: Record<Column['kind'], { width: number; numFmt?: string }> = {
+const LOOKS: Record<Column['kind'], { width: number; style?: { numFmt: string } }> = {
   words: { width: 18 },
   longWords: { width: 40 },
-  time: { width: 18, numFmt: 'dd-mmm-yyyy hh:mm' },
+  time: { width: 18, style: { numFmt: 'dd-mmm-yyyy hh:mm' } },
   km: { width: 8 },
-  money: { width: 16, numFmt: '#,##0.00' },
+  money: { width: 16, style: { numFmt: '#,##0.00' } },
 };
 
 function asText(cell: Cell) {
