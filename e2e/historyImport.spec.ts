@@ -1,4 +1,4 @@
-import writeWorkbook from 'write-excel-file/node';
+import { writeXlsx } from 'hucre/xlsx';
 import { installTown } from '../backend/src/testing/maps';
 import { createOperator } from '../backend/src/testing/operator';
 import { expectAccessible, fill, press, saveDialog, shown } from './harness/steps';
@@ -10,7 +10,7 @@ const world = useWorld({ prepareDataDir: async (dataDir) => (town = await instal
 test('an owner settles a workbook’s columns and names, and sees its dates on the map', async ({ open }) => {
   const { admin } = await createOperator(world(), town.name);
   const [first, second] = town.localities.map(({ name }) => name);
-  const buffer = await writeWorkbook([
+  const rows = [
     ['Timestamp', 'Date', 'Time', 'From', 'To Location'],
     ...[first, first, 'Purani Mandi Qzx', 'same'].map((from, row) => [
       '28/03/2025 21:00',
@@ -19,7 +19,8 @@ test('an owner settles a workbook’s columns and names, and sees its dates on t
       from,
       second,
     ]),
-  ]).toBuffer();
+  ];
+  const buffer = Buffer.from(await writeXlsx({ sheets: [{ name: 'Sheet1', rows }] }));
   const page = await open(admin, 'demand/history');
   async function chooseFile() {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { writeXlsx } from 'hucre/xlsx';
 import readWorkbook from 'read-excel-file/node';
-import writeWorkbook from 'write-excel-file/node';
 import { hasLibreOffice, savedByLibreOffice } from '../backend/src/testing/libreOffice';
 import { createOperator } from '../backend/src/testing/operator';
 import { expectAccessible, fill, openFromMenu, press, saveDialog, shown } from './harness/steps';
@@ -45,8 +45,8 @@ const SHEETS = Object.entries({
 test('35 vehicles, 70 drivers and a month’s roster move in from one workbook', async ({ open }) => {
   test.skip(!hasLibreOffice, 'LibreOffice is not installed.');
   const { admin } = await createOperator(world());
-  const typed = writeWorkbook(SHEETS.map(([sheet, data]) => ({ sheet, data, dateFormat: 'dd/mm/yyyy' })));
-  const buffer = await savedByLibreOffice(await typed.toBuffer(), 'xlsx');
+  const typed = await writeXlsx({ sheets: SHEETS.map(([name, rows]) => ({ name, rows })) });
+  const buffer = await savedByLibreOffice(Buffer.from(typed), 'xlsx');
   const page = await open(admin);
   const available = async () => (await admin.send('GET', '/dashboard')).body.vehicles.available;
   async function chooseWorkbook() {

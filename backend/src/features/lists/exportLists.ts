@@ -1,13 +1,13 @@
 import { LIST_NAMES, LISTS, type ExportedList, type List } from '@ambufleet/core/api/lists';
 import type { CsvValue } from '@ambufleet/core/csv';
 import { flatten } from '@ambufleet/core/fieldParts';
-import writeWorkbook from 'write-excel-file/node';
 import { LAYOUTS, type ListColumn } from './columns';
 import type { Directory } from './directory';
 
 type Rows = CsvValue[][];
 
 const WIDTHS = { least: 16, most: 60 };
+const HEADER_FONT = { name: 'Calibri', size: 11, bold: true };
 
 function columnsOf(list: List): [string, ListColumn][] {
   return Object.entries(LAYOUTS[list].fields).filter(([, { example }]) => example);
@@ -33,12 +33,15 @@ export function rowsOf(list: ExportedList, directory: Directory): Rows {
   return [headerOf(list), ...rows.sort((one, other) => one.join().localeCompare(other.join()))];
 }
 
-export function workbookOf(sheets: [name: string, rows: Rows][]): Promise<Buffer> {
-  return writeWorkbook(
-    sheets.map(([sheet, [header = [], ...rows]]) => ({
-      sheet,
-      data: [header.map((value) => ({ value: String(value), fontWeight: 'bold' as const })), ...rows],
-      stickyRowsCount: 1,
+export async function workbookOf(sheets: [name: string, rows: Rows][]): Promise<Buffer> {
+  // Loaded only now, so that no start of the server waits for it.
+  const { writeXlsx } = await import('hucre/xlsx');
+  const bytes = await writeXlsx({
+    sheets: sheets.map(([name, [header = [], ...rows]]) => ({
+      name,
+      rows: [header, ...rows].map((row) => row.map((value) => value ?? null)),
+      cells: new Map(header.map((_, column) => [`0,${column}`, { style: { font: HEADER_FONT } }])),
+      freezePane: { rows: 1 },
       columns: header.map((_, column) => {
         const longest = [header, ...rows].reduce(
           (most, row) => Math.max(most, String(row[column] ?? '').length + 2),
@@ -47,7 +50,8 @@ export function workbookOf(sheets: [name: string, rows: Rows][]): Promise<Buffer
         return { width: Math.min(longest, WIDTHS.most) };
       }),
     })),
-  ).toBuffer();
+  });
+  return Buffer.from(bytes);
 }
 
 /** The examples have a sheet of their own, so that none is imported by mistake. */

@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { formatIst, IST_OFFSET } from '@ambufleet/core/time';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
+import { writeXlsx } from 'hucre/xlsx';
 import { describe, expect, it } from 'vitest';
-import writeWorkbook from 'write-excel-file/node';
 import { hasLibreOffice, savedByLibreOffice } from '../../../testing/libreOffice';
 import { readHistory } from './readHistory';
 
@@ -169,15 +169,15 @@ describe('workbooks', () => {
   });
 
   it('asks which sheet, where several could serve', async () => {
-    const trips = (sheet, area) => ({
-      sheet,
-      data: [
+    const trips = (name, area) => ({
+      name,
+      rows: [
         ['Time', 'Area'],
         ['20/12/26 17:40', area],
       ],
     });
-    const notes = { sheet: 'Notes', data: [['Kept by the desk']] };
-    const workbook = (...sheets) => writeWorkbook(sheets).toBuffer();
+    const notes = { name: 'Notes', rows: [['Kept by the desk']] };
+    const workbook = (...sheets) => writeXlsx({ sheets });
     expect(await read(await workbook(notes, trips('Dec', 'X')))).toEqual(['20 Dec 26 17:40 X']);
     const both = await workbook(notes, trips('Nov', 'X'), trips('Dec', 'Y'));
     await expect(read(both)).rejects.toThrow('“Nov” or “Dec”');

@@ -30,7 +30,11 @@ function longWords(header: string, text: (trip: Trip) => string | null): Column 
 }
 
 function time(header: string, field: keyof Trip & `${string}At`): Column {
-  return { header, kind: 'time', cell: ({ [field]: at }) => (at === null ? null : new Date(toMillis(at) + IST_OFFSET)) };
+  return {
+    header,
+    kind: 'time',
+    cell: ({ [field]: at }) => (at === null ? null : new Date(toMillis(at) + IST_OFFSET)),
+  };
 }
 
 function money(header: string, paise: (trip: Trip, charges: Charges) => number | null): Column {
@@ -42,7 +46,10 @@ function money(header: string, paise: (trip: Trip, charges: Charges) => number |
 }
 
 function documents(header: string, field: 'receipts' | 'invoices' | 'creditNotes'): Column {
-  return words(header, ({ [field]: numbers }) => numbers && [...new Set(numbers.split(' '))].sort().join(', '));
+  return words(
+    header,
+    ({ [field]: numbers }) => numbers && [...new Set(numbers.split(' '))].sort().join(', '),
+  );
 }
 
 /** An included extra costs nothing. Any new kind of line needs a column, or the row would not add up. */

@@ -10,19 +10,25 @@ import type { ReportScope } from '../scope';
 /** Few enough that a dispatcher whose call waits behind one slice does not feel it. */
 export const TRIPS_PER_SLICE = 100;
 
-export type FiledTrip = Pick<BookingRecord, 'serial' | 'number' | 'status' | 'referralSource' | 'vehicleType'> &
-  Pick<BookingRecord, 'patientName' | 'patientReference' | 'routeKm' | 'source' | 'waitingMinutes' | 'costs'> &
+export type FiledTrip = Pick<
+  BookingRecord,
+  'serial' | 'number' | 'status' | 'referralSource' | 'vehicleType'
+> &
+  Pick<
+    BookingRecord,
+    'patientName' | 'patientReference' | 'routeKm' | 'source' | 'waitingMinutes' | 'costs'
+  > &
   Pick<BookingRecord, 'rateCard' | 'fixedPrice' | 'extras' | 'agreedFare' | 'fareQuoted' | 'fareFinal'> &
   Record<'paid' | 'billed' | 'writtenOff' | 'cash' | 'upi' | 'card' | 'invoiced', number> &
   Record<'filedAt' | 'scheduledAt', Moment> &
   Record<'dispatchedAt' | 'firstArrivedAt' | 'pickedUpAt' | 'droppedAt', Moment | null> &
-  Record<'hospital' | 'vehicle' | 'driver' | 'bill', string | null> &
-  { route: string[] } &
+  Record<'hospital' | 'vehicle' | 'driver' | 'bill', string | null> & { route: string[] } &
   // Their numbers, with spaces between, in any order and perhaps repeated.
   Record<'receipts' | 'invoices' | 'creditNotes', string | null>;
 
 const millis = (time: string) => sql.raw(`round(date_part('epoch', ${time}) * 1000)`);
-const paidWhere = (condition: string) => sql.raw(`coalesce(sum(amount::float8) filter (where ${condition}), 0)`);
+const paidWhere = (condition: string) =>
+  sql.raw(`coalesce(sum(amount::float8) filter (where ${condition}), 0)`);
 
 /** By hand, since Drizzle takes longer over a row than the database does. `NAMED` come as ids. */
 function readSlice(db: Db, { orgId, to }: ReportScope, after: Pick<FiledTrip, 'filedAt' | 'serial'>) {
@@ -58,8 +64,14 @@ function readSlice(db: Db, { orgId, to }: ReportScope, after: Pick<FiledTrip, 'f
 const NAMED = ['hospital', 'vehicle', 'driver'] as const;
 
 /** Puts names in place of ids. Looking each up for every trip would double the database's work. */
-async function fillInNames(db: Db, trips: FiledTrip[], known: Map<string | null, string | null>): Promise<void> {
-  const unknown = new Set(NAMED.flatMap((field) => trips.map((trip) => trip[field]).filter((id) => !known.has(id))));
+async function fillInNames(
+  db: Db,
+  trips: FiledTrip[],
+  known: Map<string | null, string | null>,
+): Promise<void> {
+  const unknown = new Set(
+    NAMED.flatMap((field) => trips.map((trip) => trip[field]).filter((id) => !known.has(id))),
+  );
   if (unknown.size > 0) {
     const wanted = sql`id = any(${sql.param([...unknown])}::uuid[])`;
     const query = sql`select id, name from hospitals where ${wanted} union all select id, name from users where ${wanted}
@@ -74,7 +86,8 @@ export async function* readFiledTrips(db: Db, scope: ReportScope): AsyncGenerato
   const names = new Map([[null, null]]);
   // An unpaid trip that is paid meanwhile moves to today, where it would be met again.
   const unpaid = new Set<number>();
-  const readAfter = (trip: Pick<FiledTrip, 'filedAt' | 'serial'>) => asBulkWork(() => readSlice(db, scope, trip));
+  const readAfter = (trip: Pick<FiledTrip, 'filedAt' | 'serial'>) =>
+    asBulkWork(() => readSlice(db, scope, trip));
   let reading: Promise<FiledTrip[]> | undefined = readAfter({ filedAt: scope.from, serial: 0 });
   while (reading) {
     const slice: FiledTrip[] = await reading;
