@@ -42,7 +42,9 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal | null
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, details } =
     toRefusal(error, request) ?? new Refusal(500, 'internal', 'Something went wrong on the server.');
-  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, message);
+  // A stopping server waits only for callers who are still there, and closes what the others' calls were using.
+  const wasCutShort = reply.raw.destroyed && !request.server.server.listening;
+  if (status >= 500 && !wasCutShort) request.log.error({ err: error, route: request.routeOptions.url }, message);
   void reply
     .code(status)
     .type('application/json')

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
@@ -30,6 +31,21 @@ it('refuses to start with a route that does not say who may call it', async () =
   await expect(buildServer(world.context, { extraFeatures })).rejects.toThrow(
     'GET /forgotten does not say who may call it',
   );
+});
+
+it('logs no fault for a call that its caller left and a stop then cut short', async () => {
+  const lines = [];
+  const { buildServer } = await import('../server');
+  const { app } = await buildServer({ ...world.context }, { logStream: { write: (line) => lines.push(line) } });
+  app.addHook('preHandler', async (request, reply) => {
+    request.socket.destroy();
+    await Promise.all([once(reply.raw, 'close'), app.close()]);
+  });
+  const failed = new Promise((resolve) => app.addHook('onSend', async (_request, reply) => resolve(reply.statusCode)));
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const headers = { authorization: `Bearer ${operator.admin.token}` };
+  await expect(fetch(`${url}/demand`, { headers })).rejects.toThrow();
+  expect([await failed, lines]).toEqual([500, []]);
 });
 
 it('keeps patient data out of the answer and the log when a query fails, and stores nothing', async () => {

@@ -79,7 +79,7 @@ async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): 
 }
 
 function openHistories(db: Db): Histories {
-  const worker = openService<HistoryMethods>('demandHistory', { timeoutMs: 2 * MINUTE, idleMs: 30 * MINUTE });
+  const worker = openService<HistoryMethods>('demandHistory', { timeoutMs: 2 * MINUTE, idleMs: 5 * MINUTE });
   const inTurn = takingTurns();
   return {
     ask(orgId, question, ...input) {

@@ -1,5 +1,5 @@
 import { demandApi } from '@ambufleet/core/api/demand';
-import { MINUTE, SECOND } from '@ambufleet/core/time';
+import { DAY, MINUTE, SECOND } from '@ambufleet/core/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { api } from '../../../data/api';
@@ -9,10 +9,12 @@ import { drawingFor, firstSettings } from './opening';
 import { pastFilter } from './settings';
 
 const AFTER_FIRST_SCREEN = 3 * SECOND;
-/** Within the half hour after which the server lets go of the history. */
-const AGAIN_EVERY = 20 * MINUTE;
+const NEW_DAY_CHECKED_EVERY = 20 * MINUTE;
 
-/** Reads ahead what Demand opens with, since the server takes most of a second to load a history. */
+/**
+ * Reads what Demand opens with, to show while the server takes half a second to load the history. Only once for each
+ * day's dates, so that a desk which never opens Demand does not keep the history in the server's memory.
+ */
 export function useDemandAtHand(): void {
   const client = useQueryClient();
   const { centre } = useProfile().organisation;
@@ -23,16 +25,17 @@ export function useDemandAtHand(): void {
       [demandApi.areas, filter],
     ] as const;
     for (const [endpoint, query] of reads) {
-      const queryKey = readKey(endpoint, { query });
       void client.prefetchQuery({
-        queryKey,
+        queryKey: readKey(endpoint, { query }),
         queryFn: () => api(endpoint, { query }),
-        gcTime: 2 * AGAIN_EVERY,
+        staleTime: 'static',
+        gcTime: DAY,
       });
     }
   });
   useEffect(() => {
-    const [first, again] = [setTimeout(readAhead, AFTER_FIRST_SCREEN), setInterval(readAhead, AGAIN_EVERY)];
+    const first = setTimeout(readAhead, AFTER_FIRST_SCREEN);
+    const again = setInterval(readAhead, NEW_DAY_CHECKED_EVERY);
     return () => {
       clearTimeout(first);
       clearInterval(again);
