@@ -3,6 +3,7 @@ import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Point } from '@ambufleet/core
 import { cellToChildren } from 'h3-js';
 import { cellAt, centreOf, neighboursOf } from '../cells';
 import type { Outlook } from '../history/outlook';
+import { bisect } from '../model/bisect';
 import type { Reach } from '../model/cover';
 import { sum } from '../model/shrink';
 import { flatKm, type Located, type Roads } from '../replay/simulator';
@@ -68,9 +69,14 @@ export class DemandGrid implements Roads {
     this.cells = cells.slice(0, MOST_DEMAND_CELLS);
     this.demand = expected.slice(0, MOST_DEMAND_CELLS).map((pickups) => pickups / total);
     this.numbers = new Map(this.cells.map((id, cell) => [id, cell]));
-    this.onMap = this.cells.map((id) => isOnMap(travel, centreOf(id)));
-    const located = this.cells.map((id, cell) => [...inSpace(centreOf(id)), cell] as const);
-    this.byLatitude = Float64Array.from(located.sort((one, other) => one[2] - other[2]).flat());
+    const centres = this.cells.map(centreOf);
+    this.onMap = centres.map((centre) => isOnMap(travel, centre));
+    this.byLatitude = new Float64Array(4 * centres.length);
+    const northwards = [...centres.keys()].sort((one, other) => centres[one]!.lat - centres[other]!.lat);
+    northwards.forEach((cell, rank) => {
+      this.byLatitude.set(inSpace(centres[cell]!), 4 * rank);
+      this.byLatitude[4 * rank + 3] = cell;
+    });
     this.edgeKm = edgeKm(travel.resolution);
     this.marginKm = marginKm(travel);
     this.speedKmh = travel.speedKmh;
@@ -89,8 +95,8 @@ export class DemandGrid implements Roads {
 
   siteAt(lat: number, lon: number): Site {
     const { origin, squareDegrees } = this;
-    const north = Math.round((lat - origin.lat) / squareDegrees);
-    const east = Math.round((lon - origin.lon) / squareDegrees);
+    const north = Math.floor((lat - origin.lat) / squareDegrees + 0.5) | 0;
+    const east = Math.floor((lon - origin.lon) / squareDegrees + 0.5) | 0;
     let site = this.squares.get(north * SQUARES_A_ROW + east);
     if (!site) {
       const middle = { lat: origin.lat + north * squareDegrees, lon: origin.lon + east * squareDegrees };
@@ -149,7 +155,7 @@ export class DemandGrid implements Roads {
   }
 
   basis(sites: readonly string[]): TravelBasis {
-    if (sum(this.demand.filter((_, cell) => this.onMap[cell])) < 0.5) return 'distance';
+    if (!this.travel.map || sum(this.demand.filter((_, cell) => this.onMap[cell])) < 0.5) return 'distance';
     return sites.some((site) => lacksRoads(this.travel, site)) ? 'measuring' : 'road';
   }
 
@@ -192,18 +198,13 @@ export class DemandGrid implements Roads {
     this.forEachNear(centreOf(site), (limitKm + this.marginKm) / detour, (cell, km) => {
       if (!roads?.cells.length || !this.onMap[cell]) include(cell, km * detour);
     });
-    return { cells: Int32Array.from(cells), parts: Float32Array.from(parts) };
+    return { cells: new Int32Array(cells), parts: new Float32Array(parts) };
   }
 
   private forEachNear(point: Point, radiusKm: number, visit: (cell: number, km: number) => void): void {
     const [x, y, z] = inSpace(point);
     const all = this.byLatitude;
-    let low = 0;
-    for (let high = this.cells.length; low < high;) {
-      const middle = (low + high) >> 1;
-      if (all[middle * 4 + 2]! < z - radiusKm) low = middle + 1;
-      else high = middle;
-    }
+    const low = bisect(this.cells.length, (index) => all[index * 4 + 2]! < z - radiusKm);
     for (let at = low * 4; at < all.length && all[at + 2]! <= z + radiusKm; at += 4) {
       const squared = (all[at]! - x) ** 2 + (all[at + 1]! - y) ** 2 + (all[at + 2]! - z) ** 2;
       if (squared <= radiusKm * radiusKm) visit(all[at + 3]!, Math.sqrt(squared));

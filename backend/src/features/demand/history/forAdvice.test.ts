@@ -18,3 +18,21 @@ test('as time passes, the forecast is made again only once another pickup is kno
   expect(answers.map(({ pickups }) => pickups)).toEqual([3, 3, 2, 2, 2, 1, 1]);
   expect(new Set(answers.map(({ stamp }) => stamp)).size).toBe(3);
 });
+
+test('a later booking and a trip’s progress leave the forecast as it was, and a corrected pickup does not', () => {
+  const from = fromIst('2027-01-06');
+  const history = new History();
+  const earlier = { bookingId: 'a', at: from - HOUR, cells: [cellAt({ lat: 26.9, lon: 75.8 })], vehicleType: 'BLS' };
+  const stamps = [
+    earlier,
+    { ...earlier, secondsToArrive: 400 },
+    { ...earlier, bookingId: 'b', at: from + MINUTE },
+    { ...earlier, cells: [cellAt({ lat: 26.8, lon: 75.8 })] },
+    { ...earlier, cells: [] },
+    { ...earlier, at: from + HOUR },
+  ].map((row) => {
+    history.putBookings([row]);
+    return expectationOf(history, { from, to: from + HOUR, resolution: 8 }).stamp;
+  });
+  expect(stamps.map((stamp) => stamps.indexOf(stamp))).toEqual([0, 0, 0, 3, 4, 5]);
+});

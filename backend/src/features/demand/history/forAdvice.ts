@@ -19,22 +19,9 @@ export interface Expectation extends Outlook {
 
 const recent = new LRUCache<string, Expectation>({ max: 20 });
 
-/** How many more pickups are known than at the period's start; negative for fewer. */
-function pickupsPastStart(history: History, request: OutlookRequest): number {
-  const { from, knownUntil = from } = request;
-  let count = 0;
-  history.forEach({ ...request, from: Math.min(from, knownUntil), to: Math.max(from, knownUntil) }, () => {
-    count += Math.sign(knownUntil - from);
-  });
-  return count;
-}
-
 /** Advice is asked for at every poll and dispatch, so the answer is kept until other pickups are known. */
 export function expectationOf(history: History, request: OutlookRequest): Expectation {
-  const key = JSON.stringify([
-    history.revision,
-    { ...request, knownUntil: pickupsPastStart(history, request) },
-  ]);
+  const key = JSON.stringify({ ...request, knownUntil: history.revisionBefore(request.knownUntil ?? request.from) });
   if (recent.has(key)) return recent.get(key)!;
   const outlook = outlookOf(history, request);
   const [pickups, held] = [Array<number>(24).fill(PRIOR_PICKUPS_AN_HOUR), Array<number>(24).fill(0)];

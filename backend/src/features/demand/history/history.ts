@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { DemandFilter } from '@ambufleet/core/api/demand';
 import { SECOND, toMillis } from '@ambufleet/core/time';
 import type { bookedPickups } from '../../../db/schema/demand';
 import type { Snapshot } from '../../../db/snapshot';
+import { bisect } from '../model/bisect';
 import { hourOfWeek } from '../model/week';
 import {
   fromBlocks,
@@ -25,6 +27,12 @@ export interface Booked {
   planned: boolean;
   unserved: boolean;
   secondsToArrive: number | null;
+  /** Rises when what a forecast reads of it changes, and not as its trip goes on. */
+  edition: number;
+}
+
+function forecastFacts({ at, places, type, planned }: Booked) {
+  return { at, places, type, planned };
 }
 
 export interface Selection extends Pick<DemandFilter, 'vehicleType' | 'hospitalId' | 'timing'> {
@@ -47,8 +55,8 @@ export class History {
   readonly places = new PlaceList();
   /** Null until every booking has been put in once. */
   seen: Snapshot | null = null;
-  /** Changes whenever the pickups do. */
-  revision = randomUUID();
+  private filesRevision = randomUUID();
+  private editions = 0;
   private readonly booked = new Map<string, Booked>();
   private readonly files = new Map<string, ImportedRows>();
   private imported: ImportedRows = new Uint32Array();
@@ -60,13 +68,27 @@ export class History {
   }
 
   putBookings(rows: readonly BookedRow[]): void {
-    if (rows.length > 0) this.revision = randomUUID();
     for (const { bookingId, at, cells, districts, vehicleType, ...facts } of rows) {
       const { hospitalId, planned, unserved, secondsToArrive } = facts;
       const places = cells.map((cell, stop) => this.places.add(placeKey(cell, districts?.[stop])));
-      const booked = { at: toMillis(at), places, type: typeCode(vehicleType) };
-      this.booked.set(bookingId, { ...booked, hospitalId, planned, unserved, secondsToArrive });
+      const pickups = { at: toMillis(at), places, type: typeCode(vehicleType), edition: ++this.editions };
+      const booked = { ...pickups, hospitalId, planned, unserved, secondsToArrive };
+      const before = this.booked.get(bookingId);
+      if (before && isDeepStrictEqual(forecastFacts(before), forecastFacts(booked)))
+        booked.edition = before.edition;
+      this.booked.set(bookingId, booked);
     }
+  }
+
+  /** Stays the same as long as the pickups before that time do. */
+  revisionBefore(time: number): string {
+    let [count, latest] = [0, 0];
+    for (const { at, edition } of this.booked.values()) {
+      if (at >= time) continue;
+      count += 1;
+      latest = Math.max(latest, edition);
+    }
+    return [this.filesRevision, this.importedBefore(time), count, latest].join();
   }
 
   putFile(id: string, blocks: readonly Block[]): void {
@@ -83,7 +105,7 @@ export class History {
       hourOfWeek(rows[row * ROW_WIDTH]! * SECOND),
     );
     this.counted = ids;
-    this.revision = randomUUID();
+    this.filesRevision = randomUUID();
     for (const id of this.files.keys()) if (!ids.includes(id)) this.files.delete(id);
   }
 
@@ -107,9 +129,8 @@ export class History {
     const wantedType = vehicleType && typeCode(vehicleType);
     if (!hospitalId && timing !== 'scheduled') {
       const { imported, importedSlots } = this;
-      for (let row = 0; row < importedSlots.length; row++) {
+      for (let row = this.importedBefore(from); row < importedSlots.length; row++) {
         const at = imported[row * ROW_WIDTH]! * SECOND;
-        if (at < from) continue;
         if (at >= to) break;
         const type = typeOfMark(imported[row * ROW_WIDTH + 2]!);
         if (!wantedType || type === wantedType)
@@ -124,5 +145,9 @@ export class History {
       for (let stop = 0; stop < places.length; stop++)
         visit(at, hourOfWeek(at), places[stop]!, type, booked, stop);
     }
+  }
+
+  private importedBefore(time: number): number {
+    return bisect(this.importedSlots.length, (row) => this.imported[row * ROW_WIDTH]! * SECOND < time);
   }
 }

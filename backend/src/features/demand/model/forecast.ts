@@ -1,7 +1,7 @@
 import { DAY } from '@ambufleet/core/time';
-import { gridDisk } from 'h3-js';
+import { neighboursOf } from '../cells';
 import { exposureOf, type Exposure } from './exposure';
-import { LOCAL_GROUPINGS, weeklyRates } from './rhythm';
+import { LOCAL_GROUPINGS, WATCHES_IN_WEEK, watchOf, weeklyRates } from './rhythm';
 import { shrunkFactors, sum } from './shrink';
 import { hourOfWeek, HOURS_IN_WEEK } from './week';
 
@@ -21,7 +21,9 @@ export interface Past {
 }
 
 function dot(left: Float64Array, right: Float64Array): number {
-  return left.reduce((total, value, index) => total + value * right[index]!, 0);
+  let total = 0;
+  for (let index = 0; index < left.length; index++) total += left[index]! * right[index]!;
+  return total;
 }
 
 function countsByCell({ cells, cellIds }: Past, { first, ages }: Exposure, span = Infinity): Float64Array {
@@ -49,39 +51,42 @@ function localFactors(
   first: number,
   counts: Float64Array,
   slots: Uint8Array,
-  wanted: Float64Array,
+  wantedBySlot: Float64Array,
 ) {
   const busyCells = [...counts.keys()].filter((cell) => counts[cell]! >= FEWEST_FOR_OWN_RHYTHM);
   const rowOf = new Int32Array(counts.length).fill(-1);
   busyCells.forEach((cell, row) => (rowOf[cell] = row));
-  const observed = new Float64Array(busyCells.length * HOURS_IN_WEEK);
-  const overall = new Float64Array(HOURS_IN_WEEK);
+  const observed = new Float64Array(busyCells.length * WATCHES_IN_WEEK);
+  const overall = new Float64Array(WATCHES_IN_WEEK);
   for (let pickup = first; pickup < slots.length; pickup++) {
     const row = rowOf[past.cells[pickup]!]!;
-    overall[slots[pickup]!]! += 1 / (slots.length - first);
-    if (row >= 0) observed[row * HOURS_IN_WEEK + slots[pickup]!]! += 1;
+    const watch = watchOf(slots[pickup]!);
+    overall[watch]! += 1 / (slots.length - first);
+    if (row >= 0) observed[row * WATCHES_IN_WEEK + watch]! += 1;
   }
 
   const factors = new Float64Array(observed.length).fill(1);
   for (const { size, groupOf } of LOCAL_GROUPINGS) {
     const groups = Uint8Array.from(overall.keys(), groupOf);
-    const groupAt = (at: number): number =>
-      Math.floor(at / HOURS_IN_WEEK) * size + groups[at % HOURS_IN_WEEK]!;
     const seen = new Float64Array(busyCells.length * size);
     const due = new Float64Array(seen.length);
-    for (let at = 0; at < factors.length; at++) {
-      const count = counts[busyCells[Math.floor(at / HOURS_IN_WEEK)]!]!;
-      seen[groupAt(at)]! += observed[at]!;
-      due[groupAt(at)]! += count * overall[at % HOURS_IN_WEEK]! * factors[at]!;
+    for (let row = 0, at = 0; row < busyCells.length; row++) {
+      for (let watch = 0; watch < WATCHES_IN_WEEK; watch++, at++) {
+        seen[row * size + groups[watch]!]! += observed[at]!;
+        due[row * size + groups[watch]!]! += counts[busyCells[row]!]! * overall[watch]! * factors[at]!;
+      }
     }
     const shrunk = shrunkFactors(seen, due, 1 - 1 / size);
-    for (let at = 0; at < factors.length; at++) factors[at]! *= shrunk[groupAt(at)]!;
+    for (let row = 0, at = 0; row < busyCells.length; row++)
+      for (let watch = 0; watch < WATCHES_IN_WEEK; watch++) factors[at++]! *= shrunk[row * size + groups[watch]!]!;
   }
 
+  const wanted = new Float64Array(WATCHES_IN_WEEK);
+  wantedBySlot.forEach((pickups, slot) => (wanted[watchOf(slot)]! += pickups));
   const wantedTotal = sum(wanted);
   return Float64Array.from(rowOf, (row) => {
     if (row < 0) return 1;
-    const own = factors.subarray(row * HOURS_IN_WEEK, (row + 1) * HOURS_IN_WEEK);
+    const own = factors.subarray(row * WATCHES_IN_WEEK, (row + 1) * WATCHES_IN_WEEK);
     return dot(own, wanted) / wantedTotal / dot(own, overall);
   });
 }
@@ -100,7 +105,8 @@ function poolWithNeighbours(cellIds: readonly string[], counts: Float64Array, we
   for (const cell of seen) {
     const given = (weights[cell]! * discount) / counts[cell]!;
     add(cellIds[cell]!, weights[cell]! - given);
-    if (given > 0) gridDisk(cellIds[cell]!, 1).forEach((id, _, disk) => add(id, given / disk.length));
+    const disk = given > 0 ? [cellIds[cell]!, ...neighboursOf(cellIds[cell]!)] : [];
+    for (const id of disk) add(id, given / disk.length);
   }
   return pooled;
 }
@@ -112,7 +118,7 @@ function poolWithNeighbours(cellIds: readonly string[], counts: Float64Array, we
 export function forecast(past: Past, hours: Float64Array): Map<string, number> {
   if (past.times.length === 0) return new Map();
   const exposure = exposureOf(past.times);
-  const recency = (age: number): number => 2 ** (-age / VOLUME_HALF_LIFE);
+  const recency = (age: number): number => Math.exp((-Math.LN2 * age) / VOLUME_HALF_LIFE);
   const slots = new Uint8Array(past.times.length);
   const bySlot = new Float64Array(HOURS_IN_WEEK);
   let recentCount = 0;

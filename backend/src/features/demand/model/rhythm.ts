@@ -1,6 +1,13 @@
 import { shrunkFactors, sum } from './shrink';
 import { HOURS_IN_WEEK } from './week';
 
+const HOURS_A_WATCH = 4;
+export const WATCHES_IN_WEEK = HOURS_IN_WEEK / HOURS_A_WATCH;
+
+export function watchOf(slot: number): number {
+  return Math.floor(slot / HOURS_A_WATCH);
+}
+
 function isWeekend(slot: number): boolean {
   return slot < 24 || slot >= 6 * 24;
 }
@@ -11,7 +18,7 @@ const GROUPINGS: ((slot: number) => number)[] = [
   (slot) => slot % 24,
   (slot) => Math.floor(slot / 24),
   (slot) => Math.floor((slot % 24) / 3) + (isWeekend(slot) ? 8 : 0),
-  (slot) => Math.floor(slot / 4),
+  watchOf,
   (slot) => slot,
 ];
 
@@ -32,8 +39,8 @@ export function weeklyRates(counts: Float64Array, recordedHours: Float64Array): 
 }
 
 /** Ways in which one cell's rhythm may differ from the whole area's: homes at night, a clinic on its days. */
-export const LOCAL_GROUPINGS: { size: number; groupOf: (slot: number) => number }[] = [
-  { size: 6, groupOf: (slot) => Math.floor((slot % 24) / 4) },
-  { size: 2, groupOf: (slot) => Number(isWeekend(slot)) },
-  { size: 42, groupOf: (slot) => Math.floor(slot / 4) },
+export const LOCAL_GROUPINGS: { size: number; groupOf: (watch: number) => number }[] = [
+  { size: 6, groupOf: (watch) => watch % 6 },
+  { size: 2, groupOf: (watch) => Number(isWeekend(watch * HOURS_A_WATCH)) },
+  { size: WATCHES_IN_WEEK, groupOf: (watch) => watch },
 ];

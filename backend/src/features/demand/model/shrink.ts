@@ -18,13 +18,14 @@ export function shrunkFactors(observed: Float64Array, expected: Float64Array, fr
   let excess = 0;
   let scale = 0;
   let noise = 0;
-  expected.forEach((mean, group) => {
+  for (let group = 0; group < expected.length; group++) {
+    const mean = expected[group]!;
     // Without this weight, one busy hospital would decide for every cell.
     const weight = 1 / (1 + mean / 20) ** 2;
     excess += weight * ((observed[group]! - mean) ** 2 / freedom - mean);
     scale += weight * mean ** 2;
     noise += (2 * (weight * mean) ** 2) / freedom;
-  });
+  }
   // One standard error is taken off, so that chance alone seldom makes a pattern.
   const variance = Math.min(LARGEST_VARIANCE, Math.max(0, excess - Math.sqrt(noise)) / (scale || 1));
   return expected.map((mean, group) => (1 + variance * observed[group]!) / (1 + variance * mean));
