@@ -13,7 +13,7 @@ const LATEST_TRIPS = 400;
 const BELIEVABLE = { least: 5 * MINUTE, most: 12 * HOUR };
 
 export function tripsOfLength(minutes: number): Trips {
-  return { minutes, own: [] };
+  return { minutes, own: [], isStated: true };
 }
 
 /** The latest immediate trips that ended before that time, or the usual length while there are too few. */
@@ -44,6 +44,6 @@ export async function readOwnTrips(db: Db, orgId: string, before: number): Promi
       minutesToFree: (toMillis(trip.droppedAt) - toMillis(trip.firstArrivedAt)) / MINUTE,
     };
   });
-  if (own.length < FEWEST_OWN_TRIPS) return tripsOfLength(USUAL_TRIP_MINUTES);
+  if (own.length < FEWEST_OWN_TRIPS) return { minutes: USUAL_TRIP_MINUTES, own: [] };
   return { minutes: sum(own.map(({ minutesHeld }) => minutesHeld)) / own.length, own };
 }

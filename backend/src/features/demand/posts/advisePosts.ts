@@ -7,11 +7,11 @@ import { rankPosts } from '../model/posts';
 import { sum } from '../model/shrink';
 import { CallMaker, type Trips } from '../replay/drawCalls';
 import { fixedPosts } from '../replay/policies/fixedPosts';
-import { countInTime, replay, vehicleAt } from '../replay/simulator';
+import { countInTime, replay, vehicleAt, type Call, type Replayed } from '../replay/simulator';
 import { layOut, loadOf, resize, shareAway } from './layOut';
 
-/** Enough to give a share to about half a point. */
-const CALLS_REPLAYED = 12_000;
+/** Enough to give a share to about half a point, though calls are late in runs. */
+const CALLS_REPLAYED = 30_000;
 
 export interface PostsRequest {
   travel: Travel;
@@ -46,6 +46,20 @@ function describe(grid: DemandGrid, destinations: Destinations, posts: readonly 
   };
 }
 
+function replayFrom(posts: readonly string[], calls: readonly Call[], grid: DemandGrid): Replayed {
+  const places = posts.map(centreOf);
+  const fleet = places.map((place) => vehicleAt(place));
+  return replay(calls, fleet, fixedPosts(places), grid);
+}
+
+/** A stated length includes the drive out, which is longer the busier the fleet, so the rest is fitted around that. */
+function holdFor(minutes: number, calls: Call[], posts: readonly string[], grid: DemandGrid): void {
+  const drivenOut = (60 * replayFrom(posts, calls, grid).approachKm) / grid.speedKmh;
+  const rest = sum(calls.map(({ minutesToFree }) => minutesToFree));
+  const scale = Math.max(0, minutes * calls.length - drivenOut) / (rest || 1);
+  for (const call of calls) call.minutesToFree *= scale;
+}
+
 /** For vehicles that get busy, the shares come from a replay of the calls that the forecast expects. */
 export function advisePosts({ travel, expectation, count, trips, stands, rival }: PostsRequest) {
   const grid = new DemandGrid(travel, expectation);
@@ -63,16 +77,9 @@ export function advisePosts({ travel, expectation, count, trips, stands, rival }
   }
 
   const calls = new CallMaker(grid, trips).draw(CALLS_REPLAYED, callsByHour);
-  function shareInTime(cells: readonly string[]): number {
-    const places = cells.map(centreOf);
-    const replayed = replay(
-      calls,
-      places.map((place) => vehicleAt(place)),
-      fixedPosts(places),
-      grid,
-    );
-    return countInTime(replayed, targetMinutesOf(travel)) / calls.length;
-  }
+  if (trips.isStated) holdFor(trips.minutes, calls, posts, grid);
+  const shareInTime = (cells: readonly string[]): number =>
+    countInTime(replayFrom(cells, calls, grid), targetMinutesOf(travel)) / calls.length;
   const coverage = shareInTime(posts);
   return {
     items: modelled.items.map((item) => ({ ...item, adds: (item.adds * coverage) / modelled.coverage })),

@@ -5,6 +5,7 @@ import type { DemandGrid } from '../advice/demandGrid';
 import { edgeKm, minutesAfterArriving } from '../advice/travel';
 import { centreOf } from '../cells';
 import { TYPE_CODES, UNKNOWN_TYPE } from '../history/importedRows';
+import { bisect } from '../model/bisect';
 import { flatKm, narrowingAt, type Call } from './simulator';
 
 /** A call's trip is like that of the nearest of this many others, so it mostly ends nearby, and where calls are many. */
@@ -19,13 +20,15 @@ export interface PastTrip extends Pick<Call, 'drop' | 'minutesToFree'> {
 export interface Trips {
   /** How long a call holds a vehicle, on average. */
   minutes: number;
+  /** The caller gave that length, for the fleet that it asks about. */
+  isStated?: boolean;
   /** The operator's own, or none while there are too few. */
   own: PastTrip[];
 }
 
 function runningTotals(values: ArrayLike<number>): Float64Array {
   let total = 0;
-  return Float64Array.from(values, (value) => (total += value));
+  return new Float64Array(values).map((value) => (total += value));
 }
 
 /** Makes up what history does not hold of a call, the same way each time. */
@@ -50,11 +53,12 @@ export class CallMaker {
     const [degrees, bearing] = [km / EARTH_RADIUS_KM / RADIANS_PER_DEGREE, 2 * Math.PI * this.random()];
     const lat = centre.lat + degrees * Math.cos(bearing);
     const lon = centre.lon + (degrees * Math.sin(bearing)) / narrowing;
-    const { drop, minutesToFree } = Array.from({ length: TRIPS_COMPARED }, () => this.anyTrip()).reduce(
-      (one, other) =>
-        flatKm(centre, other.pickup, narrowing) < flatKm(centre, one.pickup, narrowing) ? other : one,
-    );
-    return { lat, lon, cell, at, type, drop, minutesToFree };
+    let trip = this.anyTrip();
+    for (let compared = 1; compared < TRIPS_COMPARED; compared++) {
+      const other = this.anyTrip();
+      if (flatKm(centre, other.pickup, narrowing) < flatKm(centre, trip.pickup, narrowing)) trip = other;
+    }
+    return { lat, lon, cell, at, type, drop: trip.drop, minutesToFree: trip.minutesToFree };
   }
 
   /** Calls as the forecast expects them, going round the hourly rates. With `mix`, each wants a type. */
@@ -88,12 +92,6 @@ export class CallMaker {
 
   private pick(totals: Float64Array): number {
     const drawn = this.random() * totals[totals.length - 1]!;
-    let low = 0;
-    for (let high = totals.length - 1; low < high;) {
-      const middle = (low + high) >> 1;
-      if (totals[middle]! <= drawn) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    return bisect(totals.length - 1, (index) => totals[index]! <= drawn);
   }
 }
