@@ -1,5 +1,5 @@
 import type { Sent } from '@ambufleet/core/api/endpoint';
-import { parkingApi, type Parking, type WhatIf } from '@ambufleet/core/api/parking';
+import { parkingApi, REPLAYS_AT_ONCE, type Parking, type WhatIf } from '@ambufleet/core/api/parking';
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import { MINUTE } from '@ambufleet/core/time';
 import { useEffect, useRef, useState } from 'react';
@@ -52,11 +52,17 @@ export function useReplays() {
     const results: WhatIf[] = [];
     const givesUpAt = Date.now() + LONGEST_REPLAY;
     while (results.length < sizes.length) {
-      const query = { ...question, vehicles: sizes[results.length], to: results[0]?.to ?? endsAt };
-      const result = await api(parkingApi.whatIf, { query, signal, timeout: LONGEST_REPLAY });
-      // Fleets that were timed on different roads could not be compared, so that one is asked for again.
-      const isMeasuring = result.basis === 'measuring';
-      if (!isMeasuring) results.push(result);
+      // The first goes alone, since it settles where the weeks end.
+      const next = sizes.slice(results.length).slice(0, results[0] ? REPLAYS_AT_ONCE : 1);
+      const replayed = await Promise.all(
+        next.map((vehicles) => {
+          const query = { ...question, vehicles, to: results[0]?.to ?? endsAt };
+          return api(parkingApi.whatIf, { query, signal, timeout: LONGEST_REPLAY });
+        }),
+      );
+      // Fleets that were timed on different roads could not be compared, so those are asked for again.
+      const isMeasuring = replayed.some(({ basis }) => basis === 'measuring');
+      if (!isMeasuring) results.push(...replayed);
       else if (Date.now() > givesUpAt)
         throw new Error('Road times are not ready yet. Try again in a few minutes.');
       update({ results: [...results], isMeasuring, isRunning: results.length < sizes.length });

@@ -7,6 +7,8 @@ import { VEHICLE_TYPES } from './vehicles';
 export const MAX_POSTS = 200;
 export const MAX_VEHICLES_ADVISED = 1000;
 export const MAX_WEEKS_REPLAYED = 12;
+/** Each replay takes a processor. */
+export const REPLAYS_AT_ONCE = 2;
 /** With fewer trips of the operator's own, each call is taken to hold a vehicle for the usual time. */
 export const FEWEST_OWN_TRIPS = 30;
 export const USUAL_TRIP_MINUTES = 60;

@@ -1,6 +1,7 @@
 import { cellToCenterChild, cellToParent } from 'h3-js';
 import { neighboursOf } from '../cells';
 import { reachedFrom, type ReachedFrom } from '../model/cover';
+import { flatKm, narrowingAt } from '../replay/simulator';
 import type { DemandGrid, Site } from './demandGrid';
 
 /** Up to this many sites are all tried. Of more, one in seven is, and the search walks on from the best. */
@@ -14,6 +15,7 @@ export class Destinations {
   readonly areStands: boolean;
   readonly allowed: Set<string>;
   private readonly steps = new Map<Site, Site[]>();
+  private readonly kms = new Map<Site, Float32Array>();
 
   constructor(
     private readonly grid: DemandGrid,
@@ -31,6 +33,17 @@ export class Destinations {
 
   allows({ id }: Site): boolean {
     return this.allowed.has(id);
+  }
+
+  /** To each start, in a straight line with the usual detour. */
+  kmsFrom(site: Site): Float32Array {
+    let kms = this.kms.get(site);
+    if (!kms) {
+      const narrowing = narrowingAt(site.lat);
+      kms = new Float32Array(this.starts.map((start) => this.grid.travel.detour * flatKm(site, start, narrowing)));
+      this.kms.set(site, kms);
+    }
+    return kms;
   }
 
   nextTo(site: Site): Site[] {

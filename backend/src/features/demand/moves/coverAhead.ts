@@ -41,6 +41,8 @@ export interface Member {
   readonly vehicle: Vehicle;
   /** The layers that it answers. */
   readonly layers: number[];
+  /** The share of all calls that is in its reach, where it was first bound for. */
+  readonly inReach: number;
   goal: Point;
   /** For each spell: where it is, and the chance that it is free. */
   path: Site[];
@@ -83,7 +85,9 @@ export class CoverAhead {
     this.members = fleet.map((vehicle) => {
       const goal = vehicle.headingTo ?? vehicle;
       const served = [...layers.keys()].filter((layer) => vehicle.serves.includes(layers[layer]!.type));
-      return { vehicle, layers: served, goal, path: this.pathOf(vehicle, goal), chances: [] };
+      const path = this.pathOf(vehicle, goal);
+      const inReach = sum(served.map((layer) => missedInReach(layers[layer]!.demand, path[LAST]!.reach)));
+      return { vehicle, layers: served, inReach, goal, path, chances: [] };
     });
 
     const usuallyTaken = Math.min(
@@ -142,9 +146,11 @@ export class CoverAhead {
     const { lat, lon } = vehicle;
     const minutes = (60 * grid.km(vehicle, goal)) / grid.speedKmh;
     const setsOff = Math.max(0, vehicle.freeAt - this.now);
+    const end = grid.siteAt(goal.lat, goal.lon);
     return this.spells.map(({ middle }, spell) => {
       const driven = Math.max(0, middle - setsOff);
-      const part = spell === LAST || driven >= minutes ? 1 : driven / minutes;
+      if (spell === LAST || driven >= minutes) return end;
+      const part = driven / minutes;
       return grid.siteAt(lat + part * (goal.lat - lat), lon + part * (goal.lon - lon));
     });
   }
@@ -154,10 +160,7 @@ export class CoverAhead {
    * reach. Counting the neighbours instead would send a spare vehicle to and fro, since the side it left looks busier.
    */
   private sharesOfCalls(): number[] {
-    const { layers } = this.prospect;
-    const workloads = this.members.map(({ layers: served, path }) =>
-      Math.sqrt(sum(served.map((layer) => missedInReach(layers[layer]!.demand, path[LAST]!.reach)))),
-    );
+    const workloads = this.members.map(({ inReach }) => Math.sqrt(inReach));
     const total = sum(workloads) || 1;
     return workloads.map((workload) => workload / total);
   }

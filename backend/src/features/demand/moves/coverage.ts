@@ -1,17 +1,20 @@
 import { FEWEST_PICKUPS_FOR_ADVICE } from '@ambufleet/core/api/demand';
 import type { Coverage, Move } from '@ambufleet/core/api/parking';
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
+import { DAY } from '@ambufleet/core/time';
 import type { Context } from '../../../http/host';
 import { timeDrive } from '../../tracking/trips/eta';
 import type { Adviser } from '../advice/adviser';
 import { spotIn } from '../advice/stands';
+import { sum } from '../model/shrink';
 import { localityName } from '../names';
 import type { LiveAdvice } from './liveAdvice';
 import type { Whereabouts } from './liveFleet';
+import { countSentSince } from './sentMoves';
 
 /** With a type, every figure is about that type's vehicles and calls; the moves are those of the whole fleet's plan. */
 export async function describeCoverage(
-  { maps, places }: Context,
+  { db, clock, maps, places }: Context,
   adviser: Adviser,
   { organisation, situation, trips, stands, free, fleet, moves }: Awaited<ReturnType<LiveAdvice['refresh']>>,
   vehicleType?: VehicleType,
@@ -41,14 +44,14 @@ export async function describeCoverage(
     const vehicle = fleet.findIndex(({ id }) => id === move.vehicleId);
     return vehicle >= 0 && move.state !== 'dismissed' && ofType(fleet[vehicle]!) ? { ...move, vehicle } : [];
   });
-  const { coverageAfter, ...cover } = await adviser.call(
-    'cover',
-    situation,
+  const sentLately = await countSentSince(db, organisation.id, clock.now() - DAY);
+  const { coverageAfter, ...cover } = await adviser.call('cover', situation, {
     trips,
     fleet,
-    shown,
-    vehicleType,
-  );
+    moves: shown,
+    movesACall: sentLately / (sum(situation.expectation.callsByHour) || 1),
+    only: vehicleType,
+  });
   const described = shown.map(async ({ id, vehicleId, vehicle, cell, state, at }): Promise<Move> => {
     const { lat, lon, regNumber, type } = fleet[vehicle]!;
     const from = { lat, lon, name: await localityName(places, { lat, lon }) };

@@ -6,7 +6,7 @@ import { typeCode, UNKNOWN_TYPE } from '../history/importedRows';
 import { sum } from '../model/shrink';
 import { CallMaker, type Trips } from '../replay/drawCalls';
 import { fixedPosts } from '../replay/policies/fixedPosts';
-import { countInTime, replay, type Call, type Vehicle } from '../replay/simulator';
+import { replay, type Call, type Vehicle } from '../replay/simulator';
 import { adviseMoves, prospectOf, type CellMove, type Situation } from './adviseMoves';
 import type { Prospect } from './coverAhead';
 
@@ -15,6 +15,18 @@ const MOST_GAPS = 800;
 const SHARE_OF_MISSED_DRAWN = 0.95;
 /** Enough to give a share to about a point. */
 const CALLS_REPLAYED = 3000;
+/** Of the calls that are late only because an earlier one took a vehicle, the share saved by sending every move. */
+const SAVED_BY_MOVES = 0.35;
+
+export interface CoverRequest {
+  trips: Trips;
+  fleet: readonly Vehicle[];
+  /** Those on offer now. */
+  moves: readonly CellMove[];
+  /** How many the desk has lately sent for each call. Advice comes to about one. */
+  movesACall: number;
+  only?: VehicleType;
+}
 
 /** A booking takes only a vehicle of its own type. Any ambulance answers an imported call of no known type. */
 export function typesServedBy(type: VehicleType): number[] {
@@ -73,14 +85,11 @@ function withBusyPlaced(situation: Situation, fleet: readonly Vehicle[]): Vehicl
   return withMoves(fleet, adviseMoves(situation, { fleet: freed, leftAlone }));
 }
 
-/** Replays the next hour from the fleet as it is, each vehicle going back after a call to where it waited. */
-export function fleetCover(
-  situation: Situation,
-  trips: Trips,
-  asItIs: readonly Vehicle[],
-  moves: readonly CellMove[],
-  only?: VehicleType,
-) {
+/**
+ * Replays the next hour from the fleet as it is, each vehicle going back after a call to where it waited. Later moves
+ * would take too long to play, so they are allowed for.
+ */
+export function fleetCover(situation: Situation, { trips, fleet: asItIs, moves, movesACall, only }: CoverRequest) {
   const prospect = prospectOf(situation);
   const { grid, layers, destinations } = prospect;
   const fleet = withBusyPlaced(situation, asItIs);
@@ -95,10 +104,20 @@ export function fleetCover(
   function shareInTime(all: readonly Vehicle[], type?: VehicleType): number {
     const vehicles = vehiclesOf(all, type);
     const policy = fixedPosts(vehicles.map((vehicle) => vehicle.headingTo ?? vehicle));
+    const lateOf = (calls: Call[]): Call[] => {
+      const { waits } = replay(calls, vehicles, policy, grid, 0);
+      return calls.filter((_, number) => waits[number]! > targetMinutesOf(grid.travel));
+    };
+    const saved = SAVED_BY_MOVES * Math.min(1, movesACall);
     let [inTime, total] = [0, 0];
     for (const future of futures) {
       const calls = wanting(future, type);
-      inTime += countInTime(replay(calls, vehicles, policy, grid, 0), targetMinutesOf(grid.travel));
+      const late = lateOf(calls);
+      // With every vehicle out, there is none to move.
+      const savable = late.filter(
+        (call) => saved > 0 && calls.indexOf(call) < vehicles.length && lateOf([call]).length === 0,
+      );
+      inTime += calls.length - late.length + saved * savable.length;
       total += calls.length;
     }
     return inTime / (total || 1);

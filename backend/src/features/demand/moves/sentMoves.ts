@@ -1,6 +1,7 @@
 import { distanceKm } from '@ambufleet/core/geo';
 import { toIso, toMillis } from '@ambufleet/core/time';
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, ne, sql } from 'drizzle-orm';
+import { auditEntries } from '../../../db/schema/audit';
 import { standbyMoves } from '../../../db/schema/demand';
 import { notifications } from '../../../db/schema/notifications';
 import { vehicles } from '../../../db/schema/vehicles';
@@ -35,6 +36,15 @@ export async function sendMove(
   if (changed.length === 0) return false;
   await notify(tx, orgId, now, [{ userId: crew.driverId, message: { kind: 'standby', vehicleId, place } }]);
   return true;
+}
+
+/** Only the desk's: automatic moves are for freed vehicles, and close no gap that a dispatch has just opened. */
+export async function countSentSince(db: Db, orgId: string, since: number): Promise<number> {
+  const { action, at } = auditEntries;
+  return db.$count(
+    auditEntries,
+    and(eq(auditEntries.orgId, orgId), gte(at, toIso(since)), eq(action, 'standby_move_sent')),
+  );
 }
 
 /** A stand's name is typed by staff, so it goes where it can be erased. */

@@ -1,5 +1,5 @@
 import { FEWEST_PICKUPS_FOR_ADVICE, FINEST_RESOLUTION } from '@ambufleet/core/api/demand';
-import { parkingApi, type WhatIf } from '@ambufleet/core/api/parking';
+import { parkingApi, REPLAYS_AT_ONCE, type WhatIf } from '@ambufleet/core/api/parking';
 import { DAY, toIso, toMillis } from '@ambufleet/core/time';
 import { Semaphore } from 'async-mutex';
 import type { Call, Context, Host } from '../../../http/host';
@@ -17,10 +17,9 @@ import type { Trial, WhatIfMethods } from './whatIf.worker';
 
 const WEEK = 7 * DAY;
 const MOST_CALLS = 50_000;
-/** Calls times vehicles. Advice is worked out twice a call, so this takes most of a minute. */
+/** Calls times vehicles. Advice is worked out twice a call, so this takes a quarter of a minute. */
 const MOST_WORK_FOR_MOVES = 400_000;
-/** Each replay takes a processor. */
-const REPLAYS = { atOnce: 2, anOrganisation: 8 };
+const MOST_REPLAYS_AN_ORGANISATION = 8;
 
 type Asked = Call<typeof parkingApi.whatIf>;
 type Runner = (trial: Trial) => Promise<ReturnType<WhatIfMethods['run']>>;
@@ -129,7 +128,7 @@ async function whatIf(context: Context, adviser: Adviser, asked: Asked, run: Run
 
 /** One call is one replay and keeps nothing, so any server can answer it, and hanging up cancels it. */
 export function attachWhatIf(host: Host, adviser: Adviser): void {
-  const processors = new Semaphore(REPLAYS.atOnce);
+  const processors = new Semaphore(REPLAYS_AT_ONCE);
   const underWay = new Map<string, number>();
 
   host.route(parkingApi.whatIf, async (asked) => {
@@ -138,7 +137,7 @@ export function attachWhatIf(host: Host, adviser: Adviser): void {
       reply,
     } = asked;
     const count = underWay.get(orgId) ?? 0;
-    if (count >= REPLAYS.anOrganisation)
+    if (count >= MOST_REPLAYS_AN_ORGANISATION)
       throw new Refusal(429, 'too_many_replays', 'Other replays are still running. Try again in a moment.');
     const cancelled = new Refusal(400, 'cancelled', 'The replay was cancelled.');
 
