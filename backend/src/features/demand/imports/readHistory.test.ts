@@ -6,6 +6,7 @@ import { writeXlsx } from 'hucre/xlsx';
 import { describe, expect, it } from 'vitest';
 import { hasLibreOffice, savedByLibreOffice } from '../../../testing/libreOffice';
 import { readHistory } from './readHistory';
+import { namesNoPlace } from './readRow';
 
 const open = (file, choices?) =>
   readHistory(Buffer.from(file), { now: Date.UTC(2090, 0), onProgress() {}, ...choices });
@@ -145,6 +146,12 @@ it('never takes a register’s shorthand for a place, and counts one name in any
     ...['302021', 'Bani Park', 'Bani Park'].map((name) => `20 Dec 26 17:40 ${name}`),
     ...['same', '-do-', '-'].map((word) => expect.stringContaining(`“${word}” is not a place`)),
   ]);
+});
+
+it('tells a kind of place from the name of one', () => {
+  const kinds = ['Accident site', 'Near temple', 'Pt. home', 'On the spot', 'ICU', 'Ghar se', 'मंदिर के पास'];
+  const names = ['City Hospital', 'Birla Mandir', 'Tonk Road', 'Sitapura', 'Patna', '302021'];
+  expect([...kinds, ...names].filter(namesNoPlace)).toEqual(kinds);
 });
 
 describe('workbooks', () => {

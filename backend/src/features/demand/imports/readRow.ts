@@ -12,10 +12,17 @@ export type Whereabouts = { point: Point } | { words: string } | { fault: string
 const LONGEST_PLACE_NAME = 200;
 const LONGEST_FILLER = 30;
 /** It may mean the row above, or the address in another column. */
-const DITTO = /^(same(as.*)?|do|ditto|asabove|वही|उपरोक्त|तदैव)$/;
+const DITTO = /^(same(as.*|place|address)?|do|ditto|asabove|वही|उपरोक्त|तदैव)$/;
+const WHOSE_OR_WHERE = 'at|on|near|from|the|own|our|patients?|pts?|accident|incident|rta|main';
+const KINDS_OF_PLACE = [
+  'home|house|residence|ghar|घर|निवास',
+  'hospital|hosp|clinic|icu|emergency|casualty|mortuary|office|base|अस्पताल|हॉस्पिटल',
+  'spot|site|scene|place|road(side)?|highway|village|market|school|temple|mandir|masjid|घटनास्थल|गांव|मंदिर',
+  'local|city|outstation|लोकल|स्थानीय',
+  'others?|self|unknown|cancell?ed|na|nil|none|null',
+].join('|');
 /** A register's words for a place that only its keeper knows. */
-const NO_NAME =
-  /^((at|own|from|our|patients?)?(home|house|residence|hospital|hosp|clinic|office|base)|local|city|outstation|spot|site|road(side)?|ghar|others?|self|unknown|na|nil|none|null|घर|निवास|अस्पताल|हॉस्पिटल|लोकल|स्थानीय|\d{0,5})$/;
+const NO_NAME = new RegExp(`^((${WHOSE_OR_WHERE})*(${KINDS_OF_PLACE})(se|से|केपास)?|\\d{0,5})$`);
 
 export function namesNoPlace(name: string): boolean {
   return name.length < LONGEST_FILLER && NO_NAME.test(headingKey(name));
