@@ -44,7 +44,8 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
     toRefusal(error, request) ?? new Refusal(500, 'internal', 'Something went wrong on the server.');
   // A stopping server waits only for callers who are still there, and closes what the others' calls were using.
   const wasCutShort = reply.raw.destroyed && !request.server.server.listening;
-  if (status >= 500 && !wasCutShort) request.log.error({ err: error, route: request.routeOptions.url }, message);
+  if (status >= 500 && !wasCutShort)
+    request.log.error({ err: error, route: request.routeOptions.url }, message);
   void reply
     .code(status)
     .type('application/json')

@@ -36,12 +36,17 @@ it('refuses to start with a route that does not say who may call it', async () =
 it('logs no fault for a call that its caller left and a stop then cut short', async () => {
   const lines = [];
   const { buildServer } = await import('../server');
-  const { app } = await buildServer({ ...world.context }, { logStream: { write: (line) => lines.push(line) } });
+  const { app } = await buildServer(
+    { ...world.context },
+    { logStream: { write: (line) => lines.push(line) } },
+  );
   app.addHook('preHandler', async (request, reply) => {
     request.socket.destroy();
     await Promise.all([once(reply.raw, 'close'), app.close()]);
   });
-  const failed = new Promise((resolve) => app.addHook('onSend', async (_request, reply) => resolve(reply.statusCode)));
+  const failed = new Promise((resolve) =>
+    app.addHook('onSend', async (_request, reply) => resolve(reply.statusCode)),
+  );
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const headers = { authorization: `Bearer ${operator.admin.token}` };
   await expect(fetch(`${url}/demand`, { headers })).rejects.toThrow();

@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native';
+import { gap } from '../theme';
 import { Chip } from './Chip';
 import type { Option } from './option';
 import { Row } from './Stack';
@@ -11,18 +12,34 @@ interface SegmentsProps<V extends string> {
   onChange: (value: V) => void;
   /** Keeps to one line that scrolls sideways, where it would otherwise wrap. */
   scroll?: boolean;
+  /** Narrows the pills so that more fit a line, and spreads them over it. */
+  tight?: boolean;
 }
 
 /** One choice among a few, as pills. */
-export function Segments<V extends string>({ label, options, value, onChange, scroll }: SegmentsProps<V>) {
+export function Segments<V extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  scroll,
+  tight,
+}: SegmentsProps<V>) {
   const pills = (
-    <Row role="radiogroup" aria-label={label} wrap={!scroll} style={{ flexShrink: 1 }}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      wrap={!scroll}
+      gap={tight ? 'xs' : undefined}
+      style={{ flexShrink: 1 }}
+    >
       {options.map((option) => (
         <Chip
           key={option.value}
           role="radio"
           label={option.label}
           selected={option.value === value}
+          style={tight && { flexGrow: 1, paddingHorizontal: gap.sm }}
           onPress={() => onChange(option.value)}
         />
       ))}

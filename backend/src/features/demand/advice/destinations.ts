@@ -40,7 +40,9 @@ export class Destinations {
     let kms = this.kms.get(site);
     if (!kms) {
       const narrowing = narrowingAt(site.lat);
-      kms = new Float32Array(this.starts.map((start) => this.grid.travel.detour * flatKm(site, start, narrowing)));
+      kms = new Float32Array(
+        this.starts.map((start) => this.grid.travel.detour * flatKm(site, start, narrowing)),
+      );
       this.kms.set(site, kms);
     }
     return kms;

@@ -22,7 +22,12 @@ test('as time passes, the forecast is made again only once another pickup is kno
 test('a later booking and a trip’s progress leave the forecast as it was, and a corrected pickup does not', () => {
   const from = fromIst('2027-01-06');
   const history = new History();
-  const earlier = { bookingId: 'a', at: from - HOUR, cells: [cellAt({ lat: 26.9, lon: 75.8 })], vehicleType: 'BLS' };
+  const earlier = {
+    bookingId: 'a',
+    at: from - HOUR,
+    cells: [cellAt({ lat: 26.9, lon: 75.8 })],
+    vehicleType: 'BLS',
+  };
   const stamps = [
     earlier,
     { ...earlier, secondsToArrive: 400 },

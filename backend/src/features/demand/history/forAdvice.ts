@@ -21,7 +21,10 @@ const recent = new LRUCache<string, Expectation>({ max: 20 });
 
 /** Advice is asked for at every poll and dispatch, so the answer is kept until other pickups are known. */
 export function expectationOf(history: History, request: OutlookRequest): Expectation {
-  const key = JSON.stringify({ ...request, knownUntil: history.revisionBefore(request.knownUntil ?? request.from) });
+  const key = JSON.stringify({
+    ...request,
+    knownUntil: history.revisionBefore(request.knownUntil ?? request.from),
+  });
   if (recent.has(key)) return recent.get(key)!;
   const outlook = outlookOf(history, request);
   const [pickups, held] = [Array<number>(24).fill(PRIOR_PICKUPS_AN_HOUR), Array<number>(24).fill(0)];

@@ -78,7 +78,8 @@ function localFactors(
     }
     const shrunk = shrunkFactors(seen, due, 1 - 1 / size);
     for (let row = 0, at = 0; row < busyCells.length; row++)
-      for (let watch = 0; watch < WATCHES_IN_WEEK; watch++) factors[at++]! *= shrunk[row * size + groups[watch]!]!;
+      for (let watch = 0; watch < WATCHES_IN_WEEK; watch++)
+        factors[at++]! *= shrunk[row * size + groups[watch]!]!;
   }
 
   const wanted = new Float64Array(WATCHES_IN_WEEK);

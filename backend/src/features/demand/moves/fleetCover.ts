@@ -89,7 +89,10 @@ function withBusyPlaced(situation: Situation, fleet: readonly Vehicle[]): Vehicl
  * Replays the next hour from the fleet as it is, each vehicle going back after a call to where it waited. Later moves
  * would take too long to play, so they are allowed for.
  */
-export function fleetCover(situation: Situation, { trips, fleet: asItIs, moves, movesACall, only }: CoverRequest) {
+export function fleetCover(
+  situation: Situation,
+  { trips, fleet: asItIs, moves, movesACall, only }: CoverRequest,
+) {
   const prospect = prospectOf(situation);
   const { grid, layers, destinations } = prospect;
   const fleet = withBusyPlaced(situation, asItIs);

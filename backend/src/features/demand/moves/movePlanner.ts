@@ -100,7 +100,11 @@ export class MovePlanner {
    */
   private bestStep(shortlists: Shortlists, leads: Lead[], movable: ReadonlySet<number>): PlannedMove[] {
     const queue = (lead: Lead) =>
-      leads.splice(bisect(leads.length, (index) => leads[index]!.promise < lead.promise), 0, lead);
+      leads.splice(
+        bisect(leads.length, (index) => leads[index]!.promise < lead.promise),
+        0,
+        lead,
+      );
     const gaining: Lead[] = [];
     let best: Step = { moves: [], gain: 0 };
     while (leads.length > 0 && gaining.length < RIVALS) {

@@ -13,7 +13,9 @@ const place = fc.record({
 });
 
 function situationOf(cells, callsAnHour) {
-  const mix = Float32Array.from({ length: cells.length * TYPE_CODES }, (_, at) => Number(at % TYPE_CODES === 0));
+  const mix = Float32Array.from({ length: cells.length * TYPE_CODES }, (_, at) =>
+    Number(at % TYPE_CODES === 0),
+  );
   const expectation = { stamp: cells.join(), cells, expected: new Float64Array(cells.length).fill(1), mix };
   return { travel: straightLine(2, 30), expectation, callsAnHour, tripMinutes: 48 };
 }

@@ -9,7 +9,12 @@ const TOWN = cellAt({ lat: 26, lon: 75 });
 
 /** One vehicle, busy half of the time. */
 function advise(cells, travel, stands?) {
-  const expectation = { cells, expected: new Float64Array(cells.length).fill(1), callsByHour: [0.5], hours: [0] };
+  const expectation = {
+    cells,
+    expected: new Float64Array(cells.length).fill(1),
+    callsByHour: [0.5],
+    hours: [0],
+  };
   return advisePosts({ travel, expectation, count: 1, trips: tripsOfLength(60), stands });
 }
 

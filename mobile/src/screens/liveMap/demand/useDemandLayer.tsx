@@ -67,6 +67,7 @@ export function useDemandLayer({
     panel: (
       <>
         <Segments
+          tight
           label="Demand view"
           options={optionsOf(VIEW_NAMES)}
           value={settings.view}

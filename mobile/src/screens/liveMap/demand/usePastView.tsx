@@ -38,8 +38,8 @@ function PastPanel({ heat, ...controls }: Controls & { heat: Heat }) {
           action={<Button kind="secondary" size="small" label="All dates" onPress={showAll} />}
         />
       )}
+      <DateRangePicker value={settings.range} onChange={(range) => change({ range })} />
       <Grid least={150}>
-        <DateRangePicker value={settings.range} onChange={(range) => change({ range })} />
         <TypeChoice {...controls} />
         <TimingChoice {...controls} />
         <HospitalChoice {...controls} />
