@@ -1,5 +1,5 @@
 import { bookingsApi } from '@ambufleet/core/api/bookings';
-import { savedPlacesApi } from '@ambufleet/core/api/places';
+import { formatPosition, savedPlacesApi } from '@ambufleet/core/api/places';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { createTrackedOperator } from '../backend/src/testing/tracking';
 import { installTwoRoads } from '../backend/src/testing/twoRoads';
@@ -78,6 +78,11 @@ test('doubtful places are asked about, and the words, the road and the spot are 
   await press(page, 'Use that spot');
   await expect(page.getByRole('region', { name: 'Fare' })).toContainText('21.7 km');
   await expect(page.getByText(/^Approximate/)).toHaveCount(0);
+
+  await choosePlace(page, 'Pickup', formatPosition(at('c')));
+  await expect(page.getByRole('region', { name: 'Fare' })).toContainText('20.6 km');
+  await page.getByRole('radio', { name: 'On the flyover' }).click();
+  await expect(page.getByRole('region', { name: 'Fare' })).toContainText('21.8 km');
 
   const ward = await open(coordinator, 'bookings/new', { viewport: PHONE });
   await ward.getByRole('option', { name: 'Seva Sadan' }).first().click();

@@ -136,6 +136,7 @@ function roleTable(ids) {
     ...each('ADH', 'GET /places', 'GET /places/reverse', 'GET /places/hospitals'),
     'POST /route': ['ADH', trip],
     'POST /route/choices': ['AD', trip],
+    ...each('ADH', 'GET /route/carriageways'),
     'POST /quotes': ['ADH', { ...trip, hospitalId: ids.hospitals }],
     'POST /quotes/shorter-order': ['ADH', { ...trip, hospitalId: ids.hospitals }],
     'POST /intake/patients': ['ADH', { phone: '9800000001' }],

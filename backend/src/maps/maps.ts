@@ -6,7 +6,7 @@ import { importMap } from './import/importMap';
 import { clearCutShort, findCutShort } from './import/importNote';
 import { filesOf, pointerFile, readCurrentMap, type StoredMap } from './mapFolder';
 import { estimateRoute } from './routing/estimate';
-import { openRoads, type Roads } from './routing/roads';
+import { ONLY_STREETS, openRoads, type Roads } from './routing/roads';
 import { routingProblem } from './routing/valhalla';
 import { openTiles, type Tiles } from './tiles/tiles';
 import type { MapInfo, Maps, NamedFeature } from './types';
@@ -21,6 +21,7 @@ interface OpenMap {
 const noRoads: Roads = {
   route: async (stops, citySpeedKmh) => estimateRoute(stops, citySpeedKmh, 'No map has been imported yet.'),
   secondRoad: async () => null,
+  carriagewaysAt: async () => ONLY_STREETS,
   matrix: async () => null,
   close: async () => {},
 };
@@ -104,6 +105,7 @@ export async function openMaps({ dataDir }: { dataDir: string }): Promise<Maps> 
     },
     route: (...request) => latest().roads.route(...request),
     secondRoad: (...request) => latest().roads.secondRoad(...request),
+    carriagewaysAt: (point) => latest().roads.carriagewaysAt(point),
     matrix: (...request) => latest().roads.matrix(...request),
     tile: (address) => latest().tiles.tile(address),
     async close() {

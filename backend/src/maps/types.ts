@@ -1,6 +1,6 @@
 import type { ImportedMap, MapCity, MapStatus } from '@ambufleet/core/api/maps';
 import type { FoundPlace } from '@ambufleet/core/api/places';
-import type { Leg, RoadChoice, Route } from '@ambufleet/core/api/routing';
+import type { CarriagewaysHere, Leg, RoadChoice, Route, StopPoint } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
 import type { Gazetteer } from './places/gazetteer';
 
@@ -17,7 +17,7 @@ export interface MapInfo extends ImportedMap {
 }
 
 /** A stop, or a vehicle's position. */
-export interface Waypoint extends Point {
+export interface Waypoint extends StopPoint {
   /** A moving vehicle is on the nearest road, even one where nobody can stop. */
   isMoving?: boolean;
 }
@@ -43,7 +43,9 @@ export interface Maps {
   /** An `estimate` where the map cannot give a road. Throws RoutingUnavailable. */
   route(stops: readonly Waypoint[], citySpeedKmh: number, road?: RoadChoice | null): Promise<Route>;
   /** A point on a clearly different road between two stops, if there is one. Throws RoutingUnavailable. */
-  secondRoad(from: Point, to: Point): Promise<RoadChoice['through'] | null>;
+  secondRoad(from: StopPoint, to: StopPoint): Promise<RoadChoice['through'] | null>;
+  /** Those that a stop there could be put on. Throws RoutingUnavailable. */
+  carriagewaysAt(point: Point): Promise<CarriagewaysHere>;
   /**
    * `[source][target]` by road: null for a pair that is unreachable or over `withinMinutes`, and null altogether
    * without a map. Unrounded, and blind to turn bans, so never for a fare. Throws RoutingUnavailable.

@@ -1,3 +1,5 @@
+import type { StopPoint } from './api/routing';
+
 interface Kinded {
   kind?: 'pickup' | 'drop';
 }
@@ -17,4 +19,13 @@ export function awaitsDrop(stops: readonly Kinded[]): boolean {
 
 export function describeRoute(addresses: readonly string[]): string {
   return addresses.join(' → ');
+}
+
+/** All that routing needs to know of a stop. */
+export function stopPointOf({ lat, lon, carriageway }: StopPoint): StopPoint {
+  return { lat, lon, ...(carriageway && { carriageway }) };
+}
+
+export function areRoutedAlike(left: readonly StopPoint[], right: readonly StopPoint[]): boolean {
+  return JSON.stringify(left.map(stopPointOf)) === JSON.stringify(right.map(stopPointOf));
 }

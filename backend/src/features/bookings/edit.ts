@@ -1,6 +1,7 @@
 import type { bookingsApi } from '@ambufleet/core/api/bookings';
 import { editTerms } from '@ambufleet/core/priceTerms';
 import { changesRoad } from '@ambufleet/core/roadChoice';
+import { areRoutedAlike } from '@ambufleet/core/stops';
 import type { Db } from '../../db/types';
 import type { BookingRecord, Call, Commit, Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
@@ -18,7 +19,7 @@ import {
 } from './lockedBooking';
 import { keepingVisits } from './mishaps/keptVisits';
 import { bringReturnAlong } from './series/returns';
-import { fareText, quoteTrip, routeTrip, samePositions, toStops, type TripQuote } from './tripQuote';
+import { fareText, quoteTrip, routeTrip, toStops, type TripQuote } from './tripQuote';
 
 type EditCall = Call<typeof bookingsApi.update>;
 type Changes = EditCall['body'] & { whenReady?: boolean };
@@ -41,7 +42,7 @@ async function requote(
   body: Changes,
   hospitalId: string | null,
 ): Promise<TripQuote> {
-  const moved = body.stops !== undefined && !samePositions(body.stops, before.stops);
+  const moved = body.stops !== undefined && !areRoutedAlike(body.stops, before.stops);
   const manualBefore = before.source === 'manual' ? before.routeKm : null;
   const typed = actor.role === 'hospital' ? undefined : body.manualKm;
   const manualKm = typed === undefined && !moved ? manualBefore : (typed ?? null);

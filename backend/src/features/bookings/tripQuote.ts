@@ -21,7 +21,7 @@ export function toStops(inputs: readonly StopInput[]): Stop[] {
     0,
     inputs.findIndex(({ boards }) => boards),
   );
-  return inputs.map(({ kind, address, lat, lon, directions, approximate }, index) => ({
+  return inputs.map(({ kind, address, lat, lon, directions, approximate, carriageway }, index) => ({
     seq: index + 1,
     kind,
     address,
@@ -30,6 +30,7 @@ export function toStops(inputs: readonly StopInput[]): Stop[] {
     directions: directions ?? null,
     boards: index === boarding,
     approximate: approximate ?? false,
+    carriageway,
     arrivedAt: null,
     leftAt: null,
   }));

@@ -1,6 +1,7 @@
 import { BRIEF_CANDIDATES, candidatesApi } from '@ambufleet/core/api/candidates';
 import { boardedAt } from '@ambufleet/core/handover';
 import { nextStopOf } from '@ambufleet/core/nextStop';
+import { stopPointOf } from '@ambufleet/core/stops';
 import type { Feature } from '../../http/host';
 import { finishedWork } from '../bookings/handover';
 import { readBookingRecord } from '../bookings/lockedBooking';
@@ -21,9 +22,9 @@ export const candidatesRoutes: Feature = (host) => {
     const fleet = await currentFleet(host.context, actor.orgId);
     const aboard = await readWhereabouts(db, booking, now);
     const boarding = boardedAt(booking) ? booking.stops.find(({ boards }) => boards) : null;
-    const place =
-      query.near ?? aboard.place ?? boarding ?? nextStopOf({ ...booking, ...finishedWork(booking) });
-    const target = place ? { lat: place.lat, lon: place.lon } : null;
+    const near = query.near && { ...query.near, carriageway: query.carriageway };
+    const place = near ?? aboard.place ?? boarding ?? nextStopOf({ ...booking, ...finishedWork(booking) });
+    const target = place && stopPointOf(place);
 
     const ranking = rankVehicles(fleet.vehicles.values(), booking, target, fleet.cursor.at);
     const bigger = nearestFew(ranking.bigger, booking);

@@ -1,6 +1,7 @@
 import type { NearHospital } from '@ambufleet/core/api/emergencies';
 import type { Place } from '@ambufleet/core/api/places';
-import { distanceKm, roundKm, type Point } from '@ambufleet/core/geo';
+import type { StopPoint } from '@ambufleet/core/api/routing';
+import { distanceKm, roundKm } from '@ambufleet/core/geo';
 import { hospitalStop } from '@ambufleet/core/hospitalStop';
 import { hospitals } from '../../db/schema/hospitals';
 import type { Actor, Context } from '../../http/host';
@@ -35,7 +36,7 @@ function onePerGrounds(places: Known[]): Known[] {
 export async function nearestHospitals(
   { db, maps, places }: Context,
   actor: Actor,
-  from: Point,
+  from: StopPoint,
 ): Promise<NearHospital[]> {
   const ours = (await ownPlacesOf(db).shared(actor)).filter(
     ({ name }) => HOSPITAL_WORDS.test(name) && !/^near /i.test(name) && mayTakeEmergencies(name),

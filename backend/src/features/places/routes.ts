@@ -43,7 +43,7 @@ export const placesRoutes: Feature = (host) => {
   });
 
   host.route(emergenciesApi.nearestHospitals, async ({ actor, query }) => ({
-    items: await nearestHospitals(host.context, actor, query.near),
+    items: await nearestHospitals(host.context, actor, { ...query.near, carriageway: query.carriageway }),
   }));
 
   host.route(placesApi.reverse, async ({ query: { at } }) => namePosition(at, await places.describe(at)));

@@ -27,6 +27,8 @@ export const routingRoutes: Feature = async (host) => {
     return { items: await findRoadChoices(host.context, body.stops, citySpeedKmh) };
   });
 
+  host.route(routingApi.carriageways, ({ query }) => maps.carriagewaysAt(query.at));
+
   host.route(pickupOrderApi.suggest, async ({ actor, body, now }) => {
     const tariff = await readTariff(db, actor, await customerOf(db, actor, body), body);
     const shorter = await findShorterOrder(maps, body.stops, tariff.citySpeedKmh);

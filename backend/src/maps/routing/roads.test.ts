@@ -115,6 +115,40 @@ q         r         s           t     u`,
     expect((await fixture.maps.route([from, to], SPEED)).routeKm).toBe(km);
     expect((await fixture.maps.matrix([from], [to], SPEED))[0][0].km).toBeCloseTo(km, 1);
   });
+
+  test.each([
+    ['flyover', 'right over a street', '1', [0, 0], 5.8],
+    ['flyover', 'from 30 m down that street', '1', [0, -30], 5.8],
+    ['motorway', 'that is raised', '1', [6, 0], 5.8],
+    ['motorway', 'from its verge', '3', [0, -30], 4.1],
+    ['tunnel', 'under a street', '2', [0, 0], 4.8],
+  ])('a stop can be put on a %s %s', async (carriageway, _, name, offset, km) => {
+    const [stop, other] = [
+      { ...offsetPoint(fixture.installed(name), ...offset), carriageway },
+      fixture.installed('h'),
+    ];
+    const { legs } = await fixture.maps.route([stop, other, stop], SPEED);
+    expect(legs.map((leg) => leg.km)).toEqual([km, km]);
+    expect((await fixture.maps.matrix([other], [stop], SPEED))[0][0].km).toBeCloseTo(km, 1);
+  });
+
+  test.each([
+    ['under a flyover', '1', [0, 0], ['flyover'], null],
+    ['on one with no street near', '1', [100, 0], ['flyover'], 'flyover'],
+    ['beside a motorway', '3', [0, -30], ['motorway'], null],
+    ['above a tunnel', '2', [0, 0], ['tunnel'], null],
+    ['well down the street from a flyover', '1', [0, -60], [], null],
+  ])('the carriageways offered %s', async (_, name, offset, items, usual) => {
+    expect(await fixture.maps.carriagewaysAt(offsetPoint(fixture.installed(name), ...offset))).toEqual({
+      items,
+      usual,
+    });
+  });
+
+  test('a stop that names a flyover where there is none is on its street', async () => {
+    const stops = [{ ...fixture.installed('h'), carriageway: 'flyover' }, fixture.installed('i')];
+    expect((await fixture.maps.route(stops, SPEED)).routeKm).toBe(1);
+  });
 });
 
 describe('on a map imported before it had sheets', () => {

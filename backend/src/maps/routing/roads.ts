@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import type { CarriagewaysHere } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
 import { decodePolyline, encodePolyline } from '@ambufleet/core/polyline';
 import { fitRoad } from '@ambufleet/core/roadChoice';
@@ -13,7 +14,9 @@ import { MAX_SNAP_METRES } from './roadSheets';
 import type { DrivenLeg, LegFailure, LegResult, RouterMethods } from './router.worker';
 import { routingProblem } from './valhalla';
 
-export type Roads = Pick<Maps, 'route' | 'secondRoad' | 'matrix' | 'close'>;
+export type Roads = Pick<Maps, 'route' | 'secondRoad' | 'carriagewaysAt' | 'matrix' | 'close'>;
+
+export const ONLY_STREETS: CarriagewaysHere = { items: [], usual: null };
 
 /** One for each leg of the longest trip. But each holds its own copy of the tiles, and a state's are large. */
 const ROUTING_THREADS = { city: 4, state: 2 };
@@ -51,11 +54,12 @@ export function openRoads({ folder, map: { bounds, detailedCities } }: StoredMap
   });
   const legs = new LRUCache<string, Promise<LegResult>>({ max: CACHED_LEGS });
 
-  function findLeg([from, to]: [Waypoint, Point]): Promise<LegResult> {
-    const key = `${from.lat},${from.lon},${from.isMoving},${to.lat},${to.lon}`;
+  function findLeg([from, to]: [Waypoint, Waypoint]): Promise<LegResult> {
+    const ends = [position(from), position(to)] as const;
+    const key = JSON.stringify(ends);
     let leg = legs.get(key);
     if (!leg) {
-      leg = router.call('findLeg', position(from), position(to));
+      leg = router.call('findLeg', ...ends);
       legs.set(key, leg);
       leg.catch(() => legs.delete(key));
     }
@@ -114,6 +118,12 @@ export function openRoads({ folder, map: { bounds, detailedCities } }: StoredMap
       return 'failure' in usual ? null : router.call('findSecondRoad', usual).catch(unavailable);
     },
 
+    async carriagewaysAt(point) {
+      return routingProblem
+        ? ONLY_STREETS
+        : router.call('carriagewaysAt', position(point)).catch(unavailable);
+    },
+
     async matrix(sources, targets, citySpeedKmh, withinMinutes = Infinity) {
       const maxMetres = 1000 * drivingKm(withinMinutes, citySpeedKmh);
       const metres = await matrices
@@ -134,6 +144,6 @@ export function openRoads({ folder, map: { bounds, detailedCities } }: StoredMap
 }
 
 /** Callers pass whole stops and vehicles; only the position is sent on. */
-function position({ lat, lon, isMoving }: Waypoint): Waypoint {
-  return { lat, lon, isMoving };
+function position({ lat, lon, isMoving, carriageway }: Waypoint): Waypoint {
+  return { lat, lon, isMoving, carriageway };
 }

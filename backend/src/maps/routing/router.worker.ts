@@ -5,13 +5,20 @@ import { Semaphore } from 'async-mutex';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
 import type { Waypoint } from '../types';
+import { carriagewaysAt, clearOfCrossings, isAtMouth, isGround } from './levels';
 import { openSheets } from './roadSheets';
 import { isDetour, partingOf, type Through } from './secondRoad';
-import { createSnapper, isOffBridgesAndTunnels } from './snap';
+import { createSnapper, type Snap } from './snap';
 import { COSTING, MAX_ALTERNATES, valhallaConfig } from './valhalla';
 
 export type LegFailure = 'start_off_road' | 'end_off_road' | 'no_road';
-export type DrivenLeg = { km: number; polyline: string; hasToll: boolean };
+export interface DrivenLeg {
+  km: number;
+  polyline: string;
+  hasToll: boolean;
+  /** As Valhalla was given them, so that another road starts and ends on the same level. */
+  ends: [Point, Point];
+}
 export type LegResult = DrivenLeg | { failure: LegFailure };
 
 interface ValhallaAnswer {
@@ -34,7 +41,8 @@ const valhalla = new Actor(valhallaConfig(filesOf(folder).valhalla));
 
 /** The best road first, then any alternates; none where there is no way. */
 async function drive(places: Point[], alternates = 0): Promise<DrivenLeg[]> {
-  const isLong = distanceKm(places[0]!, places.at(-1)!) > LONG_LEGS.fromKm;
+  const ends: DrivenLeg['ends'] = [places[0]!, places.at(-1)!];
+  const isLong = distanceKm(...ends) > LONG_LEGS.fromKm;
   if (isLong) await longLegs.acquire();
   try {
     const answer = (await valhalla.route({
@@ -49,6 +57,7 @@ async function drive(places: Point[], alternates = 0): Promise<DrivenLeg[]> {
         km: summary.length,
         polyline: encodePolyline(decodePolyline(shape, 6)),
         hasToll: summary.has_toll,
+        ends,
       };
     });
   } catch (error) {
@@ -64,10 +73,13 @@ function stopAt({ lat, lon }: Point) {
 }
 
 /** A leg's end, given on its road. Where a flyover crosses a street, the position alone would be on both. */
-function endAt(point: Point) {
-  const sheet = sheetOf(point);
-  const isOnGround = !!sheet && isOffBridgesAndTunnels(sheet, point);
-  return { ...stopAt(point), search_filter: { exclude_bridge: isOnGround, exclude_tunnel: isOnGround } };
+function endAt(spot: Snap) {
+  const sheet = sheetOf(spot)!;
+  const isOnGround = isGround(spot.setting) && !isAtMouth(sheet, spot);
+  return {
+    ...stopAt(clearOfCrossings(sheet, snap, spot)),
+    search_filter: { exclude_bridge: isOnGround, exclude_tunnel: isOnGround },
+  };
 }
 
 /** The radius takes in both sides of a divided road, and the heading chooses between them. */
@@ -75,7 +87,7 @@ function passing(through: Through) {
   return { ...stopAt(through), type: 'through', heading: through.heading, radius: 50 };
 }
 
-async function findLeg(from: Waypoint, to: Point): Promise<LegResult> {
+async function findLeg(from: Waypoint, to: Waypoint): Promise<LegResult> {
   const [start, end] = [snap(from), snap(to)];
   if (!start) return { failure: 'start_off_road' };
   if (!end) return { failure: 'end_off_road' };
@@ -87,14 +99,9 @@ async function findLeg(from: Waypoint, to: Point): Promise<LegResult> {
   return { failure: 'no_road' };
 }
 
-function endsOf({ polyline }: DrivenLeg): [Point, Point] {
-  const line = decodePolyline(polyline);
-  return [endAt(line[0]!), endAt(line.at(-1)!)];
-}
-
 /** The same leg by way of `through`, unless that is a detour. */
 async function findLegThrough(usual: DrivenLeg, through: Through): Promise<DrivenLeg | null> {
-  const [start, end] = endsOf(usual);
+  const [start, end] = usual.ends;
   // Spares a search across the whole map.
   if (isDetour({ km: distanceKm(start, through) + distanceKm(through, end) }, usual)) return null;
   const [leg] = await drive([start, passing(through), end]);
@@ -103,13 +110,18 @@ async function findLegThrough(usual: DrivenLeg, through: Through): Promise<Drive
 
 /** A point that takes the leg along a clearly different road. */
 async function findSecondRoad(usual: DrivenLeg): Promise<Through | null> {
-  for (const other of await drive(endsOf(usual), MAX_ALTERNATES)) {
+  for (const other of await drive(usual.ends, MAX_ALTERNATES)) {
     const through = partingOf(other, usual);
     if (through && (await findLegThrough(usual, through))) return through;
   }
   return null;
 }
 
-const methods = { findLeg, findLegThrough, findSecondRoad };
+const methods = {
+  findLeg,
+  findLegThrough,
+  findSecondRoad,
+  carriagewaysAt: (point: Point) => carriagewaysAt(snap, point),
+};
 export type RouterMethods = typeof methods;
 serve(methods);

@@ -1,4 +1,5 @@
-import { distanceKm, type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
+import type { Carriageway } from '@ambufleet/core/api/routing';
+import { type Point, RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
 import { boxAround, lineAt, METRES_PER_DEGREE, type Position } from '../lines';
 import type { Waypoint } from '../types';
 import { SETTINGS } from './roadGraph';
@@ -11,10 +12,15 @@ const CARRIAGEWAY_METRES = 12;
 const UNDER_FLYOVER_METRES = 30;
 /** How much further a street may be than a road that nobody can step onto. */
 const WALK_METRES = 150;
-/** A polyline's rounding moves a point less than this. */
-const ROUNDING_METRES = 2;
-/** Valhalla takes a point this near a junction to be at it. */
-const AT_JUNCTION_METRES = 5 + ROUNDING_METRES;
+/** A stop that names its carriageway may be this far from its line, as a phone's position can be. */
+export const NAMED_ROAD_METRES = 40;
+
+/** A raised motorway is a flyover first. */
+export const SETTINGS_OF: Record<Carriageway, readonly (number | undefined)[]> = {
+  flyover: [SETTINGS.raised, SETTINGS.raisedMotorway],
+  motorway: [SETTINGS.motorway, SETTINGS.raisedMotorway],
+  tunnel: [SETTINGS.tunnel],
+};
 
 interface Projection extends Point {
   /** How far along the line, from 0 to 1. */
@@ -24,9 +30,13 @@ interface Projection extends Point {
 
 export interface Snap extends Projection {
   edge: number;
+  /** One of SETTINGS, where the import has them. */
+  setting: number | undefined;
   /** The gap, plus the road's handicap. */
   remoteness: number;
 }
+
+export type Snapper = (point: Waypoint, minKmh?: number) => Snap | null;
 
 export function project({ lat, lon }: Point, line: Position[]): Projection {
   const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
@@ -52,7 +62,14 @@ export function project({ lat, lon }: Point, line: Position[]): Projection {
 }
 
 /** The metres by which a road that is no place to stop must be nearer than a street, to be chosen. */
-function handicap(setting: number | undefined, gapMetres: number): number {
+function handicap(
+  { isMoving, carriageway }: Waypoint,
+  setting: number | undefined,
+  gapMetres: number,
+): number {
+  if (isMoving) return 0;
+  if (carriageway && SETTINGS_OF[carriageway].includes(setting) && gapMetres < NAMED_ROAD_METRES)
+    return -NAMED_ROAD_METRES;
   const isOnIt = gapMetres <= CARRIAGEWAY_METRES;
   if (setting === SETTINGS.motorway) return isOnIt ? 0 : WALK_METRES;
   // A street right under it may be meant, but not the service road alongside.
@@ -75,9 +92,9 @@ function snapWithin(
     if (size < bestSize || sheet.kmh[line]! < minKmh) continue;
     const { lat, lon, fraction, gapMetres } = project(point, lineAt(sheet.lines, line));
     const setting = sheet.setting?.[line];
-    const remoteness = gapMetres + (point.isMoving ? 0 : handicap(setting, gapMetres));
+    const remoteness = gapMetres + handicap(point, setting, gapMetres);
     if (gapMetres > metres || (best && size === bestSize && remoteness >= best.remoteness)) continue;
-    best = { lat, lon, fraction, gapMetres, edge: sheet.edge?.[line] ?? line, remoteness };
+    best = { lat, lon, fraction, gapMetres, edge: sheet.edge?.[line] ?? line, setting, remoteness };
     bestSize = size;
   }
   return best;
@@ -87,7 +104,7 @@ function snapWithin(
  * Finds the nearest place to stop on the largest road network in reach, which passes over a campus road that joins
  * nothing and a one-way street with no way out.
  */
-export function createSnapper(sheetOf: Sheets): (point: Waypoint, minKmh?: number) => Snap | null {
+export function createSnapper(sheetOf: Sheets): Snapper {
   return (point, minKmh = 0) => {
     const sheet = sheetOf(point);
     if (!sheet) return null;
@@ -97,21 +114,4 @@ export function createSnapper(sheetOf: Sheets): (point: Waypoint, minKmh?: numbe
       ? nearby
       : snapWithin(sheet, point, MAX_SNAP_METRES, 1, minKmh);
   };
-}
-
-/** Whether a point of a road is on the ground, and not at the mouth of a bridge or tunnel that it may need to enter. */
-export function isOffBridgesAndTunnels({ index, lines, setting }: Sheet, point: Point): boolean {
-  if (!setting) return false;
-  const near = index.search(...boxAround(point, AT_JUNCTION_METRES));
-  const isGround = (line: number) => setting[line] === SETTINGS.ground || setting[line] === SETTINGS.motorway;
-  function endsHere(line: number): boolean {
-    const shape = lineAt(lines, line);
-    return [shape[0]!, shape.at(-1)!].some(
-      ([lon, lat]) => 1000 * distanceKm(point, { lat, lon }) < AT_JUNCTION_METRES,
-    );
-  }
-  return (
-    near.some((line) => isGround(line) && project(point, lineAt(lines, line)).gapMetres < ROUNDING_METRES) &&
-    near.every((line) => isGround(line) || !endsHere(line))
-  );
 }

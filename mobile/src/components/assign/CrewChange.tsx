@@ -97,6 +97,7 @@ export function CrewChange({
           control={control}
           name="handoverAt"
           withDirections
+          withCarriageway
           label={whereabouts?.place ? 'Another handover place (optional)' : 'Handover place'}
           hint={handoverAt ? undefined : 'It counts once you choose it from the list.'}
           near={whereabouts?.place ?? booking.stops[0]}

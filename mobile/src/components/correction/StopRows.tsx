@@ -51,6 +51,7 @@ export function StopRows({ form, booking }: { form: CorrectionForm; booking: Boo
                   name={`stops.${index}.place`}
                   label={label}
                   near={booking.stops[0]}
+                  withCarriageway={kind === 'pickup'}
                   onFound={(found) =>
                     form.setValue(
                       `stops.${index}.directions`,

@@ -5,6 +5,7 @@ import { formatPhone } from '@ambufleet/core/phone';
 import { countReached } from '@ambufleet/core/stopIdentity';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { describeStop } from '../../text/road';
 
 const stopRow = z.object({
   kind: z.enum(['pickup', 'drop']),
@@ -33,7 +34,7 @@ export const PARTS = {
     'Stops',
     ({ stops }) =>
       stops
-        .map(({ address, directions }) => (directions ? `${address} (${directions})` : address))
+        .map(({ address, carriageway, directions }) => describeStop(address, carriageway, directions))
         .join(' → '),
   ],
 } satisfies Record<string, [string, (booking: Booking) => string | number | null]>;
@@ -75,12 +76,14 @@ export function valuesOf(booking: Booking, proposed: Correction = {}): Values {
       hospitalId,
     },
     patientPhone: patientPhone?.replace(/^\+91/, '') ?? '',
-    stops: stops.map(({ kind, address, lat, lon, approximate = false, directions, boards = false }) => ({
-      kind,
-      place: { address, lat, lon, approximate },
-      directions: directions ?? '',
-      boards,
-    })),
+    stops: stops.map(
+      ({ kind, address, lat, lon, approximate = false, carriageway, directions, boards = false }) => ({
+        kind,
+        place: { address, lat, lon, approximate, carriageway },
+        directions: directions ?? '',
+        boards,
+      }),
+    ),
     manualKm: booking.droppedAt ? null : (proposed.manualKm ?? null),
     reason: '',
   };

@@ -34,13 +34,14 @@ function Offer({ booking, pickup, location }: OfferProps) {
   const params = { id: booking.id };
   const { lat, lon } = location;
   const isReached = countReached(booking) >= pickup.seq;
-  // Close by, the address that the caller gave and a typed distance still hold.
+  // Close by, the address and road that the caller gave and a typed distance still hold.
   const isNudge = distanceKm(pickup, location) <= NUDGE_KM;
   const named = useAddressOf(location);
   const address = isNudge && !pickup.approximate ? pickup.address : named;
+  const carriageway = isNudge ? pickup.carriageway : undefined;
   const moved = {
     stops: booking.stops.map((stop) =>
-      stop === pickup ? { ...stop, address, lat, lon, approximate: isRough(location) } : stop,
+      stop === pickup ? { ...stop, address, lat, lon, carriageway, approximate: isRough(location) } : stop,
     ),
     manualKm: isNudge && booking.source === 'manual' ? booking.routeKm : undefined,
   };

@@ -5,6 +5,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type Bound } from '../../ui/Field';
 import { Input } from '../../ui/Input';
 import { Text } from '../../ui/Text';
+import { CarriagewayChoice } from './CarriagewayChoice';
 import { directionsWith, MAX_DIRECTIONS_LENGTH, type ChosenPlace } from './chosenPlace';
 import { PlaceBox } from './PlaceBox';
 
@@ -17,6 +18,8 @@ type PlaceFieldProps<Values extends FieldValues, Output> = Bound<Values, Output>
   optional?: boolean;
   /** Adds a box for the driver's directions, which the form holds in the place. */
   withDirections?: boolean;
+  /** Where a patient is fetched from, which may be on a flyover and not under it. */
+  withCarriageway?: boolean;
   /** For a form that holds the directions in a field of their own. */
   onFound?: (found: FoundPlace) => void;
 };
@@ -29,6 +32,7 @@ export function PlaceField<Values extends FieldValues, Output>({
   hint,
   optional,
   withDirections,
+  withCarriageway,
   onFound,
   ...box
 }: PlaceFieldProps<Values, Output>) {
@@ -53,6 +57,13 @@ export function PlaceField<Values extends FieldValues, Output>({
         }}
         {...box}
       />
+      {place && (withCarriageway || place.carriageway) && (
+        <CarriagewayChoice
+          label={label}
+          place={place}
+          onChange={(carriageway) => onChange({ ...place, carriageway })}
+        />
+      )}
       {withDirections && place && (
         <Input
           aria-label={`Directions for ${label}`}

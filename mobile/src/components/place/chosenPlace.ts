@@ -1,7 +1,8 @@
 import type { FoundPlace } from '@ambufleet/core/api/places';
+import type { StopPoint } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
 
-export interface ChosenPlace extends Point {
+export interface ChosenPlace extends StopPoint {
   address: string;
   approximate: boolean;
   far?: FoundPlace['far'];
@@ -18,9 +19,13 @@ export function boxHolding({
   lat,
   lon,
   approximate = false,
+  carriageway,
   far,
 }: Point & { address: string } & Partial<ChosenPlace>): BoxValue {
-  return { text: address, place: { address, lat, lon, approximate, ...(far && { far }) } };
+  return {
+    text: address,
+    place: { address, lat, lon, approximate, ...(carriageway && { carriageway }), ...(far && { far }) },
+  };
 }
 
 export const MAX_DIRECTIONS_LENGTH = 500;

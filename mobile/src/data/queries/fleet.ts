@@ -1,8 +1,8 @@
 import { candidatesApi } from '@ambufleet/core/api/candidates';
 import { fleetApi } from '@ambufleet/core/api/fleet';
 import { formatPosition } from '@ambufleet/core/api/places';
+import type { StopPoint } from '@ambufleet/core/api/routing';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
-import type { Point } from '@ambufleet/core/geo';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useContext } from 'react';
 import { PageContext } from '../../navigation/pageContext';
@@ -44,8 +44,8 @@ export function useTripTrack(bookingId: string) {
 }
 
 /** The list comes at once; the one with road times takes its place when it is ready. In full it can be megabytes. */
-export function useCandidates(bookingId: string | undefined, near?: Point | null, brief = true) {
-  const query = { near: near ? formatPosition(near) : undefined, brief };
+export function useCandidates(bookingId: string | undefined, near?: StopPoint | null, brief = true) {
+  const query = { near: near ? formatPosition(near) : undefined, carriageway: near?.carriageway, brief };
   const params = { id: bookingId ?? '' };
   const enabled = bookingId !== undefined;
   const timed = useRead(candidatesApi.list, { params, query }, { enabled, poll: FAST_POLL });

@@ -1,7 +1,8 @@
 import { emergenciesApi, type NearHospital } from '@ambufleet/core/api/emergencies';
 import { formatPosition, placesApi, savedPlacesApi, type FoundPlace } from '@ambufleet/core/api/places';
+import { routingApi, type CarriagewaysHere, type StopPoint } from '@ambufleet/core/api/routing';
 import type { Point } from '@ambufleet/core/geo';
-import { SECOND } from '@ambufleet/core/time';
+import { MINUTE, SECOND } from '@ambufleet/core/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { useDebounced } from '../../ui/useDebounced';
 import { api } from '../api';
@@ -56,10 +57,15 @@ export function useUsualDrops(enabled: boolean): FoundPlace[] {
   return (enabled && data?.items) || [];
 }
 
-export function useNearestHospitals(from: Point | null | undefined): NearHospital[] {
-  const query = { near: from ? formatPosition(from) : '' };
+export function useNearestHospitals(from: StopPoint | null | undefined): NearHospital[] {
+  const query = { near: from ? formatPosition(from) : '', carriageway: from?.carriageway };
   const { data } = useRead(emergenciesApi.nearestHospitals, { query }, { enabled: !!from });
   return (from && data?.items) || [];
+}
+
+export function useCarriageways(point: Point): CarriagewaysHere | undefined {
+  return useRead(routingApi.carriageways, { query: { at: formatPosition(point) } }, { staleTime: MINUTE })
+    .data;
 }
 
 export async function nameOfPosition(point: Point): Promise<string> {

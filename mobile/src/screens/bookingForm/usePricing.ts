@@ -13,7 +13,7 @@ import { useProfile } from '../../data/session/useProfile';
 import { useNow } from '../../platform/clock';
 import type { BookingFormState } from './formSchema';
 import { PRICED_FIELDS, termsOfForm, type PricedValues } from './price/priceForm';
-import { positionsOf, stopsInUse } from './values';
+import { stopPointsOf, stopsInUse } from './values';
 
 type Route = Pick<Quote, 'routeKm' | 'source' | 'legs' | 'routePolyline' | 'estimateReason'>;
 
@@ -32,7 +32,7 @@ export function usePricing(form: BookingFormState, booking: Booking | undefined,
   const values = Object.fromEntries(PRICED_FIELDS.map((name, at) => [name, watched[at]])) as PricedValues;
   const { vehicleType, hospitalId } = values;
   const inUse = stopsInUse(values.stops);
-  const stops = positionsOf(inUse);
+  const stops = stopPointsOf(inUse);
   const isComplete = stops.length === inUse.length;
 
   const input = { stops, vehicleType, hospitalId };

@@ -2,11 +2,11 @@ import type { Booking, Stop } from '@ambufleet/core/api/bookingRecord';
 import type { WHEN_READY } from '@ambufleet/core/api/bookings';
 import type { EarlierPatient } from '@ambufleet/core/api/intake';
 import type { Need } from '@ambufleet/core/api/needs';
-import type { RoadChoice } from '@ambufleet/core/api/routing';
+import type { RoadChoice, StopPoint } from '@ambufleet/core/api/routing';
 import type { Priority, VehicleType } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
 import { chosenCardId } from '@ambufleet/core/priceTerms';
-import { awaitsDrop, dropOf } from '@ambufleet/core/stops';
+import { awaitsDrop, dropOf, stopPointOf } from '@ambufleet/core/stops';
 import { boxHolding, type BoxValue } from '../../components/place/chosenPlace';
 
 /** Whether a stop is a pickup or the drop is only a matter of its place in the list. */
@@ -170,6 +170,10 @@ export function emergencyType(type: VehicleType): VehicleType {
 
 export function positionsOf(stops: readonly FormStop[]): Point[] {
   return stops.flatMap(({ place }) => (place ? { lat: place.lat, lon: place.lon } : []));
+}
+
+export function stopPointsOf(stops: readonly FormStop[]): StopPoint[] {
+  return stops.flatMap(({ place }) => (place ? stopPointOf(place) : []));
 }
 
 export function boardingStop(stops: readonly FormStop[]): FormStop | undefined {

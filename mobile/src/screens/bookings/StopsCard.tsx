@@ -6,7 +6,7 @@ import { measureWait } from '@ambufleet/core/waiting';
 import { StyleSheet } from 'react-native';
 import { nameStop } from '../../components/bookings/wording';
 import { dotted, formatTime } from '../../text/format';
-import { nameRoad } from '../../text/road';
+import { nameCarriageway, nameRoad } from '../../text/road';
 import { color } from '../../theme';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stack';
@@ -54,6 +54,7 @@ export function StopsCard({ booking }: { booking: Booking }) {
               {dotted(
                 nameStop(booking, stop),
                 stop.boards && pickupsOf(stops).length > 1 && 'patient boards',
+                stop.carriageway && nameCarriageway(stop.carriageway).toLowerCase(),
                 stop.approximate && 'approximate pin',
                 chosen && stops[chosen.leg + 1] === stop && nameRoad(chosen.road),
                 stop.arrivedAt && `arrived ${formatTime(stop.arrivedAt)}`,

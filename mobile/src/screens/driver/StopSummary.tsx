@@ -28,7 +28,7 @@ export function StopSummary({ trip, stop, prominent, note }: StopSummaryProps) {
 
 interface PlaceSummaryProps extends Pick<StopSummaryProps, 'prominent'> {
   heading: string;
-  place: Pick<Stop, 'address' | 'directions' | 'approximate'>;
+  place: Pick<Stop, 'address' | 'directions' | 'approximate' | 'carriageway'>;
 }
 
 export function PlaceSummary({ heading, place, prominent }: PlaceSummaryProps) {
@@ -37,6 +37,11 @@ export function PlaceSummary({ heading, place, prominent }: PlaceSummaryProps) {
     <Column gap="xs">
       <Text variant="eyebrow">{heading}</Text>
       <Text variant={prominent ? 'section' : 'strong'}>{place.address}</Text>
+      {place.carriageway && (
+        <Text variant="strong" tone="amber">
+          {t(`stop.${place.carriageway}`)}
+        </Text>
+      )}
       {!!place.directions && (
         <Text variant={prominent ? 'cardTitle' : 'body'} tone="muted">
           “{place.directions}”

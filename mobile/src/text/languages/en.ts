@@ -209,6 +209,9 @@ export const en = {
     arrivedAt: 'Arrived {{time}}',
     leftAt: 'Left {{time}}',
     approximate: 'The pin is approximate. Go by the address, or call.',
+    flyover: 'On top of the flyover or bridge, not on the road below.',
+    motorway: 'On the expressway itself, not on the service road.',
+    tunnel: 'Inside the underpass or tunnel, not on the road above.',
   },
   patient: {
     title: 'Patient',

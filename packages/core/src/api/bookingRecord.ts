@@ -4,12 +4,12 @@ import { dropOf } from '../stops';
 import { linkFields } from './callerLocation';
 import { cost } from './costs';
 import { bookedExtra } from './extras';
-import { choice, id, instant, optional, phone, point, requiredText, text, timestamp } from './fields';
+import { choice, id, instant, optional, phone, requiredText, text, timestamp } from './fields';
 import { fixedPrice } from './fixedPrices';
 import { needs, needsInput } from './needs';
 import { DISTANCE_SOURCES, fareLine, manualKm, priceChoices } from './quotes';
 import { rateCard } from './rateCards';
-import { leg, MAX_STOPS, roadChoice } from './routing';
+import { CARRIAGEWAYS, leg, MAX_STOPS, roadChoice, stopPoint } from './routing';
 import { PRIORITIES, VEHICLE_TYPES } from './vehicles';
 import { meter } from './waiting';
 
@@ -29,6 +29,8 @@ export const stop = z.object({
   /** The pickup where the patient boards and the code is checked. */
   boards: z.boolean(),
   approximate: z.boolean(),
+  /** The stop is on this road, and not on the street below or beside it. */
+  carriageway: z.enum(CARRIAGEWAYS).optional(),
   arrivedAt: timestamp.nullable(),
   leftAt: timestamp.nullable(),
   meter: meter.optional(),
@@ -43,6 +45,7 @@ export const handoverPlace = stop.pick({
   lon: true,
   directions: true,
   approximate: true,
+  carriageway: true,
 });
 export type HandoverPlace = z.output<typeof handoverPlace>;
 
@@ -177,7 +180,7 @@ export const booking = z.object({
 });
 export type Booking = z.output<typeof booking>;
 
-export const placeInput = point.extend({
+export const placeInput = stopPoint.extend({
   address: requiredText(300),
   directions: optional(text(500)),
   approximate: z.boolean().optional(),

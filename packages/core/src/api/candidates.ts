@@ -3,6 +3,7 @@ import { DESK, endpoint } from './endpoint';
 import { byId, flag, id, point, timestamp } from './fields';
 import { needs } from './needs';
 import { position } from './places';
+import { carriageway } from './routing';
 import { assumedBasis, VEHICLE_TYPES } from './vehicles';
 
 export const CANDIDATE_WARNINGS = ['stale_fix', 'no_fix', 'silent_phone', 'shift_ending'] as const;
@@ -73,7 +74,7 @@ export const candidatesApi = {
      * `eta=false` skips the road times, and so answers at once. `near` stands in for `target`. `brief` keeps `items` to
      * the nearest `BRIEF_CANDIDATES`, and the pencilled vehicle.
      */
-    query: z.object({ eta: flag.optional(), near: position.optional(), brief: flag.optional() }),
+    query: z.object({ eta: flag.optional(), near: position.optional(), carriageway, brief: flag.optional() }),
     response: z.object({
       items: z.array(candidate),
       /** How many `brief` left out of `items`. */

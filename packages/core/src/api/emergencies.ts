@@ -3,6 +3,7 @@ import { booking } from './bookingRecord';
 import { BOOKERS, CREW, endpoint } from './endpoint';
 import { byId, itemsOf } from './fields';
 import { foundPlace, position } from './places';
+import { carriageway } from './routing';
 import { milestone } from './trips';
 
 export const nearHospital = foundPlace.extend({
@@ -19,7 +20,7 @@ export const emergenciesApi = {
     path: '/places/hospitals',
     summary: 'The hospitals nearest to a position, quickest by road first',
     access: BOOKERS,
-    query: z.object({ near: position }),
+    query: z.object({ near: position, carriageway }),
     response: itemsOf(nearHospital),
   }),
   askForDrop: endpoint({

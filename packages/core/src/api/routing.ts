@@ -1,8 +1,18 @@
 import { z } from 'zod';
 import { BOOKERS, DESK, endpoint } from './endpoint';
-import { itemsOf, point, text } from './fields';
+import { choice, itemsOf, point, text } from './fields';
+import { position } from './places';
 
 export const MAX_STOPS = 5;
+
+/** Roads where nobody stops by choice. A stop prefers a street near them, unless it names one. A bridge is a flyover. */
+export const CARRIAGEWAYS = ['flyover', 'motorway', 'tunnel'] as const;
+export type Carriageway = (typeof CARRIAGEWAYS)[number];
+
+export const carriageway = choice(CARRIAGEWAYS).optional();
+
+export const stopPoint = point.extend({ carriageway });
+export type StopPoint = z.output<typeof stopPoint>;
 
 export const leg = z.object({
   km: z.number(),
@@ -40,8 +50,14 @@ export const route = z.object({
 });
 export type Route = z.output<typeof route>;
 
+const carriagewaysHere = itemsOf(z.enum(CARRIAGEWAYS)).extend({
+  /** Where the stop goes if it names none. Null is a street. */
+  usual: z.enum(CARRIAGEWAYS).nullable(),
+});
+export type CarriagewaysHere = z.output<typeof carriagewaysHere>;
+
 export const routeStops = z
-  .array(point)
+  .array(stopPoint)
   .min(2, 'needs a pickup and a drop')
   .max(MAX_STOPS, `can be at most ${MAX_STOPS}: four pickups and a drop`);
 
@@ -61,5 +77,14 @@ export const routingApi = {
     access: DESK,
     body: z.object({ stops: routeStops }),
     response: itemsOf(route),
+  }),
+  carriageways: endpoint({
+    method: 'GET',
+    path: '/route/carriageways',
+    summary:
+      'The flyover, motorway or tunnel that a stop at a position can be put on, with its `carriageway`',
+    access: BOOKERS,
+    query: z.object({ at: position }),
+    response: carriagewaysHere,
   }),
 };

@@ -3,7 +3,7 @@ import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import { correctionsApi, PATIENT_FIELDS, type Correction } from '@ambufleet/core/api/corrections';
 import { ACTIVE_STATUSES, isActive } from '@ambufleet/core/bookingStatus';
 import { chooseCard, chosenCardId } from '@ambufleet/core/priceTerms';
-import { dropOf, pickupsOf } from '@ambufleet/core/stops';
+import { areRoutedAlike, dropOf, pickupsOf } from '@ambufleet/core/stops';
 import { isFarFrom } from '@ambufleet/core/waiting';
 import type { Actor, BookingRecord, Call, Commit, Context, Host } from '../../../http/host';
 import { conflict } from '../../../http/refusals';
@@ -51,15 +51,8 @@ function expectNotAnonymised({ anonymisedAt, number }: BookingRecord): void {
 }
 
 function sameStops(left: readonly Stop[], right: readonly Stop[]): boolean {
-  const told = ({ kind, address, lat, lon, directions, boards }: Stop) => [
-    kind,
-    address,
-    lat,
-    lon,
-    directions,
-    boards,
-  ];
-  return isDeepStrictEqual(left.map(told), right.map(told));
+  const told = ({ kind, address, directions, boards }: Stop) => [kind, address, directions, boards];
+  return areRoutedAlike(left, right) && isDeepStrictEqual(left.map(told), right.map(told));
 }
 
 /** Only the drop has moved, and far: a driver with no signal may yet end the trip at the old one. */
@@ -94,7 +87,7 @@ async function planCorrection(
   expectTrip({ priority: before.priority, stops, manualKm: body.manualKm });
   const typedBefore = before.source === 'manual' ? before.routeKm : null;
   const isRerouted =
-    !samePositions(stops, before.stops) || (body.manualKm !== undefined && body.manualKm !== typedBefore);
+    !areRoutedAlike(stops, before.stops) || (body.manualKm !== undefined && body.manualKm !== typedBefore);
   if (!isOnTheWay(before)) {
     if (isRerouted || !sameStops(stops, before.stops))
       throw wrongStatus(before, 'given other stops or another distance');

@@ -2,6 +2,7 @@ import type { HandoverPlace, placeInput } from '@ambufleet/core/api/bookingRecor
 import type { Milestone, tripsApi } from '@ambufleet/core/api/trips';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { boardedAt, openHandover } from '@ambufleet/core/handover';
+import { stopPointOf } from '@ambufleet/core/stops';
 import type { z } from 'zod';
 import type { BookingRecord, Call, Commit, Context } from '../../../http/host';
 import { conflict } from '../../../http/refusals';
@@ -15,8 +16,13 @@ import { describeWhereabouts } from '../whereabouts';
 
 type PlaceInput = z.output<typeof placeInput>;
 
-function toPlace({ address, lat, lon, directions, approximate }: PlaceInput): HandoverPlace {
-  return { address, lat, lon, directions: directions ?? null, approximate: approximate ?? false };
+function toPlace({ address, directions, approximate, ...point }: PlaceInput): HandoverPlace {
+  return {
+    address,
+    ...stopPointOf(point),
+    directions: directions ?? null,
+    approximate: approximate ?? false,
+  };
 }
 
 function noHandover({ number }: BookingRecord) {

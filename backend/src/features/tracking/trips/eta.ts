@@ -46,7 +46,7 @@ const NO_DRIVE: Drive = { km: 0, minutes: 0, source: 'road' };
 const recentDrives = new WeakMap<Maps, LRUCache<string, Promise<Drive>>>();
 
 /** By road, or an estimate where the map has none. */
-export function timeDrive(maps: Maps, from: Waypoint, to: Point, citySpeedKmh: number): Promise<Drive> {
+export function timeDrive(maps: Maps, from: Waypoint, to: Waypoint, citySpeedKmh: number): Promise<Drive> {
   let drives = recentDrives.get(maps);
   if (!drives) recentDrives.set(maps, (drives = new LRUCache({ max: 10_000, ttl: MINUTE })));
   const key = [
@@ -55,8 +55,10 @@ export function timeDrive(maps: Maps, from: Waypoint, to: Point, citySpeedKmh: n
     from.lat,
     from.lon,
     from.isMoving,
+    from.carriageway,
     to.lat,
     to.lon,
+    to.carriageway,
   ].join();
   let drive = drives.get(key);
   if (!drive) {

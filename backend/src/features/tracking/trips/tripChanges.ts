@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { isActive } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
 import { nextPlaceOf, nextStopOf } from '@ambufleet/core/nextStop';
-import { awaitsDrop } from '@ambufleet/core/stops';
+import { areRoutedAlike, awaitsDrop, stopPointOf } from '@ambufleet/core/stops';
 import { toIso, toMillis } from '@ambufleet/core/time';
 import { and, eq } from 'drizzle-orm';
 import { bookings } from '../../../db/schema/bookings';
@@ -26,7 +26,7 @@ async function positionOf(tx: Db, vehicleId: string | null): Promise<Waypoint | 
 
 function positionOfNext(trip: BookingRecord): Point | null {
   const stop = nextStopOf(trip);
-  return stop && { lat: stop.lat, lon: stop.lon };
+  return stop && stopPointOf(stop);
 }
 
 /** From the vehicle to its next stop, by way of an open handover. Routing has to wait for the commit. */
@@ -38,7 +38,7 @@ async function planApproach(
 ): Promise<void> {
   const [place, stop] = [nextPlaceOf(after), nextStopOf(after)];
   if (!start || !place) return;
-  const waypoints = [start, ...[...new Set([place, stop ?? place])].map(({ lat, lon }) => ({ lat, lon }))];
+  const waypoints = [start, ...[...new Set([place, stop ?? place])].map(stopPointOf)];
   const { orgId, id: bookingId, assignmentId } = after;
   await tx.insert(tripLines).values({ orgId, bookingId, assignmentId, waypoints, createdAt: now });
 }
@@ -90,7 +90,9 @@ export async function followBooking({ context, tx, before, after }: BookingChang
   }
   if (!isActive(after.status)) return;
 
-  const isRerouted = before.routePolyline !== after.routePolyline;
+  // An emergency has no route until it has a drop, but its pickup can move.
+  const isRerouted =
+    before.routePolyline !== after.routePolyline || !areRoutedAlike(before.stops, after.stops);
   if (isRerouted && before.onRoads) {
     const { orgId, id: bookingId, routePolyline: polyline } = before;
     await tx.insert(tripLines).values({ orgId, bookingId, polyline, createdAt: now });

@@ -14,7 +14,7 @@ import {
 import { changesRoad } from '@ambufleet/core/roadChoice';
 import { toIso } from '@ambufleet/core/time';
 import { scheduledTime } from '../formSchema';
-import { isSame, positionsOf, stopsInUse, valuesOf, type FormValues } from '../values';
+import { isSame, stopPointsOf, stopsInUse, valuesOf, type FormValues } from '../values';
 
 export const PRICED_FIELDS = [
   'stops',
@@ -42,7 +42,7 @@ interface Situation {
 
 /** The terms that saving would store, by the server's own rules. A half-typed number counts as blank. */
 export function termsOfForm(values: PricedValues, { list, route, booking, byCoordinator, now }: Situation) {
-  const stops = positionsOf(stopsInUse(values.stops));
+  const stops = stopPointsOf(stopsInUse(values.stops));
   const typedKm = manualKmRule.transform(roundKm).safeParse(values.manualKm).data ?? null;
   const choices = {
     ...values,
@@ -55,7 +55,7 @@ export function termsOfForm(values: PricedValues, { list, route, booking, byCoor
   const booked = booking && valuesOf(booking);
   const rerouted =
     !booked ||
-    !isSame([stops, typedKm], [positionsOf(booked.stops), booked.manualKm]) ||
+    !isSame([stops, typedKm], [stopPointsOf(booked.stops), booked.manualKm]) ||
     changesRoad(booked.road, values.road, stops);
 
   let distance: Pick<FareTerms, 'routeKm' | 'source'> = route ?? { routeKm: null, source: null };

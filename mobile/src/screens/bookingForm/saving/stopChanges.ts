@@ -1,3 +1,4 @@
+import { describeStop } from '../../../text/road';
 import {
   blankStop,
   boardingStop,
@@ -10,11 +11,11 @@ import {
 import { weigh, type Comparison } from './threeWay';
 
 function contentOf({ text, place, directions }: FormStop): unknown {
-  return [text.trim(), place?.lat, place?.lon, directions.trim()];
+  return [text.trim(), place?.lat, place?.lon, place?.carriageway, directions.trim()];
 }
 
-function describe({ text, directions }: FormStop): string {
-  return directions ? `${text} (${directions})` : text;
+function describe({ text, place, directions }: FormStop): string {
+  return describeStop(text, place?.carriageway, directions);
 }
 
 /**

@@ -5,6 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { StyleSheet, type TextInput, type ViewProps } from 'react-native';
+import { CarriagewayChoice } from '../../../components/place/CarriagewayChoice';
 import { MAX_DIRECTIONS_LENGTH } from '../../../components/place/chosenPlace';
 import { PlaceBox } from '../../../components/place/PlaceBox';
 import { useMay } from '../../../data/session/useProfile';
@@ -136,6 +137,13 @@ export function StopRow({
               )
             }
             {...KEEPS_KEYBOARD}
+          />
+        )}
+        {place && (!isDrop || place.carriageway) && (
+          <CarriagewayChoice
+            label={label}
+            place={place}
+            onChange={(carriageway) => editor.setCarriageway(key, carriageway)}
           />
         )}
         {place?.approximate && (

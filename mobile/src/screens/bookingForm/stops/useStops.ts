@@ -1,5 +1,5 @@
 import type { FoundPlace } from '@ambufleet/core/api/places';
-import { MAX_STOPS } from '@ambufleet/core/api/routing';
+import { MAX_STOPS, type Carriageway } from '@ambufleet/core/api/routing';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { useEffect, useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -83,7 +83,13 @@ export function useStops(form: BookingFormState) {
     const all = form.getValues('stops');
     const before = all.find((stop) => stop.key === key);
     if (!before) return;
-    const place = { ...unnamedPin(point), approximate };
+    // It may only have gone along the flyover, or to its other side.
+    const isClose = before.place && distanceKm(before.place, point) <= NUDGE_KM;
+    const place = {
+      ...unnamedPin(point),
+      approximate,
+      carriageway: isClose ? before.place?.carriageway : undefined,
+    };
     const address = before.place && isNudge(before.place, place) ? before.place.address : null;
     update(key, () =>
       address ? boxHolding({ ...place, address }) : { ...boxHolding(place), ...directionsAt(before, place) },
@@ -100,8 +106,10 @@ export function useStops(form: BookingFormState) {
     if (address) return;
     const naming = nameOfPosition(place).then(
       (address) =>
-        update(key, (stop) =>
-          isSame(stop.place, boxHolding(place).place) ? boxHolding({ ...place, address }) : {},
+        update(key, ({ place: held }) =>
+          held?.address === place.address && distanceKm(held, place) === 0
+            ? boxHolding({ ...held, address })
+            : {},
         ),
       // The pin stands, under its numbers.
       () => {},
@@ -164,6 +172,8 @@ export function useStops(form: BookingFormState) {
     },
     setDirections: (key: string, directions: string) =>
       update(key, () => ({ directions, ...(directions === '' && { directionsCameWith: undefined }) })),
+    setCarriageway: (key: string, carriageway: Carriageway | undefined) =>
+      update(key, ({ place }) => (place ? boxHolding({ ...place, carriageway }) : {})),
     setBoarding: (key: string) => change((all) => all.map((stop) => ({ ...stop, boards: stop.key === key }))),
     add(): void {
       if (!canAdd) return;

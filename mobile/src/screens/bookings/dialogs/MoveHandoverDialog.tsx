@@ -31,6 +31,7 @@ export function MoveHandoverDialog({ booking: { id, handover, stops }, onClose }
         name="place"
         label="Handover place"
         near={at ?? stops[0]}
+        withCarriageway
         onFound={(found) => form.setValue('directions', directionsWith(form.getValues('directions'), found))}
       />
       <TextField
