@@ -187,6 +187,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.sm,
     borderRadius: corner.small,
   },
-  figures: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  figures: { flexShrink: 1, minWidth: 0, maxWidth: '100%', fontVariant: ['tabular-nums'] },
   more: { alignSelf: 'center' },
 });
