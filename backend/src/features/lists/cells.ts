@@ -28,6 +28,9 @@ export const NONE = /^(no|none|nil|nill|नहीं)$/i;
 
 export const words: Cell = { read: (typed) => typed };
 
+/** Four groups with points may be a tracker's IP address, and five are an IMEI. */
+const GROUPED = /^\d{1,3}((,\d{2,3})+|( \d{3})+|(\.\d{3}){4})$/;
+
 /** A spreadsheet takes a long run of digits for a number. */
 function readDigits(typed: string): string {
   const [, decimals = '', power] = /^\d(?:[.,](\d+))?e\+?(\d+)$/i.exec(typed) ?? [];
@@ -38,7 +41,7 @@ function readDigits(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/^(\d+)\.0+$/, '$1')
-    .replace(/^\d{1,3}(,\d{2,3})+$/, (digits) => digits.replaceAll(',', ''));
+    .replace(GROUPED, (digits) => digits.replace(/\D/g, ''));
 }
 
 export const code: Cell = { read: readDigits };

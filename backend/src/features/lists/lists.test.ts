@@ -170,13 +170,14 @@ it('says why each row is refused, the same in a preview as in the import, and ch
 
 it('stores nothing until it knows the list and its columns', async () => {
   const { admin } = await createOperator(world);
-  const data = 'Name,Phone,Tel\nGita,9829000031,9829000032';
+  const data = 'Name,Phone,Tel\nGita,9829000031,9829000032\n#REF!,9829000033,9829000034';
   await expect(send(admin, data)).rejects.toThrow('which list');
   await expect(send(admin, data, { sheets: '1:people' })).rejects.toThrow('Mobile could come from');
   await expect(send(admin, '')).rejects.toThrow('empty');
   const { sheets } = await send(admin, data, { sheets: '1:people', columns: '1.phone:C' });
   expect(sheets[0].rows).toMatchObject([
     { outcome: 'added', detail: expect.stringContaining('98290 00032') },
+    { outcome: 'refused', detail: 'Name “#REF!” is a formula’s error.' },
   ]);
 });
 
@@ -186,7 +187,7 @@ it('reads sheets as offices keep them, and refuses what has two readings', async
     sheet('Hospitals', 'S.No|Name|Credit days', '1|Apex|45', '2||', '|Total|45'),
     sheet('Dispatchers', 'Name|Mobile', 'Esha|9.829000041E+09'),
     sheet('Drivers', 'Name|Mobile|Status', 'Faiz|9829000042|Working'),
-    sheet('Vehicles', 'Registration|Type', 'RJ14CC0001|BLS'),
+    sheet('Vehicles', 'Registration|Type|IMEI', 'RJ14CC0001|BLS|860 000 000 000 017'),
     sheet(
       'Tariff',
       'Hospital|Type|Base fare|Free km|Per km|Waiting per min|Night charge',
@@ -205,7 +206,7 @@ it('reads sheets as offices keep them, and refuses what has two readings', async
   expect(sheets[4].rows[0].title).toBe('BLS, Apex');
   expect(sheets.flatMap(({ rows }) => rows.map(({ detail }) => detail))).toEqual(
     [
-      ...['Credit days: 45', '98290 00041 · Role: dispatcher', 'Role: driver', 'BLS'],
+      ...['Credit days: 45', '98290 00041 · Role: dispatcher', 'Role: driver', '860000000000017'],
       ...['Per km: ₹18 · Waiting per minute: ₹0', 'empty under “Apex”', 'could be two amounts'],
       ...['day and month swapped', 'Mon · 4 shifts'],
     ].map((words) => expect.stringContaining(words)),

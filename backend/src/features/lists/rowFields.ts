@@ -8,6 +8,8 @@ import { LAYOUTS } from './columns';
 import type { Directory } from './directory';
 import type { Fields, Write } from './records';
 
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+
 /** A whole sentence on why a row is refused. */
 export class BadRow extends Error {}
 
@@ -29,7 +31,13 @@ export function filledCells(values: Typed): Typed {
   const filled = Object.entries(values).filter(([, text = '']) => !/^([-–—]*|n\/?a)$/i.test(text));
   // A spreadsheet marks text with a quote.
   return Object.fromEntries(
-    filled.map(([field, text = '']) => [field, text.replace(/^'/, '').replace(/^="(.*)"$/, '$1')]),
+    filled.map(([field, text = '']) => [
+      field,
+      text
+        .replace(/^'/, '')
+        .replace(/^="(.*)"$/, '$1')
+        .replaceAll('\u00a0', ' '),
+    ]),
   );
 }
 
@@ -69,6 +77,7 @@ export async function readFields(
   const fields: Fields = {};
   for (const [field, { label, read }] of Object.entries(LAYOUTS[list].fields)) {
     const text = typed[field];
+    if (text && FORMULA_ERROR.test(text)) throw new BadRow(`${label} ${quoted(text)} is a formula’s error.`);
     const value = text && (await inCell(label, text, () => read(text, directory, held?.[field])));
     if (text && value !== undefined) fields[field] = value;
   }

@@ -11,7 +11,7 @@ interface SeriesNoticeProps {
 
 function describeReturn({ number, whenReady }: Booking, isReached: boolean): string {
   if (isReached) return 'A return moves with its trip.';
-  return `But its return, ${number}, moves with it${whenReady ? '' : ' to another day, or to stay after it'}.`;
+  return `But its return, ${number}, moves with it${whenReady ? '' : ' if it goes to another day, or past the return’s time'}.`;
 }
 
 /** Which trips of a series an edit of `booking` goes to. */

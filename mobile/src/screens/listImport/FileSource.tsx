@@ -30,8 +30,9 @@ export function FileSource({
   return (
     <Card>
       <Text>
-        Use your own Excel (.xlsx) or CSV file, with a sheet for each list, or fill in the template. You see
-        what would change before anything is stored, and nothing is ever deleted.
+        Use your own Excel (.xlsx) or CSV file, with a sheet for each list, or fill in the template. A roster
+        may have its days across the top. You see what would change before anything is stored, and nothing is
+        ever deleted.
       </Text>
       <Row wrap>
         <Button

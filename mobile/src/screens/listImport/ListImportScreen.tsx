@@ -32,7 +32,7 @@ export function ListImportScreen() {
   const { sheets = [] } = store.data ?? preview.report ?? {};
   const rows = sheets.flatMap((sheet) => sheet.rows);
   const wanted = countWith(rows, 'added', 'changed');
-  const isUnsettled = sheets.some(({ fault }) => fault);
+  const unsettled = sheets.find(({ fault }) => fault);
 
   function choose(chosen: ListFile | null): void {
     if (store.isPending) return;
@@ -57,7 +57,7 @@ export function ListImportScreen() {
         <Row wrap>
           <Button
             label={wanted > 0 ? `Import ${countOf(wanted, 'row')}` : 'Import'}
-            disabled={isReading || isUnsettled || wanted === 0}
+            disabled={isReading || !!unsettled || wanted === 0}
             busy={store.isPending}
             onPress={() => store.mutate(callFor(file, false))}
           />
@@ -65,7 +65,9 @@ export function ListImportScreen() {
           <Text tone="muted" role="status">
             {!isReading &&
               !error &&
-              (isUnsettled ? 'Settle each marked sheet, or leave it out.' : tally(rows, false))}
+              (unsettled
+                ? unsettled.name && `Settle the sheet “${unsettled.name}”, or leave it out.`
+                : tally(rows, false))}
           </Text>
         </Row>
       </>

@@ -1,6 +1,6 @@
 import { DATE_ORDERS } from '@ambufleet/core/api/tables';
 import { addIst, DAY, formatIst, istWeekday, startOfIst } from '@ambufleet/core/time';
-import { letterOf } from '../../../csv/layout';
+import { headingKey, letterOf } from '../../../csv/layout';
 import { UnreadableTable } from '../../../csv/unreadable';
 import { weekdayNamed } from '../timeCells';
 import { readDateNear, type Period } from './period';
@@ -42,12 +42,17 @@ function fromInitials(cells: string[]): DayHeadings {
 /** The days that a line names, or none if it is not such a line. */
 export function daysAcross(cells: string[]): DayHeadings {
   const named = cells.flatMap((cell, column) => {
-    const heading = cell && readHeading(cell);
+    const heading = headingKey(cell) && readHeading(cell);
     return heading ? [[column, heading] as const] : [];
   });
   const days = named.length >= FEWEST_DAYS ? new Map(named) : fromInitials(cells);
   const different = new Set([...days.values()].map(({ weekday, date }) => date ?? weekday));
-  return different.size >= FEWEST_DAYS ? days : new Map();
+  if (different.size < FEWEST_DAYS) return new Map();
+  // A mistyped date among the others must be refused, and not passed over.
+  const columns = [...days.keys()];
+  for (let column = columns[0]!; column < columns.at(-1)!; column++)
+    if (!days.has(column) && /^\d/.test(cells[column]!)) days.set(column, { date: cells[column] });
+  return days;
 }
 
 /** Hours such as `22-6` read as dates too, but a crew's line repeats them. */

@@ -67,6 +67,11 @@ it.each([
     ['Asha RJ-14-D-0001 8-20 Mon,Tue 1 Feb 2027 31 Mar 2027'],
   ],
   [
+    'numbered shifts',
+    ['Feb 2027', 'Driver|Vehicle|1|2|3|4', 'Asha|0001|1|2|N/O|1', '1 = 06:00-14:00, 2 = 14:00-22:00'],
+    ['Asha 0001 06:00-14:00 02-01,02-04', 'Asha 0001 14:00-22:00 02-02'],
+  ],
+  [
     'ticked weekdays until a date',
     ['Driver|Vehicle|Hours|M|T|W|T|F|S|S|Till', 'Asha|0001|22-6|✓|||Y|||P|28/02/2027'],
     ['Asha 0001 22-6 Mon,Thu,Sun  28/02/2027'],
@@ -112,6 +117,9 @@ it.each([
     'Asha|0001|D||',
     KEY,
   ],
+  ['which dates the weekdays', 'sep=|', 'Mon|Tue|Wed|Driver|Vehicle', 'D|||Asha|0001', KEY],
+  ['has several weeks', 'Feb 2027', 'Driver|Mon|Tue|Wed|Mon|Tue|Wed', 'Asha|0001 D|||0001 N||', KEY],
+  ['column C does not follow', 'Driver|1 Feb|2 Fbe|3 Feb|4 Feb', 'Asha|0001 D|0001 D||0001 D', KEY],
   ['Row 3 starts other days', 'Driver|1 Feb|2 Feb|3 Feb', 'Asha|0001 D||', '|8 Feb|9 Feb|10 Feb', KEY],
   ['gives “D” as both', 'Driver|1 Feb|2 Feb|3 Feb', 'Asha|0001 D||', KEY, 'D = 09:00-21:00'],
 ])('does not guess: %s', async (cause, ...lines) => {

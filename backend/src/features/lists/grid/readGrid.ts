@@ -92,7 +92,7 @@ function openBlock(lines: string[][], block: Block, choices: TableChoices): Open
 
 /** Gives the days of some columns as a plain roster's row has them. `titles` are a block's own, and then the sheet's. */
 function daysReader(
-  { days, header }: Block,
+  { days, shifts, header }: Block,
   titles: string[][],
   now: number,
 ): (columns: number[], side: Typed) => Typed {
@@ -101,6 +101,8 @@ function daysReader(
     const dates = datesOf(days, period, now);
     return (columns) => ({ onlyOn: columns.map((column) => istDay(dates.get(column)!)).join() });
   }
+  if (new Set([...days].map(([column, { weekday }]) => `${weekday} ${shifts[column]}`)).size < days.size)
+    throw new UnreadableTable(`Row ${header + 1} has several weeks. Write each day’s date in its heading.`);
   const period = periodIn(titles[0]!, now, false);
   const [first, last] = period ? [period.first, period.last].map((day) => formatIst(day, 'D MMM YYYY')) : [];
   return (columns, { firstDay = first, lastDay = last }) => {

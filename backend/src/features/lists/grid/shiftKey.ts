@@ -5,7 +5,7 @@ const LETTER = '[\\p{L}\\p{M}]';
 const CLOCK = `(?:(?:सुबह|दोपहर|शाम|रात) )?(?:[0-2]?\\d[03]0|\\d\\d?(?:[:.]\\d\\d){0,2})(?!\\d)(?: ?(?:[ap]\\.?m\\.?|hrs|बजे)(?!${LETTER}))?`;
 const HOURS = `(?<![\\d:.])${CLOCK}\\s*(?:[-–—]|to|till|से)\\s*${CLOCK}(?: तक)?`;
 const OFF =
-  '(?:week(?:ly)? ?|day ?)?off|w ?[/.]? ?o(?:ff)?|o|0|no|nil|rest|holiday|absent|(?:on )?leave|[csep]?l|(?:साप्ताहिक )?(?:छुट्टी|अवकाश)';
+  '(?:week(?:ly)? ?|day ?|night ?)?off|w ?[/.]? ?o(?:ff)?|[cdn]/o|o|0|no|nil|rest|holiday|absent|(?:on )?leave|[csep]?l|(?:साप्ताहिक )?(?:छुट्टी|अवकाश)';
 const ON = '[✓✔√]\\ufe0f?|1|y|yes|p|present|on|duty|हाँ|हां|ड्यूटी';
 const SHIFT_NAME = 'day|night|morning|afternoon|evening|general|दिन|रात(?! \\d)';
 const PLATE = '[a-z]{2}[ -]?\\d\\d?[ -]?(?:[a-z][ -]?){0,3}\\d{4}|\\d\\d[ -]?bh[ -]?\\d{4}[ -]?[a-z]{1,2}';
@@ -18,7 +18,7 @@ const INITIAL = /^\p{L}(\.| \p{L}| ?\()/u;
 const JOINT = '[\\s=:()–—-]';
 /** `D = 08:00-20:00`, `N: Night (8 pm to 8 am)` or `X = off`. */
 const DEFINITION = new RegExp(
-  `(?<![\\p{L}\\p{M}\\d])(${LETTER}+\\d?)(?:${JOINT}+(${SHIFT_NAME}))?(?:${JOINT}+(${HOURS})|\\s*[=:–—-]\\s*(${OFF}|${ON})(?![\\p{L}\\p{M}\\d]))`,
+  `(?<![\\p{L}\\p{M}\\d])(${LETTER}+\\d?|\\d(?= ?=))(?:${JOINT}+(${SHIFT_NAME}))?(?:${JOINT}+(${HOURS})|\\s*[=:–—-]\\s*(${OFF}|${ON})(?![\\p{L}\\p{M}\\d]))`,
   'giu',
 );
 
