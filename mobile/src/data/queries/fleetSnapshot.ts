@@ -1,5 +1,6 @@
 import type { Answer } from '@ambufleet/core/api/endpoint';
 import { afterMovement, type FleetVehicle, type vehiclesApi } from '@ambufleet/core/api/vehicles';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 export interface Fleet {
   /** The same array as before when nothing has changed, and the same object for each unchanged vehicle. */
@@ -13,7 +14,8 @@ export interface Fleet {
 }
 
 export function applyChanges(held: Fleet | undefined, answer: Answer<typeof vehiclesApi.list>): Fleet {
-  const { items, moved, removedIds, full, cursor, feedSilentSince, backAt } = answer;
+  const { items, moved, removedIds, full, cursor, feedSilentSince } = answer;
+  const backAt = replaceEqualDeep(held?.backAt, answer.backAt);
   if (full || !held) return { vehicles: items, cursor, feedSilentSince, backAt };
   if (items.length + moved.length + removedIds.length === 0)
     return { ...held, cursor, feedSilentSince, backAt };

@@ -65,7 +65,14 @@ interface FleetListProps {
   onSelect: (selection: Selection) => void;
 }
 
-export const FleetList = memo(function FleetList({
+export function FleetList({ vehicles, ...props }: FleetListProps) {
+  // A refresh reaches the list after the map, in a task of its own. Not with useDeferredValue: FlashList changes its own
+  // state while rendering, so an interrupted render leaves it with rows that the data does not have.
+  const listed = useDebounced(vehicles, 0);
+  return <Rows {...props} vehicles={listed} />;
+}
+
+const Rows = memo(function Rows({
   vehicles,
   waiting,
   backAt,
@@ -74,10 +81,7 @@ export const FleetList = memo(function FleetList({
   onShowAll,
   onSelect,
 }: FleetListProps) {
-  // A refresh reaches the list after the map, in a task of its own. Not with useDeferredValue: FlashList changes its own
-  // state while rendering, so an interrupted render leaves it with rows that the data does not have.
-  const listed = useDebounced(vehicles, 0);
-  const entries = useMemo(() => entriesOf(listed, waiting), [listed, waiting]);
+  const entries = useMemo(() => entriesOf(vehicles, waiting), [vehicles, waiting]);
   const keepingPlace = useListPlace(placeRef, entries, keyOf);
   const Scroller = useContext(PanelScroller);
   const mayAdd = useMay()(vehiclesApi.create);
