@@ -59,8 +59,9 @@ function raise({ db, clock }: Context, bookingId: string, seen: Wait): Promise<v
 
 /** A backlog that has yet to reach the dispatch, or one far fix after a gap, does not say where the vehicle is. */
 function isPlaceInDoubt({ unit: { trip }, tracker: { fix, memory } }: Tracked, now: number): boolean {
-  if (memory.approach?.doubted && memory.approach.assignmentId === trip?.assignmentId) return true;
-  return memory.leapt === true && now - (fix?.at ?? 0) <= CONFIRMED_WITHIN;
+  const approach = memory.approach?.assignmentId === trip?.assignmentId ? memory.approach : undefined;
+  if (approach?.doubted) return true;
+  return Boolean(memory.leapt ?? approach?.formerStart) && now - (fix?.at ?? 0) <= CONFIRMED_WITHIN;
 }
 
 /** The earliest that it can be at the pickup: out of sight, it may have been driving since its last fix. */
