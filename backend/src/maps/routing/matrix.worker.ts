@@ -7,8 +7,11 @@ import { filesOf } from '../mapFolder';
 import type { Waypoint } from '../types';
 import type { RoadGraph } from './roadGraph';
 import { openSheets } from './roadSheets';
+import type { WeighedExits } from './shortcuts';
 import { createOneToMany } from './shortestPaths';
 import { createSnapper } from './snap';
+
+const SEARCHES_WORTH_SHORTCUTS = 40;
 
 const folder = process.argv[2]!;
 const graph = deserialize(readFileSync(filesOf(folder).roadGraph)) as RoadGraph;
@@ -22,17 +25,16 @@ async function distances(sources: Waypoint[], targets: Point[], maxMetres: numbe
   const metres = new Float32Array(sources.length * targets.length).fill(NaN);
   const backward = targets.length <= sources.length;
   const others = (backward ? sources : targets).map((point) => snap(point));
-  for (const [index, point] of (backward ? targets : sources).entries()) {
-    const origin = snap(point);
+  const origins = (backward ? targets : sources).map((point) => snap(point));
+  const search = backward ? inward : (outward ??= createOneToMany(graph, false));
+  const isLarge = maxMetres === Infinity && origins.length >= SEARCHES_WORTH_SHORTCUTS;
+  let exits: WeighedExits | undefined;
+  for (const [index, origin] of origins.entries()) {
     if (!origin) continue;
-    if (backward)
-      inward(origin, others, maxMetres).forEach(
-        (value, source) => (metres[source * targets.length + index] = value),
-      );
-    else {
-      outward ??= createOneToMany(graph, false);
-      metres.set(outward(origin, others, maxMetres), index * targets.length);
-    }
+    const found = search(origin, others, maxMetres, exits);
+    if (backward) found.forEach((value, source) => (metres[source * targets.length + index] = value));
+    else metres.set(found, index * targets.length);
+    if (isLarge) exits ??= await search.shortcutsFor([...origins, ...others]);
     // Calls take turns, so that an ETA does not wait behind a city's coverage.
     await setImmediate();
   }

@@ -1,14 +1,22 @@
 import FlatQueue from 'flatqueue';
 import { exitsOf, type RoadGraph } from './roadGraph';
+import { withShortcuts, type WeighedExits } from './shortcuts';
 import type { Snap } from './snap';
 
 export type Spot = Pick<Snap, 'edge' | 'fraction'>;
-type OneToMany = (origin: Spot, others: readonly (Spot | null)[], maxMetres: number) => Float32Array;
+type Spots = readonly (Spot | null)[];
+
+interface OneToMany {
+  (origin: Spot, others: Spots, maxMetres: number, exits?: WeighedExits): Float32Array;
+  /** Exits that give the same answers between these spots far sooner, in the area that the last search covered. */
+  shortcutsFor(spots: Spots): Promise<WeighedExits>;
+}
 
 const AT_JUNCTION_METRES = 5;
+/** The largest city's worth. Each takes some 75 bytes while shortcuts are made. */
+const MOST_JUNCTIONS_CUT = 600_000;
 
-/** What a search reads of each exit, side by side. */
-function weighExits(graph: RoadGraph, backward: boolean) {
+function weighExits(graph: RoadGraph, backward: boolean): WeighedExits {
   const { starts, junction: exitJunctions, edge } = exitsOf(graph, backward);
   const [exitMetres, exitCosts] = [new Float32Array(edge.length), new Float32Array(edge.length)];
   for (let exit = 0; exit < edge.length; exit++) {
@@ -23,7 +31,7 @@ function weighExits(graph: RoadGraph, backward: boolean) {
  * `backward` from each of them to it. Valhalla's own matrix takes seconds for a row that takes milliseconds here.
  */
 export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany {
-  const { starts, exitJunctions, exitMetres, exitCosts } = weighExits(graph, backward);
+  const everyExit = weighExits(graph, backward);
   const [tails, heads] = backward ? [graph.to, graph.from] : [graph.from, graph.to];
   const costs = new Float64Array(graph.junctionCount).fill(Infinity);
   // Only these are wiped after a search, which then costs no more on a state's map than on a city's.
@@ -50,7 +58,8 @@ export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany 
     queue.push(junction, cost);
   }
 
-  function search(origin: Spot, wanted: Set<number>, maxMetres: number): void {
+  function search(origin: Spot, wanted: Set<number>, maxMetres: number, exits: WeighedExits): void {
+    const { starts, exitJunctions, exitMetres, exitCosts } = exits;
     while (reachedCount > 0) costs[reached[--reachedCount]!] = Infinity;
     queue.clear();
     for (const [junction, distance] of ends(origin, true))
@@ -77,13 +86,20 @@ export function createOneToMany(graph: RoadGraph, backward: boolean): OneToMany 
     return bestMetres;
   }
 
-  return (origin, others, maxMetres) => {
+  function oneToMany(origin: Spot, others: Spots, maxMetres: number, exits = everyExit): Float32Array {
     const wanted = new Set<number>();
     for (const point of others) if (point) for (const [junction] of ends(point, false)) wanted.add(junction);
-    search(origin, wanted, maxMetres);
+    search(origin, wanted, maxMetres, exits);
     return Float32Array.from(others, (point) => {
       const distance = point ? metresTo(origin, point) : NaN;
       return distance <= maxMetres ? distance : NaN;
     });
-  };
+  }
+  oneToMany.shortcutsFor = (spots: Spots) =>
+    withShortcuts(
+      everyExit,
+      reached.slice(0, Math.min(reachedCount, MOST_JUNCTIONS_CUT)),
+      spots.flatMap((spot) => (spot ? [tails[spot.edge]!, heads[spot.edge]!] : [])),
+    );
+  return oneToMany;
 }
