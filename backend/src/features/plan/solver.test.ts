@@ -178,6 +178,15 @@ it.each([
   }),
 );
 
+it('leaves a vehicle in reach of a run that is pencilled just after its break', async () => {
+  const span = (start, end) => ({ start: start * HOUR, end: end * HOUR });
+  const run = (id, hour, to) => ({ id, type: 'BLS', needs: [], from: 0, to, ...span(hour, hour + 1) });
+  const free = { at: 0, spot: 0, runId: null };
+  const lanes = [{ id: 'lane', type: 'BLS', carries: [], spells: [span(5, 8), span(10, 15)], free, runs: [run('pencilled', 10, 1)] }];
+  const day = { ...span(0, 24), lanes, tray: [run('far', 6, 24)] };
+  expect(await suggest(day, { keepFree: {} }, solveHere)).toEqual(lanes);
+});
+
 it('repairs with the most runs kept, then the fewest moved, as brute force does', () =>
   check(60, days(5, 3, 1), async (drawn) => {
     const asBls = (each) => ({ ...each, type: 'BLS' });

@@ -1,6 +1,6 @@
 import type { Highs } from 'highs';
 import { tollOf, type Costs } from './costs';
-import type { Gap, Network, Pool } from './network';
+import { linkKm, type Gap, type Network, type Pool } from './network';
 import { Program, type Entries } from './program';
 import type { Watch } from './watches';
 
@@ -128,8 +128,7 @@ export class FlowModel {
     if (!this.arcColumns.has(leaves)) this.arcColumns.set(leaves, new Map());
     const siblings = this.arcColumns.get(leaves)!;
     if (siblings.has(to)) return;
-    const { links } = this.network;
-    const km = isLink ? links[from]!.km[links[from]!.to.indexOf(to)]! : from.entryKm[to]!;
+    const km = isLink ? linkKm(this.network, pool, from, to) : from.entryKm[to]!;
     const { cost, rows } = isLink ? { cost: 0, rows: [] } : this.filling(from);
     const entries: Entries = [
       [leaves, isLink ? -1 : 1],

@@ -55,6 +55,8 @@ export interface Links {
   to: Int32Array;
   km: Float64Array;
   leaveAt: Float64Array;
+  /** By run: its place in those, or -1. */
+  placeOf: Int16Array;
 }
 
 /**
@@ -62,8 +64,9 @@ export interface Links {
  * first one's number stands for them all.
  */
 export interface Network {
+  runs: Run[];
   /** Empty for a run that has been joined to an earlier one. */
-  blocks: Run[][];
+  blocks: number[][];
   links: Links[];
   pools: Pool[];
   gaps: Gap[];
@@ -76,21 +79,30 @@ export interface Network {
 function linksOf(runs: Run[], drive: Drive): Links[] {
   return runs.map((run, index) => {
     const [to, km, leaveAt]: [number[], number[], number[]] = [[], [], []];
+    const placeOf = new Int16Array(runs.length).fill(-1);
     for (let next = index + 1; next < runs.length; next++) {
       const way = approach(drive, run.to, runs[next]!);
       if (way.leaveAt < run.end) continue;
-      to.push(next);
+      placeOf[next] = to.push(next) - 1;
       km.push(way.km);
       leaveAt.push(way.leaveAt);
     }
-    return { to: Int32Array.from(to), km: Float64Array.from(km), leaveAt: Float64Array.from(leaveAt) };
+    return { to: Int32Array.from(to), km: Float64Array.from(km), leaveAt: Float64Array.from(leaveAt), placeOf };
   });
+}
+
+/** Infinity if a pool's vehicles cannot do the one run after the other. */
+export function linkKm({ links }: Network, { dutyFrom }: Pool, from: number, to: number): number {
+  const { km, leaveAt, placeOf } = links[from]!;
+  const link = placeOf[to]!;
+  return link >= 0 && leaveAt[link]! >= dutyFrom[to]! ? km[link]! : Infinity;
 }
 
 /** What can go between a vehicle's coming free and its next pencilled run. */
 function openingOf(lane: Lane, free: Release, next: Step | undefined, runs: Run[], drive: Drive) {
   const never = () => new Float64Array(runs.length).fill(Infinity);
   const opening = { members: [] as number[], dutyFrom: never(), entryKm: never(), exitKm: never() };
+  const nextDutyFrom = (next && spellFor(lane, next.run)?.start) ?? -Infinity;
   runs.forEach((run, index) => {
     if (run.start < free.at || (next && run.end > next.run.start) || mismatches(lane, run).length > 0) return;
     opening.members.push(index);
@@ -99,7 +111,7 @@ function openingOf(lane: Lane, free: Release, next: Step | undefined, runs: Run[
     if (entry.leaveAt >= Math.max(free.at, dutyFrom)) opening.entryKm[index] = entry.km;
     const exit = next && approach(drive, run.to, next.run);
     if (!exit) opening.exitKm[index] = 0;
-    else if (exit.leaveAt >= run.end) opening.exitKm[index] = exit.km - next.km;
+    else if (exit.leaveAt >= Math.max(run.end, nextDutyFrom)) opening.exitKm[index] = exit.km - next.km;
   });
   return opening;
 }
@@ -146,7 +158,8 @@ export function networkOf(task: Task, drive: Drive): Network {
   }
 
   return {
-    blocks: runs.map((run) => [run]),
+    runs,
+    blocks: runs.map((_, run) => [run]),
     links,
     pools: [...pools.values()],
     gaps,
@@ -158,8 +171,8 @@ export function networkOf(task: Task, drive: Drive): Network {
 
 /** Settles that one block follows another, unless no pool can do both. */
 export function join({ blocks, links, pools, watches }: Network, first: number, second: number): boolean {
-  const { to, km, leaveAt } = links[first]!;
-  const link = to.indexOf(second);
+  const { km, leaveAt, placeOf } = links[first]!;
+  const link = placeOf[second]!;
   const able = pools.filter(
     ({ dutyFrom }) => dutyFrom[first]! < Infinity && dutyFrom[second]! <= leaveAt[link]!,
   );

@@ -22,14 +22,9 @@ export async function tableFor(roads: Roads, task: Task): Promise<RoadTable> {
   const runs = [...task.runs, ...task.lanes.flatMap((lane) => lane.runs)];
   const starts = task.lanes.flatMap(({ free }) => free.spot ?? []);
   const [sources, targets] = [[...runs.map(({ to }) => to), ...starts], runs.map(({ from }) => from)];
-  await roads.measureAll(
-    task.runs.map(({ to }) => to),
-    targets,
-  );
-  await roads.measureAll(
-    sources.slice(task.runs.length),
-    task.runs.map(({ from }) => from),
-  );
+  const count = task.runs.length;
+  await roads.measureAll(sources, targets.slice(0, count));
+  await roads.measureAll(sources.slice(0, count), targets.slice(count));
   // Of the drives between pencilled runs, only those from each to its next can matter.
   await roads.reckon((drive) => task.lanes.map((lane) => walk(lane, drive)));
   return roads.table(sources, targets);

@@ -1,6 +1,8 @@
 import type { Highs } from 'highs';
 import type { Drive } from '../rules';
 import { gentleCosts, strictCosts } from './costs';
+import { dutyOf, type Duties, type Duty } from './exchange';
+import { freeVehicles, serveMore } from './improve';
 import { FlowModel, type Arc, type Guess } from './model';
 import { join, networkOf, type Network, type Task } from './network';
 import { findChains } from './pricing';
@@ -167,15 +169,29 @@ function findFlows(highs: Highs, network: Network): Arc[] {
   }
 }
 
+/** The solver's own plan. It joins runs as it goes, so it works on a copy of the network. */
+export function firstPlan(highs: Highs, network: Network): Duties {
+  const joined = structuredClone(network);
+  const taken = findFlows(highs, joined).filter(({ flow }) => Math.round(flow) === 1);
+  const next = new Map(taken.map(({ from, to }) => [from, to]));
+  const duties: Duty[] = [];
+  for (const pool of network.pools) {
+    for (const gap of pool.gaps) {
+      const runs: number[] = [];
+      for (let run = next.get(joined.gaps[gap.index]!); run !== undefined; run = next.get(run))
+        runs.push(...joined.blocks[run]!);
+      duties[gap.index] = dutyOf(network, { pool, gap }, runs);
+    }
+  }
+  return duties;
+}
+
 /** The lane for each run that can be served. */
 export function solve(highs: Highs, task: Task, drive: Drive): Map<string, string> {
   const network = networkOf(task, drive);
-  const placed = new Map<string, string>();
-  if (network.gaps.length === 0) return placed;
-  const taken = findFlows(highs, network).filter(({ flow }) => Math.round(flow) === 1);
-  const next = new Map(taken.map(({ from, to }) => [from, to]));
-  for (const gap of network.gaps)
-    for (let run = next.get(gap); run !== undefined; run = next.get(run))
-      for (const { id } of network.blocks[run]!) placed.set(id, gap.laneId);
-  return placed;
+  if (network.gaps.length === 0) return new Map();
+  const first = firstPlan(highs, network);
+  // A repair is small, and exchanges would not count its moves.
+  const duties = task.homes ? first : freeVehicles(network, serveMore(network, first));
+  return new Map(duties.flatMap(({ gap, runs }) => runs.map((run) => [network.runs[run]!.id, gap.laneId])));
 }
