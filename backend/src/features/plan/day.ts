@@ -3,34 +3,28 @@ import type { PlanVehicle } from '@ambufleet/core/api/plan';
 import type { VehicleType } from '@ambufleet/core/api/vehicles';
 import { DUE_AHEAD, isActive } from '@ambufleet/core/bookingStatus';
 import type { Point } from '@ambufleet/core/geo';
-import { runMinutes } from '@ambufleet/core/runLength';
 import { DAY, fromIst, HOUR, MINUTE, toIso, toMillis } from '@ambufleet/core/time';
-import { and, eq, gt, gte, inArray, lt, ne, not, or } from 'drizzle-orm';
-import { bookings, pencilled } from '../../db/schema/bookings';
+import { and, eq, gt, lt, not } from 'drizzle-orm';
 import { shifts } from '../../db/schema/shifts';
-import type { Db } from '../../db/types';
 import type { Context } from '../../http/host';
 import { readOrganisation } from '../organisation/organisation';
 import { selectShifts } from '../shifts/shifts';
-import { BACK_AT_STAND_AFTER, standingOf } from '../tracking/fleet/assumed';
+import { standingOf, timeToStand } from '../tracking/fleet/assumed';
 import { currentFleet } from '../tracking/fleet/fleet';
 import type { Tracked } from '../tracking/fleet/types';
 import { timeTrip } from '../tracking/trips/eta';
-import { holdsCrew } from '../vehicles/activeTrips';
+import { FORGOTTEN_AFTER, readBookings, type Booked } from './bookings';
 import { Roads } from './roads';
 import { overlap, walk, type Lane, type Release, type Run, type Span } from './rules';
+import { runMinutes } from './runLength';
 
 /** A run that should have left this recently is due, and not yet a problem. */
 const GRACE = 5 * MINUTE;
-/** A run that is still Pending this long after its time is no longer expected to go. */
-export const FORGOTTEN_AFTER = 6 * HOUR;
 /** The furthest that a vehicle is expected to drive empty. */
 export const LONGEST_APPROACH = 4 * HOUR;
 
 /** The types that do most planned work come first. */
 const TYPE_ORDER: Record<VehicleType, number> = { PTS: 0, BLS: 1, ALS: 2, mortuary: 3 };
-
-export type Booked = Awaited<ReturnType<typeof readBookings>>[number];
 
 /** All that the rules need to know of one day, as it stands now. */
 export interface Day extends Span {
@@ -44,57 +38,6 @@ export interface Day extends Span {
   tripEnds: Map<string, number>;
   lanes: Lane[];
   tray: Run[];
-}
-
-function readBookings(db: Db, orgId: string, day: Span, now: number, vehicleIds?: string[]) {
-  const {
-    id,
-    number,
-    status,
-    priority,
-    patientName,
-    vehicleType,
-    needs,
-    stops,
-    legs,
-    scheduledAt,
-    whenReady,
-  } = bookings;
-  const { vehicleId, plannedVehicleId, plannedBy, handover, dispatchedAt, pickedUpAt, droppedAt } = bookings;
-  const between = (from: number, to: number) =>
-    and(gte(scheduledAt, toIso(from)), lt(scheduledAt, toIso(to)));
-  const trip = { vehicleId, plannedVehicleId, plannedBy, handover, dispatchedAt, pickedUpAt, droppedAt };
-  return db
-    .select({
-      id,
-      number,
-      status,
-      priority,
-      patientName,
-      vehicleType,
-      needs,
-      stops,
-      legs,
-      scheduledAt,
-      whenReady,
-      ...trip,
-    })
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.orgId, orgId),
-        or(
-          vehicleIds
-            ? undefined
-            : and(between(day.start, day.end), ne(status, 'cancelled'), not(bookings.paused)),
-          and(pencilled, between(vehicleIds ? day.start : day.end, day.end + DAY)),
-          and(pencilled, between(Math.max(day.start - DAY, now - FORGOTTEN_AFTER), day.start)),
-          holdsCrew(),
-        ),
-        vehicleIds && or(inArray(plannedVehicleId, vehicleIds), inArray(vehicleId, vehicleIds)),
-      ),
-    )
-    .orderBy(scheduledAt, bookings.serial);
 }
 
 export function runOf({ roads, organisation, now }: Day, booking: Booked): Run {
@@ -123,6 +66,15 @@ function roughly({ lat, lon }: Point): Point {
   return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
 }
 
+/** What an ETA cannot know: a vehicle sent early waits for the booked time, and a typed distance is on no map. */
+function earliestEnd({ now, organisation }: Day, { source, pickedUpAt }: Booked, run: Run): number {
+  if (source !== 'manual') return pickedUpAt ? now : run.end;
+  const start = pickedUpAt
+    ? toMillis(pickedUpAt) - organisation.pickupMinutes * MINUTE
+    : Math.max(run.start, now);
+  return start + run.end - run.start;
+}
+
 /** When and where a vehicle can start on the day's pencilled runs. `earlier` has those of the day before. */
 async function releaseOf(
   context: Context,
@@ -141,8 +93,7 @@ async function releaseOf(
     const run = runOf(day, trip);
     const timed = await timeTrip(context, tracked, trip, organisation);
     const at = timed.free?.at ?? now + run.end - run.start;
-    // A vehicle that was sent early still waits for the booked time.
-    free = { at: trip.status === 'dispatched' ? Math.max(at, run.end) : at, spot: run.to, runId: run.id };
+    free = { at: Math.max(at, earliestEnd(day, trip, run)), spot: run.to, runId: run.id };
     day.tripEnds.set(trip.id, free.at);
   }
   const { spells, runs } = earlier;
@@ -152,9 +103,10 @@ async function releaseOf(
   if (evening.runs.length > 0) free = await roads.reckon((drive) => walk(evening, drive).at(-1)!.after);
   else if (last && last.end > free.at) free = { at: last.end, spot: last.to, runId: last.id };
 
+  if (!homeStand || now >= day.start) return free;
   const startsWork = Math.max(day.start, spells.find(({ end }) => end > day.start)?.start ?? day.start);
-  const goesHome = homeStand && now < day.start && startsWork - free.at > BACK_AT_STAND_AFTER;
-  return goesHome ? { ...free, spot: roads.spotOf(homeStand), runId: null } : free;
+  const getsHome = free.spot === null || startsWork - free.at > timeToStand(roads.pointOf(free.spot), homeStand);
+  return getsHome ? { ...free, spot: roads.spotOf(homeStand), runId: null } : free;
 }
 
 /** With `vehicleIds`, only those vehicles and what is still ahead of them. */

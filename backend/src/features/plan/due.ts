@@ -7,7 +7,8 @@ import type { Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
 import { assign } from '../bookings/assignment';
 import type { LockedBooking } from '../bookings/lockedBooking';
-import { FORGOTTEN_AFTER, LONGEST_APPROACH, readDay, type Booked } from './day';
+import { FORGOTTEN_AFTER, type Booked } from './bookings';
+import { LONGEST_APPROACH, readDay } from './day';
 import type { Span } from './rules';
 import { pencilledRuns } from './view';
 

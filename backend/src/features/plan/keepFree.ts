@@ -13,6 +13,7 @@ export type ExpectPickups = (
   span: Span,
 ) => Promise<Partial<Record<VehicleType, number>>>;
 
+const EMERGENCY_TYPES = ['BLS', 'ALS'] as const;
 const A_CALL_TAKES = HOUR;
 /** The share of the time for which the free vehicles should be enough. */
 const ENOUGH = 0.9;
@@ -51,4 +52,13 @@ export async function usualKeepFree(
     keepFree[type] = keep;
   }
   return keepFree;
+}
+
+/** What the screen proposes. Even with no calls forecast, it keeps one of each emergency type that can spare one. */
+export function advisedKeepFree(day: Day, usual: KeepFree): KeepFree {
+  const idle = day.lanes.filter((lane) => isIdle(lane, day.end));
+  const advised = { ...usual };
+  for (const type of EMERGENCY_TYPES)
+    advised[type] ||= Number(day.tray.some((run) => hasStandbys(idle, { ...run, type }, { [type]: 2 })));
+  return advised;
 }

@@ -20,7 +20,6 @@ export async function optionsFor(day: Day, run: Run): Promise<PlanOption[]> {
       const { regNumber, type, shifts } = day.vehicles.get(lane.id)!;
       const shift = shifts.find(({ start, end }) => end > placing.leaveAt && start <= toIso(run.start));
       const otherRuns = lane.runs.filter(({ id, start }) => id !== run.id && start < day.end).length;
-      // Its 0 km only means that nothing says where it is.
       const hasNoPosition = step.before.spot === null;
       return { ...placing, regNumber, type, driverName: shift?.driverName ?? null, otherRuns, hasNoPosition };
     }),

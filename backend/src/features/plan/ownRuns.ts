@@ -8,7 +8,7 @@ import { bookings } from '../../db/schema/bookings';
 import { shifts } from '../../db/schema/shifts';
 import type { Context } from '../../http/host';
 import type { Caller } from '../bookings/lockedBooking';
-import { FORGOTTEN_AFTER } from './day';
+import { FORGOTTEN_AFTER } from './bookings';
 import { readPencilled } from './due';
 
 /** A locality comes from the place list and never from the typed address, which may name the patient's house. */

@@ -116,12 +116,29 @@ it('sees a clash across midnight, from either side', async () => {
   expect((await plan()).vehicles[0].overnight).toEqual([{ number: late.number, end: at('00:28') }]);
 });
 
+it('times a run by its typed distance, before it is sent and after', async () => {
+  // 30 km of city at 22 km/h and 90 of open road at 45, with 20 minutes at the stops.
+  const long = await pencil(await book('06:00', { manualKm: 120 }), one);
+  await pencil(await book('09:00'), one);
+  expect((await plan()).items).toMatchObject([{ end: at('09:42') }, { problems: ['overlap'] }]);
+  world.clock.set(at('06:10'));
+  await operator.drive(long, one, 'picked_up');
+  expect((await plan()).items).toMatchObject([{ end: at('09:42') }, { problems: ['overlap'] }]);
+});
+
+it('does not start a vehicle from its stand if it cannot be back there', async () => {
+  const stops = [HOME, { ...HOSPITAL, lat: 28.6 }];
+  await operator.drive(await operator.book({ stops }), one, 'dropped');
+  await pencil(await book('01:00'), one);
+  expect(await problems()).toEqual(['no_time']);
+});
+
 it('carries a delay over midnight', async () => {
   await pencil(await book('00:00', { scheduledAt: '2027-01-06T23:40' }), one);
   await pencil(await book('01:00'), one);
   expect(await problems()).toEqual(['']);
   world.clock.set(at('00:00'));
-  expect(await problems()).toEqual(['overlap']);
+  expect((await plan()).items).toMatchObject([{ problems: ['overlap'], explanations: ['Held up by B-000001, which has not left yet'] }]);
 });
 
 it('does not start a vehicle from the drop of a run that never went', async () => {
@@ -145,6 +162,8 @@ it('says that a driver has gone off duty, and does not take an unknown position 
   expect((await desk('GET', `/bookings/${run.id}/plan/options`)).items.at(-1).vehicleId).toBe(
     nowhere.vehicle.id,
   );
+  await book('06:00', { stops: [{ ...HOME, lon: 75.8 }, HOSPITAL] });
+  expect((await desk('POST', '/plan/suggest', { date })).changes).toMatchObject([{ vehicleId: two.vehicle.id }]);
   await one.driver.send('PUT', '/me/duty', { onDuty: false });
   const explanations = [`${one.driver.user.name} has gone off duty`];
   for (const time of ['05:00', '05:30']) {
@@ -184,9 +203,17 @@ it('suggests without storing, says why runs are left over, and stores all or not
   expect(await problems()).toEqual(['', '', '']);
   const trail = (await desk('GET', `/bookings/${runs[2].id}/audit`)).items.map(({ action }) => action);
   expect(trail).toEqual(['created', 'pencilled', 'taken_off_the_plan', 'pencilled']);
+  world.clock.set(at('09:30'));
+  expect((await suggest({})).unplanned[0].explanation).toContain('Its time has passed');
 });
 
 it('keeps vehicles free by the forecast, unless told otherwise', async () => {
+  for (const time of ['06:00', '06:00', '15:00']) await book(time);
+  expect(await desk('GET', `/plan/keep-free?date=${date}`)).toMatchObject({
+    keepFree: { BLS: 0 },
+    advised: { BLS: 1, ALS: 0 },
+  });
+  expect((await desk('POST', '/plan/suggest', { date })).unplanned).toEqual([]);
   const calls = Array.from(
     { length: 24 * 28 },
     (_, hour) => `${toIso(world.clock.now() - (hour + 1) * 3_600_000)},26.9,75.8`,
@@ -194,7 +221,6 @@ it('keeps vehicles free by the forecast, unless told otherwise', async () => {
   await operator.admin.send('POST', '/demand/imports', `time,lat,lon\n${calls.join('\n')}`, {
     'Content-Type': 'text/csv',
   });
-  for (const time of ['06:00', '06:00', '15:00']) await book(time);
   expect(await desk('POST', '/plan/suggest', { date })).toMatchObject({
     keepFree: { BLS: 1 },
     unplanned: [{ reason: 'kept_free' }],

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { DAY, MINUTE } from '@ambufleet/core/time';
 import { LRUCache } from 'lru-cache';
-import { DETOUR_FACTOR, drivingMinutes } from '../../maps/routing/estimate';
+import { DETOUR_FACTOR, drivingKm, drivingMinutes } from '../../maps/routing/estimate';
 import { RoutingUnavailable, type Maps } from '../../maps/types';
 import type { Drive, Spot } from './rules';
 
@@ -14,8 +14,11 @@ export interface RoadTable {
   citySpeedKmh: number;
 }
 
+/** Allowed for the drive of a vehicle of which no position is known. */
+export const UNKNOWN_DRIVE = 20 * MINUTE;
+
 /** So that no one answer holds up the main thread. */
-const SEARCHES_A_CALL = 25;
+const DRIVES_A_CALL = 250_000;
 
 /** Metres by map and source, then by target. It holds a day of some 3,000 runs. */
 const measured = new LRUCache<string, Map<string, number>>({
@@ -26,7 +29,9 @@ const measured = new LRUCache<string, Map<string, number>>({
 
 function driveBy(metresOf: (from: Spot, to: Spot) => number, citySpeedKmh: number): Drive {
   return (from, to) => {
-    const km = from === null || from === to ? 0 : metresOf(from, to) / 1000;
+    // It is never called late, but at 0 km it would be chosen before a vehicle that is known to be near.
+    if (from === null) return { km: drivingKm(UNKNOWN_DRIVE / MINUTE, citySpeedKmh), millis: 0 };
+    const km = from === to ? 0 : metresOf(from, to) / 1000;
     return { km, millis: Math.ceil(drivingMinutes(km, citySpeedKmh)) * MINUTE };
   };
 }
@@ -60,6 +65,10 @@ export class Roads {
     return this.spots.get(key)!;
   }
 
+  pointOf(spot: Spot): Point {
+    return this.points[spot]!;
+  }
+
   private rowKey(from: Spot): string {
     return `${this.mapId} ${this.points[from]!.key}`;
   }
@@ -84,7 +93,7 @@ export class Roads {
       if (error instanceof RoutingUnavailable) return null;
       throw error;
     });
-    legs?.forEach((found, source) => {
+    for (const [source, found] of legs?.entries() ?? []) {
       const from = sources[source]!;
       // A new object, or the cache would keep the old one's size.
       const row = (this.rows[from] = new Map(measured.get(this.rowKey(from)) ?? this.rowOf(from)));
@@ -93,7 +102,8 @@ export class Roads {
         if (!row.has(key)) row.set(key, leg ? Math.round(1000 * leg.km) : this.estimate(from, to));
       });
       measured.set(this.rowKey(from), row);
-    });
+      await setImmediate();
+    }
   }
 
   /** Runs `work` once to learn which drives it asks about, and again when they have been measured. */
@@ -119,20 +129,22 @@ export class Roads {
     return work(driveBy(this.metres, this.citySpeedKmh));
   }
 
-  /** Measures from each source to each target. A search starts from each spot of the shorter list. */
+  /** Measures from each source to each target. */
   async measureAll(from: Spot[], to: Spot[]): Promise<void> {
-    const [sources, targets] = [[...new Set(from)], [...new Set(to)]];
-    const isOutward = sources.length <= targets.length;
-    for (
-      let first = 0;
-      this.mapId && first < (isOutward ? sources : targets).length;
-      first += SEARCHES_A_CALL
-    ) {
-      const batchOf = (spots: Spot[]) => spots.slice(first, first + SEARCHES_A_CALL);
-      const [starts, ends] = isOutward ? [batchOf(sources), targets] : [sources, batchOf(targets)];
-      const open = starts.filter((start) => ends.some((end) => this.known(start, end) === undefined));
-      const wanted = ends.filter((end) => open.some((start) => this.known(start, end) === undefined));
-      await (open.length > 0 ? this.measure(open, wanted) : setImmediate());
+    if (!this.mapId) return;
+    const targets = [...new Set(to)];
+    // After a new booking, its drop lacks every target and each other source lacks only its pickup: a search apiece.
+    const [fresh, known] = [new Map<Spot, Spot[]>(), new Map<Spot, Spot[]>()];
+    for (const source of new Set(from)) {
+      const lacked = targets.filter((target) => this.known(source, target) === undefined);
+      if (lacked.length > 0) (2 * lacked.length > targets.length ? fresh : known).set(source, lacked);
+      await setImmediate();
+    }
+    for (const group of [fresh, known]) {
+      const sources = [...group.keys()];
+      const wanted = group === fresh ? targets : [...new Set([...group.values()].flat())];
+      const batch = Math.ceil(DRIVES_A_CALL / wanted.length);
+      while (sources.length > 0) await this.measure(sources.splice(0, batch), wanted);
     }
   }
 

@@ -7,7 +7,7 @@ import { bookingRenderer } from '../bookings/view';
 import { dispatchDue } from './autoDispatch';
 import { readDay, runOf } from './day';
 import { dispatchAsPlanned, readDue } from './due';
-import { usualKeepFree, type ExpectPickups } from './keepFree';
+import { advisedKeepFree, usualKeepFree, type ExpectPickups } from './keepFree';
 import { optionsFor, upsetsBy } from './options';
 import { readOwnRuns } from './ownRuns';
 import { pencil } from './pencil';
@@ -33,9 +33,11 @@ export const planRoutes =
     host.route(planApi.read, async (call) => presentDay(await dayOf(call, call.query.date)));
     host.route(planApi.due, ({ actor }) => readDue(context, actor.orgId));
     host.route(planApi.own, (call) => readOwnRuns(context, call));
-    host.route(planApi.keepFree, async (call) => ({
-      keepFree: await usualKeepFree(context, await dayOf(call, call.query.date), expectPickups),
-    }));
+    host.route(planApi.keepFree, async (call) => {
+      const day = await dayOf(call, call.query.date);
+      const keepFree = await usualKeepFree(context, day, expectPickups);
+      return { keepFree, advised: advisedKeepFree(day, keepFree) };
+    });
 
     host.route(planApi.options, async (call) => {
       const booking = await readBookingRecord(context.db, call.actor, call.params.id);

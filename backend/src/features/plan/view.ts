@@ -5,10 +5,8 @@ import { DUE_AHEAD } from '@ambufleet/core/bookingStatus';
 import { roundKm } from '@ambufleet/core/geo';
 import { clampMoment, MINUTE, toIso, toMillis } from '@ambufleet/core/time';
 import type { Day } from './day';
+import { UNKNOWN_DRIVE } from './roads';
 import { overlap, spellFor, walk, type Drive, type Lane, type Problem, type Run, type Step } from './rules';
-
-/** Allowed for the drive of a vehicle of which no position is known, so that its run still comes up in time. */
-const UNKNOWN_DRIVE = 20 * MINUTE;
 
 export function minutesLate({ late }: Step): number {
   return Math.ceil(late / MINUTE);
@@ -31,14 +29,16 @@ export function presentRun(day: Day, { id, start, end }: Pick<Run, 'id' | 'start
 }
 
 function explain(day: Day, lane: Lane, step: Step, { kind, otherId }: Problem): string {
-  const other = day.bookings.get(otherId ?? '')?.number;
+  const { number: other, status, scheduledAt } = day.bookings.get(otherId ?? '') ?? {};
+  // Such a run has no bar on this day to be seen overlapping.
+  const isLeftFromYesterday = status === 'pending' && toMillis(scheduledAt!) < Math.min(day.start, day.now);
   const off = day.vehicles.get(lane.id)?.switchedOff;
   const wantsDriver = kind === 'no_shift' || (kind === 'no_time' && step.before.at <= step.leaveAt);
   if (off && wantsDriver && step.leaveAt < Math.min(day.now + DUE_AHEAD, toMillis(off.end)))
     return `${off.driverName} has gone off duty`;
   switch (kind) {
     case 'overlap':
-      return `Overlaps ${other}`;
+      return isLeftFromYesterday ? `Held up by ${other}, which has not left yet` : `Overlaps ${other}`;
     case 'no_time':
       return `No time to get there${other ? ` after ${other}` : ''}: ${minutesLate(step)} min late`;
     case 'no_shift':
@@ -60,7 +60,7 @@ export function presentPlacing(day: Day, lane: Lane, step: Step): Placing {
   return {
     vehicleId: lane.id,
     leaveAt: toIso(before.spot === null ? cautious : step.leaveAt),
-    emptyKm: roundKm(step.km),
+    emptyKm: before.spot === null ? 0 : roundKm(step.km),
     problems: problems.map(({ kind }) => kind),
     explanations: problems.map((problem) => explain(day, lane, step, problem)),
   };

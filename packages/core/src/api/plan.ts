@@ -88,6 +88,7 @@ const FREE_MESSAGE = 'must be a whole number from 0 to 1000';
 const keepFree = z.partialRecord(
   z.enum(VEHICLE_TYPES),
   z.int(FREE_MESSAGE).min(0, FREE_MESSAGE).max(1000, FREE_MESSAGE),
+  `must give a number for any of ${VEHICLE_TYPES.join(', ')}, such as {"BLS": 1}`,
 );
 export type KeepFree = z.output<typeof keepFree>;
 
@@ -112,6 +113,8 @@ const planOption = placing.extend({
   type: z.enum(VEHICLE_TYPES),
   driverName: z.string().nullable(),
   otherRuns: z.number(),
+  /** Nothing says where it will be, so `emptyKm` is 0 and `leaveAt` a guess. */
+  hasNoPosition: z.boolean(),
 });
 export type PlanOption = z.output<typeof planOption>;
 
@@ -168,7 +171,7 @@ export const planApi = {
     access: DESK,
     body: z.object({
       date,
-      /** Without it, what `GET /plan/keep-free` gives. */
+      /** Without it, the `keepFree` of `GET /plan/keep-free`. */
       keepFree: keepFree.optional(),
       /** Puts runs that are left over on a more capable type. */
       upgrade: z.boolean('must be true or false').optional(),
@@ -189,7 +192,11 @@ export const planApi = {
     summary: 'How many vehicles of each type the forecast would keep free for calls not yet booked',
     access: DESK,
     query: onDate,
-    response: z.object({ keepFree }),
+    response: z.object({
+      keepFree,
+      /** The same, but at least one BLS and one ALS where two are on shift. */
+      advised: keepFree,
+    }),
   }),
   options: endpoint({
     method: 'GET',

@@ -6,11 +6,11 @@ import { isStale } from '../rules/silence';
 import { waypointOf } from '../rules/source';
 import type { Tracked } from './types';
 
-export const BACK_AT_STAND_AFTER = 2 * HOUR;
+const BACK_AT_STAND_AFTER = 2 * HOUR;
 /** In a straight line, with a halt for food. */
 const HOMEWARD_KMH = 30;
 
-function timeToStand(from: Point, stand: Point): number {
+export function timeToStand(from: Point, stand: Point): number {
   return Math.max(BACK_AT_STAND_AFTER, (distanceKm(from, stand) / HOMEWARD_KMH) * HOUR);
 }
 
