@@ -60,7 +60,7 @@ test('plans twenty runs, loses a vehicle, repairs the plan, and dispatches the f
   await test.step('a suggestion is shown first, and can be undone', async () => {
     for (const undoes of [true, false]) {
       await press(page, 'Suggest a plan');
-      await saveDialog(page, 'Suggest', { 'BLS to keep free': '1' });
+      await saveDialog(page, 'Suggest', undoes ? { 'BLS to keep free': '1' } : {});
       await expect(shown(page, /20 of 20 runs planned · 3 vehicles.*keeps 1 BLS free/)).toBeVisible();
       expect((await dispatcher.api(planApi.read, { query: { date } })).items).toHaveLength(2);
       await press(page, 'Use this plan');

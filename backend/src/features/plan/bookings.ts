@@ -32,7 +32,10 @@ const FIELDS = [
   'droppedAt',
 ] as const;
 type Field = (typeof FIELDS)[number];
-const COLUMNS = Object.fromEntries(FIELDS.map((field) => [field, bookings[field]])) as Pick<typeof bookings, Field>;
+const COLUMNS = Object.fromEntries(FIELDS.map((field) => [field, bookings[field]])) as Pick<
+  typeof bookings,
+  Field
+>;
 
 export type Booked = Pick<BookingRecord, Field>;
 
@@ -40,9 +43,16 @@ export type Booked = Pick<BookingRecord, Field>;
  * A day's bookings, the pencilled ones of the days beside it, and the trips under way. With `vehicleIds`, only what is
  * still ahead of those vehicles.
  */
-export function readBookings(db: Db, orgId: string, day: Span, now: number, vehicleIds?: string[]): Promise<Booked[]> {
+export function readBookings(
+  db: Db,
+  orgId: string,
+  day: Span,
+  now: number,
+  vehicleIds?: string[],
+): Promise<Booked[]> {
   const { scheduledAt, status, paused, plannedVehicleId, vehicleId } = bookings;
-  const between = (from: number, to: number) => and(gte(scheduledAt, toIso(from)), lt(scheduledAt, toIso(to)));
+  const between = (from: number, to: number) =>
+    and(gte(scheduledAt, toIso(from)), lt(scheduledAt, toIso(to)));
   const since = Math.min(day.start, Math.max(day.start - DAY, now - FORGOTTEN_AFTER));
   const ahead = or(and(pencilled, between(since, day.end + DAY)), holdsCrew());
   const wanted = vehicleIds

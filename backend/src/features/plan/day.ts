@@ -105,7 +105,8 @@ async function releaseOf(
 
   if (!homeStand || now >= day.start) return free;
   const startsWork = Math.max(day.start, spells.find(({ end }) => end > day.start)?.start ?? day.start);
-  const getsHome = free.spot === null || startsWork - free.at > timeToStand(roads.pointOf(free.spot), homeStand);
+  const getsHome =
+    free.spot === null || startsWork - free.at > timeToStand(roads.pointOf(free.spot), homeStand);
   return getsHome ? { ...free, spot: roads.spotOf(homeStand), runId: null } : free;
 }
 

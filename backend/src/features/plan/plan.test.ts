@@ -138,7 +138,9 @@ it('carries a delay over midnight', async () => {
   await pencil(await book('01:00'), one);
   expect(await problems()).toEqual(['']);
   world.clock.set(at('00:00'));
-  expect((await plan()).items).toMatchObject([{ problems: ['overlap'], explanations: ['Held up by B-000001, which has not left yet'] }]);
+  expect((await plan()).items).toMatchObject([
+    { problems: ['overlap'], explanations: ['Held up by B-000001, which has not left yet'] },
+  ]);
 });
 
 it('does not start a vehicle from the drop of a run that never went', async () => {
@@ -163,7 +165,9 @@ it('says that a driver has gone off duty, and does not take an unknown position 
     nowhere.vehicle.id,
   );
   await book('06:00', { stops: [{ ...HOME, lon: 75.8 }, HOSPITAL] });
-  expect((await desk('POST', '/plan/suggest', { date })).changes).toMatchObject([{ vehicleId: two.vehicle.id }]);
+  expect((await desk('POST', '/plan/suggest', { date })).changes).toMatchObject([
+    { vehicleId: two.vehicle.id },
+  ]);
   await one.driver.send('PUT', '/me/duty', { onDuty: false });
   const explanations = [`${one.driver.user.name} has gone off duty`];
   for (const time of ['05:00', '05:30']) {

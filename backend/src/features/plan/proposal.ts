@@ -5,7 +5,10 @@ import type { Day } from './day';
 import { inTimeOrder, mismatches, overlap, tryOn, type Drive, type Lane, type Run } from './rules';
 import { presentLanes, presentRun } from './view';
 
-const OVERDUE = { reason: 'no_time', explanation: 'Its time has passed. Assign it now, or book a new time.' } as const;
+const OVERDUE = {
+  reason: 'no_time',
+  explanation: 'Its time has passed. Assign it now, or book a new time.',
+} as const;
 
 function whyLeftOver(
   lanes: readonly Lane[],
@@ -51,7 +54,10 @@ export async function propose(day: Day, lanes: Lane[], tried: Run[], keepFree: K
   return {
     items: await presentLanes(day, lanes),
     unplanned: await day.roads.reckon((drive) =>
-      leftOver.map((run) => ({ ...presentRun(day, run), ...(run.start < day.now ? OVERDUE : whyLeftOver(lanes, run, keepFree, drive)) })),
+      leftOver.map((run) => ({
+        ...presentRun(day, run),
+        ...(run.start < day.now ? OVERDUE : whyLeftOver(lanes, run, keepFree, drive)),
+      })),
     ),
     changes: inTimeOrder(tried)
       .filter(({ id }) => was[id] !== now[id])

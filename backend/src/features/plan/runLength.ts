@@ -17,6 +17,9 @@ function roadMinutes({ stops, legs, source, routeKm, onRoads }: Booked, citySpee
 }
 
 /** From reaching the first pickup to being free at the drop. */
-export function runMinutes(booking: Booked, { citySpeedKmh, pickupMinutes, dropMinutes }: Organisation): number {
+export function runMinutes(
+  booking: Booked,
+  { citySpeedKmh, pickupMinutes, dropMinutes }: Organisation,
+): number {
   return roadMinutes(booking, citySpeedKmh) + pickupsOf(booking.stops).length * pickupMinutes + dropMinutes;
 }

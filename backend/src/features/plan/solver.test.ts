@@ -182,7 +182,16 @@ it('leaves a vehicle in reach of a run that is pencilled just after its break', 
   const span = (start, end) => ({ start: start * HOUR, end: end * HOUR });
   const run = (id, hour, to) => ({ id, type: 'BLS', needs: [], from: 0, to, ...span(hour, hour + 1) });
   const free = { at: 0, spot: 0, runId: null };
-  const lanes = [{ id: 'lane', type: 'BLS', carries: [], spells: [span(5, 8), span(10, 15)], free, runs: [run('pencilled', 10, 1)] }];
+  const lanes = [
+    {
+      id: 'lane',
+      type: 'BLS',
+      carries: [],
+      spells: [span(5, 8), span(10, 15)],
+      free,
+      runs: [run('pencilled', 10, 1)],
+    },
+  ];
   const day = { ...span(0, 24), lanes, tray: [run('far', 6, 24)] };
   expect(await suggest(day, { keepFree: {} }, solveHere)).toEqual(lanes);
 });

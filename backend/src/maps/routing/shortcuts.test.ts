@@ -26,7 +26,8 @@ test('shortcuts change no distance, within their area or beyond it', () =>
       search(spots[0], spots, 300 + below(3000));
       const exits = await search.shortcutsFor(spots);
       for (const origin of spots) {
-        const metres = (...rest) => Array.from(search(origin, spots, Infinity, ...rest), (found) => found || 0);
+        const metres = (...rest) =>
+          Array.from(search(origin, spots, Infinity, ...rest), (found) => found || 0);
         expect(metres(exits)).toEqual(metres().map((found) => expect.closeTo(found, 1)));
       }
     }),

@@ -5,7 +5,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { POLL, useRead, useWrite } from '../../data/queries/hooks';
 import { useMay } from '../../data/session/useProfile';
 import { go } from '../../navigation/go';
-import { countOf, dotted, formatTime } from '../../text/format';
+import { useNow } from '../../platform/clock';
+import { countOf, dotted, formatTime, formatWhen } from '../../text/format';
 import { gap, tones } from '../../theme';
 import { Button } from '../../ui/Button';
 import { cardFrame } from '../../ui/Card';
@@ -21,6 +22,7 @@ const FIRST_SHOWN = 2;
 
 function DueRow({ run, takesTaps }: { run: DueRun; takesTaps: boolean }) {
   const { bookingId: id, number, vehicleId, regNumber, start, free, problems, explanations } = run;
+  const now = useNow();
   const offerUndo = useUndoOffer();
   const write = useWrite(planApi.dispatch, { onSuccess: (sent) => offerUndo(sent), onError: toastError });
   const troubles = free || explanations.length > 0 ? explanations : ['The vehicle is not free yet'];
@@ -28,7 +30,7 @@ function DueRow({ run, takesTaps }: { run: DueRun; takesTaps: boolean }) {
     <Row>
       <Column grow gap="none">
         <Text variant="strong" numberOfLines={1}>
-          {dotted(formatTime(start), nameRun(run))}
+          {dotted(istDay(start) === istDay(now) ? formatTime(start) : formatWhen(start, now), nameRun(run))}
         </Text>
         <Text variant="caption">{dotted(regNumber, `leave by ${formatTime(run.leaveAt)}`)}</Text>
         {troubles.length > 0 && (

@@ -44,6 +44,7 @@ export function PencilList({ bookingId, currentId, busyId, onChoose }: PencilLis
               {dotted(
                 `Leaves ${formatTime(leaveAt)}`,
                 emptyKm > 0 && `${formatKm(emptyKm)} empty`,
+                option.hasNoPosition && 'position not known',
                 otherRuns > 0 ? countOf(otherRuns, 'other run') : 'no other run',
               )}
             </Text>

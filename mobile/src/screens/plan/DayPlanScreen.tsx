@@ -4,6 +4,7 @@ import { formatIst, fromIst, istDay, MINUTE, toMillis } from '@ambufleet/core/ti
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { DueRuns } from '../../components/plan/DueRuns';
 import { QueryView } from '../../components/QueryView';
 import { FAST_POLL, POLL, useRead } from '../../data/queries/hooks';
@@ -30,6 +31,8 @@ import { VehicleList } from './VehicleList';
 
 /** A day with more runs than this is too much to send every two seconds. */
 const LARGE_DAY = 300;
+/** A phone on its side is wide enough for the timeline, but not tall enough. */
+const LEAST_BOARD_HEIGHT = 500;
 
 /** An emergency that is due needs a vehicle now, and not a pencil. */
 function wantsSending({ priority, start, vehicleId }: AnyRun): boolean {
@@ -52,7 +55,8 @@ export function DayPlanScreen() {
   const [isSuggesting, setSuggesting] = useState(false);
   const [search, setSearch] = useState('');
   const [onlyTroubled, setOnlyTroubled] = useState(false);
-  const View = useLayout().isPhone ? VehicleList : Board;
+  const isLow = useWindowDimensions().height < LEAST_BOARD_HEIGHT;
+  const View = useLayout().isPhone || isLow ? VehicleList : Board;
 
   const vehicles = plan?.vehicles;
   const { items, unplanned } = proposal ?? plan ?? {};

@@ -19,7 +19,7 @@ interface SuggestDialogProps {
 
 export function SuggestDialog({ plan: { date, vehicles }, onAsk, onClose }: SuggestDialogProps) {
   const forecast = useRead(planApi.keepFree, { query: { date } });
-  const usual = forecast.data?.keepFree;
+  const advised = forecast.data?.advised;
   const working = vehicles.filter(({ shifts, maintenance }) => shifts.length > 0 && !maintenance);
   const types = VEHICLE_TYPES.filter((type) => working.some((vehicle) => vehicle.type === type));
   const form = useZodForm(wishInput, {
@@ -37,18 +37,19 @@ export function SuggestDialog({ plan: { date, vehicles }, onAsk, onClose }: Sugg
     },
     [form],
   );
-  useEffect(() => followForecast(usual), [followForecast, usual]);
+  useEffect(() => followForecast(advised), [followForecast, advised]);
 
   function hintFor(type: VehicleType) {
-    if (!usual) return forecast.isError ? 'The forecast could not be read.' : 'Reading the forecast…';
-    return usual[type]
-      ? `The forecast suggests ${usual[type]}.`
-      : 'Too few past calls, or vehicles, to suggest any. At 0, an emergency may find none free.';
+    if (!advised) return forecast.isError ? 'The forecast could not be read.' : 'Reading the forecast…';
+    if (forecast.data?.keepFree[type]) return `The forecast suggests ${advised[type]}.`;
+    return advised[type]
+      ? 'The forecast suggests none, but at 0 an emergency may find no vehicle.'
+      : 'Too few past calls, or vehicles, to suggest any.';
   }
 
   async function ask() {
     // A quick tap must not plan away the vehicles that the forecast was about to keep.
-    if (forecast.isPending) followForecast((await forecast.refetch({ cancelRefetch: false })).data?.keepFree);
+    if (forecast.isPending) followForecast((await forecast.refetch({ cancelRefetch: false })).data?.advised);
     return onAsk(form.getValues());
   }
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { renderScreen } from '../../testing/render';
 import { DayPlanScreen } from './DayPlanScreen';
 
-test('the installed app lists the plan by vehicle, and moves a run with two taps', async () => {
+test('the installed app has a list on a phone and the timeline on a tablet, and moves a run with two taps', async () => {
   const hours = { start: '2027-01-07T00:30:00.000Z', end: '2027-01-07T01:20:00.000Z' };
   const vehicles = ['one', 'two'].map((id) => ({
     id,
@@ -33,7 +34,10 @@ test('the installed app lists the plan by vehicle, and moves a run with two taps
     },
   });
   expect(await screen.findByText('RJ one · BLS')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('06:00–06:50'));
+  expect(screen.getByText('06:00–06:50')).toBeOnTheScreen();
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 900 } }));
+  expect(screen.getByLabelText('Timeline')).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText(/^06:00–06:50/));
   fireEvent.press(await screen.findByLabelText('Pencil in on RJ two'));
   await screen.findByText('B-000001 is pencilled on RJ two');
   expect(store).toHaveBeenCalledWith({

@@ -50,14 +50,21 @@ export function dutyOf(network: Network, { pool, gap }: Pick<Duty, 'pool' | 'gap
 }
 
 function canDo(network: Network, pool: Pool, runs: number[]): boolean {
-  return runs.every((run, at) => (at > 0 ? linkKm(network, pool, runs[at - 1]!, run) : pool.dutyFrom[run]!) < Infinity);
+  return runs.every(
+    (run, at) => (at > 0 ? linkKm(network, pool, runs[at - 1]!, run) : pool.dutyFrom[run]!) < Infinity,
+  );
 }
 
 /**
  * Finds room for a run by an ejection chain: it displaces runs of one vehicle, which displace some of another, until
  * the last fit. The cheapest steps are tried first, and each row of runs is lifted only once.
  */
-export function makeRoom(network: Network, plan: Duties, run: number, { vehicleCost, effort, allows }: Terms): Duties | null {
+export function makeRoom(
+  network: Network,
+  plan: Duties,
+  run: number,
+  { vehicleCost, effort, allows }: Terms,
+): Duties | null {
   const queue = new FlatQueue<Swap>();
   const cheapest = new Float64Array(network.runs.length * ROW_LENGTHS).fill(Infinity);
   const kmsIn = new Float64Array(network.runs.length + 1);
@@ -86,7 +93,8 @@ export function makeRoom(network: Network, plan: Duties, run: number, { vehicleC
   function offerEverywhere(from: Unsettled): void {
     effort.left -= network.gaps.length;
     for (const pool of network.pools)
-      if (canDo(network, pool, from.lifted)) for (const gap of pool.gaps) offerSwaps(from, from.duties[gap.index]!);
+      if (canDo(network, pool, from.lifted))
+        for (const gap of pool.gaps) offerSwaps(from, from.duties[gap.index]!);
   }
 
   offerEverywhere({ duties: plan, lifted: [run], cost: 0 });

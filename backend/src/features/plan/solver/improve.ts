@@ -37,7 +37,7 @@ export function freeVehicles(network: Network, plan: Duties): Duties {
   const terms = termsOf(network, Infinity);
   let duties = plan;
   for (const { gaps } of network.pools) {
-    for (let failures = 0; failures < TRIES_A_POOL; ) {
+    for (let failures = 0; failures < TRIES_A_POOL;) {
       const inUse = gaps.map(({ index }) => duties[index]!).filter(isInUse);
       const lightest = inUse.sort((a, b) => a.runs.length - b.runs.length)[failures];
       const freed = lightest?.runs.reduce<Duties | null>(

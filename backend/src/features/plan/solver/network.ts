@@ -87,7 +87,12 @@ function linksOf(runs: Run[], drive: Drive): Links[] {
       km.push(way.km);
       leaveAt.push(way.leaveAt);
     }
-    return { to: Int32Array.from(to), km: Float64Array.from(km), leaveAt: Float64Array.from(leaveAt), placeOf };
+    return {
+      to: Int32Array.from(to),
+      km: Float64Array.from(km),
+      leaveAt: Float64Array.from(leaveAt),
+      placeOf,
+    };
   });
 }
 

@@ -3,8 +3,8 @@ import { VEHICLE_TYPE_NAMES } from '@ambufleet/core/api/vehicles';
 import Check from 'lucide-react-native/icons/check';
 import Navigation from 'lucide-react-native/icons/navigation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type CSSProperties } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { hoursOf } from '../../../components/plan/wording';
 import { countOf, dotted, formatTime } from '../../../text/format';
 import { formatKm } from '../../../text/travel';
@@ -21,9 +21,11 @@ import {
   type Lane,
   type PlanViewProps,
 } from '../lanes';
+import { DragArea } from './DragArea';
 import type { Dragging } from './dragging';
 import { Landing } from './Landing';
 import { BAR_TOP, LABEL_WIDTH, ROW_HEIGHT, type Scale } from './scale';
+import { Pinned } from './Scroller';
 
 const ICONS = { red: TriangleAlert, amber: Navigation, grey: Check, blue: null, green: null };
 
@@ -32,8 +34,11 @@ interface Shared extends Pick<PlanViewProps, 'proposed' | 'onOpen'> {
   dragging: Dragging;
 }
 
-export function hatching(ink: string): string {
-  return `repeating-linear-gradient(135deg, ${ink} 0 1.5px, transparent 1.5px 5px)`;
+/** React Native has no repeating gradient, so the installed app tints instead. */
+export function hatching(ink: string): ViewStyle {
+  return Platform.OS === 'web'
+    ? { backgroundImage: `repeating-linear-gradient(135deg, ${ink} 0 1.5px, transparent 1.5px 5px)` }
+    : { backgroundColor: ink, opacity: 0.35 };
 }
 
 function Bar({ run, left, scale, proposed, dragging, onOpen }: Shared & { run: PlannedRun; left: number }) {
@@ -44,41 +49,51 @@ function Bar({ run, left, scale, proposed, dragging, onOpen }: Shared & { run: P
   const label = dotted(describeRun(run), isProposed && 'Proposed');
   return (
     <>
-      <div
-        title={dotted(
-          `Leaves ${formatTime(run.leaveAt)}`,
-          run.emptyKm > 0 && `${formatKm(run.emptyKm)} empty`,
-        )}
-        style={{ ...boxes.drive, ...scale.span(run.leaveAt, run.start), backgroundImage: hatching(solid) }}
-      />
-      <div
-        {...dragging.source(run)}
-        title={label}
-        style={{ ...boxes.bar, left, width: Math.max(0, scale.x(run.end) - left) }}
-      >
-        <Touchable
-          aria-label={label}
-          activeColor={color.surface}
-          onPress={() => onOpen(run)}
-          style={[styles.bar, { backgroundColor: wash, borderColor: solid }, isProposed && styles.dashed]}
+      <View style={[styles.drive, scale.span(run.leaveAt, run.start)]}>
+        <DragArea
+          title={dotted(
+            `Leaves ${formatTime(run.leaveAt)}`,
+            run.emptyKm > 0 && `${formatKm(run.emptyKm)} empty`,
+          )}
         >
-          <Row gap="xs">
-            <Text variant="strong" tone={tone} style={[styles.small, styles.time]}>
+          <View style={[styles.hatch, hatching(solid)]} />
+        </DragArea>
+      </View>
+      <View style={[styles.place, { left, width: Math.max(0, scale.x(run.end) - left) }]}>
+        <DragArea {...dragging.source(run)} title={label}>
+          <Touchable
+            aria-label={label}
+            activeColor={color.surface}
+            onPress={() => onOpen(run)}
+            style={[styles.bar, { backgroundColor: wash, borderColor: solid }, isProposed && styles.dashed]}
+          >
+            <Text variant="strong" tone={tone} style={styles.small}>
               {formatTime(run.start)}
             </Text>
-            {Icon && (
-              <View>
-                <Icon size={12} color={text} />
-              </View>
-            )}
-          </Row>
-          <Text tone={tone} numberOfLines={1} style={styles.small}>
-            {run.patientName ?? run.number}
-          </Text>
-        </Touchable>
-      </div>
+            <Row gap="xs">
+              {Icon && (
+                <View>
+                  <Icon size={12} color={text} />
+                </View>
+              )}
+              <Text tone={tone} numberOfLines={1} style={[styles.small, styles.name]}>
+                {run.patientName ?? run.number}
+              </Text>
+            </Row>
+          </Touchable>
+        </DragArea>
+      </View>
     </>
   );
+}
+
+/** The stretches before, between and after its shifts. */
+function offDuty({ shifts, maintenance }: Lane, scale: Scale) {
+  const worked = maintenance ? [] : shifts;
+  const ends = [...worked.map(({ start }) => scale.x(start)), scale.width];
+  return [0, ...worked.map(({ end }) => scale.x(end))]
+    .map((left, index) => ({ left, width: ends[index]! - left }))
+    .filter(({ width }) => width > 0);
 }
 
 const Contents = memo(function Contents({ lane, ...shared }: Shared & { lane: Lane }) {
@@ -89,38 +104,39 @@ const Contents = memo(function Contents({ lane, ...shared }: Shared & { lane: La
     lefts.push(Math.max(scale.x(start), (lefts.at(-1) ?? -Infinity) + size.target));
   return (
     <>
+      {offDuty(lane, scale).map((span) => (
+        <View key={span.left} style={[styles.stretch, styles.offDuty, span]} />
+      ))}
       {lane.shifts.map((shift) => (
-        <div
-          key={shift.start}
-          style={{
-            ...boxes.shift,
-            ...scale.span(shift.start, shift.end),
-            background: lane.maintenance ? undefined : color.surface,
-          }}
-        >
-          <div style={boxes.driver}>
+        <View key={shift.start} style={[styles.stretch, styles.shift, scale.span(shift.start, shift.end)]}>
+          <Pinned
+            inset={LABEL_WIDTH}
+            after={scale.x(shift.start)}
+            style={[styles.driver, lane.maintenance && styles.offDuty]}
+          >
             <Text
               variant="caption"
               numberOfLines={1}
               style={styles.tiny}
             >{`${shift.driverName} ${hoursOf(shift)}`}</Text>
-          </div>
-        </div>
+          </Pinned>
+        </View>
       ))}
-      <div style={{ ...boxes.hours, backgroundSize: `${scale.hourWidth}px` }} />
       {lane.overnight.map(({ number, end }) => (
-        <div
-          key={number}
-          title={describeOvernight(lane)}
-          style={{ ...boxes.bar, ...scale.span(scale.dayStart, end) }}
-        >
-          <View style={[styles.bar, styles.overnight]}>
-            <Text variant="strong" numberOfLines={1} style={styles.small}>{`Until ${formatTime(end)}`}</Text>
-            <Text numberOfLines={1} style={styles.small}>
-              {number}
-            </Text>
-          </View>
-        </div>
+        <View key={number} style={[styles.place, scale.span(scale.dayStart, end)]}>
+          <DragArea title={describeOvernight(lane)}>
+            <View style={[styles.bar, styles.overnight]}>
+              <Text
+                variant="strong"
+                numberOfLines={1}
+                style={styles.small}
+              >{`Until ${formatTime(end)}`}</Text>
+              <Text numberOfLines={1} style={styles.small}>
+                {number}
+              </Text>
+            </View>
+          </DragArea>
+        </View>
       ))}
       {lane.runs.map((run, index) => (
         <Bar key={run.bookingId} run={run} left={lefts[index]!} {...shared} />
@@ -131,110 +147,84 @@ const Contents = memo(function Contents({ lane, ...shared }: Shared & { lane: La
 
 interface LaneRowProps extends Shared {
   lane: Lane;
+  /** Null on any day but today. */
+  now: number | null;
   held: AnyRun | null;
   /** For `held`: null if this vehicle is of the wrong type, and undefined until that is known. */
   option: PlanOption | null | undefined;
   isOver: boolean;
 }
 
-export const LaneRow = memo(function LaneRow({ lane, held, option, isOver, ...shared }: LaneRowProps) {
+export const LaneRow = memo(function LaneRow({ lane, now, held, option, isOver, ...shared }: LaneRowProps) {
   const { scale, dragging } = shared;
   const troubled = lane.runs.filter(isTroubled).length;
   const trouble = lane.maintenance ? 'In maintenance' : troubled > 0 && countOf(troubled, 'problem');
   const runs = lane.runs.length + lane.overnight.length;
+  const fits = option?.problems.length === 0 && option.type === held?.vehicleType;
+  const faded = option === null && styles.unsuited;
   const quiet = runs > 0 ? countOf(runs, 'run') : lane.shifts.length > 0 ? 'Free' : 'No shift';
   return (
-    <div
-      role="group"
-      aria-label={lane.regNumber}
-      {...dragging.target(lane.id)}
-      style={{ ...boxes.row, opacity: option === null ? 0.4 : 1 }}
-    >
-      <div
-        style={{
-          ...boxes.label,
-          background:
-            option?.problems.length === 0 && option.type === held?.vehicleType
-              ? tones.green.wash
-              : color.surface,
-          boxShadow: isOver ? `inset 4px 0 ${color.text}` : undefined,
-        }}
-      >
-        <Text variant="strong" numberOfLines={1}>
-          {lane.regNumber}
-        </Text>
-        <Text variant="caption" style={styles.small}>
-          {VEHICLE_TYPE_NAMES[lane.type]}
-        </Text>
-        <Text variant={trouble ? 'strong' : 'caption'} tone={trouble ? 'red' : 'muted'} style={styles.small}>
-          {trouble || quiet}
-        </Text>
-      </div>
-      <div
-        style={{
-          ...boxes.track,
-          width: scale.width,
-        }}
-      >
-        <Contents lane={lane} {...shared} />
-        {held && option && held.vehicleId !== lane.id && <Landing run={held} option={option} scale={scale} />}
-      </div>
-    </div>
+    <DragArea {...dragging.target(lane.id)}>
+      <View role="group" aria-label={lane.regNumber} style={styles.row}>
+        <Pinned style={[styles.label, fits && styles.fits, isOver && styles.over]}>
+          <View style={faded}>
+            <Text variant="strong" numberOfLines={1}>
+              {lane.regNumber}
+            </Text>
+            <Text variant="caption" style={styles.small}>
+              {VEHICLE_TYPE_NAMES[lane.type]}
+            </Text>
+            <Text
+              variant={trouble ? 'strong' : 'caption'}
+              tone={trouble ? 'red' : 'muted'}
+              style={styles.small}
+            >
+              {trouble || quiet}
+            </Text>
+          </View>
+        </Pinned>
+        <View style={[faded, { width: scale.width }]}>
+          <Contents lane={lane} {...shared} />
+          {now !== null && <View style={[styles.stretch, styles.now, { left: scale.x(now) }]} />}
+          {held && option && held.vehicleId !== lane.id && (
+            <Landing run={held} option={option} scale={scale} />
+          )}
+        </View>
+      </View>
+    </DragArea>
   );
 });
 
-const line = `1px solid ${color.line}`;
-
-const boxes = {
-  row: { display: 'flex', boxSizing: 'border-box', height: ROW_HEIGHT, borderBottom: line },
-  label: {
-    position: 'sticky',
-    left: 0,
-    zIndex: 2,
-    display: 'flex',
-    flexDirection: 'column',
-    justifyContent: 'center',
-    boxSizing: 'border-box',
-    width: LABEL_WIDTH,
-    paddingInline: gap.md,
-    borderRight: line,
-  },
-  track: {
-    position: 'relative',
-    zIndex: 0,
-    overflow: 'clip',
-    background: tones.grey.wash,
-    outlineOffset: -2,
-  },
-  shift: { position: 'absolute', top: 0, bottom: 0, borderLeft: `1px solid ${color.fieldLine}` },
-  driver: {
-    position: 'sticky',
-    left: LABEL_WIDTH,
-    display: 'flex',
-    boxSizing: 'border-box',
-    width: 'fit-content',
-    maxWidth: '100%',
-    paddingInline: gap.sm,
-  },
-  hours: {
-    position: 'absolute',
-    inset: `${BAR_TOP}px 0 0`,
-    backgroundImage: `linear-gradient(to right, ${color.line} 1px, transparent 1px)`,
-  },
-  drive: { position: 'absolute', top: BAR_TOP + 16, height: 12 },
-  bar: {
-    position: 'absolute',
-    top: BAR_TOP,
-    zIndex: 1,
-    display: 'flex',
-    minWidth: size.target,
-    height: size.target,
-  },
-} satisfies Record<string, CSSProperties>;
-
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', height: ROW_HEIGHT, borderBottomWidth: 1, borderColor: color.line },
+  unsuited: { opacity: 0.4 },
+  label: {
+    zIndex: 3,
+    justifyContent: 'center',
+    width: LABEL_WIDTH,
+    paddingHorizontal: gap.md,
+    backgroundColor: color.surface,
+    borderRightWidth: 1,
+    borderColor: color.line,
+  },
+  fits: { backgroundColor: tones.green.wash },
+  over: { boxShadow: `inset 4px 0 ${color.text}` },
+  stretch: { position: 'absolute', top: 0, bottom: 0 },
+  offDuty: { backgroundColor: tones.grey.wash },
+  shift: {
+    alignItems: 'flex-start',
+    borderLeftWidth: 1,
+    borderColor: color.fieldLine,
+    // A browser pins nothing inside a box that clips, and keeps the name within the shift by itself.
+    overflow: Platform.OS === 'web' ? 'visible' : 'hidden',
+  },
+  driver: { maxWidth: '100%', paddingHorizontal: gap.sm, backgroundColor: color.surface },
+  now: { bottom: -1, width: 2, backgroundColor: color.accent, pointerEvents: 'none' },
+  drive: { position: 'absolute', top: BAR_TOP + 16 },
+  hatch: { height: 12 },
+  place: { position: 'absolute', top: BAR_TOP, zIndex: 1, minWidth: size.target },
   bar: {
-    flex: 1,
+    height: size.target,
     justifyContent: 'center',
     overflow: 'hidden',
     paddingLeft: gap.xs,
@@ -250,5 +240,5 @@ const styles = StyleSheet.create({
   dashed: { borderStyle: 'dashed' },
   small: { fontSize: 12, lineHeight: 16 },
   tiny: { fontSize: 11, lineHeight: 18 },
-  time: { flexShrink: 0 },
+  name: { flexShrink: 1 },
 });

@@ -1,15 +1,16 @@
-import { HOUR, istDay, toMillis } from '@ambufleet/core/time';
-import { useEffectEvent, useLayoutEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useNow } from '../../../platform/clock';
+import { HOUR } from '@ambufleet/core/time';
+import { memo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatTime } from '../../../text/format';
 import { color, gap } from '../../../theme';
 import { Text } from '../../../ui/Text';
 import type { AnyRun, Lane } from '../lanes';
 import { LABEL_WIDTH, ROW_HEIGHT, type Scale } from './scale';
+import { Pinned, Scroller } from './Scroller';
 
 /** Drawn beyond each edge, so that Tab and a quick scroll find rows there. */
 const SPARE_ROWS = 4;
+const RULER_HEIGHT = 32;
 
 interface TimelineProps {
   lanes: Lane[];
@@ -20,108 +21,64 @@ interface TimelineProps {
   renderLane: (lane: Lane) => ReactNode;
 }
 
+const Ruler = memo(function Ruler({ scale, vehicles }: { scale: Scale; vehicles: number }) {
+  return (
+    <View aria-hidden style={styles.ruler}>
+      <Pinned style={styles.corner}>
+        <Text variant="eyebrow">{`Vehicles · ${vehicles}`}</Text>
+      </Pinned>
+      {scale.hours.map((hour) => (
+        <Text key={hour} variant="caption" style={{ width: scale.hourWidth, lineHeight: RULER_HEIGHT }}>
+          {formatTime(hour)}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+const HourLines = memo(function HourLines({ scale }: { scale: Scale }) {
+  return scale.hours.map((hour) => (
+    <View key={hour} style={[styles.hour, { left: LABEL_WIDTH + scale.x(hour) }]} />
+  ));
+});
+
 /** Scrolls both ways under a fixed ruler and fixed plates, and draws only the rows in view. */
 export function Timeline({ lanes, scale, opensAt, held, renderLane }: TimelineProps) {
-  const now = useNow();
-  const frame = useRef<HTMLDivElement>(null);
   const leftTime = useRef(opensAt - HOUR);
   const [topRow, setTopRow] = useState(0);
   const rowsInView = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
   const first = Math.max(0, Math.min(topRow, lanes.length - rowsInView) - SPARE_ROWS);
-  const hours = Array.from(
-    { length: Math.round(scale.width / scale.hourWidth) },
-    (_, hour) => scale.dayStart + hour * HOUR,
-  );
-
-  useLayoutEffect(() => void frame.current?.scrollTo({ left: scale.x(leftTime.current) }), [scale]);
-  const reveal = useEffectEvent(({ start }: AnyRun) => {
-    const { scrollLeft, clientWidth } = frame.current!;
-    const [x, room] = [scale.x(toMillis(start)), clientWidth - LABEL_WIDTH];
-    if (x < scrollLeft || x > scrollLeft + room / 2) frame.current!.scrollTo({ left: x - room / 3 });
-  });
-  useLayoutEffect(() => {
-    if (held && !held.vehicleId) reveal(held);
-  }, [held]);
-
   return (
-    <div
-      ref={frame}
-      role="region"
-      aria-label="Timeline"
-      tabIndex={0}
-      style={boxes.frame}
-      onScroll={({ currentTarget: { scrollTop, scrollLeft } }) => {
-        leftTime.current = scale.dayStart + (scrollLeft / scale.hourWidth) * HOUR;
-        setTopRow(Math.floor(scrollTop / ROW_HEIGHT));
-      }}
+    <Scroller
+      label="Timeline"
+      width={LABEL_WIDTH + scale.width}
+      ruler={<Ruler scale={scale} vehicles={lanes.length} />}
+      startLeft={() => scale.x(leftTime.current)}
+      revealed={held && !held.vehicleId ? scale.x(held.start) : undefined}
+      onScrollAcross={(left) => (leftTime.current = scale.dayStart + (left / scale.hourWidth) * HOUR)}
+      onScrollDown={(top) => setTopRow(Math.floor(top / ROW_HEIGHT))}
     >
-      <div style={{ position: 'relative', width: LABEL_WIDTH + scale.width }}>
-        <div aria-hidden style={boxes.ruler}>
-          <div style={boxes.corner}>
-            <Text variant="eyebrow">{`Vehicles · ${lanes.length}`}</Text>
-          </div>
-          {hours.map((hour) => (
-            <Text
-              key={hour}
-              variant="caption"
-              style={{ width: scale.hourWidth, lineHeight: boxes.ruler.height }}
-            >
-              {formatTime(hour)}
-            </Text>
-          ))}
-        </div>
-        <div
-          style={{
-            boxSizing: 'border-box',
-            height: lanes.length * ROW_HEIGHT,
-            paddingTop: first * ROW_HEIGHT,
-          }}
-        >
-          {lanes.slice(first, first + rowsInView + SPARE_ROWS).map(renderLane)}
-        </div>
-        {istDay(now) === istDay(scale.dayStart) && (
-          <div style={{ ...boxes.now, left: LABEL_WIDTH + scale.x(now) }} />
-        )}
-      </div>
-    </div>
+      <View style={{ height: lanes.length * ROW_HEIGHT, paddingTop: first * ROW_HEIGHT }}>
+        <HourLines scale={scale} />
+        {lanes.slice(first, first + rowsInView + SPARE_ROWS).map(renderLane)}
+      </View>
+    </Scroller>
   );
 }
 
-const boxes = {
-  frame: {
-    flex: '1 1 0',
-    minHeight: 0,
-    overflow: 'auto',
-    overflowAnchor: 'none',
-    scrollPaddingLeft: LABEL_WIDTH,
-  },
+const styles = StyleSheet.create({
   ruler: {
-    position: 'sticky',
-    top: 0,
-    zIndex: 3,
-    display: 'flex',
-    height: 32,
-    background: color.surface,
-    borderBottom: `1px solid ${color.line}`,
+    flexDirection: 'row',
+    backgroundColor: color.surface,
+    borderBottomWidth: 1,
+    borderColor: color.line,
   },
   corner: {
-    position: 'sticky',
-    left: 0,
     zIndex: 1,
-    display: 'flex',
-    alignItems: 'center',
-    boxSizing: 'border-box',
+    justifyContent: 'center',
     width: LABEL_WIDTH,
     paddingLeft: gap.md,
-    background: color.surface,
+    backgroundColor: color.surface,
   },
-  now: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    zIndex: 1,
-    width: 2,
-    background: color.accent,
-    pointerEvents: 'none',
-  },
-} satisfies Record<string, CSSProperties>;
+  hour: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: color.line },
+});

@@ -10,6 +10,8 @@ export interface Scale {
   dayStart: number;
   hourWidth: number;
   width: number;
+  /** When each hour that is shown starts. */
+  hours: number[];
   x(moment: Moment): number;
   span(from: Moment, to: Moment): { left: number; width: number };
 }
@@ -25,6 +27,7 @@ export function scaleOf(date: string, hourWidth: number): Scale {
     dayStart,
     hourWidth,
     width: x(dayStart + SHOWN),
+    hours: Array.from({ length: SHOWN / HOUR }, (_, hour) => dayStart + hour * HOUR),
     x,
     span: (from, to) => ({ left: x(from), width: x(to) - x(from) }),
   };
