@@ -7,6 +7,9 @@ import { vehiclesFor } from './keepFree';
 import { laneIdsOf } from './proposal';
 import { repair } from './repair';
 import { walk } from './rules';
+import { dutyOf } from './solver/exchange';
+import { freeVehicles, serveMore } from './solver/improve';
+import { networkOf } from './solver/network';
 import { solve } from './solver/solve';
 import { suggest } from './suggest';
 
@@ -177,6 +180,50 @@ it.each([
     expect(keepsFree(day, lanes, keepFree)).toBe(true);
   }),
 );
+
+/** Each run is from and to spot 0, and is given as its hours. Each lane is given as its shift and its runs' numbers. */
+function improved(improve, hours, lanes) {
+  const span = ([start, end]) => ({ start: start * HOUR, end: end * HOUR });
+  const free = { at: 0, spot: 0, runId: null };
+  const task = {
+    runs: hours.map((each, id) => ({ id, type: 'BLS', needs: [], from: 0, to: 0, ...span(each) })),
+    lanes: lanes.map(({ shift }, id) => ({
+      id,
+      type: 'BLS',
+      carries: [],
+      spells: [span(shift)],
+      free,
+      runs: [],
+    })),
+    keepFree: {},
+    dayEnd: 24 * HOUR,
+  };
+  const network = networkOf(task, drive);
+  const duties = network.gaps.map((gap) =>
+    dutyOf(
+      network,
+      { gap, pool: network.pools.find(({ gaps }) => gaps.includes(gap)) },
+      lanes[gap.laneId].runs,
+    ),
+  );
+  return improve(network, duties).map(({ runs }) => runs);
+}
+
+it('exchanges runs between vehicles to serve one more, or to free a vehicle', () => {
+  const hours = [
+    [6, 8],
+    [7, 10],
+    [9, 11],
+  ];
+  const lanes = [
+    { shift: [0, 24], runs: [0] },
+    { shift: [7, 24], runs: [2] },
+  ];
+  expect(improved(serveMore, hours, lanes)).toEqual([[0, 2], [1]]);
+  expect(
+    improved(freeVehicles, hours, [...lanes, { shift: [7, 10], runs: [1] }]).filter(({ length }) => length),
+  ).toEqual([[0, 2], [1]]);
+});
 
 it('leaves a vehicle in reach of a run that is pencilled just after its break', async () => {
   const span = (start, end) => ({ start: start * HOUR, end: end * HOUR });

@@ -1,7 +1,7 @@
 import { dutyOf, makeRoom, type Duties, type Duty, type Terms } from './exchange';
 import type { Network } from './network';
 
-/** The vehicles of a pool are so alike that if these few cannot be freed, no other can. */
+/** The vehicles of a pool are so alike that if these few cannot be freed, the others are not worth trying. */
 const TRIES_A_POOL = 2;
 /** A few seconds' work. It is not bounded by time, so that a busy server gives the same plan. */
 const MOST_EFFORT = 25_000_000;

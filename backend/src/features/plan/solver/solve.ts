@@ -170,7 +170,7 @@ function findFlows(highs: Highs, network: Network): Arc[] {
 }
 
 /** The solver's own plan. It joins runs as it goes, so it works on a copy of the network. */
-export function firstPlan(highs: Highs, network: Network): Duties {
+function firstPlan(highs: Highs, network: Network): Duties {
   const joined = structuredClone(network);
   const taken = findFlows(highs, joined).filter(({ flow }) => Math.round(flow) === 1);
   const next = new Map(taken.map(({ from, to }) => [from, to]));
