@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { installSketch } from '../../testing/maps';
-import { createOperator, JAIPUR_STOPS } from '../../testing/operator';
+import { createOperator, JAIPUR_STOPS, STANDARD_RATES } from '../../testing/operator';
 import { startWorld } from '../../testing/world';
+import { stretchedFare } from './terms';
 
 const [JAIPUR] = JAIPUR_STOPS;
 const DELHI = { kind: 'drop', address: 'Ansari Nagar', lat: 28.567, lon: 77.21 };
@@ -116,6 +118,21 @@ describe('under a discount limit, a dispatcher', () => {
       fareQuoted: 120_000,
     });
   });
+});
+
+it('leaves an agreed fare that was within the limit within it, and raises it no further than that needs', () => {
+  const km = fc.integer({ min: 10, max: 500 });
+  const rupeesFor = (routeKm) => 800 + 20 * routeKm;
+  const cases = fc.tuple(km, km, fc.nat(100), fc.nat(300));
+  fc.assert(
+    fc.property(cases, ([booked, changed, maxDiscountPercent, above]) => {
+      const least = (routeKm) => 100 * Math.ceil((rupeesFor(routeKm) * (100 - maxDiscountPercent)) / 100);
+      const agreedFare = least(booked) + 100 * above;
+      const over = (routeKm) => ({ rateCard: STANDARD_RATES, source: 'road', legs: [], routeKm, agreedFare });
+      expect(stretchedFare({ maxDiscountPercent }, over(changed), over(booked))).toBe(Math.max(agreedFare, least(changed)));
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
 });
 
 it.each([

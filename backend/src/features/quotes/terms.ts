@@ -98,7 +98,7 @@ export function stretchedFare(
   const { agreedFare = null } = terms;
   if (agreedFare === null || maxDiscountPercent === null) return agreedFare;
   const had = discountPercent(before);
-  if (discountPercent(terms) <= had) return agreedFare;
+  if (had > maxDiscountPercent && discountPercent(terms) <= had) return agreedFare;
   return Math.max(agreedFare, leastFare(fullFare(terms), Math.max(maxDiscountPercent, had)));
 }
 
