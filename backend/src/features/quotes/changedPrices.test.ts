@@ -129,7 +129,9 @@ it('leaves an agreed fare that was within the limit within it, and raises it no 
       const least = (routeKm) => 100 * Math.ceil((rupeesFor(routeKm) * (100 - maxDiscountPercent)) / 100);
       const agreedFare = least(booked) + 100 * above;
       const over = (routeKm) => ({ rateCard: STANDARD_RATES, source: 'road', legs: [], routeKm, agreedFare });
-      expect(stretchedFare({ maxDiscountPercent }, over(changed), over(booked))).toBe(Math.max(agreedFare, least(changed)));
+      expect(stretchedFare({ maxDiscountPercent }, over(changed), over(booked))).toBe(
+        Math.max(agreedFare, least(changed)),
+      );
     }),
     { seed: 1, numRuns: 2000 },
   );

@@ -35,10 +35,10 @@ export function Drafts({ balances, hospitalId }: { balances: readonly Balance[];
     const early =
       period === thisMonth ? 'This month is not over: later trips will go on next month’s invoice. ' : '';
     const missing = [!address && 'address', !gstin && 'GSTIN'].filter(Boolean).join(' or ');
-    const bare = missing && `It will not show your ${missing}, which you can add in Settings first. `;
+    const bare = missing && ` Settings has no ${missing} for you, so none will be printed.`;
     const question = {
       title: `Issue ${formatPeriod(period)}?`,
-      message: `${early}${bare}An issued invoice cannot be changed.`,
+      message: `${early}An issued invoice cannot be changed.${bare}`,
       action: 'Issue invoices',
     };
     if (await confirm(question)) issue.mutate({ body: { period, hospitalId } });

@@ -129,6 +129,8 @@ function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
   const mayReverse = useMay()(paymentsApi.reverse);
   const [reversing, setReversing] = useState<Payment | null>(null);
   const hasPaper = booking.paid > 0 || booking.writtenOff > 0;
+  // A bill outlives the reversal of its payment.
+  const isOnPaper = (payment: Payment) => (booking.fareFinal ? payment.receiptNumber : stands(payment));
   if (!hasPaper && !payments.data?.length) return null;
   return (
     <Card title="Payments">
@@ -157,7 +159,7 @@ function PaymentsCard({ booking, now }: { booking: Booking; now: number }) {
           })
         }
       </QueryView>
-      {(hasPaper || payments.data?.some(stands)) && (
+      {(hasPaper || payments.data?.some(isOnPaper)) && (
         <ReceiptButton bookingId={booking.id} kind="secondary" size="small" />
       )}
       {reversing && <ReverseDialog payment={reversing} onClose={() => setReversing(null)} />}

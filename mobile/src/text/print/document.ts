@@ -19,7 +19,7 @@ const STYLE = html`<style>
     margin: 0;
     color: #111;
     font:
-      14px/1.5 system-ui,
+      13px/1.4 system-ui,
       sans-serif;
     overflow-wrap: anywhere;
   }
@@ -45,7 +45,7 @@ const STYLE = html`<style>
     font-weight: 700;
   }
   h2 {
-    margin: 24px 0 4px;
+    margin: 18px 0 4px;
     color: #4b5563;
     font-size: 11px;
     letter-spacing: 1px;
@@ -60,7 +60,7 @@ const STYLE = html`<style>
   }
   th,
   td {
-    padding: 6px 12px 6px 0;
+    padding: 4px 12px 4px 0;
     border-bottom: 1px solid #e5e7eb;
     text-align: left;
     vertical-align: top;
@@ -79,7 +79,7 @@ const STYLE = html`<style>
     font-weight: 700;
   }
   .note {
-    margin-top: 24px;
+    margin-top: 18px;
     color: #4b5563;
     font-size: 12px;
   }
@@ -87,11 +87,19 @@ const STYLE = html`<style>
     color: #4b5563;
     font-size: 12px;
   }
+  .address {
+    white-space: pre-line;
+  }
   .unbroken {
     white-space: nowrap;
   }
+  .signed {
+    float: left;
+    margin-right: 24px;
+    break-inside: avoid;
+  }
   .signatory {
-    margin: 32px 0 0 auto;
+    margin: 20px 0 0 auto;
     width: 260px;
     text-align: right;
     break-inside: avoid;
@@ -126,7 +134,7 @@ export function letterhead(issuer: Issuer, heading: string, details: readonly st
   return html`<header>
     <div>
       <p class="issuer">${issuer.name}</p>
-      <p>${issuer.address ?? issuer.city}</p>
+      <p class="address">${issuer.address ?? issuer.city}</p>
       ${issuer.phone && html`<p>${formatPhone(issuer.phone)}</p>`}
       ${issuer.gstin && html`<p>GSTIN ${issuer.gstin}</p>`}
     </div>
@@ -141,7 +149,7 @@ export function billedTo({ hospitalName, billingName, billingAddress, hospitalGs
   return html`<h2>Billed to</h2>
     <p class="total">${hospitalName}</p>
     <p>${billingName}</p>
-    <p>${billingAddress}</p>
+    <p class="address">${billingAddress}</p>
     ${hospitalGstin && html`<p>GSTIN ${hospitalGstin}</p>`}`;
 }
 

@@ -76,7 +76,8 @@ function signatureBlock(path: string | null): Html {
   const { width, height } = SIGNATURE_BOX;
   return html`${
     path &&
-    html`<h2>Signed by the patient or attendant</h2>
+    html`<div class="signed">
+      <h2>Signed by the patient or attendant</h2>
       <svg role="img" aria-label="Signature" width="${width / 2}" viewBox="0 0 ${width} ${height}">
         <path
           d="${path}"
@@ -86,7 +87,8 @@ function signatureBlock(path: string | null): Html {
           stroke-linecap="round"
           stroke-linejoin="round"
         />
-      </svg>`
+      </svg>
+    </div>`
   }`;
 }
 
@@ -136,7 +138,10 @@ function billOfSupply(
     body: html`${[
       letterhead(organisation, 'Bill of supply', [title, dated(bill.issuedAt)]),
       bill.recipient && billedTo(bill.recipient),
-      tripFacts({ ...booking, ...bill.trip }, serviceOf(booking).name),
+      tripFacts(
+        { ...booking, ...bill.trip, ...(bill.recipient && { hospitalName: null }) },
+        serviceOf(booking).name,
+      ),
       billedFare(bill.trip),
       changesSinceIssue(bill.trip, booking),
       paymentsAndBalance(booking, rows),
