@@ -42,6 +42,14 @@ it.each([
     ],
   ],
   [
+    'weeks titled with their dates, and an initial after a name',
+    [
+      ...['Week 1-3 Feb 2027', 'Vehicle|Shift|1|2|3', '0001|D|Suresh N||', KEY],
+      ...['Week 8-10 Feb 2027', 'Vehicle|Shift|8|9|10', '0001|D|Suresh N|Om (N)|'],
+    ],
+    ['Suresh N 0001 08:00-20:00 02-01', 'Suresh N 0001 08:00-20:00 02-08', 'Om 0001 20:00-08:00 02-09'],
+  ],
+  [
     'days merged over their shifts',
     ['Vehicle|2/1/2027||2/2/2027||2/3/2027|', '|D|N|D|N|D|N', '0001|Asha|Babu|Asha|||Babu', KEY],
     ['Asha 0001 08:00-20:00 02-01,02-02', 'Babu 0001 20:00-08:00 02-01,02-03'],
@@ -101,6 +109,8 @@ it.each([
     'Asha|0001|D|D|D',
     KEY,
   ],
+  ['does not name one month', KEY, 'Jan 2027', 'Driver|29|30|31', 'Om|0001 D', 'Driver|1|2|3', 'Om|0001 D'],
+  ['does not name one month', KEY, 'Feb 2027', 'Driver|1|2|3', 'Om|0001 D', 'March chart', 'Driver|1|2|3', 'Om|0001 N'],
   ['column E does not follow', 'January 2027', 'Driver|Vehicle|30|31|1', 'Asha|0001|D|D|D', KEY],
   ['column D does not follow', 'Driver|Vehicle|2027-01-02|2027-02-02|2027-03-02', 'Asha|0001|D|D|D', KEY],
   [

@@ -1,7 +1,10 @@
 import { nameKey } from '@ambufleet/core/nameKey';
 import { filledCells, type Typed } from '../rowFields';
 import type { Block } from './blocks';
-import type { ShiftKey } from './shiftKey';
+import type { Duty, ShiftKey } from './shiftKey';
+
+/** `Suresh N`, which is no night shift where the line gives the hours. */
+const ENDS_IN_INITIAL = /^\p{L}{2}[\p{L} .]* \p{L}$/u;
 
 export interface LineShifts {
   /** Each driver, vehicle and hours of the line, with the columns that have them. */
@@ -18,7 +21,9 @@ export function lineShifts(side: Typed, cells: string[], block: Block, key: Shif
     const { cell = '' } = filledCells({ cell: cells[column] });
     const usual = block.shifts[column] || [side.hours, side.end].filter(Boolean).join('-');
     const usualHours = key.dutiesIn(usual)[0]?.hours ?? (side.end && usual);
-    for (const { name, hours = usualHours } of key.dutiesIn(cell, !side.driverId)) {
+    const isName = !side.driverId && usualHours && ENDS_IN_INITIAL.test(cell);
+    const duties: Duty[] = isName ? [{ name: cell }] : key.dutiesIn(cell, !side.driverId);
+    for (const { name, hours = usualHours } of duties) {
       // Beside a driver only a vehicle can be named, and a registration has digits.
       const isCode = !!name && !!side.driverId && !/\d/.test(name);
       if (isCode || !hours) {

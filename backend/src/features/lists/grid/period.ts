@@ -46,6 +46,10 @@ function monthIn(title: string, now: number): Period | null {
   return first === null ? null : { first, last: addIst(first, 1, 'month') - DAY };
 }
 
+export function namesMonth(title: string): boolean {
+  return new RegExp(MONTH, 'i').test(withEnglishMonth(title).replace(LONE_DATES, ''));
+}
+
 /** The dates, or else the month, that titles give. Null unless they agree. A week needs dates, unless its days are numbered. */
 export function periodIn(titles: string[], now: number, areDaysNumbered: boolean): Period | null {
   const english = titles.map(withEnglishMonth);

@@ -1,15 +1,15 @@
 import { WEEKDAY_NAMES } from '@ambufleet/core/api/demand';
 import type { TableChoices, TableOutline } from '@ambufleet/core/api/tables';
-import { formatIst, istDay } from '@ambufleet/core/time';
+import { formatIst, istDay, startOfIst } from '@ambufleet/core/time';
 import type { Sheet } from '../../../csv/sheet';
 import { openTable, tidy, type TableRow } from '../../../csv/table';
 import { readTime } from '../../../csv/times';
 import { quoted, UnreadableTable } from '../../../csv/unreadable';
 import { filledCells, isTotal, type SheetRow, type Typed } from '../rowFields';
 import { blocksOf, SIDE, type Block } from './blocks';
-import { datesOf, isLineOfDays } from './dayHeadings';
+import { datesOf, isLineOfDays, type DayHeadings } from './dayHeadings';
 import { lineShifts } from './lineShifts';
-import { periodIn } from './period';
+import { namesMonth, periodIn } from './period';
 import { isKeyLine, ShiftKey } from './shiftKey';
 
 interface CrewLine extends Omit<SheetRow, 'values'> {
@@ -90,20 +90,27 @@ function openBlock(lines: string[][], block: Block, choices: TableChoices): Open
   };
 }
 
-/** Gives the days of some columns as a plain roster's row has them. `titles` are a block's own, and then the sheet's. */
+function firstNumber(days: DayHeadings): number {
+  return parseInt([...days.values()][0]?.date ?? '');
+}
+
+/** Gives the days of some columns as a plain roster's row has them. A table may take its month from the `top` one. */
 function daysReader(
   { days, shifts, header }: Block,
-  titles: string[][],
+  titles: string[],
+  top: Block & { titles: string[] },
   now: number,
 ): (columns: number[], side: Typed) => Typed {
   if ([...days.values()].some(({ date }) => date)) {
-    const [period = null] = titles.flatMap((some) => periodIn(some, now, true) ?? []);
-    const dates = datesOf(days, period, now);
+    const shared = titles.some(namesMonth) ? null : periodIn(top.titles, now, true);
+    const isOneMonth = shared && startOfIst(shared.last, 'month') <= shared.first;
+    const hasTurnedMonth = isOneMonth && firstNumber(days) < firstNumber(top.days);
+    const dates = datesOf(days, periodIn(titles, now, true) ?? (hasTurnedMonth ? null : shared), now);
     return (columns) => ({ onlyOn: columns.map((column) => istDay(dates.get(column)!)).join() });
   }
   if (new Set([...days].map(([column, { weekday }]) => `${weekday} ${shifts[column]}`)).size < days.size)
     throw new UnreadableTable(`Row ${header + 1} has several weeks. Write each day’s date in its heading.`);
-  const period = periodIn(titles[0]!, now, false);
+  const period = periodIn(titles, now, false);
   const [first, last] = period ? [period.first, period.last].map((day) => formatIst(day, 'D MMM YYYY')) : [];
   return (columns, { firstDay = first, lastDay = last }) => {
     if (!lastDay)
@@ -151,7 +158,7 @@ export function readGrid(
   const rows: SheetRow[] = [];
   const allUnknown = new Set<string>();
   for (const [index, block] of blocks.entries()) {
-    const daysOf = daysReader(block, [titlesOver(index), titlesOver(0)], now);
+    const daysOf = daysReader(block, titlesOver(index), { ...blocks[0]!, titles: titlesOver(0) }, now);
     for (const { side, cells, number, fault } of block.crews) {
       const { shifts, unknown } = lineShifts(side, cells, block, key);
       for (const { shift, columns } of shifts)

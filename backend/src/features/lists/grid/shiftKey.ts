@@ -48,26 +48,27 @@ export function isKeyLine(line: string): boolean {
 
 /** What a sheet's own codes, such as D and N, stand for. */
 export class ShiftKey {
-  private readonly meanings = new Map<string, string>();
+  private readonly meanings = new Map<string, string[]>();
 
   constructor(notes: string[]) {
     for (const [, code = '', alias, hours, word] of notes.flatMap((note) => [
       ...plain(note).matchAll(DEFINITION),
     ])) {
       const meaning = hours ?? word ?? '';
-      for (const name of alias ? [code, alias].filter((each) => IS_CODE.test(each)) : [code]) {
-        const earlier = this.meanings.get(nameKey(name)) ?? meaning;
-        if (nameKey(earlier) !== nameKey(meaning))
-          throw new UnreadableTable(
-            `The sheet gives ${quoted(name)} as both ${quoted(earlier)} and ${quoted(meaning)}. Keep one.`,
-          );
-        this.meanings.set(nameKey(name), meaning);
-      }
+      for (const name of (alias ? [code, alias].filter((each) => IS_CODE.test(each)) : [code]).map(nameKey))
+        this.meanings.set(name, [...(this.meanings.get(name) ?? []), meaning]);
     }
   }
 
+  /** Titles such as “Week 1-7 Feb” and “Week 8-14 Feb” look like a key, so only a code that is used must have one meaning. */
   private spelt(text: string): string {
-    return this.meanings.get(nameKey(text)) ?? text;
+    const [meaning = text, ...others] = this.meanings.get(nameKey(text)) ?? [];
+    const rival = others.find((other) => nameKey(other) !== nameKey(meaning));
+    if (rival)
+      throw new UnreadableTable(
+        `The sheet gives ${quoted(text)} as both ${quoted(meaning)} and ${quoted(rival)}. Keep one.`,
+      );
+    return meaning;
   }
 
   /**
