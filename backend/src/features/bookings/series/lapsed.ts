@@ -1,6 +1,6 @@
 import type { AuditAction } from '@ambufleet/core/api/audit';
 import { DAY, startOfIst, toIso } from '@ambufleet/core/time';
-import { and, desc, eq, exists, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { auditEntries } from '../../../db/schema/audit';
 import { awaitingWord, bookings, onPause } from '../../../db/schema/bookings';
@@ -62,7 +62,11 @@ export async function cancelUnusedReturns(context: Context): Promise<void> {
     .where(
       and(
         eq(outward.id, bookings.returnOf),
-        inArray(outward.status, ['dropped', 'completed', 'cancelled']),
+        or(
+          eq(outward.status, 'cancelled'),
+          // A patient who was taken there and has paid to come back still expects to.
+          and(inArray(outward.status, ['dropped', 'completed']), eq(bookings.paid, 0)),
+        ),
         sql`coalesce(${outward.droppedAt}, ${outward.scheduledAt}) < ${yesterday}`,
       ),
     );

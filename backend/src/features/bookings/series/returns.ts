@@ -1,17 +1,19 @@
-import { istDay, toIso, toMillis } from '@ambufleet/core/time';
+import { DAY, istDay, toIso, toMillis } from '@ambufleet/core/time';
 import { and, eq } from 'drizzle-orm';
 import { bookings } from '../../../db/schema/bookings';
-import type { BookingRecord } from '../../../http/host';
 import { visibleTo } from '../../../http/scope';
 import { isPlanned } from '../create';
 import { LockedBooking } from '../lockedBooking';
 import { fareText, quoteTrip } from '../tripQuote';
 
 /** A return with a time of its own keeps it, unless its trip has left that day or passed that time. */
-function isLeftBehind(back: BookingRecord, was: string, is: string): boolean {
-  if (back.whenReady || back.scheduledAt <= is) return true;
-  // The desk may have moved the return first.
-  return istDay(is) !== istDay(was) && istDay(is) !== istDay(back.scheduledAt);
+function timeAfterMove(back: number, was: number, is: number): number {
+  const stay = back - was;
+  if (istDay(is) === istDay(was) && stay > 0) return back > is ? back : is + stay;
+  // The desk may have moved the return first, to the trip's new day or the night after it.
+  const wentAhead = stay <= 0 || istDay(back) === istDay(is) || (stay > DAY && back > is && back - is <= DAY);
+  if (!wentAhead) return is + stay;
+  return back > is ? back : is + (((stay % DAY) + DAY) % DAY);
 }
 
 /** Moves a return as far as its outward trip has just moved from `was`, where it would otherwise be left behind. */
@@ -30,9 +32,11 @@ export async function bringReturnAlong(outward: LockedBooking, was: string): Pro
       ),
     )
     .for('no key update');
-  if (!back || !isLeftBehind(back, was, record.scheduledAt)) return;
-  const stay = back.whenReady ? 0 : toMillis(back.scheduledAt) - toMillis(was);
-  const scheduledAt = toIso(toMillis(record.scheduledAt) + stay);
+  if (!back) return;
+  const scheduledAt = back.whenReady
+    ? record.scheduledAt
+    : toIso(timeAfterMove(toMillis(back.scheduledAt), toMillis(was), toMillis(record.scheduledAt)));
+  if (scheduledAt === back.scheduledAt) return;
   const quote = quoteTrip(back, { ...back, scheduledAt });
   const [from, to] = [back.fareQuoted, quote.fareQuoted].map(fareText);
   await new LockedBooking(context, tx, caller, back).change(

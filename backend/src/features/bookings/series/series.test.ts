@@ -95,6 +95,18 @@ it('never leaves a return behind when its trip alone is moved', async () => {
   const moves = [HOUR, 0, 6 * HOUR, 6 * HOUR, 5 * DAY, 5 * DAY, 7 * DAY, 7 * DAY + HOUR];
   expect(each(await read(timed[0]), 'scheduledAt')).toEqual(timed.map((trip, at) => later(trip, moves[at])));
 
+  for (const [returnAt, returnMove, tripMove, inAll] of [
+    ['12:30', 7 * DAY, 7 * DAY + 5 * HOUR, 7 * DAY + 5 * HOUR],
+    ['12:30', -DAY, 5 * HOUR - DAY, 5 * HOUR - DAY],
+    ['06:00', 7 * DAY, 7 * DAY, 7 * DAY],
+    ['06:00', -DAY, -DAY, -DAY],
+  ]) {
+    const [trip, movedFirst] = (await bookSeries({ returnAt })).slice(4);
+    await move(movedFirst, returnMove);
+    await move(trip, tripMove);
+    expect((await read(trip))[5].scheduledAt).toBe(later(movedFirst, inAll));
+  }
+
   const [out, back] = await bookSeries({ returnAt: 'when_ready' });
   const body = { trips: [{ id: out.id, version: out.version }], scheduledAt: later(out, 4 * DAY) };
   const { items } = await desk.api(savedTripsApi.update, { params: { id: out.id }, body });
@@ -109,6 +121,11 @@ it('cancels a "when ready" return that nobody called for, a whole day after its 
   const trips = await bookSeries({ returnAt: 'when_ready' });
   await operator.drive(trips[0], await operator.addCrew(), 'dropped');
   await act(seriesApi.cancel, trips[2], [trips[2]], { reason: 'other' });
+  const prepaid = await bookSeries({ returnAt: 'when_ready' });
+  for (const { id } of [prepaid[1], prepaid[3]])
+    await desk.api(paymentsApi.create, { body: { bookingId: id, amount: 20_000, method: 'cash' } });
+  await operator.drive(prepaid[0], await operator.addCrew(), 'dropped');
+  await act(seriesApi.cancel, prepaid[2], [prepaid[2]], { reason: 'other' });
   const returnsAfter = async (days) => {
     world.clock.advance(days * DAY);
     await world.runJobs();
@@ -122,6 +139,8 @@ it('cancels a "when ready" return that nobody called for, a whole day after its 
   expect(await returnsAfter(3)).toEqual(['cancelled', 'cancelled', 'pending']);
   const { items } = await desk.api(bookingsApi.audit, { params: { id: trips[1].id } });
   expect(each(items, 'action').slice(-2)).toEqual(['return_unused', 'cancelled']);
+  const [, wayHome, , needless] = await read(prepaid[0]);
+  expect([wayHome.status, needless.status, needless.balance]).toEqual(['pending', 'cancelled', -20_000]);
 });
 
 it('cancels the rest, but no trip that set out after it was counted, nor its way home', async () => {

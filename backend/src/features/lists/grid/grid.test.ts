@@ -110,7 +110,16 @@ it.each([
     KEY,
   ],
   ['does not name one month', KEY, 'Jan 2027', 'Driver|29|30|31', 'Om|0001 D', 'Driver|1|2|3', 'Om|0001 D'],
-  ['does not name one month', KEY, 'Feb 2027', 'Driver|1|2|3', 'Om|0001 D', 'March chart', 'Driver|1|2|3', 'Om|0001 N'],
+  [
+    'does not name one month',
+    KEY,
+    'Feb 2027',
+    'Driver|1|2|3',
+    'Om|0001 D',
+    'March chart',
+    'Driver|1|2|3',
+    'Om|0001 N',
+  ],
   ['column E does not follow', 'January 2027', 'Driver|Vehicle|30|31|1', 'Asha|0001|D|D|D', KEY],
   ['column D does not follow', 'Driver|Vehicle|2027-01-02|2027-02-02|2027-03-02', 'Asha|0001|D|D|D', KEY],
   [

@@ -69,7 +69,7 @@ function ReadyNotice({ booking: trip, now }: TripProps) {
   return (
     <Notice
       title={`${trip.number} returns when the patient is ready`}
-      message="It is not due until someone says so. If nobody has by the end of the next day, it is cancelled."
+      message={`It is not due until someone says so.${trip.paid > 0 ? '' : ' If nobody has by the end of the next day, it is cancelled.'}`}
       action={
         canBeReady(trip, now) && (
           <Button
