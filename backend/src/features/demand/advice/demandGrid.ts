@@ -54,6 +54,8 @@ export class DemandGrid implements Roads {
   private readonly byLatitude: Float64Array;
   private readonly edgeKm: number;
   private readonly marginKm: number;
+  /** Beyond the measured roads, and the widths of the two cells, every drive has the usual detour. */
+  private readonly roadsEndKm: number;
   private readonly squareDegrees: number;
   private readonly origin: Point;
   private readonly sites = new Map<string, Site>();
@@ -79,6 +81,7 @@ export class DemandGrid implements Roads {
     });
     this.edgeKm = edgeKm(travel.resolution);
     this.marginKm = marginKm(travel);
+    this.roadsEndKm = travel.map ? travel.measuredKm + 3 * this.edgeKm : 0;
     this.speedKmh = travel.speedKmh;
     this.squareDegrees = this.edgeKm / SQUARES_AN_EDGE / (EARTH_RADIUS_KM * RADIANS_PER_DEGREE);
     this.origin = cells[0] ? centreOf(cells[0]) : { lat: 0, lon: 0 };
@@ -111,7 +114,7 @@ export class DemandGrid implements Roads {
     const { travel } = this;
     const straight = flatKm(from, to);
     const estimate = straight * travel.detour;
-    if (!travel.map) return estimate;
+    if (straight >= this.roadsEndKm) return estimate;
     const start = this.siteAt(from.lat, from.lon);
     const end = to.cell ? this.site(to.cell) : this.siteAt(to.lat, to.lon);
     if (!isOnMap(travel, end)) return estimate;
@@ -143,10 +146,8 @@ export class DemandGrid implements Roads {
     return kms;
   }
 
-  /** Beyond the measured roads, and the widths of the two cells, every drive has the usual detour. */
   radiusOf(km: number): number {
-    const { map, detour, measuredKm } = this.travel;
-    return Math.max(km / detour, map ? Math.min(km, measuredKm + 3 * this.edgeKm) : 0);
+    return Math.max(km / this.travel.detour, Math.min(km, this.roadsEndKm));
   }
 
   /** The part of a cell that is in reach when its centre is this far away. */

@@ -65,8 +65,8 @@ export class Shortlists {
     for (let start = 0; start < atStarts.length; start++) {
       const once = (atStarts[start]! - toBeat) * calls;
       const km = kms[start]!;
-      // Most fail this kinder test, which saves the exponential.
-      if (once <= (bar + CHARGE_A_KM * km) * (1 + km / longKm)) continue;
+      // Most fail these kinder tests, which saves the exponential.
+      if (once <= bar || once <= (bar + CHARGE_A_KM * km) * (1 + km / longKm)) continue;
       const gain = once * Math.exp(-km / longKm) - CHARGE_A_KM * km;
       if (gain <= bar) continue;
       let rank = Math.min(sites.length, SHORTLIST - 1);

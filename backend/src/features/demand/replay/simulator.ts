@@ -1,5 +1,6 @@
 import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE, type Point } from '@ambufleet/core/geo';
 import { UNKNOWN_TYPE } from '../history/importedRows';
+import { bisect } from '../model/bisect';
 
 const KM_A_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
@@ -89,13 +90,19 @@ export function replay(
   const fleet = start.map((vehicle) => vehicleAt(vehicle, vehicle));
   const kmLeft = fleet.map((vehicle) => (vehicle.headingTo ? roads.km(vehicle, vehicle.headingTo) : 0));
   const isBusy = fleet.map(({ freeAt }) => freeAt > from);
+  /** The first to finish is last. */
+  const onTrips = [...fleet.keys()]
+    .filter((index) => isBusy[index])
+    .sort((one, other) => fleet[other]!.freeAt - fleet[one]!.freeAt);
+  const driving = new Set([...fleet.keys()].filter((index) => fleet[index]!.headingTo));
   const kmAMinute = roads.speedKmh / 60;
   const waiting: number[] = [];
   let now = from;
 
   function driveUntil(time: number): void {
-    for (let index = 0; index < fleet.length; index++) {
+    for (const index of driving) {
       const vehicle = fleet[index]!;
+      if (!vehicle.headingTo) driving.delete(index);
       if (!vehicle.headingTo || isBusy[index]) continue;
       const km = Math.min(kmLeft[index]!, (time - now) * kmAMinute);
       const part = km < kmLeft[index]! ? km / kmLeft[index]! : 1;
@@ -112,6 +119,7 @@ export function replay(
     for (const { vehicle, to } of policy(now, fleet, freed)) {
       fleet[vehicle]!.headingTo = to;
       kmLeft[vehicle] = roads.km(fleet[vehicle]!, to);
+      driving.add(vehicle);
       result.moves += 1;
     }
   }
@@ -126,7 +134,8 @@ export function replay(
     let radius = Infinity;
     for (let index = 0; index < fleet.length; index++) {
       const vehicle = fleet[index]!;
-      if (isBusy[index] || flatKm(vehicle, call, narrowing) >= radius || !canTake(vehicle, call)) continue;
+      if (isBusy[index] || KM_A_DEGREE * Math.abs(vehicle.lat - call.lat) >= radius) continue;
+      if (flatKm(vehicle, call, narrowing) >= radius || !canTake(vehicle, call)) continue;
       const km = roads.km(vehicle, call);
       if (km >= least) continue;
       nearest = index;
@@ -148,15 +157,16 @@ export function replay(
     vehicle.freeAt = arrives + call.minutesToFree;
     vehicle.headingTo = null;
     isBusy[index] = true;
+    const later = bisect(onTrips.length, (rank) => fleet[onTrips[rank]!]!.freeAt > vehicle.freeAt);
+    onTrips.splice(later, 0, index);
     askPolicy();
   }
 
   /** False when no trip ends by then. */
   function finishNextTrip(by: number): boolean {
-    let first = -1;
-    for (let index = 0; index < fleet.length; index++)
-      if (isBusy[index] && (first < 0 || fleet[index]!.freeAt < fleet[first]!.freeAt)) first = index;
-    if (first < 0 || fleet[first]!.freeAt > by) return false;
+    const first = onTrips.at(-1);
+    if (first === undefined || fleet[first]!.freeAt > by) return false;
+    onTrips.pop();
     driveUntil(fleet[first]!.freeAt);
     isBusy[first] = false;
     const turn = waiting.findIndex((number) => canTake(fleet[first]!, calls[number]!));
