@@ -6,9 +6,10 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { color, corner, lift } from '../../theme';
 import { PanelScroller } from './Panel';
-import { CLIPPED, SHEET_STOP } from './sheetStops';
+import { SHEET_STOP } from './sheetStops';
 
 const HANDLE_HEIGHT = 28;
+const IN_BROWSER = Platform.OS === 'web';
 
 interface Stepping {
   stop: number;
@@ -24,7 +25,7 @@ export function Sheet({ heights, stop, onStop, children }: SheetProps) {
 
   // The keyboard can reach controls that are below the edge of a lowered sheet.
   const revealFocus: ViewProps['onFocus'] = ({ target, currentTarget }) => {
-    if (!(Platform.OS === 'web' && target instanceof Element && currentTarget instanceof Element)) return;
+    if (!(IN_BROWSER && target instanceof Element && currentTarget instanceof Element)) return;
     const depth = target.getBoundingClientRect().top - currentTarget.getBoundingClientRect().top;
     if (depth + 2 * HANDLE_HEIGHT > (heights[stop] ?? 0)) onStop(SHEET_STOP.full);
   };
@@ -36,7 +37,9 @@ export function Sheet({ heights, stop, onStop, children }: SheetProps) {
         index={stop}
         onChange={(index) => index >= 0 && onStop(index)}
         enableDynamicSizing={false}
-        containerStyle={CLIPPED}
+        // Otherwise its container hides the overflow, and a browser scrolls that to whatever takes the focus.
+        detached={IN_BROWSER}
+        enableOverDrag={!IN_BROWSER}
         animateOnMount={false}
         handleComponent={Handle}
         backgroundComponent={Background}
