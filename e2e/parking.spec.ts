@@ -19,7 +19,9 @@ test('the desk parks, moves and recalls a vehicle, and asks what one more would 
   const choose = (name: string) => page.getByRole('radio', { name }).click();
 
   await page.getByLabel('Hours', { exact: true }).focus();
-  await expect.poll(() => page.getByRole('button', { name: 'Lower the sheet' }).boundingBox()).toMatchObject({ y: 68 });
+  await expect
+    .poll(() => page.getByRole('button', { name: 'Lower the sheet' }).boundingBox())
+    .toMatchObject({ y: 68 });
   await fill(page, { Hours: 'Night 19:00–07:00' });
   await choose('Park');
   await expect(

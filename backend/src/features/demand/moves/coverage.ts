@@ -48,7 +48,7 @@ export async function describeCoverage(
   const { coverageAfter, ...cover } = await adviser.call('cover', situation, {
     trips,
     fleet,
-    moves: shown,
+    moves: shown.filter(({ state }) => state === 'suggested'),
     movesACall: sentLately / (sum(situation.expectation.callsByHour) || 1),
     only: vehicleType,
   });

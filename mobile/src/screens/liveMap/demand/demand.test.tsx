@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../testing/render';
 import { colorOn, resolutionAt, scaleOf, SHADES } from './scale';
 import { useDemandLayer } from './useDemandLayer';
+import { movesNote } from './wording';
 
 const outline = encodePolyline([
   { lat: 26.9, lon: 75.8 },
@@ -53,4 +54,14 @@ test('one busy hospital does not wash out the other cells', () => {
 
 test('hexagons get finer with zoom, and stop at resolution 8', () => {
   expect([8, 10.5, 11.5, 20].map(resolutionAt)).toEqual([5, 7, 8, 8]);
+});
+
+test('promises a gain only for moves still to send, and only one that shows', () => {
+  const move = (coverageAfter, sentAt = null) => ({ coverageBefore: 0.42, coverageAfter, sentAt });
+  const sent = move(0.5, '2027-01-01T00:00:00Z');
+  expect([[sent], [sent, move(0.5)], [move(0.41), move(0.41)]].map(movesNote)).toEqual([
+    'That counts the move under way.',
+    'With the move still to send: 42% → 50%',
+    'The gain from the 2 moves still to send comes after this hour.',
+  ]);
 });

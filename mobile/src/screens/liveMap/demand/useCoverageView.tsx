@@ -19,7 +19,7 @@ import { MoveCard } from './MoveCard';
 import { colorOn, GAP_SHADES, hexagon, scaleOf } from './scale';
 import type { Controls } from './settings';
 import { TooFew } from './TooFew';
-import { BASIS_NOTES } from './wording';
+import { BASIS_NOTES, movesNote } from './wording';
 
 function CoveragePanel({ answer, ...controls }: Controls & { answer: Coverage }) {
   const { coverage, targetMinutes, freeVehicles, withoutPosition, byType, moves, basis, pickups } = answer;
@@ -50,12 +50,7 @@ function CoveragePanel({ answer, ...controls }: Controls & { answer: Coverage })
           message={`Includes ${countOf(answer.assumed, 'free vehicle')} assumed to be at the last drop or home stand.`}
         />
       )}
-      {moves[0] && (
-        <Text variant="strong">
-          With {moves.length === 1 ? 'this move' : `these ${moves.length} moves`}: {percent(coverage)} →{' '}
-          {percent(moves[0].coverageAfter)}
-        </Text>
-      )}
+      {moves.length > 0 && <Text variant="strong">{movesNote(moves)}</Text>}
       {moves.map((move) => (
         <MoveCard key={move.id} move={move} onShow={() => controls.change({ focus: move.id })} />
       ))}

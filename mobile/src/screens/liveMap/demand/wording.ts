@@ -1,6 +1,7 @@
 import type { Area } from '@ambufleet/core/api/demand';
-import { FEWEST_OWN_TRIPS, type Posts, type TravelBasis } from '@ambufleet/core/api/parking';
+import { FEWEST_OWN_TRIPS, type Move, type Posts, type TravelBasis } from '@ambufleet/core/api/parking';
 import { toCsv } from '@ambufleet/core/csv';
+import { percent } from '../../../text/format';
 
 export function clockHour(hour: number): string {
   return `${String(hour).padStart(2, '0')}:00`;
@@ -33,6 +34,17 @@ export function tripsNote({ tripMinutes, ownTrips }: Pick<Posts, 'tripMinutes' |
   return ownTrips > 0
     ? `A call holds a vehicle for ${tripMinutes} minutes, going by your last ${ownTrips} trips.`
     : `A call is taken to hold a vehicle for ${tripMinutes} minutes, until you have made ${FEWEST_OWN_TRIPS} trips here.`;
+}
+
+/** The share shown already counts the moves that were sent. */
+export function movesNote(moves: readonly Move[]): string {
+  const unsent = moves.filter(({ sentAt }) => !sentAt);
+  if (!unsent[0]) return `That counts the ${moves.length === 1 ? 'move' : 'moves'} under way.`;
+  const [before, after] = [unsent[0].coverageBefore, unsent[0].coverageAfter];
+  const which = unsent.length === 1 ? 'the move' : `the ${unsent.length} moves`;
+  return after > before && percent(after) !== percent(before)
+    ? `With ${which} still to send: ${percent(before)} → ${percent(after)}`
+    : `The gain from ${which} still to send comes after this hour.`;
 }
 
 /** A difference between two shares. */

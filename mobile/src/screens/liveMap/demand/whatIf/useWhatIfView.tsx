@@ -58,7 +58,9 @@ function useQuestion(input: ViewInput) {
           onChange={setParking}
         />
         {parking === 'moves' && (
-          <Text variant="caption">With thousands of calls this takes minutes. Fewer weeks are quicker.</Text>
+          <Text variant="caption">
+            With thousands of calls this can take a minute. Fewer weeks are quicker.
+          </Text>
         )}
         <Grid least={150}>
           <Select
