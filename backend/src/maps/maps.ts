@@ -19,6 +19,7 @@ interface OpenMap {
 }
 
 const noRoads: Roads = {
+  startRoute: () => {},
   route: async (stops, citySpeedKmh) => estimateRoute(stops, citySpeedKmh, 'No map has been imported yet.'),
   secondRoad: async () => null,
   carriagewaysAt: async () => ONLY_STREETS,
@@ -103,6 +104,7 @@ export async function openMaps({ dataDir }: { dataDir: string }): Promise<Maps> 
       const { info } = latest();
       return info ? (JSON.parse(await readFile(info.namedFeaturesFile, 'utf8')) as NamedFeature[]) : [];
     },
+    startRoute: (stops) => latest().roads.startRoute(stops),
     route: (...request) => latest().roads.route(...request),
     secondRoad: (...request) => latest().roads.secondRoad(...request),
     carriagewaysAt: (point) => latest().roads.carriagewaysAt(point),

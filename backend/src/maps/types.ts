@@ -40,6 +40,8 @@ export interface Maps {
   /** Imports in the background, then deletes the file. `status()` tells how it goes. */
   startImport(file: string, fileName: string, cities: readonly MapCity[]): void;
   namedFeatures(): Promise<NamedFeature[]>;
+  /** Sets the search going, so that `route` for the same stops has less to wait for. */
+  startRoute(stops: readonly Waypoint[]): void;
   /** An `estimate` where the map cannot give a road. Throws RoutingUnavailable. */
   route(stops: readonly Waypoint[], citySpeedKmh: number, road?: RoadChoice | null): Promise<Route>;
   /** A point on a clearly different road between two stops, if there is one. Throws RoutingUnavailable. */

@@ -14,6 +14,7 @@ export const quotesRoutes: Feature = (host) => {
   host.route(
     quotesApi.quote,
     async ({ actor, body, now }): Promise<Quote> => {
+      maps.startRoute(body.stops);
       const tariff = await readTariff(db, actor, await customerOf(db, actor, body), body);
       const chosen = chooseTerms(tariff, body, body);
       expectChosen(chosen, body);

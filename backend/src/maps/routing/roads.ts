@@ -14,7 +14,7 @@ import { MAX_SNAP_METRES } from './roadSheets';
 import type { DrivenLeg, LegFailure, LegResult, RouterMethods } from './router.worker';
 import { routingProblem } from './valhalla';
 
-export type Roads = Pick<Maps, 'route' | 'secondRoad' | 'carriagewaysAt' | 'matrix' | 'close'>;
+export type Roads = Pick<Maps, 'startRoute' | 'route' | 'secondRoad' | 'carriagewaysAt' | 'matrix' | 'close'>;
 
 export const ONLY_STREETS: CarriagewaysHere = { items: [], usual: null };
 
@@ -78,6 +78,10 @@ export function openRoads({ folder, map: { bounds, detailedCities } }: StoredMap
   matrices.call('distances', [], [], 0).catch(() => {});
 
   return {
+    startRoute(stops) {
+      if (!routingProblem && !stops.some(isOutside)) for (const ends of consecutivePairs(stops)) void findLeg(ends);
+    },
+
     async route(stops, citySpeedKmh, chosen) {
       if (routingProblem) return estimateRoute(stops, citySpeedKmh, routingProblem);
       const outside = stops.findIndex(isOutside);
