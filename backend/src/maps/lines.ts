@@ -33,12 +33,15 @@ export class LinePacker {
   }
 }
 
-export function lineAt({ microdegrees, starts }: PackedLines, index: number): Position[] {
+export function unpackLine(microdegrees: Int32Array, start = 0, end = microdegrees.length / 2): Position[] {
   const line: Position[] = [];
-  for (let at = starts[index]!; at < starts[index + 1]!; at++) {
+  for (let at = start; at < end; at++)
     line.push([microdegrees[2 * at]! / MICRO, microdegrees[2 * at + 1]! / MICRO]);
-  }
   return line;
+}
+
+export function lineAt({ microdegrees, starts }: PackedLines, index: number): Position[] {
+  return unpackLine(microdegrees, starts[index], starts[index + 1]);
 }
 
 /** West, south, east, north. */
@@ -71,9 +74,13 @@ export function boxAround({ lat, lon }: Point, metres: number): Box {
 }
 
 /** Boxes are exact to a metre or so. */
-export function indexLines(lines: PackedLines): Flatbush {
-  const index = new Flatbush(lines.starts.length - 1, undefined, Float32Array);
-  for (let line = 0; line < index.numItems; line++) index.add(...boxOf(lineAt(lines, line)));
+export function indexEach(count: number, lineOf: (line: number) => Position[]): Flatbush {
+  const index = new Flatbush(count, undefined, Float32Array);
+  for (let line = 0; line < count; line++) index.add(...boxOf(lineOf(line)));
   index.finish();
   return index;
+}
+
+export function indexLines(lines: PackedLines): Flatbush {
+  return indexEach(lines.starts.length - 1, (line) => lineAt(lines, line));
 }

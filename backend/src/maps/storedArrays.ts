@@ -1,3 +1,4 @@
+import { openSync, readSync } from 'node:fs';
 import { type FileHandle, open, writeFile } from 'node:fs/promises';
 import { DefaultDeserializer, DefaultSerializer, deserialize } from 'node:v8';
 
@@ -16,7 +17,8 @@ const KINDS = [
 ];
 const CUT_SHORT = 'A stored map file is cut short.';
 const LENGTH_BYTES = 4;
-/** The first byte of V8's own format, in which an older import stored its base map. */
+const NUMBERS_A_READ = 2048;
+/** The first byte of V8's own format, in which an older import stored its base map and road graph. */
 const V8_MARK = 0xff;
 
 class Writer extends DefaultSerializer {
@@ -49,24 +51,72 @@ export async function writeStored(file: string, value: unknown): Promise<void> {
   await writeFile(file, [length, outline, ...writer.arrays], { flush: true });
 }
 
-async function fill<Bytes extends Uint8Array>(file: FileHandle, bytes: Bytes): Promise<Bytes> {
-  const { bytesRead } = await file.read(bytes, 0, bytes.length, null);
+async function fill<Bytes extends Uint8Array>(
+  file: FileHandle,
+  bytes: Bytes,
+  position: number,
+): Promise<Bytes> {
+  const { bytesRead } = await file.read(bytes, 0, bytes.length, position);
   if (bytesRead < bytes.length) throw new Error(CUT_SHORT);
   return bytes;
 }
 
-export async function readStored<Value>(path: string): Promise<Value> {
+/** An array that is `skipped` stays blank, and `skippedAt` is where it lies in the file. V8's format is read whole. */
+async function read<Value>(
+  path: string,
+  skipped?: (value: Value) => Int32Array,
+): Promise<{ value: Value; skippedAt?: number }> {
   const file = await open(path);
   try {
-    const length = await fill(file, Buffer.alloc(LENGTH_BYTES));
-    if (length[0] === V8_MARK) return deserialize(Buffer.concat([length, await file.readFile()])) as Value;
-    if (length.readUInt32BE() > (await file.stat()).size) throw new Error(CUT_SHORT);
-    const reader = new Reader(await fill(file, Buffer.alloc(length.readUInt32BE())));
+    const length = await fill(file, Buffer.alloc(LENGTH_BYTES), 0);
+    if (length[0] === V8_MARK) return { value: deserialize(await file.readFile()) as Value };
+    let position = LENGTH_BYTES + length.readUInt32BE();
+    if (position > (await file.stat()).size) throw new Error(CUT_SHORT);
+    const reader = new Reader(await fill(file, Buffer.alloc(length.readUInt32BE()), LENGTH_BYTES));
     reader.readHeader();
     const value = reader.readValue() as Value;
-    for (const bytes of reader.unfilled) await fill(file, bytes);
-    return value;
+    let skippedAt: number | undefined;
+    for (const bytes of reader.unfilled) {
+      if (bytes.buffer === skipped?.(value).buffer) skippedAt = position;
+      else await fill(file, bytes, position);
+      position += bytes.length;
+    }
+    return { value, skippedAt };
   } finally {
     await file.close();
   }
+}
+
+export async function readStored<Value>(path: string): Promise<Value> {
+  return (await read<Value>(path)).value;
+}
+
+interface OpenFile<Value> {
+  value: Value;
+  /** Reads a part of the bulk, which is quickest in rising order. */
+  slice(start: number, end: number): Int32Array;
+}
+
+/** As `readStored`, but the array that is the value's bulk stays on disk. The file is open until the process ends. */
+export async function openStored<Value>(
+  path: string,
+  bulkOf: (value: Value) => Int32Array,
+): Promise<OpenFile<Value>> {
+  const { value, skippedAt } = await read(path, bulkOf);
+  const bulk = bulkOf(value);
+  if (skippedAt === undefined) return { value, slice: (start, end) => bulk.subarray(start, end) };
+  const descriptor = openSync(path, 'r');
+  let [first, held] = [0, new Int32Array(0)];
+  return {
+    value,
+    slice(start, end) {
+      if (start < first || end > first + held.length) {
+        const ahead = new Int32Array(Math.min(Math.max(end, start + NUMBERS_A_READ), bulk.length) - start);
+        const position = skippedAt + start * ahead.BYTES_PER_ELEMENT;
+        if (readSync(descriptor, ahead, { position }) < ahead.byteLength) throw new Error(CUT_SHORT);
+        [first, held] = [start, ahead];
+      }
+      return held.subarray(start - first, end - first);
+    },
+  };
 }

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { serialize } from 'node:v8';
 import type { ImportedMap, MapCity } from '@ambufleet/core/api/maps';
 import { OperatorError } from '../../operatorError';
 import { serve } from '../../workers/serve';
@@ -66,7 +65,7 @@ async function buildOwnFiles(detailedCities?: MapCity[]): Promise<Omit<MapConten
       'The file has no roads. It may be cut short, or be an extract of something else.',
     );
   }
-  await writeFile(files.roadGraph, serialize(graph));
+  await writeStored(files.roadGraph, graph);
   await writeSheets(folder, { lines, networkSize, setting, kmh: graph.kmh });
   report('drawing', 1 / 2);
   const [west, south, east, north] = extentOf(lines);

@@ -14,7 +14,7 @@ export const MAX_WHOLE_BYTES = 32 * MB;
 const TRIMMING = { seconds: 1.3, memoryMb: 6.5 };
 /** For each MB that is kept. */
 const BUILDING = { seconds: 3, memoryMb: 20, diskMb: 40 };
-const SERVING = { memoryMb: 7, cachedMb: 40 };
+const SERVING = { memoryMb: 6, cachedMb: 40 };
 /** The router's and the base map's caches, when full. */
 const MOST_CACHED_MB = 300;
 /** With the smallest of maps. */

@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
-import { deserialize } from 'node:v8';
 import type { Point } from '@ambufleet/core/geo';
 import { serve } from '../../workers/serve';
 import { filesOf } from '../mapFolder';
+import { readStored } from '../storedArrays';
 import type { Waypoint } from '../types';
 import type { RoadGraph } from './roadGraph';
 import { openSheets } from './roadSheets';
@@ -14,7 +13,7 @@ import { createSnapper } from './snap';
 const SEARCHES_WORTH_SHORTCUTS = 40;
 
 const folder = process.argv[2]!;
-const graph = deserialize(readFileSync(filesOf(folder).roadGraph)) as RoadGraph;
+const graph = await readStored<RoadGraph>(filesOf(folder).roadGraph);
 const snap = createSnapper(openSheets(folder));
 // Dispatch asks for the way in to a pickup, so that search is ready first.
 const inward = createOneToMany(graph, true);

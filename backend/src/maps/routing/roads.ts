@@ -79,7 +79,8 @@ export function openRoads({ folder, map: { bounds, detailedCities } }: StoredMap
 
   return {
     startRoute(stops) {
-      if (!routingProblem && !stops.some(isOutside)) for (const ends of consecutivePairs(stops)) void findLeg(ends);
+      if (!routingProblem && !stops.some(isOutside))
+        for (const ends of consecutivePairs(stops)) void findLeg(ends);
     },
 
     async route(stops, citySpeedKmh, chosen) {

@@ -18,7 +18,8 @@ const MOST_JUNCTIONS_CUT = 600_000;
 
 function weighExits(graph: RoadGraph, backward: boolean): WeighedExits {
   const { starts, junction: exitJunctions, edge } = exitsOf(graph, backward);
-  const [exitMetres, exitCosts] = [new Float32Array(edge.length), new Float32Array(edge.length)];
+  // Each cost overwrites its edge's number, which spares a state's map tens of MB.
+  const [exitMetres, exitCosts] = [new Float32Array(edge.length), new Float32Array(edge.buffer)];
   for (let exit = 0; exit < edge.length; exit++) {
     exitMetres[exit] = graph.metres[edge[exit]!]!;
     exitCosts[exit] = exitMetres[exit]! / graph.kmh[edge[exit]!]!;

@@ -1,6 +1,7 @@
 import { BASE_MAP } from '@ambufleet/core/api/maps';
 import type { Point } from '@ambufleet/core/geo';
-import { LinePacker, type PackedLines, type Position } from '../lines';
+import { lineAt, LinePacker, type PackedLines, type Position, unpackLine } from '../lines';
+import { openStored } from '../storedArrays';
 
 /** What shapes that look alike share. */
 export interface Look {
@@ -16,6 +17,22 @@ export interface BaseMap {
   looks: Look[];
   /** For each line, its place in `looks`, or HOLE. */
   lookOf: Int32Array;
+}
+
+/** A base map as tiles are cut from it, wherever its lines are held. */
+export interface TileSource extends Omit<BaseMap, 'lines'> {
+  lineOf(line: number): Position[];
+}
+
+export function tileSourceOf({ lines, looks, lookOf }: BaseMap): TileSource {
+  return { looks, lookOf, lineOf: (line) => lineAt(lines, line) };
+}
+
+/** Positions are most of the file, so they stay on disk. */
+export async function openBaseMap(file: string): Promise<TileSource> {
+  const { value, slice } = await openStored<BaseMap>(file, ({ lines }) => lines.microdegrees);
+  const { starts } = value.lines;
+  return { ...value, lineOf: (line) => unpackLine(slice(2 * starts[line]!, 2 * starts[line + 1]!)) };
 }
 
 export const HOLE = -1;

@@ -2,9 +2,9 @@ import { RADIANS_PER_DEGREE } from '@ambufleet/core/geo';
 import { geoJSONToTile, toVectorTile } from '@maplibre/geojson-vt';
 import { fromVectorTileJs } from '@maplibre/vt-pbf';
 import type { Feature } from 'geojson';
-import { type Box, indexLines, lineAt, type Position } from '../lines';
+import { type Box, indexEach, type Position } from '../lines';
 import type { TileAddress } from '../types';
-import { type BaseMap, HOLE, type Look } from './baseMap';
+import { HOLE, type Look, type TileSource } from './baseMap';
 
 const EXTENT = 4096;
 const BUFFER = 64;
@@ -42,13 +42,17 @@ function withoutCrowded(line: Position[], degrees: number): Position[] {
 }
 
 /** Returns a function that gives a tile's features, each with its layer. */
-function createFinder({ lines, looks, lookOf }: BaseMap): (address: TileAddress) => [string, Feature[]][] {
-  const index = indexLines(lines);
+function createFinder({
+  lineOf,
+  looks,
+  lookOf,
+}: TileSource): (address: TileAddress) => [string, Feature[]][] {
+  const index = indexEach(lookOf.length, lineOf);
   return (address) => {
     const shapesByLook = new Map<Look, Position[][][]>();
     const isShown = (line: number) => lookOf[line] !== HOLE && looks[lookOf[line]!]!.minZoom <= address.z;
     const shapeOf = (line: number) =>
-      withoutCrowded(lineAt(lines, line), (360 * TOLERANCE) / EXTENT / 2 ** address.z);
+      withoutCrowded(lineOf(line), (360 * TOLERANCE) / EXTENT / 2 ** address.z);
     for (const line of index.search(...tileBox(address), isShown).sort((a, b) => a - b)) {
       const look = looks[lookOf[line]!]!;
       const rings = [shapeOf(line)];
@@ -60,7 +64,9 @@ function createFinder({ lines, looks, lookOf }: BaseMap): (address: TileAddress)
 }
 
 /** Returns a function that encodes one vector tile, or gives null for an empty one. */
-export function createTileCutter(sources: readonly BaseMap[]): (address: TileAddress) => Uint8Array | null {
+export function createTileCutter(
+  sources: readonly TileSource[],
+): (address: TileAddress) => Uint8Array | null {
   const finders = sources.map(createFinder);
   return (address) => {
     const found = finders.flatMap((find) => find(address));

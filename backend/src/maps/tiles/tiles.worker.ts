@@ -1,12 +1,10 @@
 import { gzipSync } from 'node:zlib';
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import { serve } from '../../workers/serve';
-import { lineAt } from '../lines';
 import { filesOf } from '../mapFolder';
 import { bundledTowns } from '../places/towns';
-import { readStored } from '../storedArrays';
 import type { TileAddress } from '../types';
-import { type BaseMap, BaseMapBuilder } from './baseMap';
+import { BaseMapBuilder, openBaseMap, type TileSource, tileSourceOf } from './baseMap';
 import { createTileCutter } from './cutTile';
 
 const TOWN_ZOOMS = [3, 5, 7] as const;
@@ -14,18 +12,18 @@ const TOWN_ZOOMS = [3, 5, 7] as const;
 const SAME_TOWN_KM = 4;
 const SUBURB_RANK = 3;
 
-function largePlacesOf({ lines, looks, lookOf }: BaseMap): Point[] {
+function largePlacesOf({ lineOf, looks, lookOf }: TileSource): Point[] {
   const places: Point[] = [];
   lookOf.forEach((number, line) => {
     const look = looks[number];
     if (look?.layer !== 'place' || Number(look.properties.rank) > SUBURB_RANK) return;
-    const [lon, lat] = lineAt(lines, line)[0]!;
+    const [lon, lat] = lineOf(line)[0]!;
     places.push({ lat, lon });
   });
   return places;
 }
 
-async function townsMissingFrom(imported: BaseMap | null): Promise<BaseMap> {
+async function townsMissingFrom(imported: TileSource | null): Promise<TileSource> {
   const drawn = imported ? largePlacesOf(imported) : [];
   const builder = new BaseMapBuilder();
   builder.addLabels(
@@ -40,11 +38,11 @@ async function townsMissingFrom(imported: BaseMap | null): Promise<BaseMap> {
         properties: { name, rank: rank + 1 },
       })),
   );
-  return builder.finish();
+  return tileSourceOf(builder.finish());
 }
 
 async function openCutter(folder: string | undefined): Promise<ReturnType<typeof createTileCutter>> {
-  const imported = folder ? await readStored<BaseMap>(filesOf(folder).baseMap) : null;
+  const imported = folder ? await openBaseMap(filesOf(folder).baseMap) : null;
   const towns = await townsMissingFrom(imported);
   return createTileCutter(imported ? [imported, towns] : [towns]);
 }
