@@ -1,12 +1,15 @@
 import { weightOf } from './similarity';
-import { CHAT, POSITIONS_AFTER, POSITIONS_BEFORE, REGION_WORDS } from './vocabulary';
+import { INDIAN_LETTER, SPACED_LETTERS } from './transliterate';
+import { CHAT, COMPLAINTS, POSITIONS_AFTER, POSITIONS_BEFORE, REGION_WORDS } from './vocabulary';
 import {
   isAreaWord,
+  isCivicWord,
   isCommon,
   isNumber,
   isNumbered,
   isParticle,
   joinedWord,
+  numberSaidAs,
   plainWords,
   soundOf,
 } from './words';
@@ -19,6 +22,8 @@ interface Piece {
   end: number;
   /** It names a district or a tehsil, which reaches this far. */
   regionKm?: number;
+  /** With a particle run on or taken off: "bala ji" may be Balaji, and "hanumanji" Hanuman. */
+  otherWord?: string;
 }
 
 export interface Token extends Piece {
@@ -46,14 +51,23 @@ export interface Address {
   clauses: Clause[];
   /** Small talk, which is no use to a driver either. */
   chat: Piece[];
+  /** Some of it is in an Indian script. */
+  isByEar: boolean;
 }
 
 const MOST_TOKENS = 24;
 const LONGEST_WORD = 40;
 const LONGEST_POSITION = 3;
-/** Initials with their stops, a number with its "th", or a word. */
-const PIECE =
-  /(?<![\p{L}\d'’])[a-z](?:[. ]{1,2}[a-z](?![\p{L}'’]|-?\d))+|\d+(?:(?:st|nd|rd|th)\b)?|[\p{L}\p{M}'’`]+/giu;
+/** Initials with their stops, the (W) of Andheri (W), a number with its "th", or a word. */
+const PIECE = new RegExp(
+  [
+    SPACED_LETTERS,
+    /(?<![\p{L}\d'’])[a-z](?:[. ]{1,2}[a-z](?![\p{L}'’]|-?\d))+/u.source,
+    /\([ew]\)|\d+(?:(?:st|nd|rd|th)\b)?|[\p{L}\p{M}'’`]+/u.source,
+  ].join('|'),
+  'giu',
+);
+const WITH_JI = /^(.{5,})ji$/;
 const CLAUSE_BREAK = /[,;:|\n()।]|\s-\s/;
 /** No map has these. */
 const WITHIN_A_BUILDING = new RegExp(
@@ -73,6 +87,7 @@ function saidAs(list: string): Set<string> {
 }
 const [positionsBefore, positionsAfter] = [saidAs(POSITIONS_BEFORE), saidAs(POSITIONS_AFTER)];
 const chatWords = new Set(plainWords(CHAT));
+const complaintWords = new Set(plainWords(COMPLAINTS));
 const regionWords = new Map(
   REGION_WORDS.flatMap(({ words, reachKm }) => plainWords(words).map((word) => [word, reachKm] as const)),
 );
@@ -82,11 +97,20 @@ function piecesOf(text: string): Piece[] {
   for (const { 0: written, index: start } of text.matchAll(PIECE)) {
     const word = plainWords(written.slice(0, LONGEST_WORD)).join('');
     if (!word) continue;
-    const piece = { word, sound: soundOf(word), start, end: start + written.length };
+    const piece = {
+      word,
+      sound: soundOf(word),
+      start,
+      end: start + written.length,
+      otherWord: WITH_JI.exec(word)?.[1],
+    };
     const last = pieces.at(-1);
     const joined = last && joinedWord(last.sound, piece.sound);
     if (joined) Object.assign(last, { word: joined, sound: soundOf(joined), end: piece.end });
     else pieces.push(piece);
+    if (last && isParticle(word)) last.otherWord = last.word + word;
+    const digits = isNumbered(last?.sound) && numberSaidAs(piece.sound);
+    if (digits) Object.assign(piece, { word: digits, sound: digits, otherWord: word });
   }
   return pieces;
 }
@@ -110,14 +134,14 @@ function roleOf(clause: Piece[], at: number): Token['role'] {
 export function readAddress(text: string): Address {
   const masked = text.replace(WITHIN_A_BUILDING, (written) => ','.repeat(written.length));
   const pieces = piecesOf(masked);
-  const address: Address = { text, tokens: [], clauses: [], chat: [] };
+  const address: Address = { text, tokens: [], clauses: [], chat: [], isByEar: INDIAN_LETTER.test(text) };
   let open: Piece[] = [];
   let isBeside = false;
 
   function endClause(): void {
     const kept = open.slice(0, MOST_TOKENS - address.tokens.length);
     open = [];
-    if (kept.length === 0) return;
+    if (kept.every(({ word }) => complaintWords.has(word))) return;
     const clause = { from: address.tokens.length, to: address.tokens.length + kept.length, isBeside };
     address.clauses.push(clause);
     address.tokens.push(
@@ -146,8 +170,8 @@ export function readAddress(text: string): Address {
       endClause();
       const landmark = address.clauses.at(-1);
       if (landmark) landmark.isBeside = true;
-    } else if (regionWords.has(piece.word)) {
-      // Either "Tonk district" or "district Tonk".
+    } else if (regionWords.has(piece.word) && (breaksBefore(at + 1) || !isCivicWord(pieces[at + 1]!.sound))) {
+      // Either "Tonk district" or "district Tonk", but not "district hospital".
       const name = breaksBefore(at + 1) ? open.at(-1) : pieces[at + 1];
       if (name) name.regionKm = regionWords.get(piece.word);
       endClause();

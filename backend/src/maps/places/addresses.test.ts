@@ -15,7 +15,7 @@ const at = (north, east, tags, span) => ({
   span,
 });
 const cited = (north, east, address) =>
-  at(north, east, { name: 'Kiosk', shop: 'kiosk', 'addr:full': address });
+  at(north, east, { name: 'Kiosk', shop: 'kiosk', 'addr:full': address, 'addr:postcode': '440099' });
 
 const MAP = {
   kesar: at(5, 0, { name: 'Kesarwadi', place: 'suburb' }),
@@ -48,17 +48,24 @@ const MAP = {
   fertility: at(-3.3, -9, { name: 'Orvix Fertility and Mother Care', amenity: 'hospital' }),
   colony: at(0.3, -8, { name: 'Nerul Colony', place: 'neighbourhood' }),
   village: at(26, 0, { name: 'Awanvel', place: 'village' }),
+  trade: at(1, 3, { name: 'Grand Trade Palace', shop: 'mall' }),
+  initialled: at(-1, 6, { name: 'J. K. Tolvar Hospital', amenity: 'hospital' }),
+  clock: at(1, 1, { name: 'Clock Tower', amenity: 'clock' }),
+  health: at(26.4, 0, { name: 'PHC Awanvel', healthcare: 'centre' }),
+  lamps: at(-1, -1, { name: 'Paanch Kuvan', highway: 'bus_stop' }),
+  shrine: at(-7, 7, { name: 'Molaji Mandir', amenity: 'place_of_worship' }),
   // No point is named Velmora, but these addresses say where it is.
   velmora: cited(-10, -8, '4, Velmora, Nagpur'),
   velmoraNorth: cited(-9, -8, 'Sector 2, Velmora'),
   velmoraSouth: cited(-11, -8, 'Near the tank, Velmora'),
 };
 
-let finder;
+let bundled, finder;
 const search = (typed, options) => finder.search(typed, { home, ...options });
 const keyOf = (found) => Object.keys(MAP).find((key) => distanceKm(MAP[key], found) < 0.01);
 beforeAll(async () => {
-  finder = finderOver(await loadBundledPlaces(), buildMapPlaces(Object.values(MAP)));
+  bundled = await loadBundledPlaces();
+  finder = finderOver(bundled, buildMapPlaces(Object.values(MAP)));
 });
 
 test.each([
@@ -91,6 +98,18 @@ test.each([
   ['Quarter no 5, Nerul Colony, Gandhi Nagar', 'colony', true, 'Quarter no 5'],
   ['awanvel tehsil kesarwadi', 'village', true, null],
   ['Awanvel, Nagpur district', 'village', true, null],
+  ['ग्रैंड ट्रेड पैलेस', 'trade', false, null],
+  ['जे के तोलवर अस्पताल के पास', 'initialled', false, 'जे के तोलवर अस्पताल के पास'],
+  ['ghanta ghar', 'clock', false, null],
+  ['awanvel prathmik swasthya kendra', 'health', false, null],
+  ['5 kuvan', 'lamps', false, null],
+  ['kesarwadi sector teen', 'sector3', true, null],
+  ['mola ji ka mandir', 'shrine', false, null],
+  ['shiv mandir kesarwari', 'kesarTemple', false, null],
+  ['dhruvpura station gate no 2', 'station', false, 'gate no 2'],
+  ['zorba chowk', 'circle', false, 'chowk'],
+  ['my mother collapsed at vaishali nagar', 'vaishali', true, 'my mother collapsed at'],
+  ['440099', 'velmora', true, null],
 ])('"%s" is %s', (typed, key, approximate, leftover) => {
   const [first] = search(typed);
   expect({ ...first, key: keyOf(first) }).toMatchObject({
@@ -111,6 +130,26 @@ test('far-apart namesakes are marked and read differently, until something tells
   const [told] = search('moru colony tilvan nagar');
   expect([keyOf(told), told.ambiguous]).toEqual(['westMoru', false]);
   expect(search('Xyzzy Towers, Nagpur')[0]).toMatchObject({ kind: 'town', ambiguous: true, isGuess: true });
+});
+
+test('a rare name is offered a few km outside the locality given for it, and a bare kind is asked about', () => {
+  expect(search('corvin hospital kesarwadi')[0]).toMatchObject({
+    name: MAP.mission.tags.name,
+    ambiguous: true,
+  });
+  expect(search('hospital')[0]).toMatchObject({ ambiguous: true, far: null });
+});
+
+test('a post office is placed by what the map names after it', () => {
+  const [office] = search('khamla');
+  const clinic = {
+    lat: office.lat + 0.015,
+    lon: office.lon,
+    tags: { name: `Zenith ${office.name} Clinic`, amenity: 'clinic' },
+  };
+  const [placed] = finderOver(bundled, buildMapPlaces([clinic])).search('khamla', { home });
+  expect([office.kind, placed.kind]).toEqual(['post_office', 'post_office']);
+  expect(distanceKm(placed, clinic)).toBeLessThan(0.01);
 });
 
 test("the operator's hospital outranks a past choice, which outranks a namesake", () => {

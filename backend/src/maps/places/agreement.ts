@@ -6,7 +6,7 @@ import { FIT, type Mention } from './mentions';
 import { northSouthKm, ramp } from './nearness';
 
 /** Agreement is whole at the middle, `atEdge` at one reach from it, and gone at `goneAt` reaches. */
-const AGREEMENT = { atEdge: 0.88, fair: 0.6, goneAt: 2.2 };
+const AGREEMENT = { atEdge: 0.82, fair: 0.6, goneAt: 2.2 };
 /** A place may straddle another's edge, so this share of the smaller one's reach is added. */
 const STRADDLE = 0.5;
 
@@ -18,6 +18,14 @@ export function agreement(a: Entry, b: Entry): number {
   return reaches <= 1
     ? 1 - (1 - AGREEMENT.atEdge) * reaches
     : AGREEMENT.atEdge * (1 - ramp(reaches, 1, AGREEMENT.goneAt));
+}
+
+/** Callers give a locality or a main road that everyone knows for places well beyond it. */
+const VICINITY = { agreement: 0.6, km: [3, 9] } as const;
+
+/** How well an area may be given for a place outside it. */
+export function vicinity(place: Entry, area: Entry): number {
+  return VICINITY.agreement * (1 - ramp(distanceKm(place, area) - area.reachKm, ...VICINITY.km));
 }
 
 export function mayAgree(a: Entry, b: Entry): boolean {

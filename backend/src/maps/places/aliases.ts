@@ -1,4 +1,5 @@
-import { isCommon, soundOf } from './words';
+import { SAME_PHRASES } from './vocabulary';
+import { isCommon, isNumbered, numberSaidAs, plainWords, soundOf, spellingOf, wordsForNumber } from './words';
 
 const RENAMED_CITIES = `
   mumbai/bombay chennai/madras kolkata/calcutta bengaluru/bangalore pune/poona gurugram/gurgaon
@@ -28,6 +29,29 @@ export function withOtherCityNames(words: string[]): string[][] {
   return (cityNames.get(city) ?? [])
     .filter((other) => other !== city)
     .map((other) => [...other.split(' '), ...words.slice(length)]);
+}
+
+const samePhrases = SAME_PHRASES.trim()
+  .split('\n')
+  .map((line) => line.split(',').map(plainWords).map(spellingOf));
+
+/** "CHC Bassi" gives "community health centre bassi". */
+export function withOtherPhrases(words: string[]): string[][] {
+  const sounds = words.map(soundOf);
+  return samePhrases.flatMap((phrases) =>
+    phrases.flatMap((phrase) => {
+      const from = sounds.indexOf(phrase.sounds[0]!);
+      if (from < 0 || phrase.sounds.some((sound, at) => sounds[from + at] !== sound)) return [];
+      return phrases.map((other) => words.toSpliced(from, phrase.words.length, ...other.words));
+    }),
+  );
+}
+
+/** "Bais Godam" gives "22 godam", and the other way. */
+export function withOtherNumerals([first = '', ...rest]: string[]): string[][] {
+  if (rest.length === 0 || isNumbered(soundOf(rest[0]!))) return [];
+  const digits = numberSaidAs(soundOf(first));
+  return (digits ? [digits] : wordsForNumber(first)).map((numeral) => [numeral, ...rest]);
 }
 
 const MOST_INITIALS = 5;

@@ -98,7 +98,7 @@ export function buildBundledPlaces(): BundledPlaces {
     if (namingOffices.has(office)) pinOffices.set(office.pin, index);
   });
   return {
-    gazetteer: buildGazetteer(entries),
+    gazetteer: buildGazetteer(entries, { isByEar: false }),
     towns,
     pinOffices,
     regions: buildGazetteer([

@@ -170,7 +170,9 @@ test('typos are the edit distance, except that a swap counts once', () => {
     fc.property(word, word, (a, b) => {
       const typos = countTypos(a, b, 9);
       return (
-        typos <= distance(a, b) && 2 * typos >= distance(a, b) && countTypos(a, b, 1) === Math.min(typos, 2)
+        typos <= distance(a, b) &&
+        2 * typos >= distance(a, b) &&
+        [1, 2, 3].every((most) => countTypos(a, b, most) === Math.min(typos, most + 1))
       );
     }),
     { seed: 1, numRuns: 1000 },

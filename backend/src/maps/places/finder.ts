@@ -2,13 +2,14 @@ import type { Place, SearchOptions, SearchResult } from '../types';
 import { isEverything, readAddress, type Address } from './address';
 import type { BundledPlaces } from './bundledPlaces';
 import { isOnEarth } from './coordinates';
-import { entryAt, type Gazetteer } from './gazetteer';
+import { entryAt, type Entry, type Gazetteer } from './gazetteer';
 import { isTown, KINDS } from './kinds';
 import type { MapPlaces } from './mapPlaces';
-import { FIT, mentionsIn, type Mention } from './mentions';
-import { farness, kmAway, OWN_AREA_KM, type Outlook } from './nearness';
+import { answers, FIT, mentionsIn, type Mention } from './mentions';
+import { farness, kmAway, type Outlook } from './nearness';
 import { withOwnPlaces } from './ownMentions';
 import { readPastedText, type PastedPosition } from './pastedText';
+import { placedByMap } from './postOffices';
 import { rank, type Hit } from './ranking';
 import { farOf, toldApart, toPlace, toResult } from './results';
 import { rivalsAmong } from './rivals';
@@ -45,24 +46,25 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
 
   /** A PIN code is read as one more part, after the address's last word. */
   function mentionOfPin(pin: number | null, { tokens }: Address, outlook: Outlook): Mention[] {
-    const index = bundled.pinOffices.get(pin ?? 0);
-    if (pin === null || index === undefined) return [];
-    const office = entryAt(bundled.gazetteer, index);
-    const place = {
-      ...office,
-      ...map.pinCodes.get(pin),
-      ...{ name: String(pin), area: `${office.name}, ${office.area}` },
-      ...{
-        kind: 'pin_code' as const,
-        reachKm: Math.max(KINDS.pin_code.reachKm, surroundings.postalSpacingKm(office)),
-      },
+    if (pin === null) return [];
+    const index = bundled.pinOffices.get(pin);
+    const office = index === undefined ? undefined : entryAt(bundled.gazetteer, index);
+    // The postal list lacks the newest codes, which the map's addresses may have.
+    const middle = map.pinCodes.get(pin) ?? office;
+    if (!middle) return [];
+    const place: Entry = {
+      ...{ name: String(pin), kind: 'pin_code', lat: middle.lat, lon: middle.lon, renown: 0, lengthKm: 0 },
+      area: office
+        ? `${office.name}, ${office.area}`
+        : `${surroundings.locality(middle)?.address ?? ''} ${pin}`.trim(),
+      reachKm: Math.max(KINDS.pin_code.reachKm, surroundings.postalSpacingKm(office ?? middle)),
     };
     const span = { from: tokens.length, to: tokens.length + 1 };
     return [
       {
         place,
         source: 'bundled',
-        index,
+        index: pin,
         ...span,
         fit: 1,
         isWhole: true,
@@ -77,15 +79,12 @@ export function finderOver(bundled: BundledPlaces, map: MapPlaces) {
     const isTownName = (at: number) =>
       regions.some(({ from, to, km, place }) => at >= from && at < to && km < place.reachKm);
     const mapped = mentionsIn(map.gazetteer, 'map', address, outlook, { isTownName });
-    const isAnswered =
-      address.tokens.length > 1 &&
-      mapped.some(
-        (mention) =>
-          isEverything(address, mention) && mention.fit >= FIT.close && mention.km < OWN_AREA_KM.none,
-      );
+    const isAnswered = address.tokens.length > 1 && mapped.some((mention) => answers(mention, address));
     const mentions = [
       ...mapped,
-      ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook, { isTownName, isAnswered }),
+      ...mentionsIn(bundled.gazetteer, 'bundled', address, outlook, { isTownName, isAnswered }).map(
+        (mention) => placedByMap(mention, mapped, surroundings),
+      ),
       ...regions,
       ...mentionOfPin(pin, address, outlook),
     ];

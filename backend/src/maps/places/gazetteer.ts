@@ -1,11 +1,19 @@
 import type { Point } from '@ambufleet/core/geo';
-import { initialisms, withOtherCityNames } from './aliases';
+import { initialisms, withOtherCityNames, withOtherNumerals, withOtherPhrases } from './aliases';
 import { buildGramIndex, type GramIndex } from './gramIndex';
 import { KINDS, type Kind } from './kinds';
 import { packText, textAt, type PackedText } from './packedText';
-import type { Postings } from './postings';
-import { buildTypoIndex, type Filing } from './typoIndex';
-import { isCommon, isNumber, isParticle, plainWords, soundOf, type Spelling } from './words';
+import { buildTypoIndex, type Filing, type TypoIndex } from './typoIndex';
+import {
+  consonantsOf,
+  isCommon,
+  isNumber,
+  isParticle,
+  looseSound,
+  plainWords,
+  soundOf,
+  type Spelling,
+} from './words';
 
 export interface Entry extends Point {
   name: string;
@@ -40,8 +48,8 @@ export interface Gazetteer {
   keys: PackedText;
   keyEntries: Uint32Array;
   byGrams: GramIndex;
-  byName: Postings;
-  byWord: Postings;
+  byName: TypoIndex;
+  byWord: TypoIndex;
 }
 
 export type Key = Spelling & { isInitials: boolean };
@@ -60,12 +68,14 @@ function keysOf({ name, kind, otherNames = [] }: SourceEntry): Set<string> {
     )
     .filter((words) => words.length > 0);
   const keyOf = (words: string[]) => `${words.join(' ')}|${words.map(soundOf).join(' ')}`;
+  const isMinor = kind === 'shop' || kind === 'post_office' || kind === 'region';
+  const wellKnown = isMinor ? [] : spellings;
   return new Set([
     ...spellings.map(keyOf),
     ...spellings.flatMap(withOtherCityNames).map(keyOf),
-    ...(kind === 'shop' || kind === 'post_office' || kind === 'region'
-      ? []
-      : spellings.flatMap(initialisms).map((words) => `*${keyOf(words)}`)),
+    ...wellKnown.flatMap(withOtherPhrases).map(keyOf),
+    ...wellKnown.flatMap(withOtherNumerals).map(keyOf),
+    ...wellKnown.flatMap(initialisms).map((words) => `*${keyOf(words)}`),
   ]);
 }
 
@@ -83,22 +93,28 @@ export function lettersOf(key: string): string {
   return key.slice(0, key.indexOf('|')).replaceAll(' ', '');
 }
 
-export function nameFiling({ words, sounds }: Spelling): Filing {
-  return { forgiving: [words.join('')], exact: [sounds.join('')] };
+export function nameFiling({ words, sounds }: Spelling, isByEar = false): Filing {
+  const sound = sounds.join('');
+  return {
+    forgiving: [words.join('')],
+    exact: [looseSound(sound), ...(isByEar ? [consonantsOf(sound)] : [])],
+  };
 }
 
 /** The telling words, each also with the next run on to it. */
-export function wordFiling(sounds: string[]): Filing {
+export function wordFiling(sounds: string[], isByEar: boolean): Filing {
   const filing: Filing = { forgiving: [], exact: [] };
   sounds.forEach((sound, at) => {
     if (isCommon(sound) || isNumber(sound) || isParticle(sound)) return;
     filing[sound.length < SHORTEST_MISTYPED_WORD ? 'exact' : 'forgiving'].push(sound);
+    if (isByEar) filing.exact.push(consonantsOf(sound));
     if (at + 1 < sounds.length) filing.exact.push(sound + sounds[at + 1]);
   });
   return filing;
 }
 
-export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
+/** `isByEar` lets English names be found in Indian scripts. */
+export function buildGazetteer(entries: readonly SourceEntry[], { isByEar = true } = {}): Gazetteer {
   const keys: string[] = [];
   const keyEntries: number[] = [];
   entries.forEach((entry, index) => {
@@ -120,8 +136,10 @@ export function buildGazetteer(entries: readonly SourceEntry[]): Gazetteer {
     keys: packText(keys),
     keyEntries: Uint32Array.from(keyEntries),
     byGrams: buildGramIndex(spellings.map(({ sounds }) => sounds)),
-    byName: buildTypoIndex(spellings.map(nameFiling)),
-    byWord: buildTypoIndex(spellings.map(({ sounds }) => wordFiling(sounds.length > 1 ? sounds : []))),
+    byName: buildTypoIndex(spellings.map((spelling) => nameFiling(spelling, isByEar))),
+    byWord: buildTypoIndex(
+      spellings.map(({ sounds }) => wordFiling(sounds.length > 1 ? sounds : [], isByEar)),
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import { bucketOf, filePostings, type Postings } from './postings';
+import { filePostings, hashOf, type Postings } from './postings';
 
 /** Finds the keys that share runs of three letters with a query, whatever the spaces and typos. */
 export interface GramIndex extends Postings {
@@ -14,9 +14,9 @@ const BUCKETS = { least: 1021, most: 200_003, perKey: 8 };
 
 function gramBuckets(sounds: readonly string[], count: number): Set<number> {
   const joined = `${sounds.join('')}$`;
-  const buckets = new Set([bucketOf(`^${joined.charAt(0)}`, count)]);
-  for (const sound of sounds) buckets.add(bucketOf(`^${sound.slice(0, 2)}`, count));
-  for (let at = 0; at + 3 <= joined.length; at++) buckets.add(bucketOf(joined.slice(at, at + 3), count));
+  const buckets = new Set([hashOf(`^${joined.charAt(0)}`) % count]);
+  for (const sound of sounds) buckets.add(hashOf(`^${sound.slice(0, 2)}`) % count);
+  for (let at = 0; at + 3 <= joined.length; at++) buckets.add(hashOf(joined.slice(at, at + 3)) % count);
   return buckets;
 }
 
@@ -41,19 +41,13 @@ function addTo(shared: Float32Array, keys: Uint32Array, weight: number): void {
   for (let at = 0; at < keys.length; at++) shared[keys[at]!]! += weight;
 }
 
-/** The next key whose overlap may reach `least`. It runs over every name in India, so it divides nothing. */
-function nextPromising(
-  shared: Float32Array,
-  weights: Float32Array,
-  from: number,
-  perWeight: number,
-  least: number,
-): number {
-  const { ofKey } = OVERLAP;
-  for (let key = from; key < weights.length; key++) {
-    if (shared[key]! * (perWeight * weights[key]! + ofKey) >= least * weights[key]!) return key;
-  }
-  return -1;
+interface Candidate {
+  key: number;
+  score: number;
+}
+
+function leadersOf(candidates: Candidate[], count: number): Candidate[] {
+  return candidates.sort((a, b) => b.score - a.score || a.key - b.key).slice(0, count);
 }
 
 /** The `count` keys with the most overlap (0 to 1) plus `bonusOf`, which is never above `mostBonus`. */
@@ -63,29 +57,39 @@ export function likeliestKeys(
   { count, bonusOf, mostBonus }: { count: number; bonusOf: (key: number) => number; mostBonus: number },
 ): number[] {
   if (tally.length < weights.length) tally = new Float32Array(weights.length);
-  let queryWeight = 0;
-  for (const bucket of gramBuckets(sounds, starts.length - 1)) {
-    const weight = rarity(starts, bucket, weights.length);
-    queryWeight += weight;
-    addTo(tally, keys.subarray(starts[bucket], starts[bucket + 1]), weight);
-  }
+  const shared = tally;
+  const grams = [...gramBuckets(sounds, starts.length - 1)]
+    .map((bucket) => ({
+      holders: keys.subarray(starts[bucket], starts[bucket + 1]),
+      weight: rarity(starts, bucket, weights.length),
+    }))
+    .sort((a, b) => a.holders.length - b.holders.length);
+  for (const { holders, weight } of grams) addTo(shared, holders, weight);
+  const queryWeight = grams.reduce((sum, { weight }) => sum + weight, 0);
 
-  let best: { key: number; score: number }[] = [];
-  let bar = 0;
-  const leaders = () => best.sort((a, b) => b.score - a.score).slice(0, count);
   const perWeight = OVERLAP.ofQuery / queryWeight;
-  const next = (from: number) =>
-    nextPromising(tally, weights, from, perWeight, Math.max(OVERLAP.least, bar - mostBonus));
-  for (let key = next(0); key >= 0; key = next(key + 1)) {
-    const overlap = perWeight * tally[key]! + OVERLAP.ofKey * Math.min(1, tally[key]! / weights[key]!);
-    if (overlap < OVERLAP.least || overlap + mostBonus <= bar) continue;
-    const score = overlap + bonusOf(key);
-    if (score > bar) best.push({ key, score });
-    if (best.length === 2 * count) {
-      best = leaders();
-      bar = best.at(-1)!.score;
+  let best: Candidate[] = [];
+  let bar = 0;
+  let least = OVERLAP.least;
+  let unread = queryWeight;
+  // The rarest grams first. A key that has only the commonest cannot overlap enough, so most of India is never read.
+  for (const { holders, weight } of grams) {
+    if (unread < least * queryWeight) break;
+    unread -= weight;
+    for (let at = 0; at < holders.length; at++) {
+      const key = holders[at]!;
+      const overlap = perWeight * shared[key]! + OVERLAP.ofKey * Math.min(1, shared[key]! / weights[key]!);
+      if (overlap < least) continue;
+      shared[key] = 0;
+      const score = overlap + bonusOf(key);
+      if (score > bar) best.push({ key, score });
+      if (best.length === 2 * count) {
+        best = leadersOf(best, count);
+        bar = best.at(-1)!.score;
+        least = Math.max(least, bar - mostBonus);
+      }
     }
   }
-  tally.fill(0, 0, weights.length);
-  return leaders().map(({ key }) => key);
+  shared.fill(0, 0, weights.length);
+  return leadersOf(best, count).map(({ key }) => key);
 }

@@ -2,7 +2,7 @@ import type { NamedFeature } from '../types';
 import type { SourceEntry } from './gazetteer';
 import { KINDS, type Kind } from './kinds';
 import { ramp } from './nearness';
-import { isAreaWord, isCrossingWord, plainWords, soundOf } from './words';
+import { isAreaWord, isCommon, isGroundsWord, isNumbered, plainWords, soundOf } from './words';
 
 type Tags = NamedFeature['tags'];
 export type MapEntry = Required<SourceEntry>;
@@ -10,6 +10,8 @@ export type MapEntry = Required<SourceEntry>;
 const NAME_TAG = /^(name|(alt|old|short|official|loc|int)_name)(:[a-z]{2,3})?$/;
 const MINOR_AMENITIES = /^(atm|bank|cafe|bar|pub|restaurant|fast_food|pharmacy|dentist|doctors|ice_cream)$/;
 const LONGEST_NAME = 150;
+/** What "Apex Hospital, Sector 8", "Forest Research Institute (FRI)" and "Paltan Bazar Road" are also known by. */
+const SHORT_NAMES = [/^(.{4,}?)\s*(?:\(|,| - )/, /\(([A-Z]{3,})\)(?! \w)/, /^(.+ baz+a+r) (?:road|rd)$/i];
 
 /** What the map's signs of a well-known place add to its score. */
 const RENOWN = { encyclopaedia: 0.03, casualty: 0.04, severalNames: 0.01, size: 0.06, suburb: 0.02 };
@@ -26,7 +28,9 @@ function kindOf(tags: Tags, name: string): Kind | null {
   const sounds = plainWords(name).map(soundOf);
   const lastSound = sounds.at(-1);
   if (place === 'city' || place === 'town') return place;
-  if (place === 'locality' && isCrossingWord(lastSound)) return 'landmark';
+  // Mappers give this tag to any named spot, such as a crossing or a well-known store.
+  const isSpot = isCommon(lastSound) && ![isAreaWord, isGroundsWord, isNumbered].some((is) => is(lastSound));
+  if (place === 'locality' && isSpot) return 'landmark';
   if (place) return /^(country|state|region|county|district|state_district)$/.test(place) ? null : 'locality';
   if ([amenity, healthcare, tags.building].includes('hospital')) return 'hospital';
   if (amenity === 'clinic' || healthcare === 'clinic') return 'hospital';
@@ -41,19 +45,30 @@ function kindOf(tags: Tags, name: string): Kind | null {
 }
 
 /** What callers add to a name that the map gives bare: the station "Durgapura" is Durgapura railway station. */
-function spokenKindOf({ railway, station, amenity, tourism, shop, aeroway }: Tags): string | undefined {
+function spokenKindOf({
+  railway,
+  station,
+  amenity,
+  tourism,
+  shop,
+  aeroway,
+  office,
+  leisure,
+}: Tags): string | undefined {
   if (railway === 'station' || railway === 'halt')
     return station === 'subway' ? 'metro station' : 'railway station';
   if (aeroway === 'aerodrome') return 'airport';
   if (shop === 'mall') return shop;
   if (tourism === 'hotel' || tourism === 'museum') return tourism;
-  return SPOKEN_AMENITIES.get(amenity);
+  if (leisure === 'park' || leisure === 'stadium') return leisure;
+  return office ? 'office' : SPOKEN_AMENITIES.get(amenity);
 }
 
 const SPOKEN_AMENITIES = new Map<string | undefined, string>([
   ['bus_station', 'bus stand'],
   ['police', 'police station'],
   ['fuel', 'petrol pump'],
+  ['university', 'college'],
   ...['hospital', 'school', 'college', 'cinema', 'restaurant', 'bank'].map((kind) => [kind, kind] as const),
 ]);
 
@@ -88,10 +103,11 @@ export function toEntry({ tags, lat, lon, span }: NamedFeature): MapEntry[] {
     names[0];
   const kind = name && kindOf(tags, name);
   if (!kind) return [];
-  // "Fortis Hospital (Malviya Nagar)" and "Apex Hospital, Sector 8" are also known by their first part.
-  // "Chitrakoot - Sector 9" is not: it is one part of Chitrakoot.
+  // "Chitrakoot - Sector 9" is not known by its first part: it is one part of Chitrakoot.
   const shortened =
-    kind === 'locality' ? [] : names.flatMap((full) => /^(.{4,}?)\s*(\(|,| - )/.exec(full)?.[1] ?? []);
+    kind === 'locality'
+      ? []
+      : names.flatMap((full) => SHORT_NAMES.flatMap((pattern) => pattern.exec(full)?.[1] ?? []));
   const spokenKind = kind === 'bus_stop' ? 'bus stand' : spokenKindOf(tags);
   // Without its kind, a station reads like the locality that it is named for.
   const shownName = tags.railway && spokenKind ? withKind(name, spokenKind) : name;

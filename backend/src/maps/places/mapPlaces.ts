@@ -1,9 +1,10 @@
 import { distanceKm, type Point } from '@ambufleet/core/geo';
 import type { NamedFeature } from '../types';
 import { readAddress } from './address';
+import { liesIn } from './agreement';
 import { groupBy, middleOf } from './bundledData';
 import { buildGazetteer, type Gazetteer } from './gazetteer';
-import type { Kind } from './kinds';
+import { isArtery, isTown, type Kind } from './kinds';
 import { toEntry, type MapEntry } from './mapEntries';
 import { buildPointTree, type PointTree } from './pointTree';
 import { withSpokenAreas } from './spokenAreas';
@@ -44,11 +45,10 @@ function emergencyHospitals(features: readonly NamedFeature[]): MapEntry[] {
 const REPEAT_KM = { street: 0.6, locality: 1, other: 0.15 };
 /** Stretches of one name are one street when the gap between them is no more than this. */
 const GAP_IN_A_STREET_KM = 2;
-/** Whole colonies give a main road as their address. */
-const ARTERY = { lengthKm: 4, reachKm: 1.6 };
+const ARTERY_REACH_KM = 1.6;
 /** A bus stop is named for what everyone around knows. */
 const STOP_NAMED_FOR_IT = { withinKm: 0.5, renown: 0.02 };
-const LEAST_ADDRESSES_OF_A_PIN_CODE = 5;
+const LEAST_ADDRESSES_OF_A_PIN_CODE = 3;
 
 /** Gives each stretch of a street the length of the whole. */
 function measureStreets(stretches: MapEntry[]): void {
@@ -69,7 +69,7 @@ function measureStreets(stretches: MapEntry[]): void {
     const lengthKm = distanceKm(end, otherEnd) + (end.lengthKm + otherEnd.lengthKm) / 2;
     for (const stretch of street) {
       stretch.lengthKm = lengthKm;
-      if (lengthKm > ARTERY.lengthKm) stretch.reachKm = ARTERY.reachKm;
+      if (isArtery(stretch)) stretch.reachKm = ARTERY_REACH_KM;
     }
   }
 }
@@ -116,6 +116,16 @@ function withRenownOfStops(entries: MapEntry[]): MapEntry[] {
   );
 }
 
+/** In Jaipur, "Manipal University Jaipur" is Manipal University. */
+function withoutTownNames(entries: MapEntry[]): MapEntry[] {
+  const towns = groupBy(entries.filter(isTown), ({ name }) => looseKey(name));
+  return entries.map((entry) => {
+    const [, shorter, last] = /^(\S+ .*[^,]),? (\S+)$/.exec(entry.name) ?? [];
+    const isInIt = last && towns.get(looseKey(last))?.some((town) => liesIn(entry, town));
+    return isInIt ? { ...entry, otherNames: [...entry.otherNames, shorter!] } : entry;
+  });
+}
+
 function locatePinCodes(features: readonly NamedFeature[]): Map<number, Point> {
   return new Map(
     [...groupBy(features, ({ tags }) => Number(tags['addr:postcode']))]
@@ -131,7 +141,7 @@ function namesPositions({ kind, name, renown }: MapEntry): boolean {
 }
 
 export function buildMapPlaces(features: readonly NamedFeature[]): MapPlaces {
-  const mapped = features.flatMap(toEntry);
+  const mapped = withoutTownNames(features.flatMap(toEntry));
   const entries = withSpokenAreas(withRenownOfStops(withoutRepeats(mapped)), features);
   const treeOf = (...kinds: Kind[]) => buildPointTree(mapped.filter(({ kind }) => kinds.includes(kind)));
   return {

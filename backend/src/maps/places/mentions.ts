@@ -1,4 +1,4 @@
-import { isEverything, type Address, type Span, type Token } from './address';
+import { isEverything, tokensIn, type Address, type Span, type Token } from './address';
 import { initialisms } from './aliases';
 import {
   entryAt,
@@ -15,9 +15,9 @@ import {
 } from './gazetteer';
 import { likeliestKeys } from './gramIndex';
 import { KINDS } from './kinds';
-import { isInOwnArea, kmAway, MOST_NEARNESS, nearness, type Outlook } from './nearness';
+import { isInOwnArea, kmAway, MOST_NEARNESS, nearness, OWN_AREA_KM, type Outlook } from './nearness';
 import { textAt } from './packedText';
-import { similarity, UNLIKE, type Likeness } from './similarity';
+import { likenessByEar, similarity, UNLIKE, type Likeness } from './similarity';
 import { keysFiledUnder } from './typoIndex';
 import { countTypos } from './typos';
 import { plainWords, spellingOf, spokenAs, type Spelling } from './words';
@@ -40,39 +40,42 @@ const GRAM_CANDIDATES = 32;
 const MOST_WORDS = { inAName: 12, inAPart: 5 };
 /** On a whole state's map, "Ram" is in thousands of names. The nearest of them are read. */
 const MOST_NAMES_WITH_A_WORD = 250;
+const LEAST_WORDS_TO_SETTLE = 3;
 const SHORTEST_INSIDE_A_WORD = 3;
 
-function spellingIn(tokens: Token[], { from, to }: Span): Spelling {
+function spellingIn(tokens: Token[], { from, to }: Span, leeway: Spelling['leeway']): Spelling {
   const part = tokens.slice(from, to);
-  return { words: part.map(({ word }) => word), sounds: part.map(({ sound }) => sound) };
+  return { words: part.map(({ word }) => word), sounds: part.map(({ sound }) => sound), leeway };
 }
 
 function likenessTo(typed: Spelling, name: Key): Likeness {
   if (!name.isInitials) return similarity(typed, name);
   // Initials have no letters to spare for a typo.
   if (!typed.words.includes(name.words[0]!)) return UNLIKE;
+  if (typed.words.length === 1 && name.words[0]!.length < SHORTEST_INSIDE_A_WORD) return UNLIKE;
   const likeness = similarity(typed, name);
   return typed.words.length > 1
     ? { ...likeness, fit: likeness.fit * INITIALS_DISCOUNT.withWords }
     : { ...likeness, fit: likeness.fit * INITIALS_DISCOUNT.alone, isWhole: false };
 }
 
-function isIn({ sounds }: Key, joined: string, { sound, role }: Token): boolean {
+function isIn({ sounds }: Key, joined: string, { sound, role }: Token, isByEar: boolean): boolean {
   if (role === 'house') return false;
   if (sounds.includes(sound)) return true;
   if (sound.length >= SHORTEST_INSIDE_A_WORD && joined.includes(sound)) return true;
+  if (isByEar && sounds.some((other) => likenessByEar(sound, other) > 0)) return true;
   return sound.length >= SHORTEST_MISTYPED_WORD && sounds.some((other) => countTypos(sound, other, 1) <= 1);
 }
 
 /** The stretches of an address whose words are all in a name: within a clause, or over whole clauses. */
-function stretchesIn(name: Key, { tokens, clauses }: Address): Span[] {
+function stretchesIn(name: Key, { tokens, clauses, isByEar }: Address): Span[] {
   const stretches: Span[] = [];
   const joined = name.sounds.join('');
   let wholeFrom = 0;
   for (const clause of clauses) {
     let from = clause.from;
     for (let at = from; at < clause.to; at++) {
-      if (isIn(name, joined, tokens[at]!)) continue;
+      if (isIn(name, joined, tokens[at]!, isByEar)) continue;
       if (at > from) stretches.push({ from, to: at });
       [from, wholeFrom] = [at + 1, clause.to];
     }
@@ -107,10 +110,9 @@ function once<From, To>(work: (from: From) => To): (from: From) => To {
   };
 }
 
-/** One typo leaves one of the first two letters at the start. Most names that only share a bucket fail this. */
-function mayBeOneTypoApart(letters: string, key: string): boolean {
-  const start = key.slice(0, 3);
-  return letters.length < 2 || start.includes(letters[0]!) || start.includes(letters[1]!);
+/** It is nearby, and fits the whole text give or take a typo. */
+export function answers(mention: Mention, address: Address): boolean {
+  return isEverything(address, mention) && mention.fit >= FIT.close && mention.km < OWN_AREA_KM.none;
 }
 
 interface Shortcuts {
@@ -129,11 +131,14 @@ export function mentionsIn(
   { isTownName = () => false, isAnswered = false }: Shortcuts = {},
 ): Mention[] {
   const { keys, keyEntries, byGrams, byName, byWord } = gazetteer;
-  const { tokens, clauses } = address;
+  const { tokens, clauses, isByEar } = address;
   const whole = { from: 0, to: tokens.length };
+  // Among all of India's villages, a silent letter makes another name.
+  const leeway = isByEar ? 'vowels' : source === 'map' || source === 'own' ? 'silent letters' : undefined;
   const mentions = new Map<number, Mention>();
+  let isSettled = false;
   const spellings: Spelling[][] = [];
-  const spelt = (span: Span) => ((spellings[span.from] ??= [])[span.to] ??= spellingIn(tokens, span));
+  const spelt = (span: Span) => ((spellings[span.from] ??= [])[span.to] ??= spellingIn(tokens, span, leeway));
   const pointOf = (key: number) => pointAt(gazetteer, keyEntries[key]!);
   const kmTo = (key: number) => kmAway(outlook, pointOf(key));
   // Namesakes, and the stretches of a street, share their keys' text.
@@ -156,15 +161,11 @@ export function mentionsIn(
 
   function byWholeName(span: Span, typed: Spelling): void {
     const letters = typed.words.join('');
-    const { forgiving, exact } = nameFiling(typed);
-    for (const key of keysFiledUnder(byName, { forgiving: [], exact })) {
-      if (read(textAt(keys, key)).sounds.join('') === exact[0]) compare(key, span, typed);
-    }
-    if (span !== whole && letters.length < SHORTEST_MISTYPED_WORD) return;
-    const isClose = once((name: string) => countTypos(letters, lettersOf(name), 1) <= 1);
+    const { forgiving, exact } = nameFiling(typed, isByEar);
+    for (const key of keysFiledUnder(byName, { forgiving: [], exact })) compare(key, span, typed);
+    if (span !== whole && (isSettled || letters.length < SHORTEST_MISTYPED_WORD)) return;
     for (const key of keysFiledUnder(byName, { forgiving, exact: [] })) {
-      const name = textAt(keys, key);
-      if (mayBeOneTypoApart(letters, name) && isClose(name)) compare(key, span, typed);
+      if (countTypos(letters, lettersOf(textAt(keys, key)), 1) <= 1) compare(key, span, typed);
     }
   }
 
@@ -187,7 +188,7 @@ export function mentionsIn(
   function bySomeWords(): void {
     const candidates = tokens.flatMap(({ sound, role }, at) => {
       if (role !== 'name' || isTownName(at)) return [];
-      const { forgiving, exact } = wordFiling([sound]);
+      const { forgiving, exact } = wordFiling([sound], isByEar);
       const runOn = sound + (tokens[at + 1]?.sound ?? '');
       return [...keysFiledUnder(byWord, { forgiving, exact: [...exact, runOn] })]
         .filter((key) => source !== 'bundled' || isInOwnArea(outlook, pointOf(key)))
@@ -219,18 +220,30 @@ export function mentionsIn(
   }
 
   // A name may itself hold what looks like small talk or a house number.
-  const [asTyped, asRead] = [spellingOf(plainWords(address.text)), spelt(whole)];
+  const [asTyped, asRead]: [Spelling, Spelling] = [
+    { ...spellingOf(plainWords(address.text)), leeway },
+    spelt(whole),
+  ];
   const isLongShot = source === 'bundled' && (clauses.length === 1 || tokens.length > MOST_WORDS.inAPart);
   if (clauses.length < 2) byLikeness(whole, asRead);
   if (asTyped.words.join() !== asRead.words.join() || clauses.length > 1) {
     (isLongShot ? byWholeName : byLikeness)(whole, asTyped);
   }
-  for (const part of partsOf(address)) if (!isEverything(address, part)) byWholeName(part, spelt(part));
-  if (tokens.length > 1) bySomeWords();
+  // Once a long text is one name, the hundreds that share a word or two with it cannot matter.
+  isSettled =
+    tokens.length >= LEAST_WORDS_TO_SETTLE &&
+    (isAnswered || [...mentions.values()].some((mention) => mention.isWhole && answers(mention, address)));
+  for (const part of partsOf(address)) {
+    if (!isEverything(address, part)) byWholeName(part, spelt(part));
+    const said = tokensIn(address, part);
+    if (said.some(({ otherWord }) => otherWord))
+      byWholeName(part, spellingOf(said.map(({ word, otherWord }) => otherWord ?? word)));
+  }
+  if (tokens.length > 1 && !isSettled) bySomeWords();
   if (source !== 'bundled') {
     clauses.forEach(byInitials);
     // The last clause may be half typed.
-    if (clauses.length > 1 && !isTownName(tokens.length - 1))
+    if (clauses.length > 1 && !isSettled && !isTownName(tokens.length - 1))
       byLikeness(clauses.at(-1)!, spelt(clauses.at(-1)!));
   }
   return [...mentions.values()];

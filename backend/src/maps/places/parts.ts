@@ -1,14 +1,15 @@
-import { distanceKm } from '@ambufleet/core/geo';
-import { isGeneric, regionKmOf, type Address, type Span, type Token } from './address';
+import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { isGeneric, regionKmOf, tokensIn, type Address, type Span, type Token } from './address';
 import { isWide, liesIn, mayAgree, namesArea, overlap } from './agreement';
 import { groupBy } from './bundledData';
-import { isArea, isLargeTown } from './kinds';
+import { isArea, isLargeTown, isSpot } from './kinds';
 import { FIT, type Mention } from './mentions';
-import { farness, nearness } from './nearness';
+import { farness, nearness, ramp } from './nearness';
 import {
   isAreaWord,
   isCivicWord,
   isCommon,
+  isCrossingWord,
   isDwellingWord,
   isNumbered,
   isStreetWord,
@@ -22,6 +23,8 @@ const MOST_UNBACKED = 6;
 /** Each mention is weighed against every other, so a long text or a whole state's map must not give thousands. */
 const MOST_WEIGHED = 320;
 const MOST_AREAS_NEARBY = 24;
+/** Places this near each other are one spot. A name is rare at the first count of spots, and common at the second. */
+const SPOTS = { km: 2.5, rare: 1, common: 6 };
 const DIVISION = /\b(?:sector|block|phase|pocket)[ -]*(\d+|[a-z])\b|\b([a-z])[ -]block/i;
 
 /** The places that the same words may name. */
@@ -31,6 +34,16 @@ export interface Part extends Span {
   areas: Mention[];
   /** What it costs to agree with none of them: nothing, unless the words surely state an area. */
   bound: number;
+  /** 1 where only one spot on the map bears these words, and 0 where they are all over it. */
+  rarity: number;
+  /** Some name, however far away, holds the words as they are. */
+  isSpeltRight: boolean;
+  /** The words are just the name of some place nearby. */
+  isSure: boolean;
+  /** The words are true of many places. "Railway Hospital" is not, in a town that has one. */
+  isGeneric: boolean;
+  /** "Jal Mahal" is one name, though Mahal is a village too. */
+  isInsideAName: boolean;
 }
 
 function restOfClause({ to }: Span, { tokens }: Address): Token[] {
@@ -80,6 +93,8 @@ function isCutShort(mention: Mention, address: Address): boolean {
   const { to, fit, isWhole, place } = mention;
   const [next] = restOfClause(mention, address);
   if (fit > FIT.spelling || next?.role !== 'kind' || address.tokens[to - 1]!.role !== 'name') return false;
+  // One caller's circle is another's chowk.
+  if (isCrossingWord(next.sound) && isCrossingWord(lastSoundOf(place.name))) return false;
   const isOtherKind =
     place.kind === 'street' || [isAreaWord, isStreetWord, isDwellingWord].some((is) => is(next.sound));
   return isOtherKind && (!isWhole || isCommon(lastSoundOf(place.name)));
@@ -93,9 +108,19 @@ function isOtherDivision(mention: Mention, address: Address): boolean {
   const hasName = address.tokens.some(({ role }) => role === 'name');
   return (
     hasName &&
-    mention.fit < 1 &&
+    mention.fit <= FIT.spelling &&
     marks.length > 0 &&
     !marks.some(({ role, sound, word }) => role === 'label' && [sound, word].includes(label))
+  );
+}
+
+/** "Sikar Road, Jaipur" is not the Jaipur Sikar Road. */
+function isJumbled({ place, fit, from, to, hasTypo }: Mention, { tokens }: Address): boolean {
+  return (
+    place.kind === 'street' &&
+    fit <= FIT.spelling &&
+    !hasTypo &&
+    tokens[from]?.clause !== tokens[to - 1]?.clause
   );
 }
 
@@ -125,18 +150,60 @@ function statedRegions(mentions: Mention[], address: Address): Mention[] {
   });
 }
 
+function rarityOf(span: Span, mapped: Mention[], address: Address): number {
+  const roles = tokensIn(address, span).map(({ role }) => role);
+  const [first, last] = roles.includes('name')
+    ? [span.from + roles.indexOf('name'), span.from + roles.lastIndexOf('name')]
+    : [span.from, span.to - 1];
+  const spots: Point[] = [];
+  for (const { from, to, place } of mapped) {
+    if (from <= first && to > last && spots.every((spot) => distanceKm(spot, place) > SPOTS.km))
+      spots.push(place);
+    if (spots.length === SPOTS.common) break;
+  }
+  return 1 - ramp(spots.length, SPOTS.rare, SPOTS.common);
+}
+
+/** "Vaishali Nagar Jaipur" is an address, even where a shop has it for a name. */
+function isAreaAndTown({ from, to }: Span, areas: Mention[], towns: Mention[]): boolean {
+  return towns.some(
+    (town) =>
+      town.to === to &&
+      town.from > from &&
+      areas.some((area) => area.from === from && area.to === town.from && liesIn(area.place, town.place)),
+  );
+}
+
+function isWellKnown({ place }: Mention): boolean {
+  return place.kind === 'hospital' || place.kind === 'bus_stop' || (isSpot(place) && place.renown > 0);
+}
+
 /** Groups mentions by their words, and drops those that cannot matter. */
 export function partsFrom(found: Mention[], address: Address): Part[] {
-  const mentions = [...found, ...statedRegions(found, address)].filter(
-    (mention) => !isCutShort(mention, address) && !isOtherDivision(mention, address),
+  const mentions = [...found, ...statedRegions(found, address)].filter((mention) =>
+    [isCutShort, isOtherDivision, isJumbled].every((isMisread) => !isMisread(mention, address)),
   );
   const areas = mentions.filter(namesArea);
   const wide = areas.filter(isWide);
   const areaStarts = new Set(wide.map(({ from }) => from));
+  const isNearby = ({ km }: Mention) => farness(km) < 1;
   const isBacked = (mention: Mention) =>
-    farness(mention.km) < 1 ||
+    isNearby(mention) ||
     wide.some((area) => (area === mention || !overlap(area, mention)) && liesIn(mention.place, area.place));
-  const sure = mentions.filter(({ isWhole, fit, km }) => isWhole && fit >= FIT.sure && farness(km) < 1);
+  const names = mentions.filter(
+    (mention) =>
+      mention.isWhole &&
+      mention.fit >= FIT.close &&
+      isNearby(mention) &&
+      !isAreaAndTown(mention, areas, wide),
+  );
+  const mapped = found.filter(
+    (mention) =>
+      mention.source === 'map' &&
+      !['street', 'outskirts'].includes(mention.place.kind) &&
+      !mention.hasTypo &&
+      isNearby(mention),
+  );
 
   const groups = [...groupBy(mentions, ({ from, to }) => `${from} ${to}`).values()];
   const mostEach = Math.ceil(MOST_WEIGHED / groups.length);
@@ -153,14 +220,26 @@ export function partsFrom(found: Mention[], address: Address): Part[] {
           isEverything || (rank < MOST_UNBACKED && !mention.hasTypo && !runsOn) || isBacked(mention),
       );
     const kept = isEverything ? possible : likeliest(possible, areas, mostEach);
-    // "Jal Mahal" is one name, though Mahal is a village too.
-    const isInsideAName = sure.some(
+    const exact = kept.filter((mention) => mention.fit > FIT.spelling && isNearby(mention));
+    const longer = names.filter(
       (other) => other.from <= from && other.to >= to && other.to - other.from > to - from,
     );
-    const bound = isInsideAName
-      ? 0
-      : Math.max(...kept.map((mention) => boundOf(mention, kept, address, areaStarts)));
-    const named = kept.filter((mention) => namesArea(mention) && mention.place.kind !== 'post_office');
-    return { from, to, mentions: kept, areas: named, bound };
+    const rarity = rarityOf({ from, to }, mapped, address);
+    const soundsGeneric = isGeneric(address, { from, to });
+    const isOneOfAKind = to - from > 1 && rarity === 1 && exact.some(isWellKnown);
+    return {
+      from,
+      to,
+      mentions: kept,
+      areas: kept.filter((mention) => namesArea(mention) && mention.place.kind !== 'post_office'),
+      bound: longer.some(({ fit }) => fit >= FIT.sure)
+        ? 0
+        : Math.max(...kept.map((mention) => boundOf(mention, kept, address, areaStarts))),
+      rarity,
+      isSure: exact.length > 0 && !soundsGeneric,
+      isSpeltRight: all.some(({ hasTypo }) => !hasTypo),
+      isGeneric: soundsGeneric && !isOneOfAKind,
+      isInsideAName: longer.length > 0,
+    };
   });
 }

@@ -1,7 +1,7 @@
 import { isEverything, isGeneric, regionKmOf, tokensIn, type Address, type Span } from './address';
-import { agreement, isSmaller, isWide, liesIn, mayAgree, namesArea, overlap } from './agreement';
-import { doubtAbout } from './doubts';
-import { isLargeTown, isTown, KINDS } from './kinds';
+import { agreement, isSmaller, isWide, liesIn, mayAgree, namesArea, overlap, vicinity } from './agreement';
+import { doubtAbout, looseEnds } from './doubts';
+import { isArtery, isLargeTown, isSpot, isTown, KINDS } from './kinds';
 import { FIT, type Mention } from './mentions';
 import { farness, nearness } from './nearness';
 import { isRoadTo, partsFrom, statesTown, type Part } from './parts';
@@ -21,7 +21,16 @@ const PIN_CODE_WEIGHT = 1;
 /** The most that words can weigh when they only say a kind of place, or name something outside a stated area. */
 const MOST_WEIGHT = { generic: 0.4, numbered: 0.8, contradicted: 1 };
 /** What a backer's words count for. A smaller one counts less, so the most exact part of an address leads. */
-const BACKING = { smaller: 0.65, partial: 0.6, least: 0.05 };
+const BACKING = {
+  smaller: 0.65,
+  partial: { common: 0.18, forRarity: 0.42 },
+  typo: 0.7,
+  looseEnd: 0.4,
+  insideAName: 0.5,
+  least: 0.05,
+};
+/** Shares of full agreement: for a locality's outskirts, and for a main road beyond where the map names it. */
+const LEEWAY = { outskirts: 0.85, artery: 0.8 };
 /** The share of its evidence that a place far outside the operator's area loses, unless its town is named. */
 const FAR_LOSS = { wholeText: 0.12, town: 0.04, partOfText: 0.7 };
 /** A place in a far town that the text names is as good as this near. */
@@ -31,17 +40,18 @@ export function byScore(a: { score: number }, b: { score: number }): number {
   return b.score - a.score;
 }
 
-function weigh(address: Address, span: Span): number {
+function weigh(address: Address, span: Span & { isGeneric?: boolean }): number {
   const tokens = tokensIn(address, span);
   // A PIN code stands after the last token, and a name made only of small talk has none.
   if (tokens.length === 0) return PIN_CODE_WEIGHT;
   const weight = tokens.reduce((sum, token) => sum + token.weight, 0);
   const most = tokens.some(({ role }) => role === 'label') ? MOST_WEIGHT.numbered : MOST_WEIGHT.generic;
-  return isGeneric(address, span) ? Math.min(weight, most) : weight;
+  return span.isGeneric ? Math.min(weight, most) : weight;
 }
 
 interface WeighedPart extends Part {
   weight: number;
+  hasLooseEnd: boolean;
   /** The mentions that can vouch for a place named by other words. */
   witnesses: Mention[];
 }
@@ -68,13 +78,33 @@ function witnessesOf(part: Part, address: Address): Mention[] {
   return part.mentions.filter((mention) => !(isWide(mention) && isRoadTo(mention, address)));
 }
 
-function backingFrom(part: WeighedPart, head: Mention): Backing {
+/** `rarity` is of the head's name: no namesake of a rare one is likely to lie nearer to the stated area. */
+function agreementWith(backer: Mention, head: Mention, rarity: number): number {
+  const { place } = backer;
+  if (place.kind === 'outskirts') return LEEWAY.outskirts * agreement(head.place, place);
+  const isAround = rarity > 0 && namesArea(backer) && place.kind !== 'pin_code' && isSmaller(head, backer);
+  const leeway = isAround ? rarity : isArtery(place) && backer.fit > FIT.spelling ? LEEWAY.artery : 0;
+  return Math.max(agreement(head.place, place), leeway && leeway * vicinity(head.place, place));
+}
+
+/** How likely it is that the words mean this place, and do not fit it by chance. */
+function trustIn({ fit, isWhole, hasTypo }: Mention, part: WeighedPart): number {
+  const trust = fit * (part.isInsideAName ? BACKING.insideAName : 1);
+  if (fit > FIT.spelling) return trust;
+  return (
+    trust *
+    (part.hasLooseEnd ? BACKING.looseEnd : 1) *
+    (hasTypo ? BACKING.typo : 1) *
+    (isWhole ? 1 : BACKING.partial.common + BACKING.partial.forRarity * part.rarity)
+  );
+}
+
+function backingFrom(part: WeighedPart, head: Mention, rarity: number): Backing {
   const { place } = head;
   let best: Backing = { part, backer: null, credit: 0, agrees: 0 };
   for (const backer of part.witnesses) {
-    const agrees = agreement(place, backer.place);
-    const share = (isSmaller(backer, head) ? BACKING.smaller : 1) * (backer.isWhole ? 1 : BACKING.partial);
-    const credit = agrees * backer.fit * share;
+    const agrees = agreementWith(backer, head, part.bound > 0 ? rarity : 0);
+    const credit = agrees && agrees * trustIn(backer, part) * (isSmaller(backer, head) ? BACKING.smaller : 1);
     if (credit > best.credit) best = { part, backer, credit, agrees };
   }
   // Anything at all can be found somewhere in a city, and any street or shop in a PIN code.
@@ -126,23 +156,31 @@ function isSentFor(head: Mention, own: Part, backers: Mention[], address: Addres
 }
 
 function farLossOf(head: Mention, own: Part, address: Address): number {
-  if (!isEverything(address, head)) return FAR_LOSS.partOfText;
+  // Some far post office is called just "Bus Stand".
+  const isOnlyAKind = !isTown(head.place) && address.tokens.every(({ role }) => role === 'kind');
+  if (!isEverything(address, head) || isOnlyAKind) return FAR_LOSS.partOfText;
   return isTown(head.place) && own.bound === 0 ? FAR_LOSS.town : FAR_LOSS.wholeText;
 }
 
 /** Scores each mention as the answer, by how much of the address agrees with it. Best first. */
 export function rank(mentions: Mention[], address: Address): Hit[] {
-  const parts = partsFrom(mentions, address).map((part) => ({
+  const parts = partsFrom(mentions, address).map((part, _, all) => ({
     ...part,
     weight: weigh(address, part),
+    hasLooseEnd: looseEnds(part, all, address) > 0,
     witnesses: witnessesOf(part, address),
   }));
   const fullWeight = Math.min(FULL_WEIGHT, weigh(address, { from: 0, to: address.tokens.length }));
 
   function read(head: Mention, own: WeighedPart): Hit {
+    const isNamedSpot =
+      isSpot(head.place) &&
+      head.fit >= FIT.good &&
+      (head.isWhole || head.place.kind === 'hospital') &&
+      !isGeneric(address, head);
     const backings = parts
       .filter((part) => part !== own && !overlap(part, own))
-      .map((part) => backingFrom(part, head));
+      .map((part) => backingFrom(part, head, isNamedSpot ? own.rarity : 0));
     const { backers, backing } = strongestOf(backings, head);
     const contradiction = contradictionOf(head, own, backings, fullWeight);
     const [isAll, isWanted] = [isEverything(address, head), isSentFor(head, own, backers, address)];
@@ -174,7 +212,9 @@ export function rank(mentions: Mention[], address: Address): Hit[] {
 
   return parts
     .flatMap((part) =>
-      part.mentions.filter(({ place }) => place.kind !== 'region').map((head) => read(head, part)),
+      part.mentions
+        .filter(({ place }) => place.kind !== 'region' && place.kind !== 'outskirts')
+        .map((head) => read(head, part)),
     )
     .sort(byScore);
 }

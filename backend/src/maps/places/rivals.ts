@@ -59,7 +59,11 @@ export function rivalsAmong([best, ...others]: readonly Hit[], address: Address)
       hit.place.kind === 'post_office' && best.source !== 'bundled' && best.fit >= hit.fit;
     return (
       !isOutrankedByMap &&
-      merit(hit) > merit(best) - (hasName || best.fit > FIT.spelling ? MARGIN.namesakes : MARGIN.discord)
+      merit(hit) >
+        merit(best) -
+          (hasName || (best.fit > FIT.spelling && address.tokens.length > 1)
+            ? MARGIN.namesakes
+            : MARGIN.discord)
     );
   });
   // The middle of the operator's own city answers nothing, when more than its name was typed.

@@ -21,7 +21,7 @@ function mayBeMeant(hit: Hit, other: Hit): boolean {
   return (
     hit.place.name.toLowerCase() !== other.place.name.toLowerCase() &&
     other.fit < 1 &&
-    (hit.hasTypo || hit.fit >= other.fit)
+    (hit.hasTypo || hit.fit >= Math.min(other.fit, FIT.spelling))
   );
 }
 

@@ -5,6 +5,7 @@ import { groupBy, middleOf, radiusHolding } from './bundledData';
 import { isTown, KINDS } from './kinds';
 import type { MapEntry } from './mapEntries';
 import { ramp } from './nearness';
+import type { NamedPoint } from './pointTree';
 import {
   isAreaWord,
   isCrossingWord,
@@ -42,6 +43,8 @@ const HEARSAY = -0.04;
 const SHARE_IN_REACH = 0.8;
 /** A few stray pins do not make a colony a township: its area grows only with its citations. */
 const REACH_OF_ONE_KM = 0.45;
+/** Any further out, in reaches of the locality, an address is taken to be pinned in the wrong place. */
+const OUTSKIRTS_REACHES = 3.5;
 const MOST_MIDDLES_TRIED = 40;
 
 function withoutNumbering(tokens: Token[]): Token[] {
@@ -126,6 +129,30 @@ function usualSpelling(cluster: Citation[]): Citation {
   return [...groupBy(cluster, ({ name }) => name).values()].sort((a, b) => b.length - a.length)[0]![0]!;
 }
 
+/** A township grows along its roads, far beyond any circle around its middle. */
+function outskirtsOf(locality: Required<NamedPoint>, citations: Citation[]): MapEntry[] {
+  const { name } = locality;
+  const { reachKm } = KINDS.outskirts;
+  const outskirts: MapEntry[] = [];
+  for (const { lat, lon } of citations) {
+    const km = distanceKm(locality, { lat, lon });
+    if (km < locality.reachKm || km > OUTSKIRTS_REACHES * locality.reachKm) continue;
+    if (outskirts.every((other) => distanceKm(other, { lat, lon }) > reachKm))
+      outskirts.push({
+        lat,
+        lon,
+        name,
+        kind: 'outskirts',
+        area: '',
+        otherNames: [],
+        renown: HEARSAY,
+        reachKm,
+        lengthKm: 0,
+      });
+  }
+  return outskirts;
+}
+
 /** The map's entries with the size and renown that addresses give them, and the places that only addresses name. */
 export function withSpokenAreas(entries: readonly MapEntry[], features: readonly NamedFeature[]): MapEntry[] {
   const all = entries.map((entry) => ({ ...entry }));
@@ -172,6 +199,8 @@ export function withSpokenAreas(entries: readonly MapEntry[], features: readonly
         );
       if (twins.length === 0)
         all.push({ ...middle, name, kind, area: '', otherNames: [], renown, reachKm, lengthKm: 2 * reachKm });
+      if (kind === 'locality')
+        all.push(...outskirtsOf({ name, ...(twins[0] ?? middle), reachKm }, citations));
       for (const twin of twins) {
         twin.renown += renown;
         if (twin.kind !== 'street') twin.reachKm = Math.max(twin.reachKm, reachFrom(twin));

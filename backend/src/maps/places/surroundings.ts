@@ -92,8 +92,9 @@ export function surroundingsIn(bundled: BundledPlaces, map: MapPlaces) {
   }
 
   function areaOf(place: NamedPoint): string {
-    const namedFor = localitiesAround(place).find(({ name }) => place.name.includes(name));
-    return joinAddress((namedFor ?? locality(place))?.name, town(place)?.name);
+    const around = localitiesAround(place);
+    const namedFor = around.find(({ name }) => place.name.includes(name));
+    return joinAddress((namedFor ?? around[0] ?? locality(place))?.name, town(place)?.name);
   }
 
   function describe(point: Point): Place | null {

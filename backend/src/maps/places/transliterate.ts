@@ -1,6 +1,7 @@
 // Unicode lays out the nine Brahmic scripts alike, 128 places apart, so one table reads them all.
 const FIRST_BLOCK = 0x900;
 const BLOCK_SIZE = 0x80;
+export const INDIAN_LETTER = /[\u0900-\u0d7f]/;
 
 function lettersFrom(first: number, spellings: string): [number, string][] {
   return spellings.split(' ').map((spelling, index) => [first + index, spelling]);
@@ -39,11 +40,16 @@ const LETTER_NAME = new RegExp(LETTER_NAMES.toSorted((a, b) => b.length - a.leng
 /** By themselves these are Hindi words. */
 const NOT_LETTERS = ['के', 'जी'];
 
+const LONE_LETTER = String.raw`(?:${LETTER_NAME.source})(?![\p{L}\p{M}])`;
+/** आर के is RK, but the के of एस एम एस के पास is a word. */
+export const SPACED_LETTERS = String.raw`(?<![\p{L}\p{M}])(?!जी के)${LONE_LETTER}[. ]{1,2}${LONE_LETTER}(?:[. ]{1,2}(?!के)${LONE_LETTER})*`;
+const WORD = new RegExp(`${SPACED_LETTERS}|${INDIAN_LETTER.source}+`, 'gu');
+
 /** एसएमएस is SMS. */
 function asInitials(word: string): string | null {
-  const initials = word.replace(LETTER_NAME, (name) =>
-    String.fromCharCode('a'.charCodeAt(0) + LETTER_NAMES.indexOf(name)),
-  );
+  const initials = word
+    .replace(/[. ]/g, '')
+    .replace(LETTER_NAME, (name) => String.fromCharCode('a'.charCodeAt(0) + LETTER_NAMES.indexOf(name)));
   return /^[a-z]+$/.test(initials) && !NOT_LETTERS.includes(word) ? initials : null;
 }
 
@@ -56,11 +62,15 @@ function spell(word: string): string {
     else if (CONSONANTS.has(place)) latin += CONSONANTS.get(place) + INHERENT;
     else latin += OTHER_LETTERS.get(place) ?? '';
   }
-  const spoken = latin.replace(/A$/, '').replace(/n(?=[pb])/g, 'm');
+  const spoken = latin
+    .replace(/A$/, '')
+    .replace(/n(?=[pb])/g, 'm')
+    .replace('sinh', 'singh')
+    .replace('jn', 'gy');
   return (word.charCodeAt(0) < FIRST_TO_SPEAK_EVERY_A ? withoutSilentA(spoken) : spoken).toLowerCase();
 }
 
 /** Rough Latin spelling of Indian scripts: near enough for a forgiving search to meet the English name. */
 export function transliterate(text: string): string {
-  return text.replace(/[\u0900-\u0d7f]+/g, (word) => asInitials(word) ?? spell(word));
+  return text.replace(WORD, (word) => asInitials(word) ?? spell(word));
 }

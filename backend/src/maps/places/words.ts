@@ -8,15 +8,19 @@ import {
   GROUNDS_WORDS,
   JOINED_WORDS,
   KIND_WORDS,
+  NUMBER_WORDS,
   NUMBERED_WORDS,
   PARTICLES,
   SAME_WORDS,
   STREET_WORDS,
+  TITLES,
 } from './vocabulary';
 
 export function withoutAccents(text: string): string {
   return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
 }
+
+const SIGNS: Record<string, string> = { '&': ' and ', '(e)': ' east ', '(w)': ' west ' };
 
 /** Lower-case words in Latin letters. "S.M.S." is one word, "Sector14" two, and "4th" is 4. */
 export function plainWords(text: string): string[] {
@@ -27,7 +31,7 @@ export function plainWords(text: string): string[] {
     .toLowerCase()
     .replace(/['’`]/g, '')
     .replace(/(?<=\d)(st|nd|rd|th)\b/g, '')
-    .replaceAll('&', ' and ')
+    .replace(/&|\([ew]\)/g, (sign) => SIGNS[sign]!)
     .match(/[\p{L}\p{M}]+|\d+/gu);
   const words: string[] = [];
   let afterInitial = false;
@@ -42,14 +46,14 @@ export function plainWords(text: string): string[] {
 
 const SOUNDS: Record<string, string> = {
   ...{ ee: 'i', y: 'i', oo: 'u', au: 'o', ou: 'o', ow: 'o' },
-  ...{ w: 'v', ph: 'f', z: 'j', q: 'k', x: 'ks', c: 'k', ch: 'c', chh: 'c' },
+  ...{ w: 'v', ph: 'f', z: 'j', q: 'k', x: 'ks', c: 'k', ch: 'c', chh: 'c', tion: 'san', ight: 'it' },
 };
 
 export function spokenAs(word: string): string {
   return word
     .replace(/c(?=[eiy])/g, 's')
     .replace(
-      /ee|oo|[ao]u|ow(?![aeiou])|ph|chh?|[bdgjkst]h|[ywzqxc]/g,
+      /tion|ight|ee|oo|[ao]u|ow(?![aeiou])|ph|chh?|[bdgjkst]h|[ywzqxc]/g,
       (letters) => SOUNDS[letters] ?? letters.charAt(0),
     )
     .replace(/([a-z])\1+/g, '$1');
@@ -66,9 +70,12 @@ const standardSounds = new Map(
   }),
 );
 
+/** They are spelt, not spoken: BKC is not BC. */
+const INITIALS = /^[^aeiouy]{3,5}$/;
+
 /** One spelling for the many ways that an Indian name is put into Latin letters. */
 export function soundOf(word: string): string {
-  const sound = spokenAs(word);
+  const sound = INITIALS.test(word) ? word : spokenAs(word);
   return standardSounds.get(word) ?? standardSounds.get(sound) ?? sound;
 }
 
@@ -83,6 +90,7 @@ export const isStreetWord = soundsLike(STREET_WORDS);
 export const isCrossingWord = soundsLike(CROSSING_WORDS);
 export const isCivicWord = soundsLike(CIVIC_WORDS);
 export const isDwellingWord = soundsLike(DWELLING_WORDS);
+export const isTitle = soundsLike(TITLES);
 export const isGroundsWord = soundsLike(GROUNDS_WORDS);
 /** A word that says what kind of place it is, not which one. */
 export const isCommon = soundsLike(
@@ -98,6 +106,20 @@ export const isCommon = soundsLike(
 
 export function isNumber(word: string): boolean {
   return word < ':';
+}
+
+const numberWords = NUMBER_WORDS.split(',').map(plainWords);
+const numbers = new Map(
+  numberWords.flatMap((words, at) => words.map((word) => [spokenAs(word), String(at + 1)] as const)),
+);
+
+/** 5 for "panch". */
+export function numberSaidAs(sound: string): string | undefined {
+  return numbers.get(sound);
+}
+
+export function wordsForNumber(digits: string): string[] {
+  return numberWords[Number(digits) - 1] ?? [];
 }
 
 const particles = new Set([...plainWords(PARTICLES), ...plainWords(PARTICLES).map(spokenAs)]);
@@ -121,6 +143,10 @@ const soundsOfNames = new LRUCache<string, string[]>({
   memoMethod: (name) => plainWords(name).map(soundOf),
 });
 
+export function firstSoundOf(name: string): string | undefined {
+  return soundsOfNames.memo(name).find((sound) => !isTitle(sound) && !isCommon(sound));
+}
+
 export function lastSoundOf(name: string): string {
   return soundsOfNames.memo(name).at(-1) ?? '';
 }
@@ -130,7 +156,20 @@ export function nameKey(words: string[]): string {
   return words.map(soundOf).join('');
 }
 
-/** Looser still, for names known to lie together: Mansarovar, Manasarovar and Mansarover. */
+/** An "a" or an "e" may be silent, and ड़ is written as d or r: Pokhari and Pokhri, Paudi and Pauri. */
+export function looseSound(sound: string): string {
+  return sound.replace(/\B[aed]/g, (letter) => (letter === 'd' ? 'r' : ''));
+}
+
+/** What an English word keeps when it is written in an Indian script: "trade" comes back as "tred". */
+export function consonantsOf(sound: string): string {
+  return sound
+    .replace(/\B[aeiouv]/g, '')
+    .replace(/^[eiou]/, 'a')
+    .replaceAll('g', 'j');
+}
+
+/** For names known to lie together: Mansarovar, Manasarovar and Mansarover. */
 export function looseKey(name: string): string {
   return soundsOfNames
     .memo(name)
@@ -138,10 +177,17 @@ export function looseKey(name: string): string {
     .replace(/(?<=.)[ae](?=.)/g, '');
 }
 
+/** "PHC Raiwala Bara" holds Raiwala. */
+export function holdsName(longer: string, name: string): boolean {
+  return looseKey(longer).includes(looseKey(name).replace(/^[ae]|[ae]$/g, ''));
+}
+
 /** A name or a query, ready to compare. */
 export interface Spelling {
   words: string[];
   sounds: string[];
+  /** What else a query may differ in and still be the same name. */
+  leeway?: 'silent letters' | 'vowels';
 }
 
 export function spellingOf(words: string[]): Spelling {
