@@ -48,10 +48,10 @@ export function daysAcross(cells: string[]): DayHeadings {
   const days = named.length >= FEWEST_DAYS ? new Map(named) : fromInitials(cells);
   const different = new Set([...days.values()].map(({ weekday, date }) => date ?? weekday));
   if (different.size < FEWEST_DAYS) return new Map();
-  // A mistyped date among the others must be refused, and not passed over.
+  // A mistyped date among or beside the others must be refused, and not passed over.
   const columns = [...days.keys()];
-  for (let column = columns[0]!; column < columns.at(-1)!; column++)
-    if (!days.has(column) && /^\d/.test(cells[column]!)) days.set(column, { date: cells[column] });
+  for (let column = columns[0]! - 1; column <= columns.at(-1)! + 1; column++)
+    if (!days.has(column) && /^\d/.test(cells[column] ?? '')) days.set(column, { date: cells[column] });
   return days;
 }
 
@@ -96,7 +96,7 @@ export function datesOf(headings: DayHeadings, period: Period | null, now: numbe
   if (!dates) {
     const { column } = dated[Math.max(...readings.map(breakIn))]!;
     throw new UnreadableTable(
-      `The day over column ${letterOf(column)} does not follow the one before it. Write each in full, such as 1 Feb 2027.`,
+      `The day over column ${letterOf(column)} is misspelt or out of order. Write each in full, such as 1 Feb 2027.`,
     );
   }
   return new Map(

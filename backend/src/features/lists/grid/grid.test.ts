@@ -120,8 +120,13 @@ it.each([
     'Driver|1|2|3',
     'Om|0001 N',
   ],
-  ['column E does not follow', 'January 2027', 'Driver|Vehicle|30|31|1', 'Asha|0001|D|D|D', KEY],
-  ['column D does not follow', 'Driver|Vehicle|2027-01-02|2027-02-02|2027-03-02', 'Asha|0001|D|D|D', KEY],
+  ['column E is misspelt or out of order', 'January 2027', 'Driver|Vehicle|30|31|1', 'Asha|0001|D|D|D', KEY],
+  [
+    'column D is misspelt or out of order',
+    'Driver|Vehicle|2027-01-02|2027-02-02|2027-03-02',
+    'Asha|0001|D|D|D',
+    KEY,
+  ],
   [
     '1 Jan 2027, which is a Friday',
     'January 2027',
@@ -138,7 +143,14 @@ it.each([
   ],
   ['which dates the weekdays', 'sep=|', 'Mon|Tue|Wed|Driver|Vehicle', 'D|||Asha|0001', KEY],
   ['has several weeks', 'Feb 2027', 'Driver|Mon|Tue|Wed|Mon|Tue|Wed', 'Asha|0001 D|||0001 N||', KEY],
-  ['column C does not follow', 'Driver|1 Feb|2 Fbe|3 Feb|4 Feb', 'Asha|0001 D|0001 D||0001 D', KEY],
+  [
+    'column C is misspelt or out of order',
+    'Driver|1 Feb|2 Fbe|3 Feb|4 Feb',
+    'Asha|0001 D|0001 D||0001 D',
+    KEY,
+  ],
+  ['column B is misspelt', 'Driver|1 Fbe|2 Feb|3 Feb|4 Feb', 'Asha|0001 D|0001 D||0001 D', KEY],
+  ['column E is misspelt', 'Driver|1 Feb|2 Feb|3 Feb|4 Fbe', 'Asha|0001 D|0001 D||0001 D', KEY],
   ['Row 3 starts other days', 'Driver|1 Feb|2 Feb|3 Feb', 'Asha|0001 D||', '|8 Feb|9 Feb|10 Feb', KEY],
   ['gives “D” as both', 'Driver|1 Feb|2 Feb|3 Feb', 'Asha|0001 D||', KEY, 'D = 09:00-21:00'],
 ])('does not guess: %s', async (cause, ...lines) => {
