@@ -138,10 +138,11 @@ export function readAddress(text: string): Address {
   let open: Piece[] = [];
   let isBeside = false;
 
-  function endClause(): void {
+  function endClause(isChatNext = false): void {
     const kept = open.slice(0, MOST_TOKENS - address.tokens.length);
     open = [];
-    if (kept.every(({ word }) => complaintWords.has(word))) return;
+    // "Padi hai" says that she is lying there, but "Padi, Chennai" is an address.
+    if ((kept.length !== 1 || isChatNext) && kept.every(({ word }) => complaintWords.has(word))) return;
     const clause = { from: address.tokens.length, to: address.tokens.length + kept.length, isBeside };
     address.clauses.push(clause);
     address.tokens.push(
@@ -177,7 +178,7 @@ export function readAddress(text: string): Address {
       endClause();
       address.chat.push(piece);
     } else if (chatWords.has(piece.word)) {
-      endClause();
+      endClause(true);
       address.chat.push(piece);
     } else if (!isParticle(piece.word)) open.push(piece);
   }

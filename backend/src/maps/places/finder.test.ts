@@ -87,6 +87,7 @@ test.each([
   ['PIN 110 001', /110001/],
   ['koramangla bengaluru', /^Koramangala, Bangalore/],
   ['Rampur Bagalkot', /^Rampur, Bagalkot/],
+  ['Padi, Chennai', /^Padi/],
   ['Calcutta', /^Kolkata/],
   ['trivandrum', /^Thiruvananthapuram/],
 ])('with no map, "%s" is found and marked approximate', (typed, address) => {
