@@ -4,6 +4,9 @@ import { computeFare } from '@ambufleet/core/fare';
 import { roundKm, type Point } from '@ambufleet/core/geo';
 import { chooseTerms } from '@ambufleet/core/priceTerms';
 import { fitRoad, isPastThrough } from '@ambufleet/core/roadChoice';
+import { and, desc, eq } from 'drizzle-orm';
+import { auditEntries } from '../../db/schema/audit';
+import { users } from '../../db/schema/users';
 import type { Db } from '../../db/types';
 import type { Actor, BookingRecord, Context } from '../../http/host';
 import { conflict } from '../../http/refusals';
@@ -60,6 +63,17 @@ export async function requote(
   };
 }
 
+async function isAgreedByAdmin(db: Db, bookingId: string): Promise<boolean> {
+  const [latest] = await db
+    .select({ role: users.role })
+    .from(auditEntries)
+    .innerJoin(users, eq(users.id, auditEntries.actorId))
+    .where(and(eq(auditEntries.bookingId, bookingId), eq(auditEntries.action, 'fare_agreed')))
+    .orderBy(desc(auditEntries.position))
+    .limit(1);
+  return latest?.role === 'admin';
+}
+
 /** The quote for a change that must not be held up, within a dispatcher's discount limit. */
 export async function withinLimit(
   db: Db,
@@ -70,6 +84,8 @@ export async function withinLimit(
 ): Promise<TripQuote> {
   await expectTypedDistance(db, actor, manualKm, quote, before);
   if (actor.role === 'admin' || quote.agreedFare === null) return quote;
+  // An admin who named a price with no distance to go by gave no percentage to keep.
+  if (before.legs.length === 0 && before.routeKm === null && (await isAgreedByAdmin(db, before.id))) return quote;
   const agreedFare = stretchedFare(await readTariff(db, actor, null), quote, before);
   return quoteTrip(quote, { ...quote, agreedFare });
 }

@@ -101,6 +101,24 @@ describe('under a discount limit, a dispatcher', () => {
     expect(items.at(-1)).toMatchObject({ action: 'fare_agreed', from: '₹5,800', to: '₹5,220' });
   });
 
+  it("leaves an admin's price for an emergency alone when giving it its drop", async () => {
+    const call = { vehicleType: 'BLS', priority: 'emergency', stops: [JAIPUR], agreedFare: 300_000 };
+    const { id } = await send(admin, '/bookings', call);
+    const saved = await send(desk, `/bookings/${id}/change-drop`, { drop: DELHI, manualKm: 250 });
+    expect(saved).toMatchObject({ agreedFare: 300_000 });
+  });
+
+  it.each([
+    ['dispatcher', 550_000],
+    ['admin', 300_000],
+  ])("leaves a fare that the %s agreed on an estimate alone by typing the real distance", async (role, agreedFare) => {
+    const booking = await send(operator[role], '/bookings', { ...TRANSFER, agreedFare });
+    expect(booking.source).toBe('estimate');
+    await operator.drive(booking, await operator.addCrew(), 'dispatched');
+    const saved = await send(desk, `/bookings/${booking.id}/correct`, { manualKm: 320 });
+    expect(saved).toMatchObject({ routeKm: 320, agreedFare });
+  });
+
   it("cannot agree a fare on a hospital's cheap card and then take the hospital off", async () => {
     const hospitalId = (await operator.addHospital()).hospital.id;
     const rates = { vehicleType: 'BLS', baseFare: 50_000, includedKm: 30, perKm: 0, waitingPerMin: 0 };

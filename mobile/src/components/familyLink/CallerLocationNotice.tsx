@@ -23,8 +23,10 @@ interface OfferProps {
   location: CallerLocation;
 }
 
-function describeFare({ fare, before }: FarePreview): string {
+function describeFare({ fare, before, raisesAgreedFare }: FarePreview): string {
   const worded = (paise: number | null) => (paise === null ? 'pending' : formatRupees(paise));
+  if (raisesAgreedFare)
+    return `The agreed fare would rise from ${worded(before.fare)} to ${worded(fare)}, since only an admin can give more off.`;
   return fare === before.fare
     ? 'The fare would stay the same.'
     : `The fare would go from ${worded(before.fare)} to ${worded(fare)}.`;

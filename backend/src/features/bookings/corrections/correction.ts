@@ -86,8 +86,8 @@ async function planCorrection(
   const stops = body.stops ? correctedStops(before, body.stops) : before.stops;
   expectTrip({ priority: before.priority, stops, manualKm: body.manualKm });
   const typedBefore = before.source === 'manual' ? before.routeKm : null;
-  const isRerouted =
-    !areRoutedAlike(stops, before.stops) || (body.manualKm !== undefined && body.manualKm !== typedBefore);
+  const isMoved = !areRoutedAlike(stops, before.stops);
+  const isRerouted = isMoved || (body.manualKm !== undefined && body.manualKm !== typedBefore);
   if (!isOnTheWay(before)) {
     if (isRerouted || !sameStops(stops, before.stops))
       throw wrongStatus(before, 'given other stops or another distance');
@@ -99,11 +99,14 @@ async function planCorrection(
   const quote = isRerouted
     ? (await requote(context, trip, course, body.manualKm)).quote
     : quoteTrip(trip, trip);
-  if (before.status !== 'pending')
-    return { hospitalId, rateCard, quote: await withinLimit(db, actor, body.manualKm, quote, before) };
   // Until a vehicle is sent, this is an edit by another name.
-  expectAgreeable(actor, await readTariff(db, actor, null), quote, before);
-  return { hospitalId, rateCard, quote };
+  if (before.status === 'pending') {
+    expectAgreeable(actor, await readTariff(db, actor, null), quote, before);
+    return { hospitalId, rateCard, quote };
+  }
+  // A better measure of the same trip does not reopen its bargain.
+  if (!isMoved && !isRebilled && quote.agreedFare !== null) return { hospitalId, rateCard, quote };
+  return { hospitalId, rateCard, quote: await withinLimit(db, actor, body.manualKm, quote, before) };
 }
 
 /** The trail names the fields and never their values, since it outlives the patient's data. */
