@@ -1,6 +1,8 @@
 import { LIST_NAMES, LISTS, type ExportedList, type List } from '@ambufleet/core/api/lists';
 import type { CsvValue } from '@ambufleet/core/csv';
 import { flatten } from '@ambufleet/core/fieldParts';
+import type { Cell } from 'hucre';
+import { forWorkbook } from '../../csv/workbookText';
 import { LAYOUTS, type ListColumn } from './columns';
 import type { Directory } from './directory';
 
@@ -33,14 +35,26 @@ export function rowsOf(list: ExportedList, directory: Directory): Rows {
   return [headerOf(list), ...rows.sort((one, other) => one.join().localeCompare(other.join()))];
 }
 
+/** The bold header, and text such as "#N/A", which hucre writes as a formula's error unless it is rich text. */
+function specialCells(rows: Rows): Map<string, Partial<Cell>> {
+  const cells = new Map<string, Partial<Cell>>();
+  for (const [row, values] of rows.entries())
+    for (const [column, text] of values.entries()) {
+      if (row === 0) cells.set(`0,${column}`, { style: { font: HEADER_FONT } });
+      else if (typeof text === 'string' && text.startsWith('#'))
+        cells.set(`${row},${column}`, { richText: [{ text: forWorkbook(text) }] });
+    }
+  return cells;
+}
+
 export async function workbookOf(sheets: [name: string, rows: Rows][]): Promise<Buffer> {
   // Loaded only now, so that no start of the server waits for it.
   const { writeXlsx } = await import('hucre/xlsx');
   const bytes = await writeXlsx({
     sheets: sheets.map(([name, [header = [], ...rows]]) => ({
       name,
-      rows: [header, ...rows].map((row) => row.map((value) => value ?? null)),
-      cells: new Map(header.map((_, column) => [`0,${column}`, { style: { font: HEADER_FONT } }])),
+      rows: [header, ...rows].map((row) => row.map((value) => forWorkbook(value ?? null))),
+      cells: specialCells([header, ...rows]),
       freezePane: { rows: 1 },
       columns: header.map((_, column) => {
         const longest = [header, ...rows].reduce(

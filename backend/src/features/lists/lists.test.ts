@@ -2,6 +2,7 @@ import { listsApi } from '@ambufleet/core/api/lists';
 import { formatIst } from '@ambufleet/core/time';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { readSheet } from 'read-excel-file/node';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createOperator } from '../../testing/operator';
 import { startWorld } from '../../testing/world';
@@ -97,6 +98,13 @@ it('previews a workbook without storing it, imports it once, and exports what im
       ({ table }) => table && table.columns.length - table.fields.filter(({ letter }) => letter).length,
     ),
   ).toEqual([0, 0, 0, 0, 0, 0, null]);
+});
+
+it('writes text that a workbook would take for something else as text', async () => {
+  const rows = [['Name'], ['#N/A'], ['#12, MG Road'], ['=1+1'], ['0012'], ['_x0041_x0042_'], ['a\uffffb']];
+  const file = await workbookOf([['Places', rows]]);
+  expect(await readSheet(file)).toEqual(rows);
+  expect(strFromU8(unzipSync(file)['xl/sharedStrings.xml'])).not.toContain('\uffff');
 });
 
 it('says why each row is refused, the same in a preview as in the import, and changes only filled cells', async () => {

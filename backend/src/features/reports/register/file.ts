@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import type { SpreadsheetFormat } from '@ambufleet/core/api/tables';
 import { csvLines, toCsv } from '@ambufleet/core/csv';
+import { forWorkbook } from '../../../csv/workbookText';
 import { rowOf, type Cell, type Column } from './columns';
 import type { FiledTrip } from './trips';
 
@@ -27,7 +28,7 @@ async function* csv(columns: Column[], slices: Slices) {
 
 async function* xlsx(columns: Column[], slices: Slices) {
   async function* rows() {
-    for await (const trips of slices) yield* trips.map((trip) => rowOf(columns, trip));
+    for await (const trips of slices) yield* trips.map((trip) => rowOf(columns, trip).map(forWorkbook));
   }
   // Loaded only now, so that no start of the server waits for it.
   const { writeXlsxStream } = await import('hucre/xlsx');
