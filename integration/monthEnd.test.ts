@@ -164,6 +164,7 @@ test('a part-paid trip has one bill and several receipts, and a mortuary trip cl
 });
 
 test('each document reprints as it was issued, whatever becomes of the settings, the hospital and the vehicle', async () => {
+  const broken = await operator.addCrew();
   const rename = async (era) => {
     const gstin = `08AAACC${era}234F1Z5`;
     await admin.api(organisationApi.update, {
@@ -171,9 +172,18 @@ test('each document reprints as it was issued, whatever becomes of the settings,
     });
     await admin.api(hospitalsApi.update, { params: hospital, body: { name: `Hospital ${era}`, gstin } });
     await admin.api(vehiclesApi.update, { params: crew.vehicle, body: { regNumber: `RJ 14 PA 000${era}` } });
+    await admin.api(vehiclesApi.update, {
+      params: broken.vehicle,
+      body: { regNumber: `RJ 14 PB 000${era}` },
+    });
   };
   await rename(1);
-  const trip = await dropped({ hospitalId: hospital.id });
+  const trip = await operator.drive(await operator.book({ hospitalId: hospital.id }), broken, 'picked_up');
+  await admin.api(tripsApi.changeCrew, {
+    params: trip,
+    body: { vehicleId: crew.vehicle.id, reason: 'Clutch' },
+  });
+  await crew.driver.api(tripsApi.transition, { params: trip, body: { to: 'dropped' } });
   await pay(trip, 'cash', 100_000);
   await rename(2);
   await pay(trip, 'upi', 30_000);
@@ -194,6 +204,7 @@ test('each document reprints as it was issued, whatever becomes of the settings,
   }
   const issued = await printAll();
   issued.forEach((words, index) => expect(words).toContain(`Fleet ${index + 1} ${index + 1} Tonk Road`));
+  expect(issued[1]).toContain('In relief of RJ 14 PB 0002');
   expect(issued[2]).toContain('RJ 14 PA 0003');
   await rename(5);
   expect(await printAll()).toEqual(issued);
@@ -254,7 +265,7 @@ test('a bill keeps its lines and total, and lists what has changed below them', 
 test.each(['csv', 'xlsx'])(
   'the %s register names patients only when asked, and audits that',
   async (format) => {
-    const patientName = '=सीता & <b>"S"';
+    const patientName = '=सीता & <b>"S" _x0041_ \uffff.';
     const trip = await dropped({ patientName, patientReference: 'UH-77' });
     await pay(trip, 'cash', 100_050);
     const query = { ...JANUARY, format };

@@ -29,7 +29,7 @@ export type TripOnIssue = Pick<
   | 'hospitalName'
   | 'regNumber'
   | 'assignedType'
->;
+> & { relievedRegNumber?: string | null };
 
 /** The one bill of supply of a trip that its caller pays for, however many receipts it has. */
 export const tripBills = pgTable(

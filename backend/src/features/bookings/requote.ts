@@ -85,7 +85,8 @@ export async function withinLimit(
   await expectTypedDistance(db, actor, manualKm, quote, before);
   if (actor.role === 'admin' || quote.agreedFare === null) return quote;
   // An admin who named a price with no distance to go by gave no percentage to keep.
-  if (before.legs.length === 0 && before.routeKm === null && (await isAgreedByAdmin(db, before.id))) return quote;
+  if (before.legs.length === 0 && before.routeKm === null && (await isAgreedByAdmin(db, before.id)))
+    return quote;
   const agreedFare = stretchedFare(await readTariff(db, actor, null), quote, before);
   return quoteTrip(quote, { ...quote, agreedFare });
 }

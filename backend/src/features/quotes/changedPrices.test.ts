@@ -111,13 +111,16 @@ describe('under a discount limit, a dispatcher', () => {
   it.each([
     ['dispatcher', 550_000],
     ['admin', 300_000],
-  ])("leaves a fare that the %s agreed on an estimate alone by typing the real distance", async (role, agreedFare) => {
-    const booking = await send(operator[role], '/bookings', { ...TRANSFER, agreedFare });
-    expect(booking.source).toBe('estimate');
-    await operator.drive(booking, await operator.addCrew(), 'dispatched');
-    const saved = await send(desk, `/bookings/${booking.id}/correct`, { manualKm: 320 });
-    expect(saved).toMatchObject({ routeKm: 320, agreedFare });
-  });
+  ])(
+    'leaves a fare that the %s agreed on an estimate alone by typing the real distance',
+    async (role, agreedFare) => {
+      const booking = await send(operator[role], '/bookings', { ...TRANSFER, agreedFare });
+      expect(booking.source).toBe('estimate');
+      await operator.drive(booking, await operator.addCrew(), 'dispatched');
+      const saved = await send(desk, `/bookings/${booking.id}/correct`, { manualKm: 320 });
+      expect(saved).toMatchObject({ routeKm: 320, agreedFare });
+    },
+  );
 
   it("cannot agree a fare on a hospital's cheap card and then take the hospital off", async () => {
     const hospitalId = (await operator.addHospital()).hospital.id;

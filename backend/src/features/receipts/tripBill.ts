@@ -2,7 +2,8 @@ import type { TripBill } from '@ambufleet/core/api/receipts';
 import { isOwing } from '@ambufleet/core/balance';
 import { fareLinesOf } from '@ambufleet/core/bookingLines';
 import { toIso } from '@ambufleet/core/time';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { bookings } from '../../db/schema/bookings';
 import { hospitals } from '../../db/schema/hospitals';
 import { tripBills, type TripOnIssue } from '../../db/schema/invoices';
@@ -22,12 +23,20 @@ function needsBill(booking: BookingRecord): boolean {
   return !!fareFinal && paid - billed + writtenOff > 0 && !(hospitalId && isOwing(booking));
 }
 
+const relieved = alias(vehicles, 'relieved');
+
 async function readParties(tx: Db, bookingId: string) {
   const rows = await tx
-    .select({ hospital: hospitals, regNumber: vehicles.regNumber, assignedType: vehicles.type })
+    .select({
+      hospital: hospitals,
+      regNumber: vehicles.regNumber,
+      assignedType: vehicles.type,
+      relievedRegNumber: relieved.regNumber,
+    })
     .from(bookings)
     .leftJoin(hospitals, eq(hospitals.id, bookings.hospitalId))
     .leftJoin(vehicles, eq(vehicles.id, bookings.vehicleId))
+    .leftJoin(relieved, eq(relieved.id, sql`(${bookings.handover} ->> 'vehicleId')::uuid`))
     .where(eq(bookings.id, bookingId));
   return found(rows, 'booking');
 }

@@ -106,12 +106,17 @@ function paymentRow(payment: Payment, isDated: boolean): Html {
   );
 }
 
+function asIssued(booking: Booking, { trip }: TripBill): Booking {
+  const [handover, regNumber] = [booking.handover, trip.relievedRegNumber];
+  return { ...booking, ...trip, handover: handover && regNumber ? { ...handover, regNumber } : null };
+}
+
 /** As version 0.1.0 printed it: under a receipt's number, and for the whole fare. */
 function firstLayoutBill(
   { organisation, booking, payments, signature }: Receipt,
   bill: TripBill,
 ): PrintedDocument {
-  const [title, issued] = [nameReceipt(bill.number), { ...booking, ...bill.trip, billed: 0 }];
+  const [title, issued] = [nameReceipt(bill.number), { ...asIssued(booking, bill), billed: 0 }];
   const rows = payments.map((payment) => paymentRow(payment, false));
   return {
     title,
@@ -139,7 +144,7 @@ function billOfSupply(
       letterhead(organisation, 'Bill of supply', [title, dated(bill.issuedAt)]),
       bill.recipient && billedTo(bill.recipient),
       tripFacts(
-        { ...booking, ...bill.trip, ...(bill.recipient && { hospitalName: null }) },
+        { ...asIssued(booking, bill), ...(bill.recipient && { hospitalName: null }) },
         serviceOf(booking).name,
       ),
       billedFare(bill.trip),

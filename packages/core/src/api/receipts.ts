@@ -23,14 +23,16 @@ const tripBill = z.object({
   /** Null where it is the patient's. */
   recipient: recipient.nullable(),
   /** The booking on issue. The bill is for `fareFinal` less `billed`, which is on the hospital's invoice. */
-  trip: booking.pick({
-    fareLines: true,
-    fareFinal: true,
-    billed: true,
-    hospitalName: true,
-    regNumber: true,
-    assignedType: true,
-  }),
+  trip: booking
+    .pick({
+      fareLines: true,
+      fareFinal: true,
+      billed: true,
+      hospitalName: true,
+      regNumber: true,
+      assignedType: true,
+    })
+    .extend({ relievedRegNumber: z.string().nullish() }),
 });
 export type TripBill = z.output<typeof tripBill>;
 
