@@ -20,6 +20,11 @@ export function headingOf(from: Point, to: Point): number {
   return Math.round(Math.atan2(eastward, to.lat - from.lat) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
+/** By the box around it, which takes in its neighbours too. */
+export function isInIndia({ lat, lon }: Point): boolean {
+  return lat > 6 && lat < 37.5 && lon > 68 && lon < 97.5;
+}
+
 export function roundKm(km: number): number {
   return Math.round(km * 10) / 10;
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { distanceKm, type Point } from '@ambufleet/core/geo';
+import { distanceKm, isInIndia, type Point } from '@ambufleet/core/geo';
 import { withoutAccents } from './words';
 
 const requireHere = createRequire(import.meta.url);
@@ -23,10 +23,6 @@ export interface PostOffice extends Point {
 
 function readRows<Row>(file: string): Row[] {
   return JSON.parse(readFileSync(file, 'utf8')) as Row[];
-}
-
-export function isInIndia({ lat, lon }: Point): boolean {
-  return lat > 6 && lat < 37.5 && lon > 68 && lon < 97.5;
 }
 
 export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {

@@ -1,8 +1,7 @@
-import { distanceKm } from '@ambufleet/core/geo';
+import { distanceKm, isInIndia } from '@ambufleet/core/geo';
 import fc from 'fast-check';
 import { distance } from 'fastest-levenshtein';
 import { beforeAll, expect, test } from 'vitest';
-import { isInIndia } from './bundledData';
 import { finderOver } from './finder';
 import { entryAt } from './gazetteer';
 import { buildMapPlaces } from './mapPlaces';

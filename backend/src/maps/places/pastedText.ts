@@ -1,6 +1,5 @@
-import type { Point } from '@ambufleet/core/geo';
+import { isInIndia, type Point } from '@ambufleet/core/geo';
 import { normalisePhone } from '@ambufleet/core/phone';
-import { isInIndia } from './bundledData';
 import { findCoordinates, isOnEarth } from './coordinates';
 import { findDigipin, findPlusCode, type PlusCode } from './gridCodes';
 import { LINK, readLink } from './mapLinks';

@@ -14,6 +14,7 @@ import { startWorld } from '../../../testing/world';
 const PARKED = { speedKmh: 0, ignition: false };
 const DRIVING = { speedKmh: 40, ignition: true };
 const SHENZHEN = { lat: 22.54, lon: 114.06 };
+const CHENNAI = { lat: 13.08, lon: 80.27 };
 
 let world, at, op, crew;
 beforeAll(async () => {
@@ -100,19 +101,31 @@ describe('positions that must not be believed', () => {
     expect((await op.dispatcher.api(fleetApi.track, { params })).travelledKm).toBe(0);
   });
 
-  it('an impossible position is discarded however often, and for however long, it is repeated', async () => {
+  it.each([SHENZHEN, CHENNAI])('an impossible %o is discarded however long it is repeated', async (far) => {
     await op.visit(crew, [at('p')]);
-    await op.visit(crew, Array(4).fill(SHENZHEN));
+    await op.visit(crew, Array(4).fill(far));
     world.clock.advance(2 * DAY);
-    await op.visit(crew, [SHENZHEN]);
+    await op.visit(crew, [far]);
     expect(await op.listed(crew)).toMatchObject(placed(at('p')));
     expect((await health()).discards).toMatchObject([{ reason: 'impossible', count: 5 }]);
   });
 
-  it('a stray first fix gives way once the vehicle drives, and a lost sign never wins', async () => {
-    const drive = (from) => [0, 400, 800, 1200, 1600, 2000].map((metres) => northOf(from, metres));
-    await op.visit(crew, [SHENZHEN, ...drive(at('s')), ...drive({ ...at('s'), lon: -at('s').lon })]);
+  const drive = (from) => [0, 400, 800, 1200, 1600, 2000].map((metres) => northOf(from, metres));
+  const withLostSign = () => drive({ ...at('s'), lon: -at('s').lon });
+
+  it('a stray first fix in India gives way once the vehicle drives', async () => {
+    await op.visit(crew, [CHENNAI, ...drive(at('s')), ...drive(CHENNAI)]);
     expect(await op.listed(crew)).toMatchObject(placed(northOf(at('s'), 2000)));
+  });
+
+  it.each([
+    ['a factory’s default', () => [SHENZHEN]],
+    ['a lost sign', withLostSign],
+  ])('%s gives way to two fixes of a standing vehicle, and never wins again', async (_, strays) => {
+    await op.visit(crew, [...strays(), at('s'), at('s')]);
+    expect(await op.listed(crew)).toMatchObject(placed(at('s')));
+    await op.visit(crew, [...strays(), ...strays()]);
+    expect(await op.listed(crew)).toMatchObject(placed(at('s')));
   });
 
   it.each(['text/plain', 'application/octet-stream'])('an OsmAnd form sent as %s is read', async (type) => {
@@ -163,12 +176,13 @@ describe('a parked vehicle', () => {
   });
 
   it.each([
-    ['with', 1, PARKED],
-    ['without', 2, { speedKmh: 0 }],
-  ])('that only its engine wakes, %s word that it stopped, alerts %i times', async (_, count, standing) => {
+    ['after hours with it off', 1, PARKED, 3 * HOUR],
+    ['after minutes with it off', 2, PARKED, 10 * MINUTE],
+    ['with no word that it stopped', 2, { speedKmh: 0 }, 3 * HOUR],
+  ])('that its engine wakes %s alerts %i times', async (_, count, standing, nap) => {
     for (const place of 'gpds') {
       await op.visit(crew, [at(place), at(place)], standing);
-      await pass(3 * HOUR);
+      await pass(nap);
       await op.visit(crew, [northOf(at(place), 200)], DRIVING);
     }
     expect(await kinds()).toHaveLength(count);
@@ -176,10 +190,10 @@ describe('a parked vehicle', () => {
 
   it('that is sent out in its first silence alerts at once, or among sleepers after five minutes', async () => {
     const desk = await createTrackedOperator(world);
-    async function sendSilent(standing) {
+    async function sendSilent(standing, silentFor = 6 * MINUTE) {
       const sent = await desk.addCrew();
       await desk.visit(sent, [at('g')], standing);
-      await pass(6 * MINUTE);
+      await pass(silentFor);
       await desk.drive(await desk.book(), sent, 'dispatched');
       await pass(SECOND);
       return () => desk.alertsOf(sent, 'stale_position');
@@ -193,6 +207,20 @@ describe('a parked vehicle', () => {
     expect(await silences()).toMatchObject([{ clearedAt: null }]);
     await pass(5 * MINUTE);
     expect(await silences()).toHaveLength(2);
+
+    // A dispatch does not put off a silence's first alert.
+    const firstSilence = await sendSilent(PARKED, 4 * MINUTE);
+    await pass(MINUTE);
+    expect(await firstSilence()).toHaveLength(1);
+  });
+
+  it('is not taken to have parked because a moving fix is sent again minutes later', async () => {
+    await op.visit(crew, [at('g')], DRIVING);
+    const fixTime = ago();
+    await pass(4 * MINUTE);
+    await traccar(at('g'), { fixTime, speed: 22, attributes: { ignition: false } });
+    await pass(MINUTE + SECOND);
+    expect(await op.listed(crew)).toMatchObject({ ignition: false, alerts: ['stale_position'] });
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { distanceKm } from '@ambufleet/core/geo';
+import { distanceKm, isInIndia } from '@ambufleet/core/geo';
 import { HOUR } from '@ambufleet/core/time';
 import type { Fix, TimedPoint } from '../fix';
 import type { Tracker } from '../fleet/types';
@@ -28,8 +28,13 @@ export function isSpike(before: TimedPoint, fix: TimedPoint, after: TimedPoint):
   return (out || back) && shorterLeg > SHORTEST_JUMP_KM + distanceKm(before, after);
 }
 
+/** The fleet is in India, so of two places that cannot both be true, one abroad is the stray. */
+function isLikelier(place: TimedPoint, other: TimedPoint): boolean {
+  return isInIndia(place) && !isInIndia(other);
+}
+
 export function isImpossible(from: TimedPoint, to: TimedPoint): boolean {
-  return distanceKm(from, to) > LONGEST_JUMP_KM + reachKm(from, to);
+  return distanceKm(from, to) > LONGEST_JUMP_KM + reachKm(from, to) && !isLikelier(to, from);
 }
 
 /**
@@ -38,9 +43,10 @@ export function isImpossible(from: TimedPoint, to: TimedPoint): boolean {
  */
 export function refusesAsImpossible({ fix: marker, memory }: Tracker, fix: TimedPoint): boolean {
   const { impossible: claimed, driven } = memory;
-  if (!marker || distanceKm(marker, fix) <= LONGEST_JUMP_KM) return false;
+  if (!marker || distanceKm(marker, fix) <= LONGEST_JUMP_KM || isLikelier(fix, marker)) return false;
   if (claimed && distanceKm(claimed, fix) <= SHORTEST_JUMP_KM) return true;
-  if (!isImpossible(marker, fix) || (claimed && !driven && !isJump(claimed, fix))) return false;
+  const outdrives = claimed && !driven && !isJump(claimed, fix) && !isLikelier(marker, fix);
+  if (!isImpossible(marker, fix) || outdrives) return false;
   memory.impossible = { lat: fix.lat, lon: fix.lon, at: fix.at };
   return true;
 }

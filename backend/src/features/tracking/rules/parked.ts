@@ -11,6 +11,8 @@ const SAME_PLACE_KM = 0.15;
 export const WAKES_WITHIN_KM = 0.5;
 /** One silence may be a fault. This many, each ended where it began, are a habit. */
 const NAPS_OF_A_SLEEPER = 2;
+/** A shorter silence may be one stop where there was no network. */
+const TELLING_NAP = HOUR;
 /** Trackers are bought in lots, so this many sleepers say what to expect of the fleet's others. */
 const SLEEPERS_OF_A_LOT = 3;
 /** A sleeper is missed once it has been silent for this many times its longest nap, or a day. */
@@ -48,8 +50,8 @@ function noteNap(memory: Memory, woken: Fix, lasted: number): void {
   if (!parked?.alerted || woken.byPhone || distanceKm(parked, woken) > WAKES_WITHIN_KM) return;
   // One night's outage must not excuse every later one.
   const nap = Math.min(lasted, sleepsWhenParked(memory) ? missedAfter(longest) : DAY);
-  // A fault would not both begin and end with the engine, so once is proof.
-  const weight = parked.engineOff && woken.ignition ? NAPS_OF_A_SLEEPER : 1;
+  // A long fault would not both begin and end with the engine, so once is proof.
+  const weight = parked.engineOff && woken.ignition && lasted > TELLING_NAP ? NAPS_OF_A_SLEEPER : 1;
   memory.naps = { count: count + weight, longest: woken.ignition ? longest : Math.max(longest, nap) };
 }
 

@@ -56,8 +56,9 @@ export function noteSignOfLife(draft: Draft, edited: EditedVehicle, report: Repo
   const { trip } = edited.unit;
   if (!marker || memory.lostOn || signalsAt <= lastHeardAt(edited.tracker)) return;
   followStirring(edited.tracker, report);
-  // One that lost the sky on its way in, and has since stopped, is not being driven untracked.
-  if (ignition === false && !memory.stirredAt && signalsAt - marker.at <= STALE_AFTER)
+  // One that lost the sky on its way in, and has since stopped, is not being driven untracked. A repeat does not say that.
+  const parksWithin = report.located && !vague ? PARKS_WITHIN : STALE_AFTER;
+  if (ignition === false && !memory.stirredAt && signalsAt - marker.at <= parksWithin)
     memory.parked ??= { lat: marker.lat, lon: marker.lon, since: signalsAt };
   if (!vague && !memory.parked) return;
   // The heartbeat that tells of the engine's start counts, which gives the tracker five minutes to find the sky.
@@ -71,7 +72,7 @@ export function noteSignOfLife(draft: Draft, edited: EditedVehicle, report: Repo
 
 /**
  * A source that is quiet by habit gets five minutes from the dispatch, and from the pickup, to wake. Among sleepers,
- * one that fell silent with its engine off gets those from the dispatch.
+ * one whose silence began with its engine off, and has had its first alert, gets those from the dispatch.
  */
 function silentSince(tracked: Tracked, now: number, amongSleepers: boolean): number {
   const { trip } = tracked.unit;
@@ -81,7 +82,7 @@ function silentSince(tracked: Tracked, now: number, amongSleepers: boolean): num
   const isSleeper = memory.parked && sleepsWhenParked(memory);
   const wasOff = memory.byPhone
     ? isStale(tracked.tracker, trip.startedAt)
-    : amongSleepers && memory.parked && ignition === false && !trip.boardedAt;
+    : amongSleepers && memory.parked?.alerted && ignition === false && !trip.boardedAt;
   const wakeAt = isSleeper ? (trip.boardedAt ?? trip.startedAt) : wasOff ? trip.startedAt : 0;
   return wakeAt > now ? heardAt : Math.max(heardAt, wakeAt);
 }
