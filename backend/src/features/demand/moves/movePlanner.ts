@@ -1,7 +1,6 @@
 import type { Point } from '@ambufleet/core/geo';
 import type { Site } from '../advice/demandGrid';
-import { bisect } from '../model/bisect';
-import { flatKm, narrowingAt, type Vehicle } from '../replay/simulator';
+import { flatKm, type Vehicle } from '../replay/simulator';
 import { CoverAhead, type Member, type Prospect } from './coverAhead';
 import { CHARGE_A_KM, Shortlists } from './shortlists';
 
@@ -11,10 +10,8 @@ const CHARGE_A_MOVE = 0.015;
 const WORTH_KEEPING = CHARGE_A_MOVE / 2;
 /** A vehicle that is free this soon is planned for too, so that no other is moved to a gap that it can fill. */
 const PLANNED_AHEAD_MINUTES = 25;
-/** A vehicle is weighed in full if it roughly promises this much. */
-const WORTH_WEIGHING = CHARGE_A_MOVE / 2;
-/** Each step is the best of this many that gain. */
-const RIVALS = 2;
+/** How many vehicles' best moves are improved. Weighing fewer is quicker, but leaves more calls late. */
+const RIVALS = 4;
 /** Bounds the time for one answer. A fleet that needs more gets the rest when it next asks. */
 const STEPS = { aVehicle: 1 / 3, least: 12, most: 60 };
 
@@ -28,22 +25,7 @@ interface Option extends PlannedMove {
   gain: number;
 }
 
-/** A vehicle that may be worth moving. */
-interface Lead {
-  vehicle: number;
-  /** Null once another move has outdated them. */
-  sites: Site[] | null;
-  promise: number;
-}
-
-interface Step {
-  moves: PlannedMove[];
-  gain: number;
-}
-
-function better<Choice extends { gain: number }>(one: Choice, other: Choice): Choice {
-  return other.gain > one.gain ? other : one;
-}
+const byGain = (one: { gain: number }, other: { gain: number }): number => other.gain - one.gain;
 
 /** Finds the moves that gain more calls reached in time than they are charged. */
 export class MovePlanner {
@@ -79,52 +61,32 @@ export class MovePlanner {
     const shortlists = new Shortlists(this.prospect, cover);
     const moves: PlannedMove[] = [];
     const mostSteps = Math.min(STEPS.most, Math.max(STEPS.least, STEPS.aVehicle * fleet.length));
-    const leads: Lead[] = [...movable].map((vehicle) => ({ vehicle, sites: null, promise: Infinity }));
     for (let steps = 0; steps < mostSteps && moves.length < most; steps++) {
-      const step = this.bestStep(shortlists, leads, movable);
+      const step = this.bestStep([...movable], shortlists);
       if (step.length === 0) break;
       for (const { vehicle, to } of step) {
         cover.send(cover.members[vehicle]!, to);
         movable.delete(vehicle);
         if (fleet[vehicle]!.freeAt <= now) moves.push({ vehicle, to });
       }
-      shortlists.recount();
-      for (const lead of leads) lead.sites = null;
     }
     return moves;
   }
 
-  /**
-   * One move, a relay of two, or nothing. A move seldom makes another more promising, so only the leads that come up
-   * are judged afresh, and one with nothing to gain is dropped.
-   */
-  private bestStep(shortlists: Shortlists, leads: Lead[], movable: ReadonlySet<number>): PlannedMove[] {
-    const queue = (lead: Lead) =>
-      leads.splice(
-        bisect(leads.length, (index) => leads[index]!.promise < lead.promise),
-        0,
-        lead,
-      );
-    const gaining: Lead[] = [];
-    let best: Step = { moves: [], gain: 0 };
-    while (leads.length > 0 && gaining.length < RIVALS) {
-      const lead = leads.pop()!;
-      const { vehicle } = lead;
-      if (!movable.has(vehicle)) continue;
-      if (!lead.sites) {
-        const { sites, promise } = shortlists.of(this.cover.members[vehicle]!);
-        if (promise > WORTH_WEIGHING) queue({ vehicle, sites, promise });
-        continue;
-      }
-      const option = this.bestSite(vehicle, lead.sites);
-      const alone: Step = { moves: [option], gain: option.gain - CHARGE_A_MOVE };
-      const partner = option.gain > 0 ? this.partnerFor(option, movable) : undefined;
-      const step = partner === undefined ? alone : better(alone, this.relay(option, partner));
-      if (step.gain > 0) gaining.push(lead);
-      best = better(best, step);
-    }
-    gaining.forEach(queue);
-    return best.moves;
+  /** One move, a relay of two, or nothing. */
+  private bestStep(movable: readonly number[], shortlists: Shortlists): PlannedMove[] {
+    shortlists.recount();
+    const options = movable
+      .flatMap((vehicle) => this.bestStart(vehicle, shortlists) ?? [])
+      .sort(byGain)
+      .slice(0, RIVALS)
+      .map((option) => this.walkOn(option));
+    const steps = options.flatMap((option) => [
+      { moves: [option], gain: option.gain - CHARGE_A_MOVE },
+      ...movable.flatMap((other) => this.relay(option, other) ?? []),
+    ]);
+    const [best] = steps.sort(byGain);
+    return best && best.gain > 0 ? best.moves : [];
   }
 
   /** `gainOf` gives what a new goal gains over the present one, less the diesel. */
@@ -137,44 +99,42 @@ export class MovePlanner {
     });
   }
 
-  /** The best of the starts, and from there from cell to cell while that gains. */
-  private bestSite(vehicle: number, starts: readonly Site[]): Option {
-    return this.weigh(this.cover.members[vehicle]!, (gainOf) => {
-      let best = { vehicle, to: starts[0]!, gain: -Infinity };
-      const tried: Site[] = [];
-      for (let sites = starts; sites.length > 0;) {
-        for (const to of sites) best = better(best, { vehicle, to, gain: gainOf(to) });
-        tried.push(...sites);
-        const next = best.gain > 0 ? this.prospect.destinations.nextTo(best.to) : [];
-        sites = next.filter((site) => !tried.includes(site));
+  private bestStart(vehicle: number, shortlists: Shortlists): Option | null {
+    const member = this.cover.members[vehicle]!;
+    const sites = shortlists.of(member);
+    if (sites.length === 0) return null;
+    const [best] = this.weigh(member, (gainOf) =>
+      sites.map((to) => ({ vehicle, to, gain: gainOf(to) })).sort(byGain),
+    );
+    return best!.gain > 0 ? best! : null;
+  }
+
+  /** Steps from cell to cell while that gains. */
+  private walkOn(option: Option): Option {
+    return this.weigh(this.cover.members[option.vehicle]!, (gainOf) => {
+      let best = option;
+      const tried = new Set([option.to]);
+      for (let from = null; from !== best.to;) {
+        from = best.to;
+        for (const to of this.prospect.destinations.nextTo(from)) {
+          if (tried.has(to)) continue;
+          tried.add(to);
+          const gain = gainOf(to);
+          if (gain > best.gain) best = { vehicle: option.vehicle, to, gain };
+        }
       }
       return best;
     });
   }
 
-  /** The vehicle on the way that would split a long drive most evenly. */
-  private partnerFor({ vehicle, to }: Option, movable: ReadonlySet<number>): number | undefined {
-    const { grid, destinations } = this.prospect;
-    const from = this.fleet[vehicle]!;
-    const narrowing = narrowingAt(from.lat);
-    let leastKm = flatKm(from, to, narrowing);
-    if (leastKm * grid.travel.detour < grid.travel.limitKm) return undefined;
-    let partner: number | undefined;
-    for (const other of movable) {
-      const place = this.cover.members[other]!.path.at(-1)!;
-      const km = Math.max(flatKm(from, place, narrowing), flatKm(this.fleet[other]!, to, narrowing));
-      if (other === vehicle || km > leastKm || !destinations.allows(place)) continue;
-      partner = other;
-      leastKm = km;
-    }
-    return partner;
-  }
-
   /** A vehicle on the way takes the far gap, and the first takes its place, which closes the gap sooner. */
-  private relay({ vehicle, to }: Option, other: number): Step {
-    const { cover } = this;
+  private relay({ vehicle, to }: Option, other: number): { moves: PlannedMove[]; gain: number } | null {
+    const { cover, prospect } = this;
     const [first, second] = [cover.members[vehicle]!, cover.members[other]!];
     const place = second.path.at(-1)!;
+    const km = flatKm(first.vehicle, to);
+    if (first === second || flatKm(second.vehicle, to) > km || flatKm(first.vehicle, place) > km) return null;
+    if (!prospect.destinations.allows(place)) return null;
     const { goal } = first;
     const firstGain = this.weigh(first, (gainOf) => gainOf(place));
     cover.send(first, place);

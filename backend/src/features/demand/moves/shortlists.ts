@@ -14,12 +14,6 @@ const STRANDED_BELOW = 0.05;
 /** A smaller change in a cell's share of calls is rounding error. */
 const NEGLIGIBLE = 1e-12;
 
-interface Shortlist {
-  sites: Site[];
-  /** Roughly what the best of them gains, in calls reached in time. */
-  promise: number;
-}
-
 /** Judges every start roughly: by what a vehicle would add once there, less for a longer drive. */
 export class Shortlists {
   /** By layer and start: the missed demand in its reach. */
@@ -36,10 +30,9 @@ export class Shortlists {
     this.atStarts = new Float64Array(destinations.starts.length);
     this.gaps = layers.map(() => new Float64Array(destinations.starts.length));
     this.counted = layers.map(({ demand }) => new Float64Array(demand.length));
-    this.recount();
   }
 
-  /** Takes in the moves made since the last count. */
+  /** Takes in what has changed since the last count. */
   recount(): void {
     this.cover.missedAtLast.forEach((missed, layer) => {
       const counted = this.counted[layer]!;
@@ -51,7 +44,7 @@ export class Shortlists {
     });
   }
 
-  of(member: Member): Shortlist {
+  of(member: Member): Site[] {
     const { atStarts, cover, prospect } = this;
     const { vehicle, chances, inReach } = member;
     const { starts } = prospect.destinations;
@@ -78,7 +71,7 @@ export class Shortlists {
       gains[rank] = gain;
       if (gains.length === SHORTLIST) bar = gains[SHORTLIST - 1]!;
     }
-    return { sites, promise: gains[0] ?? 0 };
+    return sites;
   }
 
   /** Fills `atStarts` with the demand that would be missed without the vehicle, and gives that at its own goal. */

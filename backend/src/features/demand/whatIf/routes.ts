@@ -17,7 +17,7 @@ import type { Trial, WhatIfMethods } from './whatIf.worker';
 
 const WEEK = 7 * DAY;
 const MOST_CALLS = 50_000;
-/** Calls times vehicles. Advice is worked out twice a call, so this takes a quarter of a minute. */
+/** Calls times vehicles. Advice is worked out twice a call, so this takes most of a minute. */
 const MOST_WORK_FOR_MOVES = 400_000;
 const MOST_REPLAYS_AN_ORGANISATION = 8;
 

@@ -59,7 +59,7 @@ function useQuestion(input: ViewInput) {
         />
         {parking === 'moves' && (
           <Text variant="caption">
-            With thousands of calls this can take a minute. Fewer weeks are quicker.
+            With thousands of calls this can take a minute or two. Fewer weeks are quicker.
           </Text>
         )}
         <Grid least={150}>
