@@ -83,6 +83,9 @@ test('doubtful places are asked about, and the words, the road and the spot are 
   await expect(page.getByRole('region', { name: 'Fare' })).toContainText('20.6 km');
   await page.getByRole('radio', { name: 'On the flyover' }).click();
   await expect(page.getByRole('region', { name: 'Fare' })).toContainText('21.8 km');
+  await press(page, 'Save Pickup as a place');
+  await expect(placeBox(page, 'Where')).toBeVisible();
+  await expect(page.getByRole('dialog').getByRole('radio')).toHaveCount(0);
 
   const ward = await open(coordinator, 'bookings/new', { viewport: PHONE });
   await ward.getByRole('option', { name: 'Seva Sadan' }).first().click();

@@ -51,7 +51,7 @@ export function StopRows({ form, booking }: { form: CorrectionForm; booking: Boo
                   name={`stops.${index}.place`}
                   label={label}
                   near={booking.stops[0]}
-                  withCarriageway={kind === 'pickup'}
+                  withCarriageway={kind === 'pickup' || !!place?.carriageway}
                   onFound={(found) =>
                     form.setValue(
                       `stops.${index}.directions`,

@@ -57,7 +57,7 @@ export function PlaceField<Values extends FieldValues, Output>({
         }}
         {...box}
       />
-      {place && (withCarriageway || place.carriageway) && (
+      {withCarriageway && place && (
         <CarriagewayChoice
           label={label}
           place={place}

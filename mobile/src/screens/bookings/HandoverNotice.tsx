@@ -4,6 +4,7 @@ import { formatPhone } from '@ambufleet/core/phone';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { dotted } from '../../text/format';
+import { nameCarriageway } from '../../text/road';
 import { callPhone } from '../../ui/callPhone';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
@@ -21,6 +22,7 @@ export function HandoverNotice({ booking, correct }: { booking: Booking; correct
       title={`The patient is waiting in ${regNumber}${declined ? ', and the relief has declined' : ''}`}
       message={dotted(
         place?.address ?? 'Position not known',
+        place?.carriageway && nameCarriageway(place.carriageway),
         place?.directions,
         driverName,
         driverPhone && formatPhone(driverPhone),

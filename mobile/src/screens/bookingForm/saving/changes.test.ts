@@ -2,13 +2,18 @@ import { boxHolding } from '../../../components/place/chosenPlace';
 import { blankStop, blankValues } from '../values';
 import { changesBetween, compareEdits } from './changes';
 
-/** `a` is a stop, `a:gate` has directions, and `a!` is where the patient boards. */
+/** `a` is a stop, `a:gate` has directions, `a^` is on the flyover, and `a!` is where the patient boards. */
 function trip(stops, fields = {}) {
   return {
     ...blankValues(null),
     stops: stops.split(' ').map((word) => ({
       ...blankStop(),
-      ...boxHolding({ address: word[0], lat: word.charCodeAt(0) / 10, lon: 75 }),
+      ...boxHolding({
+        address: word[0],
+        lat: word.charCodeAt(0) / 10,
+        lon: 75,
+        carriageway: word.includes('^') ? 'flyover' : undefined,
+      }),
       directions: word.split(':')[1] ?? '',
       boards: word.includes('!'),
     })),
@@ -28,6 +33,7 @@ test('two edits merge field by field, and only a clash needs a choice', () => {
 test.each([
   ['a b', 'x b', 'a y', 'x y'],
   ['a b', 'a:lift b', 'a b:gate', 'a:lift b:gate'],
+  ['a b', 'a^ b', 'a y', 'a^ y'],
   ['a b', 'a c b', 'a y', 'a c y'],
   ['a b c', 'b a! c', 'x b c', 'b x! c'],
   ['a b c', 'a c', 'a b c:gate', 'a c:gate'],
@@ -47,6 +53,7 @@ test.each([
 test.each([
   ['a b', 'a x', 'a y', 'Drop'],
   ['a b', 'x b', 'a:lift b', 'Pickup'],
+  ['a b', 'x b', 'a^ b', 'Pickup'],
   ['a b c', 'a c', 'a b:lift c', 'Stops'],
   ['a b', 'a x b', 'a y b', 'Stops'],
 ])('from %s, the changes %s and %s clash on %s', (base, mine, theirs, clash) => {
@@ -59,7 +66,7 @@ test.each([
 test('a typed distance survives a merge only with the stops that it was typed for', () => {
   const mergedKm = (theirs) =>
     compareEdits(trip('a b'), trip('a b', { manualKm: 9 }), trip(theirs)).merge('mine').manualKm;
-  expect([mergedKm('a b:gate'), mergedKm('a c')]).toEqual([9, null]);
+  expect([mergedKm('a b:gate'), mergedKm('a c'), mergedKm('a^ b')]).toEqual([9, null, null]);
 });
 
 test('what the server only tidies is no change', () => {

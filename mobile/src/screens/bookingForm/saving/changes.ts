@@ -7,7 +7,7 @@ import { fitRoad } from '@ambufleet/core/roadChoice';
 import { formatDate, formatTime } from '../../../text/format';
 import { nameRoad } from '../../../text/road';
 import { returnAtOf, scheduledTime } from '../formSchema';
-import { isSame, positionsOf, type FormValues } from '../values';
+import { isSame, positionsOf, stopPointsOf, type FormValues } from '../values';
 import { compareStops } from './stopChanges';
 import { weigh, type Comparison, type Side } from './threeWay';
 
@@ -112,7 +112,7 @@ export function compareEdits(base: FormValues, mine: FormValues, theirs: FormVal
     for (const { name, winner } of changed) Object.assign(merged, partOf(name, sides[winner(onClash)]));
     // A typed distance belongs to the stops that it was typed for.
     const fitting = [mine, theirs].filter((side) =>
-      isSame(positionsOf(side.stops), positionsOf(merged.stops)),
+      isSame(stopPointsOf(side.stops), stopPointsOf(merged.stops)),
     );
     return fitting.length === 2 ? merged : { ...merged, manualKm: fitting[0]?.manualKm ?? null };
   }

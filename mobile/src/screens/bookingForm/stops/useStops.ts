@@ -21,6 +21,7 @@ import {
   isSame,
   positionsOf,
   stopLabel,
+  stopPointsOf,
   stopsInUse,
   type FormStop,
 } from '../values';
@@ -56,7 +57,7 @@ export function useStops(form: BookingFormState) {
   function change(edit: (current: FormStop[]) => FormStop[]): void {
     const before = form.getValues('stops');
     const after = edit(before);
-    moveTypedDistance(positionsOf(before), positionsOf(after));
+    moveTypedDistance(stopPointsOf(before), stopPointsOf(after));
     form.setValue('stops', after, { shouldValidate: isSubmitted });
   }
 

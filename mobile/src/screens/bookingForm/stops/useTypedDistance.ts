@@ -1,16 +1,16 @@
-import type { Point } from '@ambufleet/core/geo';
+import type { StopPoint } from '@ambufleet/core/api/routing';
 import { useRef } from 'react';
 import type { BookingFormState } from '../formSchema';
 import { isSame } from '../values';
 
 /** A typed distance belongs to the stops that it was typed for: it leaves when they move, and returns with them. */
 export function useTypedDistance(form: BookingFormState) {
-  const setAside = useRef<{ positions: Point[]; km: number } | null>(null);
-  return (before: Point[], after: Point[]): void => {
+  const setAside = useRef<{ stops: StopPoint[]; km: number } | null>(null);
+  return (before: StopPoint[], after: StopPoint[]): void => {
     if (isSame(before, after)) return;
     const [km, earlier] = [form.getValues('manualKm'), setAside.current];
-    const isBack = earlier && isSame(earlier.positions, after);
-    if (km !== null || isBack) setAside.current = km === null ? null : { positions: before, km };
+    const isBack = earlier && isSame(earlier.stops, after);
+    if (km !== null || isBack) setAside.current = km === null ? null : { stops: before, km };
     form.setValue('manualKm', isBack ? earlier.km : null);
   };
 }

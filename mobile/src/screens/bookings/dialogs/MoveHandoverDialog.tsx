@@ -38,7 +38,7 @@ export function MoveHandoverDialog({ booking: { id, handover, stops }, onClose }
         control={form.control}
         name="directions"
         label="Directions (optional)"
-        placeholder="Under the flyover, towards the city"
+        placeholder="By the petrol pump, towards the city"
       />
     </FormDialog>
   );
