@@ -1,4 +1,5 @@
 import { BRIEF_CANDIDATES, candidatesApi } from '@ambufleet/core/api/candidates';
+import { shiftsApi } from '@ambufleet/core/api/shifts';
 import { tripsApi } from '@ambufleet/core/api/trips';
 import { vehiclesApi } from '@ambufleet/core/api/vehicles';
 import type { Point } from '@ambufleet/core/geo';
@@ -60,6 +61,21 @@ it('shows a vehicle about to come free only while it would be there sooner, and 
   });
   await crewAt(at('b'));
   expect((await offersFor(booking)).comingFree).toEqual([]);
+});
+
+it('goes by a typed distance for the end of a shift, and for who is coming free', async () => {
+  const crew = await crewAt(at('p'));
+  const end = toIso(world.clock.now() + 2 * HOUR);
+  await op.admin.api(shiftsApi.update, { params: crew.shift, body: { end } });
+  const short = await op.bookTrip(at('p'), at('h'));
+  const long = await op.book({ stops: short.stops, manualKm: 120 });
+  expect((await offersFor(short)).items).toMatchObject([{ warnings: [] }]);
+  expect((await offersFor(long)).items).toMatchObject([{ warnings: ['shift_ending'] }]);
+
+  await op.drive(long, crew, 'picked_up');
+  expect((await offersFor(short)).comingFree).toEqual([]);
+  await crew.driver.api(tripsApi.arrive, { params: { id: long.id, seq: 2 }, body: {} });
+  expect((await offersFor(short)).comingFree).toMatchObject([{ freeInMinutes: 10 }]);
 });
 
 it('has a vehicle returning from an outstation drop until it is near home', async () => {

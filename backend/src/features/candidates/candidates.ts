@@ -13,13 +13,12 @@ import { timeBack } from '../tracking/fleet/returning';
 import type { Unit, Tracked } from '../tracking/fleet/types';
 import { isStale } from '../tracking/rules/silence';
 import { phoneApartKm, phoneOf } from '../tracking/rules/source';
+import { tripMinutes } from '../tracking/trips/tripLength';
 
 const MOST_PASSED_OVER = 5;
 const MOST_OF_OTHER_TYPES = 2;
 const MOST_SPARES = 3;
 const PHONE_SILENT_AFTER = 2 * MINUTE;
-/** Boarding the patient, and handing them over. */
-const MINUTES_AT_STOPS = 20;
 
 export interface Ranked {
   tracked: Tracked;
@@ -146,13 +145,12 @@ export function toCandidate(
   const approach =
     road?.minutes ?? drivingMinutes((ranked.km ?? 0) * DETOUR_FACTOR, organisation.citySpeedKmh);
   const start = Math.max(now + approach * MINUTE, toMillis(booking.scheduledAt));
-  const tripMinutes = booking.legs.reduce((sum, { minutes }) => sum + minutes, MINUTES_AT_STOPS);
   const phone = phoneOf(ranked.tracked);
   const warnings: CandidateWarning[] = [];
   if (!tracker.fix) warnings.push('no_fix');
   if (isStale(tracker, now)) warnings.push('stale_fix');
   if (phone && now - phone.heardAt > PHONE_SILENT_AFTER) warnings.push('silent_phone');
-  if (toMillis(shiftEnd) < start + tripMinutes * MINUTE) warnings.push('shift_ending');
+  if (toMillis(shiftEnd) < start + tripMinutes(booking, organisation) * MINUTE) warnings.push('shift_ending');
   return {
     ...describe(ranked),
     driverId: unit.vehicle.driverId!,

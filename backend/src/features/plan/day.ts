@@ -13,10 +13,10 @@ import { standingOf, timeToStand } from '../tracking/fleet/assumed';
 import { currentFleet } from '../tracking/fleet/fleet';
 import type { Tracked } from '../tracking/fleet/types';
 import { timeTrip } from '../tracking/trips/eta';
+import { expectedEnd, tripMinutes } from '../tracking/trips/tripLength';
 import { FORGOTTEN_AFTER, readBookings, type Booked } from './bookings';
 import { Roads } from './roads';
 import { overlap, walk, type Lane, type Release, type Run, type Span } from './rules';
-import { runMinutes } from './runLength';
 
 /** A run that should have left this recently is due, and not yet a problem. */
 const GRACE = 5 * MINUTE;
@@ -43,7 +43,7 @@ export interface Day extends Span {
 export function runOf({ roads, organisation, now }: Day, booking: Booked): Run {
   const { id, vehicleType: type, needs, stops } = booking;
   const start = toMillis(booking.scheduledAt);
-  const end = start + runMinutes(booking, organisation) * MINUTE;
+  const end = start + tripMinutes(booking, organisation) * MINUTE;
   const [from, to] = [roads.spotOf(stops[0]!), roads.spotOf(stops.at(-1)!)];
   return { id, type, needs, start, end, from, to, forgotten: start < now - FORGOTTEN_AFTER };
 }
@@ -66,15 +66,6 @@ function roughly({ lat, lon }: Point): Point {
   return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
 }
 
-/** What an ETA cannot know: a vehicle sent early waits for the booked time, and a typed distance is on no map. */
-function earliestEnd({ now, organisation }: Day, { source, pickedUpAt }: Booked, run: Run): number {
-  if (source !== 'manual') return pickedUpAt ? now : run.end;
-  const start = pickedUpAt
-    ? toMillis(pickedUpAt) - organisation.pickupMinutes * MINUTE
-    : Math.max(run.start, now);
-  return start + run.end - run.start;
-}
-
 /** When and where a vehicle can start on the day's pencilled runs. `earlier` has those of the day before. */
 async function releaseOf(
   context: Context,
@@ -92,8 +83,9 @@ async function releaseOf(
   if (trip && isActive(trip.status)) {
     const run = runOf(day, trip);
     const timed = await timeTrip(context, tracked, trip, organisation);
-    const at = timed.free?.at ?? now + run.end - run.start;
-    free = { at: Math.max(at, earliestEnd(day, trip, run)), spot: run.to, runId: run.id };
+    const at = expectedEnd(trip, timed.free?.at ?? now + run.end - run.start, organisation, now);
+    // A vehicle that is sent early waits for the booked time.
+    free = { at: trip.pickedUpAt ? at : Math.max(at, run.end), spot: run.to, runId: run.id };
     day.tripEnds.set(trip.id, free.at);
   }
   const { spells, runs } = earlier;

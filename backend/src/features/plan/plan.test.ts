@@ -124,6 +124,9 @@ it('times a run by its typed distance, before it is sent and after', async () =>
   world.clock.set(at('06:10'));
   await operator.drive(long, one, 'picked_up');
   expect((await plan()).items).toMatchObject([{ end: at('09:42') }, { problems: ['overlap'] }]);
+  world.clock.set(at('08:00'));
+  await one.driver.api(tripsApi.arrive, { params: { id: long.id, seq: 2 }, body: {} });
+  expect((await plan()).items).toMatchObject([{ end: at('08:10') }, { problems: [] }]);
 });
 
 it('does not start a vehicle from its stand if it cannot be back there', async () => {

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Stop } from '@ambufleet/core/api/bookingRecord';
 import { OLD_FIX_AFTER, type Arrival, type Eta } from '@ambufleet/core/api/eta';
-import type { Organisation } from '@ambufleet/core/api/organisation';
 import { ACTIVE_STATUSES } from '@ambufleet/core/bookingStatus';
 import { roundKm, type Point } from '@ambufleet/core/geo';
 import { boardedAt, openHandover } from '@ambufleet/core/handover';
@@ -20,8 +19,8 @@ import type { TimedPoint } from '../fix';
 import { assumedPlace, standingOf } from '../fleet/assumed';
 import { currentFleet } from '../fleet/fleet';
 import type { Tracked, Tracker } from '../fleet/types';
+import { expectedEnd, type Pace } from './tripLength';
 
-type Pace = Pick<Organisation, 'citySpeedKmh' | 'pickupMinutes' | 'dropMinutes'>;
 type Trip = Pick<BookingRecord, 'status' | 'stops' | 'handover'>;
 type Drive = Omit<Eta, 'oldFixAt'>;
 type Visit = Point & { kind: Stop['kind']; arrivedAt: string | null };
@@ -142,10 +141,12 @@ export interface TimedTrip extends TripTimes {
 
 /** `timeTrip` for each of an organisation's active trips, or for those that `filter` picks from `bookings`. */
 export async function timeActiveTrips(context: Context, orgId: string, filter?: SQL): Promise<TimedTrip[]> {
-  const { db } = context;
-  const { id, vehicleId, status, stops, handover, scheduledAt, planned } = bookings;
+  const { db, clock } = context;
+  const { id, vehicleId, status, stops, handover, scheduledAt, pickedUpAt, planned } = bookings;
+  const { legs, source, routeKm, onRoads } = bookings;
+  const route = { legs, source, routeKm, onRoads };
   const active = await db
-    .select({ id, vehicleId, status, stops, handover, scheduledAt, planned })
+    .select({ id, vehicleId, status, stops, handover, scheduledAt, pickedUpAt, planned, ...route })
     .from(bookings)
     .where(and(eq(bookings.orgId, orgId), inArray(status, ACTIVE_STATUSES), filter));
   if (active.length === 0) return [];
@@ -156,9 +157,13 @@ export async function timeActiveTrips(context: Context, orgId: string, filter?: 
     return tracked ? { booking, tracked } : [];
   });
   return Promise.all(
-    crewed.map(async (trip) => ({
-      ...trip,
-      ...(await timeTrip(context, trip.tracked, trip.booking, pace)),
-    })),
+    crewed.map(async ({ booking, tracked }) => {
+      const times = await timeTrip(context, tracked, booking, pace);
+      const free = times.free && {
+        ...times.free,
+        at: expectedEnd(booking, times.free.at, pace, clock.now()),
+      };
+      return { booking, tracked, ...times, free };
+    }),
   );
 }
