@@ -35,6 +35,8 @@ export async function createApp({ logStream, trustProxy, corsOrigin }: AppOption
     },
     childLoggerFactory: (logger) => logger,
     bodyLimit: BODY_LIMIT,
+    // A Hindi letter takes nine bytes of a URL, so the longest search is over Node's own limit.
+    http: { maxHeaderSize: 32 * 1024 },
     trustProxy: trustProxy ?? false,
     forceCloseConnections: 'idle',
     frameworkErrors: answerError,

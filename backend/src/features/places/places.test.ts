@@ -50,6 +50,7 @@ describe('places', () => {
     );
 
     expect((await dispatcher.send('GET', '/places?q=a&near=91,0')).status).toBe(400);
+    expect(await search(dispatcher, 'क'.repeat(2000))).toEqual([]);
     expect((await dispatcher.send('GET', `/places?q=${'a'.repeat(2001)}`)).status).toBe(400);
     expect((await (await operator.addUser('driver')).send('GET', '/places?q=a')).status).toBe(403);
     expect(world.logLines.join()).not.toContain('indiranagar');
