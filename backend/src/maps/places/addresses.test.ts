@@ -54,6 +54,9 @@ const MAP = {
   health: at(26.4, 0, { name: 'PHC Awanvel', healthcare: 'centre' }),
   lamps: at(-1, -1, { name: 'Paanch Kuvan', highway: 'bus_stop' }),
   shrine: at(-7, 7, { name: 'Molaji Mandir', amenity: 'place_of_worship' }),
+  yarvik: at(-8, -3, { name: 'Yarvik Hospital, Nagpur', alt_name: 'Yarvik Hospital', amenity: 'hospital' }),
+  fourthLane: at(4, -6, { name: 'Lane No 4', highway: 'residential' }, 120),
+  tank: at(6, -7, { name: 'Pani ki Tanki', building: 'yes' }),
   // No point is named Velmora, but these addresses say where it is.
   velmora: cited(-10, -8, '4, Velmora, Nagpur'),
   velmoraNorth: cited(-9, -8, 'Sector 2, Velmora'),
@@ -93,7 +96,7 @@ test.each([
   ['kesarwadi thane pe', 'police', false, null],
   ['cmh hospital', 'mission', false, null],
   ['belmor aankh ka aspatal tilvan nagar', 'eyes', false, null],
-  ['city pul', 'mall', false, null],
+  ['quilon hospital', 'quillon', false, null],
   ['orvix fertility vaishali', 'fertility', false, null],
   ['Quarter no 5, Nerul Colony, Gandhi Nagar', 'colony', true, 'Quarter no 5'],
   ['awanvel tehsil kesarwadi', 'village', true, null],
@@ -138,6 +141,19 @@ test('a rare name is offered a few km outside the locality given for it, and a b
     ambiguous: true,
   });
   expect(search('hospital')[0]).toMatchObject({ ambiguous: true, far: null });
+});
+
+test.each([
+  ['balmer eye hospital', 'eyes'],
+  ['quillon panorama', 'quillon'],
+  ['wexford escorts hospital', 'quillon'],
+  ['yarvik residency', 'yarvik'],
+  ['gali no 4', 'fourthLane'],
+  ['city pul', 'mall'],
+  ['pani ki tanki ke paas', 'tank'],
+])('"%s" may be missing from the map, so %s is only offered', (typed, key) => {
+  const [first] = search(typed);
+  expect([keyOf(first), first.ambiguous]).toEqual([key, true]);
 });
 
 test('a post office is placed by what the map names after it', () => {

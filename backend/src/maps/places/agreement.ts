@@ -53,3 +53,8 @@ export function isWide({ place }: Mention): boolean {
 export function namesArea({ place, fit, isWhole }: Mention): boolean {
   return isArea(place) && isWhole && fit >= FIT.sure;
 }
+
+/** Nobody says the whole of "Gautam Hospital and Research Center". */
+export function namesHospital({ place, from, to, hasTypo }: Mention): boolean {
+  return place.kind === 'hospital' && to - from > 1 && !hasTypo;
+}

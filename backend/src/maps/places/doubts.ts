@@ -1,5 +1,5 @@
 import { isEverything, tokensIn, type Address, type Span } from './address';
-import { isWide, liesIn, mayAgree, overlap } from './agreement';
+import { isWide, liesIn, mayAgree, namesHospital, overlap } from './agreement';
 import { isArea, isLargeTown, isSpot, isTown } from './kinds';
 import { FIT, type Mention } from './mentions';
 import { farness, ramp } from './nearness';
@@ -133,8 +133,7 @@ function doubtOfPlace(head: Mention, own: Part, backers: Mention[], parts: Part[
       ? Math.max(place.lengthKm, ...namesakes().map((other) => other.place.lengthKm))
       : 0;
   const isNamedSpot = (backer: Mention) =>
-    backer.isWhole &&
-    backer.fit > FIT.sure &&
+    ((backer.isWhole && backer.fit > FIT.sure) || namesHospital(backer)) &&
     !isArea(backer.place) &&
     backer.place.lengthKm < LONG_STREET_KM[0] &&
     !parts.some((part) => part.isGeneric && part.mentions.includes(backer));

@@ -39,6 +39,8 @@ describe.skipIf(!folder).each([
     ['fortis hospital emergency', /^Fortis Escorts Hospital,/],
     ['durgapura railway station', /^Durgapura railway station/],
     ['gandhi nagar', /^Gandhi Nagar.*Jaipur/],
+    ['वैशाली नगर जयपुर', /^Vaishali Nagar/],
+    ['gautam hospital civil lines', /^Gautam Hospital/],
     ['partap nagar', /^Pratap Nagar/],
     ['sector 5 malviya nagar', /^Malviya Nagar/],
     ['Chitrakoot - Sector 3, Jaipur, Rajasthan, India', /^Chitrakoot - Sector 3/],

@@ -124,6 +124,13 @@ function isJumbled({ place, fit, from, to, hasTypo }: Mention, { tokens }: Addre
   );
 }
 
+/** The end of "Vaishali Nagar Jaipur" is not a slip for Nagrajpura. */
+function borrowsAnEnding({ from, to, hasTypo }: Mention, { tokens }: Address): boolean {
+  const [before, first] = [tokens[from - 1], tokens[from]];
+  const endsAName = before?.role === 'name' && before.clause === first?.clause && isAreaWord(first.sound);
+  return hasTypo && to - from > 1 && endsAName;
+}
+
 /** Those in an area that other words name, then the best fitting and nearest. */
 function likeliest(mentions: Mention[], areas: Mention[], count: number): Mention[] {
   if (mentions.length <= count) return mentions;
@@ -181,7 +188,9 @@ function isWellKnown({ place }: Mention): boolean {
 /** Groups mentions by their words, and drops those that cannot matter. */
 export function partsFrom(found: Mention[], address: Address): Part[] {
   const mentions = [...found, ...statedRegions(found, address)].filter((mention) =>
-    [isCutShort, isOtherDivision, isJumbled].every((isMisread) => !isMisread(mention, address)),
+    [isCutShort, isOtherDivision, isJumbled, borrowsAnEnding].every(
+      (isMisread) => !isMisread(mention, address),
+    ),
   );
   const areas = mentions.filter(namesArea);
   const wide = areas.filter(isWide);

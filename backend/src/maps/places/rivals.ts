@@ -1,8 +1,9 @@
 import { distanceKm } from '@ambufleet/core/geo';
 import { isGeneric, type Address, type Span } from './address';
-import { liesIn, mayAgree, overlap } from './agreement';
+import { liesIn, mayAgree, namesHospital, overlap } from './agreement';
 import type { Entry } from './gazetteer';
 import { isLargeTown } from './kinds';
+import { isLongShot } from './longShots';
 import { FIT } from './mentions';
 import { nearness, OWN_AREA_KM } from './nearness';
 import type { Hit } from './ranking';
@@ -48,9 +49,7 @@ export function rivalsAmong([best, ...others]: readonly Hit[], address: Address)
       !overlap(hit, best)
     )
       return false;
-    const isSure =
-      (hit.isWhole && hit.fit >= FIT.sure) ||
-      (hit.place.kind === 'hospital' && hit.to - hit.from > 1 && !hit.hasTypo);
+    const isSure = (hit.isWhole && hit.fit >= FIT.sure) || namesHospital(hit);
     if (isSure && isUnexplained(hit) && !isGeneric(address, hit)) {
       // A name that only one place has may be right, and the locality given with it wrong.
       return merit(hit) + (hasNamesake(hit) ? 0 : hit.contradiction) > merit(best) - MARGIN.discord;
@@ -71,5 +70,5 @@ export function rivalsAmong([best, ...others]: readonly Hit[], address: Address)
     isLargeTown(best.place) &&
     best.km < best.place.reachKm &&
     address.tokens.some(({ role }, at) => role === 'name' && isUnexplained({ from: at, to: at + 1 }));
-  return rivals.length > 0 || isOnlyTheCity ? [best, ...rivals] : [];
+  return rivals.length > 0 || isOnlyTheCity || isLongShot(best, address) ? [best, ...rivals] : [];
 }

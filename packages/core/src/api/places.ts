@@ -26,7 +26,7 @@ export const foundPlace = place.extend({
   distanceKm: z.number().nullable(),
   /** A saved place's standing directions for the driver. */
   directions: z.string().nullable(),
-  /** Another result, far from this one, fits about as well: ask the caller which. Both are marked. */
+  /** Ask the caller: a far-apart result fits about as well (both are marked), or this one fits only loosely. */
   ambiguous: z.boolean().optional(),
   /** What was typed that this place does not account for, such as "Flat 3, Shanti Apartments". */
   leftover: z.string().nullable().optional(),
