@@ -162,14 +162,24 @@ it('never beats its own bound', () =>
     },
   ));
 
-// The three sizes reach the integer program, the simplex method and the first-order one.
+/** HiGHS leaves the exchanges little to do, so here they start from an empty plan. */
+async function exchangeOnly(task) {
+  const network = networkOf(task, drive);
+  const poolOf = (gap) => network.pools.find(({ gaps }) => gaps.includes(gap));
+  const empty = network.gaps.map((gap) => dutyOf(network, { gap, pool: poolOf(gap) }, []));
+  const duties = freeVehicles(network, serveMore(network, empty));
+  return new Map(duties.flatMap(({ gap, runs }) => runs.map((run) => [network.runs[run].id, gap.laneId])));
+}
+
+// The first three sizes reach the integer program, the simplex method and the first-order one.
 it.each([
-  [10, 5, 80],
-  [70, 16, 4],
-  [300, 70, 1],
-])('adds no problem and keeps what was pencilled, with %i runs on %i vehicles', (runs, vehicles, tries) =>
+  [10, 5, 80, solveHere],
+  [70, 16, 4, solveHere],
+  [300, 70, 1, solveHere],
+  [40, 14, 40, exchangeOnly],
+])('adds no problem and keeps what was pencilled, with %i runs on %i vehicles', (runs, vehicles, tries, by) =>
   check(tries, days(runs, vehicles, 8), keeping, fc.boolean(), async (day, keepFree, upgrade) => {
-    const lanes = await suggest(day, { keepFree, upgrade }, solveHere);
+    const lanes = await suggest(day, { keepFree, upgrade }, by);
     const before = new Map(stepsOf(day.lanes).map((step) => [step.run, step]));
     for (const { run, problems, late } of stepsOf(lanes)) {
       expect(problems.length).toBeLessThanOrEqual(before.get(run)?.problems.length ?? 0);
