@@ -54,19 +54,28 @@ export function useReplays() {
     while (results.length < sizes.length) {
       // The first goes alone, since it settles where the weeks end.
       const next = sizes.slice(results.length).slice(0, results[0] ? REPLAYS_AT_ONCE : 1);
-      const replayed = await Promise.all(
-        next.map((vehicles) => {
-          const query = { ...question, vehicles, to: results[0]?.to ?? endsAt };
-          return api(parkingApi.whatIf, { query, signal, timeout: LONGEST_REPLAY });
-        }),
-      );
-      // Fleets that were timed on different roads could not be compared, so those are asked for again.
-      const isMeasuring = replayed.some(({ basis }) => basis === 'measuring');
-      if (!isMeasuring) results.push(...replayed);
-      else if (Date.now() > givesUpAt)
-        throw new Error('Road times are not ready yet. Try again in a few minutes.');
-      update({ results: [...results], isMeasuring, isRunning: results.length < sizes.length });
+      const replays = next.map((vehicles) => {
+        const query = { ...question, vehicles, to: results[0]?.to ?? endsAt };
+        return api(parkingApi.whatIf, { query, signal, timeout: LONGEST_REPLAY });
+      });
+      const allEnded = Promise.allSettled(replays);
+      for (const replay of replays) {
+        const replayed = await replay;
+        // Fleets that were timed on different roads could not be compared, so those are asked for again.
+        const isMeasuring = replayed.basis === 'measuring';
+        if (!isMeasuring) results.push(replayed);
+        else if (Date.now() > givesUpAt)
+          throw new Error('Road times are not ready yet. Try again in a few minutes.');
+        update({ results: [...results], isMeasuring, isRunning: results.length < sizes.length });
+        if (isMeasuring) break;
+      }
+      await allEnded;
     }
+  }
+
+  function stop(error?: unknown): void {
+    running.current?.abort();
+    update({ error, isRunning: false });
   }
 
   return {
@@ -78,13 +87,8 @@ export function useReplays() {
       const endsAt = run && started.startedAt - run.startedAt < ONE_SITTING ? run.results[0]?.to : undefined;
       if (run?.results.length) setEarlier(run.results);
       setRun(started);
-      replayEach(started, signal, endsAt).catch(
-        (error: unknown) => !signal.aborted && update({ error, isRunning: false }),
-      );
+      replayEach(started, signal, endsAt).catch((error: unknown) => !signal.aborted && stop(error));
     },
-    cancel(): void {
-      running.current?.abort();
-      update({ isRunning: false });
-    },
+    cancel: (): void => stop(),
   };
 }

@@ -1,5 +1,7 @@
 import { encodePolyline } from '@ambufleet/core/polyline';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { useReplays } from '../../../data/queries/parking';
+import { fakeServer, Refusal } from '../../../testing/fakeServer';
 import { renderScreen } from '../../../testing/render';
 import { colorOn, resolutionAt, scaleOf, SHADES } from './scale';
 import { useDemandLayer } from './useDemandLayer';
@@ -64,4 +66,14 @@ test('promises a gain only for moves still to send, and only one that shows', ()
     'With the move still to send: 42% → 50%',
     'The gain from the 2 moves still to send comes after this hour.',
   ]);
+});
+
+test('a fleet that is too large to replay does not lose the one replayed beside it', async () => {
+  fakeServer({
+    'GET /demand/what-if': ({ query: { vehicles } }) => (vehicles > 12 ? new Refusal(422) : { vehicles }),
+  });
+  const { result } = renderHook(useReplays);
+  act(() => result.current.start({ parking: 'moves', weeks: 4, targetMinutes: 10 }, [10, 11, 9, 12, 13]));
+  await waitFor(() => expect(result.current.run.error).toBeTruthy());
+  expect(result.current.run.results.map(({ vehicles }) => vehicles)).toEqual([10, 11, 9, 12]);
 });
