@@ -41,3 +41,12 @@ test('a later booking and a trip’s progress leave the forecast as it was, and 
   });
   expect(stamps.map((stamp) => stamps.indexOf(stamp))).toEqual([0, 0, 0, 3, 4, 5]);
 });
+
+test('one pickup put off and another coming due do not cancel out', () => {
+  const history = new History();
+  const booking = (bookingId, at) => ({ bookingId, at, cells: [cellAt({ lat: 26.9, lon: 75.8 })] });
+  history.putBookings([booking('a', HOUR), booking('b', 3 * HOUR), booking('c', HOUR)]);
+  const before = history.revisionBefore(2 * HOUR);
+  history.putBookings([booking('a', 5 * HOUR)]);
+  expect(history.revisionBefore(4 * HOUR)).not.toBe(before);
+});

@@ -27,7 +27,7 @@ export interface Booked {
   planned: boolean;
   unserved: boolean;
   secondsToArrive: number | null;
-  /** Rises when what a forecast reads of it changes, and not as its trip goes on. */
+  /** Random, so that a sum tells sets apart. Drawn again only when what a forecast reads of it changes. */
   edition: number;
 }
 
@@ -56,7 +56,6 @@ export class History {
   /** Null until every booking has been put in once. */
   seen: Snapshot | null = null;
   private filesRevision = randomUUID();
-  private editions = 0;
   private readonly booked = new Map<string, Booked>();
   private readonly files = new Map<string, ImportedRows>();
   private imported: ImportedRows = new Uint32Array();
@@ -71,7 +70,7 @@ export class History {
     for (const { bookingId, at, cells, districts, vehicleType, ...facts } of rows) {
       const { hospitalId, planned, unserved, secondsToArrive } = facts;
       const places = cells.map((cell, stop) => this.places.add(placeKey(cell, districts?.[stop])));
-      const pickups = { at: toMillis(at), places, type: typeCode(vehicleType), edition: ++this.editions };
+      const pickups = { at: toMillis(at), places, type: typeCode(vehicleType), edition: Math.random() };
       const booked = { ...pickups, hospitalId, planned, unserved, secondsToArrive };
       const before = this.booked.get(bookingId);
       if (before && isDeepStrictEqual(forecastFacts(before), forecastFacts(booked)))
@@ -82,13 +81,9 @@ export class History {
 
   /** Stays the same as long as the pickups before that time do. */
   revisionBefore(time: number): string {
-    let [count, latest] = [0, 0];
-    for (const { at, edition } of this.booked.values()) {
-      if (at >= time) continue;
-      count += 1;
-      latest = Math.max(latest, edition);
-    }
-    return [this.filesRevision, this.importedBefore(time), count, latest].join();
+    let editions = 0;
+    for (const { at, edition } of this.booked.values()) if (at < time) editions += edition;
+    return [this.filesRevision, this.importedBefore(time), editions].join();
   }
 
   putFile(id: string, blocks: readonly Block[]): void {
