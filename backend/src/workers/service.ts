@@ -4,6 +4,8 @@ import { startProcess, WorkerStopped, type ProcessOptions, type RunningWorker } 
 export interface Service<Methods extends object> {
   /** Calls store nothing, so one that the process died under is made once more. */
   call: BirpcReturnBuiltin<Methods>['$call'];
+  /** Raises the time for which it stays unused. */
+  keepFor(ms: number): void;
   /** Lets the calls under way finish first. */
   close(): Promise<void>;
 }
@@ -47,6 +49,9 @@ export function openService<Methods extends object>(
         unfinished.delete(answer);
         if (idleMs && unfinished.size === 0) idleTimer = setTimeout(() => worker?.stop(), idleMs).unref();
       });
+    },
+    keepFor(ms) {
+      idleMs &&= Math.max(idleMs, ms);
     },
     async close() {
       isClosed = true;

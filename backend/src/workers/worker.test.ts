@@ -44,10 +44,16 @@ test('a service outlives an error, repeats a call that it died under, and ends w
   await isGone(second);
 });
 
-test('a service stops when idle, and a call that hangs fails', async () => {
+test('a service stops when idle unless kept, and a call that hangs fails', async () => {
   const idle = openService('test', { timeoutMs: 60_000, idleMs: 1 });
   await isGone(await idle.call('pid'));
   await isGone(await idle.call('pid'));
+  idle.keepFor(60_000);
+  idle.keepFor(1);
+  const kept = await idle.call('pid');
+  await new Promise((resolve) => setTimeout(resolve, 20));
+  expect(await idle.call('pid')).toBe(kept);
+  await idle.close();
   await expect(openService('test', { timeoutMs: 50 }).call('hang')).rejects.toThrow('did not answer in time');
 });
 

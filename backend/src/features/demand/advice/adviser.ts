@@ -12,7 +12,7 @@ const ANY_SPEED = 20;
 /** How long an answer waits for road distances: one that is polled for, and one that was asked for once. */
 export const PATIENCE_FOR_ROADS = { polled: 3 * SECOND, asked: 12 * SECOND };
 
-export interface Adviser extends Service<AdviceMethods> {
+export interface Adviser extends Pick<Service<AdviceMethods>, 'call' | 'close'> {
   /** Fills the cache of road distances, waiting for at most `patienceMs`. The rest is filled afterwards. */
   measureRoads(
     travel: Travel,

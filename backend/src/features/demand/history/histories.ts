@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { MINUTE } from '@ambufleet/core/time';
+import { DAY, MINUTE } from '@ambufleet/core/time';
 import { and, asc, eq, sql } from 'drizzle-orm';
 import { bookedPickups, historyBlocks } from '../../../db/schema/demand';
 import { currentSnapshot, parseSnapshot, writtenSince } from '../../../db/snapshot';
@@ -12,6 +12,8 @@ import type { MirrorRef, HistoryMethods } from './demandHistory.worker';
 import type { Block } from './importedRows';
 
 const BOOKINGS_A_STATEMENT = 2000;
+/** Reading 300,000 bookings again takes many seconds, so a long history outlasts a quiet spell. */
+const KEPT_A_STATEMENT = 5 * MINUTE;
 const NO_BOOKING = '00000000-0000-0000-0000-000000000000';
 
 type Question = Exclude<keyof HistoryMethods, 'open' | 'putBookings' | 'putFile' | 'countFiles'>;
@@ -50,7 +52,8 @@ async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): 
   const { snapshot, ids: storedIds } = stored!;
   const { changedIn, bookingId } = bookedPickups;
 
-  for (let after = { changedIn: 0, bookingId: NO_BOOKING }; ;) {
+  for (let after = { changedIn: 0, bookingId: NO_BOOKING }, statements = 1; ; statements++) {
+    worker.keepFor(Math.min(DAY, statements * KEPT_A_STATEMENT));
     const rows = await db
       .select()
       .from(bookedPickups)
@@ -79,7 +82,10 @@ async function catchUp(db: Db, worker: Service<HistoryMethods>, orgId: string): 
 }
 
 function openHistories(db: Db): Histories {
-  const worker = openService<HistoryMethods>('demandHistory', { timeoutMs: 2 * MINUTE, idleMs: 5 * MINUTE });
+  const worker = openService<HistoryMethods>('demandHistory', {
+    timeoutMs: 2 * MINUTE,
+    idleMs: KEPT_A_STATEMENT,
+  });
   const inTurn = takingTurns();
   return {
     ask(orgId, question, ...input) {
