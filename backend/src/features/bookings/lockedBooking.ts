@@ -3,7 +3,7 @@ import { canMove, STATUS_NAMES, type BookingStatus } from '@ambufleet/core/booki
 import { computeFare } from '@ambufleet/core/fare';
 import { withoutAgreement } from '@ambufleet/core/fareLimits';
 import { formatRupees } from '@ambufleet/core/money';
-import { clampMoment } from '@ambufleet/core/time';
+import { clampMoment, toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings';
 import type { Db } from '../../db/types';
@@ -15,6 +15,11 @@ import { recordAudit, type AuditEvent } from '../audit/record';
 export interface Caller {
   actor: Actor;
   now: string;
+}
+
+/** For a job, which has no session, and acts now in the name of the user whose doing led to it. */
+export function inNameOf({ clock }: Context, user: Pick<Actor, 'id' | 'orgId' | 'role'>): Caller {
+  return { actor: { ...user, hospitalId: null, tokenHash: '' }, now: toIso(clock.now()) };
 }
 
 type Event = Omit<AuditEvent, 'at' | 'bookingId'> & { at?: string };

@@ -7,7 +7,7 @@ import { assignments, bookings, urgent } from '../../db/schema/bookings';
 import { organisations } from '../../db/schema/organisations';
 import type { Context } from '../../http/host';
 import { Refusal } from '../../http/refusals';
-import { lockBooking, type LockedBooking } from '../bookings/lockedBooking';
+import { inNameOf, lockBooking, type LockedBooking } from '../bookings/lockedBooking';
 import { LONGEST_APPROACH } from './day';
 import { dispatchAsPlanned, isDue, readPencilled, type Pencilled } from './due';
 
@@ -45,10 +45,10 @@ async function dispatch(context: Context, orgId: string, run: Pencilled): Promis
     .orderBy(desc(auditEntries.at))
     .limit(1);
   if (!pencil?.by) return;
-  const actor = { id: pencil.by, orgId, role: 'dispatcher' as const, hospitalId: null, tokenHash: '' };
+  const penciller = { id: pencil.by, orgId, role: 'dispatcher' } as const;
   try {
     await context.db.transaction(async (tx) => {
-      const booking = await lockBooking(context, tx, { actor, now: toIso(context.clock.now()) }, id);
+      const booking = await lockBooking(context, tx, inNameOf(context, penciller), id);
       if ((await wasTakenBack(booking, run, pencil.at)) || (await isWantedForEmergency(booking, run))) return;
       await dispatchAsPlanned(booking, run);
       await booking.audit({ action: 'dispatched_automatically' });

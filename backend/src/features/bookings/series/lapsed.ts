@@ -6,7 +6,7 @@ import { auditEntries } from '../../../db/schema/audit';
 import { awaitingWord, bookings, onPause } from '../../../db/schema/bookings';
 import type { Context } from '../../../http/host';
 import { transact } from '../../../http/idempotency';
-import { lockBooking } from '../lockedBooking';
+import { inNameOf, lockBooking } from '../lockedBooking';
 import { transition } from '../transition';
 
 interface Lapsed {
@@ -23,11 +23,10 @@ async function cancelEach(
   stillHolds: SQL | undefined,
   action: AuditAction,
 ): Promise<void> {
-  const now = toIso(context.clock.now());
   for (const { id, orgId, actorId } of trips) {
-    const actor = { id: actorId, orgId, role: 'dispatcher', hospitalId: null, tokenHash: '' } as const;
+    const caller = inNameOf(context, { id: actorId, orgId, role: 'dispatcher' });
     await transact(context.db, async (tx) => {
-      const trip = await lockBooking(context, tx, { actor, now }, id);
+      const trip = await lockBooking(context, tx, caller, id);
       if ((await tx.$count(bookings, and(eq(bookings.id, id), stillHolds))) === 0) return;
       // An action and not a note, which a coordinator would not be shown.
       await trip.audit({ action });

@@ -1,11 +1,10 @@
-import { toIso } from '@ambufleet/core/time';
 import { eq } from 'drizzle-orm';
 import { asBulkWork } from '../../../db/bulkWork';
 import { bookings } from '../../../db/schema/bookings';
 import { lateTracks } from '../../../db/schema/tracking';
 import type { Db } from '../../../db/types';
 import type { Context } from '../../../http/host';
-import { LockedBooking } from '../../bookings/lockedBooking';
+import { inNameOf, LockedBooking } from '../../bookings/lockedBooking';
 import { recheckWaiting } from '../../bookings/waiting';
 
 /** In the name of the driver, whose phone or vehicle sent the fixes. */
@@ -14,14 +13,8 @@ async function checkTrack(context: Context, tx: Db, bookingId: string): Promise<
   await tx.delete(lateTracks).where(eq(lateTracks.bookingId, bookingId));
   // One that has gone on with another crew is checked at its drop.
   if (!trip?.droppedAt || !trip.driverId) return;
-  const actor = {
-    id: trip.driverId,
-    orgId: trip.orgId,
-    role: 'driver' as const,
-    hospitalId: null,
-    tokenHash: '',
-  };
-  await recheckWaiting(new LockedBooking(context, tx, { actor, now: toIso(context.clock.now()) }, trip));
+  const caller = inNameOf(context, { id: trip.driverId, orgId: trip.orgId, role: 'driver' });
+  await recheckWaiting(new LockedBooking(context, tx, caller, trip));
 }
 
 export async function checkLateTracks(context: Context): Promise<void> {
